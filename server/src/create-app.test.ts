@@ -1,0 +1,39 @@
+import { expect, it } from 'vitest';
+import { startTestServer } from '../test/support/test-server.ts';
+
+const { visitorClient } = await startTestServer();
+
+it('reports health when PostgreSQL answers', async () => {
+  const response = await visitorClient.get('/health');
+
+  expect(response.body).toEqual({ status: 'ok' });
+});
+
+it('returns 304 for a JSON GET with a matching ETag', async () => {
+  const { headers } = await visitorClient.get('/health');
+
+  const response = await visitorClient.get('/health').set('If-None-Match', headers.etag);
+
+  expect(response.status).toBe(304);
+});
+
+it('returns a JSON 404 for an unknown route', async () => {
+  const response = await visitorClient.get('/unknown');
+
+  expect(response.status).toBe(404);
+  expect(response.body.code).toBe('not_found');
+});
+
+it('returns 400 for malformed JSON', async () => {
+  const response = await visitorClient.post('/auth/login').type('json').send('{"email":');
+
+  expect(response.status).toBe(400);
+  expect(response.body.code).toBe('invalid_input');
+});
+
+it('returns 413 for a JSON body over 1 MB', async () => {
+  const response = await visitorClient.post('/auth/login').send({ email: 'a'.repeat(1_100_000) });
+
+  expect(response.status).toBe(413);
+  expect(response.body.code).toBe('body_too_large');
+});

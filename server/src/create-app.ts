@@ -1,0 +1,39 @@
+import compression from 'compression';
+import cors from 'cors';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { Dependencies } from './dependencies.ts';
+import { ApiError } from './http/api-error.ts';
+import { createErrorHandler } from './http/error-handler.ts';
+import { createRequestLogger } from './http/request-logger.ts';
+import { routes } from './routes.ts';
+
+export function createApp(dependencies: Dependencies): Express {
+  const { config, logger } = dependencies;
+  const app = express();
+  app.set('trust proxy', config.TRUST_PROXY);
+
+  app.use(createRequestLogger(logger));
+  app.use(helmet());
+  if (config.CORS_ORIGINS.length > 0) {
+    const exposedHeaders = ['Content-Disposition', 'Content-Range', 'ETag', 'Retry-After'];
+    app.use(cors({ origin: config.CORS_ORIGINS, exposedHeaders, maxAge: 600 }));
+  }
+  app.use(compression());
+  app.use(express.json({ limit: '1mb' }));
+  app.use('/auth', express.urlencoded({ limit: '16kb' }));
+
+  for (const route of routes) {
+    app[route.method](route.path, (request, response) => {
+      // The app keeps its own cache per user; an HTTP cache would outlive signing out.
+      response.setHeader('Cache-Control', 'no-store');
+      return route.handleRequest(dependencies, request, response);
+    });
+  }
+
+  app.use((request) => {
+    throw new ApiError('not_found', `no route matches ${request.method} ${request.path}`);
+  });
+  app.use(createErrorHandler(logger));
+  return app;
+}

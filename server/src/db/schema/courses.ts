@@ -1,0 +1,130 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant } from '../columns.ts';
+import { files } from './files.ts';
+import { users } from './users.ts';
+
+export const disciplineEnum = pgEnum('discipline', ['fashion', 'interior']);
+export const levelEnum = pgEnum('level', ['foundation', 'diploma', 'advanced']);
+export const materialTypeEnum = pgEnum('material_type', ['pdf', 'video', 'link', 'text']);
+
+export const courses = pgTable(
+  'courses',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    title: text().notNull(),
+    /** `title` after `normalizeSearchText`. */
+    searchText: text().notNull(),
+    discipline: disciplineEnum().notNull(),
+    level: levelEnum().notNull(),
+    description: text().notNull(),
+    durationWeeks: integer().notNull(),
+    coverKey: uuid().references(() => files.key),
+    intakeDate: date().notNull(),
+    seatLimit: integer().notNull(),
+    seatsTaken: integer().notNull().default(0),
+    published: boolean().notNull().default(false),
+    createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
+    createdAt: instant().notNull().defaultNow(),
+  },
+  (table) => [
+    index().on(table.coverKey),
+    check('courses_title_length', sql`char_length(${table.title}) between 3 and 120`),
+    check('courses_duration_range', sql`${table.durationWeeks} between 1 and 156`),
+    check('courses_seat_limit_positive', sql`${table.seatLimit} >= 1`),
+    check('courses_seats_taken_range', sql`${table.seatsTaken} between 0 and ${table.seatLimit}`),
+  ],
+);
+
+export const modules = pgTable(
+  'modules',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    courseId: uuid()
+      .notNull()
+      .references(() => courses.id, { onDelete: 'cascade' }),
+    order: integer().notNull(),
+    title: text().notNull(),
+    summary: text().notNull(),
+  },
+  (table) => [index().on(table.courseId, table.order)],
+);
+
+export const materials = pgTable(
+  'materials',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    moduleId: uuid()
+      .notNull()
+      .references(() => modules.id, { onDelete: 'cascade' }),
+    order: integer().notNull(),
+    type: materialTypeEnum().notNull(),
+    title: text().notNull(),
+    fileKey: uuid().references(() => files.key),
+    url: text(),
+    body: text(),
+  },
+  (table) => [
+    index().on(table.moduleId, table.order),
+    index().on(table.fileKey),
+    check(
+      'materials_one_source',
+      sql`num_nonnulls(${table.fileKey}, ${table.url}, ${table.body}) = 1`,
+    ),
+    check(
+      'materials_source_matches_type',
+      sql`case ${table.type}
+        when 'pdf' then ${table.fileKey} is not null
+        when 'video' then ${table.body} is null
+        when 'link' then ${table.url} is not null
+        when 'text' then ${table.body} is not null
+      end`,
+    ),
+  ],
+);
+
+/** The stored images that a text material's Markdown refers to as `/files/<fileKey>`. */
+export const materialImages = pgTable(
+  'material_images',
+  {
+    materialId: uuid()
+      .notNull()
+      .references(() => materials.id, { onDelete: 'cascade' }),
+    fileKey: uuid()
+      .notNull()
+      .references(() => files.key),
+  },
+  (table) => [
+    primaryKey({ columns: [table.materialId, table.fileKey] }),
+    index().on(table.fileKey),
+  ],
+);
+
+export const milestones = pgTable(
+  'milestones',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    courseId: uuid()
+      .notNull()
+      .references(() => courses.id, { onDelete: 'cascade' }),
+    title: text().notNull(),
+    dueWeek: integer().notNull(),
+    moduleId: uuid().references(() => modules.id, { onDelete: 'set null' }),
+  },
+  (table) => [
+    index().on(table.courseId),
+    index().on(table.moduleId),
+    check('milestones_due_week_range', sql`${table.dueWeek} between 1 and 156`),
+  ],
+);

@@ -1,0 +1,36 @@
+import {
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  real,
+  text,
+  unique,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
+import { instant } from '../columns.ts';
+import { users } from './users.ts';
+
+export const filePurposeEnum = pgEnum('file_purpose', ['work', 'photo', 'cover', 'material']);
+
+export const files = pgTable(
+  'files',
+  {
+    key: uuid().primaryKey().defaultRandom(),
+    uploaderId: uuid().references((): AnyPgColumn => users.id, { onDelete: 'set null' }),
+    idempotencyKey: text(),
+    purpose: filePurposeEnum().notNull(),
+    mime: text().notNull(),
+    sizeBytes: integer().notNull(),
+    md5: text().notNull(),
+    width: integer(),
+    height: integer(),
+    pageCount: integer(),
+    durationSeconds: real(),
+    /** Base64. */
+    thumbhash: text(),
+    createdAt: instant().notNull().defaultNow(),
+  },
+  (table) => [unique().on(table.uploaderId, table.idempotencyKey), index().on(table.createdAt)],
+);

@@ -1,0 +1,65 @@
+import { relations } from 'drizzle-orm';
+import { courses, materialImages, materials, milestones, modules } from './courses.ts';
+import { academicRecords, enrollments, milestoneProgress, moduleProgress } from './enrollments.ts';
+import { files } from './files.ts';
+import { users } from './users.ts';
+
+export const userRelations = relations(users, ({ many }) => ({
+  enrollments: many(enrollments),
+}));
+
+export const courseRelations = relations(courses, ({ one, many }) => ({
+  cover: one(files, { fields: [courses.coverKey], references: [files.key] }),
+  modules: many(modules),
+  milestones: many(milestones),
+  enrollments: many(enrollments),
+}));
+
+export const moduleRelations = relations(modules, ({ one, many }) => ({
+  course: one(courses, { fields: [modules.courseId], references: [courses.id] }),
+  materials: many(materials),
+}));
+
+export const materialRelations = relations(materials, ({ one, many }) => ({
+  module: one(modules, { fields: [materials.moduleId], references: [modules.id] }),
+  file: one(files, { fields: [materials.fileKey], references: [files.key] }),
+  images: many(materialImages),
+}));
+
+export const materialImageRelations = relations(materialImages, ({ one }) => ({
+  material: one(materials, { fields: [materialImages.materialId], references: [materials.id] }),
+  file: one(files, { fields: [materialImages.fileKey], references: [files.key] }),
+}));
+
+export const milestoneRelations = relations(milestones, ({ one }) => ({
+  course: one(courses, { fields: [milestones.courseId], references: [courses.id] }),
+}));
+
+export const enrollmentRelations = relations(enrollments, ({ one, many }) => ({
+  course: one(courses, { fields: [enrollments.courseId], references: [courses.id] }),
+  student: one(users, { fields: [enrollments.studentId], references: [users.id] }),
+  moduleProgress: many(moduleProgress),
+  milestoneProgress: many(milestoneProgress),
+  grades: many(academicRecords),
+}));
+
+export const moduleProgressRelations = relations(moduleProgress, ({ one }) => ({
+  enrollment: one(enrollments, {
+    fields: [moduleProgress.enrollmentId],
+    references: [enrollments.id],
+  }),
+}));
+
+export const milestoneProgressRelations = relations(milestoneProgress, ({ one }) => ({
+  enrollment: one(enrollments, {
+    fields: [milestoneProgress.enrollmentId],
+    references: [enrollments.id],
+  }),
+}));
+
+export const academicRecordRelations = relations(academicRecords, ({ one }) => ({
+  enrollment: one(enrollments, {
+    fields: [academicRecords.enrollmentId],
+    references: [enrollments.id],
+  }),
+}));

@@ -1,0 +1,46 @@
+import { index, integer, pgTable, primaryKey, real, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../columns.ts';
+import { courses, materials } from './courses.ts';
+import { users } from './users.ts';
+
+export const materialPositions = pgTable(
+  'material_positions',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    materialId: uuid()
+      .notNull()
+      .references(() => materials.id, { onDelete: 'cascade' }),
+    /** A PDF's page number, a video's second, or the scrolled fraction of a text. */
+    position: real().notNull(),
+    viewedAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.materialId] }),
+    index().on(table.userId, table.viewedAt),
+    index().on(table.materialId),
+  ],
+);
+
+export const notes = pgTable(
+  'notes',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    courseId: uuid()
+      .notNull()
+      .references(() => courses.id, { onDelete: 'cascade' }),
+    materialId: uuid().references(() => materials.id, { onDelete: 'set null' }),
+    /** A copy, because a note outlives its material. */
+    materialTitle: text().notNull(),
+    pageNumber: integer(),
+    timeSeconds: integer(),
+    body: text().notNull(),
+    createdAt: instant().notNull().defaultNow(),
+    updatedAt: instant().notNull().defaultNow(),
+  },
+  (table) => [index().on(table.ownerId, table.courseId), index().on(table.materialId)],
+);

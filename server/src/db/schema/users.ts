@@ -1,0 +1,29 @@
+import { sql } from 'drizzle-orm';
+import { check, index, pgEnum, pgTable, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import { instant } from '../columns.ts';
+import { files } from './files.ts';
+
+export const roleEnum = pgEnum('role', ['student', 'staff']);
+export const programmeInterestEnum = pgEnum('programme_interest', ['fashion', 'interior', 'both']);
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    email: text().notNull().unique(),
+    passwordHash: text().notNull(),
+    fullName: text().notNull(),
+    phone: text(),
+    role: roleEnum().notNull(),
+    programmeInterest: programmeInterestEnum(),
+    photoKey: uuid().references((): AnyPgColumn => files.key),
+    bio: text(),
+    /** `fullName` and `email` after `normalizeSearchText`. */
+    searchText: text().notNull(),
+    createdAt: instant().notNull().defaultNow(),
+  },
+  (table) => [
+    index().on(table.photoKey),
+    check('users_email_lowercase', sql`${table.email} = lower(${table.email})`),
+  ],
+);

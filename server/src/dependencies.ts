@@ -1,0 +1,32 @@
+import type { Logger } from 'pino';
+import type { Config } from './config.ts';
+import { createDatabase, type Database } from './db/database.ts';
+import { createLogger } from './logger.ts';
+import { createSmtpMailer, type Mailer } from './mail/mailer.ts';
+
+export interface Clock {
+  now(): Date;
+}
+
+export interface Dependencies {
+  config: Config;
+  logger: Logger;
+  clock: Clock;
+  database: Database;
+  mailer: Mailer;
+}
+
+export function createDependencies(config: Config): Dependencies {
+  const logger = createLogger(config.LOG_LEVEL);
+  return {
+    config,
+    logger,
+    clock: { now: () => new Date() },
+    database: createDatabase(config.DATABASE_URL, { logger, poolSize: config.DATABASE_POOL_SIZE }),
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+  };
+}
+
+export async function closeDependencies({ database }: Dependencies): Promise<void> {
+  await database.$client.end();
+}

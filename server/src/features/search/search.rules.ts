@@ -1,0 +1,31 @@
+/** Letters that Unicode decomposition does not reduce to Latin base letters. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  đ: 'd',
+  ł: 'l',
+  ı: 'i',
+};
+
+/** Removes differences of case, accents, ligatures and typographic quotation marks. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .replace(/[‘’ʼ´`]/g, "'")
+    .replace(/[“”]/g, '"')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[ßæœøđłı]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
+}
+
+export function splitSearchTerms(query: string): string[] {
+  return normalizeSearchText(query).split(/\s+/).filter(Boolean);
+}
+
+/** True when `text` contains every term of `query`, in any order. */
+export function matchesSearchQuery(text: string, query: string): boolean {
+  const normalizedText = normalizeSearchText(text);
+  return splitSearchTerms(query).every((term) => normalizedText.includes(term));
+}

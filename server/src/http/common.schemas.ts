@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { FIELD_ERROR_CODES, STATUS_BY_ERROR_CODE, type ErrorCode } from './error.rules.ts';
+
+export const idSchema = z.guid().toLowerCase().meta({ format: 'uuid' });
+export const idParamsSchema = z.object({ id: idSchema });
+
+/** A calendar date, `YYYY-MM-DD`. */
+export const dateSchema = z.iso
+  .date()
+  .refine((date) => date >= '1900' && date < '3000', 'expected a year from 1900 to 2999');
+
+/** An instant in a response: handlers return a `Date`, which JSON writes as ISO 8601 in UTC. */
+export const instantSchema = z.date().meta({ format: 'date-time' });
+
+/** Trimmed text. PostgreSQL cannot store a NUL character. */
+export function createTextSchema({ min = 0, max }: { min?: number; max: number }): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(min)
+    .max(max)
+    .refine((text) => !text.includes('\0'), 'must not contain a NUL character');
+}
+
+/** Text for a nullable column: an empty string is stored as null. */
+export function createOptionalTextSchema(limits: {
+  max: number;
+}): z.ZodOptional<z.ZodType<string | null, string | null>> {
+  return createTextSchema(limits)
+    .nullable()
+    .overwrite((text) => text || null)
+    .optional();
+}
+
+const errorCodeSchema = z
+  .enum(Object.keys(STATUS_BY_ERROR_CODE) as ErrorCode[])
+  .meta({ id: 'ErrorCode' });
+
+export const errorSchema = z
+  .object({
+    code: errorCodeSchema,
+    message: z.string(),
+    fieldErrors: z.record(z.string(), z.enum(FIELD_ERROR_CODES).or(errorCodeSchema)).optional(),
+  })
+  .meta({ id: 'ErrorResponse' });

@@ -1,0 +1,36 @@
+import type { ErrorRequestHandler } from 'express';
+import type { Logger } from 'pino';
+import { isConnectionError } from '../db/connection-errors.ts';
+import { ApiError } from './api-error.ts';
+
+/** Express and its body parsers mark the errors that a request caused with a 4xx `status`. */
+function isRequestError(error: unknown): error is Error & { status: number } {
+  return error instanceof Error && 'status' in error && Number(error.status) < 500;
+}
+
+function convertToApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  if (isRequestError(error)) {
+    return new ApiError(error.status === 413 ? 'body_too_large' : 'invalid_input', error.message);
+  }
+  if (isConnectionError(error)) {
+    return new ApiError('service_unavailable', 'database is unavailable', { retryAfterSeconds: 5 });
+  }
+  return new ApiError('internal_error', 'internal server error');
+}
+
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  return (error: unknown, request, response, _next) => {
+    const { status, code, message, details } = convertToApiError(error);
+    if (status >= 500) {
+      logger.error({ error, method: request.method, path: request.path }, 'request failed');
+    }
+    if (response.headersSent) {
+      // Closing the socket tells the client that the body is incomplete.
+      response.destroy();
+      return;
+    }
+    if (details.retryAfterSeconds) response.set('Retry-After', String(details.retryAfterSeconds));
+    response.status(status).type('json').json({ code, message, fieldErrors: details.fieldErrors });
+  };
+}

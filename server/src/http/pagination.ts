@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { ApiError } from './api-error.ts';
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export const pageQuerySchema = z.object({
+  cursor: z.string().max(2000).optional(),
+  limit: z.coerce.number().int().min(1).max(100).default(50),
+});
+
+export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Page<Item>> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
+
+/** Builds a page from `limit + 1` rows. The cursor is the sort key of the last item. */
+export function buildPage<Item>(
+  rows: Item[],
+  limit: number,
+  getSortKey: (item: Item) => unknown[],
+): Page<Item> {
+  const items = rows.slice(0, limit);
+  const lastItem = items.at(-1);
+  if (rows.length <= limit || lastItem === undefined) return { items, nextCursor: null };
+  const nextCursor = Buffer.from(JSON.stringify(getSortKey(lastItem))).toString('base64url');
+  return { items, nextCursor };
+}
+
+export function parseCursor<SortKey>(
+  cursor: string | undefined,
+  sortKeySchema: z.ZodType<SortKey>,
+): SortKey | undefined {
+  if (!cursor) return undefined;
+  try {
+    return sortKeySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    throw new ApiError('invalid_input', 'cursor is not a nextCursor value of this route', {
+      fieldErrors: { cursor: 'invalid' },
+    });
+  }
+}

@@ -1,0 +1,49 @@
+import type { Response } from 'express';
+import type { z } from 'zod';
+import type { ZodOpenApiResponseObject, ZodOpenApiResponsesObject } from 'zod-openapi';
+
+/** How a route sends its handler's result, and how OpenAPI describes that. */
+export interface Responder<Result> {
+  responses: ZodOpenApiResponsesObject;
+  sendResult(response: Response, result: Result): void;
+}
+
+/** `isCreated` is false when a repeated request found the record by its client-generated id. */
+export interface CreateResult<Body> {
+  record: Body;
+  isCreated: boolean;
+}
+
+export function describeJson(description: string, schema: z.ZodType): ZodOpenApiResponseObject {
+  return { description, content: { 'application/json': { schema } } };
+}
+
+export function respondWithJson<Body>(schema: z.ZodType<Body>): Responder<Body> {
+  return {
+    responses: { 200: describeJson('OK', schema) },
+    sendResult: (response, body) => response.json(body),
+  };
+}
+
+export function respondWithCreated<Body>(schema: z.ZodType<Body>): Responder<CreateResult<Body>> {
+  return {
+    responses: {
+      200: describeJson('The record with this id already exists', schema),
+      201: describeJson('Created', schema),
+    },
+    sendResult: (response, { record, isCreated }) =>
+      response.status(isCreated ? 201 : 200).json(record),
+  };
+}
+
+export function respondWithNoContent(): Responder<void> {
+  return {
+    responses: { 204: { description: 'No content' } },
+    sendResult: (response) => response.status(204).end(),
+  };
+}
+
+/** For pages, redirects and streams: the handler writes to `response` itself. */
+export function respondInHandler(responses: ZodOpenApiResponsesObject): Responder<void> {
+  return { responses, sendResult: () => undefined };
+}
