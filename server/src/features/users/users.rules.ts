@@ -1,0 +1,89 @@
+export const PROGRAMME_INTERESTS = ['fashion', 'interior', 'both'] as const;
+
+export const FULL_NAME_MAX_LENGTH = 120;
+export const EMAIL_MAX_LENGTH = 254;
+export const PASSWORD_MIN_LENGTH = 8;
+export const PASSWORD_MAX_LENGTH = 128;
+export const PHONE_MAX_LENGTH = 32;
+export const BIO_MAX_LENGTH = 500;
+
+const PHONE_MIN_DIGIT_COUNT = 5;
+/** The 15 digits of an E.164 number, after an international call prefix such as 011. */
+const PHONE_MAX_DIGIT_COUNT = 18;
+
+/** Zero-width and text-direction marks, which text copied from a contact card often carries. */
+const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const EMAIL_ATOM = '[^\\s@.,;:<>()[\\]\\\\"]+';
+const EMAIL_PATTERN = new RegExp(
+  `^${EMAIL_ATOM}(\\.${EMAIL_ATOM})*@${EMAIL_ATOM}(\\.${EMAIL_ATOM})+$`,
+);
+const CONTROL_CHARACTER = /\p{Cc}/u;
+
+/** Why a value is refused. Each `validate…` function takes the text as typed. */
+export type ValidationErrorCode = 'required' | 'too_small' | 'too_big' | 'invalid';
+
+export function normalizeFullName(fullName: string): string {
+  return fullName.normalize('NFC').replace(/\s+/g, ' ').trim();
+}
+
+export function validateFullName(input: string): ValidationErrorCode | undefined {
+  const fullName = normalizeFullName(input);
+  if (!fullName.replace(INVISIBLE_CHARACTERS, '').trim()) return 'required';
+  if (fullName.length > FULL_NAME_MAX_LENGTH) return 'too_big';
+  return CONTROL_CHARACTER.test(fullName) ? 'invalid' : undefined;
+}
+
+export function normalizeEmail(email: string): string {
+  return email.normalize('NFKC').replace(INVISIBLE_CHARACTERS, '').trim().toLowerCase();
+}
+
+export function validateEmail(input: string): ValidationErrorCode | undefined {
+  const email = normalizeEmail(input);
+  if (!email) return 'required';
+  if (email.length > EMAIL_MAX_LENGTH) return 'too_big';
+  return EMAIL_PATTERN.test(email) && !CONTROL_CHARACTER.test(email) ? undefined : 'invalid';
+}
+
+/** Keyboards encode the same accented or full-width character in different ways. */
+export function normalizePassword(password: string): string {
+  return password.normalize('NFKC');
+}
+
+function countPasswordCharacters(password: string): number {
+  return Array.from(normalizePassword(password)).length;
+}
+
+export function hasPasswordMinLength(password: string): boolean {
+  return countPasswordCharacters(password) >= PASSWORD_MIN_LENGTH;
+}
+
+export function hasPasswordDigit(password: string): boolean {
+  return /\p{Nd}/u.test(normalizePassword(password));
+}
+
+/** `invalid` means that the password has no digit. */
+export function validateNewPassword(password: string): ValidationErrorCode | undefined {
+  if (!password) return 'required';
+  if (!hasPasswordMinLength(password)) return 'too_small';
+  if (countPasswordCharacters(password) > PASSWORD_MAX_LENGTH) return 'too_big';
+  return hasPasswordDigit(password) ? undefined : 'invalid';
+}
+
+export function normalizePhone(phone: string): string {
+  return phone
+    .normalize('NFKC')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** A phone number is optional, so empty text is valid. */
+export function validatePhone(input: string): ValidationErrorCode | undefined {
+  const phone = normalizePhone(input);
+  if (!phone) return undefined;
+  if (!/^(\(?\+)?[\d ().-]+$/.test(phone)) return 'invalid';
+  const digitCount = phone.replace(/\D/g, '').length;
+  if (digitCount > PHONE_MAX_DIGIT_COUNT || phone.length > PHONE_MAX_LENGTH) return 'too_big';
+  return digitCount < PHONE_MIN_DIGIT_COUNT ? 'too_small' : undefined;
+}
