@@ -127,6 +127,7 @@ CREATE TABLE "module_progress" (
 --> statement-breakpoint
 CREATE TABLE "files" (
 	"key" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"storage_id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"uploader_id" uuid,
 	"idempotency_key" text,
 	"purpose" "file_purpose" NOT NULL,
@@ -139,6 +140,7 @@ CREATE TABLE "files" (
 	"duration_seconds" real,
 	"thumbhash" text,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "files_storageId_unique" UNIQUE("storage_id"),
 	CONSTRAINT "files_uploaderId_idempotencyKey_unique" UNIQUE("uploader_id","idempotency_key")
 );
 --> statement-breakpoint

@@ -3,6 +3,7 @@ import type { Config } from './config.ts';
 import { createDatabase, type Database } from './db/database.ts';
 import { createLogger } from './logger.ts';
 import { createSmtpMailer, type Mailer } from './mail/mailer.ts';
+import { createDiskFileStorage, type FileStorage } from './media/file-storage.ts';
 
 export interface Clock {
   now(): Date;
@@ -14,6 +15,7 @@ export interface Dependencies {
   clock: Clock;
   database: Database;
   mailer: Mailer;
+  fileStorage: FileStorage;
 }
 
 export function createDependencies(config: Config): Dependencies {
@@ -24,6 +26,7 @@ export function createDependencies(config: Config): Dependencies {
     clock: { now: () => new Date() },
     database: createDatabase(config.DATABASE_URL, { logger, poolSize: config.DATABASE_POOL_SIZE }),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    fileStorage: createDiskFileStorage(config.MEDIA_DIRECTORY),
   };
 }
 

@@ -18,6 +18,8 @@ export const files = pgTable(
   'files',
   {
     key: uuid().primaryKey().defaultRandom(),
+    /** Names the bytes in `FileStorage`. A client may reuse a deleted `key`, but never this id. */
+    storageId: uuid().notNull().unique().defaultRandom(),
     uploaderId: uuid().references((): AnyPgColumn => users.id, { onDelete: 'set null' }),
     idempotencyKey: text(),
     purpose: filePurposeEnum().notNull(),
@@ -34,3 +36,5 @@ export const files = pgTable(
   },
   (table) => [unique().on(table.uploaderId, table.idempotencyKey), index().on(table.createdAt)],
 );
+
+export type FileRow = typeof files.$inferSelect;

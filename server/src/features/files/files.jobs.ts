@@ -1,3 +1,4 @@
 import type { Job } from '../../jobs/job.ts';
+import { deleteStorageEntriesJob } from './delete-storage-entries.job.ts';
 
-export const fileJobs: Job<unknown>[] = [];
+export const fileJobs: Job<unknown>[] = [deleteStorageEntriesJob];

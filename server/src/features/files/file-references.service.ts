@@ -1,0 +1,91 @@
+import { and, eq, exists, inArray, not, sql, type SQL } from 'drizzle-orm';
+import { QueryBuilder, type PgColumn } from 'drizzle-orm/pg-core';
+import type { Transaction } from '../../db/database.ts';
+import { courses, materialImages, materials } from '../../db/schema/courses.ts';
+import { files, type FileRow } from '../../db/schema/files.ts';
+import { workItems } from '../../db/schema/projects.ts';
+import { users } from '../../db/schema/users.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { enqueueJob } from '../../jobs/job.ts';
+import { deleteStorageEntriesJob } from './delete-storage-entries.job.ts';
+import { createFileTooLargeError, requireMaxFileBytes } from './file-limits.ts';
+import { getFileKind, type FilePurpose } from './files.rules.ts';
+
+const COURSE_FILE_COLUMNS = [courses.coverKey, materials.fileKey, materialImages.fileKey];
+
+function isReferencedBy(columns: PgColumn[]): SQL {
+  const conditions = columns.map((column) =>
+    exists(new QueryBuilder().select({ column }).from(column.table).where(eq(column, files.key))),
+  );
+  return sql`(${sql.join(conditions, sql` or `)})`;
+}
+
+/** A condition on `files`: some record refers to the row. */
+export function isFileAttached(): SQL {
+  return isReferencedBy([...COURSE_FILE_COLUMNS, workItems.fileKey, users.photoKey]);
+}
+
+async function canReuseCourseFile(
+  transaction: Transaction,
+  userId: string,
+  fileKey: string,
+): Promise<boolean> {
+  const isStaff = exists(
+    transaction
+      .select({ id: users.id })
+      .from(users)
+      .where(and(eq(users.id, userId), eq(users.role, 'staff'))),
+  );
+  const condition = and(eq(files.key, fileKey), isStaff, isReferencedBy(COURSE_FILE_COLUMNS));
+  return (await transaction.$count(files, condition)) > 0;
+}
+
+/**
+ * Call before writing a reference to `fileKey`. The uploader may attach a file, and any staff
+ * member one that a course already uses. The row lock excludes deletion until the commit.
+ */
+export async function attachFile(
+  transaction: Transaction,
+  { fileKey, userId, purpose }: { fileKey: string; userId: string; purpose: FilePurpose },
+): Promise<FileRow> {
+  const [file] = await transaction.select().from(files).where(eq(files.key, fileKey)).for('update');
+  if (
+    !file ||
+    (file.uploaderId !== userId && !(await canReuseCourseFile(transaction, userId, fileKey)))
+  ) {
+    throw new ApiError('file_not_found', `file ${fileKey} does not exist`);
+  }
+
+  const maxBytes = requireMaxFileBytes(purpose, file.mime);
+  // An image's limit is the same for every purpose and applies before re-encoding.
+  if (getFileKind(file.mime) !== 'image' && file.sizeBytes > maxBytes) {
+    throw createFileTooLargeError(maxBytes);
+  }
+  return file;
+}
+
+/** Call after removing references: deletes those of `fileKeys` that have no reference left. */
+export async function releaseFiles(
+  transaction: Transaction,
+  fileKeys: (string | null | undefined)[],
+): Promise<void> {
+  const keys = fileKeys.filter((key) => typeof key === 'string');
+  if (keys.length === 0) return;
+
+  // The lock is a separate statement, so that the delete's snapshot includes the references that
+  // the previous lock holder added or removed.
+  await transaction
+    .select({ key: files.key })
+    .from(files)
+    .where(inArray(files.key, keys))
+    .orderBy(files.key)
+    .for('update');
+  const deletedFiles = await transaction
+    .delete(files)
+    .where(and(inArray(files.key, keys), not(isFileAttached())))
+    .returning({ storageId: files.storageId });
+
+  if (deletedFiles.length === 0) return;
+  const storageIds = deletedFiles.map(({ storageId }) => storageId);
+  await enqueueJob(transaction, deleteStorageEntriesJob, { storageIds });
+}
