@@ -1,4 +1,4 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns.ts';
 import { users } from './users.ts';
 
@@ -9,6 +9,8 @@ export const authSessions = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
+    /** Null until the first refresh. */
+    lastUsedTokenHash: text(),
     expiresAt: instant().notNull(),
   },
   (table) => [index().on(table.userId)],
@@ -25,3 +27,36 @@ export const accessTokens = pgTable(
   },
   (table) => [index().on(table.sessionId)],
 );
+
+/** A replaced token stays until it expires, so that its reuse is detected. */
+export const refreshTokens = pgTable(
+  'refresh_tokens',
+  {
+    tokenHash: text().primaryKey(),
+    /** The token that was exchanged for this one. Null for a session's first token. */
+    previousTokenHash: text(),
+    sessionId: uuid()
+      .notNull()
+      .references(() => authSessions.id, { onDelete: 'cascade' }),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.sessionId), index().on(table.expiresAt)],
+);
+
+export const authorizationCodes = pgTable('authorization_codes', {
+  codeHash: text().primaryKey(),
+  userId: uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  codeChallenge: text().notNull(),
+  redirectUri: text().notNull(),
+  expiresAt: instant().notNull(),
+});
+
+/** rate-limiter-flexible requires these column names, in this order. */
+export const rateLimits = pgTable('rate_limits', {
+  key: text().primaryKey(),
+  points: integer().notNull().default(0),
+  /** Milliseconds since the Unix epoch. */
+  expire: bigint({ mode: 'number' }),
+});

@@ -1,10 +1,11 @@
 import { sql } from 'drizzle-orm';
 import { check, index, pgEnum, pgTable, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import { PROGRAMME_INTERESTS } from '../../features/users/users.rules.ts';
 import { instant } from '../columns.ts';
 import { files } from './files.ts';
 
 export const roleEnum = pgEnum('role', ['student', 'staff']);
-export const programmeInterestEnum = pgEnum('programme_interest', ['fashion', 'interior', 'both']);
+export const programmeInterestEnum = pgEnum('programme_interest', PROGRAMME_INTERESTS);
 
 export const users = pgTable(
   'users',

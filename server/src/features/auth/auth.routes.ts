@@ -1,3 +1,64 @@
-import type { Route } from '../../http/define-route.ts';
+import { defineRoute } from '../../http/define-route.ts';
+import {
+  describeJson,
+  respondWithJson,
+  respondWithNoContent,
+  type Responder,
+} from '../../http/responders.ts';
+import {
+  authResultSchema,
+  credentialsSchema,
+  refreshRequestSchema,
+  registerRequestSchema,
+  tokensSchema,
+  type AuthResult,
+} from './auth.schemas.ts';
+import { logInUser, registerStudent } from './auth.service.ts';
+import { refreshSession, revokeSession } from './sessions.service.ts';
 
-export const authRoutes: Route[] = [];
+const registrationResponder: Responder<AuthResult> = {
+  responses: { 201: describeJson('Created', authResultSchema) },
+  sendResult: (response, result) => response.status(201).json(result),
+};
+
+export const authRoutes = [
+  defineRoute({
+    operationId: 'registerStudent',
+    summary: 'Create a student account and a session',
+    method: 'post',
+    path: '/auth/register',
+    access: 'public',
+    body: registerRequestSchema,
+    responder: registrationResponder,
+    handler: (dependencies, { body, request }) => registerStudent(dependencies, body, request.ip),
+  }),
+  defineRoute({
+    operationId: 'logInUser',
+    summary: 'Create a session from an email address and password',
+    method: 'post',
+    path: '/auth/login',
+    access: 'public',
+    body: credentialsSchema,
+    responder: respondWithJson(authResultSchema),
+    handler: (dependencies, { body, request }) => logInUser(dependencies, body, request.ip),
+  }),
+  defineRoute({
+    operationId: 'refreshSession',
+    summary: 'Exchange a refresh token, which stays valid until its successor is used',
+    method: 'post',
+    path: '/auth/refresh',
+    access: 'public',
+    body: refreshRequestSchema,
+    responder: respondWithJson(tokensSchema),
+    handler: (dependencies, { body }) => refreshSession(dependencies, body.refreshToken),
+  }),
+  defineRoute({
+    operationId: 'revokeSession',
+    summary: 'Revoke the session of the access token',
+    method: 'post',
+    path: '/auth/logout',
+    access: 'user',
+    responder: respondWithNoContent(),
+    handler: ({ database }, { user }) => revokeSession(database, user.sessionId),
+  }),
+];

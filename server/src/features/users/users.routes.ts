@@ -1,3 +1,26 @@
-import type { Route } from '../../http/define-route.ts';
+import { defineRoute } from '../../http/define-route.ts';
+import { respondWithJson } from '../../http/responders.ts';
+import { updateProfileRequestSchema, userSchema } from './users.schemas.ts';
+import { getProfile, updateProfile } from './users.service.ts';
 
-export const userRoutes: Route[] = [];
+export const userRoutes = [
+  defineRoute({
+    operationId: 'getProfile',
+    summary: 'Get the signed-in user',
+    method: 'get',
+    path: '/me',
+    access: 'user',
+    responder: respondWithJson(userSchema),
+    handler: (dependencies, { user }) => getProfile(dependencies, user.id),
+  }),
+  defineRoute({
+    operationId: 'updateProfile',
+    summary: 'Change the given fields of the signed-in user',
+    method: 'patch',
+    path: '/me',
+    access: 'user',
+    body: updateProfileRequestSchema,
+    responder: respondWithJson(userSchema),
+    handler: (dependencies, { user, body }) => updateProfile(dependencies, user.id, body),
+  }),
+];

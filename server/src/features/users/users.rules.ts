@@ -61,11 +61,16 @@ export function hasPasswordDigit(password: string): boolean {
   return /\p{Nd}/u.test(normalizePassword(password));
 }
 
+export function validatePassword(password: string): ValidationErrorCode | undefined {
+  if (!password) return 'required';
+  return countPasswordCharacters(password) > PASSWORD_MAX_LENGTH ? 'too_big' : undefined;
+}
+
 /** `invalid` means that the password has no digit. */
 export function validateNewPassword(password: string): ValidationErrorCode | undefined {
-  if (!password) return 'required';
+  const errorCode = validatePassword(password);
+  if (errorCode) return errorCode;
   if (!hasPasswordMinLength(password)) return 'too_small';
-  if (countPasswordCharacters(password) > PASSWORD_MAX_LENGTH) return 'too_big';
   return hasPasswordDigit(password) ? undefined : 'invalid';
 }
 

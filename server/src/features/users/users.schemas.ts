@@ -14,9 +14,13 @@ import {
   validateEmail,
   validateFullName,
   validateNewPassword,
+  validatePassword,
   validatePhone,
   type ValidationErrorCode,
 } from './users.rules.ts';
+
+/** Unicode normalisation takes quadratic time on a long run of combining marks. */
+const MAX_INPUT_LENGTH = 1024;
 
 /** A string that `validateText` accepts. `description` also completes the error message. */
 function createRuleSchema(
@@ -26,10 +30,10 @@ function createRuleSchema(
   return z
     .string()
     .superRefine((text, context) => {
-      const fieldErrorCode = validateText(text);
+      const fieldErrorCode = text.length > MAX_INPUT_LENGTH ? 'too_big' : validateText(text);
       if (!fieldErrorCode) return;
       const message = `expected ${description}`;
-      context.addIssue({ code: 'custom', message, params: { fieldErrorCode } });
+      context.addIssue({ code: 'custom', message, params: { fieldErrorCode }, continue: false });
     })
     .meta({ description });
 }
@@ -43,6 +47,11 @@ export const emailSchema = createRuleSchema(
   validateEmail,
   `an email address of at most ${EMAIL_MAX_LENGTH} characters`,
 ).overwrite(normalizeEmail);
+
+export const passwordSchema = createRuleSchema(
+  validatePassword,
+  `1 to ${PASSWORD_MAX_LENGTH} characters`,
+);
 
 export const newPasswordSchema = createRuleSchema(
   validateNewPassword,

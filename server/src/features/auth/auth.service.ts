@@ -1,0 +1,83 @@
+import { eq } from 'drizzle-orm';
+import { users } from '../../db/schema/users.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { userSelection } from '../users/users.columns.ts';
+import type { User } from '../users/users.schemas.ts';
+import { createUser } from '../users/users.service.ts';
+import type { AuthResult, Credentials, RegisterRequest } from './auth.schemas.ts';
+import { hashPassword, verifyPassword } from './passwords.ts';
+import { createRateLimiter, type RateLimit } from './rate-limiter.ts';
+import { createSession } from './sessions.service.ts';
+
+const ACCOUNT_FAILURE_LIMIT: RateLimit = {
+  name: 'login_failures_per_account',
+  maxAttemptCount: 10,
+  windowSeconds: 15 * 60,
+};
+
+// A whole campus can share one IP address, so the limits per address are far higher.
+const ADDRESS_FAILURE_LIMIT: RateLimit = {
+  name: 'login_failures_per_address',
+  maxAttemptCount: 1000,
+  windowSeconds: 15 * 60,
+};
+
+const ADDRESS_REGISTRATION_LIMIT: RateLimit = {
+  name: 'registrations_per_address',
+  maxAttemptCount: 1000,
+  windowSeconds: 15 * 60,
+};
+
+export async function registerStudent(
+  { database, clock }: Dependencies,
+  { password, ...profile }: RegisterRequest,
+  ipAddress = '',
+): Promise<AuthResult> {
+  await createRateLimiter(database, ADDRESS_REGISTRATION_LIMIT, ipAddress).recordAttempt();
+  const passwordHash = await hashPassword(password);
+  return database.transaction(async (transaction) => {
+    const user = await createUser(transaction, { ...profile, passwordHash, role: 'student' });
+    return { ...(await createSession(transaction, user.id, clock.now())), user };
+  });
+}
+
+/** An unknown email gets the same errors and rate limit as a wrong password. */
+export async function verifyCredentials(
+  { database }: Dependencies,
+  { email, password }: Credentials,
+  ipAddress = '',
+): Promise<User> {
+  const accountLimiter = createRateLimiter(database, ACCOUNT_FAILURE_LIMIT, email);
+  const addressLimiter = createRateLimiter(database, ADDRESS_FAILURE_LIMIT, ipAddress);
+  const limiters = [accountLimiter, addressLimiter];
+  await Promise.all(limiters.map((limiter) => limiter.assertBelowLimit()));
+
+  const [account] = await database
+    .select({ user: userSelection, passwordHash: users.passwordHash })
+    .from(users)
+    .where(eq(users.email, email));
+  const isPasswordCorrect = await verifyPassword(account?.passwordHash, password);
+  if (!account || !isPasswordCorrect) {
+    await Promise.all(limiters.map((limiter) => limiter.recordAttempt()));
+    throw new ApiError('invalid_credentials', 'email or password is incorrect');
+  }
+
+  // Concurrent attempts all pass the first check, and may have reached a limit since.
+  await Promise.all(limiters.map((limiter) => limiter.assertBelowLimit()));
+  await accountLimiter.resetAttempts();
+  return account.user;
+}
+
+export async function logInUser(
+  dependencies: Dependencies,
+  credentials: Credentials,
+  ipAddress: string | undefined,
+): Promise<AuthResult> {
+  const { database, clock } = dependencies;
+  const user = await verifyCredentials(dependencies, credentials, ipAddress);
+  const tokens = await database.transaction((transaction) =>
+    createSession(transaction, user.id, clock.now()),
+  );
+  return { ...tokens, user };
+}

@@ -1,0 +1,57 @@
+import { eq } from 'drizzle-orm';
+import type { QueryExecutor } from '../../db/database.ts';
+import { getOnlyRow } from '../../db/rows.ts';
+import { users } from '../../db/schema/users.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { ApiError, requireRecord } from '../../http/api-error.ts';
+import { normalizeSearchText } from '../search/search.rules.ts';
+import { userSelection } from './users.columns.ts';
+import type { UpdateProfileRequest, User } from './users.schemas.ts';
+
+export function buildUserSearchText(user: Pick<User, 'fullName' | 'email'>): string {
+  return normalizeSearchText(`${user.fullName} ${user.email}`);
+}
+
+export async function createUser(
+  executor: QueryExecutor,
+  values: Omit<typeof users.$inferInsert, 'searchText'>,
+): Promise<User> {
+  const [user] = await executor
+    .insert(users)
+    .values({ ...values, searchText: buildUserSearchText(values) })
+    .onConflictDoNothing({ target: users.email })
+    .returning(userSelection);
+  if (!user) {
+    throw new ApiError('email_taken', 'a user with this email already exists', {
+      fieldErrors: { email: 'email_taken' },
+    });
+  }
+  return user;
+}
+
+export async function getProfile({ database }: Dependencies, userId: string): Promise<User> {
+  const [user] = await database.select(userSelection).from(users).where(eq(users.id, userId));
+  return requireRecord(user, 'user', userId);
+}
+
+export function updateProfile(
+  { database }: Dependencies,
+  userId: string,
+  changes: UpdateProfileRequest,
+): Promise<User> {
+  return database.transaction(async (transaction) => {
+    const [row] = await transaction
+      .select(userSelection)
+      .from(users)
+      .where(eq(users.id, userId))
+      .for('no key update');
+    const user = requireRecord(row, 'user', userId);
+
+    const updatedRows = await transaction
+      .update(users)
+      .set({ ...changes, searchText: buildUserSearchText({ ...user, ...changes }) })
+      .where(eq(users.id, userId))
+      .returning(userSelection);
+    return getOnlyRow(updatedRows);
+  });
+}
