@@ -4,6 +4,7 @@ import { createDatabase, type Database } from './db/database.ts';
 import { createLogger } from './logger.ts';
 import { createSmtpMailer, type Mailer } from './mail/mailer.ts';
 import { createDiskFileStorage, type FileStorage } from './media/file-storage.ts';
+import { createMediaProcessor, type MediaProcessor } from './media/media-processor.ts';
 
 export interface Clock {
   now(): Date;
@@ -16,6 +17,7 @@ export interface Dependencies {
   database: Database;
   mailer: Mailer;
   fileStorage: FileStorage;
+  mediaProcessor: MediaProcessor;
 }
 
 export function createDependencies(config: Config): Dependencies {
@@ -27,9 +29,10 @@ export function createDependencies(config: Config): Dependencies {
     database: createDatabase(config.DATABASE_URL, { logger, poolSize: config.DATABASE_POOL_SIZE }),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     fileStorage: createDiskFileStorage(config.MEDIA_DIRECTORY),
+    mediaProcessor: createMediaProcessor(),
   };
 }
 
-export async function closeDependencies({ database }: Dependencies): Promise<void> {
-  await database.$client.end();
+export async function closeDependencies({ database, mediaProcessor }: Dependencies): Promise<void> {
+  await Promise.all([database.$client.end(), mediaProcessor.close()]);
 }

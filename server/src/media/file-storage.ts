@@ -1,19 +1,24 @@
 import { mkdirSync } from 'node:fs';
-import { mkdir, open, readdir, rm, stat } from 'node:fs/promises';
+import { mkdir, open, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
+import { hasErrorCode } from './system-errors.ts';
 
 /** `upload` is the file as received, and exists only until processing has written the others. */
 export type StoragePaths = Record<'upload' | 'original' | 'thumbnail' | 'text', string>;
 
-/** An entry is one directory that holds a file's variants, named by a random `storageId`. */
+/**
+ * An entry is one directory that holds a file's variants, named by a random `storageId`. It is
+ * pending from its creation until it is committed. Clean-up considers only pending entries, so a
+ * server that starts on an empty or outdated database deletes no stored file.
+ */
 export interface FileStorage {
   getPaths(storageId: string): StoragePaths;
   createEntry(storageId: string): Promise<void>;
   /** Removes `upload` and flushes the variants, so that they survive a power loss. */
-  finalizeEntry(storageId: string): Promise<void>;
+  flushEntry(storageId: string): Promise<void>;
+  commitEntry(storageId: string): Promise<void>;
   deleteEntry(storageId: string): Promise<void>;
-  listStorageIds(): Promise<string[]>;
-  getLastWriteTime(storageId: string): Promise<Date>;
+  listPendingIds(createdBefore: Date): Promise<string[]>;
 }
 
 async function flushToDisk(path: string): Promise<void> {
@@ -21,37 +26,53 @@ async function flushToDisk(path: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
-export function createDiskFileStorage(mediaDirectory: string): FileStorage {
-  const rootDirectory = resolve(mediaDirectory, 'files');
-  mkdirSync(rootDirectory, { recursive: true });
-
-  const getPaths = (storageId: string): StoragePaths => ({
-    upload: join(rootDirectory, storageId, 'upload'),
-    original: join(rootDirectory, storageId, 'original'),
-    thumbnail: join(rootDirectory, storageId, 'thumbnail'),
-    text: join(rootDirectory, storageId, 'text'),
-  });
-
-  async function listEntryPaths(storageId: string): Promise<string[]> {
-    const directory = join(rootDirectory, storageId);
-    const fileNames = await readdir(directory);
-    return [directory, ...fileNames.map((fileName) => join(directory, fileName))];
+async function isModifiedBefore(path: string, time: Date): Promise<boolean> {
+  try {
+    return (await stat(path)).mtime < time;
+  } catch (error) {
+    if (hasErrorCode(error, 'ENOENT')) return false;
+    throw error;
   }
+}
+
+export function createDiskFileStorage(mediaDirectory: string): FileStorage {
+  const entriesDirectory = resolve(mediaDirectory, 'files');
+  const markersDirectory = resolve(mediaDirectory, 'pending');
+  mkdirSync(entriesDirectory, { recursive: true });
+  mkdirSync(markersDirectory, { recursive: true });
+
+  const getEntryPath = (storageId: string): string => join(entriesDirectory, storageId);
+  const getMarkerPath = (storageId: string): string => join(markersDirectory, storageId);
+  const getPaths = (storageId: string): StoragePaths => ({
+    upload: join(getEntryPath(storageId), 'upload'),
+    original: join(getEntryPath(storageId), 'original'),
+    thumbnail: join(getEntryPath(storageId), 'thumbnail'),
+    text: join(getEntryPath(storageId), 'text'),
+  });
 
   return {
     getPaths,
-    createEntry: (storageId) => mkdir(join(rootDirectory, storageId)),
-    async finalizeEntry(storageId) {
-      await rm(getPaths(storageId).upload, { force: true });
-      await Promise.all([rootDirectory, ...(await listEntryPaths(storageId))].map(flushToDisk));
+    async createEntry(storageId) {
+      await writeFile(getMarkerPath(storageId), '');
+      await mkdir(getEntryPath(storageId));
     },
-    deleteEntry: (storageId) =>
-      rm(join(rootDirectory, storageId), { recursive: true, force: true, maxRetries: 3 }),
-    listStorageIds: () => readdir(rootDirectory),
-    async getLastWriteTime(storageId) {
-      const paths = await listEntryPaths(storageId);
-      const stats = await Promise.all(paths.map((path) => stat(path)));
-      return new Date(Math.max(...stats.map(({ mtimeMs }) => mtimeMs)));
+    async flushEntry(storageId) {
+      await rm(getPaths(storageId).upload, { force: true });
+      const entryPath = getEntryPath(storageId);
+      const variantPaths = (await readdir(entryPath)).map((name) => join(entryPath, name));
+      await Promise.all([...variantPaths, entryPath, entriesDirectory].map(flushToDisk));
+    },
+    commitEntry: (storageId) => rm(getMarkerPath(storageId), { force: true }),
+    async deleteEntry(storageId) {
+      await rm(getEntryPath(storageId), { recursive: true, force: true, maxRetries: 3 });
+      await rm(getMarkerPath(storageId), { force: true });
+    },
+    async listPendingIds(createdBefore) {
+      const storageIds: string[] = [];
+      for (const id of await readdir(markersDirectory)) {
+        if (await isModifiedBefore(getMarkerPath(id), createdBefore)) storageIds.push(id);
+      }
+      return storageIds;
     },
   };
 }

@@ -17,5 +17,6 @@ export async function createTestFile(server, { content = '0123456789', ...values
   const paths = server.fileStorage.getPaths(file.storageId);
   await server.fileStorage.createEntry(file.storageId);
   await Promise.all([writeFile(paths.original, content), writeFile(paths.thumbnail, content)]);
+  await server.fileStorage.commitEntry(file.storageId);
   return file;
 }

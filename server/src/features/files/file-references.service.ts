@@ -5,11 +5,16 @@ import { courses, materialImages, materials } from '../../db/schema/courses.ts';
 import { files, type FileRow } from '../../db/schema/files.ts';
 import { workItems } from '../../db/schema/projects.ts';
 import { users } from '../../db/schema/users.ts';
+import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import { deleteStorageEntriesJob } from './delete-storage-entries.job.ts';
-import { createFileTooLargeError, requireMaxFileBytes } from './file-limits.ts';
-import { getFileKind, type FilePurpose } from './files.rules.ts';
+import {
+  createFileNotFoundError,
+  createFileTooLargeError,
+  createFileTypeError,
+} from './file-errors.ts';
+import { getFileKind, getMaxFileBytes, type FilePurpose } from './files.rules.ts';
 
 const COURSE_FILE_COLUMNS = [courses.coverKey, materials.fileKey, materialImages.fileKey];
 
@@ -23,6 +28,11 @@ function isReferencedBy(columns: PgColumn[]): SQL {
 /** A condition on `files`: some record refers to the row. */
 export function isFileAttached(): SQL {
   return isReferencedBy([...COURSE_FILE_COLUMNS, workItems.fileKey, users.photoKey]);
+}
+
+async function lockFile(transaction: Transaction, fileKey: string): Promise<FileRow | undefined> {
+  const [file] = await transaction.select().from(files).where(eq(files.key, fileKey)).for('update');
+  return file;
 }
 
 async function canReuseCourseFile(
@@ -48,15 +58,16 @@ export async function attachFile(
   transaction: Transaction,
   { fileKey, userId, purpose }: { fileKey: string; userId: string; purpose: FilePurpose },
 ): Promise<FileRow> {
-  const [file] = await transaction.select().from(files).where(eq(files.key, fileKey)).for('update');
+  const file = await lockFile(transaction, fileKey);
   if (
     !file ||
     (file.uploaderId !== userId && !(await canReuseCourseFile(transaction, userId, fileKey)))
   ) {
-    throw new ApiError('file_not_found', `file ${fileKey} does not exist`);
+    throw createFileNotFoundError(fileKey);
   }
 
-  const maxBytes = requireMaxFileBytes(purpose, file.mime);
+  const maxBytes = getMaxFileBytes(purpose, file.mime);
+  if (!maxBytes) throw createFileTypeError(purpose, file.mime);
   // An image's limit is the same for every purpose and applies before re-encoding.
   if (getFileKind(file.mime) !== 'image' && file.sizeBytes > maxBytes) {
     throw createFileTooLargeError(maxBytes);
@@ -88,4 +99,19 @@ export async function releaseFiles(
   if (deletedFiles.length === 0) return;
   const storageIds = deletedFiles.map(({ storageId }) => storageId);
   await enqueueJob(transaction, deleteStorageEntriesJob, { storageIds });
+}
+
+export function deleteUnattachedFile(
+  { database }: Dependencies,
+  userId: string,
+  fileKey: string,
+): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const file = await lockFile(transaction, fileKey);
+    if (file?.uploaderId !== userId) throw createFileNotFoundError(fileKey);
+    if ((await transaction.$count(files, and(eq(files.key, fileKey), isFileAttached()))) > 0) {
+      throw new ApiError('file_in_use', `a record refers to file ${fileKey}`);
+    }
+    await releaseFiles(transaction, [fileKey]);
+  });
 }

@@ -1,0 +1,21 @@
+import { ApiError } from '../../http/api-error.ts';
+import { BYTES_PER_MEGABYTE, getAcceptedMimeTypes, type FilePurpose } from './files.rules.ts';
+
+export function createFileNotFoundError(fileKey: string): ApiError {
+  return new ApiError('file_not_found', `file ${fileKey} does not exist`);
+}
+
+export function createFileTypeError(purpose: FilePurpose, mime: string): ApiError {
+  const acceptedTypes = getAcceptedMimeTypes(purpose).join(', ');
+  return new ApiError(
+    'file_type_unsupported',
+    `file type is ${mime}, purpose ${purpose} accepts ${acceptedTypes}`,
+  );
+}
+
+export function createFileTooLargeError(maxBytes: number): ApiError {
+  return new ApiError(
+    'file_too_large',
+    `file exceeds the limit of ${maxBytes / BYTES_PER_MEGABYTE} MB`,
+  );
+}

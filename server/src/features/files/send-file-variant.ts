@@ -1,0 +1,37 @@
+import type { Response } from 'express';
+import type { Dependencies } from '../../dependencies.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { hasErrorCode } from '../../media/system-errors.ts';
+import type { ReadableFile } from './file-access.service.ts';
+import type { FileVariant } from './files.rules.ts';
+
+export async function sendFileVariant(
+  { fileStorage }: Dependencies,
+  response: Response,
+  file: ReadableFile,
+  variant: FileVariant,
+): Promise<void> {
+  const contentTypes = { original: file.mime, thumbnail: 'image/webp', text: 'application/json' };
+  // A compressed body has no stable byte offsets, so a variant is either ranged or compressible.
+  const acceptRanges = variant !== 'text';
+  const headers = {
+    'Content-Type': contentTypes[variant],
+    ETag: `"${file.md5}-${variant}"`,
+    // The bytes never change but access can end, so a cache has to revalidate.
+    'Cache-Control': acceptRanges ? 'private, no-cache, no-transform' : 'private, no-cache',
+    // Access depends on a bearer token, which another site's <img> cannot send.
+    'Cross-Origin-Resource-Policy': 'cross-origin',
+  };
+
+  const path = fileStorage.getPaths(file.storageId)[variant];
+  const error = await new Promise<(Error & { status?: number }) | undefined>((resolve) =>
+    response.sendFile(path, { headers, acceptRanges, dotfiles: 'allow' }, resolve),
+  );
+
+  if (!error || hasErrorCode(error, 'ECONNABORTED', 'EPIPE')) return;
+  if (hasErrorCode(error, 'ENOENT')) {
+    throw new ApiError('file_not_found', `file ${file.key} has no variant ${variant}`);
+  }
+  if (error.status !== 412 && error.status !== 416) throw error;
+  response.status(error.status).end();
+}

@@ -1,0 +1,126 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq } from 'drizzle-orm';
+import { isConnectionError } from '../../db/connection-errors.ts';
+import { files, type FileRow } from '../../db/schema/files.ts';
+import { users } from '../../db/schema/users.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { ApiError } from '../../http/api-error.ts';
+import type { AuthenticatedUser } from '../../http/authenticate.ts';
+import type { CreateResult } from '../../http/responders.ts';
+import type { ProcessedMedia } from '../../media/media-task.ts';
+import { convertDiskFullError } from '../../media/system-errors.ts';
+import { isStaffPurpose, type FileKind, type FilePurpose } from './files.rules.ts';
+import type { StoredFile } from './files.schemas.ts';
+
+interface Upload {
+  purpose: FilePurpose;
+  fileKey?: string;
+  idempotencyKey?: string;
+  /** Writes the bytes to `path`. It is not called for a repeat of a stored upload. */
+  receiveContent(path: string): Promise<FileKind>;
+}
+
+function serializeFile(file: FileRow): StoredFile {
+  const { key, sizeBytes, mime, md5, width, height, pageCount, durationSeconds, thumbhash } = file;
+  return {
+    fileKey: key,
+    sizeBytes,
+    mime,
+    md5,
+    width,
+    height,
+    pageCount,
+    durationSeconds,
+    thumbhash,
+  };
+}
+
+async function findRepeatedUpload(
+  { database }: Dependencies,
+  uploaderId: string,
+  { fileKey, idempotencyKey }: Upload,
+): Promise<FileRow | undefined> {
+  if (fileKey) {
+    const file = await database.query.files.findFirst({ where: eq(files.key, fileKey) });
+    if (!file || file.uploaderId === uploaderId) return file;
+    throw new ApiError('id_taken', `fileKey ${fileKey} belongs to another user's file`);
+  }
+  if (!idempotencyKey) return undefined;
+  return database.query.files.findFirst({
+    where: and(eq(files.uploaderId, uploaderId), eq(files.idempotencyKey, idempotencyKey)),
+  });
+}
+
+async function writeStorageEntry(
+  { fileStorage, mediaProcessor }: Dependencies,
+  storageId: string,
+  { purpose, receiveContent }: Upload,
+): Promise<ProcessedMedia> {
+  await fileStorage.createEntry(storageId);
+  const paths = fileStorage.getPaths(storageId);
+  const kind = await receiveContent(paths.upload);
+  const media = await mediaProcessor.processMedia({ kind, purpose, paths });
+  await fileStorage.flushEntry(storageId);
+  return media;
+}
+
+function insertFile(
+  { database }: Dependencies,
+  values: typeof files.$inferInsert & { uploaderId: string },
+): Promise<FileRow | undefined> {
+  return database.transaction(async (transaction) => {
+    const [uploader] = await transaction
+      .select({ id: users.id })
+      .from(users)
+      .where(eq(users.id, values.uploaderId))
+      .for('key share');
+    if (!uploader) throw new ApiError('unauthenticated', 'account was deleted during the upload');
+    const [file] = await transaction.insert(files).values(values).onConflictDoNothing().returning();
+    return file;
+  });
+}
+
+/** Returns undefined when another upload has taken `fileKey` or `idempotencyKey`. */
+async function storeFile(
+  dependencies: Dependencies,
+  uploaderId: string,
+  upload: Upload,
+): Promise<FileRow | undefined> {
+  const { fileStorage, clock } = dependencies;
+  const storageId = randomUUID();
+  let file: FileRow | undefined;
+  try {
+    file = await insertFile(dependencies, {
+      ...(await writeStorageEntry(dependencies, storageId, upload)),
+      key: upload.fileKey,
+      idempotencyKey: upload.idempotencyKey,
+      purpose: upload.purpose,
+      storageId,
+      uploaderId,
+      createdAt: clock.now(),
+    });
+  } catch (error) {
+    // After a lost connection the row may be committed, so the clean-up job decides.
+    if (!isConnectionError(error)) await fileStorage.deleteEntry(storageId);
+    throw convertDiskFullError(error);
+  }
+  await (file ? fileStorage.commitEntry(storageId) : fileStorage.deleteEntry(storageId));
+  return file;
+}
+
+export async function uploadFile(
+  dependencies: Dependencies,
+  user: AuthenticatedUser,
+  upload: Upload,
+): Promise<CreateResult<StoredFile>> {
+  if (isStaffPurpose(upload.purpose) && user.role !== 'staff') {
+    throw new ApiError('forbidden', `purpose ${upload.purpose} requires role staff`);
+  }
+  const earlierFile = await findRepeatedUpload(dependencies, user.id, upload);
+  if (earlierFile) return { record: serializeFile(earlierFile), isCreated: false };
+
+  const createdFile = await storeFile(dependencies, user.id, upload);
+  const file = createdFile ?? (await findRepeatedUpload(dependencies, user.id, upload));
+  if (!file) throw new ApiError('id_taken', 'Idempotency-Key was used with another fileKey');
+  return { record: serializeFile(file), isCreated: file === createdFile };
+}
