@@ -1,11 +1,11 @@
 import { and, eq, exists, inArray, or, sql } from 'drizzle-orm';
-import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { definePreparedQuery } from '../../db/database.ts';
 import { courses, materialImages, materials, modules } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import { files, type FileRow } from '../../db/schema/files.ts';
 import { portfolioItems, portfolios, workItems } from '../../db/schema/projects.ts';
 import { users } from '../../db/schema/users.ts';
+import { subquery } from '../../db/subquery.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
@@ -14,7 +14,6 @@ import { isFileAttached } from './file-references.service.ts';
 
 export type ReadableFile = Pick<FileRow, 'key' | 'storageId' | 'mime' | 'md5'>;
 
-const subquery = new QueryBuilder();
 const userId = sql.placeholder('userId');
 const isStaff = sql`${sql.placeholder('isStaff')}::boolean`;
 

@@ -1,10 +1,11 @@
 import { and, eq, exists, inArray, not, sql, type SQL } from 'drizzle-orm';
-import { QueryBuilder, type PgColumn } from 'drizzle-orm/pg-core';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Transaction } from '../../db/database.ts';
 import { courses, materialImages, materials } from '../../db/schema/courses.ts';
 import { files, type FileRow } from '../../db/schema/files.ts';
 import { workItems } from '../../db/schema/projects.ts';
 import { users } from '../../db/schema/users.ts';
+import { subquery } from '../../db/subquery.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { enqueueJob } from '../../jobs/job.ts';
@@ -20,7 +21,7 @@ const COURSE_FILE_COLUMNS = [courses.coverKey, materials.fileKey, materialImages
 
 function isReferencedBy(columns: PgColumn[]): SQL {
   const conditions = columns.map((column) =>
-    exists(new QueryBuilder().select({ column }).from(column.table).where(eq(column, files.key))),
+    exists(subquery.select({ column }).from(column.table).where(eq(column, files.key))),
   );
   return sql`(${sql.join(conditions, sql` or `)})`;
 }
