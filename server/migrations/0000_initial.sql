@@ -54,6 +54,7 @@ CREATE TABLE "courses" (
 	"intake_date" date NOT NULL,
 	"seat_limit" integer NOT NULL,
 	"seats_taken" integer DEFAULT 0 NOT NULL,
+	"seats_left" integer GENERATED ALWAYS AS (seat_limit - seats_taken) STORED NOT NULL,
 	"published" boolean DEFAULT false NOT NULL,
 	"created_by" uuid,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
@@ -122,6 +123,8 @@ CREATE TABLE "enrollments" (
 	"applied_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"decided_at" timestamp (3) with time zone,
 	"progress_pct" integer DEFAULT 0 NOT NULL,
+	"reapplication_id" uuid,
+	CONSTRAINT "enrollments_reapplication_id_unique" UNIQUE("reapplication_id"),
 	CONSTRAINT "enrollments_studentId_courseId_unique" UNIQUE("student_id","course_id"),
 	CONSTRAINT "enrollments_progress_range" CHECK ("enrollments"."progress_pct" between 0 and 100),
 	CONSTRAINT "enrollments_status_matches_progress" CHECK (case "enrollments"."status"
@@ -282,6 +285,7 @@ CREATE INDEX "access_tokens_session_id_index" ON "access_tokens" USING btree ("s
 CREATE INDEX "auth_sessions_user_id_index" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_expires_at_index" ON "refresh_tokens" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "courses_search_text_id_index" ON "courses" USING btree ("search_text","id");--> statement-breakpoint
 CREATE INDEX "courses_cover_key_index" ON "courses" USING btree ("cover_key");--> statement-breakpoint
 CREATE INDEX "material_images_file_key_index" ON "material_images" USING btree ("file_key");--> statement-breakpoint
 CREATE INDEX "materials_module_id_order_index" ON "materials" USING btree ("module_id","order");--> statement-breakpoint
@@ -293,6 +297,7 @@ CREATE INDEX "academic_records_enrollment_id_index" ON "academic_records" USING 
 CREATE INDEX "academic_records_recorded_by_index" ON "academic_records" USING btree ("recorded_by");--> statement-breakpoint
 CREATE INDEX "enrollments_course_id_status_index" ON "enrollments" USING btree ("course_id","status");--> statement-breakpoint
 CREATE INDEX "enrollments_status_applied_at_id_index" ON "enrollments" USING btree ("status","applied_at","id");--> statement-breakpoint
+CREATE INDEX "enrollments_applied_at_id_index" ON "enrollments" USING btree ("applied_at","id");--> statement-breakpoint
 CREATE INDEX "milestone_progress_milestone_id_index" ON "milestone_progress" USING btree ("milestone_id");--> statement-breakpoint
 CREATE INDEX "module_progress_module_id_index" ON "module_progress" USING btree ("module_id");--> statement-breakpoint
 CREATE INDEX "files_created_at_index" ON "files" USING btree ("created_at");--> statement-breakpoint

@@ -11,13 +11,15 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { DISCIPLINES, LEVELS } from '../../features/courses/courses.rules.ts';
+import { MATERIAL_TYPES } from '../../features/materials/materials.rules.ts';
 import { instant } from '../columns.ts';
 import { files } from './files.ts';
 import { users } from './users.ts';
 
-export const disciplineEnum = pgEnum('discipline', ['fashion', 'interior']);
-export const levelEnum = pgEnum('level', ['foundation', 'diploma', 'advanced']);
-export const materialTypeEnum = pgEnum('material_type', ['pdf', 'video', 'link', 'text']);
+export const disciplineEnum = pgEnum('discipline', DISCIPLINES);
+export const levelEnum = pgEnum('level', LEVELS);
+export const materialTypeEnum = pgEnum('material_type', MATERIAL_TYPES);
 
 export const courses = pgTable(
   'courses',
@@ -34,11 +36,15 @@ export const courses = pgTable(
     intakeDate: date().notNull(),
     seatLimit: integer().notNull(),
     seatsTaken: integer().notNull().default(0),
+    seatsLeft: integer()
+      .notNull()
+      .generatedAlwaysAs(sql`seat_limit - seats_taken`),
     published: boolean().notNull().default(false),
     createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
     createdAt: instant().notNull().defaultNow(),
   },
   (table) => [
+    index().on(table.searchText, table.id),
     index().on(table.coverKey),
     check('courses_title_length', sql`char_length(${table.title}) between 3 and 120`),
     check('courses_duration_range', sql`${table.durationWeeks} between 1 and 156`),

@@ -10,18 +10,14 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { ENROLLMENT_STATUSES } from '../../features/enrollments/enrollments.rules.ts';
+import { GRADES } from '../../features/grades/grades.rules.ts';
 import { instant } from '../columns.ts';
 import { courses, milestones, modules } from './courses.ts';
 import { users } from './users.ts';
 
-export const enrollmentStatusEnum = pgEnum('enrollment_status', [
-  'applied',
-  'active',
-  'rejected',
-  'withdrawn',
-  'completed',
-]);
-export const gradeEnum = pgEnum('grade', ['A', 'B', 'C', 'D', 'E', 'F', 'Pass', 'Fail']);
+export const enrollmentStatusEnum = pgEnum('enrollment_status', ENROLLMENT_STATUSES);
+export const gradeEnum = pgEnum('grade', GRADES);
 
 export const enrollments = pgTable(
   'enrollments',
@@ -36,11 +32,14 @@ export const enrollments = pgTable(
     appliedAt: instant().notNull().defaultNow(),
     decidedAt: instant(),
     progressPct: integer().notNull().default(0),
+    /** Applying again reuses the row, so the id of that request is kept to recognise a repeat. */
+    reapplicationId: uuid().unique('enrollments_reapplication_id_unique'),
   },
   (table) => [
     unique().on(table.studentId, table.courseId),
     index().on(table.courseId, table.status),
     index().on(table.status, table.appliedAt, table.id),
+    index().on(table.appliedAt, table.id),
     check('enrollments_progress_range', sql`${table.progressPct} between 0 and 100`),
     check(
       'enrollments_status_matches_progress',

@@ -2,10 +2,17 @@ import { relations } from 'drizzle-orm';
 import { courses, materialImages, materials, milestones, modules } from './courses.ts';
 import { academicRecords, enrollments, milestoneProgress, moduleProgress } from './enrollments.ts';
 import { files } from './files.ts';
+import { materialPositions } from './study.ts';
 import { users } from './users.ts';
 
 export const userRelations = relations(users, ({ many }) => ({
   enrollments: many(enrollments),
+  materialPositions: many(materialPositions),
+}));
+
+export const materialPositionRelations = relations(materialPositions, ({ one }) => ({
+  user: one(users, { fields: [materialPositions.userId], references: [users.id] }),
+  material: one(materials, { fields: [materialPositions.materialId], references: [materials.id] }),
 }));
 
 export const courseRelations = relations(courses, ({ one, many }) => ({

@@ -1,3 +1,47 @@
-import type { Route } from '../../http/define-route.ts';
+import { idParamsSchema } from '../../http/common.schemas.ts';
+import { defineRoute } from '../../http/define-route.ts';
+import { respondWithCreated, respondWithJson } from '../../http/responders.ts';
+import { listEnrollments } from './enrollment-list.service.ts';
+import {
+  createEnrollmentSchema,
+  enrollmentPageSchema,
+  enrollmentQuerySchema,
+  enrollmentSchema,
+  updateEnrollmentSchema,
+} from './enrollments.schemas.ts';
+import { applyToCourse, updateEnrollment } from './enrollments.service.ts';
 
-export const enrollmentRoutes: Route[] = [];
+export const enrollmentRoutes = [
+  defineRoute({
+    operationId: 'listEnrollments',
+    summary: 'List enrollments with their student and course, oldest application first',
+    method: 'get',
+    path: '/enrollments',
+    access: 'staff',
+    query: enrollmentQuerySchema,
+    responder: respondWithJson(enrollmentPageSchema),
+    handler: (dependencies, { query }) => listEnrollments(dependencies, query),
+  }),
+  defineRoute({
+    operationId: 'createEnrollment',
+    summary: 'Apply to a course; a rejected or withdrawn enrollment is reopened and keeps its id',
+    method: 'post',
+    path: '/enrollments',
+    access: 'student',
+    body: createEnrollmentSchema,
+    responder: respondWithCreated(enrollmentSchema),
+    handler: (dependencies, { user, body }) => applyToCourse(dependencies, user.id, body),
+  }),
+  defineRoute({
+    operationId: 'updateEnrollment',
+    summary: 'Approve or reject an application as staff, or withdraw an enrollment',
+    method: 'patch',
+    path: '/enrollments/:id',
+    access: 'user',
+    params: idParamsSchema,
+    body: updateEnrollmentSchema,
+    responder: respondWithJson(enrollmentSchema),
+    handler: (dependencies, { user, params, body }) =>
+      updateEnrollment(dependencies, user, params.id, body.action),
+  }),
+];

@@ -1,3 +1,44 @@
-import type { Route } from '../../http/define-route.ts';
+import { idParamsSchema } from '../../http/common.schemas.ts';
+import { defineRoute } from '../../http/define-route.ts';
+import {
+  respondWithCreated,
+  respondWithJson,
+  respondWithNoContent,
+} from '../../http/responders.ts';
+import { createModuleSchema, moduleSchema, updateModuleSchema } from './modules.schemas.ts';
+import { createModule, deleteModule, updateModule } from './modules.service.ts';
 
-export const moduleRoutes: Route[] = [];
+export const moduleRoutes = [
+  defineRoute({
+    operationId: 'createModule',
+    summary: "Append a module to a course and recalculate its students' progress",
+    method: 'post',
+    path: '/courses/:id/modules',
+    access: 'staff',
+    params: idParamsSchema,
+    body: createModuleSchema,
+    responder: respondWithCreated(moduleSchema),
+    handler: (dependencies, { params, body }) => createModule(dependencies, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'updateModule',
+    summary: 'Change a module',
+    method: 'patch',
+    path: '/modules/:id',
+    access: 'staff',
+    params: idParamsSchema,
+    body: updateModuleSchema,
+    responder: respondWithJson(moduleSchema),
+    handler: (dependencies, { params, body }) => updateModule(dependencies, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'deleteModule',
+    summary: "Delete a module with its materials and recalculate its students' progress",
+    method: 'delete',
+    path: '/modules/:id',
+    access: 'staff',
+    params: idParamsSchema,
+    responder: respondWithNoContent(),
+    handler: (dependencies, { params }) => deleteModule(dependencies, params.id),
+  }),
+];

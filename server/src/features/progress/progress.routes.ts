@@ -1,3 +1,29 @@
-import type { Route } from '../../http/define-route.ts';
+import { idParamsSchema } from '../../http/common.schemas.ts';
+import { defineRoute } from '../../http/define-route.ts';
+import { respondWithJson } from '../../http/responders.ts';
+import { enrollmentSchema } from '../enrollments/enrollments.schemas.ts';
+import { completeModule, undoModuleCompletion } from './progress.service.ts';
 
-export const progressRoutes: Route[] = [];
+export const progressRoutes = [
+  defineRoute({
+    operationId: 'completeModule',
+    summary: 'Mark a module complete',
+    method: 'post',
+    path: '/modules/:id/complete',
+    access: 'student',
+    params: idParamsSchema,
+    responder: respondWithJson(enrollmentSchema),
+    handler: (dependencies, { user, params }) => completeModule(dependencies, user.id, params.id),
+  }),
+  defineRoute({
+    operationId: 'undoModuleCompletion',
+    summary: 'Undo the completion of a module',
+    method: 'delete',
+    path: '/modules/:id/complete',
+    access: 'student',
+    params: idParamsSchema,
+    responder: respondWithJson(enrollmentSchema),
+    handler: (dependencies, { user, params }) =>
+      undoModuleCompletion(dependencies, user.id, params.id),
+  }),
+];

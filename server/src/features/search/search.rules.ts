@@ -1,3 +1,5 @@
+export const SEARCH_QUERY_LIMITS = { max: 200 } as const;
+
 /** Letters that Unicode decomposition does not reduce to Latin base letters. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
   ß: 'ss',

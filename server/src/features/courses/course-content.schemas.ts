@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { instantSchema } from '../../http/common.schemas.ts';
+import { enrollmentSchema } from '../enrollments/enrollments.schemas.ts';
+import { materialSchema } from '../materials/materials.schemas.ts';
+import { studentMilestoneSchema } from '../milestones/milestones.schemas.ts';
+import { moduleSchema } from '../modules/modules.schemas.ts';
+import { courseSchema } from './courses.schemas.ts';
+
+export const contentModuleSchema = moduleSchema
+  .extend({ completedAt: instantSchema.nullable(), materials: z.array(materialSchema) })
+  .meta({ id: 'ContentModule' });
+
+export const courseContentSchema = z
+  .object({
+    course: courseSchema,
+    enrollment: enrollmentSchema.nullable().meta({ description: 'Null for staff' }),
+    modules: z.array(contentModuleSchema),
+    milestones: z.array(studentMilestoneSchema),
+  })
+  .meta({ id: 'CourseContent' });
+
+export type CourseContent = z.infer<typeof courseContentSchema>;

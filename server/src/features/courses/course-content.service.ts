@@ -1,0 +1,61 @@
+import { eq, sql } from 'drizzle-orm';
+import { definePreparedQuery } from '../../db/database.ts';
+import { courses, materials, modules } from '../../db/schema/courses.ts';
+import { enrollments } from '../../db/schema/enrollments.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { ApiError } from '../../http/api-error.ts';
+import type { AuthenticatedUser } from '../../http/authenticate.ts';
+import { hasCourseAccess } from '../enrollments/enrollments.rules.ts';
+import { formatEnrollment } from '../enrollments/format-enrollment.ts';
+import { formatMaterial, MATERIAL_RELATIONS } from '../materials/format-material.ts';
+import { formatStudentMilestone } from '../milestones/format-milestone.ts';
+import { compareMilestones } from '../milestones/milestones.rules.ts';
+import { COMPLETION_RELATIONS, findModuleCompletedAt } from '../progress/completions.ts';
+import type { CourseContent } from './course-content.schemas.ts';
+import { requireVisibleCourse } from './course-detail.service.ts';
+import { COVER_SELECTION, formatCourse } from './format-course.ts';
+
+const getCourseContentQuery = definePreparedQuery((database) =>
+  database.query.courses
+    .findFirst({
+      where: eq(courses.id, sql.placeholder('courseId')),
+      with: {
+        cover: COVER_SELECTION,
+        modules: {
+          orderBy: modules.order,
+          with: { materials: { orderBy: materials.order, with: MATERIAL_RELATIONS } },
+        },
+        milestones: true,
+        enrollments: {
+          where: eq(enrollments.studentId, sql.placeholder('userId')),
+          with: COMPLETION_RELATIONS,
+        },
+      },
+    })
+    .prepare('get_course_content'),
+);
+
+export async function getCourseContent(
+  { database }: Dependencies,
+  user: AuthenticatedUser,
+  courseId: string,
+): Promise<CourseContent> {
+  const row = await getCourseContentQuery(database).execute({ courseId, userId: user.id });
+  const { modules, milestones, enrollments, ...course } = requireVisibleCourse(row, user, courseId);
+  const [enrollment] = enrollments;
+  if (user.role !== 'staff' && !hasCourseAccess(enrollment?.status)) {
+    throw new ApiError('not_enrolled', `user has no approved enrollment in course ${courseId}`);
+  }
+  return {
+    course: formatCourse(course, modules.length),
+    enrollment: enrollment ? formatEnrollment(enrollment) : null,
+    modules: modules.map((module) => ({
+      ...module,
+      completedAt: findModuleCompletedAt(enrollment, module.id),
+      materials: module.materials.map(formatMaterial),
+    })),
+    milestones: milestones
+      .map((milestone) => formatStudentMilestone(milestone, course, enrollment))
+      .sort(compareMilestones),
+  };
+}

@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { createTextSchema, dateSchema, idSchema } from '../../http/common.schemas.ts';
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
+import { moduleSchema } from '../modules/modules.schemas.ts';
+import { createFilterSchema, searchQuerySchema } from '../search/search.schemas.ts';
+import { COURSE_LIMITS, DISCIPLINES, LEVELS } from './courses.rules.ts';
+
+export const disciplineSchema = z.enum(DISCIPLINES).meta({ id: 'Discipline' });
+const levelSchema = z.enum(LEVELS).meta({ id: 'Level' });
+
+export const courseSchema = z
+  .object({
+    id: idSchema,
+    title: z.string(),
+    discipline: disciplineSchema,
+    level: levelSchema,
+    description: z.string(),
+    durationWeeks: z.int(),
+    coverKey: idSchema.nullable(),
+    coverThumbhash: z.string().nullable(),
+    intakeDate: dateSchema,
+    seatLimit: z.int(),
+    seatsTaken: z.int(),
+    seatsLeft: z.int(),
+    moduleCount: z.int(),
+    published: z.boolean(),
+    createdBy: idSchema.nullable(),
+  })
+  .meta({ id: 'Course' });
+
+export const coursePageSchema = createPageSchema(courseSchema).meta({ id: 'CoursePage' });
+
+export const courseDetailSchema = courseSchema
+  .extend({ modules: z.array(moduleSchema) })
+  .meta({ id: 'CourseDetail' });
+
+export const courseQuerySchema = pageQuerySchema.extend({
+  discipline: createFilterSchema(disciplineSchema),
+  q: searchQuerySchema,
+  visibility: createFilterSchema(z.enum(['published', 'all'])).meta({
+    description: '`all` adds unpublished courses and requires the staff role',
+  }),
+});
+
+const courseFieldsSchema = z.object({
+  title: createTextSchema(COURSE_LIMITS.title),
+  discipline: disciplineSchema,
+  level: levelSchema,
+  description: createTextSchema(COURSE_LIMITS.description),
+  durationWeeks: z.int().min(COURSE_LIMITS.durationWeeks.min).max(COURSE_LIMITS.durationWeeks.max),
+  coverKey: idSchema.nullish(),
+  intakeDate: dateSchema,
+  seatLimit: z.int().min(COURSE_LIMITS.seatLimit.min).max(COURSE_LIMITS.seatLimit.max),
+  published: z.boolean(),
+});
+
+export const courseSortKeySchema = z.tuple([courseFieldsSchema.shape.title, idSchema]);
+
+export const createCourseSchema = courseFieldsSchema
+  .extend({
+    id: idSchema.optional(),
+    description: courseFieldsSchema.shape.description.default(''),
+    published: z.boolean().default(false),
+  })
+  .meta({ id: 'CreateCourseRequest' });
+
+export const updateCourseSchema = courseFieldsSchema.partial().meta({ id: 'UpdateCourseRequest' });
+
+export type Course = z.infer<typeof courseSchema>;
+export type CourseDetail = z.infer<typeof courseDetailSchema>;
+export type CourseQuery = z.infer<typeof courseQuerySchema>;
+export type CreateCourseRequest = z.infer<typeof createCourseSchema>;
+export type UpdateCourseRequest = z.infer<typeof updateCourseSchema>;

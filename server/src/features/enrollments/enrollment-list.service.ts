@@ -1,0 +1,42 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { enrollments } from '../../db/schema/enrollments.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { buildPage, parseCursor, type Page } from '../../http/pagination.ts';
+import { userColumns } from '../users/users.columns.ts';
+import {
+  enrollmentSortKeySchema,
+  type EnrollmentQuery,
+  type StaffEnrollment,
+} from './enrollments.schemas.ts';
+
+export async function listEnrollments(
+  { database }: Dependencies,
+  { status, courseId, cursor, limit }: EnrollmentQuery,
+): Promise<Page<StaffEnrollment>> {
+  const sortKey = parseCursor(cursor, enrollmentSortKeySchema);
+  const rows = await database.query.enrollments.findMany({
+    columns: { reapplicationId: false },
+    with: {
+      student: { columns: userColumns },
+      course: {
+        columns: {
+          id: true,
+          title: true,
+          discipline: true,
+          intakeDate: true,
+          seatLimit: true,
+          seatsLeft: true,
+        },
+      },
+    },
+    where: and(
+      status && eq(enrollments.status, status),
+      courseId ? eq(enrollments.courseId, courseId) : undefined,
+      sortKey &&
+        sql`(${enrollments.appliedAt}, ${enrollments.id}) > (${new Date(sortKey[0])}, ${sortKey[1]})`,
+    ),
+    orderBy: [enrollments.appliedAt, enrollments.id],
+    limit: limit + 1,
+  });
+  return buildPage(rows, limit, ({ appliedAt, id }) => [appliedAt.getTime(), id]);
+}

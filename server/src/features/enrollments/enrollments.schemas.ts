@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { idSchema, instantSchema } from '../../http/common.schemas.ts';
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
+import { courseSchema } from '../courses/courses.schemas.ts';
+import { createFilterSchema } from '../search/search.schemas.ts';
+import { userSchema } from '../users/users.schemas.ts';
+import { ENROLLMENT_ACTIONS, ENROLLMENT_STATUSES } from './enrollments.rules.ts';
+
+const enrollmentStatusSchema = z.enum(ENROLLMENT_STATUSES).meta({ id: 'EnrollmentStatus' });
+
+export const enrollmentSchema = z
+  .object({
+    id: idSchema,
+    courseId: idSchema,
+    studentId: idSchema.nullable().meta({ description: 'Null after the account is deleted' }),
+    status: enrollmentStatusSchema,
+    appliedAt: instantSchema,
+    decidedAt: instantSchema.nullable(),
+    progressPct: z.int(),
+  })
+  .meta({ id: 'Enrollment' });
+
+const staffEnrollmentSchema = enrollmentSchema
+  .extend({
+    student: userSchema.nullable(),
+    course: courseSchema.pick({
+      id: true,
+      title: true,
+      discipline: true,
+      intakeDate: true,
+      seatLimit: true,
+      seatsLeft: true,
+    }),
+  })
+  .meta({ id: 'StaffEnrollment' });
+
+export const enrollmentPageSchema = createPageSchema(staffEnrollmentSchema).meta({
+  id: 'EnrollmentPage',
+});
+
+export const enrollmentQuerySchema = pageQuerySchema.extend({
+  status: createFilterSchema(enrollmentStatusSchema),
+  courseId: createFilterSchema(idSchema),
+});
+
+/** `appliedAt` in epoch milliseconds, and `id`. */
+export const enrollmentSortKeySchema = z.tuple([z.int().min(0).max(Date.UTC(9999)), idSchema]);
+
+export const createEnrollmentSchema = z
+  .object({ id: idSchema.optional(), courseId: idSchema })
+  .meta({ id: 'CreateEnrollmentRequest' });
+
+export const updateEnrollmentSchema = z
+  .object({ action: z.enum(ENROLLMENT_ACTIONS).meta({ id: 'EnrollmentAction' }) })
+  .meta({ id: 'UpdateEnrollmentRequest' });
+
+export type Enrollment = z.infer<typeof enrollmentSchema>;
+export type StaffEnrollment = z.infer<typeof staffEnrollmentSchema>;
+export type EnrollmentQuery = z.infer<typeof enrollmentQuerySchema>;
+export type CreateEnrollmentRequest = z.infer<typeof createEnrollmentSchema>;

@@ -1,0 +1,105 @@
+import { and, eq, or } from 'drizzle-orm';
+import { createRecordOnce } from '../../db/create-record-once.ts';
+import type { Transaction } from '../../db/database.ts';
+import { getOnlyRow } from '../../db/rows.ts';
+import { courses } from '../../db/schema/courses.ts';
+import { enrollments } from '../../db/schema/enrollments.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { ApiError, requireRecord } from '../../http/api-error.ts';
+import type { AuthenticatedUser } from '../../http/authenticate.ts';
+import type { CreateResult } from '../../http/responders.ts';
+import { lockCourse, lockEnrollments, lockParentCourse } from '../courses/course-locks.ts';
+import {
+  calculateSeatChange,
+  findActionRefusal,
+  findApplicationRefusal,
+  getStatusAfterAction,
+  type EnrollmentAction,
+} from './enrollments.rules.ts';
+import type { CreateEnrollmentRequest, Enrollment } from './enrollments.schemas.ts';
+import { enrollmentColumns } from './format-enrollment.ts';
+
+function findApplication(transaction: Transaction, id: string): Promise<Enrollment | undefined> {
+  return transaction.query.enrollments.findFirst({
+    columns: { reapplicationId: false },
+    where: or(eq(enrollments.id, id), eq(enrollments.reapplicationId, id)),
+  });
+}
+
+export function applyToCourse(
+  { database, clock }: Dependencies,
+  studentId: string,
+  { id, courseId }: CreateEnrollmentRequest,
+): Promise<CreateResult<Enrollment>> {
+  return createRecordOnce(database, {
+    id,
+    findRecord: findApplication,
+    matchesRequest: (record) => record.studentId === studentId && record.courseId === courseId,
+    async insertRecord(transaction, applicationId) {
+      const course = await lockCourse(transaction, courseId);
+      const enrollment = await transaction.query.enrollments.findFirst({
+        where: and(eq(enrollments.studentId, studentId), eq(enrollments.courseId, courseId)),
+      });
+      const refusal = findApplicationRefusal(course, enrollment?.status);
+      if (refusal === 'course_not_published') {
+        throw new ApiError(refusal, `course ${courseId} is not published`);
+      }
+      if (refusal) {
+        throw new ApiError(
+          refusal,
+          `enrollment in course ${courseId} is already ${enrollment?.status}`,
+        );
+      }
+
+      const application = { status: 'applied', appliedAt: clock.now(), decidedAt: null } as const;
+      const rows = await transaction
+        .insert(enrollments)
+        .values({ ...application, id: applicationId, courseId, studentId })
+        .onConflictDoUpdate({
+          target: [enrollments.studentId, enrollments.courseId],
+          set: { ...application, reapplicationId: applicationId },
+        })
+        .returning(enrollmentColumns);
+      return getOnlyRow(rows);
+    },
+  });
+}
+
+export function updateEnrollment(
+  { database, clock }: Dependencies,
+  { id: userId, role }: AuthenticatedUser,
+  id: string,
+  action: EnrollmentAction,
+): Promise<Enrollment> {
+  return database.transaction(async (transaction) => {
+    const course = await lockParentCourse(transaction, 'enrollment', id);
+    const [row] = await lockEnrollments(transaction, eq(enrollments.id, id));
+    const isVisible = role === 'staff' || row?.studentId === userId;
+    const { status, progressPct, decidedAt } = requireRecord(
+      isVisible ? row : undefined,
+      'enrollment',
+      id,
+    );
+
+    const refusal = findActionRefusal(action, { role, status, seatsLeft: course.seatsLeft });
+    if (refusal === 'course_full') throw new ApiError(refusal, 'Course is full.');
+    if (refusal) {
+      throw new ApiError(
+        refusal,
+        `role ${role} cannot ${action} an enrollment with status ${status}`,
+      );
+    }
+
+    const newStatus = getStatusAfterAction(action, progressPct);
+    await transaction
+      .update(courses)
+      .set({ seatsTaken: course.seatsTaken + calculateSeatChange(status, newStatus) })
+      .where(eq(courses.id, course.id));
+    const rows = await transaction
+      .update(enrollments)
+      .set({ status: newStatus, decidedAt: action === 'withdraw' ? decidedAt : clock.now() })
+      .where(eq(enrollments.id, id))
+      .returning(enrollmentColumns);
+    return getOnlyRow(rows);
+  });
+}

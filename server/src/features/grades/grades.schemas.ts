@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import {
+  createOptionalTextSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+} from '../../http/common.schemas.ts';
+import { GRADE_LIMITS, GRADES } from './grades.rules.ts';
+
+const gradeSchema = z.enum(GRADES).meta({ id: 'Grade' });
+
+export const academicRecordSchema = z
+  .object({
+    id: idSchema,
+    enrollmentId: idSchema,
+    label: z.string(),
+    grade: gradeSchema,
+    remarks: z.string().nullable(),
+    recordedBy: idSchema.nullable(),
+    recordedAt: instantSchema,
+  })
+  .meta({ id: 'AcademicRecord' });
+
+const gradeFieldsSchema = z.object({
+  label: createTextSchema(GRADE_LIMITS.label),
+  grade: gradeSchema,
+  remarks: createOptionalTextSchema(GRADE_LIMITS.remarks),
+});
+
+export const createGradeSchema = gradeFieldsSchema
+  .extend({ id: idSchema.optional() })
+  .meta({ id: 'CreateGradeRequest' });
+
+export const updateGradeSchema = gradeFieldsSchema.partial().meta({ id: 'UpdateGradeRequest' });
+
+export type AcademicRecord = z.infer<typeof academicRecordSchema>;
+export type CreateGradeRequest = z.infer<typeof createGradeSchema>;
+export type UpdateGradeRequest = z.infer<typeof updateGradeSchema>;

@@ -1,0 +1,71 @@
+import { eq } from 'drizzle-orm';
+import { createRecordOnce } from '../../db/create-record-once.ts';
+import type { Transaction } from '../../db/database.ts';
+import { getOnlyRow } from '../../db/rows.ts';
+import { academicRecords, enrollments } from '../../db/schema/enrollments.ts';
+import { buildUpdateValues } from '../../db/values.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { ApiError, requireRecord } from '../../http/api-error.ts';
+import type { CreateResult } from '../../http/responders.ts';
+import { lockEnrollments } from '../courses/course-locks.ts';
+import { hasCourseAccess } from '../enrollments/enrollments.rules.ts';
+import type { AcademicRecord, CreateGradeRequest, UpdateGradeRequest } from './grades.schemas.ts';
+
+function findGrade(transaction: Transaction, id: string): Promise<AcademicRecord | undefined> {
+  return transaction.query.academicRecords.findFirst({ where: eq(academicRecords.id, id) });
+}
+
+export function createGrade(
+  { database, clock }: Dependencies,
+  userId: string,
+  enrollmentId: string,
+  { id, ...fields }: CreateGradeRequest,
+): Promise<CreateResult<AcademicRecord>> {
+  return createRecordOnce(database, {
+    id,
+    findRecord: findGrade,
+    matchesRequest: (record) => record.enrollmentId === enrollmentId,
+    async insertRecord(transaction, gradeId) {
+      const [enrollment] = await lockEnrollments(transaction, eq(enrollments.id, enrollmentId));
+      const { status } = requireRecord(enrollment, 'enrollment', enrollmentId);
+      if (!hasCourseAccess(status)) {
+        throw new ApiError(
+          'enrollment_not_approved',
+          `enrollment ${enrollmentId} has status ${status}, expected active or completed`,
+        );
+      }
+      const rows = await transaction
+        .insert(academicRecords)
+        .values({
+          ...fields,
+          id: gradeId,
+          enrollmentId,
+          recordedBy: userId,
+          recordedAt: clock.now(),
+        })
+        .returning();
+      return getOnlyRow(rows);
+    },
+  });
+}
+
+export async function updateGrade(
+  { database }: Dependencies,
+  id: string,
+  changes: UpdateGradeRequest,
+): Promise<AcademicRecord> {
+  const [record] = await database
+    .update(academicRecords)
+    .set(buildUpdateValues(id, changes))
+    .where(eq(academicRecords.id, id))
+    .returning();
+  return requireRecord(record, 'grade', id);
+}
+
+export async function deleteGrade({ database }: Dependencies, id: string): Promise<void> {
+  const [record] = await database
+    .delete(academicRecords)
+    .where(eq(academicRecords.id, id))
+    .returning();
+  requireRecord(record, 'grade', id);
+}

@@ -1,0 +1,15 @@
+const ALT_CHARACTER = /(?:\\.|[^[\]\\])/.source;
+const ALT_TEXT = `(?:${ALT_CHARACTER}|\\[${ALT_CHARACTER}*\\])*`;
+const FILE_KEY = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/.source;
+const IMAGE_PATTERN = new RegExp(`!\\[${ALT_TEXT}\\]\\(\\s*<?/files/(${FILE_KEY})[\\s>)]`, 'g');
+
+/** Removes a byte order mark and carriage returns. Indentation is Markdown syntax, so it stays. */
+export function normalizeMarkdown(body: string): string {
+  return body.replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n');
+}
+
+/** Returns the distinct file keys of the images written as `![alt](/files/<fileKey>)`. */
+export function extractImageKeys(body: string): string[] {
+  const fileKeys = [...body.matchAll(IMAGE_PATTERN)].flatMap(([, fileKey]) => fileKey ?? []);
+  return [...new Set(fileKeys)];
+}

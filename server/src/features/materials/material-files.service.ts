@@ -1,0 +1,58 @@
+import { eq, type SQL } from 'drizzle-orm';
+import type { Transaction } from '../../db/database.ts';
+import { materialImages, materials, modules } from '../../db/schema/courses.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { attachFile } from '../files/file-references.service.ts';
+import { getFileKind } from '../files/files.rules.ts';
+import { extractImageKeys } from './markdown.rules.ts';
+import type { MaterialSource } from './materials.rules.ts';
+import type { Material } from './materials.schemas.ts';
+
+/** The files and images of the materials that match `condition`, on materials or modules. */
+export async function listMaterialFileKeys(
+  transaction: Transaction,
+  condition: SQL,
+): Promise<string[]> {
+  const rows = await transaction
+    .select({ fileKey: materials.fileKey, imageKey: materialImages.fileKey })
+    .from(materials)
+    .innerJoin(modules, eq(modules.id, materials.moduleId))
+    .leftJoin(materialImages, eq(materialImages.materialId, materials.id))
+    .where(condition);
+  return rows.flatMap(({ fileKey, imageKey }) => fileKey ?? imageKey ?? []);
+}
+
+/** Sorted, so that concurrent transactions lock the files in the same order. */
+export function getSourceFileKeys({ fileKey, body }: Partial<MaterialSource>): string[] {
+  return fileKey ? [fileKey] : extractImageKeys(body ?? '').sort();
+}
+
+export async function attachMaterialFiles(
+  transaction: Transaction,
+  { userId, type, fileKeys }: { userId: string; type: Material['type']; fileKeys: string[] },
+): Promise<void> {
+  const field = type === 'text' ? 'body' : 'fileKey';
+  const expectedKind = type === 'text' ? 'image' : type;
+  for (const fileKey of fileKeys) {
+    const { mime } = await attachFile(transaction, { fileKey, userId, purpose: 'material' });
+    if (getFileKind(mime) !== expectedKind) {
+      throw new ApiError(
+        'file_type_unsupported',
+        `file ${fileKey} has mime ${mime}, which a material of type ${type} cannot use`,
+        {
+          fieldErrors: { [field]: 'file_type_unsupported' },
+        },
+      );
+    }
+  }
+}
+
+export async function replaceMaterialImages(
+  transaction: Transaction,
+  materialId: string,
+  body: string,
+): Promise<void> {
+  await transaction.delete(materialImages).where(eq(materialImages.materialId, materialId));
+  const rows = extractImageKeys(body).map((fileKey) => ({ materialId, fileKey }));
+  if (rows.length > 0) await transaction.insert(materialImages).values(rows);
+}

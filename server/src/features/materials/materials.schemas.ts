@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { createTextSchema, idSchema } from '../../http/common.schemas.ts';
+import { orderSchema } from '../modules/modules.schemas.ts';
+import { normalizeLinkUrl } from './links.rules.ts';
+import { normalizeMarkdown } from './markdown.rules.ts';
+import { MATERIAL_LIMITS, MATERIAL_TYPES } from './materials.rules.ts';
+
+const materialTypeSchema = z.enum(MATERIAL_TYPES).meta({ id: 'MaterialType' });
+
+const materialImageSchema = z
+  .object({
+    fileKey: idSchema,
+    width: z.int().nullable(),
+    height: z.int().nullable(),
+    thumbhash: z.string().nullable(),
+    sizeBytes: z.int(),
+    md5: z.string(),
+    mime: z.string(),
+  })
+  .meta({ id: 'MaterialImage' });
+
+export const materialSchema = z
+  .object({
+    id: idSchema,
+    moduleId: idSchema,
+    order: orderSchema,
+    type: materialTypeSchema,
+    title: z.string(),
+    fileKey: idSchema.nullable(),
+    url: z.string().nullable(),
+    body: z.string().nullable(),
+    sizeBytes: z.int().nullable(),
+    md5: z.string().nullable(),
+    mime: z.string().nullable(),
+    width: z.int().nullable(),
+    height: z.int().nullable(),
+    pageCount: z.int().nullable(),
+    durationSeconds: z.number().nullable(),
+    images: z.array(materialImageSchema).meta({
+      description: 'The stored images that `body` refers to as `![alt](/files/<fileKey>)`',
+    }),
+  })
+  .meta({ id: 'Material' });
+
+const linkUrlSchema = createTextSchema(MATERIAL_LIMITS.url)
+  .refine((url) => normalizeLinkUrl(url) !== null, 'expected an http or https URL')
+  .overwrite((url) => normalizeLinkUrl(url) ?? url);
+
+const markdownSchema = z
+  .string()
+  .overwrite((body) => (body.trim() ? normalizeMarkdown(body) : ''))
+  .min(MATERIAL_LIMITS.body.min)
+  .max(MATERIAL_LIMITS.body.max)
+  .refine((body) => !body.includes('\0'), 'must not contain a NUL character');
+
+const materialFieldsSchema = z.object({
+  type: materialTypeSchema,
+  title: createTextSchema(MATERIAL_LIMITS.title),
+  fileKey: idSchema.nullish(),
+  url: linkUrlSchema.nullish(),
+  body: markdownSchema.nullish(),
+});
+
+export const createMaterialSchema = materialFieldsSchema
+  .extend({ id: idSchema.optional() })
+  .meta({ id: 'CreateMaterialRequest' });
+
+export const updateMaterialSchema = materialFieldsSchema
+  .partial()
+  .meta({ id: 'UpdateMaterialRequest' });
+
+export type Material = z.infer<typeof materialSchema>;
+export type CreateMaterialRequest = z.infer<typeof createMaterialSchema>;
+export type UpdateMaterialRequest = z.infer<typeof updateMaterialSchema>;

@@ -1,0 +1,110 @@
+import { eq } from 'drizzle-orm';
+import { createRecordOnce } from '../../db/create-record-once.ts';
+import type { Transaction } from '../../db/database.ts';
+import { materials } from '../../db/schema/courses.ts';
+import { buildNextOrder } from '../../db/values.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { ApiError, requireRecord } from '../../http/api-error.ts';
+import type { CreateResult } from '../../http/responders.ts';
+import { releaseFiles } from '../files/file-references.service.ts';
+import { lockModule } from '../modules/modules.service.ts';
+import { formatMaterial, MATERIAL_RELATIONS } from './format-material.ts';
+import {
+  attachMaterialFiles,
+  getSourceFileKeys,
+  replaceMaterialImages,
+} from './material-files.service.ts';
+import {
+  findMaterialSourceError,
+  mergeMaterialSource,
+  type MaterialSource,
+} from './materials.rules.ts';
+import type {
+  CreateMaterialRequest,
+  Material,
+  UpdateMaterialRequest,
+} from './materials.schemas.ts';
+
+async function findMaterial(transaction: Transaction, id: string): Promise<Material | undefined> {
+  const row = await transaction.query.materials.findFirst({
+    where: eq(materials.id, id),
+    with: MATERIAL_RELATIONS,
+  });
+  return row && formatMaterial(row);
+}
+
+async function getMaterial(transaction: Transaction, id: string): Promise<Material> {
+  return requireRecord(await findMaterial(transaction, id), 'material', id);
+}
+
+async function lockMaterial(transaction: Transaction, id: string): Promise<Material> {
+  const { moduleId } = await getMaterial(transaction, id);
+  await lockModule(transaction, moduleId);
+  // The material can change during the lock wait.
+  return getMaterial(transaction, id);
+}
+
+function assertSourceFits(type: Material['type'], source: Partial<MaterialSource>): void {
+  const error = findMaterialSourceError(type, source);
+  if (error) throw new ApiError('invalid_input', error.message, { fieldErrors: error.fieldErrors });
+}
+
+export function createMaterial(
+  { database }: Dependencies,
+  userId: string,
+  moduleId: string,
+  { id, type, title, ...source }: CreateMaterialRequest,
+): Promise<CreateResult<Material>> {
+  assertSourceFits(type, source);
+  return createRecordOnce(database, {
+    id,
+    findRecord: findMaterial,
+    matchesRequest: (material) => material.moduleId === moduleId,
+    async insertRecord(transaction, materialId) {
+      await lockModule(transaction, moduleId);
+      await attachMaterialFiles(transaction, { userId, type, fileKeys: getSourceFileKeys(source) });
+      const order = buildNextOrder(materials.order, eq(materials.moduleId, moduleId));
+      await transaction
+        .insert(materials)
+        .values({ ...source, id: materialId, moduleId, order, type, title });
+      if (source.body) await replaceMaterialImages(transaction, materialId, source.body);
+      return getMaterial(transaction, materialId);
+    },
+  });
+}
+
+export function updateMaterial(
+  { database }: Dependencies,
+  userId: string,
+  id: string,
+  changes: UpdateMaterialRequest,
+): Promise<Material> {
+  return database.transaction(async (transaction) => {
+    const material = await lockMaterial(transaction, id);
+    const { type = material.type, title } = changes;
+    const source = mergeMaterialSource(material, changes);
+    assertSourceFits(type, source);
+
+    const oldFileKeys = getSourceFileKeys(material);
+    const uncheckedFileKeys = getSourceFileKeys(source).filter(
+      (fileKey) => type !== material.type || !oldFileKeys.includes(fileKey),
+    );
+    await attachMaterialFiles(transaction, { userId, type, fileKeys: uncheckedFileKeys });
+    await transaction
+      .update(materials)
+      .set({ ...source, type, title })
+      .where(eq(materials.id, id));
+    if (source.body !== material.body)
+      await replaceMaterialImages(transaction, id, source.body ?? '');
+    await releaseFiles(transaction, oldFileKeys);
+    return getMaterial(transaction, id);
+  });
+}
+
+export function deleteMaterial({ database }: Dependencies, id: string): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const material = await lockMaterial(transaction, id);
+    await transaction.delete(materials).where(eq(materials.id, id));
+    await releaseFiles(transaction, getSourceFileKeys(material));
+  });
+}

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import {
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  instantSchema,
+} from '../../http/common.schemas.ts';
+import { MILESTONE_LIMITS } from './milestones.rules.ts';
+
+export const milestoneSchema = z
+  .object({
+    id: idSchema,
+    courseId: idSchema,
+    title: z.string(),
+    dueWeek: z.int(),
+    dueDate: dateSchema,
+    moduleId: idSchema.nullable(),
+  })
+  .meta({ id: 'Milestone' });
+
+export const studentMilestoneSchema = milestoneSchema
+  .extend({ completedAt: instantSchema.nullable() })
+  .meta({ id: 'StudentMilestone' });
+
+const milestoneFieldsSchema = z.object({
+  title: createTextSchema(MILESTONE_LIMITS.title),
+  dueWeek: z.int().min(MILESTONE_LIMITS.dueWeek.min).max(MILESTONE_LIMITS.dueWeek.max),
+  moduleId: idSchema.nullish(),
+});
+
+export const createMilestoneSchema = milestoneFieldsSchema
+  .extend({ id: idSchema.optional() })
+  .meta({ id: 'CreateMilestoneRequest' });
+
+export const updateMilestoneSchema = milestoneFieldsSchema
+  .partial()
+  .meta({ id: 'UpdateMilestoneRequest' });
+
+export type Milestone = z.infer<typeof milestoneSchema>;
+export type StudentMilestone = z.infer<typeof studentMilestoneSchema>;
+export type CreateMilestoneRequest = z.infer<typeof createMilestoneSchema>;
+export type UpdateMilestoneRequest = z.infer<typeof updateMilestoneSchema>;

@@ -1,0 +1,89 @@
+import { eq } from 'drizzle-orm';
+import { createRecordOnce } from '../../db/create-record-once.ts';
+import type { Transaction } from '../../db/database.ts';
+import { getOnlyRow } from '../../db/rows.ts';
+import { milestones } from '../../db/schema/courses.ts';
+import { buildUpdateValues } from '../../db/values.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { ApiError, requireRecord } from '../../http/api-error.ts';
+import type { CreateResult } from '../../http/responders.ts';
+import { lockCourse, lockParentCourse, type CourseRow } from '../courses/course-locks.ts';
+import { findModule } from '../modules/modules.service.ts';
+import { formatMilestone } from './format-milestone.ts';
+import type {
+  CreateMilestoneRequest,
+  Milestone,
+  UpdateMilestoneRequest,
+} from './milestones.schemas.ts';
+
+async function findMilestone(transaction: Transaction, id: string): Promise<Milestone | undefined> {
+  const row = await transaction.query.milestones.findFirst({
+    where: eq(milestones.id, id),
+    with: { course: { columns: { intakeDate: true } } },
+  });
+  return row && formatMilestone(row, row.course);
+}
+
+async function assertMilestoneFits(
+  transaction: Transaction,
+  course: CourseRow,
+  { dueWeek, moduleId }: UpdateMilestoneRequest,
+): Promise<void> {
+  if (dueWeek && dueWeek > course.durationWeeks) {
+    throw new ApiError(
+      'due_week_out_of_range',
+      `dueWeek ${dueWeek} is greater than durationWeeks ${course.durationWeeks}`,
+      {
+        fieldErrors: { dueWeek: 'due_week_out_of_range' },
+      },
+    );
+  }
+  if (moduleId && (await findModule(transaction, moduleId))?.courseId !== course.id) {
+    throw new ApiError('invalid_input', `moduleId ${moduleId} is not in course ${course.id}`, {
+      fieldErrors: { moduleId: 'invalid' },
+    });
+  }
+}
+
+export function createMilestone(
+  { database }: Dependencies,
+  courseId: string,
+  { id, ...fields }: CreateMilestoneRequest,
+): Promise<CreateResult<Milestone>> {
+  return createRecordOnce(database, {
+    id,
+    findRecord: findMilestone,
+    matchesRequest: (milestone) => milestone.courseId === courseId,
+    async insertRecord(transaction, milestoneId) {
+      const course = await lockCourse(transaction, courseId);
+      await assertMilestoneFits(transaction, course, fields);
+      const rows = await transaction
+        .insert(milestones)
+        .values({ ...fields, id: milestoneId, courseId })
+        .returning();
+      return formatMilestone(getOnlyRow(rows), course);
+    },
+  });
+}
+
+export function updateMilestone(
+  { database }: Dependencies,
+  id: string,
+  changes: UpdateMilestoneRequest,
+): Promise<Milestone> {
+  return database.transaction(async (transaction) => {
+    const course = await lockParentCourse(transaction, 'milestone', id);
+    await assertMilestoneFits(transaction, course, changes);
+    const [row] = await transaction
+      .update(milestones)
+      .set(buildUpdateValues(id, changes))
+      .where(eq(milestones.id, id))
+      .returning();
+    return formatMilestone(requireRecord(row, 'milestone', id), course);
+  });
+}
+
+export async function deleteMilestone({ database }: Dependencies, id: string): Promise<void> {
+  const [row] = await database.delete(milestones).where(eq(milestones.id, id)).returning();
+  requireRecord(row, 'milestone', id);
+}

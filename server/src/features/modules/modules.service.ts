@@ -1,0 +1,74 @@
+import { eq } from 'drizzle-orm';
+import { createRecordOnce } from '../../db/create-record-once.ts';
+import type { QueryExecutor, Transaction } from '../../db/database.ts';
+import { getOnlyRow } from '../../db/rows.ts';
+import { modules } from '../../db/schema/courses.ts';
+import { enrollments } from '../../db/schema/enrollments.ts';
+import { buildNextOrder, buildUpdateValues } from '../../db/values.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { requireRecord } from '../../http/api-error.ts';
+import type { CreateResult } from '../../http/responders.ts';
+import { lockCourse, lockEnrollments, lockParentCourse } from '../courses/course-locks.ts';
+import { releaseFiles } from '../files/file-references.service.ts';
+import { listMaterialFileKeys } from '../materials/material-files.service.ts';
+import { recalculateProgress } from '../progress/recalculate-progress.ts';
+import type { CreateModuleRequest, Module, UpdateModuleRequest } from './modules.schemas.ts';
+
+export function findModule(executor: QueryExecutor, id: string): Promise<Module | undefined> {
+  return executor.query.modules.findFirst({ where: eq(modules.id, id) });
+}
+
+/** Locks the module's course, which keeps the module and its materials from changing. */
+export async function lockModule(transaction: Transaction, id: string): Promise<Module> {
+  await lockParentCourse(transaction, 'module', id);
+  return requireRecord(await findModule(transaction, id), 'module', id);
+}
+
+export function createModule(
+  { database }: Dependencies,
+  courseId: string,
+  { id, ...fields }: CreateModuleRequest,
+): Promise<CreateResult<Module>> {
+  return createRecordOnce(database, {
+    id,
+    findRecord: findModule,
+    matchesRequest: (module) => module.courseId === courseId,
+    async insertRecord(transaction, moduleId) {
+      const isInCourse = eq(enrollments.courseId, courseId);
+      await lockCourse(transaction, courseId);
+      await lockEnrollments(transaction, isInCourse);
+      const order = buildNextOrder(modules.order, eq(modules.courseId, courseId));
+      const rows = await transaction
+        .insert(modules)
+        .values({ ...fields, id: moduleId, courseId, order })
+        .returning();
+      await recalculateProgress(transaction, courseId, isInCourse);
+      return getOnlyRow(rows);
+    },
+  });
+}
+
+export async function updateModule(
+  { database }: Dependencies,
+  id: string,
+  changes: UpdateModuleRequest,
+): Promise<Module> {
+  const [module] = await database
+    .update(modules)
+    .set(buildUpdateValues(id, changes))
+    .where(eq(modules.id, id))
+    .returning();
+  return requireRecord(module, 'module', id);
+}
+
+export function deleteModule({ database }: Dependencies, id: string): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const { courseId } = await lockModule(transaction, id);
+    const isInCourse = eq(enrollments.courseId, courseId);
+    await lockEnrollments(transaction, isInCourse);
+    const fileKeys = await listMaterialFileKeys(transaction, eq(modules.id, id));
+    await transaction.delete(modules).where(eq(modules.id, id));
+    await recalculateProgress(transaction, courseId, isInCourse);
+    await releaseFiles(transaction, fileKeys);
+  });
+}
