@@ -1,0 +1,23 @@
+import { expect, it } from 'vitest';
+import { extractImageKeys } from './markdown.rules.ts';
+
+const FILE_KEY = '3f2b8c1e-5d4a-4e6f-9a7b-0c1d2e3f4a5b';
+
+it.each([
+  `![](/files/${FILE_KEY})`,
+  `![Dart](/files/${FILE_KEY} "Front bodice")`,
+  `![Dart]( </files/${FILE_KEY}> )`,
+  `![Figure [2] (front)](/files/${FILE_KEY})`,
+  `![Figure 2\\]](/files/${FILE_KEY})`,
+  `[![Dart](/files/${FILE_KEY})](https://example.com)`,
+])('finds the image in %s', (body) => {
+  expect(extractImageKeys(body)).toEqual([FILE_KEY]);
+});
+
+it.each([
+  `[Handout](/files/${FILE_KEY})`,
+  `![Dart](https://example.com/files/${FILE_KEY})`,
+  `![Dart](/files/${FILE_KEY}.png)`,
+])('finds no stored image in %s', (body) => {
+  expect(extractImageKeys(body)).toEqual([]);
+});
