@@ -16,7 +16,9 @@ const environmentSchema = z.object({
   MAIL_FROM: z.string().includes('@'),
   HOST: z.string().min(1).default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  AUTH_REDIRECT_URIS: commaSeparatedSchema.default(['croquis://auth']),
+  AUTH_REDIRECT_URIS: commaSeparatedSchema
+    .pipe(z.array(z.url()).min(1))
+    .default(['croquis://auth']),
   CORS_ORIGINS: commaSeparatedSchema.default([]),
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),

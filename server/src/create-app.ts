@@ -3,8 +3,12 @@ import cors from 'cors';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { Dependencies } from './dependencies.ts';
+import { createSignInErrorSender } from './features/auth/sign-in-errors.ts';
+import { sendTokenError } from './features/auth/token-errors.ts';
 import { ApiError } from './http/api-error.ts';
 import { createErrorHandler } from './http/error-handler.ts';
+import { createPageAssetRouter } from './http/page-assets.ts';
+import { createPageHeaders } from './http/page-headers.ts';
 import { createRequestLogger } from './http/request-logger.ts';
 import { routes } from './routes.ts';
 
@@ -15,11 +19,13 @@ export function createApp(dependencies: Dependencies): Express {
 
   app.use(createRequestLogger(logger));
   app.use(helmet());
+  app.use('/auth/authorize', createPageHeaders(config));
   if (config.CORS_ORIGINS.length > 0) {
     const exposedHeaders = ['Content-Disposition', 'Content-Range', 'ETag', 'Retry-After'];
     app.use(cors({ origin: config.CORS_ORIGINS, exposedHeaders, maxAge: 600 }));
   }
   app.use(compression());
+  app.use('/assets', createPageAssetRouter());
   app.use(express.json({ limit: '1mb' }));
   app.use('/auth', express.urlencoded({ limit: '16kb' }));
 
@@ -34,6 +40,8 @@ export function createApp(dependencies: Dependencies): Express {
   app.use((request) => {
     throw new ApiError('not_found', `no route matches ${request.method} ${request.path}`);
   });
+  app.use('/auth/authorize', createErrorHandler(logger, createSignInErrorSender(config)));
+  app.use('/auth/token', createErrorHandler(logger, sendTokenError));
   app.use(createErrorHandler(logger));
   return app;
 }

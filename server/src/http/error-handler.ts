@@ -1,4 +1,4 @@
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
 import { isConnectionError } from '../db/connection-errors.ts';
 import { ApiError } from './api-error.ts';
@@ -19,11 +19,23 @@ function convertToApiError(error: unknown): ApiError {
   return new ApiError('internal_error', 'internal server error');
 }
 
-export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+/** Writes the body of an error response, whose status is already set. */
+export type ErrorSender = (response: Response, error: ApiError) => void;
+
+function sendJsonError(response: Response, { code, message, details }: ApiError): void {
+  response.type('json').json({ code, message, fieldErrors: details.fieldErrors });
+}
+
+export function createErrorHandler(
+  logger: Logger,
+  sendError: ErrorSender = sendJsonError,
+): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
-    const { status, code, message, details } = convertToApiError(error);
+    const apiError = convertToApiError(error);
+    const { status, details } = apiError;
     if (status >= 500) {
-      logger.error({ error, method: request.method, path: request.path }, 'request failed');
+      const path = request.baseUrl + request.path;
+      logger.error({ error, method: request.method, path }, 'request failed');
     }
     if (response.headersSent) {
       // Closing the socket tells the client that the body is incomplete.
@@ -31,6 +43,6 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       return;
     }
     if (details.retryAfterSeconds) response.set('Retry-After', String(details.retryAfterSeconds));
-    response.status(status).type('json').json({ code, message, fieldErrors: details.fieldErrors });
+    sendError(response.status(status), apiError);
   };
 }

@@ -5,6 +5,7 @@ import type { FieldErrors } from './error.rules.ts';
 const MAX_REPORTED_ISSUE_COUNT = 20;
 
 function getFieldErrorCode(issue: z.core.$ZodIssue): FieldErrors[string] {
+  if (issue.code === 'custom' && issue.params?.fieldErrorCode) return issue.params.fieldErrorCode;
   if (issue.input === undefined || issue.input === '') return 'required';
   return issue.code === 'too_small' || issue.code === 'too_big' ? issue.code : 'invalid';
 }

@@ -14,6 +14,7 @@ import {
   type AuthResult,
 } from './auth.schemas.ts';
 import { logInUser, registerStudent } from './auth.service.ts';
+import { oauthRoutes } from './oauth.routes.ts';
 import { refreshSession, revokeSession } from './sessions.service.ts';
 
 const registrationResponder: Responder<AuthResult> = {
@@ -61,4 +62,5 @@ export const authRoutes = [
     responder: respondWithNoContent(),
     handler: ({ database }, { user }) => revokeSession(database, user.sessionId),
   }),
+  ...oauthRoutes,
 ];

@@ -1,3 +1,5 @@
+import type { FIELD_ERROR_CODES } from '../../http/error.rules.ts';
+
 export const PROGRAMME_INTERESTS = ['fashion', 'interior', 'both'] as const;
 
 export const FULL_NAME_MAX_LENGTH = 120;
@@ -20,7 +22,7 @@ const EMAIL_PATTERN = new RegExp(
 const CONTROL_CHARACTER = /\p{Cc}/u;
 
 /** Why a value is refused. Each `validate…` function takes the text as typed. */
-export type ValidationErrorCode = 'required' | 'too_small' | 'too_big' | 'invalid';
+export type ValidationErrorCode = (typeof FIELD_ERROR_CODES)[number];
 
 export function normalizeFullName(fullName: string): string {
   return fullName.normalize('NFC').replace(/\s+/g, ' ').trim();

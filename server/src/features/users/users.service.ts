@@ -4,6 +4,7 @@ import { getOnlyRow } from '../../db/rows.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
+import { attachFile, releaseFiles } from '../files/file-references.service.ts';
 import { normalizeSearchText } from '../search/search.rules.ts';
 import { userSelection } from './users.columns.ts';
 import type { UpdateProfileRequest, User } from './users.schemas.ts';
@@ -47,11 +48,14 @@ export function updateProfile(
       .for('no key update');
     const user = requireRecord(row, 'user', userId);
 
+    const { photoKey } = changes;
+    if (photoKey) await attachFile(transaction, { fileKey: photoKey, userId, purpose: 'photo' });
     const updatedRows = await transaction
       .update(users)
       .set({ ...changes, searchText: buildUserSearchText({ ...user, ...changes }) })
       .where(eq(users.id, userId))
       .returning(userSelection);
+    if (photoKey !== undefined) await releaseFiles(transaction, [user.photoKey]);
     return getOnlyRow(updatedRows);
   });
 }

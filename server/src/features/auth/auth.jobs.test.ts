@@ -1,0 +1,29 @@
+import { milliseconds } from 'date-fns';
+import { expect, it } from 'vitest';
+import { startTestServer } from '../../../test/support/test-server.ts';
+import { createTestStudent } from '../../../test/support/user-factories.ts';
+import * as tables from '../../db/schema/auth.ts';
+import { deleteExpiredAuthRowsJob } from './auth.jobs.ts';
+import { issueAuthorizationCode } from './oauth.service.ts';
+
+const server = await startTestServer();
+
+it.each([
+  ['authorizationCodes', { minutes: 1 }, 1],
+  ['authorizationCodes', { minutes: 6 }, 0],
+  ['accessTokens', { minutes: 10 }, 1],
+  ['accessTokens', { minutes: 16 }, 0],
+  ['rateLimits', { minutes: 10 }, 2],
+  ['rateLimits', { minutes: 16 }, 0],
+  ['refreshTokens', { days: 59 }, 1],
+  ['authSessions', { days: 61 }, 0],
+])('leaves %s after %j with %i rows', async (tableName, elapsedTime, expectedRowCount) => {
+  const { id, email } = await createTestStudent(server);
+  await issueAuthorizationCode(server, id, { redirect_uri: 'croquis://auth', code_challenge: '' });
+  await server.visitorClient.post('/auth/login').send({ email, password: 'incorrect' });
+  server.clock.advanceTime(milliseconds(elapsedTime));
+
+  await deleteExpiredAuthRowsJob.run(server);
+
+  expect(await server.database.$count(tables[tableName])).toBe(expectedRowCount);
+});
