@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -27,7 +27,14 @@ async function truncateTables(pool) {
   await pool.query(`truncate ${tableNames.join(', ')}`);
 }
 
-/** Starts the app on its own database, for one test file. Every test starts with empty tables. */
+async function emptySubdirectories(directory) {
+  for (const name of await readdir(directory)) {
+    await rm(join(directory, name), { recursive: true });
+    await mkdir(join(directory, name));
+  }
+}
+
+/** Starts the app on its own database, for one test file. Every test starts with no data. */
 export async function startTestServer(environment = {}) {
   const scratchDatabase = await createScratchDatabase(inject('templateDatabaseName'));
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'croquis-media-'));
@@ -56,6 +63,7 @@ export async function startTestServer(environment = {}) {
     dependencies.clock.resetTime();
     sentMail.length = 0;
     await truncateTables(dependencies.database.$client);
+    await emptySubdirectories(mediaDirectory);
   });
 
   afterAll(async () => {
@@ -68,6 +76,7 @@ export async function startTestServer(environment = {}) {
   return {
     ...dependencies,
     url,
+    httpServer,
     sentMail,
     visitorClient: supertest.agent(url),
     createClient: (accessToken) => supertest.agent(url).auth(accessToken, { type: 'bearer' }),

@@ -20,6 +20,9 @@ export async function readFileField<Result>(
   response: Response,
   consumeStream: (stream: Readable) => Promise<Result>,
 ): Promise<Result> {
+  // multer waits for events that an already closed request never emits.
+  if (request.readableAborted) throw convertParserError('request was aborted');
+
   let pendingResult: Promise<Result> | undefined;
   const formError = await new Promise<unknown>((resolve) => {
     const storage: StorageEngine = {
