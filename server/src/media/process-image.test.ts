@@ -65,13 +65,21 @@ it.each([
   ['Display P3 JPEG', () => readFixture('terracotta-display-p3.jpg')],
   ['HEIC with a Display P3 profile', () => readFixture('terracotta-display-p3.heic')],
   ['HEIC with Display P3 primaries', () => readFixture('terracotta-display-p3-nclx.heic')],
-  ['CMYK JPEG', () => createTestImage().withIccProfile('cmyk').jpeg().toBuffer()],
   ['16-bit Display P3 PNG', () => readFixture('terracotta-display-p3-16-bit.png')],
   ['16-bit sRGB PNG', () => createTestImage().toColourspace('rgb16').png().toBuffer()],
 ])('converts a %s to the same colour in sRGB', async (_format, getContent) => {
   const { openVariant } = await uploadImage(await getContent());
 
   expect(await readFirstPixel(await openVariant('original'))).toEqual(matchColour([194, 96, 60]));
+});
+
+it('converts a CMYK JPEG to sRGB through its profile', async () => {
+  const scan = await createTestImage().withIccProfile('cmyk').jpeg().toBuffer();
+
+  const { openVariant } = await uploadImage(scan);
+
+  // The expected value is ImageMagick's conversion of the same file, with perceptual intent.
+  expect(await readFirstPixel(await openVariant('original'))).toEqual(matchColour([189, 88, 45]));
 });
 
 it.each([
