@@ -1,7 +1,8 @@
 /**
  * Lock order: the course, then its enrollments, then files. A transaction that changes a course's
- * seats, modules, materials or milestones locks the course first. Completing a module locks only
- * the student's enrollment, so students never wait for each other.
+ * seats, modules, materials or milestones locks the course first, and one that adds or deletes a
+ * module then locks every enrollment. Completing a module locks only the student's enrollment, so
+ * students never wait for each other.
  */
 import { eq, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';

@@ -6,9 +6,10 @@ import { enrollments } from '../../db/schema/enrollments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
 import type { CreateResult } from '../../http/responders.ts';
-import { attachFile, releaseFiles } from '../files/file-references.service.ts';
+import { releaseFiles } from '../files/file-references.service.ts';
 import { listMaterialFileKeys } from '../materials/material-files.service.ts';
 import { normalizeSearchText } from '../search/search.rules.ts';
+import { attachCourseFile } from './attach-course-file.ts';
 import { lockCourse, type CourseRow } from './course-locks.ts';
 import type { Course, CreateCourseRequest, UpdateCourseRequest } from './courses.schemas.ts';
 import { COVER_SELECTION, formatCourse } from './format-course.ts';
@@ -32,7 +33,11 @@ export function createCourse(
     matchesRequest: (course) => course.createdBy === userId,
     async insertRecord(transaction, courseId) {
       if (fields.coverKey) {
-        await attachFile(transaction, { fileKey: fields.coverKey, userId, purpose: 'cover' });
+        await attachCourseFile(transaction, {
+          field: 'coverKey',
+          fileKey: fields.coverKey,
+          userId,
+        });
       }
       await transaction.insert(courses).values({
         ...fields,
@@ -88,7 +93,7 @@ export function updateCourse(
 
     const isCoverChanged = coverKey !== course.coverKey;
     if (isCoverChanged && coverKey) {
-      await attachFile(transaction, { fileKey: coverKey, userId, purpose: 'cover' });
+      await attachCourseFile(transaction, { field: 'coverKey', fileKey: coverKey, userId });
     }
     await transaction
       .update(courses)

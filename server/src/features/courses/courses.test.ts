@@ -61,7 +61,7 @@ describe('POST /courses', () => {
 
     const response = await staff.client.post('/courses').send({ ...COURSE_FIELDS, coverKey: key });
 
-    expect(response.body.code).toBe('file_not_found');
+    expect(response.body.fieldErrors).toEqual({ coverKey: 'file_not_found' });
   });
 });
 

@@ -2,7 +2,7 @@ import { eq, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import { materialImages, materials, modules } from '../../db/schema/courses.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { attachFile } from '../files/file-references.service.ts';
+import { attachCourseFile } from '../courses/attach-course-file.ts';
 import { getFileKind } from '../files/files.rules.ts';
 import { extractImageKeys } from './markdown.rules.ts';
 import type { MaterialSource } from './materials.rules.ts';
@@ -34,7 +34,7 @@ export async function attachMaterialFiles(
   const field = type === 'text' ? 'body' : 'fileKey';
   const expectedKind = type === 'text' ? 'image' : type;
   for (const fileKey of fileKeys) {
-    const { mime } = await attachFile(transaction, { fileKey, userId, purpose: 'material' });
+    const { mime } = await attachCourseFile(transaction, { field, fileKey, userId });
     if (getFileKind(mime) !== expectedKind) {
       throw new ApiError(
         'file_type_unsupported',

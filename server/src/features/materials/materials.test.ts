@@ -92,7 +92,7 @@ describe('POST /modules/:id/materials', () => {
 
     const response = await createMaterial({ type: 'text', body: `![Sketch](/files/${key})` });
 
-    expect(response.body.code).toBe('file_not_found');
+    expect(response.body.fieldErrors).toEqual({ body: 'file_not_found' });
   });
 
   it.each([
