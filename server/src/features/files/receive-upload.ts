@@ -54,7 +54,7 @@ export async function receiveUpload(
 ): Promise<FileKind> {
   assertContentLength(request, getMaxUploadBytes(purpose));
 
-  return readFileField(request, response, async (stream) => {
+  const receivedKind = await readFileField(request, response, async (stream) => {
     const header = await readFileHeader(stream);
     const mime = (await fileTypeFromBuffer(header))?.mime ?? 'unknown';
     const kind = getFileKind(mime);
@@ -65,4 +65,7 @@ export async function receiveUpload(
     await writeFile(path, limitContentSize(header, stream, maxBytes));
     return kind;
   });
+  // The socket is idle during processing, which has its own timeout.
+  request.setTimeout(0);
+  return receivedKind;
 }

@@ -76,6 +76,17 @@ it('removes the partial file of an aborted upload', async () => {
   await expect.poll(() => listMediaFiles(server)).toEqual([]);
 });
 
+it('removes the partial file of a stalled upload when its socket times out', async () => {
+  const pendingRequest = once(server.httpServer, 'request');
+  await startUpload();
+  await waitForPartialFile();
+  const [{ socket }] = await pendingRequest;
+
+  socket.setTimeout(1);
+
+  await expect.poll(() => listMediaFiles(server)).toEqual([]);
+});
+
 it('returns 400 when the body ends inside the file', async () => {
   const { request } = await startUpload();
 
