@@ -1,0 +1,59 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'app.croquis.mobile';
+const BRAND_COLOR = '#047857';
+
+const apiUrl = process.env.API_URL?.replace(/\/+$/, '');
+const isReleaseBuild = process.env.NODE_ENV === 'production' || Boolean(process.env.EAS_BUILD);
+if (isReleaseBuild && !apiUrl?.startsWith('https://')) {
+  throw new Error(
+    `A release build needs API_URL to be an https:// URL; received "${apiUrl ?? ''}".`,
+  );
+}
+
+const config: ExpoConfig = {
+  name: 'Croquis',
+  slug: 'croquis',
+  version: '1.0.0',
+  scheme: 'croquis',
+  platforms: ['ios', 'android'],
+  // The navigator locks each screen to portrait, except the viewers.
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
+  },
+  plugins: [
+    'expo-asset',
+    'expo-font',
+    'expo-video',
+    'expo-web-browser',
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-notifications', { icon: './assets/adaptive-icon.png', color: BRAND_COLOR }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission:
+          'Croquis uses the camera to photograph your work and for your profile photo.',
+        photosPermission: 'Croquis uploads only the photos and videos that you choose.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 120,
+        backgroundColor: '#FFFFFF',
+        dark: { backgroundColor: '#09090B' },
+      },
+    ],
+  ],
+  extra: { apiUrl },
+};
+
+export default config;

@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from './Text';
+
+export interface FieldProps {
+  label: string;
+  error?: string;
+  hint?: string;
+}
+
+/** The label above a form control, and its error or hint below. */
+export function Field({
+  label,
+  error,
+  hint,
+  children,
+}: FieldProps & { children: ReactNode }): ReactElement {
+  return (
+    <View className="gap-1.5">
+      <Text variant="overline" color="muted-foreground" className="px-1.5">
+        {label}
+      </Text>
+      {children}
+      {error ? (
+        <Text
+          role="alert"
+          aria-live="polite"
+          variant="caption"
+          color="danger"
+          className="px-1.5 font-semibold"
+        >
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="caption" color="muted-foreground" className="px-1.5">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { mergeClasses } from '@/lib/class-names';
+import { TONES, type Tone } from '@/theme/tones';
+import { Icon } from './Icon';
+import { SpringPressable } from './SpringPressable';
+import { Text } from './Text';
+
+interface NoticeProps {
+  message: string;
+  tone: Tone;
+  icon?: LucideIcon;
+  /** Short text at the end: a figure, or what pressing does. */
+  detail?: string;
+  onPress?(): void;
+}
+
+/** A tinted one-line banner. */
+export function Notice({
+  message,
+  tone,
+  icon = CircleAlert,
+  detail,
+  onPress,
+}: NoticeProps): ReactElement {
+  const { color, backgroundClass } = TONES[tone];
+  const className = mergeClasses(
+    'min-h-11 flex-row items-center gap-2.5 rounded-thumbnail px-3.5 py-2.5',
+    backgroundClass,
+  );
+  const content = (
+    <>
+      <Icon icon={icon} size={18} color={color} />
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2.5">
+        <Text variant="caption" color={color} className="shrink font-semibold">
+          {message}
+        </Text>
+        {detail ? (
+          <Text variant="caption" color={color} className="font-bold">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+
+  if (onPress) {
+    return (
+      <SpringPressable onPress={onPress} surfaceClassName={className}>
+        {content}
+      </SpringPressable>
+    );
+  }
+  return (
+    <View
+      accessible
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      className={className}
+    >
+      {content}
+    </View>
+  );
+}

@@ -1,0 +1,17 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTheme } from '@/theme/ThemeProvider';
+
+/** Fills a pill-shaped parent with the primary gradient. */
+export function PrimaryGradient(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <LinearGradient
+      colors={[colors['primary-start'], colors['primary-end']]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={[StyleSheet.absoluteFill, { borderRadius: 999 }]}
+    />
+  );
+}

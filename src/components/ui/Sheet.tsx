@@ -1,0 +1,125 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { memo, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '@/lib/use-back-button';
+import { Text } from './Text';
+
+const CLOSE_DURATION_MS = 200;
+
+export interface SheetProps {
+  isOpen: boolean;
+  onClose(): void;
+  /** Names the sheet for screen readers, and is its heading unless `isTitleHidden`. */
+  title: string;
+  isTitleHidden?: boolean;
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('common.dismiss')}
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={style} className="rounded-t-sheet bg-card" />;
+}
+
+function Handle(): ReactElement {
+  return <View className="my-3 h-[5px] w-10 self-center rounded-full bg-border" />;
+}
+
+/** Keeps the last open content during the closing animation, when its data may already be gone. */
+const RetainedContent = memo(
+  function RetainedContent({ children }: Pick<SheetProps, 'isOpen' | 'children'>): ReactNode {
+    return children;
+  },
+  (_previousProps, nextProps) => !nextProps.isOpen,
+);
+
+function SheetPanel({ isOpen, onClose, title, isTitleHidden, children }: SheetProps): ReactElement {
+  const sheetRef = useRef<BottomSheet>(null);
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+
+  useBackButton(isOpen, onClose);
+  useEffect(() => {
+    if (isOpen) sheetRef.current?.expand();
+    else sheetRef.current?.close({ duration: CLOSE_DURATION_MS });
+  }, [isOpen]);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      className="absolute inset-0"
+    >
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose
+        topInset={insets.top + 12}
+        backdropComponent={Backdrop}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        onClose={isOpen ? onClose : undefined}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            className="gap-4 px-6 pt-2"
+            style={{ paddingBottom: Math.max(insets.bottom, keyboardHeight) + 12 }}
+          >
+            <RetainedContent isOpen={isOpen}>
+              {!isTitleHidden && (
+                <Text role="heading" variant="heading">
+                  {title}
+                </Text>
+              )}
+              {children}
+            </RetainedContent>
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+/** A modal bottom sheet, sized to its content. Its children mount when it opens. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const { isOpen } = props;
+  const [isMounted, setIsMounted] = useState(isOpen);
+  if (isOpen && !isMounted) setIsMounted(true);
+
+  useEffect(() => {
+    if (!isMounted) return undefined;
+    Keyboard.dismiss();
+    const timer = isOpen ? undefined : setTimeout(() => setIsMounted(false), CLOSE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isOpen, isMounted]);
+
+  if (!isMounted) return null;
+  return (
+    <Portal>
+      <SheetPanel {...props} />
+    </Portal>
+  );
+}

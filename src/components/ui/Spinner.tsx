@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import type { ColorName } from '@/theme/colors';
+import { useTheme } from '@/theme/ThemeProvider';
+
+interface SpinnerProps {
+  color?: ColorName;
+  size?: 'small' | 'large';
+}
+
+export function Spinner({ color = 'primary', size }: SpinnerProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return <ActivityIndicator aria-label={t('common.loading')} color={colors[color]} size={size} />;
+}

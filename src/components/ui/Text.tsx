@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { mergeClasses } from '@/lib/class-names';
+import type { ColorName } from '@/theme/colors';
+import { useTheme } from '@/theme/ThemeProvider';
+
+const VARIANT_CLASSES = {
+  display: 'font-extrabold text-display',
+  title: 'font-extrabold text-title',
+  heading: 'font-extrabold text-heading',
+  subheading: 'font-bold text-subheading',
+  reading: 'font-normal text-reading',
+  body: 'font-normal text-body',
+  label: 'font-semibold text-body',
+  control: 'font-semibold text-control',
+  caption: 'font-normal text-caption',
+  badge: 'font-bold text-badge',
+  overline: 'font-bold text-overline uppercase',
+};
+
+export type TextVariant = keyof typeof VARIANT_CLASSES;
+
+/** Large type grows less than body text, so that a long word still fits a line. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.25,
+  title: 1.4,
+  heading: 1.7,
+};
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'foreground',
+  className,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      className={mergeClasses(VARIANT_CLASSES[variant], className)}
+      style={[{ color: colors[color] }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import { mergeClasses } from '@/lib/class-names';
+import type { ColorName } from '@/theme/colors';
+import { Text } from './Text';
+
+export interface TextButtonProps {
+  label: string;
+  onPress(): void;
+  color?: ColorName;
+  accessibilityLabel?: string;
+  className?: string;
+}
+
+export function TextButton({
+  label,
+  onPress,
+  color = 'primary',
+  accessibilityLabel,
+  className,
+}: TextButtonProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      className={mergeClasses(
+        'min-h-11 min-w-11 items-center justify-center active:opacity-60',
+        className,
+      )}
+    >
+      <Text variant="control" color={color}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

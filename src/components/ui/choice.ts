@@ -1,0 +1,13 @@
+export interface ChoiceOption<Value> {
+  value: Value;
+  label: string;
+}
+
+/** The props of every control that selects one of several options. */
+export interface ChoiceProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly ChoiceOption<Value>[];
+  value: Value | null;
+  onChange(value: NoInfer<Value>): void;
+}

@@ -1,0 +1,43 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { auth } from './en/auth';
+import { catalogue } from './en/catalogue';
+import { common } from './en/common';
+import { dashboard } from './en/dashboard';
+import { downloads } from './en/downloads';
+import { errors } from './en/errors';
+import { learning } from './en/learning';
+import { materials } from './en/materials';
+import { pdf } from './en/pdf';
+import { profile } from './en/profile';
+import { sync } from './en/sync';
+
+const en = {
+  translation: {
+    auth,
+    catalogue,
+    common,
+    dashboard,
+    downloads,
+    errors,
+    learning,
+    materials,
+    pdf,
+    profile,
+    sync,
+  },
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: typeof en;
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en },
+  initAsync: false,
+  // React Native renders strings as text. User text must not be read as a nested `$t(…)` either.
+  interpolation: { escapeValue: false, skipOnVariables: true },
+});

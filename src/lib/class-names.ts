@@ -1,0 +1,28 @@
+import { clsx, type ClassValue } from 'clsx';
+import { extendTailwindMerge } from 'tailwind-merge';
+
+const FONT_SIZES = [
+  'display',
+  'title',
+  'heading',
+  'subheading',
+  'reading',
+  'input',
+  'body',
+  'control',
+  'caption',
+  'badge',
+  'overline',
+];
+
+const mergeTailwindClasses = extendTailwindMerge({
+  extend: {
+    theme: { borderRadius: ['tile', 'thumbnail', 'input', 'card', 'sheet'] },
+    classGroups: { 'font-size': [{ text: FONT_SIZES }] },
+  },
+});
+
+/** Joins class names. Of two classes that set one property, the later wins. */
+export function mergeClasses(...classNames: ClassValue[]): string {
+  return mergeTailwindClasses(clsx(classNames));
+}

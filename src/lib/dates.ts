@@ -1,0 +1,27 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { parseISO } from 'date-fns/parseISO';
+
+// `parseISO` reads YYYY-MM-DD as local midnight, so a calendar date keeps its day in any time zone.
+
+/** Returns the phone's date as YYYY-MM-DD. */
+export function getToday(): string {
+  return format(new Date(), 'yyyy-MM-dd');
+}
+
+/** Formats a calendar date or an instant: "14 Jan", with the year when it is not the current one. */
+export function formatDate(isoValue: string): string {
+  const date = parseISO(isoValue);
+  return format(date, isThisYear(date) ? 'd MMM' : 'd MMM yyyy');
+}
+
+/** Formats a calendar date or an instant with a date-fns `pattern`. */
+export function formatDateAs(isoValue: string, pattern: string): string {
+  return format(parseISO(isoValue), pattern);
+}
+
+/** Negative when `date` has passed. */
+export function countDaysUntil(date: string): number {
+  return differenceInCalendarDays(parseISO(date), new Date());
+}
