@@ -1,0 +1,37 @@
+import { Image, type ImageContentFit } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { FileReference } from '@/offline/saved-files';
+import { useImageUri } from '@/queries/files';
+
+interface StoredImageProps extends FileReference {
+  thumbhash?: string | null;
+  /** Leave out when nearby text already names the picture. */
+  label?: string;
+  contentFit?: ImageContentFit;
+}
+
+/** Fills its parent with a server image, or with the local copy of one that is still uploading. */
+export function StoredImage({
+  thumbhash,
+  label = '',
+  contentFit = 'cover',
+  ...reference
+}: StoredImageProps): ReactElement {
+  const uri = useImageUri(reference);
+  return (
+    <Image
+      source={uri}
+      placeholder={thumbhash ? { thumbhash } : undefined}
+      placeholderContentFit={contentFit}
+      contentFit={contentFit}
+      recyclingKey={reference.fileKey}
+      // The file is already on disk, in the directory that is deleted when the user signs out.
+      cachePolicy="memory"
+      transition={150}
+      accessible={label !== ''}
+      accessibilityLabel={label}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

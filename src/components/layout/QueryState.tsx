@@ -1,0 +1,45 @@
+import { useFocusEffect } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { getErrorCode } from '@/lib/app-error';
+import type { SavedQuery } from '@/queries/use-saved-query';
+import { SyncBanner } from '../sync/SyncBanner';
+import { SkeletonGroup } from '../ui/Skeleton';
+import { ErrorState } from './ErrorState';
+
+export interface QueryStateProps<Data> {
+  query: SavedQuery<Data>;
+  /** Placeholders in the shape of the content, for the first load only. */
+  skeleton: ReactNode;
+  errorTitle: string;
+  children(data: Data): ReactNode;
+}
+
+/** Shows a query as loading, failed, or its data under the offline banner. */
+export function QueryState<Data>({
+  query,
+  skeleton,
+  errorTitle,
+  children,
+}: QueryStateProps<Data>): ReactElement {
+  // A screen stays mounted behind others, so returning to it is its cue to refresh.
+  useFocusEffect(query.refetchIfStale);
+
+  if (query.data !== undefined) {
+    return (
+      <>
+        <SyncBanner hasRefreshError={query.error !== null} onRetry={query.refetch} />
+        {children(query.data)}
+      </>
+    );
+  }
+  if (query.error && !query.isFetching) {
+    return (
+      <ErrorState
+        title={errorTitle}
+        errorCode={getErrorCode(query.error)}
+        onRetry={query.refetch}
+      />
+    );
+  }
+  return <SkeletonGroup>{skeleton}</SkeletonGroup>;
+}

@@ -1,0 +1,54 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useUnsentEdits } from '@/queries/use-mutation-queue';
+import { Notice } from '../ui/Notice';
+import { UnsentEditsSheet } from './UnsentEditsSheet';
+
+interface SyncBannerProps {
+  hasRefreshError: boolean;
+  onRetry(): void;
+}
+
+/** Says that the data on screen is a saved copy, and opens the list of unsent edits. */
+export function SyncBanner({ hasRefreshError, onRetry }: SyncBannerProps): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const edits = useUnsentEdits();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const openSheet = (): void => setIsSheetOpen(true);
+  const failedCount = edits.filter((edit) => edit.errorCode).length;
+  const editsLink = edits.length > 0 && {
+    detail: t('sync.toSync', { count: edits.length }),
+    onPress: openSheet,
+  };
+
+  return (
+    <>
+      {!isOnline && (
+        <Notice tone="warning" icon={CloudOff} message={t('sync.offline')} {...editsLink} />
+      )}
+      {isOnline && hasRefreshError && (
+        <Notice
+          tone="warning"
+          icon={CloudAlert}
+          message={t('sync.refreshFailed')}
+          detail={t('common.retry')}
+          onPress={onRetry}
+        />
+      )}
+      {isOnline && failedCount > 0 && (
+        <Notice
+          tone="danger"
+          message={t('sync.failedEdits', { count: failedCount })}
+          detail={t('sync.review')}
+          onPress={openSheet}
+        />
+      )}
+      <UnsentEditsSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </>
+  );
+}

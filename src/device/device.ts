@@ -1,0 +1,35 @@
+import type { ComponentType, PropsWithChildren } from 'react';
+import type { AuthBrowser } from './auth-browser';
+import type { Connectivity } from './connectivity';
+import type { FileSystem } from './file-system';
+import type { KeyValueStorage } from './key-value-storage';
+import type { LinkHostProps } from './link-host';
+import type { PdfHostProps } from './pdf-host';
+import type { Sharing } from './sharing';
+import type { TokenStorage } from './token-storage';
+import type { Uploader } from './uploader';
+import type { VideoHostProps } from './video-host';
+import type { YouTubeHostProps } from './youtube-host';
+
+/** The capabilities that need a phone. Each interface is cut just above its library call. */
+export interface Device {
+  authBrowser: AuthBrowser;
+  connectivity: Connectivity;
+  fileSystem: FileSystem;
+  keyValueStorage: KeyValueStorage;
+  sharing: Sharing;
+  tokenStorage: TokenStorage;
+  uploader: Uploader;
+  LinkHost: ComponentType<LinkHostProps>;
+  PdfHost: ComponentType<PdfHostProps>;
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
+  VideoHost: ComponentType<VideoHostProps>;
+  YouTubeHost: ComponentType<YouTubeHostProps>;
+}
+
+/** What an entry point passes to `<App>`. */
+export interface Dependencies {
+  apiUrl: string;
+  fetch: (url: string, init: RequestInit) => Promise<Response>;
+  device: Device;
+}

@@ -1,0 +1,3 @@
+export function ExpoLinkHost(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ExpoPdfHost(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ExpoVideoHost(): null {
+  return null;
+}

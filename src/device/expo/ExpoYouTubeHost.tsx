@@ -1,0 +1,3 @@
+export function ExpoYouTubeHost(): null {
+  return null;
+}

@@ -1,0 +1,16 @@
+import NetInfo from '@react-native-community/netinfo';
+import { createStore } from 'zustand/vanilla';
+import type { Connectivity, ConnectivityState } from '../connectivity';
+
+export function createNetInfoConnectivity(): Connectivity {
+  const store = createStore<ConnectivityState>(() => ({ isOnline: true, isWifi: false }));
+  // By default NetInfo polls a third party's host to test reachability.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  NetInfo.addEventListener(({ isConnected, type }) => {
+    store.setState({
+      isOnline: isConnected !== false,
+      isWifi: type === 'wifi' || type === 'ethernet',
+    });
+  });
+  return store;
+}

@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { Device } from '../device';
+import { expoAuthBrowser } from './auth-browser';
+import { createNetInfoConnectivity } from './connectivity';
+import { ExpoLinkHost } from './ExpoLinkHost';
+import { ExpoPdfHost } from './ExpoPdfHost';
+import { ExpoVideoHost } from './ExpoVideoHost';
+import { ExpoYouTubeHost } from './ExpoYouTubeHost';
+import { expoFileSystem } from './file-system';
+import { expoSharing } from './sharing';
+import { expoTokenStorage } from './token-storage';
+import { expoUploader } from './uploader';
+
+export function createExpoDevice(): Device {
+  return {
+    authBrowser: expoAuthBrowser,
+    connectivity: createNetInfoConnectivity(),
+    fileSystem: expoFileSystem,
+    keyValueStorage: AsyncStorage,
+    sharing: expoSharing,
+    tokenStorage: expoTokenStorage,
+    uploader: expoUploader,
+    LinkHost: ExpoLinkHost,
+    PdfHost: ExpoPdfHost,
+    SafeAreaProvider,
+    VideoHost: ExpoVideoHost,
+    YouTubeHost: ExpoYouTubeHost,
+  };
+}

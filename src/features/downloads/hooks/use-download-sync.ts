@@ -1,0 +1,3 @@
+export function useDownloadSync(): void {
+  return undefined;
+}

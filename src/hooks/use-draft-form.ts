@@ -1,0 +1,49 @@
+import { useEffect, useState } from 'react';
+import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { getChangedValues } from '@/lib/changed-values';
+import { useSession } from '@/providers/session-context';
+
+export interface DraftForm<Values extends FieldValues> {
+  form: UseFormReturn<Values>;
+  /** The fields that differ from the initial values: what an edit sends. */
+  getChanges(): Partial<Values>;
+  /** Call once the values are saved or queued. */
+  clearDraft(): Promise<void>;
+}
+
+function omitPasswords(values: object): object {
+  return Object.fromEntries(Object.entries(values).filter(([name]) => !/password/i.test(name)));
+}
+
+/**
+ * A form whose changed fields survive leaving the screen, a restart and an expired sign-in.
+ * A field with "password" in its name is never stored.
+ */
+export function useDraftForm<Values extends FieldValues>(
+  draftId: string,
+  values: Values,
+): DraftForm<Values> {
+  const { drafts } = useSession();
+  const [initialValues] = useState(values);
+  const defaultValues = { ...initialValues, ...drafts.getRecord(draftId)?.values };
+  const form = useForm<Values>({ defaultValues: defaultValues as DefaultValues<Values> });
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback(state) {
+          const changes = omitPasswords(getChangedValues(initialValues, state.values));
+          // The subscription also reports changes of state, such as a submission that cleared the draft.
+          if (state.name) void drafts.putRecord({ id: draftId, values: changes });
+        },
+      }),
+    [form, drafts, draftId, initialValues],
+  );
+
+  return {
+    form,
+    getChanges: () => getChangedValues(initialValues, form.getValues()),
+    clearDraft: () => drafts.removeRecords([draftId]),
+  };
+}

@@ -1,0 +1,6 @@
+import { useStore } from 'zustand';
+import { useSession } from '@/providers/session-context';
+
+export function useIsOnline(): boolean {
+  return useStore(useSession().device.connectivity, (state) => state.isOnline);
+}

@@ -1,0 +1,6 @@
+import { useSession } from '@/providers/session-context';
+import type { Toast } from '@/stores/toast.store';
+
+export function useToast(): (toast: Toast) => void {
+  return useSession().toastStore.getState().showToast;
+}

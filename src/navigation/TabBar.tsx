@@ -1,0 +1,96 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { selectionAsync } from 'expo-haptics';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Compass from 'lucide-react-native/icons/compass';
+import House from 'lucide-react-native/icons/house';
+import Palette from 'lucide-react-native/icons/palette';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { FloatingBar } from '@/components/ui/FloatingBar';
+import { Icon } from '@/components/ui/Icon';
+import { PrimaryGradient } from '@/components/ui/PrimaryGradient';
+import { Text } from '@/components/ui/Text';
+
+const TAB_ICONS = {
+  Home: House,
+  Console: ShieldCheck,
+  Courses: Compass,
+  Projects: Palette,
+  Portfolio: BookOpen,
+  Profile: UserRound,
+};
+
+type TabName = keyof typeof TAB_ICONS;
+
+interface TabButtonProps {
+  name: TabName;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const color = isSelected ? 'primary-foreground' : 'muted-foreground';
+  return (
+    <Pressable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={onPress}
+      className="flex-1 items-center justify-center gap-0.5 active:opacity-60"
+    >
+      <Icon icon={TAB_ICONS[name]} size={22} color={color} />
+      <Text
+        variant="control"
+        color={color}
+        numberOfLines={1}
+        allowFontScaling={false}
+        className="text-[11px] leading-[15px]"
+      >
+        {t(`common.tabs.${name}`)}
+      </Text>
+    </Pressable>
+  );
+}
+
+export function TabBar({
+  state: { routes, index: selectedIndex },
+  navigation,
+}: BottomTabBarProps): ReactElement {
+  const tabWidthPercent = 100 / routes.length;
+  const indicatorStyle = useAnimatedStyle(() => ({
+    left: withSpring(`${selectedIndex * tabWidthPercent}%` as const, {
+      duration: 300,
+      dampingRatio: 0.85,
+    }),
+  }));
+
+  return (
+    <FloatingBar>
+      <View role="tablist" className="m-1.5 flex-1 flex-row">
+        <Animated.View
+          style={[
+            { position: 'absolute', height: '100%', width: `${tabWidthPercent}%` },
+            indicatorStyle,
+          ]}
+        >
+          <PrimaryGradient />
+        </Animated.View>
+        {routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            name={route.name as TabName}
+            isSelected={index === selectedIndex}
+            onPress={() => {
+              void selectionAsync();
+              navigation.navigate(route.name);
+            }}
+          />
+        ))}
+      </View>
+    </FloatingBar>
+  );
+}

@@ -1,0 +1,39 @@
+import type { InitialState, NavigationContainerRefWithCurrent } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { usePreference } from '@/hooks/use-preference';
+import { useSession } from '@/providers/session-context';
+import { selectExpiredAccount } from '@/stores/auth.store';
+import type { Preference } from '@/stores/preferences.store';
+
+const interruptedStatePreference: Preference<InitialState | null> = {
+  id: 'interrupted-navigation',
+  scope: 'user',
+  defaultValue: null,
+};
+
+const SIGN_IN_STATE: InitialState = { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
+
+/**
+ * An expired sign-in leads to the Sign in screen, and from there back to the screen that the same
+ * user left. Returns the navigator's initial state for either step.
+ */
+export function useInterruptedNavigation(
+  navigationRef: NavigationContainerRefWithCurrent<ReactNavigation.RootParamList>,
+): InitialState | undefined {
+  const { account, auth } = useSession();
+  const [interruptedState, saveInterruptedState] = usePreference(interruptedStatePreference);
+  const [initialState] = useState(
+    selectExpiredAccount(auth.store.getState()) ? SIGN_IN_STATE : interruptedState,
+  );
+
+  useEffect(() => {
+    if (!account) return undefined;
+    if (initialState) void saveInterruptedState(null);
+    return auth.store.subscribe((state) => {
+      if (selectExpiredAccount(state))
+        void saveInterruptedState(navigationRef.getRootState() ?? null);
+    });
+  }, [account, auth, initialState, navigationRef, saveInterruptedState]);
+
+  return initialState ?? undefined;
+}

@@ -1,0 +1,30 @@
+import { partialMatchKey, type QueryKey } from '@tanstack/react-query';
+
+/** How an edit changes the data of every query whose key starts with `queryKey`. */
+export interface CacheUpdate {
+  queryKey: QueryKey;
+  updateData(data: unknown): unknown;
+}
+
+/** `updateData` must be idempotent: a refetch can return data that already holds the edit. */
+export function createCacheUpdate<Data>(
+  queryKey: QueryKey,
+  updateData: (data: Data) => Data,
+): CacheUpdate {
+  return { queryKey, updateData: (data) => (data === undefined ? data : updateData(data as Data)) };
+}
+
+/** Gives a query its first data, for a record that was created on the phone. */
+export function createCacheSeed(queryKey: QueryKey, initialData: unknown): CacheUpdate {
+  return { queryKey, updateData: (data) => data ?? initialData };
+}
+
+export function applyCacheUpdates<Data>(
+  queryKey: QueryKey,
+  data: Data | undefined,
+  updates: CacheUpdate[],
+): Data | undefined {
+  return updates
+    .filter((update) => partialMatchKey(queryKey, update.queryKey))
+    .reduce<unknown>((result, update) => update.updateData(result), data) as Data | undefined;
+}

@@ -1,0 +1,26 @@
+import { createApiClient } from '@/services/api-client';
+import type { Session } from './session';
+import { deleteScope } from './user-scopes';
+
+/** Revokes the tokens without delaying sign-out. Offline, they are only erased from the phone. */
+async function revokeTokens(session: Session, refreshToken: string): Promise<void> {
+  const { data: tokens } = await createApiClient(session).POST('/auth/refresh', {
+    body: { refreshToken },
+  });
+  if (tokens) await createApiClient(session, async () => tokens.accessToken).POST('/auth/logout');
+}
+
+/** Signs the user out and deletes their data from the phone. */
+export async function endSession(
+  session: Session,
+  { keepsDownloads }: { keepsDownloads: boolean },
+): Promise<void> {
+  const { auth, device, scopes } = session;
+  await session.close();
+  for (const scope of Object.values(scopes)) {
+    if (!keepsDownloads || scope !== scopes.downloads) await deleteScope(device, scope);
+  }
+  const { tokens } = auth.store.getState();
+  await auth.clearSignIn();
+  if (tokens) revokeTokens(session, tokens.refreshToken).catch(() => undefined);
+}

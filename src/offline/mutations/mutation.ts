@@ -1,0 +1,41 @@
+import type { AppErrorCode } from '@/lib/app-error';
+import type { ApiClient } from '@/services/api-client';
+import type { CacheUpdate } from '../cache/cache-update';
+
+/** The records and files that an edit touches. They decide what it waits for. */
+export interface MutationTargets {
+  /** The record that the edit changes. Edits of one record are sent in order. */
+  recordId: string;
+  /** Records that own this one. Deleting a parent, or discarding its creation, drops the edit. */
+  parentIds?: string[];
+  /** Other records that the edit names. It waits for their edits. */
+  referencedIds?: string[];
+  /** Files that the edit attaches. It waits for their uploads. */
+  fileKeys?: string[];
+}
+
+/** One type of queueable edit. `Payload` is persisted as JSON, so its shape is a stored format. */
+export interface MutationDefinition<Payload> {
+  type: string;
+  operation: 'create' | 'update' | 'delete';
+  /** An edit that the user did not ask for: it is not listed, and a refusal drops it. */
+  isBackground?: boolean;
+  getTargets(payload: Payload): MutationTargets;
+  /** Must be idempotent: it runs again when a response is lost. */
+  sendRequest(api: ApiClient, payload: Payload): Promise<unknown>;
+  getCacheUpdates(payload: Payload): CacheUpdate[];
+  /** What the list of unsent edits shows. `text` is what the user typed. */
+  describeEdit(payload: Payload): { title: string; text?: string };
+  /** Combines two consecutive edits of one record into one queue entry. */
+  mergePayloads?(earlier: Payload, later: Payload): Payload;
+}
+
+export interface QueuedMutation extends Required<MutationTargets> {
+  id: string;
+  sequence: number;
+  type: string;
+  payload: unknown;
+  /** Set when the edit has failed and waits for Retry or Discard. */
+  errorCode: AppErrorCode | null;
+  serverErrorCount: number;
+}

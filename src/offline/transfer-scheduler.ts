@@ -1,0 +1,86 @@
+import type { Connectivity } from '@/device/connectivity';
+import { getErrorCode, isTransientErrorCode, type AppErrorCode } from '@/lib/app-error';
+import { calculateRetryDelayMs, waitForDelay } from '@/lib/backoff';
+
+const MAX_ACTIVE_COUNT = 2;
+const MAX_RETRY_COUNT = 3;
+
+export interface TransferContext {
+  signal: AbortSignal;
+  /** For a resumable transfer: progress since the last failure restores all its retries. */
+  resetRetryCount(): void;
+}
+
+interface TransferSchedulerOptions {
+  connectivity: Connectivity;
+  /** The transfers that may run now, most urgent first. */
+  listRunnableIds(): string[];
+  /** On success, `id` must no longer be runnable. */
+  runTransfer(id: string, context: TransferContext): Promise<void>;
+  markFailed(id: string, errorCode: AppErrorCode): Promise<void>;
+}
+
+export interface TransferScheduler {
+  /** Starts the first runnable transfers and aborts all others. Call it when the list changes. */
+  scheduleTransfers(): void;
+  /** Resolves when the transfer, if it is active, has stopped touching its file. */
+  waitForTransfer(id: string): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** Runs two transfers at a time and retries each after 2, 4 and 8 s. Time offline uses no retry. */
+export function createTransferScheduler(options: TransferSchedulerOptions): TransferScheduler {
+  const { connectivity, listRunnableIds, runTransfer, markFailed } = options;
+  const activeTransfers = new Map<string, { controller: AbortController; result: Promise<void> }>();
+  let isClosed = false;
+
+  async function runWithRetries(id: string, signal: AbortSignal): Promise<void> {
+    let retryCount = 0;
+    while (!signal.aborted) {
+      try {
+        return await runTransfer(id, { signal, resetRetryCount: () => (retryCount = 0) });
+      } catch (error) {
+        const errorCode = getErrorCode(error);
+        if (errorCode === 'session_ended') isClosed = true;
+        if (signal.aborted || isClosed) return;
+        if (!isTransientErrorCode(errorCode) || retryCount === MAX_RETRY_COUNT) {
+          return markFailed(id, errorCode);
+        }
+        await waitForDelay(calculateRetryDelayMs(retryCount), signal);
+        retryCount += 1;
+      }
+    }
+  }
+
+  function startTransfer(id: string): void {
+    const controller = new AbortController();
+    // Deferred, so that the transfer is registered before it can call `scheduleTransfers`.
+    const result = Promise.resolve()
+      .then(() => runWithRetries(id, controller.signal))
+      .finally(() => activeTransfers.delete(id))
+      .then(scheduleTransfers, console.warn);
+    activeTransfers.set(id, { controller, result });
+  }
+
+  function scheduleTransfers(): void {
+    const canRun = !isClosed && connectivity.getState().isOnline;
+    const selectedIds = canRun ? listRunnableIds().slice(0, MAX_ACTIVE_COUNT) : [];
+    for (const [id, { controller }] of activeTransfers) {
+      if (!selectedIds.includes(id)) controller.abort();
+    }
+    selectedIds.filter((id) => !activeTransfers.has(id)).forEach(startTransfer);
+  }
+
+  const unsubscribe = connectivity.subscribe(scheduleTransfers);
+
+  return {
+    scheduleTransfers,
+    waitForTransfer: async (id) => activeTransfers.get(id)?.result,
+    async close() {
+      isClosed = true;
+      unsubscribe();
+      scheduleTransfers();
+      await Promise.all([...activeTransfers.values()].map((transfer) => transfer.result));
+    },
+  };
+}

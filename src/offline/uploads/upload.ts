@@ -1,0 +1,16 @@
+import type { AppErrorCode } from '@/lib/app-error';
+import type { FilePurpose } from '@server/features/files/files.rules';
+
+export interface Upload {
+  /** The file key, which the phone generates so that a queued edit can refer to the file. */
+  id: string;
+  sequence: number;
+  purpose: FilePurpose;
+  name: string;
+  mime: string;
+  sizeBytes: number;
+  /** The queue's own copy of the file. */
+  path: string;
+  status: 'pending' | 'uploaded' | 'failed';
+  errorCode: AppErrorCode | null;
+}

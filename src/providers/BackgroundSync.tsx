@@ -1,0 +1,30 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useEffect, type ReactElement } from 'react';
+import { AppState } from 'react-native';
+import { useDownloadSync } from '@/features/downloads/hooks/use-download-sync';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useCoursePrefetch } from '@/queries/use-course-prefetch';
+import { useSession } from './session-context';
+
+function StudentSync(): null {
+  useCoursePrefetch();
+  useDownloadSync();
+  return null;
+}
+
+/** Refreshes data on reconnection and on return to the foreground, whichever screen is open. */
+export function BackgroundSync(): ReactElement | null {
+  const { account, mutationQueue } = useSession();
+  const isOnline = useIsOnline();
+
+  useEffect(() => onlineManager.setOnline(isOnline), [isOnline]);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      focusManager.setFocused(state === 'active');
+      if (state === 'active') mutationQueue.flushMutations();
+    });
+    return () => subscription.remove();
+  }, [mutationQueue]);
+
+  return account?.role === 'student' ? <StudentSync /> : null;
+}

@@ -1,0 +1,30 @@
+import { useEffect } from 'react';
+import type { FileReference } from '@/offline/saved-files';
+import { useSession } from '@/providers/session-context';
+import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
+import { getCourseContentKey, useEnrolledCourseContents } from './course-content';
+import { useDashboard } from './dashboard';
+import { useFilePrefetch } from './files';
+
+/** Keeps the content and images of enrolled courses saved, and removes a course once access ends. */
+export function useCoursePrefetch(): void {
+  const { cache } = useSession();
+  const enrollments = useDashboard().data?.enrollments;
+  const contents = useEnrolledCourseContents();
+
+  const covers = (enrollments ?? [])
+    .flatMap(({ course }) => course.coverKey ?? [])
+    .map((fileKey): FileReference => ({ fileKey, variant: 'thumbnail' }));
+  const lessonImages = contents
+    .flatMap((content) => content.modules)
+    .flatMap((module) => module.materials)
+    .flatMap((material) => material.images)
+    .map(({ fileKey }): FileReference => ({ fileKey, variant: 'original' }));
+  useFilePrefetch([...covers, ...lessonImages]);
+
+  useEffect(() => {
+    for (const { courseId, status } of enrollments ?? []) {
+      if (!hasCourseAccess(status)) void cache.removeQueries(getCourseContentKey(courseId));
+    }
+  }, [cache, enrollments]);
+}

@@ -1,0 +1,66 @@
+import { useCallback, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { describeErrorCode } from '@/lib/error-messages';
+import type { CacheUpdate } from '@/offline/cache/cache-update';
+import type { MutationDefinition, QueuedMutation } from '@/offline/mutations/mutation';
+import { sortBySequence } from '@/offline/sequence';
+import { useSession } from '@/providers/session-context';
+
+type EnqueueMutation = <Payload>(
+  definition: MutationDefinition<Payload>,
+  payload: Payload,
+) => Promise<boolean>;
+
+/** The returned function resolves to false, and tells the user, when the edit could not be stored. */
+export function useEnqueueMutation(): EnqueueMutation {
+  const { mutationQueue, toastStore } = useSession();
+  return useCallback(
+    async (definition, payload) => {
+      try {
+        await mutationQueue.enqueueMutation(definition, payload);
+        return true;
+      } catch (error) {
+        console.warn(error);
+        toastStore.getState().showToast({ message: describeErrorCode('disk_full') });
+        return false;
+      }
+    },
+    [mutationQueue, toastStore],
+  );
+}
+
+/** The effects of all queued edits, in order. */
+export function usePendingCacheUpdates(): CacheUpdate[] {
+  const { mutationQueue } = useSession();
+  const mutations = useStore(mutationQueue.store);
+  return useMemo(
+    () =>
+      sortBySequence(Object.values(mutations)).flatMap((mutation) =>
+        mutationQueue.getDefinition(mutation).getCacheUpdates(mutation.payload),
+      ),
+    [mutationQueue, mutations],
+  );
+}
+
+/** The user's queued edits, in order. An edit whose upload failed has that upload's `errorCode`. */
+export function useUnsentEdits(): QueuedMutation[] {
+  const { mutationQueue, uploadQueue } = useSession();
+  const mutations = useStore(mutationQueue.store);
+  const uploads = useStore(uploadQueue.store);
+
+  return sortBySequence(Object.values(mutations))
+    .filter((mutation) => !mutationQueue.getDefinition(mutation).isBackground)
+    .map((mutation) => {
+      const uploadErrorCode = mutation.fileKeys.map((key) => uploads[key]?.errorCode).find(Boolean);
+      return { ...mutation, errorCode: uploadErrorCode ?? mutation.errorCode };
+    });
+}
+
+/** Covers the edits of `recordId` and of the records that it owns. */
+export function useSyncStatus(recordId: string): 'synced' | 'pending' | 'failed' {
+  const edits = useUnsentEdits().filter(
+    (edit) => edit.recordId === recordId || edit.parentIds.includes(recordId),
+  );
+  if (edits.length === 0) return 'synced';
+  return edits.some((edit) => edit.errorCode) ? 'failed' : 'pending';
+}

@@ -1,0 +1,57 @@
+import {
+  hashKey,
+  useQuery,
+  useQueryClient,
+  type QueryKey,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
+import { getErrorCode, type AppErrorCode } from '@/lib/app-error';
+import { applyCacheUpdates } from '@/offline/cache/cache-update';
+import { usePendingCacheUpdates } from './use-mutation-queue';
+
+/** After these answers the saved copy is not merely stale: the user may no longer see it. */
+const ACCESS_ERROR_CODES: AppErrorCode[] = ['forbidden', 'not_enrolled', 'not_found'];
+
+export interface SavedQuery<Data> {
+  /** The server's data with the queued edits applied. */
+  data: Data | undefined;
+  error: Error | null;
+  isFetching: boolean;
+  refetch(): Promise<unknown>;
+  refetchIfStale(): void;
+}
+
+/** Applies the queued edits to the result of any query hook, such as `useInfiniteQuery`. */
+export function usePendingEdits<Data>(
+  queryKey: QueryKey,
+  { data: savedData, error, isFetching, refetch }: Omit<SavedQuery<Data>, 'refetchIfStale'>,
+): SavedQuery<Data> {
+  const queryClient = useQueryClient();
+  const updates = usePendingCacheUpdates();
+  const queryHash = hashKey(queryKey);
+  const stableKey = useMemo(() => JSON.parse(queryHash) as QueryKey, [queryHash]);
+  const serverData = ACCESS_ERROR_CODES.includes(getErrorCode(error)) ? undefined : savedData;
+
+  const data = useMemo(
+    () => applyCacheUpdates(stableKey, serverData, updates),
+    [stableKey, serverData, updates],
+  );
+  const refetchIfStale = useCallback(() => {
+    void queryClient.refetchQueries({
+      queryKey: stableKey,
+      exact: true,
+      stale: true,
+      fetchStatus: 'idle',
+    });
+  }, [queryClient, stableKey]);
+
+  // The server does not know a record whose creation is still queued, which is not a failure.
+  const isUnsentRecord = serverData === undefined && data !== undefined;
+  return { data, error: isUnsentRecord ? null : error, isFetching, refetch, refetchIfStale };
+}
+
+/** `useQuery` for screens: saved data at once, with the queued edits applied. */
+export function useSavedQuery<Data>(options: UseQueryOptions<Data>): SavedQuery<Data> {
+  return usePendingEdits(options.queryKey, useQuery(options));
+}

@@ -1,0 +1,76 @@
+import createClient, { type Client } from 'openapi-fetch';
+import type { Dependencies } from '@/device/device';
+import { getErrorCode } from '@/lib/app-error';
+import { createResponseError, parseResponseBody } from './api-response';
+import type { paths } from './generated/api';
+import { sendHttpRequest, type HttpRequest } from './http';
+
+export type AuthHeaders = Record<string, string>;
+
+/** Resolves to a usable access token. Passing `rejectedToken` forces its replacement. */
+export type AccessTokenProvider = (rejectedToken?: string) => Promise<string>;
+
+export interface BytesResponse {
+  status: number;
+  headers: Headers;
+  bytes: Uint8Array;
+}
+
+/** The typed methods (`GET`, `POST`…) reject with an `AppError` unless the API reports success. */
+export interface ApiClient extends Client<paths> {
+  /** Runs `sendRequest`, and once more with a refreshed token if the server rejects the first. */
+  runAuthorized<Result>(sendRequest: (headers: AuthHeaders) => Promise<Result>): Promise<Result>;
+  fetchBytes(
+    path: string,
+    options?: Partial<Pick<HttpRequest, 'headers' | 'signal' | 'timeoutMs'>>,
+  ): Promise<BytesResponse>;
+}
+
+/** Returns the body of a typed request: `readData(api.GET('/dashboard'))`. */
+export async function readData<Data>(request: Promise<{ data?: Data }>): Promise<Data> {
+  return (await request).data as Data;
+}
+
+/** Without `getAccessToken`, the client sends requests as a visitor. */
+export function createApiClient(
+  dependencies: Dependencies,
+  getAccessToken?: AccessTokenProvider,
+): ApiClient {
+  const runAuthorized: ApiClient['runAuthorized'] = async (sendRequest) => {
+    if (!getAccessToken) return sendRequest({});
+    const accessToken = await getAccessToken();
+    try {
+      return await sendRequest({ Authorization: `Bearer ${accessToken}` });
+    } catch (error) {
+      if (getErrorCode(error) !== 'unauthenticated') throw error;
+      return sendRequest({ Authorization: `Bearer ${await getAccessToken(accessToken)}` });
+    }
+  };
+
+  async function fetchJson(request: Request): Promise<Response> {
+    const { url, method } = request;
+    const body = (await request.text()) || undefined;
+    return runAuthorized((authHeaders) => {
+      const headers = body ? { ...authHeaders, 'Content-Type': 'application/json' } : authHeaders;
+      return sendHttpRequest(dependencies, { url, method, headers, body }, async (response) => {
+        const text = await response.text();
+        parseResponseBody(response.status, text);
+        return new Response(text || null, { status: response.status });
+      });
+    });
+  }
+
+  const fetchBytes: ApiClient['fetchBytes'] = (path, options = {}) =>
+    runAuthorized((authHeaders) => {
+      const headers = { ...authHeaders, ...options.headers };
+      const request = { ...options, url: dependencies.apiUrl + path, method: 'GET', headers };
+      return sendHttpRequest(dependencies, request, async (response) => {
+        if (!response.ok) throw createResponseError(response.status, await response.text());
+        const bytes = new Uint8Array(await response.arrayBuffer());
+        return { status: response.status, headers: response.headers, bytes };
+      });
+    });
+
+  const typedClient = createClient<paths>({ baseUrl: dependencies.apiUrl, fetch: fetchJson });
+  return { ...typedClient, runAuthorized, fetchBytes };
+}
