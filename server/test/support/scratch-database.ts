@@ -4,28 +4,49 @@ import pg from 'pg';
 const ADMIN_DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgres://postgres:postgres@127.0.0.1:5432/postgres';
 
-async function executeAdminStatement(statement) {
-  const client = new pg.Client(ADMIN_DATABASE_URL);
-  await client.connect().catch((error) => {
+export interface NamedDatabase {
+  name: string;
+  url: string;
+  checkExists(): Promise<boolean>;
+  create(templateName?: string): Promise<unknown>;
+  drop(): Promise<unknown>;
+}
+
+export async function executeStatement(
+  databaseUrl: string,
+  statement: string,
+): Promise<pg.QueryResult> {
+  const client = new pg.Client(databaseUrl);
+  await client.connect().catch((error: Error) => {
     throw new Error(
-      `Cannot connect to PostgreSQL (${error.message}): set DATABASE_URL to a role that may create databases.`,
+      `Cannot connect to PostgreSQL (${error.message}): set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/postgres, for a user who may create databases.`,
     );
   });
   try {
-    await client.query(statement);
+    return await client.query(statement);
   } finally {
     await client.end();
   }
 }
 
-export async function createScratchDatabase(templateName = 'template0') {
-  const name = `croquis_test_${randomBytes(6).toString('hex')}`;
-  await executeAdminStatement(`create database ${name} template ${templateName} encoding 'UTF8'`);
+/** A database beside the one that `DATABASE_URL` names, which is itself never changed. */
+export function getNamedDatabase(name: string): NamedDatabase {
   const url = new URL(ADMIN_DATABASE_URL);
   url.pathname = name;
+  const executeAsAdmin = executeStatement.bind(null, ADMIN_DATABASE_URL);
   return {
     name,
     url: url.href,
-    drop: () => executeAdminStatement(`drop database ${name} with (force)`),
+    checkExists: async () =>
+      (await executeAsAdmin(`select from pg_database where datname = '${name}'`)).rowCount === 1,
+    create: (templateName = 'template0') =>
+      executeAsAdmin(`create database ${name} template ${templateName} encoding 'UTF8'`),
+    drop: () => executeAsAdmin(`drop database if exists ${name} with (force)`),
   };
+}
+
+export async function createScratchDatabase(templateName?: string): Promise<NamedDatabase> {
+  const database = getNamedDatabase(`croquis_test_${randomBytes(6).toString('hex')}`);
+  await database.create(templateName);
+  return database;
 }

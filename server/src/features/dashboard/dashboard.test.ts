@@ -20,14 +20,12 @@ async function getDashboard(student) {
 }
 
 function savePosition(student, material, viewedAt) {
-  return server.database
-    .insert(materialPositions)
-    .values({
-      userId: student.id,
-      materialId: material.id,
-      position: 94,
-      viewedAt: new Date(viewedAt),
-    });
+  return server.database.insert(materialPositions).values({
+    userId: student.id,
+    materialId: material.id,
+    position: 94,
+    viewedAt: new Date(viewedAt),
+  });
 }
 
 it("holds a new student's profile and nothing of other students", async () => {

@@ -1,0 +1,3 @@
+export function FakeLinkHost(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FakePdfHost(): null {
+  return null;
+}

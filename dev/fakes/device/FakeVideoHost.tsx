@@ -1,0 +1,3 @@
+export function FakeVideoHost(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FakeYouTubeHost(): null {
+  return null;
+}

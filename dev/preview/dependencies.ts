@@ -1,0 +1,41 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Dependencies } from '@/device/device';
+import { expoAuthBrowser } from '@/device/expo/auth-browser';
+import { BrowserLinkHost } from './device/BrowserLinkHost';
+import { BrowserPdfHost } from './device/BrowserPdfHost';
+import { BrowserSafeAreaProvider } from './device/BrowserSafeAreaProvider';
+import { BrowserVideoHost } from './device/BrowserVideoHost';
+import { BrowserYouTubeHost } from './device/BrowserYouTubeHost';
+import { browserFileSystem } from './device/file-system';
+import {
+  browserUploader,
+  createBrowserConnectivity,
+  fetchOverSimulatedNetwork,
+} from './device/network';
+import { browserSharing } from './device/sharing';
+import { PREVIEW_TOKENS_KEY } from './preview-settings';
+import { previewSettingsStore } from './preview-settings.store';
+
+export function createPreviewDependencies(): Dependencies {
+  return {
+    apiUrl: previewSettingsStore.getState().apiUrl,
+    fetch: fetchOverSimulatedNetwork,
+    device: {
+      authBrowser: expoAuthBrowser,
+      connectivity: createBrowserConnectivity(),
+      fileSystem: browserFileSystem,
+      keyValueStorage: AsyncStorage,
+      sharing: browserSharing,
+      tokenStorage: {
+        readValue: async () => localStorage.getItem(PREVIEW_TOKENS_KEY),
+        writeValue: async (value) => localStorage.setItem(PREVIEW_TOKENS_KEY, value),
+      },
+      uploader: browserUploader,
+      LinkHost: BrowserLinkHost,
+      PdfHost: BrowserPdfHost,
+      SafeAreaProvider: BrowserSafeAreaProvider,
+      VideoHost: BrowserVideoHost,
+      YouTubeHost: BrowserYouTubeHost,
+    },
+  };
+}

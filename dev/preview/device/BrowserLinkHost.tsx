@@ -1,0 +1,3 @@
+export function BrowserLinkHost(): null {
+  return null;
+}

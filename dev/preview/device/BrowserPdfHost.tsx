@@ -1,0 +1,3 @@
+export function BrowserPdfHost(): null {
+  return null;
+}

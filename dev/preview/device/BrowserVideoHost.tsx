@@ -1,0 +1,3 @@
+export function BrowserVideoHost(): null {
+  return null;
+}

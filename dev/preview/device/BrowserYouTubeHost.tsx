@@ -1,0 +1,3 @@
+export function BrowserYouTubeHost(): null {
+  return null;
+}

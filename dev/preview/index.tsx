@@ -1,0 +1,19 @@
+import '../../global.css';
+import './preview.css';
+import { registerRootComponent } from 'expo';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { App } from '@/App';
+import { createPreviewDependencies } from './dependencies';
+import { PhoneFrame } from './PhoneFrame';
+
+const MIN_FRAMED_WINDOW_WIDTH = 700;
+
+if (window.location.pathname === '/auth') {
+  // The sign-in popup ends here and passes its result to the window that opened it.
+  maybeCompleteAuthSession();
+} else if (window.self === window.top && window.innerWidth >= MIN_FRAMED_WINDOW_WIDTH) {
+  registerRootComponent(PhoneFrame);
+} else {
+  const dependencies = createPreviewDependencies();
+  registerRootComponent(() => <App dependencies={dependencies} />);
+}

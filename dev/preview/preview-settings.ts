@@ -1,0 +1,12 @@
+export const PREVIEW_SETTINGS_KEY = 'preview/settings';
+export const PREVIEW_TOKENS_KEY = 'preview/tokens';
+
+export type PreviewPermission = 'camera' | 'library' | 'notifications';
+
+/** The state of the simulated phone. The frame's controls and end-to-end tests write it. */
+export interface PreviewSettings {
+  apiUrl: string;
+  network: 'wifi' | 'cellular' | 'slow' | 'offline';
+  deniedPermissions: PreviewPermission[];
+  textScale: number;
+}

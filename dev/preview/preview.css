@@ -1,0 +1,69 @@
+.preview {
+  flex: 1;
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  gap: 48px;
+  color-scheme: light dark;
+  background: light-dark(#ebebed, #27272a);
+  color: light-dark(#09090b, #fafafa);
+  font:
+    14px/22px system-ui,
+    sans-serif;
+}
+.preview iframe {
+  width: 390px;
+  height: min(844px, 100vh - 32px);
+  border-radius: 48px;
+  box-shadow:
+    0 0 0 8px #18181b,
+    0 24px 60px #0005;
+}
+.preview form {
+  display: grid;
+  gap: 24px;
+}
+.preview legend {
+  margin-bottom: 4px;
+  font-weight: 700;
+}
+.preview label {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  padding: 3px 0;
+  accent-color: #047857;
+}
+
+.phone-chrome {
+  position: fixed;
+  inset: 0;
+  z-index: 1000;
+  pointer-events: none;
+  mix-blend-mode: difference;
+}
+.phone-chrome::before {
+  content: '9:41';
+  position: absolute;
+  top: 18px;
+  left: 38px;
+  color: #fff;
+  font:
+    16px/20px BeVietnamPro_600SemiBold,
+    sans-serif;
+}
+.phone-chrome::after {
+  content: '';
+  position: absolute;
+  bottom: 8px;
+  left: calc(50% - 67px);
+  width: 134px;
+  height: 5px;
+  border-radius: 3px;
+  background: #fff;
+}
+
+/* Tailwind's base styles would override `placeholderTextColor`. */
+#root ::placeholder {
+  color: var(--muted-foreground);
+}

@@ -1,0 +1,3 @@
+<!doctype html>
+<link rel="icon" href="data:," />
+<title>Croquis is closed</title>

@@ -1,0 +1,75 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import getPort from 'get-port';
+import type { ParsedMail } from 'mailparser';
+import { createScratchDatabase } from '../../server/test/support/scratch-database';
+import { STAFF_LOGIN } from '../seed/logins';
+import {
+  createStaffUser,
+  migrateDatabase,
+  startApiServer,
+  type ServerEnvironment,
+} from './api-server';
+import { stopProcess } from './child-process';
+import { startSmtpServer } from './smtp-server';
+
+/** The real server on its own database and media directory, with one staff user and no courses. */
+export interface ScratchServer {
+  url: string;
+  databaseUrl: string;
+  mediaDirectory: string;
+  receivedMail: ParsedMail[];
+  killProcess(): Promise<void>;
+  restartProcess(): Promise<void>;
+  /** Stops the server and deletes its data. */
+  close(): Promise<void>;
+}
+
+export async function startScratchServer(
+  overrides: ServerEnvironment = {},
+): Promise<ScratchServer> {
+  const database = await createScratchDatabase();
+  await migrateDatabase(database.url);
+  await createStaffUser(database.url, STAFF_LOGIN);
+
+  const receivedMail: ParsedMail[] = [];
+  const smtpServer = await startSmtpServer((mail) => receivedMail.push(mail));
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'croquis-media-'));
+  const port = await getPort({ host: '127.0.0.1' });
+  const url = `http://127.0.0.1:${port}`;
+  const environment = {
+    DATABASE_URL: database.url,
+    PUBLIC_URL: url,
+    MEDIA_DIRECTORY: mediaDirectory,
+    SMTP_URL: smtpServer.url,
+    ...overrides,
+  };
+  let child = await startApiServer(port, environment);
+  const killProcess = (): Promise<void> => stopProcess(child, 'SIGKILL');
+
+  return {
+    url,
+    databaseUrl: database.url,
+    mediaDirectory,
+    receivedMail,
+    killProcess,
+    async restartProcess() {
+      await killProcess();
+      child = await startApiServer(port, environment);
+    },
+    async close() {
+      await killProcess();
+      await Promise.all([
+        smtpServer.close(),
+        database.drop(),
+        rm(mediaDirectory, { recursive: true }),
+      ]);
+    },
+  };
+}
+
+/** The settings that let the browser preview at `previewUrl` call the server and sign in. */
+export function getPreviewEnvironment(previewUrl: string): ServerEnvironment {
+  return { CORS_ORIGINS: previewUrl, AUTH_REDIRECT_URIS: `${previewUrl}/auth` };
+}

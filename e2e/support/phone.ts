@@ -1,0 +1,54 @@
+import { expect, type Page } from '@playwright/test';
+import { openAuthStore } from '@/stores/auth.store';
+import {
+  PREVIEW_SETTINGS_KEY,
+  PREVIEW_TOKENS_KEY,
+  type PreviewSettings,
+} from '@dev/preview/preview-settings';
+
+/** Drives the simulated phone around the app. Tests use `page` for the app itself. */
+export async function createPhone(page: Page, previewUrl: string, apiUrl: string) {
+  const updateSettings = (changes: Partial<PreviewSettings>) =>
+    page.evaluate(
+      ({ key, changes }) => {
+        const settings = JSON.parse(localStorage.getItem(key) ?? '{}');
+        localStorage.setItem(key, JSON.stringify({ ...settings, ...changes }));
+        window.dispatchEvent(new StorageEvent('storage', { key }));
+      },
+      { key: PREVIEW_SETTINGS_KEY, changes },
+    );
+
+  // A document of the preview's origin that does not start the app.
+  const quitApp = () => page.goto(`${previewUrl}/blank.html`);
+
+  /** A cold start, optionally from a deep link. */
+  async function launchApp(linkPath = '/') {
+    await page.goto(previewUrl + linkPath);
+    await expect(page.getByRole('button').or(page.getByRole('tab')).first()).toBeVisible();
+  }
+
+  /** Stores the tokens of an `ApiUser` and launches the app, without the hosted page. */
+  async function launchAppAs(apiUser, linkPath = '/') {
+    await quitApp();
+    const auth = await openAuthStore({
+      readValue: async () => null,
+      writeValue: (value) =>
+        page.evaluate(
+          ([key, value]) => localStorage.setItem(key, value),
+          [PREVIEW_TOKENS_KEY, value],
+        ),
+    });
+    await auth.saveSignIn(apiUser);
+    await launchApp(linkPath);
+  }
+
+  await quitApp();
+  await updateSettings({ apiUrl });
+  return {
+    page,
+    launchApp,
+    launchAppAs,
+    updateSettings,
+    setNetwork: (network: PreviewSettings['network']) => updateSettings({ network }),
+  };
+}

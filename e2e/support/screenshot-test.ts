@@ -1,0 +1,57 @@
+import path from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import { signInUser } from '@dev/api-user';
+import { ROOT_DIRECTORY } from '@dev/paths';
+import { STUDENT_LOGIN } from '@dev/seed/logins';
+import { seedDemoData } from '@dev/seed/seed-demo-data';
+import { baseTest } from './base-test';
+
+const WIDTH = Number(process.env.SCREENSHOT_WIDTH ?? 390);
+const TEXT_SCALE = Number(process.env.SCREENSHOT_TEXT_SCALE ?? 1);
+/** Reanimated runs transitions in JavaScript, where Playwright cannot finish them. */
+const TRANSITION_DURATION_MS = 500;
+
+/** A screenshot test, on a server with the demo data that all of a worker's tests share. */
+export const test = baseTest.extend({
+  viewport: { width: WIDTH, height: WIDTH < 360 ? 640 : 844 },
+
+  demoData: [
+    async ({ server }, provide) => {
+      await seedDemoData(server.url);
+      await provide();
+    },
+    { scope: 'worker', auto: true },
+  ],
+
+  async phone({ phone }, provide) {
+    await phone.updateSettings({ textScale: TEXT_SCALE });
+    await provide(phone);
+  },
+
+  async demoStudent({ server }, provide) {
+    await provide(await signInUser(server.url, STUDENT_LOGIN));
+  },
+});
+
+async function findAccessibilityViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ iframes: false })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
+}
+
+/** Saves `screenshots/<name>.<light|dark>.png`, and checks each theme with axe-core. */
+export async function captureScreen(page: Page, name: string) {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(TRANSITION_DURATION_MS);
+    await page.screenshot({
+      path: path.join(ROOT_DIRECTORY, 'screenshots', `${name}.${colorScheme}.png`),
+    });
+    expect.soft(await findAccessibilityViolations(page), `${name} (${colorScheme})`).toEqual([]);
+  }
+}
