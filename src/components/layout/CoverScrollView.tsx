@@ -1,0 +1,82 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Course } from '@/services/generated/api';
+import { useTheme } from '@/theme/ThemeProvider';
+import { CourseCover } from '../CourseCover';
+import { Text } from '../ui/Text';
+import { BackButton } from './BackButton';
+import { ScreenScrollView } from './ScreenScrollView';
+
+/** The cover's height below the status bar. */
+const COVER_HEIGHT = 184;
+/** The scroll offsets between which the header fades in. Content reaches it at the second. */
+const HEADER_FADE_OFFSETS = [40, 92];
+
+interface CoverScrollViewProps {
+  /** Undefined until the course has loaded. */
+  course: Pick<Course, 'title' | 'discipline' | 'coverKey' | 'coverThumbhash'> | undefined;
+  onRefresh(): Promise<unknown>;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** Scrolling content below a cover that extends under the status bar of an edge-to-edge `Screen`. */
+export function CoverScrollView({
+  course,
+  onRefresh,
+  actions,
+  children,
+}: CoverScrollViewProps): ReactElement {
+  const { top } = useSafeAreaInsets();
+  const { background } = useTheme().colors;
+  const scrollOffset = useSharedValue(0);
+  const headerStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(scrollOffset.get(), HEADER_FADE_OFFSETS, [0, 1], 'clamp'),
+  }));
+
+  return (
+    <View className="flex-1">
+      <View className="absolute inset-x-0 top-0 z-10" style={{ paddingTop: top }}>
+        {/* The status bar's text follows the theme, so this keeps it legible over any cover. */}
+        <LinearGradient
+          colors={[`${background}CC`, `${background}99`, `${background}00`]}
+          locations={[0, 0.35, 1]}
+          style={StyleSheet.absoluteFill}
+        />
+        <Animated.View aria-hidden style={[StyleSheet.absoluteFill, headerStyle]}>
+          <View
+            className="flex-1 justify-center border-b border-border bg-background px-[76px]"
+            style={{ paddingTop: top }}
+          >
+            <Text variant="subheading" numberOfLines={1}>
+              {course?.title}
+            </Text>
+          </View>
+        </Animated.View>
+        <View className="flex-row items-center justify-between px-5 py-1.5">
+          <BackButton variant="glass" />
+          {actions}
+        </View>
+      </View>
+      <ScreenScrollView
+        onRefresh={onRefresh}
+        onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}
+        scrollEventThrottle={16}
+        contentContainerStyle={{ paddingTop: 0 }}
+      >
+        <View className="-mx-5 -mb-6" style={{ height: top + COVER_HEIGHT }}>
+          {course ? (
+            <CourseCover course={course} className="flex-1" />
+          ) : (
+            <View className="flex-1 bg-muted" />
+          )}
+          <View className="absolute inset-x-0 -bottom-px h-7 rounded-t-card bg-background" />
+        </View>
+        {children}
+      </ScreenScrollView>
+    </View>
+  );
+}
