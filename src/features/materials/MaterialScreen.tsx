@@ -1,14 +1,41 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/layout/Screen';
-import { TabHeader } from '@/components/layout/TabHeader';
+import { useCourseContent } from '@/queries/course-content';
+import { MaterialFallback } from './components/MaterialFallback';
+import { findNextMaterial } from './material-view';
+import { PdfMaterial } from './pdf/PdfMaterial';
 
-export function MaterialScreen(
-  _props: StaticScreenProps<{ courseId: string; materialId: string }>,
-): ReactElement {
+type MaterialScreenProps = StaticScreenProps<{
+  courseId: string;
+  materialId: string;
+  /** Where the material opens. */
+  position?: number;
+}>;
+
+export function MaterialScreen({ route }: MaterialScreenProps): ReactElement {
+  const { courseId, materialId, position } = route.params;
+  const navigation = useNavigation();
+  const query = useCourseContent(courseId);
+  const modules = query.data?.modules ?? [];
+  const material = modules
+    .flatMap(({ materials }) => materials)
+    .find(({ id }) => id === materialId);
+  const module = modules.find(({ id }) => id === material?.moduleId);
+  if (!module || !material) return <MaterialFallback query={query} />;
+
+  const nextMaterial = findNextMaterial(module, material);
+  // `popTo` replaces this screen with the module when the material was opened from elsewhere.
+  const nextAction = nextMaterial
+    ? StackActions.replace('Material', { courseId, materialId: nextMaterial.id })
+    : StackActions.popTo('Module', { courseId, moduleId: module.id });
+
   return (
-    <Screen>
-      <TabHeader title="Material" />
-    </Screen>
+    <PdfMaterial
+      key={material.id}
+      module={module}
+      material={material}
+      startPosition={position}
+      onNext={() => navigation.dispatch(nextAction)}
+    />
   );
 }
