@@ -23,8 +23,8 @@ interface TransferSchedulerOptions {
 export interface TransferScheduler {
   /** Starts the first runnable transfers and aborts all others. Call it when the list changes. */
   scheduleTransfers(): void;
-  /** Resolves when the transfer, if it is active, has stopped touching its file. */
-  waitForTransfer(id: string): Promise<void>;
+  /** Resolves when every aborted transfer has stopped using its file. */
+  waitForAbortedTransfers(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -71,16 +71,23 @@ export function createTransferScheduler(options: TransferSchedulerOptions): Tran
     selectedIds.filter((id) => !activeTransfers.has(id)).forEach(startTransfer);
   }
 
+  async function waitForAbortedTransfers(): Promise<void> {
+    const transfers = [...activeTransfers.values()];
+    await Promise.all(
+      transfers.filter(({ controller }) => controller.signal.aborted).map(({ result }) => result),
+    );
+  }
+
   const unsubscribe = connectivity.subscribe(scheduleTransfers);
 
   return {
     scheduleTransfers,
-    waitForTransfer: async (id) => activeTransfers.get(id)?.result,
+    waitForAbortedTransfers,
     async close() {
       isClosed = true;
       unsubscribe();
       scheduleTransfers();
-      await Promise.all([...activeTransfers.values()].map((transfer) => transfer.result));
+      await waitForAbortedTransfers();
     },
   };
 }

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatBytes } from '@/lib/format-bytes';
+import { hasTransfer, isRunning, type DownloadState } from '@/offline/downloads/download-state';
+import type { DownloadTarget } from '@/offline/downloads/download-target';
+import { useDownloadActions } from '@/queries/downloads.commands';
+import { Button } from '../ui/Button';
+import type { DownloadSummary } from './use-download-summary';
+
+interface DownloadSheetButtonsProps {
+  target: DownloadTarget;
+  summary: DownloadSummary;
+  needsWifi: boolean;
+  hasSpace: boolean;
+  onClose(): void;
+}
+
+export function DownloadSheetButtons({
+  target,
+  summary: { state, remainingBytes, hasSavedCopy },
+  needsWifi,
+  hasSpace,
+  onClose,
+}: DownloadSheetButtonsProps): ReactElement {
+  const { t } = useTranslation();
+  const actions = useDownloadActions(target);
+  const size = formatBytes(remainingBytes);
+  const startLabels: Partial<Record<DownloadState, string>> = {
+    notDownloaded: t('downloads.action.download', { size }),
+    outdated: t('downloads.action.update', { size }),
+    paused: t('downloads.action.resume'),
+    failed: t('common.retry'),
+  };
+  const startLabel = startLabels[state];
+  const closeBefore = (action: () => void) => (): void => {
+    onClose();
+    action();
+  };
+
+  return (
+    <View className="gap-3">
+      {startLabel ? (
+        <Button
+          label={needsWifi ? t('downloads.action.downloadOnWifi') : startLabel}
+          isDisabled={!hasSpace}
+          onPress={closeBefore(actions.startDownload)}
+        />
+      ) : null}
+      {needsWifi && (
+        <Button
+          variant="tinted"
+          label={t('downloads.action.useCellular')}
+          isDisabled={!hasSpace}
+          onPress={closeBefore(actions.startOnCellular)}
+        />
+      )}
+      {isRunning(state) && (
+        <Button
+          variant="tinted"
+          label={t('downloads.action.pause')}
+          onPress={closeBefore(actions.pauseDownload)}
+        />
+      )}
+      {hasTransfer(state) && (
+        <Button
+          variant="danger"
+          label={t('downloads.action.cancel')}
+          onPress={closeBefore(actions.cancelDownload)}
+        />
+      )}
+      {hasSavedCopy && !hasTransfer(state) && (
+        <Button
+          variant="danger"
+          label={t('downloads.action.remove')}
+          onPress={closeBefore(actions.removeDownload)}
+        />
+      )}
+      <Button variant="outline" label={t('common.close')} onPress={onClose} />
+    </View>
+  );
+}

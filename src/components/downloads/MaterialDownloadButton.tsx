@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { createMaterialTarget } from '@/offline/downloads/download-target';
+import type { MaterialDownloadProps } from './download-props';
+import { DownloadButton } from './DownloadButton';
+import { AvailableOfflineMark } from './DownloadedMark';
+
+/** Renders nothing for a material that needs a connection. */
+export function MaterialDownloadButton({
+  courseId,
+  material,
+}: MaterialDownloadProps): ReactElement | null {
+  const target = createMaterialTarget(courseId, material);
+  if (target.sources.length > 0) return <DownloadButton target={target} />;
+  return material.type === 'text' ? <AvailableOfflineMark /> : null;
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { createMaterialTarget } from '@/offline/downloads/download-target';
+import { Text } from '../ui/Text';
+import type { MaterialDownloadProps } from './download-props';
+import { joinDetails } from './download-text';
+import { DownloadStateText } from './DownloadStateText';
+import { useDownloadSummary } from './use-download-summary';
+
+/** A row's subtitle: `prefix`, then the file's size or progress. */
+export function MaterialDownloadCaption({
+  courseId,
+  material,
+  prefix,
+}: MaterialDownloadProps & { prefix?: string }): ReactElement {
+  const target = createMaterialTarget(courseId, material);
+  const summary = useDownloadSummary(target);
+  return (
+    <>
+      <Text variant="caption" color="muted-foreground">
+        {target.sources.length > 0 ? joinDetails(prefix, summary.sizeText) : prefix}
+      </Text>
+      <DownloadStateText summary={summary} />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { t } from 'i18next';
+import { describeErrorCode } from '@/lib/error-messages';
+import { formatBytes } from '@/lib/format-bytes';
+import type { Download } from '@/offline/downloads/download';
+import type { DownloadProgress } from '@/queries/downloads';
+
+export function joinDetails(...details: (string | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+/** "61 of 96 MB", or "640 KB of 96 MB" when the units differ. */
+export function formatByteProgress({ receivedBytes, totalBytes }: DownloadProgress): string {
+  const total = formatBytes(totalBytes);
+  const [value = '', unit = ''] = formatBytes(receivedBytes).split(' ');
+  const received = receivedBytes === 0 || total.endsWith(unit) ? value : `${value} ${unit}`;
+  return t('downloads.byteProgress', { received, total });
+}
+
+export function formatFileTotal(count: number, sizeBytes: number): string {
+  return joinDetails(t('downloads.fileCount', { count }), formatBytes(sizeBytes));
+}
+
+export function describeShortfall(shortfallBytes: number): string {
+  return t('downloads.shortfall', { size: formatBytes(shortfallBytes) });
+}
+
+/** The cause of the first failure among `downloads`. */
+export function describeFailure(downloads: (Download | undefined)[]): string | undefined {
+  const failure = downloads.find((download) => download?.status === 'failed');
+  if (!failure?.errorCode) return undefined;
+  return failure.errorCode === 'disk_full' && failure.shortfallBytes > 0
+    ? describeShortfall(failure.shortfallBytes)
+    : describeErrorCode(failure.errorCode);
+}

@@ -1,0 +1,41 @@
+import { hasCurrentCopy } from '@/offline/downloads/download';
+import { hasTransfer, type DownloadState } from '@/offline/downloads/download-state';
+import type { DownloadTarget } from '@/offline/downloads/download-target';
+import { formatBytes } from '@/lib/format-bytes';
+import { useDownloadProgress, useDownloadState, useTargetDownloads } from '@/queries/downloads';
+import { describeFailure, formatByteProgress, formatFileTotal } from './download-text';
+
+export interface DownloadSummary {
+  state: DownloadState;
+  percent: number;
+  remainingBytes: number;
+  hasSavedCopy: boolean;
+  /** A transfer's progress; otherwise the size of what is left to download, or of what is saved. */
+  sizeText: string;
+  failureText: string | undefined;
+}
+
+export function useDownloadSummary(target: DownloadTarget): DownloadSummary {
+  const { kind, sources } = target;
+  const state = useDownloadState(target);
+  const downloads = useTargetDownloads(target);
+  const progress = useDownloadProgress(target);
+  const remainingBytes = progress.totalBytes - progress.receivedBytes;
+
+  function formatSize(): string {
+    if (hasTransfer(state)) return formatByteProgress(progress);
+    if (kind === 'material') return formatBytes(progress.totalBytes);
+    if (state === 'downloaded') return formatFileTotal(sources.length, progress.totalBytes);
+    const missing = sources.filter((source, index) => !hasCurrentCopy(downloads[index], source));
+    return formatFileTotal(missing.length, remainingBytes);
+  }
+
+  return {
+    state,
+    percent: progress.percent,
+    remainingBytes,
+    hasSavedCopy: downloads.some((download) => download?.savedFile),
+    sizeText: formatSize(),
+    failureText: describeFailure(downloads),
+  };
+}

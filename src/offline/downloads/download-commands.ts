@@ -1,0 +1,127 @@
+import { isTransientErrorCode } from '@/lib/app-error';
+import type { PersistedCollection } from '@/stores/persisted-collection';
+import { getNextSequence } from '../sequence';
+import { hasCurrentCopy, type Download, type DownloadSource } from './download';
+import type { DownloadSubscriptions } from './download-subscriptions';
+import type { DownloadTarget } from './download-target';
+
+export interface EnqueueOptions {
+  /** Overrides the Wi-Fi only preference for these transfers. */
+  allowsCellular?: boolean;
+  /** Puts the transfers ahead of all others. */
+  isUrgent?: boolean;
+}
+
+export interface DownloadCommands {
+  /** Starts, resumes or retries each file of `target` that has no current copy. */
+  enqueueDownloads(target: DownloadTarget, options?: EnqueueOptions): Promise<void>;
+  pauseDownloads(materialIds: string[]): Promise<void>;
+  /** Resumes paused and failed transfers with their order and Wi-Fi rule unchanged. */
+  resumeDownloads(materialIds: string[]): Promise<void>;
+  /** Resumes the transfers that failed for lack of a network or of space. */
+  resumeInterruptedDownloads(): Promise<void>;
+  /** Discards the unfinished transfers of `target` and keeps its saved copies. */
+  cancelDownloads(target: DownloadTarget): Promise<void>;
+  removeDownloads(target: DownloadTarget): Promise<void>;
+  /** Applies a course's new, replaced and deleted materials. `course` must be a server response. */
+  reconcileCourse(course: DownloadTarget): Promise<void>;
+  /** Removes the downloads of every other course. `courseIds` must be from a server response. */
+  retainCourses(courseIds: string[]): Promise<void>;
+}
+
+export type DefineCommand = <Arguments extends unknown[]>(
+  changeRecords: (...args: Arguments) => Promise<void>,
+) => (...args: Arguments) => Promise<void>;
+
+const PENDING_FIELDS = { status: 'pending', errorCode: null, shortfallBytes: 0 } as const;
+
+function isInterrupted({ status, errorCode }: Download): boolean {
+  if (status !== 'failed' || !errorCode) return false;
+  return errorCode === 'disk_full' || isTransientErrorCode(errorCode);
+}
+
+/** The commands change records only. `defineCommand` applies each change to transfers and files. */
+export function createDownloadCommands(
+  downloads: PersistedCollection<Download>,
+  subscriptions: DownloadSubscriptions,
+  defineCommand: DefineCommand,
+): DownloadCommands {
+  const { getRecord, listRecords, patchRecord } = downloads;
+
+  async function enqueueSource(
+    source: DownloadSource,
+    { allowsCellular = false, isUrgent }: EnqueueOptions = {},
+  ): Promise<void> {
+    const download = getRecord(source.id);
+    if (hasCurrentCopy(download, source)) return;
+    const transfer = download?.status === 'idle' ? undefined : download;
+    const fields = {
+      ...source,
+      ...PENDING_FIELDS,
+      allowsCellular: allowsCellular || Boolean(transfer?.allowsCellular),
+      sequence: isUrgent
+        ? Math.min(0, ...listRecords().map(({ sequence }) => sequence)) - 1
+        : (transfer?.sequence ?? getNextSequence(listRecords())),
+    };
+    if (download) await patchRecord(source.id, fields);
+    else await downloads.putRecord({ ...fields, savedFile: null });
+  }
+
+  async function reconcileSource(source: DownloadSource): Promise<void> {
+    const download = getRecord(source.id);
+    const isReplaced = download?.file.fileKey !== source.file.fileKey;
+    if (download && (isReplaced || download.title !== source.title)) {
+      const hasObsoleteFailure = isReplaced && download.status === 'failed';
+      await patchRecord(source.id, { ...source, ...(hasObsoleteFailure && PENDING_FIELDS) });
+    }
+    const isIdle = !download || download.status === 'idle';
+    if (isIdle && subscriptions.isSubscribed(source)) await enqueueSource(source);
+  }
+
+  async function removeMatches(isMatch: (download: Download) => boolean): Promise<void> {
+    const matches = listRecords().filter(isMatch);
+    if (matches.length > 0) await downloads.removeRecords(matches.map(({ id }) => id));
+  }
+
+  return {
+    enqueueDownloads: defineCommand(async (target, options) => {
+      await subscriptions.includeTarget(target);
+      for (const source of target.sources) await enqueueSource(source, options);
+    }),
+    pauseDownloads: defineCommand(async (materialIds) => {
+      for (const id of materialIds) {
+        if (getRecord(id)?.status === 'pending') await patchRecord(id, { status: 'paused' });
+      }
+    }),
+    resumeDownloads: defineCommand(async (materialIds) => {
+      for (const id of materialIds) {
+        if (getRecord(id)?.status !== 'idle') await patchRecord(id, PENDING_FIELDS);
+      }
+    }),
+    resumeInterruptedDownloads: defineCommand(async () => {
+      for (const { id } of listRecords().filter(isInterrupted)) {
+        await patchRecord(id, PENDING_FIELDS);
+      }
+    }),
+    cancelDownloads: defineCommand(async (target) => {
+      const ids = target.sources.map(({ id }) => id);
+      await subscriptions.excludeTarget(target);
+      await removeMatches(({ id, savedFile }) => ids.includes(id) && !savedFile);
+      for (const id of ids) await patchRecord(id, { status: 'idle', errorCode: null });
+    }),
+    removeDownloads: defineCommand(async (target) => {
+      // In this order, the files are deleted even if a full disk refuses to store the exclusion.
+      await downloads.removeRecords(target.sources.map(({ id }) => id));
+      await subscriptions.excludeTarget(target);
+    }),
+    reconcileCourse: defineCommand(async (course) => {
+      const ids = new Set(course.sources.map(({ id }) => id));
+      await removeMatches(({ id, courseId }) => courseId === course.id && !ids.has(id));
+      for (const source of course.sources) await reconcileSource(source);
+    }),
+    retainCourses: defineCommand(async (courseIds) => {
+      await subscriptions.retainCourses(courseIds);
+      await removeMatches(({ courseId }) => !courseIds.includes(courseId));
+    }),
+  };
+}

@@ -1,0 +1,115 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { FileSystem } from '@/device/file-system';
+import { AppError } from '@/lib/app-error';
+import type { ApiClient } from '@/services/api-client';
+import type { TransferContext } from '../transfer-scheduler';
+import { getFileName, getPartialFileName, getSavedFileName, type Download } from './download';
+import { fetchChunks } from './fetch-chunks';
+import { calculateShortfallBytes } from './free-space';
+
+/** The progress of each unfinished transfer, by `getFileName`. */
+export type ProgressByFileName = Record<
+  string,
+  { receivedBytes: number; isActive: boolean } | undefined
+>;
+
+/** The content of the download directory. */
+export interface DownloadFiles {
+  /** Not persisted: the partial files are the record of progress. */
+  progressStore: StoreApi<ProgressByFileName>;
+  restoreProgress(download: Download): Promise<void>;
+  /** Resolves when the verified file is stored under `getFileName(download)`. */
+  transferFile(download: Download, context: TransferContext): Promise<void>;
+  getShortfallBytes(download: Download): Promise<number>;
+  deleteUnreferencedFiles(listDownloads: () => Download[]): Promise<void>;
+}
+
+function listReferencedNames(download: Download): (string | null)[] {
+  const savedName = getSavedFileName(download);
+  if (download.status === 'idle') return [savedName];
+  return [savedName, getFileName(download), getPartialFileName(download)];
+}
+
+export function createDownloadFiles(
+  api: ApiClient,
+  fileSystem: FileSystem,
+  directory: string,
+): DownloadFiles {
+  const progressStore = createStore<ProgressByFileName>(() => ({}));
+  const mismatchedFileKeys = new Set<string>();
+
+  const getPartialPath = (download: Download): string =>
+    `${directory}/${getPartialFileName(download)}`;
+  const getPartialBytes = async (download: Download): Promise<number> =>
+    (await fileSystem.getFileSize(getPartialPath(download))) ?? 0;
+
+  function setProgress(download: Download, changes: Partial<ProgressByFileName[string]>): void {
+    const name = getFileName(download);
+    progressStore.setState((progress) => ({
+      [name]: { receivedBytes: 0, isActive: false, ...progress[name], ...changes },
+    }));
+  }
+
+  async function verifyPartialFile(download: Download): Promise<void> {
+    const { fileKey, sizeBytes, md5 } = download.file;
+    const path = getPartialPath(download);
+    const hasExpectedSize = (await getPartialBytes(download)) === sizeBytes;
+    if (hasExpectedSize && (await fileSystem.calculateMd5(path)) === md5) return;
+
+    await fileSystem.deleteFile(path);
+    setProgress(download, { receivedBytes: 0 });
+    // A second mismatch is permanent, so a file damaged on the server is not fetched without end.
+    const code = mismatchedFileKeys.has(fileKey) ? 'file_corrupt' : 'unexpected_response';
+    mismatchedFileKeys.add(fileKey);
+    throw new AppError(code, `file ${fileKey} does not match size ${sizeBytes} and MD5 ${md5}`);
+  }
+
+  return {
+    progressStore,
+
+    async restoreProgress(download) {
+      setProgress(download, { receivedBytes: await getPartialBytes(download) });
+    },
+
+    async transferFile(download, { signal, resetRetryCount }) {
+      const { file } = download;
+      const path = `${directory}/${getFileName(download)}`;
+      // The app can be killed between the rename and the update of the record.
+      if ((await fileSystem.getFileSize(path)) === file.sizeBytes) return;
+
+      const partialPath = getPartialPath(download);
+      const onChunk = (receivedBytes: number): void => {
+        resetRetryCount();
+        setProgress(download, { receivedBytes });
+      };
+      setProgress(download, { isActive: true });
+      try {
+        await fetchChunks({ api, fileSystem, file, partialPath, signal, onChunk });
+        await verifyPartialFile(download);
+        await fileSystem.moveFile(partialPath, path);
+      } catch (error) {
+        setProgress(download, { isActive: false });
+        throw error;
+      }
+    },
+
+    async getShortfallBytes(download) {
+      const remainingBytes = download.file.sizeBytes - (await getPartialBytes(download));
+      return calculateShortfallBytes(remainingBytes, await fileSystem.getFreeBytes());
+    },
+
+    async deleteUnreferencedFiles(listDownloads) {
+      const names = await fileSystem.listFileNames(directory);
+      const downloads = listDownloads();
+      const transferNames = downloads.filter(({ status }) => status !== 'idle').map(getFileName);
+      progressStore.setState(
+        (progress) => Object.fromEntries(transferNames.map((name) => [name, progress[name]])),
+        true,
+      );
+      const referencedNames = new Set(downloads.flatMap(listReferencedNames));
+      for (const name of names) {
+        if (!referencedNames.has(name)) await fileSystem.deleteFile(`${directory}/${name}`);
+      }
+    },
+  };
+}

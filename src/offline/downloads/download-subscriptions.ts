@@ -1,0 +1,54 @@
+import type { KeyValueStorage } from '@/device/key-value-storage';
+import { openPersistedCollection } from '@/stores/persisted-collection';
+import type { DownloadSource } from './download';
+import type { DownloadTarget } from './download-target';
+
+interface Subscription {
+  /** The id of a course, module or material. */
+  id: string;
+  courseId: string;
+  /** False excludes a module or material from the subscription that contains it. */
+  isEnabled: boolean;
+}
+
+/** Which courses and modules download their new and replaced materials automatically. */
+export interface DownloadSubscriptions {
+  isSubscribed(source: DownloadSource): boolean;
+  includeTarget(target: DownloadTarget): Promise<void>;
+  excludeTarget(target: DownloadTarget): Promise<void>;
+  retainCourses(courseIds: string[]): Promise<void>;
+}
+
+export async function openDownloadSubscriptions(
+  keyValueStorage: KeyValueStorage,
+  scope: string,
+): Promise<DownloadSubscriptions> {
+  const { getRecord, listRecords, putRecord, removeRecords } =
+    await openPersistedCollection<Subscription>(keyValueStorage, scope);
+
+  async function removeMatches(isMatch: (subscription: Subscription) => boolean): Promise<void> {
+    const matches = listRecords().filter(isMatch);
+    if (matches.length > 0) await removeRecords(matches.map(({ id }) => id));
+  }
+
+  function clearTarget(target: DownloadTarget): Promise<void> {
+    const ids = new Set([target.id, ...target.sources.map(({ id }) => id)]);
+    return removeMatches(({ id, courseId }) => ids.has(id) || courseId === target.id);
+  }
+
+  return {
+    isSubscribed: ({ id, moduleId, courseId }) =>
+      (getRecord(id) ?? getRecord(moduleId) ?? getRecord(courseId))?.isEnabled ?? false,
+    async includeTarget(target) {
+      const { kind, id, courseId } = target;
+      await clearTarget(target);
+      if (kind !== 'material') await putRecord({ id, courseId, isEnabled: true });
+    },
+    async excludeTarget(target) {
+      const { kind, id, courseId } = target;
+      await clearTarget(target);
+      if (kind !== 'course') await putRecord({ id, courseId, isEnabled: false });
+    },
+    retainCourses: (courseIds) => removeMatches(({ courseId }) => !courseIds.includes(courseId)),
+  };
+}

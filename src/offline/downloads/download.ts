@@ -1,0 +1,59 @@
+import type { ConnectivityState } from '@/device/connectivity';
+import type { AppErrorCode } from '@/lib/app-error';
+import type { MaterialType, StoredFile } from '@/services/generated/api';
+import type { Preference } from '@/stores/preferences.store';
+import { getFileExtension } from '@server/features/files/files.rules';
+
+export type RemoteFile = Pick<StoredFile, 'fileKey' | 'sizeBytes' | 'md5' | 'mime'>;
+
+/** A material that has a file. */
+export interface DownloadSource {
+  /** The material's id. */
+  id: string;
+  courseId: string;
+  moduleId: string;
+  title: string;
+  type: MaterialType;
+  /** The newest version that the phone knows of. */
+  file: RemoteFile;
+}
+
+export interface Download extends DownloadSource {
+  /** The verified copy on the phone. It is outdated when it differs from `file`. */
+  savedFile: RemoteFile | null;
+  /** The status of the transfer of `file`; `idle` when there is no transfer. */
+  status: 'idle' | 'pending' | 'paused' | 'failed';
+  sequence: number;
+  /** Exempts this transfer from the Wi-Fi only preference. */
+  allowsCellular: boolean;
+  errorCode: AppErrorCode | null;
+  /** With the `errorCode` `disk_full`: the space to free. */
+  shortfallBytes: number;
+}
+
+export const wifiOnlyPreference: Preference<boolean> = {
+  id: 'downloads-wifi-only',
+  scope: 'device',
+  defaultValue: true,
+};
+
+/** Includes the material's id, because the materials of a duplicated course can share a file key. */
+export function getFileName({ id, file }: Pick<DownloadSource, 'id' | 'file'>): string {
+  return `${file.fileKey}_${id}.${getFileExtension(file.mime)}`;
+}
+
+export function getPartialFileName(source: DownloadSource): string {
+  return `${getFileName(source)}.part`;
+}
+
+export function getSavedFileName({ id, savedFile }: Download): string | null {
+  return savedFile && getFileName({ id, file: savedFile });
+}
+
+export function hasCurrentCopy(download: Download | undefined, { file }: DownloadSource): boolean {
+  return download?.savedFile?.fileKey === file.fileKey;
+}
+
+export function isCellularRestricted(network: ConnectivityState, isWifiOnly: boolean): boolean {
+  return isWifiOnly && network.isOnline && !network.isWifi;
+}
