@@ -28,18 +28,22 @@ export function useDraftForm<Values extends FieldValues>(
   const defaultValues = { ...initialValues, ...drafts.getRecord(draftId)?.values };
   const form = useForm<Values>({ defaultValues: defaultValues as DefaultValues<Values> });
 
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback(state) {
-          const changes = omitPasswords(getChangedValues(initialValues, state.values));
-          // The subscription also reports changes of state, such as a submission that cleared the draft.
-          if (state.name) void drafts.putRecord({ id: draftId, values: changes });
-        },
-      }),
-    [form, drafts, draftId, initialValues],
-  );
+  useEffect(() => {
+    const getDraftValues = (): object =>
+      omitPasswords(getChangedValues(initialValues, form.getValues()));
+    let serializedDraft = JSON.stringify(getDraftValues());
+
+    return form.subscribe({
+      formState: { values: true },
+      callback() {
+        const draftValues = getDraftValues();
+        // A blur or a submission is reported too, and must not restore a cleared draft.
+        if (JSON.stringify(draftValues) === serializedDraft) return;
+        serializedDraft = JSON.stringify(draftValues);
+        drafts.putRecord({ id: draftId, values: draftValues }).catch(console.warn);
+      },
+    });
+  }, [form, drafts, draftId, initialValues]);
 
   return {
     form,

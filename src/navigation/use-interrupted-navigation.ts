@@ -30,8 +30,8 @@ export function useInterruptedNavigation(
     if (!account) return undefined;
     if (initialState) void saveInterruptedState(null);
     return auth.store.subscribe((state) => {
-      if (selectExpiredAccount(state))
-        void saveInterruptedState(navigationRef.getRootState() ?? null);
+      if (!selectExpiredAccount(state) || !navigationRef.isReady()) return;
+      void saveInterruptedState(navigationRef.getRootState() ?? null);
     });
   }, [account, auth, initialState, navigationRef, saveInterruptedState]);
 

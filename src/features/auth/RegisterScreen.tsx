@@ -1,11 +1,54 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { BottomBar } from '@/components/layout/BottomBar';
+import { ErrorNotice } from '@/components/layout/ErrorNotice';
+import { FormScrollView } from '@/components/layout/FormScrollView';
 import { Screen } from '@/components/layout/Screen';
-import { TabHeader } from '@/components/layout/TabHeader';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import { useSignIn } from '@/hooks/use-sign-in';
+import { RegistrationFields } from './components/RegistrationFields';
+import { useRegistration } from './hooks/use-registration';
 
 export function RegisterScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { form, submission } = useRegistration();
+  const signIn = useSignIn();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
   return (
     <Screen>
-      <TabHeader title="Register" />
+      <ScreenHeader />
+      <FormScrollView>
+        <Text role="heading" variant="title">
+          {t('auth.registerTitle')}
+        </Text>
+        <RegistrationFields form={form} onSubmit={submission.run} />
+      </FormScrollView>
+      <BottomBar>
+        <ErrorNotice error={submission.error ?? signIn.error} />
+        <Button
+          label={t('auth.register')}
+          isLoading={submission.isPending}
+          isDisabled={signIn.isPending}
+          onPress={submission.run}
+        />
+        {!isKeyboardVisible && (
+          <View className="-my-2 flex-row flex-wrap items-center justify-center gap-x-1.5">
+            <Text variant="control" color="muted-foreground" className="text-center font-normal">
+              {t('auth.haveAccount')}
+            </Text>
+            <TextButton
+              label={t('auth.signIn')}
+              onPress={() => signIn.run(form.getValues('email'))}
+            />
+          </View>
+        )}
+      </BottomBar>
     </Screen>
   );
 }

@@ -1,11 +1,55 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomBar } from '@/components/layout/BottomBar';
+import { ErrorNotice } from '@/components/layout/ErrorNotice';
 import { Screen } from '@/components/layout/Screen';
-import { TabHeader } from '@/components/layout/TabHeader';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { ArtworkFan } from '@/components/ui/ArtworkFan';
+import { Button } from '@/components/ui/Button';
+import { Message } from '@/components/ui/Message';
+import { Notice } from '@/components/ui/Notice';
+import { useSignIn } from '@/hooks/use-sign-in';
+import { useSession } from '@/providers/session-context';
+import { selectExpiredAccount } from '@/stores/auth.store';
 
 export function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { auth } = useSession();
+  const signIn = useSignIn();
+  // Read once, so that the text does not change while the new session opens.
+  const [email] = useState(selectExpiredAccount(auth.store.getState())?.email);
+
   return (
     <Screen>
-      <TabHeader title="SignIn" />
+      <ScreenHeader />
+      <ScreenScrollView contentContainerStyle={{ justifyContent: 'center' }}>
+        <Message
+          illustration={<ArtworkFan set="work" />}
+          title={t(email ? 'auth.expiredTitle' : 'auth.signInTitle')}
+          description={
+            email ? t('auth.expiredDescription', { email }) : t('auth.signInDescription')
+          }
+        />
+        {email ? <Notice tone="primary" icon={ShieldCheck} message={t('auth.workIsKept')} /> : null}
+      </ScreenScrollView>
+      <BottomBar>
+        <ErrorNotice error={signIn.error} />
+        <Button
+          label={t('auth.signIn')}
+          isLoading={signIn.isPending}
+          onPress={() => signIn.run(email)}
+        />
+        <Button
+          variant="ghost"
+          size="small"
+          label={t(email ? 'auth.useAnotherAccount' : 'auth.register')}
+          onPress={email ? signIn.run : () => navigation.navigate('Register')}
+        />
+      </BottomBar>
     </Screen>
   );
 }

@@ -1,11 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ErrorNotice } from '@/components/layout/ErrorNotice';
 import { Screen } from '@/components/layout/Screen';
-import { TabHeader } from '@/components/layout/TabHeader';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { ArtworkFan } from '@/components/ui/ArtworkFan';
+import { Button } from '@/components/ui/Button';
+import { Logo } from '@/components/ui/Logo';
+import { Text } from '@/components/ui/Text';
+import { useSignIn } from '@/hooks/use-sign-in';
+import { useTheme } from '@/theme/ThemeProvider';
+
+const COMPACT_WINDOW_HEIGHT = 740;
 
 export function WelcomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const signIn = useSignIn();
+  const { height } = useWindowDimensions();
+  const isCompact = height < COMPACT_WINDOW_HEIGHT;
+
   return (
     <Screen>
-      <TabHeader title="Welcome" />
+      <LinearGradient
+        colors={[colors.background, colors['primary-subtle'], colors.background]}
+        locations={[0, 0.28, 0.6]}
+        style={StyleSheet.absoluteFill}
+      />
+      <ScreenScrollView>
+        <Logo />
+        <View className="-mx-5 -my-4 grow justify-center overflow-hidden py-6">
+          <ArtworkFan set="welcome" cardWidth={height * (isCompact ? 0.19 : 0.22)} />
+        </View>
+        <View className="grow-[0.4] gap-3">
+          <Text role="heading" variant={isCompact ? 'title' : 'display'}>
+            {t('auth.headline')}
+          </Text>
+          <Text color="muted-foreground">{t('auth.tagline')}</Text>
+        </View>
+        <View className="gap-3">
+          <ErrorNotice error={signIn.error} />
+          <Button
+            label={t('auth.browseCourses')}
+            onPress={() => navigation.navigate('Catalogue')}
+          />
+          <View className="flex-row flex-wrap gap-3">
+            <Button
+              variant="outline"
+              className="min-w-[45%] grow"
+              label={t('auth.signIn')}
+              isLoading={signIn.isPending}
+              onPress={signIn.run}
+            />
+            <Button
+              variant="tinted"
+              className="min-w-[45%] grow"
+              label={t('auth.register')}
+              onPress={() => navigation.navigate('Register')}
+            />
+          </View>
+        </View>
+      </ScreenScrollView>
     </Screen>
   );
 }

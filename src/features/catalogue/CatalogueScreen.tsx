@@ -1,11 +1,53 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CourseCard } from '@/components/CourseCard';
+import { ErrorNotice } from '@/components/layout/ErrorNotice';
+import { QueryList } from '@/components/layout/QueryList';
 import { Screen } from '@/components/layout/Screen';
-import { TabHeader } from '@/components/layout/TabHeader';
+import { Spinner } from '@/components/ui/Spinner';
+import { useCatalogue, type CourseFilter } from '@/queries/catalogue';
+import { useDashboard } from '@/queries/dashboard';
+import { CatalogueEmptyState } from './components/CatalogueEmptyState';
+import { CatalogueFilters } from './components/CatalogueFilters';
+import { CatalogueHeader } from './components/CatalogueHeader';
+import { CatalogueSkeleton } from './components/CatalogueSkeleton';
+import { useEnrollmentRefresh } from './hooks/use-enrollment-refresh';
 
 export function CatalogueScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState<CourseFilter>({});
+  const catalogue = useEnrollmentRefresh(useCatalogue(filter));
+  const enrollments = useDashboard().data?.enrollments;
+  const statusByCourseId = new Map(enrollments?.map(({ courseId, status }) => [courseId, status]));
+
   return (
     <Screen>
-      <TabHeader title="Catalogue" />
+      <CatalogueHeader />
+      <QueryList
+        query={catalogue}
+        errorTitle={t('catalogue.errorTitle')}
+        header={<CatalogueFilters filter={filter} onChange={setFilter} />}
+        skeleton={<CatalogueSkeleton />}
+        emptyState={
+          <CatalogueEmptyState catalogue={catalogue} onClearFilter={() => setFilter({})} />
+        }
+        keyExtractor={(course) => course.id}
+        renderItem={({ item: course }) => (
+          <View className="pb-4">
+            <CourseCard course={course} enrollmentStatus={statusByCourseId.get(course.id)} />
+          </View>
+        )}
+        onEndReached={catalogue.fetchNextPage}
+        onEndReachedThreshold={2}
+        ListFooterComponent={
+          catalogue.isFetchingNextPage ? (
+            <Spinner />
+          ) : (
+            <ErrorNotice error={catalogue.nextPageError} onRetry={catalogue.fetchNextPage} />
+          )
+        }
+      />
     </Screen>
   );
 }

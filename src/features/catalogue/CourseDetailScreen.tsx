@@ -1,12 +1,59 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CoverScrollView } from '@/components/layout/CoverScrollView';
+import { QueryState } from '@/components/layout/QueryState';
 import { Screen } from '@/components/layout/Screen';
-import { TabHeader } from '@/components/layout/TabHeader';
+import { SignInButton } from '@/components/SignInButton';
+import { getErrorCode } from '@/lib/app-error';
+import { useSession } from '@/providers/session-context';
+import { useCourseDetail, useEnrollmentStatus, useListedCourse } from '@/queries/courses';
+import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
+import { CourseSummary, CourseSummarySkeleton } from './components/CourseSummary';
+import { CourseUnavailable } from './components/CourseUnavailable';
+import { Curriculum } from './components/Curriculum';
+import { EnrollmentBar } from './components/EnrollmentBar';
+import { useEnrollmentRefresh } from './hooks/use-enrollment-refresh';
 
-export function CourseDetailScreen(_props: StaticScreenProps<{ courseId: string }>): ReactElement {
+export function CourseDetailScreen({
+  route,
+}: StaticScreenProps<{ courseId: string }>): ReactElement {
+  const { courseId } = route.params;
+  const { t } = useTranslation();
+  const { account } = useSession();
+  const detail = useEnrollmentRefresh(useCourseDetail(courseId));
+  const listedCourse = useListedCourse(courseId);
+  const enrollmentStatus = useEnrollmentStatus(courseId);
+
+  // A truncated link gives an id that is not a UUID, which the server refuses as invalid input.
+  if (['not_found', 'invalid_input'].includes(getErrorCode(detail.error)))
+    return <CourseUnavailable />;
+
+  const course = detail.data ?? listedCourse;
+  const hasAccess = account?.role === 'staff' || hasCourseAccess(enrollmentStatus);
   return (
-    <Screen>
-      <TabHeader title="CourseDetail" />
+    <Screen isEdgeToEdge>
+      <CoverScrollView
+        course={course}
+        actions={!account && <SignInButton />}
+        onRefresh={detail.refetch}
+      >
+        <QueryState
+          query={{ ...detail, data: course }}
+          skeleton={<CourseSummarySkeleton />}
+          errorTitle={t('catalogue.detail.errorTitle')}
+        >
+          {(loadedCourse) => (
+            <>
+              <CourseSummary course={loadedCourse} />
+              <Curriculum detail={detail} isLocked={!hasAccess} />
+            </>
+          )}
+        </QueryState>
+      </CoverScrollView>
+      {course && (
+        <EnrollmentBar course={course} enrollmentStatus={enrollmentStatus} hasAccess={hasAccess} />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { joinDetails } from '@/lib/join-details';
+import type { Course, EnrollmentStatus } from '@/services/generated/api';
+import { findApplicationRefusal } from '@server/features/enrollments/enrollments.rules';
+import { ENROLLMENT_STATUS_COLORS, getSeatsColor } from './course-colors';
+import { CourseCover } from './CourseCover';
+import { DisciplineBadge } from './DisciplineBadge';
+import { Card } from './ui/Card';
+import { Text } from './ui/Text';
+
+interface CourseCardProps {
+  course: Course;
+  enrollmentStatus?: EnrollmentStatus;
+}
+
+/** Opens the course's detail screen. Shows the seats left to anyone who could still apply. */
+export const CourseCard = memo(function CourseCard({
+  course,
+  enrollmentStatus,
+}: CourseCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canApply = findApplicationRefusal(course, enrollmentStatus) === null;
+
+  return (
+    <Card
+      className="p-0"
+      onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
+    >
+      <CourseCover course={course} className="aspect-[2] w-full rounded-t-[27px]" />
+      <View className="gap-1 px-4 pb-4 pt-3.5">
+        <Text variant="heading" numberOfLines={3} className="text-[1.125rem] leading-[1.5rem]">
+          {course.title}
+        </Text>
+        <View className="flex-row flex-wrap gap-x-3 gap-y-1">
+          <Text variant="caption" color="muted-foreground" className="shrink grow">
+            {joinDetails([
+              t(`common.level.${course.level}`),
+              t('catalogue.weeks', { count: course.durationWeeks }),
+            ])}
+          </Text>
+          {enrollmentStatus && (
+            <Text
+              variant="caption"
+              color={ENROLLMENT_STATUS_COLORS[enrollmentStatus]}
+              className="font-bold"
+            >
+              {t(`common.enrollmentStatus.${enrollmentStatus}`)}
+            </Text>
+          )}
+          {canApply && (
+            <Text
+              variant="caption"
+              color={getSeatsColor(course.seatsLeft)}
+              className="font-semibold"
+            >
+              {t('catalogue.seatsLeft', { count: course.seatsLeft })}
+            </Text>
+          )}
+        </View>
+      </View>
+      {/* Last, so that a screen reader starts with the title. */}
+      <DisciplineBadge discipline={course.discipline} className="absolute left-3.5 top-3.5" />
+    </Card>
+  );
+});

@@ -1,0 +1,39 @@
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useFormSubmit } from '@/components/forms/use-form-submit';
+import type { AsyncAction } from '@/hooks/use-async-action';
+import { useDraftForm } from '@/hooks/use-draft-form';
+import { startSession } from '@/offline/start-session';
+import { useSession } from '@/providers/session-context';
+import { readData } from '@/services/api-client';
+import type { RegisterRequest } from '@/services/generated/api';
+
+export interface RegistrationValues extends RegisterRequest {
+  phone: string;
+}
+
+interface Registration {
+  form: UseFormReturn<RegistrationValues>;
+  submission: AsyncAction<[]>;
+}
+
+const INITIAL_VALUES: RegistrationValues = {
+  fullName: '',
+  email: '',
+  password: '',
+  programmeInterest: 'both',
+  phone: '',
+};
+
+export function useRegistration(): Registration {
+  const { t } = useTranslation();
+  const session = useSession();
+  const { form } = useDraftForm('registration', INITIAL_VALUES);
+
+  async function registerStudent(body: RegistrationValues): Promise<void> {
+    await startSession(session, await readData(session.api.POST('/auth/register', { body })));
+  }
+
+  const messages = t('auth.fieldErrors', { returnObjects: true });
+  return { form, submission: useFormSubmit(form, registerStudent, messages) };
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getSeatsColor } from '@/components/course-colors';
+import { DisciplineBadge } from '@/components/DisciplineBadge';
+import { Badge } from '@/components/ui/Badge';
+import { Skeleton, SkeletonRows } from '@/components/ui/Skeleton';
+import { StatTiles } from '@/components/ui/StatTiles';
+import { Text } from '@/components/ui/Text';
+import { formatDate } from '@/lib/dates';
+import type { Course } from '@/services/generated/api';
+
+export function CourseSummary({ course }: { course: Course }): ReactElement {
+  const { t } = useTranslation();
+  const { seatsLeft, seatLimit } = course;
+  const stats = [
+    { label: t('catalogue.detail.intake'), value: formatDate(course.intakeDate) },
+    {
+      label: t('catalogue.detail.duration'),
+      value: t('catalogue.weeks', { count: course.durationWeeks }),
+    },
+    {
+      label: t('catalogue.detail.seatsLeft'),
+      value: t('catalogue.detail.seatsOfLimit', { seatsLeft, seatLimit }),
+      color: getSeatsColor(seatsLeft),
+    },
+  ];
+
+  return (
+    <>
+      <View className="gap-2">
+        <View className="flex-row flex-wrap gap-1.5">
+          <DisciplineBadge discipline={course.discipline} />
+          <Badge label={t(`common.level.${course.level}`)} />
+        </View>
+        <Text role="heading" variant="title">
+          {course.title}
+        </Text>
+        {course.description ? <Text color="muted-foreground">{course.description}</Text> : null}
+      </View>
+      <StatTiles stats={stats} />
+    </>
+  );
+}
+
+export function CourseSummarySkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton className="h-6 w-2/5" />
+      <Skeleton className="h-8 w-4/5" />
+      <Skeleton className="h-16 rounded-input" />
+      <SkeletonRows rowCount={3} />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import Compass from 'lucide-react-native/icons/compass';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/layout/EmptyState';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { ArtworkFan } from '@/components/ui/ArtworkFan';
+import { useSession } from '@/providers/session-context';
+
+export function CourseUnavailable(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const catalogueAction = useSession().account
+    ? StackActions.popTo('Tabs', { screen: 'Courses' })
+    : StackActions.popTo('Catalogue');
+
+  return (
+    <Screen>
+      <ScreenHeader />
+      <ScreenScrollView>
+        <EmptyState
+          illustration={<ArtworkFan set="courses" />}
+          title={t('catalogue.detail.unavailableTitle')}
+          description={t('catalogue.detail.unavailableDescription')}
+          action={{
+            icon: Compass,
+            label: t('auth.browseCourses'),
+            onPress: () => navigation.dispatch(catalogueAction),
+          }}
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { RoleBadge } from '@/components/RoleBadge';
+import { Text } from '@/components/ui/Text';
+import type { User } from '@/services/generated/api';
+
+export function ProfileSummary({ user }: { user: User }): ReactElement {
+  return (
+    <View className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <Avatar person={user} size={76} hasRing />
+        <View className="flex-1">
+          <Text variant="heading" numberOfLines={3}>
+            {user.fullName}
+          </Text>
+          <Text variant="caption" color="muted-foreground" numberOfLines={2} className="mb-1.5">
+            {user.email}
+          </Text>
+          <RoleBadge user={user} />
+        </View>
+      </View>
+      {user.bio ? <Text color="muted-foreground">{user.bio}</Text> : null}
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+
+interface SettingsRowProps {
+  icon: LucideIcon;
+  title: string;
+  /** Wraps below the title when large text leaves no room beside it. */
+  value?: string;
+  onPress(): void;
+}
+
+export function SettingsRow({ icon, title, value, onPress }: SettingsRowProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="min-h-14 flex-row items-center gap-3 px-4 py-3 active:opacity-60"
+    >
+      <Icon icon={icon} />
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="label" className="shrink">
+          {title}
+        </Text>
+        {value ? (
+          <Text variant="caption" color="muted-foreground">
+            {value}
+          </Text>
+        ) : null}
+      </View>
+      <Icon icon={ChevronRight} size={18} color="muted-foreground" />
+    </Pressable>
+  );
+}

@@ -1,0 +1,70 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorNotice } from '@/components/layout/ErrorNotice';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { Switch } from '@/components/ui/Switch';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { endSession } from '@/offline/end-session';
+import { useSession } from '@/providers/session-context';
+import { useUnsentCounts } from '../hooks/use-unsent-counts';
+import { SettingsRow } from './SettingsRow';
+
+export function SignOutRow(): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  const { editCount, uploadCount } = useUnsentCounts();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [removesDownloads, setRemovesDownloads] = useState(false);
+  const signOut = useAsyncAction(() => endSession(session, { keepsDownloads: !removesDownloads }));
+
+  function openSheet(): void {
+    setRemovesDownloads(false);
+    setIsSheetOpen(true);
+  }
+
+  return (
+    <>
+      <SettingsRow icon={LogOut} title={t('profile.signOut.label')} onPress={openSheet} />
+      <ConfirmSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        icon={LogOut}
+        title={t('profile.signOut.title')}
+        description={t('profile.signOut.description')}
+        confirmLabel={t(
+          editCount + uploadCount > 0 ? 'profile.signOut.confirmWithLoss' : 'profile.signOut.label',
+        )}
+        isLoading={signOut.isPending}
+        onConfirm={signOut.run}
+      >
+        {editCount > 0 && (
+          <Notice tone="warning" message={t('profile.signOut.unsentEdits', { count: editCount })} />
+        )}
+        {uploadCount > 0 && (
+          <Notice
+            tone="warning"
+            message={t('profile.signOut.unsentUploads', { count: uploadCount })}
+          />
+        )}
+        <ListGroup>
+          <ListRow
+            title={t('profile.signOut.removeDownloads')}
+            subtitle={t('profile.signOut.removeDownloadsHint')}
+            control={
+              <Switch
+                label={t('profile.signOut.removeDownloads')}
+                value={removesDownloads}
+                onChange={setRemovesDownloads}
+              />
+            }
+          />
+        </ListGroup>
+        <ErrorNotice error={signOut.error} />
+      </ConfirmSheet>
+    </>
+  );
+}

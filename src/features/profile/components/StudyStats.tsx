@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatTiles } from '@/components/ui/StatTiles';
+import { useDashboard } from '@/queries/dashboard';
+import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
+
+/** Renders nothing for staff, who have no dashboard. */
+export function StudyStats(): ReactElement | null {
+  const { t } = useTranslation();
+  const dashboard = useDashboard().data;
+  if (!dashboard) return null;
+
+  const enrollments = dashboard.enrollments.filter(({ status }) => hasCourseAccess(status));
+  const completedModules = enrollments
+    .flatMap(({ modules }) => modules)
+    .filter((module) => module.completedAt);
+  const stats = [
+    { label: t('profile.stats.courses'), value: String(enrollments.length) },
+    {
+      label: t('profile.stats.modules'),
+      value: t('profile.stats.completedModules', { count: completedModules.length }),
+    },
+    { label: t('profile.stats.grades'), value: String(dashboard.grades.length) },
+  ];
+  return <StatTiles stats={stats} />;
+}

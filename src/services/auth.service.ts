@@ -1,0 +1,45 @@
+import type { Dependencies } from '@/device/device';
+import { AppError } from '@/lib/app-error';
+import { createApiClient, readData } from './api-client';
+import type { AuthResult } from './generated/api';
+
+const CLIENT_ID = 'croquis';
+
+/** Runs the authorization code flow. Resolves to null when the user closes the hosted page. */
+export async function signInWithHostedPage(
+  dependencies: Dependencies,
+  loginHint?: string,
+): Promise<AuthResult | null> {
+  const { apiUrl, device } = dependencies;
+  const authorizationEndpoint = `${apiUrl}/auth/authorize`;
+  // The browser would otherwise open on its own error page.
+  if (!device.connectivity.getState().isOnline) {
+    throw new AppError('offline', `${authorizationEndpoint} was not opened: no network connection`);
+  }
+
+  const grant = await device.authBrowser.requestAuthorization({
+    authorizationEndpoint,
+    clientId: CLIENT_ID,
+    loginHint,
+  });
+  if (!grant) return null;
+
+  const tokens = await readData(
+    createApiClient(dependencies).POST('/auth/token', {
+      body: {
+        grant_type: 'authorization_code',
+        client_id: CLIENT_ID,
+        redirect_uri: grant.redirectUri,
+        code: grant.code,
+        code_verifier: grant.codeVerifier,
+      },
+    }),
+  );
+  const userApi = createApiClient(dependencies, async () => tokens.access_token);
+  return {
+    accessToken: tokens.access_token,
+    refreshToken: tokens.refresh_token,
+    expiresIn: tokens.expires_in,
+    user: await readData(userApi.GET('/me')),
+  };
+}
