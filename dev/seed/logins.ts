@@ -1,14 +1,14 @@
 import type { Login } from '../processes/api-server';
 
-const PASSWORD = 'croquis2027';
+export const DEMO_PASSWORD = 'croquis2027';
 
 export const STAFF_LOGIN: Login = {
   fullName: 'Ines Duarte',
   email: 'ines@example.com',
-  password: PASSWORD,
+  password: DEMO_PASSWORD,
 };
 export const STUDENT_LOGIN: Login = {
   fullName: 'Asha Verma',
   email: 'asha@example.com',
-  password: PASSWORD,
+  password: DEMO_PASSWORD,
 };

@@ -1,4 +1,39 @@
+import { registerUser, signInUser } from '../api-user';
+import { DRAPING } from './courses/draping';
+import { FOUNDATIONS } from './courses/foundations';
+import { LIGHTING } from './courses/lighting';
+import { FINISHES } from './courses/finishes';
+import { PATTERN_CUTTING } from './courses/pattern-cutting';
+import { RESIDENTIAL } from './courses/residential';
+import { SPACE_PLANNING } from './courses/space-planning';
+import { TEXTILES } from './courses/textiles';
+import { DEMO_PASSWORD, STAFF_LOGIN } from './logins';
+import { seedCourse } from './seed-course';
+import { seedEnrollment } from './seed-enrollment';
+import { DEMO_STUDENT } from './students/demo-student';
+import { OTHER_STUDENTS } from './students/other-students';
+
+const COURSES = [
+  DRAPING,
+  FINISHES,
+  FOUNDATIONS,
+  LIGHTING,
+  PATTERN_CUTTING,
+  RESIDENTIAL,
+  SPACE_PLANNING,
+  TEXTILES,
+];
+const STUDENTS = [DEMO_STUDENT, ...OTHER_STUDENTS];
+
 /** Creates the demo content through the API. The staff login must exist. */
-export async function seedDemoData(_apiUrl: string): Promise<void> {
-  return undefined;
+export async function seedDemoData(apiUrl: string): Promise<void> {
+  const staff = await signInUser(apiUrl, STAFF_LOGIN);
+  const courses = await Promise.all(COURSES.map((course) => seedCourse(staff, course)));
+  await Promise.all(
+    STUDENTS.map(async ({ enrollments, ...profile }) => {
+      const student = await registerUser(apiUrl, { ...profile, password: DEMO_PASSWORD });
+      for (const enrollment of enrollments)
+        await seedEnrollment({ staff, student, courses }, enrollment);
+    }),
+  );
 }

@@ -1,0 +1,34 @@
+import { readData } from '@/services/api-client';
+import type { CourseDetail } from '@/services/generated/api';
+import type { ApiUser } from '../api-user';
+import type { EnrollmentSeed } from './seed-types';
+
+interface EnrollmentContext {
+  staff: ApiUser;
+  student: ApiUser;
+  courses: CourseDetail[];
+}
+
+export async function seedEnrollment(
+  { staff, student, courses }: EnrollmentContext,
+  {
+    course: { title },
+    decision = 'approve',
+    completedModuleCount = 0,
+    grades = [],
+  }: EnrollmentSeed,
+): Promise<void> {
+  const course = courses.find((candidate) => candidate.title === title);
+  if (!course) throw new Error(`courses has no course with title "${title}"`);
+
+  const { id } = await readData(
+    student.api.POST('/enrollments', { body: { courseId: course.id } }),
+  );
+  if (decision === 'pending') return;
+
+  const params = { path: { id } };
+  await staff.api.PATCH('/enrollments/{id}', { params, body: { action: decision } });
+  for (const module of course.modules.slice(0, completedModuleCount))
+    await student.api.POST('/modules/{id}/complete', { params: { path: { id: module.id } } });
+  for (const body of grades) await staff.api.POST('/enrollments/{id}/grades', { params, body });
+}

@@ -1,0 +1,51 @@
+import { DRAPING } from '../courses/draping';
+import { FOUNDATIONS } from '../courses/foundations';
+import { LIGHTING } from '../courses/lighting';
+import { PATTERN_CUTTING } from '../courses/pattern-cutting';
+import { TEXTILES } from '../courses/textiles';
+import { STUDENT_LOGIN } from '../logins';
+import type { StudentSeed } from '../seed-types';
+
+export const DEMO_STUDENT: StudentSeed = {
+  fullName: STUDENT_LOGIN.fullName,
+  email: STUDENT_LOGIN.email,
+  programmeInterest: 'fashion',
+  enrollments: [
+    {
+      course: FOUNDATIONS,
+      completedModuleCount: 4,
+      grades: [
+        { label: 'Technical flats', grade: 'Pass' },
+        {
+          label: 'Collection line-up',
+          grade: 'A',
+          remarks: 'Five pieces that belong together. The linen suit is the strongest.',
+        },
+      ],
+    },
+    {
+      course: DRAPING,
+      completedModuleCount: 3,
+      grades: [
+        {
+          label: 'Bodice block',
+          grade: 'B',
+          remarks: 'Good balance. End the waist dart 2 cm short of the bust point.',
+        },
+      ],
+    },
+    {
+      course: TEXTILES,
+      completedModuleCount: 5,
+      grades: [
+        {
+          label: 'Swatch book',
+          grade: 'A',
+          remarks: 'Thorough and clearly labelled. Your notes on handle are excellent.',
+        },
+      ],
+    },
+    { course: LIGHTING, decision: 'reject' },
+    { course: PATTERN_CUTTING, decision: 'pending' },
+  ],
+};
