@@ -1,11 +1,39 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryState } from '@/components/layout/QueryState';
 import { Screen } from '@/components/layout/Screen';
-import { TabHeader } from '@/components/layout/TabHeader';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { useDashboard } from '@/queries/dashboard';
+import { ContinueCard } from './components/ContinueCard';
+import { DashboardHeader } from './components/DashboardHeader';
+import { DashboardSkeleton } from './components/DashboardSkeleton';
+import { EnrollmentList } from './components/EnrollmentList';
+import { NextMilestoneCard } from './components/NextMilestoneCard';
+import { RecentGrades } from './components/RecentGrades';
 
 export function DashboardScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useDashboard();
+
   return (
     <Screen>
-      <TabHeader title="Dashboard" />
+      <DashboardHeader profile={query.data?.profile} />
+      <ScreenScrollView onRefresh={query.refetch}>
+        <QueryState
+          query={query}
+          skeleton={<DashboardSkeleton />}
+          errorTitle={t('dashboard.errorTitle')}
+        >
+          {(dashboard) => (
+            <>
+              <ContinueCard dashboard={dashboard} />
+              <NextMilestoneCard dashboard={dashboard} />
+              <EnrollmentList dashboard={dashboard} />
+              <RecentGrades dashboard={dashboard} />
+            </>
+          )}
+        </QueryState>
+      </ScreenScrollView>
     </Screen>
   );
 }

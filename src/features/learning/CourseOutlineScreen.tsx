@@ -1,12 +1,39 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CoverScrollView } from '@/components/layout/CoverScrollView';
+import { QueryState } from '@/components/layout/QueryState';
 import { Screen } from '@/components/layout/Screen';
-import { TabHeader } from '@/components/layout/TabHeader';
+import { ContentSkeleton } from './components/ContentSkeleton';
+import { ContinueBar } from './components/ContinueBar';
+import { CourseSummary } from './components/CourseSummary';
+import { OutlineSections, type OutlineSection } from './components/OutlineSections';
+import { useCourseOutline } from './hooks/use-course-outline';
 
-export function CourseOutlineScreen(_props: StaticScreenProps<{ courseId: string }>): ReactElement {
+type CourseOutlineScreenProps = StaticScreenProps<{ courseId: string; section?: OutlineSection }>;
+
+export function CourseOutlineScreen({ route }: CourseOutlineScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { courseId, section = 'modules' } = route.params;
+  const query = useCourseOutline(courseId);
+
   return (
-    <Screen>
-      <TabHeader title="CourseOutline" />
+    <Screen isEdgeToEdge>
+      <CoverScrollView course={query.data?.course} onRefresh={query.refetch}>
+        <QueryState
+          query={query}
+          skeleton={<ContentSkeleton />}
+          errorTitle={t('learning.courseErrorTitle')}
+        >
+          {(content) => (
+            <>
+              <CourseSummary content={content} />
+              <OutlineSections key={section} content={content} initialSection={section} />
+            </>
+          )}
+        </QueryState>
+      </CoverScrollView>
+      {query.data && <ContinueBar content={query.data} />}
     </Screen>
   );
 }

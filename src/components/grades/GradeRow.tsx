@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { formatDate } from '@/lib/dates';
+import { joinDetails } from '@/lib/join-details';
+import type { AcademicRecord } from '@/services/generated/api';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { GradeTile } from './GradeTile';
+
+interface GradeRowProps {
+  record: AcademicRecord;
+  courseTitle?: string;
+  /** Opens the full remarks. A row that has it shortens them. */
+  onPress?(): void;
+}
+
+export function GradeRow({ record, courseTitle, onPress }: GradeRowProps): ReactElement {
+  return (
+    <ListRow
+      title={record.label}
+      subtitle={joinDetails([courseTitle, formatDate(record.recordedAt)])}
+      leading={<GradeTile grade={record.grade} />}
+      hasChevron={onPress !== undefined}
+      onPress={onPress}
+    >
+      {record.remarks ? (
+        <Text
+          variant="control"
+          numberOfLines={onPress ? 3 : undefined}
+          className="mt-1 font-normal"
+        >
+          {record.remarks}
+        </Text>
+      ) : null}
+    </ListRow>
+  );
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { CourseCover } from '@/components/CourseCover';
+import { CourseProgressBar } from '@/components/CourseProgressBar';
+import { EnrollmentBadge } from '@/components/EnrollmentBadge';
+import { SyncMark } from '@/components/sync/SyncMark';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { formatDate } from '@/lib/dates';
+import { countCompletedModules } from '@/lib/module-progress';
+import type { DashboardEnrollment } from '@/services/generated/api';
+import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
+
+function describeEnrollment({ status, decidedAt, modules }: DashboardEnrollment): string {
+  if (status === 'applied') return t('dashboard.awaitingDecision');
+  if (status === 'rejected' && decidedAt) {
+    return t('dashboard.decidedOn', { date: formatDate(decidedAt) });
+  }
+  return t('dashboard.moduleProgress', {
+    count: modules.length,
+    completedCount: countCompletedModules(modules),
+  });
+}
+
+export function EnrollmentCard({ enrollment }: { enrollment: DashboardEnrollment }): ReactElement {
+  const navigation = useNavigation();
+  const { course, courseId, status, progressPct } = enrollment;
+  const hasAccess = hasCourseAccess(status);
+
+  return (
+    <Card
+      onPress={() =>
+        navigation.navigate(hasAccess ? 'CourseOutline' : 'CourseDetail', { courseId })
+      }
+      className="flex-row items-center gap-3 p-3 pr-4"
+    >
+      <CourseCover course={course} className="h-[68px] w-[68px] rounded-thumbnail" />
+      <View className="flex-1 gap-1">
+        <Text variant="subheading" numberOfLines={2}>
+          {course.title}
+        </Text>
+        <View className="-mt-0.5 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <Text variant="caption" color="muted-foreground" className="shrink">
+            {describeEnrollment(enrollment)}
+          </Text>
+          {status !== 'active' && <EnrollmentBadge status={status} />}
+          <SyncMark recordId={courseId} />
+        </View>
+        {hasAccess && <CourseProgressBar percent={progressPct} />}
+      </View>
+    </Card>
+  );
+}

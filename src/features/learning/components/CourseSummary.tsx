@@ -1,0 +1,33 @@
+import Award from 'lucide-react-native/icons/award';
+import Eye from 'lucide-react-native/icons/eye';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import type { ContentProps } from '../content-selectors';
+import { CourseProgressRing } from './CourseProgressRing';
+
+const LONG_TITLE_LENGTH = 48;
+
+export function CourseSummary({ content: { course, enrollment } }: ContentProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View className="flex-row items-center gap-4">
+        <Text
+          role="heading"
+          variant={course.title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+          className="flex-1"
+        >
+          {course.title}
+        </Text>
+        {enrollment && <CourseProgressRing percent={enrollment.progressPct} size={66} />}
+      </View>
+      {!enrollment && <Notice tone="neutral" icon={Eye} message={t('learning.staffPreview')} />}
+      {enrollment?.status === 'completed' && (
+        <Notice tone="primary" icon={Award} message={t('learning.courseCompleted')} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GradeRow } from '@/components/grades/GradeRow';
+import { EmptyState } from '@/components/layout/EmptyState';
+import { ErrorNotice } from '@/components/layout/ErrorNotice';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { useDashboard } from '@/queries/dashboard';
+
+export function GradeList({ courseId }: { courseId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { data, error, refetch } = useDashboard();
+  if (!data) {
+    return error ? <ErrorNotice error={error} onRetry={refetch} /> : <SkeletonRows rowCount={2} />;
+  }
+
+  const records = data.grades.filter((record) => record.courseId === courseId);
+  if (records.length === 0) {
+    return (
+      <EmptyState
+        icon={GraduationCap}
+        title={t('learning.noGradesTitle')}
+        description={t('learning.noGradesDescription')}
+      />
+    );
+  }
+  return (
+    <ListGroup>
+      {records.map((record) => (
+        <GradeRow key={record.id} record={record} />
+      ))}
+    </ListGroup>
+  );
+}

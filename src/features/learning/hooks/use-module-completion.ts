@@ -1,0 +1,36 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useState } from 'react';
+import { setModuleCompletion } from '@/queries/progress.mutations';
+import { useEnqueueMutation } from '@/queries/use-mutation-queue';
+import type { ContentModule } from '@/services/generated/api';
+
+interface ModuleCompletionControls {
+  isSheetOpen: boolean;
+  closeSheet(): void;
+  completeModule(): Promise<void>;
+  undoCompletion(): Promise<void>;
+}
+
+export function useModuleCompletion(module: ContentModule): ModuleCompletionControls {
+  const enqueueMutation = useEnqueueMutation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function saveCompletion(completedAt: string | null): Promise<boolean> {
+    const { courseId, id: moduleId, title: moduleTitle } = module;
+    return enqueueMutation(setModuleCompletion, { courseId, moduleId, moduleTitle, completedAt });
+  }
+
+  return {
+    isSheetOpen,
+    closeSheet: () => setIsSheetOpen(false),
+    async completeModule() {
+      if (!(await saveCompletion(new Date().toISOString()))) return;
+      void notificationAsync(NotificationFeedbackType.Success);
+      setIsSheetOpen(true);
+    },
+    async undoCompletion() {
+      setIsSheetOpen(false);
+      await saveCompletion(null);
+    },
+  };
+}
