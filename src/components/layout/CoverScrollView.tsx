@@ -33,7 +33,7 @@ export function CoverScrollView({
   const { top } = useSafeAreaInsets();
   const { background } = useTheme().colors;
   const scrollOffset = useSharedValue(0);
-  const headerStyle = useAnimatedStyle(() => ({
+  const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(scrollOffset.get(), HEADER_FADE_OFFSETS, [0, 1], 'clamp'),
   }));
 
@@ -46,18 +46,16 @@ export function CoverScrollView({
           locations={[0, 0.35, 1]}
           style={StyleSheet.absoluteFill}
         />
-        <Animated.View aria-hidden style={[StyleSheet.absoluteFill, headerStyle]}>
-          <View
-            className="flex-1 justify-center border-b border-border bg-background px-[76px]"
-            style={{ paddingTop: top }}
-          >
+        <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+          <View className="flex-1 border-b border-border bg-background" />
+        </Animated.View>
+        <View className="flex-row items-center gap-3 px-5 py-1.5">
+          <BackButton variant="glass" />
+          <Animated.View aria-hidden style={[{ flex: 1 }, fadeStyle]}>
             <Text variant="subheading" numberOfLines={1}>
               {course?.title}
             </Text>
-          </View>
-        </Animated.View>
-        <View className="flex-row items-center justify-between px-5 py-1.5">
-          <BackButton variant="glass" />
+          </Animated.View>
           {actions}
         </View>
       </View>

@@ -46,7 +46,6 @@ export const learning = {
   markComplete: 'Mark module complete',
   markIncomplete: 'Mark as not complete',
   completedOn: 'Completed {{date}}',
-  markedIncomplete: 'Marked as not complete.',
   moduleCompleteTitle: 'Module complete',
   courseCompleteTitle: 'Course complete',
   modulesDone: '{{completedCount}} of {{moduleCount}} modules done.',

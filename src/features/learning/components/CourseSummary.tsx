@@ -3,6 +3,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CourseDownloadBar } from '@/components/downloads/CourseDownloadBar';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { ContentProps } from '../content-selectors';
@@ -10,8 +11,9 @@ import { CourseProgressRing } from './CourseProgressRing';
 
 const LONG_TITLE_LENGTH = 48;
 
-export function CourseSummary({ content: { course, enrollment } }: ContentProps): ReactElement {
+export function CourseSummary({ content }: ContentProps): ReactElement {
   const { t } = useTranslation();
+  const { course, enrollment } = content;
   return (
     <>
       <View className="flex-row items-center gap-4">
@@ -28,6 +30,7 @@ export function CourseSummary({ content: { course, enrollment } }: ContentProps)
       {enrollment?.status === 'completed' && (
         <Notice tone="primary" icon={Award} message={t('learning.courseCompleted')} />
       )}
+      <CourseDownloadBar content={content} />
     </>
   );
 }

@@ -2,36 +2,38 @@ import { useNavigation } from '@react-navigation/native';
 import Files from 'lucide-react-native/icons/files';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { MaterialDownloadProps } from '@/components/downloads/download-props';
+import { MaterialDownloadButton } from '@/components/downloads/MaterialDownloadButton';
+import { MaterialDownloadCaption } from '@/components/downloads/MaterialDownloadCaption';
+import { ModuleDownloadHeader } from '@/components/downloads/ModuleDownloadHeader';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { MaterialIcon } from '@/components/MaterialIcon';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { describeMaterial } from '@/lib/describe-material';
 import { joinDetails } from '@/lib/join-details';
-import type { ContentModule, Material } from '@/services/generated/api';
+import type { ContentModule } from '@/services/generated/api';
 
-interface MaterialRowProps {
-  courseId: string;
-  material: Material;
-}
-
-function MaterialRow({ courseId, material }: MaterialRowProps): ReactElement {
+function MaterialRow({ courseId, material }: MaterialDownloadProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const isExternal = material.url !== null;
+  const description = joinDetails([
+    describeMaterial(material),
+    isExternal && !isOnline && t('learning.needsConnection'),
+  ]);
   return (
     <ListRow
       title={material.title}
-      subtitle={joinDetails([
-        describeMaterial(material),
-        !isOnline && material.url && t('learning.needsConnection'),
-      ])}
       leading={<MaterialIcon type={material.type} />}
-      hasChevron={!material.fileKey}
+      hasChevron={isExternal}
+      control={!isExternal && <MaterialDownloadButton courseId={courseId} material={material} />}
       onPress={() => navigation.navigate('Material', { courseId, materialId: material.id })}
-    />
+    >
+      <MaterialDownloadCaption courseId={courseId} material={material} prefix={description} />
+    </ListRow>
   );
 }
 
@@ -48,7 +50,11 @@ export function MaterialList({ module }: { module: ContentModule }): ReactElemen
   }
   return (
     <>
-      <SectionHeader title={t('learning.materials')} />
+      <ModuleDownloadHeader
+        title={t('learning.materials')}
+        courseId={module.courseId}
+        module={module}
+      />
       <ListGroup>
         {module.materials.map((material) => (
           <MaterialRow key={material.id} courseId={module.courseId} material={material} />

@@ -1,6 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ModuleDownloadButton } from '@/components/downloads/ModuleDownloadButton';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -23,6 +24,7 @@ function ModuleRow({ content, module }: ModuleProps): ReactElement {
         milestone && t('learning.milestoneOn', { date: formatDate(milestone.dueDate) }),
       ])}
       leading={<ModuleMarker content={content} module={module} />}
+      control={<ModuleDownloadButton courseId={module.courseId} module={module} />}
       onPress={() => openModule(module.id)}
     >
       <SyncMark recordId={module.id} className="mt-1" />
