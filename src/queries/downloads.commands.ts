@@ -12,6 +12,7 @@ export interface DownloadActions {
   startDownload(): void;
   startOnCellular(): void;
   pauseDownload(): void;
+  resumeDownload(): void;
   cancelDownload(): void;
   removeDownload(): void;
 }
@@ -38,6 +39,7 @@ export function useDownloadActions(target: DownloadTarget): DownloadActions {
     startDownload: () => enqueueTarget(target.kind === 'material'),
     startOnCellular: () => enqueueTarget(true),
     pauseDownload: () => runCommand((queue) => queue.pauseDownloads(materialIds)),
+    resumeDownload: () => runCommand((queue) => queue.resumeDownloads(materialIds)),
     cancelDownload: () => runCommand((queue) => queue.cancelDownloads(target)),
     removeDownload: () => runCommand((queue) => queue.removeDownloads(target)),
   };

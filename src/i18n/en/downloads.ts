@@ -23,6 +23,7 @@ export const downloads = {
   progressLabel: 'Download of {{title}}',
   availableOffline: 'Available offline',
   shortfall: 'Not enough space. Free up {{size}} on this phone.',
+  noWifi: 'No Wi-Fi',
   onCellular: 'You’re on mobile data, and downloads are set to Wi-Fi only.',
   startsWhenOnline: 'You’re offline. The download starts when you’re connected.',
   staysCurrent: 'New and updated files will download by themselves.',
@@ -54,6 +55,7 @@ export const downloads = {
     cancel: 'Cancel download',
     remove: 'Remove from this phone',
     removeAll: 'Remove all',
+    showAll: 'Show all {{total}}',
   },
   label: {
     download: 'Download {{title}}',

@@ -20,6 +20,8 @@ export interface DownloadCommands {
   resumeDownloads(materialIds: string[]): Promise<void>;
   /** Resumes the transfers that failed for lack of a network or of space. */
   resumeInterruptedDownloads(): Promise<void>;
+  /** Exempts the current transfers from the Wi-Fi only preference. */
+  allowCellular(materialIds: string[]): Promise<void>;
   /** Discards the unfinished transfers of `target` and keeps its saved copies. */
   cancelDownloads(target: DownloadTarget): Promise<void>;
   removeDownloads(target: DownloadTarget): Promise<void>;
@@ -102,6 +104,9 @@ export function createDownloadCommands(
       for (const { id } of listRecords().filter(isInterrupted)) {
         await patchRecord(id, PENDING_FIELDS);
       }
+    }),
+    allowCellular: defineCommand(async (materialIds) => {
+      for (const id of materialIds) await patchRecord(id, { allowsCellular: true });
     }),
     cancelDownloads: defineCommand(async (target) => {
       const ids = target.sources.map(({ id }) => id);

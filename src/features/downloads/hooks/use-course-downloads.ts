@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import type { Download } from '@/offline/downloads/download';
+import { createCourseTarget, type DownloadTarget } from '@/offline/downloads/download-target';
+import { useCourseContent } from '@/queries/course-content';
+import { useDownloads } from '@/queries/downloads';
+import type { CourseContent } from '@/services/generated/api';
+
+interface CourseDownloads {
+  /** Downloads outlive signing out and the saved content does not, so it can be missing. */
+  content: CourseContent | undefined;
+  /** Everything of the course that is on the phone, partial files included. */
+  target: DownloadTarget;
+  /** In the order of the course's outline. */
+  savedDownloads: Download[];
+  courseFileCount: number;
+}
+
+export function useCourseDownloads(courseId: string): CourseDownloads {
+  const { t } = useTranslation();
+  const content = useCourseContent(courseId).data;
+  const sources = useDownloads().filter((download) => download.courseId === courseId);
+  const materialIds = content ? createCourseTarget(content).sources.map(({ id }) => id) : [];
+  const title = content?.course.title ?? t('downloads.unknownCourse');
+
+  return {
+    content,
+    target: { kind: 'course', id: courseId, courseId, title, sources },
+    savedDownloads: sources
+      .filter(({ savedFile }) => savedFile)
+      .sort((first, second) => materialIds.indexOf(first.id) - materialIds.indexOf(second.id)),
+    courseFileCount: materialIds.length,
+  };
+}
