@@ -8,7 +8,6 @@ import { useSession } from './session-context';
 
 function StudentSync(): null {
   useCoursePrefetch();
-  useDownloadSync();
   return null;
 }
 
@@ -17,6 +16,7 @@ export function BackgroundSync(): ReactElement | null {
   const { account, mutationQueue } = useSession();
   const isOnline = useIsOnline();
 
+  useDownloadSync();
   useEffect(() => onlineManager.setOnline(isOnline), [isOnline]);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { joinDetails } from '@/lib/join-details';
 import { createMaterialTarget } from '@/offline/downloads/download-target';
 import { Text } from '../ui/Text';
 import type { MaterialDownloadProps } from './download-props';
-import { joinDetails } from './download-text';
 import { DownloadStateText } from './DownloadStateText';
 import { useDownloadSummary } from './use-download-summary';
 
@@ -17,7 +17,7 @@ export function MaterialDownloadCaption({
   return (
     <>
       <Text variant="caption" color="muted-foreground">
-        {target.sources.length > 0 ? joinDetails(prefix, summary.sizeText) : prefix}
+        {target.sources.length > 0 ? joinDetails([prefix, summary.sizeText]) : prefix}
       </Text>
       <DownloadStateText summary={summary} />
     </>

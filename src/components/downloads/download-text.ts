@@ -1,12 +1,9 @@
 import { t } from 'i18next';
 import { describeErrorCode } from '@/lib/error-messages';
 import { formatBytes } from '@/lib/format-bytes';
+import { joinDetails } from '@/lib/join-details';
 import type { Download } from '@/offline/downloads/download';
 import type { DownloadProgress } from '@/queries/downloads';
-
-export function joinDetails(...details: (string | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
 
 /** "61 of 96 MB", or "640 KB of 96 MB" when the units differ. */
 export function formatByteProgress({ receivedBytes, totalBytes }: DownloadProgress): string {
@@ -17,7 +14,7 @@ export function formatByteProgress({ receivedBytes, totalBytes }: DownloadProgre
 }
 
 export function formatFileTotal(count: number, sizeBytes: number): string {
-  return joinDetails(t('downloads.fileCount', { count }), formatBytes(sizeBytes));
+  return joinDetails([t('downloads.fileCount', { count }), formatBytes(sizeBytes)]);
 }
 
 export function describeShortfall(shortfallBytes: number): string {

@@ -1,6 +1,9 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { getInfoAsync } from 'expo-file-system/legacy';
+import { Platform } from 'react-native';
 import type { FileSystem } from '../file-system';
+
+const MAX_BUFFERED_MD5_BYTES = 128 * 1024 * 1024;
 
 export function getFile(path: string): File {
   return new File(Paths.document, path);
@@ -10,6 +13,16 @@ function prepareTargetFile(path: string): File {
   const file = getFile(path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
+}
+
+/**
+ * `File.md5` reads in blocks, but on the JavaScript thread. The legacy call leaves that thread free,
+ * but on iOS it loads the whole file into memory.
+ */
+async function readMd5(file: File): Promise<string | null | undefined> {
+  if (Platform.OS === 'ios' && file.size > MAX_BUFFERED_MD5_BYTES) return file.md5;
+  const info = await getInfoAsync(file.uri, { md5: true });
+  return info.exists ? info.md5 : null;
 }
 
 export const expoFileSystem: FileSystem = {
@@ -22,7 +35,15 @@ export const expoFileSystem: FileSystem = {
   },
   async appendBytes(path, bytes) {
     const file = prepareTargetFile(path);
-    file.write(bytes, { append: file.exists });
+    if (!file.exists) file.create();
+    // On a full disk a handle throws, whereas `File.write` with `append` raises an Objective-C
+    // exception on iOS and can silently write only part of `bytes` on Android.
+    const handle = file.open(FileMode.Append);
+    try {
+      handle.writeBytes(bytes);
+    } finally {
+      handle.close();
+    }
   },
   async importFile(sourceUri, path) {
     await new File(sourceUri).copy(prepareTargetFile(path), { overwrite: true });
@@ -47,10 +68,9 @@ export const expoFileSystem: FileSystem = {
     return file.exists ? file.size : null;
   },
   async calculateMd5(path) {
-    // `File.md5` blocks the JavaScript thread; the legacy call does not.
-    const info = await getInfoAsync(getFile(path).uri, { md5: true });
-    if (!info.exists || !info.md5) throw new Error(`cannot calculate the MD5 of ${path}`);
-    return info.md5;
+    const md5 = await readMd5(getFile(path));
+    if (!md5) throw new Error(`cannot calculate the MD5 of ${path}`);
+    return md5;
   },
   getUri: async (path) => getFile(path).uri,
   getFreeBytes: async () => Paths.availableDiskSpace,

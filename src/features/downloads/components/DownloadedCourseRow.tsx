@@ -3,10 +3,10 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CourseCover } from '@/components/CourseCover';
-import { joinDetails } from '@/components/downloads/download-text';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatBytes } from '@/lib/format-bytes';
+import { joinDetails } from '@/lib/join-details';
 import { useDownloadedBytes } from '@/queries/downloads';
 import { useCourseDownloads } from '../hooks/use-course-downloads';
 
@@ -26,7 +26,7 @@ export function DownloadedCourseRow({ courseId }: { courseId: string }): ReactEl
   return (
     <ListRow
       title={target.title}
-      subtitle={joinDetails(formatFileCount(), formatBytes(usedBytes))}
+      subtitle={joinDetails([formatFileCount(), formatBytes(usedBytes)])}
       leading={
         content ? (
           <CourseCover course={content.course} className="h-12 w-12 rounded-tile" />

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '@/components/downloads/download-text';
 import { MaterialIcon } from '@/components/MaterialIcon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { formatBytes } from '@/lib/format-bytes';
+import { joinDetails } from '@/lib/join-details';
 import { hasCurrentCopy, type Download } from '@/offline/downloads/download';
 
 interface SavedFileRowProps {
@@ -24,7 +24,7 @@ export function SavedFileRow({ download, moduleTitle, onRemove }: SavedFileRowPr
   return (
     <ListRow
       title={title}
-      subtitle={joinDetails(moduleTitle, formatBytes(savedFile?.sizeBytes ?? 0))}
+      subtitle={joinDetails([moduleTitle, formatBytes(savedFile?.sizeBytes ?? 0)])}
       leading={<MaterialIcon type={type} />}
       control={
         <IconButton
