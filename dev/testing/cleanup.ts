@@ -1,0 +1,10 @@
+const cleanups = [];
+
+/** Runs `cleanup` when the current test ends. Jest does not allow `afterEach` inside a test. */
+export function registerCleanup(cleanup) {
+  cleanups.push(cleanup);
+}
+
+export async function runCleanups() {
+  for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
+}

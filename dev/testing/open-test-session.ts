@@ -1,0 +1,19 @@
+import { openSession } from '@/offline/session';
+import { mutationDefinitions } from '@/queries/mutation-definitions';
+import { openAppStores } from '@/stores/app-stores';
+import { selectSignedInAccount } from '@/stores/auth.store';
+import { registerCleanup } from './cleanup';
+import { prepareFakes } from './fakes';
+
+/**
+ * Opens a `Session` without React, with the options of `prepareFakes`. To simulate a restart, close
+ * it and open another with the same `api` and `device`.
+ */
+export async function openTestSession({ definitions = mutationDefinitions, ...options } = {}) {
+  const { device, dependencies } = await prepareFakes(options);
+  const stores = await openAppStores(device);
+  const account = selectSignedInAccount(stores.auth.store.getState());
+  const session = await openSession({ dependencies, stores, account, definitions });
+  registerCleanup(session.close);
+  return session;
+}
