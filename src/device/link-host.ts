@@ -1,1 +1,20 @@
-export type LinkHostProps = object;
+import type { Ref } from 'react';
+
+export interface LinkHostHandle {
+  goBack(): void;
+}
+
+export interface LinkPage {
+  url: string;
+  canGoBack: boolean;
+}
+
+/** A browser surface for `http` and `https` pages, which fills its parent. */
+export interface LinkHostProps {
+  ref?: Ref<LinkHostHandle>;
+  url: string;
+  /** `fraction` runs from 0 to 1 for each page. */
+  onProgress(fraction: number): void;
+  onNavigate(page: LinkPage): void;
+  onError(): void;
+}

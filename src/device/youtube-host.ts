@@ -1,1 +1,18 @@
-export type YouTubeHostProps = object;
+import type { Ref } from 'react';
+import type { VideoHostHandle } from './video-host';
+
+/** YouTube's embedded player, with its own controls. */
+export interface YouTubeHostProps {
+  ref?: Ref<VideoHostHandle>;
+  /** Must come from `parseYouTubeUrl`: the player's page interpolates it unescaped. */
+  videoId: string;
+  /** Read once, when the player loads. */
+  startSeconds: number;
+  width: number;
+  height: number;
+  isPlaying: boolean;
+  playbackRate: number;
+  onLoad(): void;
+  onTimeUpdate(seconds: number): void;
+  onError(): void;
+}

@@ -1,9 +1,20 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { useCourseContent } from '@/queries/course-content';
+import type { MaterialType } from '@/services/generated/api';
 import { MaterialFallback } from './components/MaterialFallback';
-import { findNextMaterial } from './material-view';
+import { LinkMaterial } from './link/LinkMaterial';
+import { findNextMaterial, type MaterialViewProps } from './material-view';
 import { PdfMaterial } from './pdf/PdfMaterial';
+import { TextMaterial } from './text/TextMaterial';
+import { VideoMaterial } from './video/VideoMaterial';
+
+const MATERIAL_VIEWS: Record<MaterialType, ComponentType<MaterialViewProps>> = {
+  pdf: PdfMaterial,
+  video: VideoMaterial,
+  link: LinkMaterial,
+  text: TextMaterial,
+};
 
 type MaterialScreenProps = StaticScreenProps<{
   courseId: string;
@@ -23,6 +34,7 @@ export function MaterialScreen({ route }: MaterialScreenProps): ReactElement {
   const module = modules.find(({ id }) => id === material?.moduleId);
   if (!module || !material) return <MaterialFallback query={query} />;
 
+  const MaterialView = MATERIAL_VIEWS[material.type];
   const nextMaterial = findNextMaterial(module, material);
   // `popTo` replaces this screen with the module when the material was opened from elsewhere.
   const nextAction = nextMaterial
@@ -30,7 +42,7 @@ export function MaterialScreen({ route }: MaterialScreenProps): ReactElement {
     : StackActions.popTo('Module', { courseId, moduleId: module.id });
 
   return (
-    <PdfMaterial
+    <MaterialView
       key={material.id}
       module={module}
       material={material}

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { clamp } from '@/lib/clamp';
+import { mergeClasses } from '@/lib/class-names';
+import { Text } from '../ui/Text';
+import type { TableContent } from './markdown-blocks';
+import { MarkdownSpans } from './MarkdownSpans';
+import { getTextMetrics } from './text-metrics';
+
+const CELL_PADDING = 12;
+const CHARACTER_WIDTH_EM = 0.6;
+const MIN_LINE_LENGTH = 3;
+const MAX_LINE_LENGTH = 22;
+
+interface MarkdownTableProps {
+  table: TableContent;
+  textScale: number;
+}
+
+/** Fills the width, and scrolls sideways when its columns need more. */
+export function MarkdownTable({ table, textScale }: MarkdownTableProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const metrics = getTextMetrics('small', textScale);
+  // Rows lay out independently, so a column's width is estimated from its text.
+  const characterWidth = metrics.fontSize * fontScale * CHARACTER_WIDTH_EM;
+  const columnWidths = table.columns.map(
+    ({ maxLength }) =>
+      clamp(maxLength + 1, MIN_LINE_LENGTH, MAX_LINE_LENGTH) * characterWidth + 2 * CELL_PADDING,
+  );
+
+  return (
+    <View className="overflow-hidden rounded-input border border-border">
+      <ScrollView
+        horizontal
+        persistentScrollbar
+        tabIndex={0}
+        contentContainerStyle={{ flexGrow: 1 }}
+      >
+        <View role="table" className="grow">
+          {table.rows.map((cells, rowIndex) => {
+            const isHeader = rowIndex === 0;
+            return (
+              <View
+                key={rowIndex}
+                role="row"
+                className={mergeClasses(
+                  'flex-row px-1',
+                  isHeader ? 'bg-muted' : 'border-t border-border',
+                )}
+              >
+                {cells.map((spans, index) => (
+                  <View
+                    key={index}
+                    role={isHeader ? 'columnheader' : 'cell'}
+                    style={{ width: columnWidths[index], flexGrow: 1, padding: CELL_PADDING }}
+                  >
+                    <Text
+                      variant={isHeader ? 'label' : 'body'}
+                      style={[metrics, { textAlign: table.columns[index]?.alignment }]}
+                    >
+                      <MarkdownSpans spans={spans} isParentBold={isHeader} />
+                    </Text>
+                  </View>
+                ))}
+              </View>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,86 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import type { LinkHostHandle, LinkPage } from '@/device/link-host';
+import { useOpenUrl } from '@/hooks/use-open-url';
+import { useBackButton } from '@/lib/use-back-button';
+import { useSession } from '@/providers/session-context';
+import { NextBar } from '../components/NextBar';
+import type { MaterialViewProps } from '../material-view';
+import { useOnlineLoad } from '../use-online-load';
+import { LinkFailure } from './LinkFailure';
+
+/** Shows that loading has begun before the host reports any progress. */
+const INITIAL_PROGRESS = 0.1;
+
+export function LinkMaterial({ module, material, onNext }: MaterialViewProps): ReactElement {
+  const { t } = useTranslation();
+  const { LinkHost } = useSession().device;
+  const openUrl = useOpenUrl();
+  const { failure, reportError, retryLoad } = useOnlineLoad();
+  const hostRef = useRef<LinkHostHandle>(null);
+  const [page, setPage] = useState<LinkPage>();
+  const [progress, setProgress] = useState(INITIAL_PROGRESS);
+
+  const materialUrl = material.url ?? '';
+  const { href, hostname, protocol } = new URL(page?.url ?? materialUrl);
+  const canGoBack = page?.canGoBack ?? false;
+  const goBack = (): void => hostRef.current?.goBack();
+  useBackButton(canGoBack, goBack);
+
+  function handleError(): void {
+    setPage(undefined);
+    setProgress(INITIAL_PROGRESS);
+    reportError();
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={material.title}
+        subtitle={protocol === 'https:' ? hostname : t('materials.link.notSecure', { hostname })}
+        actions={
+          canGoBack && (
+            <IconButton icon={Undo2} label={t('materials.link.previousPage')} onPress={goBack} />
+          )
+        }
+      />
+      {failure ? (
+        <LinkFailure failure={failure} onRetry={retryLoad} />
+      ) : (
+        <View className="flex-1 border-t border-border">
+          <LinkHost
+            ref={hostRef}
+            url={materialUrl}
+            onProgress={setProgress}
+            onNavigate={setPage}
+            onError={handleError}
+          />
+          {progress < 1 && (
+            <ProgressBar
+              percent={progress * 100}
+              label={t('materials.link.loadProgress')}
+              className="absolute inset-x-0 top-0 h-[3px] rounded-none"
+            />
+          )}
+        </View>
+      )}
+      <NextBar module={module} material={material} onNext={onNext}>
+        <Button
+          variant="tinted"
+          icon={ExternalLink}
+          label={t('materials.link.openInBrowser')}
+          onPress={() => openUrl(href)}
+          className="flex-1"
+        />
+      </NextBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useImperativeHandle, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type NativeScrollEvent } from 'react-native';
+import { Screen } from '@/components/layout/Screen';
+import type { Block } from '@/components/markdown/markdown-blocks';
+import { MarkdownList } from '@/components/markdown/MarkdownList';
+import { findBlockIndex } from '@/components/markdown/parse-markdown';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { usePreference } from '@/hooks/use-preference';
+import { clamp } from '@/lib/clamp';
+import { estimateReadingMinutes } from '@/lib/reading-time';
+import { MaterialHeader } from '../components/MaterialHeader';
+import { NextBar } from '../components/NextBar';
+import type { MaterialViewProps } from '../material-view';
+import { parseLesson } from './parse-lesson';
+import { textScalePreference } from './text-size';
+import { TextSizeButton } from './TextSizeButton';
+
+/** About the padding below the last block, which the reader need not scroll through. */
+const END_MARGIN = 64;
+
+function calculateScrollPercent({
+  contentOffset,
+  contentSize,
+  layoutMeasurement,
+}: NativeScrollEvent): number {
+  const scrollRange = contentSize.height - layoutMeasurement.height - END_MARGIN;
+  return scrollRange > 0 ? clamp(Math.floor((contentOffset.y * 100) / scrollRange), 0, 100) : 100;
+}
+
+export function TextMaterial({
+  ref,
+  module,
+  material,
+  startPosition = 0,
+  onPositionChange,
+  onNext,
+}: MaterialViewProps): ReactElement {
+  const { t } = useTranslation();
+  const body = material.body ?? '';
+  const blocks = useMemo(() => parseLesson(material.title, body), [material.title, body]);
+  const minutes = useMemo(() => estimateReadingMinutes(body), [body]);
+  const [textScale] = usePreference(textScalePreference);
+  const [startIndex] = useState(() => findBlockIndex(blocks, startPosition));
+  const [percent, setPercent] = useState(startPosition * 100);
+  const listRef = useRef<FlashListRef<Block>>(null);
+
+  useImperativeHandle(ref, () => ({
+    seekTo: (position) =>
+      void listRef.current?.scrollToIndex({ index: findBlockIndex(blocks, position) }),
+  }));
+
+  function reportProgress(scrollPercent: number): void {
+    // A block's position, unlike a scroll offset, is the same at any text size and on any phone.
+    const topBlock = blocks[listRef.current?.getFirstVisibleIndex() ?? 0];
+    setPercent(scrollPercent);
+    onPositionChange?.(scrollPercent === 100 ? 1 : (topBlock?.position ?? 0));
+  }
+
+  return (
+    <Screen>
+      <MaterialHeader module={module} material={material} actions={<TextSizeButton />} />
+      <ProgressBar
+        percent={percent}
+        label={t('materials.text.readingProgress')}
+        className="h-[3px] rounded-none"
+      />
+      <MarkdownList
+        ref={listRef}
+        blocks={blocks}
+        images={material.images}
+        textScale={textScale}
+        initialScrollIndex={startIndex || undefined}
+        onScroll={({ nativeEvent }) => reportProgress(calculateScrollPercent(nativeEvent))}
+        // A lesson that fits the screen sends no scroll event.
+        onEndReached={() => reportProgress(100)}
+        onEndReachedThreshold={0}
+        ListHeaderComponent={
+          <View className="gap-1.5 pt-3">
+            <Text variant="overline" color="primary">
+              {t('materials.text.readingTime', { minutes })}
+            </Text>
+            <Text role="heading" variant="title">
+              {material.title}
+            </Text>
+          </View>
+        }
+      />
+      <NextBar module={module} material={material} onNext={onNext} />
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from '@/components/ui/Text';
+import { SeekBar } from './SeekBar';
+import { TransportButtons } from './TransportButtons';
+import { useControlsVisibility } from './use-controls-visibility';
+import type { FullScreen } from './use-full-screen';
+import type { Playback } from './use-playback';
+
+interface VideoControlsProps {
+  playback: Playback;
+  title: string;
+  fullScreen: FullScreen;
+}
+
+function TapLayer({ label, onPress }: { label: string; onPress(): void }): ReactElement {
+  return (
+    <Pressable role="button" aria-label={label} onPress={onPress} className="absolute inset-0" />
+  );
+}
+
+export function VideoControls({ playback, title, fullScreen }: VideoControlsProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [scrubPosition, setScrubPosition] = useState<number>();
+  const { isVisible, showControls, hideControls } = useControlsVisibility(
+    playback.status === 'playing' && !playback.isBuffering && scrubPosition === undefined,
+  );
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: withTiming(isVisible ? 1 : 0) }));
+
+  function seekTo(seconds: number): void {
+    setScrubPosition(undefined);
+    showControls();
+    playback.seekTo(seconds);
+  }
+
+  function togglePlayback(): void {
+    showControls();
+    playback.togglePlayback();
+  }
+
+  return (
+    <>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, fadeStyle, { pointerEvents: isVisible ? 'auto' : 'none' }]}
+      >
+        <View className="absolute inset-0 bg-scrim" />
+        <View
+          className="absolute inset-0 items-center justify-center"
+          style={fullScreen.isActive && insets}
+        >
+          <TapLayer label={t('materials.video.hideControls')} onPress={hideControls} />
+          {fullScreen.isActive && (
+            <Text
+              variant="subheading"
+              color="on-media"
+              numberOfLines={1}
+              className="absolute inset-x-4 top-4"
+            >
+              {title}
+            </Text>
+          )}
+          <TransportButtons playback={playback} onToggle={togglePlayback} onSeek={seekTo} />
+          <SeekBar
+            position={scrubPosition ?? playback.position}
+            duration={playback.duration}
+            fullScreen={fullScreen}
+            onScrub={setScrubPosition}
+            onSeek={seekTo}
+          />
+        </View>
+      </Animated.View>
+      {!isVisible && <TapLayer label={t('materials.video.showControls')} onPress={showControls} />}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { Screen } from '@/components/layout/Screen';
+import { usePreference } from '@/hooks/use-preference';
+import { parseYouTubeUrl } from '@server/features/materials/links.rules';
+import { MaterialHeader } from '../components/MaterialHeader';
+import { ModuleMaterialsButton } from '../components/ModuleMaterialsButton';
+import { NextBar } from '../components/NextBar';
+import type { MaterialViewProps } from '../material-view';
+import { FilePlayer } from './FilePlayer';
+import { playbackRatePreference } from './playback-rate';
+import { useFullScreen } from './use-full-screen';
+import { VideoDetails } from './VideoDetails';
+import { VideoStage, WIDESCREEN_ASPECT_RATIO } from './VideoStage';
+import { YouTubePlayer } from './YouTubePlayer';
+
+export function VideoMaterial({ onNext, ...viewProps }: MaterialViewProps): ReactElement {
+  const { module, material } = viewProps;
+  const { url, width, height } = material;
+  const youTubeVideo = url ? parseYouTubeUrl(url) : null;
+  const aspectRatio = width && height ? width / height : WIDESCREEN_ASPECT_RATIO;
+  const fullScreen = useFullScreen(aspectRatio < 1);
+  const [playbackRate] = usePreference(playbackRatePreference);
+  const playerProps = { ...viewProps, playbackRate, fullScreen };
+
+  return (
+    <Screen>
+      {!fullScreen.isActive && (
+        <MaterialHeader
+          module={module}
+          material={material}
+          actions={<ModuleMaterialsButton module={module} material={material} />}
+        />
+      )}
+      <VideoStage aspectRatio={aspectRatio} isFullScreen={fullScreen.isActive}>
+        {youTubeVideo ? (
+          <YouTubePlayer {...playerProps} video={youTubeVideo} />
+        ) : (
+          <FilePlayer {...playerProps} />
+        )}
+      </VideoStage>
+      {!fullScreen.isActive && (
+        <>
+          <VideoDetails courseId={module.courseId} material={material} />
+          <NextBar module={module} material={material} onNext={onNext} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { useToast } from './use-toast';
+
+/** Returns a function that opens a URL in another app, or says that none can. */
+export function useOpenUrl(): (url: string) => void {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  return (url) => {
+    Linking.openURL(url).catch(() => showToast({ message: t('materials.link.openFailed') }));
+  };
+}

@@ -1,0 +1,3 @@
+export function isWebUrl(url: string): boolean {
+  return /^https?:\/\//i.test(url);
+}
