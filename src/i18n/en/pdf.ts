@@ -1,1 +1,40 @@
-export const pdf = {} as const;
+export const pdf = {
+  openInAnotherApp: 'Open in another app',
+  page: 'Page',
+  pagePosition: 'Page {{pageNumber}} of {{pageCount}}',
+  shortPagePosition: '{{pageNumber}} / {{pageCount}}',
+  savedOnPhone: 'Saved on this phone',
+  outdated: {
+    message: 'This copy is outdated',
+    updating: 'Updating…',
+    offline: 'Updates when online',
+    update: 'Update',
+    retry: 'Retry update',
+  },
+  goToPage: {
+    title: 'Go to page',
+    label: 'Page number',
+    placeholder: '1 to {{pageCount}}',
+    outOfRange: 'Enter a number from 1 to {{pageCount}}.',
+    submit: 'Go',
+  },
+  find: {
+    title: 'Find in this PDF',
+    previous: 'Previous match',
+    next: 'Next match',
+    empty: 'Type a word or phrase',
+    searching: 'Searching…',
+    found: 'Match {{matchNumber}} of {{matchCount}}',
+    matchPage: 'On page {{pageNumber}}',
+    notFound: 'No matches',
+    noText: 'This PDF has no searchable text',
+    noTextDescription: 'Its pages are scans or pictures.',
+  },
+  failure: {
+    title: 'This PDF didn’t open',
+    password: 'It has a password. Open it in another app to enter it.',
+    damaged: 'The file is damaged, or isn’t a PDF.',
+    missing: 'The file is no longer on this phone.',
+    unknown: 'Try again, or open it in another app.',
+  },
+} as const;

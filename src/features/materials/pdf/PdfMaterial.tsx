@@ -1,5 +1,69 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { MaterialDownloadProgress } from '@/components/downloads/MaterialDownloadProgress';
+import { BottomBar } from '@/components/layout/BottomBar';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { PdfReader } from '@/components/pdf/PdfReader';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { useMaterialFile } from '@/queries/downloads';
 import type { MaterialViewProps } from '../material-view';
+import { OutdatedCopyNotice } from './OutdatedCopyNotice';
 
-export function PdfMaterial(_props: MaterialViewProps): null {
-  return null;
+interface PdfMaterialProps extends MaterialViewProps {
+  /** Opens find with this text. */
+  startQuery?: string;
+}
+
+export function PdfMaterial({
+  ref,
+  module,
+  material,
+  startPosition,
+  startQuery,
+  onPositionChange,
+  onNext,
+}: PdfMaterialProps): ReactElement {
+  const { t } = useTranslation();
+  const file = useMaterialFile(module.courseId, material);
+  const { path, startDownload } = file;
+  useEffect(startDownload, [startDownload]);
+
+  if (!path) {
+    return (
+      <Screen>
+        <ScreenHeader title={material.title} subtitle={module.title} />
+        <ScrollView contentContainerClassName="grow px-5">
+          <MaterialDownloadProgress courseId={module.courseId} material={material} />
+        </ScrollView>
+        <BottomBar>
+          <Button variant="muted" label={t('common.next')} onPress={onNext} />
+        </BottomBar>
+      </Screen>
+    );
+  }
+
+  return (
+    <PdfReader
+      ref={ref}
+      path={path}
+      title={material.title}
+      subtitle={t('pdf.savedOnPhone')}
+      startPageNumber={startPosition}
+      startQuery={startQuery}
+      onPageChange={onPositionChange}
+      notice={file.isOutdated && <OutdatedCopyNotice file={file} />}
+      barControls={
+        <IconButton
+          variant="primary"
+          icon={ChevronRight}
+          label={t('common.next')}
+          onPress={onNext}
+        />
+      }
+    />
+  );
 }

@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+import { TextField } from '../ui/TextField';
+
+interface PageNumberFormProps {
+  pageCount: number;
+  onGoToPage(pageNumber: number): void;
+  onClose(): void;
+}
+
+function PageNumberForm({ pageCount, onGoToPage, onClose }: PageNumberFormProps): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const pageNumber = Number(text);
+  const isValid = Number.isInteger(pageNumber) && pageNumber >= 1 && pageNumber <= pageCount;
+
+  function submitPageNumber(): void {
+    setIsSubmitted(true);
+    if (!isValid) return;
+    onGoToPage(pageNumber);
+    onClose();
+  }
+
+  return (
+    <>
+      <TextField
+        autoFocus
+        label={t('pdf.goToPage.label')}
+        placeholder={t('pdf.goToPage.placeholder', { pageCount })}
+        error={isSubmitted && !isValid ? t('pdf.goToPage.outOfRange', { pageCount }) : undefined}
+        inputMode="numeric"
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={submitPageNumber}
+      />
+      <Button label={t('pdf.goToPage.submit')} onPress={submitPageNumber} />
+    </>
+  );
+}
+
+export function GoToPageSheet({
+  isOpen,
+  ...formProps
+}: PageNumberFormProps & { isOpen: boolean }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet isOpen={isOpen} onClose={formProps.onClose} title={t('pdf.goToPage.title')}>
+      <PageNumberForm {...formProps} />
+    </Sheet>
+  );
+}
