@@ -1,0 +1,29 @@
+import { expect } from '@playwright/test';
+import { captureScreen, test } from '../support/screenshot-test';
+
+test('dashboard', async ({ page, phone, demoStudent }) => {
+  await phone.launchAppAs(demoStudent);
+  await expect(page.getByText('Continue learning')).toBeVisible();
+  await captureScreen(page, 'dashboard');
+
+  await page.getByText('Collection line-up').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'dashboard-grades');
+});
+
+test('loading, failed and empty dashboard', async ({ page, phone, server, registerStudent }) => {
+  const dashboardUrl = `${server.url}/dashboard`;
+  const heldRoute = new Promise((resolve) => void page.route(dashboardUrl, resolve));
+  await phone.launchAppAs(await registerStudent());
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'dashboard-loading');
+
+  await page.route(dashboardUrl, (route) => route.abort());
+  await (await heldRoute).abort();
+  await expect(page.getByText('Your dashboard didn’t load')).toBeVisible();
+  await captureScreen(page, 'dashboard-error');
+
+  await page.unroute(dashboardUrl);
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText('You have no enrollments yet. Browse courses.')).toBeVisible();
+  await captureScreen(page, 'dashboard-empty');
+});
