@@ -4,6 +4,8 @@ import { waitForListening, waitForSuccess } from './child-process';
 
 export type ServerEnvironment = Record<string, string>;
 
+export type StdoutMode = 'inherit' | 'ignore';
+
 export interface Login {
   fullName: string;
   email: string;
@@ -13,7 +15,7 @@ export interface Login {
 function spawnServerScript(
   args: string[],
   environment: ServerEnvironment,
-  stdout: 'inherit' | 'ignore',
+  stdout: StdoutMode,
 ): ChildProcess {
   return spawn(process.execPath, ['--import', 'tsx', ...args], {
     cwd: SERVER_DIRECTORY,
@@ -41,13 +43,14 @@ export function createStaffUser(
 export async function startApiServer(
   port: number,
   environment: ServerEnvironment,
+  stdout: StdoutMode = 'inherit',
 ): Promise<ChildProcess> {
   const defaults = {
     PORT: String(port),
     MAIL_FROM: 'Croquis <croquis@example.com>',
     LOG_LEVEL: 'warn',
   };
-  const child = spawnServerScript(['src/main.ts'], { ...defaults, ...environment }, 'inherit');
+  const child = spawnServerScript(['src/main.ts'], { ...defaults, ...environment }, stdout);
   await waitForListening(child, `http://127.0.0.1:${port}/health`);
   return child;
 }

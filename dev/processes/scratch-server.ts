@@ -10,6 +10,7 @@ import {
   migrateDatabase,
   startApiServer,
   type ServerEnvironment,
+  type StdoutMode,
 } from './api-server';
 import { stopProcess } from './child-process';
 import { startSmtpServer } from './smtp-server';
@@ -28,6 +29,7 @@ export interface ScratchServer {
 
 export async function startScratchServer(
   overrides: ServerEnvironment = {},
+  stdout?: StdoutMode,
 ): Promise<ScratchServer> {
   const database = await createScratchDatabase();
   await migrateDatabase(database.url);
@@ -45,7 +47,7 @@ export async function startScratchServer(
     SMTP_URL: smtpServer.url,
     ...overrides,
   };
-  let child = await startApiServer(port, environment);
+  let child = await startApiServer(port, environment, stdout);
   const killProcess = (): Promise<void> => stopProcess(child, 'SIGKILL');
 
   return {
@@ -56,7 +58,7 @@ export async function startScratchServer(
     killProcess,
     async restartProcess() {
       await killProcess();
-      child = await startApiServer(port, environment);
+      child = await startApiServer(port, environment, stdout);
     },
     async close() {
       await killProcess();

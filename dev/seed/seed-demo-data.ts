@@ -1,8 +1,8 @@
 import { registerUser, signInUser } from '../api-user';
 import { DRAPING } from './courses/draping';
+import { FINISHES } from './courses/finishes';
 import { FOUNDATIONS } from './courses/foundations';
 import { LIGHTING } from './courses/lighting';
-import { FINISHES } from './courses/finishes';
 import { PATTERN_CUTTING } from './courses/pattern-cutting';
 import { RESIDENTIAL } from './courses/residential';
 import { SPACE_PLANNING } from './courses/space-planning';
@@ -12,6 +12,7 @@ import { seedCourse } from './seed-course';
 import { seedEnrollment } from './seed-enrollment';
 import { DEMO_STUDENT } from './students/demo-student';
 import { OTHER_STUDENTS } from './students/other-students';
+import { uploadAssets } from './upload-assets';
 
 const COURSES = [
   DRAPING,
@@ -28,7 +29,8 @@ const STUDENTS = [DEMO_STUDENT, ...OTHER_STUDENTS];
 /** Creates the demo content through the API. The staff login must exist. */
 export async function seedDemoData(apiUrl: string): Promise<void> {
   const staff = await signInUser(apiUrl, STAFF_LOGIN);
-  const courses = await Promise.all(COURSES.map((course) => seedCourse(staff, course)));
+  const assetKeys = await uploadAssets(staff);
+  const courses = await Promise.all(COURSES.map((course) => seedCourse(staff, assetKeys, course)));
   await Promise.all(
     STUDENTS.map(async ({ enrollments, ...profile }) => {
       const student = await registerUser(apiUrl, { ...profile, password: DEMO_PASSWORD });

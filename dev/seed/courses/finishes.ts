@@ -7,15 +7,28 @@ export const FINISHES: CourseSeed = {
   description:
     'Handle timber, stone, tile and cloth, and learn which will last where. You will finish with a sample board and a finishes schedule for one room.',
   durationWeeks: 14,
-  intakeOffsetDays: -10,
+  intakeOffsetDays: -24,
   seatLimit: 20,
   published: true,
   coverFile: 'cover-materials.jpg',
   modules: [
-    { title: 'Timber and boards', summary: 'Species, cuts, veneers and oils' },
+    {
+      title: 'Timber and boards',
+      summary: 'Species, cuts, veneers and oils',
+      materials: [
+        { type: 'text', title: 'How timber moves', file: 'finishes/how-timber-moves.md' },
+      ],
+    },
     {
       title: 'Stone and terrazzo',
       summary: 'Porosity, finish and sealing',
+      materials: [
+        {
+          type: 'text',
+          title: 'Testing a stone sample',
+          file: 'finishes/testing-a-stone-sample.md',
+        },
+      ],
       milestone: { title: 'Stain test results', dueWeek: 4 },
     },
     { title: 'Tile and glass', summary: 'Setting out, grout and slip resistance' },

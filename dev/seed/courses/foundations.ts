@@ -15,12 +15,38 @@ export const FOUNDATIONS: CourseSeed = {
     {
       title: 'Research and concept',
       summary: 'Collect first-hand sources, and edit them into a colour story.',
+      materials: [
+        {
+          type: 'text',
+          title: 'From research to colour story',
+          file: 'foundations/from-research-to-colour-story.md',
+        },
+      ],
     },
-    { title: 'The fashion figure', summary: 'Draw a croquis that you can dress again and again.' },
-    { title: 'Technical flats', summary: 'Describe a garment so that someone else can make it.' },
+    {
+      title: 'The fashion figure',
+      summary: 'Draw a croquis that you can dress again and again.',
+      materials: [
+        { type: 'text', title: 'Drawing a croquis', file: 'foundations/drawing-a-croquis.md' },
+      ],
+    },
+    {
+      title: 'Technical flats',
+      summary: 'Describe a garment so that someone else can make it.',
+      materials: [
+        {
+          type: 'text',
+          title: 'Drawing a shirt flat',
+          file: 'foundations/drawing-a-shirt-flat.md',
+        },
+      ],
+    },
     {
       title: 'A five-piece collection',
       summary: 'Edit your designs into a line-up, and present it.',
+      materials: [
+        { type: 'text', title: 'Editing a line-up', file: 'foundations/editing-a-line-up.md' },
+      ],
       milestone: { title: 'Collection line-up', dueWeek: 8 },
     },
   ],

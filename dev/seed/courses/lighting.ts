@@ -12,7 +12,17 @@ export const LIGHTING: CourseSeed = {
   published: true,
   coverFile: 'cover-lighting.jpg',
   modules: [
-    { title: 'Measuring light', summary: 'Lumens, lux and beam angles' },
+    {
+      title: 'Measuring light',
+      summary: 'Lumens, lux and beam angles',
+      materials: [
+        {
+          type: 'text',
+          title: 'Lumens, candelas and lux',
+          file: 'lighting/lumens-candelas-and-lux.md',
+        },
+      ],
+    },
     {
       title: 'Daylight',
       summary: 'Orientation, glazing and shade',

@@ -12,7 +12,17 @@ export const PATTERN_CUTTING: CourseSeed = {
   published: true,
   coverFile: 'cover-pattern-cutting.jpg',
   modules: [
-    { title: 'Measuring the body', summary: 'Landmarks, size charts and ease' },
+    {
+      title: 'Measuring the body',
+      summary: 'Landmarks, size charts and ease',
+      materials: [
+        {
+          type: 'text',
+          title: 'Before the first class',
+          file: 'pattern-cutting/before-the-first-class.md',
+        },
+      ],
+    },
     {
       title: 'The skirt block',
       summary: 'Draft, toile and correct',

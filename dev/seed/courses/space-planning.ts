@@ -11,7 +11,18 @@ export const SPACE_PLANNING: CourseSeed = {
   published: false,
   coverFile: 'cover-floor-plan.jpg',
   modules: [
-    { title: 'Reading a plan', summary: 'Scales, symbols and clearances' },
+    {
+      title: 'Reading a plan',
+      summary: 'Scales, symbols and clearances',
+      materials: [
+        { type: 'pdf', title: 'Symbols and scales', file: 'symbols-and-scales.pdf' },
+        {
+          type: 'text',
+          title: 'Clearances to remember',
+          file: 'space-planning/clearances-to-remember.md',
+        },
+      ],
+    },
     { title: 'Zoning and flow', summary: 'Group activities and connect them' },
   ],
 };

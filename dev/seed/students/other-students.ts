@@ -142,13 +142,14 @@ export const OTHER_STUDENTS: StudentSeed[] = [
     enrollments: [
       {
         course: RESIDENTIAL,
-        completedModuleCount: 2,
-        grades: [
-          { label: 'Measured survey', grade: 'A', remarks: 'Every wall closes to within 5 mm.' },
-          { label: 'Layout options', grade: 'B', remarks: 'Check the route past the table.' },
-        ],
+        completedModuleCount: 1,
+        grades: [{ label: 'Entry portfolio', grade: 'Pass', remarks: 'Confident freehand plans.' }],
       },
-      { course: FINISHES, completedModuleCount: 2 },
+      {
+        course: FINISHES,
+        completedModuleCount: 2,
+        grades: [{ label: 'Stain test results', grade: 'A' }],
+      },
       { course: LIGHTING },
     ],
   },
