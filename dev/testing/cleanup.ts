@@ -1,6 +1,6 @@
 const cleanups = [];
 
-/** Runs `cleanup` when the current test ends. Jest does not allow `afterEach` inside a test. */
+/** Runs `cleanup` when the test ends, newest first. Jest does not allow `afterEach` inside a test. */
 export function registerCleanup(cleanup) {
   cleanups.push(cleanup);
 }

@@ -3,7 +3,8 @@ import { mutationDefinitions } from '@/queries/mutation-definitions';
 import { openAppStores } from '@/stores/app-stores';
 import { selectSignedInAccount } from '@/stores/auth.store';
 import { registerCleanup } from './cleanup';
-import { prepareFakes } from './fakes';
+import { createTestStudent } from './factories';
+import { createTestApi, prepareFakes } from './fakes';
 
 /**
  * Opens a `Session` without React, with the options of `prepareFakes`. To simulate a restart, close
@@ -16,4 +17,12 @@ export async function openTestSession({ definitions = mutationDefinitions, ...op
   const session = await openSession({ dependencies, stores, account, definitions });
   registerCleanup(session.close);
   return session;
+}
+
+/** Opens the session of a new student on a new fake API. */
+export async function openStudentSession() {
+  const api = createTestApi();
+  const student = createTestStudent(api);
+  const session = await openTestSession({ api, user: student });
+  return { api, student, session, device: session.device };
 }

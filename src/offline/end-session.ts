@@ -18,7 +18,9 @@ export async function endSession(
   const { auth, device, scopes } = session;
   await session.close();
   for (const scope of Object.values(scopes)) {
-    if (!keepsDownloads || scope !== scopes.downloads) await deleteScope(device, scope);
+    if (keepsDownloads && scope === scopes.downloads) continue;
+    // One file that cannot be deleted must not keep the other data, or the tokens, on the phone.
+    await deleteScope(device, scope).catch(console.warn);
   }
   const { tokens } = auth.store.getState();
   await auth.clearSignIn();

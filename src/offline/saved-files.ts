@@ -1,9 +1,15 @@
 import { AppError } from '@/lib/app-error';
 import type { FileVariant } from '@server/features/files/files.rules';
-import { writeFileAtomically } from './atomic-write';
 import type { Session } from './session';
 
 const FILE_TIMEOUT_MS = 120_000;
+
+/** A response of another type comes from a captive portal or a proxy. */
+const CONTENT_TYPE_PATTERNS: Record<FileVariant, RegExp> = {
+  original: /^(image\/|application\/pdf)/,
+  thumbnail: /^image\//,
+  text: /^application\/json/,
+};
 
 export interface FileReference {
   fileKey: string;
@@ -17,7 +23,7 @@ export interface FileReference {
  * The bytes of a file key never change, so a saved file is never fetched again.
  */
 export async function saveFile(
-  { api, device, scopes }: Session,
+  { api, cache, device, scopes }: Session,
   { fileKey, variant, isTemporary }: FileReference,
 ): Promise<string> {
   const path = `${isTemporary ? scopes.temporary : scopes.files}/${fileKey}.${variant}`;
@@ -28,12 +34,12 @@ export async function saveFile(
     timeoutMs: FILE_TIMEOUT_MS,
   });
   const contentType = headers.get('Content-Type') ?? '';
-  if (!/^(image\/|application\/(pdf|json))/.test(contentType)) {
+  if (!CONTENT_TYPE_PATTERNS[variant].test(contentType)) {
     throw new AppError(
       'unexpected_response',
       `file ${fileKey} arrived with Content-Type "${contentType}"`,
     );
   }
-  await writeFileAtomically(device.fileSystem, path, bytes);
+  await cache.writeFile(path, bytes);
   return path;
 }

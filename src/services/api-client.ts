@@ -48,11 +48,12 @@ export function createApiClient(
   };
 
   async function fetchJson(request: Request): Promise<Response> {
-    const { url, method } = request;
+    const { url, method, signal } = request;
     const body = (await request.text()) || undefined;
     return runAuthorized((authHeaders) => {
-      const headers = body ? { ...authHeaders, 'Content-Type': 'application/json' } : authHeaders;
-      return sendHttpRequest(dependencies, { url, method, headers, body }, async (response) => {
+      const headers = { ...Object.fromEntries(request.headers), ...authHeaders };
+      const httpRequest = { url, method, headers, body, signal };
+      return sendHttpRequest(dependencies, httpRequest, async (response) => {
         const text = await response.text();
         parseResponseBody(response.status, text);
         return new Response(text || null, { status: response.status });

@@ -42,7 +42,8 @@ function convertToStoredTokens({ accessToken, refreshToken, expiresIn }: Tokens)
 }
 
 export async function openAuthStore(tokenStorage: TokenStorage): Promise<AuthStore> {
-  const storedText = await tokenStorage.readValue();
+  // Android can lose the key of its encrypted storage. A new sign-in replaces the unreadable value.
+  const storedText = await tokenStorage.readValue().catch(console.warn);
   const store = createStore<AuthState>(() =>
     storedText ? (parseStoredValue(storedText) as AuthState) : SIGNED_OUT_STATE,
   );

@@ -7,6 +7,8 @@ import {
 } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
 import type { Device } from '@/device/device';
+import { getErrorCode, type AppErrorCode } from '@/lib/app-error';
+import { writeFileAtomically } from '../atomic-write';
 import type { CacheUpdate } from './cache-update';
 import { openQueryStorage } from './query-storage';
 
@@ -19,6 +21,9 @@ declare module '@tanstack/react-query' {
 
 const STALE_TIME_MS = 30_000;
 
+/** After these answers the saved copy is not merely stale: the user may no longer see it. */
+const ACCESS_ERROR_CODES: AppErrorCode[] = ['forbidden', 'not_enrolled', 'not_found'];
+
 /** A query cache that saves each result, and restores it when the query is first used. */
 export interface PersistedCache {
   queryClient: QueryClient;
@@ -28,6 +33,8 @@ export interface PersistedCache {
   commitUpdates(updates: CacheUpdate[]): Promise<void>;
   removeQueries(queryKey: QueryKey): Promise<void>;
   listSavedKeys(queryKey: QueryKey): QueryKey[];
+  writeFile(path: string, bytes: Uint8Array): Promise<void>;
+  /** Once this resolves, a response that was still in flight writes nothing to storage. */
   close(): Promise<void>;
 }
 
@@ -38,6 +45,11 @@ export async function openPersistedCache(device: Device, scope: string): Promise
 
   const queryCache = new QueryCache({
     onSuccess: (_data, query) => void saveQuery(query as Query),
+    onError(error, query) {
+      if (!ACCESS_ERROR_CODES.includes(getErrorCode(error))) return;
+      query.setState({ data: undefined });
+      void saveQuery(query as Query);
+    },
   });
   const queryClient = new QueryClient({
     queryCache,
@@ -50,19 +62,23 @@ export async function openPersistedCache(device: Device, scope: string): Promise
         gcTime: Infinity,
         refetchOnReconnect: 'always',
         async persister(queryFn, context, query) {
-          await restoreQuery(query.queryKey);
+          if (!query.meta?.isMemoryOnly) await restoreQuery(query.queryKey);
           return queryFn(context);
         },
       },
     },
   });
 
-  async function saveQuery(query: Query): Promise<void> {
-    if (isClosed || query.meta?.isMemoryOnly) return;
+  async function runWrite(writeData: () => Promise<unknown>): Promise<void> {
+    if (!isClosed) await writeMutex.runExclusive(writeData);
+  }
+
+  async function saveQuery({ queryKey, meta, state: { data } }: Query): Promise<void> {
+    if (meta?.isMemoryOnly) return;
     // The server holds this data, so a full disk must not fail the request that fetched it.
-    await writeMutex
-      .runExclusive(() => storage.writeQuery(query.queryKey, query.state.data))
-      .catch(console.warn);
+    await runWrite(() =>
+      data === undefined ? storage.removeQuery(queryKey) : storage.writeQuery(queryKey, data),
+    ).catch(console.warn);
   }
 
   async function restoreQuery(queryKey: QueryKey): Promise<void> {
@@ -105,10 +121,9 @@ export async function openPersistedCache(device: Device, scope: string): Promise
     },
     async removeQueries(queryKey) {
       queryClient.removeQueries({ queryKey });
-      await writeMutex.runExclusive(() =>
-        Promise.all(listSavedKeys(queryKey).map(storage.removeQuery)),
-      );
+      await runWrite(() => Promise.all(listSavedKeys(queryKey).map(storage.removeQuery)));
     },
+    writeFile: (path, bytes) => runWrite(() => writeFileAtomically(device.fileSystem, path, bytes)),
     async close() {
       isClosed = true;
       await writeMutex.waitForUnlock();

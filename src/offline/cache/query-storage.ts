@@ -20,6 +20,14 @@ export interface QueryStorage {
   removeQuery(queryKey: QueryKey): Promise<void>;
 }
 
+/** An object or typed text in `queryKey` could give two queries the same name, so it throws. */
+function getStorageName(queryKey: QueryKey): string {
+  if (!queryKey.every((part) => typeof part === 'string' && /^[\w-]+$/.test(part))) {
+    throw new Error(`queryKey ${JSON.stringify(queryKey)} cannot be saved: set meta.isMemoryOnly`);
+  }
+  return queryKey.join(KEY_SEPARATOR);
+}
+
 export async function openQueryStorage(
   { keyValueStorage, fileSystem }: Device,
   scope: string,
@@ -45,14 +53,14 @@ export async function openQueryStorage(
     listQueryKeys: () => [...rowNames, ...fileNames].map((name) => name.split(KEY_SEPARATOR)),
 
     async readQuery(queryKey) {
-      const name = queryKey.join(KEY_SEPARATOR);
+      const name = getStorageName(queryKey);
       if (rowNames.has(name)) return rows.readValue(name);
       const text = fileNames.has(name) ? await fileSystem.readText(getPath(name)) : null;
       return text === null ? undefined : parseStoredValue(text);
     },
 
     async writeQuery(queryKey, data) {
-      const name = queryKey.join(KEY_SEPARATOR);
+      const name = getStorageName(queryKey);
       const text = serializeStoredValue(data);
       if (text.length <= MAX_ROW_LENGTH && (rowNames.has(name) || rowNames.size < MAX_ROW_COUNT)) {
         await rows.writeValue(name, data);
@@ -66,8 +74,8 @@ export async function openQueryStorage(
     },
 
     async removeQuery(queryKey) {
-      await removeRow(queryKey.join(KEY_SEPARATOR));
-      await removeFile(queryKey.join(KEY_SEPARATOR));
+      await removeRow(getStorageName(queryKey));
+      await removeFile(getStorageName(queryKey));
     },
   };
 }

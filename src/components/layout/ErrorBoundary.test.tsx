@@ -1,0 +1,35 @@
+import '@/i18n/i18n';
+import { render, screen, userEvent } from '@testing-library/react-native';
+import { Text } from 'react-native';
+import { SessionProvider } from '@/providers/SessionProvider';
+import { prepareFakes } from '@dev/testing/fakes';
+import { ErrorBoundary } from './ErrorBoundary';
+
+function FailingScreen() {
+  throw new Error('render failed');
+}
+
+beforeEach(() => {
+  jest.spyOn(console, 'error').mockImplementation();
+});
+
+it('replaces a screen that throws with an explanation', () => {
+  render(<FailingScreen />, { wrapper: ErrorBoundary });
+
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+});
+
+it('starts the app on Restart after its storage failed to open', async () => {
+  const { device, dependencies } = await prepareFakes();
+  jest.spyOn(device.keyValueStorage, 'getAllKeys').mockRejectedValueOnce(new Error('SQLITE_BUSY'));
+  render(
+    <SessionProvider dependencies={dependencies}>
+      <Text>Welcome</Text>
+    </SessionProvider>,
+    { wrapper: ErrorBoundary },
+  );
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Restart' }));
+
+  expect(await screen.findByText('Welcome')).toBeOnTheScreen();
+});

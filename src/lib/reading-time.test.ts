@@ -1,0 +1,9 @@
+import { estimateReadingMinutes } from './reading-time';
+
+it.each([
+  [0, 1],
+  [180, 1],
+  [900, 5],
+])('estimates %i words as %i min', (wordCount, expectedMinutes) => {
+  expect(estimateReadingMinutes('seam\n\n'.repeat(wordCount))).toBe(expectedMinutes);
+});
