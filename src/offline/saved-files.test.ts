@@ -28,7 +28,7 @@ it('saves one file for two concurrent callers', async () => {
 });
 
 it.each(['text/html', 'application/json'])(
-  'does not save a %s response as an image',
+  'does not save a response of type %s as an image',
   async (contentType) => {
     api.interceptRequests(
       '*',
