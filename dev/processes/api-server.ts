@@ -12,7 +12,7 @@ export interface Login {
   password: string;
 }
 
-function spawnServerScript(
+export function spawnServerScript(
   args: string[],
   environment: ServerEnvironment,
   stdout: StdoutMode,
