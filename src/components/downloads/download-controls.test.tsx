@@ -1,0 +1,111 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { FILE_ROUTE, openTestDownloadQueue } from '@dev/testing/download-fixtures';
+import { renderComponent } from '@dev/testing/render-component';
+import { CourseDownloadBar } from './CourseDownloadBar';
+import { MaterialDownloadButton } from './MaterialDownloadButton';
+import { MaterialDownloadCaption } from './MaterialDownloadCaption';
+import { ModuleDownloadHeader } from './ModuleDownloadHeader';
+
+let fixture;
+beforeEach(async () => {
+  fixture = await openTestDownloadQueue();
+});
+
+function MaterialControls({ material }) {
+  return (
+    <>
+      <MaterialDownloadCaption courseId={fixture.course.id} material={material} prefix="File" />
+      <MaterialDownloadButton courseId={fixture.course.id} material={material} />
+    </>
+  );
+}
+
+async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+}
+
+async function openCourseSheet() {
+  const { course, session } = fixture;
+  await renderComponent(
+    <CourseDownloadBar content={{ course, modules: course.modules }} />,
+    session,
+  );
+  await pressButton(/Download course/);
+}
+
+it('downloads a tapped material on mobile data', async () => {
+  fixture.device.setNetwork('cellular');
+  await renderComponent(<MaterialControls material={fixture.video} />, fixture.session);
+
+  await pressButton('Download Cowl neck');
+
+  expect(screen.getByRole('button', { name: 'Downloaded: Cowl neck' })).toBeOnTheScreen();
+});
+
+it('shows the progress of a paused material', async () => {
+  fixture.api.delayResponses(FILE_ROUTE, { skipCount: 1 });
+  await renderComponent(<MaterialControls material={fixture.video} />, fixture.session);
+
+  await pressButton('Download Cowl neck');
+  await pressButton('Pause Cowl neck');
+
+  expect(screen.getByText('File · 66 of 500 KB')).toBeOnTheScreen();
+  expect(screen.getByText('Paused')).toBeOnTheScreen();
+});
+
+it('does not re-render another row during a download', async () => {
+  const onRender = jest.fn();
+  await renderComponent(
+    <>
+      <MaterialControls material={fixture.video} />
+      <Profiler id="pdf" onRender={onRender}>
+        <MaterialControls material={fixture.pdf} />
+      </Profiler>
+    </>,
+    fixture.session,
+  );
+  onRender.mockClear();
+
+  await pressButton('Download Cowl neck');
+
+  expect(await fixture.listStoredNames()).toHaveLength(1);
+  expect(onRender).not.toHaveBeenCalled();
+});
+
+it('shows a module’s size before it downloads', async () => {
+  const { course, session, listRanges } = fixture;
+  await renderComponent(
+    <ModuleDownloadHeader title="Materials" courseId={course.id} module={course.modules[0]} />,
+    session,
+  );
+
+  await pressButton('Download all');
+
+  expect(screen.getByText('2 files · 600 KB')).toBeOnTheScreen();
+  expect(listRanges()).toEqual([]);
+});
+
+it.each([
+  ['wifi', 'Download 602 KB', 'Course downloaded'],
+  ['cellular', 'Download when on Wi-Fi', 'Waiting for Wi-Fi'],
+  ['cellular', 'Use mobile data this time', 'Course downloaded'],
+  ['offline', 'Download 602 KB', 'Waiting for connection'],
+])('with network %s, "%s" leads to "%s"', async (network, buttonName, expectedText) => {
+  fixture.device.setNetwork(network);
+  await openCourseSheet();
+
+  await pressButton(buttonName);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('says how much space a course needs, and does not start it', async () => {
+  fixture.device.fileSystem.setFreeBytes(12_602_000);
+
+  await openCourseSheet();
+
+  expect(screen.getByText('Not enough space. Free up 8 MB on this phone.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Download 602 KB' })).toBeDisabled();
+});

@@ -1,0 +1,62 @@
+import { getInfoAsync } from 'expo-file-system/legacy';
+import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { expoFileSystem as fileSystem } from './file-system';
+
+// These run the library's JavaScript on the in-memory native module that it ships for Jest.
+
+const encodeText = (text) => Uint8Array.from(Buffer.from(text));
+
+afterEach(async () => {
+  jest.restoreAllMocks();
+  await fileSystem.deleteDirectory('users');
+});
+
+it('creates a file and its directories on the first append', async () => {
+  await fileSystem.appendBytes('users/1/downloads/a.part', encodeText('bias '));
+  await fileSystem.appendBytes('users/1/downloads/a.part', encodeText('cut'));
+
+  expect(await fileSystem.readText('users/1/downloads/a.part')).toBe('bias cut');
+});
+
+it('replaces the target of a move', async () => {
+  await fileSystem.writeFile('users/1/a.json', 'old');
+  await fileSystem.writeFile('users/1/a.tmp', 'new');
+
+  await fileSystem.moveFile('users/1/a.tmp', 'users/1/a.json');
+
+  expect(await fileSystem.listFileNames('users/1')).toEqual(['a.json']);
+  expect(await fileSystem.readText('users/1/a.json')).toBe('new');
+});
+
+it('keeps an imported file after its source is deleted', async () => {
+  await fileSystem.writeFile('users/source.jpg', 'photo');
+
+  await fileSystem.importFile(await fileSystem.getUri('users/source.jpg'), 'users/1/copy.jpg');
+  await fileSystem.deleteFile('users/source.jpg');
+
+  expect(await fileSystem.getFileSize('users/1/copy.jpg')).toBe(5);
+});
+
+it.each([
+  ['readText', null],
+  ['getFileSize', null],
+  ['listFileNames', []],
+  ['deleteFile', undefined],
+  ['deleteDirectory', undefined],
+])('resolves %s of a missing path to %j', async (method, expectedResult) => {
+  expect(await fileSystem[method]('users/missing')).toEqual(expectedResult);
+});
+
+it.each([
+  ['ios', 10_000_000, 'legacy'],
+  ['ios', 500_000_000, 'blockwise'],
+  ['android', 500_000_000, 'legacy'],
+])('on %s hashes %i bytes with the %s call', async (platform, sizeBytes, expectedMd5) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+  jest.spyOn(File.prototype, 'size', 'get').mockReturnValue(sizeBytes);
+  jest.spyOn(File.prototype, 'md5', 'get').mockReturnValue('blockwise');
+  getInfoAsync.mockResolvedValue({ exists: true, md5: 'legacy' });
+
+  expect(await fileSystem.calculateMd5('users/1/video.mp4')).toBe(expectedMd5);
+});

@@ -1,0 +1,124 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  createDownloadFixture,
+  FILE_ROUTE,
+  flushTransfers,
+  openTestDownloadQueue,
+} from '@dev/testing/download-fixtures';
+import { renderApp } from '@dev/testing/render-app';
+
+let fixture;
+beforeEach(() => {
+  fixture = createDownloadFixture();
+});
+
+/** Requests `target` in an earlier run of the app. */
+async function prepareDownloads(target) {
+  const { queue, session } = await openTestDownloadQueue(fixture);
+  await queue.enqueueDownloads(target);
+  await flushTransfers();
+  await session.close();
+  jest.useRealTimers();
+}
+
+function openDownloads() {
+  const { api, device, user } = fixture;
+  return renderApp({ api, device, user, route: { name: 'Downloads' } });
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+it('leads from the empty state to the student’s courses', async () => {
+  const app = await openDownloads();
+
+  await pressButton('Go to my courses');
+
+  await waitFor(() => expect(app.getCurrentRoute().name).toBe('Home'));
+});
+
+it('shows the space used by type and by course', async () => {
+  await prepareDownloads(fixture.courseTarget);
+
+  await openDownloads();
+
+  expect(await screen.findByText('Whole course · 602 KB')).toBeOnTheScreen();
+  expect(screen.getByText('Video 500 KB')).toBeOnTheScreen();
+  expect(screen.getByText('PDF 102 KB')).toBeOnTheScreen();
+  expect(await screen.findByText('16 GB free on this phone')).toBeOnTheScreen();
+});
+
+it('pauses and resumes all transfers', async () => {
+  const releaseResponses = fixture.api.delayResponses(FILE_ROUTE);
+  await prepareDownloads(fixture.courseTarget);
+  await openDownloads();
+
+  await pressButton('Pause all');
+  await waitFor(() => expect(screen.getAllByText('Paused')).toHaveLength(3));
+  releaseResponses();
+  await pressButton('Resume all');
+
+  expect(await screen.findByText('Whole course · 602 KB')).toBeOnTheScreen();
+});
+
+it('counts a partial file until its transfer is cancelled', async () => {
+  fixture.api.delayResponses(FILE_ROUTE, { skipCount: 1 });
+  await prepareDownloads(fixture.getTarget(fixture.video));
+  await openDownloads();
+  expect(await screen.findByText('Video 66 KB')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByText('66 of 500 KB'));
+  await pressButton('Cancel download');
+
+  expect(await screen.findByText('0 KB')).toBeOnTheScreen();
+});
+
+it('uses mobile data once without changing the preference', async () => {
+  fixture.device.setNetwork('cellular');
+  await prepareDownloads(fixture.courseTarget);
+  await openDownloads();
+
+  await pressButton(/Use mobile data this time/);
+
+  expect(await screen.findByText('Whole course · 602 KB')).toBeOnTheScreen();
+  expect(screen.getByRole('switch', { name: 'Download on Wi-Fi only' })).toBeChecked();
+});
+
+it('says how much space a failed transfer needs, and retries it', async () => {
+  fixture.device.fileSystem.setFreeBytes(5_500_000);
+  await prepareDownloads(fixture.getTarget(fixture.video));
+  await openDownloads();
+  await screen.findByText('Not enough space. Free up 15 MB on this phone.');
+
+  fixture.device.fileSystem.setFreeBytes(21_000_000);
+  await pressButton('Retry Cowl neck');
+
+  expect(await screen.findByText('1 of 3 files · 500 KB')).toBeOnTheScreen();
+});
+
+it('offers to update an outdated file', async () => {
+  await prepareDownloads(fixture.getTarget(fixture.pdf));
+  fixture.replaceFile(fixture.pdf);
+  await openDownloads();
+  await screen.findByText('A newer version is available');
+
+  await pressButton('Update Bias handbook');
+
+  expect(await screen.findByText('1 of 3 files · 120 KB')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Remove Cowl neck', /This frees 500 KB/, 2],
+  ['Remove all', /This frees 602 KB/, 0],
+])('confirms "%s" among a course’s files', async (buttonName, expectedText, expectedCount) => {
+  await prepareDownloads(fixture.courseTarget);
+  await openDownloads();
+  await pressButton(/Whole course/);
+
+  await pressButton(buttonName);
+  await screen.findByText(expectedText);
+  await pressButton('Remove from this phone');
+
+  await waitFor(async () => expect(await fixture.listStoredNames()).toHaveLength(expectedCount));
+});

@@ -1,0 +1,133 @@
+import { focusManager } from '@tanstack/react-query';
+import { act } from '@testing-library/react-native';
+import { createModuleTarget } from '@/offline/downloads/download-target';
+import { BackgroundSync } from '@/providers/BackgroundSync';
+import { DASHBOARD_KEY } from '@/queries/dashboard';
+import { FILE_ROUTE, openTestDownloadQueue } from '@dev/testing/download-fixtures';
+import { createTestMaterial } from '@dev/testing/factories';
+import { renderComponent } from '@dev/testing/render-component';
+
+let fixture;
+beforeEach(async () => {
+  fixture = await openTestDownloadQueue();
+  await renderComponent(<BackgroundSync />, fixture.session);
+  await runAllTimers();
+});
+
+function runAllTimers() {
+  return act(() => jest.runAllTimersAsync());
+}
+
+async function downloadTarget(target) {
+  await fixture.queue.enqueueDownloads(target);
+  await runAllTimers();
+}
+
+async function syncWithServer() {
+  await fixture.session.cache.queryClient.refetchQueries();
+  await runAllTimers();
+}
+
+function addPdf(moduleIndex) {
+  return createTestMaterial(fixture.api, {
+    module: fixture.course.modules[moduleIndex],
+    type: 'pdf',
+  });
+}
+
+describe('a downloaded course', () => {
+  beforeEach(() => downloadTarget(fixture.courseTarget));
+
+  it('picks up a new material', async () => {
+    const material = addPdf(1);
+
+    await syncWithServer();
+
+    expect(await fixture.readSavedMd5(material)).toBe(material.md5);
+  });
+
+  it('picks up a replaced file', async () => {
+    const material = fixture.replaceFile(fixture.pdf);
+
+    await syncWithServer();
+
+    expect(await fixture.readSavedMd5(material)).toBe(material.md5);
+  });
+
+  it('does not restore a material that the student removed', async () => {
+    await fixture.queue.removeDownloads(fixture.getTarget(fixture.pdf));
+
+    await syncWithServer();
+
+    expect(fixture.getDownload(fixture.pdf)).toBeUndefined();
+  });
+
+  it('skips a new material of a module that the student removed', async () => {
+    const { queue, course, getDownload } = fixture;
+    await queue.removeDownloads(createModuleTarget(course.id, course.modules[1]));
+    const material = addPdf(1);
+
+    await syncWithServer();
+
+    expect(getDownload(material)).toBeUndefined();
+  });
+
+  it('loses a deleted material', async () => {
+    fixture.api.database.materials.deleteRows({ id: fixture.pdf.id });
+
+    await syncWithServer();
+
+    expect(await fixture.listStoredNames()).toHaveLength(2);
+  });
+
+  it.each([
+    ['withdrawn', 0],
+    ['completed', 3],
+  ])('with a %s enrollment keeps %i files', async (status, expectedCount) => {
+    fixture.api.database.enrollments.updateRow(fixture.enrollment.id, { status });
+
+    await syncWithServer();
+
+    expect(await fixture.listStoredNames()).toHaveLength(expectedCount);
+  });
+
+  it.each(['failRequests', 'dropRequests', 'simulateCaptivePortal'])(
+    'stays when a sync meets %s',
+    async (fault) => {
+      fixture.api[fault]('*');
+
+      await syncWithServer();
+
+      expect(await fixture.listStoredNames()).toHaveLength(3);
+    },
+  );
+
+  it('stays when only the local cache lacks the enrollment', async () => {
+    fixture.session.cache.queryClient.setQueryData(DASHBOARD_KEY, { enrollments: [] });
+    await runAllTimers();
+
+    expect(await fixture.listStoredNames()).toHaveLength(3);
+  });
+});
+
+it('picks up the new materials of a downloaded module only', async () => {
+  const { course, readSavedMd5 } = fixture;
+  await downloadTarget(createModuleTarget(course.id, course.modules[0]));
+  const materials = [addPdf(0), addPdf(1)];
+
+  await syncWithServer();
+
+  expect(await Promise.all(materials.map(readSavedMd5))).toEqual([materials[0].md5, null]);
+});
+
+it('resumes a failed transfer on return to the foreground', async () => {
+  const { api, pdf, getTarget, getDownload, readSavedMd5 } = fixture;
+  api.dropRequests(FILE_ROUTE, { count: 4 });
+  await downloadTarget(getTarget(pdf));
+  expect(getDownload(pdf).status).toBe('failed');
+
+  focusManager.setFocused(true);
+  await runAllTimers();
+
+  expect(await readSavedMd5(pdf)).toBe(pdf.md5);
+});
