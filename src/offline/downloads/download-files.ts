@@ -18,6 +18,8 @@ export interface DownloadFiles {
   /** Not persisted: the partial files are the record of progress. */
   progressStore: StoreApi<ProgressByFileName>;
   restoreProgress(download: Download): Promise<void>;
+  /** The downloads whose `savedFile` is not on disk, as after a partial restore from a backup. */
+  listMissingCopies(downloads: Download[]): Promise<Download[]>;
   /** Resolves when the verified file is stored under `getFileName(download)`. */
   transferFile(download: Download, context: TransferContext): Promise<void>;
   getShortfallBytes(download: Download): Promise<number>;
@@ -69,6 +71,14 @@ export function createDownloadFiles(
 
     async restoreProgress(download) {
       setProgress(download, { receivedBytes: await getPartialBytes(download) });
+    },
+
+    async listMissingCopies(downloads) {
+      const names = new Set(await fileSystem.listFileNames(directory));
+      return downloads.filter((download) => {
+        const savedName = getSavedFileName(download);
+        return savedName !== null && !names.has(savedName);
+      });
     },
 
     async transferFile(download, { signal, resetRetryCount }) {

@@ -60,6 +60,17 @@ describe('storing', () => {
     expect(await readSavedMd5(pdf)).toBe(pdf.md5);
   });
 
+  it('drops the record of a file that is missing at start', async () => {
+    const { device, session, pdf, getTarget } = fixture;
+    await downloadTarget(getTarget(pdf));
+    await session.close();
+
+    await device.fileSystem.deleteDirectory(session.scopes.downloads);
+    const { queue } = await openTestDownloadQueue(fixture);
+
+    expect(queue.store.getState()).toEqual({});
+  });
+
   it('hides downloads from another user of the phone', async () => {
     const { api, session, courseTarget } = fixture;
     await downloadTarget(courseTarget);

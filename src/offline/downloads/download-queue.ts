@@ -46,6 +46,10 @@ export async function openDownloadQueue({
     openDownloadSubscriptions(keyValueStorage, `${scope}/subscriptions`),
   ]);
   const files = createDownloadFiles(api, fileSystem, scope);
+  for (const { id, status } of await files.listMissingCopies(downloads.listRecords())) {
+    if (status === 'idle') await downloads.removeRecords([id]);
+    else await downloads.patchRecord(id, { savedFile: null });
+  }
   const transfers = downloads.listRecords().filter(({ status }) => status !== 'idle');
   await Promise.all(transfers.map(files.restoreProgress));
 
