@@ -31,13 +31,48 @@ export const FINISHES: CourseSeed = {
       ],
       milestone: { title: 'Stain test results', dueWeek: 4 },
     },
-    { title: 'Tile and glass', summary: 'Setting out, grout and slip resistance' },
-    { title: 'Paint and plaster', summary: 'Sheen, limewash and breathable walls' },
-    { title: 'Metals', summary: 'Patina, plating and powder coating' },
-    { title: 'Cloth, cane and leather', summary: 'Wear, fading and fire safety' },
+    {
+      title: 'Tile and glass',
+      summary: 'Setting out, grout and slip resistance',
+      materials: [
+        { type: 'text', title: 'Setting out tiles', file: 'finishes/setting-out-tiles.md' },
+      ],
+    },
+    {
+      title: 'Paint and plaster',
+      summary: 'Sheen, limewash and breathable walls',
+      materials: [
+        { type: 'text', title: 'Choosing a sheen', file: 'finishes/choosing-a-sheen.md' },
+      ],
+    },
+    {
+      title: 'Metals',
+      summary: 'Patina, plating and powder coating',
+      materials: [
+        {
+          type: 'text',
+          title: 'Living and sealed finishes',
+          file: 'finishes/living-and-sealed-finishes.md',
+        },
+      ],
+    },
+    {
+      title: 'Cloth, cane and leather',
+      summary: 'Wear, fading and fire safety',
+      materials: [
+        { type: 'text', title: 'Specifying for wear', file: 'finishes/specifying-for-wear.md' },
+      ],
+    },
     {
       title: 'The sample board',
       summary: 'Combine, label and specify',
+      materials: [
+        {
+          type: 'text',
+          title: 'Building a sample board',
+          file: 'finishes/building-a-sample-board.md',
+        },
+      ],
       milestone: { title: 'Sample board', dueWeek: 14 },
     },
   ],

@@ -26,13 +26,33 @@ export const LIGHTING: CourseSeed = {
     {
       title: 'Daylight',
       summary: 'Orientation, glazing and shade',
+      materials: [
+        {
+          type: 'text',
+          title: 'Measuring the daylight factor',
+          file: 'lighting/measuring-the-daylight-factor.md',
+        },
+      ],
       milestone: { title: 'Daylight study', dueWeek: 3 },
     },
-    { title: 'Sources and fittings', summary: 'Read a data sheet and control glare' },
-    { title: 'Circuits and scenes', summary: 'Dimming, drivers and switching' },
+    {
+      title: 'Sources and fittings',
+      summary: 'Read a data sheet and control glare',
+      materials: [
+        { type: 'text', title: 'Reading a data sheet', file: 'lighting/reading-a-data-sheet.md' },
+      ],
+    },
+    {
+      title: 'Circuits and scenes',
+      summary: 'Dimming, drivers and switching',
+      materials: [{ type: 'text', title: 'Setting scenes', file: 'lighting/setting-scenes.md' }],
+    },
     {
       title: 'The lighting plan',
       summary: 'Draw and schedule a small restaurant',
+      materials: [
+        { type: 'text', title: 'Restaurant brief', file: 'lighting/restaurant-brief.md' },
+      ],
       milestone: { title: 'Restaurant lighting plan', dueWeek: 10 },
     },
   ],
