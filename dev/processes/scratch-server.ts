@@ -1,3 +1,4 @@
+import type { ChildProcess } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -32,9 +33,6 @@ export async function startScratchServer(
   stdout?: StdoutMode,
 ): Promise<ScratchServer> {
   const database = await createScratchDatabase();
-  await migrateDatabase(database.url);
-  await createStaffUser(database.url, STAFF_LOGIN);
-
   const receivedMail: ParsedMail[] = [];
   const smtpServer = await startSmtpServer((mail) => receivedMail.push(mail));
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'croquis-media-'));
@@ -47,7 +45,18 @@ export async function startScratchServer(
     SMTP_URL: smtpServer.url,
     ...overrides,
   };
-  let child = await startApiServer(port, environment, stdout);
+  const releaseResources = (): Promise<unknown> =>
+    Promise.all([smtpServer.close(), database.drop(), rm(mediaDirectory, { recursive: true })]);
+
+  let child: ChildProcess;
+  try {
+    await migrateDatabase(database.url);
+    await createStaffUser(database.url, STAFF_LOGIN);
+    child = await startApiServer(port, environment, stdout);
+  } catch (error) {
+    await releaseResources();
+    throw error;
+  }
   const killProcess = (): Promise<void> => stopProcess(child, 'SIGKILL');
 
   return {
@@ -62,11 +71,7 @@ export async function startScratchServer(
     },
     async close() {
       await killProcess();
-      await Promise.all([
-        smtpServer.close(),
-        database.drop(),
-        rm(mediaDirectory, { recursive: true }),
-      ]);
+      await releaseResources();
     },
   };
 }
