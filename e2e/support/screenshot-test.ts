@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { signInUser } from '@dev/api-user';
@@ -10,7 +11,8 @@ import { baseTest } from './base-test';
 const WIDTH = Number(process.env.SCREENSHOT_WIDTH ?? 390);
 const TEXT_SCALE = Number(process.env.SCREENSHOT_TEXT_SCALE ?? 1);
 /** Reanimated runs transitions in JavaScript, where Playwright cannot finish them. */
-const TRANSITION_DURATION_MS = 500;
+const TRANSITION_DURATION_MS = 400;
+const THUMBNAIL_TIMEOUT_MS = 3000;
 
 /** A screenshot test, on a server with the demo data that all of a worker's tests share. */
 export const test = baseTest.extend({
@@ -44,8 +46,18 @@ async function findAccessibilityViolations(page: Page) {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
 }
 
+/** Waits for the responses to the thumbnail requests that the page has made so far. */
+async function waitForThumbnails(page: Page) {
+  const requests = (await page.requests()).filter((request) => request.url().endsWith('thumbnail'));
+  const responses = Promise.allSettled(requests.map((request) => request.response()));
+  // A request from before a restart never settles.
+  await Promise.race([responses, setTimeout(THUMBNAIL_TIMEOUT_MS)]);
+}
+
 /** Saves `screenshots/<name>.<light|dark>.png`, and checks each theme with axe-core. */
 export async function captureScreen(page: Page, name: string) {
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
+  await waitForThumbnails(page);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(TRANSITION_DURATION_MS);

@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { selectionAsync } from 'expo-haptics';
+import { LinearGradient } from 'expo-linear-gradient';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Compass from 'lucide-react-native/icons/compass';
 import House from 'lucide-react-native/icons/house';
@@ -10,10 +11,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
-import { FloatingBar } from '@/components/ui/FloatingBar';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FLOATING_BAR_HEIGHT, FloatingBar } from '@/components/ui/FloatingBar';
 import { Icon } from '@/components/ui/Icon';
 import { PrimaryGradient } from '@/components/ui/PrimaryGradient';
 import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/theme/ThemeProvider';
 
 const TAB_ICONS = {
   Home: House,
@@ -56,6 +59,19 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
   );
 }
 
+/** Fades out the content that scrolls around and below the bar. */
+function BottomFade(): ReactElement {
+  const { colors } = useTheme();
+  const height = useSafeAreaInsets().bottom + FLOATING_BAR_HEIGHT + 16;
+  return (
+    <LinearGradient
+      colors={[`${colors.background}00`, colors.background]}
+      locations={[0, 0.6]}
+      style={{ position: 'absolute', left: 0, right: 0, bottom: 0, height, pointerEvents: 'none' }}
+    />
+  );
+}
+
 export function TabBar({
   state: { routes, index: selectedIndex },
   navigation,
@@ -69,28 +85,31 @@ export function TabBar({
   }));
 
   return (
-    <FloatingBar>
-      <View role="tablist" className="m-1.5 flex-1 flex-row">
-        <Animated.View
-          style={[
-            { position: 'absolute', height: '100%', width: `${tabWidthPercent}%` },
-            indicatorStyle,
-          ]}
-        >
-          <PrimaryGradient />
-        </Animated.View>
-        {routes.map((route, index) => (
-          <TabButton
-            key={route.key}
-            name={route.name as TabName}
-            isSelected={index === selectedIndex}
-            onPress={() => {
-              void selectionAsync();
-              navigation.navigate(route.name);
-            }}
-          />
-        ))}
-      </View>
-    </FloatingBar>
+    <>
+      <BottomFade />
+      <FloatingBar>
+        <View role="tablist" className="m-1.5 flex-1 flex-row">
+          <Animated.View
+            style={[
+              { position: 'absolute', height: '100%', width: `${tabWidthPercent}%` },
+              indicatorStyle,
+            ]}
+          >
+            <PrimaryGradient />
+          </Animated.View>
+          {routes.map((route, index) => (
+            <TabButton
+              key={route.key}
+              name={route.name as TabName}
+              isSelected={index === selectedIndex}
+              onPress={() => {
+                void selectionAsync();
+                navigation.navigate(route.name);
+              }}
+            />
+          ))}
+        </View>
+      </FloatingBar>
+    </>
   );
 }
