@@ -16,7 +16,7 @@ test('a visitor registers after correcting a 6-character password', async ({ pag
   await page.keyboard.type('asha@example.com');
   await page.getByLabel('Password', { exact: true }).fill('des123');
   await page.getByRole('button', { name: 'Register' }).click();
-  await expect(page.getByRole('alert')).toHaveText('Use at least 8 characters.');
+  await expect(page.getByRole('alert')).toHaveText('This password is too short.');
 
   await page.getByLabel('Password', { exact: true }).fill('design2024');
   await page.getByRole('button', { name: 'Register' }).click();

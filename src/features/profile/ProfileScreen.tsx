@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/components/layout/QueryState';
@@ -10,14 +8,13 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useProfile } from '@/queries/profile';
 import { AppearanceRow } from './components/AppearanceRow';
+import { DownloadsRow } from './components/DownloadsRow';
 import { ProfileSummary } from './components/ProfileSummary';
-import { SettingsRow } from './components/SettingsRow';
 import { SignOutRow } from './components/SignOutRow';
 import { StudyStats } from './components/StudyStats';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const profile = useProfile();
 
   return (
@@ -33,11 +30,7 @@ export function ProfileScreen(): ReactElement {
         </QueryState>
         <StudyStats />
         <ListGroup>
-          <SettingsRow
-            icon={Download}
-            title={t('profile.downloads')}
-            onPress={() => navigation.navigate('Downloads')}
-          />
+          <DownloadsRow />
           <AppearanceRow />
         </ListGroup>
         <ListGroup>

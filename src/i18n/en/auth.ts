@@ -40,9 +40,9 @@ export const auth = {
     },
     password: {
       required: 'Choose a password.',
-      too_small: `Use at least ${PASSWORD_MIN_LENGTH} characters.`,
+      too_small: 'This password is too short.',
       too_big: `Use at most ${PASSWORD_MAX_LENGTH} characters.`,
-      invalid: 'Include at least one digit.',
+      invalid: 'This password needs a digit.',
     },
     phone: {
       too_small: 'This number is too short.',

@@ -14,6 +14,7 @@ export const profile = {
     grades: 'Grades',
   },
   downloads: 'Downloads',
+  noDownloads: 'None yet',
   appearance: {
     title: 'Appearance',
     hint: 'System follows your phone’s light or dark setting.',
@@ -31,7 +32,7 @@ export const profile = {
     unsentUploads_one: '1 upload hasn’t been sent and will be lost.',
     unsentUploads_other: '{{count}} uploads haven’t been sent and will be lost.',
     removeDownloads: 'Remove downloads',
-    removeDownloadsHint: 'If you keep them, only you can open them.',
+    removeDownloadsHint: 'Frees {{size}}. If you keep them, only you can open them.',
     confirmWithLoss: 'Sign out anyway',
   },
 } as const;

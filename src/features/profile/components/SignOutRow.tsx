@@ -8,8 +8,10 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Switch } from '@/components/ui/Switch';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { formatBytes } from '@/lib/format-bytes';
 import { endSession } from '@/offline/end-session';
 import { useSession } from '@/providers/session-context';
+import { useDownloadedBytes } from '@/queries/downloads';
 import { useUnsentCounts } from '../hooks/use-unsent-counts';
 import { SettingsRow } from './SettingsRow';
 
@@ -17,9 +19,11 @@ export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
   const { editCount, uploadCount } = useUnsentCounts();
+  const downloadedBytes = useDownloadedBytes();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [removesDownloads, setRemovesDownloads] = useState(false);
-  const signOut = useAsyncAction(() => endSession(session, { keepsDownloads: !removesDownloads }));
+  const keepsDownloads = downloadedBytes > 0 && !removesDownloads;
+  const signOut = useAsyncAction(() => endSession(session, { keepsDownloads }));
 
   function openSheet(): void {
     setRemovesDownloads(false);
@@ -50,19 +54,23 @@ export function SignOutRow(): ReactElement {
             message={t('profile.signOut.unsentUploads', { count: uploadCount })}
           />
         )}
-        <ListGroup>
-          <ListRow
-            title={t('profile.signOut.removeDownloads')}
-            subtitle={t('profile.signOut.removeDownloadsHint')}
-            control={
-              <Switch
-                label={t('profile.signOut.removeDownloads')}
-                value={removesDownloads}
-                onChange={setRemovesDownloads}
-              />
-            }
-          />
-        </ListGroup>
+        {downloadedBytes > 0 && (
+          <ListGroup>
+            <ListRow
+              title={t('profile.signOut.removeDownloads')}
+              subtitle={t('profile.signOut.removeDownloadsHint', {
+                size: formatBytes(downloadedBytes),
+              })}
+              control={
+                <Switch
+                  label={t('profile.signOut.removeDownloads')}
+                  value={removesDownloads}
+                  onChange={setRemovesDownloads}
+                />
+              }
+            />
+          </ListGroup>
+        )}
         <ErrorNotice error={signOut.error} />
       </ConfirmSheet>
     </>
