@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { joinDetails } from '@/lib/join-details';
 import type { Course, EnrollmentStatus } from '@/services/generated/api';
-import { findApplicationRefusal } from '@server/features/enrollments/enrollments.rules';
-import { ENROLLMENT_STATUS_COLORS, getSeatsColor } from './course-colors';
 import { CourseCover } from './CourseCover';
 import { DisciplineBadge } from './DisciplineBadge';
+import { EnrollmentBadge } from './EnrollmentBadge';
+import { getSeatsColor } from './seats-color';
 import { Card } from './ui/Card';
 import { Text } from './ui/Text';
 
@@ -16,14 +16,13 @@ interface CourseCardProps {
   enrollmentStatus?: EnrollmentStatus;
 }
 
-/** Opens the course's detail screen. Shows the seats left to anyone who could still apply. */
+/** Opens the course's detail screen. */
 export const CourseCard = memo(function CourseCard({
   course,
   enrollmentStatus,
 }: CourseCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canApply = findApplicationRefusal(course, enrollmentStatus) === null;
 
   return (
     <Card
@@ -42,28 +41,16 @@ export const CourseCard = memo(function CourseCard({
               t('catalogue.weeks', { count: course.durationWeeks }),
             ])}
           </Text>
-          {enrollmentStatus && (
-            <Text
-              variant="caption"
-              color={ENROLLMENT_STATUS_COLORS[enrollmentStatus]}
-              className="font-bold"
-            >
-              {t(`common.enrollmentStatus.${enrollmentStatus}`)}
-            </Text>
-          )}
-          {canApply && (
-            <Text
-              variant="caption"
-              color={getSeatsColor(course.seatsLeft)}
-              className="font-semibold"
-            >
-              {t('catalogue.seatsLeft', { count: course.seatsLeft })}
-            </Text>
-          )}
+          <Text variant="caption" color={getSeatsColor(course.seatsLeft)} className="font-semibold">
+            {t('catalogue.seatsLeft', { count: course.seatsLeft })}
+          </Text>
         </View>
       </View>
       {/* Last, so that a screen reader starts with the title. */}
-      <DisciplineBadge discipline={course.discipline} className="absolute left-3.5 top-3.5" />
+      <View className="absolute inset-x-3.5 top-3.5 flex-row flex-wrap justify-between gap-1.5">
+        <DisciplineBadge discipline={course.discipline} />
+        {enrollmentStatus && <EnrollmentBadge status={enrollmentStatus} />}
+      </View>
     </Card>
   );
 });

@@ -3,14 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Discipline } from '@/services/generated/api';
 import { Badge } from './ui/Badge';
 
-interface DisciplineBadgeProps {
-  discipline: Discipline;
-  className?: string;
-}
-
-export function DisciplineBadge({ discipline, className }: DisciplineBadgeProps): ReactElement {
+export function DisciplineBadge({ discipline }: { discipline: Discipline }): ReactElement {
   const { t } = useTranslation();
-  return (
-    <Badge tone={discipline} label={t(`common.discipline.${discipline}`)} className={className} />
-  );
+  return <Badge tone={discipline} label={t(`common.discipline.${discipline}`)} />;
 }

@@ -28,6 +28,7 @@ export function SignInScreen(): ReactElement {
       <ScreenHeader />
       <ScreenScrollView contentContainerStyle={{ justifyContent: 'center' }}>
         <Message
+          className="px-6"
           illustration={<ArtworkFan set="work" />}
           title={t(email ? 'auth.expiredTitle' : 'auth.signInTitle')}
           description={

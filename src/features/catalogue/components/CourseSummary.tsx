@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getSeatsColor } from '@/components/course-colors';
+import { getSeatsColor } from '@/components/seats-color';
 import { DisciplineBadge } from '@/components/DisciplineBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Skeleton, SkeletonRows } from '@/components/ui/Skeleton';
