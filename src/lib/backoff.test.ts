@@ -13,3 +13,9 @@ it('ends a delay when its signal aborts', async () => {
 
   await expect(delay).resolves.toBeUndefined();
 });
+
+it('does not wait when its signal is already aborted', async () => {
+  jest.useFakeTimers();
+
+  await expect(waitForDelay(2000, AbortSignal.abort())).resolves.toBeUndefined();
+});

@@ -9,10 +9,13 @@ export function calculateRetryDelayMs(retryIndex: number): number {
 /** Resolves after `delayMs`, or as soon as `signal` aborts. */
 export function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
   return new Promise((resolve) => {
-    const timer = setTimeout(resolve, delayMs);
-    signal.addEventListener('abort', () => {
+    const timer = setTimeout(endDelay, delayMs);
+    function endDelay(): void {
       clearTimeout(timer);
+      signal.removeEventListener('abort', endDelay);
       resolve();
-    });
+    }
+    signal.addEventListener('abort', endDelay);
+    if (signal.aborted) endDelay();
   });
 }

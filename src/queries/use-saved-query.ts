@@ -6,12 +6,8 @@ import {
   type UseQueryOptions,
 } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
-import { getErrorCode, type AppErrorCode } from '@/lib/app-error';
 import { applyCacheUpdates } from '@/offline/cache/cache-update';
 import { usePendingCacheUpdates } from './use-mutation-queue';
-
-/** After these answers the saved copy is not merely stale: the user may no longer see it. */
-const ACCESS_ERROR_CODES: AppErrorCode[] = ['forbidden', 'not_enrolled', 'not_found'];
 
 export interface SavedQuery<Data> {
   /** The server's data with the queued edits applied. */
@@ -25,13 +21,12 @@ export interface SavedQuery<Data> {
 /** Applies the queued edits to the result of any query hook, such as `useInfiniteQuery`. */
 export function usePendingEdits<Data>(
   queryKey: QueryKey,
-  { data: savedData, error, isFetching, refetch }: Omit<SavedQuery<Data>, 'refetchIfStale'>,
+  { data: serverData, error, isFetching, refetch }: Omit<SavedQuery<Data>, 'refetchIfStale'>,
 ): SavedQuery<Data> {
   const queryClient = useQueryClient();
   const updates = usePendingCacheUpdates();
   const queryHash = hashKey(queryKey);
   const stableKey = useMemo(() => JSON.parse(queryHash) as QueryKey, [queryHash]);
-  const serverData = ACCESS_ERROR_CODES.includes(getErrorCode(error)) ? undefined : savedData;
 
   const data = useMemo(
     () => applyCacheUpdates(stableKey, serverData, updates),
