@@ -51,6 +51,7 @@ export function ExpoPdfHost({ ref, onEvent }: PdfHostProps): ReactElement | null
       allowingReadAccessToURL={Paths.document.uri}
       allowsLinkPreview={false}
       // The page scrolls and zooms by itself, and its text layer has to match the canvas.
+      automaticallyAdjustContentInsets={false}
       bounces={false}
       setBuiltInZoomControls={false}
       textZoom={100}

@@ -42,7 +42,6 @@ async function renderOutdatedCopy() {
     fileKey: createTestFile(api, { bytes }).fileKey,
   });
   const releaseResponses = api.delayResponses(FILE_ROUTE);
-  jest.useFakeTimers({ now: Date.now() + 600_000, advanceTimers: true });
   await restartApp();
   await openPdf({ position: 2 });
   await screen.findByText('This copy is outdated');
