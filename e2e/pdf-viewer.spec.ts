@@ -133,3 +133,13 @@ test('reports a file that is not a PDF as damaged', async ({ viewer }) => {
 
   await expect.poll(() => viewer.getLastEvent('failed')?.reason).toBe('damaged');
 });
+
+test('opens a file in a WebView that ignores the Range header', async ({ page, viewer }) => {
+  await page.evaluate(() => {
+    XMLHttpRequest.prototype.setRequestHeader = () => undefined;
+  });
+
+  await viewer.openPages(createNumberedPages(100), 60);
+
+  await expect(page.getByText('Sheet 60')).toBeInViewport();
+});

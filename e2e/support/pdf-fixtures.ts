@@ -5,6 +5,7 @@ import { SERVER_DIRECTORY } from '@dev/paths';
 import { createCourse, enrollStudent } from './course-factories';
 
 const PDFDocument = createRequire(path.join(SERVER_DIRECTORY, 'package.json'))('pdfkit');
+const PDF_TITLE = 'Bias cutting handbook';
 
 /** Each of `pages` is `{ text?, link?, size? }`, and has an sRGB (194, 96, 60) square at its centre. */
 export function createPdf(pages) {
@@ -23,7 +24,7 @@ export function createNumberedPages(pageCount, size?) {
 }
 
 /** Enrolls `student` in a course with one PDF material, and returns that material. */
-export async function createPdfMaterial(staff, student, bytes, title = 'Bias cutting handbook') {
+export async function createPdfMaterial(staff, student, bytes, title = PDF_TITLE) {
   const { fileKey } = await staff.uploadFile('material', bytes);
   const course = await createCourse(staff, {
     modules: [{ title: 'Working on the bias', materials: [{ type: 'pdf', title, fileKey }] }],
@@ -43,7 +44,7 @@ export async function openCurrentModule(page) {
   await page.getByRole('button', { name: 'Mark module complete' }).waitFor();
 }
 
-export async function openPdfMaterial(page, title = 'Bias cutting handbook') {
+export async function openPdfMaterial(page, title = PDF_TITLE) {
   await page.getByText(title).last().click();
 }
 
