@@ -25,6 +25,18 @@ test('course outline', async ({ page, phone, demoStudent }) => {
   await captureScreen(page, 'outline-completed-grades');
 });
 
+test('course as staff see it', async ({ page, phone, staff }) => {
+  await phone.launchAppAs(staff);
+  await page.getByRole('tab', { name: 'Courses' }).last().click();
+  await pressButton(page, /Draping and Silhouette/);
+  await pressButton(page, 'Open course');
+  await expect(page.getByText('You’re seeing this course as a student does.')).toBeVisible();
+  await captureScreen(page, 'outline-staff');
+
+  await pressButton(page, /^Module 4/);
+  await captureScreen(page, 'module-staff');
+});
+
 // The completions are made offline, so the demo data on the server stays as seeded.
 test('module and its completion', async ({ page, phone, demoStudent }) => {
   await phone.launchAppAs(demoStudent);

@@ -65,7 +65,7 @@ export function CoverScrollView({
         scrollEventThrottle={16}
         contentContainerStyle={{ paddingTop: 0 }}
       >
-        <View className="-mx-5 -mb-6" style={{ height: top + COVER_HEIGHT }}>
+        <View className="-mx-5 -mb-5" style={{ height: top + COVER_HEIGHT }}>
           {course ? (
             <CourseCover course={course} className="flex-1" />
           ) : (

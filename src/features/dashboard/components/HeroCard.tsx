@@ -34,8 +34,8 @@ export function HeroCard({
       <View className="flex-row items-end gap-3 p-4 pt-14">
         {/* The gradient grows with the text, which stays legible at any size and on a white cover. */}
         <LinearGradient
-          colors={[`${shade}00`, `${shade}BF`, `${shade}F2`]}
-          locations={[0, 0.45, 1]}
+          colors={[`${shade}00`, `${shade}D1`, `${shade}F2`]}
+          locations={[0, 0.42, 1]}
           style={StyleSheet.absoluteFill}
         />
         <View className="flex-1 gap-0.5">

@@ -5,7 +5,6 @@ import Animated, {
   Easing,
   interpolate,
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withTiming,
   type SharedValue,
@@ -77,15 +76,14 @@ function ParticleView({ particle, progress }: ParticleViewProps): ReactElement {
 
 /** One burst on mount, above any sheet that is already open. */
 export function Confetti(): ReactElement | null {
-  const isMotionReduced = useReducedMotion();
   const [particles] = useState(createParticles);
   const progress = useSharedValue(0);
 
   useEffect(() => {
+    // With Reduce Motion, `withTiming` jumps to 1, where the particles are transparent.
     progress.set(withTiming(1, { duration: DURATION_MS, easing: Easing.linear }));
   }, [progress]);
 
-  if (isMotionReduced) return null;
   return (
     <Portal>
       <View

@@ -16,7 +16,7 @@ export function CourseProgressRing({
       <Text
         variant="heading"
         allowFontScaling={false}
-        style={{ fontSize: size * 0.24, lineHeight: size * 0.34 }}
+        style={{ fontSize: size * 0.225, lineHeight: size * 0.34 }}
       >
         {t('common.percent', { percent })}
       </Text>

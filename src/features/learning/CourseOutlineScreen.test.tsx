@@ -1,0 +1,100 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import {
+  createTestCourse,
+  createTestEnrollment,
+  createTestGrade,
+  createTestMilestone,
+  createTestStaff,
+  createTestStudent,
+} from '@dev/testing/factories';
+import { createTestApi } from '@dev/testing/fakes';
+import { renderApp } from '@dev/testing/render-app';
+
+function createOutline({
+  modules = [{ title: 'Grain' }, { title: 'Bodice' }],
+  ...enrollmentValues
+} = {}) {
+  const api = createTestApi();
+  const course = createTestCourse(api, { modules, intakeDate: '2020-01-06' });
+  const user = createTestStudent(api);
+  const enrollment = createTestEnrollment(api, { student: user, course, ...enrollmentValues });
+  return {
+    api,
+    user,
+    course,
+    enrollment,
+    route: { name: 'CourseOutline', params: { courseId: course.id } },
+  };
+}
+
+const selectSection = async (name) => userEvent.press(await screen.findByRole('tab', { name }));
+
+it('opens the first incomplete module from the bottom bar', async () => {
+  await renderApp(createOutline({ completedModuleCount: 1 }));
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Continue module 2' }));
+
+  expect(await screen.findByRole('heading', { name: 'Bodice' })).toBeOnTheScreen();
+});
+
+it('shows a completed course at 100%', async () => {
+  await renderApp(createOutline({ status: 'completed' }));
+
+  expect(await screen.findByText('You’ve completed this course.')).toBeOnTheScreen();
+  expect(screen.getByText('100%')).toBeOnTheScreen();
+});
+
+it('shows a course without modules at 0%', async () => {
+  await renderApp(createOutline({ modules: [] }));
+
+  expect(await screen.findByRole('heading', { name: 'No modules yet' })).toBeOnTheScreen();
+  expect(screen.getByText('0%')).toBeOnTheScreen();
+});
+
+it.each([
+  [0, 'Overdue'],
+  [1, 'Done'],
+])(
+  'shows a past milestone with %i completed modules as %s',
+  async (completedModuleCount, expectedLabel) => {
+    const outline = createOutline({ completedModuleCount });
+    const { api, course } = outline;
+    createTestMilestone(api, { course, moduleId: course.modules[0].id });
+    await renderApp(outline);
+
+    await selectSection('Milestones');
+
+    expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+  },
+);
+
+it('lists the grades of this course only', async () => {
+  const outline = createOutline();
+  const { api, user: student, enrollment } = outline;
+  const otherEnrollment = createTestEnrollment(api, { student, course: createTestCourse(api) });
+  createTestGrade(api, { enrollment, label: 'Bodice block' });
+  createTestGrade(api, { enrollment: otherEnrollment, label: 'Swatch book' });
+  await renderApp(outline);
+
+  await selectSection('Grades');
+
+  expect(await screen.findByText('Bodice block')).toBeOnTheScreen();
+  expect(screen.queryByText('Swatch book')).toBeNull();
+});
+
+it('shows staff no progress and no overdue milestone', async () => {
+  const { api, course, route } = createOutline();
+  createTestMilestone(api, { course, title: 'Studio review' });
+  await renderApp({ api, route, user: createTestStaff(api) });
+
+  await selectSection('Milestones');
+
+  expect(screen.getByText('Studio review')).toBeOnTheScreen();
+  expect(screen.queryByText(/Overdue|%/)).toBeNull();
+});
+
+it('tells a withdrawn student that they are not enrolled', async () => {
+  await renderApp(createOutline({ status: 'withdrawn' }));
+
+  expect(await screen.findByText('You’re not enrolled in this course.')).toBeOnTheScreen();
+});
