@@ -1,3 +1,4 @@
+import { countCompletedModules } from '@/lib/module-progress';
 import type {
   CourseContent,
   Dashboard,
@@ -9,7 +10,6 @@ import {
   calculateProgressPercent,
   getStatusForProgress,
 } from '@server/features/progress/progress.rules';
-import { countCompletedModules } from '@/lib/module-progress';
 
 export interface ModuleCompletion {
   courseId: string;

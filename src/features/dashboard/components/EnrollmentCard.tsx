@@ -38,7 +38,7 @@ export function EnrollmentCard({ enrollment }: { enrollment: DashboardEnrollment
     >
       <CourseCover course={course} className="h-[68px] w-[68px] rounded-thumbnail" />
       <View className="flex-1 gap-1">
-        <Text variant="subheading" numberOfLines={2}>
+        <Text variant="subheading" numberOfLines={3}>
           {course.title}
         </Text>
         <View className="-mt-0.5 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">

@@ -31,13 +31,14 @@ export function HeroCard({
       surfaceClassName="min-h-48 justify-end overflow-hidden rounded-card bg-media-shade"
     >
       <CourseCover course={course} className="absolute inset-0" />
-      <View className="flex-row items-end gap-3 p-4 pt-14">
-        {/* The gradient grows with the text, which stays legible at any size and on a white cover. */}
-        <LinearGradient
-          colors={[`${shade}00`, `${shade}D1`, `${shade}F2`]}
-          locations={[0, 0.42, 1]}
-          style={StyleSheet.absoluteFill}
-        />
+      {/* The fade ends above the text, which stays legible at any size and on a white cover. */}
+      <LinearGradient
+        colors={[`${shade}00`, `${shade}8C`, `${shade}BF`]}
+        locations={[0, 0.65, 1]}
+        style={{ height: 64 }}
+      />
+      <View className="flex-row items-end gap-3 px-4 pb-4">
+        <LinearGradient colors={[`${shade}BF`, `${shade}F2`]} style={StyleSheet.absoluteFill} />
         <View className="flex-1 gap-0.5">
           <Text variant="overline" color="on-media-accent">
             {overline}

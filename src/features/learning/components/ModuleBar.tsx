@@ -28,7 +28,7 @@ export function ModuleBar({ content, module }: ModuleProps): ReactElement {
         <CompletionButton content={content} module={module} />
       ) : (
         <Text variant="caption" color="muted-foreground" className="flex-1 text-center">
-          {t('learning.staffPreview')}
+          {t('learning.studentView')}
         </Text>
       )}
       <IconButton
