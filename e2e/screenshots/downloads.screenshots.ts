@@ -18,13 +18,12 @@ async function openDownloads(phone) {
   await getButton(phone.page, 'Downloads').click();
 }
 
-/** Passes every chunk after a file's first to `handleChunk`. */
-function interceptLaterChunks(page, handleChunk) {
-  return page.route('**/files/*', (route) =>
-    /^bytes=[1-9]/.test(route.request().headers().range ?? '')
-      ? handleChunk(route)
-      : route.fallback(),
-  );
+/** Leaves every chunk past 400 KB unanswered, which stalls the video and no PDF. */
+function stallLargeDownloads(page) {
+  return page.route('**/files/*', (route) => {
+    const lastByte = Number(route.request().headers().range?.split('-')[1] ?? 0);
+    return lastByte < 400_000 ? route.fallback() : undefined;
+  });
 }
 
 test('no downloads', async ({ page, phone, demoStudent }) => {
@@ -42,7 +41,7 @@ test('course downloads', async ({ page, phone, demoStudent }) => {
   await getButton(page, /^Download \d/).click();
   await expect(page.getByText('Course downloaded')).toBeVisible();
 
-  await interceptLaterChunks(page, () => undefined);
+  await stallLargeDownloads(page);
   await phone.setNetwork('cellular');
   await phone.launchApp();
   await openCourse(page, 'Draping and Silhouette');
@@ -54,10 +53,10 @@ test('course downloads', async ({ page, phone, demoStudent }) => {
   await openDownloads(phone);
   await captureScreen(page, 'downloads-waiting-for-wifi');
   await phone.setNetwork('wifi');
-  await expect(page.getByText(/^66 /).first()).toBeVisible();
+  await expect(getButton(page, /3 of 4 files/)).toBeVisible();
   await captureScreen(page, 'downloads');
 
-  await getButton(page, /Whole course/).click();
+  await getButton(page, /3 of 4 files/).click();
   await captureScreen(page, 'downloads-course');
   await getButton(page, 'Remove all').click();
   await captureScreen(page, 'downloads-remove');
@@ -69,7 +68,7 @@ test('material downloads', async ({ page, phone, demoStudent }) => {
   await getButton(page, 'Continue module 4').click();
   await getButton(page, 'Download Bias cutting handbook').click();
   await expect(getButton(page, 'Downloaded: Bias cutting handbook')).toBeVisible();
-  await interceptLaterChunks(page, () => undefined);
+  await stallLargeDownloads(page);
   await getButton(page, 'Download Draping a cowl neck').click();
   await captureScreen(page, 'module-downloading');
 

@@ -26,7 +26,7 @@ export const downloads = {
   noWifi: 'No Wi-Fi',
   onCellular: 'You’re on mobile data, and downloads are set to Wi-Fi only.',
   startsWhenOnline: 'You’re offline. The download starts when you’re connected.',
-  staysCurrent: 'New and updated files will download by themselves.',
+  staysCurrent: 'Study with no signal. Files that your tutors add later will download too.',
   notSavedTitle: 'This isn’t on your phone yet',
   notSavedDescription: 'You’re offline. It will download as soon as you’re connected.',
   downloadCourse: 'Download course',
@@ -66,6 +66,6 @@ export const downloads = {
     remove: 'Remove {{title}}',
     options: '{{state}}: {{title}}',
   },
-  removeTitle: 'Remove “{{title}}”?',
+  removeTitle: 'Remove “{{title}}” from this phone?',
   removeDescription: 'This frees {{size}}. Your progress stays, and you can download it again.',
 } as const;

@@ -12,6 +12,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { formatBytes } from '@/lib/format-bytes';
+import { joinDetails } from '@/lib/join-details';
 import type { Download } from '@/offline/downloads/download';
 import { createSourceTarget } from '@/offline/downloads/download-target';
 import { useDownloadActions } from '@/queries/downloads.commands';
@@ -34,6 +36,7 @@ export const TransferRow = memo(function TransferRow({
   const summary = useDownloadSummary(target);
   const actions = useDownloadActions(target);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const hasStarted = summary.state === 'downloading' || summary.percent > 0;
   const { icon, label, action } = CONTROLS_BY_STATUS[status];
 
   return (
@@ -52,7 +55,7 @@ export const TransferRow = memo(function TransferRow({
         }
         onPress={() => setIsSheetOpen(true)}
       >
-        {status !== 'idle' && (
+        {hasStarted && (
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-0.5">
             <ProgressBar
               percent={summary.percent}
@@ -63,6 +66,11 @@ export const TransferRow = memo(function TransferRow({
               {summary.sizeText}
             </Text>
           </View>
+        )}
+        {!hasStarted && summary.state === 'queued' && (
+          <Text variant="caption" color="muted-foreground">
+            {joinDetails([t('downloads.state.queued'), formatBytes(summary.remainingBytes)])}
+          </Text>
         )}
         <DownloadStateText summary={summary} />
       </ListRow>

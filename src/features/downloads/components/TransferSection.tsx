@@ -42,7 +42,11 @@ export function TransferSection({ transfers }: { transfers: Download[] }): React
     .filter(({ allowsCellular }) => isCellularRestricted && !allowsCellular)
     .map(({ id }) => id);
   const isRunning = isOnline && pendingTransfers.length > restrictedIds.length;
-  const visibleTransfers = isExpanded ? transfers : transfers.slice(0, COLLAPSED_ROW_COUNT);
+  // Outdated files come last, so that they do not push running transfers out of the collapsed list.
+  const visibleTransfers = [
+    ...transfers.filter(({ status }) => status !== 'idle'),
+    ...transfers.filter(({ status }) => status === 'idle'),
+  ].slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT);
 
   function selectAction(): TextButtonProps | undefined {
     if (pendingTransfers.length > 0) {
