@@ -1,0 +1,114 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import {
+  createTestCourse,
+  createTestEnrollment,
+  createTestStaff,
+  createTestStudent,
+} from '@dev/testing/factories';
+import { createTestApi } from '@dev/testing/fakes';
+import { renderApp } from '@dev/testing/render-app';
+
+let api;
+beforeEach(() => {
+  api = createTestApi();
+});
+
+const renderCourse = ({ id }, user) =>
+  renderApp({ api, user, route: { name: 'CourseDetail', params: { courseId: id } } });
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+
+function createEnrolledStudent(course, status) {
+  const student = createTestStudent(api);
+  createTestEnrollment(api, { student, course, status });
+  return student;
+}
+
+it('shows the description, intake date and seats left', async () => {
+  const course = createTestCourse(api, { intakeDate: '2099-03-01' });
+  createEnrolledStudent(course, 'active');
+
+  await renderCourse(course);
+
+  expect(await screen.findByText('Shape cloth on the form.')).toBeOnTheScreen();
+  expect(screen.getByText('1 Mar 2099')).toBeOnTheScreen();
+  expect(screen.getByText('15 of 16')).toBeOnTheScreen();
+});
+
+it('lists the curriculum in order for a visitor', async () => {
+  await renderCourse(
+    createTestCourse(api, { modules: [{ title: 'The skirt' }, { title: 'The bodice' }] }),
+  );
+
+  const titles = await screen.findAllByText(/^The /);
+
+  expect(titles.map((title) => title.props.children)).toEqual(['The skirt', 'The bodice']);
+});
+
+it.each([
+  ['Open', { intakeDate: '2099-03-01' }],
+  ['Started', { intakeDate: '2020-03-01' }],
+  ['Full', { seatLimit: 1 }],
+])('shows the course status %s', async (expectedStatus, values) => {
+  const course = createTestCourse(api, values);
+  createEnrolledStudent(course, 'active');
+
+  await renderCourse(course);
+
+  expect(await screen.findByText(expectedStatus)).toBeOnTheScreen();
+});
+
+it('sends a visitor who applies to Register', async () => {
+  await renderCourse(createTestCourse(api));
+
+  await pressButton('Apply to enroll');
+
+  expect(await screen.findByRole('heading', { name: 'Create your account' })).toBeOnTheScreen();
+});
+
+it.each([
+  ['an enrolled student', (course) => createEnrolledStudent(course, 'active')],
+  ['staff', () => createTestStaff(api)],
+])('opens the course for %s', async (_description, createUser) => {
+  const course = createTestCourse(api);
+  const app = await renderCourse(course, createUser(course));
+
+  await pressButton('Open course');
+
+  expect(app.getCurrentRoute()).toMatchObject({
+    name: 'CourseOutline',
+    params: { courseId: course.id },
+  });
+});
+
+it('shows an applicant their status and no way in', async () => {
+  const course = createTestCourse(api);
+
+  await renderCourse(course, createEnrolledStudent(course, 'applied'));
+
+  expect(await screen.findByText('Applied')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Open course' })).toBeNull();
+});
+
+it('shows the catalogue’s copy of a course that is first opened offline', async () => {
+  createTestCourse(api);
+  const { device } = await renderApp({ api, route: { name: 'Catalogue' } });
+  await screen.findByText('Draping and Silhouette');
+  device.setNetwork('offline');
+
+  await pressButton(/^Draping and Silhouette/);
+
+  expect(await screen.findByText('Not saved on this phone yet')).toBeOnTheScreen();
+  expect(screen.getByText('Shape cloth on the form.')).toBeOnTheScreen();
+});
+
+it.each([
+  ['a visitor', () => undefined],
+  ['a student', createTestStudent],
+])('leads %s from an unpublished course to the catalogue', async (_description, createUser) => {
+  await renderCourse(createTestCourse(api, { published: false }), createUser(api));
+  await screen.findByText('This course isn’t available');
+
+  await pressButton('Browse courses');
+
+  expect(await screen.findByText('No courses published yet.')).toBeOnTheScreen();
+});
