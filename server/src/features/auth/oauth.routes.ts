@@ -16,8 +16,12 @@ import {
   issueAuthorizationCode,
 } from './oauth.service.ts';
 
-function describeFormBody(schema: z.ZodType): ZodOpenApiRequestBodyObject {
-  return { required: true, content: { 'application/x-www-form-urlencoded': { schema } } };
+function describeFormOrJsonBody(schema: z.ZodType): ZodOpenApiRequestBodyObject {
+  const content = {
+    'application/x-www-form-urlencoded': { schema },
+    'application/json': { schema },
+  };
+  return { required: true, content };
 }
 
 export const oauthRoutes = [
@@ -45,7 +49,7 @@ export const oauthRoutes = [
     access: 'public',
     query: authorizationRequestSchema,
     body: credentialsSchema,
-    openApi: { requestBody: describeFormBody(credentialsSchema) },
+    openApi: { requestBody: describeFormOrJsonBody(credentialsSchema) },
     responder: respondInHandler({
       303: { description: 'Redirect to redirect_uri with code and state' },
       '4XX': { description: 'A page that shows the error', content: { 'text/html': {} } },
@@ -65,7 +69,7 @@ export const oauthRoutes = [
     body: tokenRequestSchema,
     openApi: {
       description: 'An error also has the `error` and `error_description` fields of RFC 6749.',
-      requestBody: describeFormBody(tokenRequestSchema),
+      requestBody: describeFormOrJsonBody(tokenRequestSchema),
     },
     responder: respondWithJson(tokenResponseSchema),
     handler: (dependencies, { body }) => exchangeAuthorizationCode(dependencies, body),
