@@ -26,6 +26,8 @@ export default {
       transparent: 'transparent',
       white: '#FFFFFF',
       black: '#000000',
+      // Tailwind's base styles give placeholders this colour in a browser.
+      gray: { 400: 'var(--muted-foreground)' },
       ...Object.fromEntries(Object.keys(LIGHT_COLORS).map((name) => [name, `var(--${name})`])),
     },
     // Spacing is in px and type in rem, so only type grows with the text size setting.

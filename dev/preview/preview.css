@@ -62,8 +62,3 @@
   border-radius: 3px;
   background: #fff;
 }
-
-/* Tailwind's base styles would override `placeholderTextColor`. */
-#root ::placeholder {
-  color: var(--muted-foreground);
-}

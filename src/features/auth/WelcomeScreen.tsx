@@ -32,7 +32,7 @@ export function WelcomeScreen(): ReactElement {
       />
       <ScreenScrollView>
         <Logo />
-        <View className="-mx-5 -my-4 grow justify-center overflow-hidden py-6">
+        <View className="-mx-5 -mb-9 -mt-4 grow justify-center overflow-hidden pb-11 pt-6">
           <ArtworkFan set="welcome" cardWidth={height * (isCompact ? 0.19 : 0.22)} />
         </View>
         <View className="grow-[0.4] gap-3">
