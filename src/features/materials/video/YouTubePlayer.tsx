@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Spinner } from '@/components/ui/Spinner';
+import type { YouTubeHostProps } from '@/device/youtube-host';
 import { useSession } from '@/providers/session-context';
 import type { YouTubeVideo } from '@server/features/materials/links.rules';
 import { useOnlineLoad } from '../use-online-load';
@@ -12,24 +13,15 @@ import { WIDESCREEN_ASPECT_RATIO } from './VideoStage';
 
 const LOAD_TIMEOUT_MS = 30_000;
 
-interface YouTubePlayerProps extends PlayerProps {
-  video: YouTubeVideo;
-}
+type YouTubeEmbedProps = Omit<YouTubeHostProps, 'width' | 'height' | 'isPlaying' | 'onLoad'>;
 
-function YouTubeEmbed({
-  ref,
-  video,
-  startPosition,
-  playbackRate,
-  onPositionChange,
-  onError,
-}: YouTubePlayerProps & { onError(): void }): ReactElement {
+function YouTubeEmbed(hostProps: YouTubeEmbedProps): ReactElement {
   const { YouTubeHost } = useSession().device;
   const isFocused = useIsFocused();
-  const windowSize = useWindowDimensions();
+  const [stageSize, setStageSize] = useState({ width: 0, height: 0 });
   const [isLoaded, setIsLoaded] = useState(false);
-  const reportTimeout = useEffectEvent(onError);
-  const width = Math.min(windowSize.width, windowSize.height * WIDESCREEN_ASPECT_RATIO);
+  const reportTimeout = useEffectEvent(hostProps.onError);
+  const width = Math.min(stageSize.width, stageSize.height * WIDESCREEN_ASPECT_RATIO);
 
   // The player's page reports nothing when YouTube's script does not arrive.
   useEffect(() => {
@@ -38,18 +30,16 @@ function YouTubeEmbed({
   }, [isLoaded]);
 
   return (
-    <View className="absolute inset-0 items-center justify-center">
+    <View
+      className="absolute inset-0 items-center justify-center"
+      onLayout={({ nativeEvent }) => setStageSize(nativeEvent.layout)}
+    >
       <YouTubeHost
-        ref={ref}
-        videoId={video.videoId}
-        startSeconds={startPosition ?? video.startSeconds}
+        {...hostProps}
         width={width}
         height={width / WIDESCREEN_ASPECT_RATIO}
         isPlaying={isFocused}
-        playbackRate={playbackRate}
         onLoad={() => setIsLoaded(true)}
-        onTimeUpdate={(seconds) => onPositionChange?.(seconds)}
-        onError={onError}
       />
       {!isLoaded && (
         <View className="absolute">
@@ -60,16 +50,42 @@ function YouTubeEmbed({
   );
 }
 
-export function YouTubePlayer(props: YouTubePlayerProps): ReactElement {
+export function YouTubePlayer({
+  ref,
+  video,
+  startPosition = video.startSeconds,
+  playbackRate,
+  fullScreen,
+  onPositionChange,
+}: PlayerProps & { video: YouTubeVideo }): ReactElement {
   const { t } = useTranslation();
   const { failure, reportError, retryLoad } = useOnlineLoad();
-  if (!failure) return <YouTubeEmbed {...props} onError={reportError} />;
+  // A retry resumes from here.
+  const [position, setPosition] = useState(startPosition);
+
+  function updatePosition(seconds: number): void {
+    setPosition(seconds);
+    onPositionChange?.(seconds);
+  }
+
+  if (failure) {
+    return (
+      <PlayerMessage
+        title={t(`materials.youTube.${failure}Title`)}
+        description={t(`materials.youTube.${failure}Description`)}
+        fullScreen={fullScreen}
+        onRetry={failure === 'error' ? retryLoad : undefined}
+      />
+    );
+  }
   return (
-    <PlayerMessage
-      title={t(`materials.youTube.${failure}Title`)}
-      description={t(`materials.youTube.${failure}Description`)}
-      fullScreen={props.fullScreen}
-      onRetry={failure === 'error' ? retryLoad : undefined}
+    <YouTubeEmbed
+      ref={ref}
+      videoId={video.videoId}
+      startSeconds={position}
+      playbackRate={playbackRate}
+      onTimeUpdate={updatePosition}
+      onError={reportError}
     />
   );
 }
