@@ -21,7 +21,7 @@ test('video', async ({ phone, page, demoStudent }) => {
   await openRow(page, 'Draping a cowl neck');
   await expect(page.locator('video')).toHaveJSProperty('paused', false);
   await page.getByRole('button', { name: 'Pause', exact: true }).dispatchEvent('click');
-  await page.getByRole('slider').click();
+  await page.getByRole('slider').click({ position: { x: 45, y: 22 } });
   await captureScreen(page, 'video');
 
   const { width, height } = page.viewportSize();
@@ -88,7 +88,7 @@ test('link', async ({ phone, page, demoStudent }) => {
 test('materials as tutors add them', async ({ phone, page, staff, registerStudent }) => {
   const longTitle =
     'Pinning the bust dart on the stand, marking its apex in pencil and truing both legs on the table before cutting a toile';
-  await openModuleWith({ phone, staff, student: await registerStudent() }, [
+  const module = await openModuleWith({ phone, staff, student: await registerStudent() }, [
     { type: 'text', title: 'Bias notes', body: await readPastedLesson() },
     await uploadVideo(staff, longTitle, PORTRAIT_VIDEO_PATH),
     { type: 'video', title: 'Finishing a narrow hem', url: 'https://youtu.be/abcdefghijk?t=90' },
@@ -102,4 +102,10 @@ test('materials as tutors add them', async ({ phone, page, staff, registerStuden
 
   await pressButton(page, 'Next');
   await captureScreen(page, 'video-youtube');
+
+  await phone.setNetwork('offline');
+  await staff.api.DELETE(`/materials/${module.materials[2].id}`);
+  await phone.setNetwork('wifi');
+  await expect(page.getByText('This material was removed')).toBeVisible();
+  await captureScreen(page, 'material-removed');
 });

@@ -62,4 +62,5 @@ export async function openModuleWith({ phone, staff, student }, materials) {
   // Keeps the course out of a catalogue that other tests share.
   await staff.api.PATCH(`/courses/${course.id}`, { body: { published: false } });
   await openBiasModule(phone, student);
+  return course.modules[0];
 }

@@ -7,6 +7,10 @@ import { renderApp } from '@dev/testing/render-app';
 import { renderMaterial, renderModuleWith } from '@dev/testing/render-material';
 
 const LESSON = { type: 'text', title: 'Why bias garments grow', body: 'Let it hang.' };
+const LONG_LESSON = {
+  ...LESSON,
+  body: Array.from({ length: 5000 }, (_, index) => `- Pin the seam ${1000 + index}\n`).join(''),
+};
 const LINK = { type: 'link', title: 'Study collection', url: 'https://example.com/dresses' };
 
 const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
@@ -79,11 +83,18 @@ describe('a text', () => {
   });
 
   it('renders only the start of a 100,000-character lesson', async () => {
-    const steps = Array.from({ length: 5000 }, (_, index) => `- Pin the seam ${1000 + index}\n`);
-    await renderMaterial({ ...LESSON, body: steps.join('') });
+    await renderMaterial(LONG_LESSON);
 
     expect(await screen.findByText('Pin the seam 1000')).toBeOnTheScreen();
     expect(screen.queryByText('Pin the seam 1100')).not.toBeOnTheScreen();
+  });
+
+  it('opens at the requested position', async () => {
+    const app = await renderModuleWith([LONG_LESSON]);
+
+    await app.openMaterial({ position: 0.5 });
+
+    expect(await screen.findByText('Pin the seam 3500')).toBeOnTheScreen();
   });
 
   it('shows how far the student has scrolled', async () => {

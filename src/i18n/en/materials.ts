@@ -8,7 +8,7 @@ export const materials = {
   lastMaterial: 'Last material',
   backToModule: 'Back to the module',
   moduleMaterials: 'In this module',
-  currentMaterial: 'Open now',
+  currentMaterial: 'You’re here',
   link: {
     openInBrowser: 'Open in browser',
     openFailed: 'No app on this phone can open that link.',

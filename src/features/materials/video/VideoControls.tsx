@@ -1,9 +1,11 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/theme/ThemeProvider';
 import { SeekBar } from './SeekBar';
 import { TransportButtons } from './TransportButtons';
 import { useControlsVisibility } from './use-controls-visibility';
@@ -14,6 +16,21 @@ interface VideoControlsProps {
   playback: Playback;
   title: string;
   fullScreen: FullScreen;
+}
+
+/** Darkest behind the seek bar, whose small text needs the most contrast. */
+function Scrim(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <>
+      <View className="absolute inset-0 bg-scrim opacity-70" />
+      <LinearGradient
+        colors={['transparent', colors.scrim]}
+        locations={[0.65, 1]}
+        style={StyleSheet.absoluteFill}
+      />
+    </>
+  );
 }
 
 function TapLayer({ label, onPress }: { label: string; onPress(): void }): ReactElement {
@@ -47,7 +64,7 @@ export function VideoControls({ playback, title, fullScreen }: VideoControlsProp
       <Animated.View
         style={[StyleSheet.absoluteFill, fadeStyle, { pointerEvents: isVisible ? 'auto' : 'none' }]}
       >
-        <View className="absolute inset-0 bg-scrim" />
+        <Scrim />
         <View
           className="absolute inset-0 items-center justify-center"
           style={fullScreen.isActive && insets}
