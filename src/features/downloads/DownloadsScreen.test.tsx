@@ -1,4 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect } from 'react';
 import {
   createDownloadFixture,
   FILE_ROUTE,
@@ -6,6 +8,8 @@ import {
   openTestDownloadQueue,
 } from '@dev/testing/download-fixtures';
 import { renderApp } from '@dev/testing/render-app';
+
+jest.mock('expo-keep-awake');
 
 let fixture;
 beforeEach(() => {
@@ -60,6 +64,26 @@ it('pauses and resumes all transfers', async () => {
   await pressButton('Resume all');
 
   expect(await screen.findByText('Whole course · 602 KB')).toBeOnTheScreen();
+});
+
+it('keeps the display awake only while a transfer runs', async () => {
+  let isAwake = false;
+  useKeepAwake.mockImplementation(function useFakeKeepAwake() {
+    useEffect(() => {
+      isAwake = true;
+      return () => {
+        isAwake = false;
+      };
+    }, []);
+  });
+  fixture.api.delayResponses(FILE_ROUTE);
+  await prepareDownloads(fixture.getTarget(fixture.video));
+  await openDownloads();
+  await waitFor(() => expect(isAwake).toBe(true));
+
+  await pressButton('Pause Cowl neck');
+
+  await waitFor(() => expect(isAwake).toBe(false));
 });
 
 it('counts a partial file until its transfer is cancelled', async () => {
