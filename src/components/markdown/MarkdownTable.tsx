@@ -29,7 +29,7 @@ export function MarkdownTable({ table, textScale }: MarkdownTableProps): ReactEl
   );
 
   return (
-    <View className="overflow-hidden rounded-input border border-border">
+    <View className="mb-1 overflow-hidden rounded-input border border-border">
       <ScrollView
         horizontal
         persistentScrollbar

@@ -47,8 +47,7 @@ export const materials = {
     errorTitle: 'This video didn’t play',
     unplayable: 'If it happens again, this phone may not support its format.',
     offlineTitle: 'This video isn’t on this phone',
-    offlineDescription:
-      'It will play when you’re back online. Download it to watch with no signal.',
+    offlineDescription: 'It will play as soon as you’re back online.',
   },
   youTube: {
     open: 'Open in YouTube',

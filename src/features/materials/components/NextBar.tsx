@@ -15,7 +15,7 @@ export function NextBar({ module, material, onNext, children }: NextBarProps): R
   const { t } = useTranslation();
   const nextMaterial = findNextMaterial(module, material);
   return (
-    <BottomBar className="flex-row items-center">
+    <BottomBar className="flex-row flex-wrap items-center justify-end">
       {children ?? (
         <View accessible className="flex-1">
           <Text variant="overline" color="muted-foreground" numberOfLines={1}>
@@ -26,11 +26,7 @@ export function NextBar({ module, material, onNext, children }: NextBarProps): R
           </Text>
         </View>
       )}
-      <Button
-        label={t(nextMaterial ? 'common.next' : 'common.done')}
-        onPress={onNext}
-        className="min-w-24"
-      />
+      <Button label={t(nextMaterial ? 'common.next' : 'common.done')} onPress={onNext} />
     </BottomBar>
   );
 }

@@ -78,7 +78,7 @@ export function LinkMaterial({ module, material, onNext }: MaterialViewProps): R
           icon={ExternalLink}
           label={t('materials.link.openInBrowser')}
           onPress={() => openUrl(href)}
-          className="flex-1"
+          className="max-w-full grow"
         />
       </NextBar>
     </Screen>

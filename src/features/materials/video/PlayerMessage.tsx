@@ -9,6 +9,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { FullScreen } from './use-full-screen';
 
+/** The stage does not scroll, so its text must fit a small phone. */
+const MAX_FONT_SCALE = 1.5;
+
 interface PlayerMessageProps {
   title: string;
   description: string;
@@ -26,13 +29,23 @@ export function PlayerMessage({
 }: PlayerMessageProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="items-center gap-3 px-8 py-5">
+    <View className="items-center gap-3 p-5">
       <Icon icon={onRetry ? CircleAlert : CloudOff} size={28} color="on-media-accent" />
       <View accessible role="alert" className="gap-1">
-        <Text variant="subheading" color="on-media" className="text-center" numberOfLines={2}>
+        <Text
+          variant="subheading"
+          color="on-media"
+          className="text-center"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {title}
         </Text>
-        <Text variant="caption" color="on-media" className="text-center" numberOfLines={3}>
+        <Text
+          variant="caption"
+          color="on-media"
+          className="text-center"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {description}
         </Text>
       </View>
