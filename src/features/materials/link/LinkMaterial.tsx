@@ -1,4 +1,3 @@
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -75,7 +74,6 @@ export function LinkMaterial({ module, material, onNext }: MaterialViewProps): R
       <NextBar module={module} material={material} onNext={onNext}>
         <Button
           variant="tinted"
-          icon={ExternalLink}
           label={t('materials.link.openInBrowser')}
           onPress={() => openUrl(href)}
           className="max-w-full grow"
