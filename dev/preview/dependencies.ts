@@ -7,11 +7,14 @@ import { BrowserSafeAreaProvider } from './device/BrowserSafeAreaProvider';
 import { BrowserVideoHost } from './device/BrowserVideoHost';
 import { BrowserYouTubeHost } from './device/BrowserYouTubeHost';
 import { browserFileSystem } from './device/file-system';
+import { browserImageResizer } from './device/image-resizer';
 import {
   browserUploader,
   createBrowserConnectivity,
   fetchOverSimulatedNetwork,
 } from './device/network';
+import { browserPermissions } from './device/permissions';
+import { browserPickers } from './device/pickers';
 import { browserSharing } from './device/sharing';
 import { PREVIEW_TOKENS_KEY } from './preview-settings';
 import { previewSettingsStore } from './preview-settings.store';
@@ -24,7 +27,10 @@ export function createPreviewDependencies(): Dependencies {
       authBrowser: expoAuthBrowser,
       connectivity: createBrowserConnectivity(),
       fileSystem: browserFileSystem,
+      imageResizer: browserImageResizer,
       keyValueStorage: AsyncStorage,
+      permissions: browserPermissions,
+      pickers: browserPickers,
       sharing: browserSharing,
       tokenStorage: {
         readValue: async () => localStorage.getItem(PREVIEW_TOKENS_KEY),

@@ -9,6 +9,7 @@ import { errors } from './en/errors';
 import { learning } from './en/learning';
 import { materials } from './en/materials';
 import { pdf } from './en/pdf';
+import { picker } from './en/picker';
 import { profile } from './en/profile';
 import { sync } from './en/sync';
 
@@ -23,6 +24,7 @@ const en = {
     learning,
     materials,
     pdf,
+    picker,
     profile,
     sync,
   },

@@ -1,5 +1,6 @@
 import type { InitialState, NavigationContainerRefWithCurrent } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { recoverPickedFiles } from '@/components/picker/picker-recovery';
 import { usePreference } from '@/hooks/use-preference';
 import { useSession } from '@/providers/session-context';
 import { selectExpiredAccount } from '@/stores/auth.store';
@@ -15,12 +16,14 @@ const SIGN_IN_STATE: InitialState = { routes: [{ name: 'Welcome' }, { name: 'Sig
 
 /**
  * An expired sign-in leads to the Sign in screen, and from there back to the screen that the same
- * user left. Returns the navigator's initial state for either step.
+ * user left. Returns the navigator's initial state for either step. Also reopens the screen whose
+ * picker was open when Android ended the app.
  */
 export function useInterruptedNavigation(
   navigationRef: NavigationContainerRefWithCurrent<ReactNavigation.RootParamList>,
 ): InitialState | undefined {
-  const { account, auth } = useSession();
+  const session = useSession();
+  const { account, auth } = session;
   const [interruptedState, saveInterruptedState] = usePreference(interruptedStatePreference);
   const [initialState] = useState(
     selectExpiredAccount(auth.store.getState()) ? SIGN_IN_STATE : interruptedState,
@@ -34,6 +37,12 @@ export function useInterruptedNavigation(
       void saveInterruptedState(navigationRef.getRootState() ?? null);
     });
   }, [account, auth, initialState, navigationRef, saveInterruptedState]);
+
+  useEffect(() => {
+    recoverPickedFiles(session)
+      .then((state) => state && navigationRef.resetRoot(state))
+      .catch(console.warn);
+  }, [session, navigationRef]);
 
   return initialState ?? undefined;
 }

@@ -8,7 +8,10 @@ import { FakeSafeAreaProvider } from './FakeSafeAreaProvider';
 import { FakeVideoHost } from './FakeVideoHost';
 import { FakeYouTubeHost } from './FakeYouTubeHost';
 import { createFakeFileSystem, type FakeFileSystem } from './file-system';
+import { createFakeImageResizer } from './image-resizer';
 import { createFakeKeyValueStorage } from './key-value-storage';
+import { createFakePermissions, type FakePermissions } from './permissions';
+import { createFakePickers, type FakePickers } from './pickers';
 import { createFakeSharing, type FakeSharing } from './sharing';
 import { createFakeTokenStorage } from './token-storage';
 import { createFakeUploader } from './uploader';
@@ -22,6 +25,8 @@ const NETWORK_STATES = {
 export interface FakeDevice extends Device {
   authBrowser: FakeAuthBrowser;
   fileSystem: FakeFileSystem;
+  permissions: FakePermissions;
+  pickers: FakePickers;
   sharing: FakeSharing;
   /** Reaches the server while the device is online. */
   fetch: Dependencies['fetch'];
@@ -45,7 +50,10 @@ export function createFakeDevice(
     authBrowser: createFakeAuthBrowser(fetch),
     connectivity,
     fileSystem,
+    imageResizer: createFakeImageResizer(storageDirectory),
     keyValueStorage: createFakeKeyValueStorage(),
+    permissions: createFakePermissions(),
+    pickers: createFakePickers(storageDirectory),
     sharing: createFakeSharing(fileSystem),
     tokenStorage: createFakeTokenStorage(),
     uploader: createFakeUploader(fetch, fileSystem),

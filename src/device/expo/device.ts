@@ -8,6 +8,9 @@ import { ExpoPdfHost } from './ExpoPdfHost';
 import { ExpoVideoHost } from './ExpoVideoHost';
 import { ExpoYouTubeHost } from './ExpoYouTubeHost';
 import { expoFileSystem } from './file-system';
+import { expoImageResizer } from './image-resizer';
+import { expoPermissions } from './permissions';
+import { expoPickers } from './pickers';
 import { expoSharing } from './sharing';
 import { expoTokenStorage } from './token-storage';
 import { expoUploader } from './uploader';
@@ -17,7 +20,10 @@ export function createExpoDevice(): Device {
     authBrowser: expoAuthBrowser,
     connectivity: createNetInfoConnectivity(),
     fileSystem: expoFileSystem,
+    imageResizer: expoImageResizer,
     keyValueStorage: AsyncStorage,
+    permissions: expoPermissions,
+    pickers: expoPickers,
     sharing: expoSharing,
     tokenStorage: expoTokenStorage,
     uploader: expoUploader,

@@ -16,4 +16,12 @@ export const sync = {
   discard: 'Discard',
   confirmDiscard: 'Discard for good',
   keep: 'Keep',
+  upload: {
+    offline: 'waiting for connection',
+    queued: 'Waiting to upload',
+    uploading: 'Uploading',
+    uploaded: 'Uploaded',
+    failed: 'Upload failed',
+    refused: 'Not accepted',
+  },
 } as const;

@@ -1,21 +1,12 @@
 import { createHash } from 'node:crypto';
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { detectMime } from '@/lib/detect-mime';
 import type { StoredFile } from '@/services/generated/api';
 import type { FakeDatabase, FileRow } from '../database';
 
-const MIME_SIGNATURES: [RegExp, string][] = [
-  [/^\xff\xd8\xff/, 'image/jpeg'],
-  [/^\x89PNG/, 'image/png'],
-  [/^%PDF/, 'application/pdf'],
-  [/^[^]{4}ftyphei/, 'image/heic'],
-  [/^[^]{4}ftyp/, 'video/mp4'],
-];
-
-export function detectMime(bytes: Uint8Array): string {
-  const header = String.fromCharCode(...bytes.subarray(0, 12));
-  const [, mime] = MIME_SIGNATURES.find(([signature]) => signature.test(header)) ?? [];
-  return mime ?? 'application/octet-stream';
+export function getStoredMime(bytes: Uint8Array): string {
+  return detectMime(bytes) ?? 'application/octet-stream';
 }
 
 /** The bytes are stored as they are and never decoded, so only `metadata` gives dimensions. */
@@ -30,7 +21,7 @@ export function storeFile(
     metadata: {
       fileKey: row.id,
       sizeBytes: bytes.length,
-      mime: detectMime(bytes),
+      mime: getStoredMime(bytes),
       md5: createHash('md5').update(bytes).digest('hex'),
       width: null,
       height: null,

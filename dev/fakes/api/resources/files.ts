@@ -8,7 +8,7 @@ import { createOnce } from '../create-once';
 import { createEmptyResponse, defineRoute } from '../define-route';
 import { getOwnFile, getReadableFile, listFileReferences } from './file-access';
 import { createFileResponse } from './file-response';
-import { deleteStoredFile, detectMime, storeFile } from './file-storage';
+import { deleteStoredFile, getStoredMime, storeFile } from './file-storage';
 
 export const fileRoutes = [
   defineRoute('POST', '/files', 'user', async (database, { user, query, headers, body }) => {
@@ -17,7 +17,10 @@ export const fileRoutes = [
       throw new ApiError('forbidden', `purpose ${purpose} requires role staff`);
     }
     const bytes = new Uint8Array(await new Blob([body.file]).arrayBuffer());
-    const refusal = getFileErrorCode(purpose, { mime: detectMime(bytes), sizeBytes: bytes.length });
+    const refusal = getFileErrorCode(purpose, {
+      mime: getStoredMime(bytes),
+      sizeBytes: bytes.length,
+    });
     if (refusal) throw new ApiError(refusal, `purpose ${purpose} does not accept the file`);
 
     const owner = { uploaderId: user.id };

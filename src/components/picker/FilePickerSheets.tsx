@@ -1,0 +1,46 @@
+import Camera from 'lucide-react-native/icons/camera';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
+import { PermissionSheet } from './PermissionSheet';
+import { listSources } from './picker-sources';
+import { RefusalSheet } from './RefusalSheet';
+import type { FilePicker } from './use-file-picker';
+
+const SOURCE_ICONS = { camera: Camera, library: Images, files: FolderOpen };
+
+interface FilePickerSheetsProps {
+  picker: FilePicker;
+  /** The heading of the sheet of sources. */
+  title: string;
+  /** Listed after the sources, such as "Remove photo". */
+  extraActions?: SheetAction[];
+}
+
+export function FilePickerSheets({
+  picker,
+  title,
+  extraActions = [],
+}: FilePickerSheetsProps): ReactElement {
+  const { t } = useTranslation();
+  const sourceActions = listSources(picker.kinds).map((source) => ({
+    label: t(`picker.sources.${source}`),
+    icon: SOURCE_ICONS[source],
+    onPress: () => picker.pickFromSource(source),
+  }));
+
+  return (
+    <>
+      <ActionSheet
+        isOpen={picker.sheet?.name === 'sources'}
+        onClose={picker.closeSheet}
+        title={title}
+        actions={[...sourceActions, ...extraActions]}
+      />
+      <PermissionSheet picker={picker} />
+      <RefusalSheet picker={picker} />
+    </>
+  );
+}

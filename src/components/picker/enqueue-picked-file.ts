@@ -1,0 +1,81 @@
+import { t } from 'i18next';
+import type { PickedFile } from '@/device/pickers';
+import { AppError } from '@/lib/app-error';
+import { describeError } from '@/lib/error-messages';
+import { formatBytes } from '@/lib/format-bytes';
+import { calculateShortfallBytes } from '@/offline/downloads/free-space';
+import type { Session } from '@/offline/session';
+import { prepareFile, type PreparedFile } from '@/offline/uploads/prepare-file';
+import { BYTES_PER_MEGABYTE, getMaxFileBytes } from '@server/features/files/files.rules';
+import { listMimeTypes, type FileFilter } from './picker-sources';
+
+/** A file that the upload queue owns. An edit attaches it by naming `fileKey` in its `fileKeys`. */
+export interface QueuedFile extends Omit<PreparedFile, 'uri'> {
+  fileKey: string;
+  name: string;
+  durationSeconds: number | null;
+}
+
+export interface FileRefusal {
+  name: string;
+  reason: string;
+}
+
+/** The limits are binary multiples, which `formatBytes` would show as 21 MB and 1.1 GB. */
+function formatLimit(maxBytes: number): string {
+  const megabytes = maxBytes / BYTES_PER_MEGABYTE;
+  return megabytes < 1024 ? `${megabytes} MB` : `${megabytes / 1024} GB`;
+}
+
+function findRefusalReason(
+  { mime, sizeBytes }: PreparedFile,
+  filter: FileFilter,
+  freeBytes: number,
+): string | null {
+  const maxBytes = getMaxFileBytes(filter.purpose, mime);
+  if (!maxBytes || !listMimeTypes(filter).includes(mime)) {
+    const types = filter.kinds
+      .map((kind) => t(`picker.types.${kind}`))
+      .join(t('picker.typeSeparator'));
+    return t('picker.unsupported', { types });
+  }
+  if (sizeBytes > maxBytes) {
+    return t('picker.tooLarge', { size: formatBytes(sizeBytes), limit: formatLimit(maxBytes) });
+  }
+  const shortfallBytes = calculateShortfallBytes(sizeBytes, freeBytes);
+  return shortfallBytes > 0
+    ? t('downloads.shortfall', { size: formatBytes(shortfallBytes) })
+    : null;
+}
+
+/** Converts and checks `pickedFile`, then copies it into the upload queue. Never rejects. */
+export async function enqueuePickedFile(
+  { device, uploadQueue }: Session,
+  pickedFile: PickedFile,
+  filter: FileFilter,
+): Promise<QueuedFile | FileRefusal> {
+  const name = pickedFile.name ?? t('picker.photoName');
+  const temporaryUris = new Set([pickedFile.uri]);
+  try {
+    const file = await prepareFile(device, pickedFile);
+    const { uri, ...details } = file;
+    temporaryUris.add(uri);
+
+    const reason = findRefusalReason(file, filter, await device.fileSystem.getFreeBytes());
+    if (reason) return { name, reason };
+
+    const fileKey = await uploadQueue.enqueueUpload({
+      uri,
+      name,
+      mime: file.mime,
+      purpose: filter.purpose,
+    });
+    return { ...details, fileKey, name, durationSeconds: pickedFile.durationSeconds };
+  } catch (error) {
+    if (error instanceof AppError) return { name, reason: describeError(error) };
+    console.warn(error);
+    return { name, reason: t('picker.unreadable') };
+  } finally {
+    for (const uri of temporaryUris) await device.pickers.deleteFile(uri).catch(console.warn);
+  }
+}

@@ -1,0 +1,37 @@
+import type { PickedFile, Pickers } from '@/device/pickers';
+import {
+  getAcceptedMimeTypes,
+  getFileKind,
+  type FileKind,
+  type FilePurpose,
+} from '@server/features/files/files.rules';
+
+export type PickerSource = 'camera' | 'library' | 'files';
+
+export interface FileFilter {
+  purpose: FilePurpose;
+  /** Which of the kinds that `purpose` allows this picker offers. */
+  kinds: FileKind[];
+}
+
+export function listSources(kinds: FileKind[]): PickerSource[] {
+  if (kinds.includes('image')) return ['camera', 'library', 'files'];
+  return kinds.includes('video') ? ['library', 'files'] : ['files'];
+}
+
+export function listMimeTypes({ purpose, kinds }: FileFilter): string[] {
+  return getAcceptedMimeTypes(purpose).filter((mime) =>
+    kinds.some((kind) => kind === getFileKind(mime)),
+  );
+}
+
+export function launchSource(
+  pickers: Pickers,
+  source: PickerSource,
+  { isMultiple, ...filter }: FileFilter & { isMultiple: boolean },
+): Promise<PickedFile[]> {
+  if (source === 'camera') return pickers.takePhoto();
+  if (source === 'files')
+    return pickers.pickDocuments({ mimeTypes: listMimeTypes(filter), isMultiple });
+  return pickers.pickMedia({ kinds: filter.kinds.filter((kind) => kind !== 'pdf'), isMultiple });
+}

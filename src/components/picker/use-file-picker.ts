@@ -1,0 +1,95 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Permission } from '@/device/permissions';
+import type { PickedFile } from '@/device/pickers';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useToast } from '@/hooks/use-toast';
+import { useSession } from '@/providers/session-context';
+import type { FileRefusal } from './enqueue-picked-file';
+import { runRecoverablePicker, subscribeToRecoveredFiles } from './picker-recovery';
+import { launchSource, listSources, type FileFilter, type PickerSource } from './picker-sources';
+import { useFileImport, type FileImportOptions } from './use-file-import';
+
+export interface FilePickerOptions extends FileImportOptions {
+  /**
+   * Names what the files are for, such as `project/<id>`, and must be the same after a restart. If
+   * Android ends the app during a pick, this screen opens again and `onFile` receives the result.
+   */
+  target: string;
+}
+
+type PickerSheet =
+  | { name: 'sources' }
+  | { name: 'permission'; permission: Permission }
+  | { name: 'refusals'; refusals: FileRefusal[] };
+
+export interface FilePicker extends FileFilter {
+  /** Opens the sheet of sources, or the document picker when that is the only source. */
+  openPicker(): void;
+  pickFromSource(source: PickerSource): Promise<void>;
+  /** How many chosen files have not reached `onFile` yet. */
+  preparingCount: number;
+  sheet: PickerSheet | null;
+  closeSheet(): void;
+}
+
+/** Picks, converts and queues files for upload. Render `<FilePickerSheets>` with the result. */
+export function useFilePicker({ target, ...options }: FilePickerOptions): FilePicker {
+  const { purpose, kinds, limit } = options;
+  const { t } = useTranslation();
+  const session = useSession();
+  const showToast = useToast();
+  const rootNavigation = useContext(NavigationContainerRefContext);
+  const { importFiles, preparingCount } = useFileImport(options);
+  const [sheet, setSheet] = useState<PickerSheet | null>(null);
+
+  async function addFiles(files: PickedFile[]): Promise<void> {
+    const refusals = await importFiles(files);
+    if (refusals.length > 0) setSheet({ name: 'refusals', refusals });
+  }
+
+  function reportFailure(error: unknown): void {
+    console.warn(error);
+    showToast({ message: t('picker.failed') });
+  }
+
+  async function pickFiles(source: PickerSource): Promise<void> {
+    const { permissions, pickers } = session.device;
+    setSheet(null);
+    if (source !== 'files' && !(await permissions.requestPermission(source))) {
+      setSheet({ name: 'permission', permission: source });
+      return;
+    }
+    const launch = { target, navigationState: rootNavigation?.getRootState() };
+    const files = await runRecoverablePicker(session, launch, () =>
+      launchSource(pickers, source, { purpose, kinds, isMultiple: limit !== undefined }),
+    );
+    // Not awaited, so that the next photo can be taken while this one is converted.
+    addFiles(files).catch(reportFailure);
+  }
+
+  const pickAction = useAsyncAction((source: PickerSource) =>
+    pickFiles(source).catch(reportFailure),
+  );
+
+  const onRecoveredFiles = useEffectEvent(addFiles);
+  useEffect(
+    () => subscribeToRecoveredFiles(session, target, (files) => onRecoveredFiles(files)),
+    [session, target],
+  );
+
+  return {
+    purpose,
+    kinds,
+    preparingCount,
+    sheet,
+    openPicker() {
+      if (limit && limit.remainingCount <= 0) showToast({ message: limit.message });
+      else if (listSources(kinds).length > 1) setSheet({ name: 'sources' });
+      else void pickAction.run('files');
+    },
+    pickFromSource: pickAction.run,
+    closeSheet: () => setSheet(null),
+  };
+}

@@ -1,0 +1,33 @@
+export const picker = {
+  sources: { camera: 'Take a photo', library: 'Choose from gallery', files: 'Choose from files' },
+  denied: {
+    camera: {
+      title: 'Camera access is off',
+      description:
+        'Croquis uses the camera only to {{usage}}. Turn it on in Settings, or pick a photo that you already have.',
+    },
+    library: {
+      title: 'Photo access is off',
+      description:
+        'Croquis uploads only what you choose from your gallery. Turn access on in Settings, or pick from your files.',
+    },
+  },
+  cameraUsage: {
+    work: 'photograph your work',
+    photo: 'take your profile photo',
+    cover: 'photograph a cover',
+    material: 'take photos for your lessons',
+  },
+  openSettings: 'Open settings',
+  photoName: 'Photo',
+  failed: 'Nothing was added. Check that this phone has free space, and try again.',
+  refusalTitle: 'Not added',
+  types: { image: 'a JPEG, PNG or HEIC image', pdf: 'a PDF', video: 'an MP4 or MOV video' },
+  typeSeparator: ', or ',
+  unsupported: 'This type of file isn’t supported here. Choose {{types}}.',
+  tooLarge: 'This file is {{size}}. The limit is {{limit}}.',
+  unreadable: 'This file couldn’t be read. Save it to this phone and try again.',
+  singleFile: 'Only one file can be added here.',
+  excessFiles_one: 'The last file',
+  excessFiles_other: 'The last {{count}} files',
+} as const;
