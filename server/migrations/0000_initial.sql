@@ -4,8 +4,8 @@ CREATE TYPE "public"."material_type" AS ENUM('pdf', 'video', 'link', 'text');-->
 CREATE TYPE "public"."enrollment_status" AS ENUM('applied', 'active', 'rejected', 'withdrawn', 'completed');--> statement-breakpoint
 CREATE TYPE "public"."grade" AS ENUM('A', 'B', 'C', 'D', 'E', 'F', 'Pass', 'Fail');--> statement-breakpoint
 CREATE TYPE "public"."file_purpose" AS ENUM('work', 'photo', 'cover', 'material');--> statement-breakpoint
-CREATE TYPE "public"."project_status" AS ENUM('idea', 'in_progress', 'review', 'done');--> statement-breakpoint
 CREATE TYPE "public"."portfolio_visibility" AS ENUM('private', 'institute');--> statement-breakpoint
+CREATE TYPE "public"."project_status" AS ENUM('idea', 'in_progress', 'review', 'done');--> statement-breakpoint
 CREATE TYPE "public"."programme_interest" AS ENUM('fashion', 'interior', 'both');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('student', 'staff');--> statement-breakpoint
 CREATE TABLE "access_tokens" (

@@ -1,3 +1,4 @@
+import { accountRoutes } from './features/account/account.routes.ts';
 import { authRoutes } from './features/auth/auth.routes.ts';
 import { courseRoutes } from './features/courses/courses.routes.ts';
 import { dashboardRoutes } from './features/dashboard/dashboard.routes.ts';
@@ -8,7 +9,13 @@ import { healthRoutes } from './features/health/health.routes.ts';
 import { materialRoutes } from './features/materials/materials.routes.ts';
 import { milestoneRoutes } from './features/milestones/milestones.routes.ts';
 import { moduleRoutes } from './features/modules/modules.routes.ts';
+import { noteRoutes } from './features/notes/notes.routes.ts';
+import { portfolioRoutes } from './features/portfolio/portfolio.routes.ts';
+import { positionRoutes } from './features/positions/positions.routes.ts';
 import { progressRoutes } from './features/progress/progress.routes.ts';
+import { projectRoutes } from './features/projects/projects.routes.ts';
+import { recoveryRoutes } from './features/recovery/recovery.routes.ts';
+import { rosterRoutes } from './features/roster/roster.routes.ts';
 import { userRoutes } from './features/users/users.routes.ts';
 import type { Route } from './http/define-route.ts';
 
@@ -25,4 +32,11 @@ export const routes: Route[] = [
   ...progressRoutes,
   ...gradeRoutes,
   ...dashboardRoutes,
+  ...accountRoutes,
+  ...recoveryRoutes,
+  ...noteRoutes,
+  ...positionRoutes,
+  ...rosterRoutes,
+  ...projectRoutes,
+  ...portfolioRoutes,
 ];

@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { account } from './en/account';
 import { auth } from './en/auth';
 import { catalogue } from './en/catalogue';
 import { common } from './en/common';
@@ -8,13 +9,21 @@ import { downloads } from './en/downloads';
 import { errors } from './en/errors';
 import { learning } from './en/learning';
 import { materials } from './en/materials';
+import { notes } from './en/notes';
 import { pdf } from './en/pdf';
 import { picker } from './en/picker';
+import { portfolio } from './en/portfolio';
 import { profile } from './en/profile';
+import { projects } from './en/projects';
+import { roster } from './en/roster';
+import { schedule } from './en/schedule';
+import { search } from './en/search';
+import { staff } from './en/staff';
 import { sync } from './en/sync';
 
 const en = {
   translation: {
+    account,
     auth,
     catalogue,
     common,
@@ -23,9 +32,16 @@ const en = {
     errors,
     learning,
     materials,
+    notes,
     pdf,
     picker,
+    portfolio,
     profile,
+    projects,
+    roster,
+    schedule,
+    search,
+    staff,
     sync,
   },
 };

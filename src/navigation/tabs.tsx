@@ -1,8 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { CatalogueScreen } from '@/features/catalogue/CatalogueScreen';
 import { DashboardScreen } from '@/features/dashboard/DashboardScreen';
+import { PortfolioScreen } from '@/features/portfolio/PortfolioScreen';
 import { ProfileScreen } from '@/features/profile/ProfileScreen';
-import { useIsStudent } from './role-hooks';
+import { ProjectsScreen } from '@/features/projects/ProjectsScreen';
+import { ConsoleScreen } from '@/features/staff/ConsoleScreen';
+import { useIsStaff, useIsStudent } from './role-hooks';
 import { TabBar } from './TabBar';
 
 export const Tabs = createBottomTabNavigator({
@@ -10,7 +13,10 @@ export const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
   screens: {
     Home: { screen: DashboardScreen, if: useIsStudent },
+    Console: { screen: ConsoleScreen, if: useIsStaff },
     Courses: CatalogueScreen,
+    Projects: { screen: ProjectsScreen, if: useIsStudent },
+    Portfolio: { screen: PortfolioScreen, if: useIsStudent },
     Profile: ProfileScreen,
   },
 });

@@ -2,12 +2,20 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { useDownloadSync } from '@/features/downloads/hooks/use-download-sync';
+import { usePortfolioPrefetch } from '@/features/portfolio/hooks/use-portfolio-prefetch';
+import { useProjectSync } from '@/features/projects/hooks/use-project-sync';
+import { useReminderSync } from '@/features/schedule/hooks/use-reminder-sync';
+import { useSearchPrefetch } from '@/features/search/hooks/use-search-prefetch';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useCoursePrefetch } from '@/queries/use-course-prefetch';
 import { useSession } from './session-context';
 
 function StudentSync(): null {
   useCoursePrefetch();
+  useReminderSync();
+  useProjectSync();
+  usePortfolioPrefetch();
+  useSearchPrefetch();
   return null;
 }
 

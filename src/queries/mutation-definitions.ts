@@ -1,5 +1,23 @@
 import type { MutationDefinition } from '@/offline/mutations/mutation';
+import { courseMutations } from './courses.mutations';
+import { gradeMutations } from './grades.mutations';
+import { milestoneProgressMutations } from './milestone-progress.mutations';
+import { noteMutations } from './notes.mutations';
+import { portfolioMutations } from './portfolio.mutations';
+import { positionMutations } from './positions.mutations';
+import { profileMutations } from './profile.mutations';
 import { progressMutations } from './progress.mutations';
+import { projectMutations } from './projects.mutations';
 
 /** Every type of queueable edit. The queue finds a stored entry's definition here by its `type`. */
-export const mutationDefinitions: MutationDefinition<unknown>[] = [...progressMutations];
+export const mutationDefinitions: MutationDefinition<unknown>[] = [
+  ...courseMutations,
+  ...gradeMutations,
+  ...milestoneProgressMutations,
+  ...noteMutations,
+  ...portfolioMutations,
+  ...positionMutations,
+  ...profileMutations,
+  ...progressMutations,
+  ...projectMutations,
+];

@@ -9,6 +9,9 @@ import type {
   User,
 } from '@/services/generated/api';
 import { createTable, type Table } from './table';
+import { createPortfolioTables, type PortfolioTables } from './tables/portfolio';
+import { createProjectTables, type ProjectTables } from './tables/projects';
+import { createStudyTables, type StudyTables } from './tables/study';
 
 // Rows omit what a response derives: seat counts, progress, due dates and file metadata.
 export type UserRow = User & { password: string };
@@ -35,7 +38,7 @@ export interface AuthSessionRow {
   lastUsedToken: string | null;
 }
 
-export interface FakeDatabase {
+export interface FakeDatabase extends PortfolioTables, ProjectTables, StudyTables {
   mediaDirectory: string;
   users: Table<UserRow>;
   authSessions: Table<AuthSessionRow>;
@@ -74,6 +77,9 @@ export function createFakeDatabase(mediaDirectory: string): FakeDatabase {
     enrollments: createTable('enrollment'),
     completions: createTable('completion'),
     grades: createTable('grade'),
+    ...createPortfolioTables(),
+    ...createProjectTables(),
+    ...createStudyTables(),
   };
 }
 

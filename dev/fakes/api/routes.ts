@@ -1,6 +1,8 @@
 import type { Route } from './define-route';
+import { accountRoutes } from './resources/account';
 import { authRoutes } from './resources/auth';
 import { courseContentRoutes } from './resources/course-content';
+import { courseEditingRoutes } from './resources/course-editing';
 import { courseRoutes } from './resources/courses';
 import { dashboardRoutes } from './resources/dashboard';
 import { enrollmentRoutes } from './resources/enrollments';
@@ -9,12 +11,19 @@ import { gradeRoutes } from './resources/grades';
 import { materialRoutes } from './resources/materials';
 import { milestoneRoutes } from './resources/milestones';
 import { moduleRoutes } from './resources/modules';
+import { noteRoutes } from './resources/notes';
+import { portfolioRoutes } from './resources/portfolio';
+import { positionRoutes } from './resources/positions';
 import { progressRoutes } from './resources/progress';
+import { projectRoutes } from './resources/projects';
+import { rosterRoutes } from './resources/roster';
 import { userRoutes } from './resources/users';
 
 export const ROUTES: Route[] = [
+  ...accountRoutes,
   ...authRoutes,
   ...courseContentRoutes,
+  ...courseEditingRoutes,
   ...courseRoutes,
   ...dashboardRoutes,
   ...enrollmentRoutes,
@@ -23,6 +32,11 @@ export const ROUTES: Route[] = [
   ...materialRoutes,
   ...milestoneRoutes,
   ...moduleRoutes,
+  ...noteRoutes,
+  ...portfolioRoutes,
+  ...positionRoutes,
   ...progressRoutes,
+  ...projectRoutes,
+  ...rosterRoutes,
   ...userRoutes,
 ];

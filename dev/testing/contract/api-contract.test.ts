@@ -10,6 +10,12 @@ import { defineCourseTests } from './courses';
 import { defineEnrollmentTests } from './enrollments';
 import { defineFileTests } from './files';
 import { defineLearningTests } from './learning';
+import { defineAccountLifecycleTests } from './account-lifecycle';
+import { defineCourseEditingTests } from './course-editing';
+import { definePortfolioTests } from './portfolio';
+import { defineProjectTests } from './projects';
+import { defineRosterTests } from './roster';
+import { defineStudyTests } from './study';
 
 function startFakeServer() {
   const api = createFakeApi(createTemporaryDirectory());
@@ -65,4 +71,10 @@ describe.each([
   describe('enrollments', () => defineEnrollmentTests(context));
   describe('learning', () => defineLearningTests(context));
   describe('files', () => defineFileTests(context));
+  describe('account lifecycle', () => defineAccountLifecycleTests(context));
+  describe('course editing', () => defineCourseEditingTests(context));
+  describe('portfolio', () => definePortfolioTests(context));
+  describe('projects', () => defineProjectTests(context));
+  describe('roster', () => defineRosterTests(context));
+  describe('study', () => defineStudyTests(context));
 });

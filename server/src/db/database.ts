@@ -5,6 +5,7 @@ import * as auth from './schema/auth.ts';
 import * as courses from './schema/courses.ts';
 import * as enrollments from './schema/enrollments.ts';
 import * as files from './schema/files.ts';
+import * as portfolios from './schema/portfolios.ts';
 import * as projects from './schema/projects.ts';
 import * as relations from './schema/relations.ts';
 import * as study from './schema/study.ts';
@@ -17,6 +18,7 @@ const schema = {
   ...courses,
   ...enrollments,
   ...files,
+  ...portfolios,
   ...projects,
   ...relations,
   ...study,

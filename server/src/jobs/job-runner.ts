@@ -1,10 +1,12 @@
 import { Logger, parseCronItems, run, type Runner, type RunnerOptions } from 'graphile-worker';
 import type { Dependencies } from '../dependencies.ts';
 import { authJobs } from '../features/auth/auth.jobs.ts';
+import { enrollmentJobs } from '../features/enrollments/enrollments.jobs.ts';
 import { fileJobs } from '../features/files/files.jobs.ts';
+import { recoveryJobs } from '../features/recovery/recovery.jobs.ts';
 import type { Job } from './job.ts';
 
-const jobs: Job<unknown>[] = [...authJobs, ...fileJobs];
+const jobs: Job<unknown>[] = [...authJobs, ...enrollmentJobs, ...fileJobs, ...recoveryJobs];
 
 async function runJob(
   dependencies: Dependencies,

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, index, integer, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { check, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns.ts';
 import { courses, disciplineEnum } from './courses.ts';
 import { files } from './files.ts';
@@ -11,7 +11,6 @@ export const projectStatusEnum = pgEnum('project_status', [
   'review',
   'done',
 ]);
-export const visibilityEnum = pgEnum('portfolio_visibility', ['private', 'institute']);
 
 export const projects = pgTable(
   'projects',
@@ -54,35 +53,5 @@ export const workItems = pgTable(
     index().on(table.projectId, table.order),
     index().on(table.ownerId),
     index().on(table.fileKey),
-  ],
-);
-
-export const portfolios = pgTable('portfolios', {
-  id: uuid().primaryKey().defaultRandom(),
-  ownerId: uuid()
-    .notNull()
-    .unique()
-    .references(() => users.id, { onDelete: 'cascade' }),
-  title: text().notNull(),
-  bio: text(),
-  visibility: visibilityEnum().notNull().default('private'),
-  updatedAt: instant().notNull().defaultNow(),
-});
-
-/** A portfolio's `itemIds`, as rows so that deleting a work item cascades to the portfolio. */
-export const portfolioItems = pgTable(
-  'portfolio_items',
-  {
-    itemId: uuid()
-      .primaryKey()
-      .references(() => workItems.id, { onDelete: 'cascade' }),
-    portfolioId: uuid()
-      .notNull()
-      .references(() => portfolios.id, { onDelete: 'cascade' }),
-    order: integer().notNull(),
-  },
-  (table) => [
-    unique().on(table.portfolioId, table.order),
-    check('portfolio_items_order_range', sql`${table.order} between 0 and 39`),
   ],
 );

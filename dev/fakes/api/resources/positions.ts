@@ -1,0 +1,3 @@
+import type { Route } from '../define-route';
+
+export const positionRoutes: Route[] = [];

@@ -1,0 +1,5 @@
+export type PortfolioTables = object;
+
+export function createPortfolioTables(): PortfolioTables {
+  return {};
+}

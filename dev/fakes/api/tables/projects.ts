@@ -1,0 +1,5 @@
+export type ProjectTables = object;
+
+export function createProjectTables(): ProjectTables {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type StudyTables = object;
+
+export function createStudyTables(): StudyTables {
+  return {};
+}

@@ -1,0 +1,1 @@
+export function definePortfolioTests(_context) {}

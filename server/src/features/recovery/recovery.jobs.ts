@@ -1,0 +1,3 @@
+import type { Job } from '../../jobs/job.ts';
+
+export const recoveryJobs: Job<unknown>[] = [];

@@ -1,0 +1,3 @@
+export function usePortfolioPrefetch(): void {
+  return undefined;
+}

@@ -1,0 +1,3 @@
+export function useProjectSync(): void {
+  return undefined;
+}

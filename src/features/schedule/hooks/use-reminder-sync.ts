@@ -1,0 +1,3 @@
+export function useReminderSync(): void {
+  return undefined;
+}

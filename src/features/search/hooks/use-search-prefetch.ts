@@ -1,0 +1,3 @@
+export function useSearchPrefetch(): void {
+  return undefined;
+}

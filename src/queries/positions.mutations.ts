@@ -1,0 +1,3 @@
+import type { MutationDefinition } from '@/offline/mutations/mutation';
+
+export const positionMutations: MutationDefinition<unknown>[] = [];
