@@ -1,21 +1,6 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { basename } from 'node:path';
 import type { Response } from 'express';
-import Handlebars from 'handlebars';
 import type { Config } from '../config.ts';
-
-const VIEWS_DIRECTORY = new URL('../../views/', import.meta.url);
-
-/** Compiles each template in `views/<directoryName>`, keyed by its name without the extension. */
-function compileTemplates(directoryName: string): Record<string, Handlebars.TemplateDelegate> {
-  const directory = new URL(`${directoryName}/`, VIEWS_DIRECTORY);
-  return Object.fromEntries(
-    readdirSync(directory).map((fileName) => [
-      basename(fileName, '.hbs'),
-      Handlebars.compile(readFileSync(new URL(fileName, directory), 'utf8')),
-    ]),
-  );
-}
+import { compileTemplates } from '../templates.ts';
 
 const pages = compileTemplates('pages');
 const partials = compileTemplates('partials');
