@@ -1,1 +1,3 @@
-export const staffScreens = {};
+import { CourseEditorScreen } from '@/features/staff/CourseEditorScreen';
+
+export const staffScreens = { CourseEditor: CourseEditorScreen };

@@ -1,0 +1,3 @@
+export function SharedPortfolioList(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function useApplicationCount(): number {
+  return 0;
+}
