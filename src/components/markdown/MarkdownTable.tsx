@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { clamp } from '@/lib/clamp';
 import { mergeClasses } from '@/lib/class-names';
 import { Text } from '../ui/Text';
 import type { TableContent } from './markdown-blocks';
@@ -8,9 +7,10 @@ import { MarkdownSpans } from './MarkdownSpans';
 import { getTextMetrics } from './text-metrics';
 
 const CELL_PADDING = 12;
-const CHARACTER_WIDTH_EM = 0.6;
-const MIN_LINE_LENGTH = 3;
-const MAX_LINE_LENGTH = 22;
+const CHARACTER_WIDTH_EM = 0.5;
+/** Leaves room for a cell whose characters are wider than the average. */
+const EXTRA_CHARACTER_COUNT = 2;
+const MAX_LINE_LENGTH = 26;
 
 interface MarkdownTableProps {
   table: TableContent;
@@ -25,7 +25,8 @@ export function MarkdownTable({ table, textScale }: MarkdownTableProps): ReactEl
   const characterWidth = metrics.fontSize * fontScale * CHARACTER_WIDTH_EM;
   const columnWidths = table.columns.map(
     ({ maxLength }) =>
-      clamp(maxLength + 1, MIN_LINE_LENGTH, MAX_LINE_LENGTH) * characterWidth + 2 * CELL_PADDING,
+      Math.min(maxLength + EXTRA_CHARACTER_COUNT, MAX_LINE_LENGTH) * characterWidth +
+      2 * CELL_PADDING,
   );
 
   return (
