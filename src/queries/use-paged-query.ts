@@ -1,0 +1,68 @@
+import { useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { createCacheUpdate, type CacheUpdate } from '@/offline/cache/cache-update';
+import { usePendingEdits, type SavedQuery } from './use-saved-query';
+
+interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export interface PagedQuery<Item> extends SavedQuery<Item[]> {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  nextPageError: Error | null;
+  fetchNextPage(): void;
+}
+
+interface PagedQueryOptions<Result> {
+  queryKey: QueryKey;
+  fetchPage(cursor: string | undefined): Promise<Result>;
+  /** Not saved, and discarded when the key changes. Required when the key holds typed text. */
+  isTemporary?: boolean;
+}
+
+/** A record whose sort key changes between two requests can be on two pages. */
+function mergePages<Item extends { id: string }>(pages: Page<Item>[]): Item[] {
+  const items = pages.flatMap((page) => page.items);
+  return [...new Map(items.map((item) => [item.id, item])).values()];
+}
+
+/** `useSavedQuery` for a list route. `data` holds the items of every loaded page. */
+export function usePagedQuery<Result extends Page<{ id: string }>>({
+  queryKey,
+  fetchPage,
+  isTemporary,
+}: PagedQueryOptions<Result>): PagedQuery<Result['items'][number]> & { firstPage?: Result } {
+  const result = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page: Result) => page.nextCursor,
+    ...(isTemporary && { gcTime: 0, meta: { isMemoryOnly: true } }),
+  });
+  const { data, ...savedQuery } = usePendingEdits(queryKey, result);
+
+  return {
+    ...savedQuery,
+    data: useMemo(() => data && mergePages(data.pages), [data]),
+    firstPage: data?.pages[0],
+    hasNextPage: result.hasNextPage,
+    isFetchingNextPage: result.isFetchingNextPage,
+    nextPageError: result.isFetchNextPageError ? result.error : null,
+    fetchNextPage() {
+      if (result.hasNextPage && !result.isFetchingNextPage) void result.fetchNextPage();
+    },
+  };
+}
+
+/** How an edit changes each page of the paged queries under `queryKey`. */
+export function createPageUpdate<Result>(
+  queryKey: QueryKey,
+  updatePage: (page: Result) => Result,
+): CacheUpdate {
+  return createCacheUpdate<InfiniteData<Result>>(queryKey, (data) => ({
+    ...data,
+    pages: data.pages.map(updatePage),
+  }));
+}
