@@ -9,6 +9,7 @@ import { openPersistedCache, type PersistedCache } from './cache/persisted-cache
 import { openDownloadQueue, type DownloadQueue } from './downloads/download-queue';
 import type { MutationDefinition } from './mutations/mutation';
 import { openMutationQueue, type MutationQueue } from './mutations/mutation-queue';
+import { removeUnusedUploads } from './uploads/remove-unused-uploads';
 import { openUploadQueue, type UploadQueue } from './uploads/upload-queue';
 import { getUserScopes, type UserScopes } from './user-scopes';
 
@@ -70,6 +71,11 @@ export async function openSession({
     definitions,
     scope: scopes.mutations,
   });
+  await removeUnusedUploads(uploadQueue, {
+    fileSystem: device.fileSystem,
+    scope: scopes.uploads,
+    referenceStores: [mutationQueue.store, drafts.store, userPreferences.store],
+  }).catch(console.warn);
 
   return {
     ...dependencies,

@@ -1,9 +1,8 @@
 import { t } from 'i18next';
 import { useStore } from 'zustand';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { isTransientErrorCode } from '@/lib/app-error';
 import { describeErrorCode } from '@/lib/error-messages';
-import type { Upload } from '@/offline/uploads/upload';
+import { isRefusedUpload, type Upload } from '@/offline/uploads/upload';
 import { useSession } from '@/providers/session-context';
 
 /** Retry can help a `failed` upload. The server will never accept a `refused` file. */
@@ -23,7 +22,7 @@ export interface UploadState extends Pick<Upload, 'name' | 'sizeBytes'> {
 }
 
 function getUploadStatus(upload: Upload, isOnline: boolean, isActive: boolean): UploadStatus {
-  if (upload.errorCode) return isTransientErrorCode(upload.errorCode) ? 'failed' : 'refused';
+  if (upload.errorCode) return isRefusedUpload(upload) ? 'refused' : 'failed';
   if (upload.status === 'uploaded') return 'uploaded';
   if (!isOnline) return 'offline';
   return isActive ? 'uploading' : 'queued';

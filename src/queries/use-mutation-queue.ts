@@ -2,7 +2,8 @@ import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { describeErrorCode } from '@/lib/error-messages';
 import type { CacheUpdate } from '@/offline/cache/cache-update';
-import type { MutationDefinition, QueuedMutation } from '@/offline/mutations/mutation';
+import type { MutationDefinition, UnsentMutation } from '@/offline/mutations/mutation';
+import { listUnsentMutations } from '@/offline/mutations/mutation-order';
 import { sortBySequence } from '@/offline/sequence';
 import { useSession } from '@/providers/session-context';
 
@@ -42,18 +43,15 @@ export function usePendingCacheUpdates(): CacheUpdate[] {
   );
 }
 
-/** The user's queued edits, in order. An edit whose upload failed has that upload's `errorCode`. */
-export function useUnsentEdits(): QueuedMutation[] {
+/** The user's queued edits, in order. */
+export function useUnsentEdits(): UnsentMutation[] {
   const { mutationQueue, uploadQueue } = useSession();
   const mutations = useStore(mutationQueue.store);
   const uploads = useStore(uploadQueue.store);
 
-  return sortBySequence(Object.values(mutations))
-    .filter((mutation) => !mutationQueue.getDefinition(mutation).isBackground)
-    .map((mutation) => {
-      const uploadErrorCode = mutation.fileKeys.map((key) => uploads[key]?.errorCode).find(Boolean);
-      return { ...mutation, errorCode: uploadErrorCode ?? mutation.errorCode };
-    });
+  return listUnsentMutations(mutations, uploads).filter(
+    (mutation) => !mutationQueue.getDefinition(mutation).isBackground,
+  );
 }
 
 /** Covers the edits of `recordId` and of the records that it owns. */

@@ -1,8 +1,11 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useSession } from '@/providers/session-context';
 import { useUnsentEdits } from '@/queries/use-mutation-queue';
 import { Notice } from '../ui/Notice';
 import { UnsentEditsSheet } from './UnsentEditsSheet';
@@ -17,6 +20,7 @@ export function SyncBanner({ hasRefreshError, onRetry }: SyncBannerProps): React
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const edits = useUnsentEdits();
+  const isDelayed = useStore(useSession().mutationQueue.errorStore) !== null;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const openSheet = (): void => setIsSheetOpen(true);
@@ -44,6 +48,15 @@ export function SyncBanner({ hasRefreshError, onRetry }: SyncBannerProps): React
         <Notice
           tone="danger"
           message={t('sync.failedEdits', { count: failedCount })}
+          detail={t('sync.review')}
+          onPress={openSheet}
+        />
+      )}
+      {isOnline && isDelayed && failedCount === 0 && edits.length > 0 && (
+        <Notice
+          tone="warning"
+          icon={CloudUpload}
+          message={t('sync.delayedEdits', { count: edits.length })}
           detail={t('sync.review')}
           onPress={openSheet}
         />

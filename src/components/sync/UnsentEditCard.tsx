@@ -1,74 +1,70 @@
-import { useState, type ReactElement } from 'react';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { describeErrorCode } from '@/lib/error-messages';
-import type { QueuedMutation } from '@/offline/mutations/mutation';
+import type { UnsentMutation } from '@/offline/mutations/mutation';
+import { isRefusedUpload } from '@/offline/uploads/upload';
 import { useSession } from '@/providers/session-context';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
+import { UnsentEditButtons } from './UnsentEditButtons';
+import { UploadProgress } from './UploadProgress';
 
-export function UnsentEditCard({ edit }: { edit: QueuedMutation }): ReactElement {
+export function UnsentEditCard({ edit }: { edit: UnsentMutation }): ReactElement {
   const { t } = useTranslation();
-  const { mutationQueue } = useSession();
+  const { mutationQueue, uploadQueue } = useSession();
   const isOnline = useIsOnline();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const isSending = useStore(mutationQueue.sendingIdStore, (id) => id === edit.id);
+  const queueErrorCode = useStore(mutationQueue.errorStore);
+  const hasRefusedFile = useStore(uploadQueue.store, (uploads) =>
+    edit.fileKeys.some((fileKey) => isRefusedUpload(uploads[fileKey])),
+  );
   const { title, text } = mutationQueue.getDefinition(edit).describeEdit(edit.payload);
-  const waitingText = t(isOnline ? 'sync.sending' : 'sync.waitingForConnection');
+  const hasFailed = edit.errorCode !== null;
+  const canRetry = hasFailed ? !hasRefusedFile : isOnline && queueErrorCode !== null;
+
+  function describeStatus(): string {
+    if (edit.errorCode) return describeErrorCode(edit.errorCode);
+    if (!isOnline) return t('sync.upload.offline');
+    if (isSending) return t('sync.sending');
+    if (edit.isUploading) return t('sync.upload.uploading');
+    return queueErrorCode ? describeErrorCode(queueErrorCode) : t('sync.waitingForEarlierEdit');
+  }
 
   return (
     <Card className="gap-3">
-      <View className="gap-0.5">
-        <Text variant="label">{title}</Text>
-        <Text variant="caption" color={edit.errorCode ? 'danger' : 'muted-foreground'}>
-          {edit.errorCode ? describeErrorCode(edit.errorCode) : waitingText}
-        </Text>
+      <View className="flex-row items-center gap-3">
+        <IconTile
+          icon={hasFailed ? CircleAlert : CloudUpload}
+          tone={hasFailed ? 'danger' : 'warning'}
+        />
+        <View className="flex-1 gap-0.5">
+          <Text variant="label">{title}</Text>
+          <Text variant="caption" color={hasFailed ? 'danger' : 'muted-foreground'}>
+            {describeStatus()}
+          </Text>
+        </View>
       </View>
+      {edit.fileKeys.map((fileKey) => (
+        <UploadProgress key={fileKey} fileKey={fileKey} />
+      ))}
       {text ? (
         <View className="rounded-tile bg-muted p-3">
-          <Text selectable variant="caption" numberOfLines={edit.errorCode ? undefined : 3}>
+          <Text selectable variant="caption" numberOfLines={hasFailed ? undefined : 3}>
             {text}
           </Text>
         </View>
       ) : null}
-      {isConfirming ? (
-        <View className="flex-row flex-wrap gap-2">
-          <Button
-            size="small"
-            variant="outline"
-            className="grow"
-            label={t('sync.keep')}
-            onPress={() => setIsConfirming(false)}
-          />
-          <Button
-            size="small"
-            variant="danger"
-            className="grow"
-            label={t('sync.confirmDiscard')}
-            onPress={() => mutationQueue.discardMutation(edit)}
-          />
-        </View>
-      ) : (
-        <View className="flex-row flex-wrap gap-2">
-          <Button
-            size="small"
-            variant="outline"
-            className="grow"
-            label={t('sync.discard')}
-            onPress={() => setIsConfirming(true)}
-          />
-          {(isOnline || edit.errorCode !== null) && (
-            <Button
-              size="small"
-              variant="tinted"
-              className="grow"
-              label={t('common.retry')}
-              onPress={() => mutationQueue.retryMutation(edit)}
-            />
-          )}
-        </View>
-      )}
+      <UnsentEditButtons
+        isDisabled={isSending}
+        onDiscard={() => mutationQueue.discardMutation(edit)}
+        onRetry={canRetry ? () => mutationQueue.retryMutation(edit) : undefined}
+      />
     </Card>
   );
 }

@@ -1,18 +1,30 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSession } from '@/providers/session-context';
 import { useUnsentEdits } from '@/queries/use-mutation-queue';
+import { Button } from '../ui/Button';
 import { Message } from '../ui/Message';
 import { Sheet, type SheetProps } from '../ui/Sheet';
 import { UnsentEditCard } from './UnsentEditCard';
 
 export function UnsentEditsSheet(props: Pick<SheetProps, 'isOpen' | 'onClose'>): ReactElement {
   const { t } = useTranslation();
+  const { mutationQueue } = useSession();
   const edits = useUnsentEdits();
+  const failedEdits = edits.filter((edit) => edit.errorCode);
+
+  async function retryFailedEdits(): Promise<void> {
+    for (const edit of failedEdits) await mutationQueue.retryMutation(edit);
+  }
+
   return (
     <Sheet {...props} title={t('sync.sheetTitle')} isTitleHidden={edits.length === 0}>
       {edits.length === 0 && (
         <Message icon={CloudCheck} title={t('sync.allSynced')} className="py-6" />
+      )}
+      {failedEdits.length > 1 && (
+        <Button size="small" label={t('sync.retryAll')} onPress={retryFailedEdits} />
       )}
       {edits.map((edit) => (
         <UnsentEditCard key={edit.id} edit={edit} />

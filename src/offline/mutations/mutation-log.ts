@@ -1,19 +1,30 @@
 import { Mutex } from 'async-mutex';
 import { randomUUID } from 'expo-crypto';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PersistedCollection } from '@/stores/persisted-collection';
-import { getNextSequence, sortBySequence } from '../sequence';
+import { getNextSequence } from '../sequence';
 import type { UploadQueue } from '../uploads/upload-queue';
-import type { MutationDefinition, QueuedMutation } from './mutation';
-import { findMergeTarget, findOwnedMutations, findSendableMutation } from './mutation-order';
+import type { MutationDefinition, QueuedMutation, UnsentMutation } from './mutation';
+import {
+  findMergeTarget,
+  findOwnedMutations,
+  findSendableMutation,
+  findSupersededMutations,
+  listUnsentMutations,
+} from './mutation-order';
 
 /** The persisted entries of the mutation queue. An upload lives as long as an entry attaches it. */
 export interface MutationLog {
+  /** The id of the entry that is being sent. It cannot be merged into or discarded. */
+  claimStore: StoreApi<string | null>;
+  listMutations(): UnsentMutation[];
   appendMutation<Payload>(definition: MutationDefinition<Payload>, payload: Payload): Promise<void>;
-  /** Returns the next sendable entry, and protects it from merging until the next claim or release. */
-  claimMutation(): Promise<QueuedMutation | undefined>;
+  claimNextMutation(): Promise<QueuedMutation | undefined>;
   releaseClaim(): void;
+  patchMutation: PersistedCollection<QueuedMutation>['patchRecord'];
   removeMutation(mutation: QueuedMutation): Promise<void>;
-  removeOwnedMutations(recordId: string): Promise<void>;
+  /** Removes an entry, and with a creation every edit that needs its record. Returns them. */
+  discardMutation(id: string): Promise<QueuedMutation[]>;
 }
 
 function buildEntry<Payload>(
@@ -21,19 +32,17 @@ function buildEntry<Payload>(
   payload: Payload,
   { id, sequence }: Pick<QueuedMutation, 'id' | 'sequence'>,
 ): QueuedMutation {
-  const {
-    recordId,
-    parentIds = [],
-    referencedIds = [],
-    fileKeys = [],
-  } = definition.getTargets(payload);
-  const targets = { recordId, parentIds, referencedIds, fileKeys };
+  const targets = definition.getTargets(payload);
   return {
     id,
     sequence,
     type: definition.type,
+    operation: definition.operation,
     payload,
-    ...targets,
+    recordId: targets.recordId,
+    parentIds: targets.parentIds ?? [],
+    referencedIds: targets.referencedIds ?? [],
+    fileKeys: targets.fileKeys ?? [],
     errorCode: null,
     serverErrorCount: 0,
   };
@@ -44,12 +53,10 @@ export function createMutationLog(
   uploadQueue: UploadQueue,
 ): MutationLog {
   const mutex = new Mutex();
-  let claimedId: string | undefined;
-  const listEntries = (): QueuedMutation[] => sortBySequence(entries.listRecords());
+  const claimStore = createStore<string | null>(() => null);
 
-  function isFileUploaded(fileKey: string): boolean {
-    const upload = uploadQueue.store.getState()[fileKey];
-    return !upload || upload.status === 'uploaded';
+  function listMutations(): UnsentMutation[] {
+    return listUnsentMutations(entries.store.getState(), uploadQueue.store.getState());
   }
 
   async function releaseUploads(fileKeys: string[]): Promise<void> {
@@ -58,6 +65,7 @@ export function createMutationLog(
   }
 
   async function removeEntries(mutations: QueuedMutation[]): Promise<void> {
+    if (mutations.length === 0) return;
     await entries.removeRecords(mutations.map((mutation) => mutation.id));
     await releaseUploads(mutations.flatMap((mutation) => mutation.fileKeys));
   }
@@ -66,38 +74,52 @@ export function createMutationLog(
     definition: MutationDefinition<Payload>,
     payload: Payload,
   ): Promise<void> {
-    const queue = listEntries();
+    const queue = listMutations();
     const entry = buildEntry(definition, payload, {
       id: randomUUID(),
       sequence: getNextSequence(queue),
     });
     const target = findMergeTarget(queue, entry);
 
-    if (definition.mergePayloads && target && target.id !== claimedId) {
+    if (definition.mergePayloads && target && target.id !== claimStore.getState()) {
       const mergedPayload = definition.mergePayloads(target.payload as Payload, payload);
       await entries.putRecord(buildEntry(definition, mergedPayload, target));
       await releaseUploads(target.fileKeys);
-      return;
+    } else {
+      await entries.putRecord(entry);
+      await removeEntries(findSupersededMutations(listMutations()));
     }
-    await entries.putRecord(entry);
-    if (definition.operation === 'delete')
-      await removeEntries(findOwnedMutations(queue, entry.recordId));
+  }
+
+  async function claimNextEntry(): Promise<QueuedMutation | undefined> {
+    // The app can end after storing a deletion and before removing the edits that it supersedes.
+    await removeEntries(findSupersededMutations(listMutations()));
+    const mutation = findSendableMutation(listMutations());
+    claimStore.setState(mutation?.id ?? null);
+    return mutation;
+  }
+
+  async function discardEntry(id: string): Promise<QueuedMutation[]> {
+    const mutation = entries.getRecord(id);
+    if (!mutation || id === claimStore.getState()) return [];
+    const laterEdits = listMutations().filter(({ sequence }) => sequence >= mutation.sequence);
+    const discardedEdits =
+      mutation.operation === 'create'
+        ? findOwnedMutations(laterEdits, mutation.recordId)
+        : [mutation];
+    await removeEntries(discardedEdits);
+    return discardedEdits;
   }
 
   return {
+    claimStore,
+    listMutations,
     appendMutation: (definition, payload) =>
       mutex.runExclusive(() => appendEntry(definition, payload)),
-    claimMutation: () =>
-      mutex.runExclusive(() => {
-        const mutation = findSendableMutation(listEntries(), isFileUploaded);
-        claimedId = mutation?.id;
-        return mutation;
-      }),
-    releaseClaim() {
-      claimedId = undefined;
-    },
+    claimNextMutation: () => mutex.runExclusive(claimNextEntry),
+    releaseClaim: () => claimStore.setState(null),
+    patchMutation: (id, changes) => mutex.runExclusive(() => entries.patchRecord(id, changes)),
     removeMutation: (mutation) => mutex.runExclusive(() => removeEntries([mutation])),
-    removeOwnedMutations: (recordId) =>
-      mutex.runExclusive(() => removeEntries(findOwnedMutations(listEntries(), recordId))),
+    discardMutation: (id) => mutex.runExclusive(() => discardEntry(id)),
   };
 }

@@ -1,8 +1,24 @@
-import type { QueuedMutation } from './mutation';
+import type { RecordsById } from '@/stores/persisted-collection';
+import { sortBySequence } from '../sequence';
+import type { Upload } from '../uploads/upload';
+import type { QueuedMutation, UnsentMutation } from './mutation';
 
-// Every function takes `queue` in the order that the edits were made.
+/** Returns the edits in the order that they were made: the `queue` of the functions below. */
+export function listUnsentMutations(
+  mutations: RecordsById<QueuedMutation>,
+  uploads: RecordsById<Upload>,
+): UnsentMutation[] {
+  return sortBySequence(Object.values(mutations)).map((mutation) => {
+    const ownUploads = mutation.fileKeys.flatMap((fileKey) => uploads[fileKey] ?? []);
+    return {
+      ...mutation,
+      errorCode: ownUploads.find((upload) => upload.errorCode)?.errorCode ?? mutation.errorCode,
+      isUploading: ownUploads.some((upload) => upload.status === 'pending'),
+    };
+  });
+}
 
-function refersTo(mutation: QueuedMutation, recordId: string): boolean {
+export function refersTo(mutation: QueuedMutation, recordId: string): boolean {
   return (
     mutation.recordId === recordId ||
     mutation.parentIds.includes(recordId) ||
@@ -10,16 +26,24 @@ function refersTo(mutation: QueuedMutation, recordId: string): boolean {
   );
 }
 
+function isBlockedBy(mutation: UnsentMutation, earlier: UnsentMutation): boolean {
+  if (refersTo(mutation, earlier.recordId)) return true;
+  // The server appends a new record to its list, so a small file must not overtake a large one.
+  return (
+    earlier.isUploading &&
+    earlier.operation === 'create' &&
+    earlier.type === mutation.type &&
+    earlier.parentIds.join() === mutation.parentIds.join()
+  );
+}
+
 /** Returns the first edit that has not failed and waits for no upload and no earlier edit. */
-export function findSendableMutation(
-  queue: QueuedMutation[],
-  isFileUploaded: (fileKey: string) => boolean,
-): QueuedMutation | undefined {
+export function findSendableMutation(queue: UnsentMutation[]): UnsentMutation | undefined {
   return queue.find(
     (mutation, index) =>
       mutation.errorCode === null &&
-      mutation.fileKeys.every(isFileUploaded) &&
-      !queue.slice(0, index).some((earlier) => refersTo(mutation, earlier.recordId)),
+      !mutation.isUploading &&
+      !queue.slice(0, index).some((earlier) => isBlockedBy(mutation, earlier)),
   );
 }
 
@@ -49,4 +73,23 @@ export function findOwnedMutations(queue: QueuedMutation[], recordId: string): Q
     if (mutation.parentIds.some((id) => ownedIds.has(id))) ownedIds.add(mutation.recordId);
   }
   return queue.filter((mutation) => ownedIds.has(mutation.recordId));
+}
+
+/** Returns the edits that a later deletion makes unnecessary. */
+export function findSupersededMutations(queue: UnsentMutation[]): QueuedMutation[] {
+  return queue.flatMap(({ operation, recordId }, index) => {
+    if (operation !== 'delete') return [];
+    const earlierEdits = queue.slice(0, index);
+    const ownedEdits = findOwnedMutations(earlierEdits, recordId);
+    // The server refuses an edit that names a record which never existed, such as a milestone's module.
+    const isReferenced = earlierEdits.some(
+      (edit) => edit.referencedIds.includes(recordId) && !ownedEdits.includes(edit),
+    );
+    const isSendableCreation = (edit: QueuedMutation): boolean =>
+      edit.recordId === recordId &&
+      edit.operation === 'create' &&
+      edit.errorCode === null &&
+      edit.fileKeys.length === 0;
+    return ownedEdits.filter((edit) => !(isReferenced && isSendableCreation(edit)));
+  });
 }

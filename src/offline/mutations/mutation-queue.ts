@@ -1,19 +1,24 @@
-import { partialMatchKey, type QueryKey } from '@tanstack/react-query';
+import { partialMatchKey } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Device } from '@/device/device';
-import { getErrorCode, isTransientErrorCode } from '@/lib/app-error';
+import type { AppErrorCode } from '@/lib/app-error';
+import { calculateRetryDelayMs, waitForDelay } from '@/lib/backoff';
 import type { ApiClient } from '@/services/api-client';
 import { openPersistedCollection, type RecordsById } from '@/stores/persisted-collection';
 import type { PersistedCache } from '../cache/persisted-cache';
 import type { UploadQueue } from '../uploads/upload-queue';
-import type { MutationDefinition, QueuedMutation } from './mutation';
+import type { MutationDefinition, QueuedMutation, UnsentMutation } from './mutation';
 import { createMutationLog } from './mutation-log';
 import { createRetryLoop } from './retry-loop';
-
-const MAX_SERVER_ERROR_COUNT = 3;
+import { sendMutation } from './send-mutation';
 
 export interface MutationQueue {
   store: StoreApi<RecordsById<QueuedMutation>>;
+  /** The id of the edit whose request is in flight. */
+  sendingIdStore: StoreApi<string | null>;
+  /** Why the queue waits to try again, such as an unreachable server. */
+  errorStore: StoreApi<AppErrorCode | null>;
+  listMutations(): UnsentMutation[];
   getDefinition(mutation: QueuedMutation): MutationDefinition<unknown>;
   /** Resolves when the edit is persisted and visible. It is sent in the background. */
   enqueueMutation<Payload>(
@@ -21,6 +26,7 @@ export interface MutationQueue {
     payload: Payload,
   ): Promise<void>;
   retryMutation(mutation: QueuedMutation): Promise<void>;
+  /** Does nothing while the edit's request is in flight. */
   discardMutation(mutation: QueuedMutation): Promise<void>;
   /** Sends waiting edits now instead of after the backoff delay. */
   flushMutations(): void;
@@ -41,7 +47,7 @@ export async function openMutationQueue(options: MutationQueueOptions): Promise<
   const entries = await openPersistedCollection<QueuedMutation>(device.keyValueStorage, scope);
   const log = createMutationLog(entries, uploadQueue);
   const retryLoop = createRetryLoop(device.connectivity, sendMutations);
-  const changedQueryKeys: QueryKey[] = [];
+  const acknowledgedMutations: QueuedMutation[] = [];
 
   function getDefinition({ type }: QueuedMutation): MutationDefinition<unknown> {
     const definition = definitions.find((candidate) => candidate.type === type);
@@ -49,51 +55,33 @@ export async function openMutationQueue(options: MutationQueueOptions): Promise<
     return definition;
   }
 
-  /** Marks a refused edit as failed. Rethrows `error` when the edit should be sent again. */
-  async function handleFailure(mutation: QueuedMutation, error: unknown): Promise<void> {
-    const errorCode = getErrorCode(error);
-    if (errorCode === 'internal_error') {
-      const serverErrorCount = mutation.serverErrorCount + 1;
-      await entries.patchRecord(mutation.id, { serverErrorCount });
-      if (serverErrorCount < MAX_SERVER_ERROR_COUNT) throw error;
-    } else if (isTransientErrorCode(errorCode) || errorCode === 'session_ended') {
-      throw error;
-    }
-    if (getDefinition(mutation).isBackground) await log.removeMutation(mutation);
-    else await entries.patchRecord(mutation.id, { errorCode });
-  }
-
-  async function sendMutation(mutation: QueuedMutation, closeSignal: AbortSignal): Promise<void> {
-    const definition = getDefinition(mutation);
-    try {
-      await definition.sendRequest(api, mutation.payload);
-    } catch (error) {
-      const isAlreadyDeleted =
-        definition.operation === 'delete' && getErrorCode(error) === 'not_found';
-      if (!isAlreadyDeleted && !closeSignal.aborted) return handleFailure(mutation, error);
-    }
-    // The storage of a closed queue may already be deleted, or in use by the user's next session.
-    if (closeSignal.aborted) return;
-
-    const updates = definition.getCacheUpdates(mutation.payload);
-    await cache.commitUpdates(updates);
-    await log.removeMutation(mutation);
-    if (!definition.isBackground)
-      changedQueryKeys.push(...updates.map((update) => update.queryKey));
+  function invalidateQueries(mutations: QueuedMutation[]): void {
+    const updates = mutations.flatMap((mutation) =>
+      getDefinition(mutation).getCacheUpdates(mutation.payload),
+    );
+    void cache.queryClient.invalidateQueries({
+      predicate: (query) =>
+        updates.some(({ queryKey }) => partialMatchKey(query.queryKey, queryKey)),
+    });
   }
 
   async function sendMutations(closeSignal: AbortSignal): Promise<void> {
     while (!closeSignal.aborted) {
-      const mutation = await log.claimMutation();
+      const mutation = await log.claimNextMutation();
       if (!mutation) break;
-      await sendMutation(mutation, closeSignal).finally(log.releaseClaim);
+      const definition = getDefinition(mutation);
+      const context = { api, cache, log, uploadQueue, definition, closeSignal };
+      const result = await sendMutation(mutation, context).finally(log.releaseClaim);
       retryLoop.resetBackoff();
+
+      if (result === 'acknowledged' && !definition.isBackground)
+        acknowledgedMutations.push(mutation);
+      // Not left to `retryLoop`, whose delay ends at each new edit: typing would use up the attempts.
+      if (result === 'serverError')
+        await waitForDelay(calculateRetryDelayMs(mutation.serverErrorCount), closeSignal);
     }
     // One refetch for the whole batch replaces the phone's figures with the server's.
-    const queryKeys = changedQueryKeys.splice(0);
-    void cache.queryClient.invalidateQueries({
-      predicate: (query) => queryKeys.some((queryKey) => partialMatchKey(query.queryKey, queryKey)),
-    });
+    invalidateQueries(acknowledgedMutations.splice(0));
   }
 
   uploadQueue.store.subscribe(retryLoop.requestRun);
@@ -101,24 +89,30 @@ export async function openMutationQueue(options: MutationQueueOptions): Promise<
 
   return {
     store: entries.store,
+    sendingIdStore: log.claimStore,
+    errorStore: retryLoop.errorStore,
+    listMutations: log.listMutations,
     getDefinition,
     async enqueueMutation(definition, payload) {
       await log.appendMutation(definition, payload);
       retryLoop.requestRun();
     },
     async retryMutation({ id, fileKeys }) {
-      // The server deletes a file that stays unattached, so an uploaded one is sent again too.
-      for (const fileKey of fileKeys) await uploadQueue.retryUpload(fileKey);
-      await entries.patchRecord(id, { errorCode: null, serverErrorCount: 0 });
+      const uploads = uploadQueue.store.getState();
+      const failedKeys = fileKeys.filter((fileKey) => uploads[fileKey]?.status === 'failed');
+      await Promise.all(failedKeys.map(uploadQueue.retryUpload));
+      await log.patchMutation(id, { errorCode: null, serverErrorCount: 0 });
       retryLoop.requestRun();
     },
-    async discardMutation(mutation) {
-      if (getDefinition(mutation).operation === 'create')
-        await log.removeOwnedMutations(mutation.recordId);
-      else await log.removeMutation(mutation);
+    async discardMutation({ id }) {
+      // A request whose response was lost may have changed the server's data.
+      invalidateQueries(await log.discardMutation(id));
       retryLoop.requestRun();
     },
-    flushMutations: retryLoop.requestRun,
+    flushMutations() {
+      retryLoop.resetBackoff();
+      retryLoop.requestRun();
+    },
     close: retryLoop.close,
   };
 }

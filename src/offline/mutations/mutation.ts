@@ -2,11 +2,13 @@ import type { AppErrorCode } from '@/lib/app-error';
 import type { ApiClient } from '@/services/api-client';
 import type { CacheUpdate } from '../cache/cache-update';
 
+type MutationOperation = 'create' | 'update' | 'delete';
+
 /** The records and files that an edit touches. They decide what it waits for. */
 export interface MutationTargets {
   /** The record that the edit changes. Edits of one record are sent in order. */
   recordId: string;
-  /** Records that own this one. Deleting a parent, or discarding its creation, drops the edit. */
+  /** Every ancestor of the record. Deleting one, or discarding its creation, drops the edit. */
   parentIds?: string[];
   /** Other records that the edit names. It waits for their edits. */
   referencedIds?: string[];
@@ -17,7 +19,7 @@ export interface MutationTargets {
 /** One type of queueable edit. `Payload` is persisted as JSON, so its shape is a stored format. */
 export interface MutationDefinition<Payload> {
   type: string;
-  operation: 'create' | 'update' | 'delete';
+  operation: MutationOperation;
   /** An edit that the user did not ask for: it is not listed, and a refusal drops it. */
   isBackground?: boolean;
   getTargets(payload: Payload): MutationTargets;
@@ -26,7 +28,7 @@ export interface MutationDefinition<Payload> {
   getCacheUpdates(payload: Payload): CacheUpdate[];
   /** What the list of unsent edits shows. `text` is what the user typed. */
   describeEdit(payload: Payload): { title: string; text?: string };
-  /** Combines two consecutive edits of one record into one queue entry. */
+  /** Combines two consecutive updates of one record. Not for a creation: its repeat is ignored. */
   mergePayloads?(earlier: Payload, later: Payload): Payload;
 }
 
@@ -34,8 +36,14 @@ export interface QueuedMutation extends Required<MutationTargets> {
   id: string;
   sequence: number;
   type: string;
+  operation: MutationOperation;
   payload: unknown;
   /** Set when the edit has failed and waits for Retry or Discard. */
   errorCode: AppErrorCode | null;
   serverErrorCount: number;
+}
+
+/** An entry with the state of its uploads. A failed upload gives the entry its `errorCode`. */
+export interface UnsentMutation extends QueuedMutation {
+  isUploading: boolean;
 }

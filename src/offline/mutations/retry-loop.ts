@@ -1,7 +1,11 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Connectivity } from '@/device/connectivity';
+import { AppError, getErrorCode, type AppErrorCode } from '@/lib/app-error';
 import { calculateRetryDelayMs } from '@/lib/backoff';
 
 export interface RetryLoop {
+  /** Why the last run failed, or null once a run has made progress. */
+  errorStore: StoreApi<AppErrorCode | null>;
   /** Runs the task now, or again after the current run. Does nothing while offline. */
   requestRun(): void;
   /** Call when a run makes progress, so that a later failure waits the shortest delay. */
@@ -15,6 +19,7 @@ export function createRetryLoop(
   task: (closeSignal: AbortSignal) => Promise<void>,
 ): RetryLoop {
   const closeController = new AbortController();
+  const errorStore = createStore<AppErrorCode | null>(() => null);
   let isRunning = false;
   let isRunRequested = false;
   let failureCount = 0;
@@ -22,14 +27,22 @@ export function createRetryLoop(
 
   const canRun = (): boolean => !closeController.signal.aborted && connectivity.getState().isOnline;
 
+  function resetBackoff(): void {
+    failureCount = 0;
+    errorStore.setState(null);
+  }
+
+  function recordFailure(error: unknown): void {
+    if (!(error instanceof AppError)) console.warn(error);
+    failureCount += 1;
+    errorStore.setState(getErrorCode(error));
+  }
+
   async function runTask(): Promise<void> {
     isRunning = true;
     while (isRunRequested && canRun()) {
       isRunRequested = false;
-      failureCount = await task(closeController.signal).then(
-        () => 0,
-        () => failureCount + 1,
-      );
+      await task(closeController.signal).then(resetBackoff, recordFailure);
     }
     isRunning = false;
     if (failureCount > 0 && canRun()) {
@@ -43,13 +56,16 @@ export function createRetryLoop(
     if (!isRunning) void runTask();
   }
 
-  const unsubscribe = connectivity.subscribe(requestRun);
+  // Failures on the previous network say nothing about the new one.
+  const unsubscribe = connectivity.subscribe(() => {
+    resetBackoff();
+    requestRun();
+  });
 
   return {
+    errorStore,
     requestRun,
-    resetBackoff() {
-      failureCount = 0;
-    },
+    resetBackoff,
     close() {
       closeController.abort();
       clearTimeout(retryTimer);

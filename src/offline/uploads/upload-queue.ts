@@ -1,11 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Dependencies } from '@/device/device';
+import { isTransientErrorCode } from '@/lib/app-error';
 import type { ApiClient } from '@/services/api-client';
 import { openPersistedCollection, type RecordsById } from '@/stores/persisted-collection';
 import { getFileExtension } from '@server/features/files/files.rules';
 import { getNextSequence, sortBySequence } from '../sequence';
-import { createTransferScheduler } from '../transfer-scheduler';
+import { createTransferScheduler, type TransferContext } from '../transfer-scheduler';
 import { sendUpload } from './send-upload';
 import type { Upload } from './upload';
 
@@ -15,8 +16,12 @@ export interface UploadQueue {
   store: StoreApi<RecordsById<Upload>>;
   /** The sent fraction of each active upload. Not persisted. */
   progressStore: StoreApi<RecordsById<number | undefined>>;
-  /** Copies the file into the app's storage and resolves to its file key. */
+  /**
+   * Copies the file into the app's storage and resolves to its file key. The next start removes the
+   * upload unless a queued edit or a draft names that key.
+   */
   enqueueUpload(source: UploadSource): Promise<string>;
+  /** Sends a failed or uploaded file again, after the files that are waiting. */
   retryUpload(fileKey: string): Promise<void>;
   /** Cancels the uploads and deletes their copies. */
   removeUploads(fileKeys: string[]): Promise<void>;
@@ -31,35 +36,51 @@ export async function openUploadQueue(
   const { connectivity, fileSystem, keyValueStorage } = dependencies.device;
   const uploads = await openPersistedCollection<Upload>(keyValueStorage, scope);
   const progressStore = createStore<RecordsById<number | undefined>>(() => ({}));
+  const listUploads = (): Upload[] => sortBySequence(uploads.listRecords());
 
-  const scheduler = createTransferScheduler({
-    connectivity,
-    listRunnableIds: () =>
-      sortBySequence(uploads.listRecords())
-        .filter((upload) => upload.status === 'pending')
-        .map((upload) => upload.id),
-    async runTransfer(id, { signal }) {
-      const upload = uploads.getRecord(id);
-      if (!upload) return;
-      const onProgress = (sentFraction: number): void =>
-        progressStore.setState({ [id]: sentFraction });
-      try {
-        await api.runAuthorized((headers) =>
-          sendUpload(dependencies, upload, { headers, signal, onProgress }),
-        );
-        await uploads.patchRecord(id, { status: 'uploaded' });
-      } finally {
-        progressStore.setState({ [id]: undefined });
-      }
-    },
-    markFailed: (id, errorCode) => uploads.patchRecord(id, { status: 'failed', errorCode }),
-  });
-  uploads.store.subscribe(scheduler.scheduleTransfers);
-  scheduler.scheduleTransfers();
+  async function runTransfer(id: string, { signal }: TransferContext): Promise<void> {
+    const upload = uploads.getRecord(id);
+    if (!upload) return;
+    const onProgress = (sentFraction: number): void =>
+      progressStore.setState({ [id]: sentFraction });
+    try {
+      await api.runAuthorized((headers) =>
+        sendUpload(dependencies, upload, { headers, signal, onProgress }),
+      );
+      await uploads.patchRecord(id, { status: 'uploaded' });
+    } finally {
+      progressStore.setState({ [id]: undefined });
+    }
+  }
 
   function getPendingFields(): Pick<Upload, 'sequence' | 'status' | 'errorCode'> {
     return { sequence: getNextSequence(uploads.listRecords()), status: 'pending', errorCode: null };
   }
+
+  async function retryUpload(fileKey: string): Promise<void> {
+    if (uploads.getRecord(fileKey)?.status === 'pending') return;
+    await uploads.patchRecord(fileKey, getPendingFields());
+  }
+
+  /** A fading signal uses up the retries before the phone reports that it is offline. */
+  async function retryTransientFailures(): Promise<void> {
+    for (const { id, errorCode } of listUploads()) {
+      if (errorCode && isTransientErrorCode(errorCode)) await retryUpload(id);
+    }
+  }
+
+  const scheduler = createTransferScheduler({
+    connectivity,
+    listRunnableIds: () =>
+      listUploads().flatMap(({ id, status }) => (status === 'pending' ? id : [])),
+    runTransfer,
+    markFailed: (id, errorCode) => uploads.patchRecord(id, { status: 'failed', errorCode }),
+  });
+  const unsubscribe = connectivity.subscribe((state, previousState) => {
+    if (state.isOnline && !previousState.isOnline) retryTransientFailures().catch(console.warn);
+  });
+  uploads.store.subscribe(scheduler.scheduleTransfers);
+  scheduler.scheduleTransfers();
 
   return {
     store: uploads.store,
@@ -67,22 +88,35 @@ export async function openUploadQueue(
     async enqueueUpload({ uri, purpose, name, mime }) {
       const id = randomUUID();
       const path = `${scope}/${id}.${getFileExtension(mime)}`;
-      await fileSystem.importFile(uri, path);
-      const sizeBytes = (await fileSystem.getFileSize(path)) ?? 0;
-      await uploads.putRecord({ id, purpose, name, mime, sizeBytes, path, ...getPendingFields() });
+      try {
+        await fileSystem.importFile(uri, path);
+        const sizeBytes = (await fileSystem.getFileSize(path)) ?? 0;
+        await uploads.putRecord({
+          id,
+          purpose,
+          name,
+          mime,
+          sizeBytes,
+          path,
+          ...getPendingFields(),
+        });
+      } catch (error) {
+        await fileSystem.deleteFile(path);
+        throw error;
+      }
       return id;
     },
-    async retryUpload(fileKey) {
-      if (uploads.getRecord(fileKey)?.status === 'pending') return;
-      await uploads.patchRecord(fileKey, getPendingFields());
-    },
+    retryUpload,
     async removeUploads(fileKeys) {
       const removedUploads = fileKeys.flatMap((fileKey) => uploads.getRecord(fileKey) ?? []);
-      for (const { id, path } of removedUploads) {
-        await uploads.removeRecords([id]);
-        await fileSystem.deleteFile(path);
-      }
+      if (removedUploads.length === 0) return;
+      await uploads.removeRecords(removedUploads.map(({ id }) => id));
+      // A copy that cannot be deleted now is deleted at the next start.
+      for (const { path } of removedUploads) await fileSystem.deleteFile(path).catch(console.warn);
     },
-    close: scheduler.close,
+    close() {
+      unsubscribe();
+      return scheduler.close();
+    },
   };
 }

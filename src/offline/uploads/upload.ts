@@ -1,4 +1,4 @@
-import type { AppErrorCode } from '@/lib/app-error';
+import { isTransientErrorCode, type AppErrorCode } from '@/lib/app-error';
 import type { FilePurpose } from '@server/features/files/files.rules';
 
 export interface Upload {
@@ -13,4 +13,11 @@ export interface Upload {
   path: string;
   status: 'pending' | 'uploaded' | 'failed';
   errorCode: AppErrorCode | null;
+}
+
+/** The server will not accept this file, however often it is sent. */
+export function isRefusedUpload(upload: Upload | undefined): boolean {
+  return upload?.errorCode
+    ? !isTransientErrorCode(upload.errorCode) && upload.errorCode !== 'unknown'
+    : false;
 }
