@@ -15,9 +15,11 @@ import {
   courseQuerySchema,
   courseSchema,
   createCourseSchema,
+  duplicateCourseSchema,
   updateCourseSchema,
 } from './courses.schemas.ts';
 import { createCourse, deleteCourse, updateCourse } from './courses.service.ts';
+import { duplicateCourse } from './duplicate-course.service.ts';
 
 export const courseRoutes = [
   defineRoute({
@@ -59,6 +61,18 @@ export const courseRoutes = [
     body: createCourseSchema,
     responder: respondWithCreated(courseSchema),
     handler: (dependencies, { user, body }) => createCourse(dependencies, user.id, body),
+  }),
+  defineRoute({
+    operationId: 'duplicateCourse',
+    summary: 'Create an unpublished copy of a course with its content and no students',
+    method: 'post',
+    path: '/courses/:id/duplicate',
+    access: 'staff',
+    params: idParamsSchema,
+    body: duplicateCourseSchema,
+    responder: respondWithCreated(courseSchema),
+    handler: (dependencies, { user, params, body }) =>
+      duplicateCourse(dependencies, user.id, params.id, body),
   }),
   defineRoute({
     operationId: 'updateCourse',

@@ -66,8 +66,17 @@ export const createCourseSchema = courseFieldsSchema
 
 export const updateCourseSchema = courseFieldsSchema.partial().meta({ id: 'UpdateCourseRequest' });
 
+export const duplicateCourseSchema = z
+  .object({
+    id: idSchema.optional(),
+    title: courseFieldsSchema.shape.title.optional(),
+    intakeDate: dateSchema,
+  })
+  .meta({ id: 'DuplicateCourseRequest' });
+
 export type Course = z.infer<typeof courseSchema>;
 export type CourseDetail = z.infer<typeof courseDetailSchema>;
 export type CourseQuery = z.infer<typeof courseQuerySchema>;
 export type CreateCourseRequest = z.infer<typeof createCourseSchema>;
 export type UpdateCourseRequest = z.infer<typeof updateCourseSchema>;
+export type DuplicateCourseRequest = z.infer<typeof duplicateCourseSchema>;

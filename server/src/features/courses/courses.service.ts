@@ -14,7 +14,10 @@ import { lockCourse, type CourseRow } from './course-locks.ts';
 import type { Course, CreateCourseRequest, UpdateCourseRequest } from './courses.schemas.ts';
 import { COVER_SELECTION, formatCourse } from './format-course.ts';
 
-async function findCourse(transaction: Transaction, id: string): Promise<Course | undefined> {
+export async function findCourse(
+  transaction: Transaction,
+  id: string,
+): Promise<Course | undefined> {
   const row = await transaction.query.courses.findFirst({
     where: eq(courses.id, id),
     with: { cover: COVER_SELECTION },

@@ -5,8 +5,14 @@ import {
   respondWithJson,
   respondWithNoContent,
 } from '../../http/responders.ts';
+import { reorderSchema } from '../ordering/ordering.schemas.ts';
 import { createMaterialSchema, materialSchema, updateMaterialSchema } from './materials.schemas.ts';
-import { createMaterial, deleteMaterial, updateMaterial } from './materials.service.ts';
+import {
+  createMaterial,
+  deleteMaterial,
+  reorderMaterials,
+  updateMaterial,
+} from './materials.service.ts';
 
 export const materialRoutes = [
   defineRoute({
@@ -20,6 +26,18 @@ export const materialRoutes = [
     responder: respondWithCreated(materialSchema),
     handler: (dependencies, { user, params, body }) =>
       createMaterial(dependencies, user.id, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'reorderMaterials',
+    summary: "Reorder a module's materials",
+    method: 'put',
+    path: '/modules/:id/materials/order',
+    access: 'staff',
+    params: idParamsSchema,
+    body: reorderSchema,
+    responder: respondWithNoContent(),
+    handler: (dependencies, { params, body }) =>
+      reorderMaterials(dependencies, params.id, body.ids),
   }),
   defineRoute({
     operationId: 'updateMaterial',

@@ -8,6 +8,7 @@ import { ApiError, requireRecord } from '../../http/api-error.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { releaseFiles } from '../files/file-references.service.ts';
 import { lockModule } from '../modules/modules.service.ts';
+import { buildOrderValue } from '../ordering/build-order-value.ts';
 import { formatMaterial, MATERIAL_RELATIONS } from './format-material.ts';
 import {
   attachMaterialFiles,
@@ -106,5 +107,25 @@ export function deleteMaterial({ database }: Dependencies, id: string): Promise<
     const material = await lockMaterial(transaction, id);
     await transaction.delete(materials).where(eq(materials.id, id));
     await releaseFiles(transaction, getSourceFileKeys(material));
+  });
+}
+
+export function reorderMaterials(
+  { database }: Dependencies,
+  moduleId: string,
+  ids: string[],
+): Promise<void> {
+  return database.transaction(async (transaction) => {
+    await lockModule(transaction, moduleId);
+    const isSibling = eq(materials.moduleId, moduleId);
+    const siblings = await transaction
+      .select({ id: materials.id })
+      .from(materials)
+      .where(isSibling)
+      .orderBy(materials.order);
+    await transaction
+      .update(materials)
+      .set({ order: buildOrderValue(materials.id, siblings, ids) })
+      .where(isSibling);
   });
 }

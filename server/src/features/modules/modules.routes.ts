@@ -5,8 +5,9 @@ import {
   respondWithJson,
   respondWithNoContent,
 } from '../../http/responders.ts';
+import { reorderSchema } from '../ordering/ordering.schemas.ts';
 import { createModuleSchema, moduleSchema, updateModuleSchema } from './modules.schemas.ts';
-import { createModule, deleteModule, updateModule } from './modules.service.ts';
+import { createModule, deleteModule, reorderModules, updateModule } from './modules.service.ts';
 
 export const moduleRoutes = [
   defineRoute({
@@ -19,6 +20,17 @@ export const moduleRoutes = [
     body: createModuleSchema,
     responder: respondWithCreated(moduleSchema),
     handler: (dependencies, { params, body }) => createModule(dependencies, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'reorderModules',
+    summary: "Reorder a course's modules",
+    method: 'put',
+    path: '/courses/:id/modules/order',
+    access: 'staff',
+    params: idParamsSchema,
+    body: reorderSchema,
+    responder: respondWithNoContent(),
+    handler: (dependencies, { params, body }) => reorderModules(dependencies, params.id, body.ids),
   }),
   defineRoute({
     operationId: 'updateModule',

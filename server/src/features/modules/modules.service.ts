@@ -11,6 +11,7 @@ import type { CreateResult } from '../../http/responders.ts';
 import { lockCourse, lockEnrollments, lockParentCourse } from '../courses/course-locks.ts';
 import { releaseFiles } from '../files/file-references.service.ts';
 import { listMaterialFileKeys } from '../materials/material-files.service.ts';
+import { buildOrderValue } from '../ordering/build-order-value.ts';
 import { recalculateProgress } from '../progress/recalculate-progress.ts';
 import type { CreateModuleRequest, Module, UpdateModuleRequest } from './modules.schemas.ts';
 
@@ -70,5 +71,25 @@ export function deleteModule({ database }: Dependencies, id: string): Promise<vo
     await transaction.delete(modules).where(eq(modules.id, id));
     await recalculateProgress(transaction, courseId, isInCourse);
     await releaseFiles(transaction, fileKeys);
+  });
+}
+
+export function reorderModules(
+  { database }: Dependencies,
+  courseId: string,
+  ids: string[],
+): Promise<void> {
+  return database.transaction(async (transaction) => {
+    await lockCourse(transaction, courseId);
+    const isSibling = eq(modules.courseId, courseId);
+    const siblings = await transaction
+      .select({ id: modules.id })
+      .from(modules)
+      .where(isSibling)
+      .orderBy(modules.order);
+    await transaction
+      .update(modules)
+      .set({ order: buildOrderValue(modules.id, siblings, ids) })
+      .where(isSibling);
   });
 }

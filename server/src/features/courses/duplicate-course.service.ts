@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import { createRecordOnce } from '../../db/create-record-once.ts';
+import type { Transaction } from '../../db/database.ts';
+import {
+  courses,
+  materialImages,
+  materials,
+  milestones,
+  modules,
+} from '../../db/schema/courses.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { requireRecord } from '../../http/api-error.ts';
+import type { CreateResult } from '../../http/responders.ts';
+import { normalizeSearchText } from '../search/search.rules.ts';
+import { lockCourse } from './course-locks.ts';
+import type { Course, DuplicateCourseRequest } from './courses.schemas.ts';
+import { findCourse } from './courses.service.ts';
+
+/** The copies refer to the same files, which the lock on the source course keeps from deletion. */
+async function copyContent(
+  transaction: Transaction,
+  sourceId: string,
+  courseId: string,
+): Promise<void> {
+  const sourceModules = await transaction.query.modules.findMany({
+    where: eq(modules.courseId, sourceId),
+    with: { materials: { with: { images: true } } },
+  });
+  const sourceMilestones = await transaction.query.milestones.findMany({
+    where: eq(milestones.courseId, sourceId),
+  });
+  const moduleIdBySourceId = new Map<string | null, string>();
+
+  for (const { materials: sourceMaterials, ...module } of sourceModules) {
+    const moduleId = randomUUID();
+    moduleIdBySourceId.set(module.id, moduleId);
+    const materialRows = sourceMaterials.map((row) => ({ ...row, id: randomUUID(), moduleId }));
+    const imageRows = materialRows.flatMap(({ id, images }) =>
+      images.map(({ fileKey }) => ({ materialId: id, fileKey })),
+    );
+    await transaction.insert(modules).values({ ...module, id: moduleId, courseId });
+    if (materialRows.length > 0) await transaction.insert(materials).values(materialRows);
+    if (imageRows.length > 0) await transaction.insert(materialImages).values(imageRows);
+  }
+
+  const milestoneRows = sourceMilestones.map(({ id, moduleId, ...milestone }) => ({
+    ...milestone,
+    courseId,
+    moduleId: moduleIdBySourceId.get(moduleId),
+  }));
+  if (milestoneRows.length > 0) await transaction.insert(milestones).values(milestoneRows);
+}
+
+export function duplicateCourse(
+  { database, clock }: Dependencies,
+  userId: string,
+  sourceId: string,
+  request: DuplicateCourseRequest,
+): Promise<CreateResult<Course>> {
+  return createRecordOnce(database, {
+    id: request.id,
+    findRecord: findCourse,
+    matchesRequest: (course) => course.createdBy === userId && course.id !== sourceId,
+    async insertRecord(transaction, courseId) {
+      const { seatsLeft, ...source } = await lockCourse(transaction, sourceId);
+      const { title = source.title, intakeDate } = request;
+      await transaction.insert(courses).values({
+        ...source,
+        id: courseId,
+        title,
+        searchText: normalizeSearchText(title),
+        intakeDate,
+        seatsTaken: 0,
+        published: false,
+        createdBy: userId,
+        createdAt: clock.now(),
+      });
+      await copyContent(transaction, sourceId, courseId);
+      return requireRecord(await findCourse(transaction, courseId), 'course', courseId);
+    },
+  });
+}
