@@ -1,3 +1,65 @@
+import { t } from 'i18next';
+import { createCacheSeed, createCacheUpdate } from '@/offline/cache/cache-update';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
+import type { Project, UpdateProjectRequest } from '@/services/generated/api';
+import { PROJECTS_KEY } from './projects';
+import { createProjectUpdate } from './projects.updates';
+import { workItemMutations } from './work-items.mutations';
 
-export const projectMutations: MutationDefinition<unknown>[] = [];
+type ProjectName = Pick<Project, 'id' | 'title'>;
+
+export const createProject: MutationDefinition<Omit<Project, 'items'>> = {
+  type: 'createProject',
+  operation: 'create',
+  getTargets: ({ id }) => ({ recordId: id }),
+  sendRequest: (api, { ownerId, updatedAt, ...body }) => api.POST('/projects', { body }),
+  getCacheUpdates: (project) => [
+    createCacheSeed(PROJECTS_KEY, []),
+    createCacheUpdate<Project[]>(PROJECTS_KEY, (projects) =>
+      projects.some(({ id }) => id === project.id)
+        ? projects
+        : [{ ...project, items: [] }, ...projects],
+    ),
+  ],
+  describeEdit: ({ title, description }) => ({
+    title: t('projects.edits.create', { title }),
+    text: description ?? undefined,
+  }),
+};
+
+export const updateProject: MutationDefinition<ProjectName & { changes: UpdateProjectRequest }> = {
+  type: 'updateProject',
+  operation: 'update',
+  getTargets: ({ id }) => ({ recordId: id }),
+  sendRequest: (api, { id, changes }) =>
+    api.PATCH('/projects/{id}', { params: { path: { id } }, body: changes }),
+  getCacheUpdates: ({ id, changes }) => [createProjectUpdate(id, () => changes)],
+  describeEdit: ({ title, changes }) => ({
+    title: t('projects.edits.update', { title: changes.title ?? title }),
+    text: changes.description ?? undefined,
+  }),
+  mergePayloads: (earlier, later) => ({
+    ...later,
+    changes: { ...earlier.changes, ...later.changes },
+  }),
+};
+
+export const deleteProject: MutationDefinition<ProjectName> = {
+  type: 'deleteProject',
+  operation: 'delete',
+  getTargets: ({ id }) => ({ recordId: id }),
+  sendRequest: (api, { id }) => api.DELETE('/projects/{id}', { params: { path: { id } } }),
+  getCacheUpdates: ({ id }) => [
+    createCacheUpdate<Project[]>(PROJECTS_KEY, (projects) =>
+      projects.filter((project) => project.id !== id),
+    ),
+  ],
+  describeEdit: ({ title }) => ({ title: t('projects.edits.delete', { title }) }),
+};
+
+export const projectMutations: MutationDefinition<unknown>[] = [
+  createProject,
+  updateProject,
+  deleteProject,
+  ...workItemMutations,
+];

@@ -1,0 +1,50 @@
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { definePreparedQuery, type QueryExecutor } from '../../db/database.ts';
+import { files } from '../../db/schema/files.ts';
+import { projects, workItems } from '../../db/schema/projects.ts';
+import { subquery } from '../../db/subquery.ts';
+import type { Project } from './projects.schemas.ts';
+import { workItemColumns } from './work-items.columns.ts';
+import type { WorkItem } from './work-items.schemas.ts';
+
+const itemFields = sql.join(
+  Object.entries(workItemColumns).map(([name, column]) => sql`${name}, ${column}`.inlineParams()),
+  sql`, `,
+);
+
+// PostgreSQL builds the items as JSON, which spares Drizzle from mapping hundreds of rows.
+const itemsJson = subquery
+  .select({
+    items: sql`json_agg(json_build_object(${itemFields}) order by ${workItems.order}, ${workItems.id})`,
+  })
+  .from(workItems)
+  .innerJoin(files, eq(files.key, workItems.fileKey))
+  .where(eq(workItems.projectId, projects.id));
+
+const projectColumns = {
+  ...getTableColumns(projects),
+  items: sql<WorkItem[]>`coalesce(${itemsJson}, '[]')`,
+};
+
+export const getProjectListQuery = definePreparedQuery((database) =>
+  database
+    .select(projectColumns)
+    .from(projects)
+    .where(
+      and(
+        eq(projects.ownerId, sql.placeholder('ownerId')),
+        sql`(${projects.updatedAt}, ${projects.id}) < (${sql.placeholder('cursorInstant')}, ${sql.placeholder('cursorId')})`,
+      ),
+    )
+    .orderBy(desc(projects.updatedAt), desc(projects.id))
+    .limit(sql.placeholder('rowLimit'))
+    .prepare('list_projects'),
+);
+
+export async function findProject(
+  executor: QueryExecutor,
+  id: string,
+): Promise<Project | undefined> {
+  const [project] = await executor.select(projectColumns).from(projects).where(eq(projects.id, id));
+  return project;
+}

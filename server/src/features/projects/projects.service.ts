@@ -1,0 +1,132 @@
+import { and, eq, exists, or } from 'drizzle-orm';
+import { createRecordOnce } from '../../db/create-record-once.ts';
+import type { QueryExecutor, Transaction } from '../../db/database.ts';
+import { getOnlyRow } from '../../db/rows.ts';
+import { courses } from '../../db/schema/courses.ts';
+import { enrollments } from '../../db/schema/enrollments.ts';
+import { projects, workItems } from '../../db/schema/projects.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { requireRecord } from '../../http/api-error.ts';
+import { buildPage, parseCursor, type Page } from '../../http/pagination.ts';
+import type { CreateResult } from '../../http/responders.ts';
+import { releaseFiles } from '../files/file-references.service.ts';
+import { findProject, getProjectListQuery } from './projects.query.ts';
+import {
+  projectSortKeySchema,
+  type CreateProjectRequest,
+  type Project,
+  type UpdateProjectRequest,
+} from './projects.schemas.ts';
+
+/** Names a record for one user. Another user's record is a 404. */
+export interface OwnedId {
+  id: string;
+  ownerId: string;
+}
+
+/** Precedes every project, so that the first page uses the same prepared statement as the rest. */
+const INITIAL_SORT_KEY = ['infinity', '00000000-0000-0000-0000-000000000000'] as const;
+
+/** A project can be linked to a published course, or to one that its owner has applied to. */
+async function lockLinkableCourse(
+  transaction: Transaction,
+  ownerId: string,
+  courseId: string,
+): Promise<void> {
+  const ownEnrollment = transaction
+    .select({ id: enrollments.id })
+    .from(enrollments)
+    .where(and(eq(enrollments.courseId, courseId), eq(enrollments.studentId, ownerId)));
+  const [course] = await transaction
+    .select({ id: courses.id })
+    .from(courses)
+    .where(and(eq(courses.id, courseId), or(courses.published, exists(ownEnrollment))))
+    .for('key share');
+  requireRecord(course, 'course', courseId);
+}
+
+/** Sets `updatedAt`, which locks the project. Lock order: the project, its items, then files. */
+export async function touchProject(
+  transaction: Transaction,
+  { id, ownerId }: OwnedId,
+  updatedAt: Date,
+): Promise<void> {
+  const [project] = await transaction
+    .update(projects)
+    .set({ updatedAt })
+    .where(and(eq(projects.id, id), eq(projects.ownerId, ownerId)))
+    .returning({ id: projects.id });
+  requireRecord(project, 'project', id);
+}
+
+export async function getProject(
+  executor: QueryExecutor,
+  { id, ownerId }: OwnedId,
+): Promise<Project> {
+  const project = await findProject(executor, id);
+  return requireRecord(project?.ownerId === ownerId ? project : undefined, 'project', id);
+}
+
+export async function listProjects(
+  { database }: Dependencies,
+  ownerId: string,
+  { cursor, limit }: { cursor?: string; limit: number },
+): Promise<Page<Project>> {
+  const [cursorInstant, cursorId] = parseCursor(cursor, projectSortKeySchema) ?? INITIAL_SORT_KEY;
+  const rows = await getProjectListQuery(database).execute({
+    ownerId,
+    cursorInstant,
+    cursorId,
+    rowLimit: limit + 1,
+  });
+  return buildPage(rows, limit, ({ updatedAt, id }) => [updatedAt, id]);
+}
+
+export function createProject(
+  { database, clock }: Dependencies,
+  ownerId: string,
+  { id, ...fields }: CreateProjectRequest,
+): Promise<CreateResult<Project>> {
+  return createRecordOnce(database, {
+    id,
+    findRecord: findProject,
+    matchesRequest: (project) => project.ownerId === ownerId,
+    async insertRecord(transaction, projectId) {
+      if (fields.courseId) await lockLinkableCourse(transaction, ownerId, fields.courseId);
+      const rows = await transaction
+        .insert(projects)
+        .values({ ...fields, id: projectId, ownerId, updatedAt: clock.now() })
+        .returning();
+      return { ...getOnlyRow(rows), items: [] };
+    },
+  });
+}
+
+export function updateProject(
+  { database, clock }: Dependencies,
+  ownedId: OwnedId,
+  changes: UpdateProjectRequest,
+): Promise<Project> {
+  const { id, ownerId } = ownedId;
+  return database.transaction(async (transaction) => {
+    if (changes.courseId) await lockLinkableCourse(transaction, ownerId, changes.courseId);
+    await transaction
+      .update(projects)
+      .set({ ...changes, updatedAt: clock.now() })
+      .where(and(eq(projects.id, id), eq(projects.ownerId, ownerId)));
+    return getProject(transaction, ownedId);
+  });
+}
+
+export function deleteProject({ database, clock }: Dependencies, ownedId: OwnedId): Promise<void> {
+  return database.transaction(async (transaction) => {
+    await touchProject(transaction, ownedId, clock.now());
+    const items = await transaction
+      .delete(workItems)
+      .where(eq(workItems.projectId, ownedId.id))
+      .returning({ fileKey: workItems.fileKey });
+    await transaction.delete(projects).where(eq(projects.id, ownedId.id));
+    const fileKeys = items.map((item) => item.fileKey);
+    await releaseFiles(transaction, fileKeys);
+  });
+}

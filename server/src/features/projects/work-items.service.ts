@@ -1,0 +1,108 @@
+import { eq } from 'drizzle-orm';
+import { createRecordOnce } from '../../db/create-record-once.ts';
+import type { Transaction } from '../../db/database.ts';
+import { files } from '../../db/schema/files.ts';
+import { workItems } from '../../db/schema/projects.ts';
+import { buildNextOrder, buildUpdateValues } from '../../db/values.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { ApiError, requireRecord } from '../../http/api-error.ts';
+import type { CreateResult } from '../../http/responders.ts';
+import { attachFile, releaseFiles } from '../files/file-references.service.ts';
+import { PROJECT_LIMITS, reorderItems } from './projects.rules.ts';
+import type { Project } from './projects.schemas.ts';
+import { getProject, touchProject, type OwnedId } from './projects.service.ts';
+import { workItemColumns } from './work-items.columns.ts';
+import type {
+  CreateWorkItemRequest,
+  UpdateWorkItemRequest,
+  WorkItem,
+} from './work-items.schemas.ts';
+
+async function findWorkItem(transaction: Transaction, id: string): Promise<WorkItem | undefined> {
+  const [item] = await transaction
+    .select(workItemColumns)
+    .from(workItems)
+    .innerJoin(files, eq(files.key, workItems.fileKey))
+    .where(eq(workItems.id, id));
+  return item;
+}
+
+async function getWorkItem(transaction: Transaction, { id, ownerId }: OwnedId): Promise<WorkItem> {
+  const item = await findWorkItem(transaction, id);
+  return requireRecord(item?.ownerId === ownerId ? item : undefined, 'work item', id);
+}
+
+/** The caller holds the project's lock, so concurrent creates count one after another. */
+async function assertCapacity(transaction: Transaction, projectId: string): Promise<void> {
+  const { max } = PROJECT_LIMITS.itemCount;
+  if ((await transaction.$count(workItems, eq(workItems.projectId, projectId))) >= max) {
+    throw new ApiError('project_full', `project ${projectId} already has ${max} items`);
+  }
+}
+
+export function createWorkItem(
+  { database, clock }: Dependencies,
+  project: OwnedId,
+  { id, order, ...fields }: CreateWorkItemRequest,
+): Promise<CreateResult<WorkItem>> {
+  const { id: projectId, ownerId } = project;
+  return createRecordOnce(database, {
+    id,
+    findRecord: findWorkItem,
+    matchesRequest: (item) => item.projectId === projectId && item.ownerId === ownerId,
+    async insertRecord(transaction, itemId) {
+      await touchProject(transaction, project, clock.now());
+      await assertCapacity(transaction, projectId);
+      await attachFile(transaction, { fileKey: fields.fileKey, userId: ownerId, purpose: 'work' });
+      await transaction.insert(workItems).values({
+        ...fields,
+        id: itemId,
+        projectId,
+        ownerId,
+        order: order ?? buildNextOrder(workItems.order, eq(workItems.projectId, projectId)),
+      });
+      return getWorkItem(transaction, { id: itemId, ownerId });
+    },
+  });
+}
+
+export function updateWorkItem(
+  { database, clock }: Dependencies,
+  ownedId: OwnedId,
+  changes: UpdateWorkItemRequest,
+): Promise<WorkItem> {
+  return database.transaction(async (transaction) => {
+    const { id, ownerId, projectId } = await getWorkItem(transaction, ownedId);
+    await touchProject(transaction, { id: projectId, ownerId }, clock.now());
+    await transaction
+      .update(workItems)
+      .set(buildUpdateValues(id, changes))
+      .where(eq(workItems.id, id));
+    return getWorkItem(transaction, ownedId);
+  });
+}
+
+export function deleteWorkItem({ database, clock }: Dependencies, ownedId: OwnedId): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const { id, ownerId, projectId, fileKey } = await getWorkItem(transaction, ownedId);
+    await touchProject(transaction, { id: projectId, ownerId }, clock.now());
+    await transaction.delete(workItems).where(eq(workItems.id, id));
+    await releaseFiles(transaction, [fileKey]);
+  });
+}
+
+export function reorderWorkItems(
+  { database, clock }: Dependencies,
+  ownedId: OwnedId,
+  itemIds: string[],
+): Promise<Project> {
+  return database.transaction(async (transaction) => {
+    await touchProject(transaction, ownedId, clock.now());
+    const project = await getProject(transaction, ownedId);
+    const items = reorderItems(project.items, itemIds);
+    for (const { id, order } of items) {
+      await transaction.update(workItems).set({ order }).where(eq(workItems.id, id));
+    }
+    return { ...project, items };
+  });
+}

@@ -1,0 +1,31 @@
+import { useSession } from '@/providers/session-context';
+import { readData, type ApiClient } from '@/services/api-client';
+import type { Project } from '@/services/generated/api';
+import { useSavedQuery, type SavedQuery } from './use-saved-query';
+
+/** Holds `Project[]`. */
+export const PROJECTS_KEY = ['projects'];
+
+const PAGE_SIZE = 100;
+
+async function fetchProjects(api: ApiClient, cursor?: string): Promise<Project[]> {
+  const query = { cursor, limit: PAGE_SIZE };
+  const { items, nextCursor } = await readData(api.GET('/projects', { params: { query } }));
+  return nextCursor ? [...items, ...(await fetchProjects(api, nextCursor))] : items;
+}
+
+/** Every project of the student with its items, most recently changed first. Staff get no data. */
+export function useProjects(): SavedQuery<Project[]> {
+  const { api, account } = useSession();
+  return useSavedQuery({
+    queryKey: PROJECTS_KEY,
+    queryFn: () => fetchProjects(api),
+    enabled: account?.role === 'student',
+  });
+}
+
+/** The data is null when the project has been deleted. */
+export function useProject(projectId: string): SavedQuery<Project | null> {
+  const query = useProjects();
+  return { ...query, data: query.data && (query.data.find(({ id }) => id === projectId) ?? null) };
+}
