@@ -3,12 +3,14 @@ import type { Dependencies } from '@/device/device';
 import { getErrorCode } from '@/lib/app-error';
 import { createResponseError, parseResponseBody } from './api-response';
 import type { paths } from './generated/api';
-import { sendHttpRequest, type HttpRequest } from './http';
+import { readBodyChunks, sendHttpRequest, type HttpRequest } from './http';
 
 export type AuthHeaders = Record<string, string>;
 
 /** Resolves to a usable access token. Passing `rejectedToken` forces its replacement. */
 export type AccessTokenProvider = (rejectedToken?: string) => Promise<string>;
+
+type GetOptions = Partial<Pick<HttpRequest, 'headers' | 'signal' | 'timeoutMs'>>;
 
 export interface BytesResponse {
   status: number;
@@ -20,10 +22,13 @@ export interface BytesResponse {
 export interface ApiClient extends Client<paths> {
   /** Runs `sendRequest`, and once more with a refreshed token if the server rejects the first. */
   runAuthorized<Result>(sendRequest: (headers: AuthHeaders) => Promise<Result>): Promise<Result>;
-  fetchBytes(
+  fetchBytes(path: string, options?: GetOptions): Promise<BytesResponse>;
+  /** Resolves to the body's media type. `timeoutMs` applies to each chunk. */
+  streamBytes(
     path: string,
-    options?: Partial<Pick<HttpRequest, 'headers' | 'signal' | 'timeoutMs'>>,
-  ): Promise<BytesResponse>;
+    onChunk: (bytes: Uint8Array) => Promise<void>,
+    options?: GetOptions,
+  ): Promise<string>;
 }
 
 /** Returns the body of a typed request: `readData(api.GET('/dashboard'))`. */
@@ -61,17 +66,41 @@ export function createApiClient(
     });
   }
 
-  const fetchBytes: ApiClient['fetchBytes'] = (path, options = {}) =>
-    runAuthorized((authHeaders) => {
+  function fetchFile<Result>(
+    path: string,
+    options: GetOptions,
+    readBody: (response: Response, restartTimeout: () => void) => Promise<Result>,
+  ): Promise<Result> {
+    return runAuthorized((authHeaders) => {
       const headers = { ...authHeaders, ...options.headers };
       const request = { ...options, url: dependencies.apiUrl + path, method: 'GET', headers };
-      return sendHttpRequest(dependencies, request, async (response) => {
+      return sendHttpRequest(dependencies, request, async (response, restartTimeout) => {
         if (!response.ok) throw createResponseError(response.status, await response.text());
-        const bytes = new Uint8Array(await response.arrayBuffer());
-        return { status: response.status, headers: response.headers, bytes };
+        return readBody(response, restartTimeout);
       });
+    });
+  }
+
+  const fetchBytes: ApiClient['fetchBytes'] = (path, options = {}) =>
+    fetchFile(path, options, async (response) => {
+      const bytes = new Uint8Array(await response.arrayBuffer());
+      return { status: response.status, headers: response.headers, bytes };
+    });
+
+  const streamBytes: ApiClient['streamBytes'] = (path, onChunk, options = {}) =>
+    fetchFile(path, options, async (response, restartTimeout) => {
+      const mime = response.headers.get('Content-Type')?.split(';')[0];
+      // The API sends no file as HTML, but a captive portal answers with a page and status 200.
+      if (!mime || mime === 'text/html') {
+        throw createResponseError(response.status, await response.text());
+      }
+      await readBodyChunks(response, (bytes) => {
+        restartTimeout();
+        return onChunk(bytes);
+      });
+      return mime;
     });
 
   const typedClient = createClient<paths>({ baseUrl: dependencies.apiUrl, fetch: fetchJson });
-  return { ...typedClient, runAuthorized, fetchBytes };
+  return { ...typedClient, runAuthorized, fetchBytes, streamBytes };
 }

@@ -12,11 +12,14 @@ export interface HttpRequest {
   timeoutMs?: number;
 }
 
-/** Sends one request and reads its body within the timeout. Every failure is an `AppError`. */
+/**
+ * Sends one request and reads its body within the timeout, which `readResponse` can restart as data
+ * arrives. Every failure is an `AppError`.
+ */
 export async function sendHttpRequest<Result>(
   { fetch, device }: Dependencies,
   { url, signal, timeoutMs = DEFAULT_TIMEOUT_MS, ...init }: HttpRequest,
-  readResponse: (response: Response) => Promise<Result>,
+  readResponse: (response: Response, restartTimeout: () => void) => Promise<Result>,
 ): Promise<Result> {
   const description = `${init.method} ${url}`;
   if (!device.connectivity.getState().isOnline) {
@@ -25,11 +28,16 @@ export async function sendHttpRequest<Result>(
 
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
-  const timer = setTimeout(abortRequest, timeoutMs);
+  let timer = setTimeout(abortRequest, timeoutMs);
+  function restartTimeout(): void {
+    clearTimeout(timer);
+    timer = setTimeout(abortRequest, timeoutMs);
+  }
   signal?.addEventListener('abort', abortRequest);
   if (signal?.aborted) abortRequest();
   try {
-    return await readResponse(await fetch(url, { ...init, signal: controller.signal }));
+    const response = await fetch(url, { ...init, signal: controller.signal });
+    return await readResponse(response, restartTimeout);
   } catch (error) {
     if (error instanceof AppError) throw error;
     const code = controller.signal.aborted ? 'timeout' : 'unreachable';
@@ -37,5 +45,22 @@ export async function sendHttpRequest<Result>(
   } finally {
     clearTimeout(timer);
     signal?.removeEventListener('abort', abortRequest);
+  }
+}
+
+/** Passes the body to `onChunk` piece by piece. Expo's `fetch` streams it, as a browser's does. */
+export async function readBodyChunks(
+  response: Response,
+  onChunk: (bytes: Uint8Array) => Promise<void>,
+): Promise<void> {
+  if (!response.body) throw new AppError('unexpected_response', 'response has no body');
+  const reader = response.body.getReader();
+  try {
+    for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+      await onChunk(chunk.value);
+    }
+  } catch (error) {
+    await reader.cancel();
+    throw error;
   }
 }
