@@ -28,6 +28,7 @@ export const STATUS_BY_ERROR_CODE = {
   already_decided: 409,
   enrollment_not_open: 409,
   enrollment_not_approved: 409,
+  milestone_has_module: 409,
   file_in_use: 409,
   project_full: 409,
   portfolio_empty: 409,

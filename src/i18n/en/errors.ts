@@ -34,6 +34,7 @@ export const errors = {
   already_decided: 'This application has already been decided.',
   enrollment_not_open: 'This enrollment has already ended.',
   enrollment_not_approved: 'This student isn’t enrolled in the course.',
+  milestone_has_module: 'This milestone is done when you complete its module.',
   file_in_use: 'This file is still in use.',
   project_full: 'A project holds at most 60 items.',
   portfolio_empty: 'Add work to your portfolio first.',
