@@ -211,7 +211,8 @@ CREATE TABLE "work_items" (
 CREATE TABLE "material_positions" (
 	"user_id" uuid NOT NULL,
 	"material_id" uuid NOT NULL,
-	"position" real NOT NULL,
+	"position" double precision NOT NULL,
+	"is_finished" boolean DEFAULT false NOT NULL,
 	"viewed_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "material_positions_user_id_material_id_pk" PRIMARY KEY("user_id","material_id")
 );
@@ -224,6 +225,7 @@ CREATE TABLE "notes" (
 	"material_title" text NOT NULL,
 	"page_number" integer,
 	"time_seconds" integer,
+	"text_fraction" double precision,
 	"body" text NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL

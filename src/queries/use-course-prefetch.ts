@@ -5,12 +5,14 @@ import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules'
 import { getCourseContentKey, useEnrolledCourseContents } from './course-content';
 import { useDashboard } from './dashboard';
 import { useFilePrefetch } from './files';
+import { useNotes } from './notes';
 
-/** Keeps the content and images of enrolled courses saved, and removes a course once access ends. */
+/** Saves the content, images and notes of enrolled courses, and removes a course once access ends. */
 export function useCoursePrefetch(): void {
   const { cache } = useSession();
   const enrollments = useDashboard().data?.enrollments;
   const contents = useEnrolledCourseContents();
+  useNotes();
 
   const covers = (enrollments ?? [])
     .flatMap(({ course }) => course.coverKey ?? [])

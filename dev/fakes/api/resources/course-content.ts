@@ -4,6 +4,7 @@ import { formatCourse } from './courses';
 import { listMaterials } from './materials';
 import { listStudentMilestones } from './milestones';
 import { listModules } from './modules';
+import { listPositions } from './positions';
 import { findCompletedAt, formatEnrollment } from './progress';
 
 export const courseContentRoutes = [
@@ -20,6 +21,7 @@ export const courseContentRoutes = [
         materials: listMaterials(database, module.id),
       })),
       milestones: listStudentMilestones(database, course.id, enrollment?.id),
+      positions: listPositions(database, user.id, course.id),
     };
   }),
 ];

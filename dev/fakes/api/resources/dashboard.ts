@@ -6,6 +6,7 @@ import { defineRoute } from '../define-route';
 import { formatCourse } from './courses';
 import { listStudentMilestones } from './milestones';
 import { listModules } from './modules';
+import { findLastPosition } from './positions';
 import { findCompletedAt, formatEnrollment } from './progress';
 import { formatUser } from './users';
 
@@ -47,7 +48,7 @@ export const dashboardRoutes = [
         .flatMap(({ id, courseId }) => listStudentMilestones(database, courseId, id))
         .sort(compareMilestones),
       grades: listGrades(database, enrollments),
-      lastMaterialPosition: null,
+      lastMaterialPosition: findLastPosition(database, user),
     };
   }),
 ];

@@ -1,4 +1,13 @@
-import { index, integer, pgTable, primaryKey, real, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant } from '../columns.ts';
 import { courses, materials } from './courses.ts';
 import { users } from './users.ts';
@@ -13,7 +22,9 @@ export const materialPositions = pgTable(
       .notNull()
       .references(() => materials.id, { onDelete: 'cascade' }),
     /** A PDF's page number, a video's second, or the scrolled fraction of a text. */
-    position: real().notNull(),
+    position: doublePrecision().notNull(),
+    /** Stays true when the student goes back to an earlier position. */
+    isFinished: boolean().notNull().default(false),
     viewedAt: instant().notNull(),
   },
   (table) => [
@@ -38,6 +49,7 @@ export const notes = pgTable(
     materialTitle: text().notNull(),
     pageNumber: integer(),
     timeSeconds: integer(),
+    textFraction: doublePrecision(),
     body: text().notNull(),
     createdAt: instant().notNull().defaultNow(),
     updatedAt: instant().notNull().defaultNow(),

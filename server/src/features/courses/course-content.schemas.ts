@@ -4,6 +4,7 @@ import { enrollmentSchema } from '../enrollments/enrollments.schemas.ts';
 import { materialSchema } from '../materials/materials.schemas.ts';
 import { studentMilestoneSchema } from '../milestones/milestones.schemas.ts';
 import { moduleSchema } from '../modules/modules.schemas.ts';
+import { materialPositionSchema } from '../positions/positions.schemas.ts';
 import { courseSchema } from './courses.schemas.ts';
 
 export const contentModuleSchema = moduleSchema
@@ -16,6 +17,9 @@ export const courseContentSchema = z
     enrollment: enrollmentSchema.nullable().meta({ description: 'Null for staff' }),
     modules: z.array(contentModuleSchema),
     milestones: z.array(studentMilestoneSchema),
+    positions: z
+      .array(materialPositionSchema)
+      .meta({ description: 'Of the materials that the user has opened' }),
   })
   .meta({ id: 'CourseContent' });
 

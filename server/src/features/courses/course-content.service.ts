@@ -1,7 +1,8 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../db/database.ts';
 import { courses, materials, modules } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
+import { subquery } from '../../db/subquery.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
@@ -14,6 +15,12 @@ import { COMPLETION_RELATIONS, findModuleCompletedAt } from '../progress/complet
 import type { CourseContent } from './course-content.schemas.ts';
 import { requireVisibleCourse } from './course-detail.service.ts';
 import { COVER_SELECTION, formatCourse } from './format-course.ts';
+
+const courseMaterialIds = subquery
+  .select({ id: materials.id })
+  .from(materials)
+  .innerJoin(modules, eq(modules.id, materials.moduleId))
+  .where(eq(modules.courseId, sql.placeholder('courseId')));
 
 const getCourseContentQuery = definePreparedQuery((database) =>
   database.query.courses
@@ -28,7 +35,19 @@ const getCourseContentQuery = definePreparedQuery((database) =>
         milestones: true,
         enrollments: {
           where: eq(enrollments.studentId, sql.placeholder('userId')),
-          with: COMPLETION_RELATIONS,
+          with: {
+            ...COMPLETION_RELATIONS,
+            student: {
+              columns: {},
+              with: {
+                materialPositions: {
+                  columns: { userId: false },
+                  where: (position) => inArray(position.materialId, courseMaterialIds),
+                  orderBy: (position) => position.viewedAt,
+                },
+              },
+            },
+          },
         },
       },
     })
@@ -57,5 +76,6 @@ export async function getCourseContent(
     milestones: milestones
       .map((milestone) => formatStudentMilestone(milestone, course, enrollment))
       .sort(compareMilestones),
+    positions: enrollment?.student?.materialPositions ?? [],
   };
 }

@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { idSchema, instantSchema } from '../../http/common.schemas.ts';
+import { idSchema } from '../../http/common.schemas.ts';
 import { contentModuleSchema } from '../courses/course-content.schemas.ts';
 import { courseSchema } from '../courses/courses.schemas.ts';
 import { enrollmentSchema } from '../enrollments/enrollments.schemas.ts';
 import { academicRecordSchema } from '../grades/grades.schemas.ts';
 import { materialSchema } from '../materials/materials.schemas.ts';
 import { studentMilestoneSchema } from '../milestones/milestones.schemas.ts';
+import { materialPositionSchema } from '../positions/positions.schemas.ts';
 import { userSchema } from '../users/users.schemas.ts';
 
 const dashboardCourseSchema = courseSchema
@@ -35,12 +36,7 @@ const dashboardGradeSchema = academicRecordSchema
 
 const lastMaterialPositionSchema = materialSchema
   .pick({ moduleId: true, title: true, type: true, pageCount: true, durationSeconds: true })
-  .extend({
-    materialId: idSchema,
-    courseId: idSchema,
-    position: z.number(),
-    viewedAt: instantSchema,
-  })
+  .extend({ ...materialPositionSchema.shape, courseId: idSchema })
   .meta({ id: 'LastMaterialPosition' });
 
 export const dashboardSchema = z

@@ -133,6 +133,7 @@ it('returns the most recently viewed position', async () => {
     pageCount: 117,
     durationSeconds: null,
     position: 94,
+    isFinished: false,
     viewedAt: '2027-03-05T00:00:00.000Z',
   });
 });

@@ -1,0 +1,20 @@
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import type { QueryExecutor } from '../../db/database.ts';
+import { enrollments } from '../../db/schema/enrollments.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { APPROVED_STATUSES } from './enrollments.rules.ts';
+
+/** Selects the enrollments whose course `studentId` can open. */
+export function buildAccessCondition(studentId: string): SQL | undefined {
+  return and(eq(enrollments.studentId, studentId), inArray(enrollments.status, APPROVED_STATUSES));
+}
+
+export async function assertCourseAccess(
+  executor: QueryExecutor,
+  studentId: string,
+  courseId: string,
+): Promise<void> {
+  const condition = and(buildAccessCondition(studentId), eq(enrollments.courseId, courseId));
+  if ((await executor.$count(enrollments, condition)) > 0) return;
+  throw new ApiError('not_enrolled', `user has no approved enrollment in course ${courseId}`);
+}

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { createTextSchema, idSchema, instantSchema } from '../../http/common.schemas.ts';
+import type { pageQuerySchema } from '../../http/pagination.ts';
+import { MATERIAL_LIMITS } from '../materials/materials.rules.ts';
+import { MAX_POSITION } from '../positions/positions.rules.ts';
+import { NOTE_LIMITS } from './notes.rules.ts';
+
+const anchorSchema = z.object({
+  pageNumber: z.int().min(1).max(MAX_POSITION).nullable(),
+  timeSeconds: z.int().min(0).max(MAX_POSITION).nullable(),
+  textFraction: z.number().min(0).max(1).nullable(),
+});
+
+export const noteSchema = z
+  .object({
+    id: idSchema,
+    courseId: idSchema,
+    materialId: idSchema.nullable().meta({ description: 'Null once the material is deleted' }),
+    materialTitle: z.string(),
+    ...anchorSchema.shape,
+    body: z.string(),
+    createdAt: instantSchema,
+    updatedAt: instantSchema,
+  })
+  .meta({ id: 'Note' });
+
+export const updateNoteSchema = z
+  .object({ body: createTextSchema(NOTE_LIMITS.body) })
+  .meta({ id: 'UpdateNoteRequest' });
+
+export const createNoteSchema = z
+  .object({
+    id: idSchema.optional(),
+    materialId: idSchema.nullable(),
+    materialTitle: createTextSchema(MATERIAL_LIMITS.title).meta({
+      description: 'Used only when the course has no material with `materialId`',
+    }),
+    ...anchorSchema.partial().shape,
+    ...updateNoteSchema.shape,
+  })
+  .meta({ id: 'CreateNoteRequest' });
+
+export const noteSortKeySchema = z.tuple([idSchema]);
+
+export type Note = z.infer<typeof noteSchema>;
+export type NoteQuery = z.infer<typeof pageQuerySchema>;
+export type CreateNoteRequest = z.infer<typeof createNoteSchema>;
+export type UpdateNoteRequest = z.infer<typeof updateNoteSchema>;

@@ -1,0 +1,129 @@
+import { and, eq, getTableColumns, gt, type SQL } from 'drizzle-orm';
+import { createRecordOnce } from '../../db/create-record-once.ts';
+import type { Transaction } from '../../db/database.ts';
+import { getOnlyRow } from '../../db/rows.ts';
+import { materials, modules } from '../../db/schema/courses.ts';
+import { enrollments } from '../../db/schema/enrollments.ts';
+import { notes } from '../../db/schema/study.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { requireRecord } from '../../http/api-error.ts';
+import { buildPage, parseCursor, type Page } from '../../http/pagination.ts';
+import type { CreateResult } from '../../http/responders.ts';
+import { assertCourseAccess, buildAccessCondition } from '../enrollments/course-access.ts';
+import {
+  noteSortKeySchema,
+  type CreateNoteRequest,
+  type Note,
+  type NoteQuery,
+  type UpdateNoteRequest,
+} from './notes.schemas.ts';
+
+function formatNote({ ownerId, ...note }: typeof notes.$inferSelect): Note {
+  return note;
+}
+
+function buildOwnerCondition(ownerId: string, id: string): SQL | undefined {
+  return and(eq(notes.id, id), eq(notes.ownerId, ownerId));
+}
+
+export async function listNotes(
+  { database }: Dependencies,
+  ownerId: string,
+  { cursor, limit }: NoteQuery,
+): Promise<Page<Note>> {
+  const sortKey = parseCursor(cursor, noteSortKeySchema);
+  const rows = await database
+    .select(getTableColumns(notes))
+    .from(notes)
+    .innerJoin(
+      enrollments,
+      and(eq(enrollments.courseId, notes.courseId), buildAccessCondition(ownerId)),
+    )
+    .where(and(eq(notes.ownerId, ownerId), sortKey && gt(notes.id, sortKey[0])))
+    .orderBy(notes.id)
+    .limit(limit + 1);
+  return buildPage(rows.map(formatNote), limit, ({ id }) => [id]);
+}
+
+/** Keeps the material from being renamed or deleted until the note is stored. */
+async function lockCourseMaterial(
+  transaction: Transaction,
+  courseId: string,
+  materialId: string,
+): Promise<Pick<Note, 'materialId' | 'materialTitle'> | undefined> {
+  const [material] = await transaction
+    .select({ materialId: materials.id, materialTitle: materials.title })
+    .from(materials)
+    .innerJoin(modules, eq(modules.id, materials.moduleId))
+    .where(and(eq(materials.id, materialId), eq(modules.courseId, courseId)))
+    .for('share', { of: materials });
+  return material;
+}
+
+export async function createNote(
+  { database, clock }: Dependencies,
+  ownerId: string,
+  courseId: string,
+  { id, materialId, ...fields }: CreateNoteRequest,
+): Promise<CreateResult<Note>> {
+  const { record, isCreated } = await createRecordOnce(database, {
+    id,
+    findRecord: (transaction, noteId) =>
+      transaction.query.notes.findFirst({ where: eq(notes.id, noteId) }),
+    matchesRequest: (note) => note.ownerId === ownerId && note.courseId === courseId,
+    async insertRecord(transaction, noteId) {
+      await assertCourseAccess(transaction, ownerId, courseId);
+      // A note that was queued offline can arrive after its material has been deleted.
+      const material = materialId
+        ? await lockCourseMaterial(transaction, courseId, materialId)
+        : undefined;
+      const createdAt = clock.now();
+      const rows = await transaction
+        .insert(notes)
+        .values({
+          ...fields,
+          ...material,
+          id: noteId,
+          ownerId,
+          courseId,
+          createdAt,
+          updatedAt: createdAt,
+        })
+        .returning();
+      return getOnlyRow(rows);
+    },
+  });
+  return { record: formatNote(record), isCreated };
+}
+
+export async function updateNote(
+  { database, clock }: Dependencies,
+  ownerId: string,
+  id: string,
+  { body }: UpdateNoteRequest,
+): Promise<Note> {
+  const [row] = await database
+    .update(notes)
+    .set({ body, updatedAt: clock.now() })
+    .where(buildOwnerCondition(ownerId, id))
+    .returning();
+  return formatNote(requireRecord(row, 'note', id));
+}
+
+export async function deleteNote(
+  { database }: Dependencies,
+  ownerId: string,
+  id: string,
+): Promise<void> {
+  const [row] = await database.delete(notes).where(buildOwnerCondition(ownerId, id)).returning();
+  requireRecord(row, 'note', id);
+}
+
+/** Updates the copy of a material's title that each of its notes holds. */
+export async function updateNoteMaterialTitles(
+  transaction: Transaction,
+  materialId: string,
+  materialTitle: string,
+): Promise<void> {
+  await transaction.update(notes).set({ materialTitle }).where(eq(notes.materialId, materialId));
+}

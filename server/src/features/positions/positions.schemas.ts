@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { idSchema, instantSchema } from '../../http/common.schemas.ts';
+import { MAX_POSITION } from './positions.rules.ts';
+
+const positionSchema = z.number().min(0).max(MAX_POSITION).meta({
+  description: "A PDF's page number, a video's second, or the fraction of a text from 0 to 1",
+});
+
+export const materialPositionSchema = z
+  .object({
+    materialId: idSchema,
+    position: positionSchema,
+    isFinished: z.boolean().meta({ description: 'True once the user has reached the end' }),
+    viewedAt: instantSchema,
+  })
+  .meta({ id: 'MaterialPosition' });
+
+export const savePositionSchema = z
+  .object({
+    position: positionSchema,
+    isFinished: z.boolean().default(false),
+    viewedAt: z.iso
+      .datetime({ offset: true })
+      .refine((instant) => instant >= '1970', 'expected a year from 1970')
+      .meta({ description: "An instant in the future is stored as the server's current time" }),
+  })
+  .meta({ id: 'SavePositionRequest' });
+
+export type MaterialPosition = z.infer<typeof materialPositionSchema>;
+export type SavePositionRequest = z.infer<typeof savePositionSchema>;

@@ -1,0 +1,46 @@
+import { eq, sql } from 'drizzle-orm';
+import { getOnlyRow } from '../../db/rows.ts';
+import { materials, modules } from '../../db/schema/courses.ts';
+import { materialPositions } from '../../db/schema/study.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { requireRecord } from '../../http/api-error.ts';
+import { assertCourseAccess } from '../enrollments/course-access.ts';
+import type { MaterialPosition, SavePositionRequest } from './positions.schemas.ts';
+
+const { position, isFinished, viewedAt } = materialPositions;
+
+/** `mergePositions` in SQL, so that concurrent requests need no lock. */
+const MERGED_VALUES = {
+  position: sql`case when excluded.viewed_at >= ${viewedAt} then excluded.position else ${position} end`,
+  isFinished: sql`${isFinished} or excluded.is_finished`,
+  viewedAt: sql`greatest(${viewedAt}, excluded.viewed_at)`,
+};
+
+export function savePosition(
+  { database, clock }: Dependencies,
+  userId: string,
+  materialId: string,
+  request: SavePositionRequest,
+): Promise<MaterialPosition> {
+  // Otherwise a phone whose clock is ahead would win against every later view.
+  const viewedAtMs = Math.min(Date.parse(request.viewedAt), clock.now().getTime());
+  return database.transaction(async (transaction) => {
+    const [material] = await transaction
+      .select({ courseId: modules.courseId })
+      .from(materials)
+      .innerJoin(modules, eq(modules.id, materials.moduleId))
+      .where(eq(materials.id, materialId))
+      .for('key share', { of: materials });
+    const { courseId } = requireRecord(material, 'material', materialId);
+    await assertCourseAccess(transaction, userId, courseId);
+    const rows = await transaction
+      .insert(materialPositions)
+      .values({ ...request, userId, materialId, viewedAt: new Date(viewedAtMs) })
+      .onConflictDoUpdate({
+        target: [materialPositions.userId, materialPositions.materialId],
+        set: MERGED_VALUES,
+      })
+      .returning({ materialId: materialPositions.materialId, position, isFinished, viewedAt });
+    return getOnlyRow(rows);
+  });
+}
