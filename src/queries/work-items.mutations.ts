@@ -75,7 +75,7 @@ export const reorderWorkItems: MutationDefinition<ProjectEdit & { itemIds: strin
     referencedIds: itemIds,
   }),
   sendRequest: (api, { projectId: id, itemIds }) =>
-    api.PUT('/projects/{id}/items/order', { params: { path: { id } }, body: { itemIds } }),
+    api.PUT('/projects/{id}/items/order', { params: { path: { id } }, body: { ids: itemIds } }),
   getCacheUpdates: ({ projectId, itemIds }) => [
     createProjectUpdate(projectId, ({ items }) => ({ items: reorderItems(items, itemIds) })),
   ],
