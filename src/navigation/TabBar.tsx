@@ -16,6 +16,7 @@ import { FLOATING_BAR_HEIGHT, FloatingBar } from '@/components/ui/FloatingBar';
 import { Icon } from '@/components/ui/Icon';
 import { PrimaryGradient } from '@/components/ui/PrimaryGradient';
 import { Text } from '@/components/ui/Text';
+import { useApplicationCount } from '@/queries/enrollments';
 import { useTheme } from '@/theme/ThemeProvider';
 
 const TAB_ICONS = {
@@ -27,20 +28,44 @@ const TAB_ICONS = {
   Profile: UserRound,
 };
 
+const MAX_BADGE_COUNT = 99;
+
 type TabName = keyof typeof TAB_ICONS;
 
 interface TabButtonProps {
   name: TabName;
   isSelected: boolean;
+  applicationCount: number;
   onPress(): void;
 }
 
-function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement {
+function CountBadge({ count }: { count: number }): ReactElement {
+  return (
+    <View className="absolute left-1/2 top-1 ml-1.5 min-w-[18px] items-center rounded-full border border-card bg-danger px-1">
+      <Text
+        variant="badge"
+        color="background"
+        allowFontScaling={false}
+        className="text-[10px] leading-[16px]"
+      >
+        {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
+      </Text>
+    </View>
+  );
+}
+
+function TabButton({ name, isSelected, applicationCount, onPress }: TabButtonProps): ReactElement {
   const { t } = useTranslation();
   const color = isSelected ? 'primary-foreground' : 'muted-foreground';
+  const label = t(`common.tabs.${name}`);
   return (
     <Pressable
       role="tab"
+      aria-label={
+        applicationCount > 0
+          ? t('roster.applications.tabLabel', { label, count: applicationCount })
+          : label
+      }
       aria-selected={isSelected}
       onPress={onPress}
       className="flex-1 items-center justify-center gap-0.5 active:opacity-60"
@@ -53,8 +78,9 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
         allowFontScaling={false}
         className="text-[11px] leading-[15px]"
       >
-        {t(`common.tabs.${name}`)}
+        {label}
       </Text>
+      {applicationCount > 0 && <CountBadge count={applicationCount} />}
     </Pressable>
   );
 }
@@ -76,6 +102,7 @@ export function TabBar({
   state: { routes, index: selectedIndex },
   navigation,
 }: BottomTabBarProps): ReactElement {
+  const applicationCount = useApplicationCount();
   const tabWidthPercent = 100 / routes.length;
   const indicatorStyle = useAnimatedStyle(() => ({
     left: withSpring(`${selectedIndex * tabWidthPercent}%` as const, {
@@ -102,6 +129,7 @@ export function TabBar({
               key={route.key}
               name={route.name as TabName}
               isSelected={index === selectedIndex}
+              applicationCount={route.name === 'Console' ? applicationCount : 0}
               onPress={() => {
                 void selectionAsync();
                 navigation.navigate(route.name);

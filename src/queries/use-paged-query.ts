@@ -15,6 +15,15 @@ export interface PagedQuery<Item> extends SavedQuery<Item[]> {
   fetchNextPage(): void;
 }
 
+export type RecordPage = Page<{ id: string }>;
+
+export interface RecordPagesQuery<Result extends RecordPage> extends PagedQuery<
+  Result['items'][number]
+> {
+  /** For the fields that a route returns beside `items`. */
+  firstPage: Result | undefined;
+}
+
 interface PagedQueryOptions<Result> {
   queryKey: QueryKey;
   fetchPage(cursor: string | undefined): Promise<Result>;
@@ -29,11 +38,11 @@ function mergePages<Item extends { id: string }>(pages: Page<Item>[]): Item[] {
 }
 
 /** `useSavedQuery` for a list route. `data` holds the items of every loaded page. */
-export function usePagedQuery<Result extends Page<{ id: string }>>({
+export function usePagedQuery<Result extends RecordPage>({
   queryKey,
   fetchPage,
   isTemporary,
-}: PagedQueryOptions<Result>): PagedQuery<Result['items'][number]> & { firstPage?: Result } {
+}: PagedQueryOptions<Result>): RecordPagesQuery<Result> {
   const result = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
@@ -64,5 +73,12 @@ export function createPageUpdate<Result>(
   return createCacheUpdate<InfiniteData<Result>>(queryKey, (data) => ({
     ...data,
     pages: data.pages.map(updatePage),
+  }));
+}
+
+export function createItemRemoval(queryKey: QueryKey, id: string): CacheUpdate {
+  return createPageUpdate<RecordPage>(queryKey, (page) => ({
+    ...page,
+    items: page.items.filter((item) => item.id !== id),
   }));
 }

@@ -32,6 +32,19 @@ export function defineEnrollmentTests(context) {
     });
   });
 
+  it('lists and counts an application for staff', async () => {
+    await applyToCourse();
+
+    const list = await sendRequest(
+      context.staff,
+      `GET /enrollments?status=applied&courseId=${course.id}`,
+    );
+    const counts = await sendRequest(context.staff, 'GET /enrollments/application-counts');
+
+    expect(list.body.items).toMatchObject([{ student: student.user, course: { seatsLeft: 1 } }]);
+    expect(counts.body.courses.find(({ id }) => id === course.id).applicationCount).toBe(1);
+  });
+
   it('refuses a second application', async () => {
     await applyToCourse();
 

@@ -1,1 +1,3 @@
-export const rosterScreens = {};
+import { GradeEntryScreen } from '@/features/staff/grades/GradeEntryScreen';
+
+export const rosterScreens = { GradeEntry: GradeEntryScreen };

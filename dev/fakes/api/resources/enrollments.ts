@@ -6,10 +6,35 @@ import {
 } from '@server/features/enrollments/enrollments.rules';
 import { ApiError, requireRecord } from '@server/http/api-error';
 import { Created, defineRoute } from '../define-route';
+import { paginateItems } from '../paginate';
 import { formatCourse } from './courses';
 import { formatEnrollment } from './progress';
+import { formatUser } from './users';
 
 export const enrollmentRoutes = [
+  defineRoute('GET', '/enrollments', 'staff', (database, { query }) => {
+    const enrollments = database.enrollments
+      .listRows(query.courseId ? { courseId: query.courseId } : {})
+      .map((row) => ({
+        ...formatEnrollment(database, row),
+        student: row.studentId ? formatUser(database.users.getRow(row.studentId)) : null,
+        course: formatCourse(database, database.courses.getRow(row.courseId)),
+      }))
+      .filter(({ status }) => !query.status || status === query.status)
+      .sort((first, second) => first.appliedAt.localeCompare(second.appliedAt));
+    return paginateItems(enrollments, query);
+  }),
+
+  defineRoute('GET', '/enrollments/application-counts', 'staff', ({ courses, enrollments }) => ({
+    courses: courses
+      .listRows()
+      .map(({ id, title, intakeDate }) => {
+        const applications = enrollments.listRows({ courseId: id, status: 'applied' });
+        return { id, title, intakeDate, applicationCount: applications.length };
+      })
+      .filter(({ applicationCount }) => applicationCount > 0),
+  })),
+
   defineRoute('POST', '/enrollments', 'student', (database, { user, body }) => {
     const { id: applicationId = randomUUID(), courseId } = body;
     const earlierRow = database.enrollments.findRow({ courseId, studentId: user.id });

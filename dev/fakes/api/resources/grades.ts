@@ -4,7 +4,7 @@ import { GRADE_LIMITS } from '@server/features/grades/grades.rules';
 import { ApiError } from '@server/http/api-error';
 import { createOnce } from '../create-once';
 import type { FakeDatabase } from '../database';
-import { defineRoute } from '../define-route';
+import { createEmptyResponse, defineRoute } from '../define-route';
 import { assertWithinLimits } from '../validate-fields';
 
 export function insertGrade(
@@ -34,4 +34,13 @@ export const gradeRoutes = [
       formatRow: (row) => row,
     }),
   ),
+
+  defineRoute('PATCH', '/grades/{id}', 'staff', ({ grades }, { params, body }) =>
+    grades.updateRow(params.id, body),
+  ),
+
+  defineRoute('DELETE', '/grades/{id}', 'staff', ({ grades }, { params }) => {
+    grades.deleteRows(grades.getRow(params.id));
+    return createEmptyResponse();
+  }),
 ];

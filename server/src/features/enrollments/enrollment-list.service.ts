@@ -1,10 +1,12 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, count, eq, sql } from 'drizzle-orm';
+import { courses } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { buildPage, parseCursor, type Page } from '../../http/pagination.ts';
 import { userColumns } from '../users/users.columns.ts';
 import {
   enrollmentSortKeySchema,
+  type ApplicationCounts,
   type EnrollmentQuery,
   type StaffEnrollment,
 } from './enrollments.schemas.ts';
@@ -39,4 +41,16 @@ export async function listEnrollments(
     limit: limit + 1,
   });
   return buildPage(rows, limit, ({ appliedAt, id }) => [appliedAt.getTime(), id]);
+}
+
+export async function countApplications({ database }: Dependencies): Promise<ApplicationCounts> {
+  const { id, title, intakeDate } = courses;
+  const rows = await database
+    .select({ id, title, intakeDate, applicationCount: count() })
+    .from(enrollments)
+    .innerJoin(courses, eq(courses.id, enrollments.courseId))
+    .where(eq(enrollments.status, 'applied'))
+    .groupBy(id)
+    .orderBy(courses.searchText, intakeDate, id);
+  return { courses: rows };
 }

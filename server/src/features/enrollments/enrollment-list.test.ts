@@ -60,3 +60,15 @@ it('returns 403 to a student', async () => {
 
   expect(response.status).toBe(403);
 });
+
+it('counts the undecided applications of each course that has any', async () => {
+  await createEnrolledCourse(server);
+  const course = await createTestCourse(server, { title: 'Lighting' });
+  for (const status of ['applied', 'applied', 'rejected']) {
+    await createTestEnrollment(server, { course, status });
+  }
+
+  const response = await staff.client.get('/enrollments/application-counts');
+
+  expect(response.body.courses).toMatchObject([{ title: 'Lighting', applicationCount: 2 }]);
+});

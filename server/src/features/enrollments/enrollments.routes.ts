@@ -1,8 +1,9 @@
 import { idParamsSchema } from '../../http/common.schemas.ts';
 import { defineRoute } from '../../http/define-route.ts';
 import { respondWithCreated, respondWithJson } from '../../http/responders.ts';
-import { listEnrollments } from './enrollment-list.service.ts';
+import { countApplications, listEnrollments } from './enrollment-list.service.ts';
 import {
+  applicationCountsSchema,
   createEnrollmentSchema,
   enrollmentPageSchema,
   enrollmentQuerySchema,
@@ -21,6 +22,15 @@ export const enrollmentRoutes = [
     query: enrollmentQuerySchema,
     responder: respondWithJson(enrollmentPageSchema),
     handler: (dependencies, { query }) => listEnrollments(dependencies, query),
+  }),
+  defineRoute({
+    operationId: 'countApplications',
+    summary: 'Count the undecided applications of each course that has any',
+    method: 'get',
+    path: '/enrollments/application-counts',
+    access: 'staff',
+    responder: respondWithJson(applicationCountsSchema),
+    handler: countApplications,
   }),
   defineRoute({
     operationId: 'createEnrollment',

@@ -9,6 +9,7 @@ export const ENROLLMENT_ACTIONS = ['approve', 'reject', 'withdraw'] as const;
 
 export type EnrollmentStatus = (typeof ENROLLMENT_STATUSES)[number];
 export type EnrollmentAction = (typeof ENROLLMENT_ACTIONS)[number];
+export type Decision = Exclude<EnrollmentAction, 'withdraw'>;
 export type ApplicationRefusal = 'already_applied' | 'already_completed' | 'course_not_published';
 export type ActionRefusal = 'forbidden' | 'already_decided' | 'enrollment_not_open' | 'course_full';
 

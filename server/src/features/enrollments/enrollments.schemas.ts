@@ -38,6 +38,16 @@ export const enrollmentPageSchema = createPageSchema(staffEnrollmentSchema).meta
   id: 'EnrollmentPage',
 });
 
+export const applicationCountsSchema = z
+  .object({
+    courses: z.array(
+      courseSchema
+        .pick({ id: true, title: true, intakeDate: true })
+        .extend({ applicationCount: z.int() }),
+    ),
+  })
+  .meta({ id: 'ApplicationCounts' });
+
 export const enrollmentQuerySchema = pageQuerySchema.extend({
   status: createFilterSchema(enrollmentStatusSchema),
   courseId: createFilterSchema(idSchema),
@@ -56,5 +66,6 @@ export const updateEnrollmentSchema = z
 
 export type Enrollment = z.infer<typeof enrollmentSchema>;
 export type StaffEnrollment = z.infer<typeof staffEnrollmentSchema>;
+export type ApplicationCounts = z.infer<typeof applicationCountsSchema>;
 export type EnrollmentQuery = z.infer<typeof enrollmentQuerySchema>;
 export type CreateEnrollmentRequest = z.infer<typeof createEnrollmentSchema>;

@@ -8,7 +8,9 @@ import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
 import type { CreateResult } from '../../http/responders.ts';
+import { enqueueJob } from '../../jobs/job.ts';
 import { lockCourse, lockEnrollments, lockParentCourse } from '../courses/course-locks.ts';
+import { sendDecisionMailJob } from './enrollments.jobs.ts';
 import {
   calculateSeatChange,
   findActionRefusal,
@@ -100,6 +102,9 @@ export function updateEnrollment(
       .set({ status: newStatus, decidedAt: action === 'withdraw' ? decidedAt : clock.now() })
       .where(eq(enrollments.id, id))
       .returning(enrollmentColumns);
+    if (action !== 'withdraw') {
+      await enqueueJob(transaction, sendDecisionMailJob, { enrollmentId: id, decision: action });
+    }
     return getOnlyRow(rows);
   });
 }

@@ -1,5 +1,41 @@
+import FileDown from 'lucide-react-native/icons/file-down';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/ui/IconButton';
+import { useAsyncAction, type AsyncAction } from '@/hooks/use-async-action';
+import { useToast } from '@/hooks/use-toast';
+import { getToday } from '@/lib/dates';
+import { describeError } from '@/lib/error-messages';
+import { waitForMutations } from '@/offline/mutations/wait-for-mutations';
+import { shareResponse } from '@/offline/save-response';
+import { useSession } from '@/providers/session-context';
 import type { Course } from '@/services/generated/api';
 
-export function RosterExportButton(_props: { course: Course }): null {
-  return null;
+export function RosterExportButton({ course: { id, title } }: { course: Course }): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  const showToast = useToast();
+
+  const exportAction: AsyncAction<[]> = useAsyncAction(async () => {
+    try {
+      await waitForMutations(session, [id]);
+      await shareResponse(session, {
+        apiPath: `/courses/${id}/roster/export?today=${getToday()}`,
+        title: t('roster.students.exportTitle', { title }),
+        extension: 'csv',
+      });
+    } catch (error) {
+      const action = { label: t('common.retry'), onPress: exportAction.run };
+      showToast({ message: describeError(error), action });
+    }
+  });
+
+  return (
+    <IconButton
+      icon={FileDown}
+      label={t('roster.students.export')}
+      isLoading={exportAction.isPending}
+      onPress={exportAction.run}
+    />
+  );
 }

@@ -1,0 +1,61 @@
+import { expect, it } from 'vitest';
+import { formatRosterCsv } from './format-roster-csv.ts';
+
+function createEntry({ grades = [], ...student } = {}) {
+  return {
+    student: { fullName: 'Asha Verma', email: 'a@example.com', phone: null, ...student },
+    status: 'active',
+    progressPct: 37,
+    overdueMilestoneTitles: [],
+    grades,
+  };
+}
+
+const createGrade = (label, grade, date = '2027-03-01') => ({
+  label,
+  grade,
+  recordedAt: new Date(date),
+});
+
+it('writes a byte order mark, students in name order and a column for each label', () => {
+  const csv = formatRosterCsv([
+    createEntry({ fullName: 'Zoë Müller', grades: [createGrade('Sleeve', 'B', '2027-03-05')] }),
+    createEntry({
+      fullName: 'Đặng Thị Ánh',
+      grades: [createGrade('Toile', 'Pass', '2027-03-09'), createGrade('Toile', 'Fail')],
+    }),
+  ]);
+
+  expect(csv.split('\r\n')).toEqual([
+    '\ufeff"Name","Email","Phone","Status","Progress (%)","Overdue milestones","Toile","Sleeve"',
+    '"Đặng Thị Ánh","a@example.com","","Active",37,0,"Fail, Pass",""',
+    '"Zoë Müller","a@example.com","","Active",37,0,"","B"',
+    '',
+  ]);
+});
+
+it.each([
+  ['=1+1', `"'=1+1"`],
+  ['+1+1', `"'+1+1"`],
+  ['-1+1', `"'-1+1"`],
+  ['@SUM(A1)', `"'@SUM(A1)"`],
+  ['\t=1+1', `"'\t=1+1"`],
+  ['＝1+1', `"'＝1+1"`],
+  ['Ana;=1+1', '"Ana;=1+1"'],
+  ['Lee, "Jo"', '"Lee, ""Jo"""'],
+])('writes the name %j as text', (fullName, expectedField) => {
+  expect(formatRosterCsv([createEntry({ fullName })])).toContain(`\r\n${expectedField},`);
+});
+
+it.each([
+  ['+44 7700 900123', `"'+44 7700 900123"`],
+  ['07700900123', `"'07700900123"`],
+])('writes the phone number %s as text', (phone, expectedField) => {
+  expect(formatRosterCsv([createEntry({ phone })])).toContain(`,${expectedField},`);
+});
+
+it('writes a grade label in the header as text', () => {
+  const csv = formatRosterCsv([createEntry({ grades: [createGrade('=A1', 'A')] })]);
+
+  expect(csv).toContain(`"Overdue milestones","'=A1"\r\n`);
+});

@@ -1,0 +1,55 @@
+import { stringify } from 'csv-stringify/sync';
+import type { RosterEntry } from './roster.schemas.ts';
+
+const STUDENT_COLUMNS = ['Name', 'Email', 'Phone', 'Status', 'Progress (%)', 'Overdue milestones'];
+const nameCollator = new Intl.Collator('en');
+
+/** Without the apostrophe, a spreadsheet reads a phone number as a number and drops leading zeros. */
+function formatPhone(phone: string | null): string {
+  return phone ? `'${phone}` : '';
+}
+
+/** In the order of first use. */
+function listGradeLabels(entries: RosterEntry[]): string[] {
+  const labels = entries
+    .flatMap((entry) => entry.grades)
+    .sort((first, second) => first.recordedAt.getTime() - second.recordedAt.getTime())
+    .map((record) => record.label);
+  return [...new Set(labels)];
+}
+
+/** A repeated assessment lists its grades from oldest to newest. */
+function formatGrades({ grades }: RosterEntry, label: string): string {
+  return grades
+    .filter((record) => record.label === label)
+    .map((record) => record.grade)
+    .reverse()
+    .join(', ');
+}
+
+/** One row for each student, in name order, and one column for each grade label. */
+export function formatRosterCsv(entries: RosterEntry[]): string {
+  const labels = listGradeLabels(entries);
+  const rows = entries
+    .toSorted((first, second) =>
+      nameCollator.compare(first.student.fullName, second.student.fullName),
+    )
+    .map((entry) => [
+      entry.student.fullName,
+      entry.student.email,
+      formatPhone(entry.student.phone),
+      entry.status === 'completed' ? 'Completed' : 'Active',
+      entry.progressPct,
+      entry.overdueMilestoneTitles.length,
+      ...labels.map((label) => formatGrades(entry, label)),
+    ]);
+
+  return stringify([[...STUDENT_COLUMNS, ...labels], ...rows], {
+    // Excel reads a file without a byte order mark in the system's legacy encoding.
+    bom: true,
+    escape_formulas: true,
+    // A spreadsheet can also split an unquoted field at a semicolon or a tab.
+    quoted_string: true,
+    record_delimiter: 'windows',
+  });
+}

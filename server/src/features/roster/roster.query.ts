@@ -1,0 +1,118 @@
+import { and, count, desc, eq, inArray, like, max, sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../../db/database.ts';
+import { getOnlyRow } from '../../db/rows.ts';
+import { courses, milestones } from '../../db/schema/courses.ts';
+import {
+  academicRecords,
+  enrollments,
+  milestoneProgress,
+  moduleProgress,
+} from '../../db/schema/enrollments.ts';
+import { portfolios } from '../../db/schema/portfolios.ts';
+import { users } from '../../db/schema/users.ts';
+import { APPROVED_STATUSES } from '../enrollments/enrollments.rules.ts';
+import { enrollmentColumns } from '../enrollments/format-enrollment.ts';
+import { buildSearchPatterns } from '../search/search-patterns.ts';
+import { userSelection } from '../users/users.columns.ts';
+import type { RosterEntry, RosterSortKey, RosterSummary } from './roster.schemas.ts';
+
+const MAX_GRADE_LABEL_COUNT = 30;
+
+export interface RosterScope {
+  courseId: string;
+  today: string;
+}
+
+export type RosterRow = Omit<RosterEntry, 'grades'> & { sortKey: RosterSortKey };
+
+function buildRosterCondition(courseId: string): SQL | undefined {
+  return and(eq(enrollments.courseId, courseId), inArray(enrollments.status, APPROVED_STATUSES));
+}
+
+/**
+ * A correlated subquery for a select that joins `enrollments` and `courses`. It is the SQL form of
+ * `calculateDueDate` and `findMilestoneCompletedAt`, because the database sorts by its result.
+ */
+function buildOverdueTitles(today: string): SQL<string[]> {
+  return sql`array(
+    select ${milestones.title} from ${milestones}
+    where ${milestones.courseId} = ${courses.id}
+      and ${courses.intakeDate} + 7 * ${milestones.dueWeek} - 1 < ${today}
+      and not case when ${milestones.moduleId} is null
+        then exists (
+          select from ${milestoneProgress}
+          where ${milestoneProgress.enrollmentId} = ${enrollments.id}
+            and ${milestoneProgress.milestoneId} = ${milestones.id}
+        )
+        else exists (
+          select from ${moduleProgress}
+          where ${moduleProgress.enrollmentId} = ${enrollments.id}
+            and ${moduleProgress.moduleId} = ${milestones.moduleId}
+        )
+      end
+    order by ${milestones.dueWeek}, ${milestones.id}
+  )`;
+}
+
+/** Orders by most overdue milestones, then least progress, then name. */
+export function selectRosterRows(
+  database: Database,
+  { courseId, today }: RosterScope,
+  { q = '', afterKey, limit }: { q?: string; afterKey?: RosterSortKey; limit: number },
+): Promise<RosterRow[]> {
+  const overdueTitles = buildOverdueTitles(today);
+  // The name is truncated so that a cursor stays short.
+  const sortColumns = sql`-cardinality(${overdueTitles}), ${enrollments.progressPct},
+    left(${users.searchText}, 60), ${enrollments.id}`;
+
+  return database
+    .select({
+      ...enrollmentColumns,
+      student: userSelection,
+      overdueMilestoneTitles: overdueTitles,
+      hasSharedPortfolio: sql<boolean>`${portfolios.visibility} is not distinct from 'institute'`,
+      sortKey: sql<RosterSortKey>`json_build_array(${sortColumns})`,
+    })
+    .from(enrollments)
+    .innerJoin(courses, eq(courses.id, enrollments.courseId))
+    .innerJoin(users, eq(users.id, enrollments.studentId))
+    .leftJoin(portfolios, eq(portfolios.ownerId, users.id))
+    .where(
+      and(
+        buildRosterCondition(courseId),
+        ...buildSearchPatterns(q).map((pattern) => like(users.searchText, pattern)),
+        afterKey && sql`(${sortColumns}) > ${afterKey}`,
+      ),
+    )
+    .orderBy(sortColumns)
+    .limit(limit);
+}
+
+export async function selectRosterSummary(
+  database: Database,
+  { courseId, today }: RosterScope,
+): Promise<RosterSummary> {
+  const isBehind = sql`cardinality(${buildOverdueTitles(today)}) > 0`;
+  const rows = await database
+    .select({
+      studentCount: count(),
+      averageProgressPct: sql<number>`coalesce(floor(avg(${enrollments.progressPct})), 0)::int`,
+      behindCount: sql<number>`count(*) filter (where ${isBehind})::int`,
+    })
+    .from(enrollments)
+    .innerJoin(courses, eq(courses.id, enrollments.courseId))
+    .where(buildRosterCondition(courseId));
+  return getOnlyRow(rows);
+}
+
+export async function selectGradeLabels(database: Database, courseId: string): Promise<string[]> {
+  const rows = await database
+    .select({ label: academicRecords.label })
+    .from(academicRecords)
+    .innerJoin(enrollments, eq(enrollments.id, academicRecords.enrollmentId))
+    .where(eq(enrollments.courseId, courseId))
+    .groupBy(academicRecords.label)
+    .orderBy(desc(max(academicRecords.recordedAt)), academicRecords.label)
+    .limit(MAX_GRADE_LABEL_COUNT);
+  return rows.map((row) => row.label);
+}

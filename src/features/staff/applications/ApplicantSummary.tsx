@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { Badge } from '@/components/ui/Badge';
+import { Text } from '@/components/ui/Text';
+import { formatDate } from '@/lib/dates';
+import { joinDetails } from '@/lib/join-details';
+import type { StaffEnrollment, User } from '@/services/generated/api';
+
+export interface ApplicationProps {
+  application: StaffEnrollment;
+  student: User;
+}
+
+export function ApplicantSummary({
+  application: { course, appliedAt },
+  student,
+}: ApplicationProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View accessible className="flex-row items-center gap-3">
+      <Avatar person={student} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="subheading" numberOfLines={3} className="shrink">
+            {student.fullName}
+          </Text>
+          {course.seatsLeft === 0 ? (
+            <Badge tone="danger" label={t('roster.applications.full')} />
+          ) : (
+            <Badge
+              tone="primary"
+              label={t('roster.applications.seatsLeft', { count: course.seatsLeft })}
+            />
+          )}
+        </View>
+        <Text variant="caption" color="muted-foreground">
+          {joinDetails([
+            course.title,
+            t('roster.applications.appliedOn', { date: formatDate(appliedAt) }),
+          ])}
+        </Text>
+      </View>
+    </View>
+  );
+}

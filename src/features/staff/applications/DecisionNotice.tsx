@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorNotice } from '@/components/layout/ErrorNotice';
+import { Notice } from '@/components/ui/Notice';
+import { getErrorCode } from '@/lib/app-error';
+import type { DecisionRequest } from './use-decision';
+
+interface DecisionNoticeProps {
+  request: DecisionRequest;
+  onEditSeats(): void;
+}
+
+/** Says why a decision failed, with the step that resolves it. */
+export function DecisionNotice({ request, onEditSeats }: DecisionNoticeProps): ReactElement {
+  const { t } = useTranslation();
+  if (request.closedReason) {
+    return (
+      <Notice
+        tone="warning"
+        message={t(`roster.applications.closed.${request.closedReason}`)}
+        detail={t('common.dismiss')}
+        onPress={request.dismissApplication}
+      />
+    );
+  }
+  if (getErrorCode(request.error) === 'course_full') {
+    return (
+      <Notice
+        tone="danger"
+        message={t('errors.course_full')}
+        detail={t('roster.seats.edit')}
+        onPress={onEditSeats}
+      />
+    );
+  }
+  return <ErrorNotice error={request.error} onRetry={request.retryDecision} />;
+}
