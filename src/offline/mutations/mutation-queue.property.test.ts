@@ -1,4 +1,6 @@
+import assert from 'node:assert/strict';
 import fc from 'fast-check';
+import { installQueueTimers } from '@dev/testing/queue-fixtures';
 import { createSimulation } from '@dev/testing/queue-simulation/simulation';
 import { stepsArbitrary } from '@dev/testing/queue-simulation/steps';
 
@@ -18,21 +20,23 @@ function serializeState({ records, portfolioIds }, simulation) {
 async function checkSequence(steps) {
   const simulation = await createSimulation();
   const { phone, server } = simulation;
-  const expectAllEdits = (state) =>
-    expect(serializeState(state, simulation)).toBe(
+  // Jest's `expect` is too slow to call after every step.
+  const assertAllEdits = (state) =>
+    assert.equal(
+      serializeState(state, simulation),
       serializeState(simulation.expectedState, simulation),
     );
 
   for (const step of steps) {
     await simulation.runStep(step);
-    expectAllEdits(phone.getVisibleState());
+    assertAllEdits(phone.getVisibleState());
   }
   await simulation.drainQueues();
   await simulation.runStep({ name: 'killApp', writeCount: 0 });
 
   expect(server.violations).toEqual([]);
-  expectAllEdits(server.state);
-  expectAllEdits(phone.getVisibleState());
+  assertAllEdits(server.state);
+  assertAllEdits(phone.getVisibleState());
   expect([...phone.disk.rows.keys(), ...phone.disk.files.keys()]).toEqual([
     'users/student/queries/state',
   ]);
@@ -41,7 +45,7 @@ async function checkSequence(steps) {
 it(
   'loses, repeats and reorders no edit in any sequence of edits, faults and restarts',
   async () => {
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+    installQueueTimers();
 
     await fc.assert(fc.asyncProperty(stepsArbitrary, checkSequence), {
       numRuns: RUN_COUNT,

@@ -1,0 +1,69 @@
+import {
+  EDIT_ROUTE,
+  enqueuePhoto,
+  openQueueSession,
+  runQueues,
+  UPLOAD_ROUTE,
+} from '@dev/testing/queue-fixtures';
+import { enqueueEdit } from '@dev/testing/queue-simulation/edits';
+
+async function addItem(session, id, projectId = 'linen') {
+  await enqueueEdit(session, {
+    type: 'create',
+    id,
+    projectId,
+    fileKey: await enqueuePhoto(session),
+  });
+  await runQueues();
+}
+
+it('creates a project’s items in the chosen order although the first uploads last', async () => {
+  const { api, session, listSentEdits } = await openQueueSession();
+  const finishUpload = api.delayResponses(UPLOAD_ROUTE, { count: 1 });
+  await addItem(session, 'sleeve');
+  await addItem(session, 'collar');
+  await addItem(session, 'scarf', 'silk');
+
+  finishUpload();
+  await runQueues();
+
+  expect(listSentEdits()).toEqual(['create scarf', 'create sleeve', 'create collar']);
+});
+
+it('holds back only the edits that refer to an item whose file was refused', async () => {
+  const { api, session, listSentEdits } = await openQueueSession();
+  api.failRequests(UPLOAD_ROUTE, { code: 'file_corrupt', count: 1 });
+  await addItem(session, 'sleeve');
+
+  await enqueueEdit(session, { type: 'select', id: 'portfolio', itemIds: ['sleeve'] });
+  await addItem(session, 'collar');
+
+  expect(listSentEdits()).toEqual(['create collar']);
+});
+
+it('holds back the items of a project whose creation was refused', async () => {
+  const { api, session, listSentEdits } = await openQueueSession();
+  api.failRequests(EDIT_ROUTE, { code: 'invalid_input', count: 1 });
+
+  await enqueueEdit(session, { type: 'create', id: 'linen' });
+  await addItem(session, 'sleeve');
+
+  expect(listSentEdits()).toEqual(['create linen']);
+});
+
+it.each([
+  ['nothing', [], ['select portfolio', 'delete linen']],
+  ['another edit', ['linen'], ['create linen', 'select portfolio', 'delete linen']],
+])('deletes an unsent record that %s refers to', async (_title, itemIds, expectedEdits) => {
+  const { device, session, listSentEdits } = await openQueueSession();
+  device.setNetwork('offline');
+  await enqueueEdit(session, { type: 'create', id: 'linen' });
+  await addItem(session, 'sleeve');
+  await enqueueEdit(session, { type: 'select', id: 'portfolio', itemIds });
+  await enqueueEdit(session, { type: 'delete', id: 'linen' });
+
+  device.setNetwork('wifi');
+  await runQueues();
+
+  expect(listSentEdits()).toEqual(expectedEdits);
+});
