@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import type { AuthResult } from '@/services/generated/api';
 import { openAuthStore } from '@/stores/auth.store';
 import {
   PREVIEW_SETTINGS_KEY,
@@ -28,15 +29,15 @@ export async function createPhone(page: Page, previewUrl: string, apiUrl: string
   }
 
   /** Stores the tokens of an `ApiUser` and launches the app, without the hosted page. */
-  async function launchAppAs(apiUser, linkPath = '/') {
+  async function launchAppAs(apiUser: AuthResult, linkPath = '/') {
     await quitApp();
     const auth = await openAuthStore({
       readValue: async () => null,
       writeValue: (value) =>
-        page.evaluate(
-          ([key, value]) => localStorage.setItem(key, value),
-          [PREVIEW_TOKENS_KEY, value],
-        ),
+        page.evaluate(([key, value]) => localStorage.setItem(key, value), [
+          PREVIEW_TOKENS_KEY,
+          value,
+        ] as const),
     });
     await auth.saveSignIn(apiUser);
     await launchApp(linkPath);

@@ -1,1 +1,5 @@
-export const searchScreens = {};
+import { SearchScreen } from '@/features/search/SearchScreen';
+
+export const searchScreens = {
+  Search: SearchScreen,
+};

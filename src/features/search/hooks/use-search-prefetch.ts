@@ -1,3 +1,8 @@
+import { useEnrolledCourseContents } from '@/queries/course-content';
+import { useFilePrefetch } from '@/queries/files';
+import { listPdfTextReferences } from '../pdf-text-references';
+
+/** Saves the text of every PDF, so that search works offline. Only the Search screen reads it. */
 export function useSearchPrefetch(): void {
-  return undefined;
+  useFilePrefetch(listPdfTextReferences(useEnrolledCourseContents()));
 }

@@ -1,0 +1,130 @@
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { createTestCourse, createTestEnrollment, createTestStudent } from '@dev/testing/factories';
+import { createTestApi } from '@dev/testing/fakes';
+import { renderApp } from '@dev/testing/render-app';
+
+const PAGE_TEXTS = ['Contents', 'Fold the crêpe along the selvedge.', 'Hem it.'];
+const LESSON_BODY = 'Press first.\n\nThe **warp** is [strong](https://example.com/loom).';
+const MODULE = {
+  title: 'Grain and balance',
+  materials: [
+    { type: 'pdf', title: 'Handbook', file: { pageTexts: PAGE_TEXTS } },
+    { type: 'text', title: 'Selvedge basics', body: LESSON_BODY },
+  ],
+};
+
+async function renderSearch({ status = 'active', prepareApi } = {}) {
+  const api = createTestApi();
+  const student = createTestStudent(api);
+  const course = createTestCourse(api, { modules: [MODULE] });
+  const enrollment = createTestEnrollment(api, { student, course, status });
+  prepareApi?.({ api, student, course });
+  return { ...(await renderApp({ api, user: student, route: { name: 'Search' } })), enrollment };
+}
+
+const typeQuery = (query) => fireEvent.changeText(screen.getByRole('searchbox'), query);
+const pressText = async (text) => userEvent.press(await screen.findByText(text));
+
+it('finds a PDF page after an offline restart, ignoring case and accents', async () => {
+  const app = await renderSearch();
+  typeQuery('contents');
+  await screen.findByText('1 result in your courses');
+  act(() => app.device.connectivity.setState({ isOnline: false }));
+  await app.restartApp();
+  await app.openScreen('Search');
+
+  typeQuery('CREPE');
+
+  expect(await screen.findByText('Page 2 · Grain and balance')).toBeVisible();
+});
+
+it('opens a PDF at the matching page', async () => {
+  const app = await renderSearch();
+  typeQuery('crepe');
+
+  await pressText('Handbook');
+
+  expect(app.getCurrentRoute().params).toMatchObject({ position: 2, query: 'crepe' });
+});
+
+it('opens a lesson at the matching paragraph', async () => {
+  const app = await renderSearch();
+  typeQuery('warp is strong');
+
+  await pressText('Selvedge basics');
+
+  expect(app.getCurrentRoute().params.position).toBe(14 / 65);
+});
+
+it('does not match the markup of a lesson', async () => {
+  await renderSearch();
+
+  typeQuery('loom');
+
+  expect(await screen.findByText('No matches')).toBeVisible();
+});
+
+it('lists a title match before a page match', async () => {
+  await renderSearch();
+
+  typeQuery('selvedge');
+
+  await screen.findByText('2 results in your courses');
+  const titles = screen.getAllByText(/^(Handbook|Selvedge basics)$/);
+  expect(titles.map((title) => title.props.children)).toEqual(['Selvedge basics', 'Handbook']);
+});
+
+it('limits the results to the chosen kind', async () => {
+  await renderSearch();
+  typeQuery('a');
+
+  await pressText('Modules');
+
+  expect(await screen.findByText('1 result in your courses')).toBeVisible();
+});
+
+it('finds a note', async () => {
+  await renderSearch({
+    prepareApi: ({ api, student, course }) =>
+      api.database.notes.insertRow({
+        id: 'note-1',
+        ownerId: student.id,
+        courseId: course.id,
+        materialTitle: 'Handbook',
+        pageNumber: 3,
+        body: 'Buy chalk',
+      }),
+  });
+
+  typeQuery('chalk');
+
+  expect(await screen.findByText('Page 3 · Handbook')).toBeVisible();
+});
+
+it('finds nothing in a course after the enrollment ends', async () => {
+  const app = await renderSearch();
+  typeQuery('crepe');
+  await screen.findByText('Handbook');
+  app.api.database.enrollments.updateRow(app.enrollment.id, { status: 'withdrawn' });
+  await app.restartApp();
+  await screen.findByText(/You have no enrollments yet/);
+  await app.openScreen('Search');
+
+  typeQuery('crepe');
+
+  expect(await screen.findByText('No matches')).toBeVisible();
+});
+
+it('searches a PDF whose text failed to load once Retry succeeds', async () => {
+  let endFault;
+  await renderSearch({
+    prepareApi: ({ api }) => (endFault = api.dropRequests('GET /files/{key}')),
+  });
+  typeQuery('crepe');
+  await screen.findByText('1 PDF isn’t searchable yet.');
+  endFault();
+
+  await pressText('Retry');
+
+  await waitFor(() => expect(screen.getByText('Handbook')).toBeVisible());
+});

@@ -1,0 +1,73 @@
+import { t } from 'i18next';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import { MaterialIcon } from '@/components/MaterialIcon';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { getMaterialKind } from '@/lib/describe-material';
+import { joinDetails } from '@/lib/join-details';
+import { describeNoteAnchor } from '@/lib/note-anchor';
+import { buildPassage } from '../passage';
+import type { SearchEntry, SearchTarget } from '../search-index';
+
+function describeTarget(target: SearchTarget): {
+  title: string;
+  subtitle: string;
+  leading: ReactElement;
+} {
+  switch (target.kind) {
+    case 'module':
+      return {
+        title: target.module.title,
+        subtitle: joinDetails([t('search.module'), target.courseTitle]),
+        leading: <IconTile icon={BookOpen} tone="neutral" />,
+      };
+    case 'material': {
+      const { module, material, pageNumber } = target;
+      const location = pageNumber
+        ? t('search.page', { pageNumber })
+        : t(`learning.materialKind.${getMaterialKind(material)}`);
+      return {
+        title: material.title,
+        subtitle: joinDetails([location, module.title]),
+        leading: <MaterialIcon type={material.type} />,
+      };
+    }
+    case 'note':
+      return {
+        title: t('search.note'),
+        subtitle: joinDetails([describeNoteAnchor(target.note), target.note.materialTitle]),
+        leading: <IconTile icon={NotebookPen} tone="warning" />,
+      };
+  }
+}
+
+interface SearchResultRowProps {
+  entry: SearchEntry;
+  terms: string[];
+  onPress(): void;
+}
+
+export function SearchResultRow({ entry, terms, onPress }: SearchResultRowProps): ReactElement {
+  return (
+    <Pressable role="button" onPress={onPress} className="active:opacity-60">
+      <ListRow {...describeTarget(entry.target)} hasChevron />
+      {entry.text ? (
+        <Text variant="caption" color="muted-foreground" className="-mt-1 px-4 pb-4">
+          {buildPassage(entry.text, terms).map(({ text, isMatch }, index) =>
+            isMatch ? (
+              <Text key={index} variant="caption" className="bg-warning-subtle font-bold">
+                {text}
+              </Text>
+            ) : (
+              text
+            ),
+          )}
+        </Text>
+      ) : null}
+    </Pressable>
+  );
+}

@@ -1,0 +1,34 @@
+import { useQueries } from '@tanstack/react-query';
+import { useSession } from '@/providers/session-context';
+import { getSavedFileOptions } from '@/queries/files';
+import type { CourseContent } from '@/services/generated/api';
+import { listPdfTextReferences } from '../pdf-text-references';
+
+export interface PdfTexts {
+  pathsByFileKey: Record<string, string | undefined>;
+  /** PDFs whose text is not saved and could not be fetched. */
+  missingCount: number;
+  isLoading: boolean;
+  fetchMissing(): void;
+}
+
+export function usePdfTexts(contents: CourseContent[]): PdfTexts {
+  const session = useSession();
+  const references = listPdfTextReferences(contents);
+  const queries = references.map((reference) => getSavedFileOptions(session, reference));
+  const state = useQueries({
+    queries,
+    combine: (results) => ({
+      pathsByFileKey: Object.fromEntries(
+        references.map(({ fileKey }, index) => [fileKey, results[index]?.data?.path]),
+      ),
+      missingCount: results.filter((result) => result.isError).length,
+      isLoading: results.some((result) => result.isPending),
+    }),
+  });
+  return {
+    ...state,
+    fetchMissing: () =>
+      queries.forEach((query) => void session.cache.queryClient.prefetchQuery(query)),
+  };
+}

@@ -1,0 +1,39 @@
+import { buildPassage } from './passage';
+import { parseTerms } from './text-matching';
+
+function markMatches(text, query) {
+  return buildPassage(text, parseTerms(query))
+    .map((segment) => (segment.isMatch ? `[${segment.text}]` : segment.text))
+    .join('');
+}
+
+it.each([
+  ['case and accents', 'Das Möbiusband ist', 'MOBIUSBAND', 'Das [Möbiusband] ist'],
+  ['a decomposed accent', 'applique\u0301 work', 'appliqué', '[applique\u0301] work'],
+  ['letters that fold to two', 'Maß und Größe', 'grosse', 'Maß und [Größe]'],
+  ['a hyphen that the text lost', 'in SchwarzWeiß', 'schwarz-weiß', 'in [SchwarzWeiß]'],
+  ['quotation marks in the query', 'the true bias', '“true bias”', 'the [true] [bias]'],
+  ['regular expression syntax', 'cut 2 * 3 (bias)', '* (bias)', 'cut 2 [*] 3 [(bias)]'],
+])('marks a match despite %s', (_difference, text, query, expected) => {
+  expect(markMatches(text, query)).toBe(expected);
+});
+
+it('cuts a long text at word boundaries around the match', () => {
+  const text = `${'calico '.repeat(50)}selvedge${' grain'.repeat(50)}`;
+
+  expect(markMatches(text, 'selvedge')).toBe(
+    `…${'calico '.repeat(5)}[selvedge]${' grain'.repeat(14)}…`,
+  );
+});
+
+it('prefers the phrase to an earlier single term', () => {
+  const text = `bias ${'calico '.repeat(50)}true bias`;
+
+  expect(markMatches(text, 'true bias')).toMatch(/^….*\[true\] \[bias\]$/);
+});
+
+it('keeps the match of a script without spaces', () => {
+  const text = `${'布'.repeat(300)}着物${'布'.repeat(300)}`;
+
+  expect(markMatches(text, '着物')).toContain('布[着物]布');
+});

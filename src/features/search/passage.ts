@@ -1,0 +1,57 @@
+import { findBestMatch, foldText } from './text-matching';
+
+const LEADING_LENGTH = 36;
+const PASSAGE_LENGTH = 130;
+
+export interface PassageSegment {
+  text: string;
+  isMatch: boolean;
+}
+
+/** Converts an offset in `foldText(text)` to one in `text`. Folding changes lengths: ß is ss. */
+function findSourceOffset(text: string, foldedOffset: number): number {
+  let low = 0;
+  let high = text.length;
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (foldText(text.slice(0, middle)).length <= foldedOffset) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
+/** Cuts the text around the best match, at word boundaries where the script has them. */
+function cutPassage(text: string, terms: string[]): string {
+  const matchOffset = findSourceOffset(text, findBestMatch(foldText(text), terms).offset);
+  const start = Math.max(0, matchOffset - LEADING_LENGTH);
+  const end = start + PASSAGE_LENGTH;
+  const leadingText = text.slice(start, matchOffset);
+  const trailingText = text.slice(matchOffset, end);
+  return (
+    (start > 0 ? `…${leadingText.replace(/^\S*\s/, '')}` : leadingText) +
+    (end < text.length ? `${trailingText.replace(/\s\S*$/, '')}…` : trailingText)
+  ).replace(/\s+/g, ' ');
+}
+
+/** Returns the passage of `text` that matches `terms`, split so that each match can be marked. */
+export function buildPassage(text: string, terms: string[]): PassageSegment[] {
+  const passage = cutPassage(text, terms);
+  const foldedPassage = foldText(passage);
+  const isMatchAt = new Array<boolean>(passage.length).fill(false);
+  for (const term of terms) {
+    let offset = foldedPassage.indexOf(term);
+    while (offset >= 0) {
+      const endOffset = offset + term.length;
+      isMatchAt.fill(true, findSourceOffset(passage, offset), findSourceOffset(passage, endOffset));
+      offset = foldedPassage.indexOf(term, endOffset);
+    }
+  }
+
+  const segments: PassageSegment[] = [];
+  isMatchAt.forEach((isMatch, index) => {
+    const lastSegment = segments.at(-1);
+    if (lastSegment?.isMatch === isMatch) lastSegment.text += passage.charAt(index);
+    else segments.push({ text: passage.charAt(index), isMatch });
+  });
+  return segments;
+}
