@@ -14,6 +14,8 @@ export function defineLearningTests(context) {
     sendRequest(student, `POST /modules/${course.modules[index].id}/complete`);
   const getContent = (user) => sendRequest(user, `GET /courses/${course.id}/content`);
   const getDashboard = async () => (await sendRequest(student, 'GET /dashboard')).body;
+  const createMilestone = async (body) =>
+    (await sendRequest(context.staff, `POST /courses/${course.id}/milestones`, { body })).body;
   const withdrawStudent = () =>
     sendRequest(student, `PATCH /enrollments/${enrollment.id}`, { body: { action: 'withdraw' } });
 
@@ -128,11 +130,8 @@ export function defineLearningTests(context) {
   });
 
   it('lists milestones by due date, completed with their module', async () => {
-    const route = `POST /courses/${course.id}/milestones`;
-    await sendRequest(context.staff, route, { body: { title: 'Jury', dueWeek: 12 } });
-    await sendRequest(context.staff, route, {
-      body: { title: 'Toile', dueWeek: 2, moduleId: course.modules[0].id },
-    });
+    await createMilestone({ title: 'Jury', dueWeek: 12 });
+    await createMilestone({ title: 'Toile', dueWeek: 2, moduleId: course.modules[0].id });
 
     await completeModule(0);
 
@@ -140,6 +139,31 @@ export function defineLearningTests(context) {
       { title: 'Toile', dueDate: '2027-03-14', completedAt: expect.any(String) },
       { title: 'Jury', dueDate: '2027-05-23', completedAt: null, moduleId: null },
     ]);
+  });
+
+  it.each([
+    [['POST'], expect.any(String)],
+    [['POST', 'DELETE'], null],
+  ])('stores the completion of a milestone after %j', async (methods, completedAt) => {
+    const { id } = await createMilestone({ title: 'Jury', dueWeek: 12 });
+
+    for (const method of methods)
+      await sendRequest(student, `${method} /milestones/${id}/complete`);
+
+    expect((await getDashboard()).milestones).toMatchObject([{ completedAt }]);
+  });
+
+  it('refuses the completion of a milestone that has a module', async () => {
+    const { id } = await createMilestone({
+      title: 'Toile',
+      dueWeek: 2,
+      moduleId: course.modules[0].id,
+    });
+
+    expect(await sendRequest(student, `POST /milestones/${id}/complete`)).toMatchObject({
+      status: 409,
+      body: { code: 'milestone_has_module' },
+    });
   });
 
   it('lists the newest grade first', async () => {

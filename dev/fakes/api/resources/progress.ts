@@ -4,10 +4,10 @@ import {
   calculateProgressPercent,
   getStatusForProgress,
 } from '@server/features/progress/progress.rules';
-import { requireRecord } from '@server/http/api-error';
+import { ApiError, requireRecord } from '@server/http/api-error';
 import type { AuthenticatedUser } from '../auth-sessions';
 import type { EnrollmentRow, FakeDatabase } from '../database';
-import { defineRoute } from '../define-route';
+import { createEmptyResponse, defineRoute } from '../define-route';
 import { assertCanOpenCourse } from './course-access';
 import { listModules } from './modules';
 
@@ -43,24 +43,47 @@ export function formatEnrollment(
 function getApprovedEnrollment(
   database: FakeDatabase,
   student: AuthenticatedUser,
-  moduleId: string,
+  { courseId }: { courseId: string },
 ): EnrollmentRow {
-  const { courseId } = database.modules.getRow(moduleId);
   assertCanOpenCourse(database, student, courseId);
   const enrollment = database.enrollments.findRow({ courseId, studentId: student.id });
   return requireRecord(enrollment, 'enrollment in course', courseId);
 }
 
+function getMilestoneEnrollment(
+  database: FakeDatabase,
+  student: AuthenticatedUser,
+  milestoneId: string,
+): EnrollmentRow {
+  const milestone = database.milestones.getRow(milestoneId);
+  const enrollment = getApprovedEnrollment(database, student, milestone);
+  if (milestone.moduleId) {
+    throw new ApiError('milestone_has_module', `milestone ${milestoneId} has a module`);
+  }
+  return enrollment;
+}
+
 export const progressRoutes = [
   defineRoute('POST', '/modules/{id}/complete', 'student', (database, { user, params }) => {
-    const enrollment = getApprovedEnrollment(database, user, params.id);
+    const enrollment = getApprovedEnrollment(database, user, database.modules.getRow(params.id));
     insertCompletion(database, enrollment.id, params.id);
     return formatEnrollment(database, enrollment);
   }),
 
   defineRoute('DELETE', '/modules/{id}/complete', 'student', (database, { user, params }) => {
-    const enrollment = getApprovedEnrollment(database, user, params.id);
+    const enrollment = getApprovedEnrollment(database, user, database.modules.getRow(params.id));
     database.completions.deleteRows({ enrollmentId: enrollment.id, recordId: params.id });
     return formatEnrollment(database, enrollment);
+  }),
+
+  defineRoute('POST', '/milestones/{id}/complete', 'student', (database, { user, params }) => {
+    insertCompletion(database, getMilestoneEnrollment(database, user, params.id).id, params.id);
+    return createEmptyResponse();
+  }),
+
+  defineRoute('DELETE', '/milestones/{id}/complete', 'student', (database, { user, params }) => {
+    const enrollment = getMilestoneEnrollment(database, user, params.id);
+    database.completions.deleteRows({ enrollmentId: enrollment.id, recordId: params.id });
+    return createEmptyResponse();
   }),
 ];

@@ -1,7 +1,8 @@
 import { idParamsSchema } from '../../http/common.schemas.ts';
 import { defineRoute } from '../../http/define-route.ts';
-import { respondWithJson } from '../../http/responders.ts';
+import { respondWithJson, respondWithNoContent } from '../../http/responders.ts';
 import { enrollmentSchema } from '../enrollments/enrollments.schemas.ts';
+import { completeMilestone, undoMilestoneCompletion } from './milestone-progress.service.ts';
 import { completeModule, undoModuleCompletion } from './progress.service.ts';
 
 export const progressRoutes = [
@@ -25,5 +26,27 @@ export const progressRoutes = [
     responder: respondWithJson(enrollmentSchema),
     handler: (dependencies, { user, params }) =>
       undoModuleCompletion(dependencies, user.id, params.id),
+  }),
+  defineRoute({
+    operationId: 'completeMilestone',
+    summary: 'Mark a milestone that has no module complete',
+    method: 'post',
+    path: '/milestones/:id/complete',
+    access: 'student',
+    params: idParamsSchema,
+    responder: respondWithNoContent(),
+    handler: (dependencies, { user, params }) =>
+      completeMilestone(dependencies, user.id, params.id),
+  }),
+  defineRoute({
+    operationId: 'undoMilestoneCompletion',
+    summary: 'Undo the completion of a milestone that has no module',
+    method: 'delete',
+    path: '/milestones/:id/complete',
+    access: 'student',
+    params: idParamsSchema,
+    responder: respondWithNoContent(),
+    handler: (dependencies, { user, params }) =>
+      undoMilestoneCompletion(dependencies, user.id, params.id),
   }),
 ];

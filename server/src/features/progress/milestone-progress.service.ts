@@ -1,0 +1,72 @@
+import { and, eq } from 'drizzle-orm';
+import type { Transaction } from '../../db/database.ts';
+import { milestones } from '../../db/schema/courses.ts';
+import { enrollments, milestoneProgress } from '../../db/schema/enrollments.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { ApiError, requireRecord } from '../../http/api-error.ts';
+import { hasCourseAccess } from '../enrollments/enrollments.rules.ts';
+
+/** Keeps the milestone from being deleted, and returns the id of the student's enrollment. */
+async function lockUnlinkedMilestone(
+  transaction: Transaction,
+  studentId: string,
+  milestoneId: string,
+): Promise<{ enrollmentId: string }> {
+  const [row] = await transaction
+    .select({
+      courseId: milestones.courseId,
+      moduleId: milestones.moduleId,
+      enrollment: { id: enrollments.id, status: enrollments.status },
+    })
+    .from(milestones)
+    .leftJoin(
+      enrollments,
+      and(eq(enrollments.courseId, milestones.courseId), eq(enrollments.studentId, studentId)),
+    )
+    .where(eq(milestones.id, milestoneId))
+    .for('key share', { of: milestones });
+  const { courseId, moduleId, enrollment } = requireRecord(row, 'milestone', milestoneId);
+
+  if (!enrollment || !hasCourseAccess(enrollment.status)) {
+    throw new ApiError('not_enrolled', `user has no approved enrollment in course ${courseId}`);
+  }
+  if (moduleId) {
+    throw new ApiError(
+      'milestone_has_module',
+      `milestone ${milestoneId} is completed with module ${moduleId}`,
+    );
+  }
+  return { enrollmentId: enrollment.id };
+}
+
+export function completeMilestone(
+  { database, clock }: Dependencies,
+  studentId: string,
+  milestoneId: string,
+): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const { enrollmentId } = await lockUnlinkedMilestone(transaction, studentId, milestoneId);
+    await transaction
+      .insert(milestoneProgress)
+      .values({ enrollmentId, milestoneId, completedAt: clock.now() })
+      .onConflictDoNothing();
+  });
+}
+
+export function undoMilestoneCompletion(
+  { database }: Dependencies,
+  studentId: string,
+  milestoneId: string,
+): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const { enrollmentId } = await lockUnlinkedMilestone(transaction, studentId, milestoneId);
+    await transaction
+      .delete(milestoneProgress)
+      .where(
+        and(
+          eq(milestoneProgress.enrollmentId, enrollmentId),
+          eq(milestoneProgress.milestoneId, milestoneId),
+        ),
+      );
+  });
+}
