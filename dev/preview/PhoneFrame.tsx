@@ -15,10 +15,12 @@ const PERMISSIONS: [PreviewPermission, string][] = [
   ['notifications', 'Notifications'],
 ];
 const TEXT_SCALES = [1, 1.5, 2];
+const LISTED_NOTIFICATION_COUNT = 4;
 
 /** Shows the app at phone size, beside controls for the simulated phone. */
 export function PhoneFrame(): ReactElement {
-  const { network, deniedPermissions, textScale } = useStore(previewSettingsStore);
+  const { network, deniedPermissions, textScale, scheduledNotifications } =
+    useStore(previewSettingsStore);
 
   function setPermissionDenied(permission: PreviewPermission, isDenied: boolean): void {
     const otherPermissions = deniedPermissions.filter((denied) => denied !== permission);
@@ -70,6 +72,24 @@ export function PhoneFrame(): ReactElement {
             </label>
           ))}
         </fieldset>
+        {scheduledNotifications.length > 0 && (
+          <fieldset>
+            <legend>Tap a reminder</legend>
+            {scheduledNotifications
+              .slice(0, LISTED_NOTIFICATION_COUNT)
+              .map(({ id, title, triggerAt }) => (
+                <label key={id}>
+                  <button
+                    type="button"
+                    title={new Date(triggerAt).toLocaleString()}
+                    onClick={() => updatePreviewSettings({ tappedNotificationId: id })}
+                  >
+                    {title}
+                  </button>
+                </label>
+              ))}
+          </fieldset>
+        )}
       </form>
     </main>
   );

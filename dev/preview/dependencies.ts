@@ -13,6 +13,7 @@ import {
   createBrowserConnectivity,
   fetchOverSimulatedNetwork,
 } from './device/network';
+import { browserNotifications } from './device/notifications';
 import { browserPermissions } from './device/permissions';
 import { browserPickers } from './device/pickers';
 import { browserSharing } from './device/sharing';
@@ -29,6 +30,7 @@ export function createPreviewDependencies(): Dependencies {
       fileSystem: browserFileSystem,
       imageResizer: browserImageResizer,
       keyValueStorage: AsyncStorage,
+      notifications: browserNotifications,
       permissions: browserPermissions,
       pickers: browserPickers,
       sharing: browserSharing,

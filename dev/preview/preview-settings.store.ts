@@ -1,13 +1,19 @@
 import { createStore } from 'zustand/vanilla';
 import { PREVIEW_SETTINGS_KEY, type PreviewSettings } from './preview-settings';
 
+function readStoredSettings(): Partial<PreviewSettings> {
+  return JSON.parse(localStorage.getItem(PREVIEW_SETTINGS_KEY) ?? '{}') as Partial<PreviewSettings>;
+}
+
 function readSettings(): PreviewSettings {
   return {
     apiUrl: process.env.EXPO_PUBLIC_API_URL ?? '',
     network: 'wifi',
     deniedPermissions: [],
     textScale: 1,
-    ...(JSON.parse(localStorage.getItem(PREVIEW_SETTINGS_KEY) ?? '{}') as Partial<PreviewSettings>),
+    scheduledNotifications: [],
+    tappedNotificationId: null,
+    ...readStoredSettings(),
   };
 }
 
@@ -19,7 +25,7 @@ window.addEventListener('storage', ({ key }) => {
 });
 
 export function updatePreviewSettings(changes: Partial<PreviewSettings>): void {
-  previewSettingsStore.setState(changes);
-  const { apiUrl, ...settings } = previewSettingsStore.getState();
+  const settings = { ...readStoredSettings(), ...changes };
   localStorage.setItem(PREVIEW_SETTINGS_KEY, JSON.stringify(settings));
+  previewSettingsStore.setState(changes);
 }

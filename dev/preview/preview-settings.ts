@@ -1,3 +1,5 @@
+import type { LocalNotification } from '@/device/notifications';
+
 export const PREVIEW_SETTINGS_KEY = 'preview/settings';
 export const PREVIEW_TOKENS_KEY = 'preview/tokens';
 
@@ -9,4 +11,7 @@ export interface PreviewSettings {
   network: 'wifi' | 'cellular' | 'slow' | 'offline';
   deniedPermissions: PreviewPermission[];
   textScale: number;
+  scheduledNotifications: LocalNotification[];
+  /** A tap that the app has not handled yet. */
+  tappedNotificationId: string | null;
 }

@@ -5,6 +5,7 @@ import type { FileSystem } from './file-system';
 import type { ImageResizer } from './image-resizer';
 import type { KeyValueStorage } from './key-value-storage';
 import type { LinkHostProps } from './link-host';
+import type { Notifications } from './notifications';
 import type { PdfHostProps } from './pdf-host';
 import type { Permissions } from './permissions';
 import type { Pickers } from './pickers';
@@ -21,6 +22,7 @@ export interface Device {
   fileSystem: FileSystem;
   imageResizer: ImageResizer;
   keyValueStorage: KeyValueStorage;
+  notifications: Notifications;
   permissions: Permissions;
   pickers: Pickers;
   sharing: Sharing;

@@ -10,6 +10,7 @@ import { FakeYouTubeHost } from './FakeYouTubeHost';
 import { createFakeFileSystem, type FakeFileSystem } from './file-system';
 import { createFakeImageResizer } from './image-resizer';
 import { createFakeKeyValueStorage } from './key-value-storage';
+import { createFakeNotifications, type FakeNotifications } from './notifications';
 import { createFakePermissions, type FakePermissions } from './permissions';
 import { createFakePickers, type FakePickers } from './pickers';
 import { createFakeSharing, type FakeSharing } from './sharing';
@@ -25,6 +26,7 @@ const NETWORK_STATES = {
 export interface FakeDevice extends Device {
   authBrowser: FakeAuthBrowser;
   fileSystem: FakeFileSystem;
+  notifications: FakeNotifications;
   permissions: FakePermissions;
   pickers: FakePickers;
   sharing: FakeSharing;
@@ -52,6 +54,7 @@ export function createFakeDevice(
     fileSystem,
     imageResizer: createFakeImageResizer(storageDirectory),
     keyValueStorage: createFakeKeyValueStorage(),
+    notifications: createFakeNotifications(),
     permissions: createFakePermissions(),
     pickers: createFakePickers(storageDirectory),
     sharing: createFakeSharing(fileSystem),

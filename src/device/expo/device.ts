@@ -9,6 +9,7 @@ import { ExpoVideoHost } from './ExpoVideoHost';
 import { ExpoYouTubeHost } from './ExpoYouTubeHost';
 import { expoFileSystem } from './file-system';
 import { expoImageResizer } from './image-resizer';
+import { createExpoNotifications } from './notifications';
 import { expoPermissions } from './permissions';
 import { expoPickers } from './pickers';
 import { expoSharing } from './sharing';
@@ -22,6 +23,7 @@ export function createExpoDevice(): Device {
     fileSystem: expoFileSystem,
     imageResizer: expoImageResizer,
     keyValueStorage: AsyncStorage,
+    notifications: createExpoNotifications(),
     permissions: expoPermissions,
     pickers: expoPickers,
     sharing: expoSharing,
