@@ -10,7 +10,7 @@ async function revokeTokens(session: Session, refreshToken: string): Promise<voi
   if (tokens) await createApiClient(session, async () => tokens.accessToken).POST('/auth/logout');
 }
 
-/** Signs the user out and deletes their data from the phone. */
+/** Signs the user out and deletes their data and reminders from the phone. */
 export async function endSession(
   session: Session,
   { keepsDownloads }: { keepsDownloads: boolean },
@@ -22,6 +22,7 @@ export async function endSession(
     // One file that cannot be deleted must not keep the other data, or the tokens, on the phone.
     await deleteScope(device, scope).catch(console.warn);
   }
+  await device.notifications.clearNotifications().catch(console.warn);
   const { tokens } = auth.store.getState();
   await auth.clearSignIn();
   if (tokens) revokeTokens(session, tokens.refreshToken).catch(() => undefined);

@@ -6,6 +6,7 @@ import { useSession } from '@/providers/session-context';
 import { readData } from '@/services/api-client';
 import type { Course, Discipline } from '@/services/generated/api';
 import { matchesSearchQuery } from '@server/features/search/search.rules';
+import { useIsRestored } from './use-is-restored';
 import { usePendingEdits, type SavedQuery } from './use-saved-query';
 
 /** Every query under this key holds `InfiniteData<CoursePage>`. */
@@ -35,12 +36,14 @@ function useCoursePages({ discipline, searchText }: CourseFilter): CoursePagesQu
   const { api } = useSession();
   const isFiltered = Boolean(discipline ?? searchText);
   const queryKey = isFiltered ? [...CATALOGUE_KEY, { discipline, searchText }] : CATALOGUE_KEY;
+  const isRestored = useIsRestored(CATALOGUE_KEY);
   const result = useInfiniteQuery({
     queryKey,
     queryFn({ pageParam: cursor }) {
       const query = { discipline, q: searchText, cursor, limit: PAGE_SIZE };
       return readData(api.GET('/courses', { params: { query } }));
     },
+    enabled: isRestored,
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     ...(isFiltered && { gcTime: 0, meta: { isMemoryOnly: true } }),

@@ -1,7 +1,12 @@
 import { useQueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import { useSession } from '@/providers/session-context';
 import { readData } from '@/services/api-client';
-import type { Course, CourseDetail, CoursePage, EnrollmentStatus } from '@/services/generated/api';
+import type {
+  Course,
+  CourseDetail,
+  CoursePage,
+  DashboardEnrollment,
+} from '@/services/generated/api';
 import { CATALOGUE_KEY } from './catalogue';
 import { useDashboard } from './dashboard';
 import { useSavedQuery, type SavedQuery } from './use-saved-query';
@@ -28,7 +33,7 @@ export function useListedCourse(courseId: string): Course | undefined {
 }
 
 /** Undefined for visitors, for staff, and for a student who never applied. */
-export function useEnrollmentStatus(courseId: string): EnrollmentStatus | undefined {
+export function useEnrollment(courseId: string): DashboardEnrollment | undefined {
   const enrollments = useDashboard().data?.enrollments;
-  return enrollments?.find((enrollment) => enrollment.courseId === courseId)?.status;
+  return enrollments?.find((enrollment) => enrollment.courseId === courseId);
 }

@@ -11,17 +11,24 @@ import {
   getStatusForProgress,
 } from '@server/features/progress/progress.rules';
 
-export interface ModuleCompletion {
+interface Completion {
   courseId: string;
-  moduleId: string;
   /** Null undoes the completion. */
   completedAt: string | null;
+}
+
+export interface ModuleCompletion extends Completion {
+  moduleId: string;
+}
+
+export interface MilestoneCompletion extends Completion {
+  milestoneId: string;
 }
 
 /** Keeps the `completedAt` of a record that is already complete, as the server does. */
 function setCompletedAt<Item extends { completedAt: string | null }>(
   item: Item,
-  { completedAt }: ModuleCompletion,
+  { completedAt }: Completion,
 ): Item {
   return { ...item, completedAt: completedAt ? (item.completedAt ?? completedAt) : null };
 }
@@ -78,5 +85,17 @@ export function applyCompletionToDashboard(
       return { ...enrollment, modules, ...calculateProgress(enrollment, modules) };
     }),
     milestones: updateMilestones(dashboard.milestones, completion),
+  };
+}
+
+export function applyMilestoneCompletion<Data extends { milestones: StudentMilestone[] }>(
+  data: Data,
+  completion: MilestoneCompletion,
+): Data {
+  return {
+    ...data,
+    milestones: data.milestones.map((milestone) =>
+      milestone.id === completion.milestoneId ? setCompletedAt(milestone, completion) : milestone,
+    ),
   };
 }

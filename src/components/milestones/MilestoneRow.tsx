@@ -1,48 +1,43 @@
-import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import type { Milestone } from '@/services/generated/api';
-import { Badge } from '../ui/Badge';
+import type { ReactElement, ReactNode } from 'react';
+import { useSession } from '@/providers/session-context';
+import type { StudentMilestone } from '@/services/generated/api';
+import { SyncMark } from '../sync/SyncMark';
 import { ListRow } from '../ui/ListRow';
 import { DateTile } from './DateTile';
-import { describeDueDate, MILESTONE_TONES, type MilestoneStatus } from './milestone-status';
+import { MILESTONE_TONES, type MilestoneStatus } from './milestone-status';
+import { MilestoneCheckbox } from './MilestoneCheckbox';
+import { useOpenMilestone } from './use-open-milestone';
 
 interface MilestoneRowProps {
-  milestone: Milestone;
+  milestone: StudentMilestone;
   status: MilestoneStatus;
   subtitle: string;
-  onPress?(): void;
+  /** Content below the subtitle. */
+  children?: ReactNode;
 }
 
+/** A milestone with a module opens it. One without has a checkbox for the student. */
 export function MilestoneRow({
   milestone,
   status,
   subtitle,
-  onPress,
+  children,
 }: MilestoneRowProps): ReactElement {
-  const { t } = useTranslation();
-  const { title, dueDate } = milestone;
-  const tone = MILESTONE_TONES[status];
+  const isStudent = useSession().account?.role === 'student';
+  const openMilestone = useOpenMilestone();
+  const { id, title, dueDate, moduleId } = milestone;
+
   return (
     <ListRow
       title={title}
       subtitle={subtitle}
-      leading={<DateTile date={dueDate} tone={tone} />}
-      hasChevron={onPress !== undefined}
-      onPress={onPress}
+      leading={<DateTile date={dueDate} tone={MILESTONE_TONES[status]} />}
+      hasChevron={moduleId !== null}
+      onPress={moduleId ? () => openMilestone(milestone) : undefined}
+      control={!moduleId && isStudent && <MilestoneCheckbox milestone={milestone} />}
     >
-      {status !== 'later' && (
-        <Badge
-          tone={tone}
-          icon={status === 'done' ? Check : undefined}
-          label={
-            status === 'soon'
-              ? t('learning.milestone.due', { date: describeDueDate(dueDate) })
-              : t(`learning.milestone.${status}`)
-          }
-          className="mt-1"
-        />
-      )}
+      {children}
+      <SyncMark recordId={moduleId ?? id} className="mt-1" />
     </ListRow>
   );
 }

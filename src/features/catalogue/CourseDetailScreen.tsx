@@ -7,12 +7,15 @@ import { Screen } from '@/components/layout/Screen';
 import { SignInButton } from '@/components/SignInButton';
 import { getErrorCode } from '@/lib/app-error';
 import { useSession } from '@/providers/session-context';
-import { useCourseDetail, useEnrollmentStatus, useListedCourse } from '@/queries/courses';
+import { useCourseDetail, useEnrollment, useListedCourse } from '@/queries/courses';
 import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
 import { CourseSummary, CourseSummarySkeleton } from './components/CourseSummary';
 import { CourseUnavailable } from './components/CourseUnavailable';
 import { Curriculum } from './components/Curriculum';
 import { EnrollmentBar } from './components/EnrollmentBar';
+import { EnrollmentNotice } from './components/EnrollmentNotice';
+import { ShareCourseButton } from './components/ShareCourseButton';
+import { WithdrawButton } from './components/WithdrawButton';
 import { useEnrollmentRefresh } from './hooks/use-enrollment-refresh';
 
 export function CourseDetailScreen({
@@ -23,19 +26,24 @@ export function CourseDetailScreen({
   const { account } = useSession();
   const detail = useEnrollmentRefresh(useCourseDetail(courseId));
   const listedCourse = useListedCourse(courseId);
-  const enrollmentStatus = useEnrollmentStatus(courseId);
+  const enrollment = useEnrollment(courseId);
 
   // A truncated link gives an id that is not a UUID, which the server refuses as invalid input.
   if (['not_found', 'invalid_input'].includes(getErrorCode(detail.error)))
-    return <CourseUnavailable />;
+    return <CourseUnavailable enrollment={enrollment} />;
 
   const course = detail.data ?? listedCourse;
-  const hasAccess = account?.role === 'staff' || hasCourseAccess(enrollmentStatus);
+  const hasAccess = account?.role === 'staff' || hasCourseAccess(enrollment?.status);
   return (
     <Screen isEdgeToEdge>
       <CoverScrollView
         course={course}
-        actions={!account && <SignInButton />}
+        actions={
+          <>
+            {!account && <SignInButton />}
+            {course?.published && <ShareCourseButton course={course} />}
+          </>
+        }
         onRefresh={detail.refetch}
       >
         <QueryState
@@ -46,14 +54,19 @@ export function CourseDetailScreen({
           {(loadedCourse) => (
             <>
               <CourseSummary course={loadedCourse} />
+              {enrollment && <EnrollmentNotice enrollment={enrollment} />}
               <Curriculum detail={detail} isLocked={!hasAccess} />
+              {enrollment?.status === 'active' && (
+                <WithdrawButton
+                  enrollment={enrollment}
+                  label={t('catalogue.withdrawal.active.label')}
+                />
+              )}
             </>
           )}
         </QueryState>
       </CoverScrollView>
-      {course && (
-        <EnrollmentBar course={course} enrollmentStatus={enrollmentStatus} hasAccess={hasAccess} />
-      )}
+      {course && <EnrollmentBar course={course} enrollment={enrollment} hasAccess={hasAccess} />}
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { ContinueCard } from './components/ContinueCard';
 import { DashboardHeader } from './components/DashboardHeader';
 import { DashboardSkeleton } from './components/DashboardSkeleton';
 import { EnrollmentList } from './components/EnrollmentList';
+import { IntendedCourse } from './components/IntendedCourse';
 import { NextMilestoneCard } from './components/NextMilestoneCard';
 import { RecentGrades } from './components/RecentGrades';
 
@@ -26,6 +27,7 @@ export function DashboardScreen(): ReactElement {
         >
           {(dashboard) => (
             <>
+              <IntendedCourse />
               <ContinueCard dashboard={dashboard} />
               <NextMilestoneCard dashboard={dashboard} />
               <EnrollmentList dashboard={dashboard} />

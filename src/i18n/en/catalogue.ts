@@ -34,6 +34,39 @@ export const catalogue = {
     ownStatus: 'Your status',
     status: { open: 'Open', started: 'Started', full: 'Full' },
     apply: 'Apply to enroll',
+    applyAgain: 'Apply again',
     openCourse: 'Open course',
+    about: 'About this course',
+    share: 'Share course',
+    shareText: '{{title}} on Croquis\n{{url}}',
+  },
+
+  application: {
+    sent: 'Application sent.',
+    offline: 'Applying needs a connection.',
+    full: 'This course is full. You can still apply, in case a seat opens up.',
+    status: {
+      applied: 'You applied on {{date}}. The institute’s decision will appear here and on Home.',
+      rejected: 'The institute didn’t accept your application of {{date}}. You can apply again.',
+      withdrawn: 'Your enrollment was withdrawn. Any progress and grades are kept if you rejoin.',
+    },
+  },
+
+  withdrawal: {
+    label: 'Withdraw',
+    offline: 'Withdrawing needs a connection.',
+    applied: {
+      label: 'Withdraw your application',
+      title: 'Withdraw your application?',
+      description: 'The institute will no longer consider it. You can apply again later.',
+      confirm: 'Withdraw application',
+    },
+    active: {
+      label: 'Withdraw from this course',
+      title: 'Withdraw from this course?',
+      description:
+        'You give up your seat, and the course’s downloads and reminders leave this phone. Your progress and grades are kept in case you apply again.',
+      confirm: 'Withdraw from course',
+    },
   },
 } as const;

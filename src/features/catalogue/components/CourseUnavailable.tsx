@@ -8,8 +8,14 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { ArtworkFan } from '@/components/ui/ArtworkFan';
 import { useSession } from '@/providers/session-context';
+import type { DashboardEnrollment } from '@/services/generated/api';
+import { WithdrawButton } from './WithdrawButton';
 
-export function CourseUnavailable(): ReactElement {
+interface CourseUnavailableProps {
+  enrollment: DashboardEnrollment | undefined;
+}
+
+export function CourseUnavailable({ enrollment }: CourseUnavailableProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const catalogueAction = useSession().account
@@ -30,6 +36,9 @@ export function CourseUnavailable(): ReactElement {
             onPress: () => navigation.dispatch(catalogueAction),
           }}
         />
+        {enrollment?.status === 'applied' && (
+          <WithdrawButton enrollment={enrollment} label={t('catalogue.withdrawal.applied.label')} />
+        )}
       </ScreenScrollView>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -42,6 +43,11 @@ export function DashboardHeader({ profile }: { profile: User | undefined }): Rea
           </View>
         </Pressable>
       )}
+      <IconButton
+        icon={Search}
+        label={t('dashboard.search')}
+        onPress={() => navigation.navigate('Search')}
+      />
       <IconButton
         icon={Download}
         label={t('dashboard.downloads')}

@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CourseCover } from '@/components/CourseCover';
 import { CourseProgressBar } from '@/components/CourseProgressBar';
 import { EnrollmentBadge } from '@/components/EnrollmentBadge';
 import { SyncMark } from '@/components/sync/SyncMark';
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useSeenRecords } from '@/hooks/use-seen-records';
 import { formatDate } from '@/lib/dates';
 import { countCompletedModules } from '@/lib/module-progress';
 import type { DashboardEnrollment } from '@/services/generated/api';
@@ -24,18 +27,25 @@ function describeEnrollment({ status, decidedAt, modules }: DashboardEnrollment)
   });
 }
 
+/** Such a student knows of the approval, although they may have seen it on another phone. */
+function hasStudiedSinceDecision({ decidedAt, modules }: DashboardEnrollment): boolean {
+  return modules.some(({ completedAt }) => completedAt && decidedAt && completedAt >= decidedAt);
+}
+
 export function EnrollmentCard({ enrollment }: { enrollment: DashboardEnrollment }): ReactElement {
   const navigation = useNavigation();
   const { course, courseId, status, progressPct } = enrollment;
   const hasAccess = hasCourseAccess(status);
+  const { isUnseen, markSeen } = useSeenRecords();
+  const hasNewDecision = isUnseen(enrollment) && !hasStudiedSinceDecision(enrollment);
+
+  function openCourse(): void {
+    markSeen(enrollment);
+    navigation.navigate(hasAccess ? 'CourseOutline' : 'CourseDetail', { courseId });
+  }
 
   return (
-    <Card
-      onPress={() =>
-        navigation.navigate(hasAccess ? 'CourseOutline' : 'CourseDetail', { courseId })
-      }
-      className="flex-row items-center gap-3 p-3 pr-4"
-    >
+    <Card onPress={openCourse} className="flex-row items-center gap-3 p-3 pr-4">
       <CourseCover course={course} className="h-[68px] w-[68px] rounded-thumbnail" />
       <View className="flex-1 gap-1">
         <Text variant="subheading" numberOfLines={3}>
@@ -45,6 +55,13 @@ export function EnrollmentCard({ enrollment }: { enrollment: DashboardEnrollment
           <Text variant="caption" color="muted-foreground" className="shrink">
             {describeEnrollment(enrollment)}
           </Text>
+          {hasNewDecision && (
+            <Badge
+              tone={hasAccess ? 'primary' : 'interior'}
+              icon={hasAccess ? Sparkles : undefined}
+              label={t(hasAccess ? 'dashboard.unseen.approval' : 'dashboard.unseen.decision')}
+            />
+          )}
           {status !== 'active' && <EnrollmentBadge status={status} />}
           <SyncMark recordId={courseId} />
         </View>

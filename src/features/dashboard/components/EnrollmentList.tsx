@@ -9,6 +9,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { Dashboard } from '@/services/generated/api';
 import { selectListedEnrollments } from '../dashboard-selectors';
 import { EnrollmentCard } from './EnrollmentCard';
+import { SuggestedCourses } from './SuggestedCourses';
 
 export function EnrollmentList({ dashboard }: { dashboard: Dashboard }): ReactElement {
   const { t } = useTranslation();
@@ -17,16 +18,19 @@ export function EnrollmentList({ dashboard }: { dashboard: Dashboard }): ReactEl
 
   if (enrollments.length === 0) {
     return (
-      <EmptyState
-        illustration={<ArtworkFan set="courses" />}
-        title={t('dashboard.emptyTitle')}
-        description={t('dashboard.emptyDescription')}
-        action={{
-          icon: Compass,
-          label: t('dashboard.browseCourses'),
-          onPress: () => navigation.navigate('Tabs', { screen: 'Courses' }),
-        }}
-      />
+      <>
+        <EmptyState
+          illustration={<ArtworkFan set="courses" />}
+          title={t('dashboard.emptyTitle')}
+          description={t('dashboard.emptyDescription')}
+          action={{
+            icon: Compass,
+            label: t('dashboard.browseCourses'),
+            onPress: () => navigation.navigate('Tabs', { screen: 'Courses' }),
+          }}
+        />
+        <SuggestedCourses dashboard={dashboard} />
+      </>
     );
   }
   return (

@@ -2,15 +2,14 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/layout/EmptyState';
+import { MilestoneBadge } from '@/components/milestones/MilestoneBadge';
 import { MilestoneRow } from '@/components/milestones/MilestoneRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { joinDetails } from '@/lib/join-details';
 import { getViewerMilestoneStatus, type ContentProps } from '../content-selectors';
-import { useOpenModule } from '../hooks/use-open-module';
 
 export function MilestoneList({ content }: ContentProps): ReactElement {
   const { t } = useTranslation();
-  const openModule = useOpenModule(content.course.id);
 
   if (content.milestones.length === 0) {
     return (
@@ -25,17 +24,19 @@ export function MilestoneList({ content }: ContentProps): ReactElement {
     <ListGroup>
       {content.milestones.map((milestone) => {
         const module = content.modules.find(({ id }) => id === milestone.moduleId);
+        const status = getViewerMilestoneStatus(content, milestone);
         return (
           <MilestoneRow
             key={milestone.id}
             milestone={milestone}
-            status={getViewerMilestoneStatus(content, milestone)}
+            status={status}
             subtitle={joinDetails([
               t('learning.milestone.week', { week: milestone.dueWeek }),
               module?.title,
             ])}
-            onPress={module && (() => openModule(module.id))}
-          />
+          >
+            <MilestoneBadge status={status} dueDate={milestone.dueDate} />
+          </MilestoneRow>
         );
       })}
     </ListGroup>

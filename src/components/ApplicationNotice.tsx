@@ -1,0 +1,30 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { AsyncAction } from '@/hooks/use-async-action';
+import { useIsOnline } from '@/hooks/use-is-online';
+import type { Course } from '@/services/generated/api';
+import { ErrorNotice } from './layout/ErrorNotice';
+import { Notice } from './ui/Notice';
+
+interface ApplicationNoticeProps {
+  course: Course;
+  application: AsyncAction<[]>;
+}
+
+/** Goes above an Apply button: no connection, why the last attempt failed, or a full course. */
+export function ApplicationNotice({
+  course,
+  application,
+}: ApplicationNoticeProps): ReactElement | null {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+
+  if (!isOnline) {
+    return <Notice tone="warning" icon={CloudOff} message={t('catalogue.application.offline')} />;
+  }
+  if (application.error) return <ErrorNotice error={application.error} onRetry={application.run} />;
+  if (course.seatsLeft > 0) return null;
+  return <Notice tone="warning" icon={Users} message={t('catalogue.application.full')} />;
+}

@@ -1,0 +1,26 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useSeenRecords } from '@/hooks/use-seen-records';
+import type { AcademicRecord } from '@/services/generated/api';
+import { ListGroup } from '../ui/ListGroup';
+import { GradeRow } from './GradeRow';
+
+/** The student's grades with their full remarks. Showing them marks them as seen. */
+export function GradeGroup({ records }: { records: AcademicRecord[] }): ReactElement {
+  const isFocused = useIsFocused();
+  const { isUnseen, markSeen } = useSeenRecords();
+  // The first render's answer keeps a new grade marked for the whole visit.
+  const [wasUnseen] = useState(() => isUnseen);
+
+  useEffect(() => {
+    if (isFocused) records.forEach(markSeen);
+  }, [isFocused, records, markSeen]);
+
+  return (
+    <ListGroup>
+      {records.map((record) => (
+        <GradeRow key={record.id} record={record} isNew={wasUnseen(record)} />
+      ))}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Milestone } from '@/services/generated/api';
+
+/** Opens the screen on which a milestone is completed: its module, or else its day in the schedule. */
+export function useOpenMilestone(): (milestone: Milestone) => void {
+  const navigation = useNavigation();
+  return ({ courseId, moduleId, dueDate }) => {
+    if (moduleId) navigation.navigate('Module', { courseId, moduleId });
+    else navigation.navigate('Schedule', { date: dueDate });
+  };
+}

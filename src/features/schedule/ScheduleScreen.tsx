@@ -1,0 +1,70 @@
+import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/layout/EmptyState';
+import { QueryState } from '@/components/layout/QueryState';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { RemindersRow } from '@/components/reminders/RemindersRow';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { DaySchedule } from './components/DaySchedule';
+import { ExportButton } from './components/ExportButton';
+import { FullSchedule } from './components/FullSchedule';
+import { ScheduleSkeleton } from './components/ScheduleSkeleton';
+import { WeekStrip } from './components/WeekStrip';
+import { useSchedule } from './hooks/use-schedule';
+
+/** `date` narrows the schedule to one day. */
+type ScheduleScreenProps = StaticScreenProps<{ date?: string } | undefined>;
+
+export function ScheduleScreen({ route }: ScheduleScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useSchedule();
+  const selectedDate = route.params?.date;
+  const selectDate = (date?: string): void =>
+    navigation.dispatch(CommonActions.setParams({ date }));
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('schedule.title')}
+        subtitle={t('schedule.subtitle')}
+        actions={query.data?.length ? <ExportButton entries={query.data} /> : null}
+      />
+      <ScreenScrollView onRefresh={query.refetch}>
+        <QueryState
+          query={query}
+          skeleton={<ScheduleSkeleton />}
+          errorTitle={t('schedule.errorTitle')}
+        >
+          {(entries) =>
+            entries.length === 0 ? (
+              <EmptyState
+                icon={Flag}
+                title={t('learning.noMilestonesTitle')}
+                description={t('learning.noMilestonesDescription')}
+              />
+            ) : (
+              <>
+                <WeekStrip entries={entries} selectedDate={selectedDate} onSelect={selectDate} />
+                {selectedDate ? (
+                  <DaySchedule entries={entries} date={selectedDate} onShowAll={selectDate} />
+                ) : (
+                  <FullSchedule entries={entries} />
+                )}
+              </>
+            )
+          }
+        </QueryState>
+        {query.data && (
+          <ListGroup>
+            <RemindersRow />
+          </ListGroup>
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}

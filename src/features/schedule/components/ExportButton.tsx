@@ -1,0 +1,33 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/ui/IconButton';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useToast } from '@/hooks/use-toast';
+import { describeError } from '@/lib/error-messages';
+import { shareFile } from '@/offline/share-file';
+import { useSession } from '@/providers/session-context';
+import { formatCalendar } from '../format-calendar';
+import type { ScheduleEntry } from '../schedule-entries';
+
+export function ExportButton({ entries }: { entries: ScheduleEntry[] }): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  const showToast = useToast();
+  const calendarExport = useAsyncAction(() =>
+    shareFile(session, {
+      title: t('schedule.calendarName'),
+      extension: 'ics',
+      source: { content: formatCalendar(entries, new Date()) },
+    }).catch((error: unknown) => showToast({ message: describeError(error) })),
+  );
+
+  return (
+    <IconButton
+      icon={CalendarPlus}
+      label={t('schedule.exportCalendar')}
+      isLoading={calendarExport.isPending}
+      onPress={calendarExport.run}
+    />
+  );
+}

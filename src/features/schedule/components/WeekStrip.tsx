@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { getToday } from '@/lib/dates';
+import { addCalendarDays } from '../calendar-days';
+import type { ScheduleEntry } from '../schedule-entries';
+import { DayButton } from './DayButton';
+
+const DAY_COUNT = 7;
+
+interface WeekStripProps {
+  entries: ScheduleEntry[];
+  selectedDate: string | undefined;
+  /** Pressing the selected day again passes undefined. */
+  onSelect(date: string | undefined): void;
+}
+
+/** The seven days from today. It scrolls where a narrow phone has no room for seven touch targets. */
+export function WeekStrip({ entries, selectedDate, onSelect }: WeekStripProps): ReactElement {
+  const today = getToday();
+  const dates = Array.from({ length: DAY_COUNT }, (_, index) => addCalendarDays(today, index));
+  const openEntries = entries.filter((entry) => !entry.completedAt);
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      alwaysBounceHorizontal={false}
+      className="-mx-5 shrink-0 grow-0"
+      contentContainerStyle={{ flexGrow: 1, paddingHorizontal: 17 }}
+    >
+      {dates.map((date) => (
+        <DayButton
+          key={date}
+          date={date}
+          dueCount={openEntries.filter(({ dueDate }) => dueDate === date).length}
+          isHighlighted={date === (selectedDate ?? today)}
+          isExpanded={date === selectedDate}
+          onPress={() => onSelect(date === selectedDate ? undefined : date)}
+        />
+      ))}
+    </ScrollView>
+  );
+}

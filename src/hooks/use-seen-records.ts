@@ -1,0 +1,47 @@
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
+import { countDaysUntil } from '@/lib/dates';
+import { useSession } from '@/providers/session-context';
+import type { AcademicRecord, Enrollment } from '@/services/generated/api';
+
+/** A new sign-in has no history, and must not mark the results of past terms as new. */
+const MAX_UNSEEN_AGE_DAYS = 30;
+
+/** A grade, or an enrollment that stands for its decision. */
+type TrackedRecord = AcademicRecord | Enrollment;
+
+interface SeenRecords {
+  isUnseen(record: TrackedRecord): boolean;
+  markSeen(record: TrackedRecord): void;
+}
+
+const getPreferenceId = ({ id }: TrackedRecord): string => `seen/${id}`;
+
+/** A corrected grade, or the decision on a second application, is a new version. */
+const getVersion = (record: TrackedRecord): string | null =>
+  'grade' in record ? record.grade : record.decidedAt;
+
+/** Tracks which grades and enrollment decisions the student has seen on this phone. */
+export function useSeenRecords(): SeenRecords {
+  const { userPreferences } = useSession();
+  const preferences = useStore(userPreferences.store);
+
+  const markSeen = useCallback(
+    (record: TrackedRecord) => {
+      const [id, value] = [getPreferenceId(record), getVersion(record)];
+      if (!value || userPreferences.getRecord(id)?.value === value) return;
+      userPreferences.putRecord({ id, value }).catch(console.warn);
+    },
+    [userPreferences],
+  );
+
+  function isUnseen(record: TrackedRecord): boolean {
+    const date = 'grade' in record ? record.recordedAt : record.decidedAt;
+    if (!date) return false;
+    const seenVersion = preferences[getPreferenceId(record)]?.value;
+    if (seenVersion) return seenVersion !== getVersion(record);
+    return -countDaysUntil(date) <= MAX_UNSEEN_AGE_DAYS;
+  }
+
+  return { isUnseen, markSeen };
+}
