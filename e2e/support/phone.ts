@@ -47,6 +47,7 @@ export async function createPhone(page: Page, previewUrl: string, apiUrl: string
   await updateSettings({ apiUrl });
   return {
     page,
+    quitApp,
     launchApp,
     launchAppAs,
     updateSettings,

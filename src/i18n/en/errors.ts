@@ -38,6 +38,9 @@ export const errors = {
   file_in_use: 'This file is still in use.',
   project_full: 'A project holds at most 60 items.',
   portfolio_empty: 'Add work to your portfolio first.',
+  portfolio_too_long:
+    'A PDF export holds at most 200 pages. Remove a long PDF from your portfolio.',
+  text_unprintable: 'Some of your text can’t be printed.',
   body_too_large: 'This is too large to send.',
   file_too_large: 'This file is too large.',
   image_too_large: 'This image is larger than 120 megapixels.',
