@@ -14,5 +14,6 @@ export interface YouTubeHostProps {
   playbackRate: number;
   onLoad(): void;
   onTimeUpdate(seconds: number): void;
+  onEnd(): void;
   onError(): void;
 }

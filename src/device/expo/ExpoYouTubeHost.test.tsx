@@ -58,3 +58,13 @@ it('reports the position at which the student pauses', async () => {
 
   expect(onTimeUpdate).toHaveBeenCalledWith(62);
 });
+
+it('reports the end of the video', async () => {
+  const endedState = 0;
+  const onEnd = jest.fn();
+  renderWebView({ onEnd });
+
+  await sendPageEvent('playerStateChange', endedState);
+
+  expect(onEnd).toHaveBeenCalledTimes(1);
+});

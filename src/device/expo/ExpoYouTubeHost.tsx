@@ -42,6 +42,7 @@ export function ExpoYouTubeHost({
   isPlaying,
   onLoad,
   onTimeUpdate,
+  onEnd,
   onError,
   ...playerProps
 }: YouTubeHostProps): ReactElement {
@@ -56,11 +57,16 @@ export function ExpoYouTubeHost({
   }));
   // The player has no time event.
   useEffect(() => {
-    if (playerState === PLAYER_STATES.PAUSED || playerState === PLAYER_STATES.ENDED) reportTime();
+    if (playerState === PLAYER_STATES.PAUSED) reportTime();
     if (playerState !== PLAYER_STATES.PLAYING) return undefined;
     const timer = setInterval(() => reportTime(), TIME_UPDATE_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [playerState]);
+
+  function handleStateChange(state: PLAYER_STATES): void {
+    setPlayerState(state);
+    if (state === PLAYER_STATES.ENDED) onEnd();
+  }
 
   return (
     <YoutubeIframe
@@ -73,7 +79,7 @@ export function ExpoYouTubeHost({
       initialPlayerParams={{ start: Math.floor(startSeconds) }}
       play={isPlaying}
       onReady={onLoad}
-      onChangeState={setPlayerState}
+      onChangeState={handleStateChange}
       onError={onError}
       webViewProps={{
         injectedJavaScript: PAGE_SCRIPT,

@@ -1,18 +1,53 @@
-import { selectNextModule } from './dashboard-selectors';
+import { selectContinueTarget } from './dashboard-selectors';
 
-function createEnrollment(completedAt, nextTitle) {
-  return { status: 'active', modules: [{ completedAt }, { title: nextTitle, completedAt: null }] };
+function createEnrollment(courseId, completedAt, nextTitle) {
+  const modules = [
+    { id: `${courseId}-1`, completedAt },
+    { id: `${courseId}-2`, title: nextTitle, completedAt: null },
+  ];
+  return { courseId, status: 'active', modules };
 }
 
-it('selects the next module of the course with the latest completion', () => {
-  const enrollments = [
-    createEnrollment('2027-01-04T09:00:00Z', 'Bodice'),
-    createEnrollment('2027-01-06T09:00:00Z', 'Indigo'),
-  ];
+const enrollments = [
+  createEnrollment('draping', '2027-01-04T09:00:00Z', 'Bodice'),
+  createEnrollment('textiles', '2027-01-06T09:00:00Z', 'Indigo'),
+];
 
-  expect(selectNextModule({ enrollments }).module.title).toBe('Indigo');
+function selectTargetAfter(values) {
+  const pdf = { courseId: 'draping', moduleId: 'draping-2', type: 'pdf', pageCount: 117 };
+  const lastMaterialPosition = { ...pdf, position: 94, isFinished: false, ...values };
+  const { module, material } = selectContinueTarget({ enrollments, lastMaterialPosition });
+  return { moduleTitle: module.title, position: material?.position };
+}
+
+it('selects the next module of the course with the latest completion, without a position', () => {
+  const target = selectContinueTarget({ enrollments, lastMaterialPosition: null });
+
+  expect(target.module.title).toBe('Indigo');
 });
 
 it('selects nothing from a course without modules', () => {
-  expect(selectNextModule({ enrollments: [{ status: 'active', modules: [] }] })).toBeUndefined();
+  const dashboard = { enrollments: [{ status: 'active', modules: [] }] };
+
+  expect(selectContinueTarget(dashboard)).toBeUndefined();
+});
+
+it('selects the last position', () => {
+  expect(selectTargetAfter({})).toEqual({ moduleTitle: 'Bodice', position: 94 });
+});
+
+it('selects the last position of a second reading', () => {
+  expect(selectTargetAfter({ isFinished: true })).toEqual({ moduleTitle: 'Bodice', position: 94 });
+});
+
+it('selects the module of a material that was left at its end', () => {
+  expect(selectTargetAfter({ position: 117 })).toEqual({ moduleTitle: 'Bodice' });
+});
+
+it('selects the next incomplete module once the position’s module is complete', () => {
+  expect(selectTargetAfter({ moduleId: 'draping-1' })).toEqual({ moduleTitle: 'Bodice' });
+});
+
+it('ignores a position in a course without an active enrollment', () => {
+  expect(selectTargetAfter({ courseId: 'lighting' })).toEqual({ moduleTitle: 'Indigo' });
 });

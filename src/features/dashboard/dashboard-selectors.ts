@@ -1,10 +1,19 @@
+import { isPartlyViewed } from '@/lib/material-position';
 import { findIncompleteModule } from '@/lib/module-progress';
 import type {
   Dashboard,
   DashboardEnrollment,
   DashboardModule,
   EnrollmentStatus,
+  LastMaterialPosition,
 } from '@/services/generated/api';
+
+interface ContinueTarget {
+  enrollment: DashboardEnrollment;
+  module: DashboardModule;
+  /** The module's material that the student stopped in. */
+  material?: LastMaterialPosition;
+}
 
 /** The statuses that have a card, in the order of the cards. */
 const LISTED_STATUSES: EnrollmentStatus[] = ['active', 'applied', 'completed', 'rejected'];
@@ -31,9 +40,7 @@ function getLastCompletionTime({ modules }: DashboardEnrollment): number {
 }
 
 /** The first incomplete module of the active course in which a module was last completed. */
-export function selectNextModule({
-  enrollments,
-}: Dashboard): { enrollment: DashboardEnrollment; module: DashboardModule } | undefined {
+function selectNextModule({ enrollments }: Dashboard): ContinueTarget | undefined {
   return enrollments
     .filter(({ status }) => status === 'active')
     .sort((first, second) => getLastCompletionTime(second) - getLastCompletionTime(first))
@@ -41,4 +48,17 @@ export function selectNextModule({
       const module = findIncompleteModule(enrollment.modules);
       return module ? { enrollment, module } : [];
     })[0];
+}
+
+/** The last viewed material, or its module once it is finished, or the next incomplete module. */
+export function selectContinueTarget(dashboard: Dashboard): ContinueTarget | undefined {
+  const material = dashboard.lastMaterialPosition;
+  const enrollment = material && findEnrollment(dashboard, material.courseId);
+  if (!material || enrollment?.status !== 'active') return selectNextModule(dashboard);
+
+  const viewedIndex = enrollment.modules.findIndex(({ id }) => id === material.moduleId);
+  const module = findIncompleteModule(enrollment.modules, Math.max(viewedIndex, 0));
+  if (!module) return selectNextModule(dashboard);
+  const canResume = module.id === material.moduleId && isPartlyViewed(material, material);
+  return canResume ? { enrollment, module, material } : { enrollment, module };
 }

@@ -7,6 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ContentSkeleton } from './components/ContentSkeleton';
 import { ContinueBar } from './components/ContinueBar';
 import { CourseSummary } from './components/CourseSummary';
+import { OutlineActions } from './components/OutlineActions';
 import { OutlineSections, type OutlineSection } from './components/OutlineSections';
 import { useCourseOutline } from './hooks/use-course-outline';
 
@@ -19,7 +20,11 @@ export function CourseOutlineScreen({ route }: CourseOutlineScreenProps): ReactE
 
   return (
     <Screen isEdgeToEdge>
-      <CoverScrollView course={query.data?.course} onRefresh={query.refetch}>
+      <CoverScrollView
+        course={query.data?.course}
+        onRefresh={query.refetch}
+        actions={query.data?.enrollment && <OutlineActions courseId={courseId} />}
+      >
         <QueryState
           query={query}
           skeleton={<ContentSkeleton />}

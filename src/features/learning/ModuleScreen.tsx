@@ -48,7 +48,7 @@ export function ModuleScreen({ route }: ModuleScreenProps): ReactElement {
             return (
               <>
                 <ModuleSummary content={content} module={module} />
-                <MaterialList module={module} />
+                <MaterialList content={content} module={module} />
               </>
             );
           }}

@@ -1,10 +1,16 @@
 import type { Ref } from 'react';
 import type { ContentModule, Material } from '@/services/generated/api';
-
-// A position is a PDF's page number from 1, a video's second, or a text's fraction from 0 to 1.
+import type { PositionStore } from './use-position-tracker';
 
 export interface MaterialViewHandle {
   seekTo(position: number): void;
+}
+
+/** The open material, as its note controls need it. */
+export interface NoteTarget extends MaterialViewHandle {
+  courseId: string;
+  material: Material;
+  positionStore: PositionStore;
 }
 
 /** The props of each material type's view, which renders the whole screen. */
@@ -14,7 +20,13 @@ export interface MaterialViewProps {
   material: Material;
   /** Read once, when the view opens. */
   startPosition?: number;
-  onPositionChange?(position: number): void;
+  /** Opens a PDF's find with this text. */
+  startQuery?: string;
+  /** Null for staff, who take no notes. */
+  noteTarget: NoteTarget | null;
+  onPositionChange(position: number): void;
+  /** Finishes a material whose length is unknown: a YouTube video or a link. */
+  onEnd(): void;
   /** Opens the module's next material, or returns to the module after the last one. */
   onNext(): void;
 }

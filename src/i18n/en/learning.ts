@@ -9,7 +9,9 @@ export const learning = {
   modules: 'Modules',
   milestones: 'Milestones',
   grades: 'Grades',
+  notes: 'Notes',
   materials: 'Materials',
+  search: 'Search',
   startModule: 'Start module {{number}}',
   continueModule: 'Continue module {{number}}',
   moduleStatus: {
@@ -42,6 +44,16 @@ export const learning = {
   pageCount_one: '1 page',
   pageCount_other: '{{count}} pages',
   minutes: '{{count}} min',
+  materialProgress: 'Your progress',
+  position: {
+    page: 'page {{pageNumber}} of {{pageCount}}',
+    minutesLeft: '{{minutes}} min left',
+    time: 'stopped at {{time}}',
+    percent: '{{percent}}% read',
+    started: 'started',
+    finished: 'finished',
+    visited: 'visited',
+  },
   needsConnection: 'needs a connection',
 
   markComplete: 'Mark module complete',

@@ -1,21 +1,41 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { describePosition } from '@/lib/describe-material';
 import { joinDetails } from '@/lib/join-details';
+import { getResumePosition } from '@/lib/material-position';
 import { countCompletedModules } from '@/lib/module-progress';
 import type { Dashboard } from '@/services/generated/api';
-import { selectNextModule } from '../dashboard-selectors';
+import { selectContinueTarget } from '../dashboard-selectors';
 import { HeroCard } from './HeroCard';
 
 export function ContinueCard({ dashboard }: { dashboard: Dashboard }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const target = selectNextModule(dashboard);
+  const target = selectContinueTarget(dashboard);
   if (!target) return null;
 
-  const { module } = target;
-  const { course, modules } = target.enrollment;
-  const isStarted = countCompletedModules(modules) > 0;
+  const { module, material } = target;
+  const { course, courseId, modules } = target.enrollment;
+  if (material) {
+    const { materialId } = material;
+    const position = getResumePosition(material, material);
+    return (
+      <HeroCard
+        course={course}
+        overline={t('dashboard.continueLearning')}
+        title={material.title}
+        subtitle={joinDetails([
+          t(`learning.materialKind.${material.type}`),
+          describePosition(material, material.position),
+        ])}
+        onPress={() => navigation.navigate('Material', { courseId, materialId, position })}
+      />
+    );
+  }
+
+  const isStarted =
+    countCompletedModules(modules) > 0 || dashboard.lastMaterialPosition?.courseId === courseId;
   return (
     <HeroCard
       course={course}
@@ -25,7 +45,7 @@ export function ContinueCard({ dashboard }: { dashboard: Dashboard }): ReactElem
         t('dashboard.moduleNumber', { number: modules.indexOf(module) + 1 }),
         course.title,
       ])}
-      onPress={() => navigation.navigate('Module', { courseId: course.id, moduleId: module.id })}
+      onPress={() => navigation.navigate('Module', { courseId, moduleId: module.id })}
     />
   );
 }

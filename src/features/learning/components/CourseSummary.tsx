@@ -20,7 +20,7 @@ export function CourseSummary({ content }: ContentProps): ReactElement {
         <Text
           role="heading"
           variant={course.title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
-          className="flex-1"
+          className="min-w-0 flex-1"
         >
           {course.title}
         </Text>

@@ -2,12 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { ContentProps } from '../content-selectors';
+import { CourseNoteList } from './CourseNoteList';
 import { GradeList } from './GradeList';
 import { MilestoneList } from './MilestoneList';
 import { ModuleList } from './ModuleList';
 
 const STAFF_SECTIONS = ['modules', 'milestones'] as const;
-const STUDENT_SECTIONS = [...STAFF_SECTIONS, 'grades'] as const;
+const STUDENT_SECTIONS = [...STAFF_SECTIONS, 'grades', 'notes'] as const;
 
 export type OutlineSection = (typeof STUDENT_SECTIONS)[number];
 
@@ -32,6 +33,7 @@ export function OutlineSections({ content, initialSection }: OutlineSectionsProp
       {section === 'modules' && <ModuleList content={content} />}
       {section === 'milestones' && <MilestoneList content={content} />}
       {section === 'grades' && <GradeList courseId={content.course.id} />}
+      {section === 'notes' && <CourseNoteList content={content} />}
     </>
   );
 }

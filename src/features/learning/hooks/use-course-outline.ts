@@ -1,16 +1,21 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCourseContent } from '@/queries/course-content';
 import { DASHBOARD_KEY } from '@/queries/dashboard';
+import { NOTES_KEY } from '@/queries/notes';
 import type { SavedQuery } from '@/queries/use-saved-query';
 import type { CourseContent } from '@/services/generated/api';
 
-/** The course's content. `refetch` includes the dashboard, which holds the outline's grades. */
+/** The course's content. `refetch` includes the notes, and the dashboard for its grades. */
 export function useCourseOutline(courseId: string): SavedQuery<CourseContent> {
   const queryClient = useQueryClient();
   const query = useCourseContent(courseId);
   return {
     ...query,
     refetch: () =>
-      Promise.all([query.refetch(), queryClient.invalidateQueries({ queryKey: DASHBOARD_KEY })]),
+      Promise.all([
+        query.refetch(),
+        queryClient.invalidateQueries({ queryKey: DASHBOARD_KEY }),
+        queryClient.invalidateQueries({ queryKey: NOTES_KEY }),
+      ]),
   };
 }

@@ -13,13 +13,20 @@ import { useBackButton } from '@/lib/use-back-button';
 import { useSession } from '@/providers/session-context';
 import { NextBar } from '../components/NextBar';
 import type { MaterialViewProps } from '../material-view';
+import { NotesButton } from '../notes/NotesButton';
 import { useOnlineLoad } from '../use-online-load';
 import { LinkFailure } from './LinkFailure';
 
 /** Shows that loading has begun before the host reports any progress. */
 const INITIAL_PROGRESS = 0.1;
 
-export function LinkMaterial({ module, material, onNext }: MaterialViewProps): ReactElement {
+export function LinkMaterial({
+  module,
+  material,
+  noteTarget,
+  onEnd,
+  onNext,
+}: MaterialViewProps): ReactElement {
   const { t } = useTranslation();
   const { LinkHost } = useSession().device;
   const openUrl = useOpenUrl();
@@ -34,6 +41,16 @@ export function LinkMaterial({ module, material, onNext }: MaterialViewProps): R
   const goBack = (): void => hostRef.current?.goBack();
   useBackButton(canGoBack, goBack);
 
+  function handleProgress(loadedFraction: number): void {
+    setProgress(loadedFraction);
+    if (loadedFraction === 1) onEnd();
+  }
+
+  function openInBrowser(): void {
+    onEnd();
+    openUrl(href);
+  }
+
   function handleError(): void {
     setPage(undefined);
     setProgress(INITIAL_PROGRESS);
@@ -46,9 +63,12 @@ export function LinkMaterial({ module, material, onNext }: MaterialViewProps): R
         title={material.title}
         subtitle={protocol === 'https:' ? hostname : t('materials.link.notSecure', { hostname })}
         actions={
-          canGoBack && (
-            <IconButton icon={Undo2} label={t('materials.link.previousPage')} onPress={goBack} />
-          )
+          <>
+            {canGoBack && (
+              <IconButton icon={Undo2} label={t('materials.link.previousPage')} onPress={goBack} />
+            )}
+            {noteTarget && <NotesButton target={noteTarget} />}
+          </>
         }
       />
       {failure ? (
@@ -58,7 +78,7 @@ export function LinkMaterial({ module, material, onNext }: MaterialViewProps): R
           <LinkHost
             ref={hostRef}
             url={materialUrl}
-            onProgress={setProgress}
+            onProgress={handleProgress}
             onNavigate={setPage}
             onError={handleError}
           />
@@ -75,7 +95,7 @@ export function LinkMaterial({ module, material, onNext }: MaterialViewProps): R
         <Button
           variant="tinted"
           label={t('materials.link.openInBrowser')}
-          onPress={() => openUrl(href)}
+          onPress={openInBrowser}
           className="max-w-full grow"
         />
       </NextBar>

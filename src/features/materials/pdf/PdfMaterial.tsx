@@ -11,12 +11,8 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useMaterialFile } from '@/queries/downloads';
 import type { MaterialViewProps } from '../material-view';
+import { NotesButton } from '../notes/NotesButton';
 import { OutdatedCopyNotice } from './OutdatedCopyNotice';
-
-interface PdfMaterialProps extends MaterialViewProps {
-  /** Opens find with this text. */
-  startQuery?: string;
-}
 
 export function PdfMaterial({
   ref,
@@ -24,9 +20,10 @@ export function PdfMaterial({
   material,
   startPosition,
   startQuery,
+  noteTarget,
   onPositionChange,
   onNext,
-}: PdfMaterialProps): ReactElement {
+}: MaterialViewProps): ReactElement {
   const { t } = useTranslation();
   const file = useMaterialFile(module.courseId, material);
   const { path, startDownload } = file;
@@ -57,12 +54,15 @@ export function PdfMaterial({
       onPageChange={onPositionChange}
       notice={file.isOutdated && <OutdatedCopyNotice file={file} />}
       barControls={
-        <IconButton
-          variant="primary"
-          icon={ChevronRight}
-          label={t('common.next')}
-          onPress={onNext}
-        />
+        <>
+          {noteTarget && <NotesButton target={noteTarget} />}
+          <IconButton
+            variant="primary"
+            icon={ChevronRight}
+            label={t('common.next')}
+            onPress={onNext}
+          />
+        </>
       }
     />
   );

@@ -14,6 +14,9 @@ import { estimateReadingMinutes } from '@/lib/reading-time';
 import { MaterialHeader } from '../components/MaterialHeader';
 import { NextBar } from '../components/NextBar';
 import type { MaterialViewProps } from '../material-view';
+import { AddNoteButton } from '../notes/AddNoteButton';
+import { NewNoteSheet } from '../notes/NewNoteSheet';
+import { NotesButton } from '../notes/NotesButton';
 import { parseLesson } from './parse-lesson';
 import { textScalePreference } from './text-size';
 import { TextSizeButton } from './TextSizeButton';
@@ -35,6 +38,7 @@ export function TextMaterial({
   module,
   material,
   startPosition = 0,
+  noteTarget,
   onPositionChange,
   onNext,
 }: MaterialViewProps): ReactElement {
@@ -45,6 +49,7 @@ export function TextMaterial({
   const [textScale] = usePreference(textScalePreference);
   const [startIndex] = useState(() => findBlockIndex(blocks, startPosition));
   const [percent, setPercent] = useState(startPosition * 100);
+  const [isWritingNote, setIsWritingNote] = useState(false);
   const listRef = useRef<FlashListRef<Block>>(null);
 
   useImperativeHandle(ref, () => ({
@@ -56,12 +61,21 @@ export function TextMaterial({
     // A block's position, unlike a scroll offset, is the same at any text size and on any phone.
     const topBlock = blocks[listRef.current?.getFirstVisibleIndex() ?? 0];
     setPercent(scrollPercent);
-    onPositionChange?.(scrollPercent === 100 ? 1 : (topBlock?.position ?? 0));
+    onPositionChange(scrollPercent === 100 ? 1 : (topBlock?.position ?? 0));
   }
 
   return (
     <Screen>
-      <MaterialHeader module={module} material={material} actions={<TextSizeButton />} />
+      <MaterialHeader
+        module={module}
+        material={material}
+        actions={
+          <>
+            {noteTarget && <NotesButton target={noteTarget} />}
+            <TextSizeButton />
+          </>
+        }
+      />
       <ProgressBar
         percent={percent}
         label={t('materials.text.readingProgress')}
@@ -73,6 +87,7 @@ export function TextMaterial({
         images={material.images}
         textScale={textScale}
         initialScrollIndex={startIndex || undefined}
+        onLoad={() => onPositionChange(startPosition)}
         onScroll={({ nativeEvent }) => reportProgress(calculateScrollPercent(nativeEvent))}
         // A lesson that fits the screen sends no scroll event.
         onEndReached={() => reportProgress(100)}
@@ -88,7 +103,22 @@ export function TextMaterial({
           </View>
         }
       />
-      <NextBar module={module} material={material} onNext={onNext} />
+      <NextBar module={module} material={material} onNext={onNext}>
+        {noteTarget && (
+          <AddNoteButton
+            target={noteTarget}
+            onPress={() => setIsWritingNote(true)}
+            className="max-w-full grow"
+          />
+        )}
+      </NextBar>
+      {noteTarget && (
+        <NewNoteSheet
+          target={noteTarget}
+          isOpen={isWritingNote}
+          onClose={() => setIsWritingNote(false)}
+        />
+      )}
     </Screen>
   );
 }

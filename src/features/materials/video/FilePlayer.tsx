@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { VideoHostHandle } from '@/device/video-host';
@@ -16,13 +15,13 @@ export function FilePlayer({
   module,
   material,
   startPosition = 0,
+  canPlay,
   playbackRate,
   fullScreen,
   onPositionChange,
 }: PlayerProps): ReactElement {
   const { t } = useTranslation();
   const { VideoHost } = useSession().device;
-  const isFocused = useIsFocused();
   const hostRef = useRef<VideoHostHandle>(null);
   const { source, failure, reportError, retryLoad } = useVideoSource(module.courseId, material);
   const playback = usePlayback(hostRef, {
@@ -32,7 +31,12 @@ export function FilePlayer({
     onPositionChange,
     onError: reportError,
   });
-  useImperativeHandle(ref, () => ({ seekTo: playback.seekTo }));
+  useImperativeHandle(ref, () => ({
+    seekTo(seconds) {
+      playback.seekTo(seconds);
+      if (playback.status === 'paused') playback.togglePlayback();
+    },
+  }));
 
   if (failure === 'offline') {
     return (
@@ -62,7 +66,7 @@ export function FilePlayer({
           {...playback.hostProps}
           ref={hostRef}
           source={source}
-          isPlaying={isFocused && playback.hostProps.isPlaying}
+          isPlaying={canPlay && playback.hostProps.isPlaying}
           playbackRate={playbackRate}
         />
       )}

@@ -1,26 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { MaterialDownloadProps } from '@/components/downloads/download-props';
 import { MaterialDownloadButton } from '@/components/downloads/MaterialDownloadButton';
 import { MaterialDownloadCaption } from '@/components/downloads/MaterialDownloadCaption';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { MaterialIcon } from '@/components/MaterialIcon';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { useOpenUrl } from '@/hooks/use-open-url';
 import { usePreference } from '@/hooks/use-preference';
 import { describeMaterial } from '@/lib/describe-material';
 import { useMaterialFile } from '@/queries/downloads';
-import type { Material } from '@/services/generated/api';
+import type { NoteTarget } from '../material-view';
+import { MaterialNoteList } from '../notes/MaterialNoteList';
 import { PLAYBACK_RATES, playbackRatePreference } from './playback-rate';
 
-interface VideoDetailsProps {
-  courseId: string;
-  material: Material;
+interface VideoDetailsProps extends MaterialDownloadProps {
+  noteTarget: NoteTarget | null;
 }
 
-function DownloadRow(props: VideoDetailsProps): ReactElement {
+function DownloadRow(props: MaterialDownloadProps): ReactElement {
   const { t } = useTranslation();
   const { path } = useMaterialFile(props.courseId, props.material);
   return (
@@ -48,7 +50,7 @@ function YouTubeRow({ url }: { url: string }): ReactElement {
   );
 }
 
-export function VideoDetails({ courseId, material }: VideoDetailsProps): ReactElement {
+export function VideoDetails({ courseId, material, noteTarget }: VideoDetailsProps): ReactElement {
   const { t } = useTranslation();
   const [playbackRate, savePlaybackRate] = usePreference(playbackRatePreference);
   return (
@@ -65,6 +67,12 @@ export function VideoDetails({ courseId, material }: VideoDetailsProps): ReactEl
         value={playbackRate}
         onChange={savePlaybackRate}
       />
+      {noteTarget && (
+        <>
+          <SectionHeader title={t('notes.title')} />
+          <MaterialNoteList material={material} onSeek={noteTarget.seekTo} />
+        </>
+      )}
       <ListGroup>
         {material.url ? (
           <YouTubeRow url={material.url} />

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { usePreference } from '@/hooks/use-preference';
 import { parseYouTubeUrl } from '@server/features/materials/links.rules';
@@ -6,6 +7,8 @@ import { MaterialHeader } from '../components/MaterialHeader';
 import { ModuleMaterialsButton } from '../components/ModuleMaterialsButton';
 import { NextBar } from '../components/NextBar';
 import type { MaterialViewProps } from '../material-view';
+import { AddNoteButton } from '../notes/AddNoteButton';
+import { NewNoteSheet } from '../notes/NewNoteSheet';
 import { FilePlayer } from './FilePlayer';
 import { playbackRatePreference } from './playback-rate';
 import { useFullScreen } from './use-full-screen';
@@ -13,14 +16,20 @@ import { VideoDetails } from './VideoDetails';
 import { VideoStage, WIDESCREEN_ASPECT_RATIO } from './VideoStage';
 import { YouTubePlayer } from './YouTubePlayer';
 
-export function VideoMaterial({ onNext, ...viewProps }: MaterialViewProps): ReactElement {
+export function VideoMaterial({
+  noteTarget,
+  onNext,
+  ...viewProps
+}: MaterialViewProps): ReactElement {
   const { module, material } = viewProps;
   const { url, width, height } = material;
   const youTubeVideo = url ? parseYouTubeUrl(url) : null;
   const aspectRatio = width && height ? width / height : WIDESCREEN_ASPECT_RATIO;
   const fullScreen = useFullScreen(aspectRatio < 1);
   const [playbackRate] = usePreference(playbackRatePreference);
-  const playerProps = { ...viewProps, playbackRate, fullScreen };
+  const [isWritingNote, setIsWritingNote] = useState(false);
+  const canPlay = useIsFocused() && !isWritingNote;
+  const playerProps = { ...viewProps, playbackRate, fullScreen, canPlay };
 
   return (
     <Screen>
@@ -40,9 +49,24 @@ export function VideoMaterial({ onNext, ...viewProps }: MaterialViewProps): Reac
       </VideoStage>
       {!fullScreen.isActive && (
         <>
-          <VideoDetails courseId={module.courseId} material={material} />
-          <NextBar module={module} material={material} onNext={onNext} />
+          <VideoDetails courseId={module.courseId} material={material} noteTarget={noteTarget} />
+          <NextBar module={module} material={material} onNext={onNext}>
+            {noteTarget && (
+              <AddNoteButton
+                target={noteTarget}
+                onPress={() => setIsWritingNote(true)}
+                className="max-w-full grow"
+              />
+            )}
+          </NextBar>
         </>
+      )}
+      {noteTarget && (
+        <NewNoteSheet
+          target={noteTarget}
+          isOpen={isWritingNote}
+          onClose={() => setIsWritingNote(false)}
+        />
       )}
     </Screen>
   );

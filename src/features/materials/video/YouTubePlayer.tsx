@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,11 +12,10 @@ import { WIDESCREEN_ASPECT_RATIO } from './VideoStage';
 
 const LOAD_TIMEOUT_MS = 30_000;
 
-type YouTubeEmbedProps = Omit<YouTubeHostProps, 'width' | 'height' | 'isPlaying' | 'onLoad'>;
+type YouTubeEmbedProps = Omit<YouTubeHostProps, 'width' | 'height' | 'onLoad'>;
 
 function YouTubeEmbed(hostProps: YouTubeEmbedProps): ReactElement {
   const { YouTubeHost } = useSession().device;
-  const isFocused = useIsFocused();
   const [stageSize, setStageSize] = useState({ width: 0, height: 0 });
   const [isLoaded, setIsLoaded] = useState(false);
   const reportTimeout = useEffectEvent(hostProps.onError);
@@ -38,7 +36,6 @@ function YouTubeEmbed(hostProps: YouTubeEmbedProps): ReactElement {
         {...hostProps}
         width={width}
         height={width / WIDESCREEN_ASPECT_RATIO}
-        isPlaying={isFocused}
         onLoad={() => setIsLoaded(true)}
       />
       {!isLoaded && (
@@ -54,9 +51,11 @@ export function YouTubePlayer({
   ref,
   video,
   startPosition = video.startSeconds,
+  canPlay,
   playbackRate,
   fullScreen,
   onPositionChange,
+  onEnd,
 }: PlayerProps & { video: YouTubeVideo }): ReactElement {
   const { t } = useTranslation();
   const { failure, reportError, retryLoad } = useOnlineLoad();
@@ -65,7 +64,7 @@ export function YouTubePlayer({
 
   function updatePosition(seconds: number): void {
     setPosition(seconds);
-    onPositionChange?.(seconds);
+    onPositionChange(seconds);
   }
 
   if (failure) {
@@ -84,7 +83,9 @@ export function YouTubePlayer({
       videoId={video.videoId}
       startSeconds={position}
       playbackRate={playbackRate}
+      isPlaying={canPlay}
       onTimeUpdate={updatePosition}
+      onEnd={onEnd}
       onError={reportError}
     />
   );

@@ -6,7 +6,7 @@ interface PlaybackOptions {
   source: VideoSource | undefined;
   startPosition: number;
   expectedDuration: number;
-  onPositionChange?(seconds: number): void;
+  onPositionChange(seconds: number): void;
   onError(): void;
 }
 
@@ -35,7 +35,7 @@ export function usePlayback(
   function updatePosition(seconds: number): void {
     if (seconds === position) return;
     setPosition(seconds);
-    onPositionChange?.(seconds);
+    onPositionChange(seconds);
   }
 
   function seekTo(seconds: number): void {

@@ -1,0 +1,70 @@
+import { createNoteAnchor } from '@/lib/note-anchor';
+import { readData } from '@/services/api-client';
+import type { CourseDetail } from '@/services/generated/api';
+import type { ApiUser } from '../api-user';
+import { DRAPING } from './courses/draping';
+
+interface StudySeed {
+  materialTitle: string;
+  position: number;
+  isFinished?: boolean;
+  notes?: { position: number; body: string }[];
+}
+
+const HOUR_MS = 3_600_000;
+
+/** In viewing order, so the dashboard resumes the last one. */
+const STUDIED_MATERIALS: StudySeed[] = [
+  { materialTitle: 'Taping the form', position: 1, isFinished: true },
+  {
+    materialTitle: 'Blocking the calico',
+    position: 1,
+    isFinished: true,
+    notes: [{ position: 0.2, body: 'Tear the selvedge off before pressing.' }],
+  },
+  { materialTitle: 'Reading a woven cloth', position: 1, isFinished: true },
+  { materialTitle: 'Draping the bodice', position: 1, isFinished: true },
+  { materialTitle: 'Why bias garments grow', position: 1, isFinished: true },
+  {
+    materialTitle: 'Bias cutting handbook',
+    position: 3,
+    notes: [
+      { position: 3, body: 'Chalk the bias line before lifting the cloth.' },
+      { position: 5, body: 'Ask in class how wide the seams should be for silk crêpe.' },
+    ],
+  },
+  {
+    materialTitle: 'Draping a cowl neck',
+    position: 14,
+    notes: [
+      { position: 4, body: 'Pin both shoulders first, then let the fold fall. Do not pull.' },
+      { position: 11, body: 'A small weight inside the facing keeps the cowl centred.' },
+    ],
+  },
+];
+
+/** Gives a student of the draping course positions and notes in it. */
+export async function seedStudy({ api }: ApiUser, courses: CourseDetail[]): Promise<void> {
+  const course = courses.find(({ title }) => title === DRAPING.title);
+  if (!course) throw new Error(`courses has no course with title "${DRAPING.title}"`);
+  const params = { path: { id: course.id } };
+  const { modules } = await readData(api.GET('/courses/{id}/content', { params }));
+  const materials = modules.flatMap((module) => module.materials);
+
+  for (const [index, { materialTitle, notes = [], ...view }] of STUDIED_MATERIALS.entries()) {
+    const material = materials.find(({ title }) => title === materialTitle);
+    if (!material) throw new Error(`course has no material with title "${materialTitle}"`);
+    const viewedAt = new Date(Date.now() - (STUDIED_MATERIALS.length - index) * HOUR_MS);
+    await api.PUT('/materials/{id}/position', {
+      params: { path: { id: material.id } },
+      body: { ...view, viewedAt: viewedAt.toISOString() },
+    });
+    for (const { position, body } of notes) {
+      const anchor = createNoteAnchor(material.type, position);
+      await api.POST('/courses/{id}/notes', {
+        params,
+        body: { materialId: material.id, materialTitle, ...anchor, body },
+      });
+    }
+  }
+}

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { DraftForm } from '@/hooks/use-draft-form';
+import type { NoteAnchor } from '@/lib/note-anchor';
+import { NOTE_LIMITS, validateNoteBody } from '@server/features/notes/notes.rules';
+import { createFieldRules } from '../forms/field-errors';
+import { FormTextField } from '../forms/FormTextField';
+import { useFormSubmit } from '../forms/use-form-submit';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { NoteAnchorBadge } from './NoteAnchorBadge';
+
+export interface NoteValues {
+  body: string;
+  /** Where the draft of a new note was begun. */
+  position?: number | null;
+}
+
+interface NoteFormProps {
+  title: string;
+  anchor: NoteAnchor;
+  draft: DraftForm<NoteValues>;
+  /** Resolves to false when `body` could not be stored. */
+  onSave(body: string): Promise<boolean>;
+  onClose(): void;
+}
+
+export function NoteForm({ title, anchor, draft, onSave, onClose }: NoteFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { form, getChanges, clearDraft } = draft;
+  const hasDraft = useWatch({ control: form.control, compute: () => 'body' in getChanges() });
+
+  async function closeWithoutDraft(): Promise<void> {
+    onClose();
+    await clearDraft();
+  }
+
+  const submitAction = useFormSubmit(form, async ({ body }) => {
+    if (await onSave(body.trim())) await closeWithoutDraft();
+  });
+
+  return (
+    <>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        <NoteAnchorBadge anchor={anchor} />
+      </View>
+      <FormTextField
+        control={form.control}
+        name="body"
+        rules={createFieldRules(validateNoteBody, {
+          required: t('notes.required'),
+          too_big: t('notes.tooLong', { maxLength: NOTE_LIMITS.body.max }),
+        })}
+        label={t('notes.field')}
+        placeholder={t('notes.placeholder')}
+        hint={t('notes.privacyHint')}
+        autoFocus
+        multiline
+        className="max-h-44"
+      />
+      <View className="flex-row flex-wrap gap-3">
+        {hasDraft && (
+          <Button variant="outline" label={t('notes.discardDraft')} onPress={closeWithoutDraft} />
+        )}
+        <Button label={t('notes.save')} onPress={submitAction.run} className="grow" />
+      </View>
+    </>
+  );
+}

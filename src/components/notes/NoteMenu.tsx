@@ -1,0 +1,96 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDraftForm } from '@/hooks/use-draft-form';
+import { useSession } from '@/providers/session-context';
+import { deleteNote, updateNote } from '@/queries/notes.mutations';
+import { useEnqueueMutation } from '@/queries/use-mutation-queue';
+import type { Note } from '@/services/generated/api';
+import { ActionSheet } from '../ui/ActionSheet';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { Sheet } from '../ui/Sheet';
+import { NoteForm, type NoteValues } from './NoteForm';
+
+type NoteMenuStep = 'actions' | 'edit' | 'delete';
+export type NoteMenuState = { note: Note; step: NoteMenuStep } | null;
+
+interface NoteMenuProps {
+  state: NoteMenuState;
+  onChange(state: NoteMenuState): void;
+}
+
+function getDraftId(noteId: string): string {
+  return `note-${noteId}`;
+}
+
+function EditNoteForm({ note, onClose }: { note: Note; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { id, materialTitle } = note;
+  const enqueueMutation = useEnqueueMutation();
+  const draft = useDraftForm<NoteValues>(getDraftId(id), { body: note.body });
+
+  async function saveBody(body: string): Promise<boolean> {
+    return body === note.body || enqueueMutation(updateNote, { id, materialTitle, body });
+  }
+
+  return (
+    <NoteForm
+      title={t('notes.edit')}
+      anchor={note}
+      draft={draft}
+      onSave={saveBody}
+      onClose={onClose}
+    />
+  );
+}
+
+/** The sheets that edit or delete the selected note of a list. */
+export function NoteMenu({ state, onChange }: NoteMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const { drafts } = useSession();
+  const enqueueMutation = useEnqueueMutation();
+  const closeMenu = (): void => onChange(null);
+  const openStep = (step: NoteMenuStep): void => onChange(state && { ...state, step });
+
+  async function confirmDeletion({ id, materialTitle }: Note): Promise<void> {
+    closeMenu();
+    if (await enqueueMutation(deleteNote, { id, materialTitle }))
+      await drafts.removeRecords([getDraftId(id)]);
+  }
+
+  return (
+    <>
+      <ActionSheet
+        isOpen={state?.step === 'actions'}
+        onClose={closeMenu}
+        title={t('notes.options')}
+        actions={[
+          { label: t('notes.edit'), icon: Pencil, onPress: () => openStep('edit') },
+          {
+            label: t('notes.delete'),
+            icon: Trash,
+            isDestructive: true,
+            onPress: () => openStep('delete'),
+          },
+        ]}
+      />
+      <Sheet
+        isOpen={state?.step === 'edit'}
+        onClose={closeMenu}
+        title={t('notes.edit')}
+        isTitleHidden
+      >
+        {state && <EditNoteForm note={state.note} onClose={closeMenu} />}
+      </Sheet>
+      <ConfirmSheet
+        isOpen={state?.step === 'delete'}
+        onClose={closeMenu}
+        title={t('notes.deleteTitle')}
+        description={t('notes.deleteDescription')}
+        confirmLabel={t('common.delete')}
+        onConfirm={() => state && confirmDeletion(state.note)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import {
+  memo,
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
+import { getResumePosition } from '@/lib/material-position';
+import { useSession } from '@/providers/session-context';
+import type { MaterialPosition, MaterialType } from '@/services/generated/api';
+import { LinkMaterial } from './link/LinkMaterial';
+import {
+  findNextMaterial,
+  type MaterialViewHandle,
+  type MaterialViewProps,
+  type NoteTarget,
+} from './material-view';
+import { PdfMaterial } from './pdf/PdfMaterial';
+import { TextMaterial } from './text/TextMaterial';
+import { usePositionTracker } from './use-position-tracker';
+import { VideoMaterial } from './video/VideoMaterial';
+
+// Each saved position changes the course content, which must not render the open view again.
+const MATERIAL_VIEWS: Record<MaterialType, ComponentType<MaterialViewProps>> = {
+  pdf: memo(PdfMaterial),
+  video: memo(VideoMaterial),
+  link: memo(LinkMaterial),
+  text: memo(TextMaterial),
+};
+
+interface MaterialViewerProps extends Pick<
+  MaterialViewProps,
+  'module' | 'material' | 'startQuery'
+> {
+  savedPosition: MaterialPosition | undefined;
+  requestedPosition: number | undefined;
+}
+
+/** Connects the view of a material's type to the student's position, notes and next step. */
+export function MaterialViewer({
+  module,
+  material,
+  savedPosition,
+  requestedPosition,
+  startQuery,
+}: MaterialViewerProps): ReactElement {
+  const { id: moduleId, courseId } = module;
+  const navigation = useNavigation();
+  const isStudent = useSession().account?.role === 'student';
+  const viewRef = useRef<MaterialViewHandle>(null);
+  const [startPosition] = useState(requestedPosition ?? getResumePosition(material, savedPosition));
+  const tracker = usePositionTracker({ courseId, material, savedPosition, startPosition });
+  const nextMaterialId = findNextMaterial(module, material)?.id;
+
+  const noteTarget = useMemo<NoteTarget>(
+    () => ({
+      courseId,
+      material,
+      positionStore: tracker.store,
+      seekTo: (position) => viewRef.current?.seekTo(position),
+    }),
+    [courseId, material, tracker.store],
+  );
+  const openNextScreen = useCallback(() => {
+    // `popTo` replaces this screen with the module when the material was opened from elsewhere.
+    navigation.dispatch(
+      nextMaterialId
+        ? StackActions.replace('Material', { courseId, materialId: nextMaterialId })
+        : StackActions.popTo('Module', { courseId, moduleId }),
+    );
+  }, [navigation, courseId, moduleId, nextMaterialId]);
+
+  const MaterialView = MATERIAL_VIEWS[material.type];
+  return (
+    <MaterialView
+      ref={viewRef}
+      module={module}
+      material={material}
+      startPosition={startPosition}
+      startQuery={startQuery}
+      noteTarget={isStudent ? noteTarget : null}
+      onPositionChange={tracker.reportPosition}
+      onEnd={tracker.reportEnd}
+      onNext={openNextScreen}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { formatPlaybackTime } from '@/lib/format-playback-time';
+import { createNoteAnchor } from '@/lib/note-anchor';
+import type { NoteTarget } from '../material-view';
+
+interface AddNoteButtonProps extends Pick<ButtonProps, 'onPress' | 'className'> {
+  target: NoteTarget;
+}
+
+/** Its label follows the current page or second. */
+export function AddNoteButton({ target, ...buttonProps }: AddNoteButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const label = useStore(target.positionStore, ({ position }): string => {
+    const { pageNumber, timeSeconds } = createNoteAnchor(target.material.type, position);
+    if (pageNumber !== null) return t('notes.addOnPage', { pageNumber });
+    if (timeSeconds !== null)
+      return t('notes.addAtTime', { time: formatPlaybackTime(timeSeconds) });
+    return t('notes.add');
+  });
+  return <Button variant="tinted" icon={NotebookPen} label={label} {...buttonProps} />;
+}
