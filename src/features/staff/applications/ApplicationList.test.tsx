@@ -1,0 +1,142 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import {
+  createTestCourse,
+  createTestEnrollment,
+  createTestStaff,
+  createTestStudent,
+} from '@dev/testing/factories';
+import { createTestApi } from '@dev/testing/fakes';
+import { renderApp } from '@dev/testing/render-app';
+
+let api, course, application;
+
+function createApplication(studentValues, values) {
+  const student = createTestStudent(api, studentValues);
+  return createTestEnrollment(api, { student, course, status: 'applied', ...values });
+}
+
+beforeEach(() => {
+  api = createTestApi();
+  course = createTestCourse(api, { seatLimit: 1 });
+  application = createApplication({ fullName: 'Meera Kapoor', phone: '+91 (22) 555-0100' });
+});
+
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+const getStatus = () => api.database.enrollments.getRow(application.id).status;
+const listApproveLabels = () =>
+  screen
+    .queryAllByRole('button', { name: /^Approve / })
+    .map(({ props }) => props.accessibilityLabel);
+
+async function renderQueue() {
+  const app = await renderApp({ api, user: createTestStaff(api) });
+  await userEvent.press(await screen.findByRole('tab', { name: /^Applications · / }));
+  await screen.findByText('Meera Kapoor');
+  return app;
+}
+
+it('lists the oldest application first', async () => {
+  createApplication({ fullName: 'Linh Tran' }, { appliedAt: '2020-01-01T00:00:00.000Z' });
+
+  await renderQueue();
+
+  expect(listApproveLabels()).toEqual(['Approve Linh Tran', 'Approve Meera Kapoor']);
+});
+
+it('dials the applicant’s phone number', async () => {
+  const openUrlSpy = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderQueue();
+
+  await userEvent.press(screen.getByRole('link', { name: /^Call / }));
+
+  expect(openUrlSpy).toHaveBeenCalledWith('tel:+91225550100');
+});
+
+it('updates the list, seats and tab count after an approval', async () => {
+  createApplication({ fullName: 'Linh Tran' });
+  await renderQueue();
+
+  await pressButton('Approve Meera Kapoor');
+
+  expect(await screen.findByRole('tab', { name: 'Console, 1 waiting' })).toBeOnTheScreen();
+  expect(await screen.findByText('Full')).toBeOnTheScreen();
+  expect(listApproveLabels()).toEqual(['Approve Linh Tran']);
+});
+
+it('rejects an application after confirmation', async () => {
+  await renderQueue();
+
+  await pressButton('Reject Meera Kapoor');
+  await pressButton('Reject application');
+
+  expect(await screen.findByText('No applications waiting')).toBeOnTheScreen();
+  expect(getStatus()).toBe('rejected');
+});
+
+it('refuses a seat limit that adds no seat', async () => {
+  createApplication({}, { status: 'active' });
+  await renderQueue();
+  await pressButton('Approve Meera Kapoor');
+  await pressButton(/Course is full\./);
+
+  await userEvent.paste(await screen.findByLabelText('Seats'), '1');
+  await pressButton('Save and approve');
+
+  expect(await screen.findByText('Enter a whole number from 2 to 100,000.')).toBeOnTheScreen();
+});
+
+it.each([
+  ['rejected', 'This application has already been decided.'],
+  ['withdrawn', 'This application has been withdrawn.'],
+])('explains that an application was %s meanwhile', async (status, expectedText) => {
+  await renderQueue();
+  api.database.enrollments.updateRow(application.id, { status });
+
+  await pressButton('Approve Meera Kapoor');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  expect(listApproveLabels()).toEqual([]);
+});
+
+it('needs a connection to approve', async () => {
+  const { device } = await renderQueue();
+  await act(async () => device.setNetwork('offline'));
+
+  await pressButton('Approve Meera Kapoor');
+
+  expect(await screen.findByText('You’re offline. This needs a connection.')).toBeOnTheScreen();
+});
+
+it('repeats a failed rejection on Retry', async () => {
+  await renderQueue();
+  api.dropRequests('PATCH /enrollments/{id}', { count: 1 });
+  await pressButton('Reject Meera Kapoor');
+  await pressButton('Reject application');
+
+  await pressButton(/Retry/);
+
+  await screen.findByText('No applications waiting');
+  expect(getStatus()).toBe('rejected');
+});
+
+describe('with a course filter', () => {
+  beforeEach(async () => {
+    createApplication(
+      { fullName: 'Linh Tran' },
+      { course: createTestCourse(api, { title: 'Lighting' }) },
+    );
+    await renderQueue();
+    await userEvent.press(screen.getByRole('radio', { name: 'Lighting · 1' }));
+  });
+
+  it('lists only that course’s applications', () => {
+    expect(listApproveLabels()).toEqual(['Approve Linh Tran']);
+  });
+
+  it('returns to all courses after that course’s last decision', async () => {
+    await pressButton('Approve Linh Tran');
+
+    await waitFor(() => expect(listApproveLabels()).toEqual(['Approve Meera Kapoor']));
+  });
+});

@@ -1,0 +1,139 @@
+import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import {
+  createTestCourse,
+  createTestEnrollment,
+  createTestGrade,
+  createTestStaff,
+  createTestStudent,
+} from '@dev/testing/factories';
+import { createTestApi } from '@dev/testing/fakes';
+import { renderApp } from '@dev/testing/render-app';
+
+let api, enrollment, nextEnrollment, params;
+
+beforeEach(() => {
+  api = createTestApi();
+  const course = createTestCourse(api);
+  [enrollment, nextEnrollment] = ['Asha Verma', 'Yuki Mori'].map((fullName) =>
+    createTestEnrollment(api, { student: createTestStudent(api, { fullName }), course }),
+  );
+  params = {
+    courseId: course.id,
+    courseTitle: course.title,
+    enrollmentId: enrollment.id,
+    searchText: '',
+  };
+});
+
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+const expectServerGrades = (expectedGrades) =>
+  waitFor(() => expect(api.database.grades.listRows()).toMatchObject(expectedGrades));
+
+async function renderGradeEntry() {
+  const app = await renderApp({
+    api,
+    user: createTestStaff(api),
+    route: { name: 'GradeEntry', params },
+  });
+  await screen.findByLabelText('Assessment');
+  return app;
+}
+
+async function enterGrade(label, grade) {
+  await userEvent.paste(screen.getByLabelText('Assessment'), label);
+  await userEvent.press(screen.getByRole('radio', { name: grade }));
+}
+
+it('asks for a missing label and grade', async () => {
+  await renderGradeEntry();
+
+  await pressButton('Save grade');
+
+  expect(await screen.findByText('Name the assessment.')).toBeOnTheScreen();
+  expect(screen.getByText('Choose a grade.')).toBeOnTheScreen();
+});
+
+it('offers a label that was used for another student', async () => {
+  createTestGrade(api, { enrollment: nextEnrollment, label: 'Bodice block' });
+  await renderGradeEntry();
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Bodice block' }));
+
+  expect(screen.getByLabelText('Assessment')).toHaveDisplayValue('Bodice block');
+});
+
+it('keeps only the label for the next student', async () => {
+  await renderGradeEntry();
+  await enterGrade('Toile', 'B');
+  await userEvent.paste(screen.getByLabelText('Remarks (optional)'), 'Good balance');
+
+  await pressButton('Save and next student');
+
+  expect(await screen.findByRole('heading', { name: 'Yuki Mori' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Assessment')).toHaveDisplayValue('Toile');
+  expect(screen.getByRole('radio', { name: 'B' })).not.toBeChecked();
+  expect(screen.getByLabelText('Remarks (optional)')).toHaveDisplayValue('');
+  await expectServerGrades([{ enrollmentId: enrollment.id, remarks: 'Good balance' }]);
+});
+
+it('queues a grade offline and sends it on reconnection', async () => {
+  const { device } = await renderGradeEntry();
+  await act(async () => device.setNetwork('offline'));
+  await enterGrade(' Toile ', 'Pass');
+  await pressButton('Save grade');
+  await screen.findByText('Not synced yet');
+
+  await act(async () => device.setNetwork('wifi'));
+
+  await expectServerGrades([{ label: 'Toile', grade: 'Pass', remarks: null }]);
+});
+
+it('restores an unsaved grade after a restart', async () => {
+  const app = await renderGradeEntry();
+  await enterGrade('Toile', 'C');
+
+  await app.restartApp();
+  await app.openScreen('GradeEntry', params);
+
+  expect(await screen.findByLabelText('Assessment')).toHaveDisplayValue('Toile');
+  expect(screen.getByRole('radio', { name: 'C' })).toBeChecked();
+});
+
+it('keeps no draft of a saved grade', async () => {
+  const app = await renderGradeEntry();
+  await enterGrade('Toile', 'C');
+  await pressButton('Save grade');
+  await screen.findByText('Grade saved for Asha Verma.');
+
+  await app.restartApp();
+  await app.openScreen('GradeEntry', params);
+
+  expect(await screen.findByLabelText('Assessment')).toHaveDisplayValue('');
+});
+
+describe('with a recorded grade', () => {
+  beforeEach(async () => {
+    createTestGrade(api, { enrollment, label: 'Toile', grade: 'C' });
+    await renderGradeEntry();
+    await pressButton('Correct Toile');
+  });
+
+  it('sends only the corrected field', async () => {
+    const sheet = within(await screen.findByLabelText('Correct grade'));
+    await userEvent.press(sheet.getByRole('radio', { name: 'A' }));
+
+    await pressButton('Save correction');
+
+    await expectServerGrades([{ grade: 'A' }]);
+    expect(api.listRequests('PATCH /grades/{id}')[0].body).toEqual({ grade: 'A' });
+  });
+
+  it('deletes it after confirmation', async () => {
+    await pressButton('Delete grade');
+
+    await pressButton('Delete');
+
+    await expectServerGrades([]);
+    expect(await screen.findByText(/^No grades yet/)).toBeOnTheScreen();
+  });
+});
