@@ -9,6 +9,10 @@ interface StoredImageProps extends FileReference {
   /** Leave out when nearby text already names the picture. */
   label?: string;
   contentFit?: ImageContentFit;
+  /** Shows the thumbnail until the original is on the phone. */
+  isProgressive?: boolean;
+  /** Decodes every pixel, instead of only as many as the view has. */
+  isZoomable?: boolean;
 }
 
 /** Fills its parent with a server image, or with the local copy of one that is still uploading. */
@@ -16,15 +20,18 @@ export function StoredImage({
   thumbhash,
   label = '',
   contentFit = 'cover',
+  isProgressive,
+  isZoomable,
   ...reference
 }: StoredImageProps): ReactElement {
-  const uri = useImageUri(reference);
+  const uri = useImageUri(reference, isProgressive);
   return (
     <Image
       source={uri}
       placeholder={thumbhash ? { thumbhash } : undefined}
       placeholderContentFit={contentFit}
       contentFit={contentFit}
+      allowDownscaling={!isZoomable}
       recyclingKey={reference.fileKey}
       // The file is already on disk, in the directory that is deleted when the user signs out.
       cachePolicy="memory"

@@ -5,7 +5,7 @@ import { downloadScreens } from './screens/downloads';
 import { learningScreens } from './screens/learning';
 import { portfolioScreens } from './screens/portfolio';
 import { profileScreens } from './screens/profile';
-import { projectScreens } from './screens/projects';
+import { projectScreens, workScreens } from './screens/projects';
 import { rosterScreens } from './screens/roster';
 import { scheduleScreens } from './screens/schedule';
 import { searchScreens } from './screens/search';
@@ -24,6 +24,7 @@ export const RootStack = createNativeStackNavigator({
         ...downloadScreens,
         ...portfolioScreens,
         ...profileScreens,
+        ...workScreens,
       },
     },
     Student: {

@@ -1,6 +1,7 @@
 import { AppError } from '@/lib/app-error';
-import type { FileVariant } from '@server/features/files/files.rules';
+import { FILE_VARIANTS, type FileVariant } from '@server/features/files/files.rules';
 import type { Session } from './session';
+import type { Upload } from './uploads/upload';
 
 const FILE_TIMEOUT_MS = 120_000;
 
@@ -18,20 +19,33 @@ export interface FileReference {
   isTemporary?: boolean;
 }
 
+type FileContext = Pick<Session, 'api' | 'cache' | 'device' | 'scopes'>;
+
+function getSavedPath(
+  { scopes }: FileContext,
+  { fileKey, variant, isTemporary }: FileReference,
+): string {
+  return `${isTemporary ? scopes.temporary : scopes.files}/${fileKey}.${variant}`;
+}
+
 /**
  * Returns the local path of a small server file, fetching it in one request if it is not saved.
  * The bytes of a file key never change, so a saved file is never fetched again.
  */
 export async function saveFile(
-  { api, cache, device, scopes }: Session,
-  { fileKey, variant, isTemporary }: FileReference,
+  context: FileContext,
+  reference: FileReference,
+  signal?: AbortSignal,
 ): Promise<string> {
-  const path = `${isTemporary ? scopes.temporary : scopes.files}/${fileKey}.${variant}`;
+  const { api, cache, device } = context;
+  const { fileKey, variant } = reference;
+  const path = getSavedPath(context, reference);
   if ((await device.fileSystem.getFileSize(path)) !== null) return path;
 
   const query = variant === 'original' ? '' : `?variant=${variant}`;
   const { headers, bytes } = await api.fetchBytes(`/files/${fileKey}${query}`, {
     timeoutMs: FILE_TIMEOUT_MS,
+    signal,
   });
   const contentType = headers.get('Content-Type') ?? '';
   if (!CONTENT_TYPE_PATTERNS[variant].test(contentType)) {
@@ -42,4 +56,37 @@ export async function saveFile(
   }
   await cache.writeFile(path, bytes);
   return path;
+}
+
+async function copyFile(
+  { device: { fileSystem } }: FileContext,
+  sourcePath: string,
+  path: string,
+): Promise<void> {
+  await fileSystem.importFile(await fileSystem.getUri(sourcePath), `${path}.tmp`);
+  await fileSystem.moveFile(`${path}.tmp`, path);
+}
+
+/**
+ * Saves the thumbnail of an uploaded image before the upload queue deletes its copy. If the
+ * connection has dropped, that copy becomes the thumbnail, so the image stays visible.
+ */
+export async function saveUploadThumbnail(
+  context: FileContext,
+  upload: Upload,
+  signal: AbortSignal,
+): Promise<void> {
+  // The queue holds another image type only when the phone cannot decode it.
+  if (upload.mime !== 'image/jpeg' && upload.mime !== 'image/png') return;
+  const reference: FileReference = { fileKey: upload.id, variant: 'thumbnail' };
+  await saveFile(context, reference, signal)
+    .catch(() => copyFile(context, upload.path, getSavedPath(context, reference)))
+    // The disk is full or the upload was cancelled. Neither may fail a file that the server has.
+    .catch(() => undefined);
+}
+
+export async function deleteSavedVariants(context: FileContext, fileKey: string): Promise<void> {
+  for (const variant of FILE_VARIANTS) {
+    await context.device.fileSystem.deleteFile(getSavedPath(context, { fileKey, variant }));
+  }
 }

@@ -10,6 +10,7 @@ import { openDownloadQueue, type DownloadQueue } from './downloads/download-queu
 import type { MutationDefinition } from './mutations/mutation';
 import { openMutationQueue, type MutationQueue } from './mutations/mutation-queue';
 import { removeUnusedUploads } from './uploads/remove-unused-uploads';
+import { saveUploadThumbnail } from './saved-files';
 import { openUploadQueue, type UploadQueue } from './uploads/upload-queue';
 import { getUserScopes, type UserScopes } from './user-scopes';
 
@@ -55,9 +56,11 @@ export async function openSession({
     ? createApiClient(dependencies, createAccessTokenProvider(auth, visitorApi, account.id))
     : visitorApi;
 
-  const [cache, uploadQueue, downloadQueue, drafts, userPreferences] = await Promise.all([
-    openPersistedCache(device, scopes.queries),
-    openUploadQueue(dependencies, api, scopes.uploads),
+  const cache = await openPersistedCache(device, scopes.queries);
+  const [uploadQueue, downloadQueue, drafts, userPreferences] = await Promise.all([
+    openUploadQueue(dependencies, api, scopes.uploads, (upload, signal) =>
+      saveUploadThumbnail({ api, cache, device, scopes }, upload, signal),
+    ),
     openDownloadQueue({ device, api, devicePreferences, scope: scopes.downloads }),
     openPersistedCollection<Draft>(device.keyValueStorage, scopes.drafts),
     openPersistedCollection<PreferenceRecord>(device.keyValueStorage, scopes.preferences),

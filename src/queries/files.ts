@@ -7,7 +7,7 @@ import {
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { saveFile, type FileReference } from '@/offline/saved-files';
+import { deleteSavedVariants, saveFile, type FileReference } from '@/offline/saved-files';
 import type { Session } from '@/offline/session';
 import { useSession } from '@/providers/session-context';
 
@@ -54,18 +54,32 @@ export function useFileUri(path: string | undefined): string | undefined {
   }).data;
 }
 
-export function useImageUri(reference: FileReference): string | undefined {
+export function useImageUri(reference: FileReference, isProgressive = false): string | undefined {
   const upload = useStore(useSession().uploadQueue.store, (uploads) => uploads[reference.fileKey]);
   const uploadUri = useFileUri(upload?.mime.startsWith('image/') ? upload.path : undefined);
-  const savedFile = useSavedFile(reference, !upload || upload.status === 'uploaded');
-  return savedFile.data?.uri ?? uploadUri;
+  const isOnServer = !upload || upload.status === 'uploaded';
+  const savedFile = useSavedFile(reference, isOnServer);
+  const thumbnail = useSavedFile(
+    { ...reference, variant: 'thumbnail' },
+    isOnServer && isProgressive,
+  );
+  return savedFile.data?.uri ?? uploadUri ?? thumbnail.data?.uri;
+}
+
+/** Removes every saved variant of `fileKey` from the phone. */
+export async function removeSavedFile(session: Session, fileKey: string): Promise<void> {
+  session.cache.queryClient.removeQueries({ queryKey: ['saved-file', fileKey] });
+  await deleteSavedVariants(session, fileKey);
 }
 
 /** Saves `references` for offline use, one at a time so that screens' requests are not held up. */
 export function useFilePrefetch(references: FileReference[]): void {
   const session = useSession();
   const isOnline = useIsOnline();
-  const serializedReferences = JSON.stringify(references);
+  // The server does not have a file that is still in the upload queue.
+  const serializedReferences = useStore(session.uploadQueue.store, (uploads) =>
+    JSON.stringify(references.filter(({ fileKey }) => !uploads[fileKey])),
+  );
 
   useEffect(() => {
     let isCancelled = !isOnline;

@@ -1,6 +1,9 @@
+import { applyCacheUpdates } from '@/offline/cache/cache-update';
+import type { Session } from '@/offline/session';
 import { useSession } from '@/providers/session-context';
 import { readData, type ApiClient } from '@/services/api-client';
 import type { Project } from '@/services/generated/api';
+import { listPendingCacheUpdates } from './use-mutation-queue';
 import { useSavedQuery, type SavedQuery } from './use-saved-query';
 
 /** Holds `Project[]`. */
@@ -28,4 +31,16 @@ export function useProjects(): SavedQuery<Project[]> {
 export function useProject(projectId: string): SavedQuery<Project | null> {
   const query = useProjects();
   return { ...query, data: query.data && (query.data.find(({ id }) => id === projectId) ?? null) };
+}
+
+/** The data of `useProject`, for code that runs outside a render. */
+export function findCurrentProject(
+  { cache, mutationQueue }: Session,
+  projectId: string,
+): Project | undefined {
+  const savedProjects = cache.queryClient.getQueryData<Project[]>(PROJECTS_KEY);
+  const updates = listPendingCacheUpdates(mutationQueue);
+  return applyCacheUpdates(PROJECTS_KEY, savedProjects, updates)?.find(
+    ({ id }) => id === projectId,
+  );
 }

@@ -4,6 +4,7 @@ import { describeErrorCode } from '@/lib/error-messages';
 import type { CacheUpdate } from '@/offline/cache/cache-update';
 import type { MutationDefinition, UnsentMutation } from '@/offline/mutations/mutation';
 import { listUnsentMutations } from '@/offline/mutations/mutation-order';
+import type { MutationQueue } from '@/offline/mutations/mutation-queue';
 import { sortBySequence } from '@/offline/sequence';
 import { useSession } from '@/providers/session-context';
 
@@ -31,14 +32,20 @@ export function useEnqueueMutation(): EnqueueMutation {
 }
 
 /** The effects of all queued edits, in order. */
+export function listPendingCacheUpdates(
+  mutationQueue: MutationQueue,
+  mutations = mutationQueue.store.getState(),
+): CacheUpdate[] {
+  return sortBySequence(Object.values(mutations)).flatMap((mutation) =>
+    mutationQueue.getDefinition(mutation).getCacheUpdates(mutation.payload),
+  );
+}
+
 export function usePendingCacheUpdates(): CacheUpdate[] {
   const { mutationQueue } = useSession();
   const mutations = useStore(mutationQueue.store);
   return useMemo(
-    () =>
-      sortBySequence(Object.values(mutations)).flatMap((mutation) =>
-        mutationQueue.getDefinition(mutation).getCacheUpdates(mutation.payload),
-      ),
+    () => listPendingCacheUpdates(mutationQueue, mutations),
     [mutationQueue, mutations],
   );
 }

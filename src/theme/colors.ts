@@ -23,6 +23,7 @@ export const LIGHT_COLORS = {
   glass: '#FFFFFFF0',
   /** Dims what is behind a sheet, or a picture behind controls. */
   scrim: '#09090B99',
+  'danger-scrim': '#7F1D1DD9',
   /** Text and controls over a picture, the same in both themes. */
   'on-media': '#FFFFFF',
   'on-media-accent': '#A7F3D0',

@@ -1,11 +1,98 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState } from '@/components/layout/EmptyState';
+import { QueryList } from '@/components/layout/QueryList';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
+import { ProjectCard } from '@/components/projects/ProjectCard';
+import { ArtworkFan } from '@/components/ui/ArtworkFan';
+import { Button } from '@/components/ui/Button';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { useProjects } from '@/queries/projects';
+import type { ProjectStatus } from '@/services/generated/api';
+import { ProjectsSkeleton } from './components/ProjectsSkeleton';
+import { listStatusOptions } from './status-options';
 
 export function ProjectsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useProjects();
+  const [filter, setFilter] = useState<ProjectStatus | 'all'>('all');
+  const hasProjects = Boolean(query.data?.length);
+  const projects = query.data?.filter(({ status }) => filter === 'all' || status === filter);
+
+  function startProject(): void {
+    setFilter('all');
+    navigation.navigate('NewProject', {});
+  }
+
+  const emptyState =
+    hasProjects && filter !== 'all' ? (
+      <EmptyState
+        icon={ListFilter}
+        title={t('projects.noMatchTitle')}
+        description={t('projects.noMatchDescription', { status: t(`projects.status.${filter}`) })}
+        action={{
+          variant: 'tinted',
+          label: t('projects.showAll'),
+          onPress: () => setFilter('all'),
+        }}
+      />
+    ) : (
+      <View className="pt-10">
+        <EmptyState
+          illustration={<ArtworkFan set="work" />}
+          title={t('projects.emptyTitle')}
+          description={t('projects.emptyDescription')}
+          action={{ icon: Camera, label: t('projects.start'), onPress: startProject }}
+        />
+      </View>
+    );
+
   return (
     <Screen>
-      <TabHeader title="Projects" />
+      <TabHeader
+        title={t('projects.title')}
+        action={
+          <Button
+            size="small"
+            icon={Plus}
+            label={t('projects.newProject')}
+            onPress={startProject}
+          />
+        }
+      />
+      <QueryList
+        query={{ ...query, data: projects }}
+        errorTitle={t('projects.errorTitle')}
+        header={
+          hasProjects && (
+            <ChipGroup
+              label={t('projects.filterLabel')}
+              options={[
+                { value: 'all' as const, label: t('projects.all') },
+                ...listStatusOptions(),
+              ]}
+              value={filter}
+              onChange={setFilter}
+            />
+          )
+        }
+        skeleton={<ProjectsSkeleton />}
+        emptyState={emptyState}
+        numColumns={2}
+        keyExtractor={(project) => project.id}
+        renderItem={({ item: project, index }) => (
+          <View className={index % 2 === 0 ? 'pb-4 pr-1.5' : 'pb-4 pl-1.5'}>
+            <ProjectCard project={project} />
+          </View>
+        )}
+      />
     </Screen>
   );
 }

@@ -32,6 +32,8 @@ export async function openUploadQueue(
   dependencies: Dependencies,
   api: ApiClient,
   scope: string,
+  /** Runs when the server has a file, while the queue still has its copy. */
+  onUploaded: (upload: Upload, signal: AbortSignal) => Promise<void>,
 ): Promise<UploadQueue> {
   const { connectivity, fileSystem, keyValueStorage } = dependencies.device;
   const uploads = await openPersistedCollection<Upload>(keyValueStorage, scope);
@@ -47,6 +49,7 @@ export async function openUploadQueue(
       await api.runAuthorized((headers) =>
         sendUpload(dependencies, upload, { headers, signal, onProgress }),
       );
+      await onUploaded(upload, signal);
       await uploads.patchRecord(id, { status: 'uploaded' });
     } finally {
       progressStore.setState({ [id]: undefined });

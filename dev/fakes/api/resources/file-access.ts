@@ -29,7 +29,10 @@ export function listFileReferences(
   const photos = database.users
     .listRows({ photoKey: fileKey })
     .map(({ id }) => ({ isReadable: id === user?.id || user?.role === 'staff' }));
-  return [...materials, ...covers, ...photos];
+  const workItems = database.workItems
+    .listRows({ fileKey })
+    .map(({ ownerId }) => ({ isReadable: ownerId === user?.id }));
+  return [...materials, ...covers, ...photos, ...workItems];
 }
 
 export function getOwnFile({ files }: FakeDatabase, userId: string, fileKey: string): FileRow {

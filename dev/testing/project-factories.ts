@@ -1,0 +1,17 @@
+import { randomUUID } from 'node:crypto';
+import { insertProject } from '../fakes/api/resources/projects';
+import { formatProject, insertWorkItem } from '../fakes/api/resources/work-items';
+import { createTestFile } from './factories';
+
+/** Each of `items` is `{ caption?, kind? }`, where `kind` is `image` or `pdf`. */
+export function createTestProject(api, { owner, items = [], ...values }) {
+  const { database } = api;
+  const defaults = { id: randomUUID(), title: 'Linen capsule', discipline: 'fashion' };
+  const project = insertProject(database, owner.id, { ...defaults, ...values });
+  for (const { kind = 'image', ...item } of items) {
+    const { fileKey } = createTestFile(api, { kind });
+    database.files.updateRow(fileKey, { uploaderId: owner.id });
+    insertWorkItem(database, project, { id: randomUUID(), fileKey, ...item });
+  }
+  return formatProject(database, project);
+}

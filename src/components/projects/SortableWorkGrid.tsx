@@ -1,0 +1,74 @@
+import { selectionAsync } from 'expo-haptics';
+import type { ReactElement, ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
+import type { AnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+import type { DisplayedWork } from './displayed-work';
+import { DRAG_DELAY_MS, WorkTile } from './WorkTile';
+
+interface SortableWorkGridProps<Item> {
+  items: Item[];
+  /** The `useAnimatedRef` of the enclosing scroll view, which scrolls during a drag. */
+  scrollRef: AnimatedRef<ScrollView>;
+  /** Content for an item's top left corner. */
+  renderBadge(index: number): ReactNode;
+  /** Tiles that stay after the items. */
+  trailingTiles?: ReactNode[];
+  onPressItem(item: Item): void;
+  onReorder(itemIds: string[]): void;
+}
+
+/** Three columns of work, reordered by dragging or with a screen reader's move actions. */
+export function SortableWorkGrid<Item extends DisplayedWork>({
+  items,
+  scrollRef,
+  renderBadge,
+  trailingTiles = [],
+  onPressItem,
+  onReorder,
+}: SortableWorkGridProps<Item>): ReactElement {
+  const itemIds = items.map((item) => item.id);
+
+  function moveItem(id: string, targetIndex: number): void {
+    if (itemIds[targetIndex] === id) return;
+    const otherIds = itemIds.filter((itemId) => itemId !== id);
+    onReorder([...otherIds.slice(0, targetIndex), id, ...otherIds.slice(targetIndex)]);
+  }
+
+  function renderCell({ index }: { index: number }): ReactElement {
+    const item = items[index];
+    if (!item) {
+      return (
+        <Sortable.Handle mode="fixed-order">{trailingTiles[index - items.length]}</Sortable.Handle>
+      );
+    }
+    return (
+      <Sortable.Handle>
+        <WorkTile
+          item={item}
+          index={index}
+          itemCount={items.length}
+          badge={renderBadge(index)}
+          onPress={() => onPressItem(item)}
+          onMove={(targetIndex) => moveItem(item.id, targetIndex)}
+        />
+      </Sortable.Handle>
+    );
+  }
+
+  return (
+    <Sortable.Grid
+      data={[...itemIds, ...trailingTiles.map((_, index) => `trailing-${index}`)]}
+      renderItem={renderCell}
+      columns={3}
+      rowGap={8}
+      columnGap={8}
+      customHandle
+      scrollableRef={scrollRef}
+      dragActivationDelay={DRAG_DELAY_MS}
+      inactiveItemOpacity={1}
+      onDragStart={() => void selectionAsync()}
+      onDragEnd={({ key, toIndex }) => moveItem(key, toIndex)}
+    />
+  );
+}

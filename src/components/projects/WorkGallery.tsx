@@ -1,0 +1,64 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { View } from 'react-native';
+import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+import type { DisplayedWork } from './displayed-work';
+import { WorkImage } from './WorkImage';
+
+/** A4 portrait, until the server has measured a PDF. */
+const DEFAULT_ASPECT_RATIO = Math.SQRT1_2;
+
+interface WorkGalleryProps {
+  ref: Ref<GalleryRefType>;
+  items: DisplayedWork[];
+  initialIndex: number;
+  /** Names the visible item for screen readers. */
+  label: string;
+  isTemporary?: boolean;
+  onIndexChange(index: number): void;
+  onTap(): void;
+}
+
+/** Swipes between uncropped items, and zooms by pinch or double tap. */
+export function WorkGallery({
+  items,
+  label,
+  isTemporary,
+  ...galleryProps
+}: WorkGalleryProps): ReactElement {
+  const [size, setSize] = useState({ width: 0, height: 0 });
+
+  function renderItem(item: DisplayedWork): ReactElement {
+    const aspectRatio = item.width && item.height ? item.width / item.height : DEFAULT_ASPECT_RATIO;
+    return (
+      <View style={fitContainer(aspectRatio, size)}>
+        <WorkImage
+          item={item}
+          variant="original"
+          contentFit="contain"
+          isTemporary={isTemporary}
+          isZoomable
+        />
+      </View>
+    );
+  }
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      className="flex-1"
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
+      <Gallery
+        data={items}
+        keyExtractor={(item) => item.id}
+        renderItem={renderItem}
+        windowSize={3}
+        gap={16}
+        tapOnEdgeToItem={false}
+        {...galleryProps}
+      />
+    </View>
+  );
+}

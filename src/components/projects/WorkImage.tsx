@@ -1,0 +1,48 @@
+import type { ImageContentFit } from 'expo-image';
+import FileText from 'lucide-react-native/icons/file-text';
+import ImageIcon from 'lucide-react-native/icons/image';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { mergeClasses } from '@/lib/class-names';
+import { StoredImage } from '../StoredImage';
+import { Icon } from '../ui/Icon';
+import { isPdfItem, type DisplayedWork } from './displayed-work';
+
+interface WorkImageProps {
+  item: DisplayedWork;
+  variant?: 'thumbnail' | 'original';
+  contentFit?: ImageContentFit;
+  isTemporary?: boolean;
+  isZoomable?: boolean;
+}
+
+/** Fills its parent with a photo, or with the first page of a PDF. */
+export function WorkImage({
+  item,
+  variant = 'thumbnail',
+  ...imageProps
+}: WorkImageProps): ReactElement {
+  const isPdf = isPdfItem(item);
+  // Line work on a transparent PNG would vanish on a dark surface.
+  const canBeTransparent = item.mime === 'image/png';
+
+  return (
+    <View
+      className={mergeClasses(
+        'pointer-events-none absolute inset-0 items-center justify-center',
+        canBeTransparent ? 'bg-white' : 'bg-muted',
+      )}
+    >
+      {!canBeTransparent && (
+        <Icon icon={isPdf ? FileText : ImageIcon} size={28} color="muted-foreground" />
+      )}
+      <StoredImage
+        fileKey={item.fileKey}
+        thumbhash={item.thumbhash}
+        variant={isPdf ? 'thumbnail' : variant}
+        isProgressive
+        {...imageProps}
+      />
+    </View>
+  );
+}

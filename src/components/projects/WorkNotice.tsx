@@ -1,0 +1,43 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSavedFile } from '@/queries/files';
+import { useUpload } from '@/queries/uploads';
+import { Notice } from '../ui/Notice';
+import { isPdfItem, type DisplayedWork } from './displayed-work';
+
+interface WorkNoticeProps {
+  item: DisplayedWork;
+  isTemporary?: boolean;
+}
+
+/** Says that an item has not reached the server, or that its full size has not reached the phone. */
+export function WorkNotice({ item, isTemporary }: WorkNoticeProps): ReactElement | null {
+  const { t } = useTranslation();
+  const upload = useUpload(item.fileKey);
+  const needsOriginal = !upload && !isPdfItem(item);
+  const original = useSavedFile(
+    { fileKey: item.fileKey, variant: 'original', isTemporary },
+    needsOriginal,
+  );
+
+  if (upload?.errorMessage) {
+    const retryProps = upload.status === 'failed' && {
+      detail: t('common.retry'),
+      onPress: upload.retryUpload,
+    };
+    return <Notice tone="danger" message={upload.errorMessage} {...retryProps} />;
+  }
+  if (upload) return <Notice tone="warning" icon={CloudUpload} message={upload.label} />;
+  if (!needsOriginal || !original.error) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon={CloudOff}
+      message={t('projects.work.previewOnly')}
+      detail={t('common.retry')}
+      onPress={original.refetch}
+    />
+  );
+}

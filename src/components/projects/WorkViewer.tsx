@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { GalleryRefType } from 'react-native-zoom-toolkit';
+import { EmptyState } from '../layout/EmptyState';
+import { Screen } from '../layout/Screen';
+import { ScreenHeader } from '../layout/ScreenHeader';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { getWorkLabel, isPdfItem, type DisplayedWork } from './displayed-work';
+import { WorkGallery } from './WorkGallery';
+import { WorkNotice } from './WorkNotice';
+
+interface WorkViewerProps<Item> {
+  items: Item[];
+  initialItemId: string;
+  /** For another user's work, whose owner can withdraw access. */
+  isTemporary?: boolean;
+  /** Header buttons for the visible item. */
+  renderActions?(item: Item): ReactNode;
+  /** Replaces the plain caption. */
+  renderCaption?(item: Item): ReactNode;
+}
+
+/** A whole screen that shows one piece of work at a time. */
+export function WorkViewer<Item extends DisplayedWork>({
+  items,
+  initialItemId,
+  isTemporary,
+  renderActions,
+  renderCaption,
+}: WorkViewerProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { bottom } = useSafeAreaInsets();
+  const galleryRef = useRef<GalleryRefType>(null);
+  const itemIds = items.map(({ id }) => id);
+  const [selection, setSelection] = useState({ id: initialItemId, index: 0 });
+  // A reordered item stays visible, and a deleted one gives way to its successor.
+  const index = itemIds.includes(selection.id)
+    ? itemIds.indexOf(selection.id)
+    : Math.min(selection.index, items.length - 1);
+  const item = items[index];
+
+  if (!item) {
+    return (
+      <Screen>
+        <ScreenHeader />
+        <EmptyState title={t('errors.not_found')} />
+      </Screen>
+    );
+  }
+
+  const openPdf = (): void =>
+    navigation.navigate('WorkPdf', {
+      fileKey: item.fileKey,
+      title: getWorkLabel(item, index),
+      isTemporary,
+    });
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('projects.work.position', { position: index + 1, total: items.length })}
+        actions={renderActions?.(item)}
+      />
+      <View className="flex-1">
+        <WorkGallery
+          key={itemIds.join()}
+          ref={galleryRef}
+          items={items}
+          initialIndex={index}
+          label={getWorkLabel(item, index)}
+          isTemporary={isTemporary}
+          onIndexChange={(newIndex) =>
+            setSelection({ id: itemIds[newIndex] ?? '', index: newIndex })
+          }
+          onTap={() => isPdfItem(item) && openPdf()}
+        />
+        <View className="absolute left-5 right-5 top-2">
+          <WorkNotice item={item} isTemporary={isTemporary} />
+        </View>
+        {isPdfItem(item) && (
+          <Button
+            size="small"
+            icon={FileText}
+            label={t('projects.work.openPdf')}
+            onPress={openPdf}
+            className="absolute bottom-4 self-center"
+          />
+        )}
+      </View>
+      <View
+        className="min-h-20 flex-row items-center gap-3 px-5 py-2"
+        style={{ marginBottom: bottom }}
+      >
+        <IconButton
+          icon={ChevronLeft}
+          label={t('projects.work.previous')}
+          isDisabled={index === 0}
+          onPress={() => galleryRef.current?.setIndex(index - 1)}
+        />
+        <View className="flex-1">
+          {renderCaption?.(item) ?? (
+            <Text variant="label" numberOfLines={6} className="text-center">
+              {item.caption}
+            </Text>
+          )}
+        </View>
+        <IconButton
+          icon={ChevronRight}
+          label={t('common.next')}
+          isDisabled={index === items.length - 1}
+          onPress={() => galleryRef.current?.setIndex(index + 1)}
+        />
+      </View>
+    </Screen>
+  );
+}

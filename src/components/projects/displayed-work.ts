@@ -1,0 +1,19 @@
+import { t } from 'i18next';
+import type { WorkItem } from '@/services/generated/api';
+import { getFileKind } from '@server/features/files/files.rules';
+
+/** What showing a piece of work needs. An item of a shared portfolio names no project. */
+export type DisplayedWork = Pick<
+  WorkItem,
+  'id' | 'fileKey' | 'mime' | 'caption' | 'width' | 'height' | 'thumbhash'
+>;
+
+export function isPdfItem({ mime }: DisplayedWork): boolean {
+  return getFileKind(mime) === 'pdf';
+}
+
+/** The caption, or the type and position of an item without one. */
+export function getWorkLabel(item: DisplayedWork, index: number): string {
+  const key = isPdfItem(item) ? 'projects.work.pdfLabel' : 'projects.work.photoLabel';
+  return item.caption ?? t(key, { position: index + 1 });
+}

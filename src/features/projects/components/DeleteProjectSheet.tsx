@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Notice } from '@/components/ui/Notice';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { deleteProject } from '@/queries/projects.mutations';
+import { useEnqueueMutation } from '@/queries/use-mutation-queue';
+import type { Project } from '@/services/generated/api';
+import { usePortfolioCount } from '../hooks/use-portfolio-count';
+
+interface DeleteProjectSheetProps {
+  project: Project;
+  isOpen: boolean;
+  onClose(): void;
+}
+
+export function DeleteProjectSheet({
+  project: { id, title, items },
+  ...sheetProps
+}: DeleteProjectSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const enqueueMutation = useEnqueueMutation();
+  const portfolioCount = usePortfolioCount(items);
+  const deletion = useAsyncAction(async () => {
+    if (await enqueueMutation(deleteProject, { id, title })) navigation.goBack();
+  });
+
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      title={t('projects.deleteTitle')}
+      description={t('projects.deleteDescription', { title, count: items.length })}
+      confirmLabel={t('projects.delete')}
+      onConfirm={deletion.run}
+    >
+      {portfolioCount > 0 && (
+        <Notice
+          tone="warning"
+          icon={BookOpen}
+          message={t('projects.portfolioWarning', { count: portfolioCount })}
+        />
+      )}
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,43 @@
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { DisciplineBadge } from '@/components/DisciplineBadge';
+import { Badge } from '@/components/ui/Badge';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Text } from '@/components/ui/Text';
+import { useDashboard } from '@/queries/dashboard';
+import { updateProject } from '@/queries/projects.mutations';
+import { useEnqueueMutation } from '@/queries/use-mutation-queue';
+import type { Project } from '@/services/generated/api';
+import { listStatusOptions } from '../status-options';
+
+export function ProjectSummary({ project }: { project: Project }): ReactElement {
+  const { t } = useTranslation();
+  const enqueueMutation = useEnqueueMutation();
+  const { id, title, description, discipline } = project;
+  const enrollment = useDashboard().data?.enrollments.find(
+    ({ courseId }) => courseId === project.courseId,
+  );
+
+  return (
+    <>
+      <View className="gap-2">
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {description ? <Text color="muted-foreground">{description}</Text> : null}
+        <View className="flex-row flex-wrap gap-1.5">
+          <DisciplineBadge discipline={discipline} />
+          {enrollment && <Badge icon={GraduationCap} label={enrollment.course.title} />}
+        </View>
+      </View>
+      <SegmentedControl
+        label={t('projects.fields.status')}
+        options={listStatusOptions()}
+        value={project.status}
+        onChange={(status) => enqueueMutation(updateProject, { id, title, changes: { status } })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Star from 'lucide-react-native/icons/star';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getWorkLabel } from '@/components/projects/displayed-work';
+import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useToast } from '@/hooks/use-toast';
+import { useEnqueueMutation } from '@/queries/use-mutation-queue';
+import { deleteWorkItem, reorderWorkItems } from '@/queries/work-items.mutations';
+import type { Project, WorkItem } from '@/services/generated/api';
+import { applyOrder } from '@server/features/ordering/ordering.rules';
+import { usePortfolioCount } from '../hooks/use-portfolio-count';
+
+export function WorkItemActions({
+  project,
+  item,
+}: {
+  project: Project;
+  item: WorkItem;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const enqueueMutation = useEnqueueMutation();
+  const isInPortfolio = usePortfolioCount([item]) > 0;
+  const [sheet, setSheet] = useState<'menu' | 'delete' | null>(null);
+  const projectEdit = { projectId: project.id, projectTitle: project.title };
+  const currentIds = project.items.map(({ id }) => id);
+  const index = currentIds.indexOf(item.id);
+
+  async function setCover(): Promise<void> {
+    const itemIds = applyOrder(currentIds, [item.id]);
+    const isQueued = await enqueueMutation(reorderWorkItems, { ...projectEdit, itemIds });
+    if (isQueued) showToast({ message: t('projects.work.coverChanged') });
+  }
+
+  const deletion = useAsyncAction(async () => {
+    if (currentIds.length === 1) navigation.goBack();
+    await enqueueMutation(deleteWorkItem, { ...projectEdit, id: item.id });
+  });
+
+  const coverAction: SheetAction = {
+    icon: Star,
+    label: t('projects.work.makeCover'),
+    onPress: setCover,
+  };
+  const deleteAction: SheetAction = {
+    icon: Trash,
+    label: t('projects.work.delete'),
+    isDestructive: true,
+    onPress: () => setSheet('delete'),
+  };
+
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        label={t('common.moreOptions')}
+        onPress={() => setSheet('menu')}
+      />
+      <ActionSheet
+        isOpen={sheet === 'menu'}
+        onClose={() => setSheet(null)}
+        title={getWorkLabel({ ...item, caption: null }, index)}
+        actions={index === 0 ? [deleteAction] : [coverAction, deleteAction]}
+      />
+      <ConfirmSheet
+        isOpen={sheet === 'delete'}
+        onClose={() => setSheet(null)}
+        title={t('projects.work.deleteTitle')}
+        description={t('projects.work.deleteDescription')}
+        confirmLabel={t('projects.work.delete')}
+        onConfirm={deletion.run}
+      >
+        {isInPortfolio && (
+          <Notice tone="warning" icon={BookOpen} message={t('projects.work.portfolioWarning')} />
+        )}
+      </ConfirmSheet>
+    </>
+  );
+}

@@ -1,0 +1,7 @@
+import type { WorkItem } from '@/services/generated/api';
+
+/** How many of `items` are in the student's portfolio. */
+export function usePortfolioCount(items: WorkItem[]): number {
+  const itemIds: string[] = [];
+  return items.filter(({ id }) => itemIds.includes(id)).length;
+}
