@@ -1,6 +1,10 @@
 import type { Logger } from 'pino';
 import type { Config } from './config.ts';
 import { createDatabase, type Database } from './db/database.ts';
+import {
+  createPortfolioExporter,
+  type PortfolioExporter,
+} from './features/portfolio/export/portfolio-exporter.ts';
 import { createLogger } from './logger.ts';
 import { createSmtpMailer, type Mailer } from './mail/mailer.ts';
 import { createDiskFileStorage, type FileStorage } from './media/file-storage.ts';
@@ -18,6 +22,7 @@ export interface Dependencies {
   mailer: Mailer;
   fileStorage: FileStorage;
   mediaProcessor: MediaProcessor;
+  portfolioExporter: PortfolioExporter;
 }
 
 export function createDependencies(config: Config): Dependencies {
@@ -30,9 +35,14 @@ export function createDependencies(config: Config): Dependencies {
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     fileStorage: createDiskFileStorage(config.MEDIA_DIRECTORY),
     mediaProcessor: createMediaProcessor(),
+    portfolioExporter: createPortfolioExporter(),
   };
 }
 
-export async function closeDependencies({ database, mediaProcessor }: Dependencies): Promise<void> {
-  await Promise.all([database.$client.end(), mediaProcessor.close()]);
+export async function closeDependencies({
+  database,
+  mediaProcessor,
+  portfolioExporter,
+}: Dependencies): Promise<void> {
+  await Promise.all([database.$client.end(), mediaProcessor.close(), portfolioExporter.close()]);
 }

@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import type { MessagePort } from 'node:worker_threads';
 import { ApiError } from '../http/api-error.ts';
 import type { ErrorCode } from '../http/error.rules.ts';
 import type { MediaTask, ProcessedMedia } from './media-task.ts';
@@ -8,11 +7,7 @@ import { processImage } from './process-image.ts';
 import { processPdf } from './process-pdf.ts';
 import { processVideo } from './process-video.ts';
 import { convertDiskFullError, isSystemError } from './system-errors.ts';
-
-export interface WorkerRequest {
-  task: MediaTask;
-  startPort: MessagePort;
-}
+import type { WorkerRequest } from './worker-pool.ts';
 
 /** A refusal is a value, because a thrown error loses its class and code between threads. */
 export type WorkerResponse = ProcessedMedia | { errorCode: ErrorCode; message: string };
@@ -26,8 +21,11 @@ async function calculateChecksum(path: string): Promise<{ sizeBytes: number; md5
   return { sizeBytes: stream.bytesRead, md5: hash.digest('hex') };
 }
 
-export default async function runTask({ task, startPort }: WorkerRequest): Promise<WorkerResponse> {
-  startPort.postMessage('started');
+export default async function runTask({
+  task,
+  controlPort,
+}: WorkerRequest<MediaTask>): Promise<WorkerResponse> {
+  controlPort.postMessage('started');
   try {
     const properties = await PROCESSORS_BY_KIND[task.kind](task);
     return { ...properties, ...(await calculateChecksum(task.paths.original)) };

@@ -18,7 +18,7 @@ async function openDocument(path: string): Promise<PDFiumDocument> {
   }
 }
 
-async function renderPage(page: PDFiumPage, longEdgePixels: number): Promise<Bitmap> {
+export async function renderPage(page: PDFiumPage, longEdgePixels: number): Promise<Bitmap> {
   const { originalWidth, originalHeight } = page.getOriginalSize();
   const scale = longEdgePixels / Math.max(originalWidth, originalHeight);
   const { data, width, height } = await page.render({

@@ -1,10 +1,11 @@
 import { sql } from 'drizzle-orm';
 import { check, integer, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { PORTFOLIO_VISIBILITIES } from '../../features/portfolio/portfolio.rules.ts';
 import { instant } from '../columns.ts';
 import { workItems } from './projects.ts';
 import { users } from './users.ts';
 
-export const visibilityEnum = pgEnum('portfolio_visibility', ['private', 'institute']);
+export const visibilityEnum = pgEnum('portfolio_visibility', PORTFOLIO_VISIBILITIES);
 
 export const portfolios = pgTable('portfolios', {
   id: uuid().primaryKey().defaultRandom(),

@@ -1,0 +1,42 @@
+import { describe, expect, it } from 'vitest';
+import { findUnprintableCharacters } from './fonts.ts';
+import { getTextDirection, splitRuns } from './text-runs.ts';
+import { wrapParagraph } from './wrap-text.ts';
+
+describe('splitRuns', () => {
+  const listRunTexts = (line) => splitRuns(line, getTextDirection(line)).map((run) => run.text);
+
+  it('keeps text of one font in one run', () => {
+    expect(listRunTexts('Áo dài lụa, 2027')).toEqual(['Áo dài lụa, 2027']);
+  });
+
+  it('orders Arabic words from right to left inside an English line', () => {
+    expect(listRunTexts('Dress فستان كتان')).toEqual(['Dress ', 'كتان', ' ', 'فستان']);
+  });
+
+  it('keeps digits left to right and mirrors brackets in an Arabic line', () => {
+    expect(listRunTexts('كتان (١٢)')).toEqual(['(', '١', '٢', ')', ' ', 'كتان']);
+  });
+});
+
+describe('wrapParagraph', () => {
+  it.each([
+    ['raw silk top', ['raw', 'silk', 'top']],
+    ['herringbone', ['herri', 'ngbon', 'e']],
+    ['亚麻连衣裙。', ['亚麻连衣', '裙。']],
+  ])('wraps %s', (paragraph, expectedLines) => {
+    expect(wrapParagraph(paragraph, (line) => line.length <= 5)).toEqual(expectedLines);
+  });
+});
+
+describe('findUnprintableCharacters', () => {
+  it.each([
+    'Nguye\u0302\u0303n',
+    '“60 × 90” – ½ m², ₹500, €6',
+    'a\u00a0b\u200bc\u202a',
+    '👩🏽‍🎨❤️',
+    'आशा वर्मा',
+  ])('accepts %s', (text) => {
+    expect(findUnprintableCharacters(text)).toBe('');
+  });
+});
