@@ -20,6 +20,7 @@ export function useOpenResult(): (entry: SearchEntry, terms: string[]) => void {
         courseId: module.courseId,
         materialId: material.id,
         position: material.body ? findLessonPosition(material.body, terms) : pageNumber,
+        query: pageNumber ? findBestMatch(foldedText, terms).text : undefined,
       });
     } else if (target.note.materialId) {
       const { courseId, materialId } = target.note;
@@ -29,7 +30,7 @@ export function useOpenResult(): (entry: SearchEntry, terms: string[]) => void {
         position: getNotePosition(target.note),
       });
     } else {
-      navigation.navigate('CourseOutline', { courseId: target.note.courseId });
+      navigation.navigate('CourseOutline', { courseId: target.note.courseId, section: 'notes' });
     }
   };
 }
