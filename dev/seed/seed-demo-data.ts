@@ -10,6 +10,8 @@ import { TEXTILES } from './courses/textiles';
 import { DEMO_PASSWORD, STAFF_LOGIN } from './logins';
 import { seedCourse } from './seed-course';
 import { seedEnrollment } from './seed-enrollment';
+import { seedProjects } from './seed-projects';
+import { seedStudy } from './seed-study';
 import { DEMO_STUDENT } from './students/demo-student';
 import { OTHER_STUDENTS } from './students/other-students';
 import { uploadAssets } from './upload-assets';
@@ -32,10 +34,12 @@ export async function seedDemoData(apiUrl: string): Promise<void> {
   const assetKeys = await uploadAssets(staff);
   const courses = await Promise.all(COURSES.map((course) => seedCourse(staff, assetKeys, course)));
   await Promise.all(
-    STUDENTS.map(async ({ enrollments, ...profile }) => {
+    STUDENTS.map(async ({ enrollments, projects = [], ...profile }) => {
       const student = await registerUser(apiUrl, { ...profile, password: DEMO_PASSWORD });
       for (const enrollment of enrollments)
         await seedEnrollment({ staff, student, courses }, enrollment);
+      await seedProjects(student, projects, courses);
+      if (profile.email === DEMO_STUDENT.email) await seedStudy(student, courses);
     }),
   );
 }

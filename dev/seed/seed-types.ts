@@ -1,6 +1,7 @@
 import type {
   CreateCourseRequest,
   CreateGradeRequest,
+  CreateProjectRequest,
   ProgrammeInterest,
 } from '@/services/generated/api';
 
@@ -39,9 +40,16 @@ export interface EnrollmentSeed {
   grades?: CreateGradeRequest[];
 }
 
+export interface ProjectSeed extends CreateProjectRequest {
+  course?: CourseSeed;
+  /** `artwork` names a JPEG in work/, without its extension. */
+  items?: { artwork: string; caption?: string }[];
+}
+
 export interface StudentSeed {
   fullName: string;
   email: string;
   programmeInterest: ProgrammeInterest;
   enrollments: EnrollmentSeed[];
+  projects?: ProjectSeed[];
 }

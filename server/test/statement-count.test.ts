@@ -4,7 +4,7 @@ import { startTestServer } from './support/test-server.ts';
 
 const server = await startTestServer();
 
-it.each(['/dashboard', '/courses', '/courses/:id', '/courses/:id/content'])(
+it.each(['/dashboard', '/courses', '/courses/:id', '/courses/:id/content', '/projects'])(
   'serves %s with one prepared statement after authentication',
   async (path) => {
     const { course, student } = await createEnrolledCourse(server);

@@ -5,11 +5,13 @@ import { PATTERN_CUTTING } from '../courses/pattern-cutting';
 import { TEXTILES } from '../courses/textiles';
 import { STUDENT_LOGIN } from '../logins';
 import type { StudentSeed } from '../seed-types';
+import { DEMO_STUDENT_PROJECTS } from './projects';
 
 export const DEMO_STUDENT: StudentSeed = {
   fullName: STUDENT_LOGIN.fullName,
   email: STUDENT_LOGIN.email,
   programmeInterest: 'fashion',
+  projects: DEMO_STUDENT_PROJECTS,
   enrollments: [
     {
       course: FOUNDATIONS,

@@ -6,6 +6,7 @@ import { PATTERN_CUTTING } from '../courses/pattern-cutting';
 import { RESIDENTIAL } from '../courses/residential';
 import { TEXTILES } from '../courses/textiles';
 import type { StudentSeed } from '../seed-types';
+import { INTERIOR_STUDENT_PROJECTS } from './projects';
 
 /** With the demo student, these take every seat of DRAPING and all but 3 of RESIDENTIAL. */
 export const OTHER_STUDENTS: StudentSeed[] = [
@@ -139,6 +140,7 @@ export const OTHER_STUDENTS: StudentSeed[] = [
     fullName: 'Omar Haddad',
     email: 'omar@example.com',
     programmeInterest: 'interior',
+    projects: INTERIOR_STUDENT_PROJECTS,
     enrollments: [
       {
         course: RESIDENTIAL,

@@ -34,6 +34,7 @@ export const projects = {
     discipline: 'Discipline',
     status: 'Status',
     course: 'Linked course',
+    limitReached: 'You’ve reached the limit of {{maxLength}} characters.',
     noCourse: 'None',
   },
   delete: 'Delete project',

@@ -3,7 +3,6 @@ import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createFieldRules } from '@/components/forms/field-errors';
 import { FormSegmentedField } from '@/components/forms/FormSegmentedField';
-import { FormTextField } from '@/components/forms/FormTextField';
 import { getNextFieldProps } from '@/components/forms/next-field-props';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Field } from '@/components/ui/Field';
@@ -13,6 +12,7 @@ import { DISCIPLINES } from '@server/features/courses/courses.rules';
 import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
 import { PROJECT_LIMITS } from '@server/features/projects/projects.rules';
 import { validateText } from '@server/http/validation.rules';
+import { LimitedTextField } from './LimitedTextField';
 
 const NO_COURSE = 'none';
 
@@ -49,7 +49,7 @@ export function ProjectFields({ form, isTitleFocused }: ProjectFieldsProps): Rea
   const { t } = useTranslation();
   return (
     <>
-      <FormTextField
+      <LimitedTextField
         control={form.control}
         name="title"
         rules={createFieldRules((title: string) => validateText(title, PROJECT_LIMITS.title), {
@@ -61,7 +61,7 @@ export function ProjectFields({ form, isTitleFocused }: ProjectFieldsProps): Rea
         autoFocus={isTitleFocused}
         {...getNextFieldProps(form, 'description')}
       />
-      <FormTextField
+      <LimitedTextField
         control={form.control}
         name="description"
         label={t('projects.fields.description')}

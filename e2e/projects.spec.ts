@@ -1,0 +1,151 @@
+import { expect } from '@playwright/test';
+import { getArtworkPath } from '@dev/seed/seed-projects';
+import { createNumberedPages, createPdf, getViewerFrame } from './support/pdf-fixtures';
+import { createProject, fetchLatestProject } from './support/project-factories';
+import { addWork, openProject } from './support/project-screens';
+import { test as e2eTest } from './support/test';
+
+const ITEMS = [
+  { artwork: 'linen-suit', caption: 'Suit' },
+  { artwork: 'wrap-dress', caption: 'Dress' },
+  { artwork: 'shirt-flat', caption: 'Shirt' },
+];
+
+const test = e2eTest.extend({
+  student: async ({ registerStudent }, provide) => provide(await registerStudent()),
+});
+
+function countLoadedThumbnails(page) {
+  return page
+    .getByRole('button', { name: /^Photo \d+$/ })
+    .evaluateAll(
+      (tiles) =>
+        tiles.filter((tile) =>
+          [...tile.querySelectorAll('img')].some((image) => image.naturalWidth === 540),
+        ).length,
+    );
+}
+
+async function getCentre(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return [x + width / 2, y + height / 2];
+}
+
+test('creates a project, shows three gallery photos and sets its status', async ({
+  page,
+  phone,
+  student,
+}) => {
+  await phone.launchAppAs(student);
+  await page.getByRole('tab', { name: 'Projects' }).click();
+  await page.getByRole('button', { name: 'New project' }).click();
+  await page.getByLabel('Title').fill('Linen capsule');
+  await page.getByRole('button', { name: 'Create project' }).click();
+
+  await addWork(
+    page,
+    ITEMS.map(({ artwork }) => getArtworkPath(artwork)),
+  );
+  await page.getByRole('radio', { name: 'In progress' }).click();
+
+  await expect.poll(() => countLoadedThumbnails(page)).toBe(3);
+  await expect
+    .poll(() => fetchLatestProject(student))
+    .toMatchObject({
+      title: 'Linen capsule',
+      status: 'in_progress',
+      items: [{ order: 0 }, { order: 1 }, { order: 2 }],
+    });
+});
+
+test('uploads a photo that was added offline when the connection returns', async ({
+  page,
+  phone,
+  student,
+}) => {
+  await createProject(student);
+  await phone.launchAppAs(student);
+  await openProject(page);
+  await phone.setNetwork('offline');
+
+  await addWork(page, getArtworkPath('wrap-dress'), 'Take a photo');
+  await expect(page.getByText('waiting for connection')).toBeVisible();
+  await phone.setNetwork('wifi');
+
+  await expect.poll(() => countLoadedThumbnails(page)).toBe(1);
+  expect((await fetchLatestProject(student)).items).toMatchObject([{ width: 960, height: 1200 }]);
+});
+
+test('explains a denied camera and offers the settings', async ({ page, phone, student }) => {
+  await createProject(student);
+  await phone.updateSettings({ deniedPermissions: ['camera'] });
+  await phone.launchAppAs(student);
+  await openProject(page);
+
+  await page.getByRole('button', { name: 'Add work' }).click();
+  await page.getByRole('button', { name: 'Take a photo' }).click();
+
+  await expect(
+    page.getByText('Croquis uses the camera only to photograph your work.'),
+  ).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+});
+
+test('reorders work by holding and dragging', async ({ page, phone, student }) => {
+  await createProject(student, { items: ITEMS });
+  await phone.launchAppAs(student);
+  await openProject(page);
+  const shirt = page.getByRole('button', { name: 'Shirt' });
+  await shirt.hover();
+  const target = await getCentre(page.getByRole('button', { name: 'Suit' }));
+  const { width } = await shirt.boundingBox();
+
+  await page.mouse.down();
+  await expect.poll(async () => (await shirt.boundingBox()).width).toBeGreaterThan(width + 5);
+  await page.mouse.move(...target, { steps: 10 });
+  await expect
+    .poll(async () => (await getCentre(page.getByRole('button', { name: 'Suit' })))[0])
+    .toBeGreaterThan(target[0] + 5);
+  await page.mouse.up();
+
+  await expect
+    .poll(async () => (await fetchLatestProject(student)).items.map(({ caption }) => caption))
+    .toEqual(['Shirt', 'Suit', 'Dress']);
+  await expect(page.getByRole('button', { name: 'Add work' })).toBeVisible();
+});
+
+test('swipes to the next item and zooms it with a double tap', async ({ page, phone, student }) => {
+  await createProject(student, { items: ITEMS.slice(0, 2) });
+  await phone.launchAppAs(student);
+  await openProject(page);
+  await page.getByRole('button', { name: 'Suit' }).click();
+  const [x, y] = await getCentre(page.getByRole('img', { name: 'Suit' }));
+
+  await page.mouse.move(x + 150, y);
+  await page.mouse.down();
+  await page.mouse.move(x - 150, y, { steps: 10 });
+  await page.mouse.up();
+  await expect(page.getByRole('heading', { name: '2 of 2' })).toBeVisible();
+  await page.mouse.dblclick(x, y);
+
+  const image = page.getByRole('img', { name: 'Dress' }).locator('img').last();
+  await expect.poll(async () => (await image.boundingBox()).width).toBeGreaterThan(800);
+});
+
+test('opens a PDF in the reader before it has uploaded', async ({ page, phone, student }) => {
+  await createProject(student);
+  await phone.launchAppAs(student);
+  await openProject(page);
+  await phone.setNetwork('offline');
+  const buffer = await createPdf(createNumberedPages(2));
+  await addWork(
+    page,
+    { name: 'lookbook.pdf', mimeType: 'application/pdf', buffer },
+    'Choose from files',
+  );
+
+  await page.getByRole('button', { name: 'PDF 1' }).click();
+  await page.getByRole('button', { name: 'Open PDF' }).click();
+
+  await expect(getViewerFrame(page).locator('canvas').first()).toBeVisible();
+});

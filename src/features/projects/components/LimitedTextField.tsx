@@ -1,0 +1,20 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { useWatch, type FieldPath, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '@/components/forms/FormTextField';
+
+/** For text that is saved as it is typed: stops at `maxLength`, and says so. */
+export function LimitedTextField<Values extends FieldValues, Name extends FieldPath<Values>>(
+  props: ComponentProps<typeof FormTextField<Values, Name>> & { maxLength: number },
+): ReactElement {
+  const { control, name, maxLength, hint } = props;
+  const { t } = useTranslation();
+  const text: string = useWatch({ control, name });
+  const isFull = text.length >= maxLength;
+  return (
+    <FormTextField
+      {...props}
+      hint={isFull ? t('projects.fields.limitReached', { maxLength }) : hint}
+    />
+  );
+}
