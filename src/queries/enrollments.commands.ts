@@ -80,6 +80,8 @@ export async function withdrawStudent(
   { id, courseId }: Enrollment,
 ): Promise<void> {
   await sendAction(session, id, 'withdraw');
-  await session.cache.commitUpdates([createItemRemoval(getRosterKey(courseId), id)]);
-  void session.cache.queryClient.invalidateQueries();
+  // Not awaited, so that the student's screen closes before its entry is removed.
+  void session.cache
+    .commitUpdates([createItemRemoval(getRosterKey(courseId), id)])
+    .then(() => session.cache.queryClient.invalidateQueries());
 }

@@ -30,7 +30,11 @@ export function ApplicationCard({ application, student }: ApplicationProps): Rea
       <ApplicantSummary application={application} student={student} />
       <ContactLinks student={student} />
       <View className="gap-3">
-        <DecisionNotice request={request} onEditSeats={() => setOpenSheet('seats')} />
+        <DecisionNotice
+          request={request}
+          seatsLeft={application.course.seatsLeft}
+          onEditSeats={() => setOpenSheet('seats')}
+        />
         {!request.closedReason && (
           <View className="flex-row flex-wrap gap-2">
             <Button

@@ -7,11 +7,16 @@ import type { DecisionRequest } from './use-decision';
 
 interface DecisionNoticeProps {
   request: DecisionRequest;
+  seatsLeft: number;
   onEditSeats(): void;
 }
 
 /** Says why a decision failed, with the step that resolves it. */
-export function DecisionNotice({ request, onEditSeats }: DecisionNoticeProps): ReactElement {
+export function DecisionNotice({
+  request,
+  seatsLeft,
+  onEditSeats,
+}: DecisionNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   if (request.closedReason) {
     return (
@@ -24,6 +29,8 @@ export function DecisionNotice({ request, onEditSeats }: DecisionNoticeProps): R
     );
   }
   if (getErrorCode(request.error) === 'course_full') {
+    // The limit may have been raised since, on another application's card.
+    if (seatsLeft > 0) return null;
     return (
       <Notice
         tone="danger"

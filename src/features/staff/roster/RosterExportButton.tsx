@@ -2,7 +2,7 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
-import { useAsyncAction, type AsyncAction } from '@/hooks/use-async-action';
+import { useAsyncAction } from '@/hooks/use-async-action';
 import { useToast } from '@/hooks/use-toast';
 import { getToday } from '@/lib/dates';
 import { describeError } from '@/lib/error-messages';
@@ -16,7 +16,7 @@ export function RosterExportButton({ course: { id, title } }: { course: Course }
   const session = useSession();
   const showToast = useToast();
 
-  const exportAction: AsyncAction<[]> = useAsyncAction(async () => {
+  const exportAction = useAsyncAction(async () => {
     try {
       await waitForMutations(session, [id]);
       await shareResponse(session, {
@@ -25,8 +25,7 @@ export function RosterExportButton({ course: { id, title } }: { course: Course }
         extension: 'csv',
       });
     } catch (error) {
-      const action = { label: t('common.retry'), onPress: exportAction.run };
-      showToast({ message: describeError(error), action });
+      showToast({ message: describeError(error) });
     }
   });
 
