@@ -18,3 +18,17 @@ export function useStaffCourses(): SavedQuery<Course[]> {
   const { api } = useSession();
   return useSavedQuery({ queryKey: STAFF_COURSES_KEY, queryFn: () => fetchCourses(api) });
 }
+
+/** True when anyone has ever applied to `course`, as far as the phone knows. */
+export function useHasEnrollments({ id: courseId, seatsTaken }: Course): boolean {
+  const { api } = useSession();
+  const { data } = useSavedQuery({
+    queryKey: ['course-has-enrollments', courseId],
+    enabled: seatsTaken === 0,
+    async queryFn() {
+      const query = { courseId, limit: 1 };
+      return (await readData(api.GET('/enrollments', { params: { query } }))).items.length > 0;
+    },
+  });
+  return seatsTaken > 0 || data === true;
+}

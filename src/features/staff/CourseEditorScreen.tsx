@@ -1,43 +1,83 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import {
+  CommonActions,
+  useFocusEffect,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SyncBanner } from '@/components/sync/SyncBanner';
 import { useCourseContent } from '@/queries/course-content';
+import { EditorFallback } from './components/EditorFallback';
+import { SectionTabs } from './components/SectionTabs';
+import { DetailsSection } from './courses/DetailsSection';
+import { EditorHeader } from './courses/EditorHeader';
+import { PublishCard } from './courses/PublishCard';
+import { QueuedCopy } from './courses/QueuedCopy';
+import { EDITOR_SECTIONS, type CourseEditorParams } from './editor-sections';
+import { usePublishing } from './hooks/use-publishing';
+import { useQueuedCopies } from './hooks/use-queued-copies';
+import { MilestonesSection } from './milestones/MilestonesSection';
+import { ModulesSection } from './modules/ModulesSection';
 import { Roster } from './roster/Roster';
-import { RosterExportButton } from './roster/RosterExportButton';
 
-const SECTIONS = ['details', 'modules', 'milestones', 'students'] as const;
-
-type CourseEditorScreenProps = StaticScreenProps<{
-  courseId: string;
-  section?: (typeof SECTIONS)[number];
-}>;
-
-export function CourseEditorScreen({ route }: CourseEditorScreenProps): ReactElement {
+function CourseEditor({
+  courseId,
+  section = 'modules',
+  moduleId,
+}: CourseEditorParams): ReactElement {
   const { t } = useTranslation();
-  const [section, setSection] = useState(route.params.section ?? 'modules');
-  const course = useCourseContent(route.params.courseId).data?.course;
-  const isRoster = section === 'students';
+  const navigation = useNavigation();
+  const query = useCourseContent(courseId);
+  const publishing = usePublishing(courseId);
+  const content = query.data;
+  useFocusEffect(query.refetchIfStale);
+  if (!content) return <EditorFallback query={query} />;
+
+  // As route parameters, the section and module are restored when Android ends the app mid-pick.
+  const setParams = (params: Partial<CourseEditorParams>): void =>
+    navigation.dispatch(CommonActions.setParams(params));
+  const header = (
+    <>
+      <SyncBanner hasRefreshError={query.error !== null} onRetry={query.refetch} />
+      <PublishCard course={content.course} publishing={publishing} />
+    </>
+  );
 
   return (
     <Screen>
-      <ScreenHeader
-        title={course?.title}
-        actions={course && isRoster && <RosterExportButton course={course} />}
+      <EditorHeader course={content.course} isRoster={section === 'students'} />
+      <SectionTabs
+        label={t('staff.editor.title')}
+        options={EDITOR_SECTIONS.map((value) => ({
+          value,
+          label: t(`staff.editor.sections.${value}`),
+        }))}
+        value={section}
+        onChange={(value) => setParams({ section: value })}
       />
-      <View className="px-5 pb-3">
-        <SegmentedControl
-          role="tab"
-          label={t('staff.editor.title')}
-          options={SECTIONS.map((value) => ({ value, label: t(`staff.editor.sections.${value}`) }))}
-          value={section}
-          onChange={setSection}
+      {section === 'details' && <DetailsSection content={content} header={header} />}
+      {section === 'modules' && (
+        <ModulesSection
+          content={content}
+          header={header}
+          expandedId={moduleId === undefined ? content.modules[0]?.id : moduleId}
+          onExpand={(id) => setParams({ moduleId: id })}
+          onRefresh={query.refetch}
         />
-      </View>
-      {course && isRoster && <Roster course={course} />}
+      )}
+      {section === 'milestones' && (
+        <MilestonesSection content={content} header={header} onRefresh={query.refetch} />
+      )}
+      {section === 'students' && <Roster course={content.course} />}
     </Screen>
   );
+}
+
+export function CourseEditorScreen({
+  route: { params },
+}: StaticScreenProps<CourseEditorParams>): ReactElement {
+  const isQueuedCopy = useQueuedCopies().some(({ recordId }) => recordId === params.courseId);
+  return isQueuedCopy ? <QueuedCopy /> : <CourseEditor key={params.courseId} {...params} />;
 }

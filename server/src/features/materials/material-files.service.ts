@@ -5,7 +5,6 @@ import { ApiError } from '../../http/api-error.ts';
 import { attachCourseFile } from '../courses/attach-course-file.ts';
 import { getFileKind } from '../files/files.rules.ts';
 import { extractImageKeys } from './markdown.rules.ts';
-import type { MaterialSource } from './materials.rules.ts';
 import type { Material } from './materials.schemas.ts';
 
 /** The files and images of the materials that match `condition`, on materials or modules. */
@@ -20,11 +19,6 @@ export async function listMaterialFileKeys(
     .leftJoin(materialImages, eq(materialImages.materialId, materials.id))
     .where(condition);
   return rows.flatMap(({ fileKey, imageKey }) => fileKey ?? imageKey ?? []);
-}
-
-/** Sorted, so that concurrent transactions lock the files in the same order. */
-export function getSourceFileKeys({ fileKey, body }: Partial<MaterialSource>): string[] {
-  return fileKey ? [fileKey] : extractImageKeys(body ?? '').sort();
 }
 
 export async function attachMaterialFiles(

@@ -1,5 +1,6 @@
 import type { FieldErrors } from '../../http/error.rules.ts';
 import { parseYouTubeUrl } from './links.rules.ts';
+import { extractImageKeys } from './markdown.rules.ts';
 
 export const MATERIAL_TYPES = ['pdf', 'video', 'link', 'text'] as const;
 
@@ -21,6 +22,11 @@ const SOURCE_FIELDS_BY_TYPE: Record<MaterialType, [SourceField, ...SourceField[]
   link: ['url'],
   text: ['body'],
 };
+
+/** Sorted, so that concurrent transactions lock the files in the same order. */
+export function getSourceFileKeys({ fileKey, body }: Partial<MaterialSource>): string[] {
+  return fileKey ? [fileKey] : extractImageKeys(body ?? '').sort();
+}
 
 /** A material has one source, so a new one replaces the current one, whichever field held it. */
 export function mergeMaterialSource(

@@ -10,13 +10,10 @@ import { releaseFiles } from '../files/file-references.service.ts';
 import { lockModule } from '../modules/modules.service.ts';
 import { buildOrderValue } from '../ordering/build-order-value.ts';
 import { formatMaterial, MATERIAL_RELATIONS } from './format-material.ts';
-import {
-  attachMaterialFiles,
-  getSourceFileKeys,
-  replaceMaterialImages,
-} from './material-files.service.ts';
+import { attachMaterialFiles, replaceMaterialImages } from './material-files.service.ts';
 import {
   findMaterialSourceError,
+  getSourceFileKeys,
   mergeMaterialSource,
   type MaterialSource,
 } from './materials.rules.ts';

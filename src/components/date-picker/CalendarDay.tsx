@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { mergeClasses } from '@/lib/class-names';
+import { formatDateAs, getToday } from '@/lib/dates';
+
+interface CalendarDayProps {
+  date: string;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+export function CalendarDay({ date, isSelected, onPress }: CalendarDayProps): ReactElement {
+  return (
+    <Pressable
+      role="radio"
+      aria-label={formatDateAs(date, 'EEEE d MMMM yyyy')}
+      aria-checked={isSelected}
+      onPress={onPress}
+      className="h-11 flex-1 items-center justify-center active:opacity-60"
+    >
+      <View
+        className={mergeClasses(
+          'h-10 w-10 items-center justify-center rounded-full bg-card',
+          date === getToday() && 'bg-primary-subtle',
+          isSelected && 'bg-primary',
+        )}
+      >
+        <Text
+          variant="label"
+          color={isSelected ? 'primary-foreground' : 'foreground'}
+          maxFontSizeMultiplier={1.5}
+        >
+          {formatDateAs(date, 'd')}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,75 @@
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import Copy from 'lucide-react-native/icons/copy';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormDateField } from '@/components/date-picker/FormDateField';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { Notice } from '@/components/ui/Notice';
+import { useCourseContent } from '@/queries/course-content';
+import { duplicateCourse } from '@/queries/courses.mutations';
+import { useEnqueueMutation, useUnsentEdits } from '@/queries/use-mutation-queue';
+import type { Course } from '@/services/generated/api';
+import { COURSE_LIMITS } from '@server/features/courses/courses.rules';
+import { EditorFallback } from './components/EditorFallback';
+import { FormScreen } from './components/FormScreen';
+import { createTextRules } from './field-rules';
+import { useEditorForm } from './hooks/use-editor-form';
+
+function DuplicateForm({ source }: { source: Course }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const enqueueMutation = useEnqueueMutation();
+  const [id] = useState(randomUUID);
+  const unsentIds = useUnsentEdits()
+    .filter(({ parentIds }) => parentIds.includes(source.id))
+    .map(({ recordId }) => recordId);
+  const { form, submission } = useEditorForm({
+    draftId: `course/${source.id}/copy`,
+    savedValues: { title: source.title, intakeDate: '' },
+    enqueueEdit: ({ title, intakeDate }) =>
+      enqueueMutation(duplicateCourse, {
+        source,
+        unsentIds,
+        fields: { id, title: title.trim(), intakeDate },
+      }),
+    onSaved: () => navigation.dispatch(StackActions.popTo('CourseEditor', { courseId: id })),
+  });
+
+  return (
+    <FormScreen
+      title={t('staff.duplicate.title')}
+      subtitle={source.title}
+      submitLabel={t('staff.duplicate.title')}
+      submission={submission}
+    >
+      <Notice tone="primary" icon={Copy} message={t('staff.duplicate.description')} />
+      <FormTextField
+        control={form.control}
+        name="title"
+        rules={createTextRules(COURSE_LIMITS.title)}
+        label={t('staff.form.title')}
+        autoCapitalize="words"
+        enterKeyHint="done"
+      />
+      <FormDateField
+        control={form.control}
+        name="intakeDate"
+        rules={{ required: t('staff.course.intakeDateRequired') }}
+        label={t('staff.course.intakeDate')}
+        hint={t('staff.course.intakeDateHint')}
+      />
+    </FormScreen>
+  );
+}
+
+export function DuplicateCourseScreen({
+  route,
+}: StaticScreenProps<{ courseId: string }>): ReactElement {
+  const query = useCourseContent(route.params.courseId);
+  return query.data ? (
+    <DuplicateForm source={query.data.course} />
+  ) : (
+    <EditorFallback query={query} />
+  );
+}

@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomBar } from '@/components/layout/BottomBar';
+import { ErrorNotice } from '@/components/layout/ErrorNotice';
+import { FormScrollView } from '@/components/layout/FormScrollView';
+import { Button } from '@/components/ui/Button';
+import { useToast } from '@/hooks/use-toast';
+import { updateCourse } from '@/queries/courses.mutations';
+import { useEnqueueMutation } from '@/queries/use-mutation-queue';
+import { DraftNotice } from '../components/DraftNotice';
+import type { SectionProps } from '../editor-sections';
+import { useEditorForm } from '../hooks/use-editor-form';
+import { pickChangedFields } from '../pick-changed-fields';
+import { formatCourseValues, parseCourseValues } from './course-values';
+import { CourseActions } from './CourseActions';
+import { CourseFormFields } from './CourseFormFields';
+import { CoverField } from './CoverField';
+
+function DetailsForm({
+  content,
+  header,
+  onSaved,
+}: SectionProps & { onSaved(): void }): ReactElement {
+  const { t } = useTranslation();
+  const enqueueMutation = useEnqueueMutation();
+  const { course } = content;
+  const { form, savedValues, submission } = useEditorForm({
+    draftId: `course/${course.id}`,
+    savedValues: formatCourseValues(course),
+    enqueueEdit(values, changedValues) {
+      const fields = parseCourseValues(values);
+      const changes = pickChangedFields(fields, changedValues);
+      return enqueueMutation(updateCourse, { courseId: course.id, title: fields.title, changes });
+    },
+    onSaved,
+  });
+
+  return (
+    <>
+      <FormScrollView>
+        {header}
+        <CoverField course={course} />
+        <DraftNotice form={form} savedValues={savedValues} />
+        <CourseFormFields form={form} content={content} />
+        <CourseActions course={course} />
+      </FormScrollView>
+      <BottomBar>
+        <ErrorNotice error={submission.error} />
+        <Button label={t('staff.form.saveChanges')} onPress={submission.run} />
+      </BottomBar>
+    </>
+  );
+}
+
+export function DetailsSection(props: SectionProps): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const [saveCount, setSaveCount] = useState(0);
+
+  function confirmSave(): void {
+    setSaveCount((count) => count + 1);
+    showToast({ message: t('staff.form.saved') });
+  }
+
+  // A form compares with the values that it mounted with, so a save or a refresh mounts a new one.
+  const formKey = JSON.stringify([saveCount, formatCourseValues(props.content.course)]);
+  return <DetailsForm key={formKey} {...props} onSaved={confirmSave} />;
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import Eye from 'lucide-react-native/icons/eye';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { IconButton } from '@/components/ui/IconButton';
+import { countDaysUntil } from '@/lib/dates';
+import { joinDetails } from '@/lib/join-details';
+import { useSyncStatus } from '@/queries/use-mutation-queue';
+import type { Course } from '@/services/generated/api';
+import { RosterExportButton } from '../roster/RosterExportButton';
+
+export function EditorHeader({
+  course,
+  isRoster,
+}: {
+  course: Course;
+  isRoster: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const syncStatus = useSyncStatus(course.id);
+  const { id: courseId, published, durationWeeks } = course;
+  const week = Math.floor(-countDaysUntil(course.intakeDate) / 7) + 1;
+  const isRunning = published && week >= 1 && week <= durationWeeks;
+
+  return (
+    <ScreenHeader
+      title={course.title}
+      subtitle={joinDetails([
+        t(published ? 'staff.published' : 'staff.draft'),
+        isRunning && syncStatus === 'synced'
+          ? t('staff.editor.currentWeek', { week, durationWeeks })
+          : t(`staff.editor.syncStatus.${syncStatus}`),
+      ])}
+      actions={
+        isRoster ? (
+          <RosterExportButton course={course} />
+        ) : (
+          <IconButton
+            icon={Eye}
+            label={t('staff.editor.viewAsStudent')}
+            onPress={() => navigation.navigate('CourseOutline', { courseId })}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CourseCover } from '@/components/CourseCover';
+import { ErrorNotice } from '@/components/layout/ErrorNotice';
+import { Card } from '@/components/ui/Card';
+import { Spinner } from '@/components/ui/Spinner';
+import { Switch } from '@/components/ui/Switch';
+import { Text } from '@/components/ui/Text';
+import type { AsyncAction } from '@/hooks/use-async-action';
+import { useSyncStatus } from '@/queries/use-mutation-queue';
+import type { Course } from '@/services/generated/api';
+
+interface PublishCardProps {
+  course: Course;
+  publishing: AsyncAction<[published: boolean]>;
+}
+
+export function PublishCard({ course, publishing }: PublishCardProps): ReactElement {
+  const { t } = useTranslation();
+  const syncStatus = useSyncStatus(course.id);
+
+  function describeVisibility(): string {
+    if (course.published) return t('staff.publishing.visible');
+    if (publishing.isPending && syncStatus === 'pending') return t('staff.publishing.waiting');
+    return t(course.seatsTaken > 0 ? 'staff.publishing.enrolledOnly' : 'staff.publishing.hidden');
+  }
+
+  return (
+    <Card className="gap-3 p-3">
+      <View className="flex-row items-center">
+        <CourseCover course={course} className="mr-3 h-14 w-14 rounded-thumbnail" />
+        <View className="flex-1">
+          <Text variant="subheading">{t('staff.publishing.label')}</Text>
+          <Text variant="caption" color="muted-foreground" aria-live="polite">
+            {describeVisibility()}
+          </Text>
+        </View>
+        {publishing.isPending && <Spinner />}
+        <Switch
+          label={t('staff.publishing.label')}
+          value={course.published}
+          isDisabled={publishing.isPending}
+          onChange={publishing.run}
+        />
+      </View>
+      <ErrorNotice error={publishing.error} onRetry={() => publishing.run(!course.published)} />
+    </Card>
+  );
+}

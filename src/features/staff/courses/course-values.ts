@@ -1,0 +1,34 @@
+import type { CourseFields } from '@/queries/courses.mutations';
+import type { Course } from '@/services/generated/api';
+
+/** A course as its form holds it: numbers are the text that was typed. */
+export interface CourseValues extends Pick<
+  Course,
+  'title' | 'discipline' | 'level' | 'description' | 'intakeDate'
+> {
+  durationWeeks: string;
+  seatLimit: string;
+}
+
+export function formatCourseValues(course: Course): CourseValues {
+  const { title, discipline, level, description, intakeDate } = course;
+  return {
+    title,
+    discipline,
+    level,
+    description,
+    intakeDate,
+    durationWeeks: String(course.durationWeeks),
+    seatLimit: String(course.seatLimit),
+  };
+}
+
+export function parseCourseValues(values: CourseValues): CourseFields {
+  return {
+    ...values,
+    title: values.title.trim(),
+    description: values.description.trim(),
+    durationWeeks: Number(values.durationWeeks),
+    seatLimit: Number(values.seatLimit),
+  };
+}

@@ -1,0 +1,36 @@
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useFormSubmit } from '@/components/forms/use-form-submit';
+import type { AsyncAction } from '@/hooks/use-async-action';
+import { useDraftForm } from '@/hooks/use-draft-form';
+
+interface EditorFormOptions<Values> {
+  draftId: string;
+  savedValues: Values;
+  /** Resolves to false when the edit could not be queued. Not called when nothing has changed. */
+  enqueueEdit(values: Values, changes: Partial<Values>): Promise<boolean>;
+  onSaved(): void;
+}
+
+export interface EditorForm<Values extends FieldValues> {
+  form: UseFormReturn<Values>;
+  savedValues: Values;
+  submission: AsyncAction<[]>;
+}
+
+/** A form that keeps its draft until its edit is in the queue. */
+export function useEditorForm<Values extends FieldValues>({
+  draftId,
+  savedValues,
+  enqueueEdit,
+  onSaved,
+}: EditorFormOptions<Values>): EditorForm<Values> {
+  const { form, getChanges, clearDraft } = useDraftForm(draftId, savedValues);
+  const submission = useFormSubmit(form, async (values) => {
+    const changes = getChanges();
+    const isSaved = Object.keys(changes).length === 0 || (await enqueueEdit(values, changes));
+    if (!isSaved) return;
+    await clearDraft();
+    onSaved();
+  });
+  return { form, savedValues, submission };
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInputProps } from 'react-native';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { getNextFieldProps } from '@/components/forms/next-field-props';
+import { FormScrollView } from '@/components/layout/FormScrollView';
+import { describeErrorCode } from '@/lib/error-messages';
+import { isRefusedUpload } from '@/offline/uploads/upload';
+import { useSession } from '@/providers/session-context';
+import { extractImageKeys } from '@server/features/materials/markdown.rules';
+import { MATERIAL_LIMITS } from '@server/features/materials/materials.rules';
+import { DraftNotice } from '../components/DraftNotice';
+import { createTextRules } from '../field-rules';
+import type { EditorForm } from '../hooks/use-editor-form';
+import type { MaterialValues } from '../materials/use-material-form';
+
+interface LessonFieldsProps extends Pick<EditorForm<MaterialValues>, 'form' | 'savedValues'> {
+  bodyProps: TextInputProps;
+}
+
+export function LessonFields({ form, savedValues, bodyProps }: LessonFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { uploadQueue } = useSession();
+
+  /** An image that the server has refused would keep the whole lesson from being sent. */
+  function validateImages(body: string): string | undefined {
+    const uploads = uploadQueue.store.getState();
+    const upload = extractImageKeys(body)
+      .map((fileKey) => uploads[fileKey])
+      .find(isRefusedUpload);
+    if (!upload?.errorCode) return undefined;
+    return t('staff.lesson.imageRefused', {
+      name: upload.name,
+      reason: describeErrorCode(upload.errorCode),
+    });
+  }
+
+  return (
+    <FormScrollView>
+      <DraftNotice form={form} savedValues={savedValues} />
+      <FormTextField
+        control={form.control}
+        name="title"
+        rules={createTextRules(MATERIAL_LIMITS.title)}
+        label={t('staff.form.title')}
+        placeholder={t('staff.material.titlePlaceholder')}
+        {...getNextFieldProps(form, 'body')}
+      />
+      <FormTextField
+        control={form.control}
+        name="body"
+        rules={{
+          validate: (body) =>
+            createTextRules(MATERIAL_LIMITS.body).validate(body) ?? validateImages(body),
+        }}
+        label={t('staff.lesson.body')}
+        placeholder={t('staff.lesson.bodyPlaceholder')}
+        multiline
+        scrollEnabled={false}
+        className="min-h-[340px]"
+        {...bodyProps}
+      />
+    </FormScrollView>
+  );
+}

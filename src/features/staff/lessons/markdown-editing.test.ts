@@ -1,0 +1,35 @@
+import { insertImage, MARKDOWN_FORMATS } from './markdown-editing';
+
+/** `‹` and `›` mark the selection. */
+function parseState(markedText) {
+  return {
+    text: markedText.replace(/[‹›]/g, ''),
+    start: markedText.indexOf('‹'),
+    end: markedText.indexOf('›') - 1,
+  };
+}
+
+function formatState({ text, start, end }) {
+  return `${text.slice(0, start)}‹${text.slice(start, end)}›${text.slice(end)}`;
+}
+
+it.each([
+  ['bold', 'Pin ‹the grain ›first', 'Pin **‹the grain›** first'],
+  ['bold', 'Pin **‹the grain›**', 'Pin ‹the grain›'],
+  ['italic', 'Pin ‹›', 'Pin _‹›_'],
+  ['heading', 'Intro\nGr‹›ain\nEnd', 'Intro\n## Grain‹›\nEnd'],
+  ['heading', '## Gr‹›ain', 'Grain‹›'],
+  ['heading', '‹›\nEnd', '## ‹›\nEnd'],
+  ['bulletList', '‹Pins\nTape\n›End', '- Pins\n- Tape‹›\nEnd'],
+  ['numberedList', '‹- Pin\n\n- Cut›', '1. Pin\n2. Cut‹›'],
+  ['link', 'See ‹the archive›.', 'See [the archive](‹›).'],
+  ['link', 'See ‹›', 'See [‹›]()'],
+])('applies %s to %j', (format, markedText, expectedText) => {
+  expect(formatState(MARKDOWN_FORMATS[format](parseState(markedText)))).toBe(expectedText);
+});
+
+it('inserts an image as its own paragraph and escapes its description', () => {
+  const state = insertImage(parseState('Pin.‹› Cut.'), { fileKey: 'key', alt: 'Step [1]' });
+
+  expect(formatState(state)).toBe('Pin.\n\n![Step \\[1\\]](/files/key)\n\n‹›Cut.');
+});

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { getNextFieldProps } from '@/components/forms/next-field-props';
+import { MATERIAL_LIMITS } from '@server/features/materials/materials.rules';
+import { DraftNotice } from '../components/DraftNotice';
+import { FormScreen } from '../components/FormScreen';
+import { createTextRules } from '../field-rules';
+import { DeleteMaterialButton } from './DeleteMaterialButton';
+import { FileField } from './FileField';
+import { UrlField } from './UrlField';
+import { useMaterialForm, type MaterialFormProps } from './use-material-form';
+
+/** Edits a material whose source is a file or an address. */
+export function MaterialForm(props: MaterialFormProps): ReactElement {
+  const { course, module, type, material } = props;
+  const { t } = useTranslation();
+  const { form, savedValues, submission } = useMaterialForm(props);
+
+  return (
+    <FormScreen
+      title={t(`staff.material.${material ? 'edit' : 'add'}.${type}`)}
+      subtitle={module.title}
+      actions={material && <DeleteMaterialButton course={course} material={material} />}
+      submitLabel={t('common.save')}
+      submission={submission}
+    >
+      <DraftNotice form={form} savedValues={savedValues} />
+      <FormTextField
+        control={form.control}
+        name="title"
+        rules={createTextRules(MATERIAL_LIMITS.title)}
+        label={t('staff.form.title')}
+        placeholder={t('staff.material.titlePlaceholder')}
+        autoFocus={!material}
+        {...(!material?.fileKey && getNextFieldProps(form, 'url'))}
+      />
+      {material?.fileKey ? (
+        <FileField courseId={course.id} material={material} />
+      ) : (
+        <UrlField
+          control={form.control}
+          type={type === 'video' ? type : 'link'}
+          onSubmit={submission.run}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,14 @@
+import { getFileTitle } from './file-title';
+
+it.each([
+  ['Dart_manipulation  v1.2.PDF', 'Dart manipulation v1.2'],
+  ['Week 1.2', 'Week 1.2'],
+  ['.pdf', '.pdf'],
+  ['De\u0301cor.mp4', 'Décor'],
+])('titles the file %s as %s', (fileName, expectedTitle) => {
+  expect(getFileTitle(fileName)).toBe(expectedTitle);
+});
+
+it('shortens a name to the title limit', () => {
+  expect(getFileTitle(`${'a'.repeat(200)}.pdf`)).toHaveLength(120);
+});

@@ -1,0 +1,37 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { createModule, updateModule } from '@/queries/modules.mutations';
+import { useEnqueueMutation } from '@/queries/use-mutation-queue';
+import type { Course, Module } from '@/services/generated/api';
+import { useEditorForm, type EditorForm } from '../hooks/use-editor-form';
+import { pickChangedFields } from '../pick-changed-fields';
+
+export function useModuleForm(
+  course: Course,
+  module?: Module,
+): EditorForm<Pick<Module, 'title' | 'summary'>> {
+  const navigation = useNavigation();
+  const enqueueMutation = useEnqueueMutation();
+  const [id] = useState(() => module?.id ?? randomUUID());
+  const courseId = course.id;
+
+  return useEditorForm({
+    draftId: module ? `module/${id}` : `course/${courseId}/new-module`,
+    savedValues: { title: module?.title ?? '', summary: module?.summary ?? '' },
+    enqueueEdit(values, changedValues) {
+      const fields = { title: values.title.trim(), summary: values.summary.trim() };
+      const changes = pickChangedFields(fields, changedValues);
+      return module
+        ? enqueueMutation(updateModule, { id, courseId, title: fields.title, changes })
+        : enqueueMutation(createModule, {
+            id,
+            courseId,
+            ...fields,
+            moduleCount: course.moduleCount + 1,
+          });
+    },
+    onSaved: () =>
+      navigation.dispatch(StackActions.popTo('CourseEditor', { courseId, moduleId: id })),
+  });
+}
