@@ -44,7 +44,13 @@ export const createCourse: MutationDefinition<CourseFields & { id: string }> = {
   sendRequest: (api, body) => api.POST('/courses', { body }),
   getCacheUpdates(fields) {
     const course = buildDraftCourse(fields);
-    const content: CourseContent = { course, enrollment: null, modules: [], milestones: [] };
+    const content: CourseContent = {
+      course,
+      enrollment: null,
+      modules: [],
+      milestones: [],
+      positions: [],
+    };
     return [
       createCacheSeed(getCourseContentKey(course.id), content),
       createCourseInsertion(course),

@@ -9,7 +9,7 @@ interface FieldRules {
 export function createTextRules(limits: Limits): FieldRules {
   return createFieldRules((value: string) => validateText(value, limits), {
     required: t('staff.form.required'),
-    too_small: t('staff.form.tooShort', { min: limits.min }),
+    too_small: t('staff.form.tooShort', { min: limits.min ?? 0 }),
     too_big: t('staff.form.tooLong', { max: limits.max }),
   });
 }

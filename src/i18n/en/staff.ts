@@ -164,6 +164,7 @@ export const staff = {
     dueWeek: 'Due in week',
     weekRange: '1 to {{max}}',
     doneWhen: 'Done when',
+    chooseOption: 'Choose one of these.',
     tickedOff: 'The student ticks it off',
     moduleCompleted: '“{{title}}” is complete',
     emptyTitle: 'No milestones yet',

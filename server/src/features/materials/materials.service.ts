@@ -8,6 +8,7 @@ import { ApiError, requireRecord } from '../../http/api-error.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { releaseFiles } from '../files/file-references.service.ts';
 import { lockModule } from '../modules/modules.service.ts';
+import { updateNoteMaterialTitles } from '../notes/notes.service.ts';
 import { buildOrderValue } from '../ordering/build-order-value.ts';
 import { formatMaterial, MATERIAL_RELATIONS } from './format-material.ts';
 import { attachMaterialFiles, replaceMaterialImages } from './material-files.service.ts';
@@ -92,6 +93,7 @@ export function updateMaterial(
       .update(materials)
       .set({ ...source, type, title })
       .where(eq(materials.id, id));
+    if (title) await updateNoteMaterialTitles(transaction, id, title);
     if (source.body !== material.body)
       await replaceMaterialImages(transaction, id, source.body ?? '');
     await releaseFiles(transaction, oldFileKeys);

@@ -1,0 +1,161 @@
+import { expect } from '@playwright/test';
+import { readData } from '@/services/api-client';
+import {
+  addCourse,
+  addEachMaterialType,
+  chooseFile,
+  chooseIntakeDate,
+  fillField,
+  pressButton,
+  publishCourse,
+  submitForm,
+} from './support/course-editor';
+import { createCourse } from './support/course-factories';
+import { test } from './support/test';
+
+async function findContent(staff, title) {
+  const query = { visibility: 'all', q: title };
+  const { items } = await readData(staff.api.GET('/courses', { params: { query } }));
+  return items[0] ? readData(staff.api.GET(`/courses/${items[0].id}/content`)) : {};
+}
+
+async function dragAbove(page, title, targetTitle) {
+  await page.getByRole('button', { name: `Reorder ${title}` }).hover();
+  const target = await page.getByRole('button', { name: `Reorder ${targetTitle}` }).boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(target.x + target.width / 2, target.y, { steps: 40 });
+  await page.mouse.up();
+}
+
+test('a visitor sees a newly published course under the Fashion filter', async ({
+  page,
+  phone,
+  secondPhone,
+  staff,
+}) => {
+  await phone.launchAppAs(staff);
+  await addCourse(page, 'Millinery');
+  await submitForm(page, 'Add module', { Title: 'Blocking felt' });
+  await submitForm(page, 'Add module', { Title: 'Wiring a brim' });
+  await publishCourse(page);
+
+  const visitorPage = secondPhone.page;
+  await secondPhone.launchApp();
+  await pressButton(visitorPage, 'Browse courses');
+  await visitorPage.getByRole('radio', { name: 'Fashion' }).click();
+  await pressButton(visitorPage, /Millinery/);
+
+  await expect(visitorPage.getByText('Blocking felt')).toBeVisible();
+  await expect(visitorPage.getByText('Wiring a brim')).toBeVisible();
+});
+
+test('staff go from an empty catalogue to a graded student, using only the app', async ({
+  page,
+  phone,
+  secondPhone,
+  staff,
+  registerStudent,
+}) => {
+  await phone.launchAppAs(staff);
+  await addCourse(page, 'Millinery');
+  await submitForm(page, 'Add module', { Title: 'Blocking felt' });
+  await addEachMaterialType(page);
+  await page.getByRole('tab', { name: 'Milestones' }).click();
+  await submitForm(page, 'Add milestone', { Title: 'First cloche', 'Due in week': '3' });
+  await publishCourse(page);
+
+  const studentPage = secondPhone.page;
+  await secondPhone.launchAppAs(await registerStudent());
+  await studentPage.getByRole('tab', { name: 'Courses' }).click();
+  await pressButton(studentPage, /Millinery/);
+  await pressButton(studentPage, 'Apply to enroll');
+  await expect
+    .poll(() => readData(staff.api.GET('/enrollments')))
+    .toMatchObject({ items: [{ status: 'applied' }] });
+
+  await phone.launchApp();
+  await page.getByRole('tab', { name: /^Applications/ }).click();
+  await pressButton(page, 'Approve Asha Verma');
+  await page.getByRole('tablist', { name: 'Console' }).getByText('Courses').click();
+  await pressButton(page, /Millinery.*1 of 20 seats/);
+  await page.getByRole('tab', { name: 'Students' }).click();
+  await pressButton(page, /Asha Verma/);
+  await fillField(page, 'Assessment', 'Felt sample');
+  await page.getByRole('radio', { name: 'A', exact: true }).click();
+  const gradeResponse = page.waitForResponse((response) => response.status() === 201);
+  await pressButton(page, 'Save grade');
+  await gradeResponse;
+
+  await secondPhone.launchApp();
+  await expect(studentPage.getByText('First cloche')).toBeVisible();
+  await expect(studentPage.getByText('Felt sample')).toBeVisible();
+  await pressButton(studentPage, /Start learning/);
+  await expect(
+    studentPage.getByText(/^(PDF|Video|Link|Reading) · /).filter({ visible: true }),
+  ).toHaveCount(4);
+  await pressButton(studentPage, /^Finding the grain/);
+  await expect(studentPage.getByRole('img', { name: 'diagram-grain' }).first()).toBeVisible();
+});
+
+test('a course that was built offline reaches the server after a restart', async ({
+  page,
+  phone,
+  staff,
+}) => {
+  await phone.launchAppAs(staff);
+  await expect(page.getByText('Start your catalogue')).toBeVisible();
+  await phone.setNetwork('offline');
+  await addCourse(page, 'Millinery');
+  await submitForm(page, 'Add module', { Title: 'Blocking felt' });
+  await addEachMaterialType(page);
+  await page.getByRole('tab', { name: 'Details' }).click();
+  await pressButton(page, 'Add cover');
+  await chooseFile(page, 'Choose from gallery', 'cover-draping.jpg');
+  await expect(page.getByText('waiting for connection')).toBeVisible();
+
+  await phone.launchApp();
+  await expect(page.getByRole('button', { name: /Millinery/ })).toContainText('Not synced yet');
+  await phone.setNetwork('wifi');
+
+  await expect
+    .poll(() => findContent(staff, 'Millinery'))
+    .toMatchObject({
+      course: { coverKey: expect.any(String) },
+      modules: [
+        {
+          materials: [
+            { type: 'pdf' },
+            { type: 'video' },
+            { type: 'link' },
+            { type: 'text', images: [{ mime: 'image/png' }] },
+          ],
+        },
+      ],
+    });
+});
+
+test('a duplicate keeps the order that modules and materials were dragged into', async ({
+  page,
+  phone,
+  staff,
+}) => {
+  const materials = ['Warp', 'Weft'].map((title) => ({ type: 'text', title, body: title }));
+  await createCourse(staff, { modules: [{ title: 'Grain', materials }, { title: 'Bodice' }] });
+  await phone.launchAppAs(staff);
+  await pressButton(page, /^Draping/);
+
+  await dragAbove(page, 'Weft', 'Warp');
+  await dragAbove(page, 'Bodice', 'Grain');
+  await expect(page.getByText('1 · Bodice')).toBeVisible();
+  await page.getByRole('tab', { name: 'Details' }).click();
+  await pressButton(page, 'Duplicate for the next intake');
+  await fillField(page, 'Title', 'Autumn Draping');
+  await chooseIntakeDate(page);
+  await pressButton(page, 'Duplicate course');
+
+  await expect(page.getByText('Draft · all changes saved')).toBeVisible();
+  expect((await findContent(staff, 'Autumn')).modules).toMatchObject([
+    { title: 'Bodice' },
+    { title: 'Grain', materials: [{ title: 'Weft' }, { title: 'Warp' }] },
+  ]);
+});

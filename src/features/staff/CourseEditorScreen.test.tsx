@@ -1,0 +1,162 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { createTestCourse, createTestStaff } from '@dev/testing/factories';
+import { createTestApi } from '@dev/testing/fakes';
+import { renderApp } from '@dev/testing/render-app';
+import { fillField, pressButton, renderCourseEditor } from '@dev/testing/render-course-editor';
+
+const PDF = { name: 'Bias_cutting.pdf', mime: 'application/pdf' };
+
+const pressPublish = () => userEvent.press(screen.getByRole('switch', { name: 'Publish' }));
+const setOnline = (device, isOnline) => act(async () => device.connectivity.setState({ isOnline }));
+
+describe('course list', () => {
+  it('finds a draft without case or accents', async () => {
+    const api = createTestApi();
+    createTestCourse(api, { title: 'Stage Décor', published: false });
+    createTestCourse(api, { title: 'Millinery' });
+    await renderApp({ api, user: createTestStaff(api) });
+    await screen.findByText('Millinery');
+
+    await fillField('Search courses', 'DECOR');
+
+    expect(screen.getByText('Stage Décor')).toBeOnTheScreen();
+    expect(screen.queryByText('Millinery')).toBeNull();
+  });
+});
+
+describe('details', () => {
+  it('sends only the changed field', async () => {
+    const { waitForRequest } = await renderCourseEditor({ section: 'details' });
+
+    await fillField('Seats', ' 24 ');
+    await pressButton('Save changes');
+
+    expect(await waitForRequest('PATCH /courses/{id}')).toEqual({ seatLimit: 24 });
+  });
+
+  it.each([
+    ['Seats', '1', '2 students already have a seat.'],
+    ['Weeks', '3', '“First toile” is due in week 4. Move it first.'],
+    ['Weeks', '157', 'Enter a whole number from 1 to 156.'],
+  ])('refuses %s of %s', async (label, text, expectedMessage) => {
+    await renderCourseEditor({ section: 'details', studentCount: 2 });
+
+    await fillField(label, text);
+    await pressButton('Save changes');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('restores a draft after a restart, until it is discarded', async () => {
+    const { course, openScreen, restartApp } = await renderCourseEditor({ section: 'details' });
+    await fillField('Title', 'Couture Draping');
+
+    await restartApp();
+    await openScreen('CourseEditor', { courseId: course.id, section: 'details' });
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Couture Draping');
+
+    await pressButton(/Discard/);
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Draping and Silhouette');
+  });
+
+  it('deletes a course that nobody applied to', async () => {
+    await renderCourseEditor({ section: 'details' });
+
+    await pressButton('Delete course');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Start your catalogue')).toBeOnTheScreen();
+  });
+
+  it('explains why a course with students cannot be deleted', async () => {
+    await renderCourseEditor({ section: 'details', studentCount: 1 });
+
+    expect(screen.getByText(/so it can only be unpublished/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Delete course/ })).toBeNull();
+  });
+});
+
+describe('publishing', () => {
+  it('needs a connection', async () => {
+    const { device } = await renderCourseEditor();
+    await setOnline(device, false);
+
+    await pressPublish();
+
+    expect(await screen.findByText('You’re offline. This needs a connection.')).toBeOnTheScreen();
+  });
+
+  it('waits for the course’s queued edits', async () => {
+    const { api, device } = await renderCourseEditor();
+    const releaseUpload = api.delayResponses('POST /files');
+    device.pickers.selectFiles([PDF]);
+    await pressButton('Add PDF');
+    await screen.findByText('Bias cutting');
+
+    await pressPublish();
+    await screen.findByText('Sending your changes first…');
+    expect(api.listRequests('PATCH /courses/{id}')).toEqual([]);
+
+    releaseUpload();
+    expect(await screen.findByText('Visible in the catalogue')).toBeOnTheScreen();
+  });
+});
+
+describe('modules', () => {
+  it('moves a module with the screen reader’s action', async () => {
+    const { course, waitForRequest } = await renderCourseEditor();
+
+    fireEvent(screen.getByLabelText('Reorder Grain'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'moveDown' },
+    });
+
+    expect(await waitForRequest('PUT /courses/{id}/modules/order')).toEqual({
+      ids: [course.modules[1].id, course.modules[0].id],
+    });
+    expect(screen.getByText('1 · Bodice')).toBeOnTheScreen();
+  });
+
+  it('renames a module', async () => {
+    const { waitForRequest } = await renderCourseEditor();
+
+    await pressButton('Edit module');
+    await fillField('Title', 'Grain and bias ');
+    await pressButton('Save');
+
+    expect(await waitForRequest('PATCH /modules/{id}')).toEqual({ title: 'Grain and bias' });
+  });
+
+  it('says how many students a deletion affects before it deletes', async () => {
+    await renderCourseEditor({ studentCount: 2 });
+
+    await pressButton('Edit module');
+    await pressButton('Delete module');
+    expect(screen.getByText('Progress is recalculated for 2 enrolled students.')).toBeOnTheScreen();
+
+    await pressButton('Delete');
+    expect(await screen.findByText('1 · Bodice')).toBeOnTheScreen();
+  });
+});
+
+describe('milestones', () => {
+  it('shows the date that a week works out to, and saves the week', async () => {
+    const { waitForRequest } = await renderCourseEditor({ section: 'milestones' });
+    await pressButton(/First toile/);
+
+    await fillField('Due in week', '2');
+    expect(await screen.findByText('Due Sunday 14 March 2027')).toBeOnTheScreen();
+
+    await pressButton('Save');
+    expect(await waitForRequest('PATCH /milestones/{id}')).toEqual({ dueWeek: 2 });
+  });
+
+  it('deletes a milestone', async () => {
+    await renderCourseEditor({ section: 'milestones' });
+
+    await pressButton(/First toile/);
+    await pressButton('Delete milestone');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('No milestones yet')).toBeOnTheScreen();
+  });
+});
