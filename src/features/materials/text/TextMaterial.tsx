@@ -5,6 +5,7 @@ import { View, type NativeScrollEvent } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import type { Block } from '@/components/markdown/markdown-blocks';
 import { MarkdownList } from '@/components/markdown/MarkdownList';
+import { parseLesson } from '@/components/markdown/parse-lesson';
 import { findBlockIndex } from '@/components/markdown/parse-markdown';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
@@ -17,7 +18,6 @@ import type { MaterialViewProps } from '../material-view';
 import { AddNoteButton } from '../notes/AddNoteButton';
 import { NewNoteSheet } from '../notes/NewNoteSheet';
 import { NotesButton } from '../notes/NotesButton';
-import { parseLesson } from './parse-lesson';
 import { textScalePreference } from './text-size';
 import { TextSizeButton } from './TextSizeButton';
 
