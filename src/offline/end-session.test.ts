@@ -25,6 +25,14 @@ it('deletes every row and file of the user', async () => {
   expect(await listStoredNames()).toEqual([]);
 });
 
+it('cancels the reminders', async () => {
+  await device.notifications.replaceSchedule([{ id: 'milestone' }]);
+
+  await endSession(session, { keepsDownloads: true });
+
+  expect(device.notifications.listScheduled()).toEqual([]);
+});
+
 it('keeps only the downloads when the user chooses to', async () => {
   const { downloads } = session.scopes;
 

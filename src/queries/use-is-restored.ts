@@ -2,10 +2,7 @@ import { hashKey, type QueryKey } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useSession } from '@/providers/session-context';
 
-/**
- * Loads a saved query into memory. Pass the result as `enabled` to a saved infinite query: it counts
- * the pages to refetch when a fetch starts, and would otherwise replace all saved pages with one.
- */
+/** Loads the saved copy of a query into memory, and returns true once there is none left to load. */
 export function useIsRestored(queryKey: QueryKey): boolean {
   const { cache } = useSession();
   const queryHash = hashKey(queryKey);

@@ -1,6 +1,7 @@
 import { useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { createCacheUpdate, type CacheUpdate } from '@/offline/cache/cache-update';
+import { useIsRestored } from './use-is-restored';
 import { usePendingEdits, type SavedQuery } from './use-saved-query';
 
 interface Page<Item> {
@@ -43,9 +44,12 @@ export function usePagedQuery<Result extends RecordPage>({
   fetchPage,
   isTemporary,
 }: PagedQueryOptions<Result>): RecordPagesQuery<Result> {
+  const isRestored = useIsRestored(queryKey);
   const result = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
+    // A fetch counts the pages when it starts: before the restore, it would replace them with one.
+    enabled: isRestored,
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page: Result) => page.nextCursor,
     ...(isTemporary && { gcTime: 0, meta: { isMemoryOnly: true } }),

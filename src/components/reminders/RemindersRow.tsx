@@ -3,8 +3,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useToast } from '@/hooks/use-toast';
-import { describeError } from '@/lib/error-messages';
+import { useErrorToast } from '@/hooks/use-error-toast';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
@@ -16,12 +15,11 @@ import { useReminderSetting } from './use-reminder-setting';
 /** The reminders switch, as a row of a `ListGroup`. It explains a refused permission. */
 export function RemindersRow(): ReactElement {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const { status, enableReminders, disableReminders, openSettings } = useReminderSetting();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = t('schedule.reminders.title');
   const deniedTitle = t('schedule.reminders.deniedTitle');
-  const showError = (error: unknown): void => showToast({ message: describeError(error) });
 
   function handleEnable(): void {
     enableReminders().then((isGranted) => setIsSheetOpen(!isGranted), showError);

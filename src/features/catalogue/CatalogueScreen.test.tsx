@@ -1,6 +1,7 @@
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { createTestCourse, createTestEnrollment, createTestStudent } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
+import { openTestSession } from '@dev/testing/open-test-session';
 import { renderApp } from '@dev/testing/render-app';
 
 const route = { name: 'Catalogue' };
@@ -142,6 +143,25 @@ describe('with more courses than one page', () => {
 
     expect(screen.queryByText('No courses match')).toBeNull();
     await expectTitles(['Studio 160']);
+  });
+
+  it('keeps every loaded page saved through an online restart', async () => {
+    const app = await renderLongCatalogue();
+    const waitForSavedTitle = (title) =>
+      waitFor(async () => {
+        const { cache } = await openTestSession(app);
+        await cache.restoreQueries(['catalogue']);
+        expect(JSON.stringify(cache.queryClient.getQueryData(['catalogue']))).toContain(title);
+      });
+    fireEvent(screen.getByText('Studio 101'), 'endReached');
+    await waitForSavedTitle('Studio 160');
+    createTestCourse(app.api, { title: 'Atelier' });
+
+    await app.restartApp();
+    await app.openScreen('Catalogue');
+    await waitForSavedTitle('Atelier');
+
+    await waitForSavedTitle('Studio 160');
   });
 
   it('shows the saved matches when the server search fails', async () => {

@@ -2,10 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CourseCard } from '@/components/CourseCard';
-import { ErrorNotice } from '@/components/layout/ErrorNotice';
+import { getPagingProps } from '@/components/layout/paging-props';
 import { QueryList } from '@/components/layout/QueryList';
 import { Screen } from '@/components/layout/Screen';
-import { Spinner } from '@/components/ui/Spinner';
 import { useCatalogue, type CourseFilter } from '@/queries/catalogue';
 import { useDashboard } from '@/queries/dashboard';
 import { CatalogueEmptyState } from './components/CatalogueEmptyState';
@@ -38,15 +37,7 @@ export function CatalogueScreen(): ReactElement {
             <CourseCard course={course} enrollmentStatus={statusByCourseId.get(course.id)} />
           </View>
         )}
-        onEndReached={catalogue.fetchNextPage}
-        onEndReachedThreshold={2}
-        ListFooterComponent={
-          catalogue.isFetchingNextPage ? (
-            <Spinner />
-          ) : (
-            <ErrorNotice error={catalogue.nextPageError} onRetry={catalogue.fetchNextPage} />
-          )
-        }
+        {...getPagingProps(catalogue)}
       />
     </Screen>
   );

@@ -6,6 +6,7 @@ import {
   createTestStudent,
 } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
+import { setLaunchUrl } from '@dev/testing/launch-url';
 import { renderApp } from '@dev/testing/render-app';
 
 let api;
@@ -55,6 +56,27 @@ it.each([
   await renderCourse(course);
 
   expect(await screen.findByText(expectedStatus)).toBeOnTheScreen();
+});
+
+it('shares the title and a link', async () => {
+  const course = createTestCourse(api);
+  const { device } = await renderCourse(course);
+
+  await pressButton('Share course');
+
+  expect(device.sharing.sharedTexts).toEqual([
+    `Draping and Silhouette on Croquis\ncroquis://courses/${course.id}`,
+  ]);
+});
+
+it('opens from a link above a student’s dashboard', async () => {
+  setLaunchUrl(`croquis://courses/${createTestCourse(api).id}`);
+  const app = await renderApp({ api, user: createTestStudent(api) });
+  await screen.findByText('Shape cloth on the form.');
+
+  await pressButton('Back');
+
+  expect(app.getCurrentRoute().name).toBe('Home');
 });
 
 it('sends a visitor who applies to Register', async () => {

@@ -1,27 +1,13 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { format } from 'date-fns/format';
-import { subDays } from 'date-fns/subDays';
 import {
   createTestCourse,
-  createTestEnrollment,
   createTestGrade,
   createTestMilestone,
   createTestStudent,
 } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
 import { renderApp } from '@dev/testing/render-app';
-
-/** The course started two weeks ago: week 2 ended yesterday, and week 3 ends in 6 days. */
-function createEnrolledStudent(enrollmentValues = {}) {
-  const api = createTestApi();
-  const user = createTestStudent(api);
-  const course = createTestCourse(api, {
-    intakeDate: format(subDays(new Date(), 14), 'yyyy-MM-dd'),
-    modules: [{ title: 'Grain' }, { title: 'Bodice' }, { title: 'Bias' }],
-  });
-  const enrollment = createTestEnrollment(api, { student: user, course, ...enrollmentValues });
-  return { api, user, course, enrollment };
-}
+import { createStudentInStartedCourse } from '@dev/testing/started-course';
 
 const findButton = (name) => screen.findByRole('button', { name });
 
@@ -36,10 +22,28 @@ it('leads a student without enrollments to the catalogue', async () => {
 });
 
 it.each([
+  ['interior', ['Studio: Lighting']],
+  ['both', ['Studio: Tailoring', 'Studio: Lighting']],
+])(
+  'suggests courses for the interest %s, open ones first',
+  async (programmeInterest, expectedTitles) => {
+    const api = createTestApi();
+    createTestCourse(api, { title: 'Studio: Lighting', discipline: 'interior' });
+    createTestCourse(api, { title: 'Studio: Tailoring', intakeDate: '2099-03-01' });
+
+    await renderApp({ api, user: createTestStudent(api, { programmeInterest }) });
+
+    const titles = await screen.findAllByText(/^Studio/);
+    expect(titles.map((title) => title.props.children)).toEqual(expectedTitles);
+  },
+);
+
+it.each([
   ['Asha Verma', 'Profile'],
+  ['Search', 'Search'],
   ['Downloads', 'Downloads'],
 ])('opens from the header button %s the screen %s', async (name, expectedRoute) => {
-  const app = await renderApp(createEnrolledStudent());
+  const app = await renderApp(createStudentInStartedCourse());
 
   await userEvent.press(await findButton(name));
 
@@ -47,7 +51,7 @@ it.each([
 });
 
 it('continues with the first incomplete module', async () => {
-  await renderApp(createEnrolledStudent({ completedModuleCount: 1 }));
+  await renderApp(createStudentInStartedCourse({ completedModuleCount: 1 }));
 
   await userEvent.press(await findButton('Continue learning'));
 
@@ -56,7 +60,7 @@ it('continues with the first incomplete module', async () => {
 
 describe('enrollment card', () => {
   it('shows progress rounded down', async () => {
-    await renderApp(createEnrolledStudent({ completedModuleCount: 2 }));
+    await renderApp(createStudentInStartedCourse({ completedModuleCount: 2 }));
 
     expect(await findButton('2 of 3 modules')).toHaveTextContent(/66%/);
   });
@@ -66,15 +70,27 @@ describe('enrollment card', () => {
     ['rejected', 'Not accepted', 'CourseDetail'],
     ['completed', 'Completed', 'CourseOutline'],
   ])('with status %s reads "%s" and opens %s', async (status, label, expectedRoute) => {
-    const app = await renderApp(createEnrolledStudent({ status }));
+    const app = await renderApp(createStudentInStartedCourse({ status }));
 
     await userEvent.press(await findButton(label));
 
     expect(app.getCurrentRoute().name).toBe(expectedRoute);
   });
 
+  it.each([
+    ['active', 'Just approved'],
+    ['rejected', 'New decision'],
+  ])('with status %s is marked "%s" until it is opened', async (status, mark) => {
+    await renderApp(createStudentInStartedCourse({ status }));
+
+    await userEvent.press(await findButton(mark));
+    await userEvent.press(await findButton('Back'));
+
+    expect(await findButton(/^Draping and Silhouette/)).not.toHaveTextContent(new RegExp(mark));
+  });
+
   it('is absent after a withdrawal', async () => {
-    await renderApp(createEnrolledStudent({ status: 'withdrawn' }));
+    await renderApp(createStudentInStartedCourse({ status: 'withdrawn' }));
 
     expect(await findButton('Browse courses')).toBeOnTheScreen();
   });
@@ -82,57 +98,57 @@ describe('enrollment card', () => {
 
 describe('next milestone', () => {
   it('is the upcoming one, with the overdue ones counted', async () => {
-    const { api, user, course } = createEnrolledStudent();
+    const { api, user, course } = createStudentInStartedCourse();
     for (const dueWeek of [1, 2, 3, 4]) {
       createTestMilestone(api, { course, dueWeek, title: `Fitting ${dueWeek}` });
     }
     await renderApp({ api, user });
 
     expect(await findButton('Next milestone · in 6 days')).toHaveTextContent(/Fitting 3/);
-    expect(await findButton('2 milestones overdue')).toBeOnTheScreen();
+    expect(await findButton('2 overdue')).toBeOnTheScreen();
   });
 
   it('is the overdue one when no later one is open', async () => {
-    const { api, user, course } = createEnrolledStudent();
+    const { api, user, course } = createStudentInStartedCourse();
     createTestMilestone(api, { course, dueWeek: 2, title: 'Grain samples' });
     await renderApp({ api, user });
 
     expect(await findButton('Overdue · yesterday')).toHaveTextContent(/Grain samples/);
   });
 
-  it('opens the course’s milestones when it has no module', async () => {
-    const { api, user, course } = createEnrolledStudent();
+  it('opens in the schedule when it has no module', async () => {
+    const { api, user, course } = createStudentInStartedCourse();
     createTestMilestone(api, { course, dueWeek: 3, title: 'Studio review' });
     await renderApp({ api, user });
 
     await userEvent.press(await findButton('Studio review'));
 
-    expect(await screen.findByRole('tab', { name: 'Milestones' })).toBeSelected();
+    expect(await screen.findByRole('checkbox', { name: 'Studio review' })).not.toBeChecked();
   });
 });
 
 describe('grades', () => {
   it('shows a grade with its remarks', async () => {
-    const { api, user, enrollment } = createEnrolledStudent();
+    const { api, user, enrollment } = createStudentInStartedCourse();
     createTestGrade(api, { enrollment, grade: 'B', remarks: 'Shorten the waist dart.' });
     await renderApp({ api, user });
 
     expect(await findButton('Grade: B')).toHaveTextContent(/Shorten the waist dart\./);
   });
 
-  it('shows more than three after Show all', async () => {
-    const { api, user, enrollment } = createEnrolledStudent();
+  it('shows more than three after See all', async () => {
+    const { api, user, enrollment } = createStudentInStartedCourse();
     for (const grade of ['A', 'B', 'C', 'Pass']) createTestGrade(api, { enrollment, grade });
     await renderApp({ api, user });
 
-    await userEvent.press(await findButton('Show all'));
+    await userEvent.press(await findButton('See all grades'));
 
     expect(screen.getAllByLabelText(/^Grade: /)).toHaveLength(4);
   });
 });
 
 it('loads on Retry after a failed request', async () => {
-  const { api, user } = createEnrolledStudent();
+  const { api, user } = createStudentInStartedCourse();
   const endFailure = api.failRequests('GET /dashboard');
   await renderApp({ api, user });
   await screen.findByText('Your dashboard didn’t load');
@@ -144,7 +160,7 @@ it('loads on Retry after a failed request', async () => {
 });
 
 it('shows saved data after an offline restart', async () => {
-  const app = await renderApp(createEnrolledStudent());
+  const app = await renderApp(createStudentInStartedCourse());
   await findButton('0 of 3 modules');
   act(() => app.device.setNetwork('offline'));
 

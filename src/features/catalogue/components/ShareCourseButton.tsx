@@ -3,21 +3,20 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
-import { useToast } from '@/hooks/use-toast';
-import { describeError } from '@/lib/error-messages';
+import { useErrorToast } from '@/hooks/use-error-toast';
 import { useSession } from '@/providers/session-context';
 import type { Course } from '@/services/generated/api';
 
 export function ShareCourseButton({ course }: { course: Course }): ReactElement {
   const { t } = useTranslation();
   const { sharing } = useSession().device;
-  const showToast = useToast();
+  const showError = useErrorToast();
 
   function shareCourse(): void {
     const url = createURL(`courses/${course.id}`);
     sharing
       .shareText(t('catalogue.detail.shareText', { title: course.title, url }))
-      .catch((error: unknown) => showToast({ message: describeError(error) }));
+      .catch(showError);
   }
 
   return (

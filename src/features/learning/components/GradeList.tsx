@@ -1,10 +1,9 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GradeRow } from '@/components/grades/GradeRow';
+import { GradeGroup } from '@/components/grades/GradeGroup';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { ErrorNotice } from '@/components/layout/ErrorNotice';
-import { ListGroup } from '@/components/ui/ListGroup';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useDashboard } from '@/queries/dashboard';
 
@@ -25,11 +24,5 @@ export function GradeList({ courseId }: { courseId: string }): ReactElement {
       />
     );
   }
-  return (
-    <ListGroup>
-      {records.map((record) => (
-        <GradeRow key={record.id} record={record} />
-      ))}
-    </ListGroup>
-  );
+  return <GradeGroup records={records} />;
 }

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useToast } from '@/hooks/use-toast';
-import { describeError } from '@/lib/error-messages';
+import { useErrorToast } from '@/hooks/use-error-toast';
 import { shareFile } from '@/offline/share-file';
 import { useSession } from '@/providers/session-context';
 import { formatCalendar } from '../format-calendar';
@@ -13,13 +12,13 @@ import type { ScheduleEntry } from '../schedule-entries';
 export function ExportButton({ entries }: { entries: ScheduleEntry[] }): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const calendarExport = useAsyncAction(() =>
     shareFile(session, {
       title: t('schedule.calendarName'),
       extension: 'ics',
       source: { content: formatCalendar(entries, new Date()) },
-    }).catch((error: unknown) => showToast({ message: describeError(error) })),
+    }).catch(showError),
   );
 
   return (

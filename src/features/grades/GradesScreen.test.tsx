@@ -1,0 +1,84 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { createTestCourse, createTestEnrollment, createTestGrade } from '@dev/testing/factories';
+import { renderApp } from '@dev/testing/render-app';
+import { createStudentInStartedCourse } from '@dev/testing/started-course';
+
+let api, user, enrollment;
+
+const findButton = (name) => screen.findByRole('button', { name });
+const pressButton = async (name) => userEvent.press(await findButton(name));
+
+beforeEach(() => {
+  ({ api, user, enrollment } = createStudentInStartedCourse());
+});
+
+it('says that there are no grades yet', async () => {
+  await renderApp({ api, user, route: { name: 'Grades' } });
+
+  expect(await screen.findByText('No grades yet')).toBeOnTheScreen();
+});
+
+it('shows the remarks and date of a grade from a withdrawn course', async () => {
+  createTestGrade(api, { enrollment, remarks: 'Clean seams.', recordedAt: '2020-03-05T12:00:00' });
+  api.database.enrollments.updateRow(enrollment.id, { status: 'withdrawn' });
+
+  await renderApp({ api, user, route: { name: 'Grades' } });
+
+  expect(await screen.findByText('Clean seams.')).toBeOnTheScreen();
+  expect(screen.getByText('5 Mar 2020')).toBeOnTheScreen();
+});
+
+it.each([
+  ['See all grades', ['Grades', 'Millinery', 'Draping and Silhouette']],
+  ['Grade: B', ['Grades', 'Draping and Silhouette', 'Millinery']],
+])('opened with "%s" has the headings %j', async (name, expectedHeadings) => {
+  const course = createTestCourse(api, { title: 'Millinery' });
+  createTestGrade(api, { enrollment, grade: 'B' });
+  createTestGrade(api, { enrollment: createTestEnrollment(api, { student: user, course }) });
+  await renderApp({ api, user });
+
+  await pressButton(name);
+
+  const headings = screen.getAllByRole('heading').map((heading) => heading.props.children);
+  expect(headings).toEqual(expectedHeadings);
+});
+
+describe('the mark on an unseen grade', () => {
+  async function renderSeenGrade() {
+    const grade = createTestGrade(api, { enrollment, grade: 'B' });
+    const app = await renderApp({ api, user });
+    await pressButton('New');
+    return { app, grade };
+  }
+
+  it('stays during the first visit to the grades', async () => {
+    await renderSeenGrade();
+
+    expect(screen.getByText('New')).toBeOnTheScreen();
+  });
+
+  it('is gone from the dashboard after that visit and a restart', async () => {
+    const { app } = await renderSeenGrade();
+
+    await app.restartApp();
+
+    expect(await findButton('Grade: B')).not.toHaveTextContent(/New/);
+  });
+
+  it('returns when staff correct the grade', async () => {
+    const { app, grade } = await renderSeenGrade();
+    api.database.grades.updateRow(grade.id, { grade: 'A' });
+
+    await app.restartApp();
+
+    expect(await findButton('Grade: A')).toHaveTextContent(/New/);
+  });
+
+  it('is absent from an old grade after a new sign-in', async () => {
+    createTestGrade(api, { enrollment, recordedAt: '2020-03-05T12:00:00Z' });
+
+    await renderApp({ api, user });
+
+    expect(await findButton('Grade: A')).not.toHaveTextContent(/New/);
+  });
+});

@@ -1,0 +1,124 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { createTestMilestone } from '@dev/testing/factories';
+import { renderApp } from '@dev/testing/render-app';
+import { createStudentInStartedCourse } from '@dev/testing/started-course';
+
+const route = { name: 'Schedule' };
+
+const press = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
+const listTexts = () =>
+  screen
+    .getAllByText(/^(Overdue|Next 7 days|Later|Next due|Done · \d|Review \d)$/)
+    .map((text) => text.props.children);
+
+/** Review N is due in week N. Review 1 is done with its module, and Review 4 has an open module. */
+async function renderSchedule() {
+  const { api, user, course } = createStudentInStartedCourse({ completedModuleCount: 1 });
+  const moduleIds = { 1: course.modules[0].id, 4: course.modules[2].id };
+  for (const dueWeek of [1, 2, 3, 4]) {
+    const title = `Review ${dueWeek}`;
+    createTestMilestone(api, { course, dueWeek, title, moduleId: moduleIds[dueWeek] });
+  }
+  const app = await renderApp({ api, user, route });
+  await screen.findByText('Next 7 days');
+  return { ...app, course };
+}
+
+it('groups milestones as overdue, next 7 days, later and done', async () => {
+  await renderSchedule();
+
+  await press('button', 'Done · 1');
+
+  expect(listTexts()).toEqual([
+    'Overdue',
+    'Review 2',
+    'Next 7 days',
+    'Review 3',
+    'Later',
+    'Review 4',
+    'Done · 1',
+    'Review 1',
+  ]);
+});
+
+it('opens the module of a linked milestone', async () => {
+  await renderSchedule();
+
+  await press('button', /Review 4/);
+
+  expect(await screen.findByText('Module 3 of 3')).toBeOnTheScreen();
+});
+
+it('has no export while there are no milestones', async () => {
+  await renderApp({ ...createStudentInStartedCourse(), route });
+
+  expect(await screen.findByText('No milestones yet')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add to calendar' })).toBeNull();
+});
+
+it('shares every milestone as a calendar file while offline', async () => {
+  const { device } = await renderSchedule();
+  device.setNetwork('offline');
+
+  await press('button', 'Add to calendar');
+
+  const { sharedFiles } = device.sharing;
+  await waitFor(() => expect(sharedFiles).toMatchObject([{ mime: 'text/calendar' }]));
+  const text = await device.fileSystem.readText(sharedFiles[0].path);
+  expect(text.match(/^SUMMARY:Review/gm)).toHaveLength(4);
+});
+
+describe('week strip', () => {
+  it('shows the pressed day’s milestones and the next ones due', async () => {
+    await renderSchedule();
+
+    await press('button', /1 milestone due$/);
+
+    expect(listTexts()).toEqual(['Review 3', 'Next due', 'Review 4']);
+  });
+
+  it('says that nothing is due on a free day', async () => {
+    await renderSchedule();
+
+    await userEvent.press(screen.getAllByRole('button', { name: /nothing due$/ })[1]);
+
+    expect(screen.getByText('Nothing is due on this day.')).toBeOnTheScreen();
+  });
+
+  it.each([/1 milestone due$/, 'Show all'])('returns to all milestones on %s', async (name) => {
+    await renderSchedule();
+    await press('button', /1 milestone due$/);
+
+    await press('button', name);
+
+    expect(screen.getByText('Next 7 days')).toBeOnTheScreen();
+  });
+});
+
+describe('completing an unlinked milestone', () => {
+  it('shows in the course outline after an offline restart', async () => {
+    const app = await renderSchedule();
+    await app.openScreen('CourseOutline', { courseId: app.course.id, section: 'milestones' });
+    await screen.findByText('Week 2');
+    await press('button', 'Back');
+    app.device.setNetwork('offline');
+    await press('checkbox', 'Review 2');
+    await screen.findByText('Done · 2');
+
+    await app.restartApp();
+    await app.openScreen('CourseOutline', { courseId: app.course.id, section: 'milestones' });
+
+    expect(await screen.findByRole('checkbox', { name: 'Review 2' })).toBeChecked();
+  });
+
+  it('is reverted on the server by Undo', async () => {
+    const { api } = await renderSchedule();
+    await press('checkbox', 'Review 2');
+    await waitFor(() => expect(api.database.completions.listRows()).toHaveLength(2));
+
+    await press('button', 'Undo');
+
+    await waitFor(() => expect(api.database.completions.listRows()).toHaveLength(1));
+    expect(await screen.findByRole('checkbox', { name: 'Review 2' })).not.toBeChecked();
+  });
+});

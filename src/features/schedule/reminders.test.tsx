@@ -1,0 +1,132 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { createTestMilestone } from '@dev/testing/factories';
+import { createTestDevice } from '@dev/testing/fakes';
+import { renderApp } from '@dev/testing/render-app';
+import { createStudentInStartedCourse } from '@dev/testing/started-course';
+
+let api, user, course, device, milestone;
+
+const press = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
+const renderSchedule = () => renderApp({ api, device, user, route: { name: 'Schedule' } });
+const expectScheduled = (expectedNotifications) =>
+  waitFor(() => expect(device.notifications.listScheduled()).toMatchObject(expectedNotifications));
+
+async function renderWithReminders() {
+  const app = await renderSchedule();
+  await press('switch', 'Milestone reminders');
+  await expectScheduled([{ title: 'Due tomorrow: Jury' }]);
+  return app;
+}
+
+function changePermissionInSettings(isGranted) {
+  focusManager.setFocused(false);
+  device.notifications.setPermission(isGranted);
+  focusManager.setFocused(true);
+}
+
+beforeEach(() => {
+  ({ api, user, course } = createStudentInStartedCourse());
+  device = createTestDevice(api);
+  milestone = createTestMilestone(api, { course, title: 'Jury', dueWeek: 3 });
+});
+
+describe('permission', () => {
+  it('is not requested before reminders are turned on', async () => {
+    await renderSchedule();
+
+    expect(await screen.findByRole('switch')).not.toBeChecked();
+    expect(device.notifications.getPromptCount()).toBe(0);
+  });
+
+  it('starts the reminders when it is granted in Settings after a refusal', async () => {
+    device.notifications.setPermission(false);
+    await renderSchedule();
+    await press('switch', 'Milestone reminders');
+    await press('button', 'Open settings');
+
+    changePermissionInSettings(true);
+
+    await expectScheduled([{ id: milestone.id }]);
+    expect(device.permissions.getSettingsOpenCount()).toBe(1);
+  });
+
+  it('turns the switch off when it is revoked in Settings', async () => {
+    await renderWithReminders();
+
+    changePermissionInSettings(false);
+
+    expect(await screen.findByText('Notifications are off in Settings')).toBeOnTheScreen();
+    expect(screen.getByRole('switch')).not.toBeChecked();
+  });
+});
+
+describe('a reminder', () => {
+  it('follows a changed due date', async () => {
+    const app = await renderWithReminders();
+    api.database.courses.updateRow(course.id, { intakeDate: '2099-03-01' });
+
+    await app.restartApp();
+
+    await expectScheduled([{ triggerAt: new Date('2099-03-20T09:00').getTime() }]);
+  });
+
+  it.each([
+    ['switch', 'Milestone reminders'],
+    ['checkbox', 'Jury'],
+  ])('is cancelled offline by the %s "%s"', async (role, name) => {
+    await renderWithReminders();
+    device.setNetwork('offline');
+
+    await press(role, name);
+
+    await expectScheduled([]);
+  });
+
+  it('is cancelled by a withdrawal although the dashboard cannot refresh', async () => {
+    const app = await renderWithReminders();
+    await app.openScreen('CourseDetail', { courseId: course.id });
+    api.dropRequests('GET /dashboard');
+
+    await press('button', 'Withdraw from this course');
+    await press('button', 'Withdraw from course');
+
+    await expectScheduled([]);
+  });
+});
+
+describe('a tapped reminder', () => {
+  it('opens the day of an unlinked milestone', async () => {
+    const app = await renderApp({ api, device, user });
+    await screen.findByText('Jury');
+
+    act(() => device.notifications.tapNotification(milestone.id));
+
+    expect(app.getCurrentRoute()).toMatchObject({
+      name: 'Schedule',
+      params: { date: milestone.dueDate },
+    });
+  });
+
+  it('opens the module of a linked milestone on an offline cold start', async () => {
+    const moduleId = course.modules[1].id;
+    api.database.milestones.updateRow(milestone.id, { moduleId });
+    await renderApp({ api, device, user });
+    await screen.findByText('Jury');
+    await screen.unmountAsync();
+    device.setNetwork('offline');
+
+    device.notifications.tapNotification(milestone.id);
+    const app = await renderApp({ api, device });
+
+    expect(app.getCurrentRoute()).toMatchObject({ name: 'Module', params: { moduleId } });
+  });
+
+  it('opens the schedule when its milestone is gone', async () => {
+    device.notifications.tapNotification('deleted-milestone');
+
+    await renderApp({ api, device, user });
+
+    expect(await screen.findByText('Next 7 days')).toBeOnTheScreen();
+  });
+});
