@@ -52,6 +52,12 @@ test('student’s catalogue', async ({ page, phone, demoStudent }) => {
 
   await openCourse(page, 'Residential Interiors');
   await captureScreen(page, 'course-detail-offline');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.route(COURSE_LIST_URL, (route) => route.abort());
+  await phone.setNetwork('wifi');
+  await expect(page.getByRole('button', { name: /Couldn’t refresh/ })).toBeVisible();
+  await captureScreen(page, 'catalogue-refresh-failed');
 });
 
 test('catalogue states', async ({ page, phone }) => {

@@ -1,6 +1,5 @@
 import { useCallback } from 'react';
-import { useToast } from '@/hooks/use-toast';
-import { describeError } from '@/lib/error-messages';
+import { useErrorToast } from '@/hooks/use-error-toast';
 import type { DownloadCommands } from '@/offline/downloads/download-commands';
 import type { DownloadTarget } from '@/offline/downloads/download-target';
 import { useSession } from '@/providers/session-context';
@@ -20,12 +19,12 @@ export interface DownloadActions {
 /** Runs a command of the download queue, and shows a toast when it cannot be stored. */
 export function useDownloadCommand(): RunCommand {
   const { downloadQueue } = useSession();
-  const showToast = useToast();
+  const showError = useErrorToast();
   return useCallback(
     (command) => {
-      command(downloadQueue).catch((error) => showToast({ message: describeError(error) }));
+      command(downloadQueue).catch(showError);
     },
-    [downloadQueue, showToast],
+    [downloadQueue, showError],
   );
 }
 

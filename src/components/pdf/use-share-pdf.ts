@@ -1,16 +1,13 @@
 import { useAsyncAction, type AsyncAction } from '@/hooks/use-async-action';
-import { useToast } from '@/hooks/use-toast';
-import { describeError } from '@/lib/error-messages';
+import { useErrorToast } from '@/hooks/use-error-toast';
 import { shareFile } from '@/offline/share-file';
 import { useSession } from '@/providers/session-context';
 
 /** Offers the PDF at `path` to other apps. A failure shows as a toast. */
 export function useSharePdf(path: string, title: string): AsyncAction<[]> {
   const session = useSession();
-  const showToast = useToast();
+  const showError = useErrorToast();
   return useAsyncAction(() =>
-    shareFile(session, { title, extension: 'pdf', source: { path } }).catch((error: unknown) =>
-      showToast({ message: describeError(error) }),
-    ),
+    shareFile(session, { title, extension: 'pdf', source: { path } }).catch(showError),
   );
 }

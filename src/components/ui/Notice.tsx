@@ -17,7 +17,7 @@ interface NoticeProps {
   onPress?(): void;
 }
 
-/** A tinted one-line banner. */
+/** A tinted banner. `detail` stays beside `message` unless it needs over half of the width. */
 export function Notice({
   message,
   tone,
@@ -34,7 +34,7 @@ export function Notice({
     <>
       <Icon icon={icon} size={18} color={color} />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2.5">
-        <Text variant="caption" color={color} className="shrink font-semibold">
+        <Text variant="caption" color={color} className="grow basis-1/2 font-semibold">
           {message}
         </Text>
         {detail ? (

@@ -9,7 +9,7 @@ import { useCatalogue, type CourseFilter } from '@/queries/catalogue';
 import { useDashboard } from '@/queries/dashboard';
 import { CatalogueEmptyState } from './components/CatalogueEmptyState';
 import { CatalogueFilters } from './components/CatalogueFilters';
-import { CatalogueHeader } from './components/CatalogueHeader';
+import { CatalogueHeader, VisitorTitle } from './components/CatalogueHeader';
 import { CatalogueSkeleton } from './components/CatalogueSkeleton';
 import { useEnrollmentRefresh } from './hooks/use-enrollment-refresh';
 
@@ -26,7 +26,12 @@ export function CatalogueScreen(): ReactElement {
       <QueryList
         query={catalogue}
         errorTitle={t('catalogue.errorTitle')}
-        header={<CatalogueFilters filter={filter} onChange={setFilter} />}
+        header={
+          <>
+            <VisitorTitle />
+            <CatalogueFilters filter={filter} onChange={setFilter} />
+          </>
+        }
         skeleton={<CatalogueSkeleton />}
         emptyState={
           <CatalogueEmptyState catalogue={catalogue} onClearFilter={() => setFilter({})} />

@@ -11,11 +11,18 @@ export function CatalogueHeader(): ReactElement {
   const { account } = useSession();
 
   if (account) return <TabHeader title={t('catalogue.title')} />;
+  return <ScreenHeader actions={<SignInButton />} />;
+}
+
+/** Scrolls with the list: at large text sizes, it does not fit between Back and Sign in. */
+export function VisitorTitle(): ReactElement | null {
+  const { t } = useTranslation();
+  const { account } = useSession();
+
+  if (account) return null;
   return (
-    <ScreenHeader actions={<SignInButton />}>
-      <Text role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
-        {t('catalogue.title')}
-      </Text>
-    </ScreenHeader>
+    <Text role="heading" variant="title">
+      {t('catalogue.title')}
+    </Text>
   );
 }
