@@ -1,4 +1,5 @@
-form {
+form,
+.actions {
   display: grid;
   gap: 16px;
   margin-top: 24px;
@@ -50,6 +51,12 @@ button {
   font-weight: 700;
 }
 
+.field-hint {
+  margin: 6px 4px 0;
+  color: var(--muted-foreground);
+  font-size: 0.8125rem;
+}
+
 .form-error {
   padding: 14px 18px;
   border-radius: 20px;
@@ -86,7 +93,27 @@ button {
   display: none;
 }
 
+.text-link {
+  display: grid;
+  place-items: center;
+  min-height: 44px;
+  color: var(--primary);
+  font-weight: 700;
+  text-decoration: none;
+}
+
+.text-link:active {
+  opacity: 0.6;
+}
+
+.forgot-link {
+  justify-self: end;
+  margin: -10px 0 -18px;
+}
+
 .primary-button {
+  display: grid;
+  place-items: center;
   min-height: 56px;
   margin-top: 8px;
   padding: 0 24px;
@@ -96,6 +123,7 @@ button {
   color: var(--primary-foreground);
   font-size: 1rem;
   font-weight: 700;
+  text-decoration: none;
 }
 
 .primary-button:active {

@@ -25,6 +25,7 @@
   --muted: #f4f4f5;
   --muted-foreground: #63636c;
   --primary: #047857;
+  --primary-subtle: #e3f6ee;
   --primary-foreground: #ffffff;
   --primary-gradient: linear-gradient(135deg, #05875f, #046c4e);
   --primary-shadow: #10b98159;
@@ -41,6 +42,7 @@
     --muted: #232327;
     --muted-foreground: #a1a1aa;
     --primary: #34d399;
+    --primary-subtle: #0c2b22;
     --primary-foreground: #022c22;
     --primary-gradient: linear-gradient(135deg, #34d399, #10b981);
     --primary-shadow: #10b98133;
@@ -131,6 +133,11 @@ svg {
   border-radius: 24px;
   background: var(--warning-subtle);
   color: var(--warning);
+}
+
+.status-icon.success {
+  background: var(--primary-subtle);
+  color: var(--primary);
 }
 
 .note {

@@ -5,6 +5,10 @@ import helmet from 'helmet';
 import type { Dependencies } from './dependencies.ts';
 import { createSignInErrorSender } from './features/auth/sign-in-errors.ts';
 import { sendTokenError } from './features/auth/token-errors.ts';
+import {
+  createForgotPageErrorSender,
+  createResetPageErrorSender,
+} from './features/recovery/recovery-pages.ts';
 import { ApiError } from './http/api-error.ts';
 import { createErrorHandler } from './http/error-handler.ts';
 import { createPageAssetRouter } from './http/page-assets.ts';
@@ -19,7 +23,10 @@ export function createApp(dependencies: Dependencies): Express {
 
   app.use(createRequestLogger(logger));
   app.use(helmet());
-  app.use('/auth/authorize', createPageHeaders(config));
+  app.use(
+    ['/auth/authorize', '/auth/forgot-password', '/auth/reset-password'],
+    createPageHeaders(config),
+  );
   if (config.CORS_ORIGINS.length > 0) {
     const exposedHeaders = ['Content-Disposition', 'Content-Range', 'ETag', 'Retry-After'];
     app.use(cors({ origin: config.CORS_ORIGINS, exposedHeaders, maxAge: 600 }));
@@ -41,6 +48,8 @@ export function createApp(dependencies: Dependencies): Express {
     throw new ApiError('not_found', `no route matches ${request.method} ${request.path}`);
   });
   app.use('/auth/authorize', createErrorHandler(logger, createSignInErrorSender(config)));
+  app.use('/auth/forgot-password', createErrorHandler(logger, createForgotPageErrorSender(config)));
+  app.use('/auth/reset-password', createErrorHandler(logger, createResetPageErrorSender(config)));
   app.use('/auth/token', createErrorHandler(logger, sendTokenError));
   app.use(createErrorHandler(logger));
   return app;

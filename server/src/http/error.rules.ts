@@ -9,6 +9,7 @@ export const STATUS_BY_ERROR_CODE = {
   unauthenticated: 401,
   invalid_credentials: 401,
   invalid_refresh_token: 401,
+  account_deleted: 401,
 
   forbidden: 403,
   not_enrolled: 403,

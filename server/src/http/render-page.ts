@@ -15,5 +15,6 @@ export function renderPage(
   if (!template) throw new Error(`views/pages/${pageName}.hbs does not exist`);
   // Links omit the origin, so that a page works at every address that reaches the server.
   const basePath = new URL(config.PUBLIC_URL).pathname.replace(/\/$/, '');
-  response.type('html').send(template({ ...context, basePath }, { partials }));
+  const { search: queryString } = new URL(response.req.originalUrl, config.PUBLIC_URL);
+  response.type('html').send(template({ ...context, basePath, queryString }, { partials }));
 }

@@ -53,6 +53,24 @@ export const authorizationCodes = pgTable('authorization_codes', {
   expiresAt: instant().notNull(),
 });
 
+export const passwordResetTokens = pgTable(
+  'password_reset_tokens',
+  {
+    tokenHash: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+/** The refresh tokens of deleted accounts. A phone that presents one is told to erase its data. */
+export const deletedAccountTokens = pgTable('deleted_account_tokens', {
+  tokenHash: text().primaryKey(),
+  expiresAt: instant().notNull(),
+});
+
 /** rate-limiter-flexible requires these column names, in this order. */
 export const rateLimits = pgTable('rate_limits', {
   key: text().primaryKey(),

@@ -1,4 +1,5 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
+import type { Database, Transaction } from '../../db/database.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
@@ -7,7 +8,7 @@ import type { User } from '../users/users.schemas.ts';
 import { createUser } from '../users/users.service.ts';
 import type { AuthResult, Credentials, RegisterRequest } from './auth.schemas.ts';
 import { hashPassword, verifyPassword } from './passwords.ts';
-import { createRateLimiter, type RateLimit } from './rate-limiter.ts';
+import { createRateLimiter, type RateLimit, type RateLimiter } from './rate-limiter.ts';
 import { createSession } from './sessions.service.ts';
 
 const ACCOUNT_FAILURE_LIMIT: RateLimit = {
@@ -42,13 +43,21 @@ export async function registerStudent(
   });
 }
 
+export function createSignInLimiter(database: Database, email: string): RateLimiter {
+  return createRateLimiter(database, ACCOUNT_FAILURE_LIMIT, email);
+}
+
+function createCredentialsError(): ApiError {
+  return new ApiError('invalid_credentials', 'email or password is incorrect');
+}
+
 /** An unknown email gets the same errors and rate limit as a wrong password. */
-export async function verifyCredentials(
+async function verifyCredentials(
   { database }: Dependencies,
   { email, password }: Credentials,
   ipAddress = '',
-): Promise<User> {
-  const accountLimiter = createRateLimiter(database, ACCOUNT_FAILURE_LIMIT, email);
+): Promise<{ user: User; passwordHash: string }> {
+  const accountLimiter = createSignInLimiter(database, email);
   const addressLimiter = createRateLimiter(database, ADDRESS_FAILURE_LIMIT, ipAddress);
   const limiters = [accountLimiter, addressLimiter];
   await Promise.all(limiters.map((limiter) => limiter.assertBelowLimit()));
@@ -60,24 +69,44 @@ export async function verifyCredentials(
   const isPasswordCorrect = await verifyPassword(account?.passwordHash, password);
   if (!account || !isPasswordCorrect) {
     await Promise.all(limiters.map((limiter) => limiter.recordAttempt()));
-    throw new ApiError('invalid_credentials', 'email or password is incorrect');
+    throw createCredentialsError();
   }
 
   // Concurrent attempts all pass the first check, and may have reached a limit since.
   await Promise.all(limiters.map((limiter) => limiter.assertBelowLimit()));
   await accountLimiter.resetAttempts();
-  return account.user;
+  return account;
 }
 
-export async function logInUser(
+/**
+ * Checks `credentials`, then runs `issueGrant` with the user's row locked. A password reset during
+ * the check would otherwise miss the session or code that the old password is about to receive.
+ */
+export async function grantAccess<Grant>(
+  dependencies: Dependencies,
+  credentials: Credentials,
+  ipAddress: string | undefined,
+  issueGrant: (transaction: Transaction, user: User) => Promise<Grant>,
+): Promise<Grant> {
+  const { user, passwordHash } = await verifyCredentials(dependencies, credentials, ipAddress);
+  return dependencies.database.transaction(async (transaction) => {
+    const [unchangedUser] = await transaction
+      .select({ id: users.id })
+      .from(users)
+      .where(and(eq(users.id, user.id), eq(users.passwordHash, passwordHash)))
+      .for('share');
+    if (!unchangedUser) throw createCredentialsError();
+    return issueGrant(transaction, user);
+  });
+}
+
+export function logInUser(
   dependencies: Dependencies,
   credentials: Credentials,
   ipAddress: string | undefined,
 ): Promise<AuthResult> {
-  const { database, clock } = dependencies;
-  const user = await verifyCredentials(dependencies, credentials, ipAddress);
-  const tokens = await database.transaction((transaction) =>
-    createSession(transaction, user.id, clock.now()),
-  );
-  return { ...tokens, user };
+  return grantAccess(dependencies, credentials, ipAddress, async (transaction, user) => ({
+    ...(await createSession(transaction, user.id, dependencies.clock.now())),
+    user,
+  }));
 }

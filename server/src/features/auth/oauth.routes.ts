@@ -1,10 +1,9 @@
-import type { z } from 'zod';
-import type { ZodOpenApiRequestBodyObject } from 'zod-openapi';
 import { defineRoute } from '../../http/define-route.ts';
+import { describeFormOrJsonBody, describePage } from '../../http/describe-page.ts';
 import { renderPage } from '../../http/render-page.ts';
 import { respondInHandler, respondWithJson } from '../../http/responders.ts';
 import { credentialsSchema } from './auth.schemas.ts';
-import { verifyCredentials } from './auth.service.ts';
+import { grantAccess } from './auth.service.ts';
 import {
   authorizationRequestSchema,
   tokenRequestSchema,
@@ -16,14 +15,6 @@ import {
   issueAuthorizationCode,
 } from './oauth.service.ts';
 
-function describeFormOrJsonBody(schema: z.ZodType): ZodOpenApiRequestBodyObject {
-  const content = {
-    'application/x-www-form-urlencoded': { schema },
-    'application/json': { schema },
-  };
-  return { required: true, content };
-}
-
 export const oauthRoutes = [
   defineRoute({
     operationId: 'getSignInPage',
@@ -33,8 +24,8 @@ export const oauthRoutes = [
     access: 'public',
     query: authorizationRequestSchema,
     responder: respondInHandler({
-      200: { description: 'The sign-in page', content: { 'text/html': {} } },
-      400: { description: 'The invalid request page', content: { 'text/html': {} } },
+      200: describePage('The sign-in page'),
+      400: describePage('The invalid request page'),
     }),
     async handler({ config }, { query, response }) {
       assertRedirectUriAllowed(config, query.redirect_uri);
@@ -52,12 +43,14 @@ export const oauthRoutes = [
     openApi: { requestBody: describeFormOrJsonBody(credentialsSchema) },
     responder: respondInHandler({
       303: { description: 'Redirect to redirect_uri with code and state' },
-      '4XX': { description: 'A page that shows the error', content: { 'text/html': {} } },
+      '4XX': describePage('A page that shows the error'),
     }),
     async handler(dependencies, { query, body, request, response }) {
       assertRedirectUriAllowed(dependencies.config, query.redirect_uri);
-      const user = await verifyCredentials(dependencies, body, request.ip);
-      response.redirect(303, await issueAuthorizationCode(dependencies, user.id, query));
+      const redirectUrl = await grantAccess(dependencies, body, request.ip, (transaction, user) =>
+        issueAuthorizationCode(transaction, user.id, query, dependencies.clock.now()),
+      );
+      response.redirect(303, redirectUrl);
     },
   }),
   defineRoute({

@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { addMinutes } from 'date-fns';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Config } from '../../config.ts';
+import type { QueryExecutor } from '../../db/database.ts';
 import { authorizationCodes } from '../../db/schema/auth.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
@@ -20,17 +21,18 @@ export function assertRedirectUriAllowed(config: Config, redirectUri: string): v
 
 /** Returns the redirect URL that delivers the code to the client. */
 export async function issueAuthorizationCode(
-  { database, clock }: Dependencies,
+  executor: QueryExecutor,
   userId: string,
   request: AuthorizationRequest,
+  now: Date,
 ): Promise<string> {
   const code = generateToken();
-  await database.insert(authorizationCodes).values({
+  await executor.insert(authorizationCodes).values({
     codeHash: hashToken(code),
     userId,
     codeChallenge: request.code_challenge,
     redirectUri: request.redirect_uri,
-    expiresAt: addMinutes(clock.now(), CODE_LIFETIME_MINUTES),
+    expiresAt: addMinutes(now, CODE_LIFETIME_MINUTES),
   });
 
   const redirectUrl = new URL(request.redirect_uri);

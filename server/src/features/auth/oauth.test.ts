@@ -163,7 +163,7 @@ describe('POST /auth/authorize', () => {
     const response = await submitPage();
 
     expect(response.status).toBe(429);
-    expect(response.text).toContain('Too many sign-in attempts. Try again in 15 minutes.');
+    expect(response.text).toContain('Too many attempts. Try again in 15 minutes.');
   });
 });
 

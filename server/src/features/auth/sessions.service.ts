@@ -2,7 +2,12 @@ import { addDays, addSeconds } from 'date-fns';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { definePreparedQuery, type QueryExecutor, type Transaction } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/rows.ts';
-import { accessTokens, authSessions, refreshTokens } from '../../db/schema/auth.ts';
+import {
+  accessTokens,
+  authSessions,
+  deletedAccountTokens,
+  refreshTokens,
+} from '../../db/schema/auth.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
@@ -114,11 +119,15 @@ export async function refreshSession(
   { database, clock }: Dependencies,
   refreshToken: string,
 ): Promise<Tokens> {
+  const tokenHash = hashToken(refreshToken);
   const tokens = await database.transaction((transaction) =>
-    rotateRefreshToken(transaction, hashToken(refreshToken), clock.now()),
+    rotateRefreshToken(transaction, tokenHash, clock.now()),
   );
-  if (!tokens) {
-    throw new ApiError('invalid_refresh_token', 'refreshToken is unknown, expired or revoked');
+  if (tokens) return tokens;
+
+  const isDeletedToken = eq(deletedAccountTokens.tokenHash, tokenHash);
+  if ((await database.$count(deletedAccountTokens, isDeletedToken)) > 0) {
+    throw new ApiError('account_deleted', 'refreshToken belongs to a deleted account');
   }
-  return tokens;
+  throw new ApiError('invalid_refresh_token', 'refreshToken is unknown, expired or revoked');
 }

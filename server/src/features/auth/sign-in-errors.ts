@@ -1,39 +1,25 @@
 import type { Config } from '../../config.ts';
 import type { ApiError } from '../../http/api-error.ts';
 import type { ErrorSender } from '../../http/error-handler.ts';
-import type { FieldErrors } from '../../http/error.rules.ts';
 import { renderPage } from '../../http/render-page.ts';
+import {
+  describeEmailError,
+  describeRequestError,
+  getSubmittedEmail,
+  type FormErrors,
+} from './form-errors.ts';
 import { authorizationRequestSchema } from './oauth.schemas.ts';
 
-type ErrorMessages = Partial<Record<'form' | 'email' | 'password', string>>;
+const CREDENTIALS_MESSAGE = 'That email and password don’t match. Try again.';
 
-const MESSAGES = {
-  emailRequired: 'Enter your email address.',
-  emailInvalid: 'Enter an email address like name@example.com.',
-  passwordRequired: 'Enter your password.',
-  credentialsInvalid: 'That email and password don’t match. Try again.',
-  unexpected: 'We couldn’t sign you in just now. Please try again.',
-};
-
-function describeFieldErrors({ email, password }: FieldErrors): ErrorMessages {
-  const messages: ErrorMessages = {};
-  if (email) messages.email = email === 'required' ? MESSAGES.emailRequired : MESSAGES.emailInvalid;
-  if (password) {
-    messages.password =
-      password === 'required' ? MESSAGES.passwordRequired : MESSAGES.credentialsInvalid;
-  }
-  return messages;
-}
-
-function describeSignInError({ code, details }: ApiError): ErrorMessages {
-  if (details.fieldErrors) return describeFieldErrors(details.fieldErrors);
-  if (code === 'invalid_credentials') return { password: MESSAGES.credentialsInvalid };
-  if (code === 'rate_limited' && details.retryAfterSeconds) {
-    const minuteCount = Math.ceil(details.retryAfterSeconds / 60);
-    const delay = minuteCount === 1 ? 'a minute' : `${minuteCount} minutes`;
-    return { form: `Too many sign-in attempts. Try again in ${delay}.` };
-  }
-  return { form: MESSAGES.unexpected };
+function describeSignInError(error: ApiError): FormErrors {
+  if (error.code === 'invalid_credentials') return { password: CREDENTIALS_MESSAGE };
+  if (!error.details.fieldErrors) return { form: describeRequestError(error) };
+  const { password } = error.details.fieldErrors;
+  return {
+    email: describeEmailError(error),
+    password: password === 'required' ? 'Enter your password.' : password && CREDENTIALS_MESSAGE,
+  };
 }
 
 /** Answers each error of /auth/authorize with a page. An invalid request is never redirected. */
@@ -47,9 +33,8 @@ export function createSignInErrorSender(config: Config): ErrorSender {
       return;
     }
 
-    const email: unknown = response.req.body?.email;
     renderPage(config, response, 'sign-in', {
-      email: typeof email === 'string' ? email : '',
+      email: getSubmittedEmail(response),
       errors: describeSignInError(error),
     });
   };

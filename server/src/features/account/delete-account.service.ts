@@ -1,0 +1,87 @@
+import { eq, inArray, sql } from 'drizzle-orm';
+import type { Transaction } from '../../db/database.ts';
+import { authSessions, deletedAccountTokens, refreshTokens } from '../../db/schema/auth.ts';
+import { courses } from '../../db/schema/courses.ts';
+import {
+  academicRecords,
+  enrollments,
+  milestoneProgress,
+  moduleProgress,
+} from '../../db/schema/enrollments.ts';
+import { files } from '../../db/schema/files.ts';
+import { users } from '../../db/schema/users.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { lockCourse, lockEnrollments } from '../courses/course-locks.ts';
+import { calculateSeatChange } from '../enrollments/enrollments.rules.ts';
+import { releaseFiles } from '../files/file-references.service.ts';
+import { clearAccountLimits } from '../recovery/recovery.service.ts';
+
+/** Locks the courses, the enrollments and then the user, whose lock excludes new rows of theirs. */
+async function lockAccount(
+  transaction: Transaction,
+  userId: string,
+): Promise<typeof users.$inferSelect> {
+  const isOwnEnrollment = eq(enrollments.studentId, userId);
+  const enrolledCourses = await transaction
+    .select({ id: enrollments.courseId })
+    .from(enrollments)
+    .where(isOwnEnrollment)
+    .orderBy(enrollments.courseId);
+  for (const { id } of enrolledCourses) await lockCourse(transaction, id);
+  await lockEnrollments(transaction, isOwnEnrollment);
+
+  const [user] = await transaction.select().from(users).where(eq(users.id, userId)).for('update');
+  if (!user) throw new ApiError('unauthenticated', 'a concurrent request deleted the account');
+  return user;
+}
+
+async function withdrawEnrollments(transaction: Transaction, userId: string): Promise<void> {
+  // An application may have been committed while `lockAccount` waited for the user's row.
+  const ownEnrollments = await lockEnrollments(transaction, eq(enrollments.studentId, userId));
+  for (const { courseId, status } of ownEnrollments) {
+    const seatChange = calculateSeatChange(status, 'withdrawn');
+    await transaction
+      .update(courses)
+      .set({ seatsTaken: sql`${courses.seatsTaken} + ${seatChange}` })
+      .where(eq(courses.id, courseId));
+  }
+
+  const enrollmentIds = ownEnrollments.map(({ id }) => id);
+  for (const table of [academicRecords, moduleProgress, milestoneProgress]) {
+    await transaction.delete(table).where(inArray(table.enrollmentId, enrollmentIds));
+  }
+  await transaction
+    .update(enrollments)
+    .set({ status: 'withdrawn', progressPct: 0 })
+    .where(inArray(enrollments.id, enrollmentIds));
+}
+
+async function recordDeletedTokens(transaction: Transaction, userId: string): Promise<void> {
+  await transaction
+    .insert(deletedAccountTokens)
+    .select(
+      transaction
+        .select({ tokenHash: refreshTokens.tokenHash, expiresAt: refreshTokens.expiresAt })
+        .from(refreshTokens)
+        .innerJoin(authSessions, eq(authSessions.id, refreshTokens.sessionId))
+        .where(eq(authSessions.userId, userId)),
+    );
+}
+
+/** Sessions, notes, positions, projects and the portfolio cascade. Files that a course uses stay. */
+export async function deleteAccount({ database }: Dependencies, userId: string): Promise<void> {
+  const { email } = await database.transaction(async (transaction) => {
+    const user = await lockAccount(transaction, userId);
+    await withdrawEnrollments(transaction, userId);
+    await recordDeletedTokens(transaction, userId);
+    const uploads = await transaction
+      .select({ key: files.key })
+      .from(files)
+      .where(eq(files.uploaderId, userId));
+    await transaction.delete(users).where(eq(users.id, userId));
+    await releaseFiles(transaction, [user.photoKey, ...uploads.map(({ key }) => key)]);
+    return user;
+  });
+  await clearAccountLimits(database, email);
+}

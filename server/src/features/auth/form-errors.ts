@@ -1,0 +1,26 @@
+import type { Response } from 'express';
+import type { ApiError } from '../../http/api-error.ts';
+
+/** What a hosted page shows above its form and beside each field. */
+export type FormErrors = Partial<Record<'form' | 'email' | 'password', string>>;
+
+export function getSubmittedEmail(response: Response): string {
+  const email: unknown = response.req.body?.email;
+  return typeof email === 'string' ? email : '';
+}
+
+export function describeEmailError({ details }: ApiError): string | undefined {
+  const errorCode = details.fieldErrors?.email;
+  if (errorCode === 'required') return 'Enter your email address.';
+  return errorCode && 'Enter an email address like name@example.com.';
+}
+
+/** Describes an error that no field caused. */
+export function describeRequestError({ code, details }: ApiError): string {
+  if (code !== 'rate_limited' || !details.retryAfterSeconds) {
+    return 'Something went wrong on our side. Please try again.';
+  }
+  const minuteCount = Math.ceil(details.retryAfterSeconds / 60);
+  const delay = minuteCount === 1 ? 'a minute' : `${minuteCount} minutes`;
+  return `Too many attempts. Try again in ${delay}.`;
+}

@@ -1,0 +1,25 @@
+import { and, eq, ne } from 'drizzle-orm';
+import type { Transaction } from '../../db/database.ts';
+import { authorizationCodes, authSessions, passwordResetTokens } from '../../db/schema/auth.ts';
+import { users } from '../../db/schema/users.ts';
+
+interface PasswordReplacement {
+  userId: string;
+  passwordHash: string;
+  keptSessionId?: string;
+}
+
+/** Stores the new password, and revokes the user's reset links, codes and other sessions. */
+export async function replacePassword(
+  transaction: Transaction,
+  { userId, passwordHash, keptSessionId }: PasswordReplacement,
+): Promise<void> {
+  await transaction.update(users).set({ passwordHash }).where(eq(users.id, userId));
+  await transaction.delete(passwordResetTokens).where(eq(passwordResetTokens.userId, userId));
+  // Codes go before sessions: this waits for an exchange in progress, whose session is then visible.
+  await transaction.delete(authorizationCodes).where(eq(authorizationCodes.userId, userId));
+  const isOtherSession = keptSessionId ? ne(authSessions.id, keptSessionId) : undefined;
+  await transaction
+    .delete(authSessions)
+    .where(and(eq(authSessions.userId, userId), isOtherSession));
+}

@@ -1,0 +1,95 @@
+import { eq } from 'drizzle-orm';
+import type { Database, QueryExecutor } from '../../db/database.ts';
+import { passwordResetTokens } from '../../db/schema/auth.ts';
+import { users } from '../../db/schema/users.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { enqueueJob } from '../../jobs/job.ts';
+import { createSignInLimiter } from '../auth/auth.service.ts';
+import { hashPassword } from '../auth/passwords.ts';
+import { createRateLimiter, type RateLimit, type RateLimiter } from '../auth/rate-limiter.ts';
+import { replacePassword } from '../auth/replace-password.ts';
+import { hashToken } from '../auth/tokens.ts';
+import { sendResetMailJob } from './recovery.jobs.ts';
+import type { ResetAccount, ResetRequest } from './recovery.schemas.ts';
+
+/** The window is shorter than a link's lifetime, so a user at the limit has a link that works. */
+const ACCOUNT_MAIL_LIMIT: RateLimit = {
+  name: 'reset_mails_per_account',
+  maxAttemptCount: 3,
+  windowSeconds: 15 * 60,
+};
+
+const ADDRESS_REQUEST_LIMIT: RateLimit = {
+  name: 'reset_requests_per_address',
+  maxAttemptCount: 1000,
+  windowSeconds: 15 * 60,
+};
+
+function createMailLimiter(database: Database, email: string): RateLimiter {
+  return createRateLimiter(database, ACCOUNT_MAIL_LIMIT, email);
+}
+
+/** Deletes the counters that are keyed by a hash of `email`. */
+export async function clearAccountLimits(database: Database, email: string): Promise<void> {
+  await createSignInLimiter(database, email).resetAttempts();
+  await createMailLimiter(database, email).resetAttempts();
+}
+
+/** Runs the same statements for a known and an unknown `email`, so that both take equally long. */
+export async function requestPasswordReset(
+  { database }: Dependencies,
+  email: string,
+  ipAddress = '',
+): Promise<void> {
+  await createRateLimiter(database, ADDRESS_REQUEST_LIMIT, ipAddress).recordAttempt();
+  try {
+    await createMailLimiter(database, email).recordAttempt();
+  } catch (error) {
+    // The answer stays neutral; only the mail is left out.
+    if (error instanceof ApiError && error.code === 'rate_limited') return;
+    throw error;
+  }
+  const [user] = await database.select({ id: users.id }).from(users).where(eq(users.email, email));
+  await enqueueJob(database, sendResetMailJob, { userId: user?.id ?? null });
+}
+
+/** Throws unless `token` is usable. It stays usable, because mail scanners open links. */
+export async function getResetAccount(
+  executor: QueryExecutor,
+  token: string,
+  now: Date,
+): Promise<ResetAccount> {
+  const [link] = await executor
+    .select({
+      account: { id: users.id, email: users.email, fullName: users.fullName },
+      expiresAt: passwordResetTokens.expiresAt,
+    })
+    .from(passwordResetTokens)
+    .innerJoin(users, eq(users.id, passwordResetTokens.userId))
+    .where(eq(passwordResetTokens.tokenHash, hashToken(token)));
+  if (!link) throw new ApiError('reset_link_invalid', 'token is unknown or already used');
+  if (link.expiresAt <= now) throw new ApiError('reset_link_expired', 'token has expired');
+  return link.account;
+}
+
+export async function resetPassword(
+  { database, clock }: Dependencies,
+  { token, password }: ResetRequest,
+): Promise<ResetAccount> {
+  const now = clock.now();
+  const account = await getResetAccount(database, token, now);
+  const passwordHash = await hashPassword(password);
+  await database.transaction(async (transaction) => {
+    // Of two concurrent requests, the second finds the token deleted once it has the lock.
+    await transaction
+      .select({ id: users.id })
+      .from(users)
+      .where(eq(users.id, account.id))
+      .for('no key update');
+    await getResetAccount(transaction, token, now);
+    await replacePassword(transaction, { userId: account.id, passwordHash });
+  });
+  await clearAccountLimits(database, account.email);
+  return account;
+}
