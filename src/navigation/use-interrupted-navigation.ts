@@ -1,10 +1,12 @@
 import type { InitialState, NavigationContainerRefWithCurrent } from '@react-navigation/native';
+import { getLinkingURL } from 'expo-linking';
 import { useEffect, useState } from 'react';
 import { recoverPickedFiles } from '@/components/picker/picker-recovery';
 import { usePreference } from '@/hooks/use-preference';
 import { useSession } from '@/providers/session-context';
 import { selectExpiredAccount } from '@/stores/auth.store';
 import type { Preference } from '@/stores/preferences.store';
+import { RESET_LINK_PATH } from '@server/features/recovery/recovery.rules';
 
 const interruptedStatePreference: Preference<InitialState | null> = {
   id: 'interrupted-navigation',
@@ -13,6 +15,11 @@ const interruptedStatePreference: Preference<InitialState | null> = {
 };
 
 const SIGN_IN_STATE: InitialState = { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
+
+/** An initial state replaces the launch link, but a user with a reset link cannot sign in yet. */
+function getExpiredSignInState(): InitialState | null {
+  return getLinkingURL()?.includes(`/${RESET_LINK_PATH}?`) ? null : SIGN_IN_STATE;
+}
 
 /**
  * An expired sign-in leads to the Sign in screen, and from there back to the screen that the same
@@ -25,8 +32,8 @@ export function useInterruptedNavigation(
   const session = useSession();
   const { account, auth } = session;
   const [interruptedState, saveInterruptedState] = usePreference(interruptedStatePreference);
-  const [initialState] = useState(
-    selectExpiredAccount(auth.store.getState()) ? SIGN_IN_STATE : interruptedState,
+  const [initialState] = useState(() =>
+    selectExpiredAccount(auth.store.getState()) ? getExpiredSignInState() : interruptedState,
   );
 
   useEffect(() => {

@@ -7,6 +7,7 @@ import { openPersistedCollection, type PersistedCollection } from '@/stores/pers
 import type { PreferenceRecord, PreferenceStore } from '@/stores/preferences.store';
 import { openPersistedCache, type PersistedCache } from './cache/persisted-cache';
 import { openDownloadQueue, type DownloadQueue } from './downloads/download-queue';
+import { endDeletedSession } from './end-deleted-session';
 import type { MutationDefinition } from './mutations/mutation';
 import { openMutationQueue, type MutationQueue } from './mutations/mutation-queue';
 import { removeUnusedUploads } from './uploads/remove-unused-uploads';
@@ -52,8 +53,13 @@ export async function openSession({
   const { auth, devicePreferences } = stores;
   const scopes = getUserScopes(account?.id ?? 'visitor');
   const visitorApi = createApiClient(dependencies);
+  let onAccountDeleted: () => void;
+  const accountDeletion = new Promise<void>((resolve) => (onAccountDeleted = resolve));
   const api = account
-    ? createApiClient(dependencies, createAccessTokenProvider(auth, visitorApi, account.id))
+    ? createApiClient(
+        dependencies,
+        createAccessTokenProvider(auth, visitorApi, account.id, () => onAccountDeleted()),
+      )
     : visitorApi;
 
   const cache = await openPersistedCache(device, scopes.queries);
@@ -80,7 +86,7 @@ export async function openSession({
     referenceStores: [mutationQueue.store, drafts.store, userPreferences.store],
   }).catch(console.warn);
 
-  return {
+  const session: Session = {
     ...dependencies,
     ...stores,
     account,
@@ -97,4 +103,6 @@ export async function openSession({
       await Promise.all([cache.close(), uploadQueue.close(), downloadQueue.close()]);
     },
   };
+  accountDeletion.then(() => endDeletedSession(session)).catch(console.warn);
+  return session;
 }

@@ -12,6 +12,7 @@ export function createAccessTokenProvider(
   auth: AuthStore,
   visitorApi: ApiClient,
   userId: string,
+  onAccountDeleted: () => void,
 ): AccessTokenProvider {
   let activeRefresh: Promise<void> | null = null;
 
@@ -28,6 +29,10 @@ export function createAccessTokenProvider(
       const tokens = await readData(visitorApi.POST('/auth/refresh', { body: { refreshToken } }));
       await auth.saveRefreshResult(refreshToken, tokens);
     } catch (error) {
+      if (getErrorCode(error) === 'account_deleted') {
+        if (auth.store.getState().account?.id === userId) onAccountDeleted();
+        throw new AppError('session_ended', `the account of user ${userId} was deleted`);
+      }
       if (getErrorCode(error) !== 'invalid_refresh_token') throw error;
       await auth.saveRefreshResult(refreshToken, null);
     } finally {

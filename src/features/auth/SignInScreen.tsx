@@ -1,7 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ForgotPasswordButton } from '@/components/ForgotPasswordButton';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { ErrorNotice } from '@/components/layout/ErrorNotice';
 import { Screen } from '@/components/layout/Screen';
@@ -11,11 +13,14 @@ import { ArtworkFan } from '@/components/ui/ArtworkFan';
 import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
 import { Notice } from '@/components/ui/Notice';
+import { TextButton } from '@/components/ui/TextButton';
 import { useSignIn } from '@/hooks/use-sign-in';
 import { useSession } from '@/providers/session-context';
 import { selectExpiredAccount } from '@/stores/auth.store';
 
-export function SignInScreen(): ReactElement {
+type SignInScreenProps = StaticScreenProps<{ email: string } | undefined>;
+
+export function SignInScreen({ route }: SignInScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { auth } = useSession();
@@ -42,14 +47,15 @@ export function SignInScreen(): ReactElement {
         <Button
           label={t('auth.signIn')}
           isLoading={signIn.isPending}
-          onPress={() => signIn.run(email)}
+          onPress={() => signIn.run(route.params?.email ?? email)}
         />
-        <Button
-          variant="ghost"
-          size="small"
-          label={t(email ? 'auth.useAnotherAccount' : 'auth.register')}
-          onPress={email ? signIn.run : () => navigation.navigate('Register')}
-        />
+        <View className="-my-1 flex-row flex-wrap justify-evenly gap-x-4">
+          <ForgotPasswordButton email={email} />
+          <TextButton
+            label={t(email ? 'auth.useAnotherAccount' : 'auth.register')}
+            onPress={email ? signIn.run : () => navigation.navigate('Register')}
+          />
+        </View>
       </BottomBar>
     </Screen>
   );

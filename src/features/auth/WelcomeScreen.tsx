@@ -3,6 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ForgotPasswordButton } from '@/components/ForgotPasswordButton';
 import { ErrorNotice } from '@/components/layout/ErrorNotice';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
@@ -62,6 +63,7 @@ export function WelcomeScreen(): ReactElement {
               onPress={() => navigation.navigate('Register')}
             />
           </View>
+          <ForgotPasswordButton className="-mb-4 -mt-2 self-center" />
         </View>
       </ScreenScrollView>
     </Screen>

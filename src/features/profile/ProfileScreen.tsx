@@ -1,25 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/components/layout/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { TabHeader } from '@/components/layout/TabHeader';
+import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useProfile } from '@/queries/profile';
 import { AppearanceRow } from './components/AppearanceRow';
 import { DownloadsRow } from './components/DownloadsRow';
+import { ExportRow } from './components/ExportRow';
 import { ProfileSummary } from './components/ProfileSummary';
+import { SettingsRow } from './components/SettingsRow';
 import { SignOutRow } from './components/SignOutRow';
 import { StudyStats } from './components/StudyStats';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const profile = useProfile();
 
   return (
     <Screen>
-      <TabHeader title={t('profile.title')} />
+      <TabHeader
+        title={t('profile.title')}
+        action={
+          profile.data && (
+            <Button
+              variant="tinted"
+              size="small"
+              icon={Pencil}
+              label={t('common.edit')}
+              accessibilityLabel={t('profile.edit.title')}
+              onPress={() => navigation.navigate('EditProfile')}
+            />
+          )
+        }
+      />
       <ScreenScrollView onRefresh={profile.refetch}>
         <QueryState
           query={profile}
@@ -34,7 +56,19 @@ export function ProfileScreen(): ReactElement {
           <AppearanceRow />
         </ListGroup>
         <ListGroup>
+          <SettingsRow
+            icon={KeyRound}
+            title={t('account.password.title')}
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
+          <ExportRow />
           <SignOutRow />
+          <SettingsRow
+            icon={Trash}
+            title={t('account.deletion.title')}
+            isDestructive
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
         </ListGroup>
       </ScreenScrollView>
     </Screen>

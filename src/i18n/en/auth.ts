@@ -1,4 +1,9 @@
 import {
+  RESET_LINK_LIFETIME_MINUTES,
+  RESET_REQUESTED_MESSAGE,
+} from '@server/features/recovery/recovery.rules';
+import {
+  BIO_MAX_LENGTH,
   FULL_NAME_MAX_LENGTH,
   PASSWORD_MAX_LENGTH,
   PASSWORD_MIN_LENGTH,
@@ -17,6 +22,7 @@ export const auth = {
   email: 'Email',
   emailPlaceholder: 'name@example.com',
   password: 'Password',
+  newPassword: 'New password',
   programmeInterest: 'Programme interest',
   phone: 'Phone (optional)',
   phonePlaceholder: 'Add a number',
@@ -44,6 +50,11 @@ export const auth = {
       too_big: `Use at most ${PASSWORD_MAX_LENGTH} characters.`,
       invalid: 'This password needs a digit.',
     },
+    currentPassword: {
+      required: 'Enter your current password.',
+      too_big: 'That isn’t your current password.',
+    },
+    bio: { too_big: `Use at most ${BIO_MAX_LENGTH} characters.` },
     phone: {
       too_small: 'This number is too short.',
       too_big: 'This number is too long.',
@@ -57,4 +68,32 @@ export const auth = {
   expiredDescription: 'Your sign-in as {{email}} has expired.',
   workIsKept: 'Your work is kept on this phone: drafts, unsent changes and downloads.',
   useAnotherAccount: 'Use another account',
+
+  forgotPassword: 'Forgot password',
+  forgot: {
+    title: 'Forgot your password?',
+    description: 'Enter your email and we’ll send you a link to choose a new one.',
+    submit: 'Send reset link',
+    sentTitle: 'Check your email',
+    sentDescription: RESET_REQUESTED_MESSAGE,
+    sentHint: `The link works once, for ${RESET_LINK_LIFETIME_MINUTES} minutes. If it isn’t in your inbox, look in your spam folder.`,
+    changeEmail: 'Use another email',
+  },
+  reset: {
+    title: 'Choose a new password',
+    description: 'Every other device will be signed out.',
+    account: 'For {{email}}',
+    submit: 'Save password',
+    saved: 'Password changed.',
+    newLink: 'Get a new link',
+    reset_link_expired: {
+      title: 'This link has expired',
+      description: `A reset link works for ${RESET_LINK_LIFETIME_MINUTES} minutes. Ask for a new one to carry on.`,
+    },
+    reset_link_invalid: {
+      title: 'This link doesn’t work',
+      description:
+        'It has already been used, or part of it is missing. Ask for a new one to carry on.',
+    },
+  },
 } as const;

@@ -18,6 +18,7 @@ export const errors = {
   unauthenticated: 'Your sign-in couldn’t be confirmed. Try again.',
   invalid_credentials: 'That email and password don’t match.',
   invalid_refresh_token: 'Sign in again to continue.',
+  account_deleted: 'Your account has been deleted.',
   forbidden: 'Your account can’t do this.',
   not_enrolled: 'You’re not enrolled in this course.',
   not_found: 'This is no longer available.',

@@ -94,3 +94,7 @@ export function validatePhone(input: string): ValidationErrorCode | undefined {
   if (digitCount > PHONE_MAX_DIGIT_COUNT || phone.length > PHONE_MAX_LENGTH) return 'too_big';
   return digitCount < PHONE_MIN_DIGIT_COUNT ? 'too_small' : undefined;
 }
+
+export function validateBio(bio: string): ValidationErrorCode | undefined {
+  return bio.trim().length > BIO_MAX_LENGTH ? 'too_big' : undefined;
+}

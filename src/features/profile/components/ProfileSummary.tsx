@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { RoleBadge } from '@/components/RoleBadge';
+import { SyncMark } from '@/components/sync/SyncMark';
 import { Text } from '@/components/ui/Text';
+import { PROFILE_RECORD_ID } from '@/queries/profile.mutations';
 import type { User } from '@/services/generated/api';
 
 export function ProfileSummary({ user }: { user: User }): ReactElement {
@@ -17,7 +19,10 @@ export function ProfileSummary({ user }: { user: User }): ReactElement {
           <Text variant="caption" color="muted-foreground" numberOfLines={2} className="mb-1.5">
             {user.email}
           </Text>
-          <RoleBadge user={user} />
+          <View className="flex-row flex-wrap gap-1.5">
+            <RoleBadge user={user} />
+            <SyncMark recordId={PROFILE_RECORD_ID} />
+          </View>
         </View>
       </View>
       {user.bio ? <Text color="muted-foreground">{user.bio}</Text> : null}

@@ -10,19 +10,27 @@ interface SettingsRowProps {
   title: string;
   /** Wraps below the title when large text leaves no room beside it. */
   value?: string;
+  isDestructive?: boolean;
   onPress(): void;
 }
 
-export function SettingsRow({ icon, title, value, onPress }: SettingsRowProps): ReactElement {
+export function SettingsRow({
+  icon,
+  title,
+  value,
+  isDestructive,
+  onPress,
+}: SettingsRowProps): ReactElement {
+  const color = isDestructive ? 'danger' : 'foreground';
   return (
     <Pressable
       role="button"
       onPress={onPress}
       className="min-h-14 flex-row items-center gap-3 px-4 py-3 active:opacity-60"
     >
-      <Icon icon={icon} />
+      <Icon icon={icon} color={color} />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text variant="label" className="shrink">
+        <Text variant="label" color={color} className="shrink">
           {title}
         </Text>
         {value ? (

@@ -1,0 +1,55 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useFormSubmit } from '@/components/forms/use-form-submit';
+import type { AsyncAction } from '@/hooks/use-async-action';
+import { useToast } from '@/hooks/use-toast';
+import { getErrorCode } from '@/lib/app-error';
+import { useSession } from '@/providers/session-context';
+import { createApiClient, readData } from '@/services/api-client';
+
+interface PasswordReset {
+  form: UseFormReturn<{ password: string }>;
+  submission: AsyncAction<[]>;
+  /** The address of the link's account, once the server has checked the link. */
+  email: string | undefined;
+  linkErrorCode: 'reset_link_expired' | 'reset_link_invalid' | undefined;
+}
+
+export function usePasswordReset(token: string): PasswordReset {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const session = useSession();
+  const showToast = useToast();
+  const visitorApi = createApiClient(session);
+  const form = useForm({ defaultValues: { password: '' } });
+  const linkCheck = useQuery({
+    queryKey: ['reset-link', token],
+    queryFn: () => readData(visitorApi.POST('/auth/reset/check', { body: { token } })),
+    gcTime: 0,
+    meta: { isMemoryOnly: true },
+  });
+
+  async function resetPassword({ password }: { password: string }): Promise<void> {
+    const body = { token, password };
+    const { id, email } = await readData(visitorApi.POST('/auth/reset', { body }));
+    if (id === session.account?.id) {
+      // The reset has revoked this phone's session too. Without a new one, Sign in opens next.
+      await readData(visitorApi.POST('/auth/login', { body: { email, password } }))
+        .then(session.auth.saveSignIn)
+        .catch(console.warn);
+    }
+    showToast({ message: t('auth.reset.saved') });
+    navigation.dispatch(
+      session.account ? StackActions.popToTop() : StackActions.popTo('SignIn', { email }),
+    );
+  }
+  const messages = t('auth.fieldErrors', { returnObjects: true });
+  const submission = useFormSubmit(form, resetPassword, messages);
+
+  const linkErrorCode = [linkCheck.error, submission.error]
+    .map(getErrorCode)
+    .find((code) => code === 'reset_link_expired' || code === 'reset_link_invalid');
+  return { form, submission, email: linkCheck.data?.email, linkErrorCode };
+}
