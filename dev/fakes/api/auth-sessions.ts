@@ -40,9 +40,12 @@ export function createAuthSession(database: FakeDatabase, userId: string): Token
 
 /** Accepts the last used token and its successors. Any other token revokes its session. */
 export function rotateRefreshToken(database: FakeDatabase, refreshToken: string): Tokens {
-  const { authSessions, refreshTokens } = database;
+  const { authSessions, refreshTokens, users } = database;
   const token = refreshTokens.findRow({ id: refreshToken });
   const session = authSessions.findRow({ id: token?.sessionId });
+  if (session && !users.findRow({ id: session.userId })) {
+    throw new ApiError('account_deleted', 'refreshToken belongs to a deleted account');
+  }
   if (session && [refreshToken, token?.previousToken].includes(session.lastUsedToken)) {
     return issueTokens(
       database,

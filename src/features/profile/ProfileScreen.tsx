@@ -8,9 +8,11 @@ import { QueryState } from '@/components/layout/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { TabHeader } from '@/components/layout/TabHeader';
+import { RemindersRow } from '@/components/reminders/RemindersRow';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SkeletonRows } from '@/components/ui/Skeleton';
+import { useSession } from '@/providers/session-context';
 import { useProfile } from '@/queries/profile';
 import { AppearanceRow } from './components/AppearanceRow';
 import { DownloadsRow } from './components/DownloadsRow';
@@ -23,6 +25,7 @@ import { StudyStats } from './components/StudyStats';
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isStudent = useSession().account?.role === 'student';
   const profile = useProfile();
 
   return (
@@ -50,9 +53,10 @@ export function ProfileScreen(): ReactElement {
         >
           {(user) => <ProfileSummary user={user} />}
         </QueryState>
-        <StudyStats />
+        {isStudent && <StudyStats />}
         <ListGroup>
           <DownloadsRow />
+          {isStudent && <RemindersRow />}
           <AppearanceRow />
         </ListGroup>
         <ListGroup>

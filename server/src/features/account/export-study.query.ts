@@ -41,7 +41,7 @@ export async function readStudyRecords(transaction: Transaction, userId: string)
     }),
     readingPositions: await transaction.query.materialPositions.findMany({
       where: eq(materialPositions.userId, userId),
-      columns: { position: true, viewedAt: true },
+      columns: { userId: false, materialId: false },
       with: { material: { columns: { id: true, title: true } } },
     }),
   };

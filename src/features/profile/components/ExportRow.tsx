@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import FileDown from 'lucide-react-native/icons/file-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,12 @@ import { useSession } from '@/providers/session-context';
 import { useUnsentEdits } from '@/queries/use-mutation-queue';
 import { useDataExport } from '../hooks/use-data-export';
 import { SettingsRow } from './SettingsRow';
+
+/** A locked phone suspends the app, and an export cannot be resumed. */
+function KeepAwake(): null {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
 
 function ExportPanel({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
@@ -33,6 +40,7 @@ function ExportPanel({ onClose }: { onClose(): void }): ReactElement {
       ) : (
         <ErrorNotice error={error} />
       )}
+      {isPending && <KeepAwake />}
       <View className="gap-3">
         <Button
           label={isPending ? progressLabel : t('account.export.start')}

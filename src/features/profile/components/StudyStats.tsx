@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatTiles } from '@/components/ui/StatTiles';
 import { useDashboard } from '@/queries/dashboard';
+import { useProjects } from '@/queries/projects';
 import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
 
-/** Renders nothing for staff, who have no dashboard. */
 export function StudyStats(): ReactElement | null {
   const { t } = useTranslation();
   const dashboard = useDashboard().data;
+  const projects = useProjects().data;
   if (!dashboard) return null;
 
   const enrollments = dashboard.enrollments.filter(({ status }) => hasCourseAccess(status));
@@ -20,7 +21,7 @@ export function StudyStats(): ReactElement | null {
       label: t('profile.stats.modules'),
       value: t('profile.stats.completedModules', { count: completedModules.length }),
     },
-    { label: t('profile.stats.grades'), value: String(dashboard.grades.length) },
+    { label: t('profile.stats.projects'), value: String(projects?.length ?? '–') },
   ];
   return <StatTiles stats={stats} />;
 }

@@ -1,0 +1,125 @@
+import { describe, expect, it } from 'vitest';
+import { createStudentWithRecords } from '../../../test/support/account-factories.ts';
+import {
+  createTestCourse,
+  createTestEnrollment,
+  createTestGrade,
+} from '../../../test/support/course-factories.ts';
+import { dumpDatabase } from '../../../test/support/dump-database.ts';
+import { createTestFile, listMediaFiles } from '../../../test/support/file-factories.ts';
+import { startTestServer } from '../../../test/support/test-server.ts';
+import { createTestStaff, createTestStudent } from '../../../test/support/user-factories.ts';
+
+const server = await startTestServer();
+
+const deleteAccount = (user, confirmation = 'DELETE') =>
+  user.client.delete('/me').send({ confirmation });
+
+describe('DELETE /me', () => {
+  it.each(['', 'delete', 'DELETE ME'])('refuses the confirmation %j', async (confirmation) => {
+    const student = await createTestStudent(server);
+
+    await deleteAccount(student, confirmation).expect(400);
+
+    expect((await student.client.get('/me')).status).toBe(200);
+  });
+
+  it('leaves no id, name, email, phone or text of the user in the database', async () => {
+    const { student } = await createStudentWithRecords(server);
+    const personalValues = [
+      student.id,
+      student.email,
+      'Zoë',
+      'marchetti',
+      '7946 0958',
+      'Add ease',
+      'Wrap dress',
+    ];
+    const findPersonalValues = async () => {
+      const dump = await dumpDatabase(server.config.DATABASE_URL);
+      return personalValues.filter((value) => dump.includes(value));
+    };
+    expect(await findPersonalValues()).toHaveLength(7);
+
+    await deleteAccount(student).expect(204);
+
+    expect(await findPersonalValues()).toEqual([]);
+  });
+
+  it('deletes the photo, work files and unattached uploads', async () => {
+    const { student } = await createStudentWithRecords(server);
+    await createTestFile(server, { uploaderId: student.id });
+
+    await deleteAccount(student);
+    await server.runPendingJobs();
+
+    expect(await listMediaFiles(server)).toEqual([]);
+  });
+
+  it('keeps the records and files of another student', async () => {
+    const { student, photo } = await createStudentWithRecords(server);
+
+    await deleteAccount((await createStudentWithRecords(server)).student);
+    await server.runPendingJobs();
+
+    expect((await student.client.get('/dashboard')).body.grades).toHaveLength(1);
+    expect((await student.client.get(`/files/${photo.key}`)).status).toBe(200);
+  });
+
+  it.each(['applied', 'active', 'completed', 'rejected'])(
+    'withdraws an enrollment with status %s and holds no seat for it',
+    async (status) => {
+      const course = await createTestCourse(server);
+      const student = await createTestStudent(server);
+      await createTestEnrollment(server, { course, student, status });
+
+      await deleteAccount(student);
+
+      expect(
+        await server.database.query.enrollments.findMany({ with: { course: true } }),
+      ).toMatchObject([{ status: 'withdrawn', studentId: null, course: { seatsTaken: 0 } }]);
+    },
+  );
+
+  it('frees the seats of concurrent approvals', async () => {
+    const staff = await createTestStaff(server);
+    const course = await createTestCourse(server);
+
+    await Promise.all(
+      Array.from({ length: 8 }, async () => {
+        const student = await createTestStudent(server);
+        const { id } = await createTestEnrollment(server, { course, student, status: 'applied' });
+        const approval = staff.client.patch(`/enrollments/${id}`).send({ action: 'approve' });
+        await Promise.all([approval, deleteAccount(student).expect(204)]);
+      }),
+    );
+
+    expect((await staff.client.get(`/courses/${course.id}`)).body.seatsTaken).toBe(0);
+  });
+
+  it('keeps a staff member’s course, its cover and their grades', async () => {
+    const staff = await createTestStaff(server);
+    const cover = await createTestFile(server, { uploaderId: staff.id, purpose: 'cover' });
+    const course = await createTestCourse(server, { createdBy: staff.id, coverKey: cover.key });
+    const enrollment = await createTestEnrollment(server, { course });
+    await createTestGrade(server, { enrollment, recordedBy: staff.id });
+
+    await deleteAccount(staff).expect(204);
+    await server.runPendingJobs();
+
+    expect((await server.visitorClient.get(`/files/${cover.key}`)).status).toBe(200);
+    expect(await server.database.query.academicRecords.findMany()).toMatchObject([
+      { recordedBy: null },
+    ]);
+  });
+
+  it('answers a later refresh with account_deleted', async () => {
+    const { refreshToken, ...student } = await createTestStudent(server);
+    await deleteAccount(student);
+
+    const response = await server.visitorClient.post('/auth/refresh').send({ refreshToken });
+
+    expect(response.status).toBe(401);
+    expect(response.body.code).toBe('account_deleted');
+  });
+});

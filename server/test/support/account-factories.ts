@@ -1,0 +1,52 @@
+import { portfolioItems, portfolios } from '../../src/db/schema/portfolios.ts';
+import { materialPositions, notes } from '../../src/db/schema/study.ts';
+import { createEnrolledCourse, createTestGrade, createTestMaterial } from './course-factories.ts';
+import { createTestFile } from './file-factories.ts';
+import { createTestProject, createTestWorkItem } from './project-factories.ts';
+
+async function insertStudyRecords(server, { course, modules: [module], student, enrollment }) {
+  const { id: materialId, title: materialTitle } = await createTestMaterial(server, { module });
+  await student.client.post(`/modules/${module.id}/complete`).expect(200);
+  await createTestGrade(server, { enrollment, remarks: 'Well fitted, Zoë' });
+  await server.database.insert(notes).values({
+    ownerId: student.id,
+    courseId: course.id,
+    materialId,
+    materialTitle,
+    body: 'Add ease',
+  });
+  await server.database
+    .insert(materialPositions)
+    .values({ userId: student.id, materialId, position: 0.5, viewedAt: new Date() });
+}
+
+async function insertWork(server, owner) {
+  const file = await createTestFile(server, { uploaderId: owner.id, content: 'work bytes' });
+  const project = await createTestProject(server, { owner });
+  const item = await createTestWorkItem(server, {
+    project,
+    fileKey: file.key,
+    caption: 'Wrap dress',
+  });
+  const [portfolio] = await server.database
+    .insert(portfolios)
+    .values({ ownerId: owner.id, title: 'Work by Zoë' })
+    .returning();
+  await server.database
+    .insert(portfolioItems)
+    .values({ portfolioId: portfolio.id, itemId: item.id, order: 0 });
+  return item;
+}
+
+/** Inserts an enrolled student with a photo and one record of every kind that a student can own. */
+export async function createStudentWithRecords(server) {
+  const enrolledCourse = await createEnrolledCourse(server);
+  const { student } = enrolledCourse;
+  const photo = await createTestFile(server, { uploaderId: student.id, content: 'photo bytes' });
+  await student.client
+    .patch('/me')
+    .send({ fullName: 'Zoë Marchetti', phone: '020 7946 0958', photoKey: photo.key })
+    .expect(200);
+  await insertStudyRecords(server, enrolledCourse);
+  return { ...enrolledCourse, photo, item: await insertWork(server, student) };
+}
