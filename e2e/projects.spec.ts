@@ -31,7 +31,7 @@ async function getCentre(locator) {
   return [x + width / 2, y + height / 2];
 }
 
-test('creates a project, shows three gallery photos and sets its status', async ({
+test('a student creates a project, adds three gallery photos and sets it in progress', async ({
   page,
   phone,
   student,
@@ -58,7 +58,7 @@ test('creates a project, shows three gallery photos and sets its status', async 
     });
 });
 
-test('uploads a photo that was added offline when the connection returns', async ({
+test('a photo added offline waits for the connection and then uploads by itself', async ({
   page,
   phone,
   student,
@@ -76,7 +76,11 @@ test('uploads a photo that was added offline when the connection returns', async
   expect((await fetchLatestProject(student)).items).toMatchObject([{ width: 960, height: 1200 }]);
 });
 
-test('explains a denied camera and offers the settings', async ({ page, phone, student }) => {
+test('a student who denied the camera sees an explanation and Open settings', async ({
+  page,
+  phone,
+  student,
+}) => {
   await createProject(student);
   await phone.updateSettings({ deniedPermissions: ['camera'] });
   await phone.launchAppAs(student);
