@@ -1,11 +1,8 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
-import type { DisplayedWork } from './displayed-work';
+import { getAspectRatio, type DisplayedWork } from './displayed-work';
 import { WorkImage } from './WorkImage';
-
-/** A4 portrait, until the server has measured a PDF. */
-const DEFAULT_ASPECT_RATIO = Math.SQRT1_2;
 
 interface WorkGalleryProps {
   ref: Ref<GalleryRefType>;
@@ -28,9 +25,8 @@ export function WorkGallery({
   const [size, setSize] = useState({ width: 0, height: 0 });
 
   function renderItem(item: DisplayedWork): ReactElement {
-    const aspectRatio = item.width && item.height ? item.width / item.height : DEFAULT_ASPECT_RATIO;
     return (
-      <View style={fitContainer(aspectRatio, size)}>
+      <View style={fitContainer(getAspectRatio(item), size)}>
         <WorkImage
           item={item}
           variant="original"

@@ -8,6 +8,13 @@ export type DisplayedWork = Pick<
   'id' | 'fileKey' | 'mime' | 'caption' | 'width' | 'height' | 'thumbhash'
 >;
 
+/** A4 portrait, until the server has measured a PDF. */
+const DEFAULT_ASPECT_RATIO = Math.SQRT1_2;
+
+export function getAspectRatio({ width, height }: DisplayedWork): number {
+  return width && height ? width / height : DEFAULT_ASPECT_RATIO;
+}
+
 export function isPdfItem({ mime }: DisplayedWork): boolean {
   return getFileKind(mime) === 'pdf';
 }

@@ -1,1 +1,82 @@
-export const portfolio = {} as const;
+export const portfolio = {
+  errorTitle: 'Your portfolio didn’t load',
+  preview: 'Preview',
+  emptyTitle: 'Show your best work',
+  emptyDescription: 'Pick up to {{count}} pieces from your projects, and export them as a PDF.',
+  noWorkDescription: 'Add photos or PDFs to a project, then pick your favourites here.',
+  openProjects: 'Go to projects',
+  selectedWork: 'Selected work',
+  pickWork: 'Pick work',
+  selectedCount: '{{count}} of {{max}} selected',
+  full: 'A portfolio holds at most {{count}} pieces. Deselect one first.',
+  programme: { fashion: 'Fashion', interior: 'Interior', both: 'Fashion and interior' },
+  details: {
+    edit: 'Edit title and bio',
+    screenTitle: 'Title and bio',
+    title: 'Title',
+    titleRequired: 'Give your portfolio a title.',
+    bio: 'Bio (optional)',
+    bioPlaceholder: 'Add a few lines about you and your work',
+    bioHint: 'Shown at the top of your portfolio and on the PDF’s cover.',
+  },
+  sharing: {
+    label: 'Share with the institute',
+    synced: {
+      institute: 'Staff can see this portfolio',
+      private: 'Only you can see this portfolio',
+    },
+    unsent: {
+      institute: 'Staff will see it once it syncs',
+      private: 'Private as soon as this syncs',
+    },
+  },
+  item: {
+    moveToStart: 'Move to the start',
+    openInProject: 'Edit in its project',
+    remove: 'Remove from portfolio',
+    removed: 'Removed. It’s still in its project.',
+    undo: 'Undo',
+  },
+  export: {
+    action: 'Export as PDF',
+    fileTitle: '{{fullName}} - {{title}}',
+    syncing: {
+      title: 'Syncing your changes',
+      description: 'The PDF is made as soon as your latest work and edits have been sent.',
+      errorTitle: 'Your latest changes haven’t synced',
+    },
+    rendering: {
+      title: 'Making your PDF',
+      description: 'A cover, then each piece on its own A4 page.',
+      errorTitle: 'The PDF wasn’t made',
+    },
+    unprintable: {
+      fullName: 'Your name: {{characters}}',
+      title: 'Title: {{characters}}',
+      bio: 'Bio: {{characters}}',
+      caption: 'Caption of piece {{position}}: {{characters}}',
+    },
+    unprintableDescription:
+      'The PDF’s typefaces don’t have these characters. Replace them and export again.',
+  },
+  shared: {
+    search: 'Search by name or email',
+    listErrorTitle: 'Portfolios didn’t load',
+    errorTitle: 'This portfolio didn’t load',
+    emptyTitle: 'No shared portfolios yet',
+    emptyDescription: 'A portfolio appears here when its student shares it with the institute.',
+    noMatchTitle: 'No portfolios match',
+    noMatchDescription: 'Check the spelling. Private portfolios aren’t listed.',
+    privateTitle: 'This portfolio is private',
+    privateDescription: 'The student is no longer sharing it with the institute.',
+    pieceCount_zero: 'No work selected yet',
+    pieceCount_one: '1 piece',
+    pieceCount_other: '{{count}} pieces',
+  },
+  edits: {
+    details: 'Portfolio title and bio',
+    items: 'Selected work in your portfolio',
+    institute: 'Share your portfolio',
+    private: 'Stop sharing your portfolio',
+  },
+} as const;

@@ -3,6 +3,7 @@ import { ApiError } from '@server/http/api-error';
 import { createFileNotFoundError } from '@server/features/files/file-errors';
 import type { AuthenticatedUser } from '../auth-sessions';
 import type { FakeDatabase, FileRow } from '../database';
+import { findSharedPortfolio } from '../tables/portfolio';
 import { canOpenCourse } from './course-access';
 
 interface FileReference {
@@ -29,9 +30,10 @@ export function listFileReferences(
   const photos = database.users
     .listRows({ photoKey: fileKey })
     .map(({ id }) => ({ isReadable: id === user?.id || user?.role === 'staff' }));
-  const workItems = database.workItems
-    .listRows({ fileKey })
-    .map(({ ownerId }) => ({ isReadable: ownerId === user?.id }));
+  const workItems = database.workItems.listRows({ fileKey }).map(({ id, ownerId }) => {
+    const isShared = Boolean(findSharedPortfolio(database, ownerId)?.itemIds.includes(id));
+    return { isReadable: ownerId === user?.id || (isShared && user?.role === 'staff') };
+  });
   return [...materials, ...covers, ...photos, ...workItems];
 }
 

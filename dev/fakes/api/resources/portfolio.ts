@@ -1,3 +1,105 @@
-import type { Route } from '../define-route';
+import { randomUUID } from 'node:crypto';
+import type { Portfolio, SharedPortfolio, UpdatePortfolioRequest } from '@/services/generated/api';
+import {
+  DEFAULT_PORTFOLIO_TITLE,
+  PORTFOLIO_LIMITS,
+  PREVIEW_ITEM_COUNT,
+  selectItems,
+} from '@server/features/portfolio/portfolio.rules';
+import { matchesSearchQuery } from '@server/features/search/search.rules';
+import { ApiError, requireRecord } from '@server/http/api-error';
+import type { FakeDatabase } from '../database';
+import { defineRoute } from '../define-route';
+import { paginateItems } from '../paginate';
+import { findSharedPortfolio, type PortfolioRow } from '../tables/portfolio';
+import { assertWithinLimits } from '../validate-fields';
+import { formatWorkItem } from './work-items';
 
-export const portfolioRoutes: Route[] = [];
+function getOrCreatePortfolio({ portfolios }: FakeDatabase, ownerId: string): PortfolioRow {
+  return (
+    portfolios.findRow({ ownerId }) ??
+    portfolios.insertRow({
+      id: randomUUID(),
+      ownerId,
+      title: DEFAULT_PORTFOLIO_TITLE,
+      bio: null,
+      visibility: 'private',
+      itemIds: [],
+      updatedAt: new Date().toISOString(),
+    })
+  );
+}
+
+function formatPortfolio(database: FakeDatabase, row: PortfolioRow): Portfolio {
+  const itemRows = selectItems(database.workItems.listRows({ ownerId: row.ownerId }), row.itemIds);
+  return {
+    ...row,
+    itemIds: itemRows.map(({ id }) => id),
+    items: itemRows.map((itemRow) => formatWorkItem(database, itemRow)),
+  };
+}
+
+function formatSharedPortfolio(database: FakeDatabase, row: PortfolioRow): SharedPortfolio {
+  const { fullName, photoKey, programmeInterest } = database.users.getRow(row.ownerId);
+  const { items, ...portfolio } = formatPortfolio(database, row);
+  return {
+    ...portfolio,
+    owner: { fullName, photoKey, programmeInterest },
+    items: items.map(({ projectId, order, ...item }) => item),
+  };
+}
+
+export function updatePortfolio(
+  database: FakeDatabase,
+  ownerId: string,
+  changes: UpdatePortfolioRequest,
+): Portfolio {
+  assertWithinLimits(
+    { ...changes, itemIds: changes.itemIds?.length },
+    { ...PORTFOLIO_LIMITS, itemIds: PORTFOLIO_LIMITS.itemCount },
+  );
+  const { id } = getOrCreatePortfolio(database, ownerId);
+  const updatedAt = new Date().toISOString();
+  return formatPortfolio(database, database.portfolios.updateRow(id, { ...changes, updatedAt }));
+}
+
+export const portfolioRoutes = [
+  defineRoute('GET', '/portfolio', 'student', (database, { user }) =>
+    formatPortfolio(database, getOrCreatePortfolio(database, user.id)),
+  ),
+
+  defineRoute('PATCH', '/portfolio', 'student', (database, { user, body }) =>
+    updatePortfolio(database, user.id, body),
+  ),
+
+  // The body is a PDF header followed by the title and the captions, one a line.
+  defineRoute('GET', '/portfolio/export', 'student', (database, { user }) => {
+    const { title, items } = formatPortfolio(database, getOrCreatePortfolio(database, user.id));
+    if (items.length === 0) throw new ApiError('portfolio_empty', 'portfolio has no items');
+    const lines = ['%PDF-1.7', title, ...items.map(({ caption }) => caption)];
+    return new Response(lines.join('\n'), { headers: { 'Content-Type': 'application/pdf' } });
+  }),
+
+  defineRoute('GET', '/portfolio/unprintable-texts', 'student', () => ({ items: [] })),
+
+  defineRoute('GET', '/portfolios', 'staff', (database, { query }) => {
+    const summaries = database.portfolios
+      .listRows({ visibility: 'institute' })
+      .filter(({ ownerId }) => {
+        const { fullName, email } = database.users.getRow(ownerId);
+        return matchesSearchQuery(`${fullName} ${email}`, query.q ?? '');
+      })
+      .sort((first, second) => second.updatedAt.localeCompare(first.updatedAt))
+      .map((row) => formatSharedPortfolio(database, row))
+      .map(({ items, ...summary }) => ({
+        ...summary,
+        previewItems: items.slice(0, PREVIEW_ITEM_COUNT),
+      }));
+    return paginateItems(summaries, query);
+  }),
+
+  defineRoute('GET', '/portfolios/{ownerId}', 'staff', (database, { params: { ownerId } }) => {
+    const row = requireRecord(findSharedPortfolio(database, ownerId), 'portfolio of user', ownerId);
+    return formatSharedPortfolio(database, row);
+  }),
+];

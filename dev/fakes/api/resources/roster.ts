@@ -4,6 +4,7 @@ import { matchesSearchQuery } from '@server/features/search/search.rules';
 import type { FakeDatabase } from '../database';
 import { defineRoute } from '../define-route';
 import { paginateItems } from '../paginate';
+import { findSharedPortfolio } from '../tables/portfolio';
 import { listStudentMilestones } from './milestones';
 import { formatEnrollment } from './progress';
 import { formatUser } from './users';
@@ -26,7 +27,7 @@ function listEntries(database: FakeDatabase, courseId: string, today: string): R
       overdueMilestoneTitles: listStudentMilestones(database, courseId, row.id)
         .filter(({ completedAt, dueDate }) => !completedAt && dueDate < today)
         .map(({ title }) => title),
-      hasSharedPortfolio: false,
+      hasSharedPortfolio: Boolean(findSharedPortfolio(database, row.studentId ?? '')),
       grades: database.grades.listRows({ enrollmentId: row.id }).reverse(),
     }))
     .sort(compareEntries);

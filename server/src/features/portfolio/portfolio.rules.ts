@@ -2,6 +2,9 @@ export const PORTFOLIO_VISIBILITIES = ['private', 'institute'] as const;
 
 export const DEFAULT_PORTFOLIO_TITLE = 'My portfolio';
 
+/** How many items of each portfolio the staff list returns. */
+export const PREVIEW_ITEM_COUNT = 3;
+
 export const PORTFOLIO_LIMITS = {
   title: { min: 1, max: 80 },
   bio: { max: 1000 },

@@ -7,6 +7,7 @@ import { buildPage, parseCursor, type Page } from '../../http/pagination.ts';
 import { workItemColumns } from '../projects/work-items.columns.ts';
 import { buildSearchPatterns } from '../search/search-patterns.ts';
 import { buildItemsColumn, portfolioColumns } from './portfolio.columns.ts';
+import { PREVIEW_ITEM_COUNT } from './portfolio.rules.ts';
 import {
   portfolioSortKeySchema,
   type PortfolioQuery,
@@ -14,8 +15,6 @@ import {
   type SharedItem,
   type SharedPortfolio,
 } from './portfolio.schemas.ts';
-
-const PREVIEW_ITEM_COUNT = 3;
 
 // Projects are private, so staff get neither an item's project nor its position in it.
 const { projectId: _projectId, order: _order, ...sharedItemColumns } = workItemColumns;

@@ -1,3 +1,8 @@
+import { useFilePrefetch } from '@/queries/files';
+import { usePortfolio } from '@/queries/portfolio';
+
+/** Keeps the portfolio saved at full size, so that the student can show it without a connection. */
 export function usePortfolioPrefetch(): void {
-  return undefined;
+  const items = usePortfolio().data?.items ?? [];
+  useFilePrefetch(items.map(({ fileKey }) => ({ fileKey, variant: 'original' })));
 }

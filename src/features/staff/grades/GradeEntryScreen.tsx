@@ -9,6 +9,7 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { joinDetails } from '@/lib/join-details';
+import { OpenPortfolioButton } from '../portfolios/OpenPortfolioButton';
 import { GradeEntry } from './GradeEntry';
 import { useRosterEntry } from './use-roster-entry';
 
@@ -33,6 +34,7 @@ export function GradeEntryScreen({ route: { params } }: GradeEntryScreenProps): 
       <ScreenHeader
         title={entry?.student.fullName}
         subtitle={joinDetails([params.courseTitle, progress])}
+        actions={entry?.hasSharedPortfolio && <OpenPortfolioButton ownerId={entry.student.id} />}
       />
       {entry ? (
         <GradeEntry

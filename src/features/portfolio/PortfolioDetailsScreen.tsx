@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { createFieldRules } from '@/components/forms/field-errors';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { getNextFieldProps } from '@/components/forms/next-field-props';
+import { BottomBar } from '@/components/layout/BottomBar';
+import { FormScrollView } from '@/components/layout/FormScrollView';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { Button } from '@/components/ui/Button';
+import { useFormAutosave } from '@/hooks/use-form-autosave';
+import { updatePortfolioDetails } from '@/queries/portfolio.mutations';
+import { useEnqueueMutation } from '@/queries/use-mutation-queue';
+import type { Portfolio } from '@/services/generated/api';
+import { PORTFOLIO_LIMITS } from '@server/features/portfolio/portfolio.rules';
+import { validateText } from '@server/http/validation.rules';
+import { PortfolioLoader } from './components/PortfolioLoader';
+
+function DetailsEditor({ portfolio }: { portfolio: Portfolio }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const enqueueMutation = useEnqueueMutation();
+  const [defaultValues] = useState({ title: portfolio.title, bio: portfolio.bio ?? '' });
+  const form = useForm({ mode: 'onChange', defaultValues });
+
+  // While the field is blank, the portfolio has the title that the screen opened with.
+  useFormAutosave(form, (changes) =>
+    enqueueMutation(
+      updatePortfolioDetails,
+      changes.title?.trim() === '' ? { ...changes, title: defaultValues.title } : changes,
+    ),
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('portfolio.details.screenTitle')}
+        subtitle={t('projects.autosaveHint')}
+      />
+      <FormScrollView>
+        <FormTextField
+          control={form.control}
+          name="title"
+          rules={createFieldRules((title: string) => validateText(title, PORTFOLIO_LIMITS.title), {
+            required: t('portfolio.details.titleRequired'),
+          })}
+          label={t('portfolio.details.title')}
+          maxLength={PORTFOLIO_LIMITS.title.max}
+          {...getNextFieldProps(form, 'bio')}
+        />
+        <FormTextField
+          control={form.control}
+          name="bio"
+          label={t('portfolio.details.bio')}
+          placeholder={t('portfolio.details.bioPlaceholder')}
+          hint={t('portfolio.details.bioHint')}
+          maxLength={PORTFOLIO_LIMITS.bio.max}
+          multiline
+        />
+      </FormScrollView>
+      <BottomBar>
+        <Button label={t('common.done')} onPress={form.handleSubmit(navigation.goBack)} />
+      </BottomBar>
+    </Screen>
+  );
+}
+
+export function PortfolioDetailsScreen(): ReactElement {
+  return (
+    <PortfolioLoader>{(portfolio) => <DetailsEditor portfolio={portfolio} />}</PortfolioLoader>
+  );
+}

@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BottomBar } from '@/components/layout/BottomBar';
+import { QueryList } from '@/components/layout/QueryList';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { getWorkLabel } from '@/components/projects/displayed-work';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { useToast } from '@/hooks/use-toast';
+import { joinDetails } from '@/lib/join-details';
+import { setPortfolioItems } from '@/queries/portfolio.mutations';
+import { useProjects } from '@/queries/projects';
+import { useEnqueueMutation } from '@/queries/use-mutation-queue';
+import type { Project } from '@/services/generated/api';
+import { PORTFOLIO_LIMITS } from '@server/features/portfolio/portfolio.rules';
+import { NoWorkState } from './components/NoWorkState';
+import { PickerTile } from './components/PickerTile';
+import { PortfolioLoader } from './components/PortfolioLoader';
+import { PortfolioSkeleton } from './components/PortfolioSkeleton';
+
+const COLUMN_COUNT = 3;
+const MAX_ITEM_COUNT = PORTFOLIO_LIMITS.itemCount.max;
+
+interface PickerRow {
+  project: Project;
+  /** The index in `project.items` of the row's first item. */
+  startIndex: number;
+}
+
+function listRows(project: Project): PickerRow[] {
+  const rowCount = Math.ceil(project.items.length / COLUMN_COUNT);
+  return Array.from({ length: rowCount }, (_, index) => ({
+    project,
+    startIndex: index * COLUMN_COUNT,
+  }));
+}
+
+function WorkPicker({ initialIds }: { initialIds: string[] }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const enqueueMutation = useEnqueueMutation();
+  const projects = useProjects();
+  // Held here because a second tap can come before the queue has stored the first.
+  const [selectedIds, setSelectedIds] = useState(initialIds);
+
+  async function toggleItem(itemId: string): Promise<void> {
+    const itemIds = selectedIds.includes(itemId)
+      ? selectedIds.filter((id) => id !== itemId)
+      : [...selectedIds, itemId];
+    if (itemIds.length > MAX_ITEM_COUNT) {
+      showToast({ message: t('portfolio.full', { count: MAX_ITEM_COUNT }) });
+      return;
+    }
+    setSelectedIds(itemIds);
+    const isQueued = await enqueueMutation(setPortfolioItems, { itemIds });
+    if (!isQueued) setSelectedIds(selectedIds);
+  }
+
+  function renderRow({ project: { title, items }, startIndex }: PickerRow): ReactElement {
+    return (
+      <>
+        {startIndex === 0 && (
+          <Text role="heading" variant="subheading" numberOfLines={2} className="pb-1.5 pt-4">
+            {title}
+          </Text>
+        )}
+        <View className="-mx-1 flex-row">
+          {items.slice(startIndex, startIndex + COLUMN_COUNT).map((item, columnIndex) => (
+            <PickerTile
+              key={item.id}
+              item={item}
+              label={joinDetails([getWorkLabel(item, startIndex + columnIndex), title])}
+              selectionIndex={selectedIds.indexOf(item.id)}
+              onToggle={() => toggleItem(item.id)}
+            />
+          ))}
+        </View>
+      </>
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('portfolio.pickWork')}
+        subtitle={t('portfolio.selectedCount', { count: selectedIds.length, max: MAX_ITEM_COUNT })}
+      />
+      <QueryList
+        query={{ ...projects, data: projects.data?.flatMap(listRows) }}
+        errorTitle={t('projects.errorTitle')}
+        skeleton={<PortfolioSkeleton />}
+        emptyState={<NoWorkState />}
+        keyExtractor={({ project, startIndex }) => `${project.id}/${startIndex}`}
+        renderItem={({ item: row }) => renderRow(row)}
+      />
+      <BottomBar>
+        <Button label={t('common.done')} onPress={navigation.goBack} />
+      </BottomBar>
+    </Screen>
+  );
+}
+
+export function PortfolioPickerScreen(): ReactElement {
+  return <PortfolioLoader>{({ itemIds }) => <WorkPicker initialIds={itemIds} />}</PortfolioLoader>;
+}

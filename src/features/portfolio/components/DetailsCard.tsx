@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { SyncMark } from '@/components/sync/SyncMark';
+import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { Switch } from '@/components/ui/Switch';
+import { Text } from '@/components/ui/Text';
+import {
+  PORTFOLIO_RECORD_ID,
+  setPortfolioVisibility,
+  VISIBILITY_RECORD_ID,
+} from '@/queries/portfolio.mutations';
+import { useEnqueueMutation, useSyncStatus } from '@/queries/use-mutation-queue';
+import type { Portfolio } from '@/services/generated/api';
+
+function SharingRow({ visibility }: Pick<Portfolio, 'visibility'>): ReactElement {
+  const { t } = useTranslation();
+  const enqueueMutation = useEnqueueMutation();
+  const isSynced = useSyncStatus(VISIBILITY_RECORD_ID) === 'synced';
+  const isShared = visibility === 'institute';
+
+  return (
+    <ListRow
+      title={t('portfolio.sharing.label')}
+      subtitle={t(`portfolio.sharing.${isSynced ? 'synced' : 'unsent'}.${visibility}`)}
+      leading={<IconTile icon={isShared ? Users : Lock} tone={isShared ? 'primary' : 'neutral'} />}
+      control={
+        <Switch
+          label={t('portfolio.sharing.label')}
+          value={isShared}
+          onChange={(isOn) =>
+            enqueueMutation(setPortfolioVisibility, { visibility: isOn ? 'institute' : 'private' })
+          }
+        />
+      }
+    />
+  );
+}
+
+export function DetailsCard({ portfolio }: { portfolio: Portfolio }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <View>
+      <ListGroup>
+        <Pressable
+          role="button"
+          accessibilityHint={t('portfolio.details.edit')}
+          onPress={() => navigation.navigate('PortfolioDetails')}
+          className="gap-1 p-4 active:opacity-60"
+        >
+          <View className="flex-row items-center gap-3">
+            <Text variant="heading" numberOfLines={3} className="flex-1">
+              {portfolio.title}
+            </Text>
+            <Icon icon={Pencil} size={18} color="muted-foreground" />
+          </View>
+          <Text color="muted-foreground" numberOfLines={3}>
+            {portfolio.bio || t('portfolio.details.bioPlaceholder')}
+          </Text>
+        </Pressable>
+        <SharingRow visibility={portfolio.visibility} />
+      </ListGroup>
+      {/* Positioned absolutely, so that the grid does not move after each drag. */}
+      <SyncMark recordId={PORTFOLIO_RECORD_ID} className="absolute -bottom-3 right-6" />
+    </View>
+  );
+}

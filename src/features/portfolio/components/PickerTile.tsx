@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { WorkThumbnail } from '@/components/projects/WorkThumbnail';
+import { SpringPressable } from '@/components/ui/SpringPressable';
+import type { WorkItem } from '@/services/generated/api';
+import { PositionBadge } from './PositionBadge';
+
+interface PickerTileProps {
+  item: WorkItem;
+  label: string;
+  /** The item's index in the portfolio, or -1. */
+  selectionIndex: number;
+  onToggle(): void;
+}
+
+export function PickerTile({
+  item,
+  label,
+  selectionIndex,
+  onToggle,
+}: PickerTileProps): ReactElement {
+  const isSelected = selectionIndex >= 0;
+
+  return (
+    <SpringPressable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onToggle}
+      className="w-1/3 p-1"
+    >
+      <WorkThumbnail item={item} />
+      {isSelected && (
+        <View className="absolute inset-0 rounded-thumbnail border-[3px] border-primary" />
+      )}
+      <View className="absolute left-2 top-2">
+        {isSelected ? (
+          <PositionBadge index={selectionIndex} isHighlighted />
+        ) : (
+          <View className="h-7 w-7 rounded-full border-2 border-muted-foreground bg-glass" />
+        )}
+      </View>
+    </SpringPressable>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { mergeClasses } from '@/lib/class-names';
+
+interface PositionBadgeProps {
+  index: number;
+  isHighlighted?: boolean;
+}
+
+/** An item's position in the portfolio, on its thumbnail. */
+export function PositionBadge({ index, isHighlighted }: PositionBadgeProps): ReactElement {
+  return (
+    <View
+      className={mergeClasses(
+        'h-7 w-7 items-center justify-center rounded-full',
+        isHighlighted ? 'bg-primary' : 'bg-card',
+      )}
+    >
+      <Text
+        variant="badge"
+        color={isHighlighted ? 'primary-foreground' : 'foreground'}
+        maxFontSizeMultiplier={1.3}
+      >
+        {index + 1}
+      </Text>
+    </View>
+  );
+}
