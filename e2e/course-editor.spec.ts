@@ -19,11 +19,25 @@ async function findContent(staff, title) {
   return items[0] ? readData(staff.api.GET(`/courses/${items[0].id}/content`)) : {};
 }
 
+async function pressAndWaitForCreation(page, buttonName) {
+  const creationResponse = page.waitForResponse((response) => response.status() === 201);
+  await pressButton(page, buttonName);
+  await creationResponse;
+}
+
 async function dragAbove(page, title, targetTitle) {
-  await page.getByRole('button', { name: `Reorder ${title}` }).hover();
-  const target = await page.getByRole('button', { name: `Reorder ${targetTitle}` }).boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(target.x + target.width / 2, target.y, { steps: 40 });
+  const getHandle = (name) => page.getByRole('button', { name: `Reorder ${name}` });
+  const { x, y, width } = await getHandle(targetTitle).boundingBox();
+  // Repeated, because a list ignores drags until it has measured its items.
+  await expect(async () => {
+    await page.mouse.up();
+    await getHandle(title).hover();
+    await page.mouse.down();
+    await page.mouse.move(x + width / 2, y, { steps: 20 });
+    await expect
+      .poll(async () => (await getHandle(targetTitle).boundingBox()).y, { timeout: 3000 })
+      .toBeGreaterThan(y + 20);
+  }).toPass();
   await page.mouse.up();
 }
 
@@ -54,7 +68,6 @@ test('staff go from an empty catalogue to a graded student, using only the app',
   phone,
   secondPhone,
   staff,
-  registerStudent,
 }) => {
   await phone.launchAppAs(staff);
   await addCourse(page, 'Millinery');
@@ -65,13 +78,15 @@ test('staff go from an empty catalogue to a graded student, using only the app',
   await publishCourse(page);
 
   const studentPage = secondPhone.page;
-  await secondPhone.launchAppAs(await registerStudent());
+  await secondPhone.launchApp();
+  await pressButton(studentPage, 'Register');
+  await fillField(studentPage, 'Full name', 'Asha Verma');
+  await fillField(studentPage, 'Email', 'asha@example.com');
+  await fillField(studentPage, 'Password', 'design2024');
+  await pressButton(studentPage, 'Register');
   await studentPage.getByRole('tab', { name: 'Courses' }).click();
   await pressButton(studentPage, /Millinery/);
-  await pressButton(studentPage, 'Apply to enroll');
-  await expect
-    .poll(() => readData(staff.api.GET('/enrollments')))
-    .toMatchObject({ items: [{ status: 'applied' }] });
+  await pressAndWaitForCreation(studentPage, 'Apply to enroll');
 
   await phone.launchApp();
   await page.getByRole('tab', { name: /^Applications/ }).click();
@@ -82,9 +97,7 @@ test('staff go from an empty catalogue to a graded student, using only the app',
   await pressButton(page, /Asha Verma/);
   await fillField(page, 'Assessment', 'Felt sample');
   await page.getByRole('radio', { name: 'A', exact: true }).click();
-  const gradeResponse = page.waitForResponse((response) => response.status() === 201);
-  await pressButton(page, 'Save grade');
-  await gradeResponse;
+  await pressAndWaitForCreation(page, 'Save grade');
 
   await secondPhone.launchApp();
   await expect(studentPage.getByText('First cloche')).toBeVisible();

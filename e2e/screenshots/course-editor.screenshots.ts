@@ -18,6 +18,9 @@ test('course list and editor', async ({ page, phone, staff }) => {
   await phone.launchAppAs(staff);
   await expect(page.getByText('Draping and Silhouette')).toBeVisible();
   await captureScreen(page, 'staff-courses');
+  await page.getByRole('searchbox').fill('ceramics');
+  await captureScreen(page, 'staff-courses-no-match');
+  await page.getByRole('searchbox').clear();
 
   await pressButton(page, /^Draping and Silhouette/);
   await expect(page.getByRole('button', { name: 'Add PDF' })).toBeVisible();
@@ -43,6 +46,7 @@ test('course list and editor', async ({ page, phone, staff }) => {
   await captureScreen(page, 'editor-details');
   await fillField(page, 'Seats', '1');
   await pressButton(page, 'Save changes');
+  await captureScreen(page, 'editor-details-error');
   await page.getByText('Delete course').scrollIntoViewIfNeeded();
   await captureScreen(page, 'editor-details-actions');
 
@@ -78,10 +82,38 @@ test('materials', async ({ page, phone, staff }) => {
   await pressButton(page, 'Back');
 
   await pressButton(page, 'Add video');
+  await pressButton(page, 'Use a YouTube address');
+  await fillField(page, 'Title', 'Measuring a room');
+  await fillField(page, 'YouTube address', 'youtu.be/aqz-KE-bpKQ?t=95');
+  await captureScreen(page, 'editor-youtube');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Add text');
+  await fillField(page, 'Title', 'Finding the grain');
+  await fillField(page, 'Lesson', 'Fold the cloth along its **selvedge**.');
+  await pressButton(page, 'Insert image');
+  await chooseFile(page, 'Choose from gallery', 'diagram-grain.png');
+  await page.getByRole('progressbar', { name: /^Uploading/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'editor-text-uploading');
+  await pressButton(page, /^Cancel upload/);
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Add video');
   await captureScreen(page, 'editor-video-sources');
   await chooseFile(page, 'Choose from gallery', 'video-interior.mp4');
   await expect(page.getByRole('button', { name: /^Cancel upload/ })).toBeVisible();
   await captureScreen(page, 'editor-uploading');
+});
+
+test('course list, loading and failed', async ({ page, phone, staff }) => {
+  const pendingRoutes = [];
+  await page.route(/\/courses\?/, (route) => pendingRoutes.push(route));
+  await phone.launchAppAs(staff);
+  await captureScreen(page, 'staff-courses-loading');
+
+  await pendingRoutes[0].abort();
+  await expect(page.getByText('Courses didn’t load')).toBeVisible();
+  await captureScreen(page, 'staff-courses-error');
 });
 
 test('first course, offline', async ({ page, phone, staff }) => {

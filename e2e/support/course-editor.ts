@@ -38,6 +38,16 @@ export async function submitForm(page: Page, buttonName: string, fields: Record<
   await pressButton(page, 'Save');
 }
 
+export async function addLessonWithImage(page: Page) {
+  await pressButton(page, 'Add text');
+  await fillField(page, 'Title', 'Finding the grain');
+  await fillField(page, 'Lesson', 'Fold the cloth along its **selvedge**.');
+  await pressButton(page, 'Insert image');
+  await chooseFile(page, 'Choose from gallery', 'diagram-grain.png');
+  await expect(page.getByRole('textbox', { name: 'Lesson' })).toHaveValue(/diagram-grain/);
+  await pressButton(page, 'Save');
+}
+
 /** Adds a PDF, a video, a link and a text with an image to the expanded module. */
 export async function addEachMaterialType(page: Page) {
   await chooseFile(page, 'Add PDF', 'symbols-and-scales.pdf');
@@ -46,13 +56,7 @@ export async function addEachMaterialType(page: Page) {
   await chooseFile(page, 'Choose from gallery', 'video-fashion.mp4');
   await expect(page.getByText('2 materials')).toBeVisible();
   await submitForm(page, 'Add link', { Title: 'Archive', 'Web address': 'example.com/archive' });
-  await pressButton(page, 'Add text');
-  await fillField(page, 'Title', 'Finding the grain');
-  await fillField(page, 'Lesson', 'Fold the cloth along its **selvedge**.');
-  await pressButton(page, 'Insert image');
-  await chooseFile(page, 'Choose from gallery', 'diagram-grain.png');
-  await expect(page.getByRole('textbox', { name: 'Lesson' })).toHaveValue(/diagram-grain/);
-  await pressButton(page, 'Save');
+  await addLessonWithImage(page);
   await expect(page.getByText('4 materials')).toBeVisible();
 }
 

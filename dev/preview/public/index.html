@@ -25,6 +25,10 @@
       * {
         scrollbar-width: none;
       }
+      /* A phone's multiline input grows with its text. */
+      #root textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

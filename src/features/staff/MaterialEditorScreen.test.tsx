@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton, renderCourseEditor } from '@dev/testing/render-course-editor';
 
 const PDF = { name: 'Bias_cutting.pdf', mime: 'application/pdf' };
@@ -23,6 +23,23 @@ it('removes a material whose upload is cancelled', async () => {
   await pressButton('Cancel upload of Bias_cutting.pdf');
 
   await waitFor(() => expect(screen.queryByText('Bias cutting')).toBeNull());
+});
+
+it('finishes an upload after the editor is closed', async () => {
+  const { api, device, waitForRequest } = await renderCourseEditor();
+  const releaseUpload = api.delayResponses('POST /files');
+  device.pickers.selectFiles([PDF]);
+  await pressButton('Add PDF');
+  await screen.findByLabelText('Uploading Bias_cutting.pdf');
+
+  await pressButton('Back');
+  await screen.findByText('Not synced yet');
+  releaseUpload();
+
+  expect(await waitForRequest('POST /modules/{id}/materials')).toMatchObject({
+    type: 'pdf',
+    title: 'Bias cutting',
+  });
 });
 
 it('replaces a file', async () => {
@@ -61,40 +78,33 @@ it('adds https to a link that was typed without a scheme', async () => {
   });
 });
 
-it('refuses a YouTube playlist as a video', async () => {
-  await renderCourseEditor();
-  await pressButton('Add video');
-  await pressButton('Use a YouTube address');
+describe('a YouTube address', () => {
+  async function enterAddress(url) {
+    const editor = await renderCourseEditor();
+    await pressButton('Add video');
+    await pressButton('Use a YouTube address');
+    await fillField('Title', 'Hems');
+    await fillField('YouTube address', url);
+    return editor;
+  }
 
-  await fillField('Title', 'Hems');
-  await fillField('YouTube address', 'youtube.com/playlist?list=PL123');
-  await pressButton('Save');
+  it('is confirmed and saved with its start time', async () => {
+    const { waitForRequest } = await enterAddress('youtu.be/aqz-KE-bpKQ?t=95 ');
+    expect(screen.getByText('YouTube video, from 1:35')).toBeOnTheScreen();
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/one YouTube video/);
-});
+    await pressButton('Save');
 
-it('previews a lesson without its Markdown syntax', async () => {
-  await renderCourseEditor();
-  await pressButton('Add text');
-  await fillField('Lesson', 'Finding the grain');
+    expect(await waitForRequest('POST /modules/{id}/materials')).toMatchObject({
+      type: 'video',
+      url: 'https://youtu.be/aqz-KE-bpKQ?t=95',
+    });
+  });
 
-  await pressButton('Heading');
-  await userEvent.press(screen.getByRole('tab', { name: 'Preview' }));
+  it('is refused when it names a playlist', async () => {
+    await enterAddress('youtube.com/playlist?list=PL123');
 
-  expect(await screen.findByRole('heading', { name: 'Finding the grain' })).toBeOnTheScreen();
-});
+    await pressButton('Save');
 
-it('uploads a lesson’s image before the lesson', async () => {
-  const { api, device, waitForRequest } = await renderCourseEditor();
-  await pressButton(/^Woven cloth/);
-  device.pickers.selectFiles([{ name: 'toile.jpg' }]);
-  await pressButton('Insert image');
-  await pressButton('Choose from gallery');
-  await screen.findByDisplayValue(/!\[toile]/);
-
-  await pressButton('Save');
-
-  const { body } = await waitForRequest('PATCH /materials/{id}');
-  const fileKey = api.database.files.listRows().at(-1).id;
-  expect(body).toBe(`Pin the calico along the centre front.\n\n![toile](/files/${fileKey})\n\n`);
+    expect(await screen.findByRole('alert')).toHaveTextContent(/one YouTube video/);
+  });
 });

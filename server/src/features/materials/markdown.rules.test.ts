@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { extractImageKeys } from './markdown.rules.ts';
+import { extractImageKeys, removeImage } from './markdown.rules.ts';
 
 const FILE_KEY = '3f2b8c1e-5d4a-4e6f-9a7b-0c1d2e3f4a5b';
 
@@ -20,4 +20,12 @@ it.each([
   `![Dart](/files/${FILE_KEY}.png)`,
 ])('finds no stored image in %s', (body) => {
   expect(extractImageKeys(body)).toEqual([]);
+});
+
+it.each([
+  [`Pin.\n\n![Dart [2]](/files/${FILE_KEY})\n\nCut.`, 'Pin.\n\nCut.'],
+  [`Pin.![Dart](/files/${FILE_KEY} "Front")\n\nCut.`, 'Pin.\n\nCut.'],
+  [`![Hem](/files/other)![Dart](/files/${FILE_KEY})`, '![Hem](/files/other)'],
+])('removes the image from %j', (body, expectedBody) => {
+  expect(removeImage(body, FILE_KEY)).toBe(expectedBody);
 });

@@ -1,7 +1,8 @@
 const ALT_CHARACTER = /(?:\\.|[^[\]\\])/.source;
 const ALT_TEXT = `(?:${ALT_CHARACTER}|\\[${ALT_CHARACTER}*\\])*`;
 const FILE_KEY = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/.source;
-const IMAGE_PATTERN = new RegExp(`!\\[${ALT_TEXT}\\]\\(\\s*<?/files/(${FILE_KEY})[\\s>)]`, 'g');
+const IMAGE_PREFIX = `!\\[${ALT_TEXT}\\]\\(\\s*<?/files/`;
+const IMAGE_PATTERN = new RegExp(`${IMAGE_PREFIX}(${FILE_KEY})[\\s>)]`, 'g');
 
 /** Removes a byte order mark and carriage returns. Indentation is Markdown syntax, so it stays. */
 export function normalizeMarkdown(body: string): string {
@@ -12,4 +13,10 @@ export function normalizeMarkdown(body: string): string {
 export function extractImageKeys(body: string): string[] {
   const fileKeys = [...body.matchAll(IMAGE_PATTERN)].flatMap(([, fileKey]) => fileKey ?? []);
   return [...new Set(fileKeys)];
+}
+
+/** Removes each image of `fileKey`, with the blank lines after it if it is a paragraph of its own. */
+export function removeImage(body: string, fileKey: string): string {
+  const image = `${IMAGE_PREFIX}${fileKey}[^)\\n]*\\)?`;
+  return body.replace(new RegExp(`^${image}\\n*|${image}`, 'gm'), '');
 }

@@ -5,6 +5,9 @@ import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { DragHandle } from './DragHandle';
 
+/** The default of 5 points cancels a drag whose finger is already moving in its first frame. */
+const DRAG_FAIL_OFFSET = 44;
+
 export type ScrollViewRef = AnimatedRef<ScrollView>;
 
 interface SortableListProps<Item> {
@@ -39,6 +42,7 @@ export function SortableList<Item extends { id: string; title: string }>({
       overDrag="vertical"
       activeItemScale={1.02}
       dragActivationDelay={0}
+      dragActivationFailOffset={DRAG_FAIL_OFFSET}
       enableActiveItemSnap={false}
       itemsLayoutTransitionMode="reorder"
       onOrderChange={() => void selectionAsync()}

@@ -13,6 +13,7 @@ import { DraftNotice } from '../components/DraftNotice';
 import { createTextRules } from '../field-rules';
 import type { EditorForm } from '../hooks/use-editor-form';
 import type { MaterialValues } from '../materials/use-material-form';
+import { ImageUploads } from './ImageUploads';
 
 interface LessonFieldsProps extends Pick<EditorForm<MaterialValues>, 'form' | 'savedValues'> {
   bodyProps: TextInputProps;
@@ -57,9 +58,10 @@ export function LessonFields({ form, savedValues, bodyProps }: LessonFieldsProps
         placeholder={t('staff.lesson.bodyPlaceholder')}
         multiline
         scrollEnabled={false}
-        className="min-h-[340px]"
+        className="min-h-[280px]"
         {...bodyProps}
       />
+      <ImageUploads form={form} />
     </FormScrollView>
   );
 }

@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
+import type { QueuedMutation } from '@/offline/mutations/mutation';
+import type { Session } from '@/offline/session';
+import { useSession } from '@/providers/session-context';
 import {
   createMaterial,
   renameMaterial,
@@ -10,7 +13,7 @@ import { useEnqueueMutation } from '@/queries/use-mutation-queue';
 import type { Course, Material, MaterialType, Module } from '@/services/generated/api';
 import { normalizeLinkUrl } from '@server/features/materials/links.rules';
 import { normalizeMarkdown } from '@server/features/materials/markdown.rules';
-import type { MaterialSource } from '@server/features/materials/materials.rules';
+import { getSourceFileKeys, type MaterialSource } from '@server/features/materials/materials.rules';
 import { useEditorForm, type EditorForm } from '../hooks/use-editor-form';
 
 export interface MaterialFormProps {
@@ -32,12 +35,28 @@ function parseSource({ url, body }: Partial<MaterialValues>): Partial<MaterialSo
   return body ? { body: normalizeMarkdown(body) } : null;
 }
 
+/** The queued creation of material `id`, if it waits for an upload that `source` does not use. */
+function findObsoleteCreation(
+  { mutationQueue, uploadQueue }: Session,
+  id: string,
+  source: Partial<MaterialSource>,
+): QueuedMutation | undefined {
+  const uploads = uploadQueue.store.getState();
+  const usedKeys = getSourceFileKeys(source);
+  const isObsolete = (fileKey: string): boolean =>
+    !usedKeys.includes(fileKey) && fileKey in uploads && uploads[fileKey]?.status !== 'uploaded';
+  return mutationQueue
+    .listMutations()
+    .find(({ recordId, fileKeys }) => recordId === id && fileKeys.some(isObsolete));
+}
+
 export function useMaterialForm({
   module,
   type,
   material,
 }: MaterialFormProps): EditorForm<MaterialValues> {
   const navigation = useNavigation();
+  const session = useSession();
   const enqueueMutation = useEnqueueMutation();
   const [id] = useState(() => material?.id ?? randomUUID());
 
@@ -52,6 +71,13 @@ export function useMaterialForm({
       const edit = { id, courseId: module.courseId, moduleId: module.id, title: title.trim() };
       const source = parseSource(changedValues);
       if (source && !material) return enqueueMutation(createMaterial, { ...edit, type, source });
+      const creation = source && findObsoleteCreation(session, id, source);
+      if (creation) {
+        const replacement = { ...edit, id: randomUUID(), type, source };
+        const isQueued = await enqueueMutation(createMaterial, replacement);
+        if (isQueued) await session.mutationQueue.discardMutation(creation);
+        return isQueued;
+      }
       if (changedValues.title && !(await enqueueMutation(renameMaterial, edit))) return false;
       return !source || enqueueMutation(replaceMaterialSource, { ...edit, source });
     },
