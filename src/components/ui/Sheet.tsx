@@ -5,7 +5,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { memo, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, useId, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -106,6 +106,8 @@ function SheetPanel({ isOpen, onClose, title, isTitleHidden, children }: SheetPr
 /** A modal bottom sheet, sized to its content. Its children mount when it opens. */
 export function Sheet(props: SheetProps): ReactElement | null {
   const { isOpen } = props;
+  // PortalHost renders the sheets as an array, and one can close while the next opens.
+  const panelKey = useId();
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) setIsMounted(true);
 
@@ -119,7 +121,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
   if (!isMounted) return null;
   return (
     <Portal>
-      <SheetPanel {...props} />
+      <SheetPanel key={panelKey} {...props} />
     </Portal>
   );
 }
