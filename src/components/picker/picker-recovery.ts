@@ -1,63 +1,90 @@
 import type { NavigationState, PartialState } from '@react-navigation/native';
-import type { PickedFile } from '@/device/pickers';
+import type { PickedFile, Pickers } from '@/device/pickers';
+import { getNextSequence, sortBySequence } from '@/offline/sequence';
 import type { Session } from '@/offline/session';
 
 // Android can end the app while the camera is open, and delivers the photo at the next start.
+// Either system can end it in the background, while picked files still wait for conversion.
 
-const LAUNCH_ID = 'picker/launch';
+const STEP_ID_PREFIX = 'picker/step/';
 
-interface PickerLaunch {
+interface PickerStep {
+  sequence: number;
   target: string;
   navigationState: NavigationState | undefined;
+  /** The files that are being imported. Absent while the picker is open. */
+  files?: PickedFile[];
 }
 
 function getFilesId(target: string): string {
   return `picker/files/${target}`;
 }
 
-/** Keeps `launch` in storage for as long as `openPicker` runs. */
-export async function runRecoverablePicker(
-  { userPreferences }: Session,
-  launch: PickerLaunch,
-  openPicker: () => Promise<PickedFile[]>,
-): Promise<PickedFile[]> {
-  // On a full disk the picker still opens, and the refusal then says how much space is needed.
-  await userPreferences.putRecord({ id: LAUNCH_ID, value: launch }).catch(console.warn);
-  return openPicker().finally(() => userPreferences.removeRecords([LAUNCH_ID]).catch(console.warn));
+function getRecoveredFiles({ userPreferences }: Session, target: string): PickedFile[] {
+  return (userPreferences.getRecord(getFilesId(target))?.value ?? []) as PickedFile[];
 }
 
-/** Stores the files of an interrupted picker for its target. Returns the screens that were open. */
-export async function recoverPickedFiles({
-  device,
-  userPreferences,
-}: Session): Promise<PartialState<NavigationState> | undefined> {
-  const launch = userPreferences.getRecord(LAUNCH_ID)?.value as PickerLaunch | undefined;
-  if (!launch) return undefined;
+function listSteps({ userPreferences }: Session): PickerStep[] {
+  const records = userPreferences.listRecords().filter(({ id }) => id.startsWith(STEP_ID_PREFIX));
+  return sortBySequence(records.map(({ value }) => value as PickerStep));
+}
 
-  const files = await device.pickers.recoverFiles();
-  if (files.length > 0)
-    await userPreferences.putRecord({ id: getFilesId(launch.target), value: files });
-  await userPreferences.removeRecords([LAUNCH_ID]);
-  if (files.length === 0 || !launch.navigationState) return undefined;
+/** Keeps `step` in storage for as long as `runStep` runs. */
+export async function runRecoverableStep<Result>(
+  session: Session,
+  step: Omit<PickerStep, 'sequence'>,
+  runStep: () => Promise<Result>,
+): Promise<Result> {
+  const { userPreferences } = session;
+  const sequence = getNextSequence(listSteps(session));
+  const id = STEP_ID_PREFIX + sequence;
+  // On a full disk the picker still opens, and the refusal then says how much space is needed.
+  await userPreferences.putRecord({ id, value: { ...step, sequence } }).catch(console.warn);
+  return runStep().finally(() => userPreferences.removeRecords([id]).catch(console.warn));
+}
+
+/** An import deletes each picked file that it has finished with. */
+async function listRemainingFiles(pickers: Pickers, { files }: PickerStep): Promise<PickedFile[]> {
+  if (!files) return pickers.recoverFiles();
+  const results = await Promise.allSettled(files.map(({ uri }) => pickers.inspectFile(uri, 1)));
+  return files.filter((_, index) => results[index]?.status === 'fulfilled');
+}
+
+/** Stores the files of each interrupted step for its target. Returns the screens that were open. */
+export async function recoverPickedFiles(
+  session: Session,
+): Promise<PartialState<NavigationState> | undefined> {
+  const { device, userPreferences } = session;
+  let navigationState: NavigationState | undefined;
+
+  for (const step of listSteps(session)) {
+    const files = await listRemainingFiles(device.pickers, step);
+    if (files.length > 0) {
+      const value = [...getRecoveredFiles(session, step.target), ...files];
+      await userPreferences.putRecord({ id: getFilesId(step.target), value });
+      navigationState = step.navigationState;
+    }
+    await userPreferences.removeRecords([STEP_ID_PREFIX + step.sequence]);
+  }
   // Only the routes: the stored `key` names a navigator of the previous process.
-  return { routes: launch.navigationState.routes } as PartialState<NavigationState>;
+  return navigationState && ({ routes: navigationState.routes } as PartialState<NavigationState>);
 }
 
 /** Passes the recovered files of `target` to `onFiles` once. Returns a function that unsubscribes. */
 export function subscribeToRecoveredFiles(
-  { userPreferences }: Session,
+  session: Session,
   target: string,
   onFiles: (files: PickedFile[]) => Promise<void>,
 ): () => void {
-  const id = getFilesId(target);
+  const { userPreferences } = session;
   const unsubscribe = userPreferences.store.subscribe(deliverFiles);
 
   function deliverFiles(): void {
-    const files = userPreferences.getRecord(id)?.value as PickedFile[] | undefined;
-    if (!files) return;
+    const files = getRecoveredFiles(session, target);
+    if (files.length === 0) return;
     unsubscribe();
     userPreferences
-      .removeRecords([id])
+      .removeRecords([getFilesId(target)])
       .then(() => onFiles(files))
       .catch(console.warn);
   }

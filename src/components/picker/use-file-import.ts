@@ -16,7 +16,7 @@ export interface FileImportOptions extends FileFilter {
 interface FileImport {
   /** Continues after the screen has closed. Resolves to the files that were not added. */
   importFiles(files: PickedFile[]): Promise<FileRefusal[]>;
-  preparingCount: number;
+  preparingFiles: PickedFile[];
 }
 
 /** Queues picked files in order and one at a time, because a decoded photo takes 50 MB or more. */
@@ -24,7 +24,7 @@ export function useFileImport(options: FileImportOptions): FileImport {
   const { t } = useTranslation();
   const session = useSession();
   const [mutex] = useState(() => new Mutex());
-  const [preparingCount, setPreparingCount] = useState(0);
+  const [preparingFiles, setPreparingFiles] = useState<PickedFile[]>([]);
   const optionsRef = useRef(options);
   useEffect(() => {
     optionsRef.current = options;
@@ -32,6 +32,10 @@ export function useFileImport(options: FileImportOptions): FileImport {
 
   const isSignedOut = (): boolean =>
     session.auth.store.getState().account?.id !== session.account?.id;
+
+  function removePreparingFiles(finishedFiles: PickedFile[]): void {
+    setPreparingFiles((files) => files.filter((file) => !finishedFiles.includes(file)));
+  }
 
   async function importBatch(remainingFiles: PickedFile[]): Promise<FileRefusal[]> {
     const { remainingCount = 1, message = t('picker.singleFile') } = optionsRef.current.limit ?? {};
@@ -48,7 +52,7 @@ export function useFileImport(options: FileImportOptions): FileImport {
         await optionsRef.current.onFile(result);
         addedCount += 1;
       }
-      setPreparingCount((count) => count - 1);
+      removePreparingFiles([file]);
     }
 
     if (remainingFiles.length > 0) {
@@ -56,7 +60,7 @@ export function useFileImport(options: FileImportOptions): FileImport {
         name: t('picker.excessFiles', { count: remainingFiles.length }),
         reason: message,
       });
-      setPreparingCount((count) => count - remainingFiles.length);
+      removePreparingFiles(remainingFiles);
     }
     for (const { uri } of remainingFiles)
       await session.device.pickers.deleteFile(uri).catch(console.warn);
@@ -64,9 +68,9 @@ export function useFileImport(options: FileImportOptions): FileImport {
   }
 
   return {
-    preparingCount,
+    preparingFiles,
     importFiles(files) {
-      setPreparingCount((count) => count + files.length);
+      setPreparingFiles((earlierFiles) => [...earlierFiles, ...files]);
       return mutex.runExclusive(() => importBatch([...files]));
     },
   };

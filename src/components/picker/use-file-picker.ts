@@ -7,14 +7,14 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { useToast } from '@/hooks/use-toast';
 import { useSession } from '@/providers/session-context';
 import type { FileRefusal } from './enqueue-picked-file';
-import { runRecoverablePicker, subscribeToRecoveredFiles } from './picker-recovery';
+import { runRecoverableStep, subscribeToRecoveredFiles } from './picker-recovery';
 import { launchSource, listSources, type FileFilter, type PickerSource } from './picker-sources';
 import { useFileImport, type FileImportOptions } from './use-file-import';
 
 export interface FilePickerOptions extends FileImportOptions {
   /**
    * Names what the files are for, such as `project/<id>`, and must be the same after a restart. If
-   * Android ends the app during a pick, this screen opens again and `onFile` receives the result.
+   * the app ends during a pick or an import, this screen opens again and `onFile` gets the rest.
    */
   target: string;
 }
@@ -28,7 +28,8 @@ export interface FilePicker extends FileFilter {
   /** Opens the sheet of sources, or the document picker when that is the only source. */
   openPicker(): void;
   pickFromSource(source: PickerSource): Promise<void>;
-  /** How many chosen files have not reached `onFile` yet. */
+  /** The chosen files that have not reached `onFile` yet. */
+  preparingFiles: PickedFile[];
   preparingCount: number;
   sheet: PickerSheet | null;
   closeSheet(): void;
@@ -41,7 +42,7 @@ export function useFilePicker({ target, ...options }: FilePickerOptions): FilePi
   const session = useSession();
   const showToast = useToast();
   const rootNavigation = useContext(NavigationContainerRefContext);
-  const { importFiles, preparingCount } = useFileImport(options);
+  const { importFiles, preparingFiles } = useFileImport(options);
   const [sheet, setSheet] = useState<PickerSheet | null>(null);
 
   async function addFiles(files: PickedFile[]): Promise<void> {
@@ -62,11 +63,11 @@ export function useFilePicker({ target, ...options }: FilePickerOptions): FilePi
       return;
     }
     const launch = { target, navigationState: rootNavigation?.getRootState() };
-    const files = await runRecoverablePicker(session, launch, () =>
+    const files = await runRecoverableStep(session, launch, () =>
       launchSource(pickers, source, { purpose, kinds, isMultiple: limit !== undefined }),
     );
     // Not awaited, so that the next photo can be taken while this one is converted.
-    addFiles(files).catch(reportFailure);
+    runRecoverableStep(session, { ...launch, files }, () => addFiles(files)).catch(reportFailure);
   }
 
   const pickAction = useAsyncAction((source: PickerSource) =>
@@ -82,7 +83,8 @@ export function useFilePicker({ target, ...options }: FilePickerOptions): FilePi
   return {
     purpose,
     kinds,
-    preparingCount,
+    preparingFiles,
+    preparingCount: preparingFiles.length,
     sheet,
     openPicker() {
       if (limit && limit.remainingCount <= 0) showToast({ message: limit.message });

@@ -58,7 +58,7 @@ export function SortableWorkGrid<Item extends DisplayedWork>({
 
   return (
     <Sortable.Grid
-      data={[...itemIds, ...trailingTiles.map((_, index) => `trailing-${index}`)]}
+      data={[...itemIds, ...trailingTiles.map((_, index) => `trailing-${items.length + index}`)]}
       renderItem={renderCell}
       columns={3}
       rowGap={8}

@@ -37,7 +37,7 @@ function ProjectEditor({ project, query }: ProjectEditorProps): ReactElement {
         <ProjectSummary project={project} />
         <WorkSection
           project={project}
-          preparingCount={picker.preparingCount}
+          preparingFiles={picker.preparingFiles}
           scrollRef={scrollRef}
         />
       </ScreenScrollView>

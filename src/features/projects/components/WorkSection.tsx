@@ -2,48 +2,41 @@ import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { SortableWorkGrid } from '@/components/projects/SortableWorkGrid';
 import { Badge } from '@/components/ui/Badge';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { Spinner } from '@/components/ui/Spinner';
+import type { PickedFile } from '@/device/pickers';
 import { joinDetails } from '@/lib/join-details';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
 import { reorderWorkItems } from '@/queries/work-items.mutations';
 import type { Project } from '@/services/generated/api';
 import { PROJECT_LIMITS } from '@server/features/projects/projects.rules';
+import { PreparingTile } from './PreparingTile';
 
 const MAX_ITEM_COUNT = PROJECT_LIMITS.itemCount.max;
 
 interface WorkSectionProps {
   project: Project;
   /** Picked files that are still being converted. */
-  preparingCount: number;
+  preparingFiles: PickedFile[];
   scrollRef: AnimatedRef<ScrollView>;
-}
-
-function PreparingTile(): ReactElement {
-  return (
-    <View className="aspect-square items-center justify-center rounded-thumbnail bg-muted">
-      <Spinner color="muted-foreground" />
-    </View>
-  );
 }
 
 export function WorkSection({
   project,
-  preparingCount,
+  preparingFiles,
   scrollRef,
 }: WorkSectionProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const enqueueMutation = useEnqueueMutation();
   const { id: projectId, title: projectTitle, items } = project;
-  const placeholderCount = Math.min(preparingCount, MAX_ITEM_COUNT - items.length);
+  const incomingFiles = preparingFiles.slice(0, Math.max(0, MAX_ITEM_COUNT - items.length));
 
-  if (items.length + placeholderCount === 0) {
+  if (items.length + incomingFiles.length === 0) {
     return (
       <EmptyState
         icon={Camera}
@@ -67,8 +60,8 @@ export function WorkSection({
         renderBadge={(index) =>
           index === 0 && <Badge tone="primary" label={t('projects.work.cover')} />
         }
-        trailingTiles={Array.from({ length: placeholderCount }, (_, index) => (
-          <PreparingTile key={index} />
+        trailingTiles={incomingFiles.map((file) => (
+          <PreparingTile key={file.uri} file={file} />
         ))}
         onPressItem={({ id }) => navigation.navigate('WorkItem', { projectId, itemId: id })}
         onReorder={(itemIds) =>
