@@ -27,7 +27,7 @@ function OverlayText({ className, ...props }: TextProps): ReactElement {
       variant="badge"
       color="on-media"
       maxFontSizeMultiplier={1.2}
-      numberOfLines={3}
+      numberOfLines={4}
       className={mergeClasses('text-center font-semibold', className)}
       {...props}
     />

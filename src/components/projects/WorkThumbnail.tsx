@@ -12,13 +12,13 @@ interface WorkThumbnailProps {
   isTemporary?: boolean;
 }
 
-/** A square of its parent's width, with the state of the item's upload. */
+/** A 4:5 tile of its parent's width, with the state of the item's upload. */
 export function WorkThumbnail({ item, isTemporary }: WorkThumbnailProps): ReactElement {
   const { t } = useTranslation();
   const upload = useUpload(item.fileKey);
 
   return (
-    <View className="aspect-square overflow-hidden rounded-thumbnail border border-border">
+    <View className="aspect-[4/5] overflow-hidden rounded-thumbnail border border-border">
       <WorkImage item={item} isTemporary={isTemporary} />
       {upload && <UploadOverlay upload={upload} />}
       {!upload && isPdfItem(item) && (

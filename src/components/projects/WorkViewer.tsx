@@ -41,7 +41,10 @@ export function WorkViewer<Item extends DisplayedWork>({
   const { bottom } = useSafeAreaInsets();
   const galleryRef = useRef<GalleryRefType>(null);
   const itemIds = items.map(({ id }) => id);
-  const [selection, setSelection] = useState({ id: initialItemId, index: 0 });
+  const [selection, setSelection] = useState({
+    id: initialItemId,
+    index: itemIds.indexOf(initialItemId),
+  });
   // A reordered item stays visible, and a deleted one gives way to its successor.
   const index = itemIds.includes(selection.id)
     ? itemIds.indexOf(selection.id)

@@ -5,13 +5,44 @@ import type { ChoiceProps } from './choice';
 import { SpringPressable } from './SpringPressable';
 import { Text } from './Text';
 
-/** Filter chips that scroll sideways, out to the screen's edges. */
+/** Chips that scroll sideways, out to the screen's edges, or with `isWrapping` fill several rows. */
 export function ChipGroup<Value extends string>({
   label,
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactElement {
+  isWrapping,
+}: ChoiceProps<Value> & { isWrapping?: boolean }): ReactElement {
+  const chips = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={mergeClasses('flex-row gap-2', isWrapping ? 'flex-wrap' : 'px-5')}
+    >
+      {options.map((option) => (
+        <SpringPressable
+          key={option.value}
+          role="radio"
+          aria-checked={option.value === value}
+          onPress={() => onChange(option.value)}
+          surfaceClassName={mergeClasses(
+            'min-h-11 max-w-64 justify-center rounded-full px-[18px]',
+            option.value === value ? 'bg-foreground' : 'bg-muted',
+          )}
+        >
+          <Text
+            variant="control"
+            color={option.value === value ? 'background' : 'foreground'}
+            numberOfLines={1}
+          >
+            {option.label}
+          </Text>
+        </SpringPressable>
+      ))}
+    </View>
+  );
+  if (isWrapping) return chips;
+
   return (
     <ScrollView
       horizontal
@@ -19,28 +50,7 @@ export function ChipGroup<Value extends string>({
       keyboardShouldPersistTaps="handled"
       className="-mx-5 shrink-0 grow-0"
     >
-      <View role="radiogroup" aria-label={label} className="flex-row gap-2 px-5">
-        {options.map((option) => (
-          <SpringPressable
-            key={option.value}
-            role="radio"
-            aria-checked={option.value === value}
-            onPress={() => onChange(option.value)}
-            surfaceClassName={mergeClasses(
-              'min-h-11 max-w-64 justify-center rounded-full px-[18px]',
-              option.value === value ? 'bg-foreground' : 'bg-muted',
-            )}
-          >
-            <Text
-              variant="control"
-              color={option.value === value ? 'background' : 'foreground'}
-              numberOfLines={1}
-            >
-              {option.label}
-            </Text>
-          </SpringPressable>
-        ))}
-      </View>
+      {chips}
     </ScrollView>
   );
 }

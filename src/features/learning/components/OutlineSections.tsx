@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LinkedProjects } from '@/components/projects/LinkedProjects';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { ContentProps } from '../content-selectors';
 import { CourseNoteList } from './CourseNoteList';
@@ -31,6 +32,7 @@ export function OutlineSections({ content, initialSection }: OutlineSectionsProp
         onChange={setSection}
       />
       {section === 'modules' && <ModuleList content={content} />}
+      {section === 'modules' && <LinkedProjects courseId={content.course.id} />}
       {section === 'milestones' && <MilestoneList content={content} />}
       {section === 'grades' && <GradeList courseId={content.course.id} />}
       {section === 'notes' && <CourseNoteList content={content} />}

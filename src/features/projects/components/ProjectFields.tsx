@@ -36,6 +36,7 @@ function CourseField({ form }: ProjectFieldsProps): ReactElement | null {
   return (
     <Field label={t('projects.fields.course')}>
       <ChipGroup
+        isWrapping
         label={t('projects.fields.course')}
         options={[{ value: NO_COURSE, label: t('projects.fields.noCourse') }, ...options]}
         value={field.value ?? NO_COURSE}
