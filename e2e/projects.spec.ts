@@ -31,6 +31,17 @@ async function getCentre(locator) {
   return [x + width / 2, y + height / 2];
 }
 
+/** The RGB colour that the screen shows at the centre of `locator`. */
+async function readCentreColour(locator) {
+  const screenshot = (await locator.screenshot()).toString('base64');
+  return locator.page().evaluate(async (url) => {
+    const image = await createImageBitmap(await (await fetch(url)).blob());
+    const context = new OffscreenCanvas(1, 1).getContext('2d');
+    context.drawImage(image, -image.width / 2, -image.height / 2);
+    return [...context.getImageData(0, 0, 1, 1).data.slice(0, 3)];
+  }, `data:image/png;base64,${screenshot}`);
+}
+
 test('a student creates a project, adds three gallery photos and sets it in progress', async ({
   page,
   phone,
@@ -93,6 +104,40 @@ test('a student who denied the camera sees an explanation and Open settings', as
     page.getByText('Croquis uses the camera only to photograph your work.'),
   ).toBeVisible();
   await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+});
+
+test('shows a transparent PNG on white in dark mode', async ({ page, phone, student }) => {
+  await page.setContent('<p>Black line work</p>');
+  const buffer = await page.screenshot({ omitBackground: true });
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await createProject(student);
+  await phone.launchAppAs(student);
+  await openProject(page);
+
+  await addWork(page, { name: 'flat.png', mimeType: 'image/png', buffer });
+
+  const tile = page.getByRole('button', { name: 'Photo 1', exact: true });
+  await expect(tile.locator('img').last()).toHaveJSProperty('complete', true);
+  await expect.poll(() => readCentreColour(tile)).toEqual([255, 255, 255]);
+  expect((await fetchLatestProject(student)).items).toMatchObject([{ mime: 'image/png' }]);
+});
+
+test('keeps the confirmation open after the menu that opened it has closed', async ({
+  page,
+  phone,
+  student,
+}) => {
+  await createProject(student);
+  await phone.launchAppAs(student);
+  await openProject(page);
+  const menu = page.getByRole('dialog', { name: 'Linen capsule' });
+  await page.getByRole('button', { name: 'More options' }).click();
+  await menu.getByRole('button', { name: 'Delete project' }).click();
+  await expect(menu).toBeHidden();
+
+  await page.getByRole('button', { name: 'Delete project' }).click();
+
+  await expect(page.getByText('Start your first project')).toBeVisible();
 });
 
 test('reorders work by holding and dragging', async ({ page, phone, student }) => {

@@ -9,6 +9,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 
+// The grid measures and drags with Reanimated functions that the mock lacks.
+jest.mock('react-native-sortables', () => jest.requireActual('./sortables-mock').Sortable);
+
 // FlashList 2.0.2's setup gives rows a size, but also replaces the list with a removed export.
 jest.requireActual('@shopify/flash-list/jestSetup');
 jest.dontMock('@shopify/flash-list');

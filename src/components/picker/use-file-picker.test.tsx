@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openStudentSession } from '@dev/testing/open-test-session';
+import { pressButtons } from '@dev/testing/press-buttons';
 import { renderComponent } from '@dev/testing/render-component';
 import { Button } from '../ui/Button';
 import { FilePickerSheets } from './FilePickerSheets';
@@ -31,11 +32,6 @@ async function renderPicker(options = {}) {
   const onFile = (file) => files.push(file);
   await renderComponent(<AddButton options={{ ...WORK_OPTIONS, onFile, ...options }} />, session);
   return { session, device, files };
-}
-
-async function pressButtons(...names) {
-  for (const name of names)
-    fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 }
 
 function chooseFromGallery(device, selection) {

@@ -1,0 +1,86 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButtons } from '@dev/testing/press-buttons';
+import { getStoredProject, renderProject } from '@dev/testing/project-screens';
+
+const listSentChanges = (api) => api.listRequests('PATCH /projects/{id}').map(({ body }) => body);
+
+it('sends only the status when it changes', async () => {
+  const { api } = await renderProject();
+
+  await userEvent.press(screen.getByRole('radio', { name: 'In progress' }));
+
+  await waitFor(() => expect(listSentChanges(api)).toEqual([{ status: 'in_progress' }]));
+});
+
+it('saves the description when typing pauses', async () => {
+  const { api } = await renderProject();
+  await pressButtons('Edit details');
+
+  fireEvent.changeText(await screen.findByLabelText('Description (optional)'), 'Six pieces');
+
+  await waitFor(() => expect(listSentChanges(api)).toEqual([{ description: 'Six pieces' }]));
+});
+
+it('saves the title when the student goes back at once', async () => {
+  await renderProject();
+  await pressButtons('Edit details');
+
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Silk capsule');
+  await pressButtons('Back');
+
+  expect(await screen.findByRole('heading', { name: 'Silk capsule' })).toBeOnTheScreen();
+});
+
+it('keeps the title while its field is blank', async () => {
+  const { api } = await renderProject();
+  await pressButtons('Edit details');
+
+  fireEvent.changeText(await screen.findByLabelText('Title'), ' ');
+
+  await waitFor(() => expect(listSentChanges(api)).toEqual([{ title: 'Linen capsule' }]));
+  expect(screen.getByText('Give your project a title.')).toBeOnTheScreen();
+});
+
+it('reorders with the move action of a screen reader', async () => {
+  const { api } = await renderProject({ items: [{ caption: 'Suit' }, { caption: 'Dress' }] });
+
+  fireEvent(await screen.findByRole('button', { name: 'Dress' }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveUp' },
+  });
+
+  await waitFor(() =>
+    expect(getStoredProject(api).items).toMatchObject([{ caption: 'Dress' }, { caption: 'Suit' }]),
+  );
+});
+
+it('deletes the project after a confirmation that counts its items', async () => {
+  const { api } = await renderProject({ items: [{}, {}] });
+  await pressButtons('More options', 'Delete project');
+  await screen.findByText('“Linen capsule” and its 2 items will be deleted for good.');
+
+  await pressButtons('Delete project');
+
+  await waitFor(() => expect(api.database.projects.listRows()).toEqual([]));
+});
+
+it('says that a project has been deleted on another phone', async () => {
+  const { api, project, restartApp, openScreen } = await renderProject();
+  api.database.projects.deleteRows();
+
+  await restartApp();
+  await openScreen('Project', { projectId: project.id });
+
+  expect(await screen.findByText('This project has been deleted')).toBeOnTheScreen();
+});
+
+it('does not request a thumbnail again after a token refresh', async () => {
+  const { api } = await renderProject({ items: [{}] });
+  await waitFor(() => expect(api.listRequests('GET /files/{key}')).toHaveLength(1));
+  api.expireAccessTokens();
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Done' }));
+  await waitFor(() => expect(getStoredProject(api).status).toBe('done'));
+  await screen.findByText('Saved');
+
+  expect(api.listRequests('GET /files/{key}')).toHaveLength(1);
+});

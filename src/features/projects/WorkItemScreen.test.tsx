@@ -1,0 +1,88 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createFakePdf } from '@dev/fakes/device/pdf-viewer-page';
+import { pressButtons } from '@dev/testing/press-buttons';
+import { getStoredProject, renderProject } from '@dev/testing/project-screens';
+
+const ITEMS = [{ caption: 'Suit' }, { caption: 'Dress' }, { caption: 'Shirt' }];
+
+const listCaptions = (api) => getStoredProject(api).items.map(({ caption }) => caption);
+
+async function deleteItem(label) {
+  await pressButtons(label, 'More options', 'Delete item');
+  await screen.findByText('Delete this item?');
+  await pressButtons('Delete item');
+}
+
+it('opens at the pressed item', async () => {
+  await renderProject({ items: ITEMS });
+
+  await pressButtons('Dress');
+
+  expect(await screen.findByRole('heading', { name: '2 of 3' })).toBeOnTheScreen();
+});
+
+it('saves a caption when typing pauses', async () => {
+  const { api } = await renderProject({ items: [{}] });
+  await pressButtons('Photo 1', 'Add a caption');
+
+  fireEvent.changeText(await screen.findByLabelText('Caption'), 'Linen suit ');
+
+  await waitFor(() => expect(listCaptions(api)).toEqual(['Linen suit']));
+});
+
+it('moves an item to the start when it becomes the cover', async () => {
+  const { api } = await renderProject({ items: ITEMS });
+
+  await pressButtons('Shirt', 'More options', 'Use as cover');
+
+  await waitFor(() => expect(listCaptions(api)).toEqual(['Shirt', 'Suit', 'Dress']));
+  expect(await screen.findByRole('img', { name: 'Shirt' })).toBeOnTheScreen();
+});
+
+it('shows the next item after a deletion', async () => {
+  const { api } = await renderProject({ items: ITEMS });
+
+  await deleteItem('Dress');
+
+  await waitFor(() => expect(listCaptions(api)).toEqual(['Suit', 'Shirt']));
+  expect(await screen.findByRole('img', { name: 'Shirt' })).toBeOnTheScreen();
+});
+
+it('returns to the project after deleting its only item', async () => {
+  await renderProject({ items: [{}] });
+
+  await deleteItem('Photo 1');
+
+  expect(await screen.findByText('Nothing here yet')).toBeOnTheScreen();
+});
+
+it('removes the saved files of a deleted item from the phone', async () => {
+  const { device, project } = await renderProject({ items: [{}] });
+  const listSavedPaths = () =>
+    device.fileSystem.listAllPaths().filter((path) => path.includes(project.items[0].fileKey));
+  await waitFor(() => expect(listSavedPaths()).toHaveLength(1));
+
+  await deleteItem('Photo 1');
+
+  await waitFor(() => expect(listSavedPaths()).toEqual([]));
+});
+
+it('says that it shows a preview when the full size is not saved', async () => {
+  const { device } = await renderProject({ items: [{}] });
+  await act(async () => device.setNetwork('offline'));
+
+  await pressButtons('Photo 1');
+
+  expect(
+    await screen.findByText('Showing a preview. Full size needs a connection.'),
+  ).toBeOnTheScreen();
+});
+
+it('opens a PDF in the reader', async () => {
+  const bytes = Buffer.from(createFakePdf({ pageTexts: ['Spring lookbook'] }));
+  await renderProject({ items: [{ kind: 'pdf', bytes }] });
+
+  await pressButtons('PDF 1', 'Open PDF');
+
+  expect(await screen.findByText('Spring lookbook')).toBeOnTheScreen();
+});

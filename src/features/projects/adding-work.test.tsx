@@ -1,0 +1,113 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { createTestStudent } from '@dev/testing/factories';
+import { createTestApi } from '@dev/testing/fakes';
+import { pressButtons } from '@dev/testing/press-buttons';
+import { addWork, getStoredProject, renderProject } from '@dev/testing/project-screens';
+import { renderApp } from '@dev/testing/render-app';
+
+const setNetwork = (device, network) => act(async () => device.setNetwork(network));
+const waitForItemCount = (api, itemCount) =>
+  waitFor(() => expect(getStoredProject(api).items).toHaveLength(itemCount));
+
+it('shows every picked photo before the first is converted', async () => {
+  const { device } = await renderProject();
+  jest.spyOn(device.imageResizer, 'measureImage').mockReturnValue(new Promise(() => undefined));
+  const expectedUris = device.pickers.selectFiles([{}, {}]).map(({ uri }) => uri);
+
+  await pressButtons('Add work', 'Choose from gallery');
+
+  const listImageSources = () => screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source);
+  await waitFor(() => expect(listImageSources()).toEqual(expect.arrayContaining(expectedUris)));
+});
+
+it('shows the progress of an upload on its item', async () => {
+  const { api, device } = await renderProject();
+  api.delayResponses('POST /files');
+
+  await addWork(device, [{}]);
+
+  expect(await screen.findByRole('button', { name: /Photo 1.*Uploading/ })).toHaveTextContent(
+    /50%/,
+  );
+});
+
+it('shows the server’s refusal on its item and adds the next photo', async () => {
+  const { api, device } = await renderProject();
+  api.failRequests('POST /files', { code: 'file_too_large', count: 1 });
+
+  await addWork(device, [{}, {}]);
+
+  await waitForItemCount(api, 1);
+  expect(await screen.findByText('This file is too large.')).toBeOnTheScreen();
+});
+
+it('adds what fits the 60-item limit and says so', async () => {
+  const { api, device } = await renderProject({ items: Array(59).fill({}) });
+
+  await addWork(device, [{}, {}, {}]);
+
+  expect(await screen.findByText('The last 2 files')).toBeOnTheScreen();
+  expect(screen.getByText('A project holds at most 60 items.')).toBeOnTheScreen();
+  await waitForItemCount(api, 60);
+});
+
+it('adds a gallery photo when only the camera is denied', async () => {
+  const { api, device } = await renderProject();
+  device.permissions.deniedPermissions.add('camera');
+  await addWork(device, [{}], 'Take a photo');
+  await screen.findByText('Camera access is off');
+
+  await pressButtons('Choose from gallery');
+
+  await waitForItemCount(api, 1);
+  expect(device.pickers.openedPickers).toEqual(['library']);
+});
+
+it('uploads a queued photo after the system clears the picker’s temporary file', async () => {
+  const { api, device } = await renderProject();
+  await setNetwork(device, 'offline');
+  const [{ uri }] = device.pickers.selectFiles([{}]);
+  await pressButtons('Add work', 'Take a photo');
+  await screen.findByText('waiting for connection');
+
+  await device.pickers.deleteFile(uri);
+  await setNetwork(device, 'wifi');
+
+  await waitFor(() => expect(getStoredProject(api).items).toMatchObject([{ mime: 'image/jpeg' }]));
+});
+
+it('recovers a photo into its project when the app ended with the camera open', async () => {
+  const { api, device, restartApp } = await renderProject();
+  device.pickers.selectFilesAfterRestart([{}]);
+  await pressButtons('Add work', 'Take a photo');
+  await waitFor(() => expect(device.pickers.openedPickers).toEqual(['camera']));
+
+  await restartApp();
+
+  await waitForItemCount(api, 1);
+  expect(screen.getByRole('heading', { name: 'Linen capsule' })).toBeOnTheScreen();
+});
+
+it('sends a project that was created, filled, captioned and reordered offline', async () => {
+  const api = createTestApi();
+  const route = { name: 'NewProject', params: {} };
+  const { device, restartApp } = await renderApp({ api, user: createTestStudent(api), route });
+  await setNetwork(device, 'offline');
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Linen capsule');
+  await pressButtons('Create project');
+  await addWork(device, [{}, { mime: 'image/png' }]);
+  await pressButtons(/Photo 2/, 'More options', 'Use as cover', 'Add a caption');
+  fireEvent.changeText(await screen.findByLabelText('Caption'), 'Shirt flat');
+  await screen.findByRole('img', { name: 'Shirt flat', includeHiddenElements: true });
+
+  await restartApp();
+  await setNetwork(device, 'wifi');
+
+  await waitFor(() =>
+    expect(getStoredProject(api).items).toMatchObject([
+      { mime: 'image/png', caption: 'Shirt flat' },
+      { mime: 'image/jpeg', caption: null },
+    ]),
+  );
+});
