@@ -10,6 +10,7 @@ import { TEXTILES } from './courses/textiles';
 import { DEMO_PASSWORD, STAFF_LOGIN } from './logins';
 import { seedCourse } from './seed-course';
 import { seedEnrollment } from './seed-enrollment';
+import { seedPortfolio } from './seed-portfolio';
 import { seedProjects } from './seed-projects';
 import { seedStudy } from './seed-study';
 import { DEMO_STUDENT } from './students/demo-student';
@@ -39,6 +40,7 @@ export async function seedDemoData(apiUrl: string): Promise<void> {
       for (const enrollment of enrollments)
         await seedEnrollment({ staff, student, courses }, enrollment);
       await seedProjects(student, projects, courses);
+      await seedPortfolio(student);
       if (profile.email === DEMO_STUDENT.email) await seedStudy(student, courses);
     }),
   );
