@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { expect, it } from 'vitest';
+import { startTestServer } from './support/test-server.ts';
+import { createTestStaff, createTestStudent } from './support/user-factories.ts';
+
+// These lists state the access policy apart from the route declarations. A route that is in none
+// of them must be for staff only. Access to individual records is tested with each feature.
+
+const VISITOR_ROUTES = [
+  'GET /health',
+  'POST /auth/register',
+  'POST /auth/login',
+  'POST /auth/refresh',
+  'GET /auth/authorize',
+  'POST /auth/authorize',
+  'POST /auth/token',
+  'POST /auth/forgot',
+  'POST /auth/reset',
+  'POST /auth/reset/check',
+  'GET /auth/forgot-password',
+  'POST /auth/forgot-password',
+  'GET /auth/reset-password',
+  'POST /auth/reset-password',
+  'GET /courses',
+  'GET /courses/{id}',
+];
+
+const SIGNED_IN_ROUTES = [
+  'POST /auth/logout',
+  'GET /me',
+  'PATCH /me',
+  'DELETE /me',
+  'POST /me/password',
+  'GET /me/export',
+  'POST /files',
+  // A visitor gets 401 for every key except the cover of a published course.
+  'GET /files/{key}',
+  'DELETE /files/{key}',
+  'GET /courses/{id}/content',
+  'PATCH /enrollments/{id}',
+  'GET /dashboard',
+];
+
+const STUDENT_ROUTES = [
+  'POST /enrollments',
+  'POST /modules/{id}/complete',
+  'DELETE /modules/{id}/complete',
+  'POST /milestones/{id}/complete',
+  'DELETE /milestones/{id}/complete',
+  'GET /notes',
+  'POST /courses/{id}/notes',
+  'PATCH /notes/{id}',
+  'DELETE /notes/{id}',
+  'PUT /materials/{id}/position',
+  'GET /projects',
+  'POST /projects',
+  'GET /projects/{id}',
+  'PATCH /projects/{id}',
+  'DELETE /projects/{id}',
+  'POST /projects/{id}/items',
+  'PUT /projects/{id}/items/order',
+  'PATCH /items/{id}',
+  'DELETE /items/{id}',
+  'GET /portfolio',
+  'PATCH /portfolio',
+  'GET /portfolio/export',
+  'GET /portfolio/unprintable-texts',
+];
+
+const server = await startTestServer();
+const { paths } = JSON.parse(await readFile(new URL('../openapi.json', import.meta.url), 'utf8'));
+const routes = Object.entries(paths).flatMap(([path, operations]) =>
+  Object.keys(operations).map((method) => `${method.toUpperCase()} ${path}`),
+);
+
+/** Returns the routes that do not refuse the caller with `refusalStatus`, in sorted order. */
+async function listAdmittingRoutes(createCaller, refusalStatus) {
+  const admittingRoutes = [];
+  for (const route of routes) {
+    const [method, path] = route.split(' ');
+    // A new caller for each route, because some routes end the session.
+    const { client } = await createCaller();
+    const response = await client[method.toLowerCase()](path.replace(/\{\w+\}/g, randomUUID()));
+    expect(response.status, route).toBeLessThan(500);
+    if (response.status !== refusalStatus) admittingRoutes.push(route);
+  }
+  return admittingRoutes.sort();
+}
+
+it('returns 401 to a visitor on every route that is not for visitors', async () => {
+  const admittingRoutes = await listAdmittingRoutes(() => ({ client: server.visitorClient }), 401);
+
+  expect(admittingRoutes).toEqual(VISITOR_ROUTES.toSorted());
+});
+
+it('returns 403 to a student on every staff route', async () => {
+  const admittingRoutes = await listAdmittingRoutes(() => createTestStudent(server), 403);
+
+  expect(admittingRoutes).toEqual(
+    [...VISITOR_ROUTES, ...SIGNED_IN_ROUTES, ...STUDENT_ROUTES].sort(),
+  );
+});
+
+it('returns 403 to staff on every student route', async () => {
+  const admittingRoutes = await listAdmittingRoutes(() => createTestStaff(server), 403);
+
+  expect(admittingRoutes).toEqual(routes.filter((route) => !STUDENT_ROUTES.includes(route)).sort());
+});
