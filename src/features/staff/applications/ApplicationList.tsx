@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { getPagingProps } from '@/components/layout/paging-props';
 import { QueryList } from '@/components/layout/QueryList';
-import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useApplicationCounts, useApplications } from '@/queries/enrollments';
 import { ApplicationCard } from './ApplicationCard';
+import { ApplicationsSkeleton } from './ApplicationsSkeleton';
 import { CourseFilter } from './CourseFilter';
 
 export function ApplicationList(): ReactElement {
@@ -33,7 +33,7 @@ export function ApplicationList(): ReactElement {
           <CourseFilter courses={courses} courseId={courseId} onChange={setSelectedId} />
         )
       }
-      skeleton={<SkeletonRows rowCount={4} />}
+      skeleton={<ApplicationsSkeleton />}
       emptyState={
         <EmptyState
           icon={Inbox}

@@ -5,11 +5,11 @@ import { getPagingProps } from '@/components/layout/paging-props';
 import { QueryList } from '@/components/layout/QueryList';
 import { ListGroupItem } from '@/components/ui/ListGroup';
 import { SearchField } from '@/components/ui/SearchField';
-import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useRoster } from '@/queries/roster';
 import type { Course } from '@/services/generated/api';
 import { RosterEmptyState } from './RosterEmptyState';
 import { RosterRow } from './RosterRow';
+import { RosterSkeleton } from './RosterSkeleton';
 import { RosterStats } from './RosterStats';
 
 export function Roster({ course }: { course: Course }): ReactElement {
@@ -41,7 +41,7 @@ export function Roster({ course }: { course: Course }): ReactElement {
           </>
         )
       }
-      skeleton={<SkeletonRows rowCount={5} />}
+      skeleton={<RosterSkeleton hasHeader={!hasStudents} />}
       emptyState={
         <RosterEmptyState
           hasStudents={hasStudents}
