@@ -1,0 +1,133 @@
+import { expect } from '@playwright/test';
+import { captureScreen, test } from '../support/screenshot-test';
+import { openApplications, openRoster } from '../support/staff-lists';
+
+const COURSE_TITLE = 'Draping and Silhouette';
+const APPLICATIONS_URL = /\/enrollments\?/;
+const ROSTER_URL = /\/roster\?/;
+const LONG_STUDENT = {
+  fullName: 'María de los Ángeles Fernández de Córdoba y Montenegro-Villaverde',
+  email: 'maria.de.los.angeles.fernandez.de.cordoba@students.example.com',
+  phone: '+34 600 555 010',
+};
+
+/** Captures the loading, error and empty states of the list that `url` serves. */
+async function captureListStates(page, { name, url, emptyPage, openList }) {
+  const pendingRoutes = [];
+  await page.route(url, (route) => pendingRoutes.push(route));
+  await openList();
+  await captureScreen(page, `${name}-loading`);
+
+  await pendingRoutes[0].abort();
+  await expect(page.getByText(/didn’t load$/)).toBeVisible();
+  await captureScreen(page, `${name}-error`);
+
+  await page.route(url, (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null, ...emptyPage } }),
+  );
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByRole('heading', { name: /^No / })).toBeVisible();
+  await captureScreen(page, `${name}-empty`);
+}
+
+test('enrollment queue', async ({ page, phone, staff }) => {
+  await openApplications(phone, staff);
+  await page.getByRole('button', { name: 'Approve Daniel Okafor' }).click();
+  await expect(page.getByText('Course is full.')).toBeVisible();
+  await captureScreen(page, 'applications');
+
+  await page.getByRole('button', { name: 'Reject Daniel Okafor' }).click();
+  await captureScreen(page, 'applications-reject');
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Edit seats' }).click();
+  await captureScreen(page, 'applications-edit-seats');
+});
+
+test('enrollment queue with a long name and refused decisions', async ({ page, phone, staff }) => {
+  await page.route(APPLICATIONS_URL, async (route) => {
+    const json = await (await route.fetch()).json();
+    Object.assign(json.items[0].student, LONG_STUDENT);
+    await route.fulfill({ json });
+  });
+  await page.route(/\/enrollments\/[\da-f-]{36}$/, (route) =>
+    route.fulfill({ status: 409, json: { code: 'already_decided', message: '' } }),
+  );
+  await openApplications(phone, staff);
+  await page.getByRole('button', { name: 'Approve María' }).click();
+  await expect(page.getByText(/already been decided/)).toBeVisible();
+  await captureScreen(page, 'applications-already-decided');
+
+  await phone.setNetwork('offline');
+  await page
+    .getByRole('button', { name: /^Approve/ })
+    .first()
+    .click();
+  await captureScreen(page, 'applications-offline');
+});
+
+test('enrollment queue states', async ({ page, phone, staff }) => {
+  await page.route(/application-counts$/, (route) => route.fulfill({ json: { courses: [] } }));
+  await captureListStates(page, {
+    name: 'applications',
+    url: APPLICATIONS_URL,
+    openList: () => openApplications(phone, staff),
+  });
+});
+
+test('roster', async ({ page, phone, staff }) => {
+  await openRoster(phone, staff, COURSE_TITLE);
+  await expect(page.getByText('Rohan Shah')).toBeVisible();
+  await captureScreen(page, 'roster');
+
+  await page.getByLabel('Search students').fill('Quentin');
+  await captureScreen(page, 'roster-no-match');
+
+  await page.getByRole('button', { name: 'Show all students' }).click();
+  await page.getByRole('button', { name: 'Rohan Shah' }).click();
+  const withdrawButton = page.getByRole('button', { name: 'Withdraw from course' });
+  await withdrawButton.scrollIntoViewIfNeeded();
+  await captureScreen(page, 'roster-student');
+
+  await withdrawButton.click();
+  await captureScreen(page, 'roster-withdraw');
+});
+
+test('roster states', async ({ page, phone, staff }) => {
+  const summary = { studentCount: 0, averageProgressPct: 0, behindCount: 0 };
+  await captureListStates(page, {
+    name: 'roster',
+    url: ROSTER_URL,
+    emptyPage: { summary, gradeLabels: [] },
+    openList: () => openRoster(phone, staff, COURSE_TITLE),
+  });
+});
+
+test('grade entry', async ({ page, phone, staff }) => {
+  await openRoster(phone, staff, COURSE_TITLE);
+  await page.getByRole('button', { name: 'Asha Verma' }).click();
+  await page.getByRole('button', { name: 'Save grade' }).click();
+  await captureScreen(page, 'grade-entry-errors');
+
+  await page.getByRole('radio', { name: 'First toile fitting' }).click();
+  await page.getByRole('radio', { name: 'A', exact: true }).click();
+  await page
+    .getByLabel('Remarks')
+    .fill('The cowl falls cleanly. Ease the left side seam before you cut the silk.');
+  await captureScreen(page, 'grade-entry');
+
+  // The grade stays in the phone's queue, so the demo data does not change.
+  await phone.setNetwork('offline');
+  await page.getByRole('button', { name: 'Save grade' }).click();
+  await captureScreen(page, 'grade-entry-offline');
+
+  await page
+    .getByRole('button', { name: /^Correct/ })
+    .first()
+    .click();
+  await captureScreen(page, 'grade-entry-correction');
+
+  await page.getByRole('button', { name: 'Delete grade' }).click();
+  await captureScreen(page, 'grade-entry-delete');
+  await expect(page.getByRole('dialog', { name: 'Delete this grade?' })).toBeVisible();
+});
