@@ -1,4 +1,3 @@
-import compression from 'compression';
 import cors from 'cors';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
@@ -10,6 +9,7 @@ import {
   createResetPageErrorSender,
 } from './features/recovery/recovery-pages.ts';
 import { ApiError } from './http/api-error.ts';
+import { createCompression } from './http/compression.ts';
 import { createErrorHandler } from './http/error-handler.ts';
 import { createPageAssetRouter } from './http/page-assets.ts';
 import { createPageHeaders } from './http/page-headers.ts';
@@ -31,7 +31,7 @@ export function createApp(dependencies: Dependencies): Express {
     const exposedHeaders = ['Content-Disposition', 'Content-Range', 'ETag', 'Retry-After'];
     app.use(cors({ origin: config.CORS_ORIGINS, exposedHeaders, maxAge: 600 }));
   }
-  app.use(compression());
+  app.use(createCompression());
   app.use('/assets', createPageAssetRouter());
   app.use(express.json({ limit: '1mb' }));
   app.use('/auth', express.urlencoded({ limit: '16kb' }));

@@ -2,6 +2,7 @@ import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../db/database.ts';
 import { courses, modules } from '../../db/schema/courses.ts';
 import { files } from '../../db/schema/files.ts';
+import { subquery } from '../../db/subquery.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
@@ -14,16 +15,21 @@ import { courseSortKeySchema, type Course, type CourseQuery } from './courses.sc
 /** Precedes every course, so that the first page uses the same prepared statement as the rest. */
 const INITIAL_SORT_KEY = ['', '00000000-0000-0000-0000-000000000000'] as const;
 
+// A join would read the cover of every matching course; a subquery runs for one page of them.
+const coverThumbhash = subquery
+  .select({ thumbhash: files.thumbhash })
+  .from(files)
+  .where(eq(files.key, courses.coverKey));
+
 const getCatalogueQuery = definePreparedQuery((database) => {
   const { searchText, createdAt, ...courseColumns } = getTableColumns(courses);
   return database
     .select({
       ...courseColumns,
-      coverThumbhash: files.thumbhash,
+      coverThumbhash: sql<string | null>`${coverThumbhash}`,
       moduleCount: database.$count(modules, eq(modules.courseId, courses.id)),
     })
     .from(courses)
-    .leftJoin(files, eq(files.key, courses.coverKey))
     .where(
       and(
         or(courses.published, sql.placeholder('includesUnpublished')),

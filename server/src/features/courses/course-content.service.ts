@@ -1,14 +1,16 @@
 import { eq, inArray, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../db/database.ts';
+import { buildJsonObject } from '../../db/json-object.ts';
 import { courses, materials, modules } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
+import { files } from '../../db/schema/files.ts';
 import { subquery } from '../../db/subquery.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
 import { hasCourseAccess } from '../enrollments/enrollments.rules.ts';
 import { formatEnrollment } from '../enrollments/format-enrollment.ts';
-import { formatMaterial, MATERIAL_RELATIONS } from '../materials/format-material.ts';
+import { materialColumns } from '../materials/materials.columns.ts';
 import { formatStudentMilestone } from '../milestones/format-milestone.ts';
 import { compareMilestones } from '../milestones/milestones.rules.ts';
 import { COMPLETION_RELATIONS, findModuleCompletedAt } from '../progress/completions.ts';
@@ -28,10 +30,7 @@ const getCourseContentQuery = definePreparedQuery((database) =>
       where: eq(courses.id, sql.placeholder('courseId')),
       with: {
         cover: COVER_SELECTION,
-        modules: {
-          orderBy: modules.order,
-          with: { materials: { orderBy: materials.order, with: MATERIAL_RELATIONS } },
-        },
+        modules: { orderBy: modules.order },
         milestones: true,
         enrollments: {
           where: eq(enrollments.studentId, sql.placeholder('userId')),
@@ -54,6 +53,18 @@ const getCourseContentQuery = definePreparedQuery((database) =>
     .prepare('get_course_content'),
 );
 
+// A separate statement, because nesting would copy each text body at every level.
+const getCourseMaterialsQuery = definePreparedQuery((database) =>
+  database
+    .select({ material: buildJsonObject(materialColumns) })
+    .from(materials)
+    .innerJoin(modules, eq(modules.id, materials.moduleId))
+    .leftJoin(files, eq(files.key, materials.fileKey))
+    .where(eq(modules.courseId, sql.placeholder('courseId')))
+    .orderBy(materials.order)
+    .prepare('get_course_materials'),
+);
+
 export async function getCourseContent(
   { database }: Dependencies,
   user: AuthenticatedUser,
@@ -65,13 +76,15 @@ export async function getCourseContent(
   if (user.role !== 'staff' && !hasCourseAccess(enrollment?.status)) {
     throw new ApiError('not_enrolled', `user has no approved enrollment in course ${courseId}`);
   }
+  const materialRows = await getCourseMaterialsQuery(database).execute({ courseId });
+  const materials = materialRows.map(({ material }) => material);
   return {
     course: formatCourse(course, modules.length),
     enrollment: enrollment ? formatEnrollment(enrollment) : null,
     modules: modules.map((module) => ({
       ...module,
       completedAt: findModuleCompletedAt(enrollment, module.id),
-      materials: module.materials.map(formatMaterial),
+      materials: materials.filter(({ moduleId }) => moduleId === module.id),
     })),
     milestones: milestones
       .map((milestone) => formatStudentMilestone(milestone, course, enrollment))

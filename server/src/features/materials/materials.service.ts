@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { createRecordOnce } from '../../db/create-record-once.ts';
 import type { Transaction } from '../../db/database.ts';
 import { materials } from '../../db/schema/courses.ts';
+import { files } from '../../db/schema/files.ts';
 import { buildNextOrder } from '../../db/values.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
@@ -10,8 +11,8 @@ import { releaseFiles } from '../files/file-references.service.ts';
 import { lockModule } from '../modules/modules.service.ts';
 import { updateNoteMaterialTitles } from '../notes/notes.service.ts';
 import { buildOrderValue } from '../ordering/build-order-value.ts';
-import { formatMaterial, MATERIAL_RELATIONS } from './format-material.ts';
 import { attachMaterialFiles, replaceMaterialImages } from './material-files.service.ts';
+import { materialColumns } from './materials.columns.ts';
 import {
   findMaterialSourceError,
   getSourceFileKeys,
@@ -25,11 +26,12 @@ import type {
 } from './materials.schemas.ts';
 
 async function findMaterial(transaction: Transaction, id: string): Promise<Material | undefined> {
-  const row = await transaction.query.materials.findFirst({
-    where: eq(materials.id, id),
-    with: MATERIAL_RELATIONS,
-  });
-  return row && formatMaterial(row);
+  const [material] = await transaction
+    .select(materialColumns)
+    .from(materials)
+    .leftJoin(files, eq(files.key, materials.fileKey))
+    .where(eq(materials.id, id));
+  return material;
 }
 
 async function getMaterial(transaction: Transaction, id: string): Promise<Material> {
