@@ -22,6 +22,7 @@ export interface ScratchServer {
   databaseUrl: string;
   mediaDirectory: string;
   receivedMail: ParsedMail[];
+  getProcessId(): number | undefined;
   killProcess(): Promise<void>;
   restartProcess(): Promise<void>;
   /** Stops the server and deletes its data. */
@@ -64,6 +65,7 @@ export async function startScratchServer(
     databaseUrl: database.url,
     mediaDirectory,
     receivedMail,
+    getProcessId: () => child.pid,
     killProcess,
     async restartProcess() {
       await killProcess();
