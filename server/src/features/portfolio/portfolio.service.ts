@@ -27,10 +27,12 @@ export async function getPortfolio(
   const [portfolio] = await query.execute({ ownerId });
   if (portfolio) return portfolio;
 
-  await database
+  const [createdRow] = await database
     .insert(portfolios)
     .values({ ownerId, title: DEFAULT_PORTFOLIO_TITLE, updatedAt: clock.now() })
-    .onConflictDoNothing();
+    .onConflictDoNothing()
+    .returning();
+  if (createdRow) return { ...createdRow, itemIds: [], items: [] };
   return getOnlyRow(await query.execute({ ownerId }));
 }
 
