@@ -6,10 +6,9 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
+import { createURL, getLinkingURL } from 'expo-linking';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
-import { useSession } from '@/providers/session-context';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTheme } from '@/theme/ThemeProvider';
 import { useIsVisitor } from './role-hooks';
 import { RootStack } from './root-stack';
@@ -21,13 +20,9 @@ const LINKED_SCREENS = createPathConfigForStaticNavigation(RootStack) ?? {};
 /** `children` and sheets render above every screen, and can navigate. */
 export function AppNavigator({ children }: { children: ReactNode }): ReactElement {
   const { isDark, colors } = useTheme();
-  const { auth } = useSession();
   const isVisitor = useIsVisitor();
   const navigationRef = useNavigationContainerRef();
   const initialState = useInterruptedNavigation(navigationRef);
-
-  // Signing in or out mounts a new navigator, which would open the last deep link again.
-  useEffect(() => auth.store.subscribe(() => clearInitialURL()), [auth]);
 
   const theme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;

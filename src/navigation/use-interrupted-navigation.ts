@@ -1,5 +1,5 @@
 import type { InitialState, NavigationContainerRefWithCurrent } from '@react-navigation/native';
-import { getLinkingURL } from 'expo-linking';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { useEffect, useState } from 'react';
 import { recoverPickedFiles } from '@/components/picker/picker-recovery';
 import { usePreference } from '@/hooks/use-preference';
@@ -37,11 +37,14 @@ export function useInterruptedNavigation(
   );
 
   useEffect(() => {
-    if (!account) return undefined;
-    if (initialState) void saveInterruptedState(null);
+    if (account && initialState) void saveInterruptedState(null);
     return auth.store.subscribe((state) => {
-      if (!selectExpiredAccount(state) || !navigationRef.isReady()) return;
-      void saveInterruptedState(navigationRef.getRootState() ?? null);
+      const isInterrupted = account && selectExpiredAccount(state) && navigationRef.isReady();
+      // A reset needs no sign-in, so the visitor's navigator reopens its link.
+      if (isInterrupted && navigationRef.getCurrentRoute()?.name === 'ResetPassword') return;
+      // Signing in or out mounts a new navigator, which would open the last deep link again.
+      clearInitialURL();
+      if (isInterrupted) void saveInterruptedState(navigationRef.getRootState() ?? null);
     });
   }, [account, auth, initialState, navigationRef, saveInterruptedState]);
 
