@@ -1,5 +1,7 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { createTestStudent } from '@dev/testing/factories';
+import { doubleTapButton, fillFields } from '@dev/testing/form-actions';
+import { readStoredText } from '@dev/testing/read-stored-text';
 import { renderApp } from '@dev/testing/render-app';
 
 const VALID_ENTRIES = { 'Full name': 'Mai Trần', Email: 'mai@example.com', Password: 'design2024' };
@@ -9,14 +11,8 @@ const findDashboard = () => screen.findByText('You have no enrollments yet. Brow
 
 async function renderFilledForm(entries = {}) {
   const app = await renderApp({ route: { name: 'Register' } });
-  for (const [label, text] of Object.entries({ ...VALID_ENTRIES, ...entries })) {
-    await userEvent.paste(screen.getByLabelText(label), text);
-  }
+  await fillFields({ ...VALID_ENTRIES, ...entries });
   return app;
-}
-
-async function readStoredText({ keyValueStorage }) {
-  return JSON.stringify(await keyValueStorage.multiGet(await keyValueStorage.getAllKeys()));
 }
 
 it('creates the account with every field and opens the dashboard', async () => {
@@ -86,12 +82,8 @@ it('says that it needs a connection and keeps what was typed', async () => {
 
 it('submits once for a double tap', async () => {
   const { api } = await renderFilledForm();
-  const button = getRegisterButton();
 
-  await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+  await doubleTapButton('Register');
 
   await findDashboard();
   expect(api.listRequests('POST /auth/register')).toHaveLength(1);

@@ -8,6 +8,7 @@ import {
   createTestStudent,
 } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
+import { pressLastButton } from '@dev/testing/form-actions';
 import { openTestSession } from '@dev/testing/open-test-session';
 import { renderApp } from '@dev/testing/render-app';
 import { renderComponent } from '@dev/testing/render-component';
@@ -22,10 +23,6 @@ beforeEach(() => {
   course = createTestCourse(api, { modules: [{ materials: [{ type: 'pdf' }] }, {}, {}] });
   createTestEnrollment(api, { student, course, completedModuleCount: 2 });
 });
-
-/** An open sheet is rendered last. */
-const pressButton = async (name) =>
-  userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 
 it('summarises a student', async () => {
   await renderApp({ api, user: student, route });
@@ -44,7 +41,7 @@ it('summarises a staff member without requesting a dashboard', async () => {
 
 it('keeps the chosen appearance after a restart', async () => {
   const app = await renderApp({ api, user: student, route });
-  await pressButton('Appearance');
+  await pressLastButton('Appearance');
 
   await userEvent.press(screen.getByRole('radio', { name: 'Dark' }));
   await app.restartApp();
@@ -53,10 +50,18 @@ it('keeps the chosen appearance after a restart', async () => {
   expect(screen.getByRole('button', { name: 'Appearance' })).toHaveTextContent(/Dark$/);
 });
 
+it('turns reminders on', async () => {
+  await renderApp({ api, user: student, route });
+
+  await userEvent.press(await screen.findByRole('switch', { name: /reminders/i, checked: false }));
+
+  expect(await screen.findByRole('switch', { checked: true })).toBeOnTheScreen();
+});
+
 it('opens Downloads', async () => {
   await renderApp({ api, user: student, route });
 
-  await pressButton('Downloads');
+  await pressLastButton('Downloads');
 
   expect(await screen.findByText('Nothing downloaded yet')).toBeOnTheScreen();
 });
@@ -64,16 +69,16 @@ it('opens Downloads', async () => {
 describe('signing out', () => {
   async function openSignOutSheet(session) {
     await renderComponent(<SignOutRow />, session);
-    await pressButton('Sign out');
+    await pressLastButton('Sign out');
   }
 
   it('works when the profile cannot load', async () => {
     api.dropRequests('*');
     await renderApp({ api, user: student, route });
     await screen.findByText('Your profile didn’t load');
-    await pressButton('Sign out');
+    await pressLastButton('Sign out');
 
-    await pressButton('Sign out');
+    await pressLastButton('Sign out');
 
     expect(await screen.findByText('From first sketch to final portfolio.')).toBeOnTheScreen();
   });
@@ -114,7 +119,7 @@ describe('signing out', () => {
     });
 
     async function confirmSignOut() {
-      await pressButton('Sign out');
+      await pressLastButton('Sign out');
       await waitFor(() => expect(session.auth.store.getState().account).toBeNull());
     }
 

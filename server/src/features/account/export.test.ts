@@ -1,24 +1,19 @@
 import { text } from 'node:stream/consumers';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { fromBuffer } from 'yauzl-promise';
 import { createStudentWithRecords } from '../../../test/support/account-factories.ts';
 import { createTestProject, createTestWorkItem } from '../../../test/support/project-factories.ts';
+import { readArchive } from '../../../test/support/read-archive.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { createTestStudent } from '../../../test/support/user-factories.ts';
 
 const server = await startTestServer({ LOG_LEVEL: 'silent' });
 
-/** Maps each path in the archive to its content. */
 async function downloadExport(user) {
   const { body } = await user.client
     .get('/me/export')
     .responseType('blob')
     .expect('Content-Type', 'application/zip');
-  const contents = {};
-  for await (const entry of await fromBuffer(body)) {
-    contents[entry.filename] = await text(await entry.openReadStream());
-  }
-  return contents;
+  return readArchive(body, text);
 }
 
 let student, photo, item;

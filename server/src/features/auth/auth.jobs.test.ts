@@ -1,5 +1,6 @@
 import { milliseconds } from 'date-fns';
 import { expect, it } from 'vitest';
+import { requestResetToken } from '../../../test/support/reset-links.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { createTestStudent } from '../../../test/support/user-factories.ts';
 import * as tables from '../../db/schema/auth.ts';
@@ -19,11 +20,24 @@ it.each([
   ['authSessions', { days: 61 }, 0],
 ])('leaves %s after %j with %i rows', async (tableName, elapsedTime, expectedRowCount) => {
   const { id, email } = await createTestStudent(server);
-  await issueAuthorizationCode(server, id, { redirect_uri: 'croquis://auth', code_challenge: '' });
+  const request = { redirect_uri: 'croquis://auth', code_challenge: '' };
+  await issueAuthorizationCode(server.database, id, request, server.clock.now());
   await server.visitorClient.post('/auth/login').send({ email, password: 'incorrect' });
   server.clock.advanceTime(milliseconds(elapsedTime));
 
   await deleteExpiredAuthRowsJob.run(server);
 
   expect(await server.database.$count(tables[tableName])).toBe(expectedRowCount);
+});
+
+it.each([
+  [{ days: 6 }, 1],
+  [{ days: 8 }, 0],
+])('leaves passwordResetTokens after %j with %i rows', async (elapsedTime, expectedRowCount) => {
+  await requestResetToken(server, (await createTestStudent(server)).email);
+  server.clock.advanceTime(milliseconds(elapsedTime));
+
+  await deleteExpiredAuthRowsJob.run(server);
+
+  expect(await server.database.$count(tables.passwordResetTokens)).toBe(expectedRowCount);
 });

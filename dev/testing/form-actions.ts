@@ -1,0 +1,22 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+/** Presses the last button named `name`, because an open sheet is rendered last. */
+export async function pressLastButton(name) {
+  await userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+}
+
+/** Presses twice before React can render the first press. */
+export async function doubleTapButton(name) {
+  const button = screen.getByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
+/** `entries` maps the label of each field to its new text. */
+export async function fillFields(entries) {
+  for (const [label, text] of Object.entries(entries)) {
+    await userEvent.paste(await screen.findByLabelText(label), text);
+  }
+}

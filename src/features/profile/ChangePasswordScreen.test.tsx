@@ -1,0 +1,46 @@
+import { act, screen } from '@testing-library/react-native';
+import { createTestStudent } from '@dev/testing/factories';
+import { createTestApi } from '@dev/testing/fakes';
+import { doubleTapButton, fillFields, pressLastButton } from '@dev/testing/form-actions';
+import { renderApp } from '@dev/testing/render-app';
+
+let api, device;
+beforeEach(async () => {
+  api = createTestApi();
+  const user = createTestStudent(api, { email: 'asha@example.com' });
+  ({ device } = await renderApp({ api, user, route: { name: 'ChangePassword' } }));
+  await fillFields({ 'Current password': 'calico2027', 'New password': 'design2024' });
+});
+
+it('changes the password once for a double tap', async () => {
+  await doubleTapButton('Save password');
+
+  expect(await screen.findByText('Password changed.')).toBeOnTheScreen();
+  expect(api.database.users.listRows()).toMatchObject([{ password: 'design2024' }]);
+  expect(api.listRequests('POST /me/password')).toHaveLength(1);
+});
+
+it('shows a wrong current password as that field’s error and keeps the new one', async () => {
+  await fillFields({ 'Current password': 'calico2026' });
+  await pressLastButton('Save password');
+  expect(await screen.findByRole('alert')).toHaveTextContent('That isn’t your current password.');
+
+  await fillFields({ 'Current password': 'calico2027' });
+
+  expect(screen.queryByRole('alert')).toBeNull();
+  expect(screen.getByLabelText('New password')).toHaveDisplayValue('design2024');
+});
+
+it('says that it needs a connection', async () => {
+  await act(async () => device.setNetwork('offline'));
+
+  await pressLastButton('Save password');
+
+  expect(await screen.findByText('You’re offline. This needs a connection.')).toBeOnTheScreen();
+});
+
+it('opens recovery with the user’s address', async () => {
+  await pressLastButton('Forgot password');
+
+  expect(await screen.findByLabelText('Email')).toHaveDisplayValue('asha@example.com');
+});

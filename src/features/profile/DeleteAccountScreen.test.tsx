@@ -1,0 +1,92 @@
+import { act, screen } from '@testing-library/react-native';
+import { getUserScopes } from '@/offline/user-scopes';
+import { createTestStaff, createTestStudent } from '@dev/testing/factories';
+import { createTestApi } from '@dev/testing/fakes';
+import { doubleTapButton, fillFields, pressLastButton } from '@dev/testing/form-actions';
+import { readStoredText } from '@dev/testing/read-stored-text';
+import { renderApp } from '@dev/testing/render-app';
+
+const route = { name: 'DeleteAccount' };
+const findDeletionToast = () => screen.findByText('Your account has been deleted.');
+
+let api, student;
+beforeEach(() => {
+  api = createTestApi();
+  student = createTestStudent(api);
+});
+
+async function renderFilledForm(confirmation = 'DELETE') {
+  const app = await renderApp({ api, user: student, route });
+  await app.device.fileSystem.writeFile(`${getUserScopes(student.id).downloads}/a.pdf`, 'pages');
+  await fillFields({ 'Type DELETE to confirm': confirmation });
+  return app;
+}
+
+it.each([
+  ['Your work is deleted', createTestStudent],
+  ['Your courses stay', createTestStaff],
+])('says "%s" to the role that it concerns', async (expectedText, createUser) => {
+  await renderApp({ api, user: createUser(api), route });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it.each(['', 'delete'])('refuses the confirmation "%s" without a request', async (text) => {
+  await renderFilledForm(text);
+
+  await pressLastButton('Delete my account');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Type DELETE in capital letters.');
+  expect(api.listRequests('DELETE /me')).toEqual([]);
+});
+
+it('accepts a trailing space and deletes once for a double tap', async () => {
+  await renderFilledForm('DELETE ');
+
+  await doubleTapButton('Delete my account');
+
+  await findDeletionToast();
+  expect(api.listRequests('DELETE /me')).toHaveLength(1);
+});
+
+it('erases the user’s records and downloads from the phone', async () => {
+  const { device } = await renderFilledForm();
+
+  await pressLastButton('Delete my account');
+
+  await findDeletionToast();
+  expect(await readStoredText(device)).not.toContain(student.id);
+  expect(device.fileSystem.listAllPaths()).toEqual([]);
+});
+
+it('finishes on a retry after the response was lost', async () => {
+  await renderFilledForm();
+  api.dropResponses('DELETE /me', { count: 1 });
+  await pressLastButton('Delete my account');
+  await screen.findByText('The institute’s server can’t be reached.');
+
+  await pressLastButton('Delete my account');
+
+  expect(await findDeletionToast()).toBeOnTheScreen();
+});
+
+it('erases this phone after a deletion on another one', async () => {
+  const app = await renderFilledForm();
+  api.database.users.deleteRows();
+  api.expireAccessTokens();
+
+  await app.restartApp();
+
+  await findDeletionToast();
+  expect(await readStoredText(app.device)).not.toContain(student.id);
+});
+
+it('says that it needs a connection and erases nothing', async () => {
+  const { device } = await renderFilledForm();
+  await act(async () => device.setNetwork('offline'));
+
+  await pressLastButton('Delete my account');
+
+  expect(await screen.findByText('You’re offline. This needs a connection.')).toBeOnTheScreen();
+  expect(device.fileSystem.listAllPaths()).toContainEqual(expect.stringContaining('a.pdf'));
+});
