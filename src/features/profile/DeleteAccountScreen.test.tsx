@@ -1,23 +1,31 @@
-import { act, screen } from '@testing-library/react-native';
-import { getUserScopes } from '@/offline/user-scopes';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { createDownloadFixture } from '@dev/testing/download-fixtures';
 import { createTestStaff, createTestStudent } from '@dev/testing/factories';
-import { createTestApi } from '@dev/testing/fakes';
 import { doubleTapButton, fillFields, pressLastButton } from '@dev/testing/form-actions';
+import { openTestSession } from '@dev/testing/open-test-session';
 import { readStoredText } from '@dev/testing/read-stored-text';
 import { renderApp } from '@dev/testing/render-app';
 
 const route = { name: 'DeleteAccount' };
 const findDeletionToast = () => screen.findByText('Your account has been deleted.');
 
-let api, student;
+let fixture, api, device, student;
 beforeEach(() => {
-  api = createTestApi();
-  student = createTestStudent(api);
+  fixture = createDownloadFixture();
+  ({ api, device, user: student } = fixture);
 });
 
+async function downloadMaterial() {
+  const { downloadQueue, close } = await openTestSession({ api, device, user: student });
+  await downloadQueue.enqueueDownloads(fixture.getTarget(fixture.chart));
+  await waitFor(() =>
+    expect(downloadQueue.store.getState()[fixture.chart.id].savedFile).toBeTruthy(),
+  );
+  await close();
+}
+
 async function renderFilledForm(confirmation = 'DELETE') {
-  const app = await renderApp({ api, user: student, route });
-  await app.device.fileSystem.writeFile(`${getUserScopes(student.id).downloads}/a.pdf`, 'pages');
+  const app = await renderApp({ api, device, user: student, route });
   await fillFields({ 'Type DELETE to confirm': confirmation });
   return app;
 }
@@ -50,7 +58,8 @@ it('accepts a trailing space and deletes once for a double tap', async () => {
 });
 
 it('erases the user’s records and downloads from the phone', async () => {
-  const { device } = await renderFilledForm();
+  await downloadMaterial();
+  await renderFilledForm();
 
   await pressLastButton('Delete my account');
 
@@ -82,11 +91,12 @@ it('erases this phone after a deletion on another one', async () => {
 });
 
 it('says that it needs a connection and erases nothing', async () => {
-  const { device } = await renderFilledForm();
+  await downloadMaterial();
+  await renderFilledForm();
   await act(async () => device.setNetwork('offline'));
 
   await pressLastButton('Delete my account');
 
   expect(await screen.findByText('You’re offline. This needs a connection.')).toBeOnTheScreen();
-  expect(device.fileSystem.listAllPaths()).toContainEqual(expect.stringContaining('a.pdf'));
+  expect(await fixture.listStoredNames()).toHaveLength(1);
 });
