@@ -9,6 +9,7 @@ import {
   createResetPageErrorSender,
 } from './features/recovery/recovery-pages.ts';
 import { ApiError } from './http/api-error.ts';
+import { parseFormBody, parseJsonBody } from './http/body-parsers.ts';
 import { createCompression } from './http/compression.ts';
 import { createErrorHandler } from './http/error-handler.ts';
 import { createPageAssetRouter } from './http/page-assets.ts';
@@ -33,8 +34,8 @@ export function createApp(dependencies: Dependencies): Express {
   }
   app.use(createCompression());
   app.use('/assets', createPageAssetRouter());
-  app.use(express.json({ limit: '1mb' }));
-  app.use('/auth', express.urlencoded({ limit: '16kb' }));
+  app.use(parseJsonBody);
+  app.use('/auth', parseFormBody);
 
   for (const route of routes) {
     app[route.method](route.path, (request, response) => {
