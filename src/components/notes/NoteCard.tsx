@@ -36,7 +36,7 @@ export function NoteCard({
           <Text
             variant="caption"
             color="muted-foreground"
-            numberOfLines={1}
+            numberOfLines={2}
             className="min-w-28 flex-1 font-semibold"
           >
             {caption}

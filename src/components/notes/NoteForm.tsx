@@ -65,9 +65,14 @@ export function NoteForm({ title, anchor, draft, onSave, onClose }: NoteFormProp
       />
       <View className="flex-row flex-wrap gap-3">
         {hasDraft && (
-          <Button variant="outline" label={t('notes.discardDraft')} onPress={closeWithoutDraft} />
+          <Button
+            variant="outline"
+            label={t('notes.discardDraft')}
+            onPress={closeWithoutDraft}
+            className="grow"
+          />
         )}
-        <Button label={t('notes.save')} onPress={submitAction.run} className="grow" />
+        <Button label={t('notes.save')} onPress={submitAction.run} className="grow-[4]" />
       </View>
     </>
   );

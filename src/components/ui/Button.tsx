@@ -17,6 +17,11 @@ const VARIANTS = {
   danger: { color: 'danger', surfaceClass: 'bg-danger-subtle' },
 } as const;
 
+/** A pill at one line of text, whose corners stay clear of a label that wraps. */
+const BORDER_RADIUS = 28;
+/** Keeps a long word on one line of a narrow button. */
+const MAX_FONT_SCALE = 1.7;
+
 export interface ButtonProps {
   label: string;
   onPress(): void;
@@ -52,14 +57,17 @@ export function Button({
       onPress={onPress}
       className={className}
       surfaceClassName={mergeClasses(
-        'flex-row items-center justify-center gap-2 rounded-full py-2',
+        'flex-row items-center justify-center gap-2 py-2',
         isSmall ? 'min-h-11 px-4' : 'min-h-14 px-5',
         surfaceClass,
         isDisabled && 'opacity-50',
       )}
-      surfaceStyle={variant === 'primary' && !isDisabled && SHADOWS.primary}
+      surfaceStyle={[
+        { borderRadius: BORDER_RADIUS },
+        variant === 'primary' && !isDisabled && SHADOWS.primary,
+      ]}
     >
-      {variant === 'primary' && <PrimaryGradient />}
+      {variant === 'primary' && <PrimaryGradient borderRadius={BORDER_RADIUS} />}
       {isLoading ? (
         <Spinner color={color} />
       ) : (
@@ -68,6 +76,7 @@ export function Button({
       <Text
         variant={isSmall ? 'control' : 'subheading'}
         color={color}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         className="shrink text-center font-bold"
       >
         {label}

@@ -16,11 +16,11 @@ export function CourseSummary({ content }: ContentProps): ReactElement {
   const { course, enrollment } = content;
   return (
     <>
-      <View className="flex-row items-center gap-4">
+      <View className="flex-row flex-wrap items-center gap-4">
         <Text
           role="heading"
           variant={course.title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
-          className="min-w-0 flex-1"
+          className="max-w-full flex-1"
         >
           {course.title}
         </Text>

@@ -15,7 +15,7 @@ function NoteCount({ count }: { count: number }): ReactElement {
   return (
     <View
       aria-hidden
-      className="absolute -right-1 -top-1 min-w-5 items-center rounded-full bg-primary px-1.5 py-0.5"
+      className="absolute -right-1.5 bottom-7 min-w-5 items-center rounded-full bg-primary px-1.5 py-0.5"
       style={{ pointerEvents: 'none' }}
     >
       <Text variant="badge" color="primary-foreground" maxFontSizeMultiplier={1.2}>
