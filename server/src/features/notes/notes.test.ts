@@ -128,6 +128,14 @@ describe('access', () => {
     expect((await staff.client.get('/notes')).status).toBe(403);
   });
 
+  it.each(['patch', 'delete'])("refuses a %s of a student's note to staff", async (method) => {
+    const { id } = (await createNote()).body;
+
+    const response = await staff.client[method](`/notes/${id}`).send({ body: 'Changed' });
+
+    expect(response.status).toBe(403);
+  });
+
   it.each(['patch', 'delete'])(
     "answers a %s of another student's note with 404",
     async (method) => {

@@ -1,0 +1,148 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { openTestSession } from '@dev/testing/open-test-session';
+import { renderMaterial, renderModuleWith } from '@dev/testing/render-material';
+
+const POSITION_ROUTE = 'PUT /materials/{id}/position';
+const PDF = { type: 'pdf', title: 'Bias cutting handbook' };
+const VIDEO = { type: 'video', title: 'Draping a cowl neck' };
+const YOUTUBE_VIDEO = { type: 'video', title: 'Narrow hem', url: 'https://youtu.be/abcdefghijk' };
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const listSentPositions = (api) =>
+  api.listRequests(POSITION_ROUTE).map(({ body }) => body.position);
+
+function turnToPage(pageNumber) {
+  const event = { type: 'pageChanged', pageNumber };
+  return act(async () => fireEvent(screen.getByTestId('pdf-host'), 'event', event));
+}
+
+async function renderOpenPdf() {
+  const app = await renderMaterial(PDF);
+  await waitFor(() => expect(listSentPositions(app.api)).toEqual([1]));
+  return app;
+}
+
+async function playVideoTo(seconds) {
+  fireEvent(await screen.findByTestId('video-host'), 'load', 300);
+  fireEvent(screen.getByTestId('video-host'), 'timeUpdate', seconds);
+}
+
+it('sends only the first and the last of quickly turned pages', async () => {
+  const { api } = await renderOpenPdf();
+
+  for (const pageNumber of [2, 3, 4]) await turnToPage(pageNumber);
+  await pressButton('Back');
+
+  await waitFor(() => expect(listSentPositions(api)).toEqual([1, 4]));
+});
+
+it('sends the page when the app goes to the background', async () => {
+  const addListenerSpy = jest.spyOn(AppState, 'addEventListener').mockClear();
+  const { api } = await renderOpenPdf();
+  await turnToPage(7);
+
+  act(() => addListenerSpy.mock.calls.forEach(([, listener]) => listener('background')));
+
+  await waitFor(() => expect(listSentPositions(api)).toEqual([1, 7]));
+});
+
+it('sends one request for several offline readings of a material', async () => {
+  const { api, device, openMaterial } = await renderOpenPdf();
+  await pressButton('Back');
+  device.setNetwork('offline');
+  for (const pageNumber of [4, 9]) {
+    await openMaterial();
+    await screen.findByText(/^Text of page/);
+    await turnToPage(pageNumber);
+    await pressButton('Back');
+  }
+  await screen.findByText(/^PDF · page 9 of 12/);
+
+  device.setNetwork('wifi');
+
+  await waitFor(() => expect(listSentPositions(api)).toEqual([1, 9]));
+});
+
+it('queues one entry for an hour of a video watched offline', async () => {
+  jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
+  const { device } = await renderMaterial({ ...VIDEO, file: { durationSeconds: 7200 } });
+  await pressButton(/^Download/);
+  await screen.findByText('Saved on this phone');
+  fireEvent(screen.getByTestId('video-host'), 'load', 7200);
+  device.setNetwork('offline');
+
+  for (let seconds = 300; seconds <= 3600; seconds += 300) {
+    fireEvent(screen.getByTestId('video-host'), 'timeUpdate', seconds);
+    await act(() => jest.advanceTimersByTimeAsync(300_000));
+  }
+  await screen.unmountAsync();
+
+  const { mutationQueue } = await openTestSession({ device });
+  expect(mutationQueue.listMutations()).toMatchObject([{ payload: { position: 3600 } }]);
+});
+
+it('does not render the viewer again when a position is saved', async () => {
+  const { api } = await renderMaterial(VIDEO);
+  await playVideoTo(62);
+  const { onTimeUpdate } = screen.getByTestId('video-host').props;
+
+  await waitFor(() => expect(listSentPositions(api)).toEqual([62]));
+
+  expect(screen.getByTestId('video-host').props.onTimeUpdate).toBe(onTimeUpdate);
+});
+
+it.each([
+  [62, '1:02 of 5:00'],
+  [295, '0:00 of 5:00'],
+])('reopens a video that was left at second %d at %s', async (seconds, expectedText) => {
+  await renderMaterial(VIDEO);
+  await playVideoTo(seconds);
+  await pressButton('Back');
+
+  await pressButton(/min left|finished/);
+
+  expect(await screen.findByRole('slider')).toHaveAccessibilityValue({ text: expectedText });
+});
+
+it('shows a progress bar only on a row that is part-way', async () => {
+  await renderMaterial(VIDEO, PDF);
+
+  await playVideoTo(120);
+  await pressButton('Back');
+
+  expect(await screen.findByText(/^Video · 3 min left/)).toBeOnTheScreen();
+  expect(screen.getByText(/^PDF · 12 pages/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Your progress')).toHaveAccessibilityValue({ now: 40 });
+});
+
+it('keeps a row finished after the student goes back a few pages', async () => {
+  await renderOpenPdf();
+
+  await turnToPage(12);
+  await turnToPage(3);
+  await pressButton('Back');
+
+  expect(await screen.findByText(/^PDF · finished/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['YouTube · stopped at 1:02', YOUTUBE_VIDEO, 'youtube-host', ['timeUpdate', 62]],
+  ['YouTube · finished', YOUTUBE_VIDEO, 'youtube-host', ['end']],
+  ['Link · visited', { type: 'link' }, 'link-host', ['progress', 1]],
+])('shows the row as "%s"', async (expectedText, material, hostId, event) => {
+  await renderMaterial(material);
+
+  fireEvent(await screen.findByTestId(hostId), ...event);
+  await pressButton('Back');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('opens a PDF’s find with the route’s query', async () => {
+  const { openMaterial } = await renderModuleWith([PDF]);
+
+  await openMaterial({ query: 'page 7' });
+
+  expect(await screen.findByText('On page 7')).toBeOnTheScreen();
+});
