@@ -66,8 +66,7 @@ test.describe('with the server stopped', () => {
     await server.killProcess();
 
     await phone.launchApp();
-    await openCurrentModule(page);
-    await openPdfMaterial(page);
+    await page.getByRole('button', { name: /Continue learning/ }).click();
 
     await expect(getViewerFrame(page).getByText('Sheet 1')).toBeInViewport();
   });
