@@ -99,7 +99,8 @@ it('sends a project that was created, filled, captioned and reordered offline', 
   await addWork(device, [{}, { mime: 'image/png' }]);
   await pressButtons(/Photo 2/, 'More options', 'Use as cover', 'Add a caption');
   fireEvent.changeText(await screen.findByLabelText('Caption'), 'Shirt flat');
-  await screen.findByRole('img', { name: 'Shirt flat', includeHiddenElements: true });
+  await pressButtons('Done');
+  await screen.findByRole('img', { name: 'Shirt flat' });
 
   await restartApp();
   await setNetwork(device, 'wifi');
