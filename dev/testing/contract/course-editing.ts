@@ -6,7 +6,8 @@ const MATERIALS = [
 ];
 
 export function defineCourseEditingTests(context) {
-  const sendRequest = (route, body = undefined) => context.sendRequest(context.staff, route, body);
+  const sendRequest = (route, body = undefined) =>
+    context.sendRequest(context.staff, route, { body });
   const getContent = async () => (await sendRequest(`GET /courses/${course.id}/content`)).body;
   let course;
 

@@ -43,13 +43,14 @@ it('finishes an upload after the editor is closed', async () => {
 });
 
 it('replaces a file', async () => {
-  const { device } = await renderCourseEditor();
+  const { api, device, waitForRequest } = await renderCourseEditor();
   await pressButton(/^Handbook/);
-  device.pickers.selectFiles([{ ...PDF, sizeBytes: 7000 }]);
+  device.pickers.selectFiles([PDF]);
 
   await pressButton('Replace file');
 
-  expect(await screen.findByText('7 KB')).toBeOnTheScreen();
+  const body = await waitForRequest('PATCH /materials/{id}');
+  expect(body).toEqual({ fileKey: api.listRequests('POST /files')[0].query.fileKey });
 });
 
 it('keeps the current file when its replacement is cancelled', async () => {
