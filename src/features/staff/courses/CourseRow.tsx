@@ -21,9 +21,12 @@ export function CourseRow({ course }: { course: Course }): ReactElement {
       className="flex-row items-center gap-3 p-3"
       onPress={() => navigation.navigate('CourseEditor', { courseId })}
     >
-      <CourseCover course={course} className="h-20 w-20 rounded-thumbnail" />
+      <CourseCover
+        course={course}
+        className="aspect-square w-1/4 max-w-20 self-start rounded-thumbnail"
+      />
       <View className="flex-1 gap-0.5">
-        <Text variant="subheading" numberOfLines={2}>
+        <Text variant="subheading" numberOfLines={3}>
           {course.title}
         </Text>
         <Text variant="caption" color="muted-foreground">

@@ -29,7 +29,10 @@ export function PublishCard({ course, publishing }: PublishCardProps): ReactElem
   return (
     <Card className="gap-3 p-3">
       <View className="flex-row items-center">
-        <CourseCover course={course} className="mr-3 h-14 w-14 rounded-thumbnail" />
+        <CourseCover
+          course={course}
+          className="mr-3 aspect-square w-1/6 max-w-14 rounded-thumbnail"
+        />
         <View className="flex-1">
           <Text variant="subheading">{t('staff.publishing.label')}</Text>
           <Text variant="caption" color="muted-foreground" aria-live="polite">
