@@ -72,7 +72,7 @@ test('schedule states', async ({ page, phone, server, demoStudent }) => {
   await captureScreen(page, 'schedule-offline-long-titles');
 });
 
-test('grades', async ({ page, phone, demoStudent }) => {
+test('grades', async ({ page, phone, server, demoStudent }) => {
   await phone.launchAppAs(demoStudent);
   await pressButton(page, 'See all grades');
   await captureScreen(page, 'grades-unseen');
@@ -80,4 +80,15 @@ test('grades', async ({ page, phone, demoStudent }) => {
   await pressButton(page, /^Back$/);
   await pressButton(page, 'See all grades');
   await captureScreen(page, 'grades');
+
+  await phone.setNetwork('offline');
+  await captureScreen(page, 'grades-offline');
+
+  const { data: dashboard } = await demoStudent.api.GET('/dashboard');
+  await page.route(`${server.url}/dashboard`, (route) =>
+    route.fulfill({ json: { ...dashboard, grades: [] } }),
+  );
+  await phone.setNetwork('wifi');
+  await expect(page.getByRole('heading', { name: 'No grades yet' })).toBeVisible();
+  await captureScreen(page, 'grades-empty');
 });

@@ -92,7 +92,7 @@ describe('with saved data', () => {
 
     await renderCourseList();
 
-    expect(await screen.findByText('Couldn’t refresh — showing saved data.')).toBeOnTheScreen();
+    expect(await screen.findByText('Couldn’t refresh this saved copy.')).toBeOnTheScreen();
     expect(screen.getByText('Millinery')).toBeOnTheScreen();
   });
 

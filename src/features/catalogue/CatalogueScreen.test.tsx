@@ -170,7 +170,7 @@ describe('with more courses than one page', () => {
 
     await searchCourses('140');
 
-    expect(await screen.findByText('Couldn’t refresh — showing saved data.')).toBeOnTheScreen();
+    expect(await screen.findByText('Couldn’t refresh this saved copy.')).toBeOnTheScreen();
     await expectTitles(['Studio 140']);
   });
 });

@@ -58,6 +58,12 @@ it.each([
   expect(await screen.findByText(expectedStatus)).toBeOnTheScreen();
 });
 
+it('shows staff that an unpublished course is closed', async () => {
+  await renderCourse(createTestCourse(api, { published: false }), createTestStaff(api));
+
+  expect(await screen.findByText('Closed')).toBeOnTheScreen();
+});
+
 it('shares the title and a link', async () => {
   const course = createTestCourse(api);
   const { device } = await renderCourse(course);
@@ -119,7 +125,7 @@ it('shows the catalogue’s copy of a course that is first opened offline', asyn
 
   await pressButton(/^Draping and Silhouette/);
 
-  expect(await screen.findByText('Not saved on this phone yet')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Connect to the internet/)).toBeOnTheScreen();
   expect(screen.getByText('Shape cloth on the form.')).toBeOnTheScreen();
 });
 

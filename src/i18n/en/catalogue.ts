@@ -27,12 +27,13 @@ export const catalogue = {
     seatsOfLimit: '{{seatsLeft}} of {{seatLimit}}',
     curriculum: 'Curriculum',
     curriculumErrorTitle: 'The curriculum didn’t load',
+    curriculumOffline: 'Connect to the internet to see the curriculum.',
     noModules: 'The tutors are still preparing this curriculum.',
     modules_one: '1 module',
     modules_other: '{{count}} modules',
     enrollment: 'Enrollment',
     ownStatus: 'Your status',
-    status: { open: 'Open', started: 'Started', full: 'Full' },
+    status: { open: 'Open', started: 'Started', full: 'Full', closed: 'Closed' },
     apply: 'Apply to enroll',
     applyAgain: 'Apply again',
     openCourse: 'Open course',
@@ -44,7 +45,7 @@ export const catalogue = {
   application: {
     sent: 'Application sent.',
     offline: 'Applying needs a connection.',
-    full: 'This course is full. You can still apply, in case a seat opens up.',
+    full: 'This course is full. You can still apply.',
     status: {
       applied: 'You applied on {{date}}. The institute’s decision will appear here and on Home.',
       rejected: 'The institute didn’t accept your application of {{date}}. You can apply again.',

@@ -1,6 +1,6 @@
 export const sync = {
   offline: 'Offline — showing saved data.',
-  refreshFailed: 'Couldn’t refresh — showing saved data.',
+  refreshFailed: 'Couldn’t refresh this saved copy.',
   notSavedTitle: 'Not saved on this phone yet',
   notSavedDescription: 'You’re offline. Connect once and it will be here next time.',
   toSync: '{{count}} to sync',

@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonGroup, SkeletonRows } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { getErrorCode } from '@/lib/app-error';
 import type { SavedQuery } from '@/queries/use-saved-query';
 import type { CourseDetail } from '@/services/generated/api';
@@ -28,11 +29,25 @@ function ModuleNumber({ index }: { index: number }): ReactElement {
   );
 }
 
+function EmptyCurriculum({ message }: { message: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader title={t('catalogue.detail.curriculum')} />
+      <Text color="muted-foreground">{message}</Text>
+    </>
+  );
+}
+
 /** Has its own loading and error states, because the rest of the course comes from the catalogue. */
 export function Curriculum({ detail, isLocked }: CurriculumProps): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
 
   if (!detail.data) {
+    if (detail.error && !isOnline) {
+      return <EmptyCurriculum message={t('catalogue.detail.curriculumOffline')} />;
+    }
     return detail.error && !detail.isFetching ? (
       <ErrorState
         title={t('catalogue.detail.curriculumErrorTitle')}
@@ -47,14 +62,7 @@ export function Curriculum({ detail, isLocked }: CurriculumProps): ReactElement 
   }
 
   const { modules } = detail.data;
-  if (modules.length === 0) {
-    return (
-      <>
-        <SectionHeader title={t('catalogue.detail.curriculum')} />
-        <Text color="muted-foreground">{t('catalogue.detail.noModules')}</Text>
-      </>
-    );
-  }
+  if (modules.length === 0) return <EmptyCurriculum message={t('catalogue.detail.noModules')} />;
   return (
     <>
       <SectionHeader

@@ -7,7 +7,12 @@ import { getToday } from '@/lib/dates';
 import type { Course, EnrollmentStatus } from '@/services/generated/api';
 import { getCourseStatus } from '@server/features/courses/courses.rules';
 
-const COURSE_STATUS_COLORS = { open: 'primary', started: 'warning', full: 'danger' } as const;
+const COURSE_STATUS_COLORS = {
+  open: 'primary',
+  started: 'warning',
+  full: 'danger',
+  closed: 'muted-foreground',
+} as const;
 
 export interface StatusRowProps {
   course: Course;
@@ -21,7 +26,7 @@ export function StatusRow({
   children,
 }: PropsWithChildren<StatusRowProps>): ReactElement {
   const { t } = useTranslation();
-  const courseStatus = getCourseStatus(course, getToday());
+  const courseStatus = course.published ? getCourseStatus(course, getToday()) : 'closed';
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-4 gap-y-3">

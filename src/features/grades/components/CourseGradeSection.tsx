@@ -12,7 +12,7 @@ export function CourseGradeSection({ enrollment, records }: CourseGrades): React
   const { course, status } = enrollment;
 
   return (
-    <View className="mb-2 gap-3">
+    <View className="mt-3 gap-3">
       <View className="flex-row items-center gap-3">
         <CourseCover course={course} className="h-12 w-12 rounded-tile" />
         <View className="flex-1">
