@@ -10,7 +10,7 @@ export function PortfolioSkeleton(): ReactElement {
       <View className="-m-1 flex-row flex-wrap">
         {Array.from({ length: 6 }, (_, index) => (
           <View key={index} className="w-1/3 p-1">
-            <Skeleton className="aspect-square rounded-thumbnail" />
+            <Skeleton className="aspect-[4/5] rounded-thumbnail" />
           </View>
         ))}
       </View>

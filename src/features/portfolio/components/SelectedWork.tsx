@@ -32,7 +32,7 @@ function PickWorkTile(): ReactElement {
   return (
     <SpringPressable
       onPress={() => navigation.navigate('PortfolioPicker')}
-      surfaceClassName="aspect-square items-center justify-center gap-1.5 rounded-thumbnail bg-primary-subtle p-1"
+      surfaceClassName="aspect-[4/5] items-center justify-center gap-1.5 rounded-thumbnail bg-primary-subtle p-1"
     >
       <Icon icon={Plus} size={24} color="primary" />
       <Text variant="control" color="primary" maxFontSizeMultiplier={1.2} className="text-center">

@@ -7,6 +7,7 @@ import type { Session } from '@/offline/session';
 import { useSession } from '@/providers/session-context';
 import { PORTFOLIO_RECORD_ID } from '@/queries/portfolio.mutations';
 import { useProfile } from '@/queries/profile';
+import { PROFILE_RECORD_ID } from '@/queries/profile.mutations';
 import { deleteProject } from '@/queries/projects.mutations';
 import { deleteWorkItem } from '@/queries/work-items.mutations';
 import { readData } from '@/services/api-client';
@@ -30,7 +31,7 @@ function listRequiredRecordIds({ mutationQueue }: Session, portfolio: Portfolio)
     .listMutations()
     .filter(({ type }) => type === deleteProject.type || type === deleteWorkItem.type)
     .map(({ recordId }) => recordId);
-  return [PORTFOLIO_RECORD_ID, portfolio.ownerId, ...portfolio.itemIds, ...deletedIds];
+  return [PORTFOLIO_RECORD_ID, PROFILE_RECORD_ID, ...portfolio.itemIds, ...deletedIds];
 }
 
 async function fetchUnprintableTexts({ api }: Session, error: unknown): Promise<UnprintableText[]> {

@@ -32,8 +32,8 @@ export function SharedPortfolioList(): ReactElement {
       }
       skeleton={
         <>
-          <Skeleton className="h-48 rounded-card" />
-          <Skeleton className="h-48 rounded-card" />
+          <Skeleton className="h-52 rounded-card" />
+          <Skeleton className="h-52 rounded-card" />
         </>
       }
       emptyState={

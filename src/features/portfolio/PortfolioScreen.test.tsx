@@ -1,0 +1,171 @@
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButtons } from '@dev/testing/press-buttons';
+import { addWork } from '@dev/testing/project-screens';
+import { renderPortfolio } from '@dev/testing/render-portfolio';
+
+const toggleItem = async (name) => userEvent.press(await screen.findByRole('checkbox', { name }));
+const listTileLabels = () =>
+  screen
+    .getAllByRole('button', { name: /^(Dress|Jacket|Skirt)$/ })
+    .map((tile) => tile.props.accessibilityLabel);
+const expectTiles = (expectedLabels) =>
+  waitFor(() => expect(listTileLabels()).toEqual(expectedLabels));
+
+describe('selection', () => {
+  it('leads a student without work to the projects', async () => {
+    const { getCurrentRoute } = await renderPortfolio({ captions: [] });
+
+    await pressButtons('Go to projects');
+
+    expect(getCurrentRoute().name).toBe('Projects');
+  });
+
+  it('adds items in the order of picking', async () => {
+    const { project, expectServerPortfolio } = await renderPortfolio({ selectedCaptions: [] });
+
+    await pressButtons('Pick work');
+    await toggleItem(/^Skirt/);
+    await toggleItem(/^Dress/);
+    await pressButtons('Done');
+
+    await expectTiles(['Skirt', 'Dress']);
+    await expectServerPortfolio({ itemIds: [project.items[2].id, project.items[0].id] });
+  });
+
+  it('refuses a 41st item', async () => {
+    const captions = Array.from({ length: 41 }, (_, index) => `Look ${index + 1}`);
+    await renderPortfolio({ captions, selectedCaptions: captions.slice(1) });
+    await pressButtons('Pick work');
+
+    await toggleItem(/^Look 1 /);
+
+    expect(await screen.findByText(/holds at most 40 pieces/)).toBeOnTheScreen();
+    expect(screen.getByText('40 of 40 selected')).toBeOnTheScreen();
+  });
+
+  it('reorders with the move-down accessibility action', async () => {
+    const { project, expectServerPortfolio } = await renderPortfolio();
+
+    fireEvent(screen.getByRole('button', { name: 'Dress' }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'moveDown' },
+    });
+
+    await expectServerPortfolio({ itemIds: [project.items[1].id, project.items[0].id] });
+  });
+
+  it('restores a removed item at its index with Undo', async () => {
+    const { project, expectServerPortfolio } = await renderPortfolio();
+    const [dress, jacket] = project.items;
+    await pressButtons('Dress', 'More options', 'Remove from portfolio');
+    await expectServerPortfolio({ itemIds: [jacket.id] });
+
+    await pressButtons('Undo');
+
+    await expectServerPortfolio({ itemIds: [dress.id, jacket.id] });
+  });
+});
+
+describe('title and bio', () => {
+  it('sends only the changed field, without a save button', async () => {
+    const { api, expectServerPortfolio } = await renderPortfolio();
+    await pressButtons(/^Cloth and Climate/);
+
+    await userEvent.paste(screen.getByLabelText('Bio (optional)'), 'Natural fibres.');
+
+    await expectServerPortfolio({ bio: 'Natural fibres.' });
+    expect(api.listRequests('PATCH /portfolio')[0].body).toEqual({ bio: 'Natural fibres.' });
+  });
+
+  it('keeps the title when the field is left blank', async () => {
+    const { expectServerPortfolio } = await renderPortfolio();
+    await pressButtons(/^Cloth and Climate/);
+
+    await userEvent.clear(screen.getByLabelText('Title'));
+    await userEvent.paste(screen.getByLabelText('Bio (optional)'), 'Natural fibres.');
+
+    expect(await screen.findByText('Give your portfolio a title.')).toBeOnTheScreen();
+    await expectServerPortfolio({ title: 'Cloth and Climate', bio: 'Natural fibres.' });
+  });
+});
+
+describe('offline', () => {
+  it('prefetches only the selected items at full size', async () => {
+    const { api, project } = await renderPortfolio();
+    const countOriginalRequests = ({ fileKey }) =>
+      api.listRequests(`GET /files/${fileKey}`).filter(({ query }) => !query.variant).length;
+
+    await waitFor(() => expect(project.items.map(countOriginalRequests)).toEqual([1, 1, 0]));
+  });
+
+  it('does not call the portfolio private until the server has the edit', async () => {
+    const { device, restartApp, openPortfolio } = await renderPortfolio({
+      visibility: 'institute',
+    });
+    await act(async () => device.setNetwork('offline'));
+
+    await userEvent.press(screen.getByRole('switch'));
+    await restartApp();
+    await openPortfolio();
+    expect(screen.getByText('Private as soon as this syncs')).toBeOnTheScreen();
+
+    await act(async () => device.setNetwork('wifi'));
+    expect(await screen.findByText('Only you can see this portfolio')).toBeOnTheScreen();
+  });
+
+  it('removes the items of a deleted project at once', async () => {
+    const { device, project, openScreen, openPortfolio } = await renderPortfolio();
+    await act(async () => device.setNetwork('offline'));
+
+    await openScreen('Project', { projectId: project.id });
+    await pressButtons('More options', 'Delete project');
+    await screen.findByText('This also removes 2 pieces from your portfolio.');
+    await pressButtons('Delete project');
+    await openPortfolio();
+
+    expect(await screen.findByText('Show your best work')).toBeOnTheScreen();
+  });
+});
+
+describe('while a selected item is uploading', () => {
+  async function renderWithUpload(values) {
+    const app = await renderPortfolio(values);
+    const finishUpload = app.api.delayResponses('POST /files');
+    await app.openScreen('Project', { projectId: app.project.id });
+    await addWork(app.device, [{}]);
+    await pressButtons('Back', 'Pick work');
+    await toggleItem(/^Photo 4/);
+    await pressButtons('Done');
+    return { ...app, finishUpload };
+  }
+
+  it('stops sharing without waiting for the upload', async () => {
+    const { expectServerPortfolio } = await renderWithUpload({ visibility: 'institute' });
+
+    await userEvent.press(screen.getByRole('switch'));
+
+    await expectServerPortfolio({ visibility: 'private' });
+  });
+
+  it('sends the selection after the upload, and only then starts sharing', async () => {
+    const { api, finishUpload, expectServerPortfolio } = await renderWithUpload();
+
+    await userEvent.press(screen.getByRole('switch'));
+    await screen.findByText('Staff will see it once it syncs');
+    expect(api.listRequests('PATCH /portfolio')).toEqual([]);
+    await act(async () => finishUpload());
+
+    await expectServerPortfolio({ visibility: 'institute' });
+    expect(screen.getByText(/^3 of 40/)).toBeOnTheScreen();
+  });
+
+  it('exports after the upload', async () => {
+    const { api, device, finishUpload } = await renderWithUpload();
+
+    await pressButtons('Export as PDF');
+    await screen.findByText('Syncing your changes');
+    expect(api.listRequests('GET /portfolio/export')).toEqual([]);
+    await act(async () => finishUpload());
+
+    await waitFor(() => expect(device.sharing.sharedFiles).toHaveLength(1));
+  });
+});

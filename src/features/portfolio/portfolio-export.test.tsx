@@ -1,0 +1,83 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButtons } from '@dev/testing/press-buttons';
+import { renderPortfolio } from '@dev/testing/render-portfolio';
+
+async function waitForSharedFile({ sharing }) {
+  await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
+  return sharing.sharedFiles[0];
+}
+
+it('shares a PDF that is named after the student and the portfolio', async () => {
+  const { device } = await renderPortfolio();
+
+  await pressButtons('Preview', 'Export as PDF');
+
+  expect(await waitForSharedFile(device)).toMatchObject({
+    path: expect.stringMatching(/\/Asha Verma - Cloth and Climate\.pdf$/),
+    mime: 'application/pdf',
+  });
+});
+
+it('sends a queued deletion before exporting', async () => {
+  const { api, device, project, openScreen } = await renderPortfolio();
+  const endFault = api.dropRequests('DELETE /items/{id}');
+  await openScreen('WorkItem', { projectId: project.id, itemId: project.items[0].id });
+  await pressButtons('More options', 'Delete item');
+  await screen.findByText('This also removes it from your portfolio.');
+  await pressButtons('Delete item', 'Back');
+  endFault();
+
+  await pressButtons('Export as PDF');
+
+  const { path } = await waitForSharedFile(device);
+  expect(await device.fileSystem.readText(path)).toBe('%PDF-1.7\nCloth and Climate\nJacket');
+});
+
+it('needs a connection, and succeeds on Retry', async () => {
+  const { device } = await renderPortfolio();
+  await act(async () => device.setNetwork('offline'));
+
+  await pressButtons('Export as PDF');
+  expect(await screen.findByText('You’re offline. This needs a connection.')).toBeOnTheScreen();
+  await act(async () => device.setNetwork('wifi'));
+  await pressButtons('Retry');
+
+  expect(await waitForSharedFile(device)).toMatchObject({ mime: 'application/pdf' });
+});
+
+it('shares nothing from a cancelled export', async () => {
+  const { api, device } = await renderPortfolio();
+  const sendResponses = api.delayResponses('GET /portfolio/export');
+  await pressButtons('Export as PDF');
+  await screen.findByText('Making your PDF');
+
+  await pressButtons('Cancel');
+  await act(async () => sendResponses());
+
+  await waitFor(() => expect(screen.queryByText('Making your PDF')).toBeNull());
+  expect(device.sharing.sharedFiles).toEqual([]);
+});
+
+it('names the page limit', async () => {
+  const { api } = await renderPortfolio();
+  api.failRequests('GET /portfolio/export', { code: 'portfolio_too_long' });
+
+  await pressButtons('Export as PDF');
+
+  expect(await screen.findByText(/at most 200 pages/)).toBeOnTheScreen();
+});
+
+it('names each text with characters that cannot be printed', async () => {
+  const { api } = await renderPortfolio();
+  const items = [
+    { field: 'bio', characters: 'ไหม' },
+    { field: 'caption', itemIndex: 1, characters: 'משי' },
+  ];
+  api.failRequests('GET /portfolio/export', { code: 'text_unprintable' });
+  api.interceptRequests('GET /portfolio/unprintable-texts', () => Response.json({ items }));
+
+  await pressButtons('Export as PDF');
+
+  expect(await screen.findByText('Bio: ไหม')).toBeOnTheScreen();
+  expect(screen.getByText('Caption of piece 2: משי')).toBeOnTheScreen();
+});
