@@ -8,8 +8,8 @@ import { PORTFOLIO_KEY } from './portfolio';
 export const PORTFOLIO_RECORD_ID = 'portfolio';
 
 // Each part is a record of its own: while the items wait for an upload, the other edits are sent.
-const DETAILS_RECORD_ID = 'portfolio/details';
-const ITEMS_RECORD_ID = 'portfolio/items';
+export const DETAILS_RECORD_ID = 'portfolio/details';
+export const ITEMS_RECORD_ID = 'portfolio/items';
 export const VISIBILITY_RECORD_ID = 'portfolio/visibility';
 
 function buildTargets(recordId: string, referencedIds: string[] = []): MutationTargets {

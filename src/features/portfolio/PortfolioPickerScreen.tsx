@@ -10,6 +10,7 @@ import { getWorkLabel } from '@/components/projects/displayed-work';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useToast } from '@/hooks/use-toast';
+import { mergeClasses } from '@/lib/class-names';
 import { joinDetails } from '@/lib/join-details';
 import { setPortfolioItems } from '@/queries/portfolio.mutations';
 import { useProjects } from '@/queries/projects';
@@ -61,15 +62,16 @@ function WorkPicker({ initialIds }: { initialIds: string[] }): ReactElement {
   }
 
   function renderRow({ project: { title, items }, startIndex }: PickerRow): ReactElement {
+    const endIndex = startIndex + COLUMN_COUNT;
     return (
       <>
         {startIndex === 0 && (
-          <Text role="heading" variant="subheading" numberOfLines={2} className="pb-1.5 pt-4">
+          <Text role="heading" variant="subheading" numberOfLines={2} className="pb-1.5">
             {title}
           </Text>
         )}
-        <View className="-mx-1 flex-row">
-          {items.slice(startIndex, startIndex + COLUMN_COUNT).map((item, columnIndex) => (
+        <View className={mergeClasses('-mx-1 flex-row', endIndex >= items.length && 'pb-4')}>
+          {items.slice(startIndex, endIndex).map((item, columnIndex) => (
             <PickerTile
               key={item.id}
               item={item}

@@ -13,7 +13,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
 import {
-  PORTFOLIO_RECORD_ID,
+  DETAILS_RECORD_ID,
   setPortfolioVisibility,
   VISIBILITY_RECORD_ID,
 } from '@/queries/portfolio.mutations';
@@ -49,28 +49,25 @@ export function DetailsCard({ portfolio }: { portfolio: Portfolio }): ReactEleme
   const navigation = useNavigation();
 
   return (
-    <View>
-      <ListGroup>
-        <Pressable
-          role="button"
-          accessibilityHint={t('portfolio.details.edit')}
-          onPress={() => navigation.navigate('PortfolioDetails')}
-          className="gap-1 p-4 active:opacity-60"
-        >
-          <View className="flex-row items-center gap-3">
-            <Text variant="heading" numberOfLines={3} className="flex-1">
-              {portfolio.title}
-            </Text>
-            <Icon icon={Pencil} size={18} color="muted-foreground" />
-          </View>
-          <Text color="muted-foreground" numberOfLines={3}>
-            {portfolio.bio || t('portfolio.details.bioPlaceholder')}
+    <ListGroup>
+      <Pressable
+        role="button"
+        accessibilityHint={t('portfolio.details.edit')}
+        onPress={() => navigation.navigate('PortfolioDetails')}
+        className="gap-1 p-4 active:opacity-60"
+      >
+        <View className="flex-row items-center gap-3">
+          <Text variant="heading" numberOfLines={3} className="flex-1">
+            {portfolio.title}
           </Text>
-        </Pressable>
-        <SharingRow visibility={portfolio.visibility} />
-      </ListGroup>
-      {/* Positioned absolutely, so that the grid does not move after each drag. */}
-      <SyncMark recordId={PORTFOLIO_RECORD_ID} className="absolute -bottom-3 right-6" />
-    </View>
+          <Icon icon={Pencil} size={18} color="muted-foreground" />
+        </View>
+        <Text color="muted-foreground" numberOfLines={3}>
+          {portfolio.bio || t('portfolio.details.bioPlaceholder')}
+        </Text>
+        <SyncMark recordId={DETAILS_RECORD_ID} className="mt-1" />
+      </Pressable>
+      <SharingRow visibility={portfolio.visibility} />
+    </ListGroup>
   );
 }

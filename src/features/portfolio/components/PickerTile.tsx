@@ -37,7 +37,7 @@ export function PickerTile({
         {isSelected ? (
           <PositionBadge index={selectionIndex} isHighlighted />
         ) : (
-          <View className="h-7 w-7 rounded-full border-2 border-muted-foreground bg-glass" />
+          <View className="h-6 w-6 rounded-full border-[1.5px] border-muted-foreground bg-white/80" />
         )}
       </View>
     </SpringPressable>

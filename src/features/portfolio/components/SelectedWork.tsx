@@ -12,8 +12,8 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SpringPressable } from '@/components/ui/SpringPressable';
 import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/lib/join-details';
-import { setPortfolioItems } from '@/queries/portfolio.mutations';
-import { useEnqueueMutation } from '@/queries/use-mutation-queue';
+import { ITEMS_RECORD_ID, setPortfolioItems } from '@/queries/portfolio.mutations';
+import { useEnqueueMutation, useSyncStatus } from '@/queries/use-mutation-queue';
 import type { Portfolio } from '@/services/generated/api';
 import { PORTFOLIO_LIMITS } from '@server/features/portfolio/portfolio.rules';
 import { usePortfolioExport } from '../hooks/use-portfolio-export';
@@ -47,7 +47,9 @@ export function SelectedWork({ portfolio, scrollRef }: SelectedWorkProps): React
   const navigation = useNavigation();
   const enqueueMutation = useEnqueueMutation();
   const pdfExport = usePortfolioExport(portfolio);
+  const syncStatus = useSyncStatus(ITEMS_RECORD_ID);
   const { items } = portfolio;
+  const reorderHint = items.length > 1 && t('projects.work.reorderHint');
 
   return (
     <>
@@ -58,7 +60,7 @@ export function SelectedWork({ portfolio, scrollRef }: SelectedWorkProps): React
             position: items.length,
             total: PORTFOLIO_LIMITS.itemCount.max,
           }),
-          items.length > 1 && t('projects.work.reorderHint'),
+          syncStatus === 'synced' ? reorderHint : t(`sync.${syncStatus}`),
         ])}
       />
       <SortableWorkGrid
