@@ -8,11 +8,11 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import getPort from 'get-port';
 import { getNamedDatabase } from '../server/test/support/scratch-database';
+import { startSmtpServer } from '../server/test/support/smtp-server';
 import { PREVIEW_DIRECTORY, ROOT_DIRECTORY } from './paths';
 import { createStaffUser, migrateDatabase, startApiServer } from './processes/api-server';
 import { stopProcess, waitForListening } from './processes/child-process';
 import { spawnExpo } from './processes/expo';
-import { startSmtpServer } from './processes/smtp-server';
 import { STAFF_LOGIN, STUDENT_LOGIN } from './seed/logins';
 import { seedDemoData } from './seed/seed-demo-data';
 

@@ -5,6 +5,7 @@ import path from 'node:path';
 import getPort from 'get-port';
 import type { ParsedMail } from 'mailparser';
 import { createScratchDatabase } from '../../server/test/support/scratch-database';
+import { startSmtpServer } from '../../server/test/support/smtp-server';
 import { STAFF_LOGIN } from '../seed/logins';
 import {
   createStaffUser,
@@ -14,7 +15,6 @@ import {
   type StdoutMode,
 } from './api-server';
 import { stopProcess } from './child-process';
-import { startSmtpServer } from './smtp-server';
 
 /** The real server on its own database and media directory, with one staff user and no courses. */
 export interface ScratchServer {

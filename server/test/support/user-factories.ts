@@ -14,7 +14,7 @@ async function createTestUser(server, { password, ...values }) {
     .values({ email, searchText, passwordHash, ...values })
     .returning();
   const tokens = await createSession(server.database, user.id, server.clock.now());
-  return { ...user, ...tokens, client: server.createClient(tokens.accessToken) };
+  return { ...user, ...tokens, client: server.createClient?.(tokens.accessToken) };
 }
 
 export function createTestStudent(server, values = {}) {

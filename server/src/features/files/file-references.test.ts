@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { createTestCourse } from '../../../test/support/course-factories.ts';
+import { waitForBlockedQueries } from '../../../test/support/database-locks.ts';
 import { createTestFile, listMediaFiles } from '../../../test/support/file-factories.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { createTestStaff, createTestStudent } from '../../../test/support/user-factories.ts';
@@ -19,13 +20,6 @@ function runAttachFile(file, user, purpose = 'cover') {
 
 function runReleaseFiles(fileKeys) {
   return database.transaction((transaction) => releaseFiles(transaction, fileKeys));
-}
-
-async function countBlockedQueries() {
-  const { rowCount } = await database.execute(
-    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-  );
-  return rowCount;
 }
 
 describe('attachFile', () => {
@@ -100,7 +94,7 @@ describe('releaseFiles', () => {
     const { pendingRelease } = await database.transaction(async (transaction) => {
       await attachFile(transaction, { fileKey, userId, purpose: 'photo' });
       const pendingRelease = runReleaseFiles([fileKey]);
-      await expect.poll(countBlockedQueries).toBe(1);
+      await waitForBlockedQueries(server, 1);
       await transaction.update(users).set({ photoKey: fileKey }).where(eq(users.id, userId));
       return { pendingRelease };
     });
