@@ -21,6 +21,8 @@ const environmentSchema = z.object({
     .default(['croquis://auth']),
   CORS_ORIGINS: commaSeparatedSchema.default([]),
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
+  IDLE_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(3600).default(120),
+  SHUTDOWN_TIMEOUT_SECONDS: z.coerce.number().int().min(0).max(3600).default(25),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 

@@ -1,6 +1,7 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { runTransaction } from './run-transaction.ts';
 import * as auth from './schema/auth.ts';
 import * as courses from './schema/courses.ts';
 import * as enrollments from './schema/enrollments.ts';
@@ -12,6 +13,8 @@ import * as study from './schema/study.ts';
 import * as users from './schema/users.ts';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** In a network partition, neither a query nor the holder of a lock receives an error. */
+const UNRESPONSIVE_PEER_TIMEOUT_MS = 30_000;
 
 const schema = {
   ...auth,
@@ -29,6 +32,16 @@ export type Database = NodePgDatabase<typeof schema> & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 export type QueryExecutor = Database | Transaction;
 
+const DRIZZLE_OPTIONS = { schema, casing: 'snake_case' } as const;
+const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase<typeof schema>>();
+
+function getClientDatabase(client: pg.PoolClient): NodePgDatabase<typeof schema> {
+  const database = databasesByClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+  databasesByClient.set(client, database);
+  return database;
+}
+
+/** A transaction's callback can run more than once, so it changes nothing outside the database. */
 export function createDatabase(
   databaseUrl: string,
   { logger, poolSize }: { logger: Logger; poolSize: number },
@@ -37,13 +50,21 @@ export function createDatabase(
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: UNRESPONSIVE_PEER_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: UNRESPONSIVE_PEER_TIMEOUT_MS,
   });
   // An 'error' event without a listener ends the process. The pool emits it for an idle client,
   // and a client that is checked out emits it itself.
   const logConnectionError = (error: Error): void => logger.warn({ error }, 'connection lost');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
-  return drizzle(pool, { schema, casing: 'snake_case' });
+
+  const database = drizzle(pool, DRIZZLE_OPTIONS);
+  database.transaction = (operation, config) =>
+    runTransaction(pool, logger, (client) =>
+      getClientDatabase(client).transaction(operation, config),
+    );
+  return database;
 }
 
 /** Returns a getter that builds a prepared statement once for each database. */

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
 import { Logger, parseCronItems, run, type Runner, type RunnerOptions } from 'graphile-worker';
 import type { Dependencies } from '../dependencies.ts';
 import { authJobs } from '../features/auth/auth.jobs.ts';
@@ -5,8 +7,17 @@ import { enrollmentJobs } from '../features/enrollments/enrollments.jobs.ts';
 import { fileJobs } from '../features/files/files.jobs.ts';
 import { recoveryJobs } from '../features/recovery/recovery.jobs.ts';
 import type { Job } from './job.ts';
+import { unlockAbandonedJobsJob } from './unlock-abandoned-jobs.job.ts';
 
-const jobs: Job<unknown>[] = [...authJobs, ...enrollmentJobs, ...fileJobs, ...recoveryJobs];
+const RESTART_DELAY_MS = 1000;
+
+const jobs: Job<unknown>[] = [
+  ...authJobs,
+  ...enrollmentJobs,
+  ...fileJobs,
+  ...recoveryJobs,
+  unlockAbandonedJobsJob,
+];
 
 async function runJob(
   dependencies: Dependencies,
@@ -28,6 +39,8 @@ export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
     concurrency: 2,
     maxPoolSize: 3,
     noHandleSignals: true,
+    // Without batching, a failure to record a job's result is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(() => (level, message) => {
       if (level === 'error') dependencies.logger.warn(message);
     }),
@@ -37,9 +50,31 @@ export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
   };
 }
 
-export function startJobRunner(dependencies: Dependencies): Promise<Runner> {
+function startJobRunner(dependencies: Dependencies): Promise<Runner> {
   const cronItems = jobs.flatMap(({ name, schedule }) =>
     schedule ? [{ task: name, match: schedule }] : [],
   );
   return run({ ...createRunnerOptions(dependencies), parsedCronItems: parseCronItems(cronItems) });
+}
+
+/**
+ * Replaces the runner after a database error. A runner stops when it cannot record a job's result,
+ * and one whose first query fails caches that failure and never takes a job.
+ */
+export async function runJobsUntilAborted(
+  dependencies: Dependencies,
+  signal: AbortSignal,
+): Promise<void> {
+  const { logger } = dependencies;
+  const aborted = once(signal, 'abort');
+  while (!signal.aborted) {
+    try {
+      const runner = await startJobRunner(dependencies);
+      await Promise.race([runner.promise, once(runner.events, 'worker:getJob:error'), aborted]);
+      await runner.stop();
+    } catch (error) {
+      logger.warn({ error }, 'job runner failed');
+    }
+    if (!signal.aborted) await setTimeout(RESTART_DELAY_MS);
+  }
 }
