@@ -6,7 +6,7 @@ import { enrollments } from '../../db/schema/enrollments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
 import type { CreateResult } from '../../http/responders.ts';
-import { releaseFiles } from '../files/file-references.service.ts';
+import { lockFiles, releaseFiles } from '../files/file-references.service.ts';
 import { listMaterialFileKeys } from '../materials/material-files.service.ts';
 import { normalizeSearchText } from '../search/search.rules.ts';
 import { attachCourseFile } from './attach-course-file.ts';
@@ -96,6 +96,7 @@ export function updateCourse(
 
     const isCoverChanged = coverKey !== course.coverKey;
     if (isCoverChanged && coverKey) {
+      await lockFiles(transaction, [course.coverKey, coverKey]);
       await attachCourseFile(transaction, { field: 'coverKey', fileKey: coverKey, userId });
     }
     await transaction

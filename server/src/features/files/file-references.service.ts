@@ -36,6 +36,20 @@ async function lockFile(transaction: Transaction, fileKey: string): Promise<File
   return file;
 }
 
+/** Locks in key order. To replace shared files without a deadlock, lock old and new together. */
+export async function lockFiles(
+  transaction: Transaction,
+  fileKeys: (string | null)[],
+): Promise<void> {
+  const keys = fileKeys.filter((key) => key !== null);
+  await transaction
+    .select({ key: files.key })
+    .from(files)
+    .where(inArray(files.key, keys))
+    .orderBy(files.key)
+    .for('update');
+}
+
 async function canReuseCourseFile(
   transaction: Transaction,
   userId: string,
@@ -86,12 +100,7 @@ export async function releaseFiles(
 
   // The lock is a separate statement, so that the delete's snapshot includes the references that
   // the previous lock holder added or removed.
-  await transaction
-    .select({ key: files.key })
-    .from(files)
-    .where(inArray(files.key, keys))
-    .orderBy(files.key)
-    .for('update');
+  await lockFiles(transaction, keys);
   const deletedFiles = await transaction
     .delete(files)
     .where(and(inArray(files.key, keys), not(isFileAttached())))
