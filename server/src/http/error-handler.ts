@@ -42,6 +42,9 @@ export function createErrorHandler(
       response.destroy();
       return;
     }
+    // Closing the socket before the body ends would reset the connection and lose the response.
+    // On an open one, Node discards the remainder.
+    if (!request.complete) response.setHeader('Connection', 'keep-alive');
     if (details.retryAfterSeconds) response.set('Retry-After', String(details.retryAfterSeconds));
     sendError(response.status(status), apiError);
   };

@@ -11,6 +11,11 @@ export const pageQuerySchema = z.object({
   limit: z.coerce.number().int().min(1).max(100).default(50),
 });
 
+/** A `Date` in a sort key. PostgreSQL refuses the year 0 and a long fraction of a second. */
+export const cursorInstantSchema = z.iso
+  .datetime({ precision: 3 })
+  .refine((instant) => instant >= '0001');
+
 export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Page<Item>> {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }

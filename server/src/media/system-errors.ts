@@ -11,6 +11,8 @@ export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
 
 /** Returns a 503 for a full disk, and any other error unchanged. */
 export function convertDiskFullError(error: unknown): unknown {
-  if (!hasErrorCode(error, 'ENOSPC', 'EDQUOT')) return error;
+  // An error from a worker thread has lost its `code`, with which the message also starts.
+  const hasDiskFullMessage = error instanceof Error && error.message.startsWith('ENOSPC:');
+  if (!hasDiskFullMessage && !hasErrorCode(error, 'ENOSPC', 'EDQUOT')) return error;
   return new ApiError('storage_full', 'MEDIA_DIRECTORY has no free space');
 }

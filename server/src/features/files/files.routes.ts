@@ -40,8 +40,7 @@ export const fileRoutes = [
       },
     },
     handler(dependencies, { user, query, request, response }) {
-      // A refusal or a repeat is answered before the body ends. Closing the socket then would
-      // reset the connection and lose the response; on an open one, Node discards the remainder.
+      // Like an error, a repeated upload is answered before the body ends.
       response.setHeader('Connection', 'keep-alive');
       const { 'Idempotency-Key': idempotencyKey } = parseInput(uploadHeadersSchema, {
         'Idempotency-Key': request.get('Idempotency-Key'),

@@ -5,7 +5,7 @@ import {
   idSchema,
   instantSchema,
 } from '../../http/common.schemas.ts';
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
+import { createPageSchema, cursorInstantSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { workItemSchema } from '../projects/work-items.schemas.ts';
 import { searchQuerySchema } from '../search/search.schemas.ts';
 import { userSchema } from '../users/users.schemas.ts';
@@ -63,7 +63,7 @@ export const portfolioQuerySchema = pageQuerySchema.extend({
   q: searchQuerySchema.meta({ description: "Words of the owner's name or email" }),
 });
 
-export const portfolioSortKeySchema = z.tuple([z.iso.datetime(), idSchema]);
+export const portfolioSortKeySchema = z.tuple([cursorInstantSchema, idSchema]);
 
 export const ownerParamsSchema = z.object({ ownerId: idSchema });
 

@@ -5,7 +5,7 @@ import {
   idSchema,
   instantSchema,
 } from '../../http/common.schemas.ts';
-import { createPageSchema } from '../../http/pagination.ts';
+import { createPageSchema, cursorInstantSchema } from '../../http/pagination.ts';
 import { disciplineSchema } from '../courses/courses.schemas.ts';
 import { PROJECT_LIMITS, PROJECT_STATUSES } from './projects.rules.ts';
 import { workItemSchema } from './work-items.schemas.ts';
@@ -28,7 +28,7 @@ export const projectSchema = z
 
 export const projectPageSchema = createPageSchema(projectSchema).meta({ id: 'ProjectPage' });
 
-export const projectSortKeySchema = z.tuple([z.iso.datetime(), idSchema]);
+export const projectSortKeySchema = z.tuple([cursorInstantSchema, idSchema]);
 
 const projectFieldsSchema = z.object({
   title: createTextSchema(PROJECT_LIMITS.title),

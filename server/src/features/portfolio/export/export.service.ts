@@ -10,6 +10,7 @@ import { portfolios } from '../../../db/schema/portfolios.ts';
 import { workItems } from '../../../db/schema/projects.ts';
 import { users } from '../../../db/schema/users.ts';
 import type { Dependencies } from '../../../dependencies.ts';
+import { convertDiskFullError } from '../../../media/system-errors.ts';
 import { buildItemsColumn } from '../portfolio.columns.ts';
 import { DEFAULT_PORTFOLIO_TITLE } from '../portfolio.rules.ts';
 import { assertExportable, type ExportContent, type ExportItem } from './export-content.ts';
@@ -71,7 +72,7 @@ export async function sendPortfolioPdf(
     response.attachment('portfolio.pdf').set('Content-Length', String(size));
     await pipeline(createReadStream(outputPath), response);
   } catch (error) {
-    if (!disconnection.signal.aborted) throw error;
+    if (!disconnection.signal.aborted) throw convertDiskFullError(error);
   } finally {
     await fileStorage.deleteEntry(storageId);
   }

@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import fc from 'fast-check';
+import {
+  BAD_HEADERS,
+  listBadValues,
+  MALFORMED_BODIES,
+  RAW_URL_VALUES,
+  WRONG_TYPES,
+} from './bad-values.ts';
+
+const VALUES_BY_FORMAT = { date: '2027-03-01', 'date-time': '2027-03-01T09:00:00Z' };
+const VALUES_BY_TYPE = { string: 'Pattern 101', integer: 12, number: 0.5, boolean: true };
+/** A material has one source, so a mutated `url` or `fileKey` needs these values beside it. */
+const DEPENDENT_VALUES = {
+  url: { type: 'link', body: null },
+  fileKey: { type: 'pdf', body: null },
+};
+
+function getValidValue({ location, name, schema }, operation, { ids, credentials }) {
+  const valuesByOperation = {
+    registerStudent: { email: `${randomUUID()}@example.com` },
+    createEnrollment: { courseId: ids.emptyCourse },
+    updateEnrollment: { action: 'withdraw' },
+    deleteCourse: { id: ids.emptyCourse },
+    createWorkItem: { fileKey: ids.files },
+  };
+  const valuesByName = {
+    ...credentials,
+    id: undefined,
+    cursor: undefined,
+    fileKey: undefined,
+    url: undefined,
+    type: 'text',
+    phone: '+44 20 7946 0000',
+    confirmation: 'DELETE',
+    courseId: ids.courses,
+    moduleId: ids.modules,
+    materialId: ids.materials,
+    coverKey: ids.staffFile,
+    photoKey: ids.files,
+    ...(location === 'path' && { [name]: ids[operation.path.split('/')[1]] }),
+    ...valuesByOperation[operation.id],
+  };
+  if (name in valuesByName) return valuesByName[name];
+  if (schema.type === 'array') return [ids.modules, ids.materials, ids.items];
+  return (
+    schema.const ??
+    schema.enum?.[0] ??
+    VALUES_BY_FORMAT[schema.format] ??
+    VALUES_BY_TYPE[schema.type]
+  );
+}
+
+/** A valid request for `records`, in which each of `mutations` then replaces one value. */
+export function buildRequest(operation, records, mutations = []) {
+  const { accessToken } = operation.access === 'staff' ? records.staff : records.student;
+  const header = { Authorization: `Bearer ${accessToken}` };
+  const request = { header, path: {}, query: {}, body: {}, raw: {} };
+  for (const field of operation.fields) {
+    request[field.location][field.name] = getValidValue(field, operation, records);
+  }
+  for (const { location, name, value } of mutations) {
+    Object.assign(request[location], location === 'body' && DEPENDENT_VALUES[name], {
+      [name]: value,
+    });
+  }
+  return request;
+}
+
+function createFieldMutation({ location, name, schema }, recordIds) {
+  const value = fc.oneof(
+    { weight: 2, arbitrary: fc.constantFrom(...listBadValues(name, schema, recordIds)) },
+    fc.constantFrom(...WRONG_TYPES, ...(location === 'body' ? [] : RAW_URL_VALUES)),
+  );
+  return value.map((badValue) => ({ location, name, value: badValue }));
+}
+
+/** The same `seed` gives the same mutations, apart from the ids of `records`. */
+export function generateMutations(operation, records, seed) {
+  const mutation = fc.oneof(
+    ...operation.fields.map((field) => ({
+      weight: 3,
+      arbitrary: createFieldMutation(field, Object.values(records.ids)),
+    })),
+    fc.constantFrom(...BAD_HEADERS).map(([name, value]) => ({ location: 'header', name, value })),
+    fc.constantFrom(...MALFORMED_BODIES).map((value) => ({ location: 'raw', name: 'body', value })),
+  );
+  const mutations = fc.array(mutation, { minLength: 1, maxLength: 2 });
+  return fc.sample(mutations, {
+    seed: fc.hash(`${operation.id}:${seed}`),
+    numRuns: 1,
+    unbiased: true,
+  })[0];
+}

@@ -1,0 +1,92 @@
+import { hash, randomUUID } from 'node:crypto';
+import { addHours } from 'date-fns';
+import { passwordResetTokens } from '../../src/db/schema/auth.ts';
+import { portfolios } from '../../src/db/schema/portfolios.ts';
+import { notes } from '../../src/db/schema/study.ts';
+import { issueAuthorizationCode } from '../../src/features/auth/oauth.service.ts';
+import { hashPassword } from '../../src/features/auth/passwords.ts';
+import { hashToken } from '../../src/features/auth/tokens.ts';
+import {
+  createTestCourse,
+  createTestEnrollment,
+  createTestGrade,
+  createTestMaterial,
+  createTestMilestone,
+  createTestModule,
+} from '../support/course-factories.ts';
+import { createTestFile } from '../support/file-factories.ts';
+import { createTestProject, createTestWorkItem } from '../support/project-factories.ts';
+import { createTestStaff, createTestStudent } from '../support/user-factories.ts';
+
+const PASSWORD = 'design2024';
+const CODE_VERIFIER = 'v'.repeat(43);
+const AUTHORIZATION_REQUEST = {
+  redirect_uri: 'croquis://auth',
+  code_challenge: hash('sha256', CODE_VERIFIER, 'base64url'),
+};
+
+const passwordHash = await hashPassword(PASSWORD);
+
+async function createCredentials(server, { id: userId, email, refreshToken }) {
+  const token = randomUUID();
+  await server.database
+    .insert(passwordResetTokens)
+    .values({ tokenHash: hashToken(token), userId, expiresAt: addHours(new Date(), 1) });
+  const redirectUrl = new URL(
+    await issueAuthorizationCode(server.database, userId, AUTHORIZATION_REQUEST, new Date()),
+  );
+  return {
+    ...AUTHORIZATION_REQUEST,
+    code: redirectUrl.searchParams.get('code'),
+    code_verifier: CODE_VERIFIER,
+    currentPassword: PASSWORD,
+    password: PASSWORD,
+    email,
+    refreshToken,
+    token,
+  };
+}
+
+/** One record of each type. `ids` is keyed by the first path segment of the type's routes. */
+export async function createRecords(server) {
+  const [staff, student, course, emptyCourse] = await Promise.all([
+    createTestStaff(server),
+    createTestStudent(server, { passwordHash }),
+    createTestCourse(server),
+    createTestCourse(server),
+  ]);
+  const [module, enrollment, project, milestone, studentFile, staffFile] = await Promise.all([
+    createTestModule(server, { course }),
+    createTestEnrollment(server, { course, student }),
+    createTestProject(server, { owner: student }),
+    createTestMilestone(server, { course }),
+    createTestFile(server, { uploaderId: student.id }),
+    createTestFile(server, { uploaderId: staff.id }),
+  ]);
+  const note = { id: randomUUID(), courseId: course.id, materialTitle: 'Darts', body: 'Pin first' };
+  const portfolio = { title: 'First year', visibility: 'institute' };
+  const [material, grade, item, credentials] = await Promise.all([
+    createTestMaterial(server, { module }),
+    createTestGrade(server, { enrollment }),
+    createTestWorkItem(server, { project }),
+    createCredentials(server, student),
+    server.database.insert(notes).values({ ...note, ownerId: student.id }),
+    server.database.insert(portfolios).values({ ...portfolio, ownerId: student.id }),
+  ]);
+  const ids = {
+    courses: course.id,
+    modules: module.id,
+    materials: material.id,
+    milestones: milestone.id,
+    enrollments: enrollment.id,
+    grades: grade.id,
+    notes: note.id,
+    projects: project.id,
+    items: item.id,
+    portfolios: student.id,
+    files: studentFile.key,
+    staffFile: staffFile.key,
+    emptyCourse: emptyCourse.id,
+  };
+  return { staff, student, credentials, ids };
+}
