@@ -1,0 +1,30 @@
+function loadAppConfig(environment: Record<string, string | undefined>) {
+  jest.replaceProperty(process, 'env', { NODE_ENV: 'development', ...environment });
+  jest.resetModules();
+  return jest.requireActual('../app.config').default;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe.each([{ NODE_ENV: 'production' }, { EAS_BUILD: 'true' }])('with %j', (environment) => {
+  it.each([undefined, 'http://learn.example.edu', 'learn.example.edu'])(
+    'refuses API_URL %s',
+    (apiUrl) => {
+      expect(() => loadAppConfig({ ...environment, API_URL: apiUrl })).toThrow(
+        `A release build needs API_URL to be an https:// URL; received "${apiUrl ?? ''}".`,
+      );
+    },
+  );
+
+  it('embeds an HTTPS API_URL without its trailing slash', () => {
+    const config = loadAppConfig({ ...environment, API_URL: 'https://learn.example.edu/' });
+
+    expect(config.extra.apiUrl).toBe('https://learn.example.edu');
+  });
+});
+
+it('accepts an HTTP API_URL in development', () => {
+  const config = loadAppConfig({ API_URL: 'http://127.0.0.1:3000' });
+
+  expect(config.extra.apiUrl).toBe('http://127.0.0.1:3000');
+});
