@@ -62,3 +62,8 @@
   border-radius: 3px;
   background: #fff;
 }
+
+/* A browser scrolls an `overflow: hidden` container to a focused field, which displaces a sheet. */
+[role='dialog'] > [style*='overflow: hidden'] {
+  overflow: clip !important;
+}
