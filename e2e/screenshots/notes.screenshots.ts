@@ -10,8 +10,8 @@ const pressButton = (page, name) => page.getByRole('button', { name, exact: true
 
 // The edits are made offline, so the demo notes on the server stay as seeded.
 test('notes on a video', async ({ page, phone, demoStudent }) => {
-  await phone.launchAppAs(demoStudent);
-  await pressButton(page, /Continue learning/);
+  await openBiasModule(phone, demoStudent);
+  await openRow(page, 'Draping a cowl neck');
   await expect(page.locator('video')).toHaveJSProperty('paused', false);
   await pressButton(page, /^Note at/);
   await phone.setNetwork('offline');
