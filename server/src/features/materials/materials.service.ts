@@ -7,7 +7,7 @@ import { buildNextOrder } from '../../db/values.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
 import type { CreateResult } from '../../http/responders.ts';
-import { releaseFiles } from '../files/file-references.service.ts';
+import { lockFiles, releaseFiles } from '../files/file-references.service.ts';
 import { lockModule } from '../modules/modules.service.ts';
 import { updateNoteMaterialTitles } from '../notes/notes.service.ts';
 import { buildOrderValue } from '../ordering/build-order-value.ts';
@@ -90,6 +90,7 @@ export function updateMaterial(
     const uncheckedFileKeys = getSourceFileKeys(source).filter(
       (fileKey) => type !== material.type || !oldFileKeys.includes(fileKey),
     );
+    await lockFiles(transaction, [...oldFileKeys, ...uncheckedFileKeys]);
     await attachMaterialFiles(transaction, { userId, type, fileKeys: uncheckedFileKeys });
     await transaction
       .update(materials)
