@@ -4,6 +4,7 @@ import type { ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import type { DisplayedWork } from './displayed-work';
+import { useColumnCount } from './use-column-count';
 import { DRAG_DELAY_MS, WorkTile } from './WorkTile';
 
 interface SortableWorkGridProps<Item> {
@@ -18,7 +19,7 @@ interface SortableWorkGridProps<Item> {
   onReorder(itemIds: string[]): void;
 }
 
-/** Three columns of work, reordered by dragging or with a screen reader's move actions. */
+/** A grid of work, reordered by dragging or with a screen reader's move actions. */
 export function SortableWorkGrid<Item extends DisplayedWork>({
   items,
   scrollRef,
@@ -27,6 +28,7 @@ export function SortableWorkGrid<Item extends DisplayedWork>({
   onPressItem,
   onReorder,
 }: SortableWorkGridProps<Item>): ReactElement {
+  const columnCount = useColumnCount(3);
   const itemIds = items.map((item) => item.id);
 
   function moveItem(id: string, targetIndex: number): void {
@@ -60,7 +62,7 @@ export function SortableWorkGrid<Item extends DisplayedWork>({
     <Sortable.Grid
       data={[...itemIds, ...trailingTiles.map((_, index) => `trailing-${items.length + index}`)]}
       renderItem={renderCell}
-      columns={3}
+      columns={columnCount}
       rowGap={8}
       columnGap={8}
       customHandle

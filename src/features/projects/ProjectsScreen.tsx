@@ -10,9 +10,11 @@ import { QueryList } from '@/components/layout/QueryList';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { ProjectCard } from '@/components/projects/ProjectCard';
+import { useColumnCount } from '@/components/projects/use-column-count';
 import { ArtworkFan } from '@/components/ui/ArtworkFan';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { mergeClasses } from '@/lib/class-names';
 import { useProjects } from '@/queries/projects';
 import type { ProjectStatus } from '@/services/generated/api';
 import { ProjectsSkeleton } from './components/ProjectsSkeleton';
@@ -22,6 +24,7 @@ export function ProjectsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useProjects();
+  const columnCount = useColumnCount(2);
   const [filter, setFilter] = useState<ProjectStatus | 'all'>('all');
   const hasProjects = Boolean(query.data?.length);
   const projects = query.data?.filter(({ status }) => filter === 'all' || status === filter);
@@ -85,10 +88,15 @@ export function ProjectsScreen(): ReactElement {
         }
         skeleton={<ProjectsSkeleton />}
         emptyState={emptyState}
-        numColumns={2}
+        numColumns={columnCount}
         keyExtractor={(project) => project.id}
         renderItem={({ item: project, index }) => (
-          <View className={index % 2 === 0 ? 'pb-4 pr-1.5' : 'pb-4 pl-1.5'}>
+          <View
+            className={mergeClasses(
+              'pb-4',
+              columnCount > 1 && (index % 2 === 0 ? 'pr-1.5' : 'pl-1.5'),
+            )}
+          >
             <ProjectCard project={project} />
           </View>
         )}
