@@ -30,6 +30,7 @@ export function Notice({
     'min-h-11 flex-row items-center gap-2.5 rounded-thumbnail px-3.5 py-2.5',
     backgroundClass,
   );
+  const isErrorAction = tone === 'danger' && onPress !== undefined;
   const content = (
     <>
       <Icon icon={icon} size={18} color={color} />
@@ -38,7 +39,11 @@ export function Notice({
           {message}
         </Text>
         {detail ? (
-          <Text variant="caption" color={color} className="font-bold">
+          <Text
+            variant="caption"
+            color={color}
+            className={mergeClasses('font-bold', isErrorAction && 'underline')}
+          >
             {detail}
           </Text>
         ) : null}

@@ -1,6 +1,6 @@
 export const schedule = {
   title: 'Schedule',
-  subtitle: 'Milestones in all your courses',
+  subtitle: 'All your milestones',
   errorTitle: 'Your schedule didn’t load',
   sections: { overdue: 'Overdue', soon: 'Next 7 days', later: 'Later', done: 'Done' },
   allDoneTitle: 'You’re all caught up',
