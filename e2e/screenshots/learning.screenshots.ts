@@ -20,7 +20,8 @@ test('course outline', async ({ page, phone, demoStudent }) => {
   await captureScreen(page, 'outline-milestones');
 
   await pressButton(page, 'Back');
-  await pressButton(page, /Collection line-up/);
+  await pressButton(page, /^Fashion Design Foundations/);
+  await page.getByRole('tab', { name: 'Grades' }).click();
   await expect(page.getByText('You’ve completed this course.')).toBeVisible();
   await captureScreen(page, 'outline-completed-grades');
 });
