@@ -109,7 +109,7 @@ test('a project is created, filled, captioned, reordered and added to the portfo
     await openPortfolio(page);
     await expect(getButton(page, /waiting for connection/)).toHaveCount(2);
     await phone.setNetwork('wifi');
-    await expect(page.getByText('Not synced yet')).toBeHidden();
+    await expect(page.getByText('Not synced yet')).toHaveCount(0);
   });
 
   expect(await readData(student.api.GET('/portfolio'))).toMatchObject({

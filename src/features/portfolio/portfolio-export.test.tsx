@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { pressButtons } from '@dev/testing/press-buttons';
 import { renderPortfolio } from '@dev/testing/render-portfolio';
 

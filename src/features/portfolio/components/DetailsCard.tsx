@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
@@ -20,17 +20,25 @@ import {
 import { useEnqueueMutation, useSyncStatus } from '@/queries/use-mutation-queue';
 import type { Portfolio } from '@/services/generated/api';
 
+/** Larger text needs the icon's width. */
+const MAX_ICON_FONT_SCALE = 1.3;
+
 function SharingRow({ visibility }: Pick<Portfolio, 'visibility'>): ReactElement {
   const { t } = useTranslation();
   const enqueueMutation = useEnqueueMutation();
   const isSynced = useSyncStatus(VISIBILITY_RECORD_ID) === 'synced';
+  const hasIcon = useWindowDimensions().fontScale <= MAX_ICON_FONT_SCALE;
   const isShared = visibility === 'institute';
 
   return (
     <ListRow
       title={t('portfolio.sharing.label')}
       subtitle={t(`portfolio.sharing.${isSynced ? 'synced' : 'unsent'}.${visibility}`)}
-      leading={<IconTile icon={isShared ? Users : Lock} tone={isShared ? 'primary' : 'neutral'} />}
+      leading={
+        hasIcon && (
+          <IconTile icon={isShared ? Users : Lock} tone={isShared ? 'primary' : 'neutral'} />
+        )
+      }
       control={
         <Switch
           label={t('portfolio.sharing.label')}

@@ -13,7 +13,7 @@ export function PositionBadge({ index, isHighlighted }: PositionBadgeProps): Rea
   return (
     <View
       className={mergeClasses(
-        'h-7 w-7 items-center justify-center rounded-full',
+        'min-h-7 min-w-7 items-center justify-center rounded-full',
         isHighlighted ? 'bg-primary' : 'bg-card',
       )}
     >
