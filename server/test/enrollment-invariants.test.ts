@@ -131,6 +131,12 @@ const stepArbitrary = fc.record({
   moduleIndex: fc.nat(11),
 });
 
+/** Runs each command on a completed enrollment, which the random steps do not guarantee. */
+const examples = Object.keys(COMMANDS).map((lastCommand) => {
+  const commands = ['applyToCourse', 'approveApplication', 'completeModule', lastCommand];
+  return [commands.map((command) => ({ command, studentIndex: 0, moduleIndex: 0 }))];
+});
+
 it('keeps seatsTaken, status and progressPct equal to a model after every command', async () => {
   const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 80, size: 'max' });
   const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
@@ -142,5 +148,5 @@ it('keeps seatsTaken, status and progressPct equal to a model after every comman
     }
   });
 
-  await fc.assert(property, { seed: SEED, numRuns: 20, unbiased: true });
+  await fc.assert(property, { seed: SEED, numRuns: 30, unbiased: true, examples });
 });
