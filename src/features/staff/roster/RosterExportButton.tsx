@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useToast } from '@/hooks/use-toast';
+import { useErrorToast } from '@/hooks/use-error-toast';
 import { getToday } from '@/lib/dates';
-import { describeError } from '@/lib/error-messages';
 import { waitForMutations } from '@/offline/mutations/wait-for-mutations';
 import { shareResponse } from '@/offline/save-response';
 import { useSession } from '@/providers/session-context';
@@ -14,7 +13,7 @@ import type { Course } from '@/services/generated/api';
 export function RosterExportButton({ course: { id, title } }: { course: Course }): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
-  const showToast = useToast();
+  const showError = useErrorToast();
 
   const exportAction = useAsyncAction(async () => {
     try {
@@ -25,7 +24,7 @@ export function RosterExportButton({ course: { id, title } }: { course: Course }
         extension: 'csv',
       });
     } catch (error) {
-      showToast({ message: describeError(error) });
+      showError(error);
     }
   });
 
