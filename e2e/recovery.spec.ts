@@ -32,7 +32,7 @@ test('a reset by mail invalidates the old password, the link and earlier refresh
   await phone.launchApp();
   const hostedPage = await openHostedPage(page);
   await hostedPage.getByRole('link', { name: 'Forgot password' }).click();
-  await hostedPage.getByText('Forgot your password?').waitFor();
+  await hostedPage.getByText('Reset your password').waitFor();
   await submitRecoveryForm(hostedPage, ` ${user.email.toUpperCase()} `);
   await expect(hostedPage.getByText(NEUTRAL_MESSAGE)).toBeVisible();
   const { url } = await receiveResetMail(server, user.email);

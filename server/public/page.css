@@ -82,7 +82,7 @@ main {
 }
 
 h1 {
-  font-size: 2.25rem;
+  font-size: min(2.25rem, 15vw);
   font-weight: 800;
   letter-spacing: -0.03em;
   line-height: 1.14;

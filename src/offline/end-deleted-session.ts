@@ -5,5 +5,6 @@ import type { Session } from './session';
 /** Erases everything that the phone holds for an account that the server has deleted. */
 export async function endDeletedSession(session: Session): Promise<void> {
   await endSession(session, { keepsDownloads: false });
-  session.toastStore.getState().showToast({ message: describeErrorCode('account_deleted') });
+  const message = describeErrorCode('account_deleted');
+  session.toastStore.getState().showToast({ message, placement: 'top' });
 }

@@ -3,6 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 export interface Toast {
   message: string;
   action?: { label: string; onPress(): void };
+  /** `top` is for a screen whose stacked bottom actions the toast would cover. */
+  placement?: 'top' | 'bottom';
 }
 
 export interface ToastState {

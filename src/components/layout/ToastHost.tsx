@@ -23,15 +23,18 @@ export function ToastHost(): ReactElement | null {
   }, [toast, hideToast]);
 
   if (!toast) return null;
-  const { message, action } = toast;
-  const bottom = insets.bottom + FLOATING_BAR_HEIGHT + 20;
+  const { message, action, placement } = toast;
+  const isAtTop = placement === 'top';
   return (
     <KeyboardStickyView
+      enabled={!isAtTop}
       style={{
         position: 'absolute',
         left: 20,
         right: 20,
-        bottom,
+        ...(isAtTop
+          ? { top: insets.top + 8 }
+          : { bottom: insets.bottom + FLOATING_BAR_HEIGHT + 20 }),
         pointerEvents: action ? 'auto' : 'none',
       }}
     >

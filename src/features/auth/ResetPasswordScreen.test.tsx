@@ -75,7 +75,7 @@ it('offers a new link for a used one', async () => {
 
   await pressLastButton('Get a new link');
 
-  expect(await screen.findByText('Forgot your password?')).toBeOnTheScreen();
+  expect(await screen.findByText('Reset your password')).toBeOnTheScreen();
 });
 
 it('explains a link that expires while the form is open', async () => {

@@ -71,7 +71,7 @@ export const auth = {
 
   forgotPassword: 'Forgot password',
   forgot: {
-    title: 'Forgot your password?',
+    title: 'Reset your password',
     description: 'Enter your email and we’ll send you a link to choose a new one.',
     submit: 'Send reset link',
     sentTitle: 'Check your email',

@@ -40,7 +40,7 @@ export function usePasswordReset(token: string): PasswordReset {
         .then(session.auth.saveSignIn)
         .catch(console.warn);
     }
-    showToast({ message: t('auth.reset.saved') });
+    showToast({ message: t('auth.reset.saved'), placement: session.account ? 'bottom' : 'top' });
     navigation.dispatch(
       session.account ? StackActions.popToTop() : StackActions.popTo('SignIn', { email }),
     );

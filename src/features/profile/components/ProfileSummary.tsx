@@ -10,21 +10,19 @@ import type { User } from '@/services/generated/api';
 export function ProfileSummary({ user }: { user: User }): ReactElement {
   return (
     <View className="gap-3">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-3">
         <Avatar person={user} size={76} hasRing />
-        <View className="flex-1">
+        <View className="max-w-full">
           <Text variant="heading" numberOfLines={3}>
             {user.fullName}
           </Text>
           <Text variant="caption" color="muted-foreground" numberOfLines={2} className="mb-1.5">
             {user.email}
           </Text>
-          <View className="flex-row flex-wrap gap-1.5">
-            <RoleBadge user={user} />
-            <SyncMark recordId={PROFILE_RECORD_ID} />
-          </View>
+          <RoleBadge user={user} />
         </View>
       </View>
+      <SyncMark recordId={PROFILE_RECORD_ID} />
       {user.bio ? <Text color="muted-foreground">{user.bio}</Text> : null}
     </View>
   );
