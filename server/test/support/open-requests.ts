@@ -1,6 +1,5 @@
 import { request as createRequest } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { onTestFinished } from 'vitest';
 import { listMediaFiles } from './file-factories.ts';
 import { createTestJpeg } from './media-fixtures.ts';
 import { waitUntil } from './wait-until.ts';
@@ -22,7 +21,6 @@ export function openRequest(url, headers) {
       resolve(json(response).then((body) => ({ status: response.statusCode, body }))),
     );
   });
-  onTestFinished(() => request.destroy());
   request.flushHeaders();
   return { request, result };
 }
