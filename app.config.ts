@@ -3,12 +3,15 @@ import type { ExpoConfig } from 'expo/config';
 const APPLICATION_ID = 'app.croquis.mobile';
 const BRAND_COLOR = '#047857';
 
-const apiUrl = process.env.API_URL?.replace(/\/+$/, '');
-const isReleaseBuild = process.env.NODE_ENV === 'production' || Boolean(process.env.EAS_BUILD);
-if (isReleaseBuild && !apiUrl?.startsWith('https://')) {
-  throw new Error(
-    `A release build needs API_URL to be an https:// URL; received "${apiUrl ?? ''}".`,
-  );
+function readApiUrl(): string | undefined {
+  const apiUrl = process.env.API_URL?.replace(/\/+$/, '');
+  const isReleaseBuild = process.env.NODE_ENV === 'production' || Boolean(process.env.EAS_BUILD);
+  if (isReleaseBuild && !apiUrl?.startsWith('https://')) {
+    throw new Error(
+      `A release build needs API_URL to be an https:// URL; received "${apiUrl ?? ''}".`,
+    );
+  }
+  return apiUrl;
 }
 
 const config: ExpoConfig = {
@@ -63,7 +66,9 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  extra: { apiUrl },
 };
 
-export default config;
+/** A function, because `expo export` loads this module before it sets NODE_ENV. */
+export default function createAppConfig(): ExpoConfig {
+  return { ...config, extra: { apiUrl: readApiUrl() } };
+}

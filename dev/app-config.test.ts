@@ -1,7 +1,8 @@
+import createAppConfig from '../app.config';
+
 function loadAppConfig(environment: Record<string, string | undefined>) {
   jest.replaceProperty(process, 'env', { NODE_ENV: 'development', ...environment });
-  jest.resetModules();
-  return jest.requireActual('../app.config').default;
+  return createAppConfig();
 }
 
 afterEach(() => jest.restoreAllMocks());
