@@ -30,7 +30,6 @@ export default {
       gray: { 400: 'var(--muted-foreground)' },
       ...Object.fromEntries(Object.keys(LIGHT_COLORS).map((name) => [name, `var(--${name})`])),
     },
-    // Spacing is in px and type in rem, so only type grows with the text size setting.
     spacing: {
       px: '1px',
       ...Object.fromEntries(SPACING_STEPS.map((step) => [step, `${step * 4}px`])),

@@ -13,7 +13,7 @@ export function BrowserSafeAreaProvider({ children }: PropsWithChildren): ReactE
   return (
     <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
       <SafeAreaInsetsContext value={PHONE_INSETS}>{children}</SafeAreaInsetsContext>
-      <style>{`html { font-size: ${textScale * 100}% }`}</style>
+      <style>{`input, textarea { font-size: ${textScale}rem !important }`}</style>
       <div aria-hidden className="phone-chrome" />
     </SafeAreaFrameContext>
   );
