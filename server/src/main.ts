@@ -12,6 +12,11 @@ await runCommand(async () => {
   const dependencies = createDependencies(config);
   await assertDatabaseMigrated(dependencies.database);
 
+  // A job runner that stops while its LISTEN fails releases a client twice, in a detached promise.
+  process.on('unhandledRejection', (error) => {
+    dependencies.logger.error({ error }, 'unhandled rejection');
+  });
+
   const shutdown = new AbortController();
   const jobsStopped = runJobsUntilAborted(dependencies, shutdown.signal);
   const server = await startHttpServer(config, createApp(dependencies));

@@ -41,11 +41,12 @@ function getClientDatabase(client: pg.PoolClient): NodePgDatabase<typeof schema>
   return database;
 }
 
-/** A transaction's callback can run more than once, so it changes nothing outside the database. */
-export function createDatabase(
-  databaseUrl: string,
-  { logger, poolSize }: { logger: Logger; poolSize: number },
-): Database {
+interface PoolOptions {
+  logger: Logger;
+  poolSize: number;
+}
+
+export function createPool(databaseUrl: string, { logger, poolSize }: PoolOptions): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
@@ -58,10 +59,15 @@ export function createDatabase(
   const logConnectionError = (error: Error): void => logger.warn({ error }, 'connection lost');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
 
+/** A transaction's callback can run more than once, so it changes nothing outside the database. */
+export function createDatabase(databaseUrl: string, options: PoolOptions): Database {
+  const pool = createPool(databaseUrl, options);
   const database = drizzle(pool, DRIZZLE_OPTIONS);
   database.transaction = (operation, config) =>
-    runTransaction(pool, logger, (client) =>
+    runTransaction(pool, options.logger, (client) =>
       getClientDatabase(client).transaction(operation, config),
     );
   return database;

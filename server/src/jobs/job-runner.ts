@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { Logger, parseCronItems, run, type Runner, type RunnerOptions } from 'graphile-worker';
+import type pg from 'pg';
+import { createPool } from '../db/database.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { authJobs } from '../features/auth/auth.jobs.ts';
 import { enrollmentJobs } from '../features/enrollments/enrollments.jobs.ts';
@@ -9,6 +11,7 @@ import { recoveryJobs } from '../features/recovery/recovery.jobs.ts';
 import type { Job } from './job.ts';
 import { unlockAbandonedJobsJob } from './unlock-abandoned-jobs.job.ts';
 
+const POOL_SIZE = 3;
 const RESTART_DELAY_MS = 1000;
 
 const jobs: Job<unknown>[] = [
@@ -33,11 +36,13 @@ async function runJob(
   }
 }
 
-export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
+export function createRunnerOptions(
+  dependencies: Dependencies,
+  pgPool = dependencies.database.$client,
+): RunnerOptions {
   return {
-    connectionString: dependencies.config.DATABASE_URL,
+    pgPool,
     concurrency: 2,
-    maxPoolSize: 3,
     noHandleSignals: true,
     // Without batching, a failure to record a job's result is an unhandled rejection.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
@@ -50,11 +55,14 @@ export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
   };
 }
 
-function startJobRunner(dependencies: Dependencies): Promise<Runner> {
+function startJobRunner(dependencies: Dependencies, pool: pg.Pool): Promise<Runner> {
   const cronItems = jobs.flatMap(({ name, schedule }) =>
     schedule ? [{ task: name, match: schedule }] : [],
   );
-  return run({ ...createRunnerOptions(dependencies), parsedCronItems: parseCronItems(cronItems) });
+  return run({
+    ...createRunnerOptions(dependencies, pool),
+    parsedCronItems: parseCronItems(cronItems),
+  });
 }
 
 /**
@@ -65,11 +73,13 @@ export async function runJobsUntilAborted(
   dependencies: Dependencies,
   signal: AbortSignal,
 ): Promise<void> {
-  const { logger } = dependencies;
+  const { config, logger } = dependencies;
+  // A runner removes its own pool's 'error' listener on stopping, so a late error ends the process.
+  const pool = createPool(config.DATABASE_URL, { logger, poolSize: POOL_SIZE });
   const aborted = once(signal, 'abort');
   while (!signal.aborted) {
     try {
-      const runner = await startJobRunner(dependencies);
+      const runner = await startJobRunner(dependencies, pool);
       await Promise.race([runner.promise, once(runner.events, 'worker:getJob:error'), aborted]);
       await runner.stop();
     } catch (error) {
@@ -77,4 +87,5 @@ export async function runJobsUntilAborted(
     }
     if (!signal.aborted) await setTimeout(RESTART_DELAY_MS);
   }
+  await pool.end();
 }
