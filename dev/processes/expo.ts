@@ -1,6 +1,9 @@
 import { spawn, type ChildProcess, type StdioOptions } from 'node:child_process';
 
-/** Runs the Expo CLI without network access or telemetry. */
+/**
+ * Runs the Expo CLI without telemetry and, by default, without network access. Expo Go on an iPhone
+ * requires a signed-in CLI, and therefore `EXPO_OFFLINE=0`.
+ */
 export function spawnExpo(
   projectDirectory: string,
   args: string[],
@@ -11,7 +14,7 @@ export function spawnExpo(
     cwd: projectDirectory,
     env: {
       ...process.env,
-      EXPO_OFFLINE: '1',
+      EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_TYPESCRIPT_SETUP: '1',
       ...environment,
