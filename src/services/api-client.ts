@@ -3,7 +3,7 @@ import type { Dependencies } from '@/device/device';
 import { getErrorCode } from '@/lib/app-error';
 import { createResponseError, parseResponseBody } from './api-response';
 import type { paths } from './generated/api';
-import { readBodyChunks, sendHttpRequest, type HttpRequest } from './http';
+import { readBodyBytes, readBodyChunks, sendHttpRequest, type HttpRequest } from './http';
 
 export type AuthHeaders = Record<string, string>;
 
@@ -83,7 +83,7 @@ export function createApiClient(
 
   const fetchBytes: ApiClient['fetchBytes'] = (path, options = {}) =>
     fetchFile(path, options, async (response) => {
-      const bytes = new Uint8Array(await response.arrayBuffer());
+      const bytes = await readBodyBytes(response);
       return { status: response.status, headers: response.headers, bytes };
     });
 

@@ -12,6 +12,14 @@ export interface HttpRequest {
   timeoutMs?: number;
 }
 
+function rejectOnAbort<Result>(promise: Promise<Result>, signal: AbortSignal): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const handleAbort = (): void => reject(new Error('request was aborted'));
+    signal.addEventListener('abort', handleAbort);
+    promise.finally(() => signal.removeEventListener('abort', handleAbort)).then(resolve, reject);
+  });
+}
+
 /**
  * Sends one request and reads its body within the timeout, which `readResponse` can restart as data
  * arrives. Every failure is an `AppError`.
@@ -36,8 +44,11 @@ export async function sendHttpRequest<Result>(
   signal?.addEventListener('abort', abortRequest);
   if (signal?.aborted) abortRequest();
   try {
-    const response = await fetch(url, { ...init, signal: controller.signal });
-    return await readResponse(response, restartTimeout);
+    const resultPromise = fetch(url, { ...init, signal: controller.signal }).then((response) =>
+      readResponse(response, restartTimeout),
+    );
+    // On iOS, a body stream whose connection failed before its first read ignores the signal.
+    return await rejectOnAbort(resultPromise, controller.signal);
   } catch (error) {
     if (error instanceof AppError) throw error;
     const code = controller.signal.aborted ? 'timeout' : 'unreachable';
@@ -63,4 +74,32 @@ export async function readBodyChunks(
     await reader.cancel();
     throw error;
   }
+}
+
+async function readStreamedBytes(response: Response): Promise<Uint8Array> {
+  const chunks: Uint8Array[] = [];
+  await readBodyChunks(response, async (chunk) => void chunks.push(chunk));
+  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+/**
+ * Reads the whole body, or rejects. When the connection drops on Android, `arrayBuffer` resolves to
+ * the bytes received so far. The slower stream does reject, so it reads a body of unknown length.
+ */
+export async function readBodyBytes(response: Response): Promise<Uint8Array> {
+  const { headers } = response;
+  const contentLength = headers.get('Content-Length');
+  if (contentLength === null || headers.has('Content-Encoding')) return readStreamedBytes(response);
+
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  if (bytes.length < Number(contentLength)) {
+    throw new Error(`received ${bytes.length} bytes of Content-Length ${contentLength}`);
+  }
+  return bytes;
 }
