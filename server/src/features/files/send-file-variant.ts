@@ -17,8 +17,8 @@ export async function sendFileVariant(
   const headers = {
     'Content-Type': contentTypes[variant],
     ETag: `"${file.md5}-${variant}"`,
-    // The bytes never change but access can end, so a cache has to revalidate.
-    'Cache-Control': acceptRanges ? 'private, no-cache, no-transform' : 'private, no-cache',
+    // A phone's HTTP cache would keep a private file after signing out or deleting the account.
+    'Cache-Control': acceptRanges ? 'no-store, no-transform' : 'no-store',
     // Access depends on a bearer token, which another site's <img> cannot send.
     'Cross-Origin-Resource-Policy': 'cross-origin',
   };
