@@ -11,4 +11,6 @@ export interface AuthBrowser {
     clientId: string;
     loginHint?: string;
   }): Promise<AuthorizationGrant | null>;
+  /** The result of a sign-in page during which Android ended the app. It is returned once. */
+  recoverAuthorization(): Promise<AuthorizationGrant | null>;
 }

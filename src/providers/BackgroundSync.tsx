@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { AppState } from 'react-native';
+import { useSignInRecovery } from '@/features/auth/hooks/use-sign-in-recovery';
 import { useDownloadSync } from '@/features/downloads/hooks/use-download-sync';
 import { usePortfolioPrefetch } from '@/features/portfolio/hooks/use-portfolio-prefetch';
 import { useProjectSync } from '@/features/projects/hooks/use-project-sync';
@@ -25,6 +26,7 @@ export function BackgroundSync(): ReactElement | null {
   const isOnline = useIsOnline();
 
   useDownloadSync();
+  useSignInRecovery();
   useEffect(() => onlineManager.setOnline(isOnline), [isOnline]);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {

@@ -1,3 +1,4 @@
+import type { AuthorizationGrant } from '@/device/auth-browser';
 import type { Dependencies } from '@/device/device';
 import { AppError } from '@/lib/app-error';
 import { createApiClient, readData } from './api-client';
@@ -5,25 +6,10 @@ import type { AuthResult } from './generated/api';
 
 const CLIENT_ID = 'croquis';
 
-/** Runs the authorization code flow. Resolves to null when the user closes the hosted page. */
-export async function signInWithHostedPage(
+async function redeemGrant(
   dependencies: Dependencies,
-  loginHint?: string,
-): Promise<AuthResult | null> {
-  const { apiUrl, device } = dependencies;
-  const authorizationEndpoint = `${apiUrl}/auth/authorize`;
-  // The browser would otherwise open on its own error page.
-  if (!device.connectivity.getState().isOnline) {
-    throw new AppError('offline', `${authorizationEndpoint} was not opened: no network connection`);
-  }
-
-  const grant = await device.authBrowser.requestAuthorization({
-    authorizationEndpoint,
-    clientId: CLIENT_ID,
-    loginHint,
-  });
-  if (!grant) return null;
-
+  grant: AuthorizationGrant,
+): Promise<AuthResult> {
   const tokens = await readData(
     createApiClient(dependencies).POST('/auth/token', {
       body: {
@@ -42,4 +28,30 @@ export async function signInWithHostedPage(
     expiresIn: tokens.expires_in,
     user: await readData(userApi.GET('/me')),
   };
+}
+
+/** Runs the authorization code flow. Resolves to null when the user closes the hosted page. */
+export async function signInWithHostedPage(
+  dependencies: Dependencies,
+  loginHint?: string,
+): Promise<AuthResult | null> {
+  const { apiUrl, device } = dependencies;
+  const authorizationEndpoint = `${apiUrl}/auth/authorize`;
+  // The browser would otherwise open on its own error page.
+  if (!device.connectivity.getState().isOnline) {
+    throw new AppError('offline', `${authorizationEndpoint} was not opened: no network connection`);
+  }
+
+  const grant = await device.authBrowser.requestAuthorization({
+    authorizationEndpoint,
+    clientId: CLIENT_ID,
+    loginHint,
+  });
+  return grant && redeemGrant(dependencies, grant);
+}
+
+/** Finishes the flow whose redirect launched the app. Resolves to null after any other launch. */
+export async function recoverSignIn(dependencies: Dependencies): Promise<AuthResult | null> {
+  const grant = await dependencies.device.authBrowser.recoverAuthorization();
+  return grant && redeemGrant(dependencies, grant);
 }

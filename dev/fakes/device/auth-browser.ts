@@ -21,6 +21,7 @@ export function createFakeAuthBrowser(fetch: Dependencies['fetch']): FakeAuthBro
     setCredentials(newCredentials) {
       credentials = newCredentials;
     },
+    recoverAuthorization: async () => null,
     async requestAuthorization(request) {
       requests.push(request);
       if (!credentials) return null;

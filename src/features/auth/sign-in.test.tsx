@@ -118,3 +118,16 @@ it('does not reopen the launch link after signing in', async () => {
 
   expect(await findSelectedTab()).toHaveTextContent('Home');
 });
+
+it('finishes a sign-in during which the app was ended', async () => {
+  const app = await renderApp();
+  const { authBrowser } = app.device;
+  await pressButton('Sign in');
+  authBrowser.setCredentials(createTestStudent(app.api));
+  const grant = await authBrowser.requestAuthorization(authBrowser.requests[0]);
+  jest.spyOn(authBrowser, 'recoverAuthorization').mockResolvedValueOnce(grant);
+
+  await app.restartApp();
+
+  expect(await findSelectedTab()).toHaveTextContent('Home');
+});

@@ -1,0 +1,18 @@
+import { useEffect } from 'react';
+import { useErrorToast } from '@/hooks/use-error-toast';
+import { startSession } from '@/offline/start-session';
+import { useSession } from '@/providers/session-context';
+import { recoverSignIn } from '@/services/auth.service';
+
+/** Signs the visitor in when Android ended the app while the hosted sign-in page was open. */
+export function useSignInRecovery(): void {
+  const session = useSession();
+  const showError = useErrorToast();
+
+  useEffect(() => {
+    if (session.account) return;
+    recoverSignIn(session)
+      .then((result) => result && startSession(session, result))
+      .catch(showError);
+  }, [session, showError]);
+}
