@@ -6,9 +6,10 @@ export function createNetInfoConnectivity(): Connectivity {
   const store = createStore<ConnectivityState>(() => ({ isOnline: true, isWifi: false }));
   // By default NetInfo polls a third party's host to test reachability.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  NetInfo.addEventListener(({ isConnected, type }) => {
+  NetInfo.addEventListener(({ type }) => {
     store.setState({
-      isOnline: isConnected !== false,
+      // `isConnected` is also false for a transport that NetInfo does not know, such as USB.
+      isOnline: type !== 'none',
       isWifi: type === 'wifi' || type === 'ethernet',
     });
   });
