@@ -16,5 +16,7 @@ export interface LinkHostProps {
   /** `fraction` runs from 0 to 1 for each page. */
   onProgress(fraction: number): void;
   onNavigate(page: LinkPage): void;
+  /** The surface did not load `url`, which only the phone's browser can show. */
+  onUnsupportedUrl(url: string): void;
   onError(): void;
 }

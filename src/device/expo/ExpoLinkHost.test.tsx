@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { webViewCommands } from '@dev/testing/web-view-mock';
 import { ExpoLinkHost } from './ExpoLinkHost';
 
@@ -54,3 +55,33 @@ it.each(['error', 'renderProcessGone', 'contentProcessDidTerminate'])(
     expect(onError).toHaveBeenCalledTimes(1);
   },
 );
+
+describe('on Android', () => {
+  const UNSUPPORTED_URLS = ['http://example.com/', 'https://example.com/Guide.PDF?v=2#page=3'];
+
+  beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'android'));
+  afterEach(() => jest.restoreAllMocks());
+
+  it.each(UNSUPPORTED_URLS)('reports the first URL %s instead of loading it', (url) => {
+    const onUnsupportedUrl = jest.fn();
+
+    render(<ExpoLinkHost url={url} onUnsupportedUrl={onUnsupportedUrl} />);
+
+    expect(screen.queryByTestId('web-view')).toBeNull();
+    expect(onUnsupportedUrl).toHaveBeenCalledWith(url);
+  });
+
+  it.each(UNSUPPORTED_URLS)('reports a link to %s instead of following it', (url) => {
+    const onUnsupportedUrl = jest.fn();
+    const { props } = renderWebView({ onUnsupportedUrl });
+
+    expect(props.onShouldStartLoadWithRequest({ url })).toBe(false);
+    expect(onUnsupportedUrl).toHaveBeenCalledWith(url);
+  });
+
+  it('loads a page whose query names a PDF', () => {
+    const url = 'https://example.com/view?file=guide.pdf';
+
+    expect(renderWebView().props.onShouldStartLoadWithRequest({ url })).toBe(true);
+  });
+});

@@ -1,30 +1,52 @@
-import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { isWebUrl } from '@/lib/web-url';
 import type { LinkHostProps } from '../link-host';
 
 /** Pages build their inline frames from these. */
 const EMPTY_FRAME_URLS = ['about:blank', 'about:srcdoc'];
+const DOCUMENT_PATH_PATTERN = /\.(pdf|docx?|pptx?|xlsx?|zip)$/i;
+
+/** Android's WebView refuses `http:`, and saves a document to Downloads instead of showing it. */
+function isUnsupportedUrl(url: string): boolean {
+  if (Platform.OS !== 'android') return false;
+  const { protocol, pathname } = new URL(url);
+  return protocol === 'http:' || DOCUMENT_PATH_PATTERN.test(pathname);
+}
 
 export function ExpoLinkHost({
   ref,
   url,
   onProgress,
   onNavigate,
+  onUnsupportedUrl,
   onError,
-}: LinkHostProps): ReactElement {
+}: LinkHostProps): ReactElement | null {
   const webViewRef = useRef<WebView>(null);
   useImperativeHandle(ref, () => ({ goBack: () => webViewRef.current?.goBack() }));
 
+  const reportUnsupportedUrl = useEffectEvent(onUnsupportedUrl);
+  useEffect(() => {
+    if (isUnsupportedUrl(url)) reportUnsupportedUrl(url);
+  }, [url]);
+
+  function filterRequest(request: { url: string }): boolean {
+    if (!isWebUrl(request.url)) return EMPTY_FRAME_URLS.includes(request.url);
+    if (!isUnsupportedUrl(request.url)) return true;
+    onUnsupportedUrl(request.url);
+    return false;
+  }
+
+  // Android does not pass the first request to `filterRequest`.
+  if (isUnsupportedUrl(url)) return null;
   return (
     <WebView
       ref={webViewRef}
       source={{ uri: url }}
       // The library hands a URL outside this list to another app, so the callback filters instead.
       originWhitelist={['*']}
-      onShouldStartLoadWithRequest={(request) =>
-        isWebUrl(request.url) || EMPTY_FRAME_URLS.includes(request.url)
-      }
+      onShouldStartLoadWithRequest={filterRequest}
       allowFileAccess={false}
       allowsFullscreenVideo
       allowsInlineMediaPlayback

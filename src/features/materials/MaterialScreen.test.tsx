@@ -175,6 +175,24 @@ describe('a link', () => {
     expect(openUrl).toHaveBeenLastCalledWith('http://archive.example.org/1930s');
   });
 
+  it('refers to the browser when the phone cannot show its page', async () => {
+    await renderMaterial(LINK);
+
+    sendHostEvent('unsupportedUrl', LINK.url);
+
+    expect(screen.getByText('This link opens in your browser')).toBeOnTheScreen();
+  });
+
+  it('opens an unsupported link of a loaded page in the browser', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await renderMaterial(LINK);
+    sendHostEvent('navigate', OTHER_PAGE);
+
+    sendHostEvent('unsupportedUrl', 'https://example.com/guide.pdf');
+
+    expect(openUrl).toHaveBeenLastCalledWith('https://example.com/guide.pdf');
+  });
+
   it('loads again on Retry', async () => {
     await renderMaterial(LINK);
     sendHostEvent('error');

@@ -17,6 +17,8 @@ export const materials = {
     notSecure: 'Not secure · {{hostname}}',
     errorTitle: 'This page didn’t load',
     errorDescription: 'The site isn’t answering. Try again, or open it in your browser.',
+    browserOnlyTitle: 'This link opens in your browser',
+    browserOnlyDescription: 'Croquis can’t show it on this phone. Tap Open in browser to see it.',
     offlineTitle: 'This link needs a connection',
     offlineDescription: 'It will open as soon as you’re back online.',
   },

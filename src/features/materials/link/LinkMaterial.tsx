@@ -15,6 +15,7 @@ import { NextBar } from '../components/NextBar';
 import type { MaterialViewProps } from '../material-view';
 import { NotesButton } from '../notes/NotesButton';
 import { useOnlineLoad } from '../use-online-load';
+import { BrowserOnlyLink } from './BrowserOnlyLink';
 import { LinkFailure } from './LinkFailure';
 
 /** Shows that loading has begun before the host reports any progress. */
@@ -34,6 +35,7 @@ export function LinkMaterial({
   const hostRef = useRef<LinkHostHandle>(null);
   const [page, setPage] = useState<LinkPage>();
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
+  const [isBrowserOnly, setIsBrowserOnly] = useState(false);
 
   const materialUrl = material.url ?? '';
   const { href, hostname, protocol } = new URL(page?.url ?? materialUrl);
@@ -49,6 +51,12 @@ export function LinkMaterial({
   function openInBrowser(): void {
     onEnd();
     openUrl(href);
+  }
+
+  function handleUnsupportedUrl(url: string): void {
+    // With a page on screen, `url` is a link that the student pressed on it.
+    if (page) openUrl(url);
+    else setIsBrowserOnly(true);
   }
 
   function handleError(): void {
@@ -71,15 +79,16 @@ export function LinkMaterial({
           </>
         }
       />
-      {failure ? (
-        <LinkFailure failure={failure} onRetry={retryLoad} />
-      ) : (
+      {failure && <LinkFailure failure={failure} onRetry={retryLoad} />}
+      {!failure && isBrowserOnly && <BrowserOnlyLink />}
+      {!failure && !isBrowserOnly && (
         <View className="flex-1 border-t border-border">
           <LinkHost
             ref={hostRef}
             url={materialUrl}
             onProgress={handleProgress}
             onNavigate={setPage}
+            onUnsupportedUrl={handleUnsupportedUrl}
             onError={handleError}
           />
           {progress < 1 && (
