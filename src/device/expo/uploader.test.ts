@@ -1,0 +1,63 @@
+import { File, UploadTask, UploadType } from 'expo-file-system';
+import { expoUploader } from './uploader';
+
+// These run the library's JavaScript on the native module that it ships for Jest.
+
+function uploadFile(options = {}) {
+  return expoUploader.uploadFile({
+    url: 'https://learn.example.edu/files',
+    path: 'users/1/uploads/a.jpg',
+    headers: { Authorization: 'Bearer token' },
+    signal: new AbortController().signal,
+    onProgress: jest.fn(),
+    ...options,
+  });
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('sends the file at `path` in the app’s storage', async () => {
+  const upload = jest.spyOn(File.prototype, 'upload');
+
+  await uploadFile();
+
+  expect(upload.mock.contexts[0].uri).toBe('file:///mock/document/users/1/uploads/a.jpg');
+});
+
+it('sends a multipart field with the headers in a foreground session', async () => {
+  const upload = jest.spyOn(File.prototype, 'upload');
+
+  await uploadFile();
+
+  expect(upload).toHaveBeenCalledWith(
+    'https://learn.example.edu/files',
+    expect.objectContaining({
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      sessionType: 'foreground',
+      headers: { Authorization: 'Bearer token' },
+    }),
+  );
+});
+
+it('reports progress as a fraction', async () => {
+  const onProgress = jest.fn();
+  jest
+    .spyOn(UploadTask.prototype, 'addListener')
+    .mockImplementation((_eventName, listener) => listener({ bytesSent: 250, totalBytes: 1000 }));
+
+  await uploadFile({ onProgress });
+
+  expect(onProgress).toHaveBeenCalledWith(0.25);
+});
+
+it('cancels the task when the signal aborts', async () => {
+  const cancelTask = jest.spyOn(UploadTask.prototype, 'cancel');
+  const controller = new AbortController();
+  const result = uploadFile({ signal: controller.signal });
+
+  controller.abort();
+  await result;
+
+  expect(cancelTask).toHaveBeenCalledTimes(1);
+});
