@@ -17,6 +17,22 @@ it('returns 304 for a JSON GET with a matching ETag', async () => {
   expect(response.status).toBe(304);
 });
 
+it('returns 304 for a conditional request with the no-cache header that fetch adds', async () => {
+  const { headers } = await visitorClient.get('/health');
+
+  const response = await visitorClient
+    .get('/health')
+    .set({ 'If-None-Match': headers.etag, 'Cache-Control': 'no-cache' });
+
+  expect(response.status).toBe(304);
+});
+
+it('ignores query parameters that have an empty value', async () => {
+  const response = await visitorClient.get('/courses?discipline=&q=&cursor=&limit=');
+
+  expect(response.body).toEqual({ items: [], nextCursor: null });
+});
+
 it('returns a JSON 404 for an unknown route', async () => {
   const response = await visitorClient.get('/unknown');
 

@@ -41,6 +41,8 @@ export function createApp(dependencies: Dependencies): Express {
     app[route.method](route.path, (request, response) => {
       // The app keeps its own cache per user; an HTTP cache would outlive signing out.
       response.setHeader('Cache-Control', 'no-store');
+      // `fetch` adds `no-cache` to a conditional request, for which Express never answers 304.
+      delete request.headers['cache-control'];
       return route.handleRequest(dependencies, request, response);
     });
   }

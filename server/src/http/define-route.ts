@@ -37,6 +37,11 @@ export interface Route extends RouteDeclaration<Access, unknown, unknown, unknow
   handleRequest(dependencies: Dependencies, request: Request, response: Response): Promise<void>;
 }
 
+/** An empty value, as in `?discipline=&limit=`, is equivalent to an absent parameter. */
+function omitEmptyParameters(query: Request['query']): Request['query'] {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+}
+
 /** One declaration yields a route's access check, validation, handler types and OpenAPI entry. */
 export function defineRoute<RouteAccess extends Access, Params, Query, Body, Result>(
   route: RouteDeclaration<RouteAccess, Params, Query, Body, Result> & {
@@ -52,7 +57,7 @@ export function defineRoute<RouteAccess extends Access, Params, Query, Body, Res
       const input = {
         user: await authenticateRequest(dependencies, request, route.access),
         params: route.params && parseInput(route.params, request.params),
-        query: route.query && parseInput(route.query, request.query),
+        query: route.query && parseInput(route.query, omitEmptyParameters(request.query)),
         body: route.body && parseInput(route.body, request.body ?? {}),
         request,
         response,

@@ -11,9 +11,10 @@ import { duplicateCourse } from '@/queries/courses.mutations';
 import { useEnqueueMutation, useUnsentEdits } from '@/queries/use-mutation-queue';
 import type { Course } from '@/services/generated/api';
 import { COURSE_LIMITS } from '@server/features/courses/courses.rules';
+import { normalizeLine } from '@server/http/validation.rules';
 import { EditorFallback } from './components/EditorFallback';
 import { FormScreen } from './components/FormScreen';
-import { createTextRules } from './field-rules';
+import { createLineRules } from './field-rules';
 import { useEditorForm } from './hooks/use-editor-form';
 
 function DuplicateForm({ source }: { source: Course }): ReactElement {
@@ -31,7 +32,7 @@ function DuplicateForm({ source }: { source: Course }): ReactElement {
       enqueueMutation(duplicateCourse, {
         source,
         unsentIds,
-        fields: { id, title: title.trim(), intakeDate },
+        fields: { id, title: normalizeLine(title), intakeDate },
       }),
     onSaved: () => navigation.dispatch(StackActions.popTo('CourseEditor', { courseId: id })),
   });
@@ -47,7 +48,7 @@ function DuplicateForm({ source }: { source: Course }): ReactElement {
       <FormTextField
         control={form.control}
         name="title"
-        rules={createTextRules(COURSE_LIMITS.title)}
+        rules={createLineRules(COURSE_LIMITS.title)}
         label={t('staff.form.title')}
         autoCapitalize="words"
         enterKeyHint="done"

@@ -118,7 +118,7 @@ export const staff = {
       link: {
         label: 'Web address',
         placeholder: 'vam.ac.uk/collections',
-        invalid: 'Enter a web address, such as vam.ac.uk/collections.',
+        invalid: 'Enter one web address without spaces, such as vam.ac.uk/collections.',
       },
       video: {
         label: 'YouTube address',

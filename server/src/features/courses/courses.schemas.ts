@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { createTextSchema, dateSchema, idSchema } from '../../http/common.schemas.ts';
+import { createLineSchema } from '../../http/line.schemas.ts';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { moduleSchema } from '../modules/modules.schemas.ts';
-import { createFilterSchema, searchQuerySchema } from '../search/search.schemas.ts';
+import { searchQuerySchema } from '../search/search.schemas.ts';
 import { COURSE_LIMITS, DISCIPLINES, LEVELS } from './courses.rules.ts';
 
 export const disciplineSchema = z.enum(DISCIPLINES).meta({ id: 'Discipline' });
@@ -35,15 +36,15 @@ export const courseDetailSchema = courseSchema
   .meta({ id: 'CourseDetail' });
 
 export const courseQuerySchema = pageQuerySchema.extend({
-  discipline: createFilterSchema(disciplineSchema),
+  discipline: disciplineSchema.optional(),
   q: searchQuerySchema,
-  visibility: createFilterSchema(z.enum(['published', 'all'])).meta({
+  visibility: z.enum(['published', 'all']).optional().meta({
     description: '`all` adds unpublished courses and requires the staff role',
   }),
 });
 
 const courseFieldsSchema = z.object({
-  title: createTextSchema(COURSE_LIMITS.title),
+  title: createLineSchema(COURSE_LIMITS.title),
   discipline: disciplineSchema,
   level: levelSchema,
   description: createTextSchema(COURSE_LIMITS.description),

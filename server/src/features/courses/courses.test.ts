@@ -41,9 +41,18 @@ describe('POST /courses', () => {
     });
   });
 
+  it('stores a pasted title as one line', async () => {
+    const title = 'Draping\r\nand\u00a0 Silhouette';
+
+    const response = await staff.client.post('/courses').send({ ...COURSE_FIELDS, title });
+
+    expect(response.body.title).toBe('Draping and Silhouette');
+  });
+
   it.each([
     ['title', ' ab ', 'too_small'],
     ['title', '👗👗', 'too_small'],
+    ['title', '\u200b\u200b\u200b', 'required'],
     ['title', 'a'.repeat(121), 'too_big'],
     ['durationWeeks', 157, 'too_big'],
     ['seatLimit', 0, 'too_small'],

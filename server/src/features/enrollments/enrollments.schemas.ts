@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { idSchema, instantSchema } from '../../http/common.schemas.ts';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { courseSchema } from '../courses/courses.schemas.ts';
-import { createFilterSchema } from '../search/search.schemas.ts';
 import { userSchema } from '../users/users.schemas.ts';
 import { ENROLLMENT_ACTIONS, ENROLLMENT_STATUSES } from './enrollments.rules.ts';
 
@@ -49,8 +48,8 @@ export const applicationCountsSchema = z
   .meta({ id: 'ApplicationCounts' });
 
 export const enrollmentQuerySchema = pageQuerySchema.extend({
-  status: createFilterSchema(enrollmentStatusSchema),
-  courseId: createFilterSchema(idSchema),
+  status: enrollmentStatusSchema.optional(),
+  courseId: idSchema.optional(),
 });
 
 /** `appliedAt` in epoch milliseconds, and `id`. */

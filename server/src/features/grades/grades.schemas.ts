@@ -1,10 +1,6 @@
 import { z } from 'zod';
-import {
-  createOptionalTextSchema,
-  createTextSchema,
-  idSchema,
-  instantSchema,
-} from '../../http/common.schemas.ts';
+import { createOptionalTextSchema, idSchema, instantSchema } from '../../http/common.schemas.ts';
+import { createLineSchema } from '../../http/line.schemas.ts';
 import { GRADE_LIMITS, GRADES } from './grades.rules.ts';
 
 const gradeSchema = z.enum(GRADES).meta({ id: 'Grade' });
@@ -22,7 +18,7 @@ export const academicRecordSchema = z
   .meta({ id: 'AcademicRecord' });
 
 const gradeFieldsSchema = z.object({
-  label: createTextSchema(GRADE_LIMITS.label),
+  label: createLineSchema(GRADE_LIMITS.label),
   grade: gradeSchema,
   remarks: createOptionalTextSchema(GRADE_LIMITS.remarks),
 });

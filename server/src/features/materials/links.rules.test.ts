@@ -6,7 +6,9 @@ describe('normalizeLinkUrl', () => {
     [' www.example.com/Darts ', 'https://www.example.com/Darts'],
     ['example.com:8443/darts', 'https://example.com:8443/darts'],
     ['//example.com/darts', 'https://example.com/darts'],
-    ['Http://Example.com/a b', 'http://example.com/a%20b'],
+    ['Http://Example.com/é', 'http://example.com/%C3%A9'],
+    ['\u200bhttps://example.com/darts\u200e', 'https://example.com/darts'],
+    ['https://https://example.com/darts', 'https://example.com/darts'],
   ])('turns %j into %s', (input, expectedUrl) => {
     expect(normalizeLinkUrl(input)).toBe(expectedUrl);
   });
@@ -15,6 +17,8 @@ describe('normalizeLinkUrl', () => {
     '',
     'darts',
     'two words.com',
+    'https://example.com/darts see page 2',
+    'https://example.com/darts\nhttps://example.com/hems',
     'https://',
     'tutor@example.com',
     'tel:5550100',
@@ -38,6 +42,7 @@ describe('parseYouTubeUrl', () => {
     ['Https://YouTube.com/watch?v=aqz-KE-bpKQ&list=PL123 ', 0],
     ['https://www.youtube.com/watch?v=aqz-KE-bpKQ#t=1h2m3s', 3723],
     ['https://youtu.be/aqz-KE-bpKQ?t=soon', 0],
+    ['https://youtu.be/aqz-KE-bpKQ\u200b', 0],
   ])('parses %s', (url, startSeconds) => {
     expect(parseYouTubeUrl(url)).toEqual({ videoId: 'aqz-KE-bpKQ', startSeconds });
   });

@@ -1,5 +1,9 @@
+import { removeInvisibleCharacters } from '../../http/validation.rules.ts';
+
 /** The lookahead keeps `example.com:8080` from being read as a scheme. */
 const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:(?!\d+(?:[/?#]|$))/i;
+/** A typed `https://` in front of a pasted address. */
+const REPEATED_SCHEME_PATTERN = /^https?:\/\/(?=https?:\/\/)/i;
 
 const YOUTUBE_HOST_PATTERN = /^(?:(?:www|m|music)\.)?youtube(?:-nocookie)?\.com$/;
 const YOUTUBE_PATH_PATTERN = /^\/(?:embed|shorts|live|v)\/([^/]+)/;
@@ -21,7 +25,9 @@ function parseUrl(text: string): URL | null {
 }
 
 function parseLinkUrl(input: string): URL | null {
-  const text = input.trim();
+  const text = removeInvisibleCharacters(input).trim().replace(REPEATED_SCHEME_PATTERN, '');
+  // `URL` would join a second address, or the words after the first, into a broken link.
+  if (/\s/.test(text)) return null;
   if (SCHEME_PATTERN.test(text)) return /^https?:/i.test(text) ? parseUrl(text) : null;
   const url = parseUrl(`https://${text}`);
   // With a scheme added, a single word or an email address would also parse.

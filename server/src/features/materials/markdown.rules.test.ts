@@ -1,7 +1,14 @@
 import { expect, it } from 'vitest';
-import { extractImageKeys, removeImage } from './markdown.rules.ts';
+import { extractImageKeys, normalizeMarkdown, removeImage } from './markdown.rules.ts';
 
 const FILE_KEY = '3f2b8c1e-5d4a-4e6f-9a7b-0c1d2e3f4a5b';
+
+it.each(['\r\n', '\r', '\v', '\f', '\u2028', '\u2029'])(
+  'converts the line break %j',
+  (lineBreak) => {
+    expect(normalizeMarkdown(`# Darts${lineBreak}Pin.`)).toBe('# Darts\nPin.');
+  },
+);
 
 it.each([
   `![](/files/${FILE_KEY})`,

@@ -4,9 +4,9 @@ const FILE_KEY = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/.source;
 const IMAGE_PREFIX = `!\\[${ALT_TEXT}\\]\\(\\s*<?/files/`;
 const IMAGE_PATTERN = new RegExp(`${IMAGE_PREFIX}(${FILE_KEY})[\\s>)]`, 'g');
 
-/** Removes a byte order mark and carriage returns. Indentation is Markdown syntax, so it stays. */
+/** Removes a byte order mark, and converts the line breaks of Windows and word processors. */
 export function normalizeMarkdown(body: string): string {
-  return body.replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n');
+  return body.replace(/^\uFEFF/, '').replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n');
 }
 
 /** Returns the distinct file keys of the images written as `![alt](/files/<fileKey>)`. */

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema } from '../../http/common.schemas.ts';
+import { createLineSchema } from '../../http/line.schemas.ts';
+import { isBlank } from '../../http/validation.rules.ts';
 import { orderSchema } from '../modules/modules.schemas.ts';
 import { normalizeLinkUrl } from './links.rules.ts';
 import { normalizeMarkdown } from './markdown.rules.ts';
@@ -43,19 +45,19 @@ export const materialSchema = z
   .meta({ id: 'Material' });
 
 const linkUrlSchema = createTextSchema(MATERIAL_LIMITS.url)
-  .refine((url) => normalizeLinkUrl(url) !== null, 'expected an http or https URL')
+  .refine((url) => normalizeLinkUrl(url) !== null, 'expected one http or https URL without spaces')
   .overwrite((url) => normalizeLinkUrl(url) ?? url);
 
 const markdownSchema = z
   .string()
-  .overwrite((body) => (body.trim() ? normalizeMarkdown(body) : ''))
+  .overwrite((body) => (isBlank(body) ? '' : normalizeMarkdown(body)))
   .min(MATERIAL_LIMITS.body.min)
   .max(MATERIAL_LIMITS.body.max)
   .refine((body) => !body.includes('\0'), 'must not contain a NUL character');
 
 const materialFieldsSchema = z.object({
   type: materialTypeSchema,
-  title: createTextSchema(MATERIAL_LIMITS.title),
+  title: createLineSchema(MATERIAL_LIMITS.title),
   fileKey: idSchema.nullish(),
   url: linkUrlSchema.nullish(),
   body: markdownSchema.nullish(),

@@ -1,10 +1,6 @@
 import { z } from 'zod';
-import {
-  createTextSchema,
-  dateSchema,
-  idSchema,
-  instantSchema,
-} from '../../http/common.schemas.ts';
+import { dateSchema, idSchema, instantSchema } from '../../http/common.schemas.ts';
+import { createLineSchema } from '../../http/line.schemas.ts';
 import { MILESTONE_LIMITS } from './milestones.rules.ts';
 
 export const milestoneSchema = z
@@ -23,7 +19,7 @@ export const studentMilestoneSchema = milestoneSchema
   .meta({ id: 'StudentMilestone' });
 
 const milestoneFieldsSchema = z.object({
-  title: createTextSchema(MILESTONE_LIMITS.title),
+  title: createLineSchema(MILESTONE_LIMITS.title),
   dueWeek: z.int().min(MILESTONE_LIMITS.dueWeek.min).max(MILESTONE_LIMITS.dueWeek.max),
   moduleId: idSchema.nullish(),
 });

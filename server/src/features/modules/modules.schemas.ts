@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema } from '../../http/common.schemas.ts';
+import { createLineSchema } from '../../http/line.schemas.ts';
 import { MODULE_LIMITS } from './modules.rules.ts';
 
 export const orderSchema = z.int().meta({ description: 'Sort key among siblings; can have gaps' });
@@ -15,7 +16,7 @@ export const moduleSchema = z
   .meta({ id: 'Module' });
 
 const moduleFieldsSchema = z.object({
-  title: createTextSchema(MODULE_LIMITS.title),
+  title: createLineSchema(MODULE_LIMITS.title),
   summary: createTextSchema(MODULE_LIMITS.summary),
 });
 

@@ -9,7 +9,7 @@ import { useSession } from '@/providers/session-context';
 import { raiseSeatLimit } from '@/queries/enrollments.commands';
 import type { StaffEnrollment } from '@/services/generated/api';
 import { COURSE_LIMITS } from '@server/features/courses/courses.rules';
-import { validateInteger } from '@server/http/validation.rules';
+import { parseInteger, validateInteger } from '@server/http/validation.rules';
 
 interface SeatLimitFormProps {
   course: StaffEnrollment['course'];
@@ -25,7 +25,7 @@ export function SeatLimitForm({ course, onSaved }: SeatLimitFormProps): ReactEle
     defaultValues: { seatLimit: String(Math.max(limits.min, course.seatLimit)) },
   });
   const submission = useFormSubmit(form, async ({ seatLimit }) => {
-    await raiseSeatLimit(session, course.id, Number(seatLimit));
+    await raiseSeatLimit(session, course.id, parseInteger(seatLimit));
     onSaved();
   });
 

@@ -8,7 +8,8 @@ import { FormTextField } from '@/components/forms/FormTextField';
 import { getNextFieldProps } from '@/components/forms/next-field-props';
 import type { CourseContent } from '@/services/generated/api';
 import { COURSE_LIMITS, DISCIPLINES, LEVELS } from '@server/features/courses/courses.rules';
-import { createIntegerRules, createTextRules } from '../field-rules';
+import { parseInteger } from '@server/http/validation.rules';
+import { createIntegerRules, createLineRules, createTextRules } from '../field-rules';
 import type { CourseValues } from './course-values';
 
 interface CourseFormFieldsProps {
@@ -25,7 +26,7 @@ export function CourseFormFields({ form, content }: CourseFormFieldsProps): Reac
 
   function validateDuration(value: string): string | undefined {
     const message = createIntegerRules(COURSE_LIMITS.durationWeeks).validate(value);
-    if (message || !lastMilestone || Number(value) >= lastMilestone.dueWeek) return message;
+    if (message || !lastMilestone || parseInteger(value) >= lastMilestone.dueWeek) return message;
     return t('staff.course.lastMilestone', {
       title: lastMilestone.title,
       dueWeek: lastMilestone.dueWeek,
@@ -34,7 +35,7 @@ export function CourseFormFields({ form, content }: CourseFormFieldsProps): Reac
 
   function validateSeatLimit(value: string): string | undefined {
     const message = createIntegerRules(COURSE_LIMITS.seatLimit).validate(value);
-    if (message || Number(value) >= seatsTaken) return message;
+    if (message || parseInteger(value) >= seatsTaken) return message;
     return t('staff.course.seatsTaken', { count: seatsTaken });
   }
 
@@ -43,7 +44,7 @@ export function CourseFormFields({ form, content }: CourseFormFieldsProps): Reac
       <FormTextField
         control={control}
         name="title"
-        rules={createTextRules(COURSE_LIMITS.title)}
+        rules={createLineRules(COURSE_LIMITS.title)}
         label={t('staff.form.title')}
         placeholder={t('staff.course.titlePlaceholder')}
         autoCapitalize="words"

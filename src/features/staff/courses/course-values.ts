@@ -1,5 +1,6 @@
 import type { CourseFields } from '@/queries/courses.mutations';
 import type { Course } from '@/services/generated/api';
+import { normalizeLine, parseInteger } from '@server/http/validation.rules';
 
 /** A course as its form holds it: numbers are the text that was typed. */
 export interface CourseValues extends Pick<
@@ -26,9 +27,9 @@ export function formatCourseValues(course: Course): CourseValues {
 export function parseCourseValues(values: CourseValues): CourseFields {
   return {
     ...values,
-    title: values.title.trim(),
+    title: normalizeLine(values.title),
     description: values.description.trim(),
-    durationWeeks: Number(values.durationWeeks),
-    seatLimit: Number(values.seatLimit),
+    durationWeeks: parseInteger(values.durationWeeks),
+    seatLimit: parseInteger(values.seatLimit),
   };
 }

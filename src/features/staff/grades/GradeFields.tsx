@@ -7,7 +7,7 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Field } from '@/components/ui/Field';
 import type { Grade } from '@/services/generated/api';
 import { GRADE_LIMITS } from '@server/features/grades/grades.rules';
-import { validateText, type Limits } from '@server/http/validation.rules';
+import { normalizeLine, validateText, type Limits } from '@server/http/validation.rules';
 import { GradePicker } from './GradePicker';
 
 export interface GradeValues {
@@ -52,7 +52,7 @@ export function GradeFields({
         <ChipGroup
           label={t('roster.grades.earlierLabels')}
           options={earlierLabels.map((label) => ({ value: label, label }))}
-          value={currentLabel.trim()}
+          value={normalizeLine(currentLabel)}
           onChange={(label) => setValue('label', label, { shouldValidate: true })}
         />
       )}

@@ -9,6 +9,7 @@ import { useSession } from '@/providers/session-context';
 import { createGrade } from '@/queries/grades.mutations';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
 import type { RosterEntry } from '@/services/generated/api';
+import { normalizeLine } from '@server/http/validation.rules';
 import type { GradeValues } from './GradeFields';
 
 type SaveCallback = (label: string) => void;
@@ -41,7 +42,7 @@ export function useNewGrade(
     const record = {
       id: randomUUID(),
       enrollmentId: id,
-      label: label.trim(),
+      label: normalizeLine(label),
       grade,
       remarks: remarks.trim() || null,
       recordedBy: account?.id ?? null,

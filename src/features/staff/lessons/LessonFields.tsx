@@ -10,7 +10,7 @@ import { useSession } from '@/providers/session-context';
 import { extractImageKeys } from '@server/features/materials/markdown.rules';
 import { MATERIAL_LIMITS } from '@server/features/materials/materials.rules';
 import { DraftNotice } from '../components/DraftNotice';
-import { createTextRules } from '../field-rules';
+import { createLineRules, createTextRules } from '../field-rules';
 import type { EditorForm } from '../hooks/use-editor-form';
 import type { MaterialValues } from '../materials/use-material-form';
 import { ImageUploads } from './ImageUploads';
@@ -42,7 +42,7 @@ export function LessonFields({ form, savedValues, bodyProps }: LessonFieldsProps
       <FormTextField
         control={form.control}
         name="title"
-        rules={createTextRules(MATERIAL_LIMITS.title)}
+        rules={createLineRules(MATERIAL_LIMITS.title)}
         label={t('staff.form.title')}
         placeholder={t('staff.material.titlePlaceholder')}
         {...getNextFieldProps(form, 'body')}

@@ -6,6 +6,7 @@ import type { ImageMetadata } from '@/components/markdown/MarkdownImage';
 import { MarkdownList } from '@/components/markdown/MarkdownList';
 import { parseLesson } from '@/components/markdown/parse-lesson';
 import { Text } from '@/components/ui/Text';
+import { normalizeLine } from '@server/http/validation.rules';
 import type { MaterialValues } from '../materials/use-material-form';
 
 interface LessonPreviewProps {
@@ -18,7 +19,7 @@ export function LessonPreview({
   images,
 }: LessonPreviewProps): ReactElement {
   const { t } = useTranslation();
-  const blocks = useMemo(() => parseLesson(title.trim(), body), [title, body]);
+  const blocks = useMemo(() => parseLesson(normalizeLine(title), body), [title, body]);
   if (blocks.length === 0) {
     return (
       <EmptyState

@@ -5,7 +5,7 @@ import { getNextFieldProps } from '@/components/forms/next-field-props';
 import { MATERIAL_LIMITS } from '@server/features/materials/materials.rules';
 import { DraftNotice } from '../components/DraftNotice';
 import { FormScreen } from '../components/FormScreen';
-import { createTextRules } from '../field-rules';
+import { createLineRules } from '../field-rules';
 import { DeleteMaterialButton } from './DeleteMaterialButton';
 import { FileField } from './FileField';
 import { UrlField } from './UrlField';
@@ -29,7 +29,7 @@ export function MaterialForm(props: MaterialFormProps): ReactElement {
       <FormTextField
         control={form.control}
         name="title"
-        rules={createTextRules(MATERIAL_LIMITS.title)}
+        rules={createLineRules(MATERIAL_LIMITS.title)}
         label={t('staff.form.title')}
         placeholder={t('staff.material.titlePlaceholder')}
         autoFocus={!material}

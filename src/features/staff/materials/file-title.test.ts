@@ -12,3 +12,7 @@ it.each([
 it('shortens a name to the title limit', () => {
   expect(getFileTitle(`${'a'.repeat(200)}.pdf`)).toHaveLength(120);
 });
+
+it('keeps an emoji at the title limit whole', () => {
+  expect(getFileTitle(`${'a'.repeat(119)}👗👗.pdf`)).toMatch(/a👗$/);
+});

@@ -14,6 +14,7 @@ import type { Course, Material, MaterialType, Module } from '@/services/generate
 import { normalizeLinkUrl } from '@server/features/materials/links.rules';
 import { normalizeMarkdown } from '@server/features/materials/markdown.rules';
 import { getSourceFileKeys, type MaterialSource } from '@server/features/materials/materials.rules';
+import { normalizeLine } from '@server/http/validation.rules';
 import { useEditorForm, type EditorForm } from '../hooks/use-editor-form';
 
 export interface MaterialFormProps {
@@ -68,7 +69,12 @@ export function useMaterialForm({
       body: material?.body ?? '',
     },
     async enqueueEdit({ title }, changedValues) {
-      const edit = { id, courseId: module.courseId, moduleId: module.id, title: title.trim() };
+      const edit = {
+        id,
+        courseId: module.courseId,
+        moduleId: module.id,
+        title: normalizeLine(title),
+      };
       const source = parseSource(changedValues);
       if (source && !material) return enqueueMutation(createMaterial, { ...edit, type, source });
       const creation = source && findObsoleteCreation(session, id, source);

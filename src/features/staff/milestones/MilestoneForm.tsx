@@ -10,11 +10,11 @@ import { deleteMilestone } from '@/queries/milestones.mutations';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
 import type { CourseContent, Milestone } from '@/services/generated/api';
 import { calculateDueDate, MILESTONE_LIMITS } from '@server/features/milestones/milestones.rules';
-import { validateInteger } from '@server/http/validation.rules';
+import { parseInteger, validateInteger } from '@server/http/validation.rules';
 import { DeleteButton } from '../components/DeleteButton';
 import { DraftNotice } from '../components/DraftNotice';
 import { FormScreen } from '../components/FormScreen';
-import { createIntegerRules, createTextRules } from '../field-rules';
+import { createIntegerRules, createLineRules } from '../field-rules';
 import { CompletionField } from './CompletionField';
 import { useMilestoneForm } from './use-milestone-form';
 
@@ -32,7 +32,7 @@ export function MilestoneForm({
   const weekLimits = { ...MILESTONE_LIMITS.dueWeek, max: course.durationWeeks };
   const dueDate = validateInteger(dueWeek, weekLimits)
     ? null
-    : calculateDueDate(course.intakeDate, Number(dueWeek));
+    : calculateDueDate(course.intakeDate, parseInteger(dueWeek));
 
   return (
     <FormScreen
@@ -61,7 +61,7 @@ export function MilestoneForm({
       <FormTextField
         control={form.control}
         name="title"
-        rules={createTextRules(MILESTONE_LIMITS.title)}
+        rules={createLineRules(MILESTONE_LIMITS.title)}
         label={t('staff.form.title')}
         placeholder={t('staff.milestone.titlePlaceholder')}
         autoFocus={!milestone}

@@ -5,6 +5,7 @@ import { createMilestone, updateMilestone } from '@/queries/milestones.mutations
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
 import type { Course, Milestone } from '@/services/generated/api';
 import { calculateDueDate } from '@server/features/milestones/milestones.rules';
+import { normalizeLine, parseInteger } from '@server/http/validation.rules';
 import { useEditorForm, type EditorForm } from '../hooks/use-editor-form';
 import { pickChangedFields } from '../pick-changed-fields';
 
@@ -28,7 +29,11 @@ export function useMilestoneForm(
       moduleId: milestone?.moduleId ?? null,
     },
     enqueueEdit(values, changedValues) {
-      const fields = { ...values, title: values.title.trim(), dueWeek: Number(values.dueWeek) };
+      const fields = {
+        ...values,
+        title: normalizeLine(values.title),
+        dueWeek: parseInteger(values.dueWeek),
+      };
       const changes = pickChangedFields(fields, changedValues);
       const dueDate = calculateDueDate(intakeDate, fields.dueWeek);
       return milestone

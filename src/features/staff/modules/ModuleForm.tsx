@@ -11,7 +11,7 @@ import { MODULE_LIMITS } from '@server/features/modules/modules.rules';
 import { DeleteButton } from '../components/DeleteButton';
 import { DraftNotice } from '../components/DraftNotice';
 import { FormScreen } from '../components/FormScreen';
-import { createTextRules } from '../field-rules';
+import { createLineRules, createTextRules } from '../field-rules';
 import { useModuleForm } from './use-module-form';
 
 export function ModuleForm({
@@ -62,7 +62,7 @@ export function ModuleForm({
       <FormTextField
         control={form.control}
         name="title"
-        rules={createTextRules(MODULE_LIMITS.title)}
+        rules={createLineRules(MODULE_LIMITS.title)}
         label={t('staff.form.title')}
         placeholder={t('staff.module.titlePlaceholder')}
         autoFocus={!module}

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { createModule, updateModule } from '@/queries/modules.mutations';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
 import type { Course, Module } from '@/services/generated/api';
+import { normalizeLine } from '@server/http/validation.rules';
 import { useEditorForm, type EditorForm } from '../hooks/use-editor-form';
 import { pickChangedFields } from '../pick-changed-fields';
 
@@ -20,7 +21,7 @@ export function useModuleForm(
     draftId: module ? `module/${id}` : `course/${courseId}/new-module`,
     savedValues: { title: module?.title ?? '', summary: module?.summary ?? '' },
     enqueueEdit(values, changedValues) {
-      const fields = { title: values.title.trim(), summary: values.summary.trim() };
+      const fields = { title: normalizeLine(values.title), summary: values.summary.trim() };
       const changes = pickChangedFields(fields, changedValues);
       return module
         ? enqueueMutation(updateModule, { id, courseId, title: fields.title, changes })
