@@ -38,21 +38,46 @@ const NOTO_SANS_SUBSETS = [
   'devanagari',
 ];
 
+/** Each of these scripts has a Noto Sans family of its own. */
+const NOTO_SCRIPTS = [
+  'arabic',
+  'bengali',
+  'gujarati',
+  'gurmukhi',
+  'hebrew',
+  'kannada',
+  'malayalam',
+  'tamil',
+  'telugu',
+  'thai',
+];
+
 const FALLBACK_FILES = [
   ...NOTO_SANS_SUBSETS.map(
     (subset) => `@fontsource/noto-sans/files/noto-sans-${subset}-400-normal.woff`,
   ),
-  '@fontsource/noto-sans-arabic/files/noto-sans-arabic-arabic-400-normal.woff',
+  ...NOTO_SCRIPTS.map(
+    (script) =>
+      `@fontsource/noto-sans-${script}/files/noto-sans-${script}-${script}-400-normal.woff`,
+  ),
   '@openfonts/noto-sans-sc_chinese-simplified/files/noto-sans-sc-chinese-simplified-400.woff',
   '@openfonts/noto-sans-jp_japanese/files/noto-sans-jp-japanese-400.woff',
   '@openfonts/noto-sans-kr_korean/files/noto-sans-kr-korean-400.woff',
+];
+
+/** Used in one weight. */
+const SYMBOL_FILES = [
+  '@fontsource/noto-emoji/files/noto-emoji-emoji-400-normal.woff',
+  '@fontsource/noto-sans-symbols/files/noto-sans-symbols-symbols-400-normal.woff',
+  '@fontsource/noto-sans-symbols-2/files/noto-sans-symbols-2-symbols-400-normal.woff',
+  '@fontsource/noto-sans-math/files/noto-sans-math-latin-400-normal.woff',
 ];
 
 /** In order of preference. */
 const TYPEFACES = [
   APP_TYPEFACE,
   ...FALLBACK_FILES.map((file) => loadTypeface(file, file.replace('-400', '-700'))),
-  loadTypeface('@fontsource/noto-emoji/files/noto-emoji-emoji-400-normal.woff'),
+  ...SYMBOL_FILES.map((file) => loadTypeface(file)),
 ];
 
 /** Joiners, direction marks and variation selectors affect layout and need no glyph. */
@@ -62,10 +87,16 @@ export function splitGraphemes(text: string): Intl.SegmentData[] {
   return [...graphemeSegmenter.segment(text)];
 }
 
+/** Replaces a letter that no font has, such as the ligature "ﬁ", with its plain equivalent. */
+function replaceCompatibilityLetters(text: string): string {
+  return text.replace(/\p{L}/gu, (letter) =>
+    findTypeface(letter) ? letter : letter.normalize('NFKC'),
+  );
+}
+
 /** Composes accents and reduces white space to single spaces, line breaks and blank lines. */
 export function normalizeText(text: string): string {
-  return text
-    .normalize('NFC')
+  return replaceCompatibilityLetters(text.normalize('NFC'))
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
     .replace(/(?:(?!\n)[\p{White_Space}\p{Cc}])+/gu, ' ')
     .replace(/\n\s*\n/g, '\n\n');

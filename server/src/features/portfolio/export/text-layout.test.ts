@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { findUnprintableCharacters } from './fonts.ts';
+import { findUnprintableCharacters, normalizeText } from './fonts.ts';
 import { getTextDirection, splitRuns } from './text-runs.ts';
 import { wrapParagraph } from './wrap-text.ts';
 
@@ -12,6 +12,10 @@ describe('splitRuns', () => {
 
   it('orders Arabic words from right to left inside an English line', () => {
     expect(listRunTexts('Dress فستان كتان')).toEqual(['Dress ', 'كتان', ' ', 'فستان']);
+  });
+
+  it('keeps each Hebrew word in one run, from right to left', () => {
+    expect(listRunTexts('נועה כהן')).toEqual(['כהן', ' ', 'נועה']);
   });
 
   it('keeps digits left to right and mirrors brackets in an Arabic line', () => {
@@ -29,6 +33,16 @@ describe('wrapParagraph', () => {
   });
 });
 
+describe('normalizeText', () => {
+  it.each([
+    ['Slim ﬁt', 'Slim fit'],
+    ['1⅜″ hem', '1⅜″ hem'],
+    ['10⁵', '10⁵'],
+  ])('prints %s as %s', (text, expectedText) => {
+    expect(normalizeText(text)).toBe(expectedText);
+  });
+});
+
 describe('findUnprintableCharacters', () => {
   it.each([
     'Nguye\u0302\u0303n',
@@ -36,6 +50,9 @@ describe('findUnprintableCharacters', () => {
     'a\u00a0b\u200bc\u202a',
     '👩🏽‍🎨❤️',
     'आशा वर्मा',
+    'লক্ষ্মী પ્રિયા ਕੌਰ ಕೃಷ್ಣ ശ്രീ லட்சுமி రెడ్డి',
+    'น้ำทิพย์ נועה',
+    'Sketch → toile ★ ♡ ✓ ⌀ 40 ⅜',
   ])('accepts %s', (text) => {
     expect(findUnprintableCharacters(text)).toBe('');
   });

@@ -18,7 +18,7 @@ export type TextDirection = 'ltr' | 'rtl';
 
 // The package is CommonJS, but its types declare an ES default export.
 const bidi = (createBidi as unknown as () => Bidi)();
-const ARABIC_PATTERN = /\p{Script_Extensions=Arabic}/u;
+const RIGHT_TO_LEFT_PATTERN = /[\p{Script_Extensions=Arabic}\p{Script=Hebrew}]/u;
 
 export function getTextDirection(paragraph: string): TextDirection {
   return bidi.getEmbeddingLevels(paragraph).paragraphs[0]?.level === 1 ? 'rtl' : 'ltr';
@@ -34,7 +34,7 @@ function createRun({ segment, index }: Intl.SegmentData, level = 0): LogicalRun 
     level,
     // fontkit takes a run's direction from its script. Where the two differ, as for Arabic digits
     // or for brackets in Arabic text, each grapheme is positioned separately.
-    isMergeable: isRightToLeft === ARABIC_PATTERN.test(text),
+    isMergeable: isRightToLeft === RIGHT_TO_LEFT_PATTERN.test(text),
   };
 }
 
