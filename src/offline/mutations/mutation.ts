@@ -22,6 +22,8 @@ export interface MutationDefinition<Payload> {
   operation: MutationOperation;
   /** An edit that the user did not ask for: it is not listed, and a refusal drops it. */
   isBackground?: boolean;
+  /** The edit holds no typed text, so once it has failed, screens show the server's data again. */
+  isRevertedOnFailure?: boolean;
   getTargets(payload: Payload): MutationTargets;
   /** Must be idempotent: it runs again when a response is lost. */
   sendRequest(api: ApiClient, payload: Payload): Promise<unknown>;
