@@ -103,7 +103,10 @@ describe('a downloaded course', () => {
   );
 
   it('stays when only the local cache lacks the enrollment', async () => {
-    fixture.session.cache.queryClient.setQueryData(DASHBOARD_KEY, { enrollments: [] });
+    fixture.session.cache.queryClient.setQueryData(DASHBOARD_KEY, (dashboard) => ({
+      ...dashboard,
+      enrollments: [],
+    }));
     await runAllTimers();
 
     expect(await fixture.listStoredNames()).toHaveLength(3);
