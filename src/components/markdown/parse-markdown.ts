@@ -1,5 +1,6 @@
 import type { Token } from 'markdown-it';
 import { normalizeMarkdown } from '@server/features/materials/markdown.rules';
+import { convertPastedText } from './convert-pasted-text';
 import type { Block, BlockContainer, BlockContent } from './markdown-blocks';
 import { parseTextAndImages } from './parse-inline';
 import { parseTable } from './parse-table';
@@ -66,7 +67,7 @@ function trackNesting(token: Token, openLists: OpenList[], containers: BlockCont
 }
 
 export function parseMarkdown(body: string): Block[] {
-  const source = normalizeMarkdown(body);
+  const source = convertPastedText(normalizeMarkdown(body));
   const lineOffsets = [0, ...[...source.matchAll(/\n/g)].map((match) => match.index + 1)];
   const blocks: Block[] = [];
   const openLists: OpenList[] = [];
