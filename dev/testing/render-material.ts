@@ -20,7 +20,7 @@ export async function renderModuleWith(materials, api = createTestApi()) {
       materialId: module.materials[0].id,
       ...params,
     });
-  return { ...app, module, openMaterial };
+  return { ...app, student, module, openMaterial };
 }
 
 /** Starts the app on the first of `materials`. */

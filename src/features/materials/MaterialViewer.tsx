@@ -1,7 +1,8 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import {
   memo,
   useCallback,
+  useEffect,
   useMemo,
   useRef,
   useState,
@@ -54,6 +55,15 @@ export function MaterialViewer({
   const [startPosition] = useState(requestedPosition ?? getResumePosition(material, savedPosition));
   const tracker = usePositionTracker({ courseId, material, savedPosition, startPosition });
   const nextMaterialId = findNextMaterial(module, material)?.id;
+
+  // The route is restored after an expired sign-in, and must then open at the saved position.
+  useEffect(() => {
+    if (requestedPosition === undefined) return undefined;
+    return tracker.store.subscribe(({ position }) => {
+      if (position !== requestedPosition)
+        navigation.dispatch(CommonActions.setParams({ position: undefined, query: undefined }));
+    });
+  }, [navigation, tracker.store, requestedPosition]);
 
   const noteTarget = useMemo<NoteTarget>(
     () => ({

@@ -146,3 +146,26 @@ it('opens a PDF’s find with the route’s query', async () => {
 
   expect(await screen.findByText('On page 7')).toBeOnTheScreen();
 });
+
+it('returns to the last page, not the requested one, after an expired sign-in', async () => {
+  const { api, device, student, openMaterial } = await renderModuleWith([PDF]);
+  await openMaterial({ position: 3 });
+  await waitFor(() => expect(listSentPositions(api)).toEqual([3]));
+  device.setNetwork('offline');
+  await turnToPage(9);
+  api.revokeSessions();
+  device.setNetwork('wifi');
+  device.authBrowser.setCredentials(student);
+
+  await pressButton('Sign in');
+
+  expect(await screen.findByText(/^Text of page/)).toHaveTextContent(/^Text of page 9/);
+});
+
+it('makes the outline offer to continue the first module', async () => {
+  const { module, openScreen } = await renderOpenPdf();
+
+  await openScreen('CourseOutline', { courseId: module.courseId });
+
+  expect(await screen.findByRole('button', { name: 'Continue module 1' })).toBeOnTheScreen();
+});

@@ -13,7 +13,7 @@ export function ContinueBar({ content }: ContentProps): ReactElement | null {
   const module = findCurrentModule(content);
   if (!module) return null;
 
-  const isStarted = countCompletedModules(content.modules) > 0;
+  const isStarted = countCompletedModules(content.modules) > 0 || content.positions.length > 0;
   const number = getModuleNumber(content, module);
   return (
     <BottomBar>
