@@ -1,9 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { findPosition } from '@/lib/material-position';
 import { useCourseContent } from '@/queries/course-content';
 import { MaterialFallback } from './components/MaterialFallback';
 import { MaterialViewer } from './MaterialViewer';
+import { UnsavedNoteNotice } from './notes/UnsavedNoteNotice';
 
 type MaterialScreenProps = StaticScreenProps<{
   courseId: string;
@@ -22,7 +23,17 @@ export function MaterialScreen({ route }: MaterialScreenProps): ReactElement {
     .flatMap(({ materials }) => materials)
     .find(({ id }) => id === materialId);
   const module = content?.modules.find(({ id }) => id === material?.moduleId);
-  if (!content || !module || !material) return <MaterialFallback query={contentQuery} />;
+  const [lastMaterial, setLastMaterial] = useState(material);
+  if (material && material.id !== lastMaterial?.id) setLastMaterial(material);
+
+  if (!content || !module || !material) {
+    return (
+      <MaterialFallback
+        query={contentQuery}
+        notice={lastMaterial && <UnsavedNoteNotice courseId={courseId} material={lastMaterial} />}
+      />
+    );
+  }
 
   return (
     <MaterialViewer

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import FileX from 'lucide-react-native/icons/file-x';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { QueryState } from '@/components/layout/QueryState';
@@ -23,14 +23,20 @@ function MaterialSkeleton(): ReactElement {
   );
 }
 
+interface MaterialFallbackProps {
+  query: SavedQuery<CourseContent>;
+  notice: ReactNode;
+}
+
 /** The screen without its material: the course is loading, failed to load, or no longer has it. */
-export function MaterialFallback({ query }: { query: SavedQuery<CourseContent> }): ReactElement {
+export function MaterialFallback({ query, notice }: MaterialFallbackProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Screen>
       <ScreenHeader />
       <ScreenScrollView>
+        {notice}
         <QueryState
           // The saved course may be older than the material.
           query={query.isFetching ? { ...query, data: undefined } : query}

@@ -9,10 +9,16 @@ import { createNoteAnchor } from '@/lib/note-anchor';
 import { createNote } from '@/queries/notes.mutations';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
 import type { NoteTarget } from '../material-view';
+import type { PositionStore } from '../use-position-tracker';
 
 interface NewNoteFormProps {
-  target: NoteTarget;
+  /** A removed material has no `positionStore`. */
+  target: Pick<NoteTarget, 'courseId' | 'material'> & { positionStore?: PositionStore };
   onClose(): void;
+}
+
+export function getNewNoteDraftId(materialId: string): string {
+  return `new-note-${materialId}`;
 }
 
 function NewNoteForm({ target, onClose }: NewNoteFormProps): ReactElement {
@@ -21,8 +27,11 @@ function NewNoteForm({ target, onClose }: NewNoteFormProps): ReactElement {
   const enqueueMutation = useEnqueueMutation();
   // One id for the form makes a second tap on Save, while the sheet closes, harmless.
   const [id] = useState(() => randomUUID());
-  const [openingPosition] = useState(positionStore.getState().position);
-  const draft = useDraftForm<NoteValues>(`new-note-${material.id}`, { body: '', position: null });
+  const [openingPosition] = useState(positionStore?.getState().position ?? 0);
+  const draft = useDraftForm<NoteValues>(getNewNoteDraftId(material.id), {
+    body: '',
+    position: null,
+  });
   const { control, setValue } = draft.form;
   const [typedBody, draftPosition] = useWatch({ control, name: ['body', 'position'] });
   const hasText = typedBody !== '';

@@ -165,3 +165,21 @@ describe('the notes of a course', () => {
     expect(screen.getByText('Pin both shoulders.')).toBeOnTheScreen();
   });
 });
+
+it('saves a note whose material staff deleted while it was written', async () => {
+  const { api, device } = await renderVideoAt(258.7);
+  device.setNetwork('offline');
+  await pressButton('Note at 4:18');
+  await typeNote('Pin both shoulders.');
+  api.database.materials.deleteRows();
+  device.setNetwork('wifi');
+
+  await pressButton(/Your note isn’t saved yet/);
+  await pressButton('Save note');
+
+  await waitFor(() =>
+    expect(api.database.notes.listRows()).toMatchObject([
+      { materialTitle: 'Draping a cowl neck', timeSeconds: 258, body: 'Pin both shoulders.' },
+    ]),
+  );
+});
