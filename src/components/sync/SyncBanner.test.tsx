@@ -97,3 +97,15 @@ it.each([
 
   expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
 });
+
+it('names each refused file and has no Retry all for them', async () => {
+  const { api, session } = await renderBanner();
+  api.failRequests(UPLOAD_ROUTE, { code: 'file_corrupt' });
+  for (const id of ['linen', 'silk'])
+    await enqueueEdit(session, { ...EDIT, id, fileKey: await enqueuePhoto(session) });
+
+  await pressButton(/2 changes weren’t saved/);
+
+  expect(screen.getAllByText('toile.jpg')).toHaveLength(2);
+  expect(screen.queryByRole('button', { name: 'Retry all' })).toBeNull();
+});

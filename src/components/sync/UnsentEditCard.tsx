@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { describeErrorCode } from '@/lib/error-messages';
+import { joinDetails } from '@/lib/join-details';
 import type { UnsentMutation } from '@/offline/mutations/mutation';
-import { isRefusedUpload } from '@/offline/uploads/upload';
 import { useSession } from '@/providers/session-context';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
@@ -15,14 +15,19 @@ import { Text } from '../ui/Text';
 import { UnsentEditButtons } from './UnsentEditButtons';
 import { UploadProgress } from './UploadProgress';
 
-export function UnsentEditCard({ edit }: { edit: UnsentMutation }): ReactElement {
+interface UnsentEditCardProps {
+  edit: UnsentMutation;
+  hasRefusedFile: boolean;
+}
+
+export function UnsentEditCard({ edit, hasRefusedFile }: UnsentEditCardProps): ReactElement {
   const { t } = useTranslation();
   const { mutationQueue, uploadQueue } = useSession();
   const isOnline = useIsOnline();
   const isSending = useStore(mutationQueue.sendingIdStore, (id) => id === edit.id);
   const queueErrorCode = useStore(mutationQueue.errorStore);
-  const hasRefusedFile = useStore(uploadQueue.store, (uploads) =>
-    edit.fileKeys.some((fileKey) => isRefusedUpload(uploads[fileKey])),
+  const fileNames = useStore(uploadQueue.store, (uploads) =>
+    joinDetails(edit.fileKeys.map((fileKey) => uploads[fileKey]?.name)),
   );
   const { title, text } = mutationQueue.getDefinition(edit).describeEdit(edit.payload);
   const hasFailed = edit.errorCode !== null;
@@ -45,6 +50,11 @@ export function UnsentEditCard({ edit }: { edit: UnsentMutation }): ReactElement
         />
         <View className="flex-1 gap-0.5">
           <Text variant="label">{title}</Text>
+          {fileNames ? (
+            <Text variant="caption" numberOfLines={2}>
+              {fileNames}
+            </Text>
+          ) : null}
           <Text variant="caption" color={hasFailed ? 'danger' : 'muted-foreground'}>
             {describeStatus()}
           </Text>

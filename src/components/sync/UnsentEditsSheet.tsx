@@ -1,6 +1,9 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import type { UnsentMutation } from '@/offline/mutations/mutation';
+import { isRefusedUpload } from '@/offline/uploads/upload';
 import { useSession } from '@/providers/session-context';
 import { useUnsentEdits } from '@/queries/use-mutation-queue';
 import { Button } from '../ui/Button';
@@ -10,12 +13,15 @@ import { UnsentEditCard } from './UnsentEditCard';
 
 export function UnsentEditsSheet(props: Pick<SheetProps, 'isOpen' | 'onClose'>): ReactElement {
   const { t } = useTranslation();
-  const { mutationQueue } = useSession();
+  const { mutationQueue, uploadQueue } = useSession();
   const edits = useUnsentEdits();
-  const failedEdits = edits.filter((edit) => edit.errorCode);
+  const uploads = useStore(uploadQueue.store);
+  const hasRefusedFile = ({ fileKeys }: UnsentMutation): boolean =>
+    fileKeys.some((fileKey) => isRefusedUpload(uploads[fileKey]));
+  const retryableEdits = edits.filter((edit) => edit.errorCode && !hasRefusedFile(edit));
 
   async function retryFailedEdits(): Promise<void> {
-    for (const edit of failedEdits) await mutationQueue.retryMutation(edit);
+    for (const edit of retryableEdits) await mutationQueue.retryMutation(edit);
   }
 
   return (
@@ -23,11 +29,11 @@ export function UnsentEditsSheet(props: Pick<SheetProps, 'isOpen' | 'onClose'>):
       {edits.length === 0 && (
         <Message icon={CloudCheck} title={t('sync.allSynced')} className="py-6" />
       )}
-      {failedEdits.length > 1 && (
+      {retryableEdits.length > 1 && (
         <Button size="small" label={t('sync.retryAll')} onPress={retryFailedEdits} />
       )}
       {edits.map((edit) => (
-        <UnsentEditCard key={edit.id} edit={edit} />
+        <UnsentEditCard key={edit.id} edit={edit} hasRefusedFile={hasRefusedFile(edit)} />
       ))}
     </Sheet>
   );
