@@ -5,8 +5,13 @@ import type { AcademicRecord } from '@/services/generated/api';
 import { ListGroup } from '../ui/ListGroup';
 import { GradeRow } from './GradeRow';
 
+interface GradeGroupProps {
+  records: AcademicRecord[];
+  header?: ReactElement;
+}
+
 /** The student's grades with their full remarks. Showing them marks them as seen. */
-export function GradeGroup({ records }: { records: AcademicRecord[] }): ReactElement {
+export function GradeGroup({ records, header }: GradeGroupProps): ReactElement {
   const isFocused = useIsFocused();
   const { isUnseen, markSeen } = useSeenRecords();
   // The first render's answer keeps a new grade marked for the whole visit.
@@ -18,6 +23,7 @@ export function GradeGroup({ records }: { records: AcademicRecord[] }): ReactEle
 
   return (
     <ListGroup>
+      {header}
       {records.map((record) => (
         <GradeRow key={record.id} record={record} isNew={wasUnseen(record)} />
       ))}

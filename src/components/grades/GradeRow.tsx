@@ -1,11 +1,13 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
 import { formatDate } from '@/lib/dates';
 import { joinDetails } from '@/lib/join-details';
 import type { AcademicRecord } from '@/services/generated/api';
 import { Badge } from '../ui/Badge';
-import { ListRow } from '../ui/ListRow';
+import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { GradeTile } from './GradeTile';
 
@@ -19,31 +21,40 @@ interface GradeRowProps {
 
 export function GradeRow({ record, courseTitle, isNew, onPress }: GradeRowProps): ReactElement {
   const { t } = useTranslation();
-  return (
-    <ListRow
-      title={record.label}
-      subtitle={joinDetails([courseTitle, formatDate(record.recordedAt)])}
-      leading={<GradeTile grade={record.grade} />}
-      hasChevron={onPress !== undefined}
-      onPress={onPress}
-    >
+  const maxLineCount = onPress ? 2 : undefined;
+
+  const content = (
+    <>
+      <View className="flex-row items-center gap-3">
+        <GradeTile grade={record.grade} />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <Text variant="label" numberOfLines={maxLineCount} className="shrink">
+              {record.label}
+            </Text>
+            {isNew && <Badge tone="primary" icon={Sparkles} label={t('dashboard.unseen.grade')} />}
+          </View>
+          <Text variant="caption" color="muted-foreground" numberOfLines={maxLineCount}>
+            {joinDetails([formatDate(record.recordedAt), courseTitle])}
+          </Text>
+        </View>
+        {onPress && <Icon icon={ChevronRight} size={18} color="muted-foreground" />}
+      </View>
       {record.remarks ? (
-        <Text
-          variant="control"
-          numberOfLines={onPress ? 3 : undefined}
-          className="mt-1 font-normal"
-        >
-          {record.remarks}
-        </Text>
+        <View className="rounded-tile bg-muted px-3.5 py-3">
+          <Text variant="control" numberOfLines={maxLineCount} className="font-normal">
+            {record.remarks}
+          </Text>
+        </View>
       ) : null}
-      {isNew && (
-        <Badge
-          tone="primary"
-          icon={Sparkles}
-          label={t('dashboard.unseen.grade')}
-          className="mt-1.5"
-        />
-      )}
-    </ListRow>
+    </>
+  );
+
+  return onPress ? (
+    <Pressable role="button" onPress={() => onPress()} className="gap-3 p-4 active:opacity-60">
+      {content}
+    </Pressable>
+  ) : (
+    <View className="gap-3 p-4">{content}</View>
   );
 }

@@ -146,3 +146,19 @@ it.each([
 
   await waitFor(async () => expect(await fixture.listStoredNames()).toHaveLength(expectedCount));
 });
+
+it('lists a course’s files under their modules', async () => {
+  await prepareDownloads(fixture.courseTarget);
+  await openDownloads();
+
+  await pressButton(/Whole course/);
+
+  const texts = await screen.findAllByText(/^(Module \d|Bias handbook|Cowl neck|Flare chart)/);
+  expect(texts.map((text) => text.props.children)).toEqual([
+    'Module 1 · Working on the bias',
+    'Bias handbook',
+    'Cowl neck',
+    'Module 2 · Skirts',
+    'Flare chart',
+  ]);
+});

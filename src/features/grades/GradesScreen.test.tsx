@@ -43,6 +43,15 @@ it.each([
   expect(headings).toEqual(expectedHeadings);
 });
 
+it('counts each grade, from the highest', async () => {
+  for (const grade of ['B', 'A', 'B']) createTestGrade(api, { enrollment, grade });
+
+  await renderApp({ api, user, route: { name: 'Grades' } });
+
+  const counts = (await screen.findAllByText(/^×/)).map((text) => text.props.children);
+  expect(counts).toEqual(['× 1', '× 2']);
+});
+
 describe('the mark on an unseen grade', () => {
   async function renderSeenGrade() {
     const grade = createTestGrade(api, { enrollment, grade: 'B' });

@@ -10,6 +10,7 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useDashboard } from '@/queries/dashboard';
 import { CourseGradeSection } from './components/CourseGradeSection';
+import { GradeSummary } from './components/GradeSummary';
 import { groupGradesByCourse } from './group-grades';
 
 type GradesScreenProps = StaticScreenProps<{ firstCourseId: string } | undefined>;
@@ -35,9 +36,12 @@ export function GradesScreen({ route }: GradesScreenProps): ReactElement {
                 description={t('learning.noGradesDescription')}
               />
             ) : (
-              groupGradesByCourse(dashboard, route.params?.firstCourseId).map((group) => (
-                <CourseGradeSection key={group.enrollment.id} {...group} />
-              ))
+              <>
+                <GradeSummary records={dashboard.grades} />
+                {groupGradesByCourse(dashboard, route.params?.firstCourseId).map((group) => (
+                  <CourseGradeSection key={group.enrollment.id} {...group} />
+                ))}
+              </>
             )
           }
         </QueryState>

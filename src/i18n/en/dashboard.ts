@@ -30,6 +30,8 @@ export const dashboard = {
   allGrades: {
     subtitle: 'From all your courses',
     errorTitle: 'Your grades didn’t load',
+    courseProgress: '{{percent}}% of the course done',
+    timesReceived: '× {{count}}',
     gradeCount_one: '1 grade',
     gradeCount_other: '{{count}} grades',
   },

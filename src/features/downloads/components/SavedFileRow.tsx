@@ -12,11 +12,10 @@ import { hasCurrentCopy, type Download } from '@/offline/downloads/download';
 
 interface SavedFileRowProps {
   download: Download;
-  moduleTitle: string | undefined;
   onRemove(): void;
 }
 
-export function SavedFileRow({ download, moduleTitle, onRemove }: SavedFileRowProps): ReactElement {
+export function SavedFileRow({ download, onRemove }: SavedFileRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: materialId, courseId, title, type, savedFile } = download;
@@ -24,7 +23,10 @@ export function SavedFileRow({ download, moduleTitle, onRemove }: SavedFileRowPr
   return (
     <ListRow
       title={title}
-      subtitle={joinDetails([moduleTitle, formatBytes(savedFile?.sizeBytes ?? 0)])}
+      subtitle={joinDetails([
+        t(`learning.materialKind.${type}`),
+        formatBytes(savedFile?.sizeBytes ?? 0),
+      ])}
       leading={<MaterialIcon type={type} />}
       control={
         <IconButton

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { formatBytes } from '@/lib/format-bytes';
+import { joinDetails } from '@/lib/join-details';
 import type { Download } from '@/offline/downloads/download';
 import { createCourseTarget, type DownloadTarget } from '@/offline/downloads/download-target';
 import { useCourseContent } from '@/queries/course-content';
-import { useDownloads } from '@/queries/downloads';
+import { useDownloadedBytes, useDownloads } from '@/queries/downloads';
 import type { CourseContent } from '@/services/generated/api';
 
 interface CourseDownloads {
@@ -12,7 +14,8 @@ interface CourseDownloads {
   target: DownloadTarget;
   /** In the order of the course's outline. */
   savedDownloads: Download[];
-  courseFileCount: number;
+  /** "3 of 4 files · 251 MB". */
+  usageText: string;
 }
 
 export function useCourseDownloads(courseId: string): CourseDownloads {
@@ -21,13 +24,22 @@ export function useCourseDownloads(courseId: string): CourseDownloads {
   const sources = useDownloads().filter((download) => download.courseId === courseId);
   const materialIds = content ? createCourseTarget(content).sources.map(({ id }) => id) : [];
   const title = content?.course.title ?? t('downloads.unknownCourse');
+  const usedBytes = useDownloadedBytes((download) => download.courseId === courseId);
+  const savedDownloads = sources
+    .filter(({ savedFile }) => savedFile)
+    .sort((first, second) => materialIds.indexOf(first.id) - materialIds.indexOf(second.id));
+
+  function formatFileCount(): string {
+    const savedCount = savedDownloads.length;
+    if (!content) return t('downloads.fileCount', { count: savedCount });
+    if (savedCount >= materialIds.length) return t('downloads.wholeCourse');
+    return t('downloads.partialFileCount', { savedCount, count: materialIds.length });
+  }
 
   return {
     content,
     target: { kind: 'course', id: courseId, courseId, title, sources },
-    savedDownloads: sources
-      .filter(({ savedFile }) => savedFile)
-      .sort((first, second) => materialIds.indexOf(first.id) - materialIds.indexOf(second.id)),
-    courseFileCount: materialIds.length,
+    savedDownloads,
+    usageText: joinDetails([formatFileCount(), formatBytes(usedBytes)]),
   };
 }
