@@ -1,5 +1,10 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { createTestCourse, createTestEnrollment, createTestStudent } from '@dev/testing/factories';
+import {
+  createTestCourse,
+  createTestEnrollment,
+  createTestMilestone,
+  createTestStudent,
+} from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
 import { runQueues } from '@dev/testing/queue-fixtures';
 import { renderApp } from '@dev/testing/render-app';
@@ -13,8 +18,15 @@ async function renderDashboard() {
   const api = createTestApi();
   const student = createTestStudent(api);
   const course = createTestCourse(api, {
-    modules: [{ title: 'Grain', materials: [{ type: 'text' }] }, { title: 'Bodice' }],
+    modules: [
+      {
+        title: 'Grain',
+        materials: [{ type: 'text' }, { type: 'pdf', title: 'Week 1/2: 50% #3 é' }],
+      },
+      { title: 'Bodice' },
+    ],
   });
+  createTestMilestone(api, { course, moduleId: course.modules[0].id });
   createTestEnrollment(api, { student, course });
   const app = await renderApp({ api, user: student });
   await screen.findByText('0%');
@@ -40,6 +52,35 @@ it('opens a lesson that was never read, in flight mode 10 days later', async () 
   await pressButton(/Preparing the form/);
 
   expect(await screen.findByText('Pin the calico along the centre front.')).toBeOnTheScreen();
+});
+
+it('opens a downloaded PDF with reserved characters in its title, in flight mode 10 days later', async () => {
+  const { course, device, openScreen, restartApp } = await renderDashboard();
+  const params = { courseId: course.id, materialId: course.modules[0].materials[1].id };
+  await openScreen('Material', params);
+  await screen.findByText(/^Text of page 1/);
+  device.setNetwork('offline');
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + TEN_DAYS_MS);
+
+  await restartApp();
+  await openScreen('Material', params);
+
+  expect(await screen.findByText(/^Text of page 1/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['Tabs', '1 of 2 modules'],
+  ['CourseOutline', 'Continue module 2'],
+  ['Schedule', 'Done · 1'],
+])('shows a completion on %s as "%s" before the server answers', async (name, expectedText) => {
+  const { api, course, completeModule, openScreen } = await renderDashboard();
+  api.delayResponses('*');
+  await completeModule();
+  await pressButton('Next: Bodice');
+
+  await openScreen(name, { courseId: course.id });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 it('shows the saved dashboard on Wi-Fi while the server does not answer, then offers Retry', async () => {
