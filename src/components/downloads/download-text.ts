@@ -8,8 +8,9 @@ import type { DownloadProgress } from '@/queries/downloads';
 /** "61 of 96 MB", or "640 KB of 96 MB" when the units differ. */
 export function formatByteProgress({ receivedBytes, totalBytes }: DownloadProgress): string {
   const total = formatBytes(totalBytes);
-  const [value = '', unit = ''] = formatBytes(receivedBytes).split(' ');
-  const received = receivedBytes === 0 || total.endsWith(unit) ? value : `${value} ${unit}`;
+  const receivedSize = formatBytes(receivedBytes);
+  const [value = '', unit = ''] = receivedSize.split(/\s/);
+  const received = receivedBytes === 0 || total.endsWith(unit) ? value : receivedSize;
   return t('downloads.byteProgress', { received, total });
 }
 

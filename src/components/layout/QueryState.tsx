@@ -5,6 +5,7 @@ import type { SavedQuery } from '@/queries/use-saved-query';
 import { SyncBanner } from '../sync/SyncBanner';
 import { SkeletonGroup } from '../ui/Skeleton';
 import { ErrorState } from './ErrorState';
+import { NotEnrolledState } from './NotEnrolledState';
 
 export interface QueryStateProps<Data> {
   query: SavedQuery<Data>;
@@ -33,13 +34,9 @@ export function QueryState<Data>({
     );
   }
   if (query.error && !query.isFetching) {
-    return (
-      <ErrorState
-        title={errorTitle}
-        errorCode={getErrorCode(query.error)}
-        onRetry={query.refetch}
-      />
-    );
+    const errorCode = getErrorCode(query.error);
+    if (errorCode === 'not_enrolled') return <NotEnrolledState />;
+    return <ErrorState title={errorTitle} errorCode={errorCode} onRetry={query.refetch} />;
   }
   return <SkeletonGroup>{skeleton}</SkeletonGroup>;
 }

@@ -3,6 +3,7 @@ import { countDaysUntil } from '@/lib/dates';
 import type { StudentMilestone } from '@/services/generated/api';
 import type { Tone } from '@/theme/tones';
 
+/** Includes today, as the schedule's row of days does. */
 const DUE_SOON_DAYS = 7;
 
 export type MilestoneStatus = 'overdue' | 'soon' | 'later' | 'done';
@@ -18,7 +19,7 @@ export function getMilestoneStatus({ dueDate, completedAt }: StudentMilestone): 
   if (completedAt) return 'done';
   const dayCount = countDaysUntil(dueDate);
   if (dayCount < 0) return 'overdue';
-  return dayCount <= DUE_SOON_DAYS ? 'soon' : 'later';
+  return dayCount < DUE_SOON_DAYS ? 'soon' : 'later';
 }
 
 /** Describes `dueDate` from today: "tomorrow", "in 6 days", "3 days ago". */

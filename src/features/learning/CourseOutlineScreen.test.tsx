@@ -98,3 +98,11 @@ it('tells a withdrawn student that they are not enrolled', async () => {
 
   expect(await screen.findByText('You’re not enrolled in this course.')).toBeOnTheScreen();
 });
+
+it('leads a withdrawn student back to the dashboard', async () => {
+  const { getCurrentRoute } = await renderApp(createOutline({ status: 'withdrawn' }));
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Back to Home' }));
+
+  expect(getCurrentRoute().name).toBe('Home');
+});

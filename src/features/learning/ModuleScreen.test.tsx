@@ -42,8 +42,8 @@ it('describes each kind of material', async () => {
   const captions = screen.getAllByText(/^(PDF|Video|YouTube|Link|Reading)/);
 
   expect(captions.map((caption) => caption.props.children)).toEqual([
-    'PDF · 48 pages · 5 KB',
-    'Video · 18 min · 9 KB',
+    'PDF · 48 pages · 5\u00a0KB',
+    'Video · 18 min · 9\u00a0KB',
     'YouTube',
     'Link · example.com',
     'Reading · 1 min',

@@ -1,6 +1,7 @@
 export const learning = {
   courseErrorTitle: 'This course didn’t load',
   moduleErrorTitle: 'This module didn’t load',
+  notEnrolledDescription: 'Any progress, notes and grades are kept, in case you apply again.',
   courseProgress: 'Course progress',
   staffPreview: 'You’re seeing this course as a student does.',
   studentView: 'Student view',
@@ -66,6 +67,7 @@ export const learning = {
   milestonesTicked_one: 'The milestone “{{title}}” is ticked off.',
   milestonesTicked_other: '{{count}} milestones are ticked off.',
   next: 'Next: {{title}}',
+  nextNumber: 'Next: module {{number}}',
   backToHome: 'Back to Home',
   undo: 'Undo',
   completionEdit: 'Complete “{{title}}”',

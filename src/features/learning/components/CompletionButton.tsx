@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/ui/Button';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import type { ModuleProps } from '../content-selectors';
 import { useModuleCompletion } from '../hooks/use-module-completion';
 import { CompletionSheet } from './CompletionSheet';
@@ -15,7 +17,10 @@ export function CompletionButton({ content, module }: ModuleProps): ReactElement
 
   return (
     <>
-      <Button {...buttonProps} className="flex-1" />
+      <View className="flex-1">
+        <Button {...buttonProps} />
+        <DoubleTapGuard key={buttonProps.label} />
+      </View>
       <CompletionSheet
         content={content}
         module={module}

@@ -6,8 +6,9 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { isLongTitle } from '@/lib/is-long-title';
 import { countCompletedModules, findIncompleteModule } from '@/lib/module-progress';
-import { listModuleMilestones, type ModuleProps } from '../content-selectors';
+import { getModuleNumber, listModuleMilestones, type ModuleProps } from '../content-selectors';
 import { useOpenModule } from '../hooks/use-open-module';
 import { CourseProgressRing } from './CourseProgressRing';
 
@@ -30,6 +31,12 @@ function describeCompletion({ content, module }: ModuleProps): string {
   if (!milestones[0]) return progressText;
   const { title } = milestones[0];
   return `${progressText} ${t('learning.milestonesTicked', { title, count: milestones.length })}`;
+}
+
+function describeNextModule({ content, module }: ModuleProps): string {
+  return isLongTitle(module.title)
+    ? t('learning.nextNumber', { number: getModuleNumber(content, module) })
+    : t('learning.next', { title: module.title });
 }
 
 export function CompletionSheet({
@@ -64,7 +71,9 @@ export function CompletionSheet({
       <View className="gap-2">
         <Button
           label={
-            nextModule ? t('learning.next', { title: nextModule.title }) : t('learning.backToHome')
+            nextModule
+              ? describeNextModule({ content, module: nextModule })
+              : t('learning.backToHome')
           }
           onPress={leaveModule}
         />

@@ -9,6 +9,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { formatDate, formatDateAs } from '@/lib/dates';
+import { isLongTitle } from '@/lib/is-long-title';
 import {
   getModuleNumber,
   getViewerMilestoneStatus,
@@ -44,7 +45,7 @@ export function ModuleSummary({ content, module }: ModuleProps): ReactElement {
             />
           )}
         </View>
-        <Text role="heading" variant="title" className="-mt-1">
+        <Text role="heading" variant={isLongTitle(title) ? 'heading' : 'title'} className="-mt-1">
           {title}
         </Text>
         {summary ? <Text color="muted-foreground">{summary}</Text> : null}

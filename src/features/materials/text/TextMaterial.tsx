@@ -11,6 +11,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { usePreference } from '@/hooks/use-preference';
 import { clamp } from '@/lib/clamp';
+import { isLongTitle } from '@/lib/is-long-title';
 import { estimateReadingMinutes } from '@/lib/reading-time';
 import { MaterialHeader } from '../components/MaterialHeader';
 import { NextBar } from '../components/NextBar';
@@ -97,7 +98,7 @@ export function TextMaterial({
             <Text variant="overline" color="primary">
               {t('materials.text.readingTime', { minutes })}
             </Text>
-            <Text role="heading" variant="title">
+            <Text role="heading" variant={isLongTitle(material.title) ? 'heading' : 'title'}>
               {material.title}
             </Text>
           </View>
