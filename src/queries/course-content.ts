@@ -39,7 +39,7 @@ function collectContents(results: UseQueryResult<CourseContent>[]): CourseConten
 export function useEnrolledCourseContents(): CourseContent[] {
   const { api } = useSession();
   const enrollments = useDashboard().data?.enrollments ?? [];
-  const updates = usePendingCacheUpdates();
+  const updates = usePendingCacheUpdates(COURSE_CONTENT_KEY);
   const contents = useQueries({
     queries: enrollments
       .filter((enrollment) => hasCourseAccess(enrollment.status))

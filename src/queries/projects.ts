@@ -3,7 +3,6 @@ import type { Session } from '@/offline/session';
 import { useSession } from '@/providers/session-context';
 import { readData, type ApiClient } from '@/services/api-client';
 import type { Project } from '@/services/generated/api';
-import { listPendingCacheUpdates } from './use-mutation-queue';
 import { useSavedQuery, type SavedQuery } from './use-saved-query';
 
 /** Holds `Project[]`. */
@@ -39,7 +38,7 @@ export function findCurrentProject(
   projectId: string,
 ): Project | undefined {
   const savedProjects = cache.queryClient.getQueryData<Project[]>(PROJECTS_KEY);
-  const updates = listPendingCacheUpdates(mutationQueue);
+  const updates = mutationQueue.listCacheUpdates();
   return applyCacheUpdates(PROJECTS_KEY, savedProjects, updates)?.find(
     ({ id }) => id === projectId,
   );

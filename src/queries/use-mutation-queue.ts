@@ -1,11 +1,15 @@
-import { useCallback, useMemo } from 'react';
+import { partialMatchKey, type QueryKey } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { describeErrorCode } from '@/lib/error-messages';
 import type { CacheUpdate } from '@/offline/cache/cache-update';
-import type { MutationDefinition, UnsentMutation } from '@/offline/mutations/mutation';
+import type {
+  MutationDefinition,
+  QueuedMutation,
+  UnsentMutation,
+} from '@/offline/mutations/mutation';
 import { listUnsentMutations } from '@/offline/mutations/mutation-order';
-import type { MutationQueue } from '@/offline/mutations/mutation-queue';
-import { sortBySequence } from '@/offline/sequence';
 import { useSession } from '@/providers/session-context';
 
 type EnqueueMutation = <Payload>(
@@ -31,39 +35,36 @@ export function useEnqueueMutation(): EnqueueMutation {
   );
 }
 
-/** The effects of all queued edits, in order. */
-export function listPendingCacheUpdates(
-  mutationQueue: MutationQueue,
-  mutations = mutationQueue.store.getState(),
-): CacheUpdate[] {
-  return sortBySequence(Object.values(mutations)).flatMap((mutation) =>
-    mutationQueue.getDefinition(mutation).getCacheUpdates(mutation.payload),
-  );
-}
-
-export function usePendingCacheUpdates(): CacheUpdate[] {
+/** The effects of queued edits on the queries under `queryKey`. Other edits cause no render. */
+export function usePendingCacheUpdates(queryKey: QueryKey): CacheUpdate[] {
   const { mutationQueue } = useSession();
-  const mutations = useStore(mutationQueue.store);
-  return useMemo(
-    () => listPendingCacheUpdates(mutationQueue, mutations),
-    [mutationQueue, mutations],
+  const isRelevant = (update: CacheUpdate): boolean =>
+    partialMatchKey(queryKey, update.queryKey) || partialMatchKey(update.queryKey, queryKey);
+  return useStore(
+    mutationQueue.store,
+    useShallow(() => mutationQueue.listCacheUpdates().filter(isRelevant)),
   );
 }
 
-/** The user's queued edits, in order. */
-export function useUnsentEdits(): UnsentMutation[] {
+/** The user's queued edits, in order. An edit that `isIncluded` rejects causes no render. */
+export function useUnsentEdits(
+  isIncluded: (edit: QueuedMutation) => boolean = () => true,
+): UnsentMutation[] {
   const { mutationQueue, uploadQueue } = useSession();
-  const mutations = useStore(mutationQueue.store);
-  const uploads = useStore(uploadQueue.store);
-
-  return listUnsentMutations(mutations, uploads).filter(
-    (mutation) => !mutationQueue.getDefinition(mutation).isBackground,
+  const edits = useStore(
+    mutationQueue.store,
+    useShallow((mutations) =>
+      Object.values(mutations).filter(
+        (edit) => isIncluded(edit) && !mutationQueue.getDefinition(edit).isBackground,
+      ),
+    ),
   );
+  return listUnsentMutations(edits, useStore(uploadQueue.store));
 }
 
 /** Covers the edits of `recordId` and of the records that it owns. */
 export function useSyncStatus(recordId: string): 'synced' | 'pending' | 'failed' {
-  const edits = useUnsentEdits().filter(
+  const edits = useUnsentEdits(
     (edit) => edit.recordId === recordId || edit.parentIds.includes(recordId),
   );
   if (edits.length === 0) return 'synced';

@@ -24,7 +24,7 @@ export function usePendingEdits<Data>(
   { data: serverData, error, isFetching, refetch }: Omit<SavedQuery<Data>, 'refetchIfStale'>,
 ): SavedQuery<Data> {
   const queryClient = useQueryClient();
-  const updates = usePendingCacheUpdates();
+  const updates = usePendingCacheUpdates(queryKey);
   const queryHash = hashKey(queryKey);
   const stableKey = useMemo(() => JSON.parse(queryHash) as QueryKey, [queryHash]);
 

@@ -56,7 +56,7 @@ export function createMutationLog(
   const claimStore = createStore<string | null>(() => null);
 
   function listMutations(): UnsentMutation[] {
-    return listUnsentMutations(entries.store.getState(), uploadQueue.store.getState());
+    return listUnsentMutations(entries.listRecords(), uploadQueue.store.getState());
   }
 
   async function releaseUploads(fileKeys: string[]): Promise<void> {

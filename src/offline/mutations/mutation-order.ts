@@ -5,10 +5,10 @@ import type { QueuedMutation, UnsentMutation } from './mutation';
 
 /** Returns the edits in the order that they were made: the `queue` of the functions below. */
 export function listUnsentMutations(
-  mutations: RecordsById<QueuedMutation>,
+  mutations: QueuedMutation[],
   uploads: RecordsById<Upload>,
 ): UnsentMutation[] {
-  return sortBySequence(Object.values(mutations)).map((mutation) => {
+  return sortBySequence(mutations).map((mutation) => {
     const ownUploads = mutation.fileKeys.flatMap((fileKey) => uploads[fileKey] ?? []);
     return {
       ...mutation,

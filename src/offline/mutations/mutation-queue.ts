@@ -3,9 +3,12 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Device } from '@/device/device';
 import type { AppErrorCode } from '@/lib/app-error';
 import { calculateRetryDelayMs, waitForDelay } from '@/lib/backoff';
+import { memoizeByReference } from '@/lib/memoize-by-reference';
 import type { ApiClient } from '@/services/api-client';
 import { openPersistedCollection, type RecordsById } from '@/stores/persisted-collection';
+import type { CacheUpdate } from '../cache/cache-update';
 import type { PersistedCache } from '../cache/persisted-cache';
+import { sortBySequence } from '../sequence';
 import type { UploadQueue } from '../uploads/upload-queue';
 import type { MutationDefinition, QueuedMutation, UnsentMutation } from './mutation';
 import { createMutationLog } from './mutation-log';
@@ -19,6 +22,8 @@ export interface MutationQueue {
   /** Why the queue waits to try again, such as an unreachable server. */
   errorStore: StoreApi<AppErrorCode | null>;
   listMutations(): UnsentMutation[];
+  /** The effects of all queued edits, in order. An unchanged edit keeps the identity of its effects. */
+  listCacheUpdates(): CacheUpdate[];
   getDefinition(mutation: QueuedMutation): MutationDefinition<unknown>;
   /** Resolves when the edit is persisted and visible. It is sent in the background. */
   enqueueMutation<Payload>(
@@ -55,10 +60,15 @@ export async function openMutationQueue(options: MutationQueueOptions): Promise<
     return definition;
   }
 
+  const getCacheUpdates = memoizeByReference((mutation: QueuedMutation) =>
+    getDefinition(mutation).getCacheUpdates(mutation.payload),
+  );
+  const collectCacheUpdates = memoizeByReference((mutations: RecordsById<QueuedMutation>) =>
+    sortBySequence(Object.values(mutations)).flatMap(getCacheUpdates),
+  );
+
   function invalidateQueries(mutations: QueuedMutation[]): void {
-    const updates = mutations.flatMap((mutation) =>
-      getDefinition(mutation).getCacheUpdates(mutation.payload),
-    );
+    const updates = mutations.flatMap(getCacheUpdates);
     void cache.queryClient.invalidateQueries({
       predicate: (query) =>
         updates.some(({ queryKey }) => partialMatchKey(query.queryKey, queryKey)),
@@ -92,6 +102,7 @@ export async function openMutationQueue(options: MutationQueueOptions): Promise<
     sendingIdStore: log.claimStore,
     errorStore: retryLoop.errorStore,
     listMutations: log.listMutations,
+    listCacheUpdates: () => collectCacheUpdates(entries.store.getState()),
     getDefinition,
     async enqueueMutation(definition, payload) {
       await log.appendMutation(definition, payload);
