@@ -8,28 +8,31 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { CourseCover } from '../CourseCover';
 import { Text } from '../ui/Text';
 import { BackButton } from './BackButton';
-import { ScreenScrollView } from './ScreenScrollView';
+import { ScreenList, type ScreenListProps } from './ScreenList';
 
 /** The cover's height below the status bar. */
 const COVER_HEIGHT = 184;
 /** The scroll offsets between which the header fades in. Content reaches it at the second. */
 const HEADER_FADE_OFFSETS = [40, 92];
 
-interface CoverScrollViewProps {
+interface CoverScrollViewProps<Item> {
   /** Undefined until the course has loaded. */
   course: Pick<Course, 'title' | 'discipline' | 'coverKey' | 'coverThumbhash'> | undefined;
   onRefresh(): Promise<unknown>;
   actions?: ReactNode;
   children: ReactNode;
+  /** Virtualised rows below `children`. */
+  list?: Pick<ScreenListProps<Item>, 'data' | 'keyExtractor' | 'renderItem'>;
 }
 
 /** Scrolling content below a cover that extends under the status bar of an edge-to-edge `Screen`. */
-export function CoverScrollView({
+export function CoverScrollView<Item>({
   course,
   onRefresh,
   actions,
   children,
-}: CoverScrollViewProps): ReactElement {
+  list,
+}: CoverScrollViewProps<Item>): ReactElement {
   const { top } = useSafeAreaInsets();
   const { background } = useTheme().colors;
   const scrollOffset = useSharedValue(0);
@@ -59,7 +62,8 @@ export function CoverScrollView({
           {actions}
         </View>
       </View>
-      <ScreenScrollView
+      <ScreenList
+        {...list}
         onRefresh={onRefresh}
         onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}
         scrollEventThrottle={16}
@@ -74,7 +78,7 @@ export function CoverScrollView({
           <View className="absolute inset-x-0 -bottom-px h-7 rounded-t-card bg-background" />
         </View>
         {children}
-      </ScreenScrollView>
+      </ScreenList>
     </View>
   );
 }

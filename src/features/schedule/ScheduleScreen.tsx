@@ -6,14 +6,10 @@ import { EmptyState } from '@/components/layout/EmptyState';
 import { QueryState } from '@/components/layout/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
-import { RemindersRow } from '@/components/reminders/RemindersRow';
-import { ListGroup } from '@/components/ui/ListGroup';
-import { DaySchedule } from './components/DaySchedule';
 import { ExportButton } from './components/ExportButton';
-import { FullSchedule } from './components/FullSchedule';
+import { ScheduleHeader } from './components/ScheduleHeader';
+import { ScheduleList } from './components/ScheduleList';
 import { ScheduleSkeleton } from './components/ScheduleSkeleton';
-import { WeekStrip } from './components/WeekStrip';
 import { useSchedule } from './hooks/use-schedule';
 
 /** `date` narrows the schedule to one day. */
@@ -34,7 +30,7 @@ export function ScheduleScreen({ route }: ScheduleScreenProps): ReactElement {
         subtitle={t('schedule.subtitle')}
         actions={query.data?.length ? <ExportButton entries={query.data} /> : null}
       />
-      <ScreenScrollView onRefresh={query.refetch}>
+      <ScheduleList query={query} selectedDate={selectedDate}>
         <QueryState
           query={query}
           skeleton={<ScheduleSkeleton />}
@@ -48,23 +44,11 @@ export function ScheduleScreen({ route }: ScheduleScreenProps): ReactElement {
                 description={t('learning.noMilestonesDescription')}
               />
             ) : (
-              <>
-                <WeekStrip entries={entries} selectedDate={selectedDate} onSelect={selectDate} />
-                {selectedDate ? (
-                  <DaySchedule entries={entries} date={selectedDate} onShowAll={selectDate} />
-                ) : (
-                  <FullSchedule entries={entries} />
-                )}
-              </>
+              <ScheduleHeader entries={entries} selectedDate={selectedDate} onSelect={selectDate} />
             )
           }
         </QueryState>
-        {query.data && (
-          <ListGroup>
-            <RemindersRow />
-          </ListGroup>
-        )}
-      </ScreenScrollView>
+      </ScheduleList>
     </Screen>
   );
 }

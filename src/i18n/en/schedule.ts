@@ -2,7 +2,13 @@ export const schedule = {
   title: 'Schedule',
   subtitle: 'All your milestones',
   errorTitle: 'Your schedule didn’t load',
-  sections: { overdue: 'Overdue', soon: 'Next 7 days', later: 'Later', done: 'Done' },
+  sections: {
+    overdue: 'Overdue',
+    soon: 'Next 7 days',
+    later: 'Later',
+    nextDue: 'Next due',
+    done: 'Done',
+  },
   allDoneTitle: 'You’re all caught up',
   allDoneDescription: 'New milestones appear here as your tutors add them.',
 
@@ -10,7 +16,6 @@ export const schedule = {
   dayLabel_one: '{{date}}, 1 milestone due',
   dayLabel_other: '{{date}}, {{count}} milestones due',
   nothingDue: 'Nothing is due on this day.',
-  nextDue: 'Next due',
   showAll: 'Show all',
 
   ticked: '“{{title}}” is done.',

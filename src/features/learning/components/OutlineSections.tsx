@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkedProjects } from '@/components/projects/LinkedProjects';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { ContentProps } from '../content-selectors';
-import { CourseNoteList } from './CourseNoteList';
+import { CourseNotesHeader } from './CourseNotesHeader';
 import { GradeList } from './GradeList';
 import { MilestoneList } from './MilestoneList';
 import { ModuleList } from './ModuleList';
@@ -14,12 +14,16 @@ const STUDENT_SECTIONS = [...STAFF_SECTIONS, 'grades', 'notes'] as const;
 export type OutlineSection = (typeof STUDENT_SECTIONS)[number];
 
 interface OutlineSectionsProps extends ContentProps {
-  initialSection: OutlineSection;
+  section: OutlineSection;
+  onSelect(section: OutlineSection): void;
 }
 
-export function OutlineSections({ content, initialSection }: OutlineSectionsProps): ReactElement {
+export function OutlineSections({
+  content,
+  section,
+  onSelect,
+}: OutlineSectionsProps): ReactElement {
   const { t } = useTranslation();
-  const [section, setSection] = useState(initialSection);
   const sections = content.enrollment ? STUDENT_SECTIONS : STAFF_SECTIONS;
 
   return (
@@ -29,13 +33,13 @@ export function OutlineSections({ content, initialSection }: OutlineSectionsProp
         label={t('learning.sections')}
         options={sections.map((value) => ({ value, label: t(`learning.${value}`) }))}
         value={section}
-        onChange={setSection}
+        onChange={onSelect}
       />
       {section === 'modules' && <ModuleList content={content} />}
       {section === 'modules' && <LinkedProjects courseId={content.course.id} />}
       {section === 'milestones' && <MilestoneList content={content} />}
       {section === 'grades' && <GradeList courseId={content.course.id} />}
-      {section === 'notes' && <CourseNoteList content={content} />}
+      {section === 'notes' && <CourseNotesHeader content={content} />}
     </>
   );
 }

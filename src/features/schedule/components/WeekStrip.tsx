@@ -7,7 +7,7 @@ import { DayButton } from './DayButton';
 
 const DAY_COUNT = 7;
 
-interface WeekStripProps {
+export interface WeekStripProps {
   entries: ScheduleEntry[];
   selectedDate: string | undefined;
   /** Pressing the selected day again passes undefined. */

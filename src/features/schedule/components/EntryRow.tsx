@@ -5,10 +5,9 @@ import { View } from 'react-native';
 import { getMilestoneStatus } from '@/components/milestones/milestone-status';
 import { MilestoneRow } from '@/components/milestones/MilestoneRow';
 import { Icon } from '@/components/ui/Icon';
-import { ListGroup } from '@/components/ui/ListGroup';
+import { ListGroupItem } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
-import { useReminders } from '../hooks/use-reminders';
-import type { ScheduleEntry } from '../schedule-entries';
+import type { GroupedEntry } from '../schedule-rows';
 
 function ReminderCaption(): ReactElement {
   const { t } = useTranslation();
@@ -22,23 +21,21 @@ function ReminderCaption(): ReactElement {
   );
 }
 
-export function EntryList({ entries }: { entries: ScheduleEntry[] }): ReactElement {
-  const reminderIds = new Set(useReminders(entries)?.map(({ id }) => id));
+interface EntryRowProps {
+  row: GroupedEntry;
+  hasReminder: boolean;
+}
+
+export function EntryRow({ row, hasReminder }: EntryRowProps): ReactElement {
+  const { entry, index, itemCount } = row;
+  const status = getMilestoneStatus(entry);
   return (
-    <ListGroup>
-      {entries.map((entry) => {
-        const status = getMilestoneStatus(entry);
-        return (
-          <MilestoneRow
-            key={entry.id}
-            milestone={entry}
-            status={status}
-            subtitle={entry.courseTitle}
-          >
-            {status === 'soon' && reminderIds.has(entry.id) && <ReminderCaption />}
-          </MilestoneRow>
-        );
-      })}
-    </ListGroup>
+    <View className={index === 0 ? 'pt-3' : 'pt-0'}>
+      <ListGroupItem index={index} itemCount={itemCount}>
+        <MilestoneRow milestone={entry} status={status} subtitle={entry.courseTitle}>
+          {status === 'soon' && hasReminder && <ReminderCaption />}
+        </MilestoneRow>
+      </ListGroupItem>
+    </View>
   );
 }
