@@ -1,5 +1,15 @@
+interface BulkEnrollments {
+  course: { id: string };
+  status: string;
+  studentCount: number;
+}
+
 /** One statement that enrolls `studentCount` new students, "Student 0001" first, in a course. */
-export function buildBulkEnrollmentStatement({ course, status, studentCount }) {
+export function buildBulkEnrollmentStatement({
+  course,
+  status,
+  studentCount,
+}: BulkEnrollments): string {
   return `
     with students as (
       insert into users (email, password_hash, full_name, role, search_text)

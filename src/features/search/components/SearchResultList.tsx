@@ -11,6 +11,9 @@ import type { SearchResults } from '../hooks/use-search';
 import type { SearchEntry, SearchTarget } from '../search-index';
 import { SearchResultRow } from './SearchResultRow';
 
+/** Short, because each keystroke renders every mounted row again. */
+const DRAW_DISTANCE = 100;
+
 export type SearchFilter = 'all' | SearchTarget['kind'];
 
 interface SearchResultListProps {
@@ -40,6 +43,7 @@ export const SearchResultList = memo(function SearchResultList({
       ref={listRef}
       data={entries}
       keyExtractor={(entry) => entry.key}
+      drawDistance={DRAW_DISTANCE}
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
