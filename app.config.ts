@@ -3,6 +3,33 @@ import type { ExpoConfig } from 'expo/config';
 const APPLICATION_ID = 'app.croquis.mobile';
 const BRAND_COLOR = '#047857';
 
+/** The project template and the libraries declare these for features that the app does not use. */
+const BLOCKED_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // The launcher badges of expo-notifications.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 function readApiUrl(): string | undefined {
   const apiUrl = process.env.API_URL?.replace(/\/+$/, '');
   const isReleaseBuild = process.env.NODE_ENV === 'production' || Boolean(process.env.EAS_BUILD);
@@ -38,6 +65,7 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    blockedPermissions: BLOCKED_PERMISSIONS,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
   },
   plugins: [
@@ -46,7 +74,8 @@ const config: ExpoConfig = {
     'expo-video',
     'expo-web-browser',
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-    ['expo-notifications', { icon: './assets/adaptive-icon.png', color: BRAND_COLOR }],
+    './config-plugins/remove-push-entitlement.js',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     [
       'expo-image-picker',
       {
