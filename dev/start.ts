@@ -102,7 +102,7 @@ async function startServices(): Promise<void> {
 Croquis is running. Press Ctrl-C to stop.
 
   Browser preview  ${previewUrls[0]}
-  Phone (Expo Go)  ${phoneUrl}
+  Expo Go, SDK 57  ${phoneUrl}
   API              ${apiUrl}
 
   Staff            ${STAFF_LOGIN.email}  ${STAFF_LOGIN.password}`);
