@@ -1,5 +1,8 @@
 import { expect, it } from 'vitest';
 import {
+  normalizeFullName,
+  normalizePhone,
+  validateBio,
   validateEmail,
   validateFullName,
   validateNewPassword,
@@ -54,6 +57,22 @@ it.each([
   ['1234', 'too_small'],
   ['1'.repeat(19), 'too_big'],
   ['020+7946', 'invalid'],
+  ['030/123 45 67', undefined],
 ])('validatePhone(%j) is %s', (input, expectedCode) => {
   expect(validatePhone(input)).toBe(expectedCode);
+});
+
+it.each([
+  ['+९१ ९८७६५ ४३२१०', '+91 98765 43210'],
+  ['\u200f٠٥٠\u00a0١٢٣ ۴۵۶۷', '050 123 4567'],
+])('normalizePhone(%j) is %s', (input, expectedPhone) => {
+  expect(normalizePhone(input)).toBe(expectedPhone);
+});
+
+it('removes the direction marks around a name copied from a contact card', () => {
+  expect(normalizeFullName('\u2068Asha\u00a0Verma\u2069')).toBe('Asha Verma');
+});
+
+it('counts an emoji at the end of a full bio as one character', () => {
+  expect(validateBio(`${'a'.repeat(499)}👗`)).toBeUndefined();
 });

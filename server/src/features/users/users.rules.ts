@@ -1,4 +1,10 @@
 import type { FIELD_ERROR_CODES } from '../../http/error.rules.ts';
+import {
+  countCharacters,
+  normalizeLine,
+  removeInvisibleCharacters,
+  validateText,
+} from '../../http/validation.rules.ts';
 
 export const PROGRAMME_INTERESTS = ['fashion', 'interior', 'both'] as const;
 
@@ -13,8 +19,8 @@ const PHONE_MIN_DIGIT_COUNT = 5;
 /** The 15 digits of an E.164 number, after an international call prefix such as 011. */
 const PHONE_MAX_DIGIT_COUNT = 18;
 
-/** Zero-width and text-direction marks, which text copied from a contact card often carries. */
-const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+/** A name copied from a contact card often carries them. */
+const DIRECTION_MARKS = /\p{Bidi_Control}/gu;
 const EMAIL_ATOM = '[^\\s@.,;:<>()[\\]\\\\"]+';
 const EMAIL_PATTERN = new RegExp(
   `^${EMAIL_ATOM}(\\.${EMAIL_ATOM})*@${EMAIL_ATOM}(\\.${EMAIL_ATOM})+$`,
@@ -25,18 +31,18 @@ const CONTROL_CHARACTER = /\p{Cc}/u;
 export type ValidationErrorCode = (typeof FIELD_ERROR_CODES)[number];
 
 export function normalizeFullName(fullName: string): string {
-  return fullName.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return normalizeLine(fullName.replace(DIRECTION_MARKS, ''));
 }
 
 export function validateFullName(input: string): ValidationErrorCode | undefined {
   const fullName = normalizeFullName(input);
-  if (!fullName.replace(INVISIBLE_CHARACTERS, '').trim()) return 'required';
-  if (fullName.length > FULL_NAME_MAX_LENGTH) return 'too_big';
+  if (!fullName) return 'required';
+  if (countCharacters(fullName) > FULL_NAME_MAX_LENGTH) return 'too_big';
   return CONTROL_CHARACTER.test(fullName) ? 'invalid' : undefined;
 }
 
 export function normalizeEmail(email: string): string {
-  return email.normalize('NFKC').replace(INVISIBLE_CHARACTERS, '').trim().toLowerCase();
+  return removeInvisibleCharacters(email).normalize('NFKC').trim().toLowerCase();
 }
 
 export function validateEmail(input: string): ValidationErrorCode | undefined {
@@ -52,7 +58,7 @@ export function normalizePassword(password: string): string {
 }
 
 function countPasswordCharacters(password: string): number {
-  return Array.from(normalizePassword(password)).length;
+  return countCharacters(normalizePassword(password));
 }
 
 export function hasPasswordMinLength(password: string): boolean {
@@ -76,10 +82,18 @@ export function validateNewPassword(password: string): ValidationErrorCode | und
   return hasPasswordDigit(password) ? undefined : 'invalid';
 }
 
+/** Unicode encodes each script's digits consecutively, from zero. */
+function convertToAsciiDigit(digit: string): string {
+  const codePoint = digit.codePointAt(0) ?? 0;
+  let offset = 0;
+  while (/\p{Nd}/u.test(String.fromCodePoint(codePoint - offset - 1))) offset += 1;
+  return String(offset % 10);
+}
+
 export function normalizePhone(phone: string): string {
-  return phone
+  return removeInvisibleCharacters(phone)
     .normalize('NFKC')
-    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/\p{Nd}/gu, convertToAsciiDigit)
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/\s+/g, ' ')
     .trim();
@@ -89,12 +103,12 @@ export function normalizePhone(phone: string): string {
 export function validatePhone(input: string): ValidationErrorCode | undefined {
   const phone = normalizePhone(input);
   if (!phone) return undefined;
-  if (!/^(\(?\+)?[\d ().-]+$/.test(phone)) return 'invalid';
+  if (!/^(\(?\+)?[\d ()./-]+$/.test(phone)) return 'invalid';
   const digitCount = phone.replace(/\D/g, '').length;
   if (digitCount > PHONE_MAX_DIGIT_COUNT || phone.length > PHONE_MAX_LENGTH) return 'too_big';
   return digitCount < PHONE_MIN_DIGIT_COUNT ? 'too_small' : undefined;
 }
 
 export function validateBio(bio: string): ValidationErrorCode | undefined {
-  return bio.trim().length > BIO_MAX_LENGTH ? 'too_big' : undefined;
+  return validateText(bio, { max: BIO_MAX_LENGTH });
 }

@@ -60,7 +60,7 @@ export const newPasswordSchema = createRuleSchema(
 
 export const phoneSchema = createRuleSchema(
   validatePhone,
-  'a phone number of digits, spaces, dashes, dots, brackets and an optional leading +',
+  'a phone number of digits, spaces, dashes, dots, slashes, brackets and an optional leading +',
 )
   .overwrite(normalizePhone)
   .nullable()

@@ -9,12 +9,13 @@ import { FullNameField, PhoneField, ProgrammeInterestField } from '@/components/
 import { FormScrollView } from '@/components/layout/FormScrollView';
 import type { User } from '@/services/generated/api';
 import { BIO_MAX_LENGTH, validateBio } from '@server/features/users/users.rules';
+import { countCharacters } from '@server/http/validation.rules';
 import { useProfileForm, type ProfileValues } from '../hooks/use-profile-form';
 import { PhotoEditor } from './PhotoEditor';
 
 function BioField({ control }: { control: Control<ProfileValues> }): ReactElement {
   const { t } = useTranslation();
-  const { length } = useWatch({ control, name: 'bio' }).trim();
+  const length = countCharacters(useWatch({ control, name: 'bio' }).trim());
   return (
     <FormTextField
       control={control}
