@@ -23,13 +23,17 @@ export function useCourseDetail(id: string): SavedQuery<CourseDetail> {
   });
 }
 
-/** The catalogue's copy of a course, which lacks only its modules. Sends no request. */
-export function useListedCourse(courseId: string): Course | undefined {
-  return useQueryClient()
-    .getQueriesData<InfiniteData<CoursePage>>({ queryKey: CATALOGUE_KEY })
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((course) => course.id === courseId);
+/** A course from its loaded detail, or else from the catalogue. Sends no request. */
+export function useCachedCourse(courseId: string): Course | undefined {
+  const queryClient = useQueryClient();
+  return (
+    queryClient.getQueryData<CourseDetail>(getCourseDetailKey(courseId)) ??
+    queryClient
+      .getQueriesData<InfiniteData<CoursePage>>({ queryKey: CATALOGUE_KEY })
+      .flatMap(([, data]) => data?.pages ?? [])
+      .flatMap((page) => page.items)
+      .find((course) => course.id === courseId)
+  );
 }
 
 /** Undefined for visitors, for staff, and for a student who never applied. */

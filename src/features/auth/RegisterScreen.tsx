@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,12 +12,17 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useSignIn } from '@/hooks/use-sign-in';
+import { useCachedCourse } from '@/queries/courses';
+import { ChosenCourse } from './components/ChosenCourse';
 import { RegistrationFields } from './components/RegistrationFields';
 import { useRegistration } from './hooks/use-registration';
 
-export function RegisterScreen(): ReactElement {
+type RegisterScreenProps = StaticScreenProps<{ courseId: string } | undefined>;
+
+export function RegisterScreen({ route }: RegisterScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { form, submission } = useRegistration();
+  const course = useCachedCourse(route.params?.courseId ?? '');
+  const { form, submission } = useRegistration(course?.discipline ?? 'both');
   const signIn = useSignIn();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
@@ -27,6 +33,7 @@ export function RegisterScreen(): ReactElement {
         <Text role="heading" variant="title">
           {t('auth.registerTitle')}
         </Text>
+        {course && <ChosenCourse course={course} />}
         <RegistrationFields form={form} onSubmit={submission.run} />
       </FormScrollView>
       <BottomBar>

@@ -1,4 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,9 @@ import { useSignIn } from '@/hooks/use-sign-in';
 import { useSession } from '@/providers/session-context';
 import { selectExpiredAccount } from '@/stores/auth.store';
 
-type SignInScreenProps = StaticScreenProps<{ email: string } | undefined>;
+type SignInScreenProps = StaticScreenProps<
+  { email: string; isPasswordReset?: boolean } | undefined
+>;
 
 export function SignInScreen({ route }: SignInScreenProps): ReactElement {
   const { t } = useTranslation();
@@ -40,6 +43,9 @@ export function SignInScreen({ route }: SignInScreenProps): ReactElement {
             email ? t('auth.expiredDescription', { email }) : t('auth.signInDescription')
           }
         />
+        {route.params?.isPasswordReset && (
+          <Notice tone="primary" icon={Check} message={t('auth.reset.saved')} />
+        )}
         {email ? <Notice tone="primary" icon={ShieldCheck} message={t('auth.workIsKept')} /> : null}
       </ScreenScrollView>
       <BottomBar>

@@ -7,7 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { SignInButton } from '@/components/SignInButton';
 import { getErrorCode } from '@/lib/app-error';
 import { useSession } from '@/providers/session-context';
-import { useCourseDetail, useEnrollment, useListedCourse } from '@/queries/courses';
+import { useCachedCourse, useCourseDetail, useEnrollment } from '@/queries/courses';
 import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
 import { CourseSummary, CourseSummarySkeleton } from './components/CourseSummary';
 import { CourseUnavailable } from './components/CourseUnavailable';
@@ -25,14 +25,14 @@ export function CourseDetailScreen({
   const { t } = useTranslation();
   const { account } = useSession();
   const detail = useEnrollmentRefresh(useCourseDetail(courseId));
-  const listedCourse = useListedCourse(courseId);
+  const cachedCourse = useCachedCourse(courseId);
   const enrollment = useEnrollment(courseId);
 
   // A truncated link gives an id that is not a UUID, which the server refuses as invalid input.
   if (['not_found', 'invalid_input'].includes(getErrorCode(detail.error)))
     return <CourseUnavailable enrollment={enrollment} />;
 
-  const course = detail.data ?? listedCourse;
+  const course = detail.data ?? cachedCourse;
   const hasAccess = account?.role === 'staff' || hasCourseAccess(enrollment?.status);
   return (
     <Screen isEdgeToEdge>

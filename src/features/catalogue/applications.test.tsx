@@ -134,6 +134,15 @@ it('offers neither applying nor withdrawing for a completed course', async () =>
   expect(screen.queryByRole('button', { name: /^(Apply|Withdraw)/ })).toBeNull();
 });
 
+it('shows a visitor the chosen course on Register, and selects its discipline', async () => {
+  await renderCourse();
+
+  await pressButton('Apply to enroll');
+
+  expect(await screen.findByText('Register first, then apply to')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Fashion' })).toBeChecked();
+});
+
 describe('a visitor who applies and then signs in', () => {
   async function applyAndSignIn() {
     const app = await renderCourse();

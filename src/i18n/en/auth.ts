@@ -17,6 +17,7 @@ export const auth = {
   register: 'Register',
 
   registerTitle: 'Create your account',
+  registerToApply: 'Register first, then apply to',
   haveAccount: 'Already have an account?',
   fullName: 'Full name',
   email: 'Email',

@@ -40,10 +40,12 @@ export function usePasswordReset(token: string): PasswordReset {
         .then(session.auth.saveSignIn)
         .catch(console.warn);
     }
-    showToast({ message: t('auth.reset.saved'), placement: session.account ? 'bottom' : 'top' });
-    navigation.dispatch(
-      session.account ? StackActions.popToTop() : StackActions.popTo('SignIn', { email }),
-    );
+    if (session.account) {
+      showToast({ message: t('auth.reset.saved') });
+      navigation.dispatch(StackActions.popToTop());
+    } else {
+      navigation.dispatch(StackActions.popTo('SignIn', { email, isPasswordReset: true }));
+    }
   }
   const messages = t('auth.fieldErrors', { returnObjects: true });
   const submission = useFormSubmit(form, resetPassword, messages);

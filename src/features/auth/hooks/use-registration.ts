@@ -6,7 +6,7 @@ import { useDraftForm } from '@/hooks/use-draft-form';
 import { startSession } from '@/offline/start-session';
 import { useSession } from '@/providers/session-context';
 import { readData } from '@/services/api-client';
-import type { RegisterRequest } from '@/services/generated/api';
+import type { ProgrammeInterest, RegisterRequest } from '@/services/generated/api';
 
 export interface RegistrationValues extends RegisterRequest {
   phone: string;
@@ -17,18 +17,16 @@ interface Registration {
   submission: AsyncAction<[]>;
 }
 
-const INITIAL_VALUES: RegistrationValues = {
-  fullName: '',
-  email: '',
-  password: '',
-  programmeInterest: 'both',
-  phone: '',
-};
-
-export function useRegistration(): Registration {
+export function useRegistration(programmeInterest: ProgrammeInterest): Registration {
   const { t } = useTranslation();
   const session = useSession();
-  const { form } = useDraftForm('registration', INITIAL_VALUES);
+  const { form } = useDraftForm<RegistrationValues>('registration', {
+    fullName: '',
+    email: '',
+    password: '',
+    programmeInterest,
+    phone: '',
+  });
 
   async function registerStudent(body: RegistrationValues): Promise<void> {
     await startSession(session, await readData(session.api.POST('/auth/register', { body })));

@@ -20,7 +20,7 @@ export function ApplyAction({ course, enrollmentStatus }: StatusRowProps): React
 
   function openRegistration(): void {
     saveIntendedCourse(course.id).catch(console.warn);
-    navigation.navigate('Register');
+    navigation.navigate('Register', { courseId: course.id });
   }
 
   return (
