@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { RoleBadge } from '@/components/RoleBadge';
 import { SyncMark } from '@/components/sync/SyncMark';
@@ -7,12 +7,16 @@ import { Text } from '@/components/ui/Text';
 import { PROFILE_RECORD_ID } from '@/queries/profile.mutations';
 import type { User } from '@/services/generated/api';
 
+/** With less room beside the avatar, the name moves below it. */
+const MIN_TEXT_WIDTH = 180;
+
 export function ProfileSummary({ user }: { user: User }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View className="gap-3">
       <View className="flex-row flex-wrap items-center gap-3">
         <Avatar person={user} size={76} hasRing />
-        <View className="max-w-full">
+        <View className="shrink grow" style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}>
           <Text variant="heading" numberOfLines={3}>
             {user.fullName}
           </Text>
