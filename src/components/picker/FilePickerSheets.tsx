@@ -1,15 +1,10 @@
-import Camera from 'lucide-react-native/icons/camera';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
-import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
 import { PermissionSheet } from './PermissionSheet';
-import { listSources } from './picker-sources';
+import { listSources, SOURCE_ICONS } from './picker-sources';
 import { RefusalSheet } from './RefusalSheet';
 import type { FilePicker } from './use-file-picker';
-
-const SOURCE_ICONS = { camera: Camera, library: Images, files: FolderOpen };
 
 interface FilePickerSheetsProps {
   picker: FilePicker;

@@ -1,3 +1,6 @@
+import Camera from 'lucide-react-native/icons/camera';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Images from 'lucide-react-native/icons/images';
 import type { PickedFile, Pickers } from '@/device/pickers';
 import {
   getAcceptedMimeTypes,
@@ -7,6 +10,8 @@ import {
 } from '@server/features/files/files.rules';
 
 export type PickerSource = 'camera' | 'library' | 'files';
+
+export const SOURCE_ICONS = { camera: Camera, library: Images, files: FolderOpen };
 
 export interface FileFilter {
   purpose: FilePurpose;

@@ -1,6 +1,6 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { useContext, useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
+import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { Permission } from '@/device/permissions';
 import type { PickedFile } from '@/device/pickers';
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -35,19 +35,35 @@ export interface FilePicker extends FileFilter {
   closeSheet(): void;
 }
 
+function summarizeRefusals(refusals: FileRefusal[]): string {
+  return t('picker.refusalSummary', {
+    names: refusals.map(({ name }) => name).join(', '),
+    reason: [...new Set(refusals.map(({ reason }) => reason))].join(' '),
+  });
+}
+
 /** Picks, converts and queues files for upload. Render `<FilePickerSheets>` with the result. */
 export function useFilePicker({ target, ...options }: FilePickerOptions): FilePicker {
   const { purpose, kinds, limit } = options;
-  const { t } = useTranslation();
   const session = useSession();
   const showToast = useToast();
   const rootNavigation = useContext(NavigationContainerRefContext);
   const { importFiles, preparingFiles } = useFileImport(options);
   const [sheet, setSheet] = useState<PickerSheet | null>(null);
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   async function addFiles(files: PickedFile[]): Promise<void> {
     const refusals = await importFiles(files);
-    if (refusals.length > 0) setSheet({ name: 'refusals', refusals });
+    if (refusals.length === 0) return;
+    // An import outlasts its screen, which then cannot open a sheet.
+    if (isMountedRef.current) setSheet({ name: 'refusals', refusals });
+    else showToast({ message: summarizeRefusals(refusals) });
   }
 
   function reportFailure(error: unknown): void {

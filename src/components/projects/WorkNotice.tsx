@@ -22,12 +22,16 @@ export function WorkNotice({ item, isTemporary }: WorkNoticeProps): ReactElement
     needsOriginal,
   );
 
+  if (upload?.status === 'refused') return null;
   if (upload?.errorMessage) {
-    const retryProps = upload.status === 'failed' && {
-      detail: t('common.retry'),
-      onPress: upload.retryUpload,
-    };
-    return <Notice tone="danger" message={upload.errorMessage} {...retryProps} />;
+    return (
+      <Notice
+        tone="danger"
+        message={upload.errorMessage}
+        detail={t('common.retry')}
+        onPress={upload.retryUpload}
+      />
+    );
   }
   if (upload) return <Notice tone="warning" icon={CloudUpload} message={upload.label} />;
   if (!needsOriginal || !original.error) return null;

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
+import { useUpload } from '@/queries/uploads';
 import { EmptyState } from '../layout/EmptyState';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
@@ -14,6 +15,7 @@ import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { getWorkLabel, isPdfItem, type DisplayedWork } from './displayed-work';
+import { RefusedWork } from './RefusedWork';
 import { WorkGallery } from './WorkGallery';
 import { WorkNotice } from './WorkNotice';
 
@@ -50,6 +52,7 @@ export function WorkViewer<Item extends DisplayedWork>({
     ? itemIds.indexOf(selection.id)
     : Math.min(selection.index, items.length - 1);
   const item = items[index];
+  const upload = useUpload(item?.fileKey);
 
   if (!item) {
     return (
@@ -66,6 +69,11 @@ export function WorkViewer<Item extends DisplayedWork>({
       title: getWorkLabel(item, index),
       isTemporary,
     });
+
+  function removeRefusedItem(): void {
+    if (items.length === 1) navigation.goBack();
+    void upload?.cancelUpload();
+  }
 
   return (
     <Screen>
@@ -89,7 +97,7 @@ export function WorkViewer<Item extends DisplayedWork>({
         <View className="absolute left-5 right-5 top-2">
           <WorkNotice item={item} isTemporary={isTemporary} />
         </View>
-        {isPdfItem(item) && (
+        {isPdfItem(item) && upload?.status !== 'refused' && (
           <Button
             size="small"
             icon={FileText}
@@ -97,6 +105,11 @@ export function WorkViewer<Item extends DisplayedWork>({
             onPress={openPdf}
             className="absolute bottom-4 self-center"
           />
+        )}
+        {upload?.status === 'refused' && (
+          <View className="absolute inset-0 bg-background">
+            <RefusedWork upload={upload} onRemove={removeRefusedItem} />
+          </View>
         )}
       </View>
       <View

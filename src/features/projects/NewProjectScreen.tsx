@@ -14,6 +14,7 @@ import { useDashboard } from '@/queries/dashboard';
 import { createProject } from '@/queries/projects.mutations';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
 import type { Dashboard, Discipline } from '@/services/generated/api';
+import { normalizeLine } from '@server/http/validation.rules';
 import { ProjectFields, type ProjectValues } from './components/ProjectFields';
 
 function getDefaultDiscipline(
@@ -51,7 +52,7 @@ export function NewProjectScreen({
         ...values,
         id: projectId,
         ownerId: account.id,
-        title: title.trim(),
+        title: normalizeLine(title),
         description: description.trim() || null,
         status: 'idea',
         updatedAt: new Date().toISOString(),

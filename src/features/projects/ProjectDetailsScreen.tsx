@@ -13,6 +13,7 @@ import { updateProject } from '@/queries/projects.mutations';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
 import type { Project } from '@/services/generated/api';
 import { ProjectFallback } from './components/ProjectFallback';
+import { normalizeLine } from '@server/http/validation.rules';
 import { ProjectFields, type ProjectValues } from './components/ProjectFields';
 
 function DetailsEditor({ project }: { project: Project }): ReactElement {
@@ -27,11 +28,11 @@ function DetailsEditor({ project }: { project: Project }): ReactElement {
 
   useFormAutosave(form, (changes) => {
     // While the field is blank, the project has the title that the screen opened with.
-    const isTitleBlank = changes.title?.trim() === '';
+    const newTitle = normalizeLine(changes.title ?? '') || title;
     return enqueueMutation(updateProject, {
       id,
       title,
-      changes: isTitleBlank ? { ...changes, title } : changes,
+      changes: changes.title === undefined ? changes : { ...changes, title: newTitle },
     });
   });
 

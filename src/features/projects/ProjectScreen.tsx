@@ -17,6 +17,7 @@ import { ProjectFallback } from './components/ProjectFallback';
 import { ProjectHeader } from './components/ProjectHeader';
 import { ProjectSummary } from './components/ProjectSummary';
 import { WorkSection } from './components/WorkSection';
+import { useNewWorkScroll } from './hooks/use-new-work-scroll';
 import { useWorkPicker } from './hooks/use-work-picker';
 
 interface ProjectEditorProps {
@@ -28,18 +29,19 @@ function ProjectEditor({ project, query }: ProjectEditorProps): ReactElement {
   const { t } = useTranslation();
   const scrollRef = useAnimatedRef<ScrollView>();
   const picker = useWorkPicker(project);
+  const scrollToNewWork = useNewWorkScroll(scrollRef, picker.preparingFiles.at(-1)?.uri);
 
   return (
     <Screen>
       <ProjectHeader project={project} />
-      <ScreenScrollView ref={scrollRef} onRefresh={query.refetch}>
+      <ScreenScrollView
+        ref={scrollRef}
+        onRefresh={query.refetch}
+        onContentSizeChange={scrollToNewWork}
+      >
         <SyncBanner hasRefreshError={query.error !== null} onRetry={query.refetch} />
         <ProjectSummary project={project} />
-        <WorkSection
-          project={project}
-          preparingFiles={picker.preparingFiles}
-          scrollRef={scrollRef}
-        />
+        <WorkSection project={project} picker={picker} scrollRef={scrollRef} />
       </ScreenScrollView>
       <BottomBar>
         <Button icon={Plus} label={t('projects.work.add')} onPress={picker.openPicker} />

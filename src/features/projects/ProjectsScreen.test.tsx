@@ -91,7 +91,7 @@ it('lists a project that was created offline as not synced', async () => {
 
   await userEvent.paste(await screen.findByLabelText('Title'), 'Linen capsule');
   await pressButtons('Create project');
-  await screen.findByText('Nothing here yet');
+  await screen.findByText('Add your first piece');
   await pressButtons('Back');
 
   expect(await screen.findByRole('button', { name: /Linen capsule/ })).toHaveTextContent(

@@ -53,7 +53,7 @@ it('returns to the project after deleting its only item', async () => {
 
   await deleteItem('Photo 1');
 
-  expect(await screen.findByText('Nothing here yet')).toBeOnTheScreen();
+  expect(await screen.findByText('Add your first piece')).toBeOnTheScreen();
 });
 
 it('removes the saved files of a deleted item from the phone', async () => {

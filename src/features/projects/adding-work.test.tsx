@@ -42,6 +42,54 @@ it('shows the server’s refusal on its item and adds the next photo', async () 
   expect(await screen.findByText('This file is too large.')).toBeOnTheScreen();
 });
 
+it('names a refused file in the viewer, and removes it', async () => {
+  const { api, device } = await renderProject();
+  api.failRequests('POST /files', { code: 'file_too_large' });
+  await addWork(device, [{ mime: 'application/pdf', name: 'plans.pdf' }], 'Choose from files');
+  await pressButtons(/PDF 1.*Not accepted/);
+  await screen.findByText('“plans.pdf” wasn’t added');
+
+  await pressButtons('Remove');
+
+  expect(await screen.findByText('Add your first piece')).toBeOnTheScreen();
+});
+
+it('sends a new order that includes a refused file', async () => {
+  const { api, device } = await renderProject({ items: [{}, { caption: 'Skirt' }] });
+  api.failRequests('POST /files', { code: 'file_too_large' });
+  await addWork(device, [{}]);
+  await screen.findByText('This file is too large.');
+
+  await pressButtons('Skirt', 'More options', 'Use as cover');
+
+  await waitFor(() => expect(getStoredProject(api).items[0].caption).toBe('Skirt'));
+});
+
+it('opens the camera in one tap from an empty project', async () => {
+  const { api, device } = await renderProject();
+  device.pickers.selectFiles([{}]);
+
+  await pressButtons(/^Camera/);
+
+  await waitForItemCount(api, 1);
+  expect(device.pickers.openedPickers).toEqual(['camera']);
+});
+
+it('reports the files that did not fit after the student has left the project', async () => {
+  const { device } = await renderProject({ items: Array(59).fill({}) });
+  let finishMeasuring;
+  const size = new Promise((resolve) => (finishMeasuring = resolve));
+  jest.spyOn(device.imageResizer, 'measureImage').mockReturnValueOnce(size);
+  await addWork(device, [{}, {}, {}]);
+  await pressButtons('Back');
+
+  await act(async () => finishMeasuring({ width: 800, height: 600 }));
+
+  expect(
+    await screen.findByText('Not added: The last 2 files. A project holds at most 60 items.'),
+  ).toBeOnTheScreen();
+});
+
 it('adds what fits the 60-item limit and says so', async () => {
   const { api, device } = await renderProject({ items: Array(59).fill({}) });
 

@@ -22,6 +22,7 @@ export const picker = {
   photoName: 'Photo',
   failed: 'Nothing was added. Check that this phone has free space, and try again.',
   refusalTitle: 'Not added',
+  refusalSummary: 'Not added: {{names}}. {{reason}}',
   types: { image: 'a JPEG, PNG or HEIC image', pdf: 'a PDF', video: 'an MP4 or MOV video' },
   typeSeparator: ', or ',
   unsupported: 'This type of file isn’t supported here. Choose {{types}}.',

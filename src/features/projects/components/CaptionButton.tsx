@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { LimitedTextField } from '@/components/forms/LimitedTextField';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
@@ -12,7 +13,6 @@ import { useEnqueueMutation } from '@/queries/use-mutation-queue';
 import { setWorkItemCaption } from '@/queries/work-items.mutations';
 import type { WorkItem } from '@/services/generated/api';
 import { WORK_ITEM_LIMITS } from '@server/features/projects/projects.rules';
-import { LimitedTextField } from './LimitedTextField';
 
 interface CaptionProps {
   item: WorkItem;

@@ -3,6 +3,7 @@ import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createFieldRules } from '@/components/forms/field-errors';
 import { FormSegmentedField } from '@/components/forms/FormSegmentedField';
+import { LimitedTextField } from '@/components/forms/LimitedTextField';
 import { getNextFieldProps } from '@/components/forms/next-field-props';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Field } from '@/components/ui/Field';
@@ -11,8 +12,7 @@ import type { Project } from '@/services/generated/api';
 import { DISCIPLINES } from '@server/features/courses/courses.rules';
 import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
 import { PROJECT_LIMITS } from '@server/features/projects/projects.rules';
-import { validateText } from '@server/http/validation.rules';
-import { LimitedTextField } from './LimitedTextField';
+import { validateLine } from '@server/http/validation.rules';
 
 const NO_COURSE = 'none';
 
@@ -53,7 +53,7 @@ export function ProjectFields({ form, isTitleFocused }: ProjectFieldsProps): Rea
       <LimitedTextField
         control={form.control}
         name="title"
-        rules={createFieldRules((title: string) => validateText(title, PROJECT_LIMITS.title), {
+        rules={createFieldRules((title: string) => validateLine(title, PROJECT_LIMITS.title), {
           required: t('projects.fields.titleRequired'),
         })}
         label={t('projects.fields.title')}

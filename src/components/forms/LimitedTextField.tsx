@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useWatch, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '@/components/forms/FormTextField';
+import { FormTextField } from './FormTextField';
 
 /** For text that is saved as it is typed: stops at `maxLength`, and says so. */
 export function LimitedTextField<Values extends FieldValues, Name extends FieldPath<Values>>(
