@@ -32,6 +32,9 @@ test('visitor’s catalogue', async ({ page, phone }) => {
 
   await page.mouse.wheel(0, 600);
   await captureScreen(page, 'course-detail-curriculum');
+
+  await page.getByRole('button', { name: 'Apply to enroll' }).click();
+  await captureScreen(page, 'register-for-course');
 });
 
 test('student’s catalogue', async ({ page, phone, demoStudent }) => {

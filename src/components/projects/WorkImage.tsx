@@ -14,12 +14,15 @@ interface WorkImageProps {
   contentFit?: ImageContentFit;
   isTemporary?: boolean;
   isZoomable?: boolean;
+  /** False under an overlay that has an icon of its own. */
+  hasPlaceholderIcon?: boolean;
 }
 
 /** Fills its parent with a photo, or with the first page of a PDF. */
 export function WorkImage({
   item,
   variant = 'thumbnail',
+  hasPlaceholderIcon = true,
   ...imageProps
 }: WorkImageProps): ReactElement {
   const isPdf = isPdfItem(item);
@@ -33,7 +36,7 @@ export function WorkImage({
         canBeTransparent ? 'bg-white' : 'bg-muted',
       )}
     >
-      {!canBeTransparent && (
+      {hasPlaceholderIcon && !canBeTransparent && (
         <Icon icon={isPdf ? FileText : ImageIcon} size={28} color="muted-foreground" />
       )}
       <StoredImage

@@ -19,7 +19,7 @@ export function WorkThumbnail({ item, isTemporary }: WorkThumbnailProps): ReactE
 
   return (
     <View className="aspect-[4/5] overflow-hidden rounded-thumbnail border border-border">
-      <WorkImage item={item} isTemporary={isTemporary} />
+      <WorkImage item={item} isTemporary={isTemporary} hasPlaceholderIcon={!upload} />
       {upload && <UploadOverlay upload={upload} />}
       {!upload && isPdfItem(item) && (
         <Badge label={t('projects.work.pdf')} className="absolute bottom-1.5 right-1.5" />

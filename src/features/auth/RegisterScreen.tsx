@@ -46,7 +46,12 @@ export function RegisterScreen({ route }: RegisterScreenProps): ReactElement {
         />
         {!isKeyboardVisible && (
           <View className="-my-2 flex-row flex-wrap items-center justify-center gap-x-1.5">
-            <Text variant="control" color="muted-foreground" className="text-center font-normal">
+            <Text
+              variant="control"
+              color="muted-foreground"
+              maxFontSizeMultiplier={1.5}
+              className="text-center font-normal"
+            >
               {t('auth.haveAccount')}
             </Text>
             <TextButton

@@ -21,8 +21,10 @@ export function WelcomeScreen(): ReactElement {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const signIn = useSignIn();
-  const { height } = useWindowDimensions();
-  const isCompact = height < COMPACT_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < COMPACT_WINDOW_HEIGHT;
+  // The artwork shrinks as the text grows, so that the buttons stay in view.
+  const cardWidth = (height * (isCompact ? 0.19 : 0.22)) / Math.max(1, fontScale);
 
   return (
     <Screen>
@@ -34,7 +36,7 @@ export function WelcomeScreen(): ReactElement {
       <ScreenScrollView>
         <Logo />
         <View className="-mx-5 -mb-9 -mt-4 grow justify-center overflow-hidden pb-11 pt-6">
-          <ArtworkFan set="welcome" cardWidth={height * (isCompact ? 0.19 : 0.22)} />
+          <ArtworkFan set="welcome" cardWidth={cardWidth} />
         </View>
         <View className="grow-[0.4] gap-3">
           <Text role="heading" variant={isCompact ? 'title' : 'display'}>

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createFieldRules } from '@/components/forms/field-errors';
-import { FormTextField } from '@/components/forms/FormTextField';
+import { LimitedTextField } from '@/components/forms/LimitedTextField';
 import { getNextFieldProps } from '@/components/forms/next-field-props';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { FormScrollView } from '@/components/layout/FormScrollView';
@@ -15,7 +15,7 @@ import { updatePortfolioDetails } from '@/queries/portfolio.mutations';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
 import type { Portfolio } from '@/services/generated/api';
 import { PORTFOLIO_LIMITS } from '@server/features/portfolio/portfolio.rules';
-import { validateText } from '@server/http/validation.rules';
+import { normalizeLine, validateLine } from '@server/http/validation.rules';
 import { PortfolioLoader } from './components/PortfolioLoader';
 
 function DetailsEditor({ portfolio }: { portfolio: Portfolio }): ReactElement {
@@ -25,13 +25,14 @@ function DetailsEditor({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const [defaultValues] = useState({ title: portfolio.title, bio: portfolio.bio ?? '' });
   const form = useForm({ mode: 'onChange', defaultValues });
 
-  // While the field is blank, the portfolio has the title that the screen opened with.
-  useFormAutosave(form, (changes) =>
-    enqueueMutation(
+  useFormAutosave(form, (changes) => {
+    // While the field is blank, the portfolio has the title that the screen opened with.
+    const title = normalizeLine(changes.title ?? '') || defaultValues.title;
+    return enqueueMutation(
       updatePortfolioDetails,
-      changes.title?.trim() === '' ? { ...changes, title: defaultValues.title } : changes,
-    ),
-  );
+      changes.title === undefined ? changes : { ...changes, title },
+    );
+  });
 
   return (
     <Screen>
@@ -40,17 +41,17 @@ function DetailsEditor({ portfolio }: { portfolio: Portfolio }): ReactElement {
         subtitle={t('projects.autosaveHint')}
       />
       <FormScrollView>
-        <FormTextField
+        <LimitedTextField
           control={form.control}
           name="title"
-          rules={createFieldRules((title: string) => validateText(title, PORTFOLIO_LIMITS.title), {
+          rules={createFieldRules((title: string) => validateLine(title, PORTFOLIO_LIMITS.title), {
             required: t('portfolio.details.titleRequired'),
           })}
           label={t('portfolio.details.title')}
           maxLength={PORTFOLIO_LIMITS.title.max}
           {...getNextFieldProps(form, 'bio')}
         />
-        <FormTextField
+        <LimitedTextField
           control={form.control}
           name="bio"
           label={t('portfolio.details.bio')}

@@ -66,7 +66,7 @@ function WorkPicker({ initialIds }: { initialIds: string[] }): ReactElement {
     return (
       <>
         {startIndex === 0 && (
-          <Text role="heading" variant="subheading" numberOfLines={2} className="pb-1.5">
+          <Text role="heading" variant="subheading" numberOfLines={2} className="mb-1.5">
             {title}
           </Text>
         )}

@@ -76,6 +76,15 @@ describe('title and bio', () => {
     expect(api.listRequests('PATCH /portfolio')[0].body).toEqual({ bio: 'Natural fibres.' });
   });
 
+  it('says when a pasted bio has reached its limit', async () => {
+    await renderPortfolio();
+    await pressButtons(/^Cloth and Climate/);
+
+    await userEvent.paste(screen.getByLabelText('Bio (optional)'), 'a'.repeat(1000));
+
+    expect(screen.getByText('You’ve reached the limit of 1000 characters.')).toBeOnTheScreen();
+  });
+
   it('keeps the title when the field is left blank', async () => {
     const { expectServerPortfolio } = await renderPortfolio();
     await pressButtons(/^Cloth and Climate/);

@@ -84,6 +84,18 @@ it('requires a title for a new project', async () => {
   expect(await screen.findByText('Give your project a title.')).toBeOnTheScreen();
 });
 
+it('joins the lines of a pasted title', async () => {
+  const { api } = await renderProjects();
+  await pressButtons('New project');
+
+  await userEvent.paste(await screen.findByLabelText('Title'), 'Linen\r\ncapsule\n');
+  await pressButtons('Create project');
+
+  await waitFor(() =>
+    expect(api.database.projects.listRows()).toMatchObject([{ title: 'Linen capsule' }]),
+  );
+});
+
 it('lists a project that was created offline as not synced', async () => {
   const { device } = await renderProjects();
   await pressButtons('Start a project');

@@ -5,7 +5,7 @@ export const profile = {
     staff: 'Institute staff',
     fashion: 'Fashion student',
     interior: 'Interior student',
-    both: 'Fashion and interior student',
+    both: 'Design student',
   },
   stats: {
     courses: 'Courses',

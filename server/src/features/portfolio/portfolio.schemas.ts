@@ -1,10 +1,6 @@
 import { z } from 'zod';
-import {
-  createOptionalTextSchema,
-  createTextSchema,
-  idSchema,
-  instantSchema,
-} from '../../http/common.schemas.ts';
+import { createOptionalTextSchema, idSchema, instantSchema } from '../../http/common.schemas.ts';
+import { createLineSchema } from '../../http/line.schemas.ts';
 import { createPageSchema, cursorInstantSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { workItemSchema } from '../projects/work-items.schemas.ts';
 import { searchQuerySchema } from '../search/search.schemas.ts';
@@ -28,7 +24,7 @@ export const portfolioSchema = z
 
 export const updatePortfolioSchema = z
   .object({
-    title: createTextSchema(PORTFOLIO_LIMITS.title),
+    title: createLineSchema(PORTFOLIO_LIMITS.title),
     bio: createOptionalTextSchema(PORTFOLIO_LIMITS.bio),
     visibility: visibilitySchema,
     itemIds: z.array(idSchema).max(PORTFOLIO_LIMITS.itemCount.max).meta({

@@ -1,10 +1,6 @@
 import { z } from 'zod';
-import {
-  createOptionalTextSchema,
-  createTextSchema,
-  idSchema,
-  instantSchema,
-} from '../../http/common.schemas.ts';
+import { createOptionalTextSchema, idSchema, instantSchema } from '../../http/common.schemas.ts';
+import { createLineSchema } from '../../http/line.schemas.ts';
 import { createPageSchema, cursorInstantSchema } from '../../http/pagination.ts';
 import { disciplineSchema } from '../courses/courses.schemas.ts';
 import { PROJECT_LIMITS, PROJECT_STATUSES } from './projects.rules.ts';
@@ -31,7 +27,7 @@ export const projectPageSchema = createPageSchema(projectSchema).meta({ id: 'Pro
 export const projectSortKeySchema = z.tuple([cursorInstantSchema, idSchema]);
 
 const projectFieldsSchema = z.object({
-  title: createTextSchema(PROJECT_LIMITS.title),
+  title: createLineSchema(PROJECT_LIMITS.title),
   description: createOptionalTextSchema(PROJECT_LIMITS.description),
   discipline: disciplineSchema,
   courseId: idSchema.nullish(),

@@ -40,6 +40,12 @@ describe('POST /projects', () => {
     });
   });
 
+  it('stores a title as one line', async () => {
+    const { body } = await postProject({ title: 'Linen\r\ncapsule' });
+
+    expect(body.title).toBe('Linen capsule');
+  });
+
   it('accepts the longest title and description', async () => {
     const response = await postProject({ title: 'é'.repeat(80), description: 'é'.repeat(2000) });
 

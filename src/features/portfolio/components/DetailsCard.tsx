@@ -19,6 +19,7 @@ import {
 } from '@/queries/portfolio.mutations';
 import { useEnqueueMutation, useSyncStatus } from '@/queries/use-mutation-queue';
 import type { Portfolio } from '@/services/generated/api';
+import { normalizeLine } from '@server/http/validation.rules';
 
 /** Larger text needs the icon's width. */
 const MAX_ICON_FONT_SCALE = 1.3;
@@ -71,7 +72,7 @@ export function DetailsCard({ portfolio }: { portfolio: Portfolio }): ReactEleme
           <Icon icon={Pencil} size={18} color="muted-foreground" />
         </View>
         <Text color="muted-foreground" numberOfLines={3}>
-          {portfolio.bio || t('portfolio.details.bioPlaceholder')}
+          {normalizeLine(portfolio.bio ?? '') || t('portfolio.details.bioPlaceholder')}
         </Text>
         <SyncMark recordId={DETAILS_RECORD_ID} className="mt-1" />
       </Pressable>
