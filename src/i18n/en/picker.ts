@@ -19,6 +19,7 @@ export const picker = {
     material: 'take photos for your lessons',
   },
   openSettings: 'Open settings',
+  saveCopy: 'Save a copy',
   photoName: 'Photo',
   failed: 'Nothing was added. Check that this phone has free space, and try again.',
   refusalTitle: 'Not added',
