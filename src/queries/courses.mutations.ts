@@ -4,9 +4,7 @@ import type { MutationDefinition } from '@/offline/mutations/mutation';
 import type { Course, CourseContent, UpdateCourseRequest } from '@/services/generated/api';
 import { getCourseContentKey } from './course-content';
 import { createCourseInsertion, createCourseUpdates } from './course-updates';
-import { materialMutations } from './materials.mutations';
-import { milestoneMutations } from './milestones.mutations';
-import { moduleMutations } from './modules.mutations';
+import { mergeChanges } from './merge-changes';
 import { removeRecord } from './record-lists';
 import { STAFF_COURSES_KEY } from './staff-courses';
 
@@ -89,10 +87,7 @@ export const updateCourse: MutationDefinition<CourseEdit & { changes: Partial<Co
     title: t('staff.edits.update', { title }),
     text: changes.description,
   }),
-  mergePayloads: (earlier, later) => ({
-    ...later,
-    changes: { ...earlier.changes, ...later.changes },
-  }),
+  mergePayloads: mergeChanges,
 };
 
 /** Has its own `recordId`, so that the course's other edits do not wait for the upload. */
@@ -130,7 +125,4 @@ export const courseMutations: MutationDefinition<unknown>[] = [
   updateCourse,
   setCourseCover,
   deleteCourse,
-  ...moduleMutations,
-  ...materialMutations,
-  ...milestoneMutations,
 ];

@@ -3,6 +3,8 @@ import { joinDetails } from '@/lib/join-details';
 import type { CacheUpdate } from '@/offline/cache/cache-update';
 import type { MutationDefinition, MutationTargets } from '@/offline/mutations/mutation';
 import type { AcademicRecord, RosterPage, UpdateGradeRequest } from '@/services/generated/api';
+import { mergeChanges } from './merge-changes';
+import { patchRecord, prependRecord, removeRecord } from './record-lists';
 import { getRosterKey } from './roster';
 import { createPageUpdate } from './use-paged-query';
 
@@ -49,9 +51,7 @@ export const createGrade: MutationDefinition<GradeEdit> = {
       body: { id, label, grade, remarks },
     }),
   getCacheUpdates: (edit) => [
-    createGradesUpdate(edit, (grades) =>
-      grades.some(({ id }) => id === edit.record.id) ? grades : [edit.record, ...grades],
-    ),
+    createGradesUpdate(edit, (grades) => prependRecord(grades, edit.record)),
     createLabelUpdate(edit),
   ],
   describeEdit: ({ studentName: name, record }) => ({
@@ -67,20 +67,13 @@ export const updateGrade: MutationDefinition<GradeEdit & { changes: UpdateGradeR
   sendRequest: (api, { record: { id }, changes }) =>
     api.PATCH('/grades/{id}', { params: { path: { id } }, body: changes }),
   getCacheUpdates: (edit) => [
-    createGradesUpdate(edit, (grades) =>
-      grades.map((record) =>
-        record.id === edit.record.id ? { ...record, ...edit.changes } : record,
-      ),
-    ),
+    createGradesUpdate(edit, (grades) => patchRecord(grades, edit.record.id, edit.changes)),
   ],
   describeEdit: ({ studentName: name, record, changes }) => ({
     title: t('roster.grades.updateEdit', { name }),
     text: describeGrade({ ...record, ...changes }),
   }),
-  mergePayloads: (earlier, later) => ({
-    ...later,
-    changes: { ...earlier.changes, ...later.changes },
-  }),
+  mergePayloads: mergeChanges,
 };
 
 export const deleteGrade: MutationDefinition<GradeEdit> = {
@@ -90,7 +83,7 @@ export const deleteGrade: MutationDefinition<GradeEdit> = {
   sendRequest: (api, { record: { id } }) =>
     api.DELETE('/grades/{id}', { params: { path: { id } } }),
   getCacheUpdates: (edit) => [
-    createGradesUpdate(edit, (grades) => grades.filter(({ id }) => id !== edit.record.id)),
+    createGradesUpdate(edit, (grades) => removeRecord(grades, edit.record.id)),
   ],
   describeEdit: ({ studentName: name, record }) => ({
     title: t('roster.grades.deleteEdit', { name }),

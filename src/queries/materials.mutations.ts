@@ -129,7 +129,7 @@ export const deleteMaterial: MutationDefinition<MaterialEdit> = {
   describeEdit: ({ title }) => ({ title: t('staff.edits.delete', { title }) }),
 };
 
-export const materialMutations = [
+export const materialMutations: MutationDefinition<unknown>[] = [
   createMaterial,
   renameMaterial,
   replaceMaterialSource,

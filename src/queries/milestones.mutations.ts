@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import type { MutationDefinition, MutationTargets } from '@/offline/mutations/mutation';
 import type { Milestone, UpdateMilestoneRequest } from '@/services/generated/api';
 import { createContentUpdate } from './course-updates';
+import { mergeChanges } from './merge-changes';
 import { appendRecord, patchRecord, removeRecord } from './record-lists';
 
 type MilestoneEdit = Pick<Milestone, 'id' | 'courseId' | 'title'>;
@@ -42,10 +43,7 @@ export const updateMilestone: MutationDefinition<
     })),
   ],
   describeEdit: ({ title }) => ({ title: t('staff.edits.update', { title }) }),
-  mergePayloads: (earlier, later) => ({
-    ...later,
-    changes: { ...earlier.changes, ...later.changes },
-  }),
+  mergePayloads: mergeChanges,
 };
 
 export const deleteMilestone: MutationDefinition<MilestoneEdit> = {
@@ -61,4 +59,8 @@ export const deleteMilestone: MutationDefinition<MilestoneEdit> = {
   describeEdit: ({ title }) => ({ title: t('staff.edits.delete', { title }) }),
 };
 
-export const milestoneMutations = [createMilestone, updateMilestone, deleteMilestone];
+export const milestoneMutations: MutationDefinition<unknown>[] = [
+  createMilestone,
+  updateMilestone,
+  deleteMilestone,
+];

@@ -92,4 +92,9 @@ export const deleteModule: MutationDefinition<ModuleCountEdit> = {
   describeEdit: ({ title }) => ({ title: t('staff.edits.delete', { title }) }),
 };
 
-export const moduleMutations = [createModule, updateModule, reorderModules, deleteModule];
+export const moduleMutations: MutationDefinition<unknown>[] = [
+  createModule,
+  updateModule,
+  reorderModules,
+  deleteModule,
+];

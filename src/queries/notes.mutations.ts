@@ -3,6 +3,7 @@ import { createCacheSeed, createCacheUpdate } from '@/offline/cache/cache-update
 import type { MutationDefinition } from '@/offline/mutations/mutation';
 import type { Note } from '@/services/generated/api';
 import { NOTES_KEY } from './notes';
+import { appendRecord, patchRecord, removeRecord } from './record-lists';
 
 export const createNote: MutationDefinition<Note> = {
   type: 'createNote',
@@ -12,9 +13,7 @@ export const createNote: MutationDefinition<Note> = {
     api.POST('/courses/{id}/notes', { params: { path: { id: courseId } }, body }),
   getCacheUpdates: (note) => [
     createCacheSeed(NOTES_KEY, []),
-    createCacheUpdate<Note[]>(NOTES_KEY, (notes) =>
-      notes.some(({ id }) => id === note.id) ? notes : [...notes, note],
-    ),
+    createCacheUpdate<Note[]>(NOTES_KEY, (notes) => appendRecord(notes, note)),
   ],
   describeEdit: ({ materialTitle: title, body }) => ({
     title: t('notes.edits.create', { title }),
@@ -29,9 +28,7 @@ export const updateNote: MutationDefinition<Pick<Note, 'id' | 'materialTitle' | 
   sendRequest: (api, { id, body }) =>
     api.PATCH('/notes/{id}', { params: { path: { id } }, body: { body } }),
   getCacheUpdates: ({ id, body }) => [
-    createCacheUpdate<Note[]>(NOTES_KEY, (notes) =>
-      notes.map((note) => (note.id === id ? { ...note, body } : note)),
-    ),
+    createCacheUpdate<Note[]>(NOTES_KEY, (notes) => patchRecord(notes, id, { body })),
   ],
   describeEdit: ({ materialTitle: title, body }) => ({
     title: t('notes.edits.update', { title }),
@@ -46,7 +43,7 @@ export const deleteNote: MutationDefinition<Pick<Note, 'id' | 'materialTitle'>> 
   getTargets: ({ id }) => ({ recordId: id }),
   sendRequest: (api, { id }) => api.DELETE('/notes/{id}', { params: { path: { id } } }),
   getCacheUpdates: ({ id }) => [
-    createCacheUpdate<Note[]>(NOTES_KEY, (notes) => notes.filter((note) => note.id !== id)),
+    createCacheUpdate<Note[]>(NOTES_KEY, (notes) => removeRecord(notes, id)),
   ],
   describeEdit: ({ materialTitle: title }) => ({ title: t('notes.edits.delete', { title }) }),
 };

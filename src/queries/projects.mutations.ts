@@ -2,9 +2,10 @@ import { t } from 'i18next';
 import { createCacheSeed, createCacheUpdate } from '@/offline/cache/cache-update';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
 import type { Project, UpdateProjectRequest } from '@/services/generated/api';
+import { mergeChanges } from './merge-changes';
+import { createProjectUpdate } from './project-updates';
 import { PROJECTS_KEY } from './projects';
-import { createProjectUpdate } from './projects.updates';
-import { workItemMutations } from './work-items.mutations';
+import { prependRecord, removeRecord } from './record-lists';
 
 type ProjectName = Pick<Project, 'id' | 'title'>;
 
@@ -16,9 +17,7 @@ export const createProject: MutationDefinition<Omit<Project, 'items'>> = {
   getCacheUpdates: (project) => [
     createCacheSeed(PROJECTS_KEY, []),
     createCacheUpdate<Project[]>(PROJECTS_KEY, (projects) =>
-      projects.some(({ id }) => id === project.id)
-        ? projects
-        : [{ ...project, items: [] }, ...projects],
+      prependRecord(projects, { ...project, items: [] }),
     ),
   ],
   describeEdit: ({ title, description }) => ({
@@ -38,10 +37,7 @@ export const updateProject: MutationDefinition<ProjectName & { changes: UpdatePr
     title: t('projects.edits.update', { title: changes.title ?? title }),
     text: changes.description ?? undefined,
   }),
-  mergePayloads: (earlier, later) => ({
-    ...later,
-    changes: { ...earlier.changes, ...later.changes },
-  }),
+  mergePayloads: mergeChanges,
 };
 
 export const deleteProject: MutationDefinition<ProjectName> = {
@@ -50,9 +46,7 @@ export const deleteProject: MutationDefinition<ProjectName> = {
   getTargets: ({ id }) => ({ recordId: id }),
   sendRequest: (api, { id }) => api.DELETE('/projects/{id}', { params: { path: { id } } }),
   getCacheUpdates: ({ id }) => [
-    createCacheUpdate<Project[]>(PROJECTS_KEY, (projects) =>
-      projects.filter((project) => project.id !== id),
-    ),
+    createCacheUpdate<Project[]>(PROJECTS_KEY, (projects) => removeRecord(projects, id)),
   ],
   describeEdit: ({ title }) => ({ title: t('projects.edits.delete', { title }) }),
 };
@@ -61,5 +55,4 @@ export const projectMutations: MutationDefinition<unknown>[] = [
   createProject,
   updateProject,
   deleteProject,
-  ...workItemMutations,
 ];

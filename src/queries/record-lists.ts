@@ -2,9 +2,17 @@ interface Identified {
   id: string;
 }
 
-/** Keeps an existing record with the same id: a refetch can return it before its edit is removed. */
+/** A refetch can return a created record before its edit is removed from the queue. */
+function hasRecord(records: Identified[], id: string): boolean {
+  return records.some((record) => record.id === id);
+}
+
 export function appendRecord<Item extends Identified>(records: Item[], record: Item): Item[] {
-  return records.some(({ id }) => id === record.id) ? records : [...records, record];
+  return hasRecord(records, record.id) ? records : [...records, record];
+}
+
+export function prependRecord<Item extends Identified>(records: Item[], record: Item): Item[] {
+  return hasRecord(records, record.id) ? records : [record, ...records];
 }
 
 export function patchRecord<Item extends Identified>(

@@ -1,6 +1,7 @@
 import { useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { createCacheUpdate, type CacheUpdate } from '@/offline/cache/cache-update';
+import { removeRecord } from './record-lists';
 import { useIsRestored } from './use-is-restored';
 import { usePendingEdits, type SavedQuery } from './use-saved-query';
 
@@ -83,6 +84,6 @@ export function createPageUpdate<Result>(
 export function createItemRemoval(queryKey: QueryKey, id: string): CacheUpdate {
   return createPageUpdate<RecordPage>(queryKey, (page) => ({
     ...page,
-    items: page.items.filter((item) => item.id !== id),
+    items: removeRecord(page.items, id),
   }));
 }

@@ -2,7 +2,8 @@ import { t } from 'i18next';
 import type { MutationDefinition, MutationTargets } from '@/offline/mutations/mutation';
 import type { WorkItem } from '@/services/generated/api';
 import { reorderItems, sortItems } from '@server/features/projects/projects.rules';
-import { createProjectUpdate } from './projects.updates';
+import { createProjectUpdate } from './project-updates';
+import { appendRecord, patchRecord, removeRecord } from './record-lists';
 
 interface ProjectEdit {
   projectId: string;
@@ -13,14 +14,14 @@ interface WorkItemEdit extends ProjectEdit {
   id: string;
 }
 
-function getItemTargets({ id, projectId }: Pick<WorkItem, 'id' | 'projectId'>): MutationTargets {
+function getTargets({ id, projectId }: Pick<WorkItem, 'id' | 'projectId'>): MutationTargets {
   return { recordId: id, parentIds: [projectId] };
 }
 
 export const createWorkItem: MutationDefinition<{ item: WorkItem; projectTitle: string }> = {
   type: 'createWorkItem',
   operation: 'create',
-  getTargets: ({ item }) => ({ ...getItemTargets(item), fileKeys: [item.fileKey] }),
+  getTargets: ({ item }) => ({ ...getTargets(item), fileKeys: [item.fileKey] }),
   sendRequest: (api, { item: { id, projectId, fileKey, order } }) =>
     api.POST('/projects/{id}/items', {
       params: { path: { id: projectId } },
@@ -28,7 +29,7 @@ export const createWorkItem: MutationDefinition<{ item: WorkItem; projectTitle: 
     }),
   getCacheUpdates: ({ item }) => [
     createProjectUpdate(item.projectId, ({ items }) => ({
-      items: items.some(({ id }) => id === item.id) ? items : sortItems([...items, item]),
+      items: sortItems(appendRecord(items, item)),
     })),
   ],
   describeEdit: ({ projectTitle: title }) => ({ title: t('projects.edits.addWork', { title }) }),
@@ -37,12 +38,12 @@ export const createWorkItem: MutationDefinition<{ item: WorkItem; projectTitle: 
 export const setWorkItemCaption: MutationDefinition<WorkItemEdit & Pick<WorkItem, 'caption'>> = {
   type: 'setWorkItemCaption',
   operation: 'update',
-  getTargets: getItemTargets,
+  getTargets: getTargets,
   sendRequest: (api, { id, caption }) =>
     api.PATCH('/items/{id}', { params: { path: { id } }, body: { caption } }),
   getCacheUpdates: ({ id, projectId, caption }) => [
     createProjectUpdate(projectId, ({ items }) => ({
-      items: items.map((item) => (item.id === id ? { ...item, caption } : item)),
+      items: patchRecord(items, id, { caption }),
     })),
   ],
   describeEdit: ({ projectTitle: title, caption }) => ({
@@ -55,12 +56,10 @@ export const setWorkItemCaption: MutationDefinition<WorkItemEdit & Pick<WorkItem
 export const deleteWorkItem: MutationDefinition<WorkItemEdit> = {
   type: 'deleteWorkItem',
   operation: 'delete',
-  getTargets: getItemTargets,
+  getTargets: getTargets,
   sendRequest: (api, { id }) => api.DELETE('/items/{id}', { params: { path: { id } } }),
   getCacheUpdates: ({ id, projectId }) => [
-    createProjectUpdate(projectId, ({ items }) => ({
-      items: items.filter((item) => item.id !== id),
-    })),
+    createProjectUpdate(projectId, ({ items }) => ({ items: removeRecord(items, id) })),
   ],
   describeEdit: ({ projectTitle: title }) => ({ title: t('projects.edits.deleteWork', { title }) }),
 };
