@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { formatISO } from 'date-fns/formatISO';
+import { formatCalendarDate } from '@/lib/dates';
 import { readData } from '@/services/api-client';
 import type { CourseDetail, Module } from '@/services/generated/api';
 import type { ApiUser } from '../api-user';
@@ -36,7 +36,7 @@ export async function seedCourse(
   { coverFile, intakeOffsetDays, modules: moduleSeeds, milestones = [], ...fields }: CourseSeed,
 ): Promise<CourseDetail> {
   const coverKey = getAssetKey(assetKeys, coverFile);
-  const intakeDate = formatISO(addDays(new Date(), intakeOffsetDays), { representation: 'date' });
+  const intakeDate = formatCalendarDate(addDays(new Date(), intakeOffsetDays));
   const course = await readData(
     staff.api.POST('/courses', { body: { ...fields, coverKey, intakeDate } }),
   );

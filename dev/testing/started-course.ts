@@ -1,5 +1,5 @@
-import { format } from 'date-fns/format';
 import { subDays } from 'date-fns/subDays';
+import { formatCalendarDate } from '@/lib/dates';
 import { createTestCourse, createTestEnrollment, createTestStudent } from './factories';
 import { createTestApi } from './fakes';
 
@@ -8,7 +8,7 @@ export function createStudentInStartedCourse(enrollmentValues = {}) {
   const api = createTestApi();
   const user = createTestStudent(api);
   const course = createTestCourse(api, {
-    intakeDate: format(subDays(new Date(), 14), 'yyyy-MM-dd'),
+    intakeDate: formatCalendarDate(subDays(new Date(), 14)),
     modules: [{ title: 'Grain' }, { title: 'Bodice' }, { title: 'Bias' }],
   });
   const enrollment = createTestEnrollment(api, { student: user, course, ...enrollmentValues });

@@ -5,9 +5,13 @@ import { parseISO } from 'date-fns/parseISO';
 
 // `parseISO` reads YYYY-MM-DD as local midnight, so a calendar date keeps its day in any time zone.
 
-/** Returns the phone's date as YYYY-MM-DD. */
+/** Formats `date` as YYYY-MM-DD in the phone's time zone. */
+export function formatCalendarDate(date: Date): string {
+  return format(date, 'yyyy-MM-dd');
+}
+
 export function getToday(): string {
-  return format(new Date(), 'yyyy-MM-dd');
+  return formatCalendarDate(new Date());
 }
 
 /** Formats a calendar date or an instant: "14 Jan", with the year when it is not the current one. */

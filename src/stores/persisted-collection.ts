@@ -52,3 +52,11 @@ export async function openPersistedCollection<Item extends { id: string }>(
       }),
   };
 }
+
+export async function removeMatchingRecords<Item extends { id: string }>(
+  collection: PersistedCollection<Item>,
+  isMatch: (record: Item) => boolean,
+): Promise<void> {
+  const matches = collection.listRecords().filter(isMatch);
+  if (matches.length > 0) await collection.removeRecords(matches.map(({ id }) => id));
+}

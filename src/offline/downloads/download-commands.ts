@@ -1,5 +1,5 @@
 import { isTransientErrorCode } from '@/lib/app-error';
-import type { PersistedCollection } from '@/stores/persisted-collection';
+import { removeMatchingRecords, type PersistedCollection } from '@/stores/persisted-collection';
 import { getNextSequence } from '../sequence';
 import { hasCurrentCopy, type Download, type DownloadSource } from './download';
 import type { DownloadSubscriptions } from './download-subscriptions';
@@ -80,11 +80,6 @@ export function createDownloadCommands(
     if (isIdle && subscriptions.isSubscribed(source)) await enqueueSource(source);
   }
 
-  async function removeMatches(isMatch: (download: Download) => boolean): Promise<void> {
-    const matches = listRecords().filter(isMatch);
-    if (matches.length > 0) await downloads.removeRecords(matches.map(({ id }) => id));
-  }
-
   return {
     enqueueDownloads: defineCommand(async (target, options) => {
       await subscriptions.includeTarget(target);
@@ -111,7 +106,7 @@ export function createDownloadCommands(
     cancelDownloads: defineCommand(async (target) => {
       const ids = target.sources.map(({ id }) => id);
       await subscriptions.excludeTarget(target);
-      await removeMatches(({ id, savedFile }) => ids.includes(id) && !savedFile);
+      await removeMatchingRecords(downloads, ({ id, savedFile }) => ids.includes(id) && !savedFile);
       for (const id of ids) await patchRecord(id, { status: 'idle', errorCode: null });
     }),
     removeDownloads: defineCommand(async (target) => {
@@ -121,12 +116,15 @@ export function createDownloadCommands(
     }),
     reconcileCourse: defineCommand(async (course) => {
       const ids = new Set(course.sources.map(({ id }) => id));
-      await removeMatches(({ id, courseId }) => courseId === course.id && !ids.has(id));
+      await removeMatchingRecords(
+        downloads,
+        ({ id, courseId }) => courseId === course.id && !ids.has(id),
+      );
       for (const source of course.sources) await reconcileSource(source);
     }),
     retainCourses: defineCommand(async (courseIds) => {
       await subscriptions.retainCourses(courseIds);
-      await removeMatches(({ courseId }) => !courseIds.includes(courseId));
+      await removeMatchingRecords(downloads, ({ courseId }) => !courseIds.includes(courseId));
     }),
   };
 }

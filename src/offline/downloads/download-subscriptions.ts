@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '@/device/key-value-storage';
-import { openPersistedCollection } from '@/stores/persisted-collection';
+import { openPersistedCollection, removeMatchingRecords } from '@/stores/persisted-collection';
 import type { DownloadSource } from './download';
 import type { DownloadTarget } from './download-target';
 
@@ -23,17 +23,15 @@ export async function openDownloadSubscriptions(
   keyValueStorage: KeyValueStorage,
   scope: string,
 ): Promise<DownloadSubscriptions> {
-  const { getRecord, listRecords, putRecord, removeRecords } =
-    await openPersistedCollection<Subscription>(keyValueStorage, scope);
-
-  async function removeMatches(isMatch: (subscription: Subscription) => boolean): Promise<void> {
-    const matches = listRecords().filter(isMatch);
-    if (matches.length > 0) await removeRecords(matches.map(({ id }) => id));
-  }
+  const subscriptions = await openPersistedCollection<Subscription>(keyValueStorage, scope);
+  const { getRecord, putRecord } = subscriptions;
 
   function clearTarget(target: DownloadTarget): Promise<void> {
     const ids = new Set([target.id, ...target.sources.map(({ id }) => id)]);
-    return removeMatches(({ id, courseId }) => ids.has(id) || courseId === target.id);
+    return removeMatchingRecords(
+      subscriptions,
+      ({ id, courseId }) => ids.has(id) || courseId === target.id,
+    );
   }
 
   return {
@@ -49,6 +47,7 @@ export async function openDownloadSubscriptions(
       await clearTarget(target);
       if (kind !== 'course') await putRecord({ id, courseId, isEnabled: false });
     },
-    retainCourses: (courseIds) => removeMatches(({ courseId }) => !courseIds.includes(courseId)),
+    retainCourses: (courseIds) =>
+      removeMatchingRecords(subscriptions, ({ courseId }) => !courseIds.includes(courseId)),
   };
 }

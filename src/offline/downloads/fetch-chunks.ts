@@ -1,5 +1,6 @@
 import type { FileSystem } from '@/device/file-system';
 import { AppError } from '@/lib/app-error';
+import { clamp } from '@/lib/clamp';
 import type { ApiClient } from '@/services/api-client';
 import type { RemoteFile } from './download';
 import { calculateShortfallBytes } from './free-space';
@@ -22,7 +23,7 @@ interface FetchChunksOptions {
 
 function calculateNextChunkBytes(chunkBytes: number, durationMs: number): number {
   const factor = Math.min(MAX_GROWTH_FACTOR, TARGET_CHUNK_DURATION_MS / Math.max(durationMs, 1));
-  return Math.min(MAX_CHUNK_BYTES, Math.max(MIN_CHUNK_BYTES, Math.round(chunkBytes * factor)));
+  return clamp(Math.round(chunkBytes * factor), MIN_CHUNK_BYTES, MAX_CHUNK_BYTES);
 }
 
 async function requireFreeSpace(fileSystem: FileSystem, requiredBytes: number): Promise<void> {

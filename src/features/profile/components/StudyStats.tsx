@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatTiles } from '@/components/ui/StatTiles';
+import { countCompletedModules } from '@/lib/module-progress';
 import { useDashboard } from '@/queries/dashboard';
 import { useProjects } from '@/queries/projects';
 import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
@@ -12,14 +13,12 @@ export function StudyStats(): ReactElement | null {
   if (!dashboard) return null;
 
   const enrollments = dashboard.enrollments.filter(({ status }) => hasCourseAccess(status));
-  const completedModules = enrollments
-    .flatMap(({ modules }) => modules)
-    .filter((module) => module.completedAt);
+  const completedCount = countCompletedModules(enrollments.flatMap(({ modules }) => modules));
   const stats = [
     { label: t('profile.stats.courses'), value: String(enrollments.length) },
     {
       label: t('profile.stats.modules'),
-      value: t('profile.stats.completedModules', { count: completedModules.length }),
+      value: t('profile.stats.completedModules', { count: completedCount }),
     },
     { label: t('profile.stats.projects'), value: String(projects?.length ?? '–') },
   ];

@@ -1,10 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { BottomBar } from '@/components/layout/BottomBar';
-import { ErrorNotice } from '@/components/layout/ErrorNotice';
+import { SubmitBar } from '@/components/forms/SubmitBar';
 import { FormScrollView } from '@/components/layout/FormScrollView';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { Button } from '@/components/ui/Button';
 import type { AsyncAction } from '@/hooks/use-async-action';
 
 interface FormScreenProps {
@@ -26,10 +24,7 @@ export function FormScreen({
     <Screen>
       <ScreenHeader {...headerProps} />
       <FormScrollView>{children}</FormScrollView>
-      <BottomBar>
-        <ErrorNotice error={submission.error} />
-        <Button label={submitLabel} onPress={submission.run} />
-      </BottomBar>
+      <SubmitBar label={submitLabel} submission={submission} />
     </Screen>
   );
 }

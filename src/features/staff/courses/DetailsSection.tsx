@@ -1,9 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomBar } from '@/components/layout/BottomBar';
-import { ErrorNotice } from '@/components/layout/ErrorNotice';
+import { SubmitBar } from '@/components/forms/SubmitBar';
 import { FormScrollView } from '@/components/layout/FormScrollView';
-import { Button } from '@/components/ui/Button';
 import { useToast } from '@/hooks/use-toast';
 import { updateCourse } from '@/queries/courses.mutations';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
@@ -44,10 +42,7 @@ function DetailsForm({
         <CourseFormFields form={form} content={content} />
         <CourseActions course={course} />
       </FormScrollView>
-      <BottomBar>
-        <ErrorNotice error={submission.error} />
-        <Button label={t('staff.form.saveChanges')} onPress={submission.run} />
-      </BottomBar>
+      <SubmitBar label={t('staff.form.saveChanges')} submission={submission} />
     </>
   );
 }
