@@ -3,15 +3,17 @@ import type {
   Course,
   Enrollment,
   Material,
+  MaterialPosition,
   Milestone,
   Module,
+  Note,
+  Portfolio,
+  Project,
   StoredFile,
   User,
+  WorkItem,
 } from '@/services/generated/api';
 import { createTable, type Table } from './table';
-import { createPortfolioTables, type PortfolioTables } from './tables/portfolio';
-import { createProjectTables, type ProjectTables } from './tables/projects';
-import { createStudyTables, type StudyTables } from './tables/study';
 
 // Rows omit what a response derives: seat counts, progress, due dates and file metadata.
 export type UserRow = User & { password: string };
@@ -22,6 +24,15 @@ export type MaterialRow = Pick<
 >;
 export type MilestoneRow = Omit<Milestone, 'dueDate'>;
 export type EnrollmentRow = Omit<Enrollment, 'progressPct'> & { applicationId: string };
+export type NoteRow = Note & { ownerId: string };
+export type PositionRow = MaterialPosition & { id: string; userId: string; courseId: string };
+export type ProjectRow = Omit<Project, 'items'>;
+export type WorkItemRow = Pick<
+  WorkItem,
+  'id' | 'projectId' | 'ownerId' | 'fileKey' | 'caption' | 'order'
+>;
+/** `itemIds` may name items that have been deleted since. */
+export type PortfolioRow = Omit<Portfolio, 'items'>;
 
 export interface FileRow {
   id: string;
@@ -38,7 +49,7 @@ export interface AuthSessionRow {
   lastUsedToken: string | null;
 }
 
-export interface FakeDatabase extends PortfolioTables, ProjectTables, StudyTables {
+export interface FakeDatabase {
   mediaDirectory: string;
   users: Table<UserRow>;
   authSessions: Table<AuthSessionRow>;
@@ -59,6 +70,11 @@ export interface FakeDatabase extends PortfolioTables, ProjectTables, StudyTable
   /** `recordId` is the id of a module, or of a milestone that has no module. */
   completions: Table<{ id: string; enrollmentId: string; recordId: string; completedAt: string }>;
   grades: Table<AcademicRecord>;
+  notes: Table<NoteRow>;
+  positions: Table<PositionRow>;
+  projects: Table<ProjectRow>;
+  workItems: Table<WorkItemRow>;
+  portfolios: Table<PortfolioRow>;
 }
 
 export function createFakeDatabase(mediaDirectory: string): FakeDatabase {
@@ -77,16 +93,10 @@ export function createFakeDatabase(mediaDirectory: string): FakeDatabase {
     enrollments: createTable('enrollment'),
     completions: createTable('completion'),
     grades: createTable('grade'),
-    ...createPortfolioTables(),
-    ...createProjectTables(),
-    ...createStudyTables(),
+    notes: createTable('note'),
+    positions: createTable('position'),
+    projects: createTable('project'),
+    workItems: createTable('work item'),
+    portfolios: createTable('portfolio'),
   };
-}
-
-export function getNextOrder(siblings: { order: number }[]): number {
-  return Math.max(-1, ...siblings.map(({ order }) => order)) + 1;
-}
-
-export function sortByOrder<Row extends { order: number }>(rows: Row[]): Row[] {
-  return rows.sort((first, second) => first.order - second.order);
 }

@@ -18,6 +18,7 @@ import { progressRoutes } from './resources/progress';
 import { projectRoutes } from './resources/projects';
 import { rosterRoutes } from './resources/roster';
 import { userRoutes } from './resources/users';
+import { workItemRoutes } from './resources/work-items';
 
 export const ROUTES: Route[] = [
   ...accountRoutes,
@@ -39,4 +40,5 @@ export const ROUTES: Route[] = [
   ...projectRoutes,
   ...rosterRoutes,
   ...userRoutes,
+  ...workItemRoutes,
 ];

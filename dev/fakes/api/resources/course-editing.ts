@@ -1,7 +1,7 @@
 import { mergeMaterialSource } from '@server/features/materials/materials.rules';
 import { reorderRecords } from '@server/features/ordering/ordering.rules';
+import { sortItems } from '@server/features/projects/projects.rules';
 import { ApiError } from '@server/http/api-error';
-import { sortByOrder } from '../database';
 import { createEmptyResponse, defineRoute } from '../define-route';
 import type { Table } from '../table';
 import { formatCourse } from './courses';
@@ -13,7 +13,7 @@ function reorderRows<Row extends { id: string; order: number }>(
   filter: Partial<Row>,
   ids: string[],
 ): Response {
-  const rows = reorderRecords(sortByOrder(table.listRows(filter)), ids);
+  const rows = reorderRecords(sortItems(table.listRows(filter)), ids);
   rows.forEach((row, order) => table.updateRow(row.id, { ...row, order }));
   return createEmptyResponse();
 }

@@ -3,8 +3,8 @@ import { ApiError } from '@server/http/api-error';
 import { createFileNotFoundError } from '@server/features/files/file-errors';
 import type { AuthenticatedUser } from '../auth-sessions';
 import type { FakeDatabase, FileRow } from '../database';
-import { findSharedPortfolio } from '../tables/portfolio';
 import { canOpenCourse } from './course-access';
+import { findSharedPortfolio } from './portfolio-access';
 
 interface FileReference {
   isReadable: boolean;

@@ -5,8 +5,9 @@ import {
   findMaterialSourceError,
   MATERIAL_LIMITS,
 } from '@server/features/materials/materials.rules';
+import { getNextOrder, sortItems } from '@server/features/projects/projects.rules';
 import { createOnce } from '../create-once';
-import { getNextOrder, sortByOrder, type FakeDatabase, type MaterialRow } from '../database';
+import type { FakeDatabase, MaterialRow } from '../database';
 import { defineRoute } from '../define-route';
 import { assertFieldsValid, assertWithinLimits } from '../validate-fields';
 
@@ -35,7 +36,7 @@ export function formatMaterial(database: FakeDatabase, row: MaterialRow): Materi
 }
 
 export function listMaterials(database: FakeDatabase, moduleId: string): Material[] {
-  const rows = sortByOrder(database.materials.listRows({ moduleId }));
+  const rows = sortItems(database.materials.listRows({ moduleId }));
   return rows.map((row) => formatMaterial(database, row));
 }
 

@@ -1,12 +1,13 @@
 import type { CreateModuleRequest, Module } from '@/services/generated/api';
 import { MODULE_LIMITS } from '@server/features/modules/modules.rules';
+import { getNextOrder, sortItems } from '@server/features/projects/projects.rules';
 import { createOnce } from '../create-once';
-import { getNextOrder, sortByOrder, type FakeDatabase } from '../database';
+import type { FakeDatabase } from '../database';
 import { defineRoute } from '../define-route';
 import { assertWithinLimits } from '../validate-fields';
 
 export function listModules({ modules }: FakeDatabase, courseId: string): Module[] {
-  return sortByOrder(modules.listRows({ courseId }));
+  return sortItems(modules.listRows({ courseId }));
 }
 
 export function insertModule(

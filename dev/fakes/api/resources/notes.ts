@@ -2,10 +2,9 @@ import type { CreateNoteRequest, Note } from '@/services/generated/api';
 import { NOTE_LIMITS } from '@server/features/notes/notes.rules';
 import { requireRecord } from '@server/http/api-error';
 import { createOnce } from '../create-once';
-import type { FakeDatabase } from '../database';
+import type { FakeDatabase, NoteRow } from '../database';
 import { createEmptyResponse, defineRoute } from '../define-route';
 import { paginateItems } from '../paginate';
-import type { NoteRow } from '../tables/study';
 import { assertWithinLimits } from '../validate-fields';
 import { assertCanOpenCourse, canOpenCourse } from './course-access';
 

@@ -8,11 +8,11 @@ import {
 } from '@server/features/portfolio/portfolio.rules';
 import { matchesSearchQuery } from '@server/features/search/search.rules';
 import { ApiError, requireRecord } from '@server/http/api-error';
-import type { FakeDatabase } from '../database';
+import type { FakeDatabase, PortfolioRow } from '../database';
 import { defineRoute } from '../define-route';
 import { paginateItems } from '../paginate';
-import { findSharedPortfolio, type PortfolioRow } from '../tables/portfolio';
 import { assertWithinLimits } from '../validate-fields';
+import { findSharedPortfolio } from './portfolio-access';
 import { formatWorkItem } from './work-items';
 
 function getOrCreatePortfolio({ portfolios }: FakeDatabase, ownerId: string): PortfolioRow {

@@ -5,9 +5,8 @@ import type {
 } from '@/services/generated/api';
 import { mergePositions } from '@server/features/positions/positions.rules';
 import type { AuthenticatedUser } from '../auth-sessions';
-import type { FakeDatabase } from '../database';
+import type { FakeDatabase, PositionRow } from '../database';
 import { defineRoute } from '../define-route';
-import type { PositionRow } from '../tables/study';
 import { assertCanOpenCourse, canOpenCourse } from './course-access';
 import { formatMaterial } from './materials';
 

@@ -1,12 +1,11 @@
 import type { CreateProjectRequest } from '@/services/generated/api';
 import { PROJECT_LIMITS } from '@server/features/projects/projects.rules';
 import { createOnce } from '../create-once';
-import type { FakeDatabase } from '../database';
+import type { FakeDatabase, ProjectRow } from '../database';
 import { createEmptyResponse, defineRoute } from '../define-route';
 import { paginateItems } from '../paginate';
-import type { ProjectRow } from '../tables/projects';
 import { assertWithinLimits } from '../validate-fields';
-import { deleteWorkItem, formatProject, getOwnRow, workItemRoutes } from './work-items';
+import { deleteWorkItem, formatProject, getOwnRow } from './work-items';
 
 export function insertProject(
   database: FakeDatabase,
@@ -57,6 +56,4 @@ export const projectRoutes = [
     database.projects.deleteRows({ id });
     return createEmptyResponse();
   }),
-
-  ...workItemRoutes,
 ];

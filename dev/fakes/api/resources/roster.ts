@@ -4,8 +4,8 @@ import { matchesSearchQuery } from '@server/features/search/search.rules';
 import type { FakeDatabase } from '../database';
 import { defineRoute } from '../define-route';
 import { paginateItems } from '../paginate';
-import { findSharedPortfolio } from '../tables/portfolio';
 import { listStudentMilestones } from './milestones';
+import { findSharedPortfolio } from './portfolio-access';
 import { formatEnrollment } from './progress';
 import { formatUser } from './users';
 

@@ -7,10 +7,9 @@ import {
 } from '@server/features/projects/projects.rules';
 import { ApiError, requireRecord } from '@server/http/api-error';
 import { createOnce } from '../create-once';
-import type { FakeDatabase } from '../database';
+import type { FakeDatabase, ProjectRow, WorkItemRow } from '../database';
 import { createEmptyResponse, defineRoute } from '../define-route';
 import type { Table } from '../table';
-import type { ProjectRow, WorkItemRow } from '../tables/projects';
 import { getOwnFile } from './file-access';
 import { deleteStoredFile } from './file-storage';
 
