@@ -78,6 +78,7 @@ export const renameMaterial: MutationDefinition<MaterialEdit> = {
   getCacheUpdates: ({ id, title, ...parents }) =>
     createMaterialUpdates(parents, (materials) => patchRecord(materials, id, { title })),
   describeEdit: ({ title }) => ({ title: t('staff.edits.rename', { title }) }),
+  mergePayloads: (_earlier, later) => later,
 };
 
 /** Has its own `recordId`, so that cancelling the upload discards only the replacement. */

@@ -3,6 +3,7 @@ import type { MutationDefinition, MutationTargets } from '@/offline/mutations/mu
 import type { Module, UpdateModuleRequest } from '@/services/generated/api';
 import { reorderRecords } from '@server/features/ordering/ordering.rules';
 import { createContentUpdate, createCourseUpdates } from './course-updates';
+import { mergeChanges } from './merge-changes';
 import { appendRecord, patchRecord, removeRecord } from './record-lists';
 
 type ModuleEdit = Pick<Module, 'id' | 'courseId' | 'title'>;
@@ -52,6 +53,7 @@ export const updateModule: MutationDefinition<ModuleEdit & { changes: UpdateModu
     title: t('staff.edits.update', { title }),
     text: changes.summary,
   }),
+  mergePayloads: mergeChanges,
 };
 
 export const reorderModules: MutationDefinition<{
