@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { parseInteger, validateInteger } from '@server/http/validation.rules';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { TextField } from '../ui/TextField';
@@ -14,13 +15,12 @@ function PageNumberForm({ pageCount, onGoToPage, onClose }: PageNumberFormProps)
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const pageNumber = Number(text);
-  const isValid = Number.isInteger(pageNumber) && pageNumber >= 1 && pageNumber <= pageCount;
+  const isValid = !validateInteger(text, { min: 1, max: pageCount });
 
   function submitPageNumber(): void {
     setIsSubmitted(true);
     if (!isValid) return;
-    onGoToPage(pageNumber);
+    onGoToPage(parseInteger(text));
     onClose();
   }
 
