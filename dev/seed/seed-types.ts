@@ -10,7 +10,7 @@ export type MaterialSeed =
   | { type: 'text' | 'pdf' | 'video'; title: string; file: string }
   | { type: 'link'; title: string; url: string };
 
-export interface MilestoneSeed {
+interface MilestoneSeed {
   title: string;
   dueWeek: number;
 }

@@ -3,7 +3,7 @@ export interface ImageSize {
   height: number;
 }
 
-export interface ResizeOptions {
+interface ResizeOptions {
   maxEdgePixels: number;
   mime: 'image/jpeg' | 'image/png';
 }

@@ -8,7 +8,7 @@ export interface PickedFile {
   durationSeconds: number | null;
 }
 
-export type MediaKind = 'image' | 'video';
+type MediaKind = 'image' | 'video';
 
 /** Each picker resolves to the files in the chosen order, and to none when it is cancelled. */
 export interface Pickers {

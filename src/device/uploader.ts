@@ -1,4 +1,4 @@
-export interface UploadRequest {
+interface UploadRequest {
   url: string;
   /** Relative to the app's storage. The file is sent as the multipart field `file`. */
   path: string;

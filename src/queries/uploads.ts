@@ -6,7 +6,7 @@ import { isRefusedUpload, type Upload } from '@/offline/uploads/upload';
 import { useSession } from '@/providers/session-context';
 
 /** Retry can help a `failed` upload. The server will never accept a `refused` file. */
-export type UploadStatus = 'offline' | 'queued' | 'uploading' | 'uploaded' | 'failed' | 'refused';
+type UploadStatus = 'offline' | 'queued' | 'uploading' | 'uploaded' | 'failed' | 'refused';
 
 export interface UploadState extends Pick<Upload, 'name' | 'sizeBytes'> {
   status: UploadStatus;

@@ -26,7 +26,7 @@ import { PdfFailure } from './PdfFailure';
 import { usePdfViewer } from './use-pdf-viewer';
 import { useSharePdf } from './use-share-pdf';
 
-export interface PdfReaderHandle {
+interface PdfReaderHandle {
   seekTo(pageNumber: number): void;
 }
 

@@ -13,7 +13,6 @@ const VARIANTS = {
   tinted: { color: 'primary', surfaceClass: 'bg-primary-subtle' },
   outline: { color: 'foreground', surfaceClass: 'border border-border bg-card' },
   muted: { color: 'foreground', surfaceClass: 'bg-muted' },
-  ghost: { color: 'primary', surfaceClass: '' },
   danger: { color: 'danger', surfaceClass: 'bg-danger-subtle' },
 } as const;
 

@@ -5,7 +5,7 @@ import { hasCurrentCopy, type Download, type DownloadSource } from './download';
 import type { DownloadSubscriptions } from './download-subscriptions';
 import type { DownloadTarget } from './download-target';
 
-export interface EnqueueOptions {
+interface EnqueueOptions {
   /** Overrides the Wi-Fi only preference for these transfers. */
   allowsCellular?: boolean;
   /** Puts the transfers ahead of all others. */

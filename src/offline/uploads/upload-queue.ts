@@ -10,7 +10,7 @@ import { createTransferScheduler, type TransferContext } from '../transfer-sched
 import { sendUpload } from './send-upload';
 import type { Upload } from './upload';
 
-export type UploadSource = Pick<Upload, 'purpose' | 'name' | 'mime'> & { uri: string };
+type UploadSource = Pick<Upload, 'purpose' | 'name' | 'mime'> & { uri: string };
 
 export interface UploadQueue {
   store: StoreApi<RecordsById<Upload>>;

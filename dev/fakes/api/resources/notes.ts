@@ -21,7 +21,7 @@ function assertNoteOwner({ notes }: FakeDatabase, ownerId: string, id: string): 
   requireRecord(notes.findRow({ id, ownerId }), 'note', id);
 }
 
-export function insertNote(
+function insertNote(
   { notes }: FakeDatabase,
   values: CreateNoteRequest & Pick<NoteRow, 'id' | 'ownerId' | 'courseId'>,
 ): NoteRow {

@@ -13,7 +13,7 @@ import { useReconnection } from '../use-reconnection';
 const TOKEN_CHECK_INTERVAL_MS = 10_000;
 
 /** `unplayable` means that the file is reachable, but the player failed. */
-export type VideoFailure = AppErrorCode | 'unplayable';
+type VideoFailure = AppErrorCode | 'unplayable';
 
 interface VideoSourceState {
   source: VideoSource | undefined;
