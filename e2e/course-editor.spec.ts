@@ -25,7 +25,7 @@ async function pressAndWaitForCreation(page, buttonName) {
   await creationResponse;
 }
 
-async function dragAbove(page, title, targetTitle) {
+async function dragRowAbove(page, title, targetTitle) {
   const getHandle = (name) => page.getByRole('button', { name: `Reorder ${name}` });
   const { x, y, width } = await getHandle(targetTitle).boundingBox();
   // Repeated, because a list ignores drags until it has measured its items.
@@ -157,8 +157,8 @@ test('a duplicate keeps the order that modules and materials were dragged into',
   await phone.launchAppAs(staff);
   await pressButton(page, /^Draping/);
 
-  await dragAbove(page, 'Weft', 'Warp');
-  await dragAbove(page, 'Bodice', 'Grain');
+  await dragRowAbove(page, 'Weft', 'Warp');
+  await dragRowAbove(page, 'Bodice', 'Grain');
   await expect(page.getByText('1 · Bodice')).toBeVisible();
   await page.getByRole('tab', { name: 'Details' }).click();
   await pressButton(page, 'Duplicate for the next intake');

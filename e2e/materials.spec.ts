@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { executeStatement } from '../server/test/support/scratch-database';
 import {
   LANDSCAPE_VIDEO_PATH,
-  openModuleWith,
+  openModuleWithMaterials,
   openRow,
   PORTRAIT_VIDEO_PATH,
   readPastedLesson,
@@ -18,7 +18,7 @@ test('a phone’s MOV recording plays to its end in portrait', async ({
 }) => {
   const { page } = phone;
   const material = await uploadVideo(staff, 'Pinning the dart', PORTRAIT_VIDEO_PATH);
-  await openModuleWith({ phone, staff, student: await registerStudent() }, [material]);
+  await openModuleWithMaterials({ phone, staff, student: await registerStudent() }, [material]);
 
   await openRow(page, 'Pinning the dart');
 
@@ -39,7 +39,7 @@ test('a video streams and seeks after the server has expired the access token', 
 }) => {
   const { page } = phone;
   const material = await uploadVideo(staff, 'Draping a cowl neck', LANDSCAPE_VIDEO_PATH);
-  await openModuleWith({ phone, staff, student: await registerStudent() }, [material]);
+  await openModuleWithMaterials({ phone, staff, student: await registerStudent() }, [material]);
   await executeStatement(server.databaseUrl, 'delete from access_tokens');
 
   await openRow(page, 'Draping a cowl neck');
@@ -57,7 +57,7 @@ test('a pasted lesson renders its structure and leaves markup as text', async ({
 }) => {
   const { page } = phone;
   const material = { type: 'text', title: 'Bias notes', body: await readPastedLesson() };
-  await openModuleWith({ phone, staff, student: await registerStudent() }, [material]);
+  await openModuleWithMaterials({ phone, staff, student: await registerStudent() }, [material]);
 
   await openRow(page, 'Bias notes');
 
@@ -77,7 +77,7 @@ test('a link opens inside the app under its host', async ({ phone, staff, regist
   const { page } = phone;
   const website = await startWebsite();
   const material = { type: 'link', title: 'Museum study collection', url: website.url };
-  await openModuleWith({ phone, staff, student: await registerStudent() }, [material]);
+  await openModuleWithMaterials({ phone, staff, student: await registerStudent() }, [material]);
 
   await openRow(page, 'Museum study collection');
 

@@ -32,7 +32,7 @@ async function getCentre(locator) {
 }
 
 /** The RGB colour that the screen shows at the centre of `locator`. */
-async function readCentreColour(locator) {
+async function readCenterColor(locator) {
   const screenshot = (await locator.screenshot()).toString('base64');
   return locator.page().evaluate(async (url) => {
     const image = await createImageBitmap(await (await fetch(url)).blob());
@@ -118,7 +118,7 @@ test('shows a transparent PNG on white in dark mode', async ({ page, phone, stud
 
   const tile = page.getByRole('button', { name: 'Photo 1', exact: true });
   await expect(tile.locator('img').last()).toHaveJSProperty('complete', true);
-  await expect.poll(() => readCentreColour(tile)).toEqual([255, 255, 255]);
+  await expect.poll(() => readCenterColor(tile)).toEqual([255, 255, 255]);
   expect((await fetchLatestProject(student)).items).toMatchObject([{ mime: 'image/png' }]);
 });
 

@@ -55,7 +55,7 @@ test('a reset by mail invalidates the old password, the link and earlier refresh
   await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible();
 });
 
-test('the reset page hands its link over to the app', async ({
+test('the reset page passes its link to the app', async ({
   page,
   phone,
   server,

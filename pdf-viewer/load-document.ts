@@ -35,7 +35,7 @@ async function startWorker(): Promise<Worker> {
   return new Worker(URL.createObjectURL(await source.blob()));
 }
 
-/** Reads only the parts of `file` that pdf.js asks for. `onReadError` reports a failed later read. */
+/** Reads only the parts of `file` that pdf.js requests. `onReadError` reports a failed later read. */
 export async function loadDocument(
   file: PdfFile,
   onReadError: (error: unknown) => void,

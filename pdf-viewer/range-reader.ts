@@ -29,7 +29,7 @@ function requestRange<Type extends keyof ResponseTypes>(
 }
 
 /**
- * Serves concurrent reads within one block from one request. pdf.js asks for a dictionary of every
+ * Serves concurrent reads within one block from one request. pdf.js requests a dictionary of every
  * page at once when it opens a document, and a request costs more than a block's bytes.
  */
 function coalesceReads(readRange: RangeReader, sizeBytes: number): RangeReader {

@@ -37,7 +37,7 @@ export function getPreviewStyle(
 }
 
 /** The page's rectangle without its border, which does not scale. */
-function getPaperRectangle(page: Element): DOMRect {
+function getPageContentRectangle(page: Element): DOMRect {
   const { x, y } = page.getBoundingClientRect();
   return new DOMRect(x + page.clientLeft, y + page.clientTop, page.clientWidth, page.clientHeight);
 }
@@ -47,9 +47,9 @@ export function applyZoom(viewer: PDFViewer, { factor, origin, target }: ZoomCha
   const page =
     document.elementFromPoint(origin.x, origin.y)?.closest('.page') ??
     getPageView(viewer, viewer.currentPageNumber).div;
-  const before = getPaperRectangle(page);
+  const before = getPageContentRectangle(page);
   viewer.currentScale *= factor;
-  const after = getPaperRectangle(page);
+  const after = getPageContentRectangle(page);
   viewer.container.scrollBy(
     after.x + (origin.x - before.x) * factor - target.x,
     after.y + (origin.y - before.y) * factor - target.y,

@@ -14,14 +14,14 @@ export async function waitForSuccess(child: ChildProcess): Promise<void> {
     throw new Error(`"${child.spawnargs.join(' ')}" exited with code ${exitCode}`);
 }
 
-/** Resolves when `child` answers at `url`, and rejects if it exits first. */
+/** Resolves when `child` responds at `url`, and rejects if it exits first. */
 export async function waitForListening(child: ChildProcess, url: string): Promise<void> {
   while (!hasExited(child)) {
     const response = await fetch(url).catch(() => null);
     if (response?.ok) return;
     await setTimeout(POLL_INTERVAL_MS);
   }
-  throw new Error(`"${child.spawnargs.join(' ')}" exited before it answered at ${url}`);
+  throw new Error(`"${child.spawnargs.join(' ')}" exited before it responded at ${url}`);
 }
 
 export async function stopProcess(

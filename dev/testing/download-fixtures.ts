@@ -85,7 +85,7 @@ export function flushTransfers() {
   return jest.advanceTimersByTimeAsync(0);
 }
 
-/** Starts the video and holds its second chunk. Resolves to a function that releases it. */
+/** Starts the video and delays its second chunk. Resolves to a function that releases it. */
 export async function startPartialDownload({ api, queue, video, getTarget }) {
   const releaseResponses = api.delayResponses(FILE_ROUTE, { skipCount: 1 });
   await queue.enqueueDownloads(getTarget(video));

@@ -7,7 +7,7 @@ import { registerCleanup, runCleanups } from './cleanup';
 configure({ asyncUtilTimeout: 10_000 });
 
 /** A test that expects a message calls `jest.spyOn(console, 'warn').mockImplementation()`. */
-function forbidConsoleProblems() {
+function failOnConsoleOutput() {
   const messages = [];
   console.error = console.warn = (...args) => void messages.push(format(...args));
   registerCleanup(async () => {
@@ -20,7 +20,7 @@ function forbidConsoleProblems() {
 beforeEach(() => {
   // Queues and prefetches update the screen on their own, as on a phone, not inside `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  forbidConsoleProblems();
+  failOnConsoleOutput();
   registerCleanup(() => jest.useRealTimers());
 });
 

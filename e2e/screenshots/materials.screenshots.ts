@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import {
   openBiasModule,
-  openModuleWith,
+  openModuleWithMaterials,
   openRow,
   PORTRAIT_VIDEO_PATH,
   readPastedLesson,
@@ -88,7 +88,7 @@ test('link', async ({ phone, page, demoStudent }) => {
 test('materials as tutors add them', async ({ phone, page, staff, registerStudent }) => {
   const longTitle =
     'Pinning the bust dart on the stand, marking its apex in pencil and truing both legs on the table before cutting a toile';
-  const module = await openModuleWith({ phone, staff, student: await registerStudent() }, [
+  const module = await openModuleWithMaterials({ phone, staff, student: await registerStudent() }, [
     { type: 'text', title: 'Bias notes', body: await readPastedLesson() },
     await uploadVideo(staff, longTitle, PORTRAIT_VIDEO_PATH),
     { type: 'video', title: 'Finishing a narrow hem', url: 'https://youtu.be/abcdefghijk?t=90' },

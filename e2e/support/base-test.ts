@@ -4,10 +4,10 @@ import { registerUser, signInUser } from '@dev/api-user';
 import { startPreviewServer } from '@dev/processes/preview-server';
 import { getPreviewEnvironment, startScratchServer } from '@dev/processes/scratch-server';
 import { STAFF_LOGIN, STUDENT_LOGIN } from '@dev/seed/logins';
-import { collectBrowserProblems } from './browser-problems';
+import { collectBrowserErrors } from './browser-errors';
 import { createPhone } from './phone';
 
-/** Each worker has its own real server and database. A browser problem fails the test. */
+/** Each worker has its own real server and database. A browser error fails the test. */
 export const baseTest = playwrightTest.extend({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern
@@ -22,17 +22,17 @@ export const baseTest = playwrightTest.extend({
   ],
 
   async phone({ context, page, server }, provide) {
-    const problems = await collectBrowserProblems(context);
+    const errors = await collectBrowserErrors(context);
     await provide(await createPhone(page, server.previewUrl, server.url));
-    expect(problems).toEqual([]);
+    expect(errors).toEqual([]);
   },
 
   async secondPhone({ browser, server }, provide) {
     const context = await browser.newContext();
-    const problems = await collectBrowserProblems(context);
+    const errors = await collectBrowserErrors(context);
     await provide(await createPhone(await context.newPage(), server.previewUrl, server.url));
     await context.close();
-    expect(problems).toEqual([]);
+    expect(errors).toEqual([]);
   },
 
   async staff({ server }, provide) {

@@ -54,7 +54,7 @@ export async function openBiasModule(phone, student) {
 }
 
 /** Enrolls `student` in a new course whose one module has `materials`, and opens that module. */
-export async function openModuleWith({ phone, staff, student }, materials) {
+export async function openModuleWithMaterials({ phone, staff, student }, materials) {
   const course = await createCourse(staff, {
     modules: [{ title: 'Working on the bias', materials }],
   });

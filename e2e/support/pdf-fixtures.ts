@@ -35,7 +35,7 @@ export async function createPdfMaterial(staff, student, bytes, title = PDF_TITLE
   return course.modules[0].materials[0];
 }
 
-/** Goes from the dashboard to the module that the student continues with. */
+/** Navigates from the dashboard to the module that the student continues with. */
 export async function openCurrentModule(page) {
   await page
     .getByRole('button', { name: /Working on the bias/ })

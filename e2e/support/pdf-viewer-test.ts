@@ -4,7 +4,7 @@ import { pathToFileURL } from 'node:url';
 import { expect, test as playwrightTest } from '@playwright/test';
 import { ROOT_DIRECTORY } from '@dev/paths';
 import { getChromiumLaunchOptions } from '@dev/processes/chromium';
-import { collectBrowserProblems } from './browser-problems';
+import { collectBrowserErrors } from './browser-errors';
 import { createPdf } from './pdf-fixtures';
 
 const PAGE_URL = pathToFileURL(path.join(ROOT_DIRECTORY, 'assets/generated/pdf-viewer.html')).href;
@@ -19,7 +19,7 @@ export const test = playwrightTest.extend({
   isMobile: true,
 
   async viewer({ context, page }, provide, testInfo) {
-    const problems = await collectBrowserProblems(context);
+    const errors = await collectBrowserErrors(context);
     const events = [];
     await page.exposeFunction('recordEvent', (message) => events.push(JSON.parse(message)));
     await page.addInitScript('window.ReactNativeWebView = { postMessage: window.recordEvent }');
@@ -48,6 +48,6 @@ export const test = playwrightTest.extend({
       getCanvas: (pageNumber) => page.locator(`[data-page-number="${pageNumber}"] canvas`),
       getLastEvent: (type) => events.findLast((event) => event.type === type),
     });
-    expect(problems).toEqual([]);
+    expect(errors).toEqual([]);
   },
 });

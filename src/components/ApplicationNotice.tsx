@@ -13,7 +13,7 @@ interface ApplicationNoticeProps {
   application: AsyncAction<[]>;
 }
 
-/** Goes above an Apply button: no connection, why the last attempt failed, or a full course. */
+/** Rendered above an Apply button: the offline state, the last request's error, or a full course. */
 export function ApplicationNotice({
   course,
   application,

@@ -4,7 +4,7 @@ import { useErrorToast } from '@/hooks/use-error-toast';
 import { useSignIn } from '@/hooks/use-sign-in';
 import { Button } from './ui/Button';
 
-/** For a header, which has no room for an inline error. */
+/** For a header, which has no space for an inline error. */
 export function SignInButton(): ReactElement {
   const { t } = useTranslation();
   const { run: signIn, isPending, error } = useSignIn();

@@ -6,7 +6,7 @@ import { useImageUri } from '@/queries/files';
 
 interface StoredImageProps extends FileReference {
   thumbhash?: string | null;
-  /** Leave out when nearby text already names the picture. */
+  /** Omit when nearby text already describes the image. */
   label?: string;
   contentFit?: ImageContentFit;
   /** Shows the thumbnail until the original is on the phone. */

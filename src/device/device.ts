@@ -15,7 +15,7 @@ import type { Uploader } from './uploader';
 import type { VideoHostProps } from './video-host';
 import type { YouTubeHostProps } from './youtube-host';
 
-/** The capabilities that need a phone. Each interface is cut just above its library call. */
+/** The capabilities that need a phone. Each interface is a thin wrapper around a library. */
 export interface Device {
   authBrowser: AuthBrowser;
   connectivity: Connectivity;

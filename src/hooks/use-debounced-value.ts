@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 const DEBOUNCE_DELAY_MS = 250;
 
-/** Follows `value` once it has stopped changing, so that typing does not send a request a key. */
+/** Follows `value` once it has stopped changing, so that typing does not send a request per keystroke. */
 export function useDebouncedValue(value: string): string {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {

@@ -7,7 +7,7 @@ import type { AcademicRecord, Enrollment } from '@/services/generated/api';
 /** A new sign-in has no history, and must not mark the results of past terms as new. */
 const MAX_UNSEEN_AGE_DAYS = 30;
 
-/** A grade, or an enrollment that stands for its decision. */
+/** A grade, or an enrollment that represents its decision. */
 type TrackedRecord = AcademicRecord | Enrollment;
 
 interface SeenRecords {

@@ -30,7 +30,7 @@ it('cancels the reminders', async () => {
 
   await endSession(session, { keepsDownloads: true });
 
-  expect(device.notifications.listScheduled()).toEqual([]);
+  expect(device.notifications.listScheduledNotifications()).toEqual([]);
 });
 
 it('keeps only the downloads when the user chooses to', async () => {

@@ -25,7 +25,7 @@ it.each([
 
   await signIn(getUser());
 
-  expect(device.notifications.listScheduled()).toHaveLength(expectedCount);
+  expect(device.notifications.listScheduledNotifications()).toHaveLength(expectedCount);
 });
 
 it('moves the visitor’s intended course to the user who signs in', async () => {

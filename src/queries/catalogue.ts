@@ -16,7 +16,7 @@ export interface CourseFilter {
 }
 
 export interface CatalogueQuery extends PagedQuery<Course> {
-  /** Tells an empty catalogue from a filter that matches nothing. */
+  /** Distinguishes an empty catalogue from a filter that matches nothing. */
   hasPublishedCourses: boolean;
 }
 

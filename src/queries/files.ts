@@ -72,7 +72,7 @@ export async function removeSavedFile(session: Session, fileKey: string): Promis
   await deleteSavedVariants(session, fileKey);
 }
 
-/** Saves `references` for offline use, one at a time so that screens' requests are not held up. */
+/** Saves `references` for offline use, one at a time so that screens' requests are not delayed. */
 export function useFilePrefetch(references: FileReference[]): void {
   const session = useSession();
   const isOnline = useIsOnline();

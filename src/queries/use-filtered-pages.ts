@@ -42,7 +42,7 @@ export function useFilteredPages<
 
   const serverItems = serverFilter.searchText === serverText ? matchingPages.data : undefined;
   const items = (serverItems ?? savedPages.data)?.filter(matchesFilter);
-  // Until the server answers, no match among the saved pages does not mean no match.
+  // Until the server responds, no match among the saved pages does not mean no match.
   const isInconclusive = !serverItems && items?.length === 0;
   return {
     ...matchingPages,

@@ -67,7 +67,7 @@ export const deleteWorkItem: MutationDefinition<WorkItemEdit> = {
 export const reorderWorkItems: MutationDefinition<ProjectEdit & { itemIds: string[] }> = {
   type: 'reorderWorkItems',
   operation: 'update',
-  // The order is a record of its own: while it waits for an upload, the project's edits go on.
+  // The order is a record of its own: while it waits for an upload, other edits are sent.
   getTargets: ({ projectId, itemIds }) => ({
     recordId: `${projectId}/order`,
     parentIds: [projectId],

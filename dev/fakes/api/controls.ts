@@ -16,7 +16,7 @@ type Fault = (pattern: string, options?: InterceptOptions) => RemoveInterceptor;
 /** A `pattern` is `*` or a route such as `GET /courses/{id}`. A fault returns a function that ends it. */
 export interface FakeApiControls {
   interceptRequests: InterceptorList['addInterceptor'];
-  /** Answers with an API error, by default `internal_error`. The route does not run. */
+  /** Responds with an API error, by default `internal_error`. The route does not run. */
   failRequests(
     pattern: string,
     options?: InterceptOptions & { code?: ErrorCode },
@@ -27,7 +27,7 @@ export interface FakeApiControls {
   dropResponses: Fault;
   /** The route runs at once, and its response arrives when the fault ends. */
   delayResponses: Fault;
-  /** Answers with a Wi-Fi login page and status 200. */
+  /** Responds with a Wi-Fi login page and status 200. */
   simulateCaptivePortal: Fault;
   expireAccessTokens(): void;
   revokeSessions(): void;

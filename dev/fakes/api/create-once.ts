@@ -12,7 +12,7 @@ interface CreateOperation<Row, Body> {
 }
 
 /** A repeated client-generated `id` returns the existing record. */
-export function createOnce<Row extends { id: string }, Body>(
+export function createRecordOnce<Row extends { id: string }, Body>(
   table: Table<Row>,
   { id = randomUUID(), owner, insertRow, formatRow }: CreateOperation<Row, Body>,
 ): Body | Created<Body> {

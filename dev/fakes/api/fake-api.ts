@@ -6,7 +6,7 @@ import { createInterceptorList } from './interceptors';
 import { parseRequest, type ReceivedRequest } from './received-request';
 import { ROUTES } from './routes';
 
-/** The API in memory, reached through `fetch`. dev/testing/contract holds it to the real server. */
+/** The API in memory, reached through `fetch`. dev/testing/contract verifies it against the real server. */
 export interface FakeApi extends FakeApiControls {
   url: string;
   database: FakeDatabase;

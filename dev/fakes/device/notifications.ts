@@ -1,7 +1,7 @@
 import type { LocalNotification, Notifications } from '@/device/notifications';
 
 export interface FakeNotifications extends Notifications {
-  listScheduled(): LocalNotification[];
+  listScheduledNotifications(): LocalNotification[];
   getPromptCount(): number;
   /** Until this is called, the permission is undetermined and a request grants it. */
   setPermission(isGranted: boolean): void;
@@ -17,7 +17,7 @@ export function createFakeNotifications(): FakeNotifications {
   let unreportedTapIds: string[] = [];
 
   return {
-    listScheduled: () => scheduledNotifications,
+    listScheduledNotifications: () => scheduledNotifications,
     getPromptCount: () => promptCount,
     setPermission(isGranted) {
       isPermitted = isGranted;

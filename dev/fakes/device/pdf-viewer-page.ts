@@ -23,7 +23,7 @@ function readFakePdf(uri: string): FakePdf {
 }
 
 interface FakeViewerPage {
-  /** Returns the events that answer `command`. Find counts one match a page. */
+  /** Returns the events that `command` causes. Find counts one match per page. */
   runCommand(command: PdfCommand): PdfEvent[];
   getVisibleText(): string | undefined;
 }

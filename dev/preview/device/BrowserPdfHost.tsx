@@ -11,7 +11,7 @@ import type { PdfHostProps } from '@/device/pdf-host';
 import type { PdfEvent } from '@/device/pdf-protocol';
 import viewerPageAssetId from '@assets/generated/pdf-viewer.html';
 
-/** Stands in for the object that react-native-webview injects before a page's own scripts. */
+/** Emulates the object that react-native-webview injects before a page's own scripts. */
 const BRIDGE_SCRIPT = `<script>
   window.ReactNativeWebView = { postMessage: (message) => parent.postMessage(message) };
 </script>`;

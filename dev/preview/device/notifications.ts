@@ -9,7 +9,7 @@ async function replaceSchedule(scheduledNotifications: LocalNotification[]): Pro
   updatePreviewSettings({ scheduledNotifications });
 }
 
-/** The frame lists the scheduled notifications, and pressing one stands for tapping it. */
+/** The frame lists the scheduled notifications, and pressing one simulates a tap. */
 export const browserNotifications: Notifications = {
   hasPermission,
   requestPermission: hasPermission,

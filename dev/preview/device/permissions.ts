@@ -4,6 +4,6 @@ import { previewSettingsStore, updatePreviewSettings } from '../preview-settings
 export const browserPermissions: Permissions = {
   requestPermission: async (permission) =>
     !previewSettingsStore.getState().deniedPermissions.includes(permission),
-  // Stands for a user who turns everything on in the system settings and comes back.
+  // Simulates a user who grants every permission in the system settings.
   openSettings: async () => updatePreviewSettings({ deniedPermissions: [] }),
 };

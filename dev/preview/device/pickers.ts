@@ -23,7 +23,7 @@ async function chooseFiles(mimeTypes: string[], isMultiple: boolean): Promise<Pi
   }));
 }
 
-/** The browser's file chooser stands in for the camera, the gallery and the document picker. */
+/** The browser's file chooser replaces the camera, the gallery and the document picker. */
 export const browserPickers: Pickers = {
   takePhoto: () => chooseFiles(['image/*'], false),
   pickMedia: ({ kinds, isMultiple }) =>

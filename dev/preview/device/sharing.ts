@@ -8,7 +8,7 @@ function downloadBlob(blob: Blob, fileName: string): void {
   link.click();
 }
 
-/** A browser download stands in for the share sheet. */
+/** A browser download replaces the share sheet. */
 export const browserSharing: Sharing = {
   async shareFile({ path, mime }) {
     downloadBlob(

@@ -11,7 +11,7 @@ export function defineAccountLifecycleTests({ registerStudent, sendRequest }) {
     sendRequest(student, 'DELETE /me', { body: { confirmation } });
 
   it.each([STAFF_LOGIN.email, 'nobody@example.com'])(
-    'answers a reset request for %s with the neutral message',
+    'responds to a reset request for %s with the neutral message',
     async (email) => {
       expect(await sendRequest(null, 'POST /auth/forgot', { body: { email } })).toMatchObject({
         status: 200,

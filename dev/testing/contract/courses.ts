@@ -71,7 +71,7 @@ export function defineCourseTests(context) {
     });
   });
 
-  it('answers a repeated create with 200 and the first record', async () => {
+  it('responds to a repeated create with 200 and the first record', async () => {
     const route = `POST /courses/${draftCourse.id}/modules`;
     const id = randomUUID();
     await sendRequest(context.staff, route, { body: { id, title: 'Flats' } });

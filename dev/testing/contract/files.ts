@@ -109,7 +109,7 @@ export function defineFileTests(context) {
     expect((await sendRequest(context.staff, `GET /files/${fileKey}`)).status).toBe(404);
   });
 
-  it('answers a repeated upload with 200 and the same key', async () => {
+  it('responds to a repeated upload with 200 and the same key', async () => {
     const fileKey = randomUUID();
     await uploadFromDevice(`fileKey=${fileKey}`, PNG_BYTES);
 

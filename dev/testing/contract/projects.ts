@@ -38,7 +38,7 @@ export function defineProjectTests(context) {
     });
   });
 
-  it('answers a repeated project create with the stored project', async () => {
+  it('responds to a repeated project create with the stored project', async () => {
     const values = { id: project.id, title: 'Silk', discipline: 'fashion' };
 
     expect(await sendAsStudent('POST /projects', values)).toMatchObject({
@@ -61,7 +61,7 @@ export function defineProjectTests(context) {
     expect(body.fieldErrors).toEqual({ title: 'too_big' });
   });
 
-  it('answers a repeated item create with the stored item', async () => {
+  it('responds to a repeated item create with the stored item', async () => {
     expect(await postItem({ id: suit.id })).toMatchObject({ status: 200, body: suit });
   });
 

@@ -49,7 +49,7 @@ export function defineStudyTests(context) {
     expect(body).toEqual({ items: [{ ...note, materialId: null }], nextCursor: null });
   });
 
-  it('answers an edit of another student’s note with 404', async () => {
+  it('responds to an edit of another student’s note with 404', async () => {
     const { body: note } = await createNote();
 
     const response = await sendRequest(await registerStudent(), `PATCH /notes/${note.id}`, {

@@ -9,18 +9,19 @@ export function createDisk() {
 export function createAppProcess(disk, network, isOnline) {
   let remainingWriteCount = Infinity;
   const isKilled = () => remainingWriteCount === 0;
-  const neverSettle = () => new Promise(() => undefined);
+  const createPendingPromise = () => new Promise(() => undefined);
 
   function defineWrite(writeData) {
     return async (...args) => {
-      if (isKilled()) return neverSettle();
+      if (isKilled()) return createPendingPromise();
       writeData(...args);
       remainingWriteCount -= 1;
-      if (isKilled()) await neverSettle();
+      if (isKilled()) await createPendingPromise();
     };
   }
 
-  const sendRequest = (request) => (isKilled() ? neverSettle() : network.sendRequest(request));
+  const sendRequest = (request) =>
+    isKilled() ? createPendingPromise() : network.sendRequest(request);
   const listPaths = (directory) =>
     [...disk.files.keys()].filter((path) => path.startsWith(`${directory}/`));
 

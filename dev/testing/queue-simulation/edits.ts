@@ -1,7 +1,7 @@
 import { createCacheUpdate } from '@/offline/cache/cache-update';
 
 // A small data model with every kind of dependency: projects own items, items attach files, and the
-// portfolio refers to items. `version` numbers the edits, and stands for the text that they set.
+// portfolio refers to items. `version` numbers the edits, and represents the text that they set.
 
 export const STATE_KEY = ['state'];
 export const EMPTY_STATE = { records: [], portfolioIds: [] };

@@ -42,7 +42,7 @@ function SheetContent({ target, onClose }: Omit<DownloadSheetProps, 'isOpen'>): 
   const shortfallBytes = isComplete
     ? 0
     : calculateShortfallBytes(remainingBytes, freeBytes ?? Infinity);
-  const problem = shortfallBytes > 0 ? describeShortfall(shortfallBytes) : failureText;
+  const errorMessage = shortfallBytes > 0 ? describeShortfall(shortfallBytes) : failureText;
 
   return (
     <>
@@ -64,7 +64,7 @@ function SheetContent({ target, onClose }: Omit<DownloadSheetProps, 'isOpen'>): 
           <ProgressBar percent={percent} label={t('downloads.progressLabel', { title })} />
         )}
       </View>
-      {problem ? <Notice tone="danger" message={problem} /> : null}
+      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
       {needsWifi && <Notice tone="warning" icon={WifiOff} message={t('downloads.onCellular')} />}
       {!isOnline && !isComplete && (
         <Notice tone="warning" icon={CloudOff} message={t('downloads.startsWhenOnline')} />

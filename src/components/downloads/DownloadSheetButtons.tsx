@@ -33,7 +33,7 @@ export function DownloadSheetButtons({
     failed: t('common.retry'),
   };
   const startLabel = startLabels[state];
-  const closeBefore = (action: () => void) => (): void => {
+  const createPressHandler = (action: () => void) => (): void => {
     onClose();
     action();
   };
@@ -44,7 +44,7 @@ export function DownloadSheetButtons({
         <Button
           label={needsWifi ? t('downloads.action.downloadOnWifi') : startLabel}
           isDisabled={!hasSpace}
-          onPress={closeBefore(actions.startDownload)}
+          onPress={createPressHandler(actions.startDownload)}
         />
       ) : null}
       {needsWifi && (
@@ -52,28 +52,28 @@ export function DownloadSheetButtons({
           variant="tinted"
           label={t('downloads.action.useCellular')}
           isDisabled={!hasSpace}
-          onPress={closeBefore(actions.startOnCellular)}
+          onPress={createPressHandler(actions.startOnCellular)}
         />
       )}
       {isRunning(state) && (
         <Button
           variant="tinted"
           label={t('downloads.action.pause')}
-          onPress={closeBefore(actions.pauseDownload)}
+          onPress={createPressHandler(actions.pauseDownload)}
         />
       )}
       {hasTransfer(state) && (
         <Button
           variant="danger"
           label={t('downloads.action.cancel')}
-          onPress={closeBefore(actions.cancelDownload)}
+          onPress={createPressHandler(actions.cancelDownload)}
         />
       )}
       {hasSavedCopy && !hasTransfer(state) && (
         <Button
           variant="danger"
           label={t('downloads.action.remove')}
-          onPress={closeBefore(actions.removeDownload)}
+          onPress={createPressHandler(actions.removeDownload)}
         />
       )}
       <Button variant="outline" label={t('common.close')} onPress={onClose} />

@@ -13,7 +13,7 @@ const COLORS: Partial<Record<DownloadState, ColorName>> = {
   paused: 'muted-foreground',
 };
 
-/** Says why a download is not advancing. Renders nothing in any other state. */
+/** Shows why a download is not progressing. Renders nothing in any other state. */
 export function DownloadStateText({ summary }: { summary: DownloadSummary }): ReactElement | null {
   const { t } = useTranslation();
   const color = COLORS[summary.state];

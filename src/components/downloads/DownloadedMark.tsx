@@ -12,7 +12,7 @@ export function DownloadedMark(): ReactElement {
   );
 }
 
-/** Takes the place of a download button for content that is saved with the course. */
+/** Replaces a download button for content that is saved with the course. */
 export function AvailableOfflineMark(): ReactElement {
   const { t } = useTranslation();
   return (

@@ -22,7 +22,7 @@ export function useDownloadSummary(target: DownloadTarget): DownloadSummary {
   const progress = useDownloadProgress(target);
   const remainingBytes = progress.totalBytes - progress.receivedBytes;
 
-  function formatSize(): string {
+  function describeSize(): string {
     if (hasTransfer(state)) return formatByteProgress(progress);
     if (kind === 'material') return formatBytes(progress.totalBytes);
     if (state === 'downloaded') return formatFileTotal(sources.length, progress.totalBytes);
@@ -35,7 +35,7 @@ export function useDownloadSummary(target: DownloadTarget): DownloadSummary {
     percent: progress.percent,
     remainingBytes,
     hasSavedCopy: downloads.some((download) => download?.savedFile),
-    sizeText: formatSize(),
+    sizeText: describeSize(),
     failureText: describeFailure(downloads),
   };
 }

@@ -8,7 +8,7 @@ import { getTextMetrics } from './text-metrics';
 
 const CELL_PADDING = 12;
 const CHARACTER_WIDTH_EM = 0.5;
-/** Leaves room for a cell whose characters are wider than the average. */
+/** Reserves space for a cell whose characters are wider than the average. */
 const EXTRA_CHARACTER_COUNT = 2;
 const MAX_LINE_LENGTH = 26;
 

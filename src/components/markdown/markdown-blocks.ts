@@ -29,7 +29,7 @@ export interface TableColumn {
 export interface TableContent {
   type: 'table';
   columns: TableColumn[];
-  /** The header row, then the body's rows. A row has one list of spans a cell. */
+  /** The header row, then the body's rows. A row has one list of spans per cell. */
   rows: Span[][][];
 }
 

@@ -1,7 +1,7 @@
 import { joinSpans, type Block } from './markdown-blocks';
 import { parseMarkdown } from './parse-markdown';
 
-/** Leaves out an opening heading that repeats `title`, which the screen already shows. */
+/** Omits an opening heading that repeats `title`, which the screen already shows. */
 export function parseLesson(title: string, body: string): Block[] {
   const blocks = parseMarkdown(body);
   const content = blocks[0]?.content;

@@ -38,7 +38,7 @@ export async function runRecoverableStep<Result>(
   const { userPreferences } = session;
   const sequence = getNextSequence(listSteps(session));
   const id = STEP_ID_PREFIX + sequence;
-  // On a full disk the picker still opens, and the refusal then says how much space is needed.
+  // On a full disk the picker still opens, and the refusal then states how much space is needed.
   await userPreferences.putRecord({ id, value: { ...step, sequence } }).catch(console.warn);
   return runStep().finally(() => userPreferences.removeRecords([id]).catch(console.warn));
 }

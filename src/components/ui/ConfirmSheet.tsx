@@ -20,7 +20,7 @@ interface ConfirmSheetProps {
   children?: ReactNode;
 }
 
-/** Asks before a destructive action. */
+/** Confirms a destructive action. */
 export function ConfirmSheet({
   isOpen,
   onClose,

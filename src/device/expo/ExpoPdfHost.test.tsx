@@ -19,7 +19,7 @@ jest.mock('react-native-webview', () => {
   };
 });
 
-function stubViewerAsset(hash) {
+function mockViewerAsset(hash) {
   const bundledFile = new File(Paths.cache, 'bundled.html');
   bundledFile.write('<!doctype html>');
   const downloadAsync = jest.fn(async () => ({ localUri: bundledFile.uri }));
@@ -37,7 +37,7 @@ const findWebView = () => screen.findByTestId('web-view');
 
 beforeEach(async () => {
   await expoFileSystem.deleteDirectory('pdf-viewer');
-  stubViewerAsset('first');
+  mockViewerAsset('first');
 });
 
 it('loads the page from the directory that the WebView may read', async () => {
@@ -53,7 +53,7 @@ it('loads the page from the directory that the WebView may read', async () => {
 it('replaces the page of an earlier release', async () => {
   renderHost();
   await findWebView();
-  stubViewerAsset('second');
+  mockViewerAsset('second');
 
   renderHost();
   await findWebView();
@@ -62,7 +62,7 @@ it('replaces the page of an earlier release', async () => {
 });
 
 it('reports a failure when the page cannot be installed', async () => {
-  stubViewerAsset('first').mockRejectedValue(new Error('no space left on device'));
+  mockViewerAsset('first').mockRejectedValue(new Error('no space left on device'));
 
   const { onEvent } = renderHost();
 

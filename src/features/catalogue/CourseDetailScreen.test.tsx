@@ -108,7 +108,7 @@ it.each([
   });
 });
 
-it('shows an applicant their status and no way in', async () => {
+it('shows an applicant their status and no Open course button', async () => {
   const course = createTestCourse(api);
 
   await renderCourse(course, createEnrolledStudent(course, 'applied'));

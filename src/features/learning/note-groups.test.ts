@@ -42,6 +42,6 @@ it('orders a module’s notes by material, then by position', () => {
   expect(group.notes.map(({ id }) => id)).toEqual(['handbook 3', 'handbook 12', 'workbook 1']);
 });
 
-it('leaves out the notes of another course', () => {
+it('omits the notes of another course', () => {
   expect(listGroupTitles([createNote(null, 1, 'lighting')])).toEqual([]);
 });

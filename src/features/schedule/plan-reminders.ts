@@ -6,7 +6,7 @@ import { addCalendarDays } from './calendar-days';
 import { describeEntry, type ScheduleEntry } from './schedule-entries';
 
 const REMINDER_HOUR = 9;
-/** iOS keeps at most 64 scheduled notifications an app. A later start schedules the rest. */
+/** iOS keeps at most 64 scheduled notifications per app. A later start schedules the rest. */
 const MAX_REMINDER_COUNT = 64;
 
 /** `entries` are ordered by `dueDate`. A reminder has the id of its milestone. */

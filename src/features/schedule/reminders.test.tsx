@@ -10,7 +10,9 @@ let api, user, course, device, milestone;
 const press = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 const renderSchedule = () => renderApp({ api, device, user, route: { name: 'Schedule' } });
 const expectScheduled = (expectedNotifications) =>
-  waitFor(() => expect(device.notifications.listScheduled()).toMatchObject(expectedNotifications));
+  waitFor(() =>
+    expect(device.notifications.listScheduledNotifications()).toMatchObject(expectedNotifications),
+  );
 
 async function renderWithReminders() {
   const app = await renderSchedule();

@@ -15,7 +15,7 @@ export function selectScheduleEntries({ enrollments, milestones }: Dashboard): S
   }));
 }
 
-/** Says where a milestone belongs, for a reader outside the app: "Pattern Cutting · Week 6". */
+/** Describes a milestone's course and week, for display outside the app: "Pattern Cutting · Week 6". */
 export function describeEntry({ courseTitle, dueWeek }: ScheduleEntry): string {
   return joinDetails([courseTitle, t('learning.milestone.week', { week: dueWeek })]);
 }

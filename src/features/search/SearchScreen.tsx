@@ -43,7 +43,7 @@ export function SearchScreen(): ReactElement {
   const [filter, setFilter] = useState<SearchFilter>('all');
   const { results, pdfTexts } = useSearch(query);
   // "No matches" would be premature while a PDF's text is still arriving.
-  const hasAnswer = results && (results.entries.length > 0 || !pdfTexts.isLoading);
+  const hasFinalResults = results && (results.entries.length > 0 || !pdfTexts.isLoading);
 
   return (
     <Screen>
@@ -68,11 +68,11 @@ export function SearchScreen(): ReactElement {
             icon={CloudOff}
             message={t('search.missingPdfs', { count: pdfTexts.missingCount })}
             detail={t('common.retry')}
-            onPress={pdfTexts.fetchMissing}
+            onPress={pdfTexts.fetchMissingTexts}
           />
         )}
       </View>
-      {hasAnswer ? (
+      {hasFinalResults ? (
         <SearchResultList results={results} filter={filter} />
       ) : (
         <SearchPlaceholder hasTerms={parseTerms(query).length > 0} />

@@ -20,8 +20,8 @@ function findSourceOffset(text: string, foldedOffset: number): number {
   return low;
 }
 
-/** Cuts the text around the best match, at word boundaries where the script has them. */
-function cutPassage(text: string, terms: string[]): string {
+/** Extracts the text around the best match, at word boundaries where the script has them. */
+function extractPassage(text: string, terms: string[]): string {
   const matchOffset = findSourceOffset(text, findBestMatch(foldText(text), terms).offset);
   const start = Math.max(0, matchOffset - LEADING_LENGTH);
   const end = start + PASSAGE_LENGTH;
@@ -35,7 +35,7 @@ function cutPassage(text: string, terms: string[]): string {
 
 /** Returns the passage of `text` that matches `terms`, split so that each match can be marked. */
 export function buildPassage(text: string, terms: string[]): PassageSegment[] {
-  const passage = cutPassage(text, terms);
+  const passage = extractPassage(text, terms);
   const foldedPassage = foldText(passage);
   const isMatchAt = new Array<boolean>(passage.length).fill(false);
   for (const term of terms) {

@@ -21,7 +21,7 @@ declare module '@tanstack/react-query' {
 
 const STALE_TIME_MS = 30_000;
 
-/** After these answers the saved copy is not merely stale: the user may no longer see it. */
+/** After these errors the saved copy is not merely stale: the user may no longer see it. */
 const ACCESS_ERROR_CODES: AppErrorCode[] = ['forbidden', 'not_enrolled', 'not_found'];
 
 /** A query cache that saves each result, and restores it when the query is first used. */

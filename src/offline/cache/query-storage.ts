@@ -4,7 +4,7 @@ import { createScopedStorage } from '@/stores/scoped-storage';
 import { parseStoredValue, serializeStoredValue } from '@/stores/stored-format';
 import { writeFileAtomically } from '../atomic-write';
 
-// Android's async-storage holds 6 MB and the queues need that room, so a user's cached rows stay
+// Android's async-storage holds 6 MB and the queues need that space, so a user's cached rows stay
 // under 512 KB. A result past either limit is stored as a file.
 const MAX_ROW_LENGTH = 8192;
 const MAX_ROW_COUNT = 64;
@@ -12,7 +12,7 @@ const MAX_ROW_COUNT = 64;
 const KEY_SEPARATOR = '.';
 const FILE_EXTENSION = '.json';
 
-/** One row or file a query. The parts of a saved query's key are ids and fixed names. */
+/** One row or file per query. The parts of a saved query's key are ids and fixed names. */
 export interface QueryStorage {
   listQueryKeys(): QueryKey[];
   readQuery(queryKey: QueryKey): Promise<unknown>;

@@ -60,7 +60,7 @@ export function createDownloadFiles(
 
     await fileSystem.deleteFile(path);
     setProgress(download, { receivedBytes: 0 });
-    // A second mismatch is permanent, so a file damaged on the server is not fetched without end.
+    // A second mismatch is permanent, so a file damaged on the server is not fetched indefinitely.
     const code = mismatchedFileKeys.has(fileKey) ? 'file_corrupt' : 'unexpected_response';
     mismatchedFileKeys.add(fileKey);
     throw new AppError(code, `file ${fileKey} does not match size ${sizeBytes} and MD5 ${md5}`);

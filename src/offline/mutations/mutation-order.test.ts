@@ -30,7 +30,7 @@ it('creates a project’s items in the chosen order although the first uploads l
   expect(listSentEdits()).toEqual(['create scarf', 'create sleeve', 'create collar']);
 });
 
-it('holds back only the edits that refer to an item whose file was refused', async () => {
+it('blocks only the edits that refer to an item whose file was refused', async () => {
   const { api, session, listSentEdits } = await openQueueSession();
   api.failRequests(UPLOAD_ROUTE, { code: 'file_corrupt', count: 1 });
   await addItem(session, 'sleeve');
@@ -41,7 +41,7 @@ it('holds back only the edits that refer to an item whose file was refused', asy
   expect(listSentEdits()).toEqual(['create collar']);
 });
 
-it('holds back the items of a project whose creation was refused', async () => {
+it('blocks the items of a project whose creation was refused', async () => {
   const { api, session, listSentEdits } = await openQueueSession();
   api.failRequests(EDIT_ROUTE, { code: 'invalid_input', count: 1 });
 

@@ -51,7 +51,7 @@ it('uses no retry while offline', async () => {
   expect(listUploads(session)).toMatchObject([{ status: 'pending' }]);
 });
 
-it('resumes on reconnection after a fading signal used up the retries', async () => {
+it('resumes on reconnection after an unstable connection exhausted the retries', async () => {
   const { api, device, session } = await openQueueSession();
   api.dropRequests(UPLOAD_ROUTE, { count: 4 });
   await enqueuePhoto(session);

@@ -65,7 +65,7 @@ export async function openUploadQueue(
     await uploads.patchRecord(fileKey, getPendingFields());
   }
 
-  /** A fading signal uses up the retries before the phone reports that it is offline. */
+  /** An unstable connection exhausts the retries before the phone reports that it is offline. */
   async function retryTransientFailures(): Promise<void> {
     for (const { id, errorCode } of listUploads()) {
       if (errorCode && isTransientErrorCode(errorCode)) await retryUpload(id);

@@ -10,7 +10,7 @@ import { assertFieldsValid } from '../validate-fields';
 /** A ZIP archive without entries. */
 const EMPTY_ARCHIVE = `PK\x05\x06${'\0'.repeat(18)}`;
 
-/** The token of `user`'s reset link. It contains the password, so a reset uses it up. */
+/** The token of `user`'s reset link. It contains the password, so a reset invalidates it. */
 export function createResetToken({ id, password }: UserRow): string {
   return `${id}.${password}`;
 }

@@ -3,7 +3,7 @@ import { COURSE_LIMITS } from '@server/features/courses/courses.rules';
 import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
 import { matchesSearchQuery, normalizeSearchText } from '@server/features/search/search.rules';
 import { ApiError } from '@server/http/api-error';
-import { createOnce } from '../create-once';
+import { createRecordOnce } from '../create-once';
 import type { CourseRow, FakeDatabase } from '../database';
 import { defineRoute } from '../define-route';
 import { paginateItems } from '../paginate';
@@ -49,7 +49,7 @@ export const courseRoutes = [
   defineRoute('POST', '/courses', 'staff', (database, { user, body }) => {
     assertWithinLimits(body, COURSE_LIMITS);
     const values = { description: '', coverKey: null, published: false, ...body };
-    return createOnce(database.courses, {
+    return createRecordOnce(database.courses, {
       id: body.id,
       owner: { createdBy: user.id },
       insertRow: (id) => database.courses.insertRow({ ...values, id, createdBy: user.id }),

@@ -4,7 +4,7 @@ import {
   type FilePurpose,
 } from '@server/features/files/files.rules';
 import { ApiError } from '@server/http/api-error';
-import { createOnce } from '../create-once';
+import { createRecordOnce } from '../create-once';
 import { createEmptyResponse, defineRoute } from '../define-route';
 import { getOwnFile, getReadableFile, listFileReferences } from './file-access';
 import { createFileResponse } from './file-response';
@@ -28,7 +28,7 @@ export const fileRoutes = [
     const earlierFile = idempotencyKey
       ? database.files.findRow({ ...owner, idempotencyKey })
       : null;
-    return createOnce(database.files, {
+    return createRecordOnce(database.files, {
       id: query.fileKey ?? earlierFile?.id,
       owner,
       insertRow: (id) => storeFile(database, bytes, { ...owner, id, idempotencyKey }),

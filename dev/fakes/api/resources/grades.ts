@@ -2,7 +2,7 @@ import type { AcademicRecord, CreateGradeRequest } from '@/services/generated/ap
 import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
 import { GRADE_LIMITS } from '@server/features/grades/grades.rules';
 import { ApiError } from '@server/http/api-error';
-import { createOnce } from '../create-once';
+import { createRecordOnce } from '../create-once';
 import type { FakeDatabase } from '../database';
 import { createEmptyResponse, defineRoute } from '../define-route';
 import { assertWithinLimits } from '../validate-fields';
@@ -27,7 +27,7 @@ export function insertGrade(
 
 export const gradeRoutes = [
   defineRoute('POST', '/enrollments/{id}/grades', 'staff', (database, { user, params, body }) =>
-    createOnce(database.grades, {
+    createRecordOnce(database.grades, {
       id: body.id,
       owner: { enrollmentId: params.id },
       insertRow: (id) => insertGrade(database, params.id, { ...body, id, recordedBy: user.id }),

@@ -6,7 +6,7 @@ import {
   MATERIAL_LIMITS,
 } from '@server/features/materials/materials.rules';
 import { getNextOrder, sortItems } from '@server/features/projects/projects.rules';
-import { createOnce } from '../create-once';
+import { createRecordOnce } from '../create-once';
 import type { FakeDatabase, MaterialRow } from '../database';
 import { defineRoute } from '../define-route';
 import { assertFieldsValid, assertWithinLimits } from '../validate-fields';
@@ -63,7 +63,7 @@ export function insertMaterial(
 
 export const materialRoutes = [
   defineRoute('POST', '/modules/{id}/materials', 'staff', (database, { params, body }) =>
-    createOnce(database.materials, {
+    createRecordOnce(database.materials, {
       id: body.id,
       owner: { moduleId: params.id },
       insertRow: (id) => insertMaterial(database, params.id, { ...body, id }),

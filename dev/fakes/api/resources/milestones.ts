@@ -5,7 +5,7 @@ import {
   MILESTONE_LIMITS,
 } from '@server/features/milestones/milestones.rules';
 import { ApiError } from '@server/http/api-error';
-import { createOnce } from '../create-once';
+import { createRecordOnce } from '../create-once';
 import type { FakeDatabase, MilestoneRow } from '../database';
 import { defineRoute } from '../define-route';
 import { assertWithinLimits } from '../validate-fields';
@@ -46,7 +46,7 @@ export function insertMilestone(
 
 export const milestoneRoutes = [
   defineRoute('POST', '/courses/{id}/milestones', 'staff', (database, { params, body }) =>
-    createOnce(database.milestones, {
+    createRecordOnce(database.milestones, {
       id: body.id,
       owner: { courseId: params.id },
       insertRow: (id) => insertMilestone(database, params.id, { ...body, id }),

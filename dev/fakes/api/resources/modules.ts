@@ -1,7 +1,7 @@
 import type { CreateModuleRequest, Module } from '@/services/generated/api';
 import { MODULE_LIMITS } from '@server/features/modules/modules.rules';
 import { getNextOrder, sortItems } from '@server/features/projects/projects.rules';
-import { createOnce } from '../create-once';
+import { createRecordOnce } from '../create-once';
 import type { FakeDatabase } from '../database';
 import { defineRoute } from '../define-route';
 import { assertWithinLimits } from '../validate-fields';
@@ -23,7 +23,7 @@ export function insertModule(
 
 export const moduleRoutes = [
   defineRoute('POST', '/courses/{id}/modules', 'staff', (database, { params, body }) =>
-    createOnce(database.modules, {
+    createRecordOnce(database.modules, {
       id: body.id,
       owner: { courseId: params.id },
       insertRow: (id) => insertModule(database, params.id, { ...body, id }),

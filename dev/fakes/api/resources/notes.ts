@@ -1,7 +1,7 @@
 import type { CreateNoteRequest, Note } from '@/services/generated/api';
 import { NOTE_LIMITS } from '@server/features/notes/notes.rules';
 import { requireRecord } from '@server/http/api-error';
-import { createOnce } from '../create-once';
+import { createRecordOnce } from '../create-once';
 import type { FakeDatabase, NoteRow } from '../database';
 import { createEmptyResponse, defineRoute } from '../define-route';
 import { paginateItems } from '../paginate';
@@ -43,7 +43,7 @@ export const noteRoutes = [
   defineRoute('POST', '/courses/{id}/notes', 'student', (database, { user, params, body }) => {
     assertCanOpenCourse(database, user, params.id);
     const owner = { ownerId: user.id, courseId: params.id };
-    return createOnce(database.notes, {
+    return createRecordOnce(database.notes, {
       id: body.id,
       owner,
       insertRow: (id) => insertNote(database, { ...body, ...owner, id }),

@@ -72,7 +72,7 @@ export const portfolioRoutes = [
     updatePortfolio(database, user.id, body),
   ),
 
-  // The body is a PDF header followed by the title and the captions, one a line.
+  // The body is a PDF header followed by the title and the captions, one per line.
   defineRoute('GET', '/portfolio/export', 'student', (database, { user }) => {
     const { title, items } = formatPortfolio(database, getOrCreatePortfolio(database, user.id));
     if (items.length === 0) throw new ApiError('portfolio_empty', 'portfolio has no items');

@@ -1,6 +1,6 @@
 import type { CreateProjectRequest } from '@/services/generated/api';
 import { PROJECT_LIMITS } from '@server/features/projects/projects.rules';
-import { createOnce } from '../create-once';
+import { createRecordOnce } from '../create-once';
 import type { FakeDatabase, ProjectRow } from '../database';
 import { createEmptyResponse, defineRoute } from '../define-route';
 import { paginateItems } from '../paginate';
@@ -34,7 +34,7 @@ export const projectRoutes = [
   }),
 
   defineRoute('POST', '/projects', 'student', (database, { user, body }) =>
-    createOnce(database.projects, {
+    createRecordOnce(database.projects, {
       id: body.id,
       owner: { ownerId: user.id },
       insertRow: (id) => insertProject(database, user.id, { ...body, id }),

@@ -6,7 +6,7 @@ import {
   sortItems,
 } from '@server/features/projects/projects.rules';
 import { ApiError, requireRecord } from '@server/http/api-error';
-import { createOnce } from '../create-once';
+import { createRecordOnce } from '../create-once';
 import type { FakeDatabase, ProjectRow, WorkItemRow } from '../database';
 import { createEmptyResponse, defineRoute } from '../define-route';
 import type { Table } from '../table';
@@ -53,7 +53,7 @@ export function deleteWorkItem(database: FakeDatabase, { id, fileKey }: WorkItem
 
 export const workItemRoutes = [
   defineRoute('POST', '/projects/{id}/items', 'student', (database, { user, params, body }) =>
-    createOnce(database.workItems, {
+    createRecordOnce(database.workItems, {
       id: body.id,
       owner: { projectId: params.id, ownerId: user.id },
       insertRow: (id) =>

@@ -6,7 +6,7 @@ import { useSeenRecords } from '@/hooks/use-seen-records';
 import { formatDate } from '@/lib/dates';
 import type { Enrollment } from '@/services/generated/api';
 
-/** Says what the student's status means. Showing it marks the decision as seen. */
+/** Explains the enrollment's status. Showing it marks the decision as seen. */
 export function EnrollmentNotice({ enrollment }: { enrollment: Enrollment }): ReactElement | null {
   const { t } = useTranslation();
   const { markSeen } = useSeenRecords();

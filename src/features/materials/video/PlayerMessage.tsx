@@ -16,11 +16,11 @@ interface PlayerMessageProps {
   title: string;
   description: string;
   fullScreen: FullScreen;
-  /** Left out when the video only waits for a connection. */
+  /** Omitted when the video only waits for a connection. */
   onRetry?(): void;
 }
 
-/** Takes the place of a video that cannot play. */
+/** Replaces a video that cannot play. */
 export function PlayerMessage({
   title,
   description,

@@ -5,7 +5,7 @@ import { clamp } from '@/lib/clamp';
 import { mergeClasses } from '@/lib/class-names';
 
 export const WIDESCREEN_ASPECT_RATIO = 16 / 9;
-/** Leaves room for the title and the speed below a portrait video. */
+/** Reserves space for the title and the speed below a portrait video. */
 const MAX_HEIGHT_FRACTION = 0.48;
 
 interface VideoStageProps {

@@ -9,7 +9,7 @@ export interface FullScreen {
   toggleFullScreen(): void;
 }
 
-/** Full screen follows the phone's rotation until the student enters or leaves it by hand. */
+/** Full screen follows the phone's rotation until the student enters or leaves it manually. */
 export function useFullScreen(isPortraitVideo: boolean): FullScreen {
   const navigation = useNavigation();
   const { width, height } = useWindowDimensions();

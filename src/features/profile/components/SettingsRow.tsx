@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 interface SettingsRowProps {
   icon: LucideIcon;
   title: string;
-  /** Wraps below the title when large text leaves no room beside it. */
+  /** Wraps below the title when large text leaves no space beside it. */
   value?: string;
   isDestructive?: boolean;
   onPress(): void;

@@ -20,7 +20,7 @@ interface ProfileFormState {
   submission: AsyncAction<[]>;
 }
 
-/** Gives the text the form that the server stores, so that it does not change when it syncs. */
+/** Normalises the text as the server does, so that it does not change when it syncs. */
 function normalizeChanges({
   fullName,
   phone,

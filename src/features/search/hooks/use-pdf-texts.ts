@@ -9,7 +9,7 @@ export interface PdfTexts {
   /** PDFs whose text is not saved and could not be fetched. */
   missingCount: number;
   isLoading: boolean;
-  fetchMissing(): void;
+  fetchMissingTexts(): void;
 }
 
 export function usePdfTexts(contents: CourseContent[]): PdfTexts {
@@ -28,7 +28,7 @@ export function usePdfTexts(contents: CourseContent[]): PdfTexts {
   });
   return {
     ...state,
-    fetchMissing: () =>
+    fetchMissingTexts: () =>
       queries.forEach((query) => void session.cache.queryClient.prefetchQuery(query)),
   };
 }

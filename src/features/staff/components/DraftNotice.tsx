@@ -11,7 +11,7 @@ interface DraftNoticeProps<Values extends FieldValues> {
   savedValues: Values;
 }
 
-/** Says that the form opened with a draft, and offers to go back to `savedValues`. */
+/** Indicates that the form opened with a draft, and offers to reset it to `savedValues`. */
 export function DraftNotice<Values extends FieldValues>({
   form,
   savedValues,

@@ -14,7 +14,7 @@ import { DeleteSheet } from '../components/DeleteSheet';
 import { useQueuedCopies } from '../hooks/use-queued-copies';
 
 /** Why `course` cannot be deleted, or undefined when it can. */
-function useDeletionBlocker(course: Course): string | undefined {
+function useDeletionRefusal(course: Course): string | undefined {
   const { t } = useTranslation();
   const hasEnrollments = useHasEnrollments(course);
   const isBeingCopied = useQueuedCopies().some(({ referencedIds }) =>
@@ -28,7 +28,7 @@ export function CourseActions({ course }: { course: Course }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const enqueueMutation = useEnqueueMutation();
-  const blocker = useDeletionBlocker(course);
+  const refusalReason = useDeletionRefusal(course);
   const [isConfirming, setIsConfirming] = useState(false);
   const { id: courseId, title } = course;
 
@@ -43,10 +43,10 @@ export function CourseActions({ course }: { course: Course }): ReactElement {
         />
         <ListRow
           title={t('staff.course.delete')}
-          titleColor={blocker ? 'muted-foreground' : 'danger'}
-          subtitle={blocker}
-          leading={<IconTile icon={Trash} tone={blocker ? 'neutral' : 'danger'} />}
-          onPress={blocker ? undefined : () => setIsConfirming(true)}
+          titleColor={refusalReason ? 'muted-foreground' : 'danger'}
+          subtitle={refusalReason}
+          leading={<IconTile icon={Trash} tone={refusalReason ? 'neutral' : 'danger'} />}
+          onPress={refusalReason ? undefined : () => setIsConfirming(true)}
         />
       </ListGroup>
       <DeleteSheet

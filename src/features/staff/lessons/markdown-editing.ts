@@ -51,7 +51,7 @@ function toggleLinePrefix(
   };
 }
 
-/** Leaves the cursor where the address goes, or where the label goes when nothing is selected. */
+/** Puts the cursor in the link's URL, or in its label when the selection is empty. */
 function insertLink({ text, start, end }: EditorState): EditorState {
   const cursor = start === end ? start + 1 : end + 3;
   return {

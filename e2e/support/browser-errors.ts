@@ -4,17 +4,17 @@ import type { BrowserContext } from '@playwright/test';
 const BROWSER_NETWORK_LOG = /^Failed to load resource/;
 
 /** Collects console errors and warnings, uncaught exceptions, and blocked requests to other hosts. */
-export async function collectBrowserProblems(context: BrowserContext) {
-  const problems: string[] = [];
-  context.on('weberror', (event) => problems.push(`uncaught: ${event.error().stack}`));
+export async function collectBrowserErrors(context: BrowserContext) {
+  const errors: string[] = [];
+  context.on('weberror', (event) => errors.push(`uncaught: ${event.error().stack}`));
   context.on('console', (message) => {
     const isProblem = message.type() === 'error' || message.type() === 'warning';
     if (isProblem && !BROWSER_NETWORK_LOG.test(message.text()))
-      problems.push(`console: ${message.text()}`);
+      errors.push(`console: ${message.text()}`);
   });
   await context.route(/^https?:\/\/(?!127\.0\.0\.1[:/])/, (route) => {
-    problems.push(`external request: ${route.request().url()}`);
+    errors.push(`external request: ${route.request().url()}`);
     return route.abort();
   });
-  return problems;
+  return errors;
 }
