@@ -142,7 +142,15 @@ it('deletes the picker’s copy once the queue has its own', async () => {
   expect(device.fileSystem.listAllPaths()).toHaveLength(1);
 });
 
-it('opens the document picker directly, and once for a double tap, when it accepts only PDFs', async () => {
+it('opens the document picker directly when it accepts only PDFs', async () => {
+  const { device } = await renderPicker({ kinds: ['pdf'] });
+
+  await pressButtons('Add');
+
+  await waitFor(() => expect(device.pickers.openedPickers).toEqual(['files']));
+});
+
+it('opens one picker for a double tap', async () => {
   const { device, files } = await renderPicker({ kinds: ['pdf'] });
   device.pickers.selectFiles([{ mime: 'application/pdf' }]);
 

@@ -48,8 +48,16 @@ it.each(['', 'delete'])('refuses the confirmation "%s" without a request', async
   expect(api.listRequests('DELETE /me')).toEqual([]);
 });
 
-it('accepts a trailing space and deletes once for a double tap', async () => {
+it('accepts a confirmation with a trailing space', async () => {
   await renderFilledForm('DELETE ');
+
+  await pressLastButton('Delete my account');
+
+  expect(await findDeletionToast()).toBeOnTheScreen();
+});
+
+it('deletes once for a double tap', async () => {
+  await renderFilledForm();
 
   await doubleTapButton('Delete my account');
 

@@ -21,12 +21,12 @@ async function openForm() {
 }
 
 describe('details', () => {
-  it('sends only the changed fields, once for a double tap', async () => {
+  it('sends only the changed fields', async () => {
     await openForm();
     await fillFields({ 'Phone (optional)': '', 'Bio (optional)': ' Knitwear ' });
     await userEvent.press(screen.getByRole('radio', { name: 'Interior' }));
 
-    await doubleTapButton('Save');
+    await pressLastButton('Save');
 
     await screen.findByText('Interior student');
     await waitFor(() =>
@@ -34,6 +34,16 @@ describe('details', () => {
         { phone: null, bio: 'Knitwear', programmeInterest: 'interior' },
       ]),
     );
+  });
+
+  it('saves once for a double tap', async () => {
+    await openForm();
+    await userEvent.press(screen.getByRole('radio', { name: 'Interior' }));
+
+    await doubleTapButton('Save');
+
+    await screen.findByText('Interior student');
+    await waitFor(() => expect(api.listRequests('PATCH /me')).toHaveLength(1));
   });
 
   it.each([

@@ -52,8 +52,12 @@ it.each([
   expect(parseEvents(formatEntry({ title })).map((event) => event.summary)).toEqual([title]);
 });
 
-it('normalises line breaks and replaces other control characters', () => {
-  expect(parseEvents(formatEntry({ title: 'a\r\nb\rc\u0007d' }))[0].summary).toBe('a\nb\nc d');
+it('normalises line breaks', () => {
+  expect(parseEvents(formatEntry({ title: 'a\r\nb\rc' }))[0].summary).toBe('a\nb\nc');
+});
+
+it('replaces a control character with a space', () => {
+  expect(parseEvents(formatEntry({ title: 'c\u0007d' }))[0].summary).toBe('c d');
 });
 
 it.each([

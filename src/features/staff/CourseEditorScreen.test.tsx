@@ -47,16 +47,23 @@ describe('details', () => {
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
-  it('restores a draft after a restart, until it is discarded', async () => {
-    const { course, openScreen, restartApp } = await renderCourseEditor({ section: 'details' });
-    await fillField('Title', 'Couture Draping');
+  describe('with a draft from before a restart', () => {
+    beforeEach(async () => {
+      const { course, openScreen, restartApp } = await renderCourseEditor({ section: 'details' });
+      await fillField('Title', 'Couture Draping');
+      await restartApp();
+      await openScreen('CourseEditor', { courseId: course.id, section: 'details' });
+    });
 
-    await restartApp();
-    await openScreen('CourseEditor', { courseId: course.id, section: 'details' });
-    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Couture Draping');
+    it('restores the draft', async () => {
+      expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Couture Draping');
+    });
 
-    await pressButton(/Discard/);
-    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Draping and Silhouette');
+    it('resets to the saved values on Discard', async () => {
+      await pressButton(/Discard/);
+
+      expect(screen.getByLabelText('Title')).toHaveDisplayValue('Draping and Silhouette');
+    });
   });
 
   it('deletes a course that nobody applied to', async () => {
@@ -139,14 +146,22 @@ describe('modules', () => {
 });
 
 describe('milestones', () => {
-  it('shows the date that a week works out to, and saves the week', async () => {
-    const { waitForRequest } = await renderCourseEditor({ section: 'milestones' });
+  it('shows the due date of a typed week', async () => {
+    await renderCourseEditor({ section: 'milestones' });
     await pressButton(/First toile/);
 
     await fillField('Due in week', '2');
+
     expect(await screen.findByText('Due Sunday 14 March 2027')).toBeOnTheScreen();
+  });
+
+  it('saves a changed week', async () => {
+    const { waitForRequest } = await renderCourseEditor({ section: 'milestones' });
+    await pressButton(/First toile/);
+    await fillField('Due in week', '2');
 
     await pressButton('Save');
+
     expect(await waitForRequest('PATCH /milestones/{id}')).toEqual({ dueWeek: 2 });
   });
 

@@ -28,8 +28,14 @@ it.each([
   expect(formatState(MARKDOWN_FORMATS[format](parseState(markedText)))).toBe(expectedText);
 });
 
-it('inserts an image as its own paragraph and escapes its description', () => {
-  const state = insertImage(parseState('Pin.‹› Cut.'), { fileKey: 'key', alt: 'Step [1]' });
+it('inserts an image as its own paragraph', () => {
+  const state = insertImage(parseState('Pin.‹› Cut.'), { fileKey: 'key', alt: 'Dart' });
 
-  expect(formatState(state)).toBe('Pin.\n\n![Step \\[1\\]](/files/key)\n\n‹›Cut.');
+  expect(formatState(state)).toBe('Pin.\n\n![Dart](/files/key)\n\n‹›Cut.');
+});
+
+it('escapes the brackets in an image’s description', () => {
+  const { text } = insertImage(parseState('‹›'), { fileKey: 'key', alt: 'Step [1]' });
+
+  expect(text).toBe('![Step \\[1\\]](/files/key)\n\n');
 });
