@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { readData } from '@/services/api-client';
+import { pressButton } from './support/controls';
 import { openModuleWithMaterials, openRow } from './support/material-viewers';
 import {
   createNumberedPages,
@@ -10,8 +11,6 @@ import {
   openPdfMaterial,
 } from './support/pdf-fixtures';
 import { test } from './support/test';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 async function expectResumedPage(page) {
   await pressButton(page, /Continue learning.*page 94 of 117/);

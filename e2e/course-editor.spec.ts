@@ -1,12 +1,10 @@
 import { expect } from '@playwright/test';
 import { readData } from '@/services/api-client';
+import { chooseFile, fillField, pressButton } from './support/controls';
 import {
   addCourse,
   addEachMaterialType,
-  chooseFile,
   chooseIntakeDate,
-  fillField,
-  pressButton,
   publishCourse,
   submitForm,
 } from './support/course-editor';

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { addLessonWithImage, pressButton } from './support/course-editor';
+import { pressButton } from './support/controls';
+import { addLessonWithImage } from './support/course-editor';
 import { createCourse, enrollStudent } from './support/course-factories';
 import { test } from './support/test';
 

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { getCenter } from './support/controls';
 import { createNumberedPages } from './support/pdf-fixtures';
 import { test } from './support/pdf-viewer-test';
 
@@ -9,11 +10,6 @@ const FITTED_PAGE_WIDTH = 366;
 /** The zoom level that `canvas` was rendered at, as opposed to stretched to. */
 async function getRenderedZoom(canvas) {
   return (await canvas.evaluate(({ width }) => width)) / FITTED_PAGE_WIDTH;
-}
-
-async function getCenter(locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
 }
 
 /** Sends each `[type, touchPoints]` with one timestamp, so that the machine's speed has no effect. */

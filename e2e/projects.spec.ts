@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { getArtworkPath } from '@dev/seed/seed-projects';
+import { getCenter } from './support/controls';
 import { createNumberedPages, createPdf, getViewerFrame } from './support/pdf-fixtures';
 import { createProject, fetchLatestProject } from './support/project-factories';
 import { addWork, openProject } from './support/project-screens';
@@ -24,11 +25,6 @@ function countLoadedThumbnails(page) {
           [...tile.querySelectorAll('img')].some((image) => image.naturalWidth === 540),
         ).length,
     );
-}
-
-async function getCentre(locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  return [x + width / 2, y + height / 2];
 }
 
 /** The RGB colour that the screen shows at the centre of `locator`. */
@@ -146,15 +142,15 @@ test('reorders work by holding and dragging', async ({ page, phone, student }) =
   await openProject(page);
   const shirt = page.getByRole('button', { name: 'Shirt' });
   await shirt.hover();
-  const target = await getCentre(page.getByRole('button', { name: 'Suit' }));
+  const target = await getCenter(page.getByRole('button', { name: 'Suit' }));
   const { width } = await shirt.boundingBox();
 
   await page.mouse.down();
   await expect.poll(async () => (await shirt.boundingBox()).width).toBeGreaterThan(width + 5);
-  await page.mouse.move(...target, { steps: 10 });
+  await page.mouse.move(target.x, target.y, { steps: 10 });
   await expect
-    .poll(async () => (await getCentre(page.getByRole('button', { name: 'Suit' })))[0])
-    .toBeGreaterThan(target[0] + 5);
+    .poll(async () => (await getCenter(page.getByRole('button', { name: 'Suit' }))).x)
+    .toBeGreaterThan(target.x + 5);
   await page.mouse.up();
 
   await expect
@@ -168,7 +164,7 @@ test('swipes to the next item and zooms it with a double tap', async ({ page, ph
   await phone.launchAppAs(student);
   await openProject(page);
   await page.getByRole('button', { name: 'Suit' }).click();
-  const [x, y] = await getCentre(page.getByRole('img', { name: 'Suit' }));
+  const { x, y } = await getCenter(page.getByRole('img', { name: 'Suit' }));
 
   await page.mouse.move(x + 150, y);
   await page.mouse.down();

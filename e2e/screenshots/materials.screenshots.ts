@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { pressButton } from '../support/controls';
 import {
   openBiasModule,
   openModuleWithMaterials,
@@ -11,10 +12,6 @@ import {
 import { captureScreen, test } from '../support/screenshot-test';
 
 const MUSEUM_URL = 'https://www.vam.ac.uk/**';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test('video', async ({ phone, page, demoStudent }) => {
   await openBiasModule(phone, demoStudent);

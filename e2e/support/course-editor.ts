@@ -1,21 +1,7 @@
-import path from 'node:path';
 import { expect, type Page } from '@playwright/test';
-import { ROOT_DIRECTORY } from '@dev/paths';
+import { chooseFile, fillField, pressButton } from './controls';
 
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-export function fillField(page: Page, name: string, text: string) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
-
-/** Presses a button that opens a picker, and chooses one of the demo data's files. */
-export async function chooseFile(page: Page, buttonName: string, fileName: string) {
-  const chooserPromise = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
-  await (await chooserPromise).setFiles(path.join(ROOT_DIRECTORY, 'dev/seed/assets', fileName));
-}
+export { chooseFile, fillField, pressButton };
 
 /** Chooses the 15th of the month after the one that the calendar opens with. */
 export async function chooseIntakeDate(page: Page) {

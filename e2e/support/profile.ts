@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { chooseFile } from './course-editor';
+import { chooseFile } from './controls';
 
 /** Launches the app as `apiUser`, and presses the button named `name` on the Profile tab. */
 export async function openFromProfile(phone, apiUser, name: string) {
