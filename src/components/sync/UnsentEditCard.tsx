@@ -12,6 +12,7 @@ import { useSession } from '@/providers/session-context';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
+import { SaveCopyButton } from './SaveCopyButton';
 import { UnsentEditButtons } from './UnsentEditButtons';
 import { UploadProgress } from './UploadProgress';
 
@@ -70,6 +71,8 @@ export function UnsentEditCard({ edit, hasRefusedFile }: UnsentEditCardProps): R
           </Text>
         </View>
       ) : null}
+      {hasFailed &&
+        edit.fileKeys.map((fileKey) => <SaveCopyButton key={fileKey} fileKey={fileKey} />)}
       <UnsentEditButtons
         isDisabled={isSending}
         onDiscard={() => mutationQueue.discardMutation(edit)}
