@@ -18,7 +18,10 @@ function convertList(lines: string[]): string[] {
   const items = lines.map((line) => {
     const [, bullet, label, text] = LIST_ITEM.exec(line) ?? [];
     const marker = bullet ?? label ?? '';
-    const level = marker.replace(/^\d+/, '1').replace(/^[a-z](?=.)/, 'a');
+    const level = marker
+      .replace(/[●·\uF0B7]/, '•')
+      .replace(/^\d+/, '1')
+      .replace(/^[a-z](?=.)/, 'a');
     if (!openLevels.includes(level)) openLevels.push(level);
     const depth = openLevels.indexOf(level);
     openLevels.splice(depth + 1);

@@ -55,15 +55,17 @@ export function EnrollmentCard({ enrollment }: { enrollment: DashboardEnrollment
           <Text variant="caption" color="muted-foreground" className="shrink">
             {describeEnrollment(enrollment)}
           </Text>
-          {hasNewDecision && (
-            <Badge
-              tone={hasAccess ? 'primary' : 'interior'}
-              icon={hasAccess ? Sparkles : undefined}
-              label={t(hasAccess ? 'dashboard.unseen.approval' : 'dashboard.unseen.decision')}
-            />
-          )}
-          {status !== 'active' && <EnrollmentBadge status={status} />}
-          <SyncMark recordId={courseId} />
+          <View className="max-w-full flex-row flex-wrap gap-1.5">
+            {hasNewDecision && (
+              <Badge
+                tone={hasAccess ? 'primary' : 'interior'}
+                icon={hasAccess ? Sparkles : undefined}
+                label={t(hasAccess ? 'dashboard.unseen.approval' : 'dashboard.unseen.decision')}
+              />
+            )}
+            {status !== 'active' && <EnrollmentBadge status={status} />}
+            <SyncMark recordId={courseId} />
+          </View>
         </View>
         {hasAccess && <CourseProgressBar percent={progressPct} />}
       </View>
