@@ -30,7 +30,7 @@ it('creates a project’s items in the chosen order although the first uploads l
   expect(listSentEdits()).toEqual(['create scarf', 'create sleeve', 'create collar']);
 });
 
-it('blocks only the edits that refer to an item whose file was refused', async () => {
+it('sends an edit that only lists an item whose file was refused', async () => {
   const { api, session, listSentEdits } = await openQueueSession();
   api.failRequests(UPLOAD_ROUTE, { code: 'file_corrupt', count: 1 });
   await addItem(session, 'sleeve');
@@ -38,7 +38,7 @@ it('blocks only the edits that refer to an item whose file was refused', async (
   await enqueueEdit(session, { type: 'select', id: 'portfolio', itemIds: ['sleeve'] });
   await addItem(session, 'collar');
 
-  expect(listSentEdits()).toEqual(['create collar']);
+  expect(listSentEdits()).toEqual(['select portfolio', 'create collar']);
 });
 
 it('blocks the items of a project whose creation was refused', async () => {

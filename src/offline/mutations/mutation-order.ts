@@ -1,6 +1,6 @@
 import type { RecordsById } from '@/stores/persisted-collection';
 import { sortBySequence } from '../sequence';
-import type { Upload } from '../uploads/upload';
+import { isRefusedUpload, type Upload } from '../uploads/upload';
 import type { QueuedMutation, UnsentMutation } from './mutation';
 
 /** Returns the edits in the order that they were made: the `queue` of the functions below. */
@@ -8,10 +8,16 @@ export function listUnsentMutations(
   mutations: QueuedMutation[],
   uploads: RecordsById<Upload>,
 ): UnsentMutation[] {
+  // A record whose file is refused will never exist, and the server ignores its id in a list.
+  const refusedIds = mutations
+    .filter(({ operation }) => operation === 'create')
+    .filter(({ fileKeys }) => fileKeys.some((fileKey) => isRefusedUpload(uploads[fileKey])))
+    .map(({ recordId }) => recordId);
   return sortBySequence(mutations).map((mutation) => {
     const ownUploads = mutation.fileKeys.flatMap((fileKey) => uploads[fileKey] ?? []);
     return {
       ...mutation,
+      referencedIds: mutation.referencedIds.filter((id) => !refusedIds.includes(id)),
       errorCode: ownUploads.find((upload) => upload.errorCode)?.errorCode ?? mutation.errorCode,
       isUploading: ownUploads.some((upload) => upload.status === 'pending'),
     };
@@ -27,6 +33,9 @@ export function refersTo(mutation: QueuedMutation, recordId: string): boolean {
 }
 
 function isBlockedBy(mutation: UnsentMutation, earlier: UnsentMutation): boolean {
+  // The record of a failed update exists, and an edit of its child may resolve the refusal.
+  const isFailedUpdate = earlier.operation === 'update' && earlier.errorCode !== null;
+  if (isFailedUpdate && mutation.parentIds.includes(earlier.recordId)) return false;
   if (refersTo(mutation, earlier.recordId)) return true;
   // The server appends a new record to its list, so a small file must not overtake a large one.
   return (

@@ -52,7 +52,7 @@ export async function openMutationQueue(options: MutationQueueOptions): Promise<
   const entries = await openPersistedCollection<QueuedMutation>(device.keyValueStorage, scope);
   const log = createMutationLog(entries, uploadQueue);
   const retryLoop = createRetryLoop(device.connectivity, sendMutations);
-  const acknowledgedMutations: QueuedMutation[] = [];
+  const settledMutations: QueuedMutation[] = [];
 
   function getDefinition({ type }: QueuedMutation): MutationDefinition<unknown> {
     const definition = definitions.find((candidate) => candidate.type === type);
@@ -64,7 +64,9 @@ export async function openMutationQueue(options: MutationQueueOptions): Promise<
     getDefinition(mutation).getCacheUpdates(mutation.payload),
   );
   const collectCacheUpdates = memoizeByReference((mutations: RecordsById<QueuedMutation>) =>
-    sortBySequence(Object.values(mutations)).flatMap(getCacheUpdates),
+    sortBySequence(Object.values(mutations))
+      .filter((mutation) => !(mutation.errorCode && getDefinition(mutation).isRevertedOnFailure))
+      .flatMap(getCacheUpdates),
   );
 
   function invalidateQueries(mutations: QueuedMutation[]): void {
@@ -84,14 +86,14 @@ export async function openMutationQueue(options: MutationQueueOptions): Promise<
       const result = await sendMutation(mutation, context).finally(log.releaseClaim);
       retryLoop.resetBackoff();
 
-      if (result === 'acknowledged' && !definition.isBackground)
-        acknowledgedMutations.push(mutation);
+      if ((result === 'acknowledged' || result === 'failed') && !definition.isBackground)
+        settledMutations.push(mutation);
       // Not left to `retryLoop`, whose delay ends at each new edit: typing would use up the attempts.
       if (result === 'serverError')
         await waitForDelay(calculateRetryDelayMs(mutation.serverErrorCount), closeSignal);
     }
     // One refetch for the whole batch replaces the phone's figures with the server's.
-    invalidateQueries(acknowledgedMutations.splice(0));
+    invalidateQueries(settledMutations.splice(0));
   }
 
   uploadQueue.store.subscribe(retryLoop.requestRun);
