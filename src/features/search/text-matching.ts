@@ -2,7 +2,7 @@ import { normalizeSearchText } from '@server/features/search/search.rules';
 
 /** Hyphens are ignored too, because a PDF's text loses one that falls at the end of a line. */
 export function foldText(text: string): string {
-  return normalizeSearchText(text).replace(/[-\u00ad\u2010]/g, '');
+  return normalizeSearchText(text).replace(/[-\u2010]/g, '');
 }
 
 export function parseTerms(query: string): string[] {

@@ -1,3 +1,5 @@
+import { removeInvisibleCharacters } from '../../http/validation.rules.ts';
+
 export const SEARCH_QUERY_LIMITS = { max: 200 } as const;
 
 /** Letters that Unicode decomposition does not reduce to Latin base letters. */
@@ -11,9 +13,9 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ı: 'i',
 };
 
-/** Removes differences of case, accents, ligatures and typographic quotation marks. */
+/** Removes differences of case, accents, ligatures, quotation marks and invisible characters. */
 export function normalizeSearchText(text: string): string {
-  return text
+  return removeInvisibleCharacters(text)
     .replace(/[‘’ʼ´`]/g, "'")
     .replace(/[“”]/g, '"')
     .normalize('NFKD')
