@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryState } from '@/components/layout/QueryState';
-import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { QueryScreen } from '@/components/layout/QueryScreen';
 import { usePortfolio } from '@/queries/portfolio';
 import type { Portfolio } from '@/services/generated/api';
 import { PortfolioSkeleton } from './PortfolioSkeleton';
@@ -19,17 +16,12 @@ export function PortfolioLoader({ children }: PortfolioLoaderProps): ReactElemen
   if (query.data) return children(query.data);
 
   return (
-    <Screen>
-      <ScreenHeader />
-      <ScreenScrollView>
-        <QueryState
-          query={query}
-          skeleton={<PortfolioSkeleton />}
-          errorTitle={t('portfolio.errorTitle')}
-        >
-          {children}
-        </QueryState>
-      </ScreenScrollView>
-    </Screen>
+    <QueryScreen
+      query={query}
+      skeleton={<PortfolioSkeleton />}
+      errorTitle={t('portfolio.errorTitle')}
+    >
+      {children}
+    </QueryScreen>
   );
 }
