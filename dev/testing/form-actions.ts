@@ -1,5 +1,9 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+export async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
 /** Presses the last button named `name`, because an open sheet is rendered last. */
 export async function pressLastButton(name) {
   await userEvent.press((await screen.findAllByRole('button', { name })).at(-1));

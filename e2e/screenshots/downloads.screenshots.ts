@@ -2,10 +2,9 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect } from '@playwright/test';
 import { ROOT_DIRECTORY } from '@dev/paths';
+import { getButton } from '../support/controls';
 import { createCourse, enrollStudent } from '../support/course-factories';
 import { captureScreen, test } from '../support/screenshot-test';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function openCourse(page, title) {
   await getButton(page, new RegExp(`${title}.*module`))

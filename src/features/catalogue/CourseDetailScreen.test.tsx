@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   createTestCourse,
   createTestEnrollment,
@@ -6,6 +6,7 @@ import {
   createTestStudent,
 } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
+import { pressButton } from '@dev/testing/form-actions';
 import { setLaunchUrl } from '@dev/testing/launch-url';
 import { renderApp } from '@dev/testing/render-app';
 
@@ -16,7 +17,6 @@ beforeEach(() => {
 
 const renderCourse = ({ id }, user) =>
   renderApp({ api, user, route: { name: 'CourseDetail', params: { courseId: id } } });
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function createEnrolledStudent(course, status) {
   const student = createTestStudent(api);

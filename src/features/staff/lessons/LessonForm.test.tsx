@@ -40,7 +40,7 @@ it('uploads a lesson’s image before the lesson', async () => {
 
 it('removes an image from the text when its upload is cancelled', async () => {
   const { device } = await renderCourseEditor();
-  await act(async () => device.connectivity.setState({ isOnline: false }));
+  await act(async () => device.setNetwork('offline'));
   await writeLessonWithImage(device);
   await screen.findByText('waiting for connection');
 
@@ -51,12 +51,12 @@ it('removes an image from the text when its upload is cancelled', async () => {
 
 it('sends a queued lesson once its refused image is removed', async () => {
   const { api, device, waitForRequest } = await renderCourseEditor();
-  await act(async () => device.connectivity.setState({ isOnline: false }));
+  await act(async () => device.setNetwork('offline'));
   await writeLessonWithImage(device);
   await pressButton('Save');
   api.failRequests('POST /files', { code: 'file_type_unsupported' });
   await pressButton(/^Darts/);
-  await act(async () => device.connectivity.setState({ isOnline: true }));
+  await act(async () => device.setNetwork('wifi'));
   await screen.findByText(/^Not accepted/);
 
   await pressButton('Cancel upload of toile.jpg');

@@ -7,6 +7,7 @@ import {
   createTestStudent,
 } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
+import { pressButton } from '@dev/testing/form-actions';
 import { renderApp } from '@dev/testing/render-app';
 
 let api, course;
@@ -16,7 +17,6 @@ beforeEach(() => {
   course = createTestCourse(api, { intakeDate: '2020-03-01', seatLimit: 200, modules: [{}, {}] });
 });
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const searchStudents = async (text) =>
   userEvent.paste(await screen.findByLabelText('Search students'), text);
 
