@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { describeShortfall } from '@/components/downloads/download-text';
 import type { PickedFile } from '@/device/pickers';
 import { AppError } from '@/lib/app-error';
 import { describeError } from '@/lib/error-messages';
@@ -43,9 +44,7 @@ function findRefusalReason(
     return t('picker.tooLarge', { size: formatBytes(sizeBytes), limit: formatLimit(maxBytes) });
   }
   const shortfallBytes = calculateShortfallBytes(sizeBytes, freeBytes);
-  return shortfallBytes > 0
-    ? t('downloads.shortfall', { size: formatBytes(shortfallBytes) })
-    : null;
+  return shortfallBytes > 0 ? describeShortfall(shortfallBytes) : null;
 }
 
 /** Converts and checks `pickedFile`, then copies it into the upload queue. Never rejects. */
