@@ -3,6 +3,9 @@ import { View } from 'react-native';
 import { Text } from '../ui/Text';
 import { BackButton } from './BackButton';
 
+/** A header has one line between its buttons, where larger text would show only a few letters. */
+const MAX_FONT_SCALE = 1.3;
+
 interface ScreenHeaderProps {
   title?: string;
   subtitle?: string;
@@ -23,12 +26,22 @@ export function ScreenHeader({
       <BackButton />
       <View className="flex-1">
         {title ? (
-          <Text role="heading" variant="subheading" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="subheading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {title}
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="caption" color="muted-foreground" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="muted-foreground"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}

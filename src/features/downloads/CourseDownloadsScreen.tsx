@@ -1,6 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import Download from 'lucide-react-native/icons/download';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,9 +13,9 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useScrollProps } from '@/components/layout/use-scroll-props';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup, ListGroupItem } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
-import { TextButton } from '@/components/ui/TextButton';
 import { createSourceTarget, type DownloadTarget } from '@/offline/downloads/download-target';
 import type { ContentModule } from '@/services/generated/api';
 import { RemoveDownloadSheet } from './components/RemoveDownloadSheet';
@@ -45,12 +46,12 @@ export function CourseDownloadsScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const scrollProps = useScrollProps();
-  const { content, target, savedDownloads, usageText } = useCourseDownloads(courseId);
+  const { content, target, savedDownloads, usageText, isComplete } = useCourseDownloads(courseId);
   const [removalTarget, setRemovalTarget] = useState<DownloadTarget | null>(null);
 
   const removeAllButton = savedDownloads.length > 0 && (
-    <TextButton
-      color="danger"
+    <IconButton
+      icon={Trash}
       label={t('downloads.action.removeAll')}
       onPress={() => setRemovalTarget(target)}
     />
@@ -60,7 +61,7 @@ export function CourseDownloadsScreen({
       <ListGroup>
         <CourseBanner course={content.course} caption={usageText} />
       </ListGroup>
-      <CourseDownloadBar content={content} />
+      {!isComplete && <CourseDownloadBar content={content} />}
     </View>
   );
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { formatBytes } from '@/lib/format-bytes';
 import { joinDetails } from '@/lib/join-details';
-import type { Download } from '@/offline/downloads/download';
+import { hasCurrentCopy, type Download } from '@/offline/downloads/download';
 import { createCourseTarget, type DownloadTarget } from '@/offline/downloads/download-target';
 import { useCourseContent } from '@/queries/course-content';
 import { useDownloadedBytes, useDownloads } from '@/queries/downloads';
@@ -16,6 +16,8 @@ interface CourseDownloads {
   savedDownloads: Download[];
   /** "3 of 4 files · 251 MB". */
   usageText: string;
+  /** True when the phone has the current version of each of the course's files. */
+  isComplete: boolean;
 }
 
 export function useCourseDownloads(courseId: string): CourseDownloads {
@@ -40,6 +42,9 @@ export function useCourseDownloads(courseId: string): CourseDownloads {
     content,
     target: { kind: 'course', id: courseId, courseId, title, sources },
     savedDownloads,
+    isComplete:
+      savedDownloads.filter((download) => hasCurrentCopy(download, download)).length >=
+      materialIds.length,
     usageText: joinDetails([formatFileCount(), formatBytes(usedBytes)]),
   };
 }

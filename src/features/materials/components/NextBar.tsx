@@ -15,9 +15,11 @@ export function NextBar({ module, material, onNext, children }: NextBarProps): R
   const { t } = useTranslation();
   const nextMaterial = findNextMaterial(module, material);
   return (
-    <BottomBar className="flex-row flex-wrap items-center justify-end">
-      {children ?? (
-        <View accessible className="flex-1">
+    <BottomBar className="flex-row flex-wrap items-center">
+      {children ? (
+        <View className="max-w-full grow-[100]">{children}</View>
+      ) : (
+        <View accessible className="grow-[100] basis-0">
           <Text variant="overline" color="muted-foreground" numberOfLines={1}>
             {t(nextMaterial ? 'materials.upNext' : 'materials.lastMaterial')}
           </Text>
@@ -26,7 +28,11 @@ export function NextBar({ module, material, onNext, children }: NextBarProps): R
           </Text>
         </View>
       )}
-      <Button label={t(nextMaterial ? 'common.next' : 'common.done')} onPress={onNext} />
+      <Button
+        label={t(nextMaterial ? 'common.next' : 'common.done')}
+        onPress={onNext}
+        className="grow"
+      />
     </BottomBar>
   );
 }

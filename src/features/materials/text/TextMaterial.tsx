@@ -105,13 +105,7 @@ export function TextMaterial({
         }
       />
       <NextBar module={module} material={material} onNext={onNext}>
-        {noteTarget && (
-          <AddNoteButton
-            target={noteTarget}
-            onPress={() => setIsWritingNote(true)}
-            className="max-w-full grow"
-          />
-        )}
+        {noteTarget && <AddNoteButton target={noteTarget} onPress={() => setIsWritingNote(true)} />}
       </NextBar>
       {noteTarget && (
         <NewNoteSheet

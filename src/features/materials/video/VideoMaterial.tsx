@@ -52,11 +52,7 @@ export function VideoMaterial({
           <VideoDetails courseId={module.courseId} material={material} noteTarget={noteTarget} />
           <NextBar module={module} material={material} onNext={onNext}>
             {noteTarget && (
-              <AddNoteButton
-                target={noteTarget}
-                onPress={() => setIsWritingNote(true)}
-                className="max-w-full grow"
-              />
+              <AddNoteButton target={noteTarget} onPress={() => setIsWritingNote(true)} />
             )}
           </NextBar>
         </>
