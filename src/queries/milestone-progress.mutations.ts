@@ -10,6 +10,7 @@ import { applyMilestoneCompletion, type MilestoneCompletion } from './progress-u
 export const setMilestoneCompletion: MutationDefinition<MilestoneCompletion & { title: string }> = {
   type: 'setMilestoneCompletion',
   operation: 'update',
+  isRevertedOnFailure: true,
   getTargets: ({ courseId, milestoneId }) => ({ recordId: milestoneId, parentIds: [courseId] }),
   sendRequest(api, { milestoneId, completedAt }) {
     const options = { params: { path: { id: milestoneId } } };

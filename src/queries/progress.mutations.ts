@@ -14,6 +14,7 @@ import {
 export const setModuleCompletion: MutationDefinition<ModuleCompletion & { moduleTitle: string }> = {
   type: 'setModuleCompletion',
   operation: 'update',
+  isRevertedOnFailure: true,
   getTargets: ({ courseId, moduleId }) => ({ recordId: moduleId, parentIds: [courseId] }),
   sendRequest(api, { moduleId, completedAt }) {
     const options = { params: { path: { id: moduleId } } };

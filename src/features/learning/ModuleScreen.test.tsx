@@ -144,14 +144,14 @@ describe('completion', () => {
     await waitFor(() => expect(api.listRequests('DELETE /modules/{id}/complete')).toHaveLength(1));
   });
 
-  it('is marked as not saved when the server refuses it', async () => {
+  it('is reverted and reported when the server refuses it', async () => {
     const { api } = await renderModule();
     api.failRequests('POST /modules/{id}/complete', { code: 'not_found' });
 
     await pressButton('Mark module complete');
-    await pressButton('Next: Bodice');
 
     expect(await screen.findByText('1 change wasn’t saved.')).toBeOnTheScreen();
+    expect(screen.getByText('0%')).toBeOnTheScreen();
   });
 });
 

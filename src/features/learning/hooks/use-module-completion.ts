@@ -13,7 +13,7 @@ interface ModuleCompletionControls {
 
 export function useModuleCompletion(module: ContentModule): ModuleCompletionControls {
   const enqueueMutation = useEnqueueMutation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [sheetModuleId, setSheetModuleId] = useState<string | null>(null);
 
   function saveCompletion(completedAt: string | null): Promise<boolean> {
     const { courseId, id: moduleId, title: moduleTitle } = module;
@@ -21,15 +21,16 @@ export function useModuleCompletion(module: ContentModule): ModuleCompletionCont
   }
 
   return {
-    isSheetOpen,
-    closeSheet: () => setIsSheetOpen(false),
+    // A refusal reverts the completion, which closes its sheet.
+    isSheetOpen: sheetModuleId === module.id && module.completedAt !== null,
+    closeSheet: () => setSheetModuleId(null),
     async completeModule() {
       if (!(await saveCompletion(new Date().toISOString()))) return;
       void notificationAsync(NotificationFeedbackType.Success);
-      setIsSheetOpen(true);
+      setSheetModuleId(module.id);
     },
     async undoCompletion() {
-      setIsSheetOpen(false);
+      setSheetModuleId(null);
       await saveCompletion(null);
     },
   };
