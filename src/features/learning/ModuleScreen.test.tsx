@@ -153,6 +153,16 @@ describe('completion', () => {
     expect(await screen.findByText('1 change wasn’t saved.')).toBeOnTheScreen();
     expect(screen.getByText('0%')).toBeOnTheScreen();
   });
+
+  it('by a student whom staff have withdrawn says that they are not enrolled', async () => {
+    const { api } = await renderModule();
+    const [enrollment] = api.database.enrollments.listRows();
+    api.database.enrollments.updateRow(enrollment.id, { status: 'withdrawn' });
+
+    await pressButton('Mark module complete');
+
+    expect(await screen.findByText('You’re not enrolled in this course.')).toBeOnTheScreen();
+  });
 });
 
 describe('offline completion', () => {
