@@ -42,8 +42,6 @@ export function SearchScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<SearchFilter>('all');
   const { results, pdfTexts } = useSearch(query);
-  // "No matches" would be premature while a PDF's text is still arriving.
-  const hasFinalResults = results && (results.entries.length > 0 || !pdfTexts.isLoading);
 
   return (
     <Screen>
@@ -72,7 +70,7 @@ export function SearchScreen(): ReactElement {
           />
         )}
       </View>
-      {hasFinalResults ? (
+      {results ? (
         <SearchResultList results={results} filter={filter} />
       ) : (
         <SearchPlaceholder hasTerms={parseTerms(query).length > 0} />

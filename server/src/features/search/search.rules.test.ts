@@ -6,6 +6,7 @@ it.each([
   ['accents', 'Crêpe de Chine', 'crepe'],
   ['word order', 'Pattern Cutting', 'cutting pattern'],
   ['curly apostrophes', 'Men’s Tailoring', "men's"],
+  ['invisible characters', 'Asha Verma', '\u200eAsha Verma\u200b'],
   ['stroked letters', 'Đông Hồ Prints', 'dong ho'],
 ])('ignores %s', (_difference, text, query) => {
   expect(matchesSearchQuery(text, query)).toBe(true);

@@ -35,7 +35,7 @@ function useTaskResult<Result>(
   return result;
 }
 
-/** `results` is undefined while `query` has no term, and until the index is built. */
+/** `results` is undefined while `query` has no term, and until a match or every PDF is indexed. */
 export function useSearch(query: string): {
   results: SearchResults | undefined;
   pdfTexts: PdfTexts;
@@ -44,19 +44,20 @@ export function useSearch(query: string): {
   const contents = useEnrolledCourseContents();
   const notes = useNotes().data;
   const pdfTexts = usePdfTexts(contents);
-  const { pathsByFileKey } = pdfTexts;
+  const { pathsByFileKey, isLoading } = pdfTexts;
   const [loadPages] = useState(() => createPdfPageLoader(fileSystem));
 
   const index = useTaskResult(
     useCallback(
-      (signal) => {
+      async (signal) => {
         async function loadPdfPages(fileKey: string): Promise<IndexedText[]> {
           const path = pathsByFileKey[fileKey];
           return path ? loadPages(path) : [];
         }
-        return buildSearchIndex({ contents, notes: notes ?? [], loadPdfPages }, signal);
+        const sources = { contents, notes: notes ?? [], loadPdfPages };
+        return { entries: await buildSearchIndex(sources, signal), isComplete: !isLoading };
       },
-      [contents, notes, pathsByFileKey, loadPages],
+      [contents, notes, pathsByFileKey, isLoading, loadPages],
     ),
   );
   const results = useTaskResult(
@@ -64,7 +65,8 @@ export function useSearch(query: string): {
       async (signal) => {
         const terms = parseTerms(query);
         if (!index || terms.length === 0) return undefined;
-        return { terms, entries: await searchEntries(index, terms, signal) };
+        const entries = await searchEntries(index.entries, terms, signal);
+        return entries.length > 0 || index.isComplete ? { terms, entries } : undefined;
       },
       [index, query],
     ),
