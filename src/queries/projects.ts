@@ -1,27 +1,19 @@
 import { applyCacheUpdates } from '@/offline/cache/cache-update';
 import type { Session } from '@/offline/session';
 import { useSession } from '@/providers/session-context';
-import { readData, type ApiClient } from '@/services/api-client';
 import type { Project } from '@/services/generated/api';
+import { fetchAllPages } from './fetch-all-pages';
 import { useSavedQuery, type SavedQuery } from './use-saved-query';
 
 /** Holds `Project[]`. */
 export const PROJECTS_KEY = ['projects'];
-
-const PAGE_SIZE = 100;
-
-async function fetchProjects(api: ApiClient, cursor?: string): Promise<Project[]> {
-  const query = { cursor, limit: PAGE_SIZE };
-  const { items, nextCursor } = await readData(api.GET('/projects', { params: { query } }));
-  return nextCursor ? [...items, ...(await fetchProjects(api, nextCursor))] : items;
-}
 
 /** Every project of the student with its items, most recently changed first. Staff get no data. */
 export function useProjects(): SavedQuery<Project[]> {
   const { api, account } = useSession();
   return useSavedQuery({
     queryKey: PROJECTS_KEY,
-    queryFn: () => fetchProjects(api),
+    queryFn: () => fetchAllPages((query) => api.GET('/projects', { params: { query } })),
     enabled: account?.role === 'student',
   });
 }

@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { FileReference } from '@/offline/saved-files';
 import { useSession } from '@/providers/session-context';
@@ -5,14 +6,15 @@ import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules'
 import { getCourseContentKey, useEnrolledCourseContents } from './course-content';
 import { useDashboard } from './dashboard';
 import { useFilePrefetch } from './files';
-import { useNotes } from './notes';
+import { getNotesOptions } from './notes';
 
 /** Saves the content, images and notes of enrolled courses, and removes a course once access ends. */
 export function useCoursePrefetch(): void {
-  const { cache } = useSession();
+  const session = useSession();
+  const { cache } = session;
   const enrollments = useDashboard().data?.enrollments;
   const contents = useEnrolledCourseContents();
-  useNotes();
+  useQuery({ ...getNotesOptions(session), notifyOnChangeProps: [] });
 
   const covers = (enrollments ?? [])
     .flatMap(({ course }) => course.coverKey ?? [])

@@ -2,13 +2,9 @@ import { useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/re
 import { useMemo } from 'react';
 import { createCacheUpdate, type CacheUpdate } from '@/offline/cache/cache-update';
 import { removeRecord } from './record-lists';
+import type { Page } from './fetch-all-pages';
 import { useIsRestored } from './use-is-restored';
 import { usePendingEdits, type SavedQuery } from './use-saved-query';
-
-interface Page<Item> {
-  items: Item[];
-  nextCursor: string | null;
-}
 
 export interface PagedQuery<Item> extends SavedQuery<Item[]> {
   hasNextPage: boolean;
