@@ -41,6 +41,16 @@ it('groups milestones as overdue, next 7 days, later and done', async () => {
   ]);
 });
 
+it('mounts only the first rows of a long schedule', async () => {
+  const { api, user, course } = createStudentInStartedCourse();
+  for (let index = 0; index < 100; index += 1)
+    createTestMilestone(api, { course, dueWeek: 4, title: 'Fitting' });
+
+  await renderApp({ api, user, route });
+
+  expect((await screen.findAllByText('Fitting')).length).toBeLessThan(20);
+});
+
 it('opens the module of a linked milestone', async () => {
   await renderSchedule();
 

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/layout/EmptyState';
 import { QueryState } from '@/components/layout/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { ExportButton } from './components/ExportButton';
 import { ScheduleHeader } from './components/ScheduleHeader';
 import { ScheduleList } from './components/ScheduleList';
@@ -19,6 +20,7 @@ export function ScheduleScreen({ route }: ScheduleScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useSchedule();
+  const doneCount = query.data?.filter((entry) => entry.completedAt).length;
   const selectedDate = route.params?.date;
   const selectDate = (date?: string): void =>
     navigation.dispatch(CommonActions.setParams({ date }));
@@ -49,6 +51,8 @@ export function ScheduleScreen({ route }: ScheduleScreenProps): ReactElement {
           }
         </QueryState>
       </ScheduleList>
+      {/* A ticked milestone leaves its section, and the next one moves under the finger. */}
+      <DoubleTapGuard key={doneCount} />
     </Screen>
   );
 }
