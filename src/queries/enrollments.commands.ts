@@ -14,6 +14,8 @@ import { APPLICATIONS_KEY } from './enrollments';
 import { getRosterKey } from './roster';
 import { createItemRemoval, createPageUpdate } from './use-paged-query';
 
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
 function sendAction({ api }: Session, id: string, action: EnrollmentAction): Promise<unknown> {
   return api.PATCH('/enrollments/{id}', { params: { path: { id } }, body: { action } });
 }
@@ -54,12 +56,15 @@ export async function decideApplication(
   application: Enrollment,
   decision: Decision,
 ): Promise<void> {
+  const doubleTapTimeout = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
   try {
     await sendAction(session, application.id, decision);
   } catch (error) {
     if (getErrorCode(error) === 'course_full') await refreshSeats(session, application.courseId);
     throw error;
   }
+  // The next card takes this one's position, where a second tap would approve it.
+  await doubleTapTimeout;
   await removeApplication(session, application);
 }
 

@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import {
   createTestCourse,
@@ -62,6 +62,21 @@ it('updates the list, seats and tab count after an approval', async () => {
   expect(await screen.findByRole('tab', { name: 'Console, 1 waiting' })).toBeOnTheScreen();
   expect(await screen.findByText('Full')).toBeOnTheScreen();
   expect(listApproveLabels()).toEqual(['Approve Linh Tran']);
+});
+
+it('approves only one applicant on a double tap', async () => {
+  createApplication({ fullName: 'Linh Tran' });
+  await renderQueue();
+  const pressFirstButton = () =>
+    fireEvent.press(screen.getAllByRole('button', { name: /^Approve / })[0]);
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+
+  pressFirstButton();
+  await act(() => jest.advanceTimersByTimeAsync(300));
+  pressFirstButton();
+  await act(() => jest.advanceTimersByTimeAsync(300));
+
+  expect(api.listRequests('PATCH /enrollments/{id}')).toHaveLength(1);
 });
 
 it('rejects an application after confirmation', async () => {
