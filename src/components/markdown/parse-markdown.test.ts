@@ -42,6 +42,19 @@ describe('blocks', () => {
     ]);
   });
 
+  it('reads markers that are followed by non-breaking spaces', () => {
+    expect(parseMarkdown('#\u00a0Hems\n1.\u00a0Turn 2\u00a0cm')).toMatchObject([
+      { content: { headingLevel: 1 } },
+      { content: { spans: [{ text: 'Turn 2\u00a0cm' }] }, containers: [{ marker: '1.' }] },
+    ]);
+  });
+
+  it('reads an indented paragraph as text', () => {
+    expect(parseContents('\tPress the calico.')).toEqual([
+      { type: 'text', spans: [{ text: 'Press the calico.' }] },
+    ]);
+  });
+
   it('reads a rule', () => {
     expect(parseContents('---')).toEqual([{ type: 'rule' }]);
   });
