@@ -31,7 +31,7 @@ export function createContentUpdate(
 export function createCourseUpdates(courseId: string, changes: Partial<Course>): CacheUpdate[] {
   function applyChanges<Item extends Course>(course: Item): Item {
     if (course.id !== courseId) return course;
-    const seatsLeft = (changes.seatLimit ?? course.seatLimit) - course.seatsTaken;
+    const seatsLeft = Math.max((changes.seatLimit ?? course.seatLimit) - course.seatsTaken, 0);
     return { ...course, ...changes, seatsLeft };
   }
 

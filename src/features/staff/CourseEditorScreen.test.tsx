@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createTestCourse, createTestStaff } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
 import { renderApp } from '@dev/testing/render-app';
@@ -25,10 +25,10 @@ describe('course list', () => {
 });
 
 describe('details', () => {
-  it('sends only the changed field', async () => {
+  it.each([' 24 ', '２４', '24\u200b'])('sends only the seats, typed as %j', async (text) => {
     const { waitForRequest } = await renderCourseEditor({ section: 'details' });
 
-    await fillField('Seats', ' 24 ');
+    await fillField('Seats', text);
     await pressButton('Save changes');
 
     expect(await waitForRequest('PATCH /courses/{id}')).toEqual({ seatLimit: 24 });
@@ -37,6 +37,7 @@ describe('details', () => {
   it.each([
     ['Seats', '1', '2 students already have a seat.'],
     ['Weeks', '3', '“First toile” is due in week 4. Move it first.'],
+    ['Title', '👗a', 'Use at least 3 characters.'],
     ['Weeks', '157', 'Enter a whole number from 1 to 156.'],
   ])('refuses %s of %s', async (label, text, expectedMessage) => {
     await renderCourseEditor({ section: 'details', studentCount: 2 });
@@ -83,7 +84,29 @@ describe('details', () => {
   });
 });
 
+it('shows the milestones of a duplicate on their new dates', async () => {
+  await renderCourseEditor({ section: 'details' });
+  await pressButton('Duplicate for the next intake');
+
+  await pressButton('Intake date: Choose a date');
+  await userEvent.press((await screen.findAllByRole('radio', { name: /^Wednesday/ }))[0]);
+
+  expect(await screen.findByText('Week 4 · Tuesday')).toBeOnTheScreen();
+});
+
 describe('publishing', () => {
+  it('asks to resolve a refused edit first', async () => {
+    const { api, device } = await renderCourseEditor();
+    api.failRequests('POST /files', { code: 'pdf_password_protected' });
+    device.pickers.selectFiles([PDF]);
+    await pressButton('Add PDF');
+    await screen.findByText(/This PDF has a password/);
+
+    await pressPublish();
+
+    expect(await screen.findByText(/^Retry or discard this course’s/)).toBeOnTheScreen();
+  });
+
   it('needs a connection', async () => {
     const { device } = await renderCourseEditor();
     await setOnline(device, false);
@@ -160,6 +183,49 @@ describe('milestones', () => {
     await pressButton(/First toile/);
     await fillField('Due in week', '2');
 
+    await pressButton('Save');
+
+    expect(await waitForRequest('PATCH /milestones/{id}')).toEqual({ dueWeek: 2 });
+  });
+
+  it('steps to the next week', async () => {
+    await renderCourseEditor({ section: 'milestones' });
+    await pressButton(/First toile/);
+
+    await pressButton('One week later');
+
+    expect(screen.getByLabelText('Due in week')).toHaveDisplayValue('5');
+  });
+
+  it('sends the correction of a new milestone that was refused', async () => {
+    const { api, course } = await renderCourseEditor({ section: 'milestones' });
+    await pressButton('Add milestone');
+    await fillField('Title', 'Final garment');
+    await fillField('Due in week', '10');
+    api.database.courses.updateRow(course.id, { durationWeeks: 6 });
+    await pressButton('Save');
+    await screen.findByText('Not saved');
+
+    await pressButton(/Final garment/);
+    await fillField('Due in week', '6');
+    await pressButton('Save');
+
+    await waitFor(() =>
+      expect(api.database.milestones.listRows()).toMatchObject([{ dueWeek: 4 }, { dueWeek: 6 }]),
+    );
+    await waitFor(() => expect(screen.queryByText('Not saved')).toBeNull());
+  });
+
+  it('moves a milestone while the shorter duration that it prevents is refused', async () => {
+    const { api, waitForRequest } = await renderCourseEditor({ section: 'details' });
+    api.failRequests('PATCH /courses/{id}', { code: 'duration_too_short' });
+    await fillField('Weeks', '6');
+    await pressButton('Save changes');
+    await screen.findByText('1 change wasn’t saved.');
+
+    await userEvent.press(screen.getByRole('tab', { name: 'Milestones' }));
+    await pressButton(/First toile/);
+    await fillField('Due in week', '2');
     await pressButton('Save');
 
     expect(await waitForRequest('PATCH /milestones/{id}')).toEqual({ dueWeek: 2 });

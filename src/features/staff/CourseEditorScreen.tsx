@@ -15,6 +15,7 @@ import { DetailsSection } from './courses/DetailsSection';
 import { EditorHeader } from './courses/EditorHeader';
 import { PublishCard } from './courses/PublishCard';
 import { QueuedCopy } from './courses/QueuedCopy';
+import { getCourseDraftId } from './draft-ids';
 import { EDITOR_SECTIONS, type CourseEditorParams } from './editor-sections';
 import { usePublishing } from './hooks/use-publishing';
 import { useQueuedCopies } from './hooks/use-queued-copies';
@@ -33,7 +34,7 @@ function CourseEditor({
   const publishing = usePublishing(courseId);
   const content = query.data;
   useFocusEffect(query.refetchIfStale);
-  if (!content) return <EditorFallback query={query} />;
+  if (!content) return <EditorFallback query={query} draftId={getCourseDraftId(courseId)} />;
 
   // As route parameters, the section and module are restored when Android ends the app mid-pick.
   const setParams = (params: Partial<CourseEditorParams>): void =>

@@ -1,23 +1,25 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormDateField } from '@/components/date-picker/FormDateField';
 import { FormTextField } from '@/components/forms/FormTextField';
-import { Notice } from '@/components/ui/Notice';
 import { useCourseContent } from '@/queries/course-content';
 import { duplicateCourse } from '@/queries/courses.mutations';
 import { useEnqueueMutation, useUnsentEdits } from '@/queries/use-mutation-queue';
-import type { Course } from '@/services/generated/api';
+import type { CourseContent } from '@/services/generated/api';
 import { COURSE_LIMITS } from '@server/features/courses/courses.rules';
 import { normalizeLine } from '@server/http/validation.rules';
 import { EditorFallback } from './components/EditorFallback';
 import { FormScreen } from './components/FormScreen';
+import { CopySummary } from './courses/CopySummary';
 import { createLineRules } from './field-rules';
 import { useEditorForm } from './hooks/use-editor-form';
+import { CopiedMilestones } from './milestones/CopiedMilestones';
 
-function DuplicateForm({ source }: { source: Course }): ReactElement {
+function DuplicateForm({ content }: { content: CourseContent }): ReactElement {
+  const { course: source, milestones } = content;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const enqueueMutation = useEnqueueMutation();
@@ -28,14 +30,15 @@ function DuplicateForm({ source }: { source: Course }): ReactElement {
   const { form, submission } = useEditorForm({
     draftId: `course/${source.id}/copy`,
     savedValues: { title: source.title, intakeDate: '' },
-    enqueueEdit: ({ title, intakeDate }) =>
+    enqueueEdit: (values) =>
       enqueueMutation(duplicateCourse, {
         source,
         unsentIds,
-        fields: { id, title: normalizeLine(title), intakeDate },
+        fields: { ...values, id, title: normalizeLine(values.title) },
       }),
     onSaved: () => navigation.dispatch(StackActions.popTo('CourseEditor', { courseId: id })),
   });
+  const intakeDate = useWatch({ control: form.control, name: 'intakeDate' });
 
   return (
     <FormScreen
@@ -44,7 +47,7 @@ function DuplicateForm({ source }: { source: Course }): ReactElement {
       submitLabel={t('staff.duplicate.title')}
       submission={submission}
     >
-      <Notice tone="primary" icon={Copy} message={t('staff.duplicate.description')} />
+      <CopySummary content={content} />
       <FormTextField
         control={form.control}
         name="title"
@@ -60,6 +63,7 @@ function DuplicateForm({ source }: { source: Course }): ReactElement {
         label={t('staff.course.intakeDate')}
         hint={t('staff.course.intakeDateHint')}
       />
+      <CopiedMilestones milestones={milestones} intakeDate={intakeDate} />
     </FormScreen>
   );
 }
@@ -68,9 +72,5 @@ export function DuplicateCourseScreen({
   route,
 }: StaticScreenProps<{ courseId: string }>): ReactElement {
   const query = useCourseContent(route.params.courseId);
-  return query.data ? (
-    <DuplicateForm source={query.data.course} />
-  ) : (
-    <EditorFallback query={query} />
-  );
+  return query.data ? <DuplicateForm content={query.data} /> : <EditorFallback query={query} />;
 }

@@ -25,6 +25,33 @@ it('removes a material whose upload is cancelled', async () => {
   await waitFor(() => expect(screen.queryByText('Bias cutting')).toBeNull());
 });
 
+it('closes the editor of a new material when its upload is cancelled', async () => {
+  const { device } = await renderCourseEditor();
+  await act(async () => device.connectivity.setState({ isOnline: false }));
+  device.pickers.selectFiles([PDF]);
+  await pressButton('Add PDF');
+  await pressButton(/^Bias cutting/);
+
+  await pressButton('Cancel upload of Bias_cutting.pdf');
+
+  expect(await screen.findByRole('button', { name: 'Add module' })).toBeOnTheScreen();
+});
+
+it('shows the unsaved text of a lesson that a colleague has deleted', async () => {
+  const { api, course, device } = await renderCourseEditor();
+  await act(async () => device.setNetwork('offline'));
+  await pressButton(/^Woven cloth/);
+  await fillField('Lesson', 'Warp runs along the selvedge.');
+
+  api.database.materials.deleteRows({ id: course.modules[0].materials[1].id });
+  jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
+  jest.setSystemTime(Date.now() + 60_000);
+  await act(async () => device.setNetwork('wifi'));
+
+  expect(await screen.findByText('This has been deleted')).toBeOnTheScreen();
+  expect(screen.getByText('Warp runs along the selvedge.')).toBeOnTheScreen();
+});
+
 it('finishes an upload after the editor is closed', async () => {
   const { api, device, waitForRequest } = await renderCourseEditor();
   const releaseUpload = api.delayResponses('POST /files');

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useCourseContent } from '@/queries/course-content';
 import type { MaterialType } from '@/services/generated/api';
 import { EditorFallback } from './components/EditorFallback';
+import { getMaterialDraftId } from './draft-ids';
 import { LessonForm } from './lessons/LessonForm';
 import { MaterialForm } from './materials/MaterialForm';
 
@@ -19,7 +20,11 @@ export function MaterialEditorScreen({ route }: MaterialEditorScreenProps): Reac
   const query = useCourseContent(courseId);
   const module = query.data?.modules.find(({ id }) => id === moduleId);
   const material = module?.materials.find(({ id }) => id === materialId);
-  if (!query.data || !module || (materialId && !material)) return <EditorFallback query={query} />;
+  if (!query.data || !module || (materialId && !material)) {
+    return (
+      <EditorFallback query={query} draftId={getMaterialDraftId(moduleId, type, materialId)} />
+    );
+  }
 
   const Form = type === 'text' ? LessonForm : MaterialForm;
   return <Form course={query.data.course} module={module} type={type} material={material} />;

@@ -56,7 +56,7 @@ export const roster = {
   },
   student: {
     title: 'Student',
-    overdue: 'Overdue',
+    overdue: 'Overdue milestone',
     openPortfolio: 'Open portfolio',
     missingTitle: 'This student isn’t on the list',
     missingDescription: 'They may have left the course. Go back to see who is enrolled.',
@@ -79,6 +79,8 @@ export const roster = {
     save: 'Save grade',
     saveAndNext: 'Save and next',
     saveAndNextLabel: 'Save and next student',
+    skip: 'Skip to the next student',
+    alreadyGraded: 'Already graded {{grade}}. Saving adds another grade.',
     saved: 'Grade saved for {{name}}.',
     recorded: 'Recorded',
     noGrades: 'No grades yet. {{name}} sees each one that you save.',

@@ -42,6 +42,7 @@ export const staff = {
     hidden: 'Hidden from the catalogue',
     enrolledOnly: 'Only enrolled students see it',
     waiting: 'Sending your changes first…',
+    blocked: 'Retry or discard this course’s unsaved changes, then publish it.',
   },
   form: {
     title: 'Title',
@@ -57,7 +58,9 @@ export const staff = {
     undo: 'Undo',
     deleteTitle: 'Delete “{{title}}”?',
     missingTitle: 'This has been deleted',
-    missingDescription: 'It was removed from the course while you had it open.',
+    missingDescription: 'It was removed while you had it open.',
+    unsavedText: 'Your unsaved text',
+    unsavedTextHint: 'Touch and hold to copy it before you go back.',
   },
   course: {
     create: 'Create course',
@@ -89,7 +92,10 @@ export const staff = {
   duplicate: {
     action: 'Duplicate for the next intake',
     title: 'Duplicate course',
-    description: 'A draft with the same modules, materials and milestones, and no students.',
+    summary: 'A new draft, with no students',
+    milestoneCount_one: '1\u00a0milestone',
+    milestoneCount_other: '{{count}}\u00a0milestones',
+    milestoneDates: 'New milestone dates',
   },
   module: {
     add: 'Add module',
@@ -163,6 +169,8 @@ export const staff = {
     titlePlaceholder: 'A fitting, review or hand-in',
     dueWeek: 'Due in week',
     weekRange: '1 to {{max}}',
+    previousWeek: 'One week earlier',
+    nextWeek: 'One week later',
     doneWhen: 'Done when',
     chooseOption: 'Choose one of these.',
     tickedOff: 'The student ticks it off',

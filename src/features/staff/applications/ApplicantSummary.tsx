@@ -19,8 +19,10 @@ export function ApplicantSummary({
 }: ApplicationProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View accessible className="flex-row items-center gap-3">
-      <Avatar person={student} />
+    <View accessible className="flex-row items-start gap-3">
+      <View>
+        <Avatar person={student} />
+      </View>
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="subheading" numberOfLines={3} className="shrink">
@@ -35,9 +37,12 @@ export function ApplicantSummary({
             />
           )}
         </View>
+        <Text variant="caption" numberOfLines={3}>
+          {course.title}
+        </Text>
         <Text variant="caption" color="muted-foreground">
           {joinDetails([
-            course.title,
+            t('staff.console.intake', { date: formatDate(course.intakeDate) }),
             t('roster.applications.appliedOn', { date: formatDate(appliedAt) }),
           ])}
         </Text>

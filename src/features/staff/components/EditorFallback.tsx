@@ -7,30 +7,43 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { SkeletonRows } from '@/components/ui/Skeleton';
+import { getErrorCode } from '@/lib/app-error';
 import type { SavedQuery } from '@/queries/use-saved-query';
 import type { CourseContent } from '@/services/generated/api';
+import { UnsavedText } from './UnsavedText';
+
+interface EditorFallbackProps {
+  query: SavedQuery<CourseContent>;
+  draftId?: string;
+}
 
 /** Replaces an editor while its course loads, or when its record has been deleted. */
-export function EditorFallback({ query }: { query: SavedQuery<CourseContent> }): ReactElement {
+export function EditorFallback({ query, draftId }: EditorFallbackProps): ReactElement {
   const { t } = useTranslation();
+  const isDeleted = query.data !== undefined || getErrorCode(query.error) === 'not_found';
   return (
     <Screen>
       <ScreenHeader title={t('staff.editor.title')} />
       <ScreenScrollView onRefresh={query.refetch}>
-        <QueryState
-          query={query}
-          skeleton={<SkeletonRows rowCount={4} />}
-          errorTitle={t('learning.courseErrorTitle')}
-        >
-          {() => (
+        {isDeleted ? (
+          <>
             <EmptyState
               icon={SearchX}
               tone="neutral"
               title={t('staff.form.missingTitle')}
               description={t('staff.form.missingDescription')}
             />
-          )}
-        </QueryState>
+            {draftId && <UnsavedText draftId={draftId} />}
+          </>
+        ) : (
+          <QueryState
+            query={query}
+            skeleton={<SkeletonRows rowCount={4} />}
+            errorTitle={t('learning.courseErrorTitle')}
+          >
+            {() => null}
+          </QueryState>
+        )}
       </ScreenScrollView>
     </Screen>
   );

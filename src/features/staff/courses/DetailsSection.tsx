@@ -6,6 +6,7 @@ import { useToast } from '@/hooks/use-toast';
 import { updateCourse } from '@/queries/courses.mutations';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
 import { DraftNotice } from '../components/DraftNotice';
+import { getCourseDraftId } from '../draft-ids';
 import type { SectionProps } from '../editor-sections';
 import { useEditorForm } from '../hooks/use-editor-form';
 import { pickChangedFields } from '../pick-changed-fields';
@@ -23,7 +24,7 @@ function DetailsForm({
   const enqueueMutation = useEnqueueMutation();
   const { course } = content;
   const { form, savedValues, submission } = useEditorForm({
-    draftId: `course/${course.id}`,
+    draftId: getCourseDraftId(course.id),
     savedValues: formatCourseValues(course),
     enqueueEdit(values, changedValues) {
       const fields = parseCourseValues(values);

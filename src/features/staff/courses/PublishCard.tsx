@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { CourseCover } from '@/components/CourseCover';
 import { ErrorNotice } from '@/components/layout/ErrorNotice';
 import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Spinner';
 import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
@@ -19,6 +20,7 @@ interface PublishCardProps {
 export function PublishCard({ course, publishing }: PublishCardProps): ReactElement {
   const { t } = useTranslation();
   const syncStatus = useSyncStatus(course.id);
+  const isBlocked = publishing.error !== null && !course.published && syncStatus === 'failed';
 
   function describeVisibility(): string {
     if (course.published) return t('staff.publishing.visible');
@@ -47,7 +49,11 @@ export function PublishCard({ course, publishing }: PublishCardProps): ReactElem
           onChange={publishing.run}
         />
       </View>
-      <ErrorNotice error={publishing.error} onRetry={() => publishing.run(!course.published)} />
+      {isBlocked ? (
+        <Notice tone="danger" message={t('staff.publishing.blocked')} />
+      ) : (
+        <ErrorNotice error={publishing.error} onRetry={() => publishing.run(!course.published)} />
+      )}
     </Card>
   );
 }

@@ -4,8 +4,10 @@ import { BottomBar } from '@/components/layout/BottomBar';
 import { FormScrollView } from '@/components/layout/FormScrollView';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Button } from '@/components/ui/Button';
+import { TextButton } from '@/components/ui/TextButton';
 import type { RecordPagesQuery } from '@/queries/use-paged-query';
 import type { RosterEntry, RosterPage } from '@/services/generated/api';
+import { ExistingGradeNotice } from './ExistingGradeNotice';
 import { GradeFields } from './GradeFields';
 import { RecordedGrades } from './RecordedGrades';
 import { StudentDetails } from './StudentDetails';
@@ -32,7 +34,16 @@ export function GradeEntry({
     <>
       <FormScrollView>
         <SyncBanner hasRefreshError={roster.error !== null} onRetry={roster.refetch} />
-        <GradeFields form={form} earlierLabels={roster.firstPage?.gradeLabels} />
+        <GradeFields form={form} earlierLabels={roster.firstPage?.gradeLabels}>
+          <ExistingGradeNotice control={form.control} grades={entry.grades} />
+        </GradeFields>
+        {onNextStudent && (
+          <TextButton
+            className="-my-2"
+            label={t('roster.grades.skip')}
+            onPress={() => onNextStudent(form.getValues('label'))}
+          />
+        )}
         <RecordedGrades entry={entry} />
         <StudentDetails entry={entry} />
       </FormScrollView>
@@ -40,7 +51,8 @@ export function GradeEntry({
         <Button
           variant={onNextStudent ? 'tinted' : 'primary'}
           className="grow"
-          label={t('roster.grades.save')}
+          label={t(onNextStudent ? 'common.save' : 'roster.grades.save')}
+          accessibilityLabel={t('roster.grades.save')}
           onPress={() => saveGrade()}
         />
         {onNextStudent && (

@@ -76,6 +76,26 @@ it('keeps only the label for the next student', async () => {
   await expectServerGrades([{ enrollmentId: enrollment.id, remarks: 'Good balance' }]);
 });
 
+it('skips a student without saving, and keeps the label', async () => {
+  await renderGradeEntry();
+  await enterGrade('Toile', 'B');
+
+  await pressButton('Skip to the next student');
+
+  expect(await screen.findByRole('heading', { name: 'Yuki Mori' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Assessment')).toHaveDisplayValue('Toile');
+  expect(api.listRequests('POST /enrollments/{id}/grades')).toEqual([]);
+});
+
+it('warns that the assessment already has a grade', async () => {
+  createTestGrade(api, { enrollment, label: 'First toile', grade: 'C' });
+  await renderGradeEntry();
+
+  await enterGrade('first\u00a0toile ', 'B');
+
+  expect(screen.getByText('Already graded C. Saving adds another grade.')).toBeOnTheScreen();
+});
+
 it('queues a grade offline and sends it on reconnection', async () => {
   const { device } = await renderGradeEntry();
   await act(async () => device.setNetwork('offline'));

@@ -9,6 +9,8 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { joinDetails } from '@/lib/join-details';
+import { UnsavedText } from '../components/UnsavedText';
+import { getNewGradeDraftId } from '../draft-ids';
 import { OpenPortfolioButton } from '../portfolios/OpenPortfolioButton';
 import { GradeEntry } from './GradeEntry';
 import { useRosterEntry } from './use-roster-entry';
@@ -60,11 +62,14 @@ export function GradeEntryScreen({ route: { params } }: GradeEntryScreenProps): 
             errorTitle={t('roster.students.errorTitle')}
           >
             {() => (
-              <EmptyState
-                icon={UserRoundX}
-                title={t('roster.student.missingTitle')}
-                description={t('roster.student.missingDescription')}
-              />
+              <>
+                <EmptyState
+                  icon={UserRoundX}
+                  title={t('roster.student.missingTitle')}
+                  description={t('roster.student.missingDescription')}
+                />
+                <UnsavedText draftId={getNewGradeDraftId(params.enrollmentId)} />
+              </>
             )}
           </QueryState>
         </ScreenScrollView>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createFieldRules } from '@/components/forms/field-errors';
@@ -19,11 +19,14 @@ export interface GradeValues {
 interface GradeFieldsProps {
   form: UseFormReturn<GradeValues>;
   earlierLabels?: string[];
+  /** Shown between the label and the grade. */
+  children?: ReactNode;
 }
 
 export function GradeFields({
   form: { control, setValue },
   earlierLabels = [],
+  children,
 }: GradeFieldsProps): ReactElement {
   const { t } = useTranslation();
   const currentLabel = useWatch({ control, name: 'label' });
@@ -56,6 +59,7 @@ export function GradeFields({
           onChange={(label) => setValue('label', label, { shouldValidate: true })}
         />
       )}
+      {children}
       <Field label={t('roster.grades.grade')} error={grade.fieldState.error?.message}>
         <GradePicker
           label={t('roster.grades.grade')}

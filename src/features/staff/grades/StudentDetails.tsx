@@ -3,11 +3,12 @@ import Flag from 'lucide-react-native/icons/flag';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ErrorNotice } from '@/components/layout/ErrorNotice';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { Notice } from '@/components/ui/Notice';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useToast } from '@/hooks/use-toast';
@@ -32,25 +33,25 @@ export function StudentDetails({ entry }: { entry: RosterEntry }): ReactElement 
   return (
     <>
       <SectionHeader title={t('roster.student.title')} />
-      <Card className="gap-2 pt-2">
-        <ContactLinks student={entry.student} />
+      <ListGroup>
+        <View className="px-3 py-1.5">
+          <ContactLinks student={entry.student} />
+        </View>
         {entry.overdueMilestoneTitles.map((title, index) => (
-          <Notice
+          <ListRow
             key={index}
-            tone="warning"
-            icon={Flag}
-            message={title}
-            detail={t('roster.student.overdue')}
+            title={title}
+            subtitle={t('roster.student.overdue')}
+            leading={<IconTile icon={Flag} tone="warning" />}
           />
         ))}
-        <Button
-          variant="outline"
-          size="small"
-          icon={UserRoundX}
-          label={t('roster.student.withdraw')}
+        <ListRow
+          title={t('roster.student.withdraw')}
+          titleColor="danger"
+          leading={<IconTile icon={UserRoundX} tone="danger" />}
           onPress={() => setIsConfirming(true)}
         />
-      </Card>
+      </ListGroup>
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}

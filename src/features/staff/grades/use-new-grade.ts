@@ -10,6 +10,7 @@ import { createGrade } from '@/queries/grades.mutations';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
 import type { RosterEntry } from '@/services/generated/api';
 import { normalizeLine } from '@server/http/validation.rules';
+import { getNewGradeDraftId } from '../draft-ids';
 import type { GradeValues } from './GradeFields';
 
 type SaveCallback = (label: string) => void;
@@ -29,7 +30,7 @@ export function useNewGrade(
   const { account } = useSession();
   const enqueueMutation = useEnqueueMutation();
   const showToast = useToast();
-  const { form, clearDraft } = useDraftForm(`new-grade-${id}`, {
+  const { form, clearDraft } = useDraftForm(getNewGradeDraftId(id), {
     ...EMPTY_VALUES,
     label: initialLabel,
   });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { MaterialIcon } from '@/components/MaterialIcon';
 import { FilePickerSheets } from '@/components/picker/FilePickerSheets';
 import { useFilePicker } from '@/components/picker/use-file-picker';
@@ -9,27 +10,21 @@ import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { describeMaterial } from '@/lib/describe-material';
-import { formatBytes } from '@/lib/format-bytes';
 import { replaceMaterialSource } from '@/queries/materials.mutations';
 import { useUpload } from '@/queries/uploads';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
-import type { Material } from '@/services/generated/api';
 import { UploadButtons } from '../components/UploadButtons';
 import { UploadCaption } from '../components/UploadCaption';
+import { useQueuedCreation } from '../hooks/use-queued-creation';
+import { FilePreview, type FileProps } from './FilePreview';
 
 /** A material's file. A replacement is queued as soon as it is chosen. */
-export function FileField({
-  courseId,
-  material,
-}: {
-  courseId: string;
-  material: Material;
-}): ReactElement {
+export function FileField({ courseId, material }: FileProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const enqueueMutation = useEnqueueMutation();
-  const { id, moduleId, title, type, sizeBytes } = material;
+  const { id, moduleId, title, type } = material;
+  const isNew = useQueuedCreation(id) !== undefined;
   const upload = useUpload(material.fileKey);
   const picker = useFilePicker({
     target: `material/${id}/file`,
@@ -45,27 +40,30 @@ export function FileField({
       }),
   });
 
+  async function cancelUpload(): Promise<void> {
+    // Cancelling its first file removes the material.
+    if (isNew) navigation.goBack();
+    await upload?.cancelUpload();
+  }
+
   return (
-    <Field label={t('staff.material.file')} hint={t('staff.material.replaceHint')}>
-      <ListGroup>
-        {upload ? (
+    <Field
+      label={t('staff.material.file')}
+      hint={isNew ? undefined : t('staff.material.replaceHint')}
+    >
+      {upload ? (
+        <ListGroup>
           <ListRow
             title={upload.name}
             leading={<MaterialIcon type={type} />}
-            control={<UploadButtons upload={upload} />}
+            control={<UploadButtons upload={{ ...upload, cancelUpload }} />}
           >
             <UploadCaption fileKey={material.fileKey} />
           </ListRow>
-        ) : (
-          <ListRow
-            title={describeMaterial(material)}
-            subtitle={sizeBytes ? formatBytes(sizeBytes) : undefined}
-            leading={<MaterialIcon type={type} />}
-            hasChevron
-            onPress={() => navigation.navigate('Material', { courseId, materialId: id })}
-          />
-        )}
-        {!upload && (
+        </ListGroup>
+      ) : (
+        <View className="gap-3">
+          <FilePreview courseId={courseId} material={material} />
           <Button
             variant="tinted"
             size="small"
@@ -73,10 +71,9 @@ export function FileField({
             label={t('staff.material.replaceFile')}
             isLoading={picker.preparingCount > 0}
             onPress={picker.openPicker}
-            className="m-3"
           />
-        )}
-      </ListGroup>
+        </View>
+      )}
       <FilePickerSheets picker={picker} title={t('staff.material.replaceFile')} />
     </Field>
   );

@@ -15,6 +15,7 @@ import { normalizeLinkUrl } from '@server/features/materials/links.rules';
 import { normalizeMarkdown } from '@server/features/materials/markdown.rules';
 import { getSourceFileKeys, type MaterialSource } from '@server/features/materials/materials.rules';
 import { normalizeLine } from '@server/http/validation.rules';
+import { getMaterialDraftId } from '../draft-ids';
 import { useEditorForm, type EditorForm } from '../hooks/use-editor-form';
 
 export interface MaterialFormProps {
@@ -62,7 +63,7 @@ export function useMaterialForm({
   const [id] = useState(() => material?.id ?? randomUUID());
 
   return useEditorForm({
-    draftId: material ? `material/${id}` : `module/${module.id}/new-${type}`,
+    draftId: getMaterialDraftId(module.id, type, material?.id),
     savedValues: {
       title: material?.title ?? '',
       url: material?.url ?? '',

@@ -1,21 +1,17 @@
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { getNextFieldProps } from '@/components/forms/next-field-props';
-import { Notice } from '@/components/ui/Notice';
-import { formatDateAs } from '@/lib/dates';
 import { deleteMilestone } from '@/queries/milestones.mutations';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
 import type { CourseContent, Milestone } from '@/services/generated/api';
-import { calculateDueDate, MILESTONE_LIMITS } from '@server/features/milestones/milestones.rules';
-import { parseInteger, validateInteger } from '@server/http/validation.rules';
+import { MILESTONE_LIMITS } from '@server/features/milestones/milestones.rules';
 import { DeleteButton } from '../components/DeleteButton';
 import { DraftNotice } from '../components/DraftNotice';
 import { FormScreen } from '../components/FormScreen';
-import { createIntegerRules, createLineRules } from '../field-rules';
+import { createLineRules } from '../field-rules';
 import { CompletionField } from './CompletionField';
+import { DueWeekField } from './DueWeekField';
 import { useMilestoneForm } from './use-milestone-form';
 
 export function MilestoneForm({
@@ -28,11 +24,6 @@ export function MilestoneForm({
   const { t } = useTranslation();
   const enqueueMutation = useEnqueueMutation();
   const { form, savedValues, submission } = useMilestoneForm(course, milestone);
-  const dueWeek = useWatch({ control: form.control, name: 'dueWeek' });
-  const weekLimits = { ...MILESTONE_LIMITS.dueWeek, max: course.durationWeeks };
-  const dueDate = validateInteger(dueWeek, weekLimits)
-    ? null
-    : calculateDueDate(course.intakeDate, parseInteger(dueWeek));
 
   return (
     <FormScreen
@@ -67,22 +58,7 @@ export function MilestoneForm({
         autoFocus={!milestone}
         {...getNextFieldProps(form, 'dueWeek')}
       />
-      <FormTextField
-        control={form.control}
-        name="dueWeek"
-        rules={createIntegerRules(weekLimits)}
-        label={t('staff.milestone.dueWeek')}
-        placeholder={t('staff.milestone.weekRange', { max: weekLimits.max })}
-        inputMode="numeric"
-        enterKeyHint="done"
-      />
-      {dueDate && (
-        <Notice
-          tone="primary"
-          icon={CalendarCheck}
-          message={t('learning.milestone.due', { date: formatDateAs(dueDate, 'EEEE d MMMM yyyy') })}
-        />
-      )}
+      <DueWeekField form={form} course={course} />
       <CompletionField control={form.control} modules={modules} />
     </FormScreen>
   );

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
+import { useSession } from '@/providers/session-context';
 import { createMilestone, updateMilestone } from '@/queries/milestones.mutations';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
 import type { Course, Milestone } from '@/services/generated/api';
 import { calculateDueDate } from '@server/features/milestones/milestones.rules';
 import { normalizeLine, parseInteger } from '@server/http/validation.rules';
+import { getMilestoneDraftId } from '../draft-ids';
 import { useEditorForm, type EditorForm } from '../hooks/use-editor-form';
+import { useQueuedCreation } from '../hooks/use-queued-creation';
 import { pickChangedFields } from '../pick-changed-fields';
 
 export interface MilestoneValues extends Pick<Milestone, 'title' | 'moduleId'> {
@@ -18,17 +21,19 @@ export function useMilestoneForm(
   milestone?: Milestone,
 ): EditorForm<MilestoneValues> {
   const navigation = useNavigation();
+  const { mutationQueue } = useSession();
   const enqueueMutation = useEnqueueMutation();
   const [id] = useState(() => milestone?.id ?? randomUUID());
+  const creation = useQueuedCreation(id);
 
   return useEditorForm({
-    draftId: milestone ? `milestone/${id}` : `course/${courseId}/new-milestone`,
+    draftId: getMilestoneDraftId(courseId, milestone?.id),
     savedValues: {
       title: milestone?.title ?? '',
       dueWeek: String(milestone?.dueWeek ?? ''),
       moduleId: milestone?.moduleId ?? null,
     },
-    enqueueEdit(values, changedValues) {
+    async enqueueEdit(values, changedValues) {
       const fields = {
         ...values,
         title: normalizeLine(values.title),
@@ -36,6 +41,13 @@ export function useMilestoneForm(
       };
       const changes = pickChangedFields(fields, changedValues);
       const dueDate = calculateDueDate(intakeDate, fields.dueWeek);
+      // An update would wait forever behind the refused creation, so a new creation replaces it.
+      if (creation?.errorCode) {
+        const replacement = { id: randomUUID(), courseId, dueDate, ...fields };
+        const isQueued = await enqueueMutation(createMilestone, replacement);
+        if (isQueued) await mutationQueue.discardMutation(creation);
+        return isQueued;
+      }
       return milestone
         ? enqueueMutation(updateMilestone, { id, courseId, title: fields.title, changes })
         : enqueueMutation(createMilestone, { id, courseId, dueDate, ...fields });

@@ -5,6 +5,7 @@ import { createModule, updateModule } from '@/queries/modules.mutations';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
 import type { Course, Module } from '@/services/generated/api';
 import { normalizeLine } from '@server/http/validation.rules';
+import { getModuleDraftId } from '../draft-ids';
 import { useEditorForm, type EditorForm } from '../hooks/use-editor-form';
 import { pickChangedFields } from '../pick-changed-fields';
 
@@ -18,7 +19,7 @@ export function useModuleForm(
   const courseId = course.id;
 
   return useEditorForm({
-    draftId: module ? `module/${id}` : `course/${courseId}/new-module`,
+    draftId: getModuleDraftId(courseId, module?.id),
     savedValues: { title: module?.title ?? '', summary: module?.summary ?? '' },
     enqueueEdit(values, changedValues) {
       const fields = { title: normalizeLine(values.title), summary: values.summary.trim() };

@@ -18,17 +18,20 @@ export function SharedPortfolioList(): ReactElement {
   const searchText = useDebouncedValue(typedText.trim());
   const query = useSharedPortfolios(searchText);
   const emptyKind = searchText ? 'noMatch' : 'empty';
+  const isSearchable = typedText !== '' || searchText !== '' || query.data?.length !== 0;
 
   return (
     <QueryList
       query={query}
       errorTitle={t('portfolio.shared.listErrorTitle')}
       header={
-        <SearchField
-          placeholder={t('portfolio.shared.search')}
-          value={typedText}
-          onChangeText={setTypedText}
-        />
+        isSearchable && (
+          <SearchField
+            placeholder={t('portfolio.shared.search')}
+            value={typedText}
+            onChangeText={setTypedText}
+          />
+        )
       }
       skeleton={
         <>

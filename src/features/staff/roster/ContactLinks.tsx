@@ -23,7 +23,7 @@ function ContactLink({ icon, text, label, url }: ContactLinkProps): ReactElement
       role="link"
       aria-label={label}
       onPress={() => openUrl(url)}
-      className="min-h-11 max-w-full flex-row items-center gap-1.5 active:opacity-60"
+      className="min-h-11 max-w-full flex-row items-center gap-1.5 py-2 active:opacity-60"
     >
       <Icon icon={icon} size={16} color="primary" />
       <Text variant="caption" color="primary" className="min-w-0 shrink font-semibold">
