@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
   createEnrolledCourse,
   createTestEnrollment,
@@ -10,6 +10,11 @@ import { createTestStaff, createTestStudent } from '../../../test/support/user-f
 
 const server = await startTestServer();
 let course, modules, student, milestone;
+
+function setServerTime(instant) {
+  const nowSpy = vi.spyOn(server.clock, 'now').mockReturnValue(new Date(instant));
+  onTestFinished(() => nowSpy.mockRestore());
+}
 
 const sendCompletion = (method, user, { id } = milestone) =>
   user.client[method](`/milestones/${id}/complete`);
@@ -28,22 +33,24 @@ beforeEach(async () => {
 });
 
 it('completes a milestone without changing the progress', async () => {
+  setServerTime('2025-03-05T10:00:00.000Z');
+
   await sendCompletion('post', student).expect(204);
 
   expect(await getDashboard(student)).toMatchObject({
-    milestones: [{ completedAt: server.clock.now().toISOString() }],
+    milestones: [{ completedAt: '2025-03-05T10:00:00.000Z' }],
     enrollments: [{ progressPct: 0 }],
   });
 });
 
 it('keeps the first completedAt when a completion is repeated', async () => {
+  setServerTime('2025-03-05T10:00:00.000Z');
   await sendCompletion('post', student);
-  const expectedCompletedAt = server.clock.now().toISOString();
-  server.clock.advanceTime(60_000);
+  setServerTime('2025-03-05T10:01:00.000Z');
 
   await sendCompletion('post', student).expect(204);
 
-  expect(await getCompletedAt(student)).toBe(expectedCompletedAt);
+  expect(await getCompletedAt(student)).toBe('2025-03-05T10:00:00.000Z');
 });
 
 it('undoes only the student’s own completion', async () => {
