@@ -12,13 +12,13 @@ export const dateSchema = z.iso
 /** An instant in a response: handlers return a `Date`, which JSON writes as ISO 8601 in UTC. */
 export const instantSchema = z.date().meta({ format: 'date-time' });
 
-/** Trimmed text. PostgreSQL cannot store a NUL character. */
+/** Trimmed text without NUL, which PostgreSQL cannot store. Oversized text skips later checks. */
 export function createTextSchema({ min = 0, max }: { min?: number; max: number }): z.ZodString {
   return z
     .string()
     .trim()
     .min(min)
-    .max(max)
+    .max(max, { abort: true })
     .refine((text) => !text.includes('\0'), 'must not contain a NUL character');
 }
 

@@ -102,6 +102,11 @@ describe('POST /modules/:id/materials', () => {
     ['a video on another site', { type: 'video', url: 'example.com/a.mp4' }, { url: 'invalid' }],
     ['a blank body', { type: 'text', body: ' \r\n' }, { body: 'required' }],
     ['a NUL character', { type: 'text', body: 'a\0' }, { body: 'invalid' }],
+    [
+      'an oversized link',
+      { type: 'link', url: `a${'\u0301\u0323'.repeat(200_000)}.example` },
+      { url: 'too_big' },
+    ],
     ['an oversized body', { type: 'text', body: 'a'.repeat(100_001) }, { body: 'too_big' }],
   ])('refuses %s', async (_description, fields, expectedFieldErrors) => {
     const response = await createMaterial(fields);
