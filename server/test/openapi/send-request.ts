@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { request as createRequest } from 'node:http';
-import { buffer } from 'node:stream/consumers';
+import { text } from 'node:stream/consumers';
 import { createTestJpeg } from '../support/media-fixtures.ts';
 import { encodeFileForm, MULTIPART_TYPE } from '../support/open-requests.ts';
 
@@ -18,7 +18,7 @@ function encodeQuery(query) {
     .join('&');
 }
 
-/** Returns the status. It uses node:http, because other clients repair a malformed URL. */
+/** Uses node:http, because other clients repair a malformed URL. */
 export async function sendRequest({ url }, operation, { header, path, query, body, raw }) {
   const isUpload = operation.contentTypes.includes('multipart/form-data');
   const content = raw.body ?? (isUpload ? fileForm : JSON.stringify(body));
@@ -33,6 +33,5 @@ export async function sendRequest({ url }, operation, { header, path, query, bod
     },
   });
   const [response] = await once(request.end(content), 'response');
-  await buffer(response);
-  return response.statusCode;
+  return { status: response.statusCode, text: await text(response) };
 }

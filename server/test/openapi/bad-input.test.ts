@@ -7,7 +7,8 @@ import {
   waitForEmptyJobQueue,
 } from '../support/test-deployment.ts';
 import { BAD_CURSORS } from './bad-values.ts';
-import { buildRequest, generateMutations } from './build-request.ts';
+import { buildRequest } from './build-request.ts';
+import { generateMutations } from './generate-mutations.ts';
 import { operations } from './operations.ts';
 import { createRecords } from './records.ts';
 import { sendRequest } from './send-request.ts';
@@ -19,7 +20,7 @@ const deployment = await startTestDeployment();
 const instance = await deployment.startInstance();
 let records = await createRecords(deployment);
 
-/** True for an operation whose success uses up a record or a credential. */
+/** True for an operation whose success consumes a record or a credential. */
 function consumesRecords({ method, path }) {
   return (
     method === 'DELETE' || (method !== 'GET' && /^\/(auth|me|enrollments)|\/items$/.test(path))
@@ -27,7 +28,7 @@ function consumesRecords({ method, path }) {
 }
 
 async function sendMutatedRequest(operation, mutations) {
-  const status = await sendRequest(
+  const { status } = await sendRequest(
     instance,
     operation,
     buildRequest(operation, records, mutations),

@@ -19,6 +19,7 @@ function describeOperation(path, method, operation) {
     path,
     access: operation['x-access'],
     contentTypes: Object.keys(content),
+    responses: operation.responses,
     fields: [...(operation.parameters ?? []), ...bodyFields]
       .filter((field) => field.in !== 'header')
       .map((field) => ({
