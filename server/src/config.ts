@@ -26,14 +26,12 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
-export type Config = z.output<typeof environmentSchema>;
-
-export class ConfigError extends Error {}
+export type Config = z.infer<typeof environmentSchema>;
 
 function parseEnvironment<Schema extends z.ZodType>(
   schema: Schema,
   environment: NodeJS.ProcessEnv,
-): z.output<Schema> {
+): z.infer<Schema> {
   const result = schema.safeParse(environment);
   if (result.success) return result.data;
 
@@ -41,7 +39,7 @@ function parseEnvironment<Schema extends z.ZodType>(
     const name = String(issue.path[0]);
     return environment[name] ? `${name} is invalid: ${issue.message}` : `${name} is not set`;
   });
-  throw new ConfigError(messages.join('; '));
+  throw new Error(messages.join('; '));
 }
 
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {

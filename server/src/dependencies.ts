@@ -10,7 +10,7 @@ import { createSmtpMailer, type Mailer } from './mail/mailer.ts';
 import { createDiskFileStorage, type FileStorage } from './media/file-storage.ts';
 import { createMediaProcessor, type MediaProcessor } from './media/media-processor.ts';
 
-export interface Clock {
+interface Clock {
   now(): Date;
 }
 

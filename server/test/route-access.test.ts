@@ -75,35 +75,40 @@ const routes = Object.entries(paths).flatMap(([path, operations]) =>
 );
 
 /** Returns the routes that do not refuse the caller with `refusalStatus`, in sorted order. */
-async function listAdmittingRoutes(createCaller, refusalStatus) {
-  const admittingRoutes = [];
+async function listAccessibleRoutes(createCaller, refusalStatus) {
+  const accessibleRoutes = [];
   for (const route of routes) {
     const [method, path] = route.split(' ');
     // A new caller for each route, because some routes end the session.
     const { client } = await createCaller();
     const response = await client[method.toLowerCase()](path.replace(/\{\w+\}/g, randomUUID()));
     expect(response.status, route).toBeLessThan(500);
-    if (response.status !== refusalStatus) admittingRoutes.push(route);
+    if (response.status !== refusalStatus) accessibleRoutes.push(route);
   }
-  return admittingRoutes.sort();
+  return accessibleRoutes.sort();
 }
 
 it('returns 401 to a visitor on every route that is not for visitors', async () => {
-  const admittingRoutes = await listAdmittingRoutes(() => ({ client: server.visitorClient }), 401);
+  const accessibleRoutes = await listAccessibleRoutes(
+    () => ({ client: server.visitorClient }),
+    401,
+  );
 
-  expect(admittingRoutes).toEqual(VISITOR_ROUTES.toSorted());
+  expect(accessibleRoutes).toEqual(VISITOR_ROUTES.toSorted());
 });
 
 it('returns 403 to a student on every staff route', async () => {
-  const admittingRoutes = await listAdmittingRoutes(() => createTestStudent(server), 403);
+  const accessibleRoutes = await listAccessibleRoutes(() => createTestStudent(server), 403);
 
-  expect(admittingRoutes).toEqual(
+  expect(accessibleRoutes).toEqual(
     [...VISITOR_ROUTES, ...SIGNED_IN_ROUTES, ...STUDENT_ROUTES].sort(),
   );
 });
 
 it('returns 403 to staff on every student route', async () => {
-  const admittingRoutes = await listAdmittingRoutes(() => createTestStaff(server), 403);
+  const accessibleRoutes = await listAccessibleRoutes(() => createTestStaff(server), 403);
 
-  expect(admittingRoutes).toEqual(routes.filter((route) => !STUDENT_ROUTES.includes(route)).sort());
+  expect(accessibleRoutes).toEqual(
+    routes.filter((route) => !STUDENT_ROUTES.includes(route)).sort(),
+  );
 });

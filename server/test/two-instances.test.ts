@@ -77,7 +77,7 @@ it('counts failed sign-ins on both instances against one limit', async () => {
   expect(getSortedStatuses(responses)).toEqual([429, 429]);
 });
 
-it('gives out no more seats than seatLimit', async () => {
+it('approves at most seatLimit applications', async () => {
   const { course, responses } = await approveConcurrently({ seatLimit: 3, applicationCount: 8 });
 
   expect(getSortedStatuses(responses)).toEqual([200, 200, 200, 409, 409, 409, 409, 409]);
@@ -105,14 +105,18 @@ it('stores one file for an upload that both instances receive', async () => {
   expect(await listOrphanPaths(deployment)).toEqual([]);
 });
 
-it('serves and deletes a file across instances', async () => {
+it('serves a file that the other instance received', async () => {
   const { body } = await uploadTestFile(getNextClient(staff), pdf);
 
-  const content = await downloadTestFile(getNextClient(staff), body.fileKey);
+  expect(await downloadTestFile(getNextClient(staff), body.fileKey)).toEqual(pdf);
+});
+
+it('deletes a file that the other instance received', async () => {
+  const { body } = await uploadTestFile(getNextClient(staff), pdf);
+
   await getNextClient(staff).delete(`/files/${body.fileKey}`).expect(204);
   await getNextClient(staff).get(`/files/${body.fileKey}`).expect(404);
   await waitForEmptyJobQueue(deployment);
 
-  expect(content).toEqual(pdf);
   expect(await listOrphanPaths(deployment)).toEqual([]);
 });

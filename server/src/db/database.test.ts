@@ -2,7 +2,7 @@ import { expect, it, onTestFinished } from 'vitest';
 import { acquireLock, waitForBlockedQueries } from '../../test/support/database-locks.ts';
 import { startTcpProxy } from '../../test/support/tcp-proxy.ts';
 import { startTestServer } from '../../test/support/test-server.ts';
-import { isConnectionError } from './connection-errors.ts';
+import { isConnectionError } from './database-errors.ts';
 import { createDatabase } from './database.ts';
 import { assertDatabaseMigrated } from './migrate-database.ts';
 

@@ -2,7 +2,7 @@ import { sql, type Column, type SQL } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 
 /**
- * PostgreSQL builds the object, which spares Drizzle from mapping each field of a long list.
+ * PostgreSQL builds the object, so that Drizzle does not map each field of a long list.
  * Not for timestamp columns, which would arrive as strings in the connection's time zone.
  */
 export function buildJsonObject<Columns extends Record<string, Column | SQL>>(

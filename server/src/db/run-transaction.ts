@@ -1,7 +1,7 @@
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import { hasErrorCode } from '../media/system-errors.ts';
-import { isConnectionError } from './connection-errors.ts';
+import { isConnectionError } from './database-errors.ts';
 
 const DEADLOCK_ERROR_CODE = '40P01';
 const MAX_ATTEMPT_COUNT = 3;

@@ -1,6 +1,6 @@
 import { sql, type Column, type SQL } from 'drizzle-orm';
 
-/** Drizzle refuses an update without values. Assigning `id` to itself makes an empty PATCH valid. */
+/** Drizzle throws on an empty `set`. Assigning `id` to itself makes an empty PATCH valid. */
 export function buildUpdateValues<Changes extends object>(
   id: string,
   changes: Changes,

@@ -10,8 +10,8 @@ export interface AuthenticatedUser {
 }
 
 /**
- * Who may call a route. `public` ignores the Authorization header, `optional` admits visitors but
- * rejects an invalid token, and `user` admits either role.
+ * Who may call a route. `public` ignores the Authorization header, `optional` allows visitors but
+ * rejects an invalid token, and `user` allows either role.
  */
 export type Access = 'public' | 'optional' | 'user' | AuthenticatedUser['role'];
 

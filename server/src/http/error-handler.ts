@@ -1,6 +1,6 @@
 import type { ErrorRequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
-import { isConnectionError } from '../db/connection-errors.ts';
+import { isConnectionError, isMissingUserError } from '../db/database-errors.ts';
 import { ApiError } from './api-error.ts';
 
 /** Express and its body parsers mark the errors that a request caused with a 4xx `status`. */
@@ -12,6 +12,10 @@ function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (isRequestError(error)) {
     return new ApiError(error.status === 413 ? 'body_too_large' : 'invalid_input', error.message);
+  }
+  // A request writes references only to its own user.
+  if (isMissingUserError(error)) {
+    return new ApiError('unauthenticated', 'account was deleted during the request');
   }
   if (isConnectionError(error)) {
     return new ApiError('service_unavailable', 'database is unavailable', { retryAfterSeconds: 5 });

@@ -3,7 +3,7 @@ import { createServer, type RequestListener, type Server } from 'node:http';
 import type { Config } from '../config.ts';
 
 const SERVER_OPTIONS = {
-  // A slow 1 GB upload outlasts any total request timeout, so only idle sockets time out.
+  // A slow 1 GB upload exceeds any total request timeout, so only idle sockets time out.
   requestTimeout: 0,
   headersTimeout: 60_000,
   // Above a proxy's usual 60 seconds, so that it never reuses a connection that is being closed.
@@ -19,7 +19,7 @@ export async function startHttpServer(config: Config, app: RequestListener): Pro
 
 /** Waits for the requests in flight, for at most SHUTDOWN_TIMEOUT_SECONDS. */
 export async function stopHttpServer(config: Config, server: Server): Promise<void> {
-  // `close` ends only the connections that are idle now; the others would go on taking requests.
+  // `close` ends only the connections that are idle now; the others would keep accepting requests.
   server.keepAliveTimeout = 1;
   server.prependListener('request', (_request, response) => {
     response.setHeader('Connection', 'close');

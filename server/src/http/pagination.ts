@@ -11,6 +11,8 @@ export const pageQuerySchema = z.object({
   limit: z.coerce.number().int().min(1).max(100).default(50),
 });
 
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+
 /** A `Date` in a sort key. PostgreSQL refuses the year 0 and a long fraction of a second. */
 export const cursorInstantSchema = z.iso
   .datetime({ precision: 3 })

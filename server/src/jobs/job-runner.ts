@@ -4,23 +4,11 @@ import { Logger, parseCronItems, run, type Runner, type RunnerOptions } from 'gr
 import type pg from 'pg';
 import { createPool } from '../db/database.ts';
 import type { Dependencies } from '../dependencies.ts';
-import { authJobs } from '../features/auth/auth.jobs.ts';
-import { enrollmentJobs } from '../features/enrollments/enrollments.jobs.ts';
-import { fileJobs } from '../features/files/files.jobs.ts';
-import { recoveryJobs } from '../features/recovery/recovery.jobs.ts';
 import type { Job } from './job.ts';
-import { unlockAbandonedJobsJob } from './unlock-abandoned-jobs.job.ts';
+import { jobs } from './jobs.ts';
 
 const POOL_SIZE = 3;
 const RESTART_DELAY_MS = 1000;
-
-const jobs: Job<unknown>[] = [
-  ...authJobs,
-  ...enrollmentJobs,
-  ...fileJobs,
-  ...recoveryJobs,
-  unlockAbandonedJobsJob,
-];
 
 async function runJob(
   dependencies: Dependencies,

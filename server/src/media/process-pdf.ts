@@ -18,7 +18,7 @@ async function openDocument(path: string): Promise<PDFiumDocument> {
   }
 }
 
-export async function renderPage(page: PDFiumPage, longEdgePixels: number): Promise<Bitmap> {
+export async function renderPdfPage(page: PDFiumPage, longEdgePixels: number): Promise<Bitmap> {
   const { originalWidth, originalHeight } = page.getOriginalSize();
   const scale = longEdgePixels / Math.max(originalWidth, originalHeight);
   const { data, width, height } = await page.render({
@@ -36,7 +36,7 @@ export async function processPdf({ paths }: MediaTask): Promise<MediaProperties>
 
   const firstPage = document.getPage(0);
   const { originalWidth, originalHeight } = firstPage.getOriginalSize();
-  const bitmap = await renderPage(firstPage, GRID_THUMBNAIL.longEdgePixels);
+  const bitmap = await renderPdfPage(firstPage, GRID_THUMBNAIL.longEdgePixels);
 
   await writeThumbnail(paths.thumbnail, bitmap, GRID_THUMBNAIL);
   await writeFile(paths.text, JSON.stringify({ pages }));

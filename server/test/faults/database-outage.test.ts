@@ -89,11 +89,11 @@ it('replaces pool connections that drop at BEGIN', async () => {
   expect((await createProject(student)).status).toBe(201);
 });
 
-it('keeps the file of an upload whose COMMIT response is lost', async () => {
+it('keeps the file of an upload whose INSERT response is lost', async () => {
   const pdf = await createTestPdf();
   const client = instance.createClient(staff);
   const fileKey = randomUUID();
-  databaseProxy.disconnectAfter('commit\0');
+  databaseProxy.disconnectAfter('insert into "files"');
 
   await uploadTestFile(client, pdf, { fileKey }).expect(503);
   await uploadTestFile(client, pdf, { fileKey }).expect(200);

@@ -34,7 +34,7 @@ async function simulateFullDisk() {
   await symlink('/dev/full', join(deployment.config.MEDIA_DIRECTORY, entryPath, 'upload'));
 }
 
-it('approves while SMTP is down, and sends the mail once when it is back', async () => {
+it('sends the mail of an approval once after an SMTP outage', async () => {
   const { student, enrollment } = await createTestApplication(deployment);
   const jobFailure = Promise.any(
     [instance, shortTimeoutInstance].map(({ waitForLogEntry }) => waitForLogEntry('job failed')),

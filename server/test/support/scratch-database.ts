@@ -4,7 +4,7 @@ import pg from 'pg';
 const ADMIN_DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgres://postgres:postgres@127.0.0.1:5432/postgres';
 
-export interface NamedDatabase {
+interface NamedDatabase {
   name: string;
   url: string;
   checkExists(): Promise<boolean>;
@@ -29,7 +29,7 @@ export async function executeStatement(
   }
 }
 
-/** A database beside the one that `DATABASE_URL` names, which is itself never changed. */
+/** A database on the server of `DATABASE_URL`. The database in that URL is never changed. */
 export function getNamedDatabase(name: string): NamedDatabase {
   const url = new URL(ADMIN_DATABASE_URL);
   url.pathname = name;

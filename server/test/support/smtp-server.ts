@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-export interface DevelopmentSmtpServer {
+interface DevelopmentSmtpServer {
   url: string;
   close(): Promise<void>;
 }

@@ -13,7 +13,7 @@ import { startTcpProxy } from './tcp-proxy.ts';
 
 /**
  * A database, a media directory and an SMTP server for the server processes of one test file.
- * The processes connect through proxies, and the factories directly. Data outlasts a test.
+ * The processes connect through proxies, and the factories directly. Data persists between tests.
  */
 export async function startTestDeployment({ onMail } = {}) {
   const scratchDatabase = await createScratchDatabase(inject('templateDatabaseName'));

@@ -14,16 +14,20 @@ function formatDashboardEnrollment(
   database: FakeDatabase,
   row: EnrollmentRow,
 ): DashboardEnrollment {
+  const course = formatCourse(database, database.courses.getRow(row.courseId));
   const { id, title, discipline, level, coverKey, coverThumbhash, intakeDate, durationWeeks } =
-    formatCourse(database, database.courses.getRow(row.courseId));
+    course;
+  const isCurriculumVisible = course.published || hasCourseAccess(row.status);
   return {
     ...formatEnrollment(database, row),
     course: { id, title, discipline, level, coverKey, coverThumbhash, intakeDate, durationWeeks },
-    modules: listModules(database, id).map((module) => ({
-      id: module.id,
-      title: module.title,
-      completedAt: findCompletedAt(database, row.id, module.id),
-    })),
+    modules: listModules(database, id)
+      .map((module) => ({
+        id: module.id,
+        title: module.title,
+        completedAt: findCompletedAt(database, row.id, module.id),
+      }))
+      .filter(({ completedAt }) => isCurriculumVisible || completedAt),
   };
 }
 

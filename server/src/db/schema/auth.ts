@@ -65,7 +65,7 @@ export const passwordResetTokens = pgTable(
   (table) => [index().on(table.userId)],
 );
 
-/** The refresh tokens of deleted accounts. A phone that presents one is told to erase its data. */
+/** The refresh tokens of deleted accounts. A refresh with one returns `account_deleted`. */
 export const deletedAccountTokens = pgTable('deleted_account_tokens', {
   tokenHash: text().primaryKey(),
   expiresAt: instant().notNull(),

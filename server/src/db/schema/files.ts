@@ -9,10 +9,11 @@ import {
   uuid,
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
+import { FILE_PURPOSES } from '../../features/files/files.rules.ts';
 import { instant } from '../columns.ts';
 import { users } from './users.ts';
 
-export const filePurposeEnum = pgEnum('file_purpose', ['work', 'photo', 'cover', 'material']);
+export const filePurposeEnum = pgEnum('file_purpose', FILE_PURPOSES);
 
 export const files = pgTable(
   'files',

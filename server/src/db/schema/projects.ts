@@ -1,16 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { check, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { PROJECT_STATUSES } from '../../features/projects/projects.rules.ts';
 import { instant } from '../columns.ts';
 import { courses, disciplineEnum } from './courses.ts';
 import { files } from './files.ts';
 import { users } from './users.ts';
 
-export const projectStatusEnum = pgEnum('project_status', [
-  'idea',
-  'in_progress',
-  'review',
-  'done',
-]);
+export const projectStatusEnum = pgEnum('project_status', PROJECT_STATUSES);
 
 export const projects = pgTable(
   'projects',

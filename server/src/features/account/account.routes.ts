@@ -1,7 +1,7 @@
 import { defineRoute } from '../../http/define-route.ts';
 import { respondInHandler, respondWithNoContent } from '../../http/responders.ts';
 import { binarySchema } from '../files/files.schemas.ts';
-import { changePasswordRequestSchema, deleteAccountRequestSchema } from './account.schemas.ts';
+import { changePasswordSchema, deleteAccountSchema } from './account.schemas.ts';
 import { changePassword } from './change-password.service.ts';
 import { deleteAccount } from './delete-account.service.ts';
 import { readAccountExport } from './export.service.ts';
@@ -14,7 +14,7 @@ export const accountRoutes = [
     method: 'post',
     path: '/me/password',
     access: 'user',
-    body: changePasswordRequestSchema,
+    body: changePasswordSchema,
     responder: respondWithNoContent(),
     handler: (dependencies, { user, body }) => changePassword(dependencies, user, body),
   }),
@@ -42,7 +42,7 @@ export const accountRoutes = [
     method: 'delete',
     path: '/me',
     access: 'user',
-    body: deleteAccountRequestSchema,
+    body: deleteAccountSchema,
     responder: respondWithNoContent(),
     handler: (dependencies, { user }) => deleteAccount(dependencies, user.id),
   }),

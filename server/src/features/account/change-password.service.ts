@@ -40,7 +40,7 @@ export async function changePassword(
       .where(and(eq(users.id, userId), eq(users.passwordHash, currentHash)))
       .for('no key update');
     if (!unchangedUser) throw createWrongPasswordError();
-    await replacePassword(transaction, { userId, passwordHash, keptSessionId: sessionId });
+    await replacePassword(transaction, { userId, passwordHash, exemptSessionId: sessionId });
   });
   await limiter.resetAttempts();
 }

@@ -15,7 +15,7 @@ import { ApiError } from '../../http/api-error.ts';
 import { lockCourse, lockEnrollments } from '../courses/course-locks.ts';
 import { calculateSeatChange } from '../enrollments/enrollments.rules.ts';
 import { releaseFiles } from '../files/file-references.service.ts';
-import { clearAccountLimits } from '../recovery/recovery.service.ts';
+import { resetAccountRateLimits } from '../recovery/recovery.service.ts';
 
 /** Locks the courses, the enrollments and then the user, whose lock excludes new rows of theirs. */
 async function lockAccount(
@@ -83,5 +83,5 @@ export async function deleteAccount({ database }: Dependencies, userId: string):
     await releaseFiles(transaction, [user.photoKey, ...uploads.map(({ key }) => key)]);
     return user;
   });
-  await clearAccountLimits(database, email);
+  await resetAccountRateLimits(database, email);
 }

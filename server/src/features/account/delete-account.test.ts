@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { createStudentWithRecords } from '../../../test/support/account-factories.ts';
 import {
@@ -5,10 +6,12 @@ import {
   createTestEnrollment,
   createTestGrade,
 } from '../../../test/support/course-factories.ts';
+import { waitForBlockedQueries } from '../../../test/support/database-locks.ts';
 import { dumpDatabase } from '../../../test/support/dump-database.ts';
 import { createTestFile, listMediaFiles } from '../../../test/support/file-factories.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { createTestStaff, createTestStudent } from '../../../test/support/user-factories.ts';
+import { users } from '../../db/schema/users.ts';
 
 const server = await startTestServer();
 
@@ -113,7 +116,26 @@ describe('DELETE /me', () => {
     ]);
   });
 
-  it('answers a later refresh with account_deleted', async () => {
+  it.each([
+    ['post', '/projects', { title: 'Linen capsule', discipline: 'fashion' }],
+    ['post', '/enrollments', {}],
+    ['patch', '/portfolio', { title: 'Cloth' }],
+    ['get', '/portfolio', {}],
+  ])('returns 401 for a concurrent %s %s', async (method, path, body) => {
+    const { id: courseId } = await createTestCourse(server);
+    const { id, client } = await createTestStudent(server);
+
+    const { pendingResponse } = await server.database.transaction(async (transaction) => {
+      await transaction.delete(users).where(eq(users.id, id));
+      const pendingResponse = Promise.resolve(client[method](path).send({ courseId, ...body }));
+      await waitForBlockedQueries(server, 1);
+      return { pendingResponse };
+    });
+
+    expect((await pendingResponse).status).toBe(401);
+  });
+
+  it('returns account_deleted for a later refresh', async () => {
     const { refreshToken, ...student } = await createTestStudent(server);
     await deleteAccount(student);
 

@@ -54,7 +54,7 @@ describe('GET /me/export', () => {
     expect((await downloadExport(student))['data.json']).not.toContain('password');
   });
 
-  it('contains nothing of another student', async () => {
+  it('contains no records of another student', async () => {
     const archive = await downloadExport(await createTestStudent(server));
 
     expect(Object.keys(archive)).toEqual(['data.json']);

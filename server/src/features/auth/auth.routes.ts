@@ -8,8 +8,8 @@ import {
 import {
   authResultSchema,
   credentialsSchema,
-  refreshRequestSchema,
-  registerRequestSchema,
+  refreshSessionSchema,
+  registerStudentSchema,
   tokensSchema,
   type AuthResult,
 } from './auth.schemas.ts';
@@ -29,7 +29,7 @@ export const authRoutes = [
     method: 'post',
     path: '/auth/register',
     access: 'public',
-    body: registerRequestSchema,
+    body: registerStudentSchema,
     responder: registrationResponder,
     handler: (dependencies, { body, request }) => registerStudent(dependencies, body, request.ip),
   }),
@@ -49,7 +49,7 @@ export const authRoutes = [
     method: 'post',
     path: '/auth/refresh',
     access: 'public',
-    body: refreshRequestSchema,
+    body: refreshSessionSchema,
     responder: respondWithJson(tokensSchema),
     handler: (dependencies, { body }) => refreshSession(dependencies, body.refreshToken),
   }),

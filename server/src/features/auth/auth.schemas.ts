@@ -9,7 +9,7 @@ import {
   userSchema,
 } from '../users/users.schemas.ts';
 
-export const registerRequestSchema = z
+export const registerStudentSchema = z
   .object({
     fullName: fullNameSchema,
     email: emailSchema,
@@ -23,7 +23,7 @@ export const credentialsSchema = z
   .object({ email: emailSchema, password: passwordSchema })
   .meta({ id: 'Credentials' });
 
-export const refreshRequestSchema = z.object({ refreshToken: z.string() });
+export const refreshSessionSchema = z.object({ refreshToken: z.string() });
 
 export const tokensSchema = z
   .object({
@@ -37,7 +37,7 @@ export const authResultSchema = tokensSchema
   .extend({ user: userSchema })
   .meta({ id: 'AuthResult' });
 
-export type RegisterRequest = z.output<typeof registerRequestSchema>;
-export type Credentials = z.output<typeof credentialsSchema>;
-export type Tokens = z.output<typeof tokensSchema>;
-export type AuthResult = z.output<typeof authResultSchema>;
+export type RegisterRequest = z.infer<typeof registerStudentSchema>;
+export type Credentials = z.infer<typeof credentialsSchema>;
+export type Tokens = z.infer<typeof tokensSchema>;
+export type AuthResult = z.infer<typeof authResultSchema>;

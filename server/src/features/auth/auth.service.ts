@@ -3,7 +3,7 @@ import type { Database, Transaction } from '../../db/database.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { userSelection } from '../users/users.columns.ts';
+import { userColumns } from '../users/users.columns.ts';
 import type { User } from '../users/users.schemas.ts';
 import { createUser } from '../users/users.service.ts';
 import type { AuthResult, Credentials, RegisterRequest } from './auth.schemas.ts';
@@ -63,7 +63,7 @@ async function verifyCredentials(
   await Promise.all(limiters.map((limiter) => limiter.assertBelowLimit()));
 
   const [account] = await database
-    .select({ user: userSelection, passwordHash: users.passwordHash })
+    .select({ user: userColumns, passwordHash: users.passwordHash })
     .from(users)
     .where(eq(users.email, email));
   const isPasswordCorrect = await verifyPassword(account?.passwordHash, password);

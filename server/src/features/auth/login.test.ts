@@ -26,7 +26,7 @@ it('ignores the letter case and surrounding spaces of the email', async () => {
   expect(response.status).toBe(200);
 });
 
-it('accepts the password in another Unicode normalisation form', async () => {
+it('accepts the password in another Unicode normalization form', async () => {
   await createTestStudent(server, { ...credentials, password: 'cr\u00eape2024' });
 
   const response = await logInUser({ password: 'cre\u0302pe2024' });

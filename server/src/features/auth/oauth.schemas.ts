@@ -30,6 +30,6 @@ export const tokenResponseSchema = z
   })
   .meta({ id: 'OAuthTokens' });
 
-export type AuthorizationRequest = z.output<typeof authorizationRequestSchema>;
-export type TokenRequest = z.output<typeof tokenRequestSchema>;
-export type TokenResponse = z.output<typeof tokenResponseSchema>;
+export type AuthorizationRequest = z.infer<typeof authorizationRequestSchema>;
+export type TokenRequest = z.infer<typeof tokenRequestSchema>;
+export type TokenResponse = z.infer<typeof tokenResponseSchema>;

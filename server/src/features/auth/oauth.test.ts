@@ -102,7 +102,7 @@ describe('GET /auth/authorize', () => {
   it.each([
     ['page.css', 'text/css'],
     ['fonts/BeVietnamPro_800ExtraBold.ttf', 'font/ttf'],
-  ])('has its asset %s served', async (path, expectedType) => {
+  ])('serves the asset %s', async (path, expectedType) => {
     const response = await server.visitorClient.get(`/assets/${path}`);
 
     expect(response.type).toBe(expectedType);
@@ -148,7 +148,7 @@ describe('POST /auth/authorize', () => {
     expect(response.text).not.toContain('secret1');
   });
 
-  it('answers an oversized form with a page', async () => {
+  it('returns a page for an oversized form', async () => {
     const response = await submitPage({ form: { password: 'a'.repeat(20_000) } });
 
     expect(response.status).toBe(413);

@@ -47,7 +47,7 @@ it('returns 429 with Retry-After after 10 failures, even for the correct passwor
 });
 
 it.each(['asha@example.com', 'unknown@example.com'])(
-  'answers 10 of 15 concurrent failures for %s',
+  'rate-limits 5 of 15 concurrent failures for %s',
   async (email) => {
     const statuses = await sendFailedLogins(15, email);
 

@@ -47,7 +47,7 @@ it.each([
   ['fullName', '  Nguye\u0302\u0303n \u00a0An ', 'Nguy\u1ec5n An'],
   ['phone', '\u202a+44 (20) 7946\u20110958\u202c', '+44 (20) 7946-0958'],
   ['phone', ' ', null],
-])('normalises %s %j', async (field, input, expected) => {
+])('normalizes %s %j', async (field, input, expected) => {
   const response = await registerStudent({ [field]: input });
 
   expect(response.body.user[field]).toBe(expected);

@@ -6,19 +6,19 @@ import { users } from '../../db/schema/users.ts';
 interface PasswordReplacement {
   userId: string;
   passwordHash: string;
-  keptSessionId?: string;
+  exemptSessionId?: string;
 }
 
 /** Stores the new password, and revokes the user's reset links, codes and other sessions. */
 export async function replacePassword(
   transaction: Transaction,
-  { userId, passwordHash, keptSessionId }: PasswordReplacement,
+  { userId, passwordHash, exemptSessionId }: PasswordReplacement,
 ): Promise<void> {
   await transaction.update(users).set({ passwordHash }).where(eq(users.id, userId));
   await transaction.delete(passwordResetTokens).where(eq(passwordResetTokens.userId, userId));
   // Codes go before sessions: this waits for an exchange in progress, whose session is then visible.
   await transaction.delete(authorizationCodes).where(eq(authorizationCodes.userId, userId));
-  const isOtherSession = keptSessionId ? ne(authSessions.id, keptSessionId) : undefined;
+  const isOtherSession = exemptSessionId ? ne(authSessions.id, exemptSessionId) : undefined;
   await transaction
     .delete(authSessions)
     .where(and(eq(authSessions.userId, userId), isOtherSession));

@@ -22,7 +22,7 @@ function describeSignInError(error: ApiError): FormErrors {
   };
 }
 
-/** Answers each error of /auth/authorize with a page. An invalid request is never redirected. */
+/** Renders each error of /auth/authorize as a page. An invalid request is never redirected. */
 export function createSignInErrorSender(config: Config): ErrorSender {
   return (response, error) => {
     const parameterNames = Object.keys(error.details.fieldErrors ?? {})

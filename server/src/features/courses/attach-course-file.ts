@@ -3,14 +3,16 @@ import type { FileRow } from '../../db/schema/files.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { attachFile } from '../files/file-references.service.ts';
 
+interface CourseFileReference {
+  field: 'coverKey' | 'fileKey' | 'body';
+  fileKey: string;
+  userId: string;
+}
+
 /** Attaches a cover or a material's file. A refusal names the request `field` that held its key. */
 export async function attachCourseFile(
   transaction: Transaction,
-  {
-    field,
-    fileKey,
-    userId,
-  }: { field: 'coverKey' | 'fileKey' | 'body'; fileKey: string; userId: string },
+  { field, fileKey, userId }: CourseFileReference,
 ): Promise<FileRow> {
   const purpose = field === 'coverKey' ? 'cover' : 'material';
   try {

@@ -146,16 +146,13 @@ describe('GET /courses/:id', () => {
     ['completed', 200],
     ['applied', 404],
     ['withdrawn', 404],
-  ])(
-    'answers a student who is %s in an unpublished course with %i',
-    async (status, expectedStatus) => {
-      const course = await createTestCourse(server, { published: false });
-      const student = await createTestStudent(server);
-      await createTestEnrollment(server, { course, student, status });
+  ])('for status %s in an unpublished course, returns %i', async (status, expectedStatus) => {
+    const course = await createTestCourse(server, { published: false });
+    const student = await createTestStudent(server);
+    await createTestEnrollment(server, { course, student, status });
 
-      const response = await student.client.get(`/courses/${course.id}`);
+    const response = await student.client.get(`/courses/${course.id}`);
 
-      expect(response.status).toBe(expectedStatus);
-    },
-  );
+    expect(response.status).toBe(expectedStatus);
+  });
 });

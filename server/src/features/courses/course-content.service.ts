@@ -6,8 +6,8 @@ import { enrollments } from '../../db/schema/enrollments.ts';
 import { files } from '../../db/schema/files.ts';
 import { subquery } from '../../db/subquery.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { ApiError } from '../../http/api-error.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
+import { createNotEnrolledError } from '../enrollments/course-access.ts';
 import { hasCourseAccess } from '../enrollments/enrollments.rules.ts';
 import { formatEnrollment } from '../enrollments/format-enrollment.ts';
 import { materialColumns } from '../materials/materials.columns.ts';
@@ -74,7 +74,7 @@ export async function getCourseContent(
   const { modules, milestones, enrollments, ...course } = requireVisibleCourse(row, user, courseId);
   const [enrollment] = enrollments;
   if (user.role !== 'staff' && !hasCourseAccess(enrollment?.status)) {
-    throw new ApiError('not_enrolled', `user has no approved enrollment in course ${courseId}`);
+    throw createNotEnrolledError(courseId);
   }
   const materialRows = await getCourseMaterialsQuery(database).execute({ courseId });
   const materials = materialRows.map(({ material }) => material);

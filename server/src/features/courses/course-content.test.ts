@@ -80,7 +80,7 @@ it.each([
   ['applied', 403],
   ['rejected', 403],
   ['withdrawn', 403],
-])('answers a student whose enrollment is %s with %i', async (status, expectedStatus) => {
+])('for enrollment status %s, returns %i', async (status, expectedStatus) => {
   const { course } = await createEnrolledCourse(server);
   const student = await createTestStudent(server);
   await createTestEnrollment(server, { course, student, status });
@@ -93,14 +93,11 @@ it.each([
 it.each([
   [true, 'not_enrolled'],
   [false, 'not_found'],
-])(
-  'answers a student without an enrollment, when published is %s, with %s',
-  async (published, expectedCode) => {
-    const { course } = await createEnrolledCourse(server, { published });
-    const student = await createTestStudent(server);
+])('without an enrollment and with published %s, returns %s', async (published, expectedCode) => {
+  const { course } = await createEnrolledCourse(server, { published });
+  const student = await createTestStudent(server);
 
-    const response = await student.client.get(`/courses/${course.id}/content`);
+  const response = await student.client.get(`/courses/${course.id}/content`);
 
-    expect(response.body.code).toBe(expectedCode);
-  },
-);
+  expect(response.body.code).toBe(expectedCode);
+});

@@ -9,8 +9,8 @@ import type { Transaction } from '../../db/database.ts';
 import { courses, milestones, modules } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import { requireRecord } from '../../http/api-error.ts';
+import { enrollmentColumns } from '../enrollments/enrollments.columns.ts';
 import type { Enrollment } from '../enrollments/enrollments.schemas.ts';
-import { enrollmentColumns } from '../enrollments/format-enrollment.ts';
 
 export type CourseRow = typeof courses.$inferSelect;
 

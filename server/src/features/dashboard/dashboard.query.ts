@@ -7,7 +7,7 @@ import { users } from '../../db/schema/users.ts';
 import { COVER_SELECTION } from '../courses/format-course.ts';
 import { APPROVED_STATUSES } from '../enrollments/enrollments.rules.ts';
 import { COMPLETION_RELATIONS } from '../progress/completions.ts';
-import { userColumns } from '../users/users.columns.ts';
+import { USER_SELECTION } from '../users/users.columns.ts';
 
 const COURSE_SELECTION = {
   columns: {
@@ -18,6 +18,7 @@ const COURSE_SELECTION = {
     coverKey: true,
     intakeDate: true,
     durationWeeks: true,
+    published: true,
   },
   with: {
     cover: COVER_SELECTION,
@@ -37,7 +38,7 @@ const MATERIAL_SELECTION = {
 export const getDashboardQuery = definePreparedQuery((database) =>
   database.query.users
     .findFirst({
-      columns: userColumns,
+      ...USER_SELECTION,
       where: eq(users.id, sql.placeholder('userId')),
       with: {
         enrollments: {

@@ -13,15 +13,15 @@ type EnrollmentRow = DashboardRow['enrollments'][number];
 type PositionRow = DashboardRow['materialPositions'][number];
 
 function formatDashboardEnrollment(row: EnrollmentRow): DashboardEnrollment {
-  const { cover, modules, milestones, ...course } = row.course;
+  const { cover, modules, milestones, published, ...course } = row.course;
+  // Without access to an unpublished course, a student gets only the modules that they completed.
+  const isCurriculumVisible = published || hasCourseAccess(row.status);
   return {
     ...formatEnrollment(row),
     course: { ...course, coverThumbhash: cover?.thumbhash ?? null },
-    modules: modules.map(({ id, title }) => ({
-      id,
-      title,
-      completedAt: findModuleCompletedAt(row, id),
-    })),
+    modules: modules
+      .map(({ id, title }) => ({ id, title, completedAt: findModuleCompletedAt(row, id) }))
+      .filter(({ completedAt }) => isCurriculumVisible || completedAt),
   };
 }
 

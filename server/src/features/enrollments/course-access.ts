@@ -1,12 +1,16 @@
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type Placeholder, type SQL } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/database.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { APPROVED_STATUSES } from './enrollments.rules.ts';
 
 /** Selects the enrollments whose course `studentId` can open. */
-export function buildAccessCondition(studentId: string): SQL | undefined {
+export function buildAccessCondition(studentId: string | Placeholder): SQL | undefined {
   return and(eq(enrollments.studentId, studentId), inArray(enrollments.status, APPROVED_STATUSES));
+}
+
+export function createNotEnrolledError(courseId: string): ApiError {
+  return new ApiError('not_enrolled', `user has no approved enrollment in course ${courseId}`);
 }
 
 export async function assertCourseAccess(
@@ -16,5 +20,5 @@ export async function assertCourseAccess(
 ): Promise<void> {
   const condition = and(buildAccessCondition(studentId), eq(enrollments.courseId, courseId));
   if ((await executor.$count(enrollments, condition)) > 0) return;
-  throw new ApiError('not_enrolled', `user has no approved enrollment in course ${courseId}`);
+  throw createNotEnrolledError(courseId);
 }

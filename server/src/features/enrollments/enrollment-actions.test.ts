@@ -62,18 +62,15 @@ it.each([
   ['withdraw', 'completed', 409],
   ['approve', 'applied', 403],
   ['reject', 'applied', 403],
-])(
-  "answers a student's %s of their %s enrollment with %i",
-  async (action, status, expectedStatus) => {
-    const student = await createTestStudent(server);
-    const course = await createTestCourse(server);
-    const enrollment = await createTestEnrollment(server, { course, student, status });
+])("for a student's action %s on status %s, returns %i", async (action, status, expectedStatus) => {
+  const student = await createTestStudent(server);
+  const course = await createTestCourse(server);
+  const enrollment = await createTestEnrollment(server, { course, student, status });
 
-    const response = await sendAction(student, enrollment, action);
+  const response = await sendAction(student, enrollment, action);
 
-    expect(response.status).toBe(expectedStatus);
-  },
-);
+  expect(response.status).toBe(expectedStatus);
+});
 
 it("returns 404 for another student's enrollment", async () => {
   const { enrollment } = await createEnrolledCourse(server);
@@ -106,7 +103,7 @@ it('returns 409 when approving an enrollment in a full course', async () => {
   expect(response.body).toEqual({ code: 'course_full', message: 'Course is full.' });
 });
 
-it('admits exactly 3 of 50 concurrent approvals for 3 seats', async () => {
+it('accepts exactly 3 of 50 concurrent approvals for 3 seats', async () => {
   const course = await createTestCourse(server, { seatLimit: 3 });
   const enrollments = await Promise.all(
     Array.from({ length: 50 }, () => createTestEnrollment(server, { course, status: 'applied' })),

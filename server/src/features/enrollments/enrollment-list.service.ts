@@ -3,7 +3,7 @@ import { courses } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { buildPage, parseCursor, type Page } from '../../http/pagination.ts';
-import { userColumns } from '../users/users.columns.ts';
+import { USER_SELECTION } from '../users/users.columns.ts';
 import {
   enrollmentSortKeySchema,
   type ApplicationCounts,
@@ -19,7 +19,7 @@ export async function listEnrollments(
   const rows = await database.query.enrollments.findMany({
     columns: { reapplicationId: false },
     with: {
-      student: { columns: userColumns },
+      student: USER_SELECTION,
       course: {
         columns: {
           id: true,

@@ -25,6 +25,13 @@ it('returns an enrollment with its student and course', async () => {
       course: { title: 'Pattern Cutting', seatsLeft: 19 },
     },
   ]);
+});
+
+it("omits the student's password hash", async () => {
+  await createEnrolledCourse(server);
+
+  const response = await staff.client.get('/enrollments');
+
   expect(response.body.items[0].student).not.toHaveProperty('passwordHash');
 });
 

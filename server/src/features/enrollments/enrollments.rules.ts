@@ -10,8 +10,14 @@ export const ENROLLMENT_ACTIONS = ['approve', 'reject', 'withdraw'] as const;
 export type EnrollmentStatus = (typeof ENROLLMENT_STATUSES)[number];
 export type EnrollmentAction = (typeof ENROLLMENT_ACTIONS)[number];
 export type Decision = Exclude<EnrollmentAction, 'withdraw'>;
-export type ApplicationRefusal = 'already_applied' | 'already_completed' | 'course_not_published';
-export type ActionRefusal = 'forbidden' | 'already_decided' | 'enrollment_not_open' | 'course_full';
+type ApplicationRefusal = 'already_applied' | 'already_completed' | 'course_not_published';
+type ActionRefusal = 'forbidden' | 'already_decided' | 'enrollment_not_open' | 'course_full';
+
+interface ActionContext {
+  role: 'student' | 'staff';
+  status: EnrollmentStatus;
+  seatsLeft: number;
+}
 
 /** These enrollments hold a seat and open the course's materials. */
 export const APPROVED_STATUSES: readonly EnrollmentStatus[] = ['active', 'completed'];
@@ -38,11 +44,7 @@ export function findApplicationRefusal(
 /** Returns why a user with `role` cannot take `action` on an enrollment, or null when they can. */
 export function findActionRefusal(
   action: EnrollmentAction,
-  {
-    role,
-    status,
-    seatsLeft,
-  }: { role: 'student' | 'staff'; status: EnrollmentStatus; seatsLeft: number },
+  { role, status, seatsLeft }: ActionContext,
 ): ActionRefusal | null {
   if (action === 'withdraw') {
     // A mistaken approval can reach `completed` while the course has only its first module.

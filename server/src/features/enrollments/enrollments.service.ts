@@ -10,7 +10,8 @@ import type { AuthenticatedUser } from '../../http/authenticate.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import { lockCourse, lockEnrollments, lockParentCourse } from '../courses/course-locks.ts';
-import { sendDecisionMailJob } from './enrollments.jobs.ts';
+import { enrollmentColumns } from './enrollments.columns.ts';
+import { sendDecisionMailJob } from './send-decision-mail.job.ts';
 import {
   calculateSeatChange,
   findActionRefusal,
@@ -19,7 +20,6 @@ import {
   type EnrollmentAction,
 } from './enrollments.rules.ts';
 import type { CreateEnrollmentRequest, Enrollment } from './enrollments.schemas.ts';
-import { enrollmentColumns } from './format-enrollment.ts';
 
 function findApplication(transaction: Transaction, id: string): Promise<Enrollment | undefined> {
   return transaction.query.enrollments.findFirst({

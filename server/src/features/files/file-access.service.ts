@@ -10,6 +10,7 @@ import { subquery } from '../../db/subquery.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
+import { buildAccessCondition } from '../enrollments/course-access.ts';
 import { createFileNotFoundError } from './file-errors.ts';
 import { isFileAttached } from './file-references.service.ts';
 
@@ -21,9 +22,7 @@ const isStaff = sql`${sql.placeholder('isStaff')}::boolean`;
 const enrolledCourseIds = subquery
   .select({ courseId: enrollments.courseId })
   .from(enrollments)
-  .where(
-    and(eq(enrollments.studentId, userId), inArray(enrollments.status, ['active', 'completed'])),
-  );
+  .where(buildAccessCondition(userId));
 
 const sharedItemIds = subquery
   .select({ itemId: portfolioItems.itemId })

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import {
   createEnrolledCourse,
@@ -7,10 +6,11 @@ import {
   createTestMaterial,
 } from '../../../test/support/course-factories.ts';
 import { createTestFile } from '../../../test/support/file-factories.ts';
+import { createTestProject, createTestWorkItem } from '../../../test/support/project-factories.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { createTestStaff, createTestStudent } from '../../../test/support/user-factories.ts';
 import { materialImages } from '../../db/schema/courses.ts';
-import { portfolioItems, portfolios, projects, workItems } from '../../db/schema/projects.ts';
+import { portfolios } from '../../db/schema/portfolios.ts';
 
 const server = await startTestServer();
 const { database } = server;
@@ -36,19 +36,11 @@ async function createCourseWithPdf(file) {
 
 async function createWorkFile({ visibility, isInPortfolio }) {
   const student = await createTestStudent(server);
-  const ownerId = student.id;
-  const file = await createTestFile(server, { uploaderId: ownerId });
-  const [projectId, itemId, portfolioId] = [randomUUID(), randomUUID(), randomUUID()];
-  await database
-    .insert(projects)
-    .values({ id: projectId, ownerId, title: 'Linen', discipline: 'fashion' });
-  await database
-    .insert(workItems)
-    .values({ id: itemId, projectId, ownerId, fileKey: file.key, order: 0 });
-  await database.insert(portfolios).values({ id: portfolioId, ownerId, title: 'Work', visibility });
-  if (isInPortfolio)
-    await database.insert(portfolioItems).values({ itemId, portfolioId, order: 0 });
-  return { file, student };
+  const project = await createTestProject(server, { owner: student });
+  const item = await createTestWorkItem(server, { project });
+  const itemIds = isInPortfolio ? [item.id] : [];
+  await student.client.patch('/portfolio').send({ visibility, itemIds }).expect(200);
+  return { file: { key: item.fileKey }, student };
 }
 
 it('serves an unattached file only to its uploader', async () => {

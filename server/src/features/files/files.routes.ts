@@ -40,7 +40,7 @@ export const fileRoutes = [
       },
     },
     handler(dependencies, { user, query, request, response }) {
-      // Like an error, a repeated upload is answered before the body ends.
+      // Like an error, the response to a repeated upload is sent before the request body ends.
       response.setHeader('Connection', 'keep-alive');
       const { 'Idempotency-Key': idempotencyKey } = parseInput(uploadHeadersSchema, {
         'Idempotency-Key': request.get('Idempotency-Key'),

@@ -16,7 +16,7 @@ export const storedFileSchema = z
   })
   .meta({ id: 'StoredFile' });
 
-export type StoredFile = z.output<typeof storedFileSchema>;
+export type StoredFile = z.infer<typeof storedFileSchema>;
 
 export const pdfTextSchema = z.object({ pages: z.array(z.string()) }).meta({ id: 'PdfText' });
 

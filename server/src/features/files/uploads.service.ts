@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
-import { isConnectionError } from '../../db/connection-errors.ts';
+import { isConnectionError } from '../../db/database-errors.ts';
 import { files, type FileRow } from '../../db/schema/files.ts';
-import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
@@ -20,7 +19,7 @@ interface Upload {
   receiveContent(path: string): Promise<FileKind>;
 }
 
-function serializeFile(file: FileRow): StoredFile {
+function formatFile(file: FileRow): StoredFile {
   const { key, sizeBytes, mime, md5, width, height, pageCount, durationSeconds, thumbhash } = file;
   return {
     fileKey: key,
@@ -64,41 +63,31 @@ async function writeStorageEntry(
   return media;
 }
 
-function insertFile(
-  { database }: Dependencies,
-  values: typeof files.$inferInsert & { uploaderId: string },
-): Promise<FileRow | undefined> {
-  return database.transaction(async (transaction) => {
-    const [uploader] = await transaction
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, values.uploaderId))
-      .for('key share');
-    if (!uploader) throw new ApiError('unauthenticated', 'account was deleted during the upload');
-    const [file] = await transaction.insert(files).values(values).onConflictDoNothing().returning();
-    return file;
-  });
-}
-
 /** Returns undefined when another upload has taken `fileKey` or `idempotencyKey`. */
 async function storeFile(
   dependencies: Dependencies,
   uploaderId: string,
   upload: Upload,
 ): Promise<FileRow | undefined> {
-  const { fileStorage, clock } = dependencies;
+  const { database, fileStorage, clock } = dependencies;
+  const { fileKey: key, idempotencyKey, purpose } = upload;
   const storageId = randomUUID();
   let file: FileRow | undefined;
   try {
-    file = await insertFile(dependencies, {
-      ...(await writeStorageEntry(dependencies, storageId, upload)),
-      key: upload.fileKey,
-      idempotencyKey: upload.idempotencyKey,
-      purpose: upload.purpose,
-      storageId,
-      uploaderId,
-      createdAt: clock.now(),
-    });
+    const media = await writeStorageEntry(dependencies, storageId, upload);
+    [file] = await database
+      .insert(files)
+      .values({
+        ...media,
+        key,
+        idempotencyKey,
+        purpose,
+        storageId,
+        uploaderId,
+        createdAt: clock.now(),
+      })
+      .onConflictDoNothing()
+      .returning();
   } catch (error) {
     // After a lost connection the row may be committed, so the clean-up job decides.
     if (!isConnectionError(error)) await fileStorage.deleteEntry(storageId);
@@ -116,11 +105,11 @@ export async function uploadFile(
   if (isStaffPurpose(upload.purpose) && user.role !== 'staff') {
     throw new ApiError('forbidden', `purpose ${upload.purpose} requires role staff`);
   }
-  const earlierFile = await findRepeatedUpload(dependencies, user.id, upload);
-  if (earlierFile) return { record: serializeFile(earlierFile), isCreated: false };
+  const existingFile = await findRepeatedUpload(dependencies, user.id, upload);
+  if (existingFile) return { record: formatFile(existingFile), isCreated: false };
 
   const createdFile = await storeFile(dependencies, user.id, upload);
   const file = createdFile ?? (await findRepeatedUpload(dependencies, user.id, upload));
   if (!file) throw new ApiError('id_taken', 'Idempotency-Key was used with another fileKey');
-  return { record: serializeFile(file), isCreated: file === createdFile };
+  return { record: formatFile(file), isCreated: file === createdFile };
 }

@@ -21,13 +21,21 @@ function createGrade(user, enrollment, fields) {
     .send({ label: 'Final review', grade: 'Pass', ...fields });
 }
 
-it('records a grade, with blank remarks as null', async () => {
+it('records a grade with its author', async () => {
+  const { enrollment } = await createEnrolledCourse(server);
+
+  const response = await createGrade(staff, enrollment);
+
+  expect(response.status).toBe(201);
+  expect(response.body).toMatchObject({ grade: 'Pass', recordedBy: staff.id });
+});
+
+it('stores blank remarks as null', async () => {
   const { enrollment } = await createEnrolledCourse(server);
 
   const response = await createGrade(staff, enrollment, { remarks: ' ' });
 
-  expect(response.status).toBe(201);
-  expect(response.body).toMatchObject({ grade: 'Pass', remarks: null, recordedBy: staff.id });
+  expect(response.body.remarks).toBeNull();
 });
 
 it('refuses an unknown grade', async () => {

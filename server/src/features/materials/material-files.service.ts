@@ -33,9 +33,7 @@ export async function attachMaterialFiles(
       throw new ApiError(
         'file_type_unsupported',
         `file ${fileKey} has mime ${mime}, which a material of type ${type} cannot use`,
-        {
-          fieldErrors: { [field]: 'file_type_unsupported' },
-        },
+        { fieldErrors: { [field]: 'file_type_unsupported' } },
       );
     }
   }

@@ -10,7 +10,7 @@ import type { CreateResult } from '../../http/responders.ts';
 import { lockFiles, releaseFiles } from '../files/file-references.service.ts';
 import { lockModule } from '../modules/modules.service.ts';
 import { updateNoteMaterialTitles } from '../notes/notes.service.ts';
-import { buildOrderValue } from '../ordering/build-order-value.ts';
+import { reorderSiblings } from '../ordering/reorder-siblings.ts';
 import { attachMaterialFiles, replaceMaterialImages } from './material-files.service.ts';
 import { materialColumns } from './materials.columns.ts';
 import {
@@ -45,7 +45,7 @@ async function lockMaterial(transaction: Transaction, id: string): Promise<Mater
   return getMaterial(transaction, id);
 }
 
-function assertSourceFits(type: Material['type'], source: Partial<MaterialSource>): void {
+function assertValidSource(type: Material['type'], source: Partial<MaterialSource>): void {
   const error = findMaterialSourceError(type, source);
   if (error) throw new ApiError('invalid_input', error.message, { fieldErrors: error.fieldErrors });
 }
@@ -56,7 +56,7 @@ export function createMaterial(
   moduleId: string,
   { id, type, title, ...source }: CreateMaterialRequest,
 ): Promise<CreateResult<Material>> {
-  assertSourceFits(type, source);
+  assertValidSource(type, source);
   return createRecordOnce(database, {
     id,
     findRecord: findMaterial,
@@ -84,7 +84,7 @@ export function updateMaterial(
     const material = await lockMaterial(transaction, id);
     const { type = material.type, title } = changes;
     const source = mergeMaterialSource(material, changes);
-    assertSourceFits(type, source);
+    assertValidSource(type, source);
 
     const oldFileKeys = getSourceFileKeys(material);
     const uncheckedFileKeys = getSourceFileKeys(source).filter(
@@ -97,8 +97,9 @@ export function updateMaterial(
       .set({ ...source, type, title })
       .where(eq(materials.id, id));
     if (title) await updateNoteMaterialTitles(transaction, id, title);
-    if (source.body !== material.body)
+    if (source.body !== material.body) {
       await replaceMaterialImages(transaction, id, source.body ?? '');
+    }
     await releaseFiles(transaction, oldFileKeys);
     return getMaterial(transaction, id);
   });
@@ -119,15 +120,6 @@ export function reorderMaterials(
 ): Promise<void> {
   return database.transaction(async (transaction) => {
     await lockModule(transaction, moduleId);
-    const isSibling = eq(materials.moduleId, moduleId);
-    const siblings = await transaction
-      .select({ id: materials.id })
-      .from(materials)
-      .where(isSibling)
-      .orderBy(materials.order);
-    await transaction
-      .update(materials)
-      .set({ order: buildOrderValue(materials.id, siblings, ids) })
-      .where(isSibling);
+    await reorderSiblings(transaction, materials, eq(materials.moduleId, moduleId), ids);
   });
 }

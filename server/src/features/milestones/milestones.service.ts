@@ -24,7 +24,7 @@ async function findMilestone(transaction: Transaction, id: string): Promise<Mile
   return row && formatMilestone(row, row.course);
 }
 
-async function assertMilestoneFits(
+async function assertValidMilestone(
   transaction: Transaction,
   course: CourseRow,
   { dueWeek, moduleId }: UpdateMilestoneRequest,
@@ -33,9 +33,7 @@ async function assertMilestoneFits(
     throw new ApiError(
       'due_week_out_of_range',
       `dueWeek ${dueWeek} is greater than durationWeeks ${course.durationWeeks}`,
-      {
-        fieldErrors: { dueWeek: 'due_week_out_of_range' },
-      },
+      { fieldErrors: { dueWeek: 'due_week_out_of_range' } },
     );
   }
   if (moduleId && (await findModule(transaction, moduleId))?.courseId !== course.id) {
@@ -56,7 +54,7 @@ export function createMilestone(
     matchesRequest: (milestone) => milestone.courseId === courseId,
     async insertRecord(transaction, milestoneId) {
       const course = await lockCourse(transaction, courseId);
-      await assertMilestoneFits(transaction, course, fields);
+      await assertValidMilestone(transaction, course, fields);
       const rows = await transaction
         .insert(milestones)
         .values({ ...fields, id: milestoneId, courseId })
@@ -73,7 +71,7 @@ export function updateMilestone(
 ): Promise<Milestone> {
   return database.transaction(async (transaction) => {
     const course = await lockParentCourse(transaction, 'milestone', id);
-    await assertMilestoneFits(transaction, course, changes);
+    await assertValidMilestone(transaction, course, changes);
     const [row] = await transaction
       .update(milestones)
       .set(buildUpdateValues(id, changes))

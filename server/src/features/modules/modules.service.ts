@@ -11,7 +11,7 @@ import type { CreateResult } from '../../http/responders.ts';
 import { lockCourse, lockEnrollments, lockParentCourse } from '../courses/course-locks.ts';
 import { releaseFiles } from '../files/file-references.service.ts';
 import { listMaterialFileKeys } from '../materials/material-files.service.ts';
-import { buildOrderValue } from '../ordering/build-order-value.ts';
+import { reorderSiblings } from '../ordering/reorder-siblings.ts';
 import { recalculateProgress } from '../progress/recalculate-progress.ts';
 import type { CreateModuleRequest, Module, UpdateModuleRequest } from './modules.schemas.ts';
 
@@ -81,15 +81,6 @@ export function reorderModules(
 ): Promise<void> {
   return database.transaction(async (transaction) => {
     await lockCourse(transaction, courseId);
-    const isSibling = eq(modules.courseId, courseId);
-    const siblings = await transaction
-      .select({ id: modules.id })
-      .from(modules)
-      .where(isSibling)
-      .orderBy(modules.order);
-    await transaction
-      .update(modules)
-      .set({ order: buildOrderValue(modules.id, siblings, ids) })
-      .where(isSibling);
+    await reorderSiblings(transaction, modules, eq(modules.courseId, courseId), ids);
   });
 }

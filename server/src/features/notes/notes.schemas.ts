@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema, instantSchema } from '../../http/common.schemas.ts';
-import type { pageQuerySchema } from '../../http/pagination.ts';
 import { MATERIAL_LIMITS } from '../materials/materials.rules.ts';
 import { MAX_POSITION } from '../positions/positions.rules.ts';
 import { NOTE_LIMITS } from './notes.rules.ts';
@@ -43,6 +42,5 @@ export const createNoteSchema = z
 export const noteSortKeySchema = z.tuple([idSchema]);
 
 export type Note = z.infer<typeof noteSchema>;
-export type NoteQuery = z.infer<typeof pageQuerySchema>;
 export type CreateNoteRequest = z.infer<typeof createNoteSchema>;
 export type UpdateNoteRequest = z.infer<typeof updateNoteSchema>;

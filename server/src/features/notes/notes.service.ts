@@ -7,14 +7,13 @@ import { enrollments } from '../../db/schema/enrollments.ts';
 import { notes } from '../../db/schema/study.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireRecord } from '../../http/api-error.ts';
-import { buildPage, parseCursor, type Page } from '../../http/pagination.ts';
+import { buildPage, parseCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { assertCourseAccess, buildAccessCondition } from '../enrollments/course-access.ts';
 import {
   noteSortKeySchema,
   type CreateNoteRequest,
   type Note,
-  type NoteQuery,
   type UpdateNoteRequest,
 } from './notes.schemas.ts';
 
@@ -29,7 +28,7 @@ function buildOwnerCondition(ownerId: string, id: string): SQL | undefined {
 export async function listNotes(
   { database }: Dependencies,
   ownerId: string,
-  { cursor, limit }: NoteQuery,
+  { cursor, limit }: PageQuery,
 ): Promise<Page<Note>> {
   const sortKey = parseCursor(cursor, noteSortKeySchema);
   const rows = await database

@@ -136,17 +136,14 @@ describe('access', () => {
     expect(response.status).toBe(403);
   });
 
-  it.each(['patch', 'delete'])(
-    "answers a %s of another student's note with 404",
-    async (method) => {
-      const { id } = (await createNote()).body;
-      const { client } = await createTestStudent(server);
+  it.each(['patch', 'delete'])("returns 404 for a %s of another student's note", async (method) => {
+    const { id } = (await createNote()).body;
+    const { client } = await createTestStudent(server);
 
-      const response = await client[method](`/notes/${id}`).send({ body: 'Changed' });
+    const response = await client[method](`/notes/${id}`).send({ body: 'Changed' });
 
-      expect(response.status).toBe(404);
-    },
-  );
+    expect(response.status).toBe(404);
+  });
 
   it("does not return another student's note for a create with its id", async () => {
     const { id } = (await createNote()).body;

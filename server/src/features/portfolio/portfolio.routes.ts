@@ -52,7 +52,7 @@ export const portfolioRoutes = [
   }),
   defineRoute({
     operationId: 'listUnprintableTexts',
-    summary: 'List the texts for which the export answers text_unprintable',
+    summary: 'List the texts for which the export returns text_unprintable',
     method: 'get',
     path: '/portfolio/unprintable-texts',
     access: 'student',

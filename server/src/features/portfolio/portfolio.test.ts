@@ -109,7 +109,7 @@ it('accepts a list while the project of its items is being deleted', async () =>
   expect((await client.get('/portfolio')).body.items).toEqual([]);
 });
 
-it('gives staff no portfolio', async () => {
+it('returns 403 to staff', async () => {
   const { client } = await createTestStaff(server);
 
   expect((await client.get('/portfolio')).status).toBe(403);

@@ -17,7 +17,7 @@ import {
 } from './portfolio.schemas.ts';
 
 // Projects are private, so staff get neither an item's project nor its position in it.
-const { projectId: _projectId, order: _order, ...sharedItemColumns } = workItemColumns;
+const { projectId, order, ...sharedItemColumns } = workItemColumns;
 
 const sharedColumns = {
   ...portfolioColumns,

@@ -60,14 +60,17 @@ it("searches the owner's name without accents", async () => {
   expect(body.items.map(({ owner }) => owner.fullName)).toEqual(['Tomás Brito']);
 });
 
-it.each(['/portfolios', '/portfolios/:ownerId'])('names no project in %s', async (path) => {
-  const { id, project } = await createSharedPortfolio();
-  const { client } = await createTestStaff(server);
+it.each(['/portfolios', '/portfolios/:ownerId'])(
+  "omits the project's id and title from %s",
+  async (path) => {
+    const { id, project } = await createSharedPortfolio();
+    const { client } = await createTestStaff(server);
 
-  const { text } = await client.get(path.replace(':ownerId', id)).expect(200);
+    const { text } = await client.get(path.replace(':ownerId', id)).expect(200);
 
-  expect(text).not.toMatch(new RegExp(`${project.id}|${project.title}`));
-});
+    expect(text).not.toMatch(new RegExp(`${project.id}|${project.title}`));
+  },
+);
 
 it('serves a shared portfolio and its files to staff', async () => {
   const paths = await listReadPaths(await createSharedPortfolio());

@@ -71,7 +71,7 @@ it('keeps a material finished when the student goes back', async () => {
   expect(response.body).toMatchObject({ position: 12, isFinished: true });
 });
 
-it("leaves a position out of another course's content", async () => {
+it("omits a position from another course's content", async () => {
   const other = await createEnrolledCourse(server);
   await createTestEnrollment(server, { course: other.course, student });
   await savePosition();

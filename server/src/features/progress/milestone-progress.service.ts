@@ -4,6 +4,7 @@ import { milestones } from '../../db/schema/courses.ts';
 import { enrollments, milestoneProgress } from '../../db/schema/enrollments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
+import { createNotEnrolledError } from '../enrollments/course-access.ts';
 import { hasCourseAccess } from '../enrollments/enrollments.rules.ts';
 
 /** Keeps the milestone from being deleted, and returns the id of the student's enrollment. */
@@ -28,7 +29,7 @@ async function lockUnlinkedMilestone(
   const { courseId, moduleId, enrollment } = requireRecord(row, 'milestone', milestoneId);
 
   if (!enrollment || !hasCourseAccess(enrollment.status)) {
-    throw new ApiError('not_enrolled', `user has no approved enrollment in course ${courseId}`);
+    throw createNotEnrolledError(courseId);
   }
   if (moduleId) {
     throw new ApiError(

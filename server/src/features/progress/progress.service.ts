@@ -4,7 +4,8 @@ import { getOnlyRow } from '../../db/rows.ts';
 import { modules } from '../../db/schema/courses.ts';
 import { enrollments, moduleProgress } from '../../db/schema/enrollments.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { ApiError, requireRecord } from '../../http/api-error.ts';
+import { requireRecord } from '../../http/api-error.ts';
+import { createNotEnrolledError } from '../enrollments/course-access.ts';
 import { hasCourseAccess } from '../enrollments/enrollments.rules.ts';
 import type { Enrollment } from '../enrollments/enrollments.schemas.ts';
 import { findModule } from '../modules/modules.service.ts';
@@ -24,7 +25,7 @@ async function lockApprovedEnrollment(
   if (enrollment && hasCourseAccess(enrollment.status)) return enrollment;
 
   const { courseId } = requireRecord(await findModule(transaction, moduleId), 'module', moduleId);
-  throw new ApiError('not_enrolled', `user has no approved enrollment in course ${courseId}`);
+  throw createNotEnrolledError(courseId);
 }
 
 export function completeModule(

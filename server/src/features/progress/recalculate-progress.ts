@@ -2,8 +2,8 @@ import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import { modules } from '../../db/schema/courses.ts';
 import { enrollments, moduleProgress } from '../../db/schema/enrollments.ts';
+import { enrollmentColumns } from '../enrollments/enrollments.columns.ts';
 import type { Enrollment } from '../enrollments/enrollments.schemas.ts';
-import { enrollmentColumns } from '../enrollments/format-enrollment.ts';
 import { calculateProgressPercent, getStatusForProgress } from './progress.rules.ts';
 
 /**

@@ -1,5 +1,6 @@
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { definePreparedQuery, type QueryExecutor } from '../../db/database.ts';
+import { buildJsonObject } from '../../db/json-object.ts';
 import { files } from '../../db/schema/files.ts';
 import { projects, workItems } from '../../db/schema/projects.ts';
 import { subquery } from '../../db/subquery.ts';
@@ -7,15 +8,11 @@ import type { Project } from './projects.schemas.ts';
 import { workItemColumns } from './work-items.columns.ts';
 import type { WorkItem } from './work-items.schemas.ts';
 
-const itemFields = sql.join(
-  Object.entries(workItemColumns).map(([name, column]) => sql`${name}, ${column}`.inlineParams()),
-  sql`, `,
-);
+const itemJson = buildJsonObject(workItemColumns);
 
-// PostgreSQL builds the items as JSON, which spares Drizzle from mapping hundreds of rows.
 const itemsJson = subquery
   .select({
-    items: sql`json_agg(json_build_object(${itemFields}) order by ${workItems.order}, ${workItems.id})`,
+    items: sql`json_agg(${itemJson} order by ${workItems.order}, ${workItems.id})`,
   })
   .from(workItems)
   .innerJoin(files, eq(files.key, workItems.fileKey))

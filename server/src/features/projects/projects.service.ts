@@ -7,7 +7,7 @@ import { enrollments } from '../../db/schema/enrollments.ts';
 import { projects, workItems } from '../../db/schema/projects.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireRecord } from '../../http/api-error.ts';
-import { buildPage, parseCursor, type Page } from '../../http/pagination.ts';
+import { buildPage, parseCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { releaseFiles } from '../files/file-references.service.ts';
 import { findProject, getProjectListQuery } from './projects.query.ts';
@@ -18,7 +18,7 @@ import {
   type UpdateProjectRequest,
 } from './projects.schemas.ts';
 
-/** Names a record for one user. Another user's record is a 404. */
+/** A record's id with the user who must own it. Another user's record is a 404. */
 export interface OwnedId {
   id: string;
   ownerId: string;
@@ -70,7 +70,7 @@ export async function getProject(
 export async function listProjects(
   { database }: Dependencies,
   ownerId: string,
-  { cursor, limit }: { cursor?: string; limit: number },
+  { cursor, limit }: PageQuery,
 ): Promise<Page<Project>> {
   const [cursorInstant, cursorId] = parseCursor(cursor, projectSortKeySchema) ?? INITIAL_SORT_KEY;
   const rows = await getProjectListQuery(database).execute({

@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 
 describe('POST /auth/forgot', () => {
-  it.each([EMAIL, 'nobody@example.com'])('gives the neutral answer for %s', async (email) => {
+  it.each([EMAIL, 'nobody@example.com'])('returns the same response for %s', async (email) => {
     const response = await requestReset(email);
 
     expect(response.status).toBe(200);
@@ -42,7 +42,7 @@ describe('POST /auth/forgot', () => {
     ]);
   });
 
-  it('mails nobody for an unknown address', async () => {
+  it('sends no mail for an unknown address', async () => {
     await requestReset('nobody@example.com');
     await server.runPendingJobs();
 
@@ -67,7 +67,7 @@ describe('POST /auth/forgot', () => {
     expect(server.sentMail).toHaveLength(1);
   });
 
-  it('answers a fourth request with 200 and sends no fourth mail', async () => {
+  it('returns 200 for a fourth request and sends no fourth mail', async () => {
     for (let count = 0; count < 3; count += 1) await requestReset(EMAIL);
 
     const response = await requestReset(EMAIL);

@@ -6,8 +6,8 @@ import { authorizationRequestSchema } from '../auth/oauth.schemas.ts';
 import { renderResetPage } from './recovery-pages.ts';
 import { RESET_LINK_LIFETIME_MINUTES, RESET_REQUESTED_MESSAGE } from './recovery.rules.ts';
 import {
-  forgotRequestSchema,
-  newPasswordRequestSchema,
+  requestPasswordResetSchema,
+  newPasswordFormSchema,
   resetTokenSchema,
 } from './recovery.schemas.ts';
 import { getResetAccount, requestPasswordReset, resetPassword } from './recovery.service.ts';
@@ -38,8 +38,8 @@ export const recoveryPageRoutes = [
     method: 'post',
     path: '/auth/forgot-password',
     access: 'public',
-    body: forgotRequestSchema,
-    openApi: { requestBody: describeFormOrJsonBody(forgotRequestSchema) },
+    body: requestPasswordResetSchema,
+    openApi: { requestBody: describeFormOrJsonBody(requestPasswordResetSchema) },
     responder: respondWithPage('The same page whether or not the account exists'),
     async handler(dependencies, { body, request, response }) {
       await requestPasswordReset(dependencies, body.email, request.ip);
@@ -51,7 +51,7 @@ export const recoveryPageRoutes = [
   }),
   defineRoute({
     operationId: 'getResetPasswordPage',
-    summary: 'Show the page of a reset link, without using the link up',
+    summary: 'Show the page of a reset link, without consuming its token',
     method: 'get',
     path: '/auth/reset-password',
     access: 'public',
@@ -69,8 +69,8 @@ export const recoveryPageRoutes = [
     path: '/auth/reset-password',
     access: 'public',
     query: resetTokenSchema,
-    body: newPasswordRequestSchema,
-    openApi: { requestBody: describeFormOrJsonBody(newPasswordRequestSchema) },
+    body: newPasswordFormSchema,
+    openApi: { requestBody: describeFormOrJsonBody(newPasswordFormSchema) },
     responder: respondWithPage('The page that confirms the change'),
     async handler(dependencies, { query, body, response }) {
       const { fullName } = await resetPassword(dependencies, { ...query, ...body });

@@ -4,9 +4,9 @@ import { respondWithJson } from '../../http/responders.ts';
 import { recoveryPageRoutes } from './recovery-pages.routes.ts';
 import { RESET_REQUESTED_MESSAGE } from './recovery.rules.ts';
 import {
-  forgotRequestSchema,
+  requestPasswordResetSchema,
   resetAccountSchema,
-  resetRequestSchema,
+  resetPasswordSchema,
   resetTokenSchema,
 } from './recovery.schemas.ts';
 import { getResetAccount, requestPasswordReset, resetPassword } from './recovery.service.ts';
@@ -18,7 +18,7 @@ export const recoveryRoutes = [
     method: 'post',
     path: '/auth/forgot',
     access: 'public',
-    body: forgotRequestSchema,
+    body: requestPasswordResetSchema,
     responder: respondWithJson(z.object({ message: z.string() })),
     async handler(dependencies, { body, request }) {
       await requestPasswordReset(dependencies, body.email, request.ip);
@@ -27,7 +27,7 @@ export const recoveryRoutes = [
   }),
   defineRoute({
     operationId: 'checkResetToken',
-    summary: 'Get the account of a reset token, without using the token up',
+    summary: 'Get the account of a reset token, without consuming the token',
     method: 'post',
     path: '/auth/reset/check',
     access: 'public',
@@ -41,7 +41,7 @@ export const recoveryRoutes = [
     method: 'post',
     path: '/auth/reset',
     access: 'public',
-    body: resetRequestSchema,
+    body: resetPasswordSchema,
     responder: respondWithJson(resetAccountSchema),
     handler: (dependencies, { body }) => resetPassword(dependencies, body),
   }),

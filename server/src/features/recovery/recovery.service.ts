@@ -10,8 +10,8 @@ import { hashPassword } from '../auth/passwords.ts';
 import { createRateLimiter, type RateLimit, type RateLimiter } from '../auth/rate-limiter.ts';
 import { replacePassword } from '../auth/replace-password.ts';
 import { hashToken } from '../auth/tokens.ts';
-import { sendResetMailJob } from './recovery.jobs.ts';
-import type { ResetAccount, ResetRequest } from './recovery.schemas.ts';
+import { sendResetMailJob } from './send-reset-mail.job.ts';
+import type { ResetAccount, ResetPasswordRequest } from './recovery.schemas.ts';
 
 /** The window is shorter than a link's lifetime, so a user at the limit has a link that works. */
 const ACCOUNT_MAIL_LIMIT: RateLimit = {
@@ -31,7 +31,7 @@ function createMailLimiter(database: Database, email: string): RateLimiter {
 }
 
 /** Deletes the counters that are keyed by a hash of `email`. */
-export async function clearAccountLimits(database: Database, email: string): Promise<void> {
+export async function resetAccountRateLimits(database: Database, email: string): Promise<void> {
   await createSignInLimiter(database, email).resetAttempts();
   await createMailLimiter(database, email).resetAttempts();
 }
@@ -46,7 +46,7 @@ export async function requestPasswordReset(
   try {
     await createMailLimiter(database, email).recordAttempt();
   } catch (error) {
-    // The answer stays neutral; only the mail is left out.
+    // The response is the same as for a success; only the mail job is skipped.
     if (error instanceof ApiError && error.code === 'rate_limited') return;
     throw error;
   }
@@ -75,7 +75,7 @@ export async function getResetAccount(
 
 export async function resetPassword(
   { database, clock }: Dependencies,
-  { token, password }: ResetRequest,
+  { token, password }: ResetPasswordRequest,
 ): Promise<ResetAccount> {
   const now = clock.now();
   const account = await getResetAccount(database, token, now);
@@ -90,6 +90,6 @@ export async function resetPassword(
     await getResetAccount(transaction, token, now);
     await replacePassword(transaction, { userId: account.id, passwordHash });
   });
-  await clearAccountLimits(database, account.email);
+  await resetAccountRateLimits(database, account.email);
   return account;
 }

@@ -1,10 +1,11 @@
 import { milliseconds } from 'date-fns';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { waitForBlockedQueries } from '../../../test/support/database-locks.ts';
 import { requestResetToken } from '../../../test/support/reset-links.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { createTestStudent } from '../../../test/support/user-factories.ts';
 import { authorizationCodes } from '../../db/schema/auth.ts';
-import { deleteExpiredAuthRowsJob } from '../auth/auth.jobs.ts';
+import { deleteExpiredAuthRowsJob } from '../auth/delete-expired-auth-rows.job.ts';
 import { issueAuthorizationCode } from '../auth/oauth.service.ts';
 import { replacePassword } from '../auth/replace-password.ts';
 
@@ -21,13 +22,6 @@ const resetPassword = (values) =>
   server.visitorClient.post('/auth/reset').send({ token, password: 'calico2027', ...values });
 const logIn = (password) =>
   server.visitorClient.post('/auth/login').send({ email: EMAIL, password });
-
-async function countLockWaits() {
-  const { rowCount } = await server.database.$client.query(
-    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-  );
-  return rowCount;
-}
 
 describe('POST /auth/reset', () => {
   it.each([
@@ -62,7 +56,7 @@ describe('POST /auth/reset', () => {
     await server.database.transaction(async (transaction) => {
       await replacePassword(transaction, { userId: student.id, passwordHash: 'new-hash' });
       login = logIn('design2024').then((response) => response.status);
-      await expect.poll(countLockWaits, { timeout: 10_000 }).toBe(1);
+      await waitForBlockedQueries(server, 1);
     });
 
     expect(await login).toBe(401);
@@ -110,10 +104,15 @@ describe('POST /auth/reset', () => {
 });
 
 describe('POST /auth/reset/check', () => {
-  it('names the account and keeps the link usable', async () => {
+  it('returns the account of the token', async () => {
     const response = await server.visitorClient.post('/auth/reset/check').send({ token });
 
     expect(response.body).toEqual({ id: student.id, email: EMAIL, fullName: 'Asha Verma' });
+  });
+
+  it('does not consume the token', async () => {
+    await server.visitorClient.post('/auth/reset/check').send({ token }).expect(200);
+
     expect((await resetPassword()).status).toBe(200);
   });
 });

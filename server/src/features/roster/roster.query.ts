@@ -10,10 +10,10 @@ import {
 } from '../../db/schema/enrollments.ts';
 import { portfolios } from '../../db/schema/portfolios.ts';
 import { users } from '../../db/schema/users.ts';
+import { enrollmentColumns } from '../enrollments/enrollments.columns.ts';
 import { APPROVED_STATUSES } from '../enrollments/enrollments.rules.ts';
-import { enrollmentColumns } from '../enrollments/format-enrollment.ts';
 import { buildSearchPatterns } from '../search/search-patterns.ts';
-import { userSelection } from '../users/users.columns.ts';
+import { userColumns } from '../users/users.columns.ts';
 import type { RosterEntry, RosterSortKey, RosterSummary } from './roster.schemas.ts';
 
 const MAX_GRADE_LABEL_COUNT = 30;
@@ -68,7 +68,7 @@ export function selectRosterRows(
   return database
     .select({
       ...enrollmentColumns,
-      student: userSelection,
+      student: userColumns,
       overdueMilestoneTitles: overdueTitles,
       hasSharedPortfolio: sql<boolean>`${portfolios.visibility} is not distinct from 'institute'`,
       sortKey: sql<RosterSortKey>`json_build_array(${sortColumns})`,

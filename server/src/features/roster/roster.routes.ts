@@ -13,7 +13,7 @@ const csvResponder: Responder<string> = {
 export const rosterRoutes = [
   defineRoute({
     operationId: 'listRoster',
-    summary: 'List the active and completed students of a course, those who are behind first',
+    summary: 'List the active and completed students of a course, most overdue milestones first',
     method: 'get',
     path: '/courses/:id/roster',
     access: 'staff',

@@ -41,7 +41,7 @@ export const rosterQuerySchema = pageQuerySchema.extend({
   q: searchQuerySchema,
 });
 
-/** The negated overdue count, `progressPct`, `sortName` and `id`. */
+/** The negated overdue count, `progressPct`, a prefix of the user's `searchText`, and `id`. */
 export const rosterSortKeySchema = z.tuple([
   z.int32(),
   z.int32(),

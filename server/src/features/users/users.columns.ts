@@ -1,7 +1,7 @@
 import { users } from '../../db/schema/users.ts';
 
 /** The columns of `userSchema`, for `select` and `returning`. */
-export const userSelection = {
+export const userColumns = {
   id: users.id,
   email: users.email,
   fullName: users.fullName,
@@ -13,7 +13,10 @@ export const userSelection = {
   createdAt: users.createdAt,
 };
 
-/** The same columns, for the `columns` option of a relational query. */
-export const userColumns = Object.fromEntries(
-  Object.keys(userSelection).map((name) => [name, true]),
-) as Record<keyof typeof userSelection, true>;
+/** The same columns, for a relational query. */
+export const USER_SELECTION = {
+  columns: Object.fromEntries(Object.keys(userColumns).map((name) => [name, true])) as Record<
+    keyof typeof userColumns,
+    true
+  >,
+};

@@ -6,7 +6,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
 import { attachFile, releaseFiles } from '../files/file-references.service.ts';
 import { normalizeSearchText } from '../search/search.rules.ts';
-import { userSelection } from './users.columns.ts';
+import { userColumns } from './users.columns.ts';
 import type { UpdateProfileRequest, User } from './users.schemas.ts';
 
 export function buildUserSearchText(user: Pick<User, 'fullName' | 'email'>): string {
@@ -21,7 +21,7 @@ export async function createUser(
     .insert(users)
     .values({ ...values, searchText: buildUserSearchText(values) })
     .onConflictDoNothing({ target: users.email })
-    .returning(userSelection);
+    .returning(userColumns);
   if (!user) {
     throw new ApiError('email_taken', 'a user with this email already exists', {
       fieldErrors: { email: 'email_taken' },
@@ -31,7 +31,7 @@ export async function createUser(
 }
 
 export async function getProfile({ database }: Dependencies, userId: string): Promise<User> {
-  const [user] = await database.select(userSelection).from(users).where(eq(users.id, userId));
+  const [user] = await database.select(userColumns).from(users).where(eq(users.id, userId));
   return requireRecord(user, 'user', userId);
 }
 
@@ -42,7 +42,7 @@ export function updateProfile(
 ): Promise<User> {
   return database.transaction(async (transaction) => {
     const [row] = await transaction
-      .select(userSelection)
+      .select(userColumns)
       .from(users)
       .where(eq(users.id, userId))
       .for('no key update');
@@ -54,7 +54,7 @@ export function updateProfile(
       .update(users)
       .set({ ...changes, searchText: buildUserSearchText({ ...user, ...changes }) })
       .where(eq(users.id, userId))
-      .returning(userSelection);
+      .returning(userColumns);
     if (photoKey !== undefined) await releaseFiles(transaction, [user.photoKey]);
     return getOnlyRow(updatedRows);
   });

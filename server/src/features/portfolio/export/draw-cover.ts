@@ -23,7 +23,7 @@ async function calculateTint({ jpeg }: PageImage): Promise<string> {
   return `#${pixel.toString('hex')}`;
 }
 
-/** The text stands at the bottom, and a panel with `image` takes the remaining height. */
+/** The text is bottom-aligned, and a panel with `image` takes the remaining height. */
 export async function drawCover(
   document: PDFKit.PDFDocument,
   { title, fullName, bio, programmeInterest, year }: ExportContent,

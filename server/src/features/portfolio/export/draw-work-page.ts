@@ -56,8 +56,9 @@ export function drawWorkPage(
   const y = PAGE_MARGIN + (frameHeight - size.height) / 2;
   document.image(image.jpeg, x, y, size);
   // A PDF's white page would otherwise have no visible edge.
-  if (item.pageCount !== null)
+  if (item.pageCount !== null) {
     document.rect(x, y, size.width, size.height).lineWidth(0.5).stroke(COLORS.rule);
+  }
 
   const captionY = PAGE_MARGIN + frameHeight + CAPTION_GAP;
   itemNumber.draw(PAGE_MARGIN, captionY);

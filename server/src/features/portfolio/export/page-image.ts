@@ -51,7 +51,7 @@ export async function encodePageImage(
   return { jpeg, width: bitmap.raw.width, height: bitmap.raw.height };
 }
 
-/** A stored JPEG that fits `maxBytes` is used unchanged. Transparency becomes the paper's white. */
+/** A stored JPEG that fits `maxBytes` is used unchanged. Transparency is flattened to white. */
 export async function loadPageImage(path: string, maxBytes: number): Promise<PageImage> {
   const content = await readFile(path);
   const image = sharp(content);

@@ -12,7 +12,7 @@ export interface TextStyle {
   isAlignedRight?: boolean;
 }
 
-export interface TextBlock {
+interface TextBlock {
   height: number;
   draw(x: number, y: number): void;
 }

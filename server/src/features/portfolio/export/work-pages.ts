@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { PDFiumLibrary } from '@hyzyla/pdfium';
-import { renderPage } from '../../../media/process-pdf.ts';
+import { renderPdfPage } from '../../../media/process-pdf.ts';
 import type { Bitmap } from '../../../media/thumbnails.ts';
 import { getFileKind } from '../../files/files.rules.ts';
 import { countWorkPages, type ExportItem } from './export-content.ts';
@@ -46,7 +46,7 @@ async function* generatePageSources(items: ExportItem[]): AsyncGenerator<PageSou
     library ??= await PDFiumLibrary.init();
     const document = await library.loadDocument(await readFile(item.path));
     for (let pageIndex = 0; pageIndex < document.getPageCount(); pageIndex += 1) {
-      const bitmap = await renderPage(document.getPage(pageIndex), PDF_LONG_EDGE_PIXELS);
+      const bitmap = await renderPdfPage(document.getPage(pageIndex), PDF_LONG_EDGE_PIXELS);
       yield { item, itemIndex, pageIndex, bitmap };
     }
     document.destroy();

@@ -1,4 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
+import pg from 'pg';
 
 /** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
 const CONNECTION_ERROR_CODE = /^(08...|53...|57P..|ECONNREFUSED|ECONNRESET|ETIMEDOUT|EPIPE)$/;
@@ -12,4 +13,11 @@ export function isConnectionError(error: unknown): boolean {
   const { code, syscall, message }: NodeJS.ErrnoException = cause;
   if (syscall === 'connect' || syscall === 'getaddrinfo') return true;
   return code ? CONNECTION_ERROR_CODE.test(code) : CONNECTION_ERROR_MESSAGE.test(message);
+}
+
+/** True when a row refers to a user who does not exist. Drizzle names each foreign key this way. */
+export function isMissingUserError(error: unknown): boolean {
+  if (!(error instanceof DrizzleQueryError && error.cause instanceof pg.DatabaseError))
+    return false;
+  return error.cause.constraint?.endsWith('_users_id_fk') ?? false;
 }

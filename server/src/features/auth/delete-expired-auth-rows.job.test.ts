@@ -4,7 +4,7 @@ import { requestResetToken } from '../../../test/support/reset-links.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { createTestStudent } from '../../../test/support/user-factories.ts';
 import * as tables from '../../db/schema/auth.ts';
-import { deleteExpiredAuthRowsJob } from './auth.jobs.ts';
+import { deleteExpiredAuthRowsJob } from './delete-expired-auth-rows.job.ts';
 import { issueAuthorizationCode } from './oauth.service.ts';
 
 const server = await startTestServer();

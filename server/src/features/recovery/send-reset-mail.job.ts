@@ -7,7 +7,7 @@ import { renderMail, type MailContent } from '../../mail/render-mail.ts';
 import { generateToken, hashToken } from '../auth/tokens.ts';
 import { RESET_LINK_LIFETIME_MINUTES } from './recovery.rules.ts';
 
-function createResetMailContent(url: string): MailContent {
+function buildResetMail(url: string): MailContent {
   return {
     subject: 'Reset your Croquis password',
     heading: 'Reset your password',
@@ -34,8 +34,6 @@ export const sendResetMailJob: Job<{ userId: string | null }> = {
       expiresAt: addMinutes(clock.now(), RESET_LINK_LIFETIME_MINUTES),
     });
     const url = `${config.PUBLIC_URL}/auth/reset-password?token=${token}`;
-    await mailer.sendMail(renderMail(config, user, createResetMailContent(url)));
+    await mailer.sendMail(renderMail(config, user, buildResetMail(url)));
   },
 };
-
-export const recoveryJobs: Job<unknown>[] = [sendResetMailJob];

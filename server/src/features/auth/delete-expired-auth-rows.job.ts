@@ -35,5 +35,3 @@ export const deleteExpiredAuthRowsJob: Job<unknown> = {
     await database.delete(rateLimits).where(lte(rateLimits.expire, now.getTime()));
   },
 };
-
-export const authJobs: Job<unknown>[] = [deleteExpiredAuthRowsJob];

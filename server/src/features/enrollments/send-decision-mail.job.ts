@@ -23,5 +23,3 @@ export const sendDecisionMailJob: Job<{ enrollmentId: string; decision: Decision
     await mailer.sendMail(renderMail(config, student, buildDecisionMail(decision, course)));
   },
 };
-
-export const enrollmentJobs: Job<unknown>[] = [sendDecisionMailJob];

@@ -1,0 +1,66 @@
+import { eq } from 'drizzle-orm';
+import type { Transaction } from '../../db/database.ts';
+import { files } from '../../db/schema/files.ts';
+import { portfolioItems, portfolios } from '../../db/schema/portfolios.ts';
+import { projects, workItems } from '../../db/schema/projects.ts';
+import { createExportedFile, type ExportedFile } from './exported-file.ts';
+
+/** A directory name holds 255 bytes, and a character takes up to 4. */
+const MAX_DIRECTORY_TITLE_LENGTH = 60;
+
+function formatOrdinal(index: number): string {
+  return String(index + 1).padStart(2, '0');
+}
+
+/** Letters and digits are valid on every file system, and the ordinal keeps equal titles apart. */
+function createDirectoryName(index: number, title: string): string {
+  const characters = Array.from(title.replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ').trim());
+  return `${formatOrdinal(index)} ${characters.slice(0, MAX_DIRECTORY_TITLE_LENGTH).join('')}`.trim();
+}
+
+export async function readProjects(
+  transaction: Transaction,
+  userId: string,
+): Promise<{ records: object[]; files: ExportedFile[] }> {
+  const projectRows = await transaction.query.projects.findMany({
+    where: eq(projects.ownerId, userId),
+    orderBy: [projects.title, projects.id],
+    columns: { ownerId: false },
+  });
+  const itemRows = await transaction
+    .select({ item: workItems, file: files })
+    .from(workItems)
+    .innerJoin(files, eq(files.key, workItems.fileKey))
+    .where(eq(workItems.ownerId, userId))
+    .orderBy(workItems.order);
+
+  const workFiles: ExportedFile[] = [];
+  const records = projectRows.map((project, projectIndex) => {
+    const directory = `projects/${createDirectoryName(projectIndex, project.title)}`;
+    const items = itemRows
+      .filter(({ item }) => item.projectId === project.id)
+      .map(({ item, file }, itemIndex) => {
+        const workFile = createExportedFile(file, `${directory}/${formatOrdinal(itemIndex)}`);
+        workFiles.push(workFile);
+        return { id: item.id, caption: item.caption, file: workFile.path };
+      });
+    return { ...project, items };
+  });
+  return { records, files: workFiles };
+}
+
+export async function readPortfolio(
+  transaction: Transaction,
+  userId: string,
+): Promise<object | null> {
+  const portfolio = await transaction.query.portfolios.findFirst({
+    where: eq(portfolios.ownerId, userId),
+    columns: { ownerId: false },
+  });
+  if (!portfolio) return null;
+  const items = await transaction.query.portfolioItems.findMany({
+    where: eq(portfolioItems.portfolioId, portfolio.id),
+    orderBy: portfolioItems.order,
+  });
+  return { ...portfolio, itemIds: items.map(({ itemId }) => itemId) };
+}

@@ -1,0 +1,16 @@
+import { deleteExpiredAuthRowsJob } from '../features/auth/delete-expired-auth-rows.job.ts';
+import { sendDecisionMailJob } from '../features/enrollments/send-decision-mail.job.ts';
+import { cleanUpFilesJob } from '../features/files/clean-up-files.job.ts';
+import { deleteStorageEntriesJob } from '../features/files/delete-storage-entries.job.ts';
+import { sendResetMailJob } from '../features/recovery/send-reset-mail.job.ts';
+import type { Job } from './job.ts';
+import { unlockAbandonedJobsJob } from './unlock-abandoned-jobs.job.ts';
+
+export const jobs: Job<unknown>[] = [
+  cleanUpFilesJob,
+  deleteExpiredAuthRowsJob,
+  deleteStorageEntriesJob,
+  sendDecisionMailJob,
+  sendResetMailJob,
+  unlockAbandonedJobsJob,
+];
