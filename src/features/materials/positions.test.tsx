@@ -102,7 +102,9 @@ it.each([
 
   await pressButton(/min left|finished/);
 
-  expect(await screen.findByRole('slider')).toHaveAccessibilityValue({ text: expectedText });
+  expect(await screen.findByLabelText('Video position')).toHaveAccessibilityValue({
+    text: expectedText,
+  });
 });
 
 it('shows a progress bar only on a row that is part-way', async () => {
