@@ -58,6 +58,16 @@ it('keeps a photo whose retries failed, and uploads it on Retry', async () => {
   expect(getStoredProject(api).items).toHaveLength(1);
 });
 
+it('shares a copy of a photo whose project was deleted on another phone', async () => {
+  const { api, device } = await renderProject();
+  api.failRequests('POST /projects/{id}/items', { code: 'not_found' });
+  await addWork(device, [{}], 'Take a photo');
+
+  await pressButtons(/wasn’t saved/, 'Save a copy');
+
+  await waitFor(() => expect(device.sharing.sharedFiles).toMatchObject([{ mime: 'image/jpeg' }]));
+});
+
 it('stores 60 offline photos once each and in order, despite a restart and lost responses', async () => {
   const { api, device, restartApp } = await renderProject();
   await act(async () => device.setNetwork('offline'));
