@@ -1,4 +1,5 @@
 import type { Dependencies } from '@/device/device';
+import { createAbortTimeout } from '@/lib/abort-timeout';
 import { AppError } from '@/lib/app-error';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
@@ -34,28 +35,19 @@ export async function sendHttpRequest<Result>(
     throw new AppError('offline', `${description} was not sent: no network connection`);
   }
 
-  const controller = new AbortController();
-  const abortRequest = (): void => controller.abort();
-  let timer = setTimeout(abortRequest, timeoutMs);
-  function restartTimeout(): void {
-    clearTimeout(timer);
-    timer = setTimeout(abortRequest, timeoutMs);
-  }
-  signal?.addEventListener('abort', abortRequest);
-  if (signal?.aborted) abortRequest();
+  const timeout = createAbortTimeout(timeoutMs, signal);
   try {
-    const resultPromise = fetch(url, { ...init, signal: controller.signal }).then((response) =>
-      readResponse(response, restartTimeout),
+    const resultPromise = fetch(url, { ...init, signal: timeout.signal }).then((response) =>
+      readResponse(response, timeout.restartTimeout),
     );
     // On iOS, a body stream whose connection failed before its first read ignores the signal.
-    return await rejectOnAbort(resultPromise, controller.signal);
+    return await rejectOnAbort(resultPromise, timeout.signal);
   } catch (error) {
     if (error instanceof AppError) throw error;
-    const code = controller.signal.aborted ? 'timeout' : 'unreachable';
+    const code = timeout.signal.aborted ? 'timeout' : 'unreachable';
     throw new AppError(code, `${description} failed: ${String(error)}`);
   } finally {
-    clearTimeout(timer);
-    signal?.removeEventListener('abort', abortRequest);
+    timeout.cancelTimeout();
   }
 }
 

@@ -1,4 +1,5 @@
 import type { Dependencies } from '@/device/device';
+import { createAbortTimeout } from '@/lib/abort-timeout';
 import { AppError } from '@/lib/app-error';
 import type { AuthHeaders } from '@/services/api-client';
 import { parseResponseBody } from '@/services/api-response';
@@ -18,27 +19,22 @@ export async function sendUpload(
   { id, purpose, path }: Upload,
   { headers, signal, onProgress }: SendUploadOptions,
 ): Promise<void> {
-  const controller = new AbortController();
-  const abortRequest = (): void => controller.abort();
-  let idleTimer = setTimeout(abortRequest, IDLE_TIMEOUT_MS);
-  signal.addEventListener('abort', abortRequest);
-  if (signal.aborted) abortRequest();
+  const timeout = createAbortTimeout(IDLE_TIMEOUT_MS, signal);
 
   const response = await device.uploader
     .uploadFile({
       url: `${apiUrl}/files?purpose=${purpose}&fileKey=${id}`,
       path,
       headers,
-      signal: controller.signal,
+      signal: timeout.signal,
       onProgress(sentFraction) {
-        clearTimeout(idleTimer);
-        idleTimer = setTimeout(abortRequest, IDLE_TIMEOUT_MS);
+        timeout.restartTimeout();
         onProgress(sentFraction);
       },
     })
     .catch((error: unknown) => {
       throw new AppError('unreachable', `upload of file ${id} failed: ${String(error)}`);
     })
-    .finally(() => clearTimeout(idleTimer));
+    .finally(timeout.cancelTimeout);
   parseResponseBody(response.status, response.body);
 }
