@@ -1,10 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createTestCourse, createTestStaff, createTestStudent } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
+import { pressButton } from '@dev/testing/form-actions';
 import { setLaunchUrl } from '@dev/testing/launch-url';
 import { renderApp } from '@dev/testing/render-app';
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const findSelectedTab = () => screen.findByRole('tab', { selected: true });
 
 describe('from Welcome', () => {

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { Linking } from 'react-native';
 import { createTestCourse, createTestFile, createTestStaff } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
+import { pressButton } from '@dev/testing/form-actions';
 import { renderApp } from '@dev/testing/render-app';
 import { renderMaterial, renderModuleWith } from '@dev/testing/render-material';
 
@@ -12,8 +13,6 @@ const LONG_LESSON = {
   body: Array.from({ length: 5000 }, (_, index) => `- Pin the seam ${1000 + index}\n`).join(''),
 };
 const LINK = { type: 'link', title: 'Study collection', url: 'https://example.com/dresses' };
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 describe('a material', () => {
   it('shows its module and its position in it', async () => {
