@@ -12,7 +12,7 @@ export type AccessTokenProvider = (rejectedToken?: string) => Promise<string>;
 
 type GetOptions = Partial<Pick<HttpRequest, 'headers' | 'signal' | 'timeoutMs'>>;
 
-export interface BytesResponse {
+interface BytesResponse {
   status: number;
   headers: Headers;
   bytes: Uint8Array;
