@@ -90,7 +90,7 @@ export function createApiClient(
   const streamBytes: ApiClient['streamBytes'] = (path, onChunk, options = {}) =>
     fetchFile(path, options, async (response, restartTimeout) => {
       const mime = response.headers.get('Content-Type')?.split(';')[0];
-      // The API sends no file as HTML, but a captive portal answers with a page and status 200.
+      // The API sends no file as HTML, but a captive portal responds with a page and status 200.
       if (!mime || mime === 'text/html') {
         throw createResponseError(response.status, await response.text());
       }
