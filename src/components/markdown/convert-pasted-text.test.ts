@@ -57,3 +57,7 @@ it('reads tab-separated rows as a table', () => {
     ['Bust', '84', '92'],
   ]);
 });
+
+it('keeps a no-break space only after a number', () => {
+  expect(listLines('Sew\u00A0a\u00A0hem of 2\u00A0cm')).toEqual(['Sew a hem of 2\u00A0cm']);
+});

@@ -4,6 +4,8 @@ const LIST_ITEM = /^[ \t]*(?:([•●◦▪\uF0B7\uF0A7])[ \t\u00A0]|([·o§]|\d
 const TABLE_ROW = /\S *\t/;
 /** Matches a code span as well, so that an asterisk inside one is skipped. */
 const MULTIPLICATION_SIGN = /`[^`\n]*`|([\p{L}\d"”″])\*(?=\d)/gu;
+/** It would keep a line from wrapping. One after a number binds a unit, and stays. */
+const NO_BREAK_SPACE_BETWEEN_WORDS = /(\D)\u00A0(?=\p{L})/gu;
 
 type LineKind = 'list' | 'table' | 'text';
 
@@ -51,6 +53,7 @@ function convertSection(text: string): string {
       return kind === 'list' ? convertList(lines) : convertTable(lines);
     })
     .join('\n')
+    .replace(NO_BREAK_SPACE_BETWEEN_WORDS, '$1 ')
     .replace(MULTIPLICATION_SIGN, (match, operand?: string) => (operand ? `${operand}\\*` : match));
 }
 
