@@ -129,3 +129,19 @@ it('searches a PDF whose text failed to load once Retry succeeds', async () => {
 
   await waitFor(() => expect(screen.getByText('Handbook')).toBeVisible());
 });
+
+it('does not report "No matches" while a PDF’s text is being indexed', async () => {
+  let endFault;
+  const { device } = await renderSearch({
+    prepareApi: ({ api }) => (endFault = api.delayResponses('GET /files/{key}')),
+  });
+  typeQuery('warp');
+  await screen.findByText('Selvedge basics');
+  const readText = jest.spyOn(device.fileSystem, 'readText').mockReturnValue(new Promise(() => {}));
+
+  typeQuery('crepe');
+  endFault();
+
+  await waitFor(() => expect(readText).toHaveBeenCalled());
+  expect(screen.queryByText('No matches')).toBeNull();
+});
