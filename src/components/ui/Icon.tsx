@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -11,7 +11,8 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-export function Icon({
+/** Memoised, because an SVG is several components and rarely changes when its row is recycled. */
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 20,
   color = 'foreground',
@@ -23,4 +24,4 @@ export function Icon({
       <Glyph size={size} color={colors[color]} fill={isFilled ? colors[color] : 'none'} />
     </View>
   );
-}
+});
