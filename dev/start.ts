@@ -63,9 +63,10 @@ async function startServices(): Promise<void> {
   if (needsSeed) await recreateDatabase();
   await migrateDatabase(database.url);
 
-  const smtpServer = await startSmtpServer(({ subject, text }) =>
-    console.log(`\nMail: ${subject}\n${text}`),
-  );
+  const smtpServer = await startSmtpServer(({ subject, text }) => {
+    // Seeding sends a mail for each demo enrollment.
+    if (existsSync(seedMarkerPath)) console.log(`\nMail: ${subject}\n${text}`);
+  });
   const redirectUris = [
     'croquis://auth',
     `${phoneUrl}/--/auth`,
