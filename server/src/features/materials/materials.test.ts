@@ -67,10 +67,14 @@ describe('POST /modules/:id/materials', () => {
     expect(response.body.url).toBe('https://example.com/darts');
   });
 
-  it('keeps indentation and removes a byte order mark and CRLF from a body', async () => {
-    const response = await createMaterial({ type: 'text', body: '\uFEFF    1 cm\r\n\r\nEase\r\n' });
+  it.each([
+    ['keeps the indentation of', '    1 cm\n', '    1 cm\n'],
+    ['removes a byte order mark from', '\uFEFFEase', 'Ease'],
+    ['converts CRLF in', '1 cm\r\n\r\nEase\r\n', '1 cm\n\nEase\n'],
+  ])('%s a body', async (_description, body, expectedBody) => {
+    const response = await createMaterial({ type: 'text', body });
 
-    expect(response.body.body).toBe('    1 cm\n\nEase\n');
+    expect(response.body.body).toBe(expectedBody);
   });
 
   it('returns each image of a body once', async () => {
