@@ -1,6 +1,6 @@
 import type pg from 'pg';
 import type { Logger } from 'pino';
-import { hasErrorCode } from '../media/system-errors.ts';
+import { hasErrorCode } from '../system-errors.ts';
 import { isConnectionError } from './database-errors.ts';
 
 const DEADLOCK_ERROR_CODE = '40P01';

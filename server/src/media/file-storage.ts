@@ -1,7 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { mkdir, open, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
-import { hasErrorCode } from './system-errors.ts';
+import { hasErrorCode } from '../system-errors.ts';
 
 /** `upload` is the file as received, and exists only until processing has written the others. */
 export type StoragePaths = Record<'upload' | 'original' | 'thumbnail' | 'text', string>;

@@ -6,7 +6,7 @@ import type { MediaTask, ProcessedMedia } from './media-task.ts';
 import { processImage } from './process-image.ts';
 import { processPdf } from './process-pdf.ts';
 import { processVideo } from './process-video.ts';
-import { convertDiskFullError, isSystemError } from './system-errors.ts';
+import { convertDiskFullError, isSystemError } from '../system-errors.ts';
 import type { WorkerRequest } from './worker-pool.ts';
 
 /** A refusal is a value, because a thrown error loses its class and code between threads. */

@@ -3,7 +3,7 @@ import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
 import type { FileStorage } from '../../media/file-storage.ts';
-import { hasErrorCode } from '../../media/system-errors.ts';
+import { hasErrorCode } from '../../system-errors.ts';
 import type { AccountExport } from './export.service.ts';
 
 /** Streams a ZIP archive at the speed of `destination`, with one file open at a time. */

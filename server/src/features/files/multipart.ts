@@ -2,7 +2,7 @@ import type { Readable } from 'node:stream';
 import type { Request, Response } from 'express';
 import multer, { type StorageEngine } from 'multer';
 import { ApiError } from '../../http/api-error.ts';
-import { isSystemError } from '../../media/system-errors.ts';
+import { isSystemError } from '../../system-errors.ts';
 
 const FORM_LIMITS = { files: 1, fields: 10, fieldSize: 1024 };
 

@@ -1,7 +1,7 @@
 import type { Response } from 'express';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { hasErrorCode } from '../../media/system-errors.ts';
+import { hasErrorCode } from '../../system-errors.ts';
 import type { ReadableFile } from './file-access.service.ts';
 import type { FileVariant } from './files.rules.ts';
 

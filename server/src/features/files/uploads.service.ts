@@ -7,7 +7,7 @@ import { ApiError } from '../../http/api-error.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import type { ProcessedMedia } from '../../media/media-task.ts';
-import { convertDiskFullError } from '../../media/system-errors.ts';
+import { convertDiskFullError } from '../../system-errors.ts';
 import { isStaffPurpose, type FileKind, type FilePurpose } from './files.rules.ts';
 import type { StoredFile } from './files.schemas.ts';
 

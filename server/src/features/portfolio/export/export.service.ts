@@ -10,7 +10,7 @@ import { portfolios } from '../../../db/schema/portfolios.ts';
 import { workItems } from '../../../db/schema/projects.ts';
 import { users } from '../../../db/schema/users.ts';
 import type { Dependencies } from '../../../dependencies.ts';
-import { convertDiskFullError } from '../../../media/system-errors.ts';
+import { convertDiskFullError } from '../../../system-errors.ts';
 import { buildItemsColumn } from '../portfolio.columns.ts';
 import { DEFAULT_PORTFOLIO_TITLE } from '../portfolio.rules.ts';
 import { assertExportable, type ExportContent, type ExportItem } from './export-content.ts';

@@ -1,4 +1,4 @@
-import { ApiError } from '../http/api-error.ts';
+import { ApiError } from './http/api-error.ts';
 
 /** True for a failed system call, which is a fault of the server and not of the uploaded file. */
 export function isSystemError(error: unknown): boolean {
