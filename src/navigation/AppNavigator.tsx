@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import {
   createPathConfigForStaticNavigation,
   DarkTheme,
@@ -9,6 +8,8 @@ import {
 import { createURL, getLinkingURL } from 'expo-linking';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { SheetProvider } from '@/components/ui/SheetProvider';
+import { useSession } from '@/providers/session-context';
 import { useTheme } from '@/theme/ThemeProvider';
 import { useIsVisitor } from './role-hooks';
 import { RootStack } from './root-stack';
@@ -21,6 +22,7 @@ const LINKED_SCREENS = createPathConfigForStaticNavigation(RootStack) ?? {};
 export function AppNavigator({ children }: { children: ReactNode }): ReactElement {
   const { isDark, colors } = useTheme();
   const isVisitor = useIsVisitor();
+  const { hideToast } = useSession().toastStore.getState();
   const navigationRef = useNavigationContainerRef();
   const initialState = useInterruptedNavigation(navigationRef);
 
@@ -47,9 +49,9 @@ export function AppNavigator({ children }: { children: ReactNode }): ReactElemen
       initialState={initialState}
       onReady={hideSplashScreen}
     >
-      <PortalProvider>
+      <SheetProvider onSheetOpen={hideToast}>
         <RootStackComponent />
-      </PortalProvider>
+      </SheetProvider>
       {children}
     </NavigationContainer>
   );

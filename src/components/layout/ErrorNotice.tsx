@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '@/lib/error-messages';
+import { useVoiceOverAnnouncement } from '@/lib/use-voice-over-announcement';
 import { Notice } from '../ui/Notice';
 
 /** Shows why a request failed, or nothing when `error` is null. */
@@ -12,11 +13,13 @@ export function ErrorNotice({
   onRetry?(): void;
 }): ReactElement | null {
   const { t } = useTranslation();
-  if (!error) return null;
+  const message = error ? describeError(error) : undefined;
+  useVoiceOverAnnouncement(message);
+  if (!message) return null;
   return (
     <Notice
       tone="danger"
-      message={describeError(error)}
+      message={message}
       detail={onRetry && t('common.retry')}
       onPress={onRetry}
     />

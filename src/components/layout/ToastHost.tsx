@@ -10,6 +10,7 @@ import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 
 const TOAST_DURATION_MS = 5000;
+const HEADER_HEIGHT = 62;
 
 export function ToastHost(): ReactElement | null {
   const { toast, hideToast } = useStore(useSession().toastStore);
@@ -30,10 +31,10 @@ export function ToastHost(): ReactElement | null {
       enabled={!isAtTop}
       style={{
         position: 'absolute',
-        left: 20,
-        right: 20,
+        left: insets.left + 20,
+        right: insets.right + 20,
         ...(isAtTop
-          ? { top: insets.top + 8 }
+          ? { top: insets.top + HEADER_HEIGHT }
           : { bottom: insets.bottom + FLOATING_BAR_HEIGHT + 20 }),
         pointerEvents: action ? 'auto' : 'none',
       }}

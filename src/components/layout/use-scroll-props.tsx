@@ -4,6 +4,7 @@ import { RefreshControl, type ScrollViewProps, type ViewStyle } from 'react-nati
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/theme/ThemeProvider';
 import { FLOATING_BAR_HEIGHT } from '../ui/FloatingBar';
+import { IsEdgeToEdgeContext } from './Screen';
 
 interface SharedScrollProps extends Pick<
   ScrollViewProps,
@@ -17,6 +18,7 @@ export function useScrollProps(onRefresh?: () => Promise<unknown>): SharedScroll
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isInTab = use(BottomTabBarHeightContext) !== undefined;
+  const isEdgeToEdge = use(IsEdgeToEdgeContext);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   function refreshContent(): void {
@@ -35,6 +37,7 @@ export function useScrollProps(onRefresh?: () => Promise<unknown>): SharedScroll
       <RefreshControl
         refreshing={isRefreshing}
         onRefresh={refreshContent}
+        progressViewOffset={isEdgeToEdge ? insets.top : 0}
         tintColor={colors.primary}
         colors={[colors.primary]}
         progressBackgroundColor={colors.card}

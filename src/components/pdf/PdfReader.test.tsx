@@ -48,7 +48,7 @@ describe('pages', () => {
     const onPageChange = jest.fn();
     await renderReader({ onPageChange });
 
-    fireEvent(await screen.findByRole('slider', { name: 'Page' }), 'accessibilityAction', {
+    fireEvent(await screen.findByRole('adjustable', { name: 'Page' }), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 

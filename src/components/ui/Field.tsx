@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useVoiceOverAnnouncement } from '@/lib/use-voice-over-announcement';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -15,6 +16,7 @@ export function Field({
   hint,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useVoiceOverAnnouncement(error);
   return (
     <View className="gap-1.5">
       <Text variant="overline" color="muted-foreground" className="px-1.5">

@@ -5,12 +5,24 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { memo, useEffect, useId, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  memo,
+  use,
+  useEffect,
+  useId,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '@/lib/use-back-button';
+import { DoubleTapGuard } from './DoubleTapGuard';
+import { RegisterSheetContext } from './SheetProvider';
 import { Text } from './Text';
 
 const CLOSE_DURATION_MS = 200;
@@ -67,6 +79,8 @@ function SheetPanel({ isOpen, onClose, title, isTitleHidden, children }: SheetPr
     <View
       role="dialog"
       aria-modal
+      // A native View ignores `aria-modal`.
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={onClose}
       className="absolute inset-0"
@@ -86,7 +100,11 @@ function SheetPanel({ isOpen, onClose, title, isTitleHidden, children }: SheetPr
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
             className="gap-4 px-6 pt-2"
-            style={{ paddingBottom: Math.max(insets.bottom, keyboardHeight) + 12 }}
+            style={{
+              marginLeft: insets.left,
+              marginRight: insets.right,
+              paddingBottom: Math.max(insets.bottom, keyboardHeight) + 12,
+            }}
           >
             <RetainedContent isOpen={isOpen}>
               {!isTitleHidden && (
@@ -99,13 +117,16 @@ function SheetPanel({ isOpen, onClose, title, isTitleHidden, children }: SheetPr
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
+      <DoubleTapGuard key={String(isOpen)} />
     </View>
   );
 }
 
 /** A modal bottom sheet, sized to its content. Its children mount when it opens. */
 export function Sheet(props: SheetProps): ReactElement | null {
-  const { isOpen } = props;
+  const { isOpen, onClose } = props;
+  const screenNavigation = use(NavigationContext);
+  const registerSheet = use(RegisterSheetContext);
   // PortalHost renders the sheets as an array, and one can close while the next opens.
   const panelKey = useId();
   const [isMounted, setIsMounted] = useState(isOpen);
@@ -117,6 +138,14 @@ export function Sheet(props: SheetProps): ReactElement | null {
     const timer = isOpen ? undefined : setTimeout(() => setIsMounted(false), CLOSE_DURATION_MS);
     return () => clearTimeout(timer);
   }, [isOpen, isMounted]);
+
+  useEffect(() => (isOpen ? registerSheet?.() : undefined), [isOpen, registerSheet]);
+
+  // A link or a reminder can open another screen, which the sheet would otherwise cover.
+  useEffect(
+    () => (isOpen ? screenNavigation?.addListener('blur', () => onClose()) : undefined),
+    [isOpen, onClose, screenNavigation],
+  );
 
   if (!isMounted) return null;
   return (

@@ -9,7 +9,7 @@ it.each([
   const onCommit = jest.fn();
   render(<Slider label="Page" value={value} min={1} max={48} onCommit={onCommit} />);
 
-  fireEvent(screen.getByRole('slider', { name: 'Page' }), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable', { name: 'Page' }), 'accessibilityAction', {
     nativeEvent: { actionName },
   });
 

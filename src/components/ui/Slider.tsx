@@ -82,7 +82,8 @@ export function Slider({
   return (
     <View
       accessible
-      role="slider"
+      // iOS has no trait for `role="slider"`, so VoiceOver could not adjust it.
+      accessibilityRole="adjustable"
       aria-label={label}
       // Android reads these as integers.
       aria-valuemin={Math.round(min)}

@@ -37,12 +37,15 @@ export function Text({
   color = 'foreground',
   className,
   style,
+  'aria-live': ariaLive,
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      // A native Text ignores `aria-live`.
+      accessibilityLiveRegion={ariaLive === 'off' ? 'none' : ariaLive}
       className={mergeClasses(VARIANT_CLASSES[variant], className)}
       style={[{ color: colors[color] }, style]}
       {...props}

@@ -5,5 +5,8 @@ import { MaterialScreen } from '@/features/materials/MaterialScreen';
 export const learningScreens = {
   CourseOutline: CourseOutlineScreen,
   Module: ModuleScreen,
-  Material: { screen: MaterialScreen, options: { orientation: 'default' } },
+  Material: {
+    screen: MaterialScreen,
+    options: { orientation: 'default', fullScreenGestureEnabled: false },
+  },
 } as const;

@@ -4,7 +4,7 @@ import { ProjectScreen } from '@/features/projects/ProjectScreen';
 import { WorkItemScreen } from '@/features/projects/WorkItemScreen';
 import { WorkPdfScreen } from '@/features/projects/WorkPdfScreen';
 
-/** For a screen with a `WorkViewer`: a swipe from anywhere but the edge belongs to its gallery. */
+/** From iOS 26, a swipe anywhere goes back. A viewer needs it for its gallery, page or slider. */
 export const WORK_VIEWER_OPTIONS = {
   orientation: 'default',
   fullScreenGestureEnabled: false,
@@ -19,5 +19,5 @@ export const projectScreens = {
 
 /** Staff reach these from a shared portfolio. */
 export const workScreens = {
-  WorkPdf: { screen: WorkPdfScreen, options: { orientation: 'default' } },
+  WorkPdf: { screen: WorkPdfScreen, options: WORK_VIEWER_OPTIONS },
 } as const;

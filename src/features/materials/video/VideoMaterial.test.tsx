@@ -27,7 +27,7 @@ describe('the controls', () => {
   it('show the position and the duration', async () => {
     await renderPlayingVideo(62);
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '1:02 of 5:00' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '1:02 of 5:00' });
   });
 
   it('pause the video', async () => {
