@@ -54,6 +54,27 @@ module.exports = defineConfig(
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['src/**'], rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] } },
+  {
+    // The preview and Jest have these APIs, so only a phone would report their use.
+    files: ['index.ts', 'src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        'crypto',
+        'document',
+        'localStorage',
+        'navigator',
+        'window',
+      ],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+        { property: 'toSorted', message: 'Not every Hermes release has it.' },
+        { property: 'throwIfAborted', message: 'React Native’s AbortSignal lacks it.' },
+      ],
+    },
+  },
   restrictImports(['index.ts', 'src/**']),
   restrictImports(['src/features/**', 'src/components/**'], 'navigation|features'),
   restrictImports(['src/{hooks,queries}/**'], 'navigation|features|components'),

@@ -1,0 +1,79 @@
+// Each function lists `[name, params]` routes for the records of `createTestInstitute`.
+
+function listTabRoutes(tabNames) {
+  return tabNames.map((screen) => ['Tabs', { screen }]);
+}
+
+function listVisitorRoutes({ courseId }) {
+  return [
+    ['Welcome'],
+    ['Catalogue'],
+    ['CourseDetail', { courseId }],
+    ['Register'],
+    ['SignIn'],
+    ['ForgotPassword'],
+    ['ResetPassword', { token: 'unknown' }],
+  ];
+}
+
+function listStudentRoutes({ courseId, moduleId, materials, project }) {
+  const projectId = project.id;
+  const [photo, pdf] = project.items;
+  return [
+    ...listTabRoutes(['Home', 'Courses', 'Projects', 'Portfolio', 'Profile']),
+    ...['modules', 'milestones', 'grades', 'notes'].map((section) => [
+      'CourseOutline',
+      { courseId, section },
+    ]),
+    ['Module', { courseId, moduleId }],
+    ...Object.values(materials).map(({ id }) => ['Material', { courseId, materialId: id }]),
+    ['Downloads'],
+    ['CourseDownloads', { courseId }],
+    ['Schedule'],
+    ['Grades'],
+    ['Search'],
+    ['NewProject', {}],
+    ['Project', { projectId }],
+    ['ProjectDetails', { projectId }],
+    ['WorkItem', { projectId, itemId: photo.id }],
+    ['WorkPdf', { fileKey: pdf.fileKey, title: 'Lookbook' }],
+    ['PortfolioDetails'],
+    ['PortfolioItem', { itemId: photo.id, isEditable: true }],
+    ['PortfolioPicker'],
+    ['PortfolioPreview'],
+    ['EditProfile'],
+    ['ChangePassword'],
+    ['DeleteAccount'],
+  ];
+}
+
+function listStaffRoutes(institute) {
+  const { users, courseId, moduleId, milestoneId, enrollmentId, materials, project } = institute;
+  const ownerId = users.student.id;
+  return [
+    ...listTabRoutes(['Console']),
+    ['NewCourse'],
+    ...['details', 'modules', 'milestones', 'students'].map((section) => [
+      'CourseEditor',
+      { courseId, section },
+    ]),
+    ['DuplicateCourse', { courseId }],
+    ['ModuleEditor', { courseId, moduleId }],
+    ...[materials.lesson, materials.pdf, materials.link].map(({ id, type }) => [
+      'MaterialEditor',
+      { courseId, moduleId, type, materialId: id },
+    ]),
+    ['MilestoneEditor', { courseId, milestoneId }],
+    ['GradeEntry', { courseId, courseTitle: 'Draping', enrollmentId, searchText: '' }],
+    ['SharedPortfolio', { ownerId }],
+    ['SharedItem', { ownerId, itemId: project.items[0].id }],
+  ];
+}
+
+export function listRoutesByRole(institute) {
+  return {
+    visitor: listVisitorRoutes(institute),
+    student: listStudentRoutes(institute),
+    staff: listStaffRoutes(institute),
+  };
+}
