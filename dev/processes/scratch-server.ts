@@ -3,7 +3,6 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import getPort from 'get-port';
-import type { ParsedMail } from 'mailparser';
 import { createScratchDatabase } from '../../server/test/support/scratch-database';
 import { startSmtpServer } from '../../server/test/support/smtp-server';
 import { STAFF_LOGIN } from '../seed/logins';
@@ -15,6 +14,9 @@ import {
   type StdoutMode,
 } from './api-server';
 import { stopProcess } from './child-process';
+
+type MailListener = Parameters<typeof startSmtpServer>[0];
+type ParsedMail = Parameters<MailListener>[0];
 
 /** The real server on its own database and media directory, with one staff user and no courses. */
 export interface ScratchServer {
