@@ -94,3 +94,13 @@ it('does not offer a private portfolio on the grade screen', async () => {
 
   expect(screen.queryByRole('button', { name: 'Open portfolio' })).toBeNull();
 });
+
+it('has no search field while no portfolio is shared', async () => {
+  stopSharing();
+  await renderApp({ api, user: createTestStaff(api) });
+
+  await openList();
+
+  await screen.findByText('No shared portfolios yet');
+  expect(screen.queryByLabelText('Search by name or email')).toBeNull();
+});
