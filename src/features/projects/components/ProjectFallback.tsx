@@ -3,10 +3,7 @@ import FolderX from 'lucide-react-native/icons/folder-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/layout/EmptyState';
-import { QueryState } from '@/components/layout/QueryState';
-import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { QueryScreen } from '@/components/layout/QueryScreen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { SavedQuery } from '@/queries/use-saved-query';
 
@@ -25,20 +22,15 @@ export function ProjectFallback({ query }: { query: SavedQuery<unknown> }): Reac
     navigation.navigate('Tabs', { screen: 'Projects' }, { pop: true });
 
   return (
-    <Screen>
-      <ScreenHeader />
-      <ScreenScrollView>
-        <QueryState query={query} skeleton={skeleton} errorTitle={t('projects.errorTitle')}>
-          {() => (
-            <EmptyState
-              icon={FolderX}
-              tone="neutral"
-              title={t('projects.missingTitle')}
-              action={{ label: t('projects.backToProjects'), onPress: openProjects }}
-            />
-          )}
-        </QueryState>
-      </ScreenScrollView>
-    </Screen>
+    <QueryScreen query={query} skeleton={skeleton} errorTitle={t('projects.errorTitle')}>
+      {() => (
+        <EmptyState
+          icon={FolderX}
+          tone="neutral"
+          title={t('projects.missingTitle')}
+          action={{ label: t('projects.backToProjects'), onPress: openProjects }}
+        />
+      )}
+    </QueryScreen>
   );
 }
