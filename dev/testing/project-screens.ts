@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { formatProject } from '../fakes/api/resources/work-items';
 import { createTestStudent } from './factories';
 import { createTestApi } from './fakes';
-import { pressButtons } from './press-buttons';
 import { createTestProject } from './project-factories';
 import { renderApp } from './render-app';
+import { pressButtons } from './user-actions';
 
 /** The only project in the fake API's database, with its items. */
 export function getStoredProject({ database }) {

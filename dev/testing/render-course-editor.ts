@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   createTestCourse,
   createTestEnrollment,
@@ -34,12 +34,4 @@ export async function renderCourseEditor({ section = 'modules', studentCount = 0
   }
 
   return { ...app, course, waitForRequest };
-}
-
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }

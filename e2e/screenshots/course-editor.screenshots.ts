@@ -1,12 +1,6 @@
 import { expect } from '@playwright/test';
-import {
-  addCourse,
-  chooseFile,
-  chooseIntakeDate,
-  fillField,
-  pressButton,
-  submitForm,
-} from '../support/course-editor';
+import { chooseFile, fillField, pressButton } from '../support/controls';
+import { addCourse, chooseIntakeDate, submitForm } from '../support/course-editor';
 import { captureScreen, test } from '../support/screenshot-test';
 
 const LONGEST_TITLE =

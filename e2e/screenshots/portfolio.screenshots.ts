@@ -1,8 +1,7 @@
 import { expect } from '@playwright/test';
+import { pressButton } from '../support/controls';
 import { createProject } from '../support/project-factories';
 import { captureScreen, test } from '../support/screenshot-test';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 async function launchPortfolio(phone, student) {
   await phone.launchAppAs(student);

@@ -1,8 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { chooseFile, fillField, pressButton } from './controls';
 
-export { chooseFile, fillField, pressButton };
-
 /** Chooses the 15th of the month after the one that the calendar opens with. */
 export async function chooseIntakeDate(page: Page) {
   await pressButton(page, /^Intake date/);

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   createTestCourse,
   createTestEnrollment,
@@ -8,11 +8,10 @@ import {
 import { createTestApi } from '@dev/testing/fakes';
 import { runQueues } from '@dev/testing/queue-fixtures';
 import { renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 const COMPLETION_ROUTE = 'POST /modules/{id}/complete';
 const TEN_DAYS_MS = 10 * 24 * 60 * 60 * 1000;
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function renderDashboard() {
   const api = createTestApi();

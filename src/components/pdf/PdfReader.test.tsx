@@ -1,14 +1,9 @@
-import {
-  fireEvent,
-  fireEventAsync,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createFakePdf } from '@dev/fakes/device/pdf-viewer-page';
 import { openTestSession } from '@dev/testing/open-test-session';
 import { renderComponent } from '@dev/testing/render-component';
+import { pressButton } from '@dev/testing/user-actions';
 import { PdfReader } from './PdfReader';
 
 const HANDBOOK = { pageTexts: ['Contents', 'The true bias', 'Seams', 'Hemming a bias skirt'] };
@@ -18,10 +13,6 @@ async function renderReader({ document = HANDBOOK, ...props } = {}) {
   await session.device.fileSystem.writeFile('handbook.pdf', createFakePdf(document));
   await renderComponent(<PdfReader path="handbook.pdf" title="Handbook" {...props} />, session);
   return session;
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function searchDocument(text) {

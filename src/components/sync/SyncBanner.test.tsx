@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   EDIT_ROUTE,
   enqueuePhoto,
@@ -7,11 +7,10 @@ import {
 } from '@dev/testing/queue-fixtures';
 import { enqueueEdit } from '@dev/testing/queue-simulation/edits';
 import { renderComponent } from '@dev/testing/render-component';
+import { pressButton } from '@dev/testing/user-actions';
 import { SyncBanner } from './SyncBanner';
 
 const EDIT = { type: 'update', id: 'linen', text: 'Six pieces for a hot climate' };
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function renderBanner() {
   const fixture = await openQueueSession();

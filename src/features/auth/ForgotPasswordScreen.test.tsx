@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { doubleTapButton, fillFields, pressLastButton } from '@dev/testing/form-actions';
 import { readStoredText } from '@dev/testing/read-stored-text';
 import { renderApp } from '@dev/testing/render-app';
+import { doubleTapButton, fillFields, pressLastButton } from '@dev/testing/user-actions';
 
 const NEUTRAL_MESSAGE = 'If an account exists, a reset link was sent.';
 

@@ -1,8 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createTestStudent } from '@dev/testing/factories';
-import { doubleTapButton, fillFields } from '@dev/testing/form-actions';
 import { readStoredText } from '@dev/testing/read-stored-text';
 import { renderApp } from '@dev/testing/render-app';
+import { doubleTapButton, fillFields } from '@dev/testing/user-actions';
 
 const VALID_ENTRIES = { 'Full name': 'Mai Trần', Email: 'mai@example.com', Password: 'design2024' };
 

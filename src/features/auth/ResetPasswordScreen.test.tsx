@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { createResetToken } from '@dev/fakes/api/resources/account';
 import { createTestStudent } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
-import { doubleTapButton, fillFields, pressLastButton } from '@dev/testing/form-actions';
 import { setLaunchUrl } from '@dev/testing/launch-url';
 import { readStoredText } from '@dev/testing/read-stored-text';
 import { renderApp } from '@dev/testing/render-app';
+import { doubleTapButton, fillFields, pressLastButton } from '@dev/testing/user-actions';
 
 let api, student;
 beforeEach(() => {

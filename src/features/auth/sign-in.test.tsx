@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createTestCourse, createTestStaff, createTestStudent } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
-import { pressButton } from '@dev/testing/form-actions';
 import { setLaunchUrl } from '@dev/testing/launch-url';
 import { renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 const findSelectedTab = () => screen.findByRole('tab', { selected: true });
 

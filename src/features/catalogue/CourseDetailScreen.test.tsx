@@ -6,9 +6,9 @@ import {
   createTestStudent,
 } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
-import { pressButton } from '@dev/testing/form-actions';
 import { setLaunchUrl } from '@dev/testing/launch-url';
 import { renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 let api;
 beforeEach(() => {

@@ -1,12 +1,12 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestCourse, createTestEnrollment, createTestStudent } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
 import { renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 let api, student, course;
 
 const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => userEvent.press(await findButton(name));
 const getStoredStatus = () => api.database.enrollments.findRow({ studentId: student.id })?.status;
 const renderCourse = (user) =>
   renderApp({ api, user, route: { name: 'CourseDetail', params: { courseId: course.id } } });

@@ -1,12 +1,12 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createTestCourse, createTestEnrollment, createTestGrade } from '@dev/testing/factories';
 import { renderApp } from '@dev/testing/render-app';
 import { createStudentInStartedCourse } from '@dev/testing/started-course';
+import { pressButton } from '@dev/testing/user-actions';
 
 let api, user, enrollment;
 
 const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => userEvent.press(await findButton(name));
 
 beforeEach(() => {
   ({ api, user, enrollment } = createStudentInStartedCourse());

@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createTestCourse,
   createTestEnrollment,
@@ -9,6 +9,7 @@ import {
 } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
 import { renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 const MATERIALS = [
   { type: 'pdf', title: 'Handbook', file: { pageCount: 48, sizeBytes: 5000 } },
@@ -33,8 +34,6 @@ async function renderModule({ moduleIndex = 0, completedModuleCount = 0, isStaff
   await screen.findByText(`Module ${moduleIndex + 1} of 2`);
   return { ...app, course };
 }
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 it('describes each kind of material', async () => {
   await renderModule();

@@ -3,9 +3,9 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { Linking } from 'react-native';
 import { createTestCourse, createTestFile, createTestStaff } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
-import { pressButton } from '@dev/testing/form-actions';
 import { renderApp } from '@dev/testing/render-app';
 import { renderMaterial, renderModuleWith } from '@dev/testing/render-material';
+import { pressButton } from '@dev/testing/user-actions';
 
 const LESSON = { type: 'text', title: 'Why bias garments grow', body: 'Let it hang.' };
 const LONG_LESSON = {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { pressButtons } from '@dev/testing/press-buttons';
 import { addWork } from '@dev/testing/project-screens';
 import { renderPortfolio } from '@dev/testing/render-portfolio';
+import { pressButtons } from '@dev/testing/user-actions';
 
 const toggleItem = async (name) => userEvent.press(await screen.findByRole('checkbox', { name }));
 const listTileLabels = () =>

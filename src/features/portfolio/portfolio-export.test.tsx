@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { pressButtons } from '@dev/testing/press-buttons';
 import { renderPortfolio } from '@dev/testing/render-portfolio';
+import { pressButtons } from '@dev/testing/user-actions';
 
 async function waitForSharedFile({ sharing }) {
   await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));

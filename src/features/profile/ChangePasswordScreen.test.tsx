@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { createTestStudent } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
-import { doubleTapButton, fillFields, pressLastButton } from '@dev/testing/form-actions';
 import { renderApp } from '@dev/testing/render-app';
+import { doubleTapButton, fillFields, pressLastButton } from '@dev/testing/user-actions';
 
 let api, device;
 beforeEach(async () => {

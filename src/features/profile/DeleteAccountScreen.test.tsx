@@ -1,10 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createDownloadFixture } from '@dev/testing/download-fixtures';
 import { createTestStaff, createTestStudent } from '@dev/testing/factories';
-import { doubleTapButton, fillFields, pressLastButton } from '@dev/testing/form-actions';
 import { openTestSession } from '@dev/testing/open-test-session';
 import { readStoredText } from '@dev/testing/read-stored-text';
 import { renderApp } from '@dev/testing/render-app';
+import { doubleTapButton, fillFields, pressLastButton } from '@dev/testing/user-actions';
 
 const route = { name: 'DeleteAccount' };
 const findDeletionToast = () => screen.findByText('Your account has been deleted.');

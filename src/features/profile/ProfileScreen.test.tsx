@@ -8,10 +8,10 @@ import {
   createTestStudent,
 } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
-import { pressLastButton } from '@dev/testing/form-actions';
 import { openTestSession } from '@dev/testing/open-test-session';
 import { renderApp } from '@dev/testing/render-app';
 import { renderComponent } from '@dev/testing/render-component';
+import { pressLastButton } from '@dev/testing/user-actions';
 import { SignOutRow } from './components/SignOutRow';
 
 const route = { name: 'Tabs', params: { screen: 'Profile' } };

@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { pressButtons } from '@dev/testing/press-buttons';
 import { getStoredProject, renderProject } from '@dev/testing/project-screens';
+import { pressButtons } from '@dev/testing/user-actions';
 
 const listSentChanges = (api) => api.listRequests('PATCH /projects/{id}').map(({ body }) => body);
 

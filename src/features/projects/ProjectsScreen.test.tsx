@@ -2,9 +2,9 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createTestCourse, createTestEnrollment, createTestStudent } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
 import { createTestProject } from '@dev/testing/project-factories';
-import { pressButtons } from '@dev/testing/press-buttons';
 import { getStoredProject } from '@dev/testing/project-screens';
 import { renderApp } from '@dev/testing/render-app';
+import { pressButtons } from '@dev/testing/user-actions';
 
 let api, owner;
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakePdf } from '@dev/fakes/device/pdf-viewer-page';
-import { pressButtons } from '@dev/testing/press-buttons';
 import { getStoredProject, renderProject } from '@dev/testing/project-screens';
+import { pressButtons } from '@dev/testing/user-actions';
 
 const ITEMS = [{ caption: 'Suit' }, { caption: 'Dress' }, { caption: 'Shirt' }];
 

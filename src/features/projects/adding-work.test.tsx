@@ -2,9 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { createTestStudent } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
-import { pressButtons } from '@dev/testing/press-buttons';
 import { addWork, getStoredProject, renderProject } from '@dev/testing/project-screens';
 import { renderApp } from '@dev/testing/render-app';
+import { pressButtons } from '@dev/testing/user-actions';
 
 const setNetwork = (device, network) => act(async () => device.setNetwork(network));
 const waitForItemCount = (api, itemCount) =>

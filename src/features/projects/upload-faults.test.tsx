@@ -2,9 +2,9 @@ import { hash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { pressButtons } from '@dev/testing/press-buttons';
 import { addWork, getStoredProject, renderProject } from '@dev/testing/project-screens';
 import { installQueueTimers, runQueues, UPLOAD_ROUTE } from '@dev/testing/queue-fixtures';
+import { pressButtons } from '@dev/testing/user-actions';
 
 const MAX_SECONDS = 300;
 

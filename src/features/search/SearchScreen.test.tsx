@@ -30,7 +30,7 @@ it('finds a PDF page after an offline restart, ignoring case and accents', async
   const app = await renderSearch();
   typeQuery('contents');
   await screen.findByText('1 result in your courses');
-  act(() => app.device.connectivity.setState({ isOnline: false }));
+  act(() => app.device.setNetwork('offline'));
   await app.restartApp();
   await app.openScreen('Search');
 

@@ -2,7 +2,8 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { createTestCourse, createTestStaff } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
 import { renderApp } from '@dev/testing/render-app';
-import { fillField, pressButton, renderCourseEditor } from '@dev/testing/render-course-editor';
+import { renderCourseEditor } from '@dev/testing/render-course-editor';
+import { fillField, pressButton } from '@dev/testing/user-actions';
 
 const PDF = { name: 'Bias_cutting.pdf', mime: 'application/pdf' };
 

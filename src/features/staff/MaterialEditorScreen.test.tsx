@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { fillField, pressButton, renderCourseEditor } from '@dev/testing/render-course-editor';
+import { renderCourseEditor } from '@dev/testing/render-course-editor';
+import { fillField, pressButton } from '@dev/testing/user-actions';
 
 const PDF = { name: 'Bias_cutting.pdf', mime: 'application/pdf' };
 
@@ -15,7 +16,7 @@ it('refuses an oversized PDF before sending it', async () => {
 
 it('removes a material whose upload is cancelled', async () => {
   const { device } = await renderCourseEditor();
-  await act(async () => device.connectivity.setState({ isOnline: false }));
+  await act(async () => device.setNetwork('offline'));
   device.pickers.selectFiles([PDF]);
   await pressButton('Add PDF');
   await screen.findByText('waiting for connection');
@@ -27,7 +28,7 @@ it('removes a material whose upload is cancelled', async () => {
 
 it('closes the editor of a new material when its upload is cancelled', async () => {
   const { device } = await renderCourseEditor();
-  await act(async () => device.connectivity.setState({ isOnline: false }));
+  await act(async () => device.setNetwork('offline'));
   device.pickers.selectFiles([PDF]);
   await pressButton('Add PDF');
   await pressButton(/^Bias cutting/);
@@ -82,7 +83,7 @@ it('replaces a file', async () => {
 
 it('keeps the current file when its replacement is cancelled', async () => {
   const { device } = await renderCourseEditor();
-  await act(async () => device.connectivity.setState({ isOnline: false }));
+  await act(async () => device.setNetwork('offline'));
   await pressButton(/^Handbook/);
   device.pickers.selectFiles([PDF]);
   await pressButton('Replace file');

@@ -2,9 +2,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { updateProfile } from '@/queries/profile.mutations';
 import { createTestStudent } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
-import { doubleTapButton, pressLastButton } from '@dev/testing/form-actions';
 import { openTestSession } from '@dev/testing/open-test-session';
 import { renderComponent } from '@dev/testing/render-component';
+import { doubleTapButton, pressLastButton } from '@dev/testing/user-actions';
 import { ExportRow } from './ExportRow';
 
 let api, session;

@@ -8,6 +8,7 @@ import {
 } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
 import { renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 let api, course, application;
 
@@ -22,7 +23,6 @@ beforeEach(() => {
   application = createApplication({ fullName: 'Meera Kapoor', phone: '+91 (22) 555-0100' });
 });
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const getStatus = () => api.database.enrollments.getRow(application.id).status;
 const listApproveLabels = () =>
   screen

@@ -8,6 +8,7 @@ import {
 } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
 import { renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 let api, enrollment, nextEnrollment, params;
 
@@ -25,7 +26,6 @@ beforeEach(() => {
   };
 });
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const expectServerGrades = (expectedGrades) =>
   waitFor(() => expect(api.database.grades.listRows()).toMatchObject(expectedGrades));
 

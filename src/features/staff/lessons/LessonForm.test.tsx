@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { fillField, pressButton, renderCourseEditor } from '@dev/testing/render-course-editor';
+import { renderCourseEditor } from '@dev/testing/render-course-editor';
+import { fillField, pressButton } from '@dev/testing/user-actions';
 
 async function insertImage(device) {
   device.pickers.selectFiles([{ name: 'toile.jpg' }]);

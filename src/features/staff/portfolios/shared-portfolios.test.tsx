@@ -2,9 +2,9 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { updatePortfolio } from '@dev/fakes/api/resources/portfolio';
 import { createTestCourse, createTestEnrollment, createTestStaff } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
-import { pressButtons } from '@dev/testing/press-buttons';
 import { renderApp } from '@dev/testing/render-app';
 import { createTestPortfolio } from '@dev/testing/render-portfolio';
+import { pressButtons } from '@dev/testing/user-actions';
 
 let api, owner;
 

@@ -9,6 +9,12 @@ export async function pressLastButton(name) {
   await userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 }
 
+/** Presses each button in turn. A sheet's button is the last of those that share a name. */
+export async function pressButtons(...names) {
+  for (const name of names)
+    fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+}
+
 /** Presses twice before React can render the first press. */
 export async function doubleTapButton(name) {
   const button = screen.getByRole('button', { name });
@@ -16,6 +22,10 @@ export async function doubleTapButton(name) {
     fireEvent.press(button);
     fireEvent.press(button);
   });
+}
+
+export async function fillField(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 /** `entries` maps the label of each field to its new text. */
