@@ -1,37 +1,18 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useIsSignedIn, useIsStaff, useIsStudent, useIsVisitor } from './role-hooks';
-import { publicScreens, visitorScreens } from './screens/account';
-import { downloadScreens } from './screens/downloads';
-import { learningScreens } from './screens/learning';
-import { portfolioScreens } from './screens/portfolio';
-import { profileScreens } from './screens/profile';
-import { projectScreens, workScreens } from './screens/projects';
-import { rosterScreens } from './screens/roster';
-import { scheduleScreens } from './screens/schedule';
-import { searchScreens } from './screens/search';
+import { publicScreens } from './screens/public';
+import { signedInScreens } from './screens/signed-in';
 import { staffScreens } from './screens/staff';
-import { Tabs } from './tabs';
+import { studentScreens } from './screens/student';
+import { visitorScreens } from './screens/visitor';
 
 export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false, orientation: 'portrait_up' },
   groups: {
     Visitor: { if: useIsVisitor, screens: visitorScreens },
-    SignedIn: {
-      if: useIsSignedIn,
-      screens: {
-        Tabs,
-        ...learningScreens,
-        ...downloadScreens,
-        ...portfolioScreens,
-        ...profileScreens,
-        ...workScreens,
-      },
-    },
-    Student: {
-      if: useIsStudent,
-      screens: { ...projectScreens, ...scheduleScreens, ...searchScreens },
-    },
-    Staff: { if: useIsStaff, screens: { ...staffScreens, ...rosterScreens } },
+    SignedIn: { if: useIsSignedIn, screens: signedInScreens },
+    Student: { if: useIsStudent, screens: studentScreens },
+    Staff: { if: useIsStaff, screens: staffScreens },
     Public: { screens: publicScreens },
   },
 });

@@ -1,3 +1,0 @@
-import { GradeEntryScreen } from '@/features/staff/grades/GradeEntryScreen';
-
-export const rosterScreens = { GradeEntry: GradeEntryScreen };

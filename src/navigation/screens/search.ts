@@ -1,5 +1,0 @@
-import { SearchScreen } from '@/features/search/SearchScreen';
-
-export const searchScreens = {
-  Search: SearchScreen,
-};

@@ -1,0 +1,28 @@
+import { CourseDownloadsScreen } from '@/features/downloads/CourseDownloadsScreen';
+import { DownloadsScreen } from '@/features/downloads/DownloadsScreen';
+import { CourseOutlineScreen } from '@/features/learning/CourseOutlineScreen';
+import { ModuleScreen } from '@/features/learning/ModuleScreen';
+import { MaterialScreen } from '@/features/materials/MaterialScreen';
+import { ChangePasswordScreen } from '@/features/profile/ChangePasswordScreen';
+import { DeleteAccountScreen } from '@/features/profile/DeleteAccountScreen';
+import { EditProfileScreen } from '@/features/profile/EditProfileScreen';
+import { WorkPdfScreen } from '@/features/projects/WorkPdfScreen';
+import { Tabs } from '../tabs';
+import { WORK_VIEWER_OPTIONS } from './screen-options';
+
+export const signedInScreens = {
+  Tabs,
+  CourseOutline: CourseOutlineScreen,
+  Module: ModuleScreen,
+  Material: {
+    screen: MaterialScreen,
+    options: { orientation: 'default', fullScreenGestureEnabled: false },
+  },
+  Downloads: DownloadsScreen,
+  CourseDownloads: CourseDownloadsScreen,
+  EditProfile: EditProfileScreen,
+  ChangePassword: ChangePasswordScreen,
+  DeleteAccount: DeleteAccountScreen,
+  // Staff open it from a shared portfolio.
+  WorkPdf: { screen: WorkPdfScreen, options: WORK_VIEWER_OPTIONS },
+} as const;

@@ -1,0 +1,26 @@
+import { GradesScreen } from '@/features/grades/GradesScreen';
+import { PortfolioDetailsScreen } from '@/features/portfolio/PortfolioDetailsScreen';
+import { PortfolioItemScreen } from '@/features/portfolio/PortfolioItemScreen';
+import { PortfolioPickerScreen } from '@/features/portfolio/PortfolioPickerScreen';
+import { PortfolioPreviewScreen } from '@/features/portfolio/PortfolioPreviewScreen';
+import { NewProjectScreen } from '@/features/projects/NewProjectScreen';
+import { ProjectDetailsScreen } from '@/features/projects/ProjectDetailsScreen';
+import { ProjectScreen } from '@/features/projects/ProjectScreen';
+import { WorkItemScreen } from '@/features/projects/WorkItemScreen';
+import { ScheduleScreen } from '@/features/schedule/ScheduleScreen';
+import { SearchScreen } from '@/features/search/SearchScreen';
+import { WORK_VIEWER_OPTIONS } from './screen-options';
+
+export const studentScreens = {
+  NewProject: NewProjectScreen,
+  Project: ProjectScreen,
+  ProjectDetails: ProjectDetailsScreen,
+  WorkItem: { screen: WorkItemScreen, options: WORK_VIEWER_OPTIONS },
+  PortfolioDetails: PortfolioDetailsScreen,
+  PortfolioItem: { screen: PortfolioItemScreen, options: WORK_VIEWER_OPTIONS },
+  PortfolioPicker: PortfolioPickerScreen,
+  PortfolioPreview: PortfolioPreviewScreen,
+  Schedule: ScheduleScreen,
+  Grades: GradesScreen,
+  Search: SearchScreen,
+} as const;
