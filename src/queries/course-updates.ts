@@ -5,9 +5,9 @@ import { normalizeSearchText } from '@server/features/search/search.rules';
 import { CATALOGUE_KEY } from './catalogue';
 import { getCourseContentKey } from './course-content';
 import { getCourseDetailKey } from './courses';
+import { createPageUpdate } from './page-updates';
 import { appendRecord } from './record-lists';
 import { STAFF_COURSES_KEY } from './staff-courses';
-import { createPageUpdate } from './use-paged-query';
 
 /** Applies `getChanges` to a course's content, and recalculates the fields that the server derives. */
 export function createContentUpdate(

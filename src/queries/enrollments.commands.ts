@@ -11,8 +11,8 @@ import type {
 import { readData } from '@/services/api-client';
 import type { Decision } from '@server/features/enrollments/enrollments.rules';
 import { APPLICATIONS_KEY } from './enrollments';
+import { createItemRemoval, createPageUpdate } from './page-updates';
 import { getRosterKey } from './roster';
-import { createItemRemoval, createPageUpdate } from './use-paged-query';
 
 const DOUBLE_TAP_INTERVAL_MS = 500;
 

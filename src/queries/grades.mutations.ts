@@ -4,9 +4,9 @@ import type { CacheUpdate } from '@/offline/cache/cache-update';
 import type { MutationDefinition, MutationTargets } from '@/offline/mutations/mutation';
 import type { AcademicRecord, RosterPage, UpdateGradeRequest } from '@/services/generated/api';
 import { mergeChanges } from './merge-changes';
+import { createPageUpdate } from './page-updates';
 import { patchRecord, prependRecord, removeRecord } from './record-lists';
 import { getRosterKey } from './roster';
-import { createPageUpdate } from './use-paged-query';
 
 export interface GradeEdit {
   courseId: string;

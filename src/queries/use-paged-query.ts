@@ -1,7 +1,5 @@
-import { useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { createCacheUpdate, type CacheUpdate } from '@/offline/cache/cache-update';
-import { removeRecord } from './record-lists';
 import type { Page } from './fetch-all-pages';
 import { useIsRestored } from './use-is-restored';
 import { usePendingEdits, type SavedQuery } from './use-saved-query';
@@ -64,22 +62,4 @@ export function usePagedQuery<Result extends RecordPage>({
       if (result.hasNextPage && !result.isFetchingNextPage) void result.fetchNextPage();
     },
   };
-}
-
-/** How an edit changes each page of the paged queries under `queryKey`. */
-export function createPageUpdate<Result>(
-  queryKey: QueryKey,
-  updatePage: (page: Result) => Result,
-): CacheUpdate {
-  return createCacheUpdate<InfiniteData<Result>>(queryKey, (data) => ({
-    ...data,
-    pages: data.pages.map(updatePage),
-  }));
-}
-
-export function createItemRemoval(queryKey: QueryKey, id: string): CacheUpdate {
-  return createPageUpdate<RecordPage>(queryKey, (page) => ({
-    ...page,
-    items: removeRecord(page.items, id),
-  }));
 }
