@@ -11,7 +11,7 @@ import { hasTransfer } from '@/offline/downloads/download-state';
 import type { DownloadTarget } from '@/offline/downloads/download-target';
 import { calculateShortfallBytes } from '@/offline/downloads/free-space';
 import { useIsCellularRestricted } from '@/queries/downloads';
-import { useFreeBytes } from '@/queries/downloads.free-space';
+import { useFreeBytes } from '@/queries/use-free-bytes';
 import { Message } from '../ui/Message';
 import { Notice } from '../ui/Notice';
 import { ProgressBar } from '../ui/ProgressBar';

@@ -9,7 +9,7 @@ import { usePreference } from '@/hooks/use-preference';
 import { formatBytes } from '@/lib/format-bytes';
 import { wifiOnlyPreference } from '@/offline/downloads/download';
 import { useDownloadedBytes } from '@/queries/downloads';
-import { useFreeBytes } from '@/queries/downloads.free-space';
+import { useFreeBytes } from '@/queries/use-free-bytes';
 
 function StorageUsage(): ReactElement {
   const { t } = useTranslation();
