@@ -5,6 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormDateField } from '@/components/date-picker/FormDateField';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { useEditorForm } from '@/components/forms/use-editor-form';
 import { useCourseContent } from '@/queries/course-content';
 import { duplicateCourse } from '@/queries/courses.mutations';
 import { useEnqueueMutation, useUnsentEdits } from '@/queries/use-mutation-queue';
@@ -15,7 +16,6 @@ import { EditorFallback } from './components/EditorFallback';
 import { FormScreen } from './components/FormScreen';
 import { CopySummary } from './courses/CopySummary';
 import { createLineRules } from './field-rules';
-import { useEditorForm } from './hooks/use-editor-form';
 import { CopiedMilestones } from './milestones/CopiedMilestones';
 
 function DuplicateForm({ content }: { content: CourseContent }): ReactElement {

@@ -2,13 +2,13 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEditorForm } from '@/components/forms/use-editor-form';
 import { createCourse } from '@/queries/courses.mutations';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
 import { DraftNotice } from './components/DraftNotice';
 import { FormScreen } from './components/FormScreen';
 import { parseCourseValues, type CourseValues } from './courses/course-values';
 import { CourseFormFields } from './courses/CourseFormFields';
-import { useEditorForm } from './hooks/use-editor-form';
 
 const DEFAULT_VALUES: CourseValues = {
   title: '',

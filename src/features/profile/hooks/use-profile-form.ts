@@ -1,8 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { UseFormReturn } from 'react-hook-form';
-import { useFormSubmit } from '@/components/forms/use-form-submit';
-import type { AsyncAction } from '@/hooks/use-async-action';
-import { useDraftForm } from '@/hooks/use-draft-form';
+import { useEditorForm, type EditorForm } from '@/components/forms/use-editor-form';
 import { updateProfile, type ProfileChanges } from '@/queries/profile.mutations';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
 import type { ProgrammeInterest, User } from '@/services/generated/api';
@@ -13,11 +10,6 @@ export interface ProfileValues {
   phone: string;
   bio: string;
   programmeInterest: ProgrammeInterest;
-}
-
-interface ProfileFormState {
-  form: UseFormReturn<ProfileValues>;
-  submission: AsyncAction<[]>;
 }
 
 /** Normalises the text as the server does, so that it does not change when it syncs. */
@@ -35,23 +27,19 @@ function normalizeChanges({
   };
 }
 
-export function useProfileForm(user: User): ProfileFormState {
+export function useProfileForm(user: User): EditorForm<ProfileValues> {
   const navigation = useNavigation();
   const enqueueMutation = useEnqueueMutation();
-  const { form, getChanges, clearDraft } = useDraftForm<ProfileValues>('profile', {
-    fullName: user.fullName,
-    phone: user.phone ?? '',
-    bio: user.bio ?? '',
-    programmeInterest: user.programmeInterest ?? 'both',
+
+  return useEditorForm<ProfileValues>({
+    draftId: 'profile',
+    savedValues: {
+      fullName: user.fullName,
+      phone: user.phone ?? '',
+      bio: user.bio ?? '',
+      programmeInterest: user.programmeInterest ?? 'both',
+    },
+    enqueueEdit: (_values, changes) => enqueueMutation(updateProfile, normalizeChanges(changes)),
+    onSaved: navigation.goBack,
   });
-
-  async function saveProfile(): Promise<void> {
-    const changes = normalizeChanges(getChanges());
-    const hasChanges = Object.keys(changes).length > 0;
-    if (hasChanges && !(await enqueueMutation(updateProfile, changes))) return;
-    await clearDraft();
-    navigation.goBack();
-  }
-
-  return { form, submission: useFormSubmit(form, saveProfile) };
 }

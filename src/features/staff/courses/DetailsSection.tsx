@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SubmitBar } from '@/components/forms/SubmitBar';
+import { useEditorForm } from '@/components/forms/use-editor-form';
 import { FormScrollView } from '@/components/layout/FormScrollView';
 import { useToast } from '@/hooks/use-toast';
 import { updateCourse } from '@/queries/courses.mutations';
@@ -8,7 +9,6 @@ import { useEnqueueMutation } from '@/queries/use-mutation-queue';
 import { DraftNotice } from '../components/DraftNotice';
 import { getCourseDraftId } from '../draft-ids';
 import type { SectionProps } from '../editor-sections';
-import { useEditorForm } from '../hooks/use-editor-form';
 import { pickChangedFields } from '../pick-changed-fields';
 import { formatCourseValues, parseCourseValues } from './course-values';
 import { CourseActions } from './CourseActions';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { getNextFieldProps } from '@/components/forms/next-field-props';
+import type { EditorForm } from '@/components/forms/use-editor-form';
 import { FormScrollView } from '@/components/layout/FormScrollView';
 import { describeErrorCode } from '@/lib/error-messages';
 import { isRefusedUpload } from '@/offline/uploads/upload';
@@ -11,7 +12,6 @@ import { extractImageKeys } from '@server/features/materials/markdown.rules';
 import { MATERIAL_LIMITS } from '@server/features/materials/materials.rules';
 import { DraftNotice } from '../components/DraftNotice';
 import { createLineRules, createTextRules } from '../field-rules';
-import type { EditorForm } from '../hooks/use-editor-form';
 import type { MaterialValues } from '../materials/use-material-form';
 import { ImageUploads } from './ImageUploads';
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
+import { useEditorForm, type EditorForm } from '@/components/forms/use-editor-form';
 import type { QueuedMutation } from '@/offline/mutations/mutation';
 import type { Session } from '@/offline/session';
 import { useSession } from '@/providers/session-context';
@@ -16,7 +17,6 @@ import { normalizeMarkdown } from '@server/features/materials/markdown.rules';
 import { getSourceFileKeys, type MaterialSource } from '@server/features/materials/materials.rules';
 import { normalizeLine } from '@server/http/validation.rules';
 import { getMaterialDraftId } from '../draft-ids';
-import { useEditorForm, type EditorForm } from '../hooks/use-editor-form';
 
 export interface MaterialFormProps {
   course: Course;

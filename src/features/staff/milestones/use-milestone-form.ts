@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
+import { useEditorForm, type EditorForm } from '@/components/forms/use-editor-form';
 import { useSession } from '@/providers/session-context';
 import { createMilestone, updateMilestone } from '@/queries/milestones.mutations';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
@@ -8,7 +9,6 @@ import type { Course, Milestone } from '@/services/generated/api';
 import { calculateDueDate } from '@server/features/milestones/milestones.rules';
 import { normalizeLine, parseInteger } from '@server/http/validation.rules';
 import { getMilestoneDraftId } from '../draft-ids';
-import { useEditorForm, type EditorForm } from '../hooks/use-editor-form';
 import { useQueuedCreation } from '../hooks/use-queued-creation';
 import { pickChangedFields } from '../pick-changed-fields';
 

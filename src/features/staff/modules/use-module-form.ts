@@ -1,12 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
+import { useEditorForm, type EditorForm } from '@/components/forms/use-editor-form';
 import { createModule, updateModule } from '@/queries/modules.mutations';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
 import type { Course, Module } from '@/services/generated/api';
 import { normalizeLine } from '@server/http/validation.rules';
 import { getModuleDraftId } from '../draft-ids';
-import { useEditorForm, type EditorForm } from '../hooks/use-editor-form';
 import { pickChangedFields } from '../pick-changed-fields';
 
 export function useModuleForm(

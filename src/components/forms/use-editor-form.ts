@@ -1,7 +1,7 @@
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { useFormSubmit } from '@/components/forms/use-form-submit';
 import type { AsyncAction } from '@/hooks/use-async-action';
 import { useDraftForm } from '@/hooks/use-draft-form';
+import { useFormSubmit } from './use-form-submit';
 
 interface EditorFormOptions<Values> {
   draftId: string;
