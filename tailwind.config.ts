@@ -39,7 +39,6 @@ export default {
       title: ['1.75rem', { lineHeight: '2.125rem', letterSpacing: '-0.85px' }],
       heading: ['1.25rem', { lineHeight: '1.625rem', letterSpacing: '-0.5px' }],
       subheading: ['1rem', { lineHeight: '1.375rem', letterSpacing: '-0.25px' }],
-      reading: ['1.0625rem', { lineHeight: '1.75rem' }],
       input: '1rem',
       body: ['0.9375rem', { lineHeight: '1.375rem' }],
       control: ['0.875rem', { lineHeight: '1.25rem' }],

@@ -6,7 +6,6 @@ const FONT_SIZES = [
   'title',
   'heading',
   'subheading',
-  'reading',
   'input',
   'body',
   'control',

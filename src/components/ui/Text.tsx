@@ -9,7 +9,6 @@ const VARIANT_CLASSES = {
   title: 'font-extrabold text-title',
   heading: 'font-extrabold text-heading',
   subheading: 'font-bold text-subheading',
-  reading: 'font-normal text-reading',
   body: 'font-normal text-body',
   label: 'font-semibold text-body',
   control: 'font-semibold text-control',
@@ -18,7 +17,7 @@ const VARIANT_CLASSES = {
   overline: 'font-bold text-overline uppercase',
 };
 
-export type TextVariant = keyof typeof VARIANT_CLASSES;
+type TextVariant = keyof typeof VARIANT_CLASSES;
 
 /** Large type grows less than body text, so that a long word still fits a line. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
