@@ -4,7 +4,7 @@ import { createTestApi } from './fakes';
 import { renderApp } from './render-app';
 
 /** Starts the app on an enrolled student's module that has `materials`. */
-export async function renderModuleWith(materials, api = createTestApi()) {
+export async function renderModuleWithMaterials(materials, api = createTestApi()) {
   const student = createTestStudent(api);
   const course = createTestCourse(api, { modules: [{ title: 'Working on the bias', materials }] });
   createTestEnrollment(api, { student, course });
@@ -25,7 +25,7 @@ export async function renderModuleWith(materials, api = createTestApi()) {
 
 /** Starts the app on the first of `materials`. */
 export async function renderMaterial(...materials) {
-  const app = await renderModuleWith(materials);
+  const app = await renderModuleWithMaterials(materials);
   await app.openMaterial();
   return app;
 }

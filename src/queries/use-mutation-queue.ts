@@ -17,7 +17,7 @@ type EnqueueMutation = <Payload>(
   payload: Payload,
 ) => Promise<boolean>;
 
-/** The returned function resolves to false, and tells the user, when the edit could not be stored. */
+/** The returned function resolves to false, and shows a toast, when the edit could not be stored. */
 export function useEnqueueMutation(): EnqueueMutation {
   const { mutationQueue, toastStore } = useSession();
   return useCallback(

@@ -14,7 +14,7 @@ interface GradeGroupProps {
 export function GradeGroup({ records, header }: GradeGroupProps): ReactElement {
   const isFocused = useIsFocused();
   const { isUnseen, markSeen } = useSeenRecords();
-  // The first render's answer keeps a new grade marked for the whole visit.
+  // The first render's result keeps a new grade marked for the whole visit.
   const [wasUnseen] = useState(() => isUnseen);
 
   useEffect(() => {

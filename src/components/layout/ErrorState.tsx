@@ -10,13 +10,13 @@ import { Card } from '../ui/Card';
 import { Message, type MessageProps } from '../ui/Message';
 
 interface ErrorStateProps {
-  /** Says what failed: "Courses didn’t load". */
+  /** Names what failed: "Courses didn’t load". */
   title: string;
   errorCode: AppErrorCode;
   onRetry(): void;
 }
 
-/** Takes the place of content that could not be loaded and was never saved. */
+/** Replaces content that could not be loaded and was never saved. */
 export function ErrorState({ title, errorCode, onRetry }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
   const messageProps: MessageProps =

@@ -26,7 +26,7 @@ export function WorkImage({
   ...imageProps
 }: WorkImageProps): ReactElement {
   const isPdf = isPdfItem(item);
-  // Line work on a transparent PNG would vanish on a dark surface.
+  // Line work on a transparent PNG would be invisible on a dark surface.
   const canBeTransparent = item.mime === 'image/png';
 
   return (

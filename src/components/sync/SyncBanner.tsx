@@ -15,7 +15,7 @@ interface SyncBannerProps {
   onRetry(): void;
 }
 
-/** Says that the data on screen is a saved copy, and opens the list of unsent edits. */
+/** Indicates that the data on screen is a saved copy, and opens the list of unsent edits. */
 export function SyncBanner({ hasRefreshError, onRetry }: SyncBannerProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

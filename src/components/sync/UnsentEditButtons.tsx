@@ -9,7 +9,7 @@ interface UnsentEditButtonsProps {
   onRetry?(): void;
 }
 
-/** Discard asks first, in place, because these buttons are already inside a sheet. */
+/** Discard confirms inline, because these buttons are already inside a sheet. */
 export function UnsentEditButtons({
   isDisabled,
   onDiscard,

@@ -21,7 +21,7 @@ interface SliderProps {
   step?: number;
   /** How far a screen reader's swipe moves the value. Defaults to `step`. */
   accessibilityStep?: number;
-  /** What a screen reader says for the value: "Page 12 of 48". */
+  /** What a screen reader announces for the value: "Page 12 of 48". */
   valueText?: string;
   /** Called with each new value during a drag. */
   onChange?(value: number): void;

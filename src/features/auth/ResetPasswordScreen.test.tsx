@@ -51,7 +51,7 @@ it('names the link’s account when another user is signed in', async () => {
   expect(await screen.findByText('For asha@example.com')).toBeOnTheScreen();
 });
 
-it('opens when the phone’s sign-in turns out to be revoked', async () => {
+it('opens when the phone’s sign-in has been revoked', async () => {
   api.failRequests('GET /dashboard', { code: 'unauthenticated' });
   api.failRequests('POST /auth/refresh', { code: 'invalid_refresh_token' });
   await openResetLink({ user: student });

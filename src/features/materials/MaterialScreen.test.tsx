@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { createTestCourse, createTestFile, createTestStaff } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
 import { renderApp } from '@dev/testing/render-app';
-import { renderMaterial, renderModuleWith } from '@dev/testing/render-material';
+import { renderMaterial, renderModuleWithMaterials } from '@dev/testing/render-material';
 import { pressButton } from '@dev/testing/user-actions';
 
 const LESSON = { type: 'text', title: 'Why bias garments grow', body: 'Let it hang.' };
@@ -39,7 +39,7 @@ describe('a material', () => {
   });
 
   it('says so when the course no longer has it', async () => {
-    const app = await renderModuleWith([LESSON]);
+    const app = await renderModuleWithMaterials([LESSON]);
 
     await app.openMaterial({ materialId: randomUUID() });
 
@@ -89,7 +89,7 @@ describe('a text', () => {
   });
 
   it('opens at the requested position', async () => {
-    const app = await renderModuleWith([LONG_LESSON]);
+    const app = await renderModuleWithMaterials([LONG_LESSON]);
 
     await app.openMaterial({ position: 0.5 });
 
@@ -125,7 +125,10 @@ describe('a text', () => {
     const api = createTestApi();
     const { fileKey } = createTestFile(api, { kind: 'image' });
     api.failRequests('GET /files/{key}');
-    const app = await renderModuleWith([{ ...LESSON, body: `![Grain](/files/${fileKey})` }], api);
+    const app = await renderModuleWithMaterials(
+      [{ ...LESSON, body: `![Grain](/files/${fileKey})` }],
+      api,
+    );
 
     await app.openMaterial();
 
@@ -203,7 +206,7 @@ describe('a link', () => {
   });
 
   it('waits for a connection, then loads by itself', async () => {
-    const app = await renderModuleWith([LINK]);
+    const app = await renderModuleWithMaterials([LINK]);
     act(() => app.device.setNetwork('offline'));
     await app.openMaterial();
     await screen.findByText('This link needs a connection');

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { openTestSession } from '@dev/testing/open-test-session';
-import { renderMaterial, renderModuleWith } from '@dev/testing/render-material';
+import { renderMaterial, renderModuleWithMaterials } from '@dev/testing/render-material';
 
 const POSITION_ROUTE = 'PUT /materials/{id}/position';
 const PDF = { type: 'pdf', title: 'Bias cutting handbook' };
@@ -142,7 +142,7 @@ it.each([
 });
 
 it('opens a PDF’s find with the route’s query', async () => {
-  const { openMaterial } = await renderModuleWith([PDF]);
+  const { openMaterial } = await renderModuleWithMaterials([PDF]);
 
   await openMaterial({ query: 'page 7' });
 
@@ -150,7 +150,7 @@ it('opens a PDF’s find with the route’s query', async () => {
 });
 
 it('returns to the last page, not the requested one, after an expired sign-in', async () => {
-  const { api, device, student, openMaterial } = await renderModuleWith([PDF]);
+  const { api, device, student, openMaterial } = await renderModuleWithMaterials([PDF]);
   await openMaterial({ position: 3 });
   await waitFor(() => expect(listSentPositions(api)).toEqual([3]));
   device.setNetwork('offline');

@@ -24,7 +24,7 @@ export function listUnsentMutations(
   });
 }
 
-export function refersTo(mutation: QueuedMutation, recordId: string): boolean {
+export function refersToRecord(mutation: QueuedMutation, recordId: string): boolean {
   return (
     mutation.recordId === recordId ||
     mutation.parentIds.includes(recordId) ||
@@ -36,7 +36,7 @@ function isBlockedBy(mutation: UnsentMutation, earlier: UnsentMutation): boolean
   // The record of a failed update exists, and an edit of its child may resolve the refusal.
   const isFailedUpdate = earlier.operation === 'update' && earlier.errorCode !== null;
   if (isFailedUpdate && mutation.parentIds.includes(earlier.recordId)) return false;
-  if (refersTo(mutation, earlier.recordId)) return true;
+  if (refersToRecord(mutation, earlier.recordId)) return true;
   // The server appends a new record to its list, so a small file must not overtake a large one.
   return (
     earlier.isUploading &&
@@ -65,13 +65,14 @@ export function findMergeTarget(
   mutation: QueuedMutation,
 ): QueuedMutation | undefined {
   const relatedEdits = queue.filter(
-    (earlier) => refersTo(earlier, mutation.recordId) || refersTo(mutation, earlier.recordId),
+    (earlier) =>
+      refersToRecord(earlier, mutation.recordId) || refersToRecord(mutation, earlier.recordId),
   );
   const lastEdit = relatedEdits.findLast((earlier) => earlier.recordId === mutation.recordId);
   if (lastEdit?.type !== mutation.type) return undefined;
 
   const laterEdits = relatedEdits.slice(relatedEdits.indexOf(lastEdit) + 1);
-  if (laterEdits.some((later) => refersTo(mutation, later.recordId))) return undefined;
+  if (laterEdits.some((later) => refersToRecord(mutation, later.recordId))) return undefined;
   return laterEdits.length === 0 || lastEdit.errorCode ? lastEdit : undefined;
 }
 

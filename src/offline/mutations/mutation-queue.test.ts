@@ -37,7 +37,7 @@ it('fails an edit at its third 500 and keeps its text', async () => {
   ]);
 });
 
-it('does not use up an edit’s attempts when other edits are queued', async () => {
+it('does not exhaust an edit’s attempts when other edits are queued', async () => {
   const { api, session, listSentEdits } = await openQueueSession();
   api.failRequests(EDIT_ROUTE);
 

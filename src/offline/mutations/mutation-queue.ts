@@ -88,7 +88,7 @@ export async function openMutationQueue(options: MutationQueueOptions): Promise<
 
       if ((result === 'acknowledged' || result === 'failed') && !definition.isBackground)
         settledMutations.push(mutation);
-      // Not left to `retryLoop`, whose delay ends at each new edit: typing would use up the attempts.
+      // Not left to `retryLoop`, whose delay ends at each new edit: typing would exhaust the attempts.
       if (result === 'serverError')
         await waitForDelay(calculateRetryDelayMs(mutation.serverErrorCount), closeSignal);
     }

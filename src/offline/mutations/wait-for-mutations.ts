@@ -1,14 +1,14 @@
 import { AppError } from '@/lib/app-error';
 import type { Session } from '../session';
 import type { UnsentMutation } from './mutation';
-import { refersTo } from './mutation-order';
+import { refersToRecord } from './mutation-order';
 
 /** The edits of `recordIds` and of the records that they own, and every edit that those wait for. */
 function findRequiredMutations(queue: UnsentMutation[], recordIds: string[]): UnsentMutation[] {
   const requiredEdits: UnsentMutation[] = [];
   for (const edit of [...queue].reverse()) {
     const isOwned = [edit.recordId, ...edit.parentIds].some((id) => recordIds.includes(id));
-    if (isOwned || requiredEdits.some((later) => refersTo(later, edit.recordId)))
+    if (isOwned || requiredEdits.some((later) => refersToRecord(later, edit.recordId)))
       requiredEdits.push(edit);
   }
   return requiredEdits;

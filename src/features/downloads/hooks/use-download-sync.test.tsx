@@ -38,7 +38,7 @@ function addPdf(moduleIndex) {
 describe('a downloaded course', () => {
   beforeEach(() => downloadTarget(fixture.courseTarget));
 
-  it('picks up a new material', async () => {
+  it('downloads a new material', async () => {
     const material = addPdf(1);
 
     await syncWithServer();
@@ -46,7 +46,7 @@ describe('a downloaded course', () => {
     expect(await fixture.readSavedMd5(material)).toBe(material.md5);
   });
 
-  it('picks up a replaced file', async () => {
+  it('downloads a replaced file', async () => {
     const material = fixture.replaceFile(fixture.pdf);
 
     await syncWithServer();
@@ -72,7 +72,7 @@ describe('a downloaded course', () => {
     expect(getDownload(material)).toBeUndefined();
   });
 
-  it('loses a deleted material', async () => {
+  it('removes a deleted material', async () => {
     fixture.api.database.materials.deleteRows({ id: fixture.pdf.id });
 
     await syncWithServer();
@@ -92,7 +92,7 @@ describe('a downloaded course', () => {
   });
 
   it.each(['failRequests', 'dropRequests', 'simulateCaptivePortal'])(
-    'stays when a sync meets %s',
+    'stays when a sync fails with %s',
     async (fault) => {
       fixture.api[fault]('*');
 
@@ -113,7 +113,7 @@ describe('a downloaded course', () => {
   });
 });
 
-it('picks up the new materials of a downloaded module only', async () => {
+it('downloads the new materials of a downloaded module only', async () => {
   const { course, readSavedMd5 } = fixture;
   await downloadTarget(createModuleTarget(course.id, course.modules[0]));
   const materials = [addPdf(0), addPdf(1)];

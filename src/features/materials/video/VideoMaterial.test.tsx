@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { renderMaterial, renderModuleWith } from '@dev/testing/render-material';
+import { renderMaterial, renderModuleWithMaterials } from '@dev/testing/render-material';
 
 const VIDEO = { type: 'video', title: 'Draping a cowl neck' };
 const YOUTUBE_VIDEO = {
@@ -115,7 +115,7 @@ describe('an uploaded video', () => {
   });
 
   it('opens at the requested position', async () => {
-    const app = await renderModuleWith([VIDEO]);
+    const app = await renderModuleWithMaterials([VIDEO]);
     await app.openMaterial({ position: 95 });
 
     await loadVideo();
@@ -168,7 +168,7 @@ describe('an uploaded video', () => {
   });
 
   it('says that it is not saved when the phone is offline', async () => {
-    const app = await renderModuleWith([VIDEO]);
+    const app = await renderModuleWithMaterials([VIDEO]);
     act(() => app.device.setNetwork('offline'));
 
     await app.openMaterial();
@@ -207,7 +207,7 @@ describe('a YouTube video', () => {
   });
 
   it('prefers the requested position to the time in its address', async () => {
-    const app = await renderModuleWith([YOUTUBE_VIDEO]);
+    const app = await renderModuleWithMaterials([YOUTUBE_VIDEO]);
 
     await app.openMaterial({ position: 200 });
 
@@ -215,7 +215,7 @@ describe('a YouTube video', () => {
   });
 
   it('says that it needs a connection', async () => {
-    const app = await renderModuleWith([YOUTUBE_VIDEO]);
+    const app = await renderModuleWithMaterials([YOUTUBE_VIDEO]);
     act(() => app.device.setNetwork('offline'));
 
     await app.openMaterial();

@@ -14,7 +14,7 @@ export interface WeekStripProps {
   onSelect(date: string | undefined): void;
 }
 
-/** The seven days from today. It scrolls where a narrow phone has no room for seven touch targets. */
+/** The seven days from today. It scrolls where a narrow phone has no space for seven touch targets. */
 export function WeekStrip({ entries, selectedDate, onSelect }: WeekStripProps): ReactElement {
   const today = getToday();
   const dates = Array.from({ length: DAY_COUNT }, (_, index) => addCalendarDays(today, index));
