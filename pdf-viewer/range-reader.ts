@@ -1,7 +1,7 @@
 import type { PdfFile } from '@/device/pdf-protocol';
 
 /** Reads the bytes from `start` up to, but not including, `end`. */
-export type RangeReader = (start: number, end: number) => Promise<ArrayBuffer>;
+type RangeReader = (start: number, end: number) => Promise<ArrayBuffer>;
 
 const BLOCK_BYTES = 2 * 1024 * 1024;
 

@@ -1,4 +1,4 @@
-export interface Throttle {
+interface Throttle {
   /** Runs now, or at the end of the current interval. */
   requestRun(): void;
   /** Makes a delayed run now, and ends the interval. */

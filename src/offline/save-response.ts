@@ -9,7 +9,7 @@ const IDLE_TIMEOUT_MS = 60_000;
 
 type SessionParts = Pick<Session, 'api' | 'device' | 'scopes'>;
 
-export interface ResponseRequest {
+interface ResponseRequest {
   /** A GET route that generates a file, such as `/me/export`. */
   apiPath: string;
   /** Any text. It becomes the file's name. */

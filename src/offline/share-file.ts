@@ -12,7 +12,7 @@ const MIME_TYPES = {
 const MAX_NAME_LENGTH = 60;
 const DEFAULT_NAME = 'Croquis';
 
-export interface SharedFile {
+interface SharedFile {
   /** Any text. The receiving app sees it as the file's name. */
   title: string;
   extension: keyof typeof MIME_TYPES;

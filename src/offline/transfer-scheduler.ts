@@ -20,7 +20,7 @@ interface TransferSchedulerOptions {
   markFailed(id: string, errorCode: AppErrorCode): Promise<void>;
 }
 
-export interface TransferScheduler {
+interface TransferScheduler {
   /** Starts the first runnable transfers and aborts all others. Call it when the list changes. */
   scheduleTransfers(): void;
   /** Resolves when every aborted transfer has stopped using its file. */

@@ -6,7 +6,7 @@ import { useSession } from '@/providers/session-context';
 
 type RunCommand = (command: (queue: DownloadCommands) => Promise<void>) => void;
 
-export interface DownloadActions {
+interface DownloadActions {
   /** A single material starts on any network; a module or course follows the Wi-Fi preference. */
   startDownload(): void;
   startOnCellular(): void;

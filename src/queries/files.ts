@@ -11,7 +11,7 @@ import { deleteSavedVariants, saveFile, type FileReference } from '@/offline/sav
 import type { Session } from '@/offline/session';
 import { useSession } from '@/providers/session-context';
 
-export interface LocalFile {
+interface LocalFile {
   path: string;
   uri: string;
 }

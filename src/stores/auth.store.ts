@@ -14,7 +14,7 @@ export interface StoredTokens {
 }
 
 /** An `account` without `tokens` is a sign-in that the server has expired. */
-export interface AuthState {
+interface AuthState {
   account: Account | null;
   tokens: StoredTokens | null;
 }

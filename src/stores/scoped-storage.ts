@@ -2,7 +2,7 @@ import type { KeyValueStorage } from '@/device/key-value-storage';
 import { parseStoredValue, serializeStoredValue } from './stored-format';
 
 /** Versioned values under one key prefix, one row per value. */
-export interface ScopedStorage<Value> {
+interface ScopedStorage<Value> {
   listKeys(): Promise<string[]>;
   readValue(key: string): Promise<Value | undefined>;
   readAllValues(): Promise<Value[]>;

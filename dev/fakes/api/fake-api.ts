@@ -7,7 +7,7 @@ import { parseRequest, type ReceivedRequest } from './received-request';
 import { ROUTES } from './routes';
 
 /** The API in memory, reached through `fetch`. dev/testing/contract verifies it against the real server. */
-export interface FakeApi extends FakeApiControls {
+interface FakeApi extends FakeApiControls {
   url: string;
   database: FakeDatabase;
   fetch(input: string | Request, init?: RequestInit): Promise<Response>;

@@ -23,7 +23,7 @@ const NETWORK_STATES = {
   offline: { isOnline: false, isWifi: false },
 };
 
-export interface FakeDevice extends Device {
+interface FakeDevice extends Device {
   authBrowser: FakeAuthBrowser;
   fileSystem: FakeFileSystem;
   notifications: FakeNotifications;

@@ -5,7 +5,7 @@ import type { ValidationErrorCode } from '@server/features/users/users.rules';
 import { FIELD_ERROR_CODES, type FieldErrors } from '@server/http/error.rules';
 
 /** One field's text for each validation result, whether the phone or the server found it. */
-export type FieldMessages = Partial<Record<ValidationErrorCode, string>>;
+type FieldMessages = Partial<Record<ValidationErrorCode, string>>;
 
 export type FormMessages<Values extends FieldValues> = Partial<
   Record<FieldPath<Values>, FieldMessages>

@@ -11,7 +11,7 @@ import { runRecoverableStep, subscribeToRecoveredFiles } from './picker-recovery
 import { launchSource, listSources, type FileFilter, type PickerSource } from './picker-sources';
 import { useFileImport, type FileImportOptions } from './use-file-import';
 
-export interface FilePickerOptions extends FileImportOptions {
+interface FilePickerOptions extends FileImportOptions {
   /**
    * Names what the files are for, such as `project/<id>`, and must be the same after a restart. If
    * the app ends during a pick or an import, this screen opens again and `onFile` gets the rest.

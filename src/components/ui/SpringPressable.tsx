@@ -6,10 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 const PRESSED_SCALE = 0.96;
 const SPRING = { duration: 220, dampingRatio: 0.7 };
 
-export interface SpringPressableProps extends Omit<
-  PressableProps,
-  'children' | 'style' | 'onPress'
-> {
+interface SpringPressableProps extends Omit<PressableProps, 'children' | 'style' | 'onPress'> {
   onPress(): void;
   /** Positions the control in its parent. */
   className?: string;

@@ -1,6 +1,6 @@
 import type { Download } from '@/offline/downloads/download';
 
-export interface SavedFileItem {
+interface SavedFileItem {
   download: Download;
   /** The file's index among the saved files of its module. */
   index: number;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useReconnection } from './use-reconnection';
 
-export interface OnlineLoad {
+interface OnlineLoad {
   /** While it is null, the content's host is mounted. Mounting it again is the retry. */
   failure: 'offline' | 'error' | null;
   reportError(): void;

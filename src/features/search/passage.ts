@@ -3,7 +3,7 @@ import { findBestMatch, foldText } from './text-matching';
 const LEADING_LENGTH = 36;
 const PASSAGE_LENGTH = 130;
 
-export interface PassageSegment {
+interface PassageSegment {
   text: string;
   isMatch: boolean;
 }

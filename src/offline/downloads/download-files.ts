@@ -14,7 +14,7 @@ export type ProgressByFileName = Record<
 >;
 
 /** The content of the download directory. */
-export interface DownloadFiles {
+interface DownloadFiles {
   /** Not persisted: the partial files are the record of progress. */
   progressStore: StoreApi<ProgressByFileName>;
   restoreProgress(download: Download): Promise<void>;

@@ -3,7 +3,7 @@ import type { Connectivity } from '@/device/connectivity';
 import { AppError, getErrorCode, type AppErrorCode } from '@/lib/app-error';
 import { calculateRetryDelayMs } from '@/lib/backoff';
 
-export interface RetryLoop {
+interface RetryLoop {
   /** Why the last run failed, or null once a run has made progress. */
   errorStore: StoreApi<AppErrorCode | null>;
   /** Runs the task now, or again after the current run. Does nothing while offline. */
