@@ -9,9 +9,9 @@ import { createURL, getLinkingURL } from 'expo-linking';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { SheetProvider } from '@/components/ui/SheetProvider';
+import { useIsVisitor } from '@/hooks/use-role';
 import { useSession } from '@/providers/session-context';
 import { useTheme } from '@/theme/ThemeProvider';
-import { useIsVisitor } from './role-hooks';
 import { RootStack } from './root-stack';
 import { useInterruptedNavigation } from './use-interrupted-navigation';
 

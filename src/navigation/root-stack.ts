@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useIsSignedIn, useIsStaff, useIsStudent, useIsVisitor } from './role-hooks';
+import { useIsSignedIn, useIsStaff, useIsStudent, useIsVisitor } from '@/hooks/use-role';
 import { publicScreens } from './screens/public';
 import { signedInScreens } from './screens/signed-in';
 import { staffScreens } from './screens/staff';

@@ -5,7 +5,7 @@ import { PortfolioScreen } from '@/features/portfolio/PortfolioScreen';
 import { ProfileScreen } from '@/features/profile/ProfileScreen';
 import { ProjectsScreen } from '@/features/projects/ProjectsScreen';
 import { ConsoleScreen } from '@/features/staff/ConsoleScreen';
-import { useIsStaff, useIsStudent } from './role-hooks';
+import { useIsStaff, useIsStudent } from '@/hooks/use-role';
 import { TabBar } from './TabBar';
 
 export const Tabs = createBottomTabNavigator({

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useSession } from '@/providers/session-context';
+import { useIsStudent } from '@/hooks/use-role';
 import type { StudentMilestone } from '@/services/generated/api';
 import { SyncMark } from '../sync/SyncMark';
 import { ListRow } from '../ui/ListRow';
@@ -23,7 +23,7 @@ export function MilestoneRow({
   subtitle,
   children,
 }: MilestoneRowProps): ReactElement {
-  const isStudent = useSession().account?.role === 'student';
+  const isStudent = useIsStudent();
   const openMilestone = useOpenMilestone();
   const { id, title, dueDate, moduleId } = milestone;
 

@@ -9,9 +9,9 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { ArtworkFan } from '@/components/ui/ArtworkFan';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useIsStudent } from '@/hooks/use-role';
 import { hasCurrentCopy } from '@/offline/downloads/download';
 import { sortBySequence } from '@/offline/sequence';
-import { useSession } from '@/providers/session-context';
 import { COURSE_CONTENT_KEY } from '@/queries/course-content';
 import { useDownloads } from '@/queries/downloads';
 import { DownloadedCourseRow } from './components/DownloadedCourseRow';
@@ -22,7 +22,7 @@ export function DownloadsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const coursesTab = useSession().account?.role === 'student' ? 'Home' : 'Courses';
+  const coursesTab = useIsStudent() ? 'Home' : 'Courses';
   const downloads = sortBySequence(useDownloads());
   const transfers = downloads.filter((download) => !hasCurrentCopy(download, download));
   const courseIds = new Set(

@@ -9,8 +9,8 @@ import {
   type ComponentType,
   type ReactElement,
 } from 'react';
+import { useIsStudent } from '@/hooks/use-role';
 import { getResumePosition } from '@/lib/material-position';
-import { useSession } from '@/providers/session-context';
 import type { MaterialPosition, MaterialType } from '@/services/generated/api';
 import { LinkMaterial } from './link/LinkMaterial';
 import {
@@ -50,7 +50,7 @@ export function MaterialViewer({
 }: MaterialViewerProps): ReactElement {
   const { id: moduleId, courseId } = module;
   const navigation = useNavigation();
-  const isStudent = useSession().account?.role === 'student';
+  const isStudent = useIsStudent();
   const viewRef = useRef<MaterialViewHandle>(null);
   const [startPosition] = useState(requestedPosition ?? getResumePosition(material, savedPosition));
   const tracker = usePositionTracker({ courseId, material, savedPosition, startPosition });

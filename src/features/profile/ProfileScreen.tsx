@@ -12,7 +12,7 @@ import { RemindersRow } from '@/components/reminders/RemindersRow';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { useSession } from '@/providers/session-context';
+import { useIsStudent } from '@/hooks/use-role';
 import { useProfile } from '@/queries/profile';
 import { AppearanceRow } from './components/AppearanceRow';
 import { DownloadsRow } from './components/DownloadsRow';
@@ -25,7 +25,7 @@ import { StudyStats } from './components/StudyStats';
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isStudent = useSession().account?.role === 'student';
+  const isStudent = useIsStudent();
   const profile = useProfile();
 
   return (

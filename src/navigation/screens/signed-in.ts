@@ -8,21 +8,18 @@ import { DeleteAccountScreen } from '@/features/profile/DeleteAccountScreen';
 import { EditProfileScreen } from '@/features/profile/EditProfileScreen';
 import { WorkPdfScreen } from '@/features/projects/WorkPdfScreen';
 import { Tabs } from '../tabs';
-import { WORK_VIEWER_OPTIONS } from './screen-options';
+import { VIEWER_OPTIONS } from './screen-options';
 
 export const signedInScreens = {
   Tabs,
   CourseOutline: CourseOutlineScreen,
   Module: ModuleScreen,
-  Material: {
-    screen: MaterialScreen,
-    options: { orientation: 'default', fullScreenGestureEnabled: false },
-  },
+  Material: { screen: MaterialScreen, options: VIEWER_OPTIONS },
   Downloads: DownloadsScreen,
   CourseDownloads: CourseDownloadsScreen,
   EditProfile: EditProfileScreen,
   ChangePassword: ChangePasswordScreen,
   DeleteAccount: DeleteAccountScreen,
   // Staff open it from a shared portfolio.
-  WorkPdf: { screen: WorkPdfScreen, options: WORK_VIEWER_OPTIONS },
+  WorkPdf: { screen: WorkPdfScreen, options: VIEWER_OPTIONS },
 } as const;

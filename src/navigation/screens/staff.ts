@@ -7,7 +7,7 @@ import { ModuleEditorScreen } from '@/features/staff/ModuleEditorScreen';
 import { NewCourseScreen } from '@/features/staff/NewCourseScreen';
 import { SharedItemScreen } from '@/features/staff/portfolios/SharedItemScreen';
 import { SharedPortfolioScreen } from '@/features/staff/portfolios/SharedPortfolioScreen';
-import { WORK_VIEWER_OPTIONS } from './screen-options';
+import { VIEWER_OPTIONS } from './screen-options';
 
 export const staffScreens = {
   NewCourse: NewCourseScreen,
@@ -17,6 +17,6 @@ export const staffScreens = {
   MaterialEditor: MaterialEditorScreen,
   MilestoneEditor: MilestoneEditorScreen,
   GradeEntry: GradeEntryScreen,
-  SharedItem: { screen: SharedItemScreen, options: WORK_VIEWER_OPTIONS },
+  SharedItem: { screen: SharedItemScreen, options: VIEWER_OPTIONS },
   SharedPortfolio: SharedPortfolioScreen,
 } as const;

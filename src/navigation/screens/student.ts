@@ -9,15 +9,15 @@ import { ProjectScreen } from '@/features/projects/ProjectScreen';
 import { WorkItemScreen } from '@/features/projects/WorkItemScreen';
 import { ScheduleScreen } from '@/features/schedule/ScheduleScreen';
 import { SearchScreen } from '@/features/search/SearchScreen';
-import { WORK_VIEWER_OPTIONS } from './screen-options';
+import { VIEWER_OPTIONS } from './screen-options';
 
 export const studentScreens = {
   NewProject: NewProjectScreen,
   Project: ProjectScreen,
   ProjectDetails: ProjectDetailsScreen,
-  WorkItem: { screen: WorkItemScreen, options: WORK_VIEWER_OPTIONS },
+  WorkItem: { screen: WorkItemScreen, options: VIEWER_OPTIONS },
   PortfolioDetails: PortfolioDetailsScreen,
-  PortfolioItem: { screen: PortfolioItemScreen, options: WORK_VIEWER_OPTIONS },
+  PortfolioItem: { screen: PortfolioItemScreen, options: VIEWER_OPTIONS },
   PortfolioPicker: PortfolioPickerScreen,
   PortfolioPreview: PortfolioPreviewScreen,
   Schedule: ScheduleScreen,
