@@ -109,16 +109,27 @@ it('uses mobile data once without changing the preference', async () => {
   expect(screen.getByRole('switch', { name: 'Download on Wi-Fi only' })).toBeChecked();
 });
 
-it('says how much space a failed transfer needs, and retries it', async () => {
-  fixture.device.fileSystem.setFreeBytes(5_500_000);
-  await prepareDownloads(fixture.getTarget(fixture.video));
-  await openDownloads();
-  await screen.findByText('Not enough space. Free up 15 MB on this phone.');
+describe('a transfer that failed for lack of space', () => {
+  beforeEach(async () => {
+    fixture.device.fileSystem.setFreeBytes(5_500_000);
+    await prepareDownloads(fixture.getTarget(fixture.video));
+    await openDownloads();
+  });
 
-  fixture.device.fileSystem.setFreeBytes(21_000_000);
-  await pressButton('Retry Cowl neck');
+  it('shows the space that it needs', async () => {
+    expect(
+      await screen.findByText('Not enough space. Free up 15 MB on this phone.'),
+    ).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('1 of 3 files · 500 KB')).toBeOnTheScreen();
+  it('completes on Retry once space is free', async () => {
+    await screen.findByRole('button', { name: 'Retry Cowl neck' });
+    fixture.device.fileSystem.setFreeBytes(21_000_000);
+
+    await pressButton('Retry Cowl neck');
+
+    expect(await screen.findByText('1 of 3 files · 500 KB')).toBeOnTheScreen();
+  });
 });
 
 it('offers to update an outdated file', async () => {
