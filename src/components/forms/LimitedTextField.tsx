@@ -3,7 +3,7 @@ import { useWatch, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from './FormTextField';
 
-/** For text that is saved as it is typed: stops at `maxLength`, and says so. */
+/** For text that is saved as it is typed: stops at `maxLength`, and shows a hint there. */
 export function LimitedTextField<Values extends FieldValues, Name extends FieldPath<Values>>(
   props: ComponentProps<typeof FormTextField<Values, Name>> & { maxLength: number },
 ): ReactElement {

@@ -3,7 +3,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { BottomBarHeightContext } from './Screen';
 import { useScrollProps } from './use-scroll-props';
 
-/** Room below the cursor for the field's padding and error. */
+/** Space below the cursor for the field's padding and error. */
 const FOCUSED_FIELD_MARGIN = 52;
 
 /** Keeps the focused field above the keyboard and the `BottomBar`. */

@@ -22,7 +22,7 @@ export function QueryState<Data>({
   errorTitle,
   children,
 }: QueryStateProps<Data>): ReactElement {
-  // A screen stays mounted behind others, so returning to it is its cue to refresh.
+  // A screen stays mounted behind others, so it refetches on focus.
   useFocusEffect(query.refetchIfStale);
 
   if (query.data !== undefined) {

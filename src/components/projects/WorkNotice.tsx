@@ -12,7 +12,7 @@ interface WorkNoticeProps {
   isTemporary?: boolean;
 }
 
-/** Indicates that an item has not reached the server, or that its full size has not reached the phone. */
+/** Indicates that `item` is not uploaded yet, or that its original is not downloaded. */
 export function WorkNotice({ item, isTemporary }: WorkNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const upload = useUpload(item.fileKey);

@@ -47,7 +47,7 @@ export function WorkViewer<Item extends DisplayedWork>({
     id: initialItemId,
     index: itemIds.indexOf(initialItemId),
   });
-  // A reordered item stays visible, and a deleted one gives way to its successor.
+  // A reordered item stays visible, and a deleted one is replaced by the next.
   const index = itemIds.includes(selection.id)
     ? itemIds.indexOf(selection.id)
     : Math.min(selection.index, items.length - 1);

@@ -7,7 +7,7 @@ import { mergeClasses } from '@/lib/class-names';
 import type { Course } from '@/services/generated/api';
 import { TONES } from '@/theme/tones';
 
-/** Tells a visitor who pressed "Apply to enroll" why registration comes first. */
+/** Explains to a visitor who pressed "Apply to enroll" why registration comes first. */
 export function ChosenCourse({ course }: { course: Course }): ReactElement {
   const { t } = useTranslation();
   const { color, backgroundClass } = TONES[course.discipline];

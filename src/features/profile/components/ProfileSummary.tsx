@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { PROFILE_RECORD_ID } from '@/queries/profile.mutations';
 import type { User } from '@/services/generated/api';
 
-/** With less room beside the avatar, the name moves below it. */
+/** With less space beside the avatar, the name moves below it. */
 const MIN_TEXT_WIDTH = 180;
 
 export function ProfileSummary({ user }: { user: User }): ReactElement {
