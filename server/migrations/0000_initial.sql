@@ -316,6 +316,7 @@ CREATE INDEX "enrollments_applied_at_id_index" ON "enrollments" USING btree ("ap
 CREATE INDEX "milestone_progress_milestone_id_index" ON "milestone_progress" USING btree ("milestone_id");--> statement-breakpoint
 CREATE INDEX "module_progress_module_id_index" ON "module_progress" USING btree ("module_id");--> statement-breakpoint
 CREATE INDEX "files_created_at_index" ON "files" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "portfolios_visibility_updated_at_id_index" ON "portfolios" USING btree ("visibility","updated_at","id");--> statement-breakpoint
 CREATE INDEX "projects_owner_id_updated_at_index" ON "projects" USING btree ("owner_id","updated_at");--> statement-breakpoint
 CREATE INDEX "projects_course_id_index" ON "projects" USING btree ("course_id");--> statement-breakpoint
 CREATE INDEX "work_items_project_id_order_index" ON "work_items" USING btree ("project_id","order");--> statement-breakpoint

@@ -43,3 +43,11 @@ export const errorSchema = z
     fieldErrors: z.record(z.string(), z.enum(FIELD_ERROR_CODES).or(errorCodeSchema)).optional(),
   })
   .meta({ id: 'ErrorResponse' });
+
+/** Zod checks each element before the length, so an oversized list is truncated first. */
+export function createIdListSchema(maxLength: number): z.ZodType<string[]> {
+  return z.preprocess(
+    (value) => (Array.isArray(value) ? value.slice(0, maxLength + 1) : value),
+    z.array(idSchema).max(maxLength),
+  );
+}

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { ApiError } from './api-error.ts';
 
+/** Precedes every id, so that a first page uses the same prepared statement as the rest. */
+export const NIL_ID = '00000000-0000-0000-0000-000000000000';
+
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;

@@ -9,8 +9,8 @@ const TIMEOUT_MS_BY_KIND: Record<FileKind, number> = {
   pdf: 90_000,
   video: 300_000,
 };
-/** sharp occupies one of libuv's 4 threads for each worker, and downloads need the last one. */
-const MAX_WORKER_COUNT = 3;
+/** sharp occupies one of libuv's 4 threads for each worker. Downloads and gzip need the others. */
+const MAX_WORKER_COUNT = 2;
 
 export interface MediaProcessor {
   processMedia(task: MediaTask): Promise<ProcessedMedia>;

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, integer, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { check, index, integer, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { PORTFOLIO_VISIBILITIES } from '../../features/portfolio/portfolio.rules.ts';
 import { instant } from '../columns.ts';
 import { workItems } from './projects.ts';
@@ -7,17 +7,21 @@ import { users } from './users.ts';
 
 export const visibilityEnum = pgEnum('portfolio_visibility', PORTFOLIO_VISIBILITIES);
 
-export const portfolios = pgTable('portfolios', {
-  id: uuid().primaryKey().defaultRandom(),
-  ownerId: uuid()
-    .notNull()
-    .unique()
-    .references(() => users.id, { onDelete: 'cascade' }),
-  title: text().notNull(),
-  bio: text(),
-  visibility: visibilityEnum().notNull().default('private'),
-  updatedAt: instant().notNull().defaultNow(),
-});
+export const portfolios = pgTable(
+  'portfolios',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    ownerId: uuid()
+      .notNull()
+      .unique()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    title: text().notNull(),
+    bio: text(),
+    visibility: visibilityEnum().notNull().default('private'),
+    updatedAt: instant().notNull().defaultNow(),
+  },
+  (table) => [index().on(table.visibility, table.updatedAt, table.id)],
+);
 
 /** A portfolio's `itemIds`, as rows so that deleting a work item cascades to the portfolio. */
 export const portfolioItems = pgTable(

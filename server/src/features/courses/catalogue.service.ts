@@ -1,19 +1,19 @@
 import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../db/database.ts';
+import { buildJsonObject } from '../../db/json-object.ts';
 import { courses, modules } from '../../db/schema/courses.ts';
 import { files } from '../../db/schema/files.ts';
 import { subquery } from '../../db/subquery.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
-import { buildPage, parseCursor, type Page } from '../../http/pagination.ts';
+import { buildPage, NIL_ID, parseCursor, type Page } from '../../http/pagination.ts';
 import { buildSearchPatterns } from '../search/search-patterns.ts';
 import { normalizeSearchText } from '../search/search.rules.ts';
 import { DISCIPLINES } from './courses.rules.ts';
 import { courseSortKeySchema, type Course, type CourseQuery } from './courses.schemas.ts';
 
-/** Precedes every course, so that the first page uses the same prepared statement as the rest. */
-const INITIAL_SORT_KEY = ['', '00000000-0000-0000-0000-000000000000'] as const;
+const INITIAL_SORT_KEY = ['', NIL_ID] as const;
 
 // A join would read the cover of every matching course; a subquery runs for one page of them.
 const coverThumbhash = subquery
@@ -25,9 +25,11 @@ const getCatalogueQuery = definePreparedQuery((database) => {
   const { searchText, createdAt, ...courseColumns } = getTableColumns(courses);
   return database
     .select({
-      ...courseColumns,
-      coverThumbhash: sql<string | null>`${coverThumbhash}`,
-      moduleCount: database.$count(modules, eq(modules.courseId, courses.id)),
+      course: buildJsonObject({
+        ...courseColumns,
+        coverThumbhash: sql<string | null>`${coverThumbhash}`,
+        moduleCount: database.$count(modules, eq(modules.courseId, courses.id)),
+      }),
     })
     .from(courses)
     .where(
@@ -64,5 +66,9 @@ export async function listCourses(
     cursorId,
     rowLimit: limit + 1,
   });
-  return buildPage(rows, limit, ({ title, id }) => [title, id]);
+  return buildPage(
+    rows.map(({ course }) => course),
+    limit,
+    ({ title, id }) => [title, id],
+  );
 }

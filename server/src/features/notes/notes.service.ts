@@ -1,6 +1,6 @@
-import { and, eq, getTableColumns, gt, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { createRecordOnce } from '../../db/create-record-once.ts';
-import type { Transaction } from '../../db/database.ts';
+import { definePreparedQuery, type Transaction } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/rows.ts';
 import { materials, modules } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
@@ -25,22 +25,33 @@ function buildOwnerCondition(ownerId: string, id: string): SQL | undefined {
   return and(eq(notes.id, id), eq(notes.ownerId, ownerId));
 }
 
-export async function listNotes(
-  { database }: Dependencies,
-  ownerId: string,
-  { cursor, limit }: PageQuery,
-): Promise<Page<Note>> {
-  const sortKey = parseCursor(cursor, noteSortKeySchema);
-  const rows = await database
+const getNoteListQuery = definePreparedQuery((database) => {
+  const ownerId = sql.placeholder('ownerId');
+  return database
     .select(getTableColumns(notes))
     .from(notes)
     .innerJoin(
       enrollments,
       and(eq(enrollments.courseId, notes.courseId), buildAccessCondition(ownerId)),
     )
-    .where(and(eq(notes.ownerId, ownerId), sortKey && gt(notes.id, sortKey[0])))
+    .where(
+      and(
+        eq(notes.ownerId, ownerId),
+        sql`coalesce(${notes.id} > ${sql.placeholder('cursorId')}, true)`,
+      ),
+    )
     .orderBy(notes.id)
-    .limit(limit + 1);
+    .limit(sql.placeholder('rowLimit'))
+    .prepare('list_notes');
+});
+
+export async function listNotes(
+  { database }: Dependencies,
+  ownerId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Note>> {
+  const [cursorId] = parseCursor(cursor, noteSortKeySchema) ?? [];
+  const rows = await getNoteListQuery(database).execute({ ownerId, cursorId, rowLimit: limit + 1 });
   return buildPage(rows.map(formatNote), limit, ({ id }) => [id]);
 }
 

@@ -1,9 +1,11 @@
 import { z } from 'zod';
-import { idSchema } from '../../http/common.schemas.ts';
+import { createIdListSchema } from '../../http/common.schemas.ts';
+
+const MAX_ID_COUNT = 5000;
 
 export const reorderSchema = z
   .object({
-    ids: z.array(idSchema).meta({
+    ids: createIdListSchema(MAX_ID_COUNT).meta({
       description: 'Unknown ids are ignored. Unlisted records keep their order, at the end.',
     }),
   })

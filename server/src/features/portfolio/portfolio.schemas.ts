@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { createOptionalTextSchema, idSchema, instantSchema } from '../../http/common.schemas.ts';
+import {
+  createIdListSchema,
+  createOptionalTextSchema,
+  idSchema,
+  instantSchema,
+} from '../../http/common.schemas.ts';
 import { createLineSchema } from '../../http/line.schemas.ts';
 import { createPageSchema, cursorInstantSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { workItemSchema } from '../projects/work-items.schemas.ts';
@@ -27,7 +32,7 @@ export const updatePortfolioSchema = z
     title: createLineSchema(PORTFOLIO_LIMITS.title),
     bio: createOptionalTextSchema(PORTFOLIO_LIMITS.bio),
     visibility: visibilitySchema,
-    itemIds: z.array(idSchema).max(PORTFOLIO_LIMITS.itemCount.max).meta({
+    itemIds: createIdListSchema(PORTFOLIO_LIMITS.itemCount.max).meta({
       description: "Replaces the list. An id that is not of the student's work items is ignored.",
     }),
   })

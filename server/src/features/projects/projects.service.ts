@@ -7,7 +7,13 @@ import { enrollments } from '../../db/schema/enrollments.ts';
 import { projects, workItems } from '../../db/schema/projects.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireRecord } from '../../http/api-error.ts';
-import { buildPage, parseCursor, type Page, type PageQuery } from '../../http/pagination.ts';
+import {
+  buildPage,
+  NIL_ID,
+  parseCursor,
+  type Page,
+  type PageQuery,
+} from '../../http/pagination.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { releaseFiles } from '../files/file-references.service.ts';
 import { findProject, getProjectListQuery } from './projects.query.ts';
@@ -24,8 +30,7 @@ export interface OwnedId {
   ownerId: string;
 }
 
-/** Precedes every project, so that the first page uses the same prepared statement as the rest. */
-const INITIAL_SORT_KEY = ['infinity', '00000000-0000-0000-0000-000000000000'] as const;
+const INITIAL_SORT_KEY = ['infinity', NIL_ID] as const;
 
 /** A project can be linked to a published course, or to one that its owner has applied to. */
 async function lockLinkableCourse(
