@@ -1,47 +1,28 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import TextSearch from 'lucide-react-native/icons/text-search';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { Message } from '@/components/ui/Message';
 import { Notice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
-import { SkeletonGroup, SkeletonRows } from '@/components/ui/Skeleton';
-import { SearchResultList, type SearchFilter } from './components/SearchResultList';
-import { useSearch } from './hooks/use-search';
-import { parseTerms } from './text-matching';
+import { SearchAnswer } from './components/SearchAnswer';
+import type { SearchFilter } from './components/SearchResultList';
+import { useSearchIndex, type SearchIndex } from './hooks/use-search-index';
 
 const FILTERS: SearchFilter[] = ['all', 'material', 'note', 'module'];
 
-function SearchPlaceholder({ hasTerms }: { hasTerms: boolean }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <ScreenScrollView>
-      {hasTerms ? (
-        <SkeletonGroup>
-          <SkeletonRows rowCount={4} />
-        </SkeletonGroup>
-      ) : (
-        <Message
-          icon={TextSearch}
-          title={t('search.startTitle')}
-          description={t('search.startDescription')}
-          className="px-3 py-10"
-        />
-      )}
-    </ScreenScrollView>
-  );
+interface SearchLayoutProps {
+  index: SearchIndex | undefined;
+  filter: SearchFilter;
+  children: ReactNode;
 }
 
-export function SearchScreen(): ReactElement {
+/** Holds the query, so that a keystroke renders neither `children` nor the index's queries. */
+function SearchLayout({ index, filter, children }: SearchLayoutProps): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState<SearchFilter>('all');
-  const { results, pdfTexts } = useSearch(query);
 
   return (
     <Screen>
@@ -53,6 +34,19 @@ export function SearchScreen(): ReactElement {
           onChangeText={setQuery}
         />
       </ScreenHeader>
+      {children}
+      <SearchAnswer index={index} query={query} filter={filter} />
+    </Screen>
+  );
+}
+
+export function SearchScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState<SearchFilter>('all');
+  const { index, pdfTexts } = useSearchIndex();
+
+  return (
+    <SearchLayout index={index} filter={filter}>
       <View className="gap-3 px-5 pb-3">
         <ChipGroup
           label={t('search.filterLabel')}
@@ -70,11 +64,6 @@ export function SearchScreen(): ReactElement {
           />
         )}
       </View>
-      {results ? (
-        <SearchResultList results={results} filter={filter} />
-      ) : (
-        <SearchPlaceholder hasTerms={parseTerms(query).length > 0} />
-      )}
-    </Screen>
+    </SearchLayout>
   );
 }

@@ -33,6 +33,14 @@ it('reorders modules', async () => {
   expect(getTitles(await listModules(course))).toEqual(['Module 2', 'Module 1']);
 });
 
+it('refuses more than 5,000 ids', async () => {
+  const { course, modules } = await createEnrolledCourse(server);
+
+  const response = await sendOrder(`/courses/${course.id}/modules`, Array(6000).fill(modules[0]));
+
+  expect(response.body.fieldErrors).toEqual({ ids: 'too_big' });
+});
+
 it('ignores an unknown id and keeps unlisted modules at the end', async () => {
   const { course, modules } = await createEnrolledCourse(server, { moduleCount: 3 });
 

@@ -7,7 +7,7 @@ import { useScrollProps } from '@/components/layout/use-scroll-props';
 import { ListGroupItem } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
 import { useOpenResult } from '../hooks/use-open-result';
-import type { SearchResults } from '../hooks/use-search';
+import type { SearchResults } from '../hooks/use-search-results';
 import type { SearchEntry, SearchTarget } from '../search-index';
 import { SearchResultRow } from './SearchResultRow';
 
