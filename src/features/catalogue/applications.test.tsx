@@ -166,7 +166,7 @@ describe('a visitor who applies and then signs in', () => {
 
     await pressButton('Dismiss');
 
-    await waitFor(() => expect(screen.queryByText('Finish applying')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Finish applying')).not.toBeOnTheScreen());
   });
 
   it('gets no offer for a course that they are enrolled in', async () => {

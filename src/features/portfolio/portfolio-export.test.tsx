@@ -54,7 +54,7 @@ it('shares nothing from a cancelled export', async () => {
   await pressButtons('Cancel');
   await act(async () => sendResponses());
 
-  await waitFor(() => expect(screen.queryByText('Making your PDF')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Making your PDF')).not.toBeOnTheScreen());
   expect(device.sharing.sharedFiles).toEqual([]);
 });
 

@@ -214,7 +214,7 @@ describe('milestones', () => {
     await waitFor(() =>
       expect(api.database.milestones.listRows()).toMatchObject([{ dueWeek: 4 }, { dueWeek: 6 }]),
     );
-    await waitFor(() => expect(screen.queryByText('Not saved')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Not saved')).not.toBeOnTheScreen());
   });
 
   it('moves a milestone while the shorter duration that it prevents is refused', async () => {

@@ -23,7 +23,7 @@ it('removes a material whose upload is cancelled', async () => {
 
   await pressButton('Cancel upload of Bias_cutting.pdf');
 
-  await waitFor(() => expect(screen.queryByText('Bias cutting')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Bias cutting')).not.toBeOnTheScreen());
 });
 
 it('closes the editor of a new material when its upload is cancelled', async () => {

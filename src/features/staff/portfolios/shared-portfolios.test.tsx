@@ -56,7 +56,7 @@ it('searches by the student’s name', async () => {
 
   await userEvent.paste(screen.getByRole('searchbox'), ' tomas ');
 
-  await waitFor(() => expect(screen.queryByText('Asha Verma')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Asha Verma')).not.toBeOnTheScreen());
   expect(await screen.findByText('Tomás Brito')).toBeOnTheScreen();
 });
 
