@@ -1,9 +1,10 @@
 import { AppError } from '@/lib/app-error';
+import { concatenateBytes } from '@/lib/concatenate-bytes';
 import { FILE_VARIANTS, type FileVariant } from '@server/features/files/files.rules';
 import type { Session } from './session';
 import type { Upload } from './uploads/upload';
 
-const FILE_TIMEOUT_MS = 120_000;
+const CHUNK_TIMEOUT_MS = 60_000;
 
 /** A response of another type comes from a captive portal or a proxy. */
 const CONTENT_TYPE_PATTERNS: Record<FileVariant, RegExp> = {
@@ -43,18 +44,19 @@ export async function saveFile(
   if ((await device.fileSystem.getFileSize(path)) !== null) return path;
 
   const query = variant === 'original' ? '' : `?variant=${variant}`;
-  const { headers, bytes } = await api.fetchBytes(`/files/${fileKey}${query}`, {
-    timeoutMs: FILE_TIMEOUT_MS,
+  const chunks: Uint8Array[] = [];
+  const appendChunk = async (chunk: Uint8Array): Promise<void> => void chunks.push(chunk);
+  const contentType = await api.streamBytes(`/files/${fileKey}${query}`, appendChunk, {
+    timeoutMs: CHUNK_TIMEOUT_MS,
     signal,
   });
-  const contentType = headers.get('Content-Type') ?? '';
   if (!CONTENT_TYPE_PATTERNS[variant].test(contentType)) {
     throw new AppError(
       'unexpected_response',
       `file ${fileKey} arrived with Content-Type "${contentType}"`,
     );
   }
-  await cache.writeFile(path, bytes);
+  await cache.writeFile(path, concatenateBytes(chunks));
   return path;
 }
 

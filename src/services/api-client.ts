@@ -3,7 +3,7 @@ import type { Dependencies } from '@/device/device';
 import { getErrorCode } from '@/lib/app-error';
 import { createResponseError, parseResponseBody } from './api-response';
 import type { paths } from './generated/api';
-import { readBodyBytes, readBodyChunks, sendHttpRequest, type HttpRequest } from './http';
+import { readBodyChunks, sendHttpRequest, type HttpRequest } from './http';
 
 export type AuthHeaders = Record<string, string>;
 
@@ -14,7 +14,6 @@ type GetOptions = Partial<Pick<HttpRequest, 'headers' | 'signal' | 'timeoutMs'>>
 
 interface BytesResponse {
   status: number;
-  headers: Headers;
   bytes: Uint8Array;
 }
 
@@ -22,6 +21,7 @@ interface BytesResponse {
 export interface ApiClient extends Client<paths> {
   /** Runs `sendRequest`, and once more with a refreshed token if the server rejects the first. */
   runAuthorized<Result>(sendRequest: (headers: AuthHeaders) => Promise<Result>): Promise<Result>;
+  /** Check the length: on Android, a dropped connection resolves to the bytes received so far. */
   fetchBytes(path: string, options?: GetOptions): Promise<BytesResponse>;
   /** Resolves to the body's media type. `timeoutMs` applies to each chunk. */
   streamBytes(
@@ -83,8 +83,8 @@ export function createApiClient(
 
   const fetchBytes: ApiClient['fetchBytes'] = (path, options = {}) =>
     fetchFile(path, options, async (response) => {
-      const bytes = await readBodyBytes(response);
-      return { status: response.status, headers: response.headers, bytes };
+      const bytes = new Uint8Array(await response.arrayBuffer());
+      return { status: response.status, bytes };
     });
 
   const streamBytes: ApiClient['streamBytes'] = (path, onChunk, options = {}) =>

@@ -67,31 +67,3 @@ export async function readBodyChunks(
     throw error;
   }
 }
-
-async function readStreamedBytes(response: Response): Promise<Uint8Array> {
-  const chunks: Uint8Array[] = [];
-  await readBodyChunks(response, async (chunk) => void chunks.push(chunk));
-  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
-
-/**
- * Reads the whole body, or rejects. When the connection drops on Android, `arrayBuffer` resolves to
- * the bytes received so far. The slower stream does reject, so it reads a body of unknown length.
- */
-export async function readBodyBytes(response: Response): Promise<Uint8Array> {
-  const { headers } = response;
-  const contentLength = headers.get('Content-Length');
-  if (contentLength === null || headers.has('Content-Encoding')) return readStreamedBytes(response);
-
-  const bytes = new Uint8Array(await response.arrayBuffer());
-  if (bytes.length < Number(contentLength)) {
-    throw new Error(`received ${bytes.length} bytes of Content-Length ${contentLength}`);
-  }
-  return bytes;
-}
