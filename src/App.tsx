@@ -12,6 +12,7 @@ import { AppNavigator } from './navigation/AppNavigator';
 import { BackgroundSync } from './providers/BackgroundSync';
 import { SessionProvider } from './providers/SessionProvider';
 import { appearancePreference } from './stores/preferences.store';
+import { FontScalingContext } from './theme/font-scaling';
 import { FONT_SOURCES } from './theme/fonts';
 import { ThemeProvider } from './theme/ThemeProvider';
 
@@ -29,18 +30,20 @@ function SessionContent(): ReactElement {
 }
 
 export function App({ dependencies }: { dependencies: Dependencies }): ReactElement {
-  const { SafeAreaProvider } = dependencies.device;
+  const { SafeAreaProvider, fontScaling } = dependencies.device;
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
 
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <ErrorBoundary>
-            <SessionProvider dependencies={dependencies}>
-              {(areFontsLoaded || fontError !== null) && <SessionContent />}
-            </SessionProvider>
-          </ErrorBoundary>
+          <FontScalingContext value={fontScaling}>
+            <ErrorBoundary>
+              <SessionProvider dependencies={dependencies}>
+                {(areFontsLoaded || fontError !== null) && <SessionContent />}
+              </SessionProvider>
+            </ErrorBoundary>
+          </FontScalingContext>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -7,6 +7,7 @@ import { BrowserSafeAreaProvider } from './device/BrowserSafeAreaProvider';
 import { BrowserVideoHost } from './device/BrowserVideoHost';
 import { BrowserYouTubeHost } from './device/BrowserYouTubeHost';
 import { browserFileSystem } from './device/file-system';
+import { browserFontScaling } from './device/font-scaling';
 import { browserImageResizer } from './device/image-resizer';
 import {
   browserUploader,
@@ -28,6 +29,7 @@ export function createPreviewDependencies(): Dependencies {
       authBrowser: expoAuthBrowser,
       connectivity: createBrowserConnectivity(),
       fileSystem: browserFileSystem,
+      fontScaling: browserFontScaling,
       imageResizer: browserImageResizer,
       keyValueStorage: AsyncStorage,
       notifications: browserNotifications,

@@ -2,6 +2,7 @@ import type { ComponentType, PropsWithChildren } from 'react';
 import type { AuthBrowser } from './auth-browser';
 import type { Connectivity } from './connectivity';
 import type { FileSystem } from './file-system';
+import type { FontScaling } from './font-scaling';
 import type { ImageResizer } from './image-resizer';
 import type { KeyValueStorage } from './key-value-storage';
 import type { LinkHostProps } from './link-host';
@@ -20,6 +21,7 @@ export interface Device {
   authBrowser: AuthBrowser;
   connectivity: Connectivity;
   fileSystem: FileSystem;
+  fontScaling: FontScaling;
   imageResizer: ImageResizer;
   keyValueStorage: KeyValueStorage;
   notifications: Notifications;

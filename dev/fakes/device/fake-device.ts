@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { ConnectivityState } from '@/device/connectivity';
 import type { Dependencies, Device } from '@/device/device';
+import { nativeFontScaling } from '@/device/expo/font-scaling';
 import { createFakeAuthBrowser, type FakeAuthBrowser } from './auth-browser';
 import { FakeLinkHost } from './FakeLinkHost';
 import { FakePdfHost } from './FakePdfHost';
@@ -52,6 +53,7 @@ export function createFakeDevice(
     authBrowser: createFakeAuthBrowser(fetch),
     connectivity,
     fileSystem,
+    fontScaling: nativeFontScaling,
     imageResizer: createFakeImageResizer(storageDirectory),
     keyValueStorage: createFakeKeyValueStorage(),
     notifications: createFakeNotifications(),

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useFontScale } from '@/theme/font-scaling';
 import { Text } from '../ui/Text';
 import type { Block, BlockContainer } from './markdown-blocks';
 import { MarkdownContent } from './MarkdownContent';
@@ -27,7 +28,7 @@ function Indent({
   spaceAbove,
   textScale,
 }: IndentProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const marginTop = isStart ? spaceAbove : 0;
   if (!marker) return <View className="mr-4 w-1 bg-progress" style={{ marginTop }} />;
 

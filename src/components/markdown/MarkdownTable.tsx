@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { mergeClasses } from '@/lib/class-names';
+import { useFontScale } from '@/theme/font-scaling';
 import { Text } from '../ui/Text';
 import type { TableContent } from './markdown-blocks';
 import { MarkdownSpans } from './MarkdownSpans';
@@ -19,7 +20,7 @@ interface MarkdownTableProps {
 
 /** Fills the width, and scrolls sideways when its columns need more. */
 export function MarkdownTable({ table, textScale }: MarkdownTableProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const metrics = getTextMetrics('small', textScale);
   // Rows lay out independently, so a column's width is estimated from its text.
   const characterWidth = metrics.fontSize * fontScale * CHARACTER_WIDTH_EM;

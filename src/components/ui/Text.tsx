@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { use, type ReactElement } from 'react';
+import type { TextProps as NativeTextProps } from 'react-native';
 import { mergeClasses } from '@/lib/class-names';
 import type { ColorName } from '@/theme/colors';
+import { FontScalingContext } from '@/theme/font-scaling';
 import { useTheme } from '@/theme/ThemeProvider';
 
 const VARIANT_CLASSES = {
@@ -40,8 +41,9 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const { ScaledText } = use(FontScalingContext);
   return (
-    <NativeText
+    <ScaledText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       // A native Text ignores `aria-live`.
       accessibilityLiveRegion={ariaLive === 'off' ? 'none' : ariaLive}

@@ -8,6 +8,7 @@ import { ExpoPdfHost } from './ExpoPdfHost';
 import { ExpoVideoHost } from './ExpoVideoHost';
 import { ExpoYouTubeHost } from './ExpoYouTubeHost';
 import { expoFileSystem } from './file-system';
+import { nativeFontScaling } from './font-scaling';
 import { expoImageResizer } from './image-resizer';
 import { createExpoNotifications } from './notifications';
 import { expoPermissions } from './permissions';
@@ -21,6 +22,7 @@ export function createExpoDevice(): Device {
     authBrowser: expoAuthBrowser,
     connectivity: createNetInfoConnectivity(),
     fileSystem: expoFileSystem,
+    fontScaling: nativeFontScaling,
     imageResizer: expoImageResizer,
     keyValueStorage: AsyncStorage,
     notifications: createExpoNotifications(),

@@ -12,6 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
 import { useSignIn } from '@/hooks/use-sign-in';
+import { useFontScale } from '@/theme/font-scaling';
 import { useTheme } from '@/theme/ThemeProvider';
 
 const COMPACT_WINDOW_HEIGHT = 740;
@@ -21,7 +22,8 @@ export function WelcomeScreen(): ReactElement {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const signIn = useSignIn();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isCompact = height / fontScale < COMPACT_WINDOW_HEIGHT;
   // The artwork shrinks as the text grows, so that the buttons stay in view.
   const cardWidth = (height * (isCompact ? 0.19 : 0.22)) / Math.max(1, fontScale);

@@ -2,11 +2,12 @@ import Award from 'lucide-react-native/icons/award';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { CourseDownloadBar } from '@/components/downloads/CourseDownloadBar';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { isLongTitle } from '@/lib/is-long-title';
+import { useFontScale } from '@/theme/font-scaling';
 import type { ContentProps } from '../content-selectors';
 import { CourseProgressRing } from './CourseProgressRing';
 
@@ -15,7 +16,7 @@ const MIN_TITLE_WIDTH = 170;
 
 export function CourseSummary({ content }: ContentProps): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { course, enrollment } = content;
   return (
     <>

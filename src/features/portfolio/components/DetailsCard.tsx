@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
@@ -19,6 +19,7 @@ import {
 } from '@/queries/portfolio.mutations';
 import { useEnqueueMutation, useSyncStatus } from '@/queries/use-mutation-queue';
 import type { Portfolio } from '@/services/generated/api';
+import { useFontScale } from '@/theme/font-scaling';
 import { normalizeLine } from '@server/http/validation.rules';
 
 /** Larger text needs the icon's width. */
@@ -28,7 +29,7 @@ function SharingRow({ visibility }: Pick<Portfolio, 'visibility'>): ReactElement
   const { t } = useTranslation();
   const enqueueMutation = useEnqueueMutation();
   const isSynced = useSyncStatus(VISIBILITY_RECORD_ID) === 'synced';
-  const hasIcon = useWindowDimensions().fontScale <= MAX_ICON_FONT_SCALE;
+  const hasIcon = useFontScale() <= MAX_ICON_FONT_SCALE;
   const isShared = visibility === 'institute';
 
   return (

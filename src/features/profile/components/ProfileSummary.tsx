@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { RoleBadge } from '@/components/RoleBadge';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { Text } from '@/components/ui/Text';
 import { PROFILE_RECORD_ID } from '@/queries/profile.mutations';
 import type { User } from '@/services/generated/api';
+import { useFontScale } from '@/theme/font-scaling';
 
 /** With less space beside the avatar, the name moves below it. */
 const MIN_TEXT_WIDTH = 180;
 
 export function ProfileSummary({ user }: { user: User }): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View className="gap-3">
       <View className="flex-row flex-wrap items-center gap-3">

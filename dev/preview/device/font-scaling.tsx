@@ -1,20 +1,24 @@
 import { createContext, use, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { useStore } from 'zustand';
+import type { FontScaling } from '@/device/font-scaling';
 import { previewSettingsStore } from '../preview-settings.store';
 
 const HasScaledParentContext = createContext(false);
 
-/** `Text`, whose font size and line height follow the simulated phone's text size. */
-export default function ScaledText({
+function useFontScale(): number {
+  return useStore(previewSettingsStore, (settings) => settings.textScale);
+}
+
+function ScaledText({
   allowFontScaling = true,
   maxFontSizeMultiplier,
   ...props
 }: TextProps): ReactElement {
-  const textScale = useStore(previewSettingsStore, (settings) => settings.textScale);
-  if (textScale === 1 || use(HasScaledParentContext)) return <Text {...props} />;
+  const fontScale = useFontScale();
+  if (fontScale === 1 || use(HasScaledParentContext)) return <Text {...props} />;
 
-  const scale = allowFontScaling ? Math.min(textScale, maxFontSizeMultiplier || Infinity) : 1;
+  const scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier || Infinity) : 1;
   return (
     <Text {...props}>
       <span style={{ fontSize: `${scale}em`, lineHeight: `${scale}lh` }}>
@@ -23,3 +27,5 @@ export default function ScaledText({
     </Text>
   );
 }
+
+export const browserFontScaling: FontScaling = { ScaledText, useFontScale };
