@@ -12,7 +12,7 @@ export interface PortfolioExporter {
 
 export function createPortfolioExporter(): PortfolioExporter {
   const workerUrl = new URL('export-worker', import.meta.url);
-  const pool = createWorkerPool<ExportTask, void>(workerUrl, MAX_WORKER_COUNT);
+  const pool = createWorkerPool<ExportTask, undefined>(workerUrl, MAX_WORKER_COUNT);
 
   return {
     writePdf(task, signal) {
