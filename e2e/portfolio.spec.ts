@@ -4,7 +4,7 @@ import { readData } from '@/services/api-client';
 import { getArtworkPath } from '@dev/seed/seed-projects';
 import { getButton, pressButton } from './support/controls';
 import { createProject } from './support/project-factories';
-import { addWork, openProject } from './support/project-screens';
+import { addWork, dragTile, openProject } from './support/project-screens';
 import { test } from './support/test';
 
 const openPortfolio = (page) => page.getByRole('tab', { name: 'Portfolio' }).click();
@@ -21,16 +21,6 @@ async function createPortfolio(student) {
 
 async function fetchPortfolioCaptions(student) {
   return (await readData(student.api.GET('/portfolio'))).items.map(({ caption }) => caption);
-}
-
-async function dragTile(page, tile, targetTile) {
-  const { x, y, width, height } = await targetTile.boundingBox();
-  await tile.hover();
-  await page.mouse.down();
-  // A tile grows when the hold has started its drag.
-  await expect.poll(async () => (await tile.boundingBox()).width).toBeGreaterThan(width + 5);
-  await page.mouse.move(x + width / 2, y + height / 2, { steps: 40 });
-  await page.mouse.up();
 }
 
 test('deleting one of 2 items from its project leaves 1 in the portfolio', async ({
@@ -131,7 +121,7 @@ test('a dragged item stays ahead of the Pick work tile', async ({
   await phone.launchAppAs(student);
   await openPortfolio(page);
 
-  await dragTile(page, getButton(page, 'Wrap dress'), getButton(page, 'Pick work'));
+  await dragTile(page, 'Wrap dress', 'Pick work', 'Linen suit');
 
   await expect.poll(() => fetchPortfolioCaptions(student)).toEqual(['Linen suit', 'Wrap dress']);
 });

@@ -3,7 +3,7 @@ import { getArtworkPath } from '@dev/seed/seed-projects';
 import { getCenter } from './support/controls';
 import { createNumberedPages, createPdf, getViewerFrame } from './support/pdf-fixtures';
 import { createProject, fetchLatestProject } from './support/project-factories';
-import { addWork, openProject } from './support/project-screens';
+import { addWork, dragTile, openProject } from './support/project-screens';
 import { test as e2eTest } from './support/test';
 
 const ITEMS = [
@@ -140,18 +140,8 @@ test('reorders work by holding and dragging', async ({ page, phone, student }) =
   await createProject(student, { items: ITEMS });
   await phone.launchAppAs(student);
   await openProject(page);
-  const shirt = page.getByRole('button', { name: 'Shirt' });
-  await shirt.hover();
-  const target = await getCenter(page.getByRole('button', { name: 'Suit' }));
-  const { width } = await shirt.boundingBox();
 
-  await page.mouse.down();
-  await expect.poll(async () => (await shirt.boundingBox()).width).toBeGreaterThan(width + 5);
-  await page.mouse.move(target.x, target.y, { steps: 10 });
-  await expect
-    .poll(async () => (await getCenter(page.getByRole('button', { name: 'Suit' }))).x)
-    .toBeGreaterThan(target.x + 5);
-  await page.mouse.up();
+  await dragTile(page, 'Shirt', 'Suit');
 
   await expect
     .poll(async () => (await fetchLatestProject(student)).items.map(({ caption }) => caption))
@@ -164,7 +154,10 @@ test('swipes to the next item and zooms it with a double tap', async ({ page, ph
   await phone.launchAppAs(student);
   await openProject(page);
   await page.getByRole('button', { name: 'Suit' }).click();
-  const { x, y } = await getCenter(page.getByRole('img', { name: 'Suit' }));
+  const gallery = page.getByRole('img', { name: 'Suit' });
+  // An image has a size once the gallery has measured the width that a swipe must cross.
+  await expect(gallery.locator('img').first()).toBeVisible();
+  const { x, y } = await getCenter(gallery);
 
   await page.mouse.move(x + 150, y);
   await page.mouse.down();

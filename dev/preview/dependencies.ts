@@ -18,6 +18,7 @@ import { browserNotifications } from './device/notifications';
 import { browserPermissions } from './device/permissions';
 import { browserPickers } from './device/pickers';
 import { browserSharing } from './device/sharing';
+import { trackFileOperations } from './device/track-file-operations';
 import { PREVIEW_TOKENS_KEY } from './preview-settings';
 import { previewSettingsStore } from './preview-settings.store';
 
@@ -28,7 +29,7 @@ export function createPreviewDependencies(): Dependencies {
     device: {
       authBrowser: expoAuthBrowser,
       connectivity: createBrowserConnectivity(),
-      fileSystem: browserFileSystem,
+      fileSystem: trackFileOperations(browserFileSystem),
       fontScaling: browserFontScaling,
       imageResizer: browserImageResizer,
       keyValueStorage: AsyncStorage,

@@ -19,12 +19,18 @@ export async function createPhone(page: Page, previewUrl: string, apiUrl: string
       { key: PREVIEW_SETTINGS_KEY, changes },
     );
 
+  /** The app shows data before it has saved it, and a navigation would abort that write. */
+  async function openDocument(documentPath: string) {
+    await expect(page.locator('body[data-has-file-operations]')).toHaveCount(0);
+    await page.goto(previewUrl + documentPath);
+  }
+
   // A document of the preview's origin that does not start the app.
-  const quitApp = () => page.goto(`${previewUrl}/blank.html`);
+  const quitApp = () => openDocument('/blank.html');
 
   /** A cold start, optionally from a deep link. */
   async function launchApp(linkPath = '/') {
-    await page.goto(previewUrl + linkPath);
+    await openDocument(linkPath);
     await expect(page.getByRole('button').or(page.getByRole('tab')).first()).toBeVisible();
   }
 
