@@ -80,7 +80,7 @@ test('PDF download states', async ({ page, phone, material }) => {
   await captureScreen(page, 'pdf-download-failed');
 });
 
-test('PDF that is outdated or does not open', async ({ page, phone, material }) => {
+test('PDF that is outdated or does not open', async ({ page, phone, staff, material }) => {
   await openPdfMaterial(page);
   await waitForPages(page);
 

@@ -6,6 +6,7 @@ import { signInUser } from '@dev/api-user';
 import { ROOT_DIRECTORY } from '@dev/paths';
 import { STUDENT_LOGIN } from '@dev/seed/logins';
 import { seedDemoData } from '@dev/seed/seed-demo-data';
+import { executeStatement } from '../../server/test/support/scratch-database';
 import { baseTest } from './base-test';
 
 const WIDTH = Number(process.env.SCREENSHOT_WIDTH ?? 390);
@@ -21,9 +22,23 @@ export const test = baseTest.extend({
   demoData: [
     async ({ server }, provide) => {
       await seedDemoData(server.url);
+      await provide({ seededAt: new Date().toISOString() });
+    },
+    { scope: 'worker' },
+  ],
+
+  // A course that an earlier test created would appear in the staff's lists.
+  demoCoursesOnly: [
+    async ({ server, demoData: { seededAt } }, provide) => {
+      const addedCourseIds = `(select id from courses where created_at > '${seededAt}')`;
+      await executeStatement(
+        server.databaseUrl,
+        `delete from enrollments where course_id in ${addedCourseIds};
+         delete from courses where id in ${addedCourseIds}`,
+      );
       await provide();
     },
-    { scope: 'worker', auto: true },
+    { auto: true },
   ],
 
   async phone({ phone }, provide) {
