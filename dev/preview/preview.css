@@ -35,32 +35,30 @@
   accent-color: #047857;
 }
 
-.phone-chrome {
+/* The status bar and home indicator, on the element that defines the theme's variables. */
+[style*='--foreground:']::before,
+[style*='--foreground:']::after {
   position: fixed;
-  inset: 0;
   z-index: 1000;
   pointer-events: none;
-  mix-blend-mode: difference;
+  color: var(--foreground);
 }
-.phone-chrome::before {
-  content: '9:41';
-  position: absolute;
+[style*='--foreground:']::before {
+  content: '9:41' / '';
   top: 18px;
   left: 38px;
-  color: #fff;
   font:
     16px/20px BeVietnamPro_600SemiBold,
     sans-serif;
 }
-.phone-chrome::after {
+[style*='--foreground:']::after {
   content: '';
-  position: absolute;
   bottom: 8px;
   left: calc(50% - 67px);
   width: 134px;
   height: 5px;
   border-radius: 3px;
-  background: #fff;
+  background: currentcolor;
 }
 
 /* A browser scrolls an `overflow: hidden` container to a focused field, which displaces a sheet. */

@@ -6,7 +6,7 @@ import { previewSettingsStore } from '../preview-settings.store';
 
 const PHONE_INSETS = { top: 54, bottom: 28, left: 0, right: 0 };
 
-/** Simulates a phone's display: its insets, status bar, home indicator and text size. */
+/** Simulates a phone's display: its insets and text size. */
 export function BrowserSafeAreaProvider({ children }: PropsWithChildren): ReactElement {
   const { width, height } = useWindowDimensions();
   const textScale = useStore(previewSettingsStore, (settings) => settings.textScale);
@@ -14,7 +14,6 @@ export function BrowserSafeAreaProvider({ children }: PropsWithChildren): ReactE
     <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
       <SafeAreaInsetsContext value={PHONE_INSETS}>{children}</SafeAreaInsetsContext>
       <style>{`input, textarea { font-size: ${textScale}rem !important }`}</style>
-      <div aria-hidden className="phone-chrome" />
     </SafeAreaFrameContext>
   );
 }
