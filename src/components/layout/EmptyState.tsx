@@ -9,7 +9,7 @@ interface EmptyStateProps extends Omit<MessageProps, 'children' | 'className'> {
 export function EmptyState({ action, ...messageProps }: EmptyStateProps): ReactElement {
   return (
     <Message {...messageProps} className="grow justify-center px-3 py-10">
-      {action && <Button {...action} />}
+      {action && <Button className="min-w-48" {...action} />}
     </Message>
   );
 }

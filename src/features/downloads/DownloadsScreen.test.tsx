@@ -103,7 +103,7 @@ it('uses mobile data once without changing the preference', async () => {
   await prepareDownloads(fixture.courseTarget);
   await openDownloads();
 
-  await pressButton(/Use mobile data this time/);
+  await pressButton(/Use mobile data/);
 
   expect(await screen.findByText('Whole course · 602 KB')).toBeOnTheScreen();
   expect(screen.getByRole('switch', { name: 'Download on Wi-Fi only' })).toBeChecked();

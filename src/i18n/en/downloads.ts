@@ -47,6 +47,7 @@ export const downloads = {
     downloadAll: 'Download all',
     downloadOnWifi: 'Download when on Wi-Fi',
     useCellular: 'Use mobile data this time',
+    useCellularShort: 'Use mobile data',
     update: 'Update ({{size}})',
     pause: 'Pause',
     pauseAll: 'Pause all',

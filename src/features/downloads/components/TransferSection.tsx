@@ -70,7 +70,7 @@ export function TransferSection({ transfers }: { transfers: Download[] }): React
           tone="warning"
           icon={WifiOff}
           message={t('downloads.noWifi')}
-          detail={t('downloads.action.useCellular')}
+          detail={t('downloads.action.useCellularShort')}
           onPress={() => runCommand((queue) => queue.allowCellular(restrictedIds))}
         />
       )}
