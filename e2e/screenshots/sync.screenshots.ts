@@ -20,7 +20,7 @@ test('unsent edits', async ({ page, phone, server, staff, registerStudent }) => 
 
   await phone.setNetwork('offline');
   await pressButton('Mark module complete');
-  await pressButton(/^Next: Blocking/);
+  await pressButton('Next: module 2');
   await pressButton('Mark module complete');
   await expect(page.getByRole('button', { name: 'Next: Trims' })).toBeVisible();
   await phone.launchApp();
