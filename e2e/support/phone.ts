@@ -7,6 +7,10 @@ import {
   type PreviewSettings,
 } from '@dev/preview/preview-settings';
 
+export function waitForFileOperations(page: Page) {
+  return expect(page.locator('body[data-has-file-operations]')).toHaveCount(0);
+}
+
 /** Drives the simulated phone around the app. Tests use `page` for the app itself. */
 export async function createPhone(page: Page, previewUrl: string, apiUrl: string) {
   const updateSettings = (changes: Partial<PreviewSettings>) =>
@@ -21,7 +25,7 @@ export async function createPhone(page: Page, previewUrl: string, apiUrl: string
 
   /** The app shows data before it has saved it, and a navigation would abort that write. */
   async function openDocument(documentPath: string) {
-    await expect(page.locator('body[data-has-file-operations]')).toHaveCount(0);
+    await waitForFileOperations(page);
     await page.goto(previewUrl + documentPath);
   }
 

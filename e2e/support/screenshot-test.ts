@@ -8,6 +8,7 @@ import { STUDENT_LOGIN } from '@dev/seed/logins';
 import { seedDemoData } from '@dev/seed/seed-demo-data';
 import { executeStatement } from '../../server/test/support/scratch-database';
 import { baseTest } from './base-test';
+import { waitForFileOperations } from './phone';
 
 const WIDTH = Number(process.env.SCREENSHOT_WIDTH ?? 390);
 const TEXT_SCALE = Number(process.env.SCREENSHOT_TEXT_SCALE ?? 1);
@@ -62,12 +63,13 @@ async function findAccessibilityViolations(page: Page) {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
 }
 
-/** Waits for the responses to the thumbnail requests that the page has made so far. */
+/** Waits until the thumbnails that the page has requested so far are received and saved. */
 async function waitForThumbnails(page: Page) {
   const requests = (await page.requests()).filter((request) => request.url().endsWith('thumbnail'));
   const responses = Promise.allSettled(requests.map((request) => request.response()));
   // A request from before a restart never settles.
   await Promise.race([responses, setTimeout(THUMBNAIL_TIMEOUT_MS)]);
+  await waitForFileOperations(page);
 }
 
 /** Saves `screenshots/<name>.<light|dark>.png`, and checks each theme with axe-core. */
