@@ -89,8 +89,7 @@ test('PDF that is outdated or does not open', async ({ page, phone, staff, mater
   await page.route(`**/files/${fileKey}*`, () => undefined);
   const pageRequest = new Promise((resolve) => void page.route(/pdf-viewer.*\.html/, resolve));
   await phone.launchApp();
-  await openCurrentModule(page);
-  await openPdfMaterial(page);
+  await page.getByRole('button', { name: /Continue learning/ }).click();
   const route = await pageRequest;
   await captureScreen(page, 'pdf-loading');
 
