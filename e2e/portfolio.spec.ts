@@ -3,8 +3,9 @@ import { expect } from '@playwright/test';
 import { readData } from '@/services/api-client';
 import { getArtworkPath } from '@dev/seed/seed-projects';
 import { getButton, pressButton } from './support/controls';
+import { dragTile } from './support/drag-tile';
 import { createProject } from './support/project-factories';
-import { addWork, dragTile, openProject } from './support/project-screens';
+import { addWork, openProject } from './support/project-screens';
 import { test } from './support/test';
 
 const openPortfolio = (page) => page.getByRole('tab', { name: 'Portfolio' }).click();

@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 import { getArtworkPath } from '@dev/seed/seed-projects';
 import { getCenter } from './support/controls';
+import { dragTile } from './support/drag-tile';
 import { createNumberedPages, createPdf, getViewerFrame } from './support/pdf-fixtures';
 import { createProject, fetchLatestProject } from './support/project-factories';
-import { addWork, dragTile, openProject } from './support/project-screens';
+import { addWork, openProject } from './support/project-screens';
 import { test as e2eTest } from './support/test';
 
 const ITEMS = [
