@@ -2,7 +2,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Link from 'lucide-react-native/icons/link';
 import Play from 'lucide-react-native/icons/play';
 import Type from 'lucide-react-native/icons/type';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { MaterialType } from '@/services/generated/api';
 import { IconTile } from './ui/IconTile';
 
@@ -13,6 +13,10 @@ const TILE_PROPS = {
   text: { icon: Type, tone: 'primary' },
 } as const;
 
-export function MaterialIcon({ type }: { type: MaterialType }): ReactElement {
+export const MaterialIcon = memo(function MaterialIcon({
+  type,
+}: {
+  type: MaterialType;
+}): ReactElement {
   return <IconTile {...TILE_PROPS[type]} />;
-}
+});

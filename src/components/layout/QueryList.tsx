@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { SavedQuery } from '@/queries/use-saved-query';
 import { QueryState } from './QueryState';
-import { useScrollProps } from './use-scroll-props';
+import { DRAW_DISTANCE, useScrollProps } from './use-scroll-props';
 
 interface QueryListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   query: SavedQuery<Item[]>;
@@ -27,6 +27,7 @@ export function QueryList<Item>({
   return (
     <FlashList
       data={query.data ?? []}
+      drawDistance={DRAW_DISTANCE}
       keyboardDismissMode="on-drag"
       // Otherwise a row that a filter or a new record puts first is scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}

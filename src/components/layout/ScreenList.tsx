@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import { useScrollProps } from './use-scroll-props';
+import { DRAW_DISTANCE, useScrollProps } from './use-scroll-props';
 
 export interface ScreenListProps<Item> extends Omit<Partial<FlashListProps<Item>>, 'onRefresh'> {
   onRefresh?(): Promise<unknown>;
@@ -23,6 +23,7 @@ export function ScreenList<Item>({
       {...scrollProps}
       data={data}
       renderItem={renderItem}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
         ...scrollProps.contentContainerStyle,

@@ -6,6 +6,9 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { FLOATING_BAR_HEIGHT } from '../ui/FloatingBar';
 import { IsEdgeToEdgeContext } from './Screen';
 
+/** How far past each edge of the screen a virtualised list renders rows, in points. */
+export const DRAW_DISTANCE = 250;
+
 interface SharedScrollProps extends Pick<
   ScrollViewProps,
   'keyboardShouldPersistTaps' | 'refreshControl'

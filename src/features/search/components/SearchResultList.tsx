@@ -1,18 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/layout/EmptyState';
-import { useScrollProps } from '@/components/layout/use-scroll-props';
+import { DRAW_DISTANCE, useScrollProps } from '@/components/layout/use-scroll-props';
 import { ListGroupItem } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
 import { useOpenResult } from '../hooks/use-open-result';
 import type { SearchResults } from '../hooks/use-search-results';
 import type { SearchEntry, SearchTarget } from '../search-index';
 import { SearchResultRow } from './SearchResultRow';
-
-/** Short, because each keystroke renders every mounted row again. */
-const DRAW_DISTANCE = 100;
 
 export type SearchFilter = 'all' | SearchTarget['kind'];
 
@@ -30,6 +27,7 @@ export const SearchResultList = memo(function SearchResultList({
   const scrollProps = useScrollProps();
   const openResult = useOpenResult();
   const listRef = useRef<FlashListRef<SearchEntry>>(null);
+  const [scrolledPhrase, setScrolledPhrase] = useState<string>();
   const entries = results.entries.filter(
     ({ target }) => filter === 'all' || target.kind === filter,
   );
@@ -43,7 +41,9 @@ export const SearchResultList = memo(function SearchResultList({
       ref={listRef}
       data={entries}
       keyExtractor={(entry) => entry.key}
-      drawDistance={DRAW_DISTANCE}
+      // Each keystroke renders every mounted row again, so rows off the screen wait for a scroll.
+      drawDistance={scrolledPhrase === phrase ? DRAW_DISTANCE : 0}
+      onScrollBeginDrag={() => setScrolledPhrase(phrase)}
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, Text as NativeText } from 'react-native';
 import { MaterialIcon } from '@/components/MaterialIcon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
@@ -59,9 +59,9 @@ export function SearchResultRow({ entry, terms, onPress }: SearchResultRowProps)
         <Text variant="caption" color="muted-foreground" className="-mt-1 px-4 pb-4">
           {buildPassage(entry.text, terms).map(({ text, isMatch }, index) =>
             isMatch ? (
-              <Text key={index} variant="caption" className="bg-warning-subtle font-bold">
+              <NativeText key={index} className="bg-warning-subtle font-bold text-foreground">
                 {text}
-              </Text>
+              </NativeText>
             ) : (
               text
             ),
