@@ -122,7 +122,10 @@ export function TabBar({
               indicatorStyle,
             ]}
           >
-            <PrimaryGradient />
+            {/* On a narrow phone, a pill as wide as its tab would cut the label's corners. */}
+            <View className="h-full w-full min-w-[62px] self-center">
+              <PrimaryGradient />
+            </View>
           </Animated.View>
           {routes.map((route, index) => (
             <TabButton

@@ -34,10 +34,15 @@ export function DashboardHeader({ profile }: { profile: User | undefined }): Rea
         >
           <Avatar person={person} hasRing />
           <View className="flex-1">
-            <Text variant="caption" color="muted-foreground" numberOfLines={1}>
+            <Text
+              variant="caption"
+              color="muted-foreground"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+            >
               {t(`dashboard.greeting.${getDayPeriod()}`)}
             </Text>
-            <Text variant="heading" numberOfLines={1}>
+            <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {person.fullName}
             </Text>
           </View>

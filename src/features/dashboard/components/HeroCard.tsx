@@ -46,7 +46,7 @@ export function HeroCard({
           <Text variant="heading" color="on-media" numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="caption" color="on-media" numberOfLines={1}>
+          <Text variant="caption" color="on-media" numberOfLines={2}>
             {subtitle}
           </Text>
         </View>
