@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { pressButton } from './support/controls';
 import { addLessonWithImage } from './support/course-editor';
 import { createCourse, enrollStudent } from './support/course-factories';
+import { listStoredFilePaths } from './support/phone';
 import { test } from './support/test';
 
 test('a tutor’s image shows offline in a lesson that the student never opened', async ({
@@ -20,9 +21,10 @@ test('a tutor’s image shows offline in a lesson that the student never opened'
   await creationResponse;
 
   const studentPage = secondPhone.page;
-  const imageResponse = studentPage.waitForResponse(/\/files\//);
   await secondPhone.launchAppAs(student);
-  await (await imageResponse).finished();
+  await expect
+    .poll(() => listStoredFilePaths(studentPage))
+    .toContainEqual(expect.stringMatching(/\.original$/));
   await pressButton(studentPage, /Start learning/);
   await expect(studentPage.getByRole('button', { name: /^Finding the grain/ })).toBeVisible();
   await secondPhone.setNetwork('offline');

@@ -11,6 +11,21 @@ export function waitForFileOperations(page: Page) {
   return expect(page.locator('body[data-has-file-operations]')).toHaveCount(0);
 }
 
+/** Reads the keys of idb-keyval's store, which is the preview's file system. */
+export function listStoredFilePaths(page: Page) {
+  return page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        const opening = indexedDB.open('keyval-store');
+        opening.onsuccess = () => {
+          const reading = opening.result.transaction('keyval').objectStore('keyval').getAllKeys();
+          reading.onsuccess = () => resolve(reading.result);
+          opening.result.close();
+        };
+      }),
+  );
+}
+
 /** Drives the simulated phone around the app. Tests use `page` for the app itself. */
 export async function createPhone(page: Page, previewUrl: string, apiUrl: string) {
   const updateSettings = (changes: Partial<PreviewSettings>) =>
