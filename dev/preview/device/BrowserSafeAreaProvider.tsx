@@ -13,7 +13,9 @@ export function BrowserSafeAreaProvider({ children }: PropsWithChildren): ReactE
   return (
     <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
       <SafeAreaInsetsContext value={PHONE_INSETS}>{children}</SafeAreaInsetsContext>
-      <style>{`input, textarea { font-size: ${textScale}rem !important }`}</style>
+      {textScale !== 1 && (
+        <style>{`input, textarea { font-size: ${textScale}rem !important }`}</style>
+      )}
     </SafeAreaFrameContext>
   );
 }
