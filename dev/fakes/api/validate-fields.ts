@@ -1,5 +1,6 @@
 import { ApiError } from '@server/http/api-error';
 import type { FieldErrors } from '@server/http/error.rules';
+import { countCharacters } from '@server/http/validation.rules';
 
 /** Throws `invalid_input` when any of `results` is an error code. */
 export function assertFieldsValid(results: Partial<FieldErrors>): void {
@@ -17,7 +18,7 @@ interface Limit {
 }
 
 function validateLimit(value: unknown, { min = 0, max }: Limit): FieldErrors[string] | undefined {
-  const size = typeof value === 'string' ? value.trim().length : value;
+  const size = typeof value === 'string' ? countCharacters(value.trim()) : value;
   if (typeof size !== 'number') return undefined;
   if (size < min) return typeof value === 'string' && size === 0 ? 'required' : 'too_small';
   return size > max ? 'too_big' : undefined;

@@ -53,6 +53,14 @@ export function defineProjectTests(context) {
     expect(body).toEqual({ ...project, status: 'review', updatedAt: expect.any(String) });
   });
 
+  it('accepts a title of 80 emoji', async () => {
+    const title = '🧵'.repeat(80);
+
+    const { body } = await sendAsStudent(`PATCH /projects/${project.id}`, { title });
+
+    expect(body.title).toBe(title);
+  });
+
   it('refuses a title of 81 characters', async () => {
     const { body } = await sendAsStudent(`PATCH /projects/${project.id}`, {
       title: 'a'.repeat(81),

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useWatch, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { countCharacters } from '@server/http/validation.rules';
 import { FormTextField } from './FormTextField';
 
 /** For text that is saved as it is typed: stops at `maxLength`, and shows a hint there. */
@@ -10,7 +11,7 @@ export function LimitedTextField<Values extends FieldValues, Name extends FieldP
   const { control, name, maxLength, hint } = props;
   const { t } = useTranslation();
   const text: string = useWatch({ control, name });
-  const isFull = text.length >= maxLength;
+  const isFull = countCharacters(text) >= maxLength;
   return (
     <FormTextField
       {...props}

@@ -1,10 +1,13 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { mergeClasses } from '@/lib/class-names';
+import { limitTextEdit } from '@/lib/limit-text-edit';
 import { useTheme } from '@/theme/ThemeProvider';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
+  /** In code points, like the server's limits. The native prop would count an emoji twice. */
+  maxLength?: number;
   isInvalid?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -17,6 +20,8 @@ export function Input({
   trailing,
   frameClassName,
   className,
+  maxLength,
+  onChangeText,
   onFocus,
   onBlur,
   ...props
@@ -44,6 +49,9 @@ export function Input({
           props.multiline && 'min-h-28',
           className,
         )}
+        onChangeText={(text) =>
+          onChangeText?.(maxLength ? limitTextEdit(props.value ?? '', text, maxLength) : text)
+        }
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

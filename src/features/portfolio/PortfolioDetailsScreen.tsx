@@ -15,8 +15,13 @@ import { updatePortfolioDetails } from '@/queries/portfolio.mutations';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
 import type { Portfolio } from '@/services/generated/api';
 import { PORTFOLIO_LIMITS } from '@server/features/portfolio/portfolio.rules';
+import type { ValidationErrorCode } from '@server/features/users/users.rules';
 import { normalizeLine, validateLine } from '@server/http/validation.rules';
 import { PortfolioLoader } from './components/PortfolioLoader';
+
+function validateTitle(title: string): ValidationErrorCode | undefined {
+  return validateLine(title, PORTFOLIO_LIMITS.title);
+}
 
 function DetailsEditor({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const { t } = useTranslation();
@@ -26,8 +31,9 @@ function DetailsEditor({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const form = useForm({ mode: 'onChange', defaultValues });
 
   useFormAutosave(form, (changes) => {
-    // While the field is blank, the portfolio has the title that the screen opened with.
-    const title = normalizeLine(changes.title ?? '') || defaultValues.title;
+    const typedTitle = normalizeLine(changes.title ?? '');
+    // While the field is invalid, the portfolio has the title that the screen opened with.
+    const title = validateTitle(typedTitle) ? defaultValues.title : typedTitle;
     return enqueueMutation(
       updatePortfolioDetails,
       changes.title === undefined ? changes : { ...changes, title },
@@ -44,8 +50,9 @@ function DetailsEditor({ portfolio }: { portfolio: Portfolio }): ReactElement {
         <LimitedTextField
           control={form.control}
           name="title"
-          rules={createFieldRules((title: string) => validateLine(title, PORTFOLIO_LIMITS.title), {
+          rules={createFieldRules(validateTitle, {
             required: t('portfolio.details.titleRequired'),
+            too_big: t('projects.fields.titleTooLong'),
           })}
           label={t('portfolio.details.title')}
           maxLength={PORTFOLIO_LIMITS.title.max}

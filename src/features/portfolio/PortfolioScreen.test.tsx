@@ -85,6 +85,15 @@ describe('title and bio', () => {
     expect(screen.getByText('You’ve reached the limit of 1000 characters.')).toBeOnTheScreen();
   });
 
+  it('shows no limit hint for a bio of 999 emoji', async () => {
+    await renderPortfolio();
+    await pressButtons(/^Cloth and Climate/);
+
+    await userEvent.paste(screen.getByLabelText('Bio (optional)'), '🧵'.repeat(999));
+
+    expect(screen.queryByText(/reached the limit/)).toBeNull();
+  });
+
   it('keeps the title when the field is left blank', async () => {
     const { expectServerPortfolio } = await renderPortfolio();
     await pressButtons(/^Cloth and Climate/);

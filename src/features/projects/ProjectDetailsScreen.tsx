@@ -13,7 +13,8 @@ import { updateProject } from '@/queries/projects.mutations';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
 import type { Project } from '@/services/generated/api';
 import { ProjectFallback } from './components/ProjectFallback';
-import { normalizeLine } from '@server/http/validation.rules';
+import { PROJECT_LIMITS } from '@server/features/projects/projects.rules';
+import { normalizeLine, validateLine } from '@server/http/validation.rules';
 import { ProjectFields, type ProjectValues } from './components/ProjectFields';
 
 function DetailsEditor({ project }: { project: Project }): ReactElement {
@@ -27,8 +28,9 @@ function DetailsEditor({ project }: { project: Project }): ReactElement {
   });
 
   useFormAutosave(form, (changes) => {
-    // While the field is blank, the project has the title that the screen opened with.
-    const newTitle = normalizeLine(changes.title ?? '') || title;
+    const typedTitle = normalizeLine(changes.title ?? '');
+    // While the field is invalid, the project has the title that the screen opened with.
+    const newTitle = validateLine(typedTitle, PROJECT_LIMITS.title) ? title : typedTitle;
     return enqueueMutation(updateProject, {
       id,
       title,

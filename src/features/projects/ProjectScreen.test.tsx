@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getStoredProject, renderProject } from '@dev/testing/project-screens';
-import { pressButtons } from '@dev/testing/user-actions';
+import { fillField, pressButtons } from '@dev/testing/user-actions';
 
 const listSentChanges = (api) => api.listRequests('PATCH /projects/{id}').map(({ body }) => body);
 
@@ -16,7 +16,7 @@ it('saves the description when typing pauses', async () => {
   const { api } = await renderProject();
   await pressButtons('Edit details');
 
-  fireEvent.changeText(await screen.findByLabelText('Description (optional)'), 'Six pieces');
+  await fillField('Description (optional)', 'Six pieces');
 
   await waitFor(() => expect(listSentChanges(api)).toEqual([{ description: 'Six pieces' }]));
 });
@@ -25,20 +25,32 @@ it('saves the title when the student goes back at once', async () => {
   await renderProject();
   await pressButtons('Edit details');
 
-  fireEvent.changeText(await screen.findByLabelText('Title'), 'Silk capsule');
+  await fillField('Title', 'Silk capsule');
   await pressButtons('Back');
 
   expect(await screen.findByRole('heading', { name: 'Silk capsule' })).toBeOnTheScreen();
 });
 
-it('keeps the title while its field is blank', async () => {
+it('counts an emoji as one of the title’s 80 characters', async () => {
   const { api } = await renderProject();
   await pressButtons('Edit details');
 
-  fireEvent.changeText(await screen.findByLabelText('Title'), ' ');
+  await fillField('Title', '🧵'.repeat(81));
+
+  await waitFor(() => expect(getStoredProject(api).title).toBe('🧵'.repeat(80)));
+});
+
+it.each([
+  ['blank', ' ', 'Give your project a title.'],
+  ['too long after normalization', '\u095b'.repeat(41), /^This title is too long/],
+])('keeps the title while its field is %s', async (_description, text, expectedMessage) => {
+  const { api } = await renderProject();
+  await pressButtons('Edit details');
+
+  await fillField('Title', text);
 
   await waitFor(() => expect(listSentChanges(api)).toEqual([{ title: 'Linen capsule' }]));
-  expect(screen.getByText('Give your project a title.')).toBeOnTheScreen();
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
 
 it('reorders with the move action of a screen reader', async () => {

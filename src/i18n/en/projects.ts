@@ -34,6 +34,7 @@ export const projects = {
     discipline: 'Discipline',
     status: 'Status',
     course: 'Linked course',
+    titleTooLong: 'This title is too long. Shorten it a little.',
     limitReached: 'You’ve reached the limit of {{maxLength}} characters.',
     noCourse: 'None',
   },

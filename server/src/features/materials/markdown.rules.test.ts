@@ -1,5 +1,10 @@
 import { expect, it } from 'vitest';
-import { extractImageKeys, normalizeMarkdown, removeImage } from './markdown.rules.ts';
+import {
+  extractImageKeys,
+  normalizeMarkdown,
+  removeImage,
+  validateMarkdown,
+} from './markdown.rules.ts';
 
 const FILE_KEY = '3f2b8c1e-5d4a-4e6f-9a7b-0c1d2e3f4a5b';
 
@@ -9,6 +14,15 @@ it.each(['\r\n', '\r', '\v', '\f', '\u2028', '\u2029'])(
     expect(normalizeMarkdown(`# Darts${lineBreak}Pin.`)).toBe('# Darts\nPin.');
   },
 );
+
+it.each([
+  [' \n', 'required'],
+  ['🧵🧵🧵', undefined],
+  ['a\r\nb', undefined],
+  ['abc\n', 'too_big'],
+])('validates the body %j as %s at a limit of 3', (body, expectedCode) => {
+  expect(validateMarkdown(body, { max: 3 })).toBe(expectedCode);
+});
 
 it.each([
   `![](/files/${FILE_KEY})`,

@@ -1,3 +1,6 @@
+import { countCharacters, isBlank, type Limits } from '../../http/validation.rules.ts';
+import type { ValidationErrorCode } from '../users/users.rules.ts';
+
 const ALT_CHARACTER = /(?:\\.|[^[\]\\])/.source;
 const ALT_TEXT = `(?:${ALT_CHARACTER}|\\[${ALT_CHARACTER}*\\])*`;
 const FILE_KEY = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/.source;
@@ -7,6 +10,12 @@ const IMAGE_PATTERN = new RegExp(`${IMAGE_PREFIX}(${FILE_KEY})[\\s>)]`, 'g');
 /** Removes a byte order mark, and converts the line breaks of Windows and word processors. */
 export function normalizeMarkdown(body: string): string {
   return body.replace(/^\uFEFF/, '').replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n');
+}
+
+/** Checks the length of `body` as it is stored: normalized, and not trimmed. */
+export function validateMarkdown(body: string, { max }: Limits): ValidationErrorCode | undefined {
+  if (isBlank(body)) return 'required';
+  return countCharacters(normalizeMarkdown(body)) > max ? 'too_big' : undefined;
 }
 
 /** Returns the distinct file keys of the images written as `![alt](/files/<fileKey>)`. */

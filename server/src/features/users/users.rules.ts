@@ -48,7 +48,7 @@ export function normalizeEmail(email: string): string {
 export function validateEmail(input: string): ValidationErrorCode | undefined {
   const email = normalizeEmail(input);
   if (!email) return 'required';
-  if (email.length > EMAIL_MAX_LENGTH) return 'too_big';
+  if (countCharacters(email) > EMAIL_MAX_LENGTH) return 'too_big';
   return EMAIL_PATTERN.test(email) && !CONTROL_CHARACTER.test(email) ? undefined : 'invalid';
 }
 

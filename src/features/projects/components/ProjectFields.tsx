@@ -55,6 +55,7 @@ export function ProjectFields({ form, isTitleFocused }: ProjectFieldsProps): Rea
         name="title"
         rules={createFieldRules((title: string) => validateLine(title, PROJECT_LIMITS.title), {
           required: t('projects.fields.titleRequired'),
+          too_big: t('projects.fields.titleTooLong'),
         })}
         label={t('projects.fields.title')}
         placeholder={t('projects.fields.titlePlaceholder')}

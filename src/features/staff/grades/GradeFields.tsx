@@ -7,7 +7,7 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Field } from '@/components/ui/Field';
 import type { Grade } from '@/services/generated/api';
 import { GRADE_LIMITS } from '@server/features/grades/grades.rules';
-import { normalizeLine, validateText, type Limits } from '@server/http/validation.rules';
+import { normalizeLine, validateLine, validateText } from '@server/http/validation.rules';
 import { GradePicker } from './GradePicker';
 
 export interface GradeValues {
@@ -35,18 +35,16 @@ export function GradeFields({
     name: 'grade',
     rules: { required: t('roster.grades.gradeRequired') },
   });
-  const createTextRules = (limits: Limits): ReturnType<typeof createFieldRules<string>> =>
-    createFieldRules((text: string) => validateText(text, limits), {
-      required: t('roster.grades.labelRequired'),
-      too_big: t('roster.grades.tooLong', { max: limits.max }),
-    });
 
   return (
     <>
       <FormTextField
         control={control}
         name="label"
-        rules={createTextRules(GRADE_LIMITS.label)}
+        rules={createFieldRules((label: string) => validateLine(label, GRADE_LIMITS.label), {
+          required: t('roster.grades.labelRequired'),
+          too_big: t('roster.grades.tooLong', GRADE_LIMITS.label),
+        })}
         label={t('roster.grades.label')}
         placeholder={t('roster.grades.labelPlaceholder')}
         enterKeyHint="done"
@@ -70,7 +68,9 @@ export function GradeFields({
       <FormTextField
         control={control}
         name="remarks"
-        rules={createTextRules(GRADE_LIMITS.remarks)}
+        rules={createFieldRules((remarks: string) => validateText(remarks, GRADE_LIMITS.remarks), {
+          too_big: t('roster.grades.tooLong', GRADE_LIMITS.remarks),
+        })}
         label={t('roster.grades.remarks')}
         multiline
         className="min-h-20"

@@ -8,7 +8,7 @@ import { FormScrollView } from '@/components/layout/FormScrollView';
 import { describeErrorCode } from '@/lib/error-messages';
 import { isRefusedUpload } from '@/offline/uploads/upload';
 import { useSession } from '@/providers/session-context';
-import { extractImageKeys } from '@server/features/materials/markdown.rules';
+import { extractImageKeys, validateMarkdown } from '@server/features/materials/markdown.rules';
 import { MATERIAL_LIMITS } from '@server/features/materials/materials.rules';
 import { DraftNotice } from '../components/DraftNotice';
 import { createLineRules, createTextRules } from '../field-rules';
@@ -52,7 +52,8 @@ export function LessonFields({ form, savedValues, bodyProps }: LessonFieldsProps
         name="body"
         rules={{
           validate: (body) =>
-            createTextRules(MATERIAL_LIMITS.body).validate(body) ?? validateImages(body),
+            createTextRules(MATERIAL_LIMITS.body, validateMarkdown).validate(body) ??
+            validateImages(body),
         }}
         label={t('staff.lesson.body')}
         placeholder={t('staff.lesson.bodyPlaceholder')}
