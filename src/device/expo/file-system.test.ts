@@ -19,6 +19,24 @@ it('creates a file and its directories on the first append', async () => {
   expect(await fileSystem.readText('users/1/downloads/a.part')).toBe('bias cut');
 });
 
+it('replaces a longer file with the written bytes', async () => {
+  await fileSystem.writeFile('users/1/a.thumbnail', encodeText('herringbone'));
+  await fileSystem.writeFile('users/1/a.thumbnail', encodeText('twill'));
+
+  expect(await fileSystem.readText('users/1/a.thumbnail')).toBe('twill');
+});
+
+it.each(['writeFile', 'appendBytes'])('rejects %s of bytes on a full disk', async (method) => {
+  const handle = { writeBytes: jest.fn(), close: jest.fn() };
+  handle.writeBytes.mockImplementation(() => {
+    throw new Error('ENOSPC');
+  });
+  // As on Android, only a handle reports the failure.
+  jest.spyOn(File.prototype, 'open').mockReturnValue(handle);
+
+  await expect(fileSystem[method]('users/1/a', encodeText('twill'))).rejects.toThrow('ENOSPC');
+});
+
 it('replaces the target of a move', async () => {
   await fileSystem.writeFile('users/1/a.json', 'old');
   await fileSystem.writeFile('users/1/a.tmp', 'new');

@@ -16,6 +16,21 @@ function prepareTargetFile(path: string): File {
 }
 
 /**
+ * On a full disk a handle throws, whereas `File.write` can silently write only part of `bytes` on
+ * Android, and with `append` raises an Objective-C exception on iOS.
+ */
+function writeBytes(path: string, bytes: Uint8Array, mode: FileMode): void {
+  const file = prepareTargetFile(path);
+  if (!file.exists) file.create();
+  const handle = file.open(mode);
+  try {
+    handle.writeBytes(bytes);
+  } finally {
+    handle.close();
+  }
+}
+
+/**
  * `File.md5` reads in blocks, but on the JavaScript thread. The legacy call leaves that thread free,
  * but on iOS it loads the whole file into memory.
  */
@@ -31,20 +46,10 @@ export const expoFileSystem: FileSystem = {
     return file.exists ? file.text() : null;
   },
   async writeFile(path, content) {
-    prepareTargetFile(path).write(content);
+    if (typeof content === 'string') prepareTargetFile(path).write(content);
+    else writeBytes(path, content, FileMode.Truncate);
   },
-  async appendBytes(path, bytes) {
-    const file = prepareTargetFile(path);
-    if (!file.exists) file.create();
-    // On a full disk a handle throws, whereas `File.write` with `append` raises an Objective-C
-    // exception on iOS and can silently write only part of `bytes` on Android.
-    const handle = file.open(FileMode.Append);
-    try {
-      handle.writeBytes(bytes);
-    } finally {
-      handle.close();
-    }
-  },
+  appendBytes: async (path, bytes) => writeBytes(path, bytes, FileMode.Append),
   async importFile(sourceUri, path) {
     await new File(sourceUri).copy(prepareTargetFile(path), { overwrite: true });
   },
