@@ -2,7 +2,7 @@ import { ApiError } from '../../../http/api-error.ts';
 import type { User } from '../../users/users.schemas.ts';
 import { PORTFOLIO_LIMITS } from '../portfolio.rules.ts';
 import type { UnprintableText } from '../portfolio.schemas.ts';
-import { findUnprintableCharacters } from './fonts.ts';
+import { findUnprintableCharacters } from './printable-text.ts';
 
 export interface ExportItem {
   path: string;

@@ -10,7 +10,6 @@ export interface Typeface {
 }
 
 const { resolve: resolveModule } = createRequire(import.meta.url);
-const graphemeSegmenter = new Intl.Segmenter();
 
 function loadTypeface(regular: string, bold = regular, extraBold = bold): Typeface {
   const paths = {
@@ -83,25 +82,6 @@ const TYPEFACES = [
 /** Joiners, direction marks and variation selectors affect layout and need no glyph. */
 const IGNORABLE_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
 
-export function splitGraphemes(text: string): Intl.SegmentData[] {
-  return [...graphemeSegmenter.segment(text)];
-}
-
-/** Replaces a letter that no font has, such as the ligature "ﬁ", with its plain equivalent. */
-function replaceCompatibilityLetters(text: string): string {
-  return text.replace(/\p{L}/gu, (letter) =>
-    findTypeface(letter) ? letter : letter.normalize('NFKC'),
-  );
-}
-
-/** Composes accents and reduces white space to single spaces, line breaks and blank lines. */
-export function normalizeText(text: string): string {
-  return replaceCompatibilityLetters(text.normalize('NFC'))
-    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
-    .replace(/(?:(?!\n)[\p{White_Space}\p{Cc}])+/gu, ' ')
-    .replace(/\n\s*\n/g, '\n\n');
-}
-
 export function findTypeface(grapheme: string): Typeface | undefined {
   const codePoints = Array.from(
     grapheme.replace(IGNORABLE_PATTERN, ''),
@@ -110,11 +90,4 @@ export function findTypeface(grapheme: string): Typeface | undefined {
   return TYPEFACES.find(({ font }) =>
     codePoints.every((codePoint) => font.hasGlyphForCodePoint(codePoint)),
   );
-}
-
-export function findUnprintableCharacters(text: string): string {
-  const graphemes = new Set(
-    splitGraphemes(normalizeText(text).replaceAll('\n', ' ')).map(({ segment }) => segment),
-  );
-  return [...graphemes].filter((grapheme) => !findTypeface(grapheme)).join('');
 }

@@ -1,4 +1,5 @@
-import { APP_TYPEFACE, normalizeText, type FontWeight } from './fonts.ts';
+import { APP_TYPEFACE, type FontWeight } from './fonts.ts';
+import { normalizeText } from './printable-text.ts';
 import { getTextDirection, splitRuns, type TextRun } from './text-runs.ts';
 import { wrapParagraph } from './wrap-text.ts';
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { findUnprintableCharacters, normalizeText } from './fonts.ts';
+import { findUnprintableCharacters, normalizeText } from './printable-text.ts';
 import { getTextDirection, splitRuns } from './text-runs.ts';
 import { wrapParagraph } from './wrap-text.ts';
 
@@ -18,7 +18,11 @@ describe('splitRuns', () => {
     expect(listRunTexts('נועה כהן')).toEqual(['כהן', ' ', 'נועה']);
   });
 
-  it('keeps digits left to right and mirrors brackets in an Arabic line', () => {
+  it('keeps digits left to right in an Arabic line', () => {
+    expect(listRunTexts('كتان ١٢')).toEqual(['١', '٢', ' ', 'كتان']);
+  });
+
+  it('mirrors brackets in an Arabic line', () => {
     expect(listRunTexts('كتان (١٢)')).toEqual(['(', '١', '٢', ')', ' ', 'كتان']);
   });
 });

@@ -1,5 +1,6 @@
 import createBidi, { type Bidi } from 'bidi-js';
-import { APP_TYPEFACE, findTypeface, splitGraphemes, type Typeface } from './fonts.ts';
+import { APP_TYPEFACE, findTypeface, type Typeface } from './fonts.ts';
+import { splitGraphemes } from './printable-text.ts';
 
 /** Text that one font shapes in one direction. */
 export interface TextRun {
@@ -14,7 +15,7 @@ interface LogicalRun extends TextRun {
   isMergeable: boolean;
 }
 
-export type TextDirection = 'ltr' | 'rtl';
+type TextDirection = 'ltr' | 'rtl';
 
 // The package is CommonJS, but its types declare an ES default export.
 const bidi = (createBidi as unknown as () => Bidi)();

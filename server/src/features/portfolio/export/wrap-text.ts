@@ -1,5 +1,5 @@
 import { LineBreaker } from 'linebreak';
-import { splitGraphemes } from './fonts.ts';
+import { splitGraphemes } from './printable-text.ts';
 
 /** Breaks at Unicode's break opportunities, and inside a word only when it fits no line. */
 export function wrapParagraph(paragraph: string, fitsLine: (text: string) => boolean): string[] {
