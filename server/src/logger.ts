@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { pino, type Logger } from 'pino';
 import type { Config } from './config.ts';
 
 /** Drizzle's message lists the bound parameters and PostgreSQL's `detail` quotes the row. */
@@ -12,6 +12,6 @@ function serializeError(error: unknown): object {
   return { type: error.name, message: error.message, code, stack: error.stack };
 }
 
-export function createLogger(level: Config['LOG_LEVEL'], destination?: DestinationStream): Logger {
-  return pino({ level, serializers: { error: serializeError } }, destination);
+export function createLogger(level: Config['LOG_LEVEL']): Logger {
+  return pino({ level, serializers: { error: serializeError } });
 }

@@ -1,5 +1,6 @@
+import { createFileTooLargeError, createFileTypeError } from '@server/features/files/file-errors';
 import {
-  getFileErrorCode,
+  getMaxFileBytes,
   isStaffPurpose,
   type FilePurpose,
 } from '@server/features/files/files.rules';
@@ -17,11 +18,10 @@ export const fileRoutes = [
       throw new ApiError('forbidden', `purpose ${purpose} requires role staff`);
     }
     const bytes = new Uint8Array(await new Blob([body.file]).arrayBuffer());
-    const refusal = getFileErrorCode(purpose, {
-      mime: getStoredMime(bytes),
-      sizeBytes: bytes.length,
-    });
-    if (refusal) throw new ApiError(refusal, `purpose ${purpose} does not accept the file`);
+    const mime = getStoredMime(bytes);
+    const maxBytes = getMaxFileBytes(purpose, mime);
+    if (!maxBytes) throw createFileTypeError(purpose, mime);
+    if (bytes.length > maxBytes) throw createFileTooLargeError(maxBytes);
 
     const owner = { uploaderId: user.id };
     const idempotencyKey = headers['idempotency-key'] ?? null;

@@ -60,13 +60,3 @@ export function getAcceptedMimeTypes(purpose: FilePurpose): string[] {
 export function isStaffPurpose(purpose: FilePurpose): boolean {
   return purpose === 'cover' || purpose === 'material';
 }
-
-/** The error code with which `purpose` refuses the file, or null when it accepts it. */
-export function getFileErrorCode(
-  purpose: FilePurpose,
-  { mime, sizeBytes }: { mime: string; sizeBytes: number },
-): 'file_type_unsupported' | 'file_too_large' | null {
-  const maxBytes = getMaxFileBytes(purpose, mime);
-  if (maxBytes === undefined) return 'file_type_unsupported';
-  return sizeBytes > maxBytes ? 'file_too_large' : null;
-}

@@ -1,6 +1,6 @@
 import { defineRoute } from '../../http/define-route.ts';
 import { respondWithJson } from '../../http/responders.ts';
-import { updateProfileRequestSchema, userSchema } from './users.schemas.ts';
+import { updateProfileSchema, userSchema } from './users.schemas.ts';
 import { getProfile, updateProfile } from './users.service.ts';
 
 export const userRoutes = [
@@ -19,7 +19,7 @@ export const userRoutes = [
     method: 'patch',
     path: '/me',
     access: 'user',
-    body: updateProfileRequestSchema,
+    body: updateProfileSchema,
     responder: respondWithJson(userSchema),
     handler: (dependencies, { user, body }) => updateProfile(dependencies, user.id, body),
   }),

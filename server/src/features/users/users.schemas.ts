@@ -19,7 +19,7 @@ import {
   type ValidationErrorCode,
 } from './users.rules.ts';
 
-/** Unicode normalisation takes quadratic time on a long run of combining marks. */
+/** Unicode normalization takes quadratic time on a long run of combining marks. */
 const MAX_INPUT_LENGTH = 1024;
 
 /** A string that `validateText` accepts. `description` also completes the error message. */
@@ -84,7 +84,7 @@ export const userSchema = z
   })
   .meta({ id: 'User' });
 
-export const updateProfileRequestSchema = z
+export const updateProfileSchema = z
   .object({
     fullName: fullNameSchema.optional(),
     phone: phoneSchema.optional(),
@@ -94,5 +94,5 @@ export const updateProfileRequestSchema = z
   })
   .meta({ id: 'UpdateProfileRequest' });
 
-export type User = z.output<typeof userSchema>;
-export type UpdateProfileRequest = z.output<typeof updateProfileRequestSchema>;
+export type User = z.infer<typeof userSchema>;
+export type UpdateProfileRequest = z.infer<typeof updateProfileSchema>;
