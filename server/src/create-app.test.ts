@@ -3,7 +3,7 @@ import { startTestServer } from '../test/support/test-server.ts';
 
 const { visitorClient } = await startTestServer();
 
-it('reports health when PostgreSQL answers', async () => {
+it('reports health when PostgreSQL responds', async () => {
   const response = await visitorClient.get('/health');
 
   expect(response.body).toEqual({ status: 'ok' });

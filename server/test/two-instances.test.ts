@@ -51,15 +51,22 @@ it('exchanges an authorization code that the other instance issued', async () =>
   expect(profile.body.email).toBe(email);
 });
 
-it('refreshes and revokes a session across instances', async () => {
+it('refreshes a session that the other instance created', async () => {
   const { email } = await createTestStudent(deployment, { password });
   const login = await getNextClient().post('/auth/login').send({ email, password });
+
   const { body: tokens } = await getNextClient().post('/auth/refresh').send(login.body);
-  await getNextClient(tokens).get('/me').expect(200);
 
-  await getNextClient(tokens).post('/auth/logout');
+  expect((await getNextClient(tokens).get('/me')).status).toBe(200);
+});
 
-  expect((await getNextClient(tokens).get('/me')).status).toBe(401);
+it('rejects an access token that the other instance revoked', async () => {
+  const student = await createTestStudent(deployment);
+  await getNextClient(student).get('/me').expect(200);
+
+  await getNextClient(student).post('/auth/logout');
+
+  expect((await getNextClient(student).get('/me')).status).toBe(401);
 });
 
 it('counts failed sign-ins on both instances against one limit', async () => {

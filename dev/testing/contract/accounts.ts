@@ -23,7 +23,7 @@ export function defineAccountTests(context) {
     };
   }
 
-  it('registers a student with normalised details', async () => {
+  it('registers a student with normalized details', async () => {
     const { user, expiresIn } = await registerStudent({
       fullName: ' Mai  Trần ',
       email: ' Mai@Example.com ',

@@ -16,8 +16,12 @@ export function defineCourseTests(context) {
     draftCourse = await createCourse(context.staff, { title: 'Stage Decor', published: false });
   });
 
-  it('lists published courses by title, matching without case or accents', async () => {
-    expect(await listTitles(null, 'q=DECOR')).toEqual(['decorative stitching', 'Wall Décor']);
+  it('lists published courses by title', async () => {
+    expect(await listTitles(null, 'q=decor')).toEqual(['decorative stitching', 'Wall Décor']);
+  });
+
+  it('matches a title without case or accents', async () => {
+    expect(await listTitles(null, 'q=WALL+DECOR')).toEqual(['Wall Décor']);
   });
 
   it('filters courses by discipline', async () => {

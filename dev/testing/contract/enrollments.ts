@@ -32,17 +32,21 @@ export function defineEnrollmentTests(context) {
     });
   });
 
-  it('lists and counts an application for staff', async () => {
+  it('lists an application for staff', async () => {
     await applyToCourse();
 
-    const list = await sendRequest(
-      context.staff,
-      `GET /enrollments?status=applied&courseId=${course.id}`,
-    );
-    const counts = await sendRequest(context.staff, 'GET /enrollments/application-counts');
+    const route = `GET /enrollments?status=applied&courseId=${course.id}`;
+    const { body } = await sendRequest(context.staff, route);
 
-    expect(list.body.items).toMatchObject([{ student: student.user, course: { seatsLeft: 1 } }]);
-    expect(counts.body.courses.find(({ id }) => id === course.id).applicationCount).toBe(1);
+    expect(body.items).toMatchObject([{ student: student.user, course: { seatsLeft: 1 } }]);
+  });
+
+  it('counts an application for staff', async () => {
+    await applyToCourse();
+
+    const { body } = await sendRequest(context.staff, 'GET /enrollments/application-counts');
+
+    expect(body.courses.find(({ id }) => id === course.id).applicationCount).toBe(1);
   });
 
   it('refuses a second application', async () => {

@@ -12,7 +12,7 @@ const PNG_BYTES = readFileSync(
 
 export function defineFileTests(context) {
   const { registerStudent, sendRequest } = context;
-  let student, outsider, cover, image, course;
+  let student, unenrolledStudent, cover, image, course;
 
   const getImage = (user, headers) => sendRequest(user, `GET /files/${image.fileKey}`, { headers });
 
@@ -31,7 +31,7 @@ export function defineFileTests(context) {
   beforeAll(async () => {
     const { staff } = context;
     student = await registerStudent();
-    outsider = await registerStudent();
+    unenrolledStudent = await registerStudent();
     cover = await staff.uploadFile('cover', PNG_BYTES);
     image = await staff.uploadFile('material', PNG_BYTES);
     const materials = [{ type: 'text', title: 'Swatch', body: `![](/files/${image.fileKey})` }];
@@ -100,7 +100,7 @@ export function defineFileTests(context) {
   });
 
   it('refuses a material’s file to a student who is not enrolled', async () => {
-    expect((await getImage(outsider)).body.code).toBe('not_enrolled');
+    expect((await getImage(unenrolledStudent)).body.code).toBe('not_enrolled');
   });
 
   it('hides an unattached file from other users', async () => {

@@ -20,12 +20,22 @@ export function definePortfolioTests(context) {
     expect(body).toMatchObject({ title: 'My portfolio', visibility: 'private', items: [] });
   });
 
-  it('keeps the order of itemIds and ignores repeated and unknown ids', async () => {
-    const { body } = await updatePortfolio({
-      itemIds: [skirt.id, randomUUID(), dress.id, skirt.id],
-    });
+  it('keeps the order of itemIds', async () => {
+    const { body } = await updatePortfolio({ itemIds: [skirt.id, dress.id] });
 
     expect(body.items).toEqual([skirt, dress]);
+  });
+
+  it('ignores a repeated id', async () => {
+    const { body } = await updatePortfolio({ itemIds: [skirt.id, dress.id, skirt.id] });
+
+    expect(body.items).toEqual([skirt, dress]);
+  });
+
+  it('ignores an unknown id', async () => {
+    const { body } = await updatePortfolio({ itemIds: [randomUUID(), dress.id] });
+
+    expect(body.items).toEqual([dress]);
   });
 
   it.each([

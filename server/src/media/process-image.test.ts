@@ -21,7 +21,7 @@ async function readFirstPixel(image) {
 }
 
 /** Matches channels that differ by less than 5, which lossy encoding can cause. */
-function matchColour(channels) {
+function matchColor(channels) {
   return channels.map((value) => expect.closeTo(value, -1));
 }
 
@@ -70,7 +70,7 @@ it.each([
 ])('converts a %s to the same colour in sRGB', async (_format, getContent) => {
   const { openVariant } = await uploadImage(await getContent());
 
-  expect(await readFirstPixel(await openVariant('original'))).toEqual(matchColour([194, 96, 60]));
+  expect(await readFirstPixel(await openVariant('original'))).toEqual(matchColor([194, 96, 60]));
 });
 
 it('converts a CMYK JPEG to sRGB through its profile', async () => {
@@ -79,7 +79,7 @@ it('converts a CMYK JPEG to sRGB through its profile', async () => {
   const { openVariant } = await uploadImage(scan);
 
   // The expected value is ImageMagick's conversion of the same file, with perceptual intent.
-  expect(await readFirstPixel(await openVariant('original'))).toEqual(matchColour([189, 88, 45]));
+  expect(await readFirstPixel(await openVariant('original'))).toEqual(matchColor([189, 88, 45]));
 });
 
 it.each([
@@ -95,7 +95,7 @@ it.each([
     await image.toColourspace(colourspace).png().toBuffer(),
   );
 
-  expect(await readFirstPixel(await openVariant(variant))).toEqual(matchColour([90, 90, 90, 102]));
+  expect(await readFirstPixel(await openVariant(variant))).toEqual(matchColor([90, 90, 90, 102]));
 });
 
 it.each([
@@ -126,7 +126,7 @@ it("returns a thumbhash with the image's average colour", async () => {
 
   const { r, g, b } = thumbHashToAverageRGBA(Buffer.from(body.thumbhash, 'base64'));
 
-  expect([r * 255, g * 255, b * 255]).toEqual(matchColour([194, 96, 60]));
+  expect([r * 255, g * 255, b * 255]).toEqual(matchColor([194, 96, 60]));
 });
 
 it('returns 413 for an image whose header declares more than 120 megapixels', async () => {

@@ -33,9 +33,13 @@ function createProject(student, id = randomUUID()) {
   return instance.createClient(student).post('/projects').send(project);
 }
 
-beforeEach(restoreDatabase);
+beforeEach(async () => {
+  // An outage at the end of a job leaves that job locked.
+  await database.execute('delete from graphile_worker._private_jobs');
+  await restoreDatabase();
+});
 
-it('returns 503 with Retry-After while the database is unavailable, and recovers', async () => {
+it('returns 503 with Retry-After while the database is unavailable', async () => {
   const student = await createTestStudent(deployment);
   const client = instance.createClient(student);
   databaseProxy.setAvailable(false);
@@ -46,11 +50,19 @@ it('returns 503 with Retry-After while the database is unavailable, and recovers
     client.post('/auth/login').send({ email: student.email, password: 'design2024' }),
     createProject(student),
   ]);
-  await restoreDatabase();
 
   expect(responses.map(({ status }) => status)).toEqual([503, 503, 503, 503]);
   expect(responses[0].headers['retry-after']).toBe('5');
-  await createProject(student).expect(201);
+});
+
+it('accepts a write after an outage', async () => {
+  const student = await createTestStudent(deployment);
+  databaseProxy.setAvailable(false);
+  await createProject(student).expect(503);
+
+  await restoreDatabase();
+
+  expect((await createProject(student)).status).toBe(201);
 });
 
 it('keeps every acknowledged write when connections drop under load', async () => {

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { symlink } from 'node:fs/promises';
 import { join } from 'node:path';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { approveApplication, createTestApplication } from '../support/application-factories.ts';
 import { uploadTestFile } from '../support/file-factories.ts';
 import { createTestJpeg } from '../support/media-fixtures.ts';
@@ -25,13 +25,17 @@ const [instance, shortTimeoutInstance] = await Promise.all([
   deployment.startInstance({ IDLE_TIMEOUT_SECONDS: '1' }),
 ]);
 const staff = await createTestStaff(deployment);
+const jpeg = await createTestJpeg();
 
 /** Links the pending upload's path to /dev/full, where every write fails with ENOSPC. */
-async function simulateFullDisk() {
+async function uploadToFullDisk() {
+  const { request, result } = openUpload(instance, staff);
   const entryPath = await waitUntil(async () =>
     (await listOrphanPaths(deployment)).find((path) => path.startsWith('files')),
   );
   await symlink('/dev/full', join(deployment.config.MEDIA_DIRECTORY, entryPath, 'upload'));
+  request.end(encodeFileForm(jpeg));
+  return result;
 }
 
 it('sends the mail of an approval once after an SMTP outage', async () => {
@@ -49,16 +53,19 @@ it('sends the mail of an approval once after an SMTP outage', async () => {
   expect(deployment.listMails(student)).toHaveLength(1);
 });
 
-it.runIf(existsSync('/dev/full'))('returns 503 while the disk is full, and recovers', async () => {
-  const jpeg = await createTestJpeg();
-  const { request, result } = openUpload(instance, staff);
-  await simulateFullDisk();
+describe.runIf(existsSync('/dev/full'))('an upload to a full disk', () => {
+  it('returns 503 and stores nothing', async () => {
+    const response = await uploadToFullDisk();
 
-  request.end(encodeFileForm(jpeg));
+    expect(response).toMatchObject({ status: 503, body: { code: 'storage_full' } });
+    expect(await listOrphanPaths(deployment)).toEqual([]);
+  });
 
-  expect(await result).toMatchObject({ status: 503, body: { code: 'storage_full' } });
-  expect(await listOrphanPaths(deployment)).toEqual([]);
-  await uploadTestFile(instance.createClient(staff), jpeg).expect(201);
+  it('does not prevent the next upload', async () => {
+    await uploadToFullDisk();
+
+    expect((await uploadTestFile(instance.createClient(staff), jpeg)).status).toBe(201);
+  });
 });
 
 it('deletes the partial file of an upload that the client aborts', async () => {

@@ -49,10 +49,15 @@ beforeAll(async () => {
   instance = await deployment.startInstance();
 });
 
-it('keeps the acknowledged upload and deletes the partial one', async () => {
+it('keeps the acknowledged upload', async () => {
   await runFileCleanUp(deployment);
 
   expect(await downloadTestFile(instance.createClient(staff), fileKey)).toEqual(pdf);
+});
+
+it('deletes the partial upload', async () => {
+  await runFileCleanUp(deployment);
+
   expect(await listOrphanPaths(deployment)).toEqual([]);
 });
 

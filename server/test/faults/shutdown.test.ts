@@ -1,5 +1,5 @@
 import { Agent } from 'node:http';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { approveApplication, createTestApplication } from '../support/application-factories.ts';
 import { blockEnrollmentUpdates, waitForBlockedQueries } from '../support/database-locks.ts';
 import { FORM_END, startPartialUpload, waitForPartialFile } from '../support/open-requests.ts';
@@ -51,6 +51,7 @@ it('aborts a stalled upload at SHUTDOWN_TIMEOUT_SECONDS and deletes its file', a
 it('exits on SIGTERM while the database is unavailable', async () => {
   const instance = await deployment.startInstance();
   deployment.databaseProxy.setAvailable(false);
+  onTestFinished(() => deployment.databaseProxy.setAvailable(true));
   await instance.createClient().get('/health').expect(503);
 
   expect(await instance.sendSignal('SIGTERM')).toBe(0);

@@ -63,7 +63,7 @@ describe.each(operations)('$method $path', (operation) => {
 });
 
 it.each(operations.filter(({ fields }) => fields.some(({ name }) => name === 'cursor')))(
-  'returns no 5xx for a forged cursor of $path',
+  'returns no 5xx for a malformed cursor of $path',
   async (operation) => {
     for (const value of BAD_CURSORS) {
       const status = await sendMutatedRequest(operation, [

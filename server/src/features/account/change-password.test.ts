@@ -14,19 +14,19 @@ const changePassword = (values) =>
   student.client
     .post('/me/password')
     .send({ currentPassword: 'design2024', newPassword: 'calico2027', ...values });
-const logIn = (password) =>
+const logInUser = (password) =>
   server.visitorClient.post('/auth/login').send({ email: student.email, password });
 
 describe('POST /me/password', () => {
   it('replaces the password', async () => {
     await changePassword().expect(204);
 
-    expect((await logIn('calico2027')).status).toBe(200);
-    expect((await logIn('design2024')).status).toBe(401);
+    expect((await logInUser('calico2027')).status).toBe(200);
+    expect((await logInUser('design2024')).status).toBe(401);
   });
 
   it('revokes every session except the caller’s', async () => {
-    const { body: otherTokens } = await logIn('design2024');
+    const { body: otherTokens } = await logInUser('design2024');
 
     await changePassword();
 

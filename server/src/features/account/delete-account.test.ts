@@ -100,17 +100,26 @@ describe('DELETE /me', () => {
     expect((await staff.client.get(`/courses/${course.id}`)).body.seatsTaken).toBe(0);
   });
 
-  it('keeps a staff member’s course, its cover and their grades', async () => {
+  it('keeps a staff member’s course with its cover', async () => {
     const staff = await createTestStaff(server);
     const cover = await createTestFile(server, { uploaderId: staff.id, purpose: 'cover' });
-    const course = await createTestCourse(server, { createdBy: staff.id, coverKey: cover.key });
-    const enrollment = await createTestEnrollment(server, { course });
-    await createTestGrade(server, { enrollment, recordedBy: staff.id });
+    await createTestCourse(server, { createdBy: staff.id, coverKey: cover.key });
 
     await deleteAccount(staff).expect(204);
     await server.runPendingJobs();
 
     expect((await server.visitorClient.get(`/files/${cover.key}`)).status).toBe(200);
+  });
+
+  it('keeps the grades that a staff member recorded', async () => {
+    const staff = await createTestStaff(server);
+    const enrollment = await createTestEnrollment(server, {
+      course: await createTestCourse(server),
+    });
+    await createTestGrade(server, { enrollment, recordedBy: staff.id });
+
+    await deleteAccount(staff).expect(204);
+
     expect(await server.database.query.academicRecords.findMany()).toMatchObject([
       { recordedBy: null },
     ]);

@@ -141,10 +141,15 @@ describe('POST /auth/authorize', () => {
     expect(response.text).toContain(expectedMessage);
   });
 
-  it('keeps the typed email, but not the password, after an error', async () => {
+  it('keeps the typed email after an error', async () => {
     const response = await submitPage({ form: { email: 'Asha@example.com', password: 'secret1' } });
 
     expect(response.text).toContain('value="Asha@example.com"');
+  });
+
+  it('omits the typed password after an error', async () => {
+    const response = await submitPage({ form: { password: 'secret1' } }).expect(401);
+
     expect(response.text).not.toContain('secret1');
   });
 

@@ -14,21 +14,30 @@ const server = await startTestServer();
 
 const completedAt = new Date('2027-03-09T10:30:00.120Z');
 
-it('returns the materials in order with the properties of their files', async () => {
+it('returns the materials of each module in order', async () => {
   const { course, modules, student } = await createEnrolledCourse(server);
-  const [module] = modules;
-  const { key } = await createTestFile(server, { mime: 'application/pdf', pageCount: 117 });
-  await createTestMaterial(server, { module, order: 1 });
-  await createTestMaterial(server, { module, order: 0, type: 'pdf', fileKey: key });
+  await createTestMaterial(server, { module: modules[0], order: 1, title: 'Seams' });
+  await createTestMaterial(server, { module: modules[0], order: 0, title: 'Darts' });
 
   const response = await student.client.get(`/courses/${course.id}/content`);
 
-  expect(response.body.modules.map(({ materials }) => materials)).toMatchObject([
-    [
-      { type: 'pdf', sizeBytes: 10, md5: '781e5e245d69b566979b86e28d23f2c7', pageCount: 117 },
-      { type: 'text', body: 'Measure over close-fitting clothes.', sizeBytes: null, images: [] },
-    ],
-    [],
+  expect(response.body.modules).toMatchObject([
+    { materials: [{ title: 'Darts' }, { title: 'Seams' }] },
+    { materials: [] },
+  ]);
+});
+
+it('returns file properties only for a material with a file', async () => {
+  const { course, modules, student } = await createEnrolledCourse(server);
+  const { key } = await createTestFile(server, { mime: 'application/pdf', pageCount: 117 });
+  await createTestMaterial(server, { module: modules[0], type: 'pdf', fileKey: key });
+  await createTestMaterial(server, { module: modules[0] });
+
+  const response = await student.client.get(`/courses/${course.id}/content`);
+
+  expect(response.body.modules[0].materials).toMatchObject([
+    { type: 'pdf', sizeBytes: 10, md5: '781e5e245d69b566979b86e28d23f2c7', pageCount: 117 },
+    { type: 'text', body: 'Measure over close-fitting clothes.', sizeBytes: null, images: [] },
   ]);
 });
 

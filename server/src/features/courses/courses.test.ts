@@ -65,8 +65,8 @@ describe('POST /courses', () => {
   });
 
   it("refuses another user's unattached file as the cover", async () => {
-    const colleague = await createTestStaff(server);
-    const { key } = await createTestFile(server, { uploaderId: colleague.id });
+    const otherStaff = await createTestStaff(server);
+    const { key } = await createTestFile(server, { uploaderId: otherStaff.id });
 
     const response = await staff.client.post('/courses').send({ ...COURSE_FIELDS, coverKey: key });
 

@@ -28,24 +28,30 @@ function savePosition(student, material, viewedAt) {
   });
 }
 
-it("returns a new student's profile and no records of other students", async () => {
-  const other = await createEnrolledCourse(server);
-  await createTestMilestone(server, { course: other.course });
-  await createTestGrade(server, { enrollment: other.enrollment });
+it("returns the student's profile", async () => {
   const student = await createTestStudent(server, { email: 'asha@example.com' });
 
+  expect((await getDashboard(student)).profile).toEqual({
+    id: student.id,
+    email: 'asha@example.com',
+    fullName: 'Asha Verma',
+    phone: null,
+    role: 'student',
+    programmeInterest: 'fashion',
+    photoKey: null,
+    bio: null,
+    createdAt: student.createdAt.toISOString(),
+  });
+});
+
+it('returns no records of another student', async () => {
+  const { course, enrollment } = await createEnrolledCourse(server);
+  await createTestMilestone(server, { course });
+  await createTestGrade(server, { enrollment });
+  const student = await createTestStudent(server);
+
   expect(await getDashboard(student)).toEqual({
-    profile: {
-      id: student.id,
-      email: 'asha@example.com',
-      fullName: 'Asha Verma',
-      phone: null,
-      role: 'student',
-      programmeInterest: 'fashion',
-      photoKey: null,
-      bio: null,
-      createdAt: student.createdAt.toISOString(),
-    },
+    profile: expect.objectContaining({ id: student.id }),
     enrollments: [],
     milestones: [],
     grades: [],
@@ -162,12 +168,12 @@ it('returns the most recently viewed position', async () => {
 
 it('skips a position in a course that the student withdrew from', async () => {
   const { modules, student } = await createEnrolledCourse(server);
-  const former = await createEnrolledCourse(server);
-  await createTestEnrollment(server, { course: former.course, student, status: 'withdrawn' });
+  const withdrawn = await createEnrolledCourse(server);
+  await createTestEnrollment(server, { course: withdrawn.course, student, status: 'withdrawn' });
   const material = await createTestMaterial(server, { module: modules[0] });
-  const formerMaterial = await createTestMaterial(server, { module: former.modules[0] });
+  const inaccessibleMaterial = await createTestMaterial(server, { module: withdrawn.modules[0] });
   await savePosition(student, material, '2027-03-04');
-  await savePosition(student, formerMaterial, '2027-03-05');
+  await savePosition(student, inaccessibleMaterial, '2027-03-05');
 
   const { lastMaterialPosition } = await getDashboard(student);
 

@@ -73,7 +73,7 @@ it('reopens a withdrawn enrollment with its progress', async () => {
   expect(response.body).toMatchObject({ id: enrollment.id, status: 'applied', progressPct: 50 });
 });
 
-it('recognises a repeated application after a rejection', async () => {
+it('returns 200 for a repeated application after a rejection', async () => {
   const course = await createTestCourse(server);
   const student = await createTestStudent(server);
   await createTestEnrollment(server, {

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { beforeEach, expect, it } from 'vitest';
 import {
   createEnrolledCourse,
@@ -58,6 +59,21 @@ it('pages from the oldest application', async () => {
     items: [{ appliedAt: '2027-01-03T00:00:00.000Z' }],
     nextCursor: null,
   });
+});
+
+it('returns each application once across pages when they share a millisecond', async () => {
+  const course = await createTestCourse(server);
+  const enrollments = await Promise.all(
+    ['00.0003', '00.0001', '00.0002'].map((seconds) =>
+      createTestEnrollment(server, { course, appliedAt: sql`${`2027-01-01T09:00:${seconds}Z`}` }),
+    ),
+  );
+
+  const { body: firstPage } = await staff.client.get('/enrollments?limit=2');
+  const { body: lastPage } = await staff.client.get(`/enrollments?cursor=${firstPage.nextCursor}`);
+
+  const ids = [...firstPage.items, ...lastPage.items].map(({ id }) => id);
+  expect(ids).toEqual(enrollments.map(({ id }) => id).sort());
 });
 
 it('returns 403 to a student', async () => {

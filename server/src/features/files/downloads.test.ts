@@ -11,7 +11,7 @@ async function createDownload(content = '0123456789') {
   return (variant) => client.get(`/files/${file.key}`).query({ variant }).responseType('blob');
 }
 
-it('sends the bytes with their type and forbids caching', async () => {
+it('sends the bytes with their type and length', async () => {
   const requestFile = await createDownload();
 
   const response = await requestFile();
@@ -19,11 +19,18 @@ it('sends the bytes with their type and forbids caching', async () => {
   expect(response.body.toString()).toBe('0123456789');
   expect(response.headers).toMatchObject({
     'accept-ranges': 'bytes',
-    'cache-control': 'no-store, no-transform',
     'content-length': '10',
     'content-type': 'application/pdf',
     'x-content-type-options': 'nosniff',
   });
+});
+
+it('forbids caching', async () => {
+  const requestFile = await createDownload();
+
+  const { headers } = await requestFile();
+
+  expect(headers['cache-control']).toBe('no-store, no-transform');
 });
 
 it.each([

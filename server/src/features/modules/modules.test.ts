@@ -28,13 +28,19 @@ function createModule(course) {
   return staff.client.post(`/courses/${course.id}/modules`).send({ title: 'Sleeves' });
 }
 
-it('appends a module with an empty summary', async () => {
+it('appends a module', async () => {
   const { course } = await createEnrolledCourse(server);
 
   const response = await createModule(course);
 
   expect(response.status).toBe(201);
-  expect(response.body).toMatchObject({ title: 'Sleeves', summary: '', order: 2 });
+  expect(response.body).toMatchObject({ title: 'Sleeves', order: 2 });
+});
+
+it('defaults to an empty summary', async () => {
+  const response = await createModule(await createTestCourse(server));
+
+  expect(response.body.summary).toBe('');
 });
 
 it('gives concurrently created modules distinct orders', async () => {

@@ -41,10 +41,18 @@ it('refuses more than 5,000 ids', async () => {
   expect(response.body.fieldErrors).toEqual({ ids: 'too_big' });
 });
 
-it('ignores an unknown id and keeps unlisted modules at the end', async () => {
+it('ignores an unknown id', async () => {
+  const { course, modules } = await createEnrolledCourse(server);
+
+  await sendOrder(`/courses/${course.id}/modules`, [{ id: randomUUID() }, modules[1], modules[0]]);
+
+  expect(getTitles(await listModules(course))).toEqual(['Module 2', 'Module 1']);
+});
+
+it('keeps unlisted modules at the end', async () => {
   const { course, modules } = await createEnrolledCourse(server, { moduleCount: 3 });
 
-  await sendOrder(`/courses/${course.id}/modules`, [{ id: randomUUID() }, modules[2]]);
+  await sendOrder(`/courses/${course.id}/modules`, [modules[2]]);
 
   expect(getTitles(await listModules(course))).toEqual(['Module 3', 'Module 1', 'Module 2']);
 });

@@ -53,13 +53,15 @@ it('changes only the fields that a request sends', async () => {
   });
 });
 
-it("ignores repeated ids, deleted ids and another student's ids", async () => {
+it.each([
+  ['a repeated id', (ownId) => ownId],
+  ['a deleted id', () => randomUUID()],
+  ["another student's id", async () => (await createStudentWithItems(server, [{}])).itemIds[0]],
+])('ignores %s', async (_description, getExtraId) => {
   const { client, itemIds } = await createStudentWithItems(server, [{}]);
-  const otherStudent = await createStudentWithItems(server, [{}]);
+  const extraId = await getExtraId(itemIds[0]);
 
-  const { body } = await client
-    .patch('/portfolio')
-    .send({ itemIds: [randomUUID(), ...otherStudent.itemIds, ...itemIds, ...itemIds] });
+  const { body } = await client.patch('/portfolio').send({ itemIds: [extraId, ...itemIds] });
 
   expect(body.itemIds).toEqual(itemIds);
 });

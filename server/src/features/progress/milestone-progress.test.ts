@@ -32,15 +32,18 @@ beforeEach(async () => {
   milestone = await createTestMilestone(server, { course });
 });
 
-it('completes a milestone without changing the progress', async () => {
+it('stores the time of a completion', async () => {
   setServerTime('2025-03-05T10:00:00.000Z');
 
   await sendCompletion('post', student).expect(204);
 
-  expect(await getDashboard(student)).toMatchObject({
-    milestones: [{ completedAt: '2025-03-05T10:00:00.000Z' }],
-    enrollments: [{ progressPct: 0 }],
-  });
+  expect(await getCompletedAt(student)).toBe('2025-03-05T10:00:00.000Z');
+});
+
+it('does not count a completion as progress', async () => {
+  await sendCompletion('post', student).expect(204);
+
+  expect((await getDashboard(student)).enrollments).toMatchObject([{ progressPct: 0 }]);
 });
 
 it('keeps the first completedAt when a completion is repeated', async () => {

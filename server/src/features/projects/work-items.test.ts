@@ -106,10 +106,18 @@ describe('PUT /projects/:id/items/order', () => {
     expect(await listCaptions()).toEqual(['Shirt', 'Suit', 'Dress']);
   });
 
-  it('ignores a deleted id and keeps an unlisted item at the end', async () => {
+  it('ignores a deleted id', async () => {
+    const [suit, dress] = await createItems(['Suit', 'Dress']);
+
+    await putOrder([dress.id, randomUUID(), suit.id]);
+
+    expect(await listCaptions()).toEqual(['Dress', 'Suit']);
+  });
+
+  it('keeps an unlisted item at the end', async () => {
     const [, dress, shirt] = await createItems(['Suit', 'Dress', 'Shirt']);
 
-    await putOrder([shirt.id, randomUUID(), dress.id]);
+    await putOrder([shirt.id, dress.id]);
 
     expect(await listCaptions()).toEqual(['Shirt', 'Dress', 'Suit']);
   });

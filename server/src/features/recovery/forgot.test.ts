@@ -67,14 +67,21 @@ describe('POST /auth/forgot', () => {
     expect(server.sentMail).toHaveLength(1);
   });
 
-  it('returns 200 for a fourth request and sends no fourth mail', async () => {
-    for (let count = 0; count < 3; count += 1) await requestReset(EMAIL);
+  describe('after 3 requests for one address', () => {
+    beforeEach(async () => {
+      for (let count = 0; count < 3; count += 1) await requestReset(EMAIL);
+    });
 
-    const response = await requestReset(EMAIL);
-    await server.runPendingJobs();
+    it('returns 200', async () => {
+      expect((await requestReset(EMAIL)).status).toBe(200);
+    });
 
-    expect(response.status).toBe(200);
-    expect(server.sentMail).toHaveLength(3);
+    it('sends no fourth mail', async () => {
+      await requestReset(EMAIL);
+      await server.runPendingJobs();
+
+      expect(server.sentMail).toHaveLength(3);
+    });
   });
 
   it('returns 429 after 1000 requests from one IP address', async () => {

@@ -24,10 +24,15 @@ describe('/auth/forgot-password', () => {
     expect(unknownResponse.text).toBe(knownResponse.text);
   });
 
-  it('keeps a refused address as text, beside its error', async () => {
+  it('escapes a refused address in its field', async () => {
     const response = await submitEmail('"><b>zoe');
 
     expect(response.text).toContain('value="&quot;&gt;&lt;b&gt;zoe"');
+  });
+
+  it('explains a refused address', async () => {
+    const response = await submitEmail('zoe');
+
     expect(response.text).toContain('Enter an email address like name@example.com.');
   });
 });
@@ -66,7 +71,7 @@ describe('/auth/reset-password', () => {
     expect(response.text).toContain('All set, &lt;b&gt;Zoë&lt;/b&gt; &quot;O&#x27;Neil&quot;.');
   });
 
-  it('says why a password is refused', async () => {
+  it('explains a refused password', async () => {
     const response = await submitPage(path, { password: 'no-digits-here' });
 
     expect(response.text).toContain('This password needs a digit.');

@@ -20,7 +20,7 @@ beforeEach(async () => {
 
 const resetPassword = (values) =>
   server.visitorClient.post('/auth/reset').send({ token, password: 'calico2027', ...values });
-const logIn = (password) =>
+const logInUser = (password) =>
   server.visitorClient.post('/auth/login').send({ email: EMAIL, password });
 
 describe('POST /auth/reset', () => {
@@ -30,15 +30,20 @@ describe('POST /auth/reset', () => {
   ])('makes a sign-in with %s return %i', async (password, expectedStatus) => {
     await resetPassword();
 
-    expect((await logIn(password)).status).toBe(expectedStatus);
+    expect((await logInUser(password)).status).toBe(expectedStatus);
   });
 
-  it('revokes the user’s sessions and no other user’s', async () => {
-    const otherStudent = await createTestStudent(server);
-
+  it('revokes the user’s sessions', async () => {
     await resetPassword();
 
     expect((await student.client.get('/me')).status).toBe(401);
+  });
+
+  it('keeps the session of another user', async () => {
+    const otherStudent = await createTestStudent(server);
+
+    await resetPassword().expect(200);
+
     expect((await otherStudent.client.get('/me')).status).toBe(200);
   });
 
@@ -55,7 +60,7 @@ describe('POST /auth/reset', () => {
     let login;
     await server.database.transaction(async (transaction) => {
       await replacePassword(transaction, { userId: student.id, passwordHash: 'new-hash' });
-      login = logIn('design2024').then((response) => response.status);
+      login = logInUser('design2024').then((response) => response.status);
       await waitForBlockedQueries(server, 1);
     });
 
@@ -63,11 +68,11 @@ describe('POST /auth/reset', () => {
   });
 
   it('clears the account’s sign-in limit', async () => {
-    await Promise.all(Array.from({ length: 10 }, () => logIn('wrong-password')));
+    await Promise.all(Array.from({ length: 10 }, () => logInUser('wrong-password')));
 
     await resetPassword();
 
-    expect((await logIn('calico2027')).status).toBe(200);
+    expect((await logInUser('calico2027')).status).toBe(200);
   });
 
   it('accepts one of two concurrent uses of a link', async () => {

@@ -22,7 +22,7 @@ async function exportPages(values) {
   return [...(await library.loadDocument(body)).pages()];
 }
 
-async function readCentrePixel(page) {
+async function readCenterPixel(page) {
   const { data } = await page.render({ width: 101, height: 101 });
   const offset = (50 * 101 + 50) * 4;
   return [...data.subarray(offset, offset + 3)];
@@ -51,7 +51,7 @@ it('prints each image and each page of a PDF with its caption, in order', async 
   ]);
 });
 
-it('turns the A4 page for wide work', async () => {
+it('uses landscape orientation for a wide image', async () => {
   const plan = { content: await createTestJpeg({ width: 800, height: 500 }) };
 
   const pages = await exportPages({ items: [photo, plan] });
@@ -65,7 +65,7 @@ it('turns the A4 page for wide work', async () => {
 it("keeps an image's colour", async () => {
   const [, page] = await exportPages();
 
-  expect(await readCentrePixel(page)).toEqual(
+  expect(await readCenterPixel(page)).toEqual(
     [194, 96, 60].map((value) => expect.closeTo(value, -0.7)),
   );
 });
@@ -82,7 +82,7 @@ it('prints transparency as white', async () => {
 
   const [, page] = await exportPages({ items: [{ content, mime: 'image/png' }] });
 
-  expect(await readCentrePixel(page)).toEqual([255, 255, 255]);
+  expect(await readCenterPixel(page)).toEqual([255, 255, 255]);
 });
 
 it.each(['Льняное платье', 'Λινό', 'कमल', '亚麻连衣裙', '桜の図案', '한복', '👗'])(
