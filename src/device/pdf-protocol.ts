@@ -1,4 +1,4 @@
-// The messages between the app and the viewer page in pdf-viewer/. Each is serialised as JSON.
+// The messages between the app and the viewer page in pdf-viewer/. Each is serialized as JSON.
 
 export interface PdfFile {
   uri: string;

@@ -1,9 +1,11 @@
 import { getChangedValues } from './changed-values';
 
-it('returns a cleared field and omits an unchanged one', () => {
-  const initialValues = { title: 'Toile', bio: 'Knitwear' };
+it('returns a cleared field', () => {
+  expect(getChangedValues({ bio: 'Knitwear' }, { bio: null })).toEqual({ bio: null });
+});
 
-  expect(getChangedValues(initialValues, { title: 'Toile', bio: null })).toEqual({ bio: null });
+it('omits an unchanged field', () => {
+  expect(getChangedValues({ title: 'Toile' }, { title: 'Toile' })).toEqual({});
 });
 
 it('compares lists by their content', () => {

@@ -22,17 +22,12 @@ export function BrowserVideoHost({
   source,
   isPlaying,
   playbackRate,
-  onLoad,
-  onTimeUpdate,
-  onBufferingChange,
-  onPlayingChange,
-  onEnd,
-  onError,
+  ...handlers
 }: VideoHostProps): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
   const [objectUrl, setObjectUrl] = useState<string>();
-  const reportError = useEffectEvent(onError);
-  const reportPlayingChange = useEffectEvent(onPlayingChange);
+  const reportError = useEffectEvent(handlers.onError);
+  const reportPlayingChange = useEffectEvent(handlers.onPlayingChange);
 
   useImperativeHandle(ref, () => ({
     seekTo(seconds) {
@@ -65,12 +60,12 @@ export function BrowserVideoHost({
       ref={videoRef}
       src={objectUrl}
       playsInline
-      onLoadedMetadata={({ currentTarget }) => onLoad(currentTarget.duration)}
-      onTimeUpdate={({ currentTarget }) => onTimeUpdate(currentTarget.currentTime)}
-      onWaiting={() => onBufferingChange(true)}
-      onCanPlay={() => onBufferingChange(false)}
-      onEnded={onEnd}
-      onError={onError}
+      onLoadedMetadata={({ currentTarget }) => handlers.onLoad(currentTarget.duration)}
+      onTimeUpdate={({ currentTarget }) => handlers.onTimeUpdate(currentTarget.currentTime)}
+      onWaiting={() => handlers.onBufferingChange(true)}
+      onCanPlay={() => handlers.onBufferingChange(false)}
+      onEnded={handlers.onEnd}
+      onError={handlers.onError}
       style={{ position: 'absolute', width: '100%', height: '100%' }}
     />
   );

@@ -16,8 +16,8 @@ it.each([
   ['file:///notes.txt', false],
   ['croquis://downloads', false],
   ['intent://scan#Intent;end', false],
-])('answers a request for %s with %s', (url, expectedAnswer) => {
-  expect(renderWebView().props.onShouldStartLoadWithRequest({ url })).toBe(expectedAnswer);
+])('filters a request for %s as %s', (url, isAllowed) => {
+  expect(renderWebView().props.onShouldStartLoadWithRequest({ url })).toBe(isAllowed);
 });
 
 it('gives pages no file access', () => {
@@ -36,7 +36,7 @@ it('opens a link to a new window in the same view', () => {
   );
 });
 
-it('reports the page that the student moved to', () => {
+it('reports a navigation', () => {
   const onNavigate = jest.fn();
   const page = { url: 'https://example.org/', canGoBack: true };
 

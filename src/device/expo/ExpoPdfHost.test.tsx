@@ -2,22 +2,11 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { Asset } from 'expo-asset';
 import { File, Paths } from 'expo-file-system';
 import { createRef } from 'react';
+import { webViewCommands } from '@dev/testing/web-view-mock';
 import { ExpoPdfHost } from './ExpoPdfHost';
 import { expoFileSystem } from './file-system';
 
-const mockPostMessage = jest.fn();
-
-jest.mock('react-native-webview', () => {
-  const react = jest.requireActual('react');
-  return {
-    WebView({ ref, ...props }) {
-      react.useImperativeHandle(ref, () => ({ postMessage: mockPostMessage }));
-      return jest
-        .requireActual('react/jsx-runtime')
-        .jsx('WebView', { ...props, testID: 'web-view' });
-    },
-  };
-});
+jest.mock('react-native-webview', () => jest.requireActual('@dev/testing/web-view-mock'));
 
 function mockViewerAsset(hash) {
   const bundledFile = new File(Paths.cache, 'bundled.html');
@@ -75,7 +64,7 @@ it('posts a command as JSON', async () => {
 
   ref.current.sendCommand({ type: 'goToPage', pageNumber: 3 });
 
-  expect(mockPostMessage).toHaveBeenCalledWith('{"type":"goToPage","pageNumber":3}');
+  expect(webViewCommands.postMessage).toHaveBeenCalledWith('{"type":"goToPage","pageNumber":3}');
 });
 
 it('parses an event from the page', async () => {

@@ -13,18 +13,17 @@ jest.mock('expo-image-picker');
 
 const CANCELLED_RESULT = { canceled: true, assets: null };
 
-it('asks the gallery for original images and H.264 video, in the order of selection', async () => {
+it.each([
+  ['both media types', { mediaTypes: ['images', 'videos'] }],
+  ['original images', { quality: 1, preferredAssetRepresentationMode: 'current' }],
+  ['H.264 video', { videoExportPreset: VideoExportPreset.H264_1920x1080 }],
+  ['the order of selection', { orderedSelection: true }],
+])('requests %s from the gallery', async (_description, expectedOptions) => {
   launchImageLibraryAsync.mockResolvedValue(CANCELLED_RESULT);
 
   await expoPickers.pickMedia({ kinds: ['image', 'video'], isMultiple: true });
 
-  expect(launchImageLibraryAsync.mock.lastCall[0]).toMatchObject({
-    mediaTypes: ['images', 'videos'],
-    quality: 1,
-    preferredAssetRepresentationMode: 'current',
-    orderedSelection: true,
-    videoExportPreset: VideoExportPreset.H264_1920x1080,
-  });
+  expect(launchImageLibraryAsync.mock.lastCall[0]).toMatchObject(expectedOptions);
 });
 
 it('converts a video’s duration to seconds', async () => {

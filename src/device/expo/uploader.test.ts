@@ -24,19 +24,18 @@ it('sends the file at `path` in the app’s storage', async () => {
   expect(upload.mock.contexts[0].uri).toBe('file:///mock/document/users/1/uploads/a.jpg');
 });
 
-it('sends a multipart field with the headers in a foreground session', async () => {
+it.each([
+  ['a multipart field', { uploadType: UploadType.MULTIPART, fieldName: 'file' }],
+  ['the headers', { headers: { Authorization: 'Bearer token' } }],
+  ['in a foreground session', { sessionType: 'foreground' }],
+])('sends %s', async (_description, expectedOptions) => {
   const upload = jest.spyOn(File.prototype, 'upload');
 
   await uploadFile();
 
   expect(upload).toHaveBeenCalledWith(
     'https://learn.example.edu/files',
-    expect.objectContaining({
-      uploadType: UploadType.MULTIPART,
-      fieldName: 'file',
-      sessionType: 'foreground',
-      headers: { Authorization: 'Bearer token' },
-    }),
+    expect.objectContaining(expectedOptions),
   );
 });
 
