@@ -39,31 +39,38 @@ export async function startScratchServer(
   const receivedMail: ParsedMail[] = [];
   const smtpServer = await startSmtpServer((mail) => receivedMail.push(mail));
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'croquis-media-'));
-  const port = await getPort({ host: '127.0.0.1' });
-  const url = `http://127.0.0.1:${port}`;
-  const environment = {
-    DATABASE_URL: database.url,
-    PUBLIC_URL: url,
-    MEDIA_DIRECTORY: mediaDirectory,
-    SMTP_URL: smtpServer.url,
-    ...overrides,
-  };
   const releaseResources = (): Promise<unknown> =>
     Promise.all([smtpServer.close(), database.drop(), rm(mediaDirectory, { recursive: true })]);
 
+  let port: number;
   let child: ChildProcess;
+  const getUrl = (): string => `http://127.0.0.1:${port}`;
+
+  async function startProcess(): Promise<void> {
+    const environment = {
+      DATABASE_URL: database.url,
+      PUBLIC_URL: getUrl(),
+      MEDIA_DIRECTORY: mediaDirectory,
+      SMTP_URL: smtpServer.url,
+    };
+    child = await startApiServer(port, { ...environment, ...overrides }, stdout);
+  }
+
   try {
     await migrateDatabase(database.url);
     await createStaffUser(database.url, STAFF_LOGIN);
-    child = await startApiServer(port, environment, stdout);
+    // Chosen last, because another process can take the port until the server binds it.
+    port = await getPort({ host: '127.0.0.1' });
+    await startProcess();
   } catch (error) {
     await releaseResources();
     throw error;
   }
+
   const killProcess = (): Promise<void> => stopProcess(child, 'SIGKILL');
 
   return {
-    url,
+    url: getUrl(),
     databaseUrl: database.url,
     mediaDirectory,
     receivedMail,
@@ -71,7 +78,7 @@ export async function startScratchServer(
     killProcess,
     async restartProcess() {
       await killProcess();
-      child = await startApiServer(port, environment, stdout);
+      await startProcess();
     },
     async close() {
       await killProcess();
