@@ -10,7 +10,7 @@ test('a visitor sees that no courses are published', async ({ page, phone }) => 
   await expect(page.getByText('No courses published yet.')).toBeVisible();
 });
 
-test('scrolling loads the next page and renders only the nearby cards', async ({
+test('a catalogue of 55 scrolls to its end with few cards mounted', async ({
   page,
   phone,
   staff,

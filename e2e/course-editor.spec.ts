@@ -9,6 +9,7 @@ import {
   submitForm,
 } from './support/course-editor';
 import { createCourse } from './support/course-factories';
+import { dragItem } from './support/drag-item';
 import { test } from './support/test';
 
 async function findContent(staff, title) {
@@ -17,26 +18,9 @@ async function findContent(staff, title) {
   return items[0] ? readData(staff.api.GET(`/courses/${items[0].id}/content`)) : {};
 }
 
-async function pressAndWaitForCreation(page, buttonName) {
-  const creationResponse = page.waitForResponse((response) => response.status() === 201);
-  await pressButton(page, buttonName);
-  await creationResponse;
-}
-
-async function dragRowAbove(page, title, targetTitle) {
-  const getHandle = (name) => page.getByRole('button', { name: `Reorder ${name}` });
-  const { x, y, width } = await getHandle(targetTitle).boundingBox();
-  // Repeated, because a list ignores drags until it has measured its items.
-  await expect(async () => {
-    await page.mouse.up();
-    await getHandle(title).hover();
-    await page.mouse.down();
-    await page.mouse.move(x + width / 2, y, { steps: 20 });
-    await expect
-      .poll(async () => (await getHandle(targetTitle).boundingBox()).y, { timeout: 3000 })
-      .toBeGreaterThan(y + 20);
-  }).toPass();
-  await page.mouse.up();
+async function listGradeLabels(staff, title) {
+  const { id, intakeDate } = (await findContent(staff, title)).course;
+  return (await readData(staff.api.GET(`/courses/${id}/roster?today=${intakeDate}`))).gradeLabels;
 }
 
 test('a visitor sees a newly published course under the Fashion filter', async ({
@@ -84,7 +68,8 @@ test('staff go from an empty catalogue to a graded student, using only the app',
   await pressButton(studentPage, 'Register');
   await studentPage.getByRole('tab', { name: 'Courses' }).click();
   await pressButton(studentPage, /Millinery/);
-  await pressAndWaitForCreation(studentPage, 'Apply to enroll');
+  await pressButton(studentPage, 'Apply to enroll');
+  await expect(studentPage.getByRole('button', { name: 'Withdraw' })).toBeVisible();
 
   await phone.launchApp();
   await page.getByRole('tab', { name: /^Applications/ }).click();
@@ -95,7 +80,8 @@ test('staff go from an empty catalogue to a graded student, using only the app',
   await pressButton(page, /Asha Verma/);
   await fillField(page, 'Assessment', 'Felt sample');
   await page.getByRole('radio', { name: 'A', exact: true }).click();
-  await pressAndWaitForCreation(page, 'Save grade');
+  await pressButton(page, 'Save grade');
+  await expect.poll(() => listGradeLabels(staff, 'Millinery')).toEqual(['Felt sample']);
 
   await secondPhone.launchApp();
   await expect(studentPage.getByText('First cloche')).toBeVisible();
@@ -155,8 +141,8 @@ test('a duplicate keeps the order that modules and materials were dragged into',
   await phone.launchAppAs(staff);
   await pressButton(page, /^Draping/);
 
-  await dragRowAbove(page, 'Weft', 'Warp');
-  await dragRowAbove(page, 'Bodice', 'Grain');
+  await dragItem(page, 'Reorder Weft', 'Reorder Warp');
+  await dragItem(page, 'Reorder Bodice', 'Reorder Grain');
   await expect(page.getByText('1 · Bodice')).toBeVisible();
   await page.getByRole('tab', { name: 'Details' }).click();
   await pressButton(page, 'Duplicate for the next intake');

@@ -43,34 +43,42 @@ test('a video streams and seeks after the server has expired the access token', 
   await executeStatement(server.databaseUrl, 'delete from access_tokens');
 
   await openRow(page, 'Draping a cowl neck');
-  await page.getByRole('button', { name: 'Show controls' }).click({ position: { x: 20, y: 20 } });
-  await page.getByRole('button', { name: 'Pause', exact: true }).click();
+  await expect
+    .poll(() => page.locator('video').evaluate((video) => video.currentTime))
+    .toBeGreaterThan(0);
+  // Unlike a click, a key press works after the controls' timeout has hidden them.
+  await page.getByRole('button', { name: 'Pause', exact: true }).press('Enter');
   await page.getByRole('slider', { name: 'Video position' }).click();
 
   await expect(page.locator('video')).toHaveJSProperty('currentTime', 20.5);
 });
 
-test('a pasted lesson renders its structure and leaves markup as text', async ({
-  phone,
-  staff,
-  registerStudent,
-}) => {
-  const { page } = phone;
-  const material = { type: 'text', title: 'Bias notes', body: await readPastedLesson() };
-  await openModuleWithMaterials({ phone, staff, student: await registerStudent() }, [material]);
+test.describe('a pasted lesson', () => {
+  test.beforeEach(async ({ page, phone, staff, registerStudent }) => {
+    const material = { type: 'text', title: 'Bias notes', body: await readPastedLesson() };
+    await openModuleWithMaterials({ phone, staff, student: await registerStudent() }, [material]);
+    await openRow(page, 'Bias notes');
+    await expect(
+      page.getByRole('heading', { name: 'Week 3 – Crêpe & “bias” notes' }),
+    ).toBeVisible();
+  });
 
-  await openRow(page, 'Bias notes');
+  test('scrolls a wide table horizontally', async ({ page }) => {
+    await page.getByRole('cell', { name: 'Silk crêpe' }).hover();
+    await expect(page.getByRole('cell', { name: 'Cool' })).not.toBeInViewport();
 
-  await expect(page.getByRole('heading', { name: 'Week 3 – Crêpe & “bias” notes' })).toBeVisible();
-  await expect(page.getByRole('cell', { name: 'Cool' })).not.toBeInViewport();
-  await page.getByRole('cell', { name: 'Silk crêpe' }).hover();
-  await page.mouse.wheel(1000, 0);
-  await expect(page.getByRole('cell', { name: 'Cool' })).toBeInViewport();
-  await expect(
-    page.getByText('<script>alert(1)</script> and <b>this tag</b> stay text.'),
-  ).toBeVisible();
-  await expect(page.getByText('[not a link](javascript:alert(1))')).toBeVisible();
-  await expect(page.getByRole('link')).toHaveText(['Study collection', 'www.example.com']);
+    await page.mouse.wheel(1000, 0);
+
+    await expect(page.getByRole('cell', { name: 'Cool' })).toBeInViewport();
+  });
+
+  test('renders HTML and a script link as text', async ({ page }) => {
+    await expect(
+      page.getByText('<script>alert(1)</script> and <b>this tag</b> stay text.'),
+    ).toBeVisible();
+    await expect(page.getByText('[not a link](javascript:alert(1))')).toBeVisible();
+    await expect(page.getByRole('link')).toHaveText(['Study collection', 'www.example.com']);
+  });
 });
 
 test('a link opens inside the app under its host', async ({ phone, staff, registerStudent }) => {

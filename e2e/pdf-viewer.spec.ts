@@ -37,7 +37,7 @@ function doubleTapPoint(page, point) {
   return sendTouches(page, [...tap, ...tap]);
 }
 
-test('renders a page in its own colours', async ({ viewer }) => {
+test('renders a page with unchanged colors', async ({ viewer }) => {
   await viewer.openPages([{}]);
 
   const centerPixel = await viewer
@@ -111,7 +111,7 @@ test('reports the last page when scrolled to the end of short pages', async ({ p
 
   await page.locator('#container').evaluate((element) => element.scrollTo(0, element.scrollHeight));
 
-  await expect.poll(() => viewer.getLastEvent('pageChanged').pageNumber).toBe(12);
+  await expect.poll(() => viewer.getLastEvent('pageChanged')?.pageNumber).toBe(12);
 });
 
 test('passes a link to the app instead of navigating', async ({ page, viewer }) => {

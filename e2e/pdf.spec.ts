@@ -49,7 +49,7 @@ test('find steps through matches, ignoring case and accents', async ({ page, ope
   ).toBeInViewport();
 });
 
-test('find says that a scanned PDF has no searchable text', async ({ page, openPdf }) => {
+test('find reports that a scanned PDF has no searchable text', async ({ page, openPdf }) => {
   await openPdf([{}, {}]);
 
   await page.getByRole('button', { name: 'Find in this PDF' }).click();
@@ -63,6 +63,8 @@ test.describe('with the server stopped', () => {
 
   test('a downloaded PDF opens after a restart', async ({ page, phone, server, openPdf }) => {
     await openPdf(createNumberedPages(3));
+    await page.getByRole('button', { name: 'Back' }).click();
+    await expect(page.getByRole('button', { name: /page 1 of 3/ })).toBeVisible();
     await server.killProcess();
 
     await phone.launchApp();

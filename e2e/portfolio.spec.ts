@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { readData } from '@/services/api-client';
 import { getArtworkPath } from '@dev/seed/seed-projects';
 import { getButton, pressButton } from './support/controls';
-import { dragTile } from './support/drag-tile';
+import { dragItem } from './support/drag-item';
 import { createProject } from './support/project-factories';
 import { addWork, openProject } from './support/project-screens';
 import { test } from './support/test';
@@ -51,7 +51,7 @@ test('deleting one of 2 items from its project leaves 1 in the portfolio', async
   await expect.poll(() => fetchPortfolioCaptions(student)).toEqual(['Linen suit']);
 });
 
-test('a project is created, filled, captioned, reordered and added to the portfolio entirely offline, across restarts', async ({
+test('a portfolio that was built offline across restarts reaches the server', async ({
   page,
   phone,
   registerStudent,
@@ -60,6 +60,7 @@ test('a project is created, filled, captioned, reordered and added to the portfo
   await phone.launchAppAs(student);
   await openPortfolio(page);
   await pressButton(page, 'Go to projects');
+  await expect(page.getByText('Start your first project')).toBeVisible();
   await phone.setNetwork('offline');
 
   await test.step('create and fill a project', async () => {
@@ -103,13 +104,15 @@ test('a project is created, filled, captioned, reordered and added to the portfo
     await expect(page.getByText('Not synced yet')).toHaveCount(0);
   });
 
-  expect(await readData(student.api.GET('/portfolio'))).toMatchObject({
-    title: 'Cloth and Climate',
-    items: [
-      { caption: null, order: 1 },
-      { caption: 'Linen suit', order: 0 },
-    ],
-  });
+  await expect
+    .poll(() => readData(student.api.GET('/portfolio')))
+    .toMatchObject({
+      title: 'Cloth and Climate',
+      items: [
+        { caption: null, order: 1 },
+        { caption: 'Linen suit', order: 0 },
+      ],
+    });
 });
 
 test('a dragged item stays ahead of the Pick work tile', async ({
@@ -122,7 +125,7 @@ test('a dragged item stays ahead of the Pick work tile', async ({
   await phone.launchAppAs(student);
   await openPortfolio(page);
 
-  await dragTile(page, 'Wrap dress', 'Pick work', 'Linen suit');
+  await dragItem(page, 'Wrap dress', 'Pick work', 'Linen suit');
 
   await expect.poll(() => fetchPortfolioCaptions(student)).toEqual(['Linen suit', 'Wrap dress']);
 });

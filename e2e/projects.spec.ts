@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { getArtworkPath } from '@dev/seed/seed-projects';
 import { getCenter } from './support/controls';
-import { dragTile } from './support/drag-tile';
+import { dragItem } from './support/drag-item';
 import { createNumberedPages, createPdf, getViewerFrame } from './support/pdf-fixtures';
 import { createProject, fetchLatestProject } from './support/project-factories';
 import { addWork, openProject } from './support/project-screens';
@@ -28,7 +28,7 @@ function countLoadedThumbnails(page) {
     );
 }
 
-/** The RGB colour that the screen shows at the centre of `locator`. */
+/** The RGB color that the screen shows at the center of `locator`. */
 async function readCenterColor(locator) {
   const screenshot = (await locator.screenshot()).toString('base64');
   return locator.page().evaluate(async (url) => {
@@ -81,7 +81,9 @@ test('a photo added offline waits for the connection and then uploads by itself'
   await phone.setNetwork('wifi');
 
   await expect.poll(() => countLoadedThumbnails(page)).toBe(1);
-  expect((await fetchLatestProject(student)).items).toMatchObject([{ width: 960, height: 1200 }]);
+  await expect
+    .poll(() => fetchLatestProject(student))
+    .toMatchObject({ items: [{ width: 960, height: 1200 }] });
 });
 
 test('a student who denied the camera sees an explanation and Open settings', async ({
@@ -116,7 +118,9 @@ test('shows a transparent PNG on white in dark mode', async ({ page, phone, stud
   const tile = page.getByRole('button', { name: 'Photo 1', exact: true });
   await expect(tile.locator('img').last()).toHaveJSProperty('complete', true);
   await expect.poll(() => readCenterColor(tile)).toEqual([255, 255, 255]);
-  expect((await fetchLatestProject(student)).items).toMatchObject([{ mime: 'image/png' }]);
+  await expect
+    .poll(() => fetchLatestProject(student))
+    .toMatchObject({ items: [{ mime: 'image/png' }] });
 });
 
 test('keeps the confirmation open after the menu that opened it has closed', async ({
@@ -142,7 +146,7 @@ test('reorders work by holding and dragging', async ({ page, phone, student }) =
   await phone.launchAppAs(student);
   await openProject(page);
 
-  await dragTile(page, 'Shirt', 'Suit');
+  await dragItem(page, 'Shirt', 'Suit');
 
   await expect
     .poll(async () => (await fetchLatestProject(student)).items.map(({ caption }) => caption))
@@ -150,25 +154,35 @@ test('reorders work by holding and dragging', async ({ page, phone, student }) =
   await expect(page.getByRole('button', { name: 'Add work' })).toBeVisible();
 });
 
-test('swipes to the next item and zooms it with a double tap', async ({ page, phone, student }) => {
-  await createProject(student, { items: ITEMS.slice(0, 2) });
-  await phone.launchAppAs(student);
-  await openProject(page);
-  await page.getByRole('button', { name: 'Suit' }).click();
-  const gallery = page.getByRole('img', { name: 'Suit' });
-  // An image has a size once the gallery has measured the width that a swipe must cross.
-  await expect(gallery.locator('img').first()).toBeVisible();
-  const { x, y } = await getCenter(gallery);
+test.describe('the gallery', () => {
+  let center;
 
-  await page.mouse.move(x + 150, y);
-  await page.mouse.down();
-  await page.mouse.move(x - 150, y, { steps: 10 });
-  await page.mouse.up();
-  await expect(page.getByRole('heading', { name: '2 of 2' })).toBeVisible();
-  await page.mouse.dblclick(x, y);
+  test.beforeEach(async ({ page, phone, student }) => {
+    await createProject(student, { items: ITEMS.slice(0, 2) });
+    await phone.launchAppAs(student);
+    await openProject(page);
+    await page.getByRole('button', { name: 'Suit' }).click();
+    const item = page.getByRole('img', { name: 'Suit' });
+    // An image has a size once the gallery has measured the width that a swipe must cross.
+    await expect(item.locator('img').first()).toBeVisible();
+    center = await getCenter(item);
+  });
 
-  const image = page.getByRole('img', { name: 'Dress' }).locator('img').last();
-  await expect.poll(async () => (await image.boundingBox()).width).toBeGreaterThan(800);
+  test('shows the next item after a swipe', async ({ page }) => {
+    await page.mouse.move(center.x + 150, center.y);
+    await page.mouse.down();
+    await page.mouse.move(center.x - 150, center.y, { steps: 10 });
+    await page.mouse.up();
+
+    await expect(page.getByRole('heading', { name: '2 of 2' })).toBeVisible();
+  });
+
+  test('zooms on a double tap', async ({ page }) => {
+    await page.mouse.dblclick(center.x, center.y);
+
+    const image = page.getByRole('img', { name: 'Suit' }).locator('img').last();
+    await expect.poll(async () => (await image.boundingBox())?.width).toBeGreaterThan(800);
+  });
 });
 
 test('opens a PDF in the reader before it has uploaded', async ({ page, phone, student }) => {

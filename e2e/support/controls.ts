@@ -14,11 +14,16 @@ export function fillField(page: Page, name: string, text: string) {
   return page.getByRole('textbox', { name, exact: true }).fill(text);
 }
 
-/** Presses a button that opens a picker, and chooses one of the demo data's files. */
-export async function chooseFile(page: Page, buttonName: string, fileName: string) {
+/** Presses a button that opens a picker, and chooses `files`. */
+export async function chooseFiles(page: Page, buttonName: string | RegExp, files) {
   const chooserPromise = page.waitForEvent('filechooser');
   await pressButton(page, buttonName);
-  await (await chooserPromise).setFiles(path.join(ROOT_DIRECTORY, 'dev/seed/assets', fileName));
+  await (await chooserPromise).setFiles(files);
+}
+
+/** `fileName` is one of the demo data's assets. */
+export function chooseFile(page: Page, buttonName: string, fileName: string) {
+  return chooseFiles(page, buttonName, path.join(ROOT_DIRECTORY, 'dev/seed/assets', fileName));
 }
 
 export async function getCenter(locator: Locator) {

@@ -7,7 +7,7 @@ import { createCourse, enrollStudent } from './course-factories';
 const PDFDocument = createRequire(path.join(SERVER_DIRECTORY, 'package.json'))('pdfkit');
 const PDF_TITLE = 'Bias cutting handbook';
 
-/** Each of `pages` is `{ text?, link?, size? }`, and has an sRGB (194, 96, 60) square at its centre. */
+/** Each of `pages` is `{ text?, link?, size? }`, and has an sRGB (194, 96, 60) square at its center. */
 export function createPdf(pages) {
   const document = new PDFDocument({ autoFirstPage: false });
   for (const { text, link, size = 'A4' } of pages) {

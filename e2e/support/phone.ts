@@ -16,11 +16,14 @@ export function listStoredFilePaths(page: Page) {
   return page.evaluate(
     () =>
       new Promise((resolve) => {
-        const opening = indexedDB.open('keyval-store');
-        opening.onsuccess = () => {
-          const reading = opening.result.transaction('keyval').objectStore('keyval').getAllKeys();
-          reading.onsuccess = () => resolve(reading.result);
-          opening.result.close();
+        const openRequest = indexedDB.open('keyval-store');
+        openRequest.onsuccess = () => {
+          const keysRequest = openRequest.result
+            .transaction('keyval')
+            .objectStore('keyval')
+            .getAllKeys();
+          keysRequest.onsuccess = () => resolve(keysRequest.result);
+          openRequest.result.close();
         };
       }),
   );

@@ -1,15 +1,12 @@
-import type { FileChooser, Page } from '@playwright/test';
-
-type ChosenFiles = Parameters<FileChooser['setFiles']>[0];
+import type { Page } from '@playwright/test';
+import { chooseFiles, pressButton } from './controls';
 
 export async function openProject(page: Page, title = 'Linen capsule') {
   await page.getByRole('tab', { name: 'Projects' }).click();
   await page.getByRole('button', { name: title }).click();
 }
 
-export async function addWork(page: Page, files: ChosenFiles, source = 'Choose from gallery') {
-  await page.getByRole('button', { name: 'Add work' }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: source }).click();
-  await (await fileChooser).setFiles(files);
+export async function addWork(page: Page, files, source = 'Choose from gallery') {
+  await pressButton(page, 'Add work');
+  await chooseFiles(page, new RegExp(source), files);
 }

@@ -5,9 +5,10 @@ import { baseTest } from './base-test';
 export const test = baseTest.extend({
   emptyDatabase: [
     async ({ server }, provide) => {
+      // TRUNCATE's table locks can deadlock with a job or a request of the previous test.
       await executeStatement(
         server.databaseUrl,
-        "truncate courses cascade; delete from users where role = 'student'",
+        "delete from enrollments; delete from courses; delete from users where role = 'student'",
       );
       await provide();
     },
