@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { readData } from '@/services/api-client';
 import { getCenter } from './support/controls';
 import { createCourse, enrollStudent } from './support/course-factories';
+import { runWithPausedClock } from './support/paused-clock';
 import { test } from './support/test';
 
 test('shows 50% after one of two modules, and completes the enrollment after both', async ({
@@ -50,12 +51,11 @@ test('a double tap on Start module does not complete the module', async ({
   const { x, y } = await getCenter(startButton);
   const tapBottomBar = () => page.mouse.click(x, y);
 
-  // A paused clock keeps the second tap within the double-tap timeout on a slow machine.
-  await page.clock.pauseAt(Date.now() + 10_000);
-  await tapBottomBar();
-  await expect(page.getByRole('button', { name: 'Mark module complete' })).toBeVisible();
-  await tapBottomBar();
-  await page.clock.resume();
+  await runWithPausedClock(page, async () => {
+    await tapBottomBar();
+    await expect(page.getByRole('button', { name: 'Mark module complete' })).toBeVisible();
+    await tapBottomBar();
+  });
   await page.getByRole('button', { name: 'All modules' }).click();
 
   await expect(page.getByRole('dialog').getByLabel('Module 1, up next')).toBeVisible();

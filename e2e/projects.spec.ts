@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { getArtworkPath } from '@dev/seed/seed-projects';
 import { getCenter } from './support/controls';
 import { dragItem } from './support/drag-item';
+import { runWithPausedClock } from './support/paused-clock';
 import { createNumberedPages, createPdf, getViewerFrame } from './support/pdf-fixtures';
 import { createProject, fetchLatestProject } from './support/project-factories';
 import { addWork, openProject } from './support/project-screens';
@@ -159,6 +160,7 @@ test.describe('the gallery', () => {
 
   test.beforeEach(async ({ page, phone, student }) => {
     await createProject(student, { items: ITEMS.slice(0, 2) });
+    await page.clock.install();
     await phone.launchAppAs(student);
     await openProject(page);
     await page.getByRole('button', { name: 'Suit' }).click();
@@ -178,7 +180,7 @@ test.describe('the gallery', () => {
   });
 
   test('zooms on a double tap', async ({ page }) => {
-    await page.mouse.dblclick(center.x, center.y);
+    await runWithPausedClock(page, () => page.mouse.dblclick(center.x, center.y));
 
     const image = page.getByRole('img', { name: 'Suit' }).locator('img').last();
     await expect.poll(async () => (await image.boundingBox())?.width).toBeGreaterThan(800);
