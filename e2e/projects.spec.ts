@@ -182,7 +182,7 @@ test.describe('the gallery', () => {
   test('zooms on a double tap', async ({ page }) => {
     await runWithPausedClock(page, () => page.mouse.dblclick(center.x, center.y));
 
-    const image = page.getByRole('img', { name: 'Suit' }).locator('img').last();
+    const image = page.getByRole('img', { name: 'Suit' }).locator('img').first();
     await expect.poll(async () => (await image.boundingBox())?.width).toBeGreaterThan(800);
   });
 });
