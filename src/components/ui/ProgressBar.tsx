@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { mergeClasses } from '@/lib/class-names';
 import { useTheme } from '@/theme/ThemeProvider';
+import { getProgressProps } from './progress-props';
 
 interface ProgressBarProps {
   percent: number;
@@ -16,12 +17,7 @@ export function ProgressBar({ percent, label, className }: ProgressBarProps): Re
 
   return (
     <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.floor(percent)}
+      {...getProgressProps(label, percent)}
       className={mergeClasses('h-1.5 overflow-hidden rounded-full bg-border', className)}
     >
       <Animated.View

@@ -4,6 +4,7 @@ import Animated, { useAnimatedProps, withTiming } from 'react-native-reanimated'
 import Svg, { Circle } from 'react-native-svg';
 import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
+import { getProgressProps } from './progress-props';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
@@ -36,12 +37,7 @@ export function ProgressRing({
 
   return (
     <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.floor(percent)}
+      {...getProgressProps(label, percent)}
       className="items-center justify-center"
       style={{ width: size, height: size }}
     >
