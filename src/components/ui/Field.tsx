@@ -3,6 +3,9 @@ import { View } from 'react-native';
 import { useVoiceOverAnnouncement } from '@/lib/use-voice-over-announcement';
 import { Text } from './Text';
 
+/** Space between the cursor and the keyboard, for the field's padding and error. */
+export const FOCUSED_FIELD_MARGIN = 52;
+
 export interface FieldProps {
   label: string;
   error?: string;

@@ -1,6 +1,5 @@
 import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
@@ -18,11 +17,11 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '@/lib/use-back-button';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { RegisterSheetContext } from './SheetProvider';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 const CLOSE_DURATION_MS = 200;
@@ -53,7 +52,9 @@ function Background({ style }: BottomSheetBackgroundProps): ReactElement {
 }
 
 function Handle(): ReactElement {
-  return <View className="my-3 h-[5px] w-10 self-center rounded-full bg-border" />;
+  return (
+    <View className="my-3 h-[5px] w-10 self-center rounded-full bg-muted-foreground opacity-30" />
+  );
 }
 
 /** Keeps the last open content during the closing animation, when its data may already be gone. */
@@ -67,12 +68,10 @@ const RetainedContent = memo(
 function SheetPanel({ isOpen, onClose, title, isTitleHidden, children }: SheetProps): ReactElement {
   const sheetRef = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => state.height);
 
   useBackButton(isOpen, onClose);
   useEffect(() => {
-    if (isOpen) sheetRef.current?.expand();
-    else sheetRef.current?.close({ duration: CLOSE_DURATION_MS });
+    if (!isOpen) sheetRef.current?.close({ duration: CLOSE_DURATION_MS });
   }, [isOpen]);
 
   return (
@@ -97,15 +96,8 @@ function SheetPanel({ isOpen, onClose, title, isTitleHidden, children }: SheetPr
         handleComponent={Handle}
         onClose={isOpen ? onClose : undefined}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            className="gap-4 px-6 pt-2"
-            style={{
-              marginLeft: insets.left,
-              marginRight: insets.right,
-              paddingBottom: Math.max(insets.bottom, keyboardHeight) + 12,
-            }}
-          >
+        <SheetScrollView>
+          <View className="gap-4 px-6 pb-3 pt-2">
             <RetainedContent isOpen={isOpen}>
               {!isTitleHidden && (
                 <Text role="heading" variant="heading">
@@ -115,7 +107,7 @@ function SheetPanel({ isOpen, onClose, title, isTitleHidden, children }: SheetPr
               {children}
             </RetainedContent>
           </View>
-        </BottomSheetScrollView>
+        </SheetScrollView>
       </BottomSheet>
       <DoubleTapGuard key={String(isOpen)} />
     </View>
@@ -128,9 +120,16 @@ export function Sheet(props: SheetProps): ReactElement | null {
   const screenNavigation = use(NavigationContext);
   const registerSheet = use(RegisterSheetContext);
   // PortalHost renders the sheets as an array, and one can close while the next opens.
-  const panelKey = useId();
+  const sheetId = useId();
   const [isMounted, setIsMounted] = useState(isOpen);
-  if (isOpen && !isMounted) setIsMounted(true);
+  // A closing BottomSheet ignores `expand`, so each opening mounts a new one.
+  const [openingCount, setOpeningCount] = useState(0);
+  const [wasOpen, setWasOpen] = useState(isOpen);
+  if (isOpen !== wasOpen) setWasOpen(isOpen);
+  if (isOpen && !wasOpen) {
+    setIsMounted(true);
+    setOpeningCount(openingCount + 1);
+  }
 
   useEffect(() => {
     if (!isMounted) return undefined;
@@ -150,7 +149,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
   if (!isMounted) return null;
   return (
     <Portal>
-      <SheetPanel key={panelKey} {...props} />
+      <SheetPanel key={`${sheetId}/${openingCount}`} {...props} />
     </Portal>
   );
 }
