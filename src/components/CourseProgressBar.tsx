@@ -9,7 +9,7 @@ export function CourseProgressBar({ percent }: { percent: number }): ReactElemen
   return (
     <View className="flex-row items-center gap-2">
       <ProgressBar percent={percent} label={t('learning.courseProgress')} className="flex-1" />
-      <Text variant="caption" className="font-bold">
+      <Text variant="caption" className="min-w-9 text-right font-bold">
         {t('common.percent', { percent })}
       </Text>
     </View>

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Course } from '@/services/generated/api';
 import { useTheme } from '@/theme/ThemeProvider';
 import { CourseCover } from '../CourseCover';
-import { Text } from '../ui/Text';
+import { BAR_MAX_FONT_SCALE, Text } from '../ui/Text';
 import { BackButton } from './BackButton';
 import { ScreenList, type ScreenListProps } from './ScreenList';
 
@@ -55,7 +55,7 @@ export function CoverScrollView<Item>({
         <View className="flex-row items-center gap-3 px-5 py-1.5">
           <BackButton variant="glass" />
           <Animated.View aria-hidden style={[{ flex: 1 }, fadeStyle]}>
-            <Text variant="subheading" numberOfLines={1}>
+            <Text variant="subheading" numberOfLines={1} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
               {course?.title}
             </Text>
           </Animated.View>

@@ -1,10 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from '../ui/Text';
+import { BAR_MAX_FONT_SCALE, Text } from '../ui/Text';
 import { BackButton } from './BackButton';
-
-/** A header has one line between its buttons, where larger text would show only a few letters. */
-const MAX_FONT_SCALE = 1.3;
 
 interface ScreenHeaderProps {
   title?: string;
@@ -30,7 +27,7 @@ export function ScreenHeader({
             role="heading"
             variant="subheading"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           >
             {title}
           </Text>
@@ -40,7 +37,7 @@ export function ScreenHeader({
             variant="caption"
             color="muted-foreground"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           >
             {subtitle}
           </Text>

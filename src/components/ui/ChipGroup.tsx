@@ -1,9 +1,46 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { mergeClasses } from '@/lib/class-names';
-import type { ChoiceProps } from './choice';
+import { joinDetails } from '@/lib/join-details';
+import type { ChoiceOption, ChoiceProps } from './choice';
 import { SpringPressable } from './SpringPressable';
-import { Text } from './Text';
+import { BAR_MAX_FONT_SCALE, Text, type TextProps } from './Text';
+
+interface ChipProps {
+  option: ChoiceOption<string>;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+function Chip({ option: { label, detail }, isSelected, onPress }: ChipProps): ReactElement {
+  const textProps: TextProps = {
+    variant: 'control',
+    color: isSelected ? 'background' : 'foreground',
+    maxFontSizeMultiplier: BAR_MAX_FONT_SCALE,
+  };
+
+  return (
+    <SpringPressable
+      role="radio"
+      aria-label={joinDetails([label, detail])}
+      aria-checked={isSelected}
+      onPress={onPress}
+      surfaceClassName={mergeClasses(
+        'min-h-11 max-w-[280px] flex-row items-center gap-1 rounded-full px-[18px]',
+        isSelected ? 'bg-foreground' : 'bg-muted',
+      )}
+    >
+      <Text {...textProps} numberOfLines={1} className="shrink">
+        {label}
+      </Text>
+      {detail ? (
+        <Text {...textProps} className="shrink-0">
+          · {detail}
+        </Text>
+      ) : null}
+    </SpringPressable>
+  );
+}
 
 /** Chips that scroll sideways, out to the screen's edges, or with `isWrapping` fill several rows. */
 export function ChipGroup<Value extends string>({
@@ -20,24 +57,12 @@ export function ChipGroup<Value extends string>({
       className={mergeClasses('flex-row gap-2', isWrapping ? 'flex-wrap' : 'px-5')}
     >
       {options.map((option) => (
-        <SpringPressable
+        <Chip
           key={option.value}
-          role="radio"
-          aria-checked={option.value === value}
+          option={option}
+          isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          surfaceClassName={mergeClasses(
-            'min-h-11 max-w-64 justify-center rounded-full px-[18px]',
-            option.value === value ? 'bg-foreground' : 'bg-muted',
-          )}
-        >
-          <Text
-            variant="control"
-            color={option.value === value ? 'background' : 'foreground'}
-            numberOfLines={1}
-          >
-            {option.label}
-          </Text>
-        </SpringPressable>
+        />
       ))}
     </View>
   );

@@ -9,6 +9,7 @@ import { SpringPressable } from './SpringPressable';
 const VARIANTS = {
   muted: { color: 'foreground', surfaceClass: 'bg-muted' },
   primary: { color: 'primary-foreground', surfaceClass: 'bg-primary' },
+  tinted: { color: 'primary', surfaceClass: 'bg-primary-subtle' },
   glass: { color: 'foreground', surfaceClass: 'bg-glass' },
   plain: { color: 'muted-foreground', surfaceClass: '' },
   onMedia: { color: 'on-media', surfaceClass: '' },

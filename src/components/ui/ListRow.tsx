@@ -6,6 +6,9 @@ import type { ColorName } from '@/theme/colors';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+/** Keeps a long word on one line between `leading` and `control`. */
+const TEXT_PROPS = { numberOfLines: 3, maxFontSizeMultiplier: 1.7 };
+
 interface ListRowProps {
   title: string;
   titleColor?: ColorName;
@@ -40,11 +43,11 @@ export function ListRow({
     <>
       {leading}
       <View className="flex-1 gap-0.5">
-        <Text variant="label" color={titleColor} numberOfLines={3}>
+        <Text variant="label" color={titleColor} {...TEXT_PROPS}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="muted-foreground" numberOfLines={3}>
+          <Text variant="caption" color="muted-foreground" {...TEXT_PROPS}>
             {subtitle}
           </Text>
         ) : null}

@@ -31,7 +31,7 @@ export function Message({
     <View className={mergeClasses('items-center gap-4', className)}>
       {illustration}
       {icon && <IconTile icon={icon} tone={tone} size="large" />}
-      <View className="max-w-full gap-2">
+      <View className="w-full max-w-[330px] gap-2">
         <Text role="heading" variant="heading" className="text-center">
           {title}
         </Text>

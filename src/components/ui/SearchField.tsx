@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
+import { BAR_MAX_FONT_SCALE } from './Text';
 
 interface SearchFieldProps extends InputProps {
   placeholder: string;
@@ -31,6 +32,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       autoCorrect={false}
       enterKeyHint="search"
       maxLength={120}
+      maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
       frameClassName="min-h-[50px] rounded-full pl-4"
       className="px-2.5"
       leading={<Icon icon={Search} color="muted-foreground" />}

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { mergeClasses } from '@/lib/class-names';
 import { SHADOWS } from '@/theme/shadows';
 import type { ChoiceProps } from './choice';
-import { Text } from './Text';
+import { BAR_MAX_FONT_SCALE, Text } from './Text';
 
 interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
   /** `tab` when the control switches the content below it, `radio` when it sets a value. */
@@ -40,7 +40,7 @@ export function SegmentedControl<Value extends string | number>({
           >
             <View
               className={mergeClasses(
-                'min-h-[38px] items-center justify-center rounded-full px-1.5',
+                'min-h-[38px] items-center justify-center rounded-full px-1',
                 isSelected && 'bg-background',
               )}
               style={isSelected && SHADOWS.control}
@@ -49,6 +49,7 @@ export function SegmentedControl<Value extends string | number>({
                 variant="caption"
                 color={isSelected ? 'foreground' : 'muted-foreground'}
                 className="font-semibold"
+                {...(role === 'tab' && { maxFontSizeMultiplier: BAR_MAX_FONT_SCALE })}
               >
                 {option.label}
               </Text>

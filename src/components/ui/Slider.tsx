@@ -9,7 +9,10 @@ const THUMB_SIZE = 20;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 const VARIANTS = {
-  regular: { trackClass: 'bg-border', thumbClass: 'border-[3px] border-card bg-primary' },
+  regular: {
+    trackClass: 'bg-muted-foreground opacity-25',
+    thumbClass: 'border-[3px] border-card bg-primary',
+  },
   onMedia: { trackClass: 'bg-on-media opacity-40', thumbClass: 'h-3.5 w-3.5 bg-on-media' },
 };
 

@@ -16,7 +16,7 @@ export function StatTiles({ stats }: { stats: Stat[] }): ReactElement {
         <View
           key={label}
           accessible
-          className="min-w-[30%] grow gap-0.5 rounded-input bg-muted p-3"
+          className="min-w-[30%] grow gap-0.5 rounded-input bg-muted py-3 pl-3 pr-2"
         >
           <Text variant="caption" color="muted-foreground">
             {label}

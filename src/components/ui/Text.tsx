@@ -27,6 +27,9 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   heading: 1.7,
 };
 
+/** For text in a bar of one line, such as a header or tabs, where larger text would not fit. */
+export const BAR_MAX_FONT_SCALE = 1.3;
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;

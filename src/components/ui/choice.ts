@@ -1,6 +1,8 @@
 export interface ChoiceOption<Value> {
   value: Value;
   label: string;
+  /** Follows a chip's `label`, and stays whole when that is truncated. */
+  detail?: string;
 }
 
 /** The props of every control that selects one of several options. */

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
-import { Button } from '@/components/ui/Button';
+import { TabHeaderButton } from '@/components/layout/TabHeaderButton';
 import { joinDetails } from '@/lib/join-details';
 import { useApplicationCount } from '@/queries/enrollments';
 import { ApplicationList } from './applications/ApplicationList';
@@ -33,8 +33,7 @@ export function ConsoleScreen(): ReactElement {
         title={t('common.tabs.Console')}
         action={
           section === 'courses' && (
-            <Button
-              size="small"
+            <TabHeaderButton
               icon={Plus}
               label={t('staff.console.newCourse')}
               onPress={() => navigation.navigate('NewCourse')}

@@ -24,8 +24,8 @@ export function ApplicantSummary({
         <Avatar person={student} />
       </View>
       <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text variant="subheading" numberOfLines={3} className="shrink">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <Text variant="subheading" className="shrink">
             {student.fullName}
           </Text>
           {course.seatsLeft === 0 ? (

@@ -17,8 +17,8 @@ export function CourseFilter({ courses, courseId, onChange }: CourseFilterProps)
   const { t } = useTranslation();
   const options = courses.map(({ id, title, intakeDate, applicationCount }) => {
     const hasOtherIntake = courses.some((course) => course.id !== id && course.title === title);
-    const details = [title, hasOtherIntake && formatDate(intakeDate), String(applicationCount)];
-    return { value: id, label: joinDetails(details) };
+    const details = [hasOtherIntake && formatDate(intakeDate), String(applicationCount)];
+    return { value: id, label: title, detail: joinDetails(details) };
   });
 
   return (

@@ -35,7 +35,7 @@ export function GradeEntryScreen({ route: { params } }: GradeEntryScreenProps): 
     <Screen>
       <ScreenHeader
         title={entry?.student.fullName}
-        subtitle={joinDetails([params.courseTitle, progress])}
+        subtitle={joinDetails([progress, params.courseTitle])}
         actions={entry?.hasSharedPortfolio && <OpenPortfolioButton ownerId={entry.student.id} />}
       />
       {entry ? (

@@ -42,6 +42,7 @@ export function SharedPortfolioList(): ReactElement {
       emptyState={
         <EmptyState
           icon={searchText ? SearchX : BookOpen}
+          tone={searchText ? 'neutral' : 'primary'}
           title={t(`portfolio.shared.${emptyKind}Title`)}
           description={t(`portfolio.shared.${emptyKind}Description`)}
         />

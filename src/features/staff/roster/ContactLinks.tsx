@@ -39,7 +39,8 @@ export function ContactLinks({ student: { email, phone } }: { student: User }): 
     <View className="flex-row flex-wrap gap-x-4 px-1">
       <ContactLink
         icon={Mail}
-        text={email}
+        // A zero-width space lets a long address wrap at its punctuation.
+        text={email.replace(/[.@]/g, '\u200b$&')}
         label={t('roster.contact.email', { email })}
         url={`mailto:${email.split('@').map(encodeURIComponent).join('@')}`}
       />

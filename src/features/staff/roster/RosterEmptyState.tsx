@@ -19,6 +19,7 @@ export function RosterEmptyState({
   return hasStudents ? (
     <EmptyState
       icon={SearchX}
+      tone="neutral"
       title={t('roster.students.noMatchTitle')}
       description={t('roster.students.noMatchDescription')}
       action={{
