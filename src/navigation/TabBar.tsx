@@ -135,6 +135,7 @@ export function TabBar({
               applicationCount={route.name === 'Console' ? applicationCount : 0}
               onPress={() => {
                 void selectionAsync();
+                navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
                 navigation.navigate(route.name);
               }}
             />

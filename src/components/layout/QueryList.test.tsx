@@ -1,10 +1,12 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { useSavedQuery } from '@/queries/use-saved-query';
 import { readData } from '@/services/api-client';
 import { createTestCourse } from '@dev/testing/factories';
 import { openStudentSession } from '@dev/testing/open-test-session';
 import { renderComponent } from '@dev/testing/render-component';
+import { pressButton } from '@dev/testing/user-actions';
 import { QueryList } from './QueryList';
 
 let api, device, session;
@@ -27,14 +29,16 @@ function CourseList() {
   );
 }
 
-const renderCourseList = () => renderComponent(<CourseList />, session);
+const Stack = createNativeStackNavigator({ screens: { CourseList } }).getComponent();
+
+const renderCourseList = () => renderComponent(<Stack />, session);
 
 beforeEach(async () => {
   ({ api, device, session } = await openStudentSession());
   createTestCourse(api, { title: 'Millinery' });
 });
 
-it('shows placeholders during the first load', async () => {
+it('shows the skeleton during the first load', async () => {
   api.delayResponses('*');
 
   await renderCourseList();
@@ -50,7 +54,7 @@ it('shows the empty state for a list without items', async () => {
   expect(await screen.findByText('No courses yet')).toBeOnTheScreen();
 });
 
-it('names the cause of a failed first load', async () => {
+it('shows the error of a failed first load', async () => {
   api.dropRequests('*');
 
   await renderCourseList();
@@ -62,12 +66,12 @@ it('loads the rows on Retry', async () => {
   api.failRequests('*', { count: 1 });
   await renderCourseList();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await screen.findByText('Millinery')).toBeOnTheScreen();
 });
 
-it('says offline that nothing is saved yet', async () => {
+it('shows the offline state when nothing is cached', async () => {
   device.setNetwork('offline');
 
   await renderCourseList();
@@ -75,7 +79,19 @@ it('says offline that nothing is saved yet', async () => {
   expect(await screen.findByText('Not saved on this phone yet')).toBeOnTheScreen();
 });
 
-describe('with saved data', () => {
+it('ignores a late layout event of a removed row', async () => {
+  await renderCourseList();
+  await screen.findByText('Millinery');
+  const { onLayout } = screen.UNSAFE_root.find(
+    ({ type, props }) => type === 'View' && props.index === 0,
+  ).props;
+  act(() => session.cache.queryClient.setQueryData(COURSES_QUERY.queryKey, []));
+  await screen.findByText('No courses yet');
+
+  expect(() => onLayout({ nativeEvent: { layout: { width: 350, height: 80 } } })).not.toThrow();
+});
+
+describe('with cached data', () => {
   beforeEach(() => session.cache.queryClient.prefetchQuery(COURSES_QUERY));
 
   it('shows it under the offline banner', async () => {

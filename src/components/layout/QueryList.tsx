@@ -1,7 +1,9 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { SavedQuery } from '@/queries/use-saved-query';
+import { ListCell } from './ListCell';
 import { QueryState } from './QueryState';
 import { DRAW_DISTANCE, useScrollProps } from './use-scroll-props';
 
@@ -24,10 +26,15 @@ export function QueryList<Item>({
   ...listProps
 }: QueryListProps<Item>): ReactElement {
   const scrollProps = useScrollProps(query.refetch);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+
   return (
     <FlashList
+      ref={listRef}
       data={query.data ?? []}
       drawDistance={DRAW_DISTANCE}
+      CellRendererComponent={ListCell}
       keyboardDismissMode="on-drag"
       // Otherwise a row that a filter or a new record puts first is scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
+import { ListCell } from './ListCell';
 import { DRAW_DISTANCE, useScrollProps } from './use-scroll-props';
 
 export interface ScreenListProps<Item> extends Omit<Partial<FlashListProps<Item>>, 'onRefresh'> {
@@ -24,6 +25,7 @@ export function ScreenList<Item>({
       data={data}
       renderItem={renderItem}
       drawDistance={DRAW_DISTANCE}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
         ...scrollProps.contentContainerStyle,
