@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormDateField } from '@/components/date-picker/FormDateField';
-import { FormTextField } from '@/components/forms/FormTextField';
 import { useEditorForm } from '@/components/forms/use-editor-form';
 import { useCourseContent } from '@/queries/course-content';
 import { duplicateCourse } from '@/queries/courses.mutations';
@@ -14,8 +13,8 @@ import { COURSE_LIMITS } from '@server/features/courses/courses.rules';
 import { normalizeLine } from '@server/http/validation.rules';
 import { EditorFallback } from './components/EditorFallback';
 import { FormScreen } from './components/FormScreen';
+import { TitleField } from './components/TitleField';
 import { CopySummary } from './courses/CopySummary';
-import { createLineRules } from './field-rules';
 import { CopiedMilestones } from './milestones/CopiedMilestones';
 
 function DuplicateForm({ content }: { content: CourseContent }): ReactElement {
@@ -48,14 +47,7 @@ function DuplicateForm({ content }: { content: CourseContent }): ReactElement {
       submission={submission}
     >
       <CopySummary content={content} />
-      <FormTextField
-        control={form.control}
-        name="title"
-        rules={createLineRules(COURSE_LIMITS.title)}
-        label={t('staff.form.title')}
-        autoCapitalize="words"
-        enterKeyHint="done"
-      />
+      <TitleField control={form.control} limits={COURSE_LIMITS.title} autoCapitalize="words" />
       <FormDateField
         control={form.control}
         name="intakeDate"

@@ -9,7 +9,8 @@ import { getNextFieldProps } from '@/components/forms/next-field-props';
 import type { CourseContent } from '@/services/generated/api';
 import { COURSE_LIMITS, DISCIPLINES, LEVELS } from '@server/features/courses/courses.rules';
 import { parseInteger } from '@server/http/validation.rules';
-import { createIntegerRules, createLineRules, createTextRules } from '../field-rules';
+import { TitleField } from '../components/TitleField';
+import { createIntegerRules, createTextRules } from '../field-rules';
 import type { CourseValues } from './course-values';
 
 interface CourseFormFieldsProps {
@@ -41,11 +42,9 @@ export function CourseFormFields({ form, content }: CourseFormFieldsProps): Reac
 
   return (
     <>
-      <FormTextField
+      <TitleField
         control={control}
-        name="title"
-        rules={createLineRules(COURSE_LIMITS.title)}
-        label={t('staff.form.title')}
+        limits={COURSE_LIMITS.title}
         placeholder={t('staff.course.titlePlaceholder')}
         autoCapitalize="words"
         {...getNextFieldProps(form, 'seatLimit')}

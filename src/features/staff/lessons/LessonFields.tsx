@@ -5,13 +5,15 @@ import { FormTextField } from '@/components/forms/FormTextField';
 import { getNextFieldProps } from '@/components/forms/next-field-props';
 import type { EditorForm } from '@/components/forms/use-editor-form';
 import { FormScrollView } from '@/components/layout/FormScrollView';
+import { MONOSPACE_FONT } from '@/components/markdown/MarkdownSpans';
 import { describeErrorCode } from '@/lib/error-messages';
 import { isRefusedUpload } from '@/offline/uploads/upload';
 import { useSession } from '@/providers/session-context';
 import { extractImageKeys, validateMarkdown } from '@server/features/materials/markdown.rules';
 import { MATERIAL_LIMITS } from '@server/features/materials/materials.rules';
 import { DraftNotice } from '../components/DraftNotice';
-import { createLineRules, createTextRules } from '../field-rules';
+import { TitleField } from '../components/TitleField';
+import { createTextRules } from '../field-rules';
 import type { MaterialValues } from '../materials/use-material-form';
 import { ImageUploads } from './ImageUploads';
 
@@ -39,11 +41,9 @@ export function LessonFields({ form, savedValues, bodyProps }: LessonFieldsProps
   return (
     <FormScrollView>
       <DraftNotice form={form} savedValues={savedValues} />
-      <FormTextField
+      <TitleField
         control={form.control}
-        name="title"
-        rules={createLineRules(MATERIAL_LIMITS.title)}
-        label={t('staff.form.title')}
+        limits={MATERIAL_LIMITS.title}
         placeholder={t('staff.material.titlePlaceholder')}
         {...getNextFieldProps(form, 'body')}
       />
@@ -59,7 +59,9 @@ export function LessonFields({ form, savedValues, bodyProps }: LessonFieldsProps
         placeholder={t('staff.lesson.bodyPlaceholder')}
         multiline
         scrollEnabled={false}
-        className="min-h-[280px]"
+        className="min-h-[280px] px-3.5 text-caption leading-[1.25rem]"
+        // Keeps the columns of a Markdown table aligned.
+        style={{ fontFamily: MONOSPACE_FONT }}
         {...bodyProps}
       />
       <ImageUploads form={form} />

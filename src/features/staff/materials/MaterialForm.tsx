@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '@/components/forms/FormTextField';
 import { getNextFieldProps } from '@/components/forms/next-field-props';
 import { MATERIAL_LIMITS } from '@server/features/materials/materials.rules';
 import { DraftNotice } from '../components/DraftNotice';
 import { FormScreen } from '../components/FormScreen';
-import { createLineRules } from '../field-rules';
+import { TitleField } from '../components/TitleField';
 import { DeleteMaterialButton } from './DeleteMaterialButton';
 import { FileField } from './FileField';
 import { UrlField } from './UrlField';
@@ -26,11 +25,9 @@ export function MaterialForm(props: MaterialFormProps): ReactElement {
       submission={submission}
     >
       <DraftNotice form={form} savedValues={savedValues} />
-      <FormTextField
+      <TitleField
         control={form.control}
-        name="title"
-        rules={createLineRules(MATERIAL_LIMITS.title)}
-        label={t('staff.form.title')}
+        limits={MATERIAL_LIMITS.title}
         placeholder={t('staff.material.titlePlaceholder')}
         autoFocus={!material}
         {...(!material?.fileKey && getNextFieldProps(form, 'url'))}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '@/components/forms/FormTextField';
 import { getNextFieldProps } from '@/components/forms/next-field-props';
 import { deleteMilestone } from '@/queries/milestones.mutations';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
@@ -9,7 +8,7 @@ import { MILESTONE_LIMITS } from '@server/features/milestones/milestones.rules';
 import { DeleteButton } from '../components/DeleteButton';
 import { DraftNotice } from '../components/DraftNotice';
 import { FormScreen } from '../components/FormScreen';
-import { createLineRules } from '../field-rules';
+import { TitleField } from '../components/TitleField';
 import { CompletionField } from './CompletionField';
 import { DueWeekField } from './DueWeekField';
 import { useMilestoneForm } from './use-milestone-form';
@@ -49,11 +48,9 @@ export function MilestoneForm({
       }
     >
       <DraftNotice form={form} savedValues={savedValues} />
-      <FormTextField
+      <TitleField
         control={form.control}
-        name="title"
-        rules={createLineRules(MILESTONE_LIMITS.title)}
-        label={t('staff.form.title')}
+        limits={MILESTONE_LIMITS.title}
         placeholder={t('staff.milestone.titlePlaceholder')}
         autoFocus={!milestone}
         {...getNextFieldProps(form, 'dueWeek')}

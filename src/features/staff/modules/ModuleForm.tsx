@@ -11,7 +11,8 @@ import { MODULE_LIMITS } from '@server/features/modules/modules.rules';
 import { DeleteButton } from '../components/DeleteButton';
 import { DraftNotice } from '../components/DraftNotice';
 import { FormScreen } from '../components/FormScreen';
-import { createLineRules, createTextRules } from '../field-rules';
+import { TitleField } from '../components/TitleField';
+import { createTextRules } from '../field-rules';
 import { useModuleForm } from './use-module-form';
 
 export function ModuleForm({
@@ -59,11 +60,9 @@ export function ModuleForm({
       }
     >
       <DraftNotice form={form} savedValues={savedValues} />
-      <FormTextField
+      <TitleField
         control={form.control}
-        name="title"
-        rules={createLineRules(MODULE_LIMITS.title)}
-        label={t('staff.form.title')}
+        limits={MODULE_LIMITS.title}
         placeholder={t('staff.module.titlePlaceholder')}
         autoFocus={!module}
         {...getNextFieldProps(form, 'summary')}
