@@ -8,10 +8,9 @@ import { fillField, pressButton } from '@dev/testing/user-actions';
 const PDF = { name: 'Bias_cutting.pdf', mime: 'application/pdf' };
 
 const pressPublish = () => userEvent.press(screen.getByRole('switch', { name: 'Publish' }));
-const setOnline = (device, isOnline) => act(async () => device.connectivity.setState({ isOnline }));
 
 describe('course list', () => {
-  it('finds a draft without case or accents', async () => {
+  it('filters by title, ignoring case and accents', async () => {
     const api = createTestApi();
     createTestCourse(api, { title: 'Stage Décor', published: false });
     createTestCourse(api, { title: 'Millinery' });
@@ -26,7 +25,7 @@ describe('course list', () => {
 });
 
 describe('details', () => {
-  it.each([' 24 ', '２４', '24\u200b'])('sends only the seats, typed as %j', async (text) => {
+  it.each([' 24 ', '２４', '24\u200b'])('sends only seatLimit, typed as %j', async (text) => {
     const { waitForRequest } = await renderCourseEditor({ section: 'details' });
 
     await fillField('Seats', text);
@@ -68,7 +67,7 @@ describe('details', () => {
     });
   });
 
-  it('deletes a course that nobody applied to', async () => {
+  it('deletes a course without enrollments', async () => {
     await renderCourseEditor({ section: 'details' });
 
     await pressButton('Delete course');
@@ -95,22 +94,44 @@ it('shows the milestones of a duplicate on their new dates', async () => {
   expect(await screen.findByText('Week 4 · Tuesday')).toBeOnTheScreen();
 });
 
-describe('publishing', () => {
-  it('asks to resolve a refused edit first', async () => {
+describe('a refused edit', () => {
+  beforeEach(async () => {
     const { api, device } = await renderCourseEditor();
     api.failRequests('POST /files', { code: 'pdf_password_protected' });
     device.pickers.selectFiles([PDF]);
     await pressButton('Add PDF');
     await screen.findByText(/This PDF has a password/);
-
-    await pressPublish();
-
-    expect(await screen.findByText(/^Retry or discard this course’s/)).toBeOnTheScreen();
   });
 
-  it('needs a connection', async () => {
+  it('blocks publishing', async () => {
+    await pressPublish();
+
+    expect(await screen.findByText(/unsaved changes, then publish it/)).toBeOnTheScreen();
+  });
+
+  it('leaves no publishing error once it is discarded', async () => {
+    await pressPublish();
+    await screen.findByText(/then publish it/);
+
+    await pressButton('Cancel upload of Bias_cutting.pdf');
+
+    await screen.findByText('Draft · all changes saved');
+    expect(screen.queryByText(/then publish it|This PDF has a password/)).toBeNull();
+  });
+
+  it('blocks the roster export', async () => {
+    await userEvent.press(screen.getByRole('tab', { name: 'Students' }));
+
+    await pressButton('Export as CSV');
+
+    expect(await screen.findByText(/unsaved changes, then export it/)).toBeOnTheScreen();
+  });
+});
+
+describe('publishing', () => {
+  it('requires a connection', async () => {
     const { device } = await renderCourseEditor();
-    await setOnline(device, false);
+    await act(async () => device.setNetwork('offline'));
 
     await pressPublish();
 
@@ -157,14 +178,22 @@ describe('modules', () => {
     expect(await waitForRequest('PATCH /modules/{id}')).toEqual({ title: 'Grain and bias' });
   });
 
-  it('says how many students a deletion affects before it deletes', async () => {
+  it('shows the affected student count before a deletion', async () => {
     await renderCourseEditor({ studentCount: 2 });
 
     await pressButton('Edit module');
     await pressButton('Delete module');
+
     expect(screen.getByText('Progress is recalculated for 2 enrolled students.')).toBeOnTheScreen();
+  });
+
+  it('deletes a module after confirmation', async () => {
+    await renderCourseEditor();
+    await pressButton('Edit module');
+    await pressButton('Delete module');
 
     await pressButton('Delete');
+
     expect(await screen.findByText('1 · Bodice')).toBeOnTheScreen();
   });
 });
@@ -217,7 +246,7 @@ describe('milestones', () => {
     await waitFor(() => expect(screen.queryByText('Not saved')).not.toBeOnTheScreen());
   });
 
-  it('moves a milestone while the shorter duration that it prevents is refused', async () => {
+  it('sends a milestone update while a refused course update is queued', async () => {
     const { api, waitForRequest } = await renderCourseEditor({ section: 'details' });
     api.failRequests('PATCH /courses/{id}', { code: 'duration_too_short' });
     await fillField('Weeks', '6');

@@ -38,7 +38,7 @@ it('closes the editor of a new material when its upload is cancelled', async () 
   expect(await screen.findByRole('button', { name: 'Add module' })).toBeOnTheScreen();
 });
 
-it('shows the unsaved text of a lesson that a colleague has deleted', async () => {
+it('shows the unsaved text of a lesson that another user has deleted', async () => {
   const { api, course, device } = await renderCourseEditor();
   await act(async () => device.setNetwork('offline'));
   await pressButton(/^Woven cloth/);
@@ -107,8 +107,8 @@ it('adds https to a link that was typed without a scheme', async () => {
   });
 });
 
-describe('a YouTube address', () => {
-  async function enterAddress(url) {
+describe('a YouTube URL', () => {
+  async function enterUrl(url) {
     const editor = await renderCourseEditor();
     await pressButton('Add video');
     await pressButton('Use a YouTube address');
@@ -117,9 +117,17 @@ describe('a YouTube address', () => {
     return editor;
   }
 
-  it('is confirmed and saved with its start time', async () => {
-    const { waitForRequest } = await enterAddress('youtu.be/aqz-KE-bpKQ?t=95 ');
-    expect(screen.getByText('YouTube video, from 1:35')).toBeOnTheScreen();
+  it.each([
+    ['youtu.be/aqz-KE-bpKQ', 'YouTube video'],
+    ['youtu.be/aqz-KE-bpKQ?t=95', 'YouTube video, from 1:35'],
+  ])('%s is confirmed as %j', async (url, expectedText) => {
+    await enterUrl(url);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('is saved with its start time', async () => {
+    const { waitForRequest } = await enterUrl('youtu.be/aqz-KE-bpKQ?t=95 ');
 
     await pressButton('Save');
 
@@ -130,7 +138,7 @@ describe('a YouTube address', () => {
   });
 
   it('is refused when it names a playlist', async () => {
-    await enterAddress('youtube.com/playlist?list=PL123');
+    await enterUrl('youtube.com/playlist?list=PL123');
 
     await pressButton('Save');
 

@@ -52,6 +52,7 @@ export const roster = {
     gradeCount_one: '1 grade',
     gradeCount_other: '{{count}} grades',
     export: 'Export as CSV',
+    exportBlocked: 'Retry or discard this course’s unsaved changes, then export it.',
     exportTitle: '{{title}} students',
   },
   student: {
@@ -69,7 +70,7 @@ export const roster = {
   },
   grades: {
     label: 'Assessment',
-    labelPlaceholder: 'What is this grade for?',
+    labelPlaceholder: 'What is it for?',
     earlierLabels: 'Earlier in this course',
     grade: 'Grade',
     remarks: 'Remarks (optional)',

@@ -8,7 +8,7 @@ export const staff = {
     moduleCount_zero: 'No modules',
     moduleCount_one: '1 module',
     moduleCount_other: '{{count}} modules',
-    seats: '{{seatsTaken}} of {{seatLimit}} seats',
+    seats: '{{seatsTaken}}\u00a0of\u00a0{{seatLimit}}\u00a0seats',
     intake: 'Intake {{date}}',
     emptyTitle: 'Start your catalogue',
     emptyDescription:
@@ -133,7 +133,8 @@ export const staff = {
       },
     },
     linkRecognised: 'Opens {{host}}',
-    videoRecognised: 'YouTube video, from {{time}}',
+    videoRecognised: 'YouTube video',
+    videoRecognisedFrom: 'YouTube video, from\u00a0{{time}}',
     file: 'File',
     replaceFile: 'Replace file',
     replaceHint: 'Students keep the current file until the new one has uploaded.',

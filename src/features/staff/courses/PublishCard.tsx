@@ -8,19 +8,18 @@ import { Notice } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Spinner';
 import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
-import type { AsyncAction } from '@/hooks/use-async-action';
 import { useSyncStatus } from '@/queries/use-mutation-queue';
 import type { Course } from '@/services/generated/api';
+import type { Publishing } from '../hooks/use-publishing';
 
 interface PublishCardProps {
   course: Course;
-  publishing: AsyncAction<[published: boolean]>;
+  publishing: Publishing;
 }
 
 export function PublishCard({ course, publishing }: PublishCardProps): ReactElement {
   const { t } = useTranslation();
   const syncStatus = useSyncStatus(course.id);
-  const isBlocked = publishing.error !== null && !course.published && syncStatus === 'failed';
 
   function describeVisibility(): string {
     if (course.published) return t('staff.publishing.visible');
@@ -49,7 +48,7 @@ export function PublishCard({ course, publishing }: PublishCardProps): ReactElem
           onChange={publishing.run}
         />
       </View>
-      {isBlocked ? (
+      {publishing.isBlocked ? (
         <Notice tone="danger" message={t('staff.publishing.blocked')} />
       ) : (
         <ErrorNotice error={publishing.error} onRetry={() => publishing.run(!course.published)} />

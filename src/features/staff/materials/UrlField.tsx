@@ -28,9 +28,10 @@ export function UrlField({ control, type, onSubmit }: UrlFieldProps): ReactEleme
       return url && t('staff.material.linkRecognised', { host: new URL(url).hostname });
     }
     const video = parseYouTubeUrl(value);
-    return (
-      video && t('staff.material.videoRecognised', { time: formatPlaybackTime(video.startSeconds) })
-    );
+    if (!video) return null;
+    return video.startSeconds > 0
+      ? t('staff.material.videoRecognisedFrom', { time: formatPlaybackTime(video.startSeconds) })
+      : t('staff.material.videoRecognised');
   }
 
   function validateUrl(value: string): string | undefined {

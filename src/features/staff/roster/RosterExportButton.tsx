@@ -4,20 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useErrorToast } from '@/hooks/use-error-toast';
+import { useToast } from '@/hooks/use-toast';
 import { getToday } from '@/lib/dates';
-import { waitForMutations } from '@/offline/mutations/wait-for-mutations';
 import { shareResponse } from '@/offline/save-response';
 import { useSession } from '@/providers/session-context';
 import type { Course } from '@/services/generated/api';
+import { sendCourseEdits } from '../send-course-edits';
 
 export function RosterExportButton({ course: { id, title } }: { course: Course }): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
+  const showToast = useToast();
   const showError = useErrorToast();
 
   const exportAction = useAsyncAction(async () => {
     try {
-      await waitForMutations(session, [id]);
+      if (!(await sendCourseEdits(session, id))) {
+        showToast({ message: t('roster.students.exportBlocked') });
+        return;
+      }
       await shareResponse(session, {
         apiPath: `/courses/${id}/roster/export?today=${getToday()}`,
         title: t('roster.students.exportTitle', { title }),
