@@ -1,5 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
+import { isSameMonth } from 'date-fns/isSameMonth';
 import { parseISO } from 'date-fns/parseISO';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -7,7 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+import { BAR_MAX_FONT_SCALE, Text } from '@/components/ui/Text';
 import { getToday } from '@/lib/dates';
 import { listCalendarWeeks } from './calendar-weeks';
 import { CalendarDay } from './CalendarDay';
@@ -26,7 +27,12 @@ export function Calendar({ value, onChange }: CalendarProps): ReactElement {
   return (
     <View className="gap-3">
       <View className="flex-row items-center gap-2">
-        <Text variant="subheading" aria-live="polite" className="flex-1">
+        <Text
+          variant="subheading"
+          aria-live="polite"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          className="flex-1"
+        >
           {monthName}
         </Text>
         <IconButton
@@ -56,18 +62,15 @@ export function Calendar({ value, onChange }: CalendarProps): ReactElement {
         </View>
         {listCalendarWeeks(month).map((dates, weekIndex) => (
           <View key={weekIndex} className="h-11 flex-row">
-            {dates.map((date, dayIndex) =>
-              date ? (
-                <CalendarDay
-                  key={date}
-                  date={date}
-                  isSelected={date === value}
-                  onPress={() => onChange(date)}
-                />
-              ) : (
-                <View key={dayIndex} className="flex-1" />
-              ),
-            )}
+            {dates.map((date) => (
+              <CalendarDay
+                key={date}
+                date={date}
+                isSelected={date === value}
+                isInMonth={isSameMonth(parseISO(date), month)}
+                onPress={() => onChange(date)}
+              />
+            ))}
           </View>
         ))}
       </View>

@@ -7,10 +7,17 @@ import { formatDateAs, getToday } from '@/lib/dates';
 interface CalendarDayProps {
   date: string;
   isSelected: boolean;
+  isInMonth: boolean;
   onPress(): void;
 }
 
-export function CalendarDay({ date, isSelected, onPress }: CalendarDayProps): ReactElement {
+export function CalendarDay({
+  date,
+  isSelected,
+  isInMonth,
+  onPress,
+}: CalendarDayProps): ReactElement {
+  const color = isInMonth ? 'foreground' : 'muted-foreground';
   return (
     <Pressable
       role="radio"
@@ -27,8 +34,8 @@ export function CalendarDay({ date, isSelected, onPress }: CalendarDayProps): Re
         )}
       >
         <Text
-          variant="label"
-          color={isSelected ? 'primary-foreground' : 'foreground'}
+          variant={isInMonth ? 'label' : 'body'}
+          color={isSelected ? 'primary-foreground' : color}
           maxFontSizeMultiplier={1.5}
         >
           {formatDateAs(date, 'd')}
