@@ -72,15 +72,21 @@ describe('an edit that was made offline', () => {
   });
 });
 
-it('opens the list on Wi-Fi when the server is unreachable', async () => {
-  const { api, session } = await renderBanner();
-  api.dropRequests('*');
-  await enqueueEdit(session, EDIT);
+describe('an edit that was made while the server is unreachable', () => {
+  beforeEach(async () => {
+    const { api, session } = await renderBanner();
+    api.dropRequests('*');
+    await enqueueEdit(session, EDIT);
+    await pressButton(/1 change is waiting to sync/);
+  });
 
-  await pressButton(/1 change is waiting to sync/);
+  it('shows the network error', async () => {
+    expect(await screen.findByText('The institute’s server can’t be reached.')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('The institute’s server can’t be reached.')).toBeOnTheScreen();
-  expect(screen.getByText('Six pieces for a hot climate')).toBeOnTheScreen();
+  it('shows its text', async () => {
+    expect(await screen.findByText('Six pieces for a hot climate')).toBeOnTheScreen();
+  });
 });
 
 it.each([
@@ -97,14 +103,20 @@ it.each([
   expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
 });
 
-it('names each refused file and has no Retry all for them', async () => {
-  const { api, session } = await renderBanner();
-  api.failRequests(UPLOAD_ROUTE, { code: 'file_corrupt' });
-  for (const id of ['linen', 'silk'])
-    await enqueueEdit(session, { ...EDIT, id, fileKey: await enqueuePhoto(session) });
+describe('edits whose files were refused', () => {
+  beforeEach(async () => {
+    const { api, session } = await renderBanner();
+    api.failRequests(UPLOAD_ROUTE, { code: 'file_corrupt' });
+    for (const id of ['linen', 'silk'])
+      await enqueueEdit(session, { ...EDIT, id, fileKey: await enqueuePhoto(session) });
+    await pressButton(/2 changes weren’t saved/);
+  });
 
-  await pressButton(/2 changes weren’t saved/);
+  it('show their file names', () => {
+    expect(screen.getAllByText('toile.jpg')).toHaveLength(2);
+  });
 
-  expect(screen.getAllByText('toile.jpg')).toHaveLength(2);
-  expect(screen.queryByRole('button', { name: 'Retry all' })).toBeNull();
+  it('have no Retry all', () => {
+    expect(screen.queryByRole('button', { name: 'Retry all' })).toBeNull();
+  });
 });

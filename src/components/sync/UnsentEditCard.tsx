@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import type { ReactElement } from 'react';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -9,11 +10,14 @@ import { describeErrorCode } from '@/lib/error-messages';
 import { joinDetails } from '@/lib/join-details';
 import type { UnsentMutation } from '@/offline/mutations/mutation';
 import { useSession } from '@/providers/session-context';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
+import { DiscardConfirmation } from './DiscardConfirmation';
 import { SaveCopyButton } from './SaveCopyButton';
-import { UnsentEditButtons } from './UnsentEditButtons';
 import { UploadProgress } from './UploadProgress';
 
 interface UnsentEditCardProps {
@@ -30,6 +34,7 @@ export function UnsentEditCard({ edit, hasRefusedFile }: UnsentEditCardProps): R
   const fileNames = useStore(uploadQueue.store, (uploads) =>
     joinDetails(edit.fileKeys.map((fileKey) => uploads[fileKey]?.name)),
   );
+  const [isConfirming, setIsConfirming] = useState(false);
   const { title, text } = mutationQueue.getDefinition(edit).describeEdit(edit.payload);
   const hasFailed = edit.errorCode !== null;
   const canRetry = hasFailed ? !hasRefusedFile : isOnline && queueErrorCode !== null;
@@ -44,13 +49,25 @@ export function UnsentEditCard({ edit, hasRefusedFile }: UnsentEditCardProps): R
 
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <IconTile
-          icon={hasFailed ? CircleAlert : CloudUpload}
-          tone={hasFailed ? 'danger' : 'warning'}
-        />
-        <View className="flex-1 gap-0.5">
-          <Text variant="label">{title}</Text>
+      <View className="-mx-4 -my-3">
+        <ListRow
+          title={title}
+          leading={
+            <IconTile
+              icon={hasFailed ? CircleAlert : CloudUpload}
+              tone={hasFailed ? 'danger' : 'warning'}
+            />
+          }
+          control={
+            <IconButton
+              variant="plain"
+              icon={Trash}
+              label={t('sync.discard')}
+              isDisabled={isSending}
+              onPress={() => setIsConfirming(true)}
+            />
+          }
+        >
           {fileNames ? (
             <Text variant="caption" numberOfLines={2}>
               {fileNames}
@@ -59,7 +76,7 @@ export function UnsentEditCard({ edit, hasRefusedFile }: UnsentEditCardProps): R
           <Text variant="caption" color={hasFailed ? 'danger' : 'muted-foreground'}>
             {describeStatus()}
           </Text>
-        </View>
+        </ListRow>
       </View>
       {edit.fileKeys.map((fileKey) => (
         <UploadProgress key={fileKey} fileKey={fileKey} />
@@ -73,11 +90,22 @@ export function UnsentEditCard({ edit, hasRefusedFile }: UnsentEditCardProps): R
       ) : null}
       {hasFailed &&
         edit.fileKeys.map((fileKey) => <SaveCopyButton key={fileKey} fileKey={fileKey} />)}
-      <UnsentEditButtons
-        isDisabled={isSending}
-        onDiscard={() => mutationQueue.discardMutation(edit)}
-        onRetry={canRetry ? () => mutationQueue.retryMutation(edit) : undefined}
-      />
+      {isConfirming && (
+        <DiscardConfirmation
+          isDisabled={isSending}
+          onKeep={() => setIsConfirming(false)}
+          onDiscard={() => mutationQueue.discardMutation(edit)}
+        />
+      )}
+      {!isConfirming && canRetry && (
+        <Button
+          variant="tinted"
+          size="small"
+          label={t('common.retry')}
+          isDisabled={isSending}
+          onPress={() => mutationQueue.retryMutation(edit)}
+        />
+      )}
     </Card>
   );
 }
