@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { pressButton } from '../support/controls';
 import { captureScreen, test } from '../support/screenshot-test';
 import { openApplications, openRoster } from '../support/staff-lists';
 
@@ -25,7 +26,7 @@ async function captureListStates(page, { name, url, emptyPage, openList }) {
   await page.route(url, (route) =>
     route.fulfill({ json: { items: [], nextCursor: null, ...emptyPage } }),
   );
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await pressButton(page, 'Retry');
   await expect(page.getByRole('heading', { name: /^No / })).toBeVisible();
   await captureScreen(page, `${name}-empty`);
 }
@@ -35,15 +36,15 @@ test('enrollment queue', async ({ page, phone, staff }) => {
   await page.getByText('Meera Kapoor').scrollIntoViewIfNeeded();
   await captureScreen(page, 'applications');
 
-  await page.getByRole('button', { name: 'Approve Daniel Okafor' }).click();
+  await pressButton(page, 'Approve Daniel Okafor');
   await expect(page.getByText('Course is full.')).toBeVisible();
   await captureScreen(page, 'applications-course-full');
 
-  await page.getByRole('button', { name: 'Reject Daniel Okafor' }).click();
+  await pressButton(page, 'Reject Daniel Okafor');
   await captureScreen(page, 'applications-reject');
 
-  await page.getByRole('button', { name: 'Cancel' }).click();
-  await page.getByRole('button', { name: 'Edit seats' }).click();
+  await pressButton(page, 'Cancel');
+  await pressButton(page, /Edit seats/);
   await captureScreen(page, 'applications-edit-seats');
 });
 
@@ -57,7 +58,7 @@ test('enrollment queue with a long name and refused decisions', async ({ page, p
     route.fulfill({ status: 409, json: { code: 'already_decided', message: '' } }),
   );
   await openApplications(phone, staff);
-  await page.getByRole('button', { name: 'Approve María' }).click();
+  await pressButton(page, /Approve María/);
   await expect(page.getByText(/already been decided/)).toBeVisible();
   await captureScreen(page, 'applications-already-decided');
 
@@ -86,8 +87,8 @@ test('roster', async ({ page, phone, staff }) => {
   await page.getByLabel('Search students').fill('Quentin');
   await captureScreen(page, 'roster-no-match');
 
-  await page.getByRole('button', { name: 'Show all students' }).click();
-  await page.getByRole('button', { name: 'Rohan Shah' }).click();
+  await pressButton(page, 'Show all students');
+  await pressButton(page, /Rohan Shah/);
   const withdrawButton = page.getByRole('button', { name: 'Withdraw from course' });
   await withdrawButton.scrollIntoViewIfNeeded();
   await captureScreen(page, 'roster-student');
@@ -108,8 +109,8 @@ test('roster states', async ({ page, phone, staff }) => {
 
 test('grade entry', async ({ page, phone, staff }) => {
   await openRoster(phone, staff, COURSE_TITLE);
-  await page.getByRole('button', { name: 'Asha Verma' }).click();
-  await page.getByRole('button', { name: 'Save grade' }).click();
+  await pressButton(page, /Asha Verma/);
+  await pressButton(page, 'Save grade');
   await captureScreen(page, 'grade-entry-errors');
 
   await page.getByRole('radio', { name: 'First toile fitting' }).click();
@@ -121,7 +122,7 @@ test('grade entry', async ({ page, phone, staff }) => {
 
   // The grade stays in the phone's queue, so the demo data does not change.
   await phone.setNetwork('offline');
-  await page.getByRole('button', { name: 'Save grade' }).click();
+  await pressButton(page, 'Save grade');
   await captureScreen(page, 'grade-entry-offline');
 
   await page
@@ -130,7 +131,7 @@ test('grade entry', async ({ page, phone, staff }) => {
     .click();
   await captureScreen(page, 'grade-entry-correction');
 
-  await page.getByRole('button', { name: 'Delete grade' }).click();
+  await pressButton(page, 'Delete grade');
   await captureScreen(page, 'grade-entry-delete');
   await expect(page.getByRole('dialog', { name: 'Delete this grade?' })).toBeVisible();
 });

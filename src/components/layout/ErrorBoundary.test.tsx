@@ -1,8 +1,9 @@
 import '@/i18n/i18n';
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { SessionProvider } from '@/providers/SessionProvider';
 import { prepareFakes } from '@dev/testing/fakes';
+import { pressButton } from '@dev/testing/user-actions';
 import { ErrorBoundary } from './ErrorBoundary';
 
 function FailingScreen() {
@@ -13,7 +14,7 @@ beforeEach(() => {
   jest.spyOn(console, 'error').mockImplementation();
 });
 
-it('replaces a screen that throws with an explanation', () => {
+it('replaces a screen that throws with the fallback', () => {
   render(<FailingScreen />, { wrapper: ErrorBoundary });
 
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
@@ -29,7 +30,7 @@ it('starts the app on Restart after its storage failed to open', async () => {
     { wrapper: ErrorBoundary },
   );
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Restart' }));
+  await pressButton('Restart');
 
   expect(await screen.findByText('Welcome')).toBeOnTheScreen();
 });

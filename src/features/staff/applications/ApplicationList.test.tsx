@@ -53,15 +53,25 @@ it('dials the applicant’s phone number', async () => {
   expect(openUrlSpy).toHaveBeenCalledWith('tel:+91225550100');
 });
 
-it('updates the list, seats and tab count after an approval', async () => {
-  createApplication({ fullName: 'Linh Tran' });
-  await renderQueue();
+describe('an approval', () => {
+  beforeEach(async () => {
+    createApplication({ fullName: 'Linh Tran' });
+    await renderQueue();
+    await pressButton('Approve Meera Kapoor');
+    await screen.findByText('Meera Kapoor is enrolled.');
+  });
 
-  await pressButton('Approve Meera Kapoor');
+  it('removes the application from the list', async () => {
+    await waitFor(() => expect(listApproveLabels()).toEqual(['Approve Linh Tran']));
+  });
 
-  expect(await screen.findByRole('tab', { name: 'Console, 1 waiting' })).toBeOnTheScreen();
-  expect(await screen.findByText('Full')).toBeOnTheScreen();
-  expect(listApproveLabels()).toEqual(['Approve Linh Tran']);
+  it('decrements the count on the Console tab', async () => {
+    expect(await screen.findByRole('tab', { name: 'Console, 1 waiting' })).toBeOnTheScreen();
+  });
+
+  it('updates the seat count on the course’s other application', async () => {
+    expect(await screen.findByText('Full')).toBeOnTheScreen();
+  });
 });
 
 it('approves only one applicant on a double tap', async () => {
@@ -104,7 +114,7 @@ it('refuses a seat limit that adds no seat', async () => {
 it.each([
   ['rejected', 'This application has already been decided.'],
   ['withdrawn', 'This application has been withdrawn.'],
-])('explains that an application was %s meanwhile', async (status, expectedText) => {
+])('explains that an application was %s concurrently', async (status, expectedText) => {
   await renderQueue();
   api.database.enrollments.updateRow(application.id, { status });
 
@@ -114,7 +124,7 @@ it.each([
   expect(listApproveLabels()).toEqual([]);
 });
 
-it('needs a connection to approve', async () => {
+it('requires a connection to approve', async () => {
   const { device } = await renderQueue();
   await act(async () => device.setNetwork('offline'));
 

@@ -34,7 +34,7 @@ it('inserts an image as its own paragraph', () => {
   expect(formatState(state)).toBe('Pin.\n\n![Dart](/files/key)\n\n‹›Cut.');
 });
 
-it('escapes the brackets in an image’s description', () => {
+it('escapes the brackets in an image’s alt text', () => {
   const { text } = insertImage(parseState('‹›'), { fileKey: 'key', alt: 'Step [1]' });
 
   expect(text).toBe('![Step \\[1\\]](/files/key)\n\n');

@@ -5,14 +5,14 @@ it.each([
   ['Week 1.2', 'Week 1.2'],
   ['.pdf', '.pdf'],
   ['De\u0301cor.mp4', 'Décor'],
-])('titles the file %s as %s', (fileName, expectedTitle) => {
+])('converts the file name %s to the title %s', (fileName, expectedTitle) => {
   expect(getFileTitle(fileName)).toBe(expectedTitle);
 });
 
-it('shortens a name to the title limit', () => {
+it('truncates a file name to the title limit', () => {
   expect(getFileTitle(`${'a'.repeat(200)}.pdf`)).toHaveLength(120);
 });
 
-it('keeps an emoji at the title limit whole', () => {
+it('does not split an emoji at the title limit', () => {
   expect(getFileTitle(`${'a'.repeat(119)}👗👗.pdf`)).toMatch(/a👗$/);
 });

@@ -42,7 +42,7 @@ it('shows a shared portfolio without the title of any project', async () => {
   expect(screen.queryByText('Linen capsule')).toBeNull();
 });
 
-it('opens a piece in the viewer', async () => {
+it('opens an item in the viewer', async () => {
   await renderList();
 
   await pressButtons(/Asha Verma/, 'Jacket');
@@ -60,7 +60,7 @@ it('searches by the student’s name', async () => {
   expect(await screen.findByText('Tomás Brito')).toBeOnTheScreen();
 });
 
-it('says that a listed portfolio has become private', async () => {
+it('shows the private state when sharing ended after the list loaded', async () => {
   await renderList();
   stopSharing();
 
@@ -69,7 +69,7 @@ it('says that a listed portfolio has become private', async () => {
   expect(await screen.findByText('This portfolio is private')).toBeOnTheScreen();
 });
 
-it('keeps no copy of the portfolios after a restart', async () => {
+it('does not persist the portfolios across a restart', async () => {
   const { device, restartApp } = await renderList();
 
   await act(async () => device.setNetwork('offline'));
@@ -87,7 +87,7 @@ it('opens a shared portfolio from the grade screen', async () => {
   expect(await screen.findByText('Natural fibres.')).toBeOnTheScreen();
 });
 
-it('does not offer a private portfolio on the grade screen', async () => {
+it('has no button for a private portfolio on the grade screen', async () => {
   stopSharing();
 
   await renderGradeEntry();
