@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** Keeps a long word on one line between `leading` and `control`. */
-const TEXT_PROPS = { numberOfLines: 3, maxFontSizeMultiplier: 1.7 };
+const MAX_FONT_SCALE = 1.7;
 
 interface ListRowProps {
   title: string;
@@ -39,15 +39,20 @@ export function ListRow({
     'min-h-14 flex-1 flex-row items-center gap-3 py-3 pl-4',
     control ? 'pr-2' : 'pr-4',
   );
+  // A row without `onPress` has no screen that shows its whole text.
+  const textProps = {
+    numberOfLines: onPress ? 3 : undefined,
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
+  };
   const content = (
     <>
       {leading}
       <View className="flex-1 gap-0.5">
-        <Text variant="label" color={titleColor} {...TEXT_PROPS}>
+        <Text variant="label" color={titleColor} {...textProps}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="muted-foreground" {...TEXT_PROPS}>
+          <Text variant="caption" color="muted-foreground" {...textProps}>
             {subtitle}
           </Text>
         ) : null}

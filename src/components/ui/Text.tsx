@@ -20,11 +20,12 @@ const VARIANT_CLASSES = {
 
 type TextVariant = keyof typeof VARIANT_CLASSES;
 
-/** Large type grows less than body text, so that a long word still fits a line. */
+/** Large type and badges grow less than body text, so that a long word still fits a line. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.25,
   title: 1.4,
   heading: 1.7,
+  badge: 1.7,
 };
 
 /** For text in a bar of one line, such as a header or tabs, where larger text would not fit. */

@@ -8,7 +8,7 @@ import { FilePickerSheets } from '@/components/picker/FilePickerSheets';
 import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Spinner';
 import { SpringPressable } from '@/components/ui/SpringPressable';
-import { Text } from '@/components/ui/Text';
+import { BAR_MAX_FONT_SCALE, Text } from '@/components/ui/Text';
 import type { MaterialParents } from '@/queries/materials.mutations';
 import type { MaterialType } from '@/services/generated/api';
 import { MATERIAL_TYPES } from '@server/features/materials/materials.rules';
@@ -34,7 +34,11 @@ export function AddMaterialBar(parents: MaterialParents): ReactElement {
           surfaceClassName="min-h-11 flex-row items-center justify-center gap-0.5 rounded-full bg-muted px-1"
         >
           {pickers[type]?.preparingCount ? <Spinner /> : <Icon icon={Plus} size={15} />}
-          <Text variant="caption" className="pr-0.5 font-semibold">
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            className="pr-0.5 font-semibold"
+          >
             {t(`staff.material.types.${type}`)}
           </Text>
         </SpringPressable>
