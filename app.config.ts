@@ -55,6 +55,8 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      // The system picker lists every photo, so limited access needs no prompt to select more.
+      PHPhotoLibraryPreventAutomaticLimitedAccessAlert: true,
       // A link material may be http://. The API stays https:// outside the local network.
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoadsInWebContent: true,

@@ -73,11 +73,11 @@ export function useFilePicker({ target, ...options }: FilePickerOptions): FilePi
 
   async function pickFiles(source: PickerSource): Promise<void> {
     const { permissions, pickers } = session.device;
-    setSheet(null);
     if (source !== 'files' && !(await permissions.requestPermission(source))) {
       setSheet({ name: 'permission', permission: source });
       return;
     }
+    setSheet(null);
     const launch = { target, navigationState: rootNavigation?.getRootState() };
     const files = await runRecoverableStep(session, launch, () =>
       launchSource(pickers, source, { purpose, kinds, isMultiple: limit !== undefined }),
