@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useReconnection } from './use-reconnection';
+import { useReconnection } from '@/hooks/use-reconnection';
 
 interface OnlineLoad {
   /** While it is null, the content's host is mounted. Mounting it again is the retry. */

@@ -2,12 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import type { VideoSource } from '@/device/video-host';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useReconnection } from '@/hooks/use-reconnection';
 import { getErrorCode, type AppErrorCode } from '@/lib/app-error';
 import { useSession } from '@/providers/session-context';
 import { useMaterialFile } from '@/queries/downloads';
 import { useFileUri } from '@/queries/files';
 import type { Material } from '@/services/generated/api';
-import { useReconnection } from '../use-reconnection';
 
 /** Shorter than the margin by which an access token is refreshed before it expires. */
 const TOKEN_CHECK_INTERVAL_MS = 10_000;
