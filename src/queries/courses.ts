@@ -3,11 +3,13 @@ import { useSession } from '@/providers/session-context';
 import { readData } from '@/services/api-client';
 import type {
   Course,
+  CourseContent,
   CourseDetail,
   CoursePage,
   DashboardEnrollment,
 } from '@/services/generated/api';
 import { CATALOGUE_KEY } from './catalogue';
+import { getCourseContentKey } from './course-content';
 import { useDashboard } from './dashboard';
 import { useSavedQuery, type SavedQuery } from './use-saved-query';
 
@@ -15,12 +17,16 @@ export function getCourseDetailKey(courseId: string): QueryKey {
   return ['course-detail', courseId];
 }
 
+/** Falls back to the saved content of a course that the user can open. */
 export function useCourseDetail(id: string): SavedQuery<CourseDetail> {
   const { api } = useSession();
-  return useSavedQuery({
+  const content = useQueryClient().getQueryData<CourseContent>(getCourseContentKey(id));
+  const query = useSavedQuery({
     queryKey: getCourseDetailKey(id),
     queryFn: () => readData(api.GET('/courses/{id}', { params: { path: { id } } })),
   });
+  if (query.data || !content) return query;
+  return { ...query, data: { ...content.course, modules: content.modules } };
 }
 
 /** A course from its loaded detail, or else from the catalogue. Sends no request. */
