@@ -2,12 +2,14 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isLongTitle } from '@/lib/is-long-title';
 import { joinDetails } from '@/lib/join-details';
 import type { SavedQuery } from '@/queries/use-saved-query';
 import type { Portfolio, PortfolioOwner } from '@/services/generated/api';
 import { EmptyState } from '../layout/EmptyState';
 import { QueryList } from '../layout/QueryList';
 import { getWorkLabel, type DisplayedWork } from '../projects/displayed-work';
+import { useColumnCount } from '../projects/use-column-count';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { groupIntoRows } from './showcase-rows';
@@ -38,7 +40,7 @@ function Introduction({ portfolio: { title, bio }, owner }: IntroductionProps): 
       <Text variant="overline" color="primary">
         {joinDetails([owner?.fullName, programme && t(`portfolio.programme.${programme}`)])}
       </Text>
-      <Text role="heading" variant="display">
+      <Text role="heading" variant={isLongTitle(title) ? 'title' : 'display'}>
         {title}
       </Text>
       {bio ? <Text color="muted-foreground">{bio}</Text> : null}
@@ -58,10 +60,11 @@ export function PortfolioShowcase<Item extends DisplayedWork>({
   const { t } = useTranslation();
   const portfolio = query.data;
   const items = portfolio?.items ?? [];
+  const rows = useColumnCount(2) === 2 ? groupIntoRows(items) : items.map((item) => [item]);
 
   return (
     <QueryList
-      query={{ ...query, data: portfolio && groupIntoRows(items) }}
+      query={{ ...query, data: portfolio && rows }}
       errorTitle={errorTitle}
       header={portfolio && <Introduction portfolio={portfolio} owner={owner} />}
       skeleton={

@@ -3,17 +3,23 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { clamp } from '@/lib/clamp';
 import { useProjects } from '@/queries/projects';
+import { useFontScale } from '@/theme/font-scaling';
 import { IconTile } from '../ui/IconTile';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
 import { ProjectCard } from './ProjectCard';
 
+const CARD_WIDTH = 160;
+const MAX_CARD_SCALE = 1.6;
+
 /** The section of a course's outline that shows the student's projects for it. */
 export function LinkedProjects({ courseId }: { courseId: string }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const cardWidth = CARD_WIDTH * clamp(useFontScale(), 1, MAX_CARD_SCALE);
   const projects = useProjects().data?.filter((project) => project.courseId === courseId);
   if (!projects) return null;
 
@@ -43,7 +49,7 @@ export function LinkedProjects({ courseId }: { courseId: string }): ReactElement
       <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-5 grow-0">
         <View className="flex-row gap-3 px-5">
           {projects.map((project) => (
-            <View key={project.id} className="w-40">
+            <View key={project.id} style={{ width: cardWidth }}>
               <ProjectCard project={project} />
             </View>
           ))}

@@ -43,7 +43,7 @@ export function WorkGallery({
       accessible
       role="img"
       aria-label={label}
-      className="flex-1"
+      className="flex-1 bg-muted"
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
       <Gallery
@@ -52,6 +52,7 @@ export function WorkGallery({
         renderItem={renderItem}
         windowSize={3}
         gap={16}
+        maxScale={4}
         tapOnEdgeToItem={false}
         {...galleryProps}
       />

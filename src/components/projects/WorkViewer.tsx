@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
 import { useUpload } from '@/queries/uploads';
@@ -30,6 +30,16 @@ interface WorkViewerProps<Item> {
   renderCaption?(item: Item): ReactNode;
 }
 
+function PlainCaption({ caption }: Pick<DisplayedWork, 'caption'>): ReactElement {
+  return (
+    <ScrollView className="max-h-32 grow-0">
+      <Text variant="label" className="text-center">
+        {caption}
+      </Text>
+    </ScrollView>
+  );
+}
+
 /** A whole screen that shows one piece of work at a time. */
 export function WorkViewer<Item extends DisplayedWork>({
   items,
@@ -53,6 +63,7 @@ export function WorkViewer<Item extends DisplayedWork>({
     : Math.min(selection.index, items.length - 1);
   const item = items[index];
   const upload = useUpload(item?.fileKey);
+  const isRefused = upload?.status === 'refused';
 
   if (!item) {
     return (
@@ -79,7 +90,7 @@ export function WorkViewer<Item extends DisplayedWork>({
     <Screen>
       <ScreenHeader
         title={t('projects.work.position', { position: index + 1, total: items.length })}
-        actions={renderActions?.(item)}
+        actions={!isRefused && renderActions?.(item)}
       />
       <View className="flex-1">
         <WorkGallery
@@ -97,7 +108,7 @@ export function WorkViewer<Item extends DisplayedWork>({
         <View className="absolute left-5 right-5 top-2">
           <WorkNotice item={item} isTemporary={isTemporary} />
         </View>
-        {isPdfItem(item) && upload?.status !== 'refused' && (
+        {isPdfItem(item) && !isRefused && (
           <Button
             size="small"
             icon={FileText}
@@ -106,7 +117,7 @@ export function WorkViewer<Item extends DisplayedWork>({
             className="absolute bottom-4 self-center"
           />
         )}
-        {upload?.status === 'refused' && (
+        {isRefused && (
           <View className="absolute inset-0 bg-background">
             <RefusedWork upload={upload} onRemove={removeRefusedItem} />
           </View>
@@ -123,11 +134,8 @@ export function WorkViewer<Item extends DisplayedWork>({
           onPress={() => galleryRef.current?.setIndex(index - 1)}
         />
         <View className="flex-1">
-          {renderCaption?.(item) ?? (
-            <Text variant="label" numberOfLines={6} className="text-center">
-              {item.caption}
-            </Text>
-          )}
+          {!isRefused &&
+            (renderCaption?.(item) ?? <PlainCaption key={item.id} caption={item.caption} />)}
         </View>
         <IconButton
           icon={ChevronRight}

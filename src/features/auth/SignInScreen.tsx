@@ -1,6 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,9 +14,11 @@ import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
 import { Notice } from '@/components/ui/Notice';
 import { TextButton } from '@/components/ui/TextButton';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useSignIn } from '@/hooks/use-sign-in';
 import { useSession } from '@/providers/session-context';
 import { selectExpiredAccount } from '@/stores/auth.store';
+import { ExpiredAccount } from './components/ExpiredAccount';
 
 type SignInScreenProps = StaticScreenProps<
   { email: string; isPasswordReset?: boolean } | undefined
@@ -28,25 +29,24 @@ export function SignInScreen({ route }: SignInScreenProps): ReactElement {
   const navigation = useNavigation();
   const { auth } = useSession();
   const signIn = useSignIn();
+  const isShortWindow = useIsShortWindow();
   // Read once, so that the text does not change while the new session opens.
-  const [email] = useState(selectExpiredAccount(auth.store.getState())?.email);
+  const [expiredAccount] = useState(selectExpiredAccount(auth.store.getState()));
+  const email = expiredAccount?.email;
 
   return (
     <Screen>
       <ScreenHeader />
       <ScreenScrollView contentContainerStyle={{ justifyContent: 'center' }}>
-        <Message
-          className="px-6"
-          illustration={<ArtworkFan set="work" />}
-          title={t(email ? 'auth.expiredTitle' : 'auth.signInTitle')}
-          description={
-            email ? t('auth.expiredDescription', { email }) : t('auth.signInDescription')
-          }
-        />
+        {!isShortWindow && <ArtworkFan set="work" />}
+        {expiredAccount ? (
+          <ExpiredAccount account={expiredAccount} />
+        ) : (
+          <Message title={t('auth.signInTitle')} description={t('auth.signInDescription')} />
+        )}
         {route.params?.isPasswordReset && (
           <Notice tone="primary" icon={Check} message={t('auth.reset.saved')} />
         )}
-        {email ? <Notice tone="primary" icon={ShieldCheck} message={t('auth.workIsKept')} /> : null}
       </ScreenScrollView>
       <BottomBar>
         <ErrorNotice error={signIn.error} />

@@ -11,11 +11,10 @@ import { ArtworkFan } from '@/components/ui/ArtworkFan';
 import { Button } from '@/components/ui/Button';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useSignIn } from '@/hooks/use-sign-in';
 import { useFontScale } from '@/theme/font-scaling';
 import { useTheme } from '@/theme/ThemeProvider';
-
-const COMPACT_WINDOW_HEIGHT = 740;
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -24,9 +23,9 @@ export function WelcomeScreen(): ReactElement {
   const signIn = useSignIn();
   const { height } = useWindowDimensions();
   const fontScale = useFontScale();
-  const isCompact = height / fontScale < COMPACT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   // The artwork shrinks as the text grows, so that the buttons stay in view.
-  const cardWidth = (height * (isCompact ? 0.19 : 0.22)) / Math.max(1, fontScale);
+  const cardWidth = (height * (isShortWindow ? 0.17 : 0.22)) / Math.max(1, fontScale);
 
   return (
     <Screen>
@@ -41,17 +40,17 @@ export function WelcomeScreen(): ReactElement {
           <ArtworkFan set="welcome" cardWidth={cardWidth} />
         </View>
         <View className="grow-[0.4] gap-3">
-          <Text role="heading" variant={isCompact ? 'title' : 'display'}>
+          <Text role="heading" variant={isShortWindow ? 'title' : 'display'}>
             {t('auth.headline')}
           </Text>
-          <Text color="muted-foreground">{t('auth.tagline')}</Text>
+          {!signIn.error && <Text color="muted-foreground">{t('auth.tagline')}</Text>}
         </View>
         <View className="gap-3">
-          <ErrorNotice error={signIn.error} />
           <Button
             label={t('auth.browseCourses')}
             onPress={() => navigation.navigate('Catalogue')}
           />
+          <ErrorNotice error={signIn.error} />
           <View className="flex-row flex-wrap gap-3">
             <Button
               variant="outline"

@@ -51,6 +51,7 @@ export function ChangePasswordScreen(): ReactElement {
           autoComplete="current-password"
           {...getNextFieldProps(form, 'newPassword')}
         />
+        <ForgotPasswordButton email={account?.email} className="-my-3 self-end px-1.5" />
         <FormNewPasswordField
           control={form.control}
           name="newPassword"
@@ -58,7 +59,6 @@ export function ChangePasswordScreen(): ReactElement {
           enterKeyHint="done"
           onSubmitEditing={submission.run}
         />
-        <ForgotPasswordButton email={account?.email} className="self-start px-1.5" />
       </FormScrollView>
       <SubmitBar label={t('auth.reset.submit')} submission={submission} />
     </Screen>

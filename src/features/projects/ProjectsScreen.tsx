@@ -47,14 +47,12 @@ export function ProjectsScreen(): ReactElement {
         }}
       />
     ) : (
-      <View className="pt-10">
-        <EmptyState
-          illustration={<ArtworkFan set="work" />}
-          title={t('projects.emptyTitle')}
-          description={t('projects.emptyDescription')}
-          action={{ icon: Camera, label: t('projects.start'), onPress: startProject }}
-        />
-      </View>
+      <EmptyState
+        illustration={<ArtworkFan set="work" />}
+        title={t('projects.emptyTitle')}
+        description={t('projects.emptyDescription')}
+        action={{ icon: Camera, label: t('projects.start'), onPress: startProject }}
+      />
     );
 
   return (

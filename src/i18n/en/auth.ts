@@ -66,7 +66,7 @@ export const auth = {
   signInTitle: 'Welcome back',
   signInDescription: 'Sign in on the institute’s secure page to pick up where you left off.',
   expiredTitle: 'Please sign in again',
-  expiredDescription: 'Your sign-in as {{email}} has expired.',
+  expiredDescription: 'Your sign-in has expired.',
   workIsKept: 'Your work is kept on this phone: drafts, unsent changes and downloads.',
   useAnotherAccount: 'Use another account',
 

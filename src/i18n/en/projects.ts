@@ -27,7 +27,7 @@ export const projects = {
   create: 'Create project',
   fields: {
     title: 'Title',
-    titlePlaceholder: 'What are you working on?',
+    titlePlaceholder: 'Name your project',
     titleRequired: 'Give your project a title.',
     description: 'Description (optional)',
     descriptionPlaceholder: 'The brief, the idea, the materials',

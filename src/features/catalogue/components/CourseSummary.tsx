@@ -8,6 +8,7 @@ import { Skeleton, SkeletonRows } from '@/components/ui/Skeleton';
 import { StatTiles } from '@/components/ui/StatTiles';
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/lib/dates';
+import { isLongTitle } from '@/lib/is-long-title';
 import type { Course } from '@/services/generated/api';
 
 export function CourseSummary({ course }: { course: Course }): ReactElement {
@@ -33,7 +34,7 @@ export function CourseSummary({ course }: { course: Course }): ReactElement {
           <DisciplineBadge discipline={course.discipline} />
           <Badge label={t(`common.level.${course.level}`)} />
         </View>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={isLongTitle(course.title) ? 'heading' : 'title'}>
           {course.title}
         </Text>
         {course.description ? <Text color="muted-foreground">{course.description}</Text> : null}

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/layout/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { SignInButton } from '@/components/SignInButton';
 import { ArtworkFan } from '@/components/ui/ArtworkFan';
 import { useSession } from '@/providers/session-context';
 import type { DashboardEnrollment } from '@/services/generated/api';
@@ -18,13 +19,14 @@ interface CourseUnavailableProps {
 export function CourseUnavailable({ enrollment }: CourseUnavailableProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const catalogueAction = useSession().account
+  const { account } = useSession();
+  const catalogueAction = account
     ? StackActions.popTo('Tabs', { screen: 'Courses' })
     : StackActions.popTo('Catalogue');
 
   return (
     <Screen>
-      <ScreenHeader />
+      <ScreenHeader actions={!account && <SignInButton />} />
       <ScreenScrollView>
         <EmptyState
           illustration={<ArtworkFan set="courses" />}

@@ -5,6 +5,7 @@ import { EnrollmentBadge } from '@/components/EnrollmentBadge';
 import { Text } from '@/components/ui/Text';
 import { getToday } from '@/lib/dates';
 import type { Course, EnrollmentStatus } from '@/services/generated/api';
+import { useFontScale } from '@/theme/font-scaling';
 import { getCourseStatus } from '@server/features/courses/courses.rules';
 
 const COURSE_STATUS_COLORS = {
@@ -13,6 +14,9 @@ const COURSE_STATUS_COLORS = {
   full: 'danger',
   closed: 'muted-foreground',
 } as const;
+
+/** With larger text, the status takes one line above the action. */
+const MAX_ROW_FONT_SCALE = 1.3;
 
 export interface StatusRowProps {
   course: Course;
@@ -26,11 +30,19 @@ export function StatusRow({
   children,
 }: PropsWithChildren<StatusRowProps>): ReactElement {
   const { t } = useTranslation();
+  const isStacked = useFontScale() > MAX_ROW_FONT_SCALE;
   const courseStatus = course.published ? getCourseStatus(course, getToday()) : 'closed';
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-4 gap-y-3">
-      <View accessible className="min-w-20 gap-0.5">
+      <View
+        accessible
+        className={
+          isStacked
+            ? 'w-full flex-row flex-wrap items-center justify-between gap-x-3'
+            : 'min-w-20 gap-0.5'
+        }
+      >
         <Text variant="caption" color="muted-foreground">
           {t(enrollmentStatus ? 'catalogue.detail.ownStatus' : 'catalogue.detail.enrollment')}
         </Text>

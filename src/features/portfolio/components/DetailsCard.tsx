@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
@@ -22,14 +22,14 @@ import type { Portfolio } from '@/services/generated/api';
 import { useFontScale } from '@/theme/font-scaling';
 import { normalizeLine } from '@server/http/validation.rules';
 
-/** Larger text needs the icon's width. */
-const MAX_ICON_FONT_SCALE = 1.3;
+/** In a narrower window, or with larger text, the text needs the icon's width. */
+const MIN_ICON_WINDOW_WIDTH = 340;
 
 function SharingRow({ visibility }: Pick<Portfolio, 'visibility'>): ReactElement {
   const { t } = useTranslation();
   const enqueueMutation = useEnqueueMutation();
   const isSynced = useSyncStatus(VISIBILITY_RECORD_ID) === 'synced';
-  const hasIcon = useFontScale() <= MAX_ICON_FONT_SCALE;
+  const hasIcon = useWindowDimensions().width / useFontScale() >= MIN_ICON_WINDOW_WIDTH;
   const isShared = visibility === 'institute';
 
   return (

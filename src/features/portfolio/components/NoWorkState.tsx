@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { ArtworkFan } from '@/components/ui/ArtworkFan';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useProjects } from '@/queries/projects';
 import { PORTFOLIO_LIMITS } from '@server/features/portfolio/portfolio.rules';
 
@@ -12,6 +13,7 @@ import { PORTFOLIO_LIMITS } from '@server/features/portfolio/portfolio.rules';
 export function NoWorkState(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isShortWindow = useIsShortWindow();
   const hasWork = useProjects().data?.some(({ items }) => items.length > 0);
 
   const nextStep = hasWork
@@ -34,7 +36,7 @@ export function NoWorkState(): ReactElement {
 
   return (
     <EmptyState
-      illustration={<ArtworkFan set="welcome" cardWidth={104} />}
+      illustration={!isShortWindow && <ArtworkFan set="welcome" cardWidth={104} />}
       title={t('portfolio.emptyTitle')}
       {...nextStep}
     />

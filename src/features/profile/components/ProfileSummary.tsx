@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
+import { EmailText } from '@/components/EmailText';
 import { RoleBadge } from '@/components/RoleBadge';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { Text } from '@/components/ui/Text';
+import { isLongTitle } from '@/lib/is-long-title';
 import { PROFILE_RECORD_ID } from '@/queries/profile.mutations';
 import type { User } from '@/services/generated/api';
 import { useFontScale } from '@/theme/font-scaling';
@@ -18,16 +20,16 @@ export function ProfileSummary({ user }: { user: User }): ReactElement {
       <View className="flex-row flex-wrap items-center gap-3">
         <Avatar person={user} size={76} hasRing />
         <View className="shrink grow" style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}>
-          <Text variant="heading" numberOfLines={3}>
+          <Text variant={isLongTitle(user.fullName) ? 'subheading' : 'heading'}>
             {user.fullName}
           </Text>
-          <Text variant="caption" color="muted-foreground" numberOfLines={2} className="mb-1.5">
-            {user.email}
-          </Text>
-          <RoleBadge user={user} />
+          <EmailText email={user.email} />
+          <View className="mt-1.5 flex-row flex-wrap gap-1.5">
+            <RoleBadge user={user} />
+            <SyncMark recordId={PROFILE_RECORD_ID} />
+          </View>
         </View>
       </View>
-      <SyncMark recordId={PROFILE_RECORD_ID} />
       {user.bio ? <Text color="muted-foreground">{user.bio}</Text> : null}
     </View>
   );

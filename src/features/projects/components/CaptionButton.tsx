@@ -65,6 +65,7 @@ export function CaptionButton(props: CaptionProps): ReactElement {
           variant="control"
           color={caption ? 'foreground' : 'muted-foreground'}
           numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
           className="shrink"
         >
           {caption ?? t('projects.work.addCaption')}

@@ -5,16 +5,11 @@ import { createFieldRules } from '@/components/forms/field-errors';
 import { FormSegmentedField } from '@/components/forms/FormSegmentedField';
 import { LimitedTextField } from '@/components/forms/LimitedTextField';
 import { getNextFieldProps } from '@/components/forms/next-field-props';
-import { ChipGroup } from '@/components/ui/ChipGroup';
-import { Field } from '@/components/ui/Field';
-import { useDashboard } from '@/queries/dashboard';
 import type { Project } from '@/services/generated/api';
 import { DISCIPLINES } from '@server/features/courses/courses.rules';
-import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
 import { PROJECT_LIMITS } from '@server/features/projects/projects.rules';
 import { validateLine } from '@server/http/validation.rules';
-
-const NO_COURSE = 'none';
+import { CourseField } from './CourseField';
 
 export interface ProjectValues extends Pick<Project, 'title' | 'discipline' | 'courseId'> {
   description: string;
@@ -25,29 +20,9 @@ interface ProjectFieldsProps {
   isTitleFocused?: boolean;
 }
 
-function CourseField({ form }: ProjectFieldsProps): ReactElement | null {
-  const { t } = useTranslation();
-  const { field } = useController({ control: form.control, name: 'courseId' });
-  const options = (useDashboard().data?.enrollments ?? [])
-    .filter(({ status, courseId }) => hasCourseAccess(status) || courseId === field.value)
-    .map(({ course }) => ({ value: course.id, label: course.title }));
-  if (options.length === 0) return null;
-
-  return (
-    <Field label={t('projects.fields.course')}>
-      <ChipGroup
-        isWrapping
-        label={t('projects.fields.course')}
-        options={[{ value: NO_COURSE, label: t('projects.fields.noCourse') }, ...options]}
-        value={field.value ?? NO_COURSE}
-        onChange={(value) => field.onChange(value === NO_COURSE ? null : value)}
-      />
-    </Field>
-  );
-}
-
 export function ProjectFields({ form, isTitleFocused }: ProjectFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const { field: courseField } = useController({ control: form.control, name: 'courseId' });
   return (
     <>
       <LimitedTextField
@@ -77,7 +52,7 @@ export function ProjectFields({ form, isTitleFocused }: ProjectFieldsProps): Rea
         label={t('projects.fields.discipline')}
         options={DISCIPLINES.map((value) => ({ value, label: t(`common.discipline.${value}`) }))}
       />
-      <CourseField form={form} />
+      <CourseField courseId={courseField.value} onChange={courseField.onChange} />
     </>
   );
 }

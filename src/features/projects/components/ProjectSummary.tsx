@@ -6,6 +6,7 @@ import { DisciplineBadge } from '@/components/DisciplineBadge';
 import { Badge } from '@/components/ui/Badge';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
+import { isLongTitle } from '@/lib/is-long-title';
 import { useDashboard } from '@/queries/dashboard';
 import { updateProject } from '@/queries/projects.mutations';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
@@ -23,10 +24,14 @@ export function ProjectSummary({ project }: { project: Project }): ReactElement 
   return (
     <>
       <View className="gap-2">
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={isLongTitle(title) ? 'heading' : 'title'}>
           {title}
         </Text>
-        {description ? <Text color="muted-foreground">{description}</Text> : null}
+        {description ? (
+          <Text color="muted-foreground" numberOfLines={5}>
+            {description}
+          </Text>
+        ) : null}
         <View className="flex-row flex-wrap gap-1.5">
           <DisciplineBadge discipline={discipline} />
           {enrollment && <Badge icon={GraduationCap} label={enrollment.course.title} />}
