@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { STUDENT_LOGIN } from '@dev/seed/logins';
+import { pressButton } from '../support/controls';
 import { captureScreen, test } from '../support/screenshot-test';
 import { openHostedPage, revokeSessions, submitHostedPage } from '../support/sign-in';
 
@@ -8,26 +9,25 @@ test('welcome', async ({ page, phone }) => {
   await captureScreen(page, 'welcome');
 
   await phone.setNetwork('offline');
-  await page.getByRole('button', { name: 'Sign in' }).click();
+  await pressButton(page, 'Sign in');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'welcome-offline');
 });
 
 test('register', async ({ page, phone, registerStudent }) => {
   const { user } = await registerStudent();
-  const registerButton = page.getByRole('button', { name: 'Register' });
   await phone.launchApp();
-  await registerButton.click();
+  await pressButton(page, 'Register');
   await captureScreen(page, 'register');
 
   await page.getByLabel('Full name').fill(user.fullName);
   await page.getByLabel('Email').fill(user.email);
   await page.getByLabel('Password', { exact: true }).fill('des123');
-  await registerButton.click();
+  await pressButton(page, 'Register');
   await captureScreen(page, 'register-invalid');
 
   await page.getByLabel('Password', { exact: true }).fill('design2024');
-  await registerButton.click();
+  await pressButton(page, 'Register');
   await expect(page.getByText('An account with this email already exists.')).toBeVisible();
   await captureScreen(page, 'register-refused');
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
+import { pressButton } from '../support/controls';
 import { createCourse } from '../support/course-factories';
 import { captureScreen, test } from '../support/screenshot-test';
 
@@ -9,7 +10,7 @@ const LONGEST_TITLE =
 
 async function openCatalogue({ page, launchApp }) {
   await launchApp();
-  await page.getByRole('button', { name: 'Browse courses' }).click();
+  await pressButton(page, 'Browse courses');
 }
 
 async function openCourse(page, title) {
@@ -33,7 +34,7 @@ test('visitor’s catalogue', async ({ page, phone }) => {
   await page.mouse.wheel(0, 600);
   await captureScreen(page, 'course-detail-curriculum');
 
-  await page.getByRole('button', { name: 'Apply to enroll' }).click();
+  await pressButton(page, 'Apply to enroll');
   await captureScreen(page, 'register-for-course');
 });
 
@@ -47,7 +48,7 @@ test('student’s catalogue', async ({ page, phone, demoStudent }) => {
   await expect(page.getByText('Curriculum')).toBeVisible();
   await captureScreen(page, 'course-detail-enrolled');
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
   await phone.setNetwork('offline');
   await page.getByRole('searchbox').clear();
   await page.getByRole('radio', { name: 'Interior' }).click();
@@ -56,7 +57,7 @@ test('student’s catalogue', async ({ page, phone, demoStudent }) => {
   await openCourse(page, 'Residential Interiors');
   await captureScreen(page, 'course-detail-offline');
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
   await page.route(COURSE_LIST_URL, (route) => route.abort());
   await phone.setNetwork('wifi');
   await expect(page.getByRole('button', { name: /Couldn’t refresh/ })).toBeVisible();
@@ -76,7 +77,7 @@ test('catalogue states', async ({ page, phone }) => {
   await page.route(COURSE_LIST_URL, (route) =>
     route.fulfill({ json: { items: [], nextCursor: null } }),
   );
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await pressButton(page, 'Retry');
   await expect(page.getByText('No courses published yet.')).toBeVisible();
   await captureScreen(page, 'catalogue-empty');
 });

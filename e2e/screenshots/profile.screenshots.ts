@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { pressButton } from '../support/controls';
 import { chooseProfilePhoto, openFromProfile, submitDeletion } from '../support/profile';
 import { submitNewPassword } from '../support/recovery';
 import { captureScreen, test } from '../support/screenshot-test';
@@ -9,11 +10,11 @@ test('student profile', async ({ page, phone, demoStudent }) => {
   await expect(page.getByText(/^\d+ done$/).last()).toBeVisible();
   await captureScreen(page, 'profile');
 
-  await page.getByRole('button', { name: 'Appearance' }).click();
+  await pressButton(page, /^Appearance/);
   await captureScreen(page, 'profile-appearance');
 
-  await page.getByRole('button', { name: 'Done', exact: true }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Sign out');
   await captureScreen(page, 'profile-sign-out');
 });
 
@@ -25,7 +26,6 @@ test('staff profile', async ({ page, phone, staff }) => {
 });
 
 test('edit profile', async ({ page, phone, registerStudent }) => {
-  const saveButton = page.getByRole('button', { name: 'Save', exact: true });
   await openFromProfile(phone, await registerStudent(), 'Edit profile');
   await page.getByLabel('Bio').fill('Natural fibres, hand printing and clothes that breathe.');
   await captureScreen(page, 'profile-edit');
@@ -34,11 +34,11 @@ test('edit profile', async ({ page, phone, registerStudent }) => {
   await chooseProfilePhoto(page);
   await expect(page.getByText('waiting for connection')).toBeVisible();
   await page.getByLabel('Phone').fill('020');
-  await saveButton.click();
+  await pressButton(page, 'Save');
   await captureScreen(page, 'profile-edit-offline-invalid');
 
   await page.getByLabel('Phone').fill('020 7946 0958');
-  await saveButton.click();
+  await pressButton(page, 'Save');
   await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible();
   await captureScreen(page, 'profile-offline');
 });
@@ -58,7 +58,7 @@ test('export my data', async ({ page, phone, demoStudent }) => {
   await captureScreen(page, 'profile-export');
 
   await phone.setNetwork('offline');
-  await page.getByRole('button', { name: 'Export as ZIP' }).click();
+  await pressButton(page, 'Export as ZIP');
   await expect(page.getByText('This needs a connection.')).toBeVisible();
   await captureScreen(page, 'profile-export-offline');
 });

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { getArtworkPath } from '@dev/seed/seed-projects';
+import { getButton, pressButton } from '../support/controls';
 import { createNumberedPages, createPdf } from '../support/pdf-fixtures';
 import { createProject } from '../support/project-factories';
 import { addWork, openProject } from '../support/project-screens';
@@ -9,8 +10,6 @@ const PROJECT_LIST_URL = /\/projects\?/;
 const UPLOAD_URL = /\/files\?purpose/;
 const LONGEST_TITLE =
   'Zero-waste outerwear for cyclists, cut from decommissioned sailcloth and awnings';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 
 test('projects list', async ({ page, phone, demoStudent }) => {
   await phone.launchAppAs(demoStudent);
@@ -57,9 +56,13 @@ test('project editor', async ({ page, phone, demoStudent }) => {
   await pressButton(page, 'Add work');
   await captureScreen(page, 'project-add-work');
 
-  await phone.updateSettings({ deniedPermissions: ['camera'] });
+  await phone.updateSettings({ deniedPermissions: ['camera', 'library'] });
   await pressButton(page, 'Take a photo');
   await captureScreen(page, 'project-camera-denied');
+
+  await pressButton(page, 'Choose from gallery');
+  await captureScreen(page, 'project-library-denied');
+  await expect(getButton(page, 'Choose from files')).toBeInViewport();
 });
 
 test('work viewer', async ({ page, phone, demoStudent }) => {
@@ -112,7 +115,7 @@ test('uploads', async ({ page, phone, registerStudent }) => {
   await expect(page.getByText('notes.txt')).toBeVisible();
   await captureScreen(page, 'project-file-refused');
   await pressButton(page, 'Close');
-  await page.getByRole('button', { name: 'PDF 2', exact: true }).click();
+  await pressButton(page, 'PDF 2');
   await captureScreen(page, 'work-viewer-pdf');
   await pressButton(page, 'Next');
   await captureScreen(page, 'work-viewer-refused');

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { pressButton } from '../support/controls';
 import {
   expireResetLinks,
   requestResetMail,
@@ -11,7 +12,7 @@ const FRONT_ENDS = {
   screen: {
     async openRecoveryForm(phone) {
       await phone.launchApp();
-      await phone.page.getByRole('button', { name: 'Forgot password' }).click();
+      await pressButton(phone.page, 'Forgot password');
     },
     openResetLink: (phone, url) => phone.launchApp(`/reset-password${url.search}`),
   },

@@ -48,7 +48,7 @@ function renderNavigator(session) {
   );
 }
 
-async function endAppWithCameraOpen() {
+async function terminateAppWithCameraOpen() {
   const { api, device, session } = await openStudentSession();
   await renderNavigator(session);
   fireEvent.press(await screen.findByText('Next'));
@@ -61,8 +61,8 @@ async function endAppWithCameraOpen() {
   return { api, device };
 }
 
-it('adds the photo to the project whose camera was open when the app ended', async () => {
-  const fakes = await endAppWithCameraOpen();
+it('adds the photo to the project whose camera was open when the app was terminated', async () => {
+  const fakes = await terminateAppWithCameraOpen();
 
   await renderNavigator(await openTestSession(fakes));
 
@@ -70,8 +70,8 @@ it('adds the photo to the project whose camera was open when the app ended', asy
   expect(screen.getByText('Linen: empty', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
-it('does not give the photo to another user', async () => {
-  const fakes = await endAppWithCameraOpen();
+it('does not recover the photo for another user', async () => {
+  const fakes = await terminateAppWithCameraOpen();
   const recoverFiles = jest.spyOn(fakes.device.pickers, 'recoverFiles');
 
   await renderNavigator(await openTestSession({ ...fakes, user: createTestStudent(fakes.api) }));

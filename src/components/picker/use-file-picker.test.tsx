@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { openStudentSession } from '@dev/testing/open-test-session';
 import { renderComponent } from '@dev/testing/render-component';
-import { pressButtons } from '@dev/testing/user-actions';
+import { doubleTapButton, pressButtons } from '@dev/testing/user-actions';
 import { Button } from '../ui/Button';
 import { FilePickerSheets } from './FilePickerSheets';
 import { useFilePicker } from './use-file-picker';
@@ -97,7 +97,7 @@ it.each([
   expect(session.uploadQueue.store.getState()).toEqual({});
 });
 
-it('says how much space to free', async () => {
+it('reports the storage shortfall', async () => {
   const { device } = await renderPicker();
   device.fileSystem.setFreeBytes(5_000_000);
 
@@ -108,13 +108,13 @@ it('says how much space to free', async () => {
   ).toBeOnTheScreen();
 });
 
-it('adds what fits the limit in the chosen order, not counting a refused file', async () => {
+it('does not count a refused file against the limit', async () => {
   const { device, files } = await renderPicker();
   const selection = [...'abcdef'].map((name) => ({ name, sizeBytes: name === 'b' ? 0 : 1000 }));
 
   await chooseFromGallery(device, selection);
 
-  expect(await screen.findByText('The last 2 files')).toBeOnTheScreen();
+  await screen.findByText('The last 2 files');
   expect(files.map(({ name }) => name)).toEqual(['a', 'c', 'd']);
 });
 
@@ -154,8 +154,7 @@ it('opens one picker for a double tap', async () => {
   const { device, files } = await renderPicker({ kinds: ['pdf'] });
   device.pickers.selectFiles([{ mime: 'application/pdf' }]);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Add' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Add' }));
+  await doubleTapButton('Add');
 
   await waitFor(() => expect(files).toHaveLength(1));
   expect(device.pickers.openedPickers).toEqual(['files']);
@@ -181,11 +180,22 @@ describe.each([
     expect(device.permissions.getSettingsOpenCount()).toBe(1);
   });
 
-  it('offers another source', async () => {
+  it('opens the alternative source', async () => {
     const device = await openExplanation();
 
     await pressButtons(alternativeLabel);
 
     await waitFor(() => expect(device.pickers.openedPickers).toEqual([expectedPicker]));
   });
+});
+
+it('explains the denied library after the denied camera', async () => {
+  const { device } = await renderPicker();
+  device.permissions.deniedPermissions.add('camera').add('library');
+  await pressButtons('Add', 'Take a photo');
+  await screen.findByText('Camera access is off');
+
+  await pressButtons('Choose from gallery');
+
+  expect(await screen.findByText('Photo access is off')).toBeOnTheScreen();
 });

@@ -6,7 +6,7 @@ const LANDSCAPE = { width: 2560, height: 1920 };
 it.each([
   ['no items', [], []],
   ['portraits', Array(6).fill(PORTRAIT), [1, 2, 1, 2]],
-  ['a last item without a partner', [PORTRAIT, PORTRAIT], [1, 1]],
+  ['an unpaired last item', [PORTRAIT, PORTRAIT], [1, 1]],
   ['a landscape item', [PORTRAIT, PORTRAIT, LANDSCAPE, PORTRAIT, PORTRAIT], [1, 1, 1, 2]],
 ])('groups %s into rows in order', (_name, sizes, expectedLengths) => {
   const items = sizes.map((size, id) => ({ id, ...size }));

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { readStoredText } from '@dev/testing/read-stored-text';
 import { renderApp } from '@dev/testing/render-app';
 import { doubleTapButton, fillFields, pressLastButton } from '@dev/testing/user-actions';
@@ -12,12 +12,20 @@ async function renderFilledForm(email = 'nobody@example.com') {
   return app;
 }
 
-it('shows the neutral message after one request for a double tap', async () => {
+it('shows the neutral message for an unknown address', async () => {
+  await renderFilledForm();
+
+  await pressLastButton('Send reset link');
+
+  expect(await screen.findByText(NEUTRAL_MESSAGE)).toBeOnTheScreen();
+});
+
+it('sends one request for a double tap', async () => {
   const { api } = await renderFilledForm();
 
   await doubleTapButton('Send reset link');
 
-  expect(await screen.findByText(NEUTRAL_MESSAGE)).toBeOnTheScreen();
+  await screen.findByText(NEUTRAL_MESSAGE);
   expect(api.listRequests('POST /auth/forgot')).toHaveLength(1);
 });
 
@@ -32,14 +40,28 @@ it('refuses a malformed address without a request', async () => {
   expect(api.listRequests('POST /auth/forgot')).toEqual([]);
 });
 
-it('says that it needs a connection and keeps the address', async () => {
-  const { device } = await renderFilledForm();
-  device.setNetwork('offline');
+describe('after an offline submission', () => {
+  let device;
+  beforeEach(async () => {
+    ({ device } = await renderFilledForm());
+    device.setNetwork('offline');
+    await pressLastButton('Send reset link');
+    await screen.findByRole('alert');
+  });
 
-  await pressLastButton('Send reset link');
+  it('shows the offline error', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent('You’re offline. This needs a connection.');
+  });
 
-  expect(await screen.findByText('You’re offline. This needs a connection.')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Email')).toHaveDisplayValue('nobody@example.com');
+  it('keeps the address', () => {
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('nobody@example.com');
+  });
+
+  it('clears the error on reconnection', async () => {
+    await act(async () => device.setNetwork('wifi'));
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
 });
 
 it('returns to the form to correct the address', async () => {
@@ -51,7 +73,7 @@ it('returns to the form to correct the address', async () => {
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('nobody@example.com');
 });
 
-it('leaves no address for the next visitor after the request', async () => {
+it('clears the stored address after the request', async () => {
   const { device } = await renderFilledForm();
 
   await pressLastButton('Send reset link');

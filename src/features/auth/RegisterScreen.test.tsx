@@ -2,11 +2,10 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { createTestStudent } from '@dev/testing/factories';
 import { readStoredText } from '@dev/testing/read-stored-text';
 import { renderApp } from '@dev/testing/render-app';
-import { doubleTapButton, fillFields } from '@dev/testing/user-actions';
+import { doubleTapButton, fillFields, pressButton } from '@dev/testing/user-actions';
 
 const VALID_ENTRIES = { 'Full name': 'Mai Trần', Email: 'mai@example.com', Password: 'design2024' };
 
-const getRegisterButton = () => screen.getByRole('button', { name: 'Register' });
 const findDashboard = () => screen.findByText('You have no enrollments yet. Browse courses.');
 
 async function renderFilledForm(entries = {}) {
@@ -15,14 +14,14 @@ async function renderFilledForm(entries = {}) {
   return app;
 }
 
-it('creates the account with every field and opens the dashboard', async () => {
+it('creates the account with every field', async () => {
   const { api } = await renderFilledForm({
     Email: ' Mai@Example.com ',
     'Phone (optional)': '+44 (20) 7946-0958',
   });
   await userEvent.press(screen.getByRole('radio', { name: 'Interior' }));
 
-  await userEvent.press(getRegisterButton());
+  await pressButton('Register');
 
   await findDashboard();
   expect(api.database.users.listRows()).toMatchObject([
@@ -44,40 +43,55 @@ it.each([
 ])('refuses %s "%s" without a request', async (label, text, expectedMessage) => {
   const { api } = await renderFilledForm({ [label]: text });
 
-  await userEvent.press(getRegisterButton());
+  await pressButton('Register');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
   expect(api.listRequests('POST /auth/register')).toEqual([]);
 });
 
-it('ticks the password checklist before any submission', async () => {
+it('updates the password checklist before any submission', async () => {
   await renderFilledForm({ Password: 'des1' });
 
   expect(screen.getByLabelText('One digit: done')).toBeOnTheScreen();
   expect(screen.getByLabelText('At least 8 characters: still needed')).toBeOnTheScreen();
 });
 
-it('shows a taken email as that field’s error until the email changes', async () => {
-  const { api } = await renderFilledForm();
-  createTestStudent(api, { email: 'mai@example.com' });
-  await userEvent.press(getRegisterButton());
-  expect(await screen.findByRole('alert')).toHaveTextContent(
-    'An account with this email already exists.',
-  );
+describe('with an email that is already registered', () => {
+  beforeEach(async () => {
+    const { api } = await renderFilledForm();
+    createTestStudent(api, { email: 'mai@example.com' });
+    await pressButton('Register');
+    await screen.findByRole('alert');
+  });
 
-  await userEvent.paste(screen.getByLabelText('Email'), 'mai.tran@example.com');
+  it('shows a field error', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'An account with this email already exists.',
+    );
+  });
 
-  expect(screen.queryByRole('alert')).toBeNull();
+  it('clears the error when the email changes', async () => {
+    await fillFields({ Email: 'mai.tran@example.com' });
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
 });
 
-it('says that it needs a connection and keeps what was typed', async () => {
-  const { device } = await renderFilledForm();
-  device.setNetwork('offline');
+describe('after an offline submission', () => {
+  beforeEach(async () => {
+    const { device } = await renderFilledForm();
+    device.setNetwork('offline');
+    await pressButton('Register');
+    await screen.findByRole('alert');
+  });
 
-  await userEvent.press(getRegisterButton());
+  it('shows the offline error', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent('You’re offline. This needs a connection.');
+  });
 
-  expect(await screen.findByText('You’re offline. This needs a connection.')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Password')).toHaveDisplayValue('design2024');
+  it('keeps the input', () => {
+    expect(screen.getByLabelText('Password')).toHaveDisplayValue('design2024');
+  });
 });
 
 it('submits once for a double tap', async () => {
@@ -89,20 +103,27 @@ it('submits once for a double tap', async () => {
   expect(api.listRequests('POST /auth/register')).toHaveLength(1);
 });
 
-it('restores the draft after a restart, and never stores the password', async () => {
+it('restores the draft after a restart', async () => {
   const app = await renderFilledForm();
 
   await app.restartApp();
   await app.openScreen('Register');
 
   expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Mai Trần');
+});
+
+it('does not store the password in the draft', async () => {
+  const app = await renderFilledForm();
+
+  await app.restartApp();
+
   expect(await readStoredText(app.device)).not.toContain('design2024');
 });
 
-it('leaves no draft for the next visitor after registering', async () => {
+it('clears the draft after registering', async () => {
   const { device } = await renderFilledForm();
 
-  await userEvent.press(getRegisterButton());
+  await pressButton('Register');
 
   await findDashboard();
   expect(await readStoredText(device)).not.toContain('users/visitor/drafts');

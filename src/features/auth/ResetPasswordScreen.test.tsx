@@ -23,14 +23,30 @@ async function savePassword(password) {
   await pressLastButton('Save password');
 }
 
-it('sets the password once for a double tap and opens Sign in', async () => {
+it('sets the password', async () => {
+  await openResetLink();
+
+  await savePassword('design2024');
+
+  await screen.findByText('Password changed.');
+  expect(api.database.users.getRow(student.id).password).toBe('design2024');
+});
+
+it('opens Sign in for a visitor', async () => {
+  await openResetLink();
+
+  await savePassword('design2024');
+
+  expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
+});
+
+it('sends one request for a double tap', async () => {
   await openResetLink();
   await fillFields({ 'New password': 'design2024' });
 
   await doubleTapButton('Save password');
 
-  expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
-  expect(api.database.users.getRow(student.id).password).toBe('design2024');
+  await screen.findByText('Password changed.');
   expect(api.listRequests('POST /auth/reset')).toHaveLength(1);
 });
 
@@ -45,13 +61,13 @@ it('keeps the link’s user signed in on this phone', async () => {
   expect(api.database.authSessions.listRows()).toHaveLength(1);
 });
 
-it('names the link’s account when another user is signed in', async () => {
+it('shows the link’s account when another user is signed in', async () => {
   await openResetLink({ user: createTestStudent(api) });
 
   expect(await screen.findByText('For asha@example.com')).toBeOnTheScreen();
 });
 
-it('opens when the phone’s sign-in has been revoked', async () => {
+it('opens when the phone’s session has been revoked', async () => {
   api.failRequests('GET /dashboard', { code: 'unauthenticated' });
   api.failRequests('POST /auth/refresh', { code: 'invalid_refresh_token' });
   await openResetLink({ user: student });
@@ -69,7 +85,7 @@ it('refuses a password without a digit', async () => {
   expect(await screen.findByText('This password needs a digit.')).toBeOnTheScreen();
 });
 
-it('offers a new link for a used one', async () => {
+it('navigates from a used link to recovery', async () => {
   await openResetLink({ token: 'used' });
   await screen.findByText('This link doesn’t work');
 
@@ -78,7 +94,7 @@ it('offers a new link for a used one', async () => {
   expect(await screen.findByText('Reset your password')).toBeOnTheScreen();
 });
 
-it('explains a link that expires while the form is open', async () => {
+it('shows an error for a link that expires while the form is open', async () => {
   await openResetLink();
   api.failRequests('POST /auth/reset', { code: 'reset_link_expired' });
 

@@ -3,6 +3,7 @@ import { createTestCourse, createTestEnrollment, createTestStudent } from '@dev/
 import { createTestApi } from '@dev/testing/fakes';
 import { openTestSession } from '@dev/testing/open-test-session';
 import { renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 const route = { name: 'Catalogue' };
 
@@ -83,7 +84,7 @@ it.each([
   expect(api.listRequests('GET /courses')).toHaveLength(1);
 });
 
-it('says that nothing is published, whatever the filter', async () => {
+it('shows the empty state regardless of the filter', async () => {
   await renderApp({ route });
 
   await searchCourses('linen');
@@ -91,28 +92,35 @@ it('says that nothing is published, whatever the filter', async () => {
   expect(await screen.findByText('No courses published yet.')).toBeOnTheScreen();
 });
 
-it('offers all courses when none matches', async () => {
+it('clears a filter that matches no course', async () => {
   await renderCatalogue();
   await selectChip('Interior');
   await searchCourses('tailoring');
   await screen.findByText('No courses match');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Show all courses' }));
+  await pressButton('Show all courses');
 
   await expectTitles(['100% Linen', 'Café Décor', 'Linen at Home', 'Men’s Tailoring']);
 });
 
-it('filters and searches the saved list after an offline restart', async () => {
-  const app = await renderCatalogue();
-  app.device.setNetwork('offline');
-  await app.restartApp();
-  await app.openScreen('Catalogue');
+describe('after an offline restart', () => {
+  beforeEach(async () => {
+    const app = await renderCatalogue();
+    app.device.setNetwork('offline');
+    await app.restartApp();
+    await app.openScreen('Catalogue');
+  });
 
-  await selectChip('Interior');
-  await searchCourses('linen');
+  it('filters the saved list', async () => {
+    await selectChip('Interior');
+    await searchCourses('linen');
 
-  await expectTitles(['Linen at Home']);
-  expect(screen.getByText('Offline — showing saved data.')).toBeOnTheScreen();
+    await expectTitles(['Linen at Home']);
+  });
+
+  it('shows the offline banner', async () => {
+    expect(await screen.findByText('Offline — showing saved data.')).toBeOnTheScreen();
+  });
 });
 
 it('loads the courses on Retry after a failure', async () => {
@@ -121,7 +129,7 @@ it('loads the courses on Retry after a failure', async () => {
   api.dropRequests('GET /courses', { count: 1 });
   await renderApp({ api, route });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   await expectTitles(['Draping and Silhouette']);
 });

@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createTestCourse, createTestEnrollment, createTestStudent } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
 import { renderApp } from '@dev/testing/render-app';
-import { pressButton } from '@dev/testing/user-actions';
+import { doubleTapButton, pressButton } from '@dev/testing/user-actions';
 
 let api, student, course;
 
@@ -36,13 +36,20 @@ describe('applying', () => {
     expect(getStoredStatus()).toBe('applied');
   });
 
-  it('is possible in a full course, and says that it is full', async () => {
+  it('is possible in a full course', async () => {
+    createTestEnrollment(api, { student: createTestStudent(api), course });
+
+    await renderWithStatus();
+
+    expect(await findButton('Apply to enroll')).toBeEnabled();
+  });
+
+  it('shows a warning in a full course', async () => {
     createTestEnrollment(api, { student: createTestStudent(api), course });
 
     await renderWithStatus();
 
     expect(await screen.findByText(/^This course is full/)).toBeOnTheScreen();
-    expect(await findButton('Apply to enroll')).toBeEnabled();
   });
 
   it('needs a connection', async () => {
@@ -57,10 +64,9 @@ describe('applying', () => {
 
   it('sends one request for a double tap', async () => {
     await renderWithStatus();
-    const button = await findButton('Apply to enroll');
+    await findButton('Apply to enroll');
 
-    fireEvent.press(button);
-    fireEvent.press(button);
+    await doubleTapButton('Apply to enroll');
 
     await screen.findByText('Applied');
     expect(api.listRequests('POST /enrollments')).toHaveLength(1);
@@ -87,7 +93,7 @@ describe('applying', () => {
 });
 
 describe('withdrawing', () => {
-  it('keeps the application when the question is cancelled', async () => {
+  it('keeps the application when the confirmation is cancelled', async () => {
     await renderWithStatus('applied');
     await pressButton('Withdraw');
 
@@ -134,13 +140,20 @@ it('offers neither applying nor withdrawing for a completed course', async () =>
   expect(screen.queryByRole('button', { name: /^(Apply|Withdraw)/ })).toBeNull();
 });
 
-it('shows a visitor the chosen course on Register, and selects its discipline', async () => {
+it('shows a visitor the chosen course on Register', async () => {
   await renderCourse();
 
   await pressButton('Apply to enroll');
 
   expect(await screen.findByText('Register first, then apply to')).toBeOnTheScreen();
-  expect(screen.getByRole('radio', { name: 'Fashion' })).toBeChecked();
+});
+
+it('preselects the chosen course’s discipline on Register', async () => {
+  await renderCourse();
+
+  await pressButton('Apply to enroll');
+
+  expect(await screen.findByRole('radio', { name: 'Fashion' })).toBeChecked();
 });
 
 describe('a visitor who applies and then signs in', () => {

@@ -33,16 +33,26 @@ it('sends a queued deletion before exporting', async () => {
   expect(await device.fileSystem.readText(path)).toBe('%PDF-1.7\nCloth and Climate\nJacket');
 });
 
-it('needs a connection, and succeeds on Retry', async () => {
-  const { device } = await renderPortfolio();
-  await act(async () => device.setNetwork('offline'));
+describe('offline', () => {
+  let device;
+  beforeEach(async () => {
+    ({ device } = await renderPortfolio());
+    await act(async () => device.setNetwork('offline'));
+    await pressButtons('Export as PDF');
+  });
 
-  await pressButtons('Export as PDF');
-  expect(await screen.findByText('You’re offline. This needs a connection.')).toBeOnTheScreen();
-  await act(async () => device.setNetwork('wifi'));
-  await pressButtons('Retry');
+  it('shows the offline error', async () => {
+    expect(await screen.findByText('You’re offline. This needs a connection.')).toBeOnTheScreen();
+  });
 
-  expect(await waitForSharedFile(device)).toMatchObject({ mime: 'application/pdf' });
+  it('succeeds on Retry after reconnection', async () => {
+    await screen.findByRole('button', { name: 'Retry' });
+    await act(async () => device.setNetwork('wifi'));
+
+    await pressButtons('Retry');
+
+    expect(await waitForSharedFile(device)).toMatchObject({ mime: 'application/pdf' });
+  });
 });
 
 it('shares nothing from a cancelled export', async () => {
@@ -58,7 +68,7 @@ it('shares nothing from a cancelled export', async () => {
   expect(device.sharing.sharedFiles).toEqual([]);
 });
 
-it('names the page limit', async () => {
+it('shows the page limit in its error', async () => {
   const { api } = await renderPortfolio();
   api.failRequests('GET /portfolio/export', { code: 'portfolio_too_long' });
 
@@ -67,7 +77,7 @@ it('names the page limit', async () => {
   expect(await screen.findByText(/at most 200 pages/)).toBeOnTheScreen();
 });
 
-it('names each text with characters that cannot be printed', async () => {
+it('lists each text with characters that cannot be printed', async () => {
   const { api } = await renderPortfolio();
   const items = [
     { field: 'bio', characters: 'ไหม' },

@@ -12,26 +12,43 @@ beforeEach(async () => {
   await fillFields({ 'Current password': 'calico2027', 'New password': 'design2024' });
 });
 
-it('changes the password once for a double tap', async () => {
+it('changes the password', async () => {
+  await pressLastButton('Save password');
+
+  await screen.findByText('Password changed.');
+  expect(api.database.users.listRows()).toMatchObject([{ password: 'design2024' }]);
+});
+
+it('sends one request for a double tap', async () => {
   await doubleTapButton('Save password');
 
-  expect(await screen.findByText('Password changed.')).toBeOnTheScreen();
-  expect(api.database.users.listRows()).toMatchObject([{ password: 'design2024' }]);
+  await screen.findByText('Password changed.');
   expect(api.listRequests('POST /me/password')).toHaveLength(1);
 });
 
-it('shows a wrong current password as that field’s error and keeps the new one', async () => {
-  await fillFields({ 'Current password': 'calico2026' });
-  await pressLastButton('Save password');
-  expect(await screen.findByRole('alert')).toHaveTextContent('That isn’t your current password.');
+describe('with a wrong current password', () => {
+  beforeEach(async () => {
+    await fillFields({ 'Current password': 'calico2026' });
+    await pressLastButton('Save password');
+    await screen.findByRole('alert');
+  });
 
-  await fillFields({ 'Current password': 'calico2027' });
+  it('shows a field error', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent('That isn’t your current password.');
+  });
 
-  expect(screen.queryByRole('alert')).toBeNull();
-  expect(screen.getByLabelText('New password')).toHaveDisplayValue('design2024');
+  it('keeps the new password', () => {
+    expect(screen.getByLabelText('New password')).toHaveDisplayValue('design2024');
+  });
+
+  it('clears the error when the field changes', async () => {
+    await fillFields({ 'Current password': 'calico2027' });
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
 });
 
-it('says that it needs a connection', async () => {
+it('shows the offline error', async () => {
   await act(async () => device.setNetwork('offline'));
 
   await pressLastButton('Save password');

@@ -33,7 +33,7 @@ async function renderFilledForm(confirmation = 'DELETE') {
 it.each([
   ['Your work is deleted', createTestStudent],
   ['Your courses stay', createTestStaff],
-])('says "%s" to the role that it concerns', async (expectedText, createUser) => {
+])('shows the role-specific consequence "%s"', async (expectedText, createUser) => {
   await renderApp({ api, user: createUser(api), route });
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
@@ -87,7 +87,7 @@ it('finishes on a retry after the response was lost', async () => {
   expect(await findDeletionToast()).toBeOnTheScreen();
 });
 
-it('erases this phone after a deletion on another one', async () => {
+it('erases the user’s records after a deletion on another phone', async () => {
   const app = await renderFilledForm();
   api.database.users.deleteRows();
   api.expireAccessTokens();
@@ -98,13 +98,22 @@ it('erases this phone after a deletion on another one', async () => {
   expect(await readStoredText(app.device)).not.toContain(student.id);
 });
 
-it('says that it needs a connection and erases nothing', async () => {
-  await downloadMaterial();
+it('shows the offline error', async () => {
   await renderFilledForm();
   await act(async () => device.setNetwork('offline'));
 
   await pressLastButton('Delete my account');
 
   expect(await screen.findByText('You’re offline. This needs a connection.')).toBeOnTheScreen();
+});
+
+it('keeps the downloads when the request fails', async () => {
+  await downloadMaterial();
+  await renderFilledForm();
+  api.dropRequests('DELETE /me');
+
+  await pressLastButton('Delete my account');
+
+  await screen.findByRole('alert');
   expect(await fixture.listStoredNames()).toHaveLength(1);
 });

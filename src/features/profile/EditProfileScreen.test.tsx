@@ -59,17 +59,33 @@ describe('details', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
   });
 
-  it('shows an offline edit at once and sends it on reconnection', async () => {
-    const { device } = await openForm();
-    await act(async () => device.setNetwork('offline'));
-    await fillFields({ 'Full name': 'Asha Rao' });
-    await pressLastButton('Save');
-    await screen.findByText('Asha Rao');
-    await screen.findByText('Not synced yet');
+  describe('edited offline', () => {
+    let device;
+    beforeEach(async () => {
+      ({ device } = await openForm());
+      await act(async () => device.setNetwork('offline'));
+      await fillFields({ 'Full name': 'Asha Rao' });
+      await pressLastButton('Save');
+      await screen.findByText('Asha Rao');
+    });
 
-    await act(async () => device.setNetwork('wifi'));
+    it('are marked as not synced', async () => {
+      expect(await screen.findByText('Not synced yet')).toBeOnTheScreen();
+    });
 
-    await waitFor(() => expect(getStoredUser().fullName).toBe('Asha Rao'));
+    it('are sent on reconnection', async () => {
+      await act(async () => device.setNetwork('wifi'));
+
+      await waitFor(() => expect(getStoredUser().fullName).toBe('Asha Rao'));
+    });
+  });
+
+  it('counts an emoji as one character of the bio', async () => {
+    await openForm();
+
+    await fillFields({ 'Bio (optional)': '🧵'.repeat(500) });
+
+    expect(screen.getByText('500 of 500 characters')).toBeOnTheScreen();
   });
 
   it('restores unsaved text after a restart', async () => {
@@ -122,7 +138,7 @@ describe('photo', () => {
     await waitFor(() => expect(getStoredUser().photoKey).toEqual(expect.any(String)));
   });
 
-  it('shows a refusal, which does not block the details', async () => {
+  it('does not block the details when it is refused', async () => {
     const { device } = await openForm();
     api.failRequests('POST /files', { code: 'file_corrupt' });
     await choosePhoto(device);

@@ -24,7 +24,7 @@ beforeEach(() => {
   createTestEnrollment(api, { student, course, completedModuleCount: 2 });
 });
 
-it('summarises a student', async () => {
+it('shows a student’s summary', async () => {
   await renderApp({ api, user: student, route });
 
   expect(await screen.findByText('asha@example.com')).toBeOnTheScreen();
@@ -32,10 +32,16 @@ it('summarises a student', async () => {
   expect(screen.getByText('2 done')).toBeOnTheScreen();
 });
 
-it('summarises a staff member without requesting a dashboard', async () => {
+it('shows the staff role', async () => {
   await renderApp({ api, user: createTestStaff(api), route });
 
   expect(await screen.findByText('Institute staff')).toBeOnTheScreen();
+});
+
+it('requests no dashboard for staff', async () => {
+  await renderApp({ api, user: createTestStaff(api), route });
+
+  await screen.findByText('Institute staff');
   expect(api.listRequests('GET /dashboard')).toEqual([]);
 });
 
@@ -50,7 +56,7 @@ it('keeps the chosen appearance after a restart', async () => {
   expect(screen.getByRole('button', { name: 'Appearance' })).toHaveTextContent(/Dark$/);
 });
 
-it('turns reminders on', async () => {
+it('enables reminders', async () => {
   await renderApp({ api, user: student, route });
 
   await userEvent.press(await screen.findByRole('switch', { name: /reminders/i, checked: false }));

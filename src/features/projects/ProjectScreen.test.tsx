@@ -40,17 +40,24 @@ it('counts an emoji as one of the title’s 80 characters', async () => {
   await waitFor(() => expect(getStoredProject(api).title).toBe('🧵'.repeat(80)));
 });
 
-it.each([
+describe.each([
   ['blank', ' ', 'Give your project a title.'],
   ['too long after normalization', '\u095b'.repeat(41), /^This title is too long/],
-])('keeps the title while its field is %s', async (_description, text, expectedMessage) => {
-  const { api } = await renderProject();
-  await pressButtons('Edit details');
+])('with a title that is %s', (_description, text, expectedMessage) => {
+  let api;
+  beforeEach(async () => {
+    ({ api } = await renderProject());
+    await pressButtons('Edit details');
+    await fillField('Title', text);
+  });
 
-  await fillField('Title', text);
+  it('shows a field error', async () => {
+    expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
+  });
 
-  await waitFor(() => expect(listSentChanges(api)).toEqual([{ title: 'Linen capsule' }]));
-  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  it('saves the previous title', async () => {
+    await waitFor(() => expect(listSentChanges(api)).toEqual([{ title: 'Linen capsule' }]));
+  });
 });
 
 it('reorders with the move action of a screen reader', async () => {
@@ -65,17 +72,27 @@ it('reorders with the move action of a screen reader', async () => {
   );
 });
 
-it('deletes the project after a confirmation that counts its items', async () => {
-  const { api } = await renderProject({ items: [{}, {}] });
+it('counts the items in the deletion confirmation', async () => {
+  await renderProject({ items: [{}, {}] });
+
   await pressButtons('More options', 'Delete project');
-  await screen.findByText('“Linen capsule” and its 2 items will be deleted for good.');
+
+  expect(
+    await screen.findByText('“Linen capsule” and its 2 items will be deleted for good.'),
+  ).toBeOnTheScreen();
+});
+
+it('deletes the project after a confirmation', async () => {
+  const { api } = await renderProject();
+  await pressButtons('More options', 'Delete project');
+  await screen.findByText('Delete this project?');
 
   await pressButtons('Delete project');
 
   await waitFor(() => expect(api.database.projects.listRows()).toEqual([]));
 });
 
-it('says that a project has been deleted on another phone', async () => {
+it('shows a not-found state for a project deleted on another phone', async () => {
   const { api, project, restartApp, openScreen } = await renderProject();
   api.database.projects.deleteRows();
 

@@ -44,7 +44,7 @@ it('filters by status', async () => {
   expect(screen.queryByText('Linen capsule')).toBeNull();
 });
 
-it('offers all projects when none has the selected status', async () => {
+it('clears a status filter that matches no project', async () => {
   createTestProject(api, { owner });
   await renderProjects();
   await selectOption('Done');
@@ -131,6 +131,17 @@ describe('in a course’s outline', () => {
 
     expect(await screen.findByText('Reading corner')).toBeOnTheScreen();
     expect(screen.queryByText('Linen capsule')).toBeNull();
+  });
+
+  it('creates a project without the course when None is selected', async () => {
+    await renderOutline();
+    await pressButtons(/Start a project/);
+    await userEvent.paste(await screen.findByLabelText('Title'), 'Reading corner');
+
+    await selectOption('None');
+    await pressButtons('Create project');
+
+    await waitFor(() => expect(getStoredProject(api).courseId).toBeNull());
   });
 
   it('creates a project with the course and its discipline', async () => {

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakePdf } from '@dev/fakes/device/pdf-viewer-page';
 import { getStoredProject, renderProject } from '@dev/testing/project-screens';
-import { pressButtons } from '@dev/testing/user-actions';
+import { fillField, pressButtons } from '@dev/testing/user-actions';
 
 const ITEMS = [{ caption: 'Suit' }, { caption: 'Dress' }, { caption: 'Shirt' }];
 
@@ -25,7 +25,7 @@ it('saves a caption when typing pauses', async () => {
   const { api } = await renderProject({ items: [{}] });
   await pressButtons('Photo 1', 'Add a caption');
 
-  fireEvent.changeText(await screen.findByLabelText('Caption'), 'Linen suit ');
+  await fillField('Caption', 'Linen suit ');
 
   await waitFor(() => expect(listCaptions(api)).toEqual(['Linen suit']));
 });
@@ -36,15 +36,30 @@ it('moves an item to the start when it becomes the cover', async () => {
   await pressButtons('Shirt', 'More options', 'Use as cover');
 
   await waitFor(() => expect(listCaptions(api)).toEqual(['Shirt', 'Suit', 'Dress']));
-  expect(await screen.findByRole('img', { name: 'Shirt' })).toBeOnTheScreen();
 });
 
-it('shows the next item after a deletion', async () => {
+it('keeps a reordered item visible', async () => {
+  await renderProject({ items: ITEMS });
+
+  await pressButtons('Shirt', 'More options', 'Use as cover');
+
+  await screen.findByRole('heading', { name: '1 of 3' });
+  expect(screen.getByRole('img', { name: 'Shirt' })).toBeOnTheScreen();
+});
+
+it('deletes an item after a confirmation', async () => {
   const { api } = await renderProject({ items: ITEMS });
 
   await deleteItem('Dress');
 
   await waitFor(() => expect(listCaptions(api)).toEqual(['Suit', 'Shirt']));
+});
+
+it('shows the next item after a deletion', async () => {
+  await renderProject({ items: ITEMS });
+
+  await deleteItem('Dress');
+
   expect(await screen.findByRole('img', { name: 'Shirt' })).toBeOnTheScreen();
 });
 
@@ -67,7 +82,7 @@ it('removes the saved files of a deleted item from the phone', async () => {
   await waitFor(() => expect(listSavedPaths()).toEqual([]));
 });
 
-it('says that it shows a preview when the full size is not saved', async () => {
+it('shows a preview notice offline when the original is not saved', async () => {
   const { device } = await renderProject({ items: [{}] });
   await act(async () => device.setNetwork('offline'));
 

@@ -1,10 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { createTestStudent } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
 import { addWork, getStoredProject, renderProject } from '@dev/testing/project-screens';
 import { renderApp } from '@dev/testing/render-app';
-import { pressButtons } from '@dev/testing/user-actions';
+import { fillField, pressButtons } from '@dev/testing/user-actions';
 
 const setNetwork = (device, network) => act(async () => device.setNetwork(network));
 const waitForItemCount = (api, itemCount) =>
@@ -32,26 +32,44 @@ it('shows the progress of an upload on its item', async () => {
   );
 });
 
-it('shows the server’s refusal on its item and adds the next photo', async () => {
+it('adds the next photo after the server refuses one', async () => {
   const { api, device } = await renderProject();
   api.failRequests('POST /files', { code: 'file_too_large', count: 1 });
 
   await addWork(device, [{}, {}]);
 
   await waitForItemCount(api, 1);
-  expect(await screen.findByText('This file is too large.')).toBeOnTheScreen();
 });
 
-it('names a refused file in the viewer, and removes it', async () => {
-  const { api, device } = await renderProject();
-  api.failRequests('POST /files', { code: 'file_too_large' });
-  await addWork(device, [{ mime: 'application/pdf', name: 'plans.pdf' }], 'Choose from files');
-  await pressButtons(/PDF 1.*Not accepted/);
-  await screen.findByText('“plans.pdf” wasn’t added');
+describe('a file that the server refuses', () => {
+  beforeEach(async () => {
+    const { api, device } = await renderProject();
+    api.failRequests('POST /files', { code: 'file_too_large' });
+    await addWork(device, [{ mime: 'application/pdf', name: 'plans.pdf' }], 'Choose from files');
+  });
 
-  await pressButtons('Remove');
+  it('shows the cause on its tile', async () => {
+    expect(await screen.findByText('This file is too large.')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('Add your first piece')).toBeOnTheScreen();
+  it('shows its name in the viewer', async () => {
+    await pressButtons(/Not accepted/);
+
+    expect(await screen.findByText('“plans.pdf” wasn’t added')).toBeOnTheScreen();
+  });
+
+  it('has no caption button or menu', async () => {
+    await pressButtons(/Not accepted/);
+
+    await screen.findByRole('button', { name: 'Remove' });
+    expect(screen.queryByRole('button', { name: /caption|More options/ })).toBeNull();
+  });
+
+  it('can be removed', async () => {
+    await pressButtons(/Not accepted/, 'Remove');
+
+    expect(await screen.findByText('Add your first piece')).toBeOnTheScreen();
+  });
 });
 
 it('sends a new order that includes a refused file', async () => {
@@ -75,7 +93,7 @@ it('opens the camera in one tap from an empty project', async () => {
   expect(device.pickers.openedPickers).toEqual(['camera']);
 });
 
-it('reports the files that did not fit after the student has left the project', async () => {
+it('reports the excess files after the student has left the project', async () => {
   const { device } = await renderProject({ items: Array(59).fill({}) });
   let finishMeasuring;
   const size = new Promise((resolve) => (finishMeasuring = resolve));
@@ -90,14 +108,22 @@ it('reports the files that did not fit after the student has left the project', 
   ).toBeOnTheScreen();
 });
 
-it('adds what fits the 60-item limit and says so', async () => {
-  const { api, device } = await renderProject({ items: Array(59).fill({}) });
+describe('with more files than the 60-item limit allows', () => {
+  let api;
+  beforeEach(async () => {
+    const app = await renderProject({ items: Array(59).fill({}) });
+    api = app.api;
+    await addWork(app.device, [{}, {}, {}]);
+  });
 
-  await addWork(device, [{}, {}, {}]);
+  it('fills the project', async () => {
+    await waitForItemCount(api, 60);
+  });
 
-  expect(await screen.findByText('The last 2 files')).toBeOnTheScreen();
-  expect(screen.getByText('A project holds at most 60 items.')).toBeOnTheScreen();
-  await waitForItemCount(api, 60);
+  it('reports the excess files', async () => {
+    expect(await screen.findByText('The last 2 files')).toBeOnTheScreen();
+    expect(screen.getByText('A project holds at most 60 items.')).toBeOnTheScreen();
+  });
 });
 
 it('adds a gallery photo when only the camera is denied', async () => {
@@ -125,7 +151,7 @@ it('uploads a queued photo after the system clears the picker’s temporary file
   await waitFor(() => expect(getStoredProject(api).items).toMatchObject([{ mime: 'image/jpeg' }]));
 });
 
-it('recovers a photo into its project when the app ended with the camera open', async () => {
+it('recovers a photo into its project when the app was terminated with the camera open', async () => {
   const { api, device, restartApp } = await renderProject();
   device.pickers.selectFilesAfterRestart([{}]);
   await pressButtons('Add work', 'Take a photo');
@@ -142,11 +168,11 @@ it('sends a project that was created, filled, captioned and reordered offline', 
   const route = { name: 'NewProject', params: {} };
   const { device, restartApp } = await renderApp({ api, user: createTestStudent(api), route });
   await setNetwork(device, 'offline');
-  fireEvent.changeText(await screen.findByLabelText('Title'), 'Linen capsule');
+  await fillField('Title', 'Linen capsule');
   await pressButtons('Create project');
   await addWork(device, [{}, { mime: 'image/png' }]);
   await pressButtons(/Photo 2/, 'More options', 'Use as cover', 'Add a caption');
-  fireEvent.changeText(await screen.findByLabelText('Caption'), 'Shirt flat');
+  await fillField('Caption', 'Shirt flat');
   await pressButtons('Done');
   await screen.findByRole('img', { name: 'Shirt flat' });
 

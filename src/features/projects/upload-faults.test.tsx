@@ -42,7 +42,7 @@ function suspendImport({ imageResizer }, file) {
   });
 }
 
-it('keeps a photo whose retries failed, and uploads it on Retry', async () => {
+it('uploads a photo on Retry after its automatic retries failed', async () => {
   const { api, device } = await renderProject();
   await act(async () => device.setNetwork('offline'));
   await addWork(device, [{}]);

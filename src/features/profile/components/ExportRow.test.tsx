@@ -50,7 +50,7 @@ it('is disabled while a refused edit is unresolved', async () => {
   expect(screen.getByRole('button', { name: 'Export as ZIP' })).toBeDisabled();
 });
 
-it('says that it needs a connection', async () => {
+it('shows the offline error', async () => {
   await act(async () => session.device.setNetwork('offline'));
 
   await pressLastButton('Export as ZIP');
@@ -58,7 +58,7 @@ it('says that it needs a connection', async () => {
   expect(await screen.findByText('You’re offline. This needs a connection.')).toBeOnTheScreen();
 });
 
-it('does not share a Wi-Fi login page', async () => {
+it('does not share a captive portal’s response', async () => {
   api.simulateCaptivePortal('GET /me/export');
 
   await pressLastButton('Export as ZIP');
