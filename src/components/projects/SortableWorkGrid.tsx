@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
+import { useStableCallback } from '@/hooks/use-stable-callback';
 import type { DisplayedWork } from './displayed-work';
 import { useColumnCount } from './use-column-count';
 import { DRAG_DELAY_MS, WorkTile } from './WorkTile';
@@ -31,11 +32,15 @@ export function SortableWorkGrid<Item extends DisplayedWork>({
   const columnCount = useColumnCount(3);
   const itemIds = items.map((item) => item.id);
 
-  function moveItem(id: string, targetIndex: number): void {
+  const pressItem = useStableCallback((id: string) => {
+    const item = items[itemIds.indexOf(id)];
+    if (item) onPressItem(item);
+  });
+  const moveItem = useStableCallback((id: string, targetIndex: number) => {
     if (itemIds[targetIndex] === id) return;
     const otherIds = itemIds.filter((itemId) => itemId !== id);
     onReorder([...otherIds.slice(0, targetIndex), id, ...otherIds.slice(targetIndex)]);
-  }
+  });
 
   function renderCell({ index }: { index: number }): ReactElement {
     const item = items[index];
@@ -49,10 +54,10 @@ export function SortableWorkGrid<Item extends DisplayedWork>({
         <WorkTile
           item={item}
           index={index}
-          itemCount={items.length}
+          isLast={index === items.length - 1}
           badge={renderBadge(index)}
-          onPress={() => onPressItem(item)}
-          onMove={(targetIndex) => moveItem(item.id, targetIndex)}
+          onPress={pressItem}
+          onMove={moveItem}
         />
       </Sortable.Handle>
     );

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { joinDetails } from '@/lib/join-details';
@@ -16,17 +16,17 @@ const MOVE_ACTIONS = [
 interface WorkTileProps {
   item: DisplayedWork;
   index: number;
-  itemCount: number;
+  isLast: boolean;
   badge: ReactNode;
-  onPress(): void;
-  onMove(targetIndex: number): void;
+  onPress(id: string): void;
+  onMove(id: string, targetIndex: number): void;
 }
 
 /** A cell of `SortableWorkGrid`. While its upload has failed, pressing it retries. */
-export function WorkTile({
+export const WorkTile = memo(function WorkTile({
   item,
   index,
-  itemCount,
+  isLast,
   badge,
   onPress,
   onMove,
@@ -34,9 +34,7 @@ export function WorkTile({
   const { t } = useTranslation();
   const upload = useUpload(item.fileKey);
   const hasFailed = upload?.status === 'failed';
-  const moves = MOVE_ACTIONS.filter(
-    ({ offset }) => index + offset >= 0 && index + offset < itemCount,
-  );
+  const moves = MOVE_ACTIONS.filter(({ offset }) => (offset < 0 ? index > 0 : !isLast));
 
   return (
     <Pressable
@@ -49,16 +47,18 @@ export function WorkTile({
       accessibilityActions={moves.map(({ name }) => ({ name, label: t(`projects.work.${name}`) }))}
       onAccessibilityAction={({ nativeEvent }) => {
         const move = moves.find(({ name }) => name === nativeEvent.actionName);
-        if (move) onMove(index + move.offset);
+        if (move) onMove(item.id, index + move.offset);
       }}
-      onPress={() => (hasFailed ? upload.retryUpload() : onPress())}
+      onPress={() => (hasFailed ? upload.retryUpload() : onPress(item.id))}
       // A hold starts a drag, so its release must not count as a press.
       delayLongPress={DRAG_DELAY_MS}
       onLongPress={() => undefined}
       className="active:opacity-80"
     >
       <WorkThumbnail item={item} />
-      <View className="absolute left-1.5 right-1.5 top-1.5 items-start">{badge}</View>
+      {!upload?.errorMessage && (
+        <View className="absolute left-1.5 right-1.5 top-1.5 items-start">{badge}</View>
+      )}
     </Pressable>
   );
-}
+});

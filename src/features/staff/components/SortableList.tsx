@@ -1,40 +1,88 @@
 import { selectionAsync } from 'expo-haptics';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
+import Sortable, { type SortableGridProps } from 'react-native-sortables';
+import { useStableCallback } from '@/hooks/use-stable-callback';
 import { DragHandle } from './DragHandle';
 
 /** The default of 5 points cancels a drag whose finger is already moving in its first frame. */
 const DRAG_FAIL_OFFSET = 44;
+/** About one screen of rows. */
+const MOUNT_BATCH_SIZE = 12;
 
 export type ScrollViewRef = AnimatedRef<ScrollView>;
+
+interface SortableItem {
+  id: string;
+  title: string;
+}
 
 interface SortableListProps<Item> {
   items: Item[];
   /** Scrolls while an item is dragged near its edge. */
   scrollViewRef: ScrollViewRef;
   rowGap?: number;
+  /** `dragHandle` keeps its identity between renders, so a row can be memoised. */
   renderItem(item: Item, dragHandle: ReactNode, index: number): ReactElement;
   onReorder(ids: string[]): void;
 }
 
-export function SortableList<Item extends { id: string; title: string }>({
+interface SortableRowProps<Item> extends Pick<SortableListProps<Item>, 'renderItem'> {
+  item: Item;
+  index: number;
+  itemCount: number;
+  onMove(sourceIndex: number, targetIndex: number): void;
+}
+
+/** The grid is not virtualised, so it mounts one batch a frame and the first screen shows at once. */
+function BatchedGrid<Item>({ data, ...props }: SortableGridProps<Item>): ReactElement {
+  const [mountedCount, setMountedCount] = useState(MOUNT_BATCH_SIZE);
+  useEffect(() => {
+    if (mountedCount >= data.length) return undefined;
+    const frameId = requestAnimationFrame(() => setMountedCount(mountedCount + MOUNT_BATCH_SIZE));
+    return () => cancelAnimationFrame(frameId);
+  }, [mountedCount, data.length]);
+  return <Sortable.Grid {...props} data={data.slice(0, mountedCount)} />;
+}
+
+function SortableRow<Item extends SortableItem>({
+  item,
+  index,
+  itemCount,
+  renderItem,
+  onMove,
+}: SortableRowProps<Item>): ReactElement {
+  const dragHandle = useMemo(
+    () => (
+      <DragHandle
+        title={item.title}
+        index={index}
+        itemCount={itemCount}
+        onMove={(targetIndex) => onMove(index, targetIndex)}
+      />
+    ),
+    [item.title, index, itemCount, onMove],
+  );
+  return renderItem(item, dragHandle, index);
+}
+
+export function SortableList<Item extends SortableItem>({
   items,
   scrollViewRef,
   rowGap,
   renderItem,
   onReorder,
 }: SortableListProps<Item>): ReactElement {
-  function moveItem(sourceIndex: number, targetIndex: number): void {
+  const moveItem = useStableCallback((sourceIndex: number, targetIndex: number) => {
     if (sourceIndex === targetIndex) return;
     const ids = items.map(({ id }) => id);
     ids.splice(targetIndex, 0, ...ids.splice(sourceIndex, 1));
     onReorder(ids);
-  }
+  });
 
   return (
-    <Sortable.Grid
+    <BatchedGrid
       customHandle
       data={items}
       rowGap={rowGap}
@@ -47,18 +95,15 @@ export function SortableList<Item extends { id: string; title: string }>({
       itemsLayoutTransitionMode="reorder"
       onOrderChange={() => void selectionAsync()}
       onDragEnd={({ fromIndex, toIndex }) => moveItem(fromIndex, toIndex)}
-      renderItem={({ item, index }) =>
-        renderItem(
-          item,
-          <DragHandle
-            title={item.title}
-            index={index}
-            itemCount={items.length}
-            onMove={(targetIndex) => moveItem(index, targetIndex)}
-          />,
-          index,
-        )
-      }
+      renderItem={({ item, index }) => (
+        <SortableRow
+          item={item}
+          index={index}
+          itemCount={items.length}
+          renderItem={renderItem}
+          onMove={moveItem}
+        />
+      )}
     />
   );
 }

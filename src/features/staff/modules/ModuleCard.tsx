@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { SyncMark } from '@/components/sync/SyncMark';
@@ -11,27 +11,29 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/lib/join-details';
 import type { ContentModule } from '@/services/generated/api';
+import type { ScrollViewRef } from '../components/SortableList';
+import { ModuleMaterials } from './ModuleMaterials';
 
 interface ModuleCardProps {
   module: ContentModule;
   number: number;
   dragHandle: ReactNode;
   isExpanded: boolean;
-  onToggle(): void;
-  /** Rendered while the card is expanded. */
-  children: ReactNode;
+  scrollViewRef: ScrollViewRef;
+  onExpand(moduleId: string | null): void;
 }
 
-export function ModuleCard({
-  module: { id: moduleId, courseId, title, materials },
+export const ModuleCard = memo(function ModuleCard({
+  module,
   number,
   dragHandle,
   isExpanded,
-  onToggle,
-  children,
+  scrollViewRef,
+  onExpand,
 }: ModuleCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { id: moduleId, courseId, title, materials } = module;
   const isEmpty = materials.length === 0;
 
   return (
@@ -41,7 +43,7 @@ export function ModuleCard({
         <Pressable
           role="button"
           aria-expanded={isExpanded}
-          onPress={onToggle}
+          onPress={() => onExpand(isExpanded ? null : moduleId)}
           className="min-h-16 flex-1 flex-row items-center gap-2 py-3 pr-3 active:opacity-60"
         >
           <View className="flex-1">
@@ -68,7 +70,7 @@ export function ModuleCard({
           />
         )}
       </View>
-      {isExpanded && children}
+      {isExpanded && <ModuleMaterials module={module} scrollViewRef={scrollViewRef} />}
     </Card>
   );
-}
+});

@@ -9,12 +9,12 @@ import { BottomBar } from '@/components/layout/BottomBar';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { useScrollProps } from '@/components/layout/use-scroll-props';
 import { Button } from '@/components/ui/Button';
+import { useStableCallback } from '@/hooks/use-stable-callback';
 import { reorderModules } from '@/queries/modules.mutations';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
 import { SortableList } from '../components/SortableList';
 import type { SectionProps } from '../editor-sections';
 import { ModuleCard } from './ModuleCard';
-import { ModuleMaterials } from './ModuleMaterials';
 
 /** Lets the list measure a new module before it is scrolled into view. */
 const SCROLL_DELAY_MS = 300;
@@ -38,6 +38,7 @@ export function ModulesSection({
   const scrollProps = useScrollProps(onRefresh);
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const moduleCountRef = useRef(modules.length);
+  const expandModule = useStableCallback(onExpand);
   const { id: courseId, title } = course;
 
   useEffect(() => {
@@ -71,10 +72,9 @@ export function ModulesSection({
                   number={index + 1}
                   dragHandle={dragHandle}
                   isExpanded={module.id === expandedId}
-                  onToggle={() => onExpand(module.id === expandedId ? null : module.id)}
-                >
-                  <ModuleMaterials module={module} scrollViewRef={scrollViewRef} />
-                </ModuleCard>
+                  scrollViewRef={scrollViewRef}
+                  onExpand={expandModule}
+                />
               )}
             />
           )}
