@@ -38,8 +38,9 @@ export function useUpload(fileKey: string | null | undefined): UploadState | nul
   const id = fileKey ?? '';
   const upload = useStore(uploadQueue.store, (uploads) => uploads[id]);
   const progress = useStore(uploadQueue.progressStore, (fractions) => fractions[id]);
-  const edit = useStore(mutationQueue.store, (mutations) =>
-    Object.values(mutations).find((mutation) => mutation.fileKeys.includes(id)),
+  const edit = useStore(
+    mutationQueue.store,
+    (mutations) => upload && Object.values(mutations).find(({ fileKeys }) => fileKeys.includes(id)),
   );
   if (!upload) return null;
 

@@ -4,12 +4,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { describeErrorCode } from '@/lib/error-messages';
 import type { CacheUpdate } from '@/offline/cache/cache-update';
-import type {
-  MutationDefinition,
-  QueuedMutation,
-  UnsentMutation,
-} from '@/offline/mutations/mutation';
-import { listUnsentMutations } from '@/offline/mutations/mutation-order';
+import type { MutationDefinition, UnsentMutation } from '@/offline/mutations/mutation';
 import { useSession } from '@/providers/session-context';
 
 type EnqueueMutation = <Payload>(
@@ -46,27 +41,28 @@ export function usePendingCacheUpdates(queryKey: QueryKey): CacheUpdate[] {
   );
 }
 
-/** The user's queued edits, in order. An edit that `isIncluded` rejects causes no render. */
-export function useUnsentEdits(
-  isIncluded: (edit: QueuedMutation) => boolean = () => true,
-): UnsentMutation[] {
+/** Renders again only when the result of `selectValue` changes. */
+function useQueueSelector<Value>(selectValue: (mutations: UnsentMutation[]) => Value): Value {
   const { mutationQueue, uploadQueue } = useSession();
-  const edits = useStore(
-    mutationQueue.store,
-    useShallow((mutations) =>
-      Object.values(mutations).filter(
-        (edit) => isIncluded(edit) && !mutationQueue.getDefinition(edit).isBackground,
-      ),
-    ),
-  );
-  return listUnsentMutations(edits, useStore(uploadQueue.store));
+  const getValue = (): Value => selectValue(mutationQueue.listMutations());
+  useStore(uploadQueue.store, getValue);
+  return useStore(mutationQueue.store, getValue);
+}
+
+/** The user's queued edits, in order. */
+export function useUnsentEdits(): UnsentMutation[] {
+  const { getDefinition } = useSession().mutationQueue;
+  return useQueueSelector((edits) => edits).filter((edit) => !getDefinition(edit).isBackground);
 }
 
 /** Covers the edits of `recordId` and of the records that it owns. */
 export function useSyncStatus(recordId: string): 'synced' | 'pending' | 'failed' {
-  const edits = useUnsentEdits(
-    (edit) => edit.recordId === recordId || edit.parentIds.includes(recordId),
-  );
-  if (edits.length === 0) return 'synced';
-  return edits.some((edit) => edit.errorCode) ? 'failed' : 'pending';
+  const { getDefinition } = useSession().mutationQueue;
+  return useQueueSelector((mutations) => {
+    const edits = mutations
+      .filter((edit) => edit.recordId === recordId || edit.parentIds.includes(recordId))
+      .filter((edit) => !getDefinition(edit).isBackground);
+    if (edits.length === 0) return 'synced';
+    return edits.some((edit) => edit.errorCode) ? 'failed' : 'pending';
+  });
 }

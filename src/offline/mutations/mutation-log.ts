@@ -1,8 +1,10 @@
 import { Mutex } from 'async-mutex';
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { PersistedCollection } from '@/stores/persisted-collection';
+import { memoizeByReference } from '@/lib/memoize-by-reference';
+import type { PersistedCollection, RecordsById } from '@/stores/persisted-collection';
 import { getNextSequence } from '../sequence';
+import type { Upload } from '../uploads/upload';
 import type { UploadQueue } from '../uploads/upload-queue';
 import type { MutationDefinition, QueuedMutation, UnsentMutation } from './mutation';
 import {
@@ -55,11 +57,19 @@ export function createMutationLog(
   const mutex = new Mutex();
   const claimStore = createStore<string | null>(() => null);
 
+  // Every sync mark on a screen reads the list, so it is built once for each state of the stores.
+  const buildList = memoizeByReference((mutations: RecordsById<QueuedMutation>) =>
+    memoizeByReference((uploads: RecordsById<Upload>) =>
+      listUnsentMutations(Object.values(mutations), uploads),
+    ),
+  );
+
   function listMutations(): UnsentMutation[] {
-    return listUnsentMutations(entries.listRecords(), uploadQueue.store.getState());
+    return buildList(entries.store.getState())(uploadQueue.store.getState());
   }
 
   async function releaseUploads(fileKeys: string[]): Promise<void> {
+    if (fileKeys.length === 0) return;
     const attachedKeys = new Set(entries.listRecords().flatMap((entry) => entry.fileKeys));
     await uploadQueue.removeUploads(fileKeys.filter((fileKey) => !attachedKeys.has(fileKey)));
   }

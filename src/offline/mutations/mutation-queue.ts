@@ -21,6 +21,7 @@ export interface MutationQueue {
   sendingIdStore: StoreApi<string | null>;
   /** Why the queue waits to try again, such as an unreachable server. */
   errorStore: StoreApi<AppErrorCode | null>;
+  /** The same array until an edit or an upload changes. */
   listMutations(): UnsentMutation[];
   /** The effects of all queued edits, in order. An unchanged edit keeps the identity of its effects. */
   listCacheUpdates(): CacheUpdate[];
@@ -53,9 +54,10 @@ export async function openMutationQueue(options: MutationQueueOptions): Promise<
   const log = createMutationLog(entries, uploadQueue);
   const retryLoop = createRetryLoop(device.connectivity, sendMutations);
   const settledMutations: QueuedMutation[] = [];
+  const definitionsByType = new Map(definitions.map((definition) => [definition.type, definition]));
 
   function getDefinition({ type }: QueuedMutation): MutationDefinition<unknown> {
-    const definition = definitions.find((candidate) => candidate.type === type);
+    const definition = definitionsByType.get(type);
     if (!definition) throw new Error(`mutation type ${type} is not in mutationDefinitions`);
     return definition;
   }
