@@ -82,7 +82,16 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-it('shows the saved dashboard on Wi-Fi while the server does not answer, then offers Retry', async () => {
+it('shows the saved dashboard on Wi-Fi while the server does not answer', async () => {
+  const { api, restartApp } = await renderDashboard();
+  api.delayResponses('*');
+
+  await restartApp();
+
+  expect(await screen.findByText('0%')).toBeOnTheScreen();
+});
+
+it('offers Retry when the refresh of the saved dashboard fails', async () => {
   const { api, restartApp } = await renderDashboard();
   api.delayResponses('*');
 
@@ -137,13 +146,21 @@ describe('an edit whose refresh is rejected', () => {
     return app;
   }
 
-  it('is sent from the same screen after the user signs in again', async () => {
-    const { api, device, student } = await renderSignIn();
+  it('returns the user to its screen after they sign in again', async () => {
+    const { device, student } = await renderSignIn();
     device.authBrowser.setCredentials(student);
 
     await pressButton('Sign in');
 
     expect(await screen.findByText('Module 1 of 2')).toBeOnTheScreen();
+  });
+
+  it('is sent after the user signs in again', async () => {
+    const { api, device, student } = await renderSignIn();
+    device.authBrowser.setCredentials(student);
+
+    await pressButton('Sign in');
+
     await waitFor(() => expect(api.database.completions.listRows()).toHaveLength(1));
   });
 

@@ -34,13 +34,21 @@ async function expireSignIn() {
   return { api, image, firstUser: session.account, listSentEdits, signInUser };
 }
 
-it('restores the draft and sends the photo when the same user signs in after another', async () => {
-  const { api, firstUser, listSentEdits, signInUser } = await expireSignIn();
+it('restores the draft when the same user signs in after another', async () => {
+  const { api, firstUser, signInUser } = await expireSignIn();
   await (await signInUser(createTestStudent(api))).close();
 
   const { drafts } = await signInUser(firstUser);
 
   expect(drafts.getRecord('profile').values).toEqual({ bio: 'Natural fibres' });
+});
+
+it('sends the photo when the same user signs in after another', async () => {
+  const { api, firstUser, listSentEdits, signInUser } = await expireSignIn();
+  await (await signInUser(createTestStudent(api))).close();
+
+  await signInUser(firstUser);
+
   expect(listSentEdits()).toEqual(['create sleeve']);
 });
 

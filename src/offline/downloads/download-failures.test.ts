@@ -133,20 +133,25 @@ describe('free space', () => {
     expect(listRanges()).toEqual([]);
   });
 
-  it('reports the shortfall and keeps other downloads when the disk fills midway', async () => {
-    const { device, pdf, video, getDownload, readSavedMd5 } = fixture;
-    await downloadWithRetries(pdf);
-    const releaseResponses = await startPartialDownload(fixture);
-
-    device.fileSystem.setFreeBytes(0);
-    releaseResponses();
-    await flushTransfers();
-
-    expect(getDownload(video)).toMatchObject({
-      errorCode: 'disk_full',
-      shortfallBytes: 20_434_464,
+  describe('when the disk fills midway', () => {
+    beforeEach(async () => {
+      await downloadWithRetries(fixture.pdf);
+      const releaseResponses = await startPartialDownload(fixture);
+      fixture.device.fileSystem.setFreeBytes(0);
+      releaseResponses();
+      await flushTransfers();
     });
-    expect(await readSavedMd5(pdf)).toBe(pdf.md5);
+
+    it('reports the shortfall', () => {
+      expect(fixture.getDownload(fixture.video)).toMatchObject({
+        errorCode: 'disk_full',
+        shortfallBytes: 20_434_464,
+      });
+    });
+
+    it('keeps other downloads', async () => {
+      expect(await fixture.readSavedMd5(fixture.pdf)).toBe(fixture.pdf.md5);
+    });
   });
 });
 

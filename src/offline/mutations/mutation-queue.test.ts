@@ -25,13 +25,22 @@ it.each(['dropRequests', 'simulateCaptivePortal'])(
   },
 );
 
-it('fails an edit at its third 500 and keeps its text', async () => {
+it('stops sending an edit at its third 500', async () => {
   const { api, session } = await openQueueSession();
   api.failRequests(EDIT_ROUTE);
 
   await enqueueEdit(session, RENAME);
 
   expect(await recordRequestSeconds(api, EDIT_ROUTE, 40)).toEqual([0, 2, 6]);
+});
+
+it('keeps the text of a failed edit', async () => {
+  const { api, session } = await openQueueSession();
+  api.failRequests(EDIT_ROUTE);
+
+  await enqueueEdit(session, RENAME);
+  await recordRequestSeconds(api, EDIT_ROUTE, 10);
+
   expect(session.mutationQueue.listMutations()).toMatchObject([
     { errorCode: 'internal_error', payload: { text: 'Linen capsule' } },
   ]);

@@ -12,13 +12,22 @@ beforeEach(installQueueTimers);
 
 const listUploads = ({ uploadQueue }) => Object.values(uploadQueue.store.getState());
 
-it('retries after 2, 4 and 8 s, then keeps the file', async () => {
-  const { api, device, session } = await openQueueSession();
+it('retries after 2, 4 and 8 s', async () => {
+  const { api, session } = await openQueueSession();
   api.dropRequests(UPLOAD_ROUTE);
 
   await enqueuePhoto(session);
 
   expect(await recordRequestSeconds(api, UPLOAD_ROUTE, 40)).toEqual([0, 2, 6, 14]);
+});
+
+it('keeps a failed upload with its file after the last retry', async () => {
+  const { api, device, session } = await openQueueSession();
+  api.dropRequests(UPLOAD_ROUTE);
+
+  await enqueuePhoto(session);
+  await recordRequestSeconds(api, UPLOAD_ROUTE, 20);
+
   expect(listUploads(session)).toMatchObject([{ status: 'failed', errorCode: 'unreachable' }]);
   expect(device.fileSystem.listAllPaths()).toHaveLength(1);
 });
@@ -86,6 +95,15 @@ it('uploads its own copy after an app update has moved the storage', async () =>
   await runQueues();
 
   expect(api.database.files.listRows()).toMatchObject([{ id: fileKey }]);
+});
+
+it('replaces its copy of an attached photo with a thumbnail', async () => {
+  const { device, session } = await openQueueSession();
+  const fileKey = await enqueuePhoto(session);
+
+  await enqueueEdit(session, { type: 'create', id: 'sleeve', fileKey });
+  await runQueues();
+
   expect(device.fileSystem.listAllPaths()).toEqual([
     expect.stringContaining(`${fileKey}.thumbnail`),
   ]);
