@@ -15,6 +15,11 @@ import * as users from './schema/users.ts';
 const CONNECTION_TIMEOUT_MS = 10_000;
 /** In a network partition, neither a query nor the holder of a lock receives an error. */
 const UNRESPONSIVE_PEER_TIMEOUT_MS = 30_000;
+/**
+ * The default page cost models a spinning disk, so rows are sorted that an index has in order.
+ * Compiling a statement with many subqueries takes far longer than running it.
+ */
+const PLANNER_SETTINGS = 'set random_page_cost = 1.1; set jit = off';
 
 const schema = {
   ...auth,
@@ -47,19 +52,21 @@ interface PoolOptions {
 }
 
 export function createPool(databaseUrl: string, { logger, poolSize }: PoolOptions): pg.Pool {
+  // An 'error' event without a listener ends the process. The pool emits it for an idle client,
+  // and any other client emits it itself.
+  const logConnectionError = (error: Error): void => logger.warn({ error }, 'connection lost');
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: UNRESPONSIVE_PEER_TIMEOUT_MS,
     idle_in_transaction_session_timeout: UNRESPONSIVE_PEER_TIMEOUT_MS,
+    async onConnect(client) {
+      client.on('error', logConnectionError);
+      await client.query(PLANNER_SETTINGS);
+    },
   });
-  // An 'error' event without a listener ends the process. The pool emits it for an idle client,
-  // and a client that is checked out emits it itself.
-  const logConnectionError = (error: Error): void => logger.warn({ error }, 'connection lost');
-  pool.on('error', logConnectionError);
-  pool.on('connect', (client) => client.on('error', logConnectionError));
-  return pool;
+  return pool.on('error', logConnectionError);
 }
 
 /** A transaction's callback can run more than once, so it changes nothing outside the database. */
