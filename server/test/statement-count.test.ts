@@ -18,7 +18,7 @@ it.each([
   ['/dashboard', 2],
   ['/courses', 2],
   ['/courses/:id', 2],
-  ['/courses/:id/content', 3],
+  ['/courses/:id/content', 2],
   ['/notes', 2],
   ['/projects', 2],
   ['/portfolio', 2],

@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { JsonText } from '../db/json.ts';
 import { ApiError } from './api-error.ts';
 
-/** Precedes every id, so that a first page uses the same prepared statement as the rest. */
+/** The id in a first page's sort key, so that it uses the same prepared statement as the rest. */
 export const NIL_ID = '00000000-0000-0000-0000-000000000000';
 
 export interface Page<Item> {
@@ -36,6 +37,17 @@ export function buildPage<Item>(
   if (rows.length <= limit || lastItem === undefined) return { items, nextCursor: null };
   const nextCursor = Buffer.from(JSON.stringify(getSortKey(lastItem))).toString('base64url');
   return { items, nextCursor };
+}
+
+/** `buildPage` for rows whose item is already JSON. */
+export function buildJsonPage<Row extends { json: JsonText<unknown> }>(
+  rows: Row[],
+  limit: number,
+  getSortKey: (row: Row) => unknown[],
+): JsonText<Page<Row['json']['encodedValue']>> {
+  const { items, nextCursor } = buildPage(rows, limit, getSortKey);
+  const itemsText = items.map(({ json }) => json.text).join(',');
+  return new JsonText(`{"items":[${itemsText}],"nextCursor":${JSON.stringify(nextCursor)}}`);
 }
 
 export function parseCursor<SortKey>(

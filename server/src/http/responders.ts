@@ -1,6 +1,7 @@
 import type { Response } from 'express';
 import type { z } from 'zod';
 import type { ZodOpenApiResponseObject, ZodOpenApiResponsesObject } from 'zod-openapi';
+import { JsonText } from '../db/json.ts';
 
 /** How a route sends its handler's result, and how OpenAPI describes that. */
 export interface Responder<Result> {
@@ -18,10 +19,11 @@ export function describeJson(description: string, schema: z.ZodType): ZodOpenApi
   return { description, content: { 'application/json': { schema } } };
 }
 
-export function respondWithJson<Body>(schema: z.ZodType<Body>): Responder<Body> {
+export function respondWithJson<Body>(schema: z.ZodType<Body>): Responder<Body | JsonText<Body>> {
   return {
     responses: { 200: describeJson('OK', schema) },
-    sendResult: (response, body) => response.json(body),
+    sendResult: (response, body) =>
+      body instanceof JsonText ? response.type('json').send(body.text) : response.json(body),
   };
 }
 

@@ -1,25 +1,16 @@
 import { relations } from 'drizzle-orm';
 import { courses, materialImages, materials, milestones, modules } from './courses.ts';
 import { academicRecords, enrollments, milestoneProgress, moduleProgress } from './enrollments.ts';
-import { files } from './files.ts';
 import { materialPositions } from './study.ts';
 import { users } from './users.ts';
 
-export const userRelations = relations(users, ({ many }) => ({
-  enrollments: many(enrollments),
-  materialPositions: many(materialPositions),
-}));
-
 export const materialPositionRelations = relations(materialPositions, ({ one }) => ({
-  user: one(users, { fields: [materialPositions.userId], references: [users.id] }),
   material: one(materials, { fields: [materialPositions.materialId], references: [materials.id] }),
 }));
 
-export const courseRelations = relations(courses, ({ one, many }) => ({
-  cover: one(files, { fields: [courses.coverKey], references: [files.key] }),
+export const courseRelations = relations(courses, ({ many }) => ({
   modules: many(modules),
   milestones: many(milestones),
-  enrollments: many(enrollments),
 }));
 
 export const moduleRelations = relations(modules, ({ one, many }) => ({
@@ -29,13 +20,11 @@ export const moduleRelations = relations(modules, ({ one, many }) => ({
 
 export const materialRelations = relations(materials, ({ one, many }) => ({
   module: one(modules, { fields: [materials.moduleId], references: [modules.id] }),
-  file: one(files, { fields: [materials.fileKey], references: [files.key] }),
   images: many(materialImages),
 }));
 
 export const materialImageRelations = relations(materialImages, ({ one }) => ({
   material: one(materials, { fields: [materialImages.materialId], references: [materials.id] }),
-  file: one(files, { fields: [materialImages.fileKey], references: [files.key] }),
 }));
 
 export const milestoneRelations = relations(milestones, ({ one }) => ({

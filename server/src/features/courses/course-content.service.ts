@@ -1,94 +1,89 @@
-import { eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../db/database.ts';
-import { buildJsonObject } from '../../db/json-object.ts';
-import { courses, materials, modules } from '../../db/schema/courses.ts';
+import {
+  buildJsonArray,
+  buildJsonInstant,
+  buildJsonObject,
+  buildJsonText,
+  selectJsonObjects,
+  type JsonText,
+} from '../../db/json.ts';
+import { courses, materials, milestones, modules } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import { files } from '../../db/schema/files.ts';
-import { subquery } from '../../db/subquery.ts';
+import { materialPositions } from '../../db/schema/study.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
 import { createNotEnrolledError } from '../enrollments/course-access.ts';
+import { enrollmentColumns } from '../enrollments/enrollments.columns.ts';
 import { hasCourseAccess } from '../enrollments/enrollments.rules.ts';
-import { formatEnrollment } from '../enrollments/format-enrollment.ts';
+import type { Enrollment } from '../enrollments/enrollments.schemas.ts';
 import { materialColumns } from '../materials/materials.columns.ts';
-import { formatStudentMilestone } from '../milestones/format-milestone.ts';
-import { compareMilestones } from '../milestones/milestones.rules.ts';
-import { COMPLETION_RELATIONS, findModuleCompletedAt } from '../progress/completions.ts';
+import { studentMilestoneColumns } from '../milestones/milestones.columns.ts';
+import { positionColumns } from '../positions/positions.columns.ts';
+import { moduleCompletedAt } from '../progress/progress.columns.ts';
 import type { CourseContent } from './course-content.schemas.ts';
-import { requireVisibleCourse } from './course-detail.service.ts';
-import { COVER_SELECTION, formatCourse } from './format-course.ts';
+import { isUserEnrollment, requireVisibleCourse, visibilityColumns } from './course-visibility.ts';
+import { courseColumns } from './courses.columns.ts';
 
-const courseMaterialIds = subquery
-  .select({ id: materials.id })
+const moduleMaterials = selectJsonObjects(materialColumns)
   .from(materials)
+  .leftJoin(files, eq(files.key, materials.fileKey))
+  .where(eq(materials.moduleId, modules.id))
+  .orderBy(materials.order);
+
+const courseModules = selectJsonObjects({
+  ...getTableColumns(modules),
+  completedAt: buildJsonInstant(moduleCompletedAt),
+  materials: buildJsonArray(moduleMaterials),
+})
+  .from(modules)
+  .where(eq(modules.courseId, courses.id))
+  .orderBy(modules.order);
+
+const courseMilestones = selectJsonObjects(studentMilestoneColumns)
+  .from(milestones)
+  .where(eq(milestones.courseId, courses.id))
+  .orderBy(milestones.dueWeek, milestones.id);
+
+const studentPositions = selectJsonObjects(positionColumns)
+  .from(materialPositions)
+  .innerJoin(materials, eq(materials.id, materialPositions.materialId))
   .innerJoin(modules, eq(modules.id, materials.moduleId))
-  .where(eq(modules.courseId, sql.placeholder('courseId')));
+  .where(and(eq(materialPositions.userId, enrollments.studentId), eq(modules.courseId, courses.id)))
+  .orderBy(materialPositions.viewedAt);
+
+const enrollment = sql<Enrollment | null>`case
+  when ${enrollments.id} is not null then ${buildJsonObject(enrollmentColumns)}
+end`;
 
 const getCourseContentQuery = definePreparedQuery((database) =>
-  database.query.courses
-    .findFirst({
-      where: eq(courses.id, sql.placeholder('courseId')),
-      with: {
-        cover: COVER_SELECTION,
-        modules: { orderBy: modules.order },
-        milestones: true,
-        enrollments: {
-          where: eq(enrollments.studentId, sql.placeholder('userId')),
-          with: {
-            ...COMPLETION_RELATIONS,
-            student: {
-              columns: {},
-              with: {
-                materialPositions: {
-                  columns: { userId: false },
-                  where: (position) => inArray(position.materialId, courseMaterialIds),
-                  orderBy: (position) => position.viewedAt,
-                },
-              },
-            },
-          },
-        },
-      },
-    })
-    .prepare('get_course_content'),
-);
-
-// A separate statement, because nesting would copy each text body at every level.
-const getCourseMaterialsQuery = definePreparedQuery((database) =>
   database
-    .select({ material: buildJsonObject(materialColumns) })
-    .from(materials)
-    .innerJoin(modules, eq(modules.id, materials.moduleId))
-    .leftJoin(files, eq(files.key, materials.fileKey))
-    .where(eq(modules.courseId, sql.placeholder('courseId')))
-    .orderBy(materials.order)
-    .prepare('get_course_materials'),
+    .select({
+      ...visibilityColumns,
+      content: buildJsonText({
+        course: buildJsonObject(courseColumns),
+        enrollment,
+        modules: buildJsonArray(courseModules),
+        milestones: buildJsonArray(courseMilestones),
+        positions: buildJsonArray(studentPositions),
+      }),
+    })
+    .from(courses)
+    .leftJoin(enrollments, isUserEnrollment)
+    .where(eq(courses.id, sql.placeholder('courseId')))
+    .prepare('get_course_content'),
 );
 
 export async function getCourseContent(
   { database }: Dependencies,
   user: AuthenticatedUser,
   courseId: string,
-): Promise<CourseContent> {
-  const row = await getCourseContentQuery(database).execute({ courseId, userId: user.id });
-  const { modules, milestones, enrollments, ...course } = requireVisibleCourse(row, user, courseId);
-  const [enrollment] = enrollments;
-  if (user.role !== 'staff' && !hasCourseAccess(enrollment?.status)) {
+): Promise<JsonText<CourseContent>> {
+  const [row] = await getCourseContentQuery(database).execute({ courseId, userId: user.id });
+  const { enrollmentStatus, content } = requireVisibleCourse(row, user, courseId);
+  if (user.role !== 'staff' && !hasCourseAccess(enrollmentStatus)) {
     throw createNotEnrolledError(courseId);
   }
-  const materialRows = await getCourseMaterialsQuery(database).execute({ courseId });
-  const materials = materialRows.map(({ material }) => material);
-  return {
-    course: formatCourse(course, modules.length),
-    enrollment: enrollment ? formatEnrollment(enrollment) : null,
-    modules: modules.map((module) => ({
-      ...module,
-      completedAt: findModuleCompletedAt(enrollment, module.id),
-      materials: materials.filter(({ moduleId }) => moduleId === module.id),
-    })),
-    milestones: milestones
-      .map((milestone) => formatStudentMilestone(milestone, course, enrollment))
-      .sort(compareMilestones),
-    positions: enrollment?.student?.materialPositions ?? [],
-  };
+  return content;
 }

@@ -11,18 +11,15 @@ import { listMaterialFileKeys } from '../materials/material-files.service.ts';
 import { normalizeSearchText } from '../search/search.rules.ts';
 import { attachCourseFile } from './attach-course-file.ts';
 import { lockCourse, type CourseRow } from './course-locks.ts';
+import { courseColumns } from './courses.columns.ts';
 import type { Course, CreateCourseRequest, UpdateCourseRequest } from './courses.schemas.ts';
-import { COVER_SELECTION, formatCourse } from './format-course.ts';
 
 export async function findCourse(
   transaction: Transaction,
   id: string,
 ): Promise<Course | undefined> {
-  const row = await transaction.query.courses.findFirst({
-    where: eq(courses.id, id),
-    with: { cover: COVER_SELECTION },
-  });
-  return row && formatCourse(row, await transaction.$count(modules, eq(modules.courseId, id)));
+  const [course] = await transaction.select(courseColumns).from(courses).where(eq(courses.id, id));
+  return course;
 }
 
 export function createCourse(

@@ -1,76 +1,112 @@
-import { and, desc, eq, exists, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNotNull, or, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../db/database.ts';
-import { materials, modules } from '../../db/schema/courses.ts';
-import { enrollments } from '../../db/schema/enrollments.ts';
+import {
+  buildJsonArray,
+  buildJsonInstant,
+  buildJsonObject,
+  buildJsonText,
+  selectJsonObjects,
+} from '../../db/json.ts';
+import { courses, materials, milestones, modules } from '../../db/schema/courses.ts';
+import { academicRecords, enrollments } from '../../db/schema/enrollments.ts';
+import { files } from '../../db/schema/files.ts';
 import { materialPositions } from '../../db/schema/study.ts';
 import { users } from '../../db/schema/users.ts';
-import { COVER_SELECTION } from '../courses/format-course.ts';
-import { APPROVED_STATUSES } from '../enrollments/enrollments.rules.ts';
-import { COMPLETION_RELATIONS } from '../progress/completions.ts';
-import { USER_SELECTION } from '../users/users.columns.ts';
+import { courseColumns } from '../courses/courses.columns.ts';
+import { buildAccessCondition } from '../enrollments/course-access.ts';
+import { enrollmentColumns } from '../enrollments/enrollments.columns.ts';
+import { studentMilestoneColumns } from '../milestones/milestones.columns.ts';
+import { positionColumns } from '../positions/positions.columns.ts';
+import { moduleCompletedAt } from '../progress/progress.columns.ts';
+import { userColumns } from '../users/users.columns.ts';
+import type { LastMaterialPosition } from './dashboard.schemas.ts';
 
-const COURSE_SELECTION = {
-  columns: {
-    id: true,
-    title: true,
-    discipline: true,
-    level: true,
-    coverKey: true,
-    intakeDate: true,
-    durationWeeks: true,
-    published: true,
-  },
-  with: {
-    cover: COVER_SELECTION,
-    modules: { columns: { id: true, title: true }, orderBy: modules.order },
-    milestones: true,
-  },
-} as const;
+const userId = sql.placeholder('userId');
+const hasAccess = buildAccessCondition(userId);
 
-const MATERIAL_SELECTION = {
-  columns: { moduleId: true, title: true, type: true },
-  with: {
-    module: { columns: { courseId: true } },
-    file: { columns: { pageCount: true, durationSeconds: true } },
-  },
-} as const;
+const { id, title, discipline, level, coverKey, coverThumbhash, intakeDate, durationWeeks } =
+  courseColumns;
+
+// Without access to an unpublished course, a student gets only the modules that they completed.
+const visibleModules = selectJsonObjects({
+  id: modules.id,
+  title: modules.title,
+  completedAt: buildJsonInstant(moduleCompletedAt),
+})
+  .from(modules)
+  .where(
+    and(
+      eq(modules.courseId, courses.id),
+      or(courses.published, hasAccess, isNotNull(moduleCompletedAt)),
+    ),
+  )
+  .orderBy(modules.order);
+
+const studentEnrollments = selectJsonObjects({
+  ...enrollmentColumns,
+  course: buildJsonObject({
+    id,
+    title,
+    discipline,
+    level,
+    coverKey,
+    coverThumbhash,
+    intakeDate,
+    durationWeeks,
+  }),
+  modules: buildJsonArray(visibleModules),
+})
+  .from(enrollments)
+  .innerJoin(courses, eq(courses.id, enrollments.courseId))
+  .where(eq(enrollments.studentId, userId))
+  .orderBy(enrollments.appliedAt, enrollments.id);
+
+const studentMilestones = selectJsonObjects(studentMilestoneColumns)
+  .from(enrollments)
+  .innerJoin(courses, eq(courses.id, enrollments.courseId))
+  .innerJoin(milestones, eq(milestones.courseId, courses.id))
+  .where(hasAccess)
+  .orderBy(studentMilestoneColumns.dueDate, milestones.id);
+
+const studentGrades = selectJsonObjects({
+  ...getTableColumns(academicRecords),
+  courseId: enrollments.courseId,
+})
+  .from(enrollments)
+  .innerJoin(academicRecords, eq(academicRecords.enrollmentId, enrollments.id))
+  .where(eq(enrollments.studentId, userId))
+  .orderBy(desc(academicRecords.recordedAt), academicRecords.id);
+
+const lastPosition = selectJsonObjects({
+  ...positionColumns,
+  moduleId: materials.moduleId,
+  courseId: modules.courseId,
+  title: materials.title,
+  type: materials.type,
+  pageCount: files.pageCount,
+  durationSeconds: files.durationSeconds,
+})
+  .from(materialPositions)
+  .innerJoin(materials, eq(materials.id, materialPositions.materialId))
+  .innerJoin(modules, eq(modules.id, materials.moduleId))
+  .innerJoin(enrollments, and(eq(enrollments.courseId, modules.courseId), hasAccess))
+  .leftJoin(files, eq(files.key, materials.fileKey))
+  .where(eq(materialPositions.userId, userId))
+  .orderBy(desc(materialPositions.viewedAt))
+  .limit(1);
 
 export const getDashboardQuery = definePreparedQuery((database) =>
-  database.query.users
-    .findFirst({
-      ...USER_SELECTION,
-      where: eq(users.id, sql.placeholder('userId')),
-      with: {
-        enrollments: {
-          orderBy: [enrollments.appliedAt, enrollments.id],
-          with: { ...COMPLETION_RELATIONS, course: COURSE_SELECTION, grades: true },
-        },
-        materialPositions: {
-          columns: { userId: false },
-          where: (position) =>
-            exists(
-              database
-                .select({ id: materials.id })
-                .from(materials)
-                .innerJoin(modules, eq(modules.id, materials.moduleId))
-                .innerJoin(enrollments, eq(enrollments.courseId, modules.courseId))
-                .where(
-                  and(
-                    eq(materials.id, position.materialId),
-                    eq(enrollments.studentId, position.userId),
-                    inArray(enrollments.status, APPROVED_STATUSES),
-                  ),
-                ),
-            ),
-          orderBy: desc(materialPositions.viewedAt),
-          limit: 1,
-          with: { material: MATERIAL_SELECTION },
-        },
-      },
+  database
+    .select({
+      dashboard: buildJsonText({
+        profile: buildJsonObject(userColumns),
+        enrollments: buildJsonArray(studentEnrollments),
+        milestones: buildJsonArray(studentMilestones),
+        grades: buildJsonArray(studentGrades),
+        lastMaterialPosition: sql<LastMaterialPosition | null>`${lastPosition}`,
+      }),
     })
+    .from(users)
+    .where(eq(users.id, userId))
     .prepare('get_dashboard'),
 );
-
-export type DashboardRow = NonNullable<
-  Awaited<ReturnType<ReturnType<typeof getDashboardQuery>['execute']>>
->;

@@ -23,8 +23,8 @@ interface ActionContext {
 export const APPROVED_STATUSES: readonly EnrollmentStatus[] = ['active', 'completed'];
 
 /** `status` is absent when the student has no enrollment in the course. */
-export function hasCourseAccess(status: EnrollmentStatus | undefined): boolean {
-  return status !== undefined && APPROVED_STATUSES.includes(status);
+export function hasCourseAccess(status: EnrollmentStatus | null | undefined): boolean {
+  return APPROVED_STATUSES.some((approvedStatus) => approvedStatus === status);
 }
 
 export function getApprovedStatus(progressPct: number): 'active' | 'completed' {

@@ -1,15 +1,14 @@
 import { eq } from 'drizzle-orm';
 import { createRecordOnce } from '../../db/create-record-once.ts';
 import type { Transaction } from '../../db/database.ts';
-import { getOnlyRow } from '../../db/rows.ts';
-import { milestones } from '../../db/schema/courses.ts';
+import { courses, milestones } from '../../db/schema/courses.ts';
 import { buildUpdateValues } from '../../db/values.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { lockCourse, lockParentCourse, type CourseRow } from '../courses/course-locks.ts';
 import { findModule } from '../modules/modules.service.ts';
-import { formatMilestone } from './format-milestone.ts';
+import { milestoneColumns } from './milestones.columns.ts';
 import type {
   CreateMilestoneRequest,
   Milestone,
@@ -17,11 +16,16 @@ import type {
 } from './milestones.schemas.ts';
 
 async function findMilestone(transaction: Transaction, id: string): Promise<Milestone | undefined> {
-  const row = await transaction.query.milestones.findFirst({
-    where: eq(milestones.id, id),
-    with: { course: { columns: { intakeDate: true } } },
-  });
-  return row && formatMilestone(row, row.course);
+  const [milestone] = await transaction
+    .select(milestoneColumns)
+    .from(milestones)
+    .innerJoin(courses, eq(courses.id, milestones.courseId))
+    .where(eq(milestones.id, id));
+  return milestone;
+}
+
+async function getMilestone(transaction: Transaction, id: string): Promise<Milestone> {
+  return requireRecord(await findMilestone(transaction, id), 'milestone', id);
 }
 
 async function assertValidMilestone(
@@ -55,11 +59,8 @@ export function createMilestone(
     async insertRecord(transaction, milestoneId) {
       const course = await lockCourse(transaction, courseId);
       await assertValidMilestone(transaction, course, fields);
-      const rows = await transaction
-        .insert(milestones)
-        .values({ ...fields, id: milestoneId, courseId })
-        .returning();
-      return formatMilestone(getOnlyRow(rows), course);
+      await transaction.insert(milestones).values({ ...fields, id: milestoneId, courseId });
+      return getMilestone(transaction, milestoneId);
     },
   });
 }
@@ -72,12 +73,11 @@ export function updateMilestone(
   return database.transaction(async (transaction) => {
     const course = await lockParentCourse(transaction, 'milestone', id);
     await assertValidMilestone(transaction, course, changes);
-    const [row] = await transaction
+    await transaction
       .update(milestones)
       .set(buildUpdateValues(id, changes))
-      .where(eq(milestones.id, id))
-      .returning();
-    return formatMilestone(requireRecord(row, 'milestone', id), course);
+      .where(eq(milestones.id, id));
+    return getMilestone(transaction, id);
   });
 }
 

@@ -1,13 +1,14 @@
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { createRecordOnce } from '../../db/create-record-once.ts';
 import { definePreparedQuery, type Transaction } from '../../db/database.ts';
+import { buildJsonText, type JsonText } from '../../db/json.ts';
 import { getOnlyRow } from '../../db/rows.ts';
 import { materials, modules } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import { notes } from '../../db/schema/study.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireRecord } from '../../http/api-error.ts';
-import { buildPage, parseCursor, type Page, type PageQuery } from '../../http/pagination.ts';
+import { buildJsonPage, parseCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { assertCourseAccess, buildAccessCondition } from '../enrollments/course-access.ts';
 import {
@@ -17,8 +18,11 @@ import {
   type UpdateNoteRequest,
 } from './notes.schemas.ts';
 
-function formatNote({ ownerId, ...note }: typeof notes.$inferSelect): Note {
-  return note;
+function omitOwnerId<Fields extends { ownerId: unknown }>({
+  ownerId,
+  ...fields
+}: Fields): Omit<Fields, 'ownerId'> {
+  return fields;
 }
 
 function buildOwnerCondition(ownerId: string, id: string): SQL | undefined {
@@ -28,7 +32,7 @@ function buildOwnerCondition(ownerId: string, id: string): SQL | undefined {
 const getNoteListQuery = definePreparedQuery((database) => {
   const ownerId = sql.placeholder('ownerId');
   return database
-    .select(getTableColumns(notes))
+    .select({ id: notes.id, json: buildJsonText(omitOwnerId(getTableColumns(notes))) })
     .from(notes)
     .innerJoin(
       enrollments,
@@ -37,6 +41,7 @@ const getNoteListQuery = definePreparedQuery((database) => {
     .where(
       and(
         eq(notes.ownerId, ownerId),
+        // A client can choose any id, so no initial cursor precedes them all.
         sql`coalesce(${notes.id} > ${sql.placeholder('cursorId')}, true)`,
       ),
     )
@@ -49,10 +54,10 @@ export async function listNotes(
   { database }: Dependencies,
   ownerId: string,
   { cursor, limit }: PageQuery,
-): Promise<Page<Note>> {
+): Promise<JsonText<Page<Note>>> {
   const [cursorId] = parseCursor(cursor, noteSortKeySchema) ?? [];
   const rows = await getNoteListQuery(database).execute({ ownerId, cursorId, rowLimit: limit + 1 });
-  return buildPage(rows.map(formatNote), limit, ({ id }) => [id]);
+  return buildJsonPage(rows, limit, ({ id }) => [id]);
 }
 
 /** Keeps the material from being renamed or deleted until the note is stored. */
@@ -103,7 +108,7 @@ export async function createNote(
       return getOnlyRow(rows);
     },
   });
-  return { record: formatNote(record), isCreated };
+  return { record: omitOwnerId(record), isCreated };
 }
 
 export async function updateNote(
@@ -117,7 +122,7 @@ export async function updateNote(
     .set({ body, updatedAt: clock.now() })
     .where(buildOwnerCondition(ownerId, id))
     .returning();
-  return formatNote(requireRecord(row, 'note', id));
+  return omitOwnerId(requireRecord(row, 'note', id));
 }
 
 export async function deleteNote(

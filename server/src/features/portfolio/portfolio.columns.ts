@@ -1,12 +1,13 @@
 import { eq, getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
-import { buildJsonObject } from '../../db/json-object.ts';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+import { buildJsonArray, buildJsonObject } from '../../db/json.ts';
 import { files } from '../../db/schema/files.ts';
 import { portfolioItems, portfolios } from '../../db/schema/portfolios.ts';
 import { workItems } from '../../db/schema/projects.ts';
 import { subquery } from '../../db/subquery.ts';
 import { PORTFOLIO_LIMITS } from './portfolio.rules.ts';
 
-function buildItemArray<Element>(element: SQL, limit: number): SQL<Element[]> {
+function buildItemArray<Element>(element: SQL<Element>, limit: number): SQL<Element[]> {
   const elements = subquery
     .select({ element })
     .from(portfolioItems)
@@ -15,18 +16,18 @@ function buildItemArray<Element>(element: SQL, limit: number): SQL<Element[]> {
     .where(eq(portfolioItems.portfolioId, portfolios.id))
     .orderBy(portfolioItems.order)
     .limit(limit);
-  return sql`to_json(array${elements})`;
+  return buildJsonArray(elements);
 }
 
 /** The first `limit` items of the selected portfolio, from `columns` of `work_items` and `files`. */
-export function buildItemsColumn<Item>(
-  columns: Record<keyof Item, Column>,
+export function buildItemsColumn<Fields extends Record<string, Column>>(
+  columns: Fields,
   limit: number = PORTFOLIO_LIMITS.itemCount.max,
-): SQL<Item[]> {
+): SQL<SelectResultFields<Fields>[]> {
   return buildItemArray(buildJsonObject(columns), limit);
 }
 
 export const portfolioColumns = {
   ...getTableColumns(portfolios),
-  itemIds: buildItemArray<string>(sql`${workItems.id}`, PORTFOLIO_LIMITS.itemCount.max),
+  itemIds: buildItemArray(sql<string>`${workItems.id}`, PORTFOLIO_LIMITS.itemCount.max),
 };

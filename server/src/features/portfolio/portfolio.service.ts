@@ -5,14 +5,13 @@ import { portfolioItems, portfolios } from '../../db/schema/portfolios.ts';
 import { projects, workItems } from '../../db/schema/projects.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { workItemColumns } from '../projects/work-items.columns.ts';
-import type { WorkItem } from '../projects/work-items.schemas.ts';
 import { buildItemsColumn, portfolioColumns } from './portfolio.columns.ts';
 import { DEFAULT_PORTFOLIO_TITLE, selectItems } from './portfolio.rules.ts';
 import type { Portfolio, UpdatePortfolioRequest } from './portfolio.schemas.ts';
 
 const getPortfolioQuery = definePreparedQuery((database) =>
   database
-    .select({ ...portfolioColumns, items: buildItemsColumn<WorkItem>(workItemColumns) })
+    .select({ ...portfolioColumns, items: buildItemsColumn(workItemColumns) })
     .from(portfolios)
     .where(eq(portfolios.ownerId, sql.placeholder('ownerId')))
     .prepare('get_portfolio'),

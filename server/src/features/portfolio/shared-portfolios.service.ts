@@ -38,7 +38,7 @@ export async function listSharedPortfolios(
   const rows = await database
     .select({
       ...sharedColumns,
-      previewItems: buildItemsColumn<SharedItem>(sharedItemColumns, PREVIEW_ITEM_COUNT),
+      previewItems: buildItemsColumn(sharedItemColumns, PREVIEW_ITEM_COUNT),
     })
     .from(portfolios)
     .innerJoin(users, eq(users.id, portfolios.ownerId))
@@ -61,7 +61,7 @@ export async function getSharedPortfolio(
   ownerId: string,
 ): Promise<SharedPortfolio> {
   const [portfolio] = await database
-    .select({ ...sharedColumns, items: buildItemsColumn<SharedItem>(sharedItemColumns) })
+    .select({ ...sharedColumns, items: buildItemsColumn(sharedItemColumns) })
     .from(portfolios)
     .innerJoin(users, eq(users.id, portfolios.ownerId))
     .where(and(isShared, eq(portfolios.ownerId, ownerId)));

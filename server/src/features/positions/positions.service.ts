@@ -5,6 +5,7 @@ import { materialPositions } from '../../db/schema/study.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireRecord } from '../../http/api-error.ts';
 import { assertCourseAccess } from '../enrollments/course-access.ts';
+import { positionColumns } from './positions.columns.ts';
 import type { MaterialPosition, SavePositionRequest } from './positions.schemas.ts';
 
 const { position, isFinished, viewedAt } = materialPositions;
@@ -40,7 +41,7 @@ export function savePosition(
         target: [materialPositions.userId, materialPositions.materialId],
         set: MERGED_VALUES,
       })
-      .returning({ materialId: materialPositions.materialId, position, isFinished, viewedAt });
+      .returning(positionColumns);
     return getOnlyRow(rows);
   });
 }

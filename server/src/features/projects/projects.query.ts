@@ -1,31 +1,22 @@
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { definePreparedQuery, type QueryExecutor } from '../../db/database.ts';
-import { buildJsonObject } from '../../db/json-object.ts';
+import { buildJsonArray, buildJsonText, selectJsonObjects } from '../../db/json.ts';
 import { files } from '../../db/schema/files.ts';
 import { projects, workItems } from '../../db/schema/projects.ts';
-import { subquery } from '../../db/subquery.ts';
 import type { Project } from './projects.schemas.ts';
 import { workItemColumns } from './work-items.columns.ts';
-import type { WorkItem } from './work-items.schemas.ts';
 
-const itemJson = buildJsonObject(workItemColumns);
-
-const itemsJson = subquery
-  .select({
-    items: sql`json_agg(${itemJson} order by ${workItems.order}, ${workItems.id})`,
-  })
+const projectItems = selectJsonObjects(workItemColumns)
   .from(workItems)
   .innerJoin(files, eq(files.key, workItems.fileKey))
-  .where(eq(workItems.projectId, projects.id));
+  .where(eq(workItems.projectId, projects.id))
+  .orderBy(workItems.order, workItems.id);
 
-const projectColumns = {
-  ...getTableColumns(projects),
-  items: sql<WorkItem[]>`coalesce(${itemsJson}, '[]')`,
-};
+const projectColumns = { ...getTableColumns(projects), items: buildJsonArray(projectItems) };
 
 export const getProjectListQuery = definePreparedQuery((database) =>
   database
-    .select(projectColumns)
+    .select({ id: projects.id, updatedAt: projects.updatedAt, json: buildJsonText(projectColumns) })
     .from(projects)
     .where(
       and(

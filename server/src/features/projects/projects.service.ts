@@ -1,6 +1,7 @@
 import { and, eq, exists, or } from 'drizzle-orm';
 import { createRecordOnce } from '../../db/create-record-once.ts';
 import type { QueryExecutor, Transaction } from '../../db/database.ts';
+import type { JsonText } from '../../db/json.ts';
 import { getOnlyRow } from '../../db/rows.ts';
 import { courses } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
@@ -8,7 +9,7 @@ import { projects, workItems } from '../../db/schema/projects.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireRecord } from '../../http/api-error.ts';
 import {
-  buildPage,
+  buildJsonPage,
   NIL_ID,
   parseCursor,
   type Page,
@@ -76,7 +77,7 @@ export async function listProjects(
   { database }: Dependencies,
   ownerId: string,
   { cursor, limit }: PageQuery,
-): Promise<Page<Project>> {
+): Promise<JsonText<Page<Project>>> {
   const [cursorInstant, cursorId] = parseCursor(cursor, projectSortKeySchema) ?? INITIAL_SORT_KEY;
   const rows = await getProjectListQuery(database).execute({
     ownerId,
@@ -84,7 +85,7 @@ export async function listProjects(
     cursorId,
     rowLimit: limit + 1,
   });
-  return buildPage(rows, limit, ({ updatedAt, id }) => [updatedAt, id]);
+  return buildJsonPage(rows, limit, ({ updatedAt, id }) => [updatedAt, id]);
 }
 
 export function createProject(

@@ -2,16 +2,13 @@ import { and, count, desc, eq, inArray, like, max, sql, type SQL } from 'drizzle
 import type { Database } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/rows.ts';
 import { courses, milestones } from '../../db/schema/courses.ts';
-import {
-  academicRecords,
-  enrollments,
-  milestoneProgress,
-  moduleProgress,
-} from '../../db/schema/enrollments.ts';
+import { academicRecords, enrollments } from '../../db/schema/enrollments.ts';
 import { portfolios } from '../../db/schema/portfolios.ts';
 import { users } from '../../db/schema/users.ts';
 import { enrollmentColumns } from '../enrollments/enrollments.columns.ts';
 import { APPROVED_STATUSES } from '../enrollments/enrollments.rules.ts';
+import { milestoneColumns } from '../milestones/milestones.columns.ts';
+import { milestoneCompletedAt } from '../progress/progress.columns.ts';
 import { buildSearchPatterns } from '../search/search-patterns.ts';
 import { userColumns } from '../users/users.columns.ts';
 import type { RosterEntry, RosterSortKey, RosterSummary } from './roster.schemas.ts';
@@ -29,27 +26,13 @@ function buildRosterCondition(courseId: string): SQL | undefined {
   return and(eq(enrollments.courseId, courseId), inArray(enrollments.status, APPROVED_STATUSES));
 }
 
-/**
- * A correlated subquery for a select that joins `enrollments` and `courses`. It is the SQL form of
- * `calculateDueDate` and `findMilestoneCompletedAt`, because the database sorts by its result.
- */
+/** A correlated subquery for a select that joins `enrollments` and `courses`. */
 function buildOverdueTitles(today: string): SQL<string[]> {
   return sql`array(
     select ${milestones.title} from ${milestones}
     where ${milestones.courseId} = ${courses.id}
-      and ${courses.intakeDate} + 7 * ${milestones.dueWeek} - 1 < ${today}
-      and not case when ${milestones.moduleId} is null
-        then exists (
-          select from ${milestoneProgress}
-          where ${milestoneProgress.enrollmentId} = ${enrollments.id}
-            and ${milestoneProgress.milestoneId} = ${milestones.id}
-        )
-        else exists (
-          select from ${moduleProgress}
-          where ${moduleProgress.enrollmentId} = ${enrollments.id}
-            and ${moduleProgress.moduleId} = ${milestones.moduleId}
-        )
-      end
+      and ${milestoneColumns.dueDate} < ${today}
+      and ${milestoneCompletedAt} is null
     order by ${milestones.dueWeek}, ${milestones.id}
   )`;
 }

@@ -1,5 +1,5 @@
-import { eq } from 'drizzle-orm';
-import type { QueryExecutor } from '../../db/database.ts';
+import { eq, sql } from 'drizzle-orm';
+import { definePreparedQuery, type QueryExecutor } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/rows.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -30,8 +30,16 @@ export async function createUser(
   return user;
 }
 
+const getProfileQuery = definePreparedQuery((database) =>
+  database
+    .select(userColumns)
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('get_profile'),
+);
+
 export async function getProfile({ database }: Dependencies, userId: string): Promise<User> {
-  const [user] = await database.select(userColumns).from(users).where(eq(users.id, userId));
+  const [user] = await getProfileQuery(database).execute({ userId });
   return requireRecord(user, 'user', userId);
 }
 

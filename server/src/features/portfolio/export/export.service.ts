@@ -15,7 +15,7 @@ import { buildItemsColumn } from '../portfolio.columns.ts';
 import { DEFAULT_PORTFOLIO_TITLE } from '../portfolio.rules.ts';
 import { assertExportable, type ExportContent, type ExportItem } from './export-content.ts';
 
-const itemsColumn = buildItemsColumn<Omit<ExportItem, 'path'> & { storageId: string }>({
+const itemsColumn = buildItemsColumn({
   storageId: files.storageId,
   mime: files.mime,
   pageCount: files.pageCount,
