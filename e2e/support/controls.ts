@@ -1,6 +1,8 @@
 import path from 'node:path';
-import type { Locator, Page } from '@playwright/test';
+import type { FileChooser, Locator, Page } from '@playwright/test';
 import { ROOT_DIRECTORY } from '@dev/paths';
+
+export type ChosenFiles = Parameters<FileChooser['setFiles']>[0];
 
 export function getButton(scope: Page | Locator, name: string | RegExp) {
   return scope.getByRole('button', { name, exact: true });
@@ -15,7 +17,7 @@ export function fillField(page: Page, name: string, text: string) {
 }
 
 /** Presses a button that opens a picker, and chooses `files`. */
-export async function chooseFiles(page: Page, buttonName: string | RegExp, files) {
+export async function chooseFiles(page: Page, buttonName: string, files: ChosenFiles) {
   const chooserPromise = page.waitForEvent('filechooser');
   await pressButton(page, buttonName);
   await (await chooserPromise).setFiles(files);
@@ -27,6 +29,7 @@ export function chooseFile(page: Page, buttonName: string, fileName: string) {
 }
 
 export async function getCenter(locator: Locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
+  const box = await locator.boundingBox();
+  if (!box) throw new Error(`${locator} has no bounding box`);
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
