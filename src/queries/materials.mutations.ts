@@ -2,23 +2,16 @@ import { t } from 'i18next';
 import type { CacheUpdate } from '@/offline/cache/cache-update';
 import type { MutationDefinition, MutationTargets } from '@/offline/mutations/mutation';
 import type { Material } from '@/services/generated/api';
-import { getSourceFileKeys, type MaterialSource } from '@server/features/materials/materials.rules';
+import {
+  EMPTY_FILE_PROPERTIES,
+  getSourceFileKeys,
+  type MaterialSource,
+} from '@server/features/materials/materials.rules';
 import { reorderRecords } from '@server/features/ordering/ordering.rules';
 import { createContentUpdate } from './course-updates';
 import { appendRecord, patchRecord, removeRecord } from './record-lists';
 
-const EMPTY_SOURCE = {
-  fileKey: null,
-  url: null,
-  body: null,
-  sizeBytes: null,
-  md5: null,
-  mime: null,
-  width: null,
-  height: null,
-  pageCount: null,
-  durationSeconds: null,
-};
+const EMPTY_SOURCE = { fileKey: null, url: null, body: null, ...EMPTY_FILE_PROPERTIES };
 
 export interface MaterialParents {
   courseId: string;

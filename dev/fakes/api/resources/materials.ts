@@ -2,6 +2,7 @@ import type { CreateMaterialRequest, Material, MaterialImage } from '@/services/
 import { normalizeLinkUrl } from '@server/features/materials/links.rules';
 import { extractImageKeys, normalizeMarkdown } from '@server/features/materials/markdown.rules';
 import {
+  EMPTY_FILE_PROPERTIES,
   findMaterialSourceError,
   MATERIAL_LIMITS,
 } from '@server/features/materials/materials.rules';
@@ -11,17 +12,6 @@ import type { FakeDatabase, MaterialRow } from '../database';
 import { defineRoute } from '../define-route';
 import { assertFieldsValid, assertWithinLimits } from '../validate-fields';
 
-const EMPTY_METADATA = {
-  sizeBytes: null,
-  md5: null,
-  mime: null,
-  width: null,
-  height: null,
-  pageCount: null,
-  durationSeconds: null,
-  thumbhash: null,
-};
-
 function formatImage({ files }: FakeDatabase, fileKey: string): MaterialImage {
   const { pageCount, durationSeconds, ...image } = files.getRow(fileKey).metadata;
   return image;
@@ -30,7 +20,7 @@ function formatImage({ files }: FakeDatabase, fileKey: string): MaterialImage {
 export function formatMaterial(database: FakeDatabase, row: MaterialRow): Material {
   const { thumbhash, ...metadata } = row.fileKey
     ? database.files.getRow(row.fileKey).metadata
-    : EMPTY_METADATA;
+    : { ...EMPTY_FILE_PROPERTIES, thumbhash: null };
   const images = extractImageKeys(row.body ?? '').map((fileKey) => formatImage(database, fileKey));
   return { ...metadata, ...row, images };
 }

@@ -10,6 +10,17 @@ export const MATERIAL_LIMITS = {
   body: { min: 1, max: 100_000 },
 } as const;
 
+/** The values of a material that has no stored file. */
+export const EMPTY_FILE_PROPERTIES = {
+  sizeBytes: null,
+  md5: null,
+  mime: null,
+  width: null,
+  height: null,
+  pageCount: null,
+  durationSeconds: null,
+};
+
 const SOURCE_FIELDS = ['fileKey', 'url', 'body'] as const;
 
 type MaterialType = (typeof MATERIAL_TYPES)[number];
