@@ -1,8 +1,11 @@
-import type { ValidationErrorCode } from '../features/users/users.rules.ts';
+import type { FIELD_ERROR_CODES } from './error.rules.ts';
 
 /** Excludes the joiners, which emoji and some scripts need. */
 const ZERO_WIDTH_SPACES = /[\u200b\u2060\ufeff]/g;
 const INTEGER_PATTERN = /^(?:\d+|\d{1,3}(?:[ ,]\d{3})+)$/;
+
+/** Why a value is refused. Each `validate…` function takes the text as typed. */
+export type ValidationErrorCode = (typeof FIELD_ERROR_CODES)[number];
 
 export interface Limits {
   min?: number;

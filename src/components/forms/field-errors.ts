@@ -1,8 +1,8 @@
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { AppError } from '@/lib/app-error';
 import { describeErrorCode } from '@/lib/error-messages';
-import type { ValidationErrorCode } from '@server/features/users/users.rules';
 import { FIELD_ERROR_CODES, type FieldErrors } from '@server/http/error.rules';
+import type { ValidationErrorCode } from '@server/http/validation.rules';
 
 /** One field's text for each validation result, whether the phone or the server found it. */
 type FieldMessages = Partial<Record<ValidationErrorCode, string>>;

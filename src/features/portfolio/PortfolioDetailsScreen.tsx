@@ -15,8 +15,11 @@ import { updatePortfolioDetails } from '@/queries/portfolio.mutations';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
 import type { Portfolio } from '@/services/generated/api';
 import { PORTFOLIO_LIMITS } from '@server/features/portfolio/portfolio.rules';
-import type { ValidationErrorCode } from '@server/features/users/users.rules';
-import { normalizeLine, validateLine } from '@server/http/validation.rules';
+import {
+  normalizeLine,
+  validateLine,
+  type ValidationErrorCode,
+} from '@server/http/validation.rules';
 import { PortfolioLoader } from './components/PortfolioLoader';
 
 function validateTitle(title: string): ValidationErrorCode | undefined {

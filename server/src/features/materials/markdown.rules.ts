@@ -1,5 +1,9 @@
-import { countCharacters, isBlank, type Limits } from '../../http/validation.rules.ts';
-import type { ValidationErrorCode } from '../users/users.rules.ts';
+import {
+  countCharacters,
+  isBlank,
+  type Limits,
+  type ValidationErrorCode,
+} from '../../http/validation.rules.ts';
 
 const ALT_CHARACTER = /(?:\\.|[^[\]\\])/.source;
 const ALT_TEXT = `(?:${ALT_CHARACTER}|\\[${ALT_CHARACTER}*\\])*`;

@@ -1,9 +1,9 @@
-import type { FIELD_ERROR_CODES } from '../../http/error.rules.ts';
 import {
   countCharacters,
   normalizeLine,
   removeInvisibleCharacters,
   validateText,
+  type ValidationErrorCode,
 } from '../../http/validation.rules.ts';
 
 export const PROGRAMME_INTERESTS = ['fashion', 'interior', 'both'] as const;
@@ -12,9 +12,9 @@ export const FULL_NAME_MAX_LENGTH = 120;
 export const EMAIL_MAX_LENGTH = 254;
 export const PASSWORD_MIN_LENGTH = 8;
 export const PASSWORD_MAX_LENGTH = 128;
-export const PHONE_MAX_LENGTH = 32;
 export const BIO_MAX_LENGTH = 500;
 
+const PHONE_MAX_LENGTH = 32;
 const PHONE_MIN_DIGIT_COUNT = 5;
 /** The 15 digits of an E.164 number, after an international call prefix such as 011. */
 const PHONE_MAX_DIGIT_COUNT = 18;
@@ -26,9 +26,6 @@ const EMAIL_PATTERN = new RegExp(
   `^${EMAIL_ATOM}(\\.${EMAIL_ATOM})*@${EMAIL_ATOM}(\\.${EMAIL_ATOM})+$`,
 );
 const CONTROL_CHARACTER = /\p{Cc}/u;
-
-/** Why a value is refused. Each `validate…` function takes the text as typed. */
-export type ValidationErrorCode = (typeof FIELD_ERROR_CODES)[number];
 
 export function normalizeFullName(fullName: string): string {
   return normalizeLine(fullName.replace(DIRECTION_MARKS, ''));

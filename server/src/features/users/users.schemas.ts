@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { roleEnum } from '../../db/schema/users.ts';
 import { createOptionalTextSchema, idSchema, instantSchema } from '../../http/common.schemas.ts';
+import type { ValidationErrorCode } from '../../http/validation.rules.ts';
 import {
   BIO_MAX_LENGTH,
   EMAIL_MAX_LENGTH,
@@ -16,7 +17,6 @@ import {
   validateNewPassword,
   validatePassword,
   validatePhone,
-  type ValidationErrorCode,
 } from './users.rules.ts';
 
 /** Unicode normalization takes quadratic time on a long run of combining marks. */
