@@ -1,20 +1,11 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { App } from '@/App';
 import { prepareFakes } from './fakes';
-
-function getNavigation() {
-  return screen.UNSAFE_getByType(NavigationContainer).props.ref.current;
-}
+import { getNavigation, openScreen, waitForNavigation } from './navigation';
 
 async function mountApp(dependencies) {
   render(<App dependencies={dependencies} />);
-  await waitFor(() => expect(getNavigation()?.isReady()).toBe(true), { interval: 5 });
-}
-
-/** Opens a screen above the current one, for a test that is not about how the user gets there. */
-function openScreen(name, params) {
-  return act(async () => getNavigation().navigate(name, params));
+  await waitForNavigation();
 }
 
 /** Starts the whole app on the fakes. Takes the options of `prepareFakes`, and a first `route`. */

@@ -4,11 +4,8 @@ import { approveApplication, createTestApplication } from './support/application
 import { createTestCourse } from './support/course-factories.ts';
 import { downloadTestFile, uploadTestFile } from './support/file-factories.ts';
 import { createTestPdf } from './support/media-fixtures.ts';
-import {
-  listOrphanPaths,
-  startTestDeployment,
-  waitForEmptyJobQueue,
-} from './support/test-deployment.ts';
+import { listOrphanPaths, waitForEmptyJobQueue } from './support/deployment-state.ts';
+import { startTestDeployment } from './support/test-deployment.ts';
 import { createTestStaff, createTestStudent } from './support/user-factories.ts';
 
 const password = 'design2024';

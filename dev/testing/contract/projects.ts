@@ -87,8 +87,14 @@ export function defineProjectTests(context) {
     expect(await listCaptions()).toHaveLength(60);
   });
 
-  it('reorders the listed items and ignores unknown ids', async () => {
-    const ids = [randomUUID(), dress.id];
+  it('moves a listed item before the others', async () => {
+    await sendAsStudent(`PUT /projects/${project.id}/items/order`, { ids: [dress.id] });
+
+    expect(await listCaptions()).toEqual(['Dress', 'Suit']);
+  });
+
+  it('ignores an unknown id in a reorder', async () => {
+    const ids = [randomUUID(), dress.id, suit.id];
 
     await sendAsStudent(`PUT /projects/${project.id}/items/order`, { ids });
 
@@ -116,7 +122,7 @@ export function defineProjectTests(context) {
   });
 
   it('hides a project, its items and their files from another student', async () => {
-    const outsider = await context.registerStudent();
+    const otherStudent = await context.registerStudent();
     const routes = [
       `DELETE /projects/${project.id}`,
       `DELETE /items/${suit.id}`,
@@ -124,7 +130,7 @@ export function defineProjectTests(context) {
     ];
 
     const responses = await Promise.all(
-      routes.map((route) => context.sendRequest(outsider, route)),
+      routes.map((route) => context.sendRequest(otherStudent, route)),
     );
 
     expect(responses.map(({ status }) => status)).toEqual([404, 404, 404]);

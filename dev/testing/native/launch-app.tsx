@@ -1,12 +1,12 @@
 // NativeWind skips this registration of React Native's components when NODE_ENV is "test".
 import 'react-native-css-interop/dist/runtime/components';
-import { NavigationContainer } from '@react-navigation/native';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 import { expoFileSystem } from '@/device/expo/file-system';
 import { expoTokenStorage } from '@/device/expo/token-storage';
 import { openAuthStore } from '@/stores/auth.store';
 import { createAuthResult } from '../../fakes/api/resources/auth';
+import { waitForNavigation } from '../navigation';
 
 const PORTRAIT_INSETS = { top: 59, bottom: 34, left: 0, right: 0 };
 
@@ -18,18 +18,10 @@ jest.requireActual('../../../index');
 const [, getRootComponent] = registerComponent.mock.calls.find(([name]) => name === 'main');
 const RootComponent = getRootComponent();
 
-export function getNavigation() {
-  return screen.UNSAFE_getByType(NavigationContainer).props.ref.current;
-}
-
 export function setInsets(insets) {
   fireEvent(screen.UNSAFE_getByType('RNCSafeAreaProvider'), 'insetsChange', {
     nativeEvent: { insets },
   });
-}
-
-export function openScreen(name, params) {
-  return act(async () => getNavigation().navigate(name, params));
 }
 
 /** Renders the component that index.ts registers, with `user` signed in or else as a visitor. */
@@ -43,5 +35,5 @@ export async function launchApp({ database, fetch }, user) {
 
   render(<RootComponent />);
   setInsets(PORTRAIT_INSETS);
-  await waitFor(() => expect(getNavigation()?.isReady()).toBe(true));
+  await waitForNavigation();
 }

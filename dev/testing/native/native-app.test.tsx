@@ -7,9 +7,10 @@ import { RootStack } from '@/navigation/root-stack';
 import { Tabs } from '@/navigation/tabs';
 import { registerCleanup } from '../cleanup';
 import { setLaunchUrl } from '../launch-url';
+import { getNavigation, openScreen } from '../navigation';
 import { listBrowserOnlyProps } from './browser-only-props';
 import { createTestInstitute } from './institute';
-import { getNavigation, launchApp, openScreen, setInsets } from './launch-app';
+import { launchApp, setInsets } from './launch-app';
 import { listRoutesByRole } from './routes';
 
 const getScreenName = ([name, params]) => params?.screen ?? name;

@@ -6,11 +6,8 @@ import { approveApplication, createTestApplication } from '../support/applicatio
 import { downloadTestFile, uploadTestFile } from '../support/file-factories.ts';
 import { createTestPdf } from '../support/media-fixtures.ts';
 import { FORM_END, startPartialUpload, waitForPartialFile } from '../support/open-requests.ts';
-import {
-  listOrphanPaths,
-  runFileCleanUp,
-  startTestDeployment,
-} from '../support/test-deployment.ts';
+import { listOrphanPaths, runFileCleanUp } from '../support/deployment-state.ts';
+import { startTestDeployment } from '../support/test-deployment.ts';
 import { createTestStaff, createTestStudent } from '../support/user-factories.ts';
 
 const POOL_SIZE = 4;

@@ -11,11 +11,8 @@ import {
   startPartialUpload,
   waitForPartialFile,
 } from '../support/open-requests.ts';
-import {
-  listOrphanPaths,
-  startTestDeployment,
-  waitForEmptyJobQueue,
-} from '../support/test-deployment.ts';
+import { listOrphanPaths, waitForEmptyJobQueue } from '../support/deployment-state.ts';
+import { startTestDeployment } from '../support/test-deployment.ts';
 import { createTestStaff } from '../support/user-factories.ts';
 import { waitUntil } from '../support/wait-until.ts';
 

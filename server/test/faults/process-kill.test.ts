@@ -10,9 +10,9 @@ import { startPartialUpload, waitForPartialFile } from '../support/open-requests
 import {
   listOrphanPaths,
   runFileCleanUp,
-  startTestDeployment,
   waitForEmptyJobQueue,
-} from '../support/test-deployment.ts';
+} from '../support/deployment-state.ts';
+import { startTestDeployment } from '../support/test-deployment.ts';
 import { createTestStaff } from '../support/user-factories.ts';
 import { waitUntil } from '../support/wait-until.ts';
 

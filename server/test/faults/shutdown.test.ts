@@ -3,7 +3,8 @@ import { expect, it, onTestFinished } from 'vitest';
 import { approveApplication, createTestApplication } from '../support/application-factories.ts';
 import { blockEnrollmentUpdates, waitForBlockedQueries } from '../support/database-locks.ts';
 import { FORM_END, startPartialUpload, waitForPartialFile } from '../support/open-requests.ts';
-import { listOrphanPaths, startTestDeployment } from '../support/test-deployment.ts';
+import { listOrphanPaths } from '../support/deployment-state.ts';
+import { startTestDeployment } from '../support/test-deployment.ts';
 import { createTestStaff } from '../support/user-factories.ts';
 
 const deployment = await startTestDeployment();

@@ -1,11 +1,8 @@
 import { afterAll, describe, expect, it } from 'vitest';
 import { uploadTestFile } from '../support/file-factories.ts';
 import { createTestPdf, readFixture } from '../support/media-fixtures.ts';
-import {
-  listOrphanPaths,
-  startTestDeployment,
-  waitForEmptyJobQueue,
-} from '../support/test-deployment.ts';
+import { listOrphanPaths, waitForEmptyJobQueue } from '../support/deployment-state.ts';
+import { startTestDeployment } from '../support/test-deployment.ts';
 import { BAD_CURSORS } from './bad-values.ts';
 import { buildRequest } from './build-request.ts';
 import { generateMutations } from './generate-mutations.ts';
