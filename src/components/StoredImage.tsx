@@ -29,7 +29,8 @@ export function StoredImage({
     <Image
       source={uri}
       placeholder={thumbhash ? { thumbhash } : undefined}
-      placeholderContentFit={contentFit}
+      // A thumbhash only approximates the aspect ratio, so `contain` would leave bands.
+      placeholderContentFit="cover"
       contentFit={contentFit}
       allowDownscaling={!isZoomable}
       recyclingKey={reference.fileKey}

@@ -6,7 +6,6 @@ import { IconTile } from '../ui/IconTile';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
 import type { FilePicker } from './use-file-picker';
 
 export function RefusalSheet({
@@ -21,11 +20,12 @@ export function RefusalSheet({
     <Sheet isOpen={refusals.length > 0} onClose={closeSheet} title={t('picker.refusalTitle')}>
       <ListGroup>
         {refusals.map(({ name, reason }, index) => (
-          <ListRow key={index} title={name} leading={<IconTile icon={FileX} tone="danger" />}>
-            <Text variant="caption" color="muted-foreground">
-              {reason}
-            </Text>
-          </ListRow>
+          <ListRow
+            key={index}
+            title={name}
+            subtitle={reason}
+            leading={<IconTile icon={FileX} tone="danger" />}
+          />
         ))}
       </ListGroup>
       <Button variant="muted" label={t('common.close')} onPress={closeSheet} />

@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { mergeClasses } from '@/lib/class-names';
+import { useSyncStatus } from '@/queries/use-mutation-queue';
 import type { Project, ProjectStatus } from '@/services/generated/api';
 import { TONES, type Tone } from '@/theme/tones';
-import { SyncMark } from '../sync/SyncMark';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { SpringPressable } from '../ui/SpringPressable';
@@ -28,6 +28,7 @@ export function ProjectCard({ project }: { project: Project }): ReactElement {
   const navigation = useNavigation();
   const { id, title, discipline, status, items } = project;
   const [cover] = items;
+  const syncStatus = useSyncStatus(id);
 
   return (
     <SpringPressable onPress={() => navigation.navigate('Project', { projectId: id })}>
@@ -42,9 +43,8 @@ export function ProjectCard({ project }: { project: Project }): ReactElement {
         ) : (
           <Icon icon={DISCIPLINE_ICONS[discipline]} size={40} color={discipline} />
         )}
-        <View className="absolute inset-2.5 flex-col-reverse justify-between">
+        <View className="absolute inset-x-2.5 bottom-2.5">
           <Badge tone={STATUS_TONES[status]} label={t(`projects.status.${status}`)} />
-          <SyncMark recordId={id} />
         </View>
       </View>
       <View className="px-1 pt-2">
@@ -54,6 +54,16 @@ export function ProjectCard({ project }: { project: Project }): ReactElement {
         <Text variant="caption" color="muted-foreground">
           {t('projects.itemCount', { count: items.length })}
         </Text>
+        {/* A `SyncMark` is wider than the card on a small phone. */}
+        {syncStatus !== 'synced' && (
+          <Text
+            variant="caption"
+            color={syncStatus === 'failed' ? 'danger' : 'warning'}
+            className="font-semibold"
+          >
+            {t(`sync.${syncStatus}`)}
+          </Text>
+        )}
       </View>
     </SpringPressable>
   );

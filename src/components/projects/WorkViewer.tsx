@@ -30,9 +30,10 @@ interface WorkViewerProps<Item> {
   renderCaption?(item: Item): ReactNode;
 }
 
+/** Its maximum height ends inside a line, which shows that a long caption scrolls. */
 function PlainCaption({ caption }: Pick<DisplayedWork, 'caption'>): ReactElement {
   return (
-    <ScrollView className="max-h-32 grow-0">
+    <ScrollView tabIndex={0} className="max-h-[122px] grow-0">
       <Text variant="label" className="text-center">
         {caption}
       </Text>

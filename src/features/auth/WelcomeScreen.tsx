@@ -11,7 +11,7 @@ import { ArtworkFan } from '@/components/ui/ArtworkFan';
 import { Button } from '@/components/ui/Button';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
-import { useIsShortWindow } from '@/hooks/use-is-short-window';
+import { useIsShortWindow } from '@/hooks/use-window-size';
 import { useSignIn } from '@/hooks/use-sign-in';
 import { useFontScale } from '@/theme/font-scaling';
 import { useTheme } from '@/theme/ThemeProvider';

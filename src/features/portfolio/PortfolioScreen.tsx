@@ -8,7 +8,7 @@ import { QueryState } from '@/components/layout/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { TabHeader } from '@/components/layout/TabHeader';
-import { Button } from '@/components/ui/Button';
+import { TabHeaderButton } from '@/components/layout/TabHeaderButton';
 import { usePortfolio } from '@/queries/portfolio';
 import { DetailsCard } from './components/DetailsCard';
 import { NoWorkState } from './components/NoWorkState';
@@ -23,9 +23,9 @@ export function PortfolioScreen(): ReactElement {
   const hasItems = Boolean(query.data?.items.length);
 
   const previewButton = (
-    <Button
+    <TabHeaderButton
       variant="tinted"
-      size="small"
+
       icon={Eye}
       label={t('portfolio.preview')}
       onPress={() => navigation.navigate('PortfolioPreview')}

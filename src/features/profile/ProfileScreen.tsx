@@ -8,8 +8,8 @@ import { QueryState } from '@/components/layout/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { TabHeader } from '@/components/layout/TabHeader';
+import { TabHeaderButton } from '@/components/layout/TabHeaderButton';
 import { RemindersRow } from '@/components/reminders/RemindersRow';
-import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useIsStudent } from '@/hooks/use-role';
@@ -34,9 +34,9 @@ export function ProfileScreen(): ReactElement {
         title={t('profile.title')}
         action={
           profile.data && (
-            <Button
+            <TabHeaderButton
               variant="tinted"
-              size="small"
+
               icon={Pencil}
               label={t('common.edit')}
               accessibilityLabel={t('profile.edit.title')}

@@ -9,10 +9,10 @@ import { EmptyState } from '@/components/layout/EmptyState';
 import { QueryList } from '@/components/layout/QueryList';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
+import { TabHeaderButton } from '@/components/layout/TabHeaderButton';
 import { ProjectCard } from '@/components/projects/ProjectCard';
 import { useColumnCount } from '@/components/projects/use-column-count';
 import { ArtworkFan } from '@/components/ui/ArtworkFan';
-import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { mergeClasses } from '@/lib/class-names';
 import { useProjects } from '@/queries/projects';
@@ -60,12 +60,7 @@ export function ProjectsScreen(): ReactElement {
       <TabHeader
         title={t('projects.title')}
         action={
-          <Button
-            size="small"
-            icon={Plus}
-            label={t('projects.newProject')}
-            onPress={startProject}
-          />
+          <TabHeaderButton icon={Plus} label={t('projects.newProject')} onPress={startProject} />
         }
       />
       <QueryList

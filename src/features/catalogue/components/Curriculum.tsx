@@ -5,47 +5,26 @@ import { View } from 'react-native';
 import { ErrorState } from '@/components/layout/ErrorState';
 import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonGroup, SkeletonRows } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { getErrorCode } from '@/lib/app-error';
 import type { SavedQuery } from '@/queries/use-saved-query';
-import type { CourseDetail, Module } from '@/services/generated/api';
+import type { CourseDetail } from '@/services/generated/api';
 
 interface CurriculumProps {
   detail: SavedQuery<CourseDetail>;
   isLocked: boolean;
 }
 
-interface ModuleRowProps {
-  module: Module;
-  index: number;
-  isLocked: boolean;
-}
-
-/** Unlike `ListRow`, truncates nothing: a visitor cannot open the module to read the rest. */
-function ModuleRow({ module: { title, summary }, index, isLocked }: ModuleRowProps): ReactElement {
+function ModuleNumber({ index }: { index: number }): ReactElement {
   return (
-    <View accessible className="flex-row items-start gap-3 px-4 py-3">
-      <View className="mt-0.5 min-h-9 min-w-9 items-center justify-center rounded-full bg-muted px-1">
-        <Text variant="control" color="muted-foreground">
-          {index + 1}
-        </Text>
-      </View>
-      <View className="min-h-10 flex-1 justify-center gap-0.5">
-        <Text variant="label">{title}</Text>
-        {summary ? (
-          <Text variant="caption" color="muted-foreground">
-            {summary}
-          </Text>
-        ) : null}
-      </View>
-      {isLocked && (
-        <View className="h-10 justify-center">
-          <Icon icon={Lock} size={18} color="muted-foreground" />
-        </View>
-      )}
+    <View className="min-h-9 min-w-9 items-center justify-center rounded-full bg-muted px-1">
+      <Text variant="control" color="muted-foreground">
+        {index + 1}
+      </Text>
     </View>
   );
 }
@@ -92,7 +71,13 @@ export function Curriculum({ detail, isLocked }: CurriculumProps): ReactElement 
       />
       <ListGroup>
         {modules.map((module, index) => (
-          <ModuleRow key={module.id} module={module} index={index} isLocked={isLocked} />
+          <ListRow
+            key={module.id}
+            title={module.title}
+            subtitle={module.summary}
+            leading={<ModuleNumber index={index} />}
+            trailing={isLocked && <Icon icon={Lock} size={18} color="muted-foreground" />}
+          />
         ))}
       </ListGroup>
     </>

@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
@@ -12,6 +12,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrowWindow } from '@/hooks/use-window-size';
 import {
   DETAILS_RECORD_ID,
   setPortfolioVisibility,
@@ -19,17 +20,13 @@ import {
 } from '@/queries/portfolio.mutations';
 import { useEnqueueMutation, useSyncStatus } from '@/queries/use-mutation-queue';
 import type { Portfolio } from '@/services/generated/api';
-import { useFontScale } from '@/theme/font-scaling';
 import { normalizeLine } from '@server/http/validation.rules';
-
-/** In a narrower window, or with larger text, the text needs the icon's width. */
-const MIN_ICON_WINDOW_WIDTH = 340;
 
 function SharingRow({ visibility }: Pick<Portfolio, 'visibility'>): ReactElement {
   const { t } = useTranslation();
   const enqueueMutation = useEnqueueMutation();
   const isSynced = useSyncStatus(VISIBILITY_RECORD_ID) === 'synced';
-  const hasIcon = useWindowDimensions().width / useFontScale() >= MIN_ICON_WINDOW_WIDTH;
+  const hasIcon = !useIsNarrowWindow();
   const isShared = visibility === 'institute';
 
   return (

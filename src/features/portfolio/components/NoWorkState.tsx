@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { ArtworkFan } from '@/components/ui/ArtworkFan';
-import { useIsShortWindow } from '@/hooks/use-is-short-window';
+import { useIsShortWindow } from '@/hooks/use-window-size';
 import { useProjects } from '@/queries/projects';
 import { PORTFOLIO_LIMITS } from '@server/features/portfolio/portfolio.rules';
 

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { Text } from '@/components/ui/Text';
 import { useSession } from '@/providers/session-context';
 
 const TILES = {
@@ -33,12 +32,8 @@ export function DeletionConsequences(): ReactElement {
           key={name}
           leading={<IconTile {...TILES[name]} />}
           title={t(`account.deletion.consequences.${name}.title`)}
-        >
-          {/* A `subtitle` would be truncated at large text sizes. */}
-          <Text variant="caption" color="muted-foreground">
-            {t(`account.deletion.consequences.${name}.subtitle`)}
-          </Text>
-        </ListRow>
+          subtitle={t(`account.deletion.consequences.${name}.subtitle`)}
+        />
       ))}
     </ListGroup>
   );

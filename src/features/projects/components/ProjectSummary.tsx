@@ -6,16 +6,19 @@ import { DisciplineBadge } from '@/components/DisciplineBadge';
 import { Badge } from '@/components/ui/Badge';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrowWindow } from '@/hooks/use-window-size';
 import { isLongTitle } from '@/lib/is-long-title';
 import { useDashboard } from '@/queries/dashboard';
 import { updateProject } from '@/queries/projects.mutations';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
 import type { Project } from '@/services/generated/api';
 import { listStatusOptions } from '../status-options';
+import { SaveStatus } from './SaveStatus';
 
 export function ProjectSummary({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation();
   const enqueueMutation = useEnqueueMutation();
+  const isNarrowWindow = useIsNarrowWindow();
   const { id, title, description, discipline } = project;
   const enrollment = useDashboard().data?.enrollments.find(
     ({ courseId }) => courseId === project.courseId,
@@ -35,6 +38,7 @@ export function ProjectSummary({ project }: { project: Project }): ReactElement 
         <View className="flex-row flex-wrap gap-1.5">
           <DisciplineBadge discipline={discipline} />
           {enrollment && <Badge icon={GraduationCap} label={enrollment.course.title} />}
+          {isNarrowWindow && <SaveStatus projectId={id} />}
         </View>
       </View>
       <SegmentedControl
