@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 export async function pressButton(name) {
   await userEvent.press(await screen.findByRole('button', { name }));
@@ -33,4 +34,9 @@ export async function fillFields(entries) {
   for (const [label, text] of Object.entries(entries)) {
     await userEvent.paste(await screen.findByLabelText(label), text);
   }
+}
+
+/** Refreshes the screen that was mounted last. */
+export function pullToRefresh() {
+  return act(async () => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
 }

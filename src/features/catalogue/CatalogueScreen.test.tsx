@@ -3,7 +3,7 @@ import { createTestCourse, createTestEnrollment, createTestStudent } from '@dev/
 import { createTestApi } from '@dev/testing/fakes';
 import { openTestSession } from '@dev/testing/open-test-session';
 import { renderApp } from '@dev/testing/render-app';
-import { pressButton } from '@dev/testing/user-actions';
+import { pressButton, pullToRefresh } from '@dev/testing/user-actions';
 
 const route = { name: 'Catalogue' };
 
@@ -181,4 +181,13 @@ describe('with more courses than one page', () => {
     expect(await screen.findByText('Couldn’t refresh this saved copy.')).toBeOnTheScreen();
     await expectTitles(['Studio 140']);
   });
+});
+
+it('loads a new course on pull to refresh', async () => {
+  const { api } = await renderCatalogue();
+  createTestCourse(api, { title: 'Atelier' });
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('Atelier')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createTestCourse, createTestEnrollment, createTestStudent } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
 import { renderApp } from '@dev/testing/render-app';
-import { doubleTapButton, pressButton } from '@dev/testing/user-actions';
+import { doubleTapButton, pressButton, pullToRefresh } from '@dev/testing/user-actions';
 
 let api, student, course;
 
@@ -191,4 +191,15 @@ describe('a visitor who applies and then signs in', () => {
     expect(screen.queryByText('Finish applying')).toBeNull();
     expect(screen.queryByLabelText('Loading')).toBeNull();
   });
+});
+
+it('loads the decision on pull to refresh', async () => {
+  const { id } = createTestEnrollment(api, { student, course, status: 'applied' });
+  await renderCourse(student);
+  await screen.findByText('Applied');
+  api.database.enrollments.updateRow(id, { status: 'rejected' });
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('Not accepted')).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { updatePortfolio } from '@dev/fakes/api/resources/portfolio';
 import { addWork, getStoredProject } from '@dev/testing/project-screens';
 import { renderPortfolio } from '@dev/testing/render-portfolio';
-import { pressButtons } from '@dev/testing/user-actions';
+import { pressButtons, pullToRefresh } from '@dev/testing/user-actions';
 
 const toggleItem = async (name) => userEvent.press(await screen.findByRole('checkbox', { name }));
 const listTileLabels = () =>
@@ -205,4 +206,13 @@ describe('while a selected item is uploading', () => {
 
     await waitFor(() => expect(device.sharing.sharedFiles).toHaveLength(1));
   });
+});
+
+it('loads a changed title on pull to refresh', async () => {
+  const { api, project } = await renderPortfolio();
+  updatePortfolio(api.database, project.ownerId, { title: 'Quiet Rooms' });
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('Quiet Rooms')).toBeOnTheScreen();
 });

@@ -11,7 +11,7 @@ import { createTestApi } from '@dev/testing/fakes';
 import { openTestSession } from '@dev/testing/open-test-session';
 import { renderApp } from '@dev/testing/render-app';
 import { renderComponent } from '@dev/testing/render-component';
-import { pressLastButton } from '@dev/testing/user-actions';
+import { pressLastButton, pullToRefresh } from '@dev/testing/user-actions';
 import { SignOutRow } from './components/SignOutRow';
 
 const route = { name: 'Tabs', params: { screen: 'Profile' } };
@@ -143,4 +143,14 @@ describe('signing out', () => {
       expect(session.device.fileSystem.listAllPaths()).toEqual([]);
     });
   });
+});
+
+it('loads a changed bio on pull to refresh', async () => {
+  await renderApp({ api, user: student, route });
+  await screen.findByText('asha@example.com');
+  api.database.users.updateRow(student.id, { bio: 'Knitwear' });
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('Knitwear')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getStoredProject, renderProject } from '@dev/testing/project-screens';
-import { fillField, pressButtons } from '@dev/testing/user-actions';
+import { fillField, pressButtons, pullToRefresh } from '@dev/testing/user-actions';
 
 const listSentChanges = (api) => api.listRequests('PATCH /projects/{id}').map(({ body }) => body);
 
@@ -112,4 +112,13 @@ it('does not request a thumbnail again after a token refresh', async () => {
   await screen.findByText('Saved');
 
   expect(api.listRequests('GET /files/{key}')).toHaveLength(1);
+});
+
+it('loads a changed title on pull to refresh', async () => {
+  const { api, project } = await renderProject();
+  api.database.projects.updateRow(project.id, { title: 'Silk capsule' });
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('Silk capsule')).toBeOnTheScreen();
 });

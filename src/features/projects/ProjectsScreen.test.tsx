@@ -4,7 +4,7 @@ import { createTestApi } from '@dev/testing/fakes';
 import { createTestProject } from '@dev/testing/project-factories';
 import { getStoredProject } from '@dev/testing/project-screens';
 import { renderApp } from '@dev/testing/render-app';
-import { pressButtons } from '@dev/testing/user-actions';
+import { pressButtons, pullToRefresh } from '@dev/testing/user-actions';
 
 let api, owner;
 
@@ -154,4 +154,14 @@ describe('in a course’s outline', () => {
     const expectedValues = { title: 'Reading corner', discipline: 'interior', courseId };
     await waitFor(() => expect(getStoredProject(api)).toMatchObject(expectedValues));
   });
+});
+
+it('loads a new project on pull to refresh', async () => {
+  await renderProjects();
+  await screen.findByText('Start your first project');
+  createTestProject(api, { owner });
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('Linen capsule')).toBeOnTheScreen();
 });
