@@ -80,7 +80,6 @@ export const unprintableTextListSchema = z.object({ items: z.array(unprintableTe
 
 export type Portfolio = z.infer<typeof portfolioSchema>;
 export type UpdatePortfolioRequest = z.infer<typeof updatePortfolioSchema>;
-export type SharedItem = z.infer<typeof sharedItemSchema>;
 export type SharedPortfolio = z.infer<typeof sharedPortfolioSchema>;
 export type PortfolioSummary = z.infer<typeof portfolioSummarySchema>;
 export type PortfolioQuery = z.infer<typeof portfolioQuerySchema>;

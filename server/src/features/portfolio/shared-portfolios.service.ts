@@ -12,7 +12,6 @@ import {
   portfolioSortKeySchema,
   type PortfolioQuery,
   type PortfolioSummary,
-  type SharedItem,
   type SharedPortfolio,
 } from './portfolio.schemas.ts';
 

@@ -13,7 +13,7 @@ import type { Dependencies } from '../../../dependencies.ts';
 import { convertDiskFullError } from '../../../system-errors.ts';
 import { buildItemsColumn } from '../portfolio.columns.ts';
 import { DEFAULT_PORTFOLIO_TITLE } from '../portfolio.rules.ts';
-import { assertExportable, type ExportContent, type ExportItem } from './export-content.ts';
+import { assertExportable, type ExportContent } from './export-content.ts';
 
 const itemsColumn = buildItemsColumn({
   storageId: files.storageId,
