@@ -52,21 +52,20 @@ interface PoolOptions {
 }
 
 export function createPool(databaseUrl: string, { logger, poolSize }: PoolOptions): pg.Pool {
-  // An 'error' event without a listener ends the process. The pool emits it for an idle client,
-  // and any other client emits it itself.
-  const logConnectionError = (error: Error): void => logger.warn({ error }, 'connection lost');
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: UNRESPONSIVE_PEER_TIMEOUT_MS,
     idle_in_transaction_session_timeout: UNRESPONSIVE_PEER_TIMEOUT_MS,
-    async onConnect(client) {
-      client.on('error', logConnectionError);
-      await client.query(PLANNER_SETTINGS);
-    },
+    onConnect: (client) => client.query(PLANNER_SETTINGS),
   });
-  return pool.on('error', logConnectionError);
+  // An 'error' event without a listener ends the process. The pool emits it for an idle client,
+  // and a client that is checked out emits it itself.
+  const logConnectionError = (error: Error): void => logger.warn({ error }, 'connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
 }
 
 /** A transaction's callback can run more than once, so it changes nothing outside the database. */
