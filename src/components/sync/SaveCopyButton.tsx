@@ -19,6 +19,7 @@ export function SaveCopyButton({ fileKey }: { fileKey: string }): ReactElement |
     <Button
       variant="muted"
       size="small"
+      className="grow"
       icon={Share}
       label={t('picker.saveCopy')}
       onPress={() => device.sharing.shareFile({ path, mime }).catch(showError)}

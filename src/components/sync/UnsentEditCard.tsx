@@ -88,8 +88,6 @@ export function UnsentEditCard({ edit, hasRefusedFile }: UnsentEditCardProps): R
           </Text>
         </View>
       ) : null}
-      {hasFailed &&
-        edit.fileKeys.map((fileKey) => <SaveCopyButton key={fileKey} fileKey={fileKey} />)}
       {isConfirming && (
         <DiscardConfirmation
           isDisabled={isSending}
@@ -97,14 +95,21 @@ export function UnsentEditCard({ edit, hasRefusedFile }: UnsentEditCardProps): R
           onDiscard={() => mutationQueue.discardMutation(edit)}
         />
       )}
-      {!isConfirming && canRetry && (
-        <Button
-          variant="tinted"
-          size="small"
-          label={t('common.retry')}
-          isDisabled={isSending}
-          onPress={() => mutationQueue.retryMutation(edit)}
-        />
+      {!isConfirming && (hasFailed || canRetry) && (
+        <View className="flex-row flex-wrap gap-2">
+          {hasFailed &&
+            edit.fileKeys.map((fileKey) => <SaveCopyButton key={fileKey} fileKey={fileKey} />)}
+          {canRetry && (
+            <Button
+              className="grow"
+              variant="tinted"
+              size="small"
+              label={t('common.retry')}
+              isDisabled={isSending}
+              onPress={() => mutationQueue.retryMutation(edit)}
+            />
+          )}
+        </View>
       )}
     </Card>
   );

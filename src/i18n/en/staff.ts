@@ -28,7 +28,7 @@ export const staff = {
     syncStatus: {
       synced: 'all changes saved',
       pending: 'not synced yet',
-      failed: 'a change wasn’t saved',
+      failed: 'not saved',
     },
     currentWeek: 'week {{week}} of {{durationWeeks}}',
     viewAsStudent: 'View as a student',

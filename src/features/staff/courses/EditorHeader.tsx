@@ -22,15 +22,15 @@ export function EditorHeader({
   const syncStatus = useSyncStatus(course.id);
   const { id: courseId, published, durationWeeks } = course;
   const week = Math.floor(-countDaysUntil(course.intakeDate) / 7) + 1;
-  const isRunning = published && week >= 1 && week <= durationWeeks;
+  const isRunning = week >= 1 && week <= durationWeeks;
 
   return (
     <ScreenHeader
       title={course.title}
       subtitle={joinDetails([
         t(published ? 'staff.published' : 'staff.draft'),
-        isRunning && syncStatus === 'synced'
-          ? t('staff.editor.currentWeek', { week, durationWeeks })
+        published && syncStatus === 'synced'
+          ? isRunning && t('staff.editor.currentWeek', { week, durationWeeks })
           : t(`staff.editor.syncStatus.${syncStatus}`),
       ])}
       actions={
