@@ -4,6 +4,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { renderAsync } from '@testing-library/react-native';
 import { SessionContext } from '@/providers/session-context';
+import { FontScalingContext } from '@/theme/font-scaling';
 import { FakeSafeAreaProvider } from '../fakes/device/FakeSafeAreaProvider';
 
 /** Renders one component inside the app's providers, without the screens. */
@@ -11,13 +12,15 @@ export function renderComponent(element, session) {
   function Providers({ children }) {
     return (
       <FakeSafeAreaProvider>
-        <SessionContext value={session}>
-          <QueryClientProvider client={session.cache.queryClient}>
-            <NavigationContainer>
-              <PortalProvider>{children}</PortalProvider>
-            </NavigationContainer>
-          </QueryClientProvider>
-        </SessionContext>
+        <FontScalingContext value={session.device.fontScaling}>
+          <SessionContext value={session}>
+            <QueryClientProvider client={session.cache.queryClient}>
+              <NavigationContainer>
+                <PortalProvider>{children}</PortalProvider>
+              </NavigationContainer>
+            </QueryClientProvider>
+          </SessionContext>
+        </FontScalingContext>
       </FakeSafeAreaProvider>
     );
   }

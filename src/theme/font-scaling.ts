@@ -1,8 +1,14 @@
 import { createContext, use } from 'react';
-import { nativeFontScaling } from '@/device/expo/font-scaling';
+import type { FontScaling } from '@/device/font-scaling';
 
-export const FontScalingContext = createContext(nativeFontScaling);
+export const FontScalingContext = createContext<FontScaling | null>(null);
+
+export function useFontScaling(): FontScaling {
+  const fontScaling = use(FontScalingContext);
+  if (!fontScaling) throw new Error('useFontScaling was called outside FontScalingContext');
+  return fontScaling;
+}
 
 export function useFontScale(): number {
-  return use(FontScalingContext).useFontScale();
+  return useFontScaling().useFontScale();
 }

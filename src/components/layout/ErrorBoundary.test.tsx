@@ -1,10 +1,20 @@
 import '@/i18n/i18n';
 import { render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
+import { nativeFontScaling } from '@/device/expo/font-scaling';
 import { SessionProvider } from '@/providers/SessionProvider';
+import { FontScalingContext } from '@/theme/font-scaling';
 import { prepareFakes } from '@dev/testing/fakes';
 import { pressButton } from '@dev/testing/user-actions';
 import { ErrorBoundary } from './ErrorBoundary';
+
+function Wrapper({ children }) {
+  return (
+    <FontScalingContext value={nativeFontScaling}>
+      <ErrorBoundary>{children}</ErrorBoundary>
+    </FontScalingContext>
+  );
+}
 
 function FailingScreen() {
   throw new Error('render failed');
@@ -15,7 +25,7 @@ beforeEach(() => {
 });
 
 it('replaces a screen that throws with the fallback', () => {
-  render(<FailingScreen />, { wrapper: ErrorBoundary });
+  render(<FailingScreen />, { wrapper: Wrapper });
 
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 });
@@ -27,7 +37,7 @@ it('starts the app on Restart after its storage failed to open', async () => {
     <SessionProvider dependencies={dependencies}>
       <Text>Welcome</Text>
     </SessionProvider>,
-    { wrapper: ErrorBoundary },
+    { wrapper: Wrapper },
   );
 
   await pressButton('Restart');

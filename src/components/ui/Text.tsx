@@ -1,8 +1,8 @@
-import { use, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { TextProps as NativeTextProps } from 'react-native';
 import { mergeClasses } from '@/lib/class-names';
 import type { ColorName } from '@/theme/colors';
-import { FontScalingContext } from '@/theme/font-scaling';
+import { useFontScaling } from '@/theme/font-scaling';
 import { useTheme } from '@/theme/ThemeProvider';
 
 const VARIANT_CLASSES = {
@@ -45,7 +45,7 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
-  const { ScaledText } = use(FontScalingContext);
+  const { ScaledText } = useFontScaling();
   return (
     <ScaledText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
