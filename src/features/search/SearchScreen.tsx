@@ -1,7 +1,8 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { createStore, useStore, type StoreApi } from 'zustand';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ChipGroup } from '@/components/ui/ChipGroup';
@@ -9,44 +10,35 @@ import { Notice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
 import { SearchAnswer } from './components/SearchAnswer';
 import type { SearchFilter } from './components/SearchResultList';
-import { useSearchIndex, type SearchIndex } from './hooks/use-search-index';
+import { useSearchIndex } from './hooks/use-search-index';
 
 const FILTERS: SearchFilter[] = ['all', 'material', 'note', 'module'];
 
-interface SearchLayoutProps {
-  index: SearchIndex | undefined;
-  filter: SearchFilter;
-  children: ReactNode;
-}
-
-/** Holds the query, so that a keystroke renders neither `children` nor the index's queries. */
-function SearchLayout({ index, filter, children }: SearchLayoutProps): ReactElement {
+function QueryField({ queryStore }: { queryStore: StoreApi<string> }): ReactElement {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
-
+  const query = useStore(queryStore);
   return (
-    <Screen>
-      <ScreenHeader>
-        <SearchField
-          autoFocus
-          placeholder={t('search.placeholder')}
-          value={query}
-          onChangeText={setQuery}
-        />
-      </ScreenHeader>
-      {children}
-      <SearchAnswer index={index} query={query} filter={filter} />
-    </Screen>
+    <SearchField
+      autoFocus
+      placeholder={t('search.placeholder')}
+      value={query}
+      onChangeText={queryStore.setState}
+    />
   );
 }
 
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
+  // A store, so that a keystroke renders only the field and the answer.
+  const [queryStore] = useState(() => createStore(() => ''));
   const [filter, setFilter] = useState<SearchFilter>('all');
   const { index, pdfTexts } = useSearchIndex();
 
   return (
-    <SearchLayout index={index} filter={filter}>
+    <Screen>
+      <ScreenHeader>
+        <QueryField queryStore={queryStore} />
+      </ScreenHeader>
       <View className="gap-3 px-5 pb-3">
         <ChipGroup
           label={t('search.filterLabel')}
@@ -64,6 +56,7 @@ export function SearchScreen(): ReactElement {
           />
         )}
       </View>
-    </SearchLayout>
+      <SearchAnswer index={index} queryStore={queryStore} filter={filter} />
+    </Screen>
   );
 }

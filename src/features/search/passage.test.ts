@@ -1,8 +1,8 @@
 import { buildPassage } from './passage';
-import { parseTerms } from './text-matching';
+import { foldText, parseTerms } from './text-matching';
 
 function markMatches(text, query) {
-  return buildPassage(text, parseTerms(query))
+  return buildPassage({ text, foldedText: foldText(text) }, parseTerms(query))
     .map((segment) => (segment.isMatch ? `[${segment.text}]` : segment.text))
     .join('');
 }
@@ -11,6 +11,9 @@ it.each([
   ['case and accents', 'Das Möbiusband ist', 'MOBIUSBAND', 'Das [Möbiusband] ist'],
   ['a decomposed accent', 'applique\u0301 work', 'appliqué', '[applique\u0301] work'],
   ['letters that fold to two', 'Maß und Größe', 'grosse', 'Maß und [Größe]'],
+  ['a ligature before it', 'ﬁne ﬂax yarn', 'yarn', 'ﬁne ﬂax [yarn]'],
+  ['surrogate pairs', '🧵 𝑥𝑦 = 𝑧 here', 'z', '🧵 𝑥𝑦 = [𝑧] here'],
+  ['hyphens before it', 'ready-to-wear line', 'line', 'ready-to-wear [line]'],
   ['a hyphen that the text lost', 'in SchwarzWeiß', 'schwarz-weiß', 'in [SchwarzWeiß]'],
   ['quotation marks in the query', 'the true bias', '“true bias”', 'the [true] [bias]'],
   ['regular expression syntax', 'cut 2 * 3 (bias)', '* (bias)', 'cut 2 [*] 3 [(bias)]'],

@@ -1,3 +1,4 @@
+import type { IndexedText } from './search-index';
 import { findBestMatch, foldText } from './text-matching';
 
 const LEADING_LENGTH = 36;
@@ -10,19 +11,28 @@ interface PassageSegment {
 
 /** Converts an offset in `foldText(text)` to one in `text`. Folding changes lengths: ß is ss. */
 function findSourceOffset(text: string, foldedOffset: number): number {
-  let low = 0;
-  let high = text.length;
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if (foldText(text.slice(0, middle)).length <= foldedOffset) low = middle;
-    else high = middle - 1;
+  let offset = 0;
+  let remainingLength = foldedOffset;
+  // Most characters keep their length, so the first step usually covers the whole distance.
+  let stepLength = Math.max(remainingLength, 1);
+  while (stepLength > 0 && offset < text.length) {
+    const splitsSurrogatePair = (text.codePointAt(offset + stepLength - 1) ?? 0) > 0xffff;
+    const chunk = text.slice(offset, offset + stepLength + (splitsSurrogatePair ? 1 : 0));
+    const foldedLength = foldText(chunk).length;
+    if (foldedLength > remainingLength) {
+      stepLength = Math.floor(stepLength / 2);
+    } else {
+      offset += chunk.length;
+      remainingLength -= foldedLength;
+      stepLength = Math.min(stepLength, Math.max(remainingLength, 1));
+    }
   }
-  return low;
+  return offset;
 }
 
 /** Extracts the text around the best match, at word boundaries where the script has them. */
-function extractPassage(text: string, terms: string[]): string {
-  const matchOffset = findSourceOffset(text, findBestMatch(foldText(text), terms).offset);
+function extractPassage({ text, foldedText }: IndexedText, terms: string[]): string {
+  const matchOffset = findSourceOffset(text, findBestMatch(foldedText, terms).offset);
   const start = Math.max(0, matchOffset - LEADING_LENGTH);
   const end = start + PASSAGE_LENGTH;
   const leadingText = text.slice(start, matchOffset);
@@ -33,9 +43,9 @@ function extractPassage(text: string, terms: string[]): string {
   ).replace(/\s+/g, ' ');
 }
 
-/** Returns the passage of `text` that matches `terms`, split so that each match can be marked. */
-export function buildPassage(text: string, terms: string[]): PassageSegment[] {
-  const passage = extractPassage(text, terms);
+/** Returns the passage of `source` that matches `terms`, split so that each match can be marked. */
+export function buildPassage(source: IndexedText, terms: string[]): PassageSegment[] {
+  const passage = extractPassage(source, terms);
   const foldedPassage = foldText(passage);
   const isMatchAt = new Array<boolean>(passage.length).fill(false);
   for (const term of terms) {

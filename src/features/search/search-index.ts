@@ -6,7 +6,7 @@ import { visitInSlices } from './visit-in-slices';
 export interface IndexedText {
   /** The source of the result's passage. */
   text: string;
-  /** What a query is matched against. */
+  /** `foldText(text)`, which a query is matched against. */
   foldedText: string;
 }
 
@@ -16,7 +16,6 @@ export type SearchTarget =
   | { kind: 'note'; note: Note };
 
 export interface SearchEntry extends IndexedText {
-  key: string;
   /** Empty for a PDF's page and a note, which have no title of their own. */
   foldedTitle: string;
   target: SearchTarget;
@@ -28,14 +27,8 @@ interface IndexSources {
   loadPdfPages(fileKey: string): Promise<IndexedText[]>;
 }
 
-function createEntry(key: string, title: string, text: string, target: SearchTarget): SearchEntry {
-  return {
-    key,
-    text,
-    target,
-    foldedTitle: foldText(title),
-    foldedText: foldText(`${title} ${text}`),
-  };
+function createEntry(title: string, text: string, target: SearchTarget): SearchEntry {
+  return { text, target, foldedTitle: foldText(title), foldedText: foldText(text) };
 }
 
 export async function buildSearchIndex(
@@ -44,7 +37,7 @@ export async function buildSearchIndex(
 ): Promise<SearchEntry[]> {
   const entries = contents.flatMap(({ course, modules }) =>
     modules.map((module) =>
-      createEntry(module.id, module.title, module.summary, {
+      createEntry(module.title, module.summary, {
         kind: 'module',
         module,
         courseTitle: course.title,
@@ -60,17 +53,18 @@ export async function buildSearchIndex(
   await visitInSlices(
     materialTargets,
     async (target) => {
-      const { id, type, title, body, fileKey } = target.material;
-      entries.push(createEntry(id, title, body ? extractLessonText(body) : '', target));
+      const { module, material } = target;
+      const { type, title, body, fileKey } = material;
+      entries.push(createEntry(title, body ? extractLessonText(body) : '', target));
       if (type !== 'pdf' || !fileKey) return;
 
       const pages = await loadPdfPages(fileKey);
-      pages.forEach((page, index) => {
+      pages.forEach(({ text, foldedText }, index) => {
         entries.push({
-          ...page,
-          key: `${id}/${index}`,
+          text,
+          target: { kind: 'material', module, material, pageNumber: index + 1 },
           foldedTitle: '',
-          target: { ...target, pageNumber: index + 1 },
+          foldedText,
         });
       });
     },
@@ -79,7 +73,7 @@ export async function buildSearchIndex(
 
   const courseIds = contents.map((content) => content.course.id);
   for (const note of notes.filter(({ courseId }) => courseIds.includes(courseId))) {
-    entries.push(createEntry(note.id, '', note.body, { kind: 'note', note }));
+    entries.push(createEntry('', note.body, { kind: 'note', note }));
   }
   return entries;
 }
@@ -94,15 +88,14 @@ export async function searchEntries(
   const titleMatches: SearchEntry[] = [];
   const phraseMatches: SearchEntry[] = [];
   const otherMatches: SearchEntry[] = [];
-  const hasAllTerms = (foldedText: string): boolean =>
-    terms.every((term) => foldedText.includes(term));
 
   await visitInSlices(
     entries,
     (entry) => {
-      if (!hasAllTerms(entry.foldedText)) return;
-      if (hasAllTerms(entry.foldedTitle)) titleMatches.push(entry);
-      else if (entry.foldedText.includes(phrase)) phraseMatches.push(entry);
+      const { foldedTitle, foldedText } = entry;
+      if (!terms.every((term) => foldedText.includes(term) || foldedTitle.includes(term))) return;
+      if (terms.every((term) => foldedTitle.includes(term))) titleMatches.push(entry);
+      else if (terms.length === 1 || foldedText.includes(phrase)) phraseMatches.push(entry);
       else otherMatches.push(entry);
     },
     signal,

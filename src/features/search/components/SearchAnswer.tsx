@@ -1,6 +1,7 @@
 import TextSearch from 'lucide-react-native/icons/text-search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore, type StoreApi } from 'zustand';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { Message } from '@/components/ui/Message';
 import { SkeletonGroup, SkeletonRows } from '@/components/ui/Skeleton';
@@ -11,12 +12,13 @@ import { SearchResultList, type SearchFilter } from './SearchResultList';
 
 interface SearchAnswerProps {
   index: SearchIndex | undefined;
-  query: string;
+  queryStore: StoreApi<string>;
   filter: SearchFilter;
 }
 
-export function SearchAnswer({ index, query, filter }: SearchAnswerProps): ReactElement {
+export function SearchAnswer({ index, queryStore, filter }: SearchAnswerProps): ReactElement {
   const { t } = useTranslation();
+  const query = useStore(queryStore);
   const results = useSearchResults(index, query);
   if (results) return <SearchResultList results={results} filter={filter} />;
 

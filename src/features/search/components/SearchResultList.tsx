@@ -1,15 +1,19 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 import { EmptyState } from '@/components/layout/EmptyState';
-import { DRAW_DISTANCE, useScrollProps } from '@/components/layout/use-scroll-props';
+import { useScrollProps } from '@/components/layout/use-scroll-props';
 import { ListGroupItem } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
 import { useOpenResult } from '../hooks/use-open-result';
 import type { SearchResults } from '../hooks/use-search-results';
 import type { SearchEntry, SearchTarget } from '../search-index';
 import { SearchResultRow } from './SearchResultRow';
+
+const ROWS_PER_SCREEN = 5;
+/** Few, because each keystroke renders every mounted row again. */
+const MOUNTED_SCREEN_COUNT = 2;
 
 export type SearchFilter = 'all' | SearchTarget['kind'];
 
@@ -18,7 +22,10 @@ interface SearchResultListProps {
   filter: SearchFilter;
 }
 
-/** Memoised, so that a keystroke renders only the search field until its results arrive. */
+/**
+ * Memoised, so that a keystroke renders only the search field until its results arrive. It is not
+ * a FlashList, which lays out every entry and measures its rows before it shows new data.
+ */
 export const SearchResultList = memo(function SearchResultList({
   results,
   filter,
@@ -26,26 +33,27 @@ export const SearchResultList = memo(function SearchResultList({
   const { t } = useTranslation();
   const scrollProps = useScrollProps();
   const openResult = useOpenResult();
-  const listRef = useRef<FlashListRef<SearchEntry>>(null);
-  const [scrolledPhrase, setScrolledPhrase] = useState<string>();
+  const listRef = useRef<FlatList<SearchEntry>>(null);
   const entries = results.entries.filter(
     ({ target }) => filter === 'all' || target.kind === filter,
   );
   const phrase = results.terms.join(' ');
 
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [phrase, filter]);
+  useEffect(
+    () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
+    [phrase, filter],
+  );
 
   return (
-    <FlashList
+    <FlatList
       {...scrollProps}
       ref={listRef}
       data={entries}
-      keyExtractor={(entry) => entry.key}
-      // Each keystroke renders every mounted row again, so rows off the screen wait for a scroll.
-      drawDistance={scrolledPhrase === phrase ? DRAW_DISTANCE : 0}
-      onScrollBeginDrag={() => setScrolledPhrase(phrase)}
+      // A row holds no state, so new results update the mounted rows instead of replacing them.
+      keyExtractor={(_, index) => String(index)}
+      initialNumToRender={ROWS_PER_SCREEN}
+      windowSize={MOUNTED_SCREEN_COUNT}
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         entries.length > 0 ? (
           <Text aria-live="polite" variant="overline" color="muted-foreground" className="pb-4">

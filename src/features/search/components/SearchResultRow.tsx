@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, Text as NativeText } from 'react-native';
 import { MaterialIcon } from '@/components/MaterialIcon';
 import { IconTile } from '@/components/ui/IconTile';
@@ -45,6 +45,11 @@ function describeTarget(target: SearchTarget): {
   }
 }
 
+/** Memoised, because a longer query often changes only a result's passage. */
+const TargetRow = memo(function TargetRow({ target }: { target: SearchTarget }): ReactElement {
+  return <ListRow {...describeTarget(target)} hasChevron />;
+});
+
 interface SearchResultRowProps {
   entry: SearchEntry;
   terms: string[];
@@ -54,10 +59,10 @@ interface SearchResultRowProps {
 export function SearchResultRow({ entry, terms, onPress }: SearchResultRowProps): ReactElement {
   return (
     <Pressable role="button" onPress={onPress} className="active:opacity-60">
-      <ListRow {...describeTarget(entry.target)} hasChevron />
+      <TargetRow target={entry.target} />
       {entry.text ? (
         <Text variant="caption" color="muted-foreground" className="-mt-1 px-4 pb-4">
-          {buildPassage(entry.text, terms).map(({ text, isMatch }, index) =>
+          {buildPassage(entry, terms).map(({ text, isMatch }, index) =>
             isMatch ? (
               <NativeText key={index} className="bg-warning-subtle font-bold text-foreground">
                 {text}

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { startTransition, useCallback, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 /** The last result of `runTask`, which restarts when it changes and runs only on the open screen. */
 export function useTaskResult<Result>(
@@ -10,7 +10,7 @@ export function useTaskResult<Result>(
     useCallback(() => {
       const controller = new AbortController();
       void runTask(controller.signal).then((nextResult) => {
-        if (!controller.signal.aborted) startTransition(() => setResult(nextResult));
+        if (!controller.signal.aborted) setResult(nextResult);
       });
       return () => controller.abort();
     }, [runTask]),
