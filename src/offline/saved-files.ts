@@ -22,11 +22,16 @@ export interface FileReference {
 
 type FileContext = Pick<Session, 'api' | 'cache' | 'device' | 'scopes'>;
 
-function getSavedPath(
+export function getSavedPath(
   { scopes }: FileContext,
   { fileKey, variant, isTemporary }: FileReference,
 ): string {
   return `${isTemporary ? scopes.temporary : scopes.files}/${fileKey}.${variant}`;
+}
+
+/** Where search saves a PDF's text after `foldText`. A change to its output needs a new extension. */
+export function getFoldedTextPath({ scopes }: FileContext, fileKey: string): string {
+  return `${scopes.files}/${fileKey}.folded`;
 }
 
 /**
@@ -91,4 +96,5 @@ export async function deleteSavedVariants(context: FileContext, fileKey: string)
   for (const variant of FILE_VARIANTS) {
     await context.device.fileSystem.deleteFile(getSavedPath(context, { fileKey, variant }));
   }
+  await context.device.fileSystem.deleteFile(getFoldedTextPath(context, fileKey));
 }

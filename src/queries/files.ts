@@ -4,7 +4,7 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { deleteSavedVariants, saveFile, type FileReference } from '@/offline/saved-files';
@@ -73,7 +73,10 @@ export async function removeSavedFile(session: Session, fileKey: string): Promis
 }
 
 /** Saves `references` for offline use, one at a time so that screens' requests are not delayed. */
-export function useFilePrefetch(references: FileReference[]): void {
+export function useFilePrefetch(
+  references: FileReference[],
+  processFile?: (session: Session, fileKey: string) => Promise<void>,
+): void {
   const session = useSession();
   const isOnline = useIsOnline();
   // The server does not have a file that is still in the upload queue.
@@ -87,11 +90,27 @@ export function useFilePrefetch(references: FileReference[]): void {
       for (const reference of JSON.parse(serializedReferences) as FileReference[]) {
         if (isCancelled) return;
         await session.cache.queryClient.prefetchQuery(getSavedFileOptions(session, reference));
+        await processFile?.(session, reference.fileKey).catch(console.warn);
       }
     }
     void prefetchFiles();
     return () => {
       isCancelled = true;
     };
-  }, [session, isOnline, serializedReferences]);
+  }, [session, isOnline, serializedReferences, processFile]);
+}
+
+/** Removes the saved files of each key that leaves `fileKeys`, which is undefined while loading. */
+export function useSavedFileCleanup(fileKeys: string[] | undefined): void {
+  const session = useSession();
+  const previousKeysRef = useRef(new Set<string>());
+
+  useEffect(() => {
+    if (!fileKeys) return;
+    const currentKeys = new Set(fileKeys);
+    for (const fileKey of previousKeysRef.current) {
+      if (!currentKeys.has(fileKey)) removeSavedFile(session, fileKey).catch(console.warn);
+    }
+    previousKeysRef.current = currentKeys;
+  }, [session, fileKeys]);
 }

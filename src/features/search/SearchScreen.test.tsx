@@ -26,17 +26,86 @@ async function renderSearch({ status = 'active', prepareApi } = {}) {
 const typeQuery = (query) => fireEvent.changeText(screen.getByRole('searchbox'), query);
 const pressText = async (text) => userEvent.press(await screen.findByText(text));
 
-it('finds a PDF page after an offline restart, ignoring case and accents', async () => {
+const isPdfTextPath = (path) => /\.(text|folded)$/.test(path);
+const listPdfTextPaths = ({ device }) => device.fileSystem.listAllPaths().filter(isPdfTextPath);
+
+async function renderWithSavedText() {
   const app = await renderSearch();
-  typeQuery('contents');
-  await screen.findByText('1 result in your courses');
+  typeQuery('crepe');
+  await screen.findByText('Handbook');
+  return { ...app, foldedPath: listPdfTextPaths(app).find((path) => path.endsWith('.folded')) };
+}
+
+async function reopenSearchOffline(app) {
   act(() => app.device.setNetwork('offline'));
   await app.restartApp();
   await app.openScreen('Search');
+}
 
-  typeQuery('CREPE');
+function endEnrollment({ api, enrollment }) {
+  api.database.enrollments.updateRow(enrollment.id, { status: 'withdrawn' });
+}
+
+it.each([
+  ['case', 'CRÊPE'],
+  ['accents', 'crepe'],
+])('ignores %s in a PDF page', async (_difference, query) => {
+  await renderSearch();
+
+  typeQuery(query);
 
   expect(await screen.findByText('Page 2 · Grain and balance')).toBeVisible();
+});
+
+it('finds a PDF page after an offline restart', async () => {
+  await reopenSearchOffline(await renderWithSavedText());
+
+  typeQuery('crepe');
+
+  expect(await screen.findByText('Page 2 · Grain and balance')).toBeVisible();
+});
+
+it('searches a PDF whose folded text is missing and cannot be saved', async () => {
+  const app = await renderWithSavedText();
+  await app.device.fileSystem.deleteFile(app.foldedPath);
+  app.device.fileSystem.setFreeBytes(0);
+  await reopenSearchOffline(app);
+
+  typeQuery('crepe');
+
+  expect(await screen.findByText('Page 2 · Grain and balance')).toBeVisible();
+});
+
+it('folds the text that version 1.0.0 saved before Search opens', async () => {
+  const { device, foldedPath, restartApp } = await renderWithSavedText();
+  await device.fileSystem.deleteFile(foldedPath);
+
+  await restartApp();
+
+  await waitFor(async () =>
+    expect(await device.fileSystem.readText(foldedPath)).toBe(
+      '{"pages":["contents","fold the crepe along the selvedge.","hem it."]}',
+    ),
+  );
+});
+
+it('reads no PDF text at launch', async () => {
+  const { device, foldedPath, restartApp } = await renderWithSavedText();
+  const readText = jest.spyOn(device.fileSystem, 'readText');
+  const getFileSize = jest.spyOn(device.fileSystem, 'getFileSize');
+
+  await restartApp();
+  await waitFor(() => expect(getFileSize).toHaveBeenCalledWith(foldedPath));
+
+  expect(readText.mock.calls.flat().filter(isPdfTextPath)).toEqual([]);
+});
+
+it('matches one term in a title and another in its text', async () => {
+  await renderSearch();
+
+  typeQuery('basics warp');
+
+  expect(await screen.findByText('Selvedge basics')).toBeVisible();
 });
 
 it('opens a PDF at the matching page', async () => {
@@ -103,10 +172,8 @@ it('finds a note', async () => {
 });
 
 it('finds nothing in a course after the enrollment ends', async () => {
-  const app = await renderSearch();
-  typeQuery('crepe');
-  await screen.findByText('Handbook');
-  app.api.database.enrollments.updateRow(app.enrollment.id, { status: 'withdrawn' });
+  const app = await renderWithSavedText();
+  endEnrollment(app);
   await app.restartApp();
   await screen.findByText(/You have no enrollments yet/);
   await app.openScreen('Search');
@@ -114,6 +181,16 @@ it('finds nothing in a course after the enrollment ends', async () => {
   typeQuery('crepe');
 
   expect(await screen.findByText('No matches')).toBeVisible();
+});
+
+it('removes the text of a course’s PDFs after the enrollment ends', async () => {
+  const app = await renderWithSavedText();
+  act(() => app.device.setNetwork('offline'));
+  endEnrollment(app);
+
+  act(() => app.device.setNetwork('wifi'));
+
+  await waitFor(() => expect(listPdfTextPaths(app)).toEqual([]));
 });
 
 it('searches a PDF whose text failed to load once Retry succeeds', async () => {

@@ -1,25 +1,50 @@
-import type { FileSystem } from '@/device/file-system';
+import { getFoldedTextPath, getSavedPath } from '@/offline/saved-files';
+import type { Session } from '@/offline/session';
 import type { PdfText } from '@/services/generated/api';
 import type { IndexedText } from './search-index';
 import { foldText } from './text-matching';
 import { visitInSlices } from './visit-in-slices';
 
-async function readPdfPages(fileSystem: FileSystem, path: string): Promise<IndexedText[]> {
-  const json = await fileSystem.readText(path);
-  const pageTexts = json ? (JSON.parse(json) as PdfText).pages : [];
-  const pages: IndexedText[] = [];
-  await visitInSlices(pageTexts, (text) => void pages.push({ text, foldedText: foldText(text) }));
+async function readPages({ device }: Session, path: string): Promise<string[] | undefined> {
+  const json = await device.fileSystem.readText(path);
+  return json ? (JSON.parse(json) as PdfText).pages : undefined;
+}
+
+async function foldAndSavePages(
+  session: Session,
+  path: string,
+  texts: string[],
+): Promise<string[]> {
+  const pages: string[] = [];
+  await visitInSlices(texts, (text) => void pages.push(foldText(text)));
+  // A full disk must not fail the search: the next load folds the pages again.
+  await session.cache.writeFile(path, JSON.stringify({ pages })).catch(() => undefined);
   return pages;
 }
 
-/** Returns a loader that reads and folds each saved text file once. */
-export function createPdfPageLoader(
-  fileSystem: FileSystem,
-): (path: string) => Promise<IndexedText[]> {
-  const pagesByPath = new Map<string, Promise<IndexedText[]>>();
-  return (path) => {
-    const pages = pagesByPath.get(path) ?? readPdfPages(fileSystem, path);
-    pagesByPath.set(path, pages);
+async function loadPdfPages(session: Session, fileKey: string): Promise<IndexedText[]> {
+  const foldedPath = getFoldedTextPath(session, fileKey);
+  const [texts, savedFoldedTexts] = await Promise.all([
+    readPages(session, getSavedPath(session, { fileKey, variant: 'text' })),
+    readPages(session, foldedPath),
+  ]);
+  if (!texts) return [];
+  const foldedTexts = savedFoldedTexts ?? (await foldAndSavePages(session, foldedPath, texts));
+  return texts.map((text, index) => ({ text, foldedText: foldedTexts[index] ?? '' }));
+}
+
+/** Folding is the slowest step of indexing, so it runs once, when a PDF's text is saved. */
+export async function saveFoldedText(session: Session, fileKey: string): Promise<void> {
+  const size = await session.device.fileSystem.getFileSize(getFoldedTextPath(session, fileKey));
+  if (size === null) await loadPdfPages(session, fileKey);
+}
+
+/** Returns a loader that reads the saved text of each PDF once. */
+export function createPdfPageLoader(session: Session): (fileKey: string) => Promise<IndexedText[]> {
+  const pagesByFileKey = new Map<string, Promise<IndexedText[]>>();
+  return (fileKey) => {
+    const pages = pagesByFileKey.get(fileKey) ?? loadPdfPages(session, fileKey);
+    pagesByFileKey.set(fileKey, pages);
     return pages;
   };
 }

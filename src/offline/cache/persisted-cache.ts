@@ -33,7 +33,7 @@ export interface PersistedCache {
   commitUpdates(updates: CacheUpdate[]): Promise<void>;
   removeQueries(queryKey: QueryKey): Promise<void>;
   listSavedKeys(queryKey: QueryKey): QueryKey[];
-  writeFile(path: string, bytes: Uint8Array): Promise<void>;
+  writeFile(path: string, content: string | Uint8Array): Promise<void>;
   /** Once this resolves, a response that was still in flight writes nothing to storage. */
   close(): Promise<void>;
 }
@@ -123,7 +123,8 @@ export async function openPersistedCache(device: Device, scope: string): Promise
       queryClient.removeQueries({ queryKey });
       await runWrite(() => Promise.all(listSavedKeys(queryKey).map(storage.removeQuery)));
     },
-    writeFile: (path, bytes) => runWrite(() => writeFileAtomically(device.fileSystem, path, bytes)),
+    writeFile: (path, content) =>
+      runWrite(() => writeFileAtomically(device.fileSystem, path, content)),
     async close() {
       isClosed = true;
       await writeMutex.waitForUnlock();

@@ -5,7 +5,7 @@ import type { CourseContent } from '@/services/generated/api';
 import { listPdfTextReferences } from '../pdf-text-references';
 
 export interface PdfTexts {
-  pathsByFileKey: Record<string, string | undefined>;
+  savedFileKeys: string[];
   /** PDFs whose text is not saved and could not be fetched. */
   missingCount: number;
   isLoading: boolean;
@@ -19,9 +19,9 @@ export function usePdfTexts(contents: CourseContent[]): PdfTexts {
   const state = useQueries({
     queries,
     combine: (results) => ({
-      pathsByFileKey: Object.fromEntries(
-        references.map(({ fileKey }, index) => [fileKey, results[index]?.data?.path]),
-      ),
+      savedFileKeys: references
+        .filter((_, index) => results[index]?.isSuccess)
+        .map(({ fileKey }) => fileKey),
       missingCount: results.filter((result) => result.isError).length,
       isLoading: results.some((result) => result.isPending),
     }),

@@ -14,24 +14,23 @@ export interface SearchIndex {
 }
 
 export function useSearchIndex(): { index: SearchIndex | undefined; pdfTexts: PdfTexts } {
-  const { fileSystem } = useSession().device;
+  const session = useSession();
   const contents = useEnrolledCourseContents();
   const notes = useNotes().data;
   const pdfTexts = usePdfTexts(contents);
-  const { pathsByFileKey, isLoading } = pdfTexts;
-  const [loadPages] = useState(() => createPdfPageLoader(fileSystem));
+  const { savedFileKeys, isLoading } = pdfTexts;
+  const [loadPages] = useState(() => createPdfPageLoader(session));
 
   const index = useTaskResult(
     useCallback(
       async (signal) => {
         async function loadPdfPages(fileKey: string): Promise<IndexedText[]> {
-          const path = pathsByFileKey[fileKey];
-          return path ? loadPages(path) : [];
+          return savedFileKeys.includes(fileKey) ? loadPages(fileKey) : [];
         }
         const sources = { contents, notes: notes ?? [], loadPdfPages };
         return { entries: await buildSearchIndex(sources, signal), isComplete: !isLoading };
       },
-      [contents, notes, pathsByFileKey, isLoading, loadPages],
+      [contents, notes, savedFileKeys, isLoading, loadPages],
     ),
   );
   return { index, pdfTexts };

@@ -1,8 +1,13 @@
 import { useEnrolledCourseContents } from '@/queries/course-content';
-import { useFilePrefetch } from '@/queries/files';
+import { useDashboard } from '@/queries/dashboard';
+import { useFilePrefetch, useSavedFileCleanup } from '@/queries/files';
+import { saveFoldedText } from '../pdf-page-loader';
 import { listPdfTextReferences } from '../pdf-text-references';
 
-/** Saves the text of every PDF, so that search works offline. Only the Search screen reads it. */
+/** Keeps the text of each PDF saved while the student can open it, so that search works offline. */
 export function useSearchPrefetch(): void {
-  useFilePrefetch(listPdfTextReferences(useEnrolledCourseContents()));
+  const dashboard = useDashboard().data;
+  const references = listPdfTextReferences(useEnrolledCourseContents());
+  useFilePrefetch(references, saveFoldedText);
+  useSavedFileCleanup(dashboard && references.map(({ fileKey }) => fileKey));
 }
