@@ -97,16 +97,14 @@ function SheetPanel({ isOpen, onClose, title, isTitleHidden, children }: SheetPr
         onClose={isOpen ? onClose : undefined}
       >
         <SheetScrollView>
-          <View className="gap-4 px-6 pb-3 pt-2">
-            <RetainedContent isOpen={isOpen}>
-              {!isTitleHidden && (
-                <Text role="heading" variant="heading">
-                  {title}
-                </Text>
-              )}
-              {children}
-            </RetainedContent>
-          </View>
+          <RetainedContent isOpen={isOpen}>
+            {!isTitleHidden && (
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+            )}
+            {children}
+          </RetainedContent>
         </SheetScrollView>
       </BottomSheet>
       <DoubleTapGuard key={String(isOpen)} />

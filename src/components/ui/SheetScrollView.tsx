@@ -1,5 +1,6 @@
 import { BottomSheetScrollView, useBottomSheet } from '@gorhom/bottom-sheet';
 import { useRef, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewProps,
@@ -36,13 +37,17 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactEle
       bottomOffset={FOCUSED_FIELD_MARGIN}
       extraKeyboardSpace={-insets.bottom}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{
-        paddingLeft: insets.left,
-        paddingRight: insets.right,
-        paddingBottom: insets.bottom,
-      }}
     >
-      {children}
+      <View
+        className="gap-4 px-6 pt-2"
+        style={{
+          marginLeft: insets.left,
+          marginRight: insets.right,
+          paddingBottom: insets.bottom + 12,
+        }}
+      >
+        {children}
+      </View>
     </KeyboardAwareScrollView>
   );
 }
