@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { pressButton } from '../support/controls';
 import { captureScreen, test } from '../support/screenshot-test';
 
 test('dashboard', async ({ page, phone, demoStudent }) => {
@@ -23,7 +24,7 @@ test('loading, failed and empty dashboard', async ({ page, phone, server, regist
   await captureScreen(page, 'dashboard-error');
 
   await page.unroute(dashboardUrl);
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await pressButton(page, 'Retry');
   await expect(page.getByText('You have no enrollments yet. Browse courses.')).toBeVisible();
   await captureScreen(page, 'dashboard-empty');
 });

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect } from '@playwright/test';
 import { ROOT_DIRECTORY } from '@dev/paths';
-import { getButton } from '../support/controls';
+import { getButton, pressButton } from '../support/controls';
 import { createCourse, enrollStudent } from '../support/course-factories';
 import { captureScreen, test } from '../support/screenshot-test';
 
@@ -14,7 +14,7 @@ async function openCourse(page, title) {
 
 async function openDownloads(phone) {
   await phone.launchApp();
-  await getButton(phone.page, 'Downloads').click();
+  await pressButton(phone.page, 'Downloads');
 }
 
 /** Leaves every chunk past 400 KB unanswered, which stalls the video and no PDF. */
@@ -27,7 +27,7 @@ function stallLargeDownloads(page) {
 
 test('no downloads', async ({ page, phone, demoStudent }) => {
   await phone.launchAppAs(demoStudent);
-  await getButton(page, 'Downloads').click();
+  await pressButton(page, 'Downloads');
   await captureScreen(page, 'downloads-empty');
 });
 
@@ -35,18 +35,18 @@ test('course downloads', async ({ page, phone, demoStudent }) => {
   test.slow();
   await phone.launchAppAs(demoStudent);
   await openCourse(page, 'Textile and Surface Design');
-  await getButton(page, /Download course/).click();
+  await pressButton(page, /Download course/);
   await captureScreen(page, 'download-sheet');
-  await getButton(page, /^Download \d/).click();
+  await pressButton(page, /^Download \d/);
   await expect(page.getByText('Course downloaded')).toBeVisible();
 
   await stallLargeDownloads(page);
   await phone.setNetwork('cellular');
   await phone.launchApp();
   await openCourse(page, 'Draping and Silhouette');
-  await getButton(page, /Download course/).click();
+  await pressButton(page, /Download course/);
   await captureScreen(page, 'download-sheet-mobile-data');
-  await getButton(page, 'Download when on Wi-Fi').click();
+  await pressButton(page, 'Download when on Wi-Fi');
   await expect(page.getByText('Waiting for Wi-Fi').first()).toBeVisible();
 
   await openDownloads(phone);
@@ -55,24 +55,24 @@ test('course downloads', async ({ page, phone, demoStudent }) => {
   await expect(getButton(page, /3 of 4 files/)).toBeVisible();
   await captureScreen(page, 'downloads');
 
-  await getButton(page, /3 of 4 files/).click();
+  await pressButton(page, /3 of 4 files/);
   await captureScreen(page, 'downloads-course');
-  await getButton(page, 'Remove all').click();
+  await pressButton(page, 'Remove all');
   await captureScreen(page, 'downloads-remove');
 });
 
 test('material downloads', async ({ page, phone, demoStudent }) => {
   await phone.launchAppAs(demoStudent);
   await openCourse(page, 'Draping and Silhouette');
-  await getButton(page, 'Continue module 4').click();
-  await getButton(page, 'Download Bias cutting handbook').click();
+  await pressButton(page, 'Continue module 4');
+  await pressButton(page, 'Download Bias cutting handbook');
   await expect(getButton(page, 'Downloaded: Bias cutting handbook')).toBeVisible();
   await stallLargeDownloads(page);
-  await getButton(page, 'Download Draping a cowl neck').click();
+  await pressButton(page, 'Download Draping a cowl neck');
   await captureScreen(page, 'module-downloading');
 
-  await getButton(page, 'Pause Draping a cowl neck').click();
-  await getButton(page, 'Paused: Draping a cowl neck').click();
+  await pressButton(page, 'Pause Draping a cowl neck');
+  await pressButton(page, 'Paused: Draping a cowl neck');
   await captureScreen(page, 'download-sheet-paused');
 });
 
@@ -96,8 +96,8 @@ test('outdated and failed downloads', async ({ page, phone, staff, registerStude
   await staff.api.PATCH(`/courses/${course.id}`, { body: { published: false } });
   await phone.launchAppAs(student);
   await openCourse(page, 'Eveningwear');
-  await getButton(page, 'Start module 1').click();
-  await getButton(page, 'Download Seam finishes').click();
+  await pressButton(page, 'Start module 1');
+  await pressButton(page, 'Download Seam finishes');
   await expect(getButton(page, 'Downloaded: Seam finishes')).toBeVisible();
 
   await phone.setNetwork('offline');

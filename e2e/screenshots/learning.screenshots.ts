@@ -1,16 +1,15 @@
 import { expect } from '@playwright/test';
+import { getButton, pressButton } from '../support/controls';
 import { createCourse, enrollStudent } from '../support/course-factories';
 import { captureScreen, test } from '../support/screenshot-test';
 
 const LONG_TITLE =
   'Adaptive Reuse of Victorian Warehouses: Surveying, Conservation, Daylight, Acoustics and Furnishing for Shared Workspace';
 
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
-
 test('course outline', async ({ page, phone, demoStudent }) => {
   await phone.launchAppAs(demoStudent);
   await pressButton(page, /^Draping and Silhouette/);
-  await expect(page.getByRole('button', { name: 'Continue module 4' })).toBeVisible();
+  await expect(getButton(page, 'Continue module 4')).toBeVisible();
   await captureScreen(page, 'outline');
 
   await page.getByText('From toile to garment').scrollIntoViewIfNeeded();

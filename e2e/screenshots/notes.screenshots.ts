@@ -1,12 +1,11 @@
 import { expect } from '@playwright/test';
+import { getButton, pressButton } from '../support/controls';
 import { openBiasModule, openModuleWithMaterials, openRow } from '../support/material-viewers';
 import { getViewerFrame } from '../support/pdf-fixtures';
 import { captureScreen, test } from '../support/screenshot-test';
 
 const LONG_TITLE =
   'Cutting, Hanging and Levelling a Bias Skirt in Silk Crêpe, Viscose Challis and Linen: a Studio Guide for a First Fitting';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).first().click();
 
 // The edits are made offline, so the demo notes on the server stay as seeded.
 test('notes on a video', async ({ page, phone, demoStudent }) => {
@@ -25,14 +24,14 @@ test('notes on a video', async ({ page, phone, demoStudent }) => {
   await page.getByText('Not synced yet').last().scrollIntoViewIfNeeded();
   await captureScreen(page, 'note-not-synced');
 
-  await pressButton(page, 'Note options');
+  await getButton(page, 'Note options').first().click();
   await captureScreen(page, 'note-options');
 
   await pressButton(page, 'Delete note');
   await captureScreen(page, 'note-delete');
 
   await pressButton(page, 'Cancel');
-  await pressButton(page, 'Note options');
+  await getButton(page, 'Note options').first().click();
   await pressButton(page, 'Edit note');
   await captureScreen(page, 'note-edit');
 });

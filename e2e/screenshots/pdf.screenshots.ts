@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect } from '@playwright/test';
 import { ROOT_DIRECTORY } from '@dev/paths';
+import { pressButton } from '../support/controls';
 import {
   createNumberedPages,
   createPdf,
@@ -34,20 +35,20 @@ function waitForPages(page) {
 
 test('PDF reader', async ({ page }) => {
   await openPdfMaterial(page);
-  await page.getByRole('button', { name: 'Go to page' }).click();
+  await pressButton(page, 'Go to page');
   await page.getByLabel('Page number').fill('3');
   await captureScreen(page, 'pdf-go-to-page');
 
-  await page.getByRole('button', { name: 'Go', exact: true }).click();
+  await pressButton(page, 'Go');
   await waitForPages(page);
   await captureScreen(page, 'pdf');
 
-  await page.getByRole('button', { name: 'Find in this PDF' }).click();
+  await pressButton(page, 'Find in this PDF');
   await page.getByRole('searchbox').fill('bias');
   await expect(getViewerFrame(page).locator('.highlight.selected').first()).toBeVisible();
   await captureScreen(page, 'pdf-find');
 
-  await page.getByRole('button', { name: 'Done' }).click();
+  await pressButton(page, 'Done');
   const { width, height } = page.viewportSize();
   await page.setViewportSize({ width: height, height: width });
   await waitForPages(page);
@@ -71,7 +72,7 @@ test('PDF download states', async ({ page, phone, material }) => {
   const fileRequest = new Promise(
     (resolve) => void page.route(`**/files/${material.fileKey}*`, resolve),
   );
-  await page.getByRole('button', { name: 'Retry', exact: true }).click();
+  await pressButton(page, 'Retry');
   const route = await fileRequest;
   await captureScreen(page, 'pdf-downloading');
 
@@ -89,7 +90,7 @@ test('PDF that is outdated or does not open', async ({ page, phone, staff, mater
   await page.route(`**/files/${fileKey}*`, () => undefined);
   const pageRequest = new Promise((resolve) => void page.route(/pdf-viewer.*\.html/, resolve));
   await phone.launchApp();
-  await page.getByRole('button', { name: /Continue learning/ }).click();
+  await pressButton(page, /Continue learning/);
   const route = await pageRequest;
   await captureScreen(page, 'pdf-loading');
 

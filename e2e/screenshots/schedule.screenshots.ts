@@ -1,10 +1,9 @@
 import { expect } from '@playwright/test';
+import { getButton, pressButton } from '../support/controls';
 import { captureScreen, test } from '../support/screenshot-test';
 
 const LONGEST_TITLE =
   'Final presentation of the full capsule collection, with technical flats, costings and a fitted toile, to the guest jury';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
 
 test('schedule', async ({ page, phone, demoStudent }) => {
   await phone.updateSettings({ deniedPermissions: ['notifications'] });
@@ -16,13 +15,11 @@ test('schedule', async ({ page, phone, demoStudent }) => {
 
   await pressButton(page, 'Open settings');
   await expect(page.getByRole('switch')).toBeChecked();
-  await page
-    .getByRole('button', { name: /nothing due$/ })
-    .first()
-    .scrollIntoViewIfNeeded();
+  const emptyDayButton = getButton(page, /nothing due$/).first();
+  await emptyDayButton.scrollIntoViewIfNeeded();
   await captureScreen(page, 'schedule');
 
-  await pressButton(page, /nothing due$/);
+  await emptyDayButton.click();
   await captureScreen(page, 'schedule-free-day');
 
   await pressButton(page, /1 milestone due$/);
@@ -77,7 +74,7 @@ test('grades', async ({ page, phone, server, demoStudent }) => {
   await pressButton(page, 'See all grades');
   await captureScreen(page, 'grades-unseen');
 
-  await pressButton(page, /^Back$/);
+  await pressButton(page, 'Back');
   await pressButton(page, 'See all grades');
   await captureScreen(page, 'grades');
 

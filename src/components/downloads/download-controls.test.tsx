@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { FILE_ROUTE, openTestDownloadQueue } from '@dev/testing/download-fixtures';
+import { FILE_ROUTE, flushTransfers, openTestDownloadQueue } from '@dev/testing/download-fixtures';
 import { renderComponent } from '@dev/testing/render-component';
+import { pressButton } from '@dev/testing/user-actions';
 import { CourseDownloadBar } from './CourseDownloadBar';
 import { MaterialDownloadButton } from './MaterialDownloadButton';
 import { MaterialDownloadCaption } from './MaterialDownloadCaption';
@@ -21,10 +22,7 @@ function MaterialControls({ material }) {
   );
 }
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await act(() => jest.advanceTimersByTimeAsync(1000));
-}
+const runTransfers = () => act(flushTransfers);
 
 async function openCourseSheet() {
   const { course, session } = fixture;
@@ -33,6 +31,7 @@ async function openCourseSheet() {
     session,
   );
   await pressButton(/Download course/);
+  await runTransfers();
 }
 
 it('downloads a tapped material on mobile data', async () => {
@@ -40,6 +39,7 @@ it('downloads a tapped material on mobile data', async () => {
   await renderComponent(<MaterialControls material={fixture.video} />, fixture.session);
 
   await pressButton('Download Cowl neck');
+  await runTransfers();
 
   expect(screen.getByRole('button', { name: 'Downloaded: Cowl neck' })).toBeOnTheScreen();
 });
@@ -49,7 +49,9 @@ it('shows the progress of a paused material', async () => {
   await renderComponent(<MaterialControls material={fixture.video} />, fixture.session);
 
   await pressButton('Download Cowl neck');
+  await runTransfers();
   await pressButton('Pause Cowl neck');
+  await runTransfers();
 
   expect(screen.getByText('File · 66 of 500 KB')).toBeOnTheScreen();
   expect(screen.getByText('Paused')).toBeOnTheScreen();
@@ -69,6 +71,7 @@ it('does not re-render another row during a download', async () => {
   onRender.mockClear();
 
   await pressButton('Download Cowl neck');
+  await runTransfers();
 
   expect(await fixture.listStoredNames()).toHaveLength(1);
   expect(onRender).not.toHaveBeenCalled();
@@ -82,6 +85,7 @@ it('shows a module’s size before it downloads', async () => {
   );
 
   await pressButton('Download all');
+  await runTransfers();
 
   expect(screen.getByText('2 files · 600 KB')).toBeOnTheScreen();
   expect(listRanges()).toEqual([]);
@@ -97,15 +101,22 @@ it.each([
   await openCourseSheet();
 
   await pressButton(buttonName);
+  await runTransfers();
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-it('says how much space a course needs, and does not start it', async () => {
-  fixture.device.fileSystem.setFreeBytes(12_602_000);
+describe('a course that exceeds the free space', () => {
+  beforeEach(async () => {
+    fixture.device.fileSystem.setFreeBytes(12_602_000);
+    await openCourseSheet();
+  });
 
-  await openCourseSheet();
+  it('shows the shortfall', () => {
+    expect(screen.getByText('Not enough space. Free up 8 MB on this phone.')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('Not enough space. Free up 8 MB on this phone.')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Download 602 KB' })).toBeDisabled();
+  it('has a disabled download button', () => {
+    expect(screen.getByRole('button', { name: 'Download 602 KB' })).toBeDisabled();
+  });
 });

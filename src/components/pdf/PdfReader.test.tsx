@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { createFakePdf } from '@dev/fakes/device/pdf-viewer-page';
 import { openTestSession } from '@dev/testing/open-test-session';
 import { renderComponent } from '@dev/testing/render-component';
-import { pressButton } from '@dev/testing/user-actions';
+import { fillField, pressButton } from '@dev/testing/user-actions';
 import { PdfReader } from './PdfReader';
 
 const HANDBOOK = { pageTexts: ['Contents', 'The true bias', 'Seams', 'Hemming a bias skirt'] };
@@ -22,7 +22,7 @@ async function searchDocument(text) {
 
 async function enterPageNumber(text) {
   await pressButton('Go to page');
-  fireEvent.changeText(await screen.findByLabelText('Page number'), text);
+  await fillField('Page number', text);
   await pressButton('Go');
 }
 
@@ -96,7 +96,7 @@ describe('find', () => {
     expect(await screen.findByText('Match 2 of 2')).toBeVisible();
   });
 
-  it('says when nothing matches', async () => {
+  it('reports a query without matches', async () => {
     await renderReader({ startQuery: 'tweed' });
 
     expect(await screen.findByText('No matches')).toBeVisible();
@@ -122,7 +122,7 @@ describe('failures', () => {
     expect(await screen.findByText(expectedText)).toBeVisible();
   });
 
-  it('says when the file is missing', async () => {
+  it('reports a missing file', async () => {
     await renderReader({ path: 'deleted.pdf' });
 
     expect(await screen.findByText('The file is no longer on this phone.')).toBeVisible();

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   createTestCourse,
   createTestGrade,
@@ -8,15 +8,16 @@ import {
 import { createTestApi } from '@dev/testing/fakes';
 import { renderApp } from '@dev/testing/render-app';
 import { createStudentInStartedCourse } from '@dev/testing/started-course';
+import { pressButton } from '@dev/testing/user-actions';
 
 const findButton = (name) => screen.findByRole('button', { name });
 
-it('leads a student without enrollments to the catalogue', async () => {
+it('opens the catalogue from the empty state', async () => {
   const api = createTestApi();
   const app = await renderApp({ api, user: createTestStudent(api) });
   await screen.findByText('You have no enrollments yet. Browse courses.');
 
-  await userEvent.press(await findButton('Browse courses'));
+  await pressButton('Browse courses');
 
   expect(app.getCurrentRoute().name).toBe('Courses');
 });
@@ -42,10 +43,10 @@ it.each([
   ['Asha Verma', 'Profile'],
   ['Search', 'Search'],
   ['Downloads', 'Downloads'],
-])('opens from the header button %s the screen %s', async (name, expectedRoute) => {
+])('navigates from the header button %s to the route %s', async (name, expectedRoute) => {
   const app = await renderApp(createStudentInStartedCourse());
 
-  await userEvent.press(await findButton(name));
+  await pressButton(name);
 
   expect(app.getCurrentRoute().name).toBe(expectedRoute);
 });
@@ -53,7 +54,7 @@ it.each([
 it('continues with the first incomplete module', async () => {
   await renderApp(createStudentInStartedCourse({ completedModuleCount: 1 }));
 
-  await userEvent.press(await findButton('Continue learning'));
+  await pressButton('Continue learning');
 
   expect(await screen.findByText('Module 2 of 3')).toBeOnTheScreen();
 });
@@ -72,7 +73,7 @@ describe('enrollment card', () => {
   ])('with status %s reads "%s" and opens %s', async (status, label, expectedRoute) => {
     const app = await renderApp(createStudentInStartedCourse({ status }));
 
-    await userEvent.press(await findButton(label));
+    await pressButton(label);
 
     expect(app.getCurrentRoute().name).toBe(expectedRoute);
   });
@@ -83,8 +84,8 @@ describe('enrollment card', () => {
   ])('with status %s is marked "%s" until it is opened', async (status, mark) => {
     await renderApp(createStudentInStartedCourse({ status }));
 
-    await userEvent.press(await findButton(mark));
-    await userEvent.press(await findButton('Back'));
+    await pressButton(mark);
+    await pressButton('Back');
 
     expect(await findButton(/^Draping and Silhouette/)).not.toHaveTextContent(new RegExp(mark));
   });
@@ -97,14 +98,23 @@ describe('enrollment card', () => {
 });
 
 describe('next milestone', () => {
-  it('is the upcoming one, with the overdue ones counted', async () => {
+  async function renderWeeklyMilestones() {
     const { api, user, course } = createStudentInStartedCourse();
     for (const dueWeek of [1, 2, 3, 4]) {
       createTestMilestone(api, { course, dueWeek, title: `Fitting ${dueWeek}` });
     }
     await renderApp({ api, user });
+  }
+
+  it('is the earliest one that is not overdue', async () => {
+    await renderWeeklyMilestones();
 
     expect(await findButton('Next milestone · in 6 days')).toHaveTextContent(/Fitting 3/);
+  });
+
+  it('has the count of overdue milestones beside it', async () => {
+    await renderWeeklyMilestones();
+
     expect(await findButton('2 overdue')).toBeOnTheScreen();
   });
 
@@ -121,7 +131,7 @@ describe('next milestone', () => {
     createTestMilestone(api, { course, dueWeek: 3, title: 'Studio review' });
     await renderApp({ api, user });
 
-    await userEvent.press(await findButton('Studio review'));
+    await pressButton('Studio review');
 
     expect(await screen.findByRole('checkbox', { name: 'Studio review' })).not.toBeChecked();
   });
@@ -142,7 +152,7 @@ describe('grades', () => {
       createTestGrade(api, { enrollment, label: `Toile ${number}` });
     await renderApp({ api, user });
 
-    await userEvent.press(await findButton('See all grades'));
+    await pressButton('See all grades');
 
     expect(screen.getAllByText(/^Toile \d/)).toHaveLength(4);
   });
@@ -155,7 +165,7 @@ it('loads on Retry after a failed request', async () => {
   await screen.findByText('Your dashboard didn’t load');
   endFailure();
 
-  await userEvent.press(await findButton('Retry'));
+  await pressButton('Retry');
 
   expect(await findButton('0 of 3 modules')).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import {
   openTestDownloadQueue,
 } from '@dev/testing/download-fixtures';
 import { renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 jest.mock('expo-keep-awake');
 
@@ -30,11 +31,7 @@ function openDownloads() {
   return renderApp({ api, device, user, route: { name: 'Downloads' } });
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-it('leads from the empty state to the student’s courses', async () => {
+it('opens the dashboard from the empty state', async () => {
   const app = await openDownloads();
 
   await pressButton('Go to my courses');
@@ -42,28 +39,47 @@ it('leads from the empty state to the student’s courses', async () => {
   await waitFor(() => expect(app.getCurrentRoute().name).toBe('Home'));
 });
 
-it('shows the space used by type and by course', async () => {
-  await prepareDownloads(fixture.courseTarget);
+describe('the storage summary', () => {
+  beforeEach(async () => {
+    await prepareDownloads(fixture.courseTarget);
+    await openDownloads();
+  });
 
-  await openDownloads();
+  it('shows the size of each course', async () => {
+    expect(await screen.findByText('Whole course · 602 KB')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('Whole course · 602 KB')).toBeOnTheScreen();
-  expect(screen.getByText('Video 500 KB')).toBeOnTheScreen();
-  expect(screen.getByText('PDF 102 KB')).toBeOnTheScreen();
-  expect(await screen.findByText('16 GB free on this phone')).toBeOnTheScreen();
+  it('shows the size of each file type', () => {
+    expect(screen.getByText('Video 500 KB')).toBeOnTheScreen();
+    expect(screen.getByText('PDF 102 KB')).toBeOnTheScreen();
+  });
+
+  it('shows the free space', async () => {
+    expect(await screen.findByText('16 GB free on this phone')).toBeOnTheScreen();
+  });
 });
 
-it('pauses and resumes all transfers', async () => {
-  const releaseResponses = fixture.api.delayResponses(FILE_ROUTE);
-  await prepareDownloads(fixture.courseTarget);
-  await openDownloads();
+describe('Pause all', () => {
+  let releaseResponses;
+  beforeEach(async () => {
+    releaseResponses = fixture.api.delayResponses(FILE_ROUTE);
+    await prepareDownloads(fixture.courseTarget);
+    await openDownloads();
+    await pressButton('Pause all');
+  });
 
-  await pressButton('Pause all');
-  await waitFor(() => expect(screen.getAllByText('Paused')).toHaveLength(3));
-  releaseResponses();
-  await pressButton('Resume all');
+  it('pauses each transfer', async () => {
+    await waitFor(() => expect(screen.getAllByText('Paused')).toHaveLength(3));
+  });
 
-  expect(await screen.findByText('Whole course · 602 KB')).toBeOnTheScreen();
+  it('is reverted by Resume all', async () => {
+    await screen.findByText('Resume all');
+    releaseResponses();
+
+    await pressButton('Resume all');
+
+    expect(await screen.findByText('Whole course · 602 KB')).toBeOnTheScreen();
+  });
 });
 
 it('keeps the display awake only while a transfer runs', async () => {
@@ -98,15 +114,23 @@ it('counts a partial file until its transfer is cancelled', async () => {
   expect(await screen.findByText('0 KB')).toBeOnTheScreen();
 });
 
-it('uses mobile data once without changing the preference', async () => {
-  fixture.device.setNetwork('cellular');
-  await prepareDownloads(fixture.courseTarget);
-  await openDownloads();
+describe('Use mobile data', () => {
+  beforeEach(async () => {
+    fixture.device.setNetwork('cellular');
+    await prepareDownloads(fixture.courseTarget);
+    await openDownloads();
+    await pressButton(/Use mobile data/);
+  });
 
-  await pressButton(/Use mobile data/);
+  it('completes the waiting transfers', async () => {
+    expect(await screen.findByText('Whole course · 602 KB')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('Whole course · 602 KB')).toBeOnTheScreen();
-  expect(screen.getByRole('switch', { name: 'Download on Wi-Fi only' })).toBeChecked();
+  it('does not change the Wi-Fi preference', async () => {
+    await screen.findByText(/^Whole course/);
+
+    expect(screen.getByRole('switch', { name: 'Download on Wi-Fi only' })).toBeChecked();
+  });
 });
 
 describe('a transfer that failed for lack of space', () => {

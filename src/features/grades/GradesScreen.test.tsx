@@ -12,20 +12,27 @@ beforeEach(() => {
   ({ api, user, enrollment } = createStudentInStartedCourse());
 });
 
-it('says that there are no grades yet', async () => {
+it('shows the empty state without grades', async () => {
   await renderApp({ api, user, route: { name: 'Grades' } });
 
   expect(await screen.findByText('No grades yet')).toBeOnTheScreen();
 });
 
-it('shows the remarks and date of a grade from a withdrawn course', async () => {
-  createTestGrade(api, { enrollment, remarks: 'Clean seams.', recordedAt: '2020-03-05T12:00:00' });
+it('shows a grade of a withdrawn enrollment', async () => {
+  createTestGrade(api, { enrollment, remarks: 'Clean seams.' });
   api.database.enrollments.updateRow(enrollment.id, { status: 'withdrawn' });
 
   await renderApp({ api, user, route: { name: 'Grades' } });
 
   expect(await screen.findByText('Clean seams.')).toBeOnTheScreen();
-  expect(screen.getByText('5 Mar 2020')).toBeOnTheScreen();
+});
+
+it('includes the year in the date of a grade from an earlier year', async () => {
+  createTestGrade(api, { enrollment, recordedAt: '2020-03-05T12:00:00' });
+
+  await renderApp({ api, user, route: { name: 'Grades' } });
+
+  expect(await screen.findByText('5 Mar 2020')).toBeOnTheScreen();
 });
 
 it.each([
@@ -66,7 +73,7 @@ describe('the mark on an unseen grade', () => {
     expect(screen.getByText('New')).toBeOnTheScreen();
   });
 
-  it('is gone from the dashboard after that visit and a restart', async () => {
+  it('is absent from the dashboard after that visit and a restart', async () => {
     const { app } = await renderSeenGrade();
 
     await app.restartApp();

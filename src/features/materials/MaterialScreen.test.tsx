@@ -22,7 +22,7 @@ describe('a material', () => {
     expect(screen.getByText('Material 1 of 2')).toBeOnTheScreen();
   });
 
-  it('leads to the next material', async () => {
+  it('opens the next material on Next', async () => {
     await renderMaterial(LESSON, LINK);
 
     await pressButton('Next');
@@ -38,7 +38,7 @@ describe('a material', () => {
     expect(app.getCurrentRoute().name).toBe('Module');
   });
 
-  it('says so when the course no longer has it', async () => {
+  it('is reported as removed when the course no longer has it', async () => {
     const app = await renderModuleWithMaterials([LESSON]);
 
     await app.openMaterial({ materialId: randomUUID() });
@@ -121,7 +121,7 @@ describe('a text', () => {
     expect(openUrl).toHaveBeenLastCalledWith('https://example.com/archive');
   });
 
-  it('says so when a stored image fails to load', async () => {
+  it('reports a stored image that fails to load', async () => {
     const api = createTestApi();
     const { fileKey } = createTestFile(api, { kind: 'image' });
     api.failRequests('GET /files/{key}');
@@ -150,7 +150,7 @@ describe('a link', () => {
     });
   });
 
-  it('shows the host of the page that the student moved to', async () => {
+  it('shows the host of the page that the student navigated to', async () => {
     await renderMaterial(LINK);
 
     sendHostEvent('navigate', OTHER_PAGE);
@@ -205,7 +205,7 @@ describe('a link', () => {
     expect(screen.getByTestId('link-host')).toHaveProp('url', 'https://example.com/dresses');
   });
 
-  it('waits for a connection, then loads by itself', async () => {
+  it('loads on reconnection', async () => {
     const app = await renderModuleWithMaterials([LINK]);
     act(() => app.device.setNetwork('offline'));
     await app.openMaterial();

@@ -3,13 +3,12 @@ import { upsertPosition } from '@dev/fakes/api/resources/positions';
 import { createTestCourse, createTestEnrollment, createTestStudent } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
 import { renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 const MODULE = { materials: [{ type: 'pdf', title: 'Bias cutting handbook' }] };
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-
 /** Resumes page 2 from the dashboard, and returns there after reading to page 4 offline. */
-async function readOffline() {
+async function readPdfOffline() {
   const api = createTestApi();
   const student = createTestStudent(api);
   const course = createTestCourse(api, { modules: [MODULE] });
@@ -40,7 +39,7 @@ async function readOffline() {
 }
 
 it('offers another phone’s page that was viewed later and synced earlier', async () => {
-  const { saveOtherPhonePosition, reconnectPhone } = await readOffline();
+  const { saveOtherPhonePosition, reconnectPhone } = await readPdfOffline();
   saveOtherPhonePosition(9, new Date().toISOString());
 
   await reconnectPhone();
@@ -49,7 +48,7 @@ it('offers another phone’s page that was viewed later and synced earlier', asy
 });
 
 it('replaces another phone’s page that was viewed earlier', async () => {
-  const { api, saveOtherPhonePosition, reconnectPhone } = await readOffline();
+  const { api, saveOtherPhonePosition, reconnectPhone } = await readPdfOffline();
   saveOtherPhonePosition(9, '2025-03-05T10:00:00.000Z');
 
   await reconnectPhone();

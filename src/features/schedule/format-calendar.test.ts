@@ -29,12 +29,17 @@ it('names the course and week in the description', () => {
   expect(parseEvents(formatEntry())[0].description).toBe('Draping, Cut and Silhouette · Week 6');
 });
 
-it('keeps the UID and raises the sequence when a moved milestone is exported again', () => {
-  const [first] = parseEvents(formatEntry());
-  const [second] = parseEvents(formatEntry({ dueDate: '2028-01-07' }, new Date('2027-01-09')));
+it('keeps the UID when dueDate changes', () => {
+  const [event] = parseEvents(formatEntry({ dueDate: '2028-01-07' }));
 
-  expect([first.uid, second.uid]).toEqual([ENTRY.id, ENTRY.id]);
-  expect(second.sequence).toBeGreaterThan(first.sequence);
+  expect(event.uid).toBe('0b9f6f0e-6d5c-4a53-9d57-3f1f1d1f8a11');
+});
+
+it('increases the sequence in a later export', () => {
+  const [firstEvent] = parseEvents(formatEntry());
+  const [laterEvent] = parseEvents(formatEntry({}, new Date('2027-01-09')));
+
+  expect(laterEvent.sequence).toBeGreaterThan(firstEvent.sequence);
 });
 
 it('escapes the separators of a TEXT value', () => {

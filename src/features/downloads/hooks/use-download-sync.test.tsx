@@ -92,7 +92,7 @@ describe('a downloaded course', () => {
   });
 
   it.each(['failRequests', 'dropRequests', 'simulateCaptivePortal'])(
-    'stays when a sync fails with %s',
+    'is kept when a sync fails with %s',
     async (fault) => {
       fixture.api[fault]('*');
 
@@ -102,7 +102,7 @@ describe('a downloaded course', () => {
     },
   );
 
-  it('stays when only the local cache lacks the enrollment', async () => {
+  it('is kept when only the local cache lacks the enrollment', async () => {
     fixture.session.cache.queryClient.setQueryData(DASHBOARD_KEY, (dashboard) => ({
       ...dashboard,
       enrollments: [],

@@ -1,16 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderMaterial } from '@dev/testing/render-material';
+import { fillField, pressButton } from '@dev/testing/user-actions';
 
 const VIDEO = { type: 'video', title: 'Draping a cowl neck' };
 
 const getVideoHost = () => screen.getByTestId('video-host');
-const typeNote = async (text) =>
-  fireEvent.changeText(await screen.findByLabelText('Your note'), text);
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
+const typeNote = (text) => fillField('Your note', text);
 
 async function saveNote(text) {
   await typeNote(text);
@@ -119,7 +114,7 @@ describe('a note on a video', () => {
   });
 });
 
-it('turns a PDF to the page of a note', async () => {
+it('opens the page of a note in a PDF', async () => {
   await renderMaterial({ type: 'pdf' });
   await screen.findByText('Text of page 1');
   fireEvent(screen.getByTestId('pdf-host'), 'event', { type: 'pageChanged', pageNumber: 7 });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { renderMaterial, renderModuleWithMaterials } from '@dev/testing/render-material';
+import { pressButton } from '@dev/testing/user-actions';
 
 const VIDEO = { type: 'video', title: 'Draping a cowl neck' };
 const YOUTUBE_VIDEO = {
@@ -10,7 +11,6 @@ const YOUTUBE_VIDEO = {
 
 const getHost = () => screen.getByTestId('video-host');
 const getAuthorization = () => getHost().props.source.headers.Authorization;
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function loadVideo() {
   fireEvent(await screen.findByTestId('video-host'), 'load', 300);
@@ -167,7 +167,7 @@ describe('an uploaded video', () => {
     expect(getHost()).toHaveTextContent('seekTo 62');
   });
 
-  it('says that it is not saved when the phone is offline', async () => {
+  it('shows the offline state when it is not downloaded', async () => {
     const app = await renderModuleWithMaterials([VIDEO]);
     act(() => app.device.setNetwork('offline'));
 
@@ -200,13 +200,13 @@ describe('an uploaded video', () => {
 });
 
 describe('a YouTube video', () => {
-  it('starts at the time in its address', async () => {
+  it('starts at the time in its URL', async () => {
     await renderMaterial(YOUTUBE_VIDEO);
 
     expect(screen.getByTestId('youtube-host')).toHaveTextContent('abcdefghijk at 90');
   });
 
-  it('prefers the requested position to the time in its address', async () => {
+  it('prefers the requested position to the time in its URL', async () => {
     const app = await renderModuleWithMaterials([YOUTUBE_VIDEO]);
 
     await app.openMaterial({ position: 200 });
@@ -214,7 +214,7 @@ describe('a YouTube video', () => {
     expect(screen.getByTestId('youtube-host')).toHaveTextContent('abcdefghijk at 200');
   });
 
-  it('says that it needs a connection', async () => {
+  it('shows the offline state without a connection', async () => {
     const app = await renderModuleWithMaterials([YOUTUBE_VIDEO]);
     act(() => app.device.setNetwork('offline'));
 
