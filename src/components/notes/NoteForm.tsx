@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DraftForm } from '@/hooks/use-draft-form';
 import type { NoteAnchor } from '@/lib/note-anchor';
+import type { Material } from '@/services/generated/api';
 import { NOTE_LIMITS, validateNoteBody } from '@server/features/notes/notes.rules';
 import { createFieldRules } from '../forms/field-errors';
 import { FormTextField } from '../forms/FormTextField';
@@ -12,10 +13,17 @@ import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { NoteAnchorBadge } from './NoteAnchorBadge';
 
+/** The material of a new note. A draft stores it, because staff can delete the material. */
+export interface NoteSource {
+  courseId: string;
+  material: Pick<Material, 'id' | 'title' | 'type'>;
+}
+
 export interface NoteValues {
   body: string;
   /** Where the draft of a new note was begun. */
   position?: number | null;
+  source?: NoteSource | null;
 }
 
 interface NoteFormProps {

@@ -1,10 +1,9 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { findPosition } from '@/lib/material-position';
 import { useCourseContent } from '@/queries/course-content';
 import { MaterialFallback } from './components/MaterialFallback';
 import { MaterialViewer } from './MaterialViewer';
-import { UnsavedNoteNotice } from './notes/UnsavedNoteNotice';
 
 type MaterialScreenProps = StaticScreenProps<{
   courseId: string;
@@ -23,16 +22,9 @@ export function MaterialScreen({ route }: MaterialScreenProps): ReactElement {
     .flatMap(({ materials }) => materials)
     .find(({ id }) => id === materialId);
   const module = content?.modules.find(({ id }) => id === material?.moduleId);
-  const [lastMaterial, setLastMaterial] = useState(material);
-  if (material && material.id !== lastMaterial?.id) setLastMaterial(material);
 
   if (!content || !module || !material) {
-    return (
-      <MaterialFallback
-        query={contentQuery}
-        notice={lastMaterial && <UnsavedNoteNotice courseId={courseId} material={lastMaterial} />}
-      />
-    );
+    return <MaterialFallback query={contentQuery} materialId={materialId} />;
   }
 
   return (

@@ -19,7 +19,7 @@ export const notes = {
   tooLong: 'A note holds up to {{maxLength, number}} characters. Split this one in two.',
   save: 'Save note',
   discardDraft: 'Discard',
-  unsavedDraft: 'Your note isn’t saved yet.',
+  unsavedDraft: 'Your note on “{{title}}” isn’t saved yet.',
   openDraft: 'Finish it',
   share: 'Share as text',
   shareHeading: '{{title}}: my notes',

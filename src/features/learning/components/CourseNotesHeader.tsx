@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { ErrorNotice } from '@/components/layout/ErrorNotice';
+import { NoteDraftNotices } from '@/components/notes/NoteDraftNotices';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -25,6 +26,7 @@ export function CourseNotesHeader({ content }: ContentProps): ReactElement {
 
   return (
     <>
+      <NoteDraftNotices isIncluded={({ courseId }) => courseId === content.course.id} />
       {noteCount === 0 ? (
         <EmptyState
           icon={NotebookPen}

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import FileX from 'lucide-react-native/icons/file-x';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { QueryState } from '@/components/layout/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { NoteDraftNotices } from '@/components/notes/NoteDraftNotices';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { SavedQuery } from '@/queries/use-saved-query';
 import type { CourseContent } from '@/services/generated/api';
@@ -25,18 +26,18 @@ function MaterialSkeleton(): ReactElement {
 
 interface MaterialFallbackProps {
   query: SavedQuery<CourseContent>;
-  notice: ReactNode;
+  materialId: string;
 }
 
 /** The screen without its material: the course is loading, failed to load, or no longer has it. */
-export function MaterialFallback({ query, notice }: MaterialFallbackProps): ReactElement {
+export function MaterialFallback({ query, materialId }: MaterialFallbackProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Screen>
       <ScreenHeader />
       <ScreenScrollView>
-        {notice}
+        <NoteDraftNotices isIncluded={({ material }) => material.id === materialId} />
         <QueryState
           // The saved course may be older than the material.
           query={query.isFetching ? { ...query, data: undefined } : query}

@@ -2,13 +2,13 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { NewNoteSheet } from '@/components/notes/NewNoteSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { NoteTarget } from '../material-view';
 import { AddNoteButton } from './AddNoteButton';
 import { MaterialNoteList } from './MaterialNoteList';
-import { NewNoteSheet } from './NewNoteSheet';
 import { useMaterialNotes } from './use-material-notes';
 
 function NoteCount({ count }: { count: number }): ReactElement {
@@ -53,8 +53,7 @@ export function NotesButton({ target }: { target: NoteTarget }): ReactElement {
         <MaterialNoteList material={target.material} onSeek={seekToNote} />
       </Sheet>
       <NewNoteSheet
-        target={target}
-        isOpen={openSheet === 'form'}
+        target={openSheet === 'form' ? target : null}
         onClose={() => setOpenSheet('list')}
       />
     </View>

@@ -169,7 +169,7 @@ it('saves a note whose material staff deleted while it was written', async () =>
   api.database.materials.deleteRows();
   device.setNetwork('wifi');
 
-  await pressButton(/Your note isn’t saved yet/);
+  await pressButton(/isn’t saved yet/);
   await pressButton('Save note');
 
   await waitFor(() =>
@@ -177,4 +177,35 @@ it('saves a note whose material staff deleted while it was written', async () =>
       { materialTitle: 'Draping a cowl neck', timeSeconds: 258, body: 'Pin both shoulders.' },
     ]),
   );
+});
+
+describe('a closed draft whose material staff deleted', () => {
+  let api;
+  beforeEach(async () => {
+    const app = await renderVideoAt(62);
+    api = app.api;
+    await pressButton('Note at 1:02');
+    await typeNote('Weight the facing');
+    api.database.materials.deleteRows();
+    await app.restartApp();
+    await app.openScreen('CourseOutline', { courseId: app.module.courseId, section: 'notes' });
+    await pressButton(/^Your note on “Draping a cowl neck” isn’t saved yet/);
+  });
+
+  it('is saved from the notes of the course', async () => {
+    await pressButton('Save note');
+
+    await waitFor(() =>
+      expect(api.database.notes.listRows()).toMatchObject([
+        { materialTitle: 'Draping a cowl neck', timeSeconds: 62, body: 'Weight the facing' },
+      ]),
+    );
+  });
+
+  it('is removed by Discard', async () => {
+    await pressButton('Discard');
+    await screen.findByText('No notes yet');
+
+    expect(screen.queryByText(/isn’t saved yet/)).toBeNull();
+  });
 });

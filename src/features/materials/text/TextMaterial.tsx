@@ -7,6 +7,7 @@ import type { Block } from '@/components/markdown/markdown-blocks';
 import { MarkdownList } from '@/components/markdown/MarkdownList';
 import { parseLesson } from '@/components/markdown/parse-lesson';
 import { findBlockIndex } from '@/components/markdown/parse-markdown';
+import { NewNoteSheet } from '@/components/notes/NewNoteSheet';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { usePreference } from '@/hooks/use-preference';
@@ -17,7 +18,6 @@ import { MaterialHeader } from '../components/MaterialHeader';
 import { NextBar } from '../components/NextBar';
 import type { MaterialViewProps } from '../material-view';
 import { AddNoteButton } from '../notes/AddNoteButton';
-import { NewNoteSheet } from '../notes/NewNoteSheet';
 import { NotesButton } from '../notes/NotesButton';
 import { textScalePreference } from './text-size';
 import { TextSizeButton } from './TextSizeButton';
@@ -107,13 +107,10 @@ export function TextMaterial({
       <NextBar module={module} material={material} onNext={onNext}>
         {noteTarget && <AddNoteButton target={noteTarget} onPress={() => setIsWritingNote(true)} />}
       </NextBar>
-      {noteTarget && (
-        <NewNoteSheet
-          target={noteTarget}
-          isOpen={isWritingNote}
-          onClose={() => setIsWritingNote(false)}
-        />
-      )}
+      <NewNoteSheet
+        target={isWritingNote ? noteTarget : null}
+        onClose={() => setIsWritingNote(false)}
+      />
     </Screen>
   );
 }

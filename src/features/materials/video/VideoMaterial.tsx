@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
+import { NewNoteSheet } from '@/components/notes/NewNoteSheet';
 import { usePreference } from '@/hooks/use-preference';
 import { parseYouTubeUrl } from '@server/features/materials/links.rules';
 import { MaterialHeader } from '../components/MaterialHeader';
@@ -8,7 +9,6 @@ import { ModuleMaterialsButton } from '../components/ModuleMaterialsButton';
 import { NextBar } from '../components/NextBar';
 import type { MaterialViewProps } from '../material-view';
 import { AddNoteButton } from '../notes/AddNoteButton';
-import { NewNoteSheet } from '../notes/NewNoteSheet';
 import { FilePlayer } from './FilePlayer';
 import { playbackRatePreference } from './playback-rate';
 import { useFullScreen } from './use-full-screen';
@@ -57,13 +57,10 @@ export function VideoMaterial({
           </NextBar>
         </>
       )}
-      {noteTarget && (
-        <NewNoteSheet
-          target={noteTarget}
-          isOpen={isWritingNote}
-          onClose={() => setIsWritingNote(false)}
-        />
-      )}
+      <NewNoteSheet
+        target={isWritingNote ? noteTarget : null}
+        onClose={() => setIsWritingNote(false)}
+      />
     </Screen>
   );
 }

@@ -2,48 +2,47 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { NoteForm, type NoteValues } from '@/components/notes/NoteForm';
-import { Sheet } from '@/components/ui/Sheet';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { createNoteAnchor } from '@/lib/note-anchor';
 import { createNote } from '@/queries/notes.mutations';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
-import type { NoteTarget } from '../material-view';
-import type { PositionStore } from '../use-position-tracker';
+import { Sheet } from '../ui/Sheet';
+import { NoteForm, type NoteSource, type NoteValues } from './NoteForm';
 
 interface NewNoteFormProps {
-  /** A removed material has no `positionStore`. */
-  target: Pick<NoteTarget, 'courseId' | 'material'> & { positionStore?: PositionStore };
+  /** Only an open material has a `positionStore`. */
+  target: NoteSource & { positionStore?: { getState(): { position: number } } };
   onClose(): void;
-}
-
-export function getNewNoteDraftId(materialId: string): string {
-  return `new-note-${materialId}`;
 }
 
 function NewNoteForm({ target, onClose }: NewNoteFormProps): ReactElement {
   const { t } = useTranslation();
   const { courseId, material, positionStore } = target;
+  const { id: materialId, title, type } = material;
   const enqueueMutation = useEnqueueMutation();
   // One id for the form makes a second tap on Save, while the sheet closes, harmless.
   const [id] = useState(() => randomUUID());
   const [openingPosition] = useState(positionStore?.getState().position ?? 0);
-  const draft = useDraftForm<NoteValues>(getNewNoteDraftId(material.id), {
+  const draft = useDraftForm<NoteValues>(`new-note-${materialId}`, {
     body: '',
     position: null,
+    source: null,
   });
   const { control, setValue } = draft.form;
   const [typedBody, draftPosition] = useWatch({ control, name: ['body', 'position'] });
   const hasText = typedBody !== '';
   const position = draftPosition ?? openingPosition;
-  const anchor = createNoteAnchor(material.type, position);
+  const anchor = createNoteAnchor(type, position);
 
-  // A draft keeps the position at which it was begun, for as long as it has text.
-  useEffect(() => setValue('position', hasText ? position : null), [setValue, hasText, position]);
+  // A draft keeps its source and the position at which it was begun, for as long as it has text.
+  useEffect(() => {
+    setValue('position', hasText ? position : null);
+    setValue('source', hasText ? { courseId, material: { id: materialId, title, type } } : null);
+  }, [setValue, hasText, position, courseId, materialId, title, type]);
 
   function saveNote(body: string): Promise<boolean> {
     const createdAt = new Date().toISOString();
-    const source = { courseId, materialId: material.id, materialTitle: material.title };
+    const source = { courseId, materialId, materialTitle: title };
     const note = { id, ...source, ...anchor, body, createdAt, updatedAt: createdAt };
     return enqueueMutation(createNote, note);
   }
@@ -59,14 +58,17 @@ function NewNoteForm({ target, onClose }: NewNoteFormProps): ReactElement {
   );
 }
 
-export function NewNoteSheet({
-  isOpen,
-  ...formProps
-}: NewNoteFormProps & { isOpen: boolean }): ReactElement {
+interface NewNoteSheetProps {
+  /** Null closes the sheet. */
+  target: NewNoteFormProps['target'] | null;
+  onClose(): void;
+}
+
+export function NewNoteSheet({ target, onClose }: NewNoteSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Sheet isOpen={isOpen} onClose={formProps.onClose} title={t('notes.newTitle')} isTitleHidden>
-      <NewNoteForm {...formProps} />
+    <Sheet isOpen={target !== null} onClose={onClose} title={t('notes.newTitle')} isTitleHidden>
+      {target && <NewNoteForm key={target.material.id} target={target} onClose={onClose} />}
     </Sheet>
   );
 }
