@@ -31,7 +31,7 @@ function SheetContent({ target, onClose }: Omit<DownloadSheetProps, 'isOpen'>): 
   const { t } = useTranslation();
   const { kind, title } = target;
   const summary = useDownloadSummary(target);
-  const { state, percent, remainingBytes, sizeText, failureText } = summary;
+  const { state, percent, remainingBytes, sizeText, failureText, retryText } = summary;
   const freeBytes = useFreeBytes();
   const isOnline = useIsOnline();
   const isCellularRestricted = useIsCellularRestricted();
@@ -65,6 +65,9 @@ function SheetContent({ target, onClose }: Omit<DownloadSheetProps, 'isOpen'>): 
         )}
       </View>
       {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+      {retryText ? (
+        <Notice tone="warning" message={retryText} detail={t('downloads.retrying')} />
+      ) : null}
       {needsWifi && <Notice tone="warning" icon={WifiOff} message={t('downloads.onCellular')} />}
       {!isOnline && !isComplete && (
         <Notice tone="warning" icon={CloudOff} message={t('downloads.startsWhenOnline')} />

@@ -16,11 +16,11 @@ const COLORS: Partial<Record<DownloadState, ColorName>> = {
 /** Shows why a download is not progressing. Renders nothing in any other state. */
 export function DownloadStateText({ summary }: { summary: DownloadSummary }): ReactElement | null {
   const { t } = useTranslation();
-  const color = COLORS[summary.state];
+  const color = summary.retryText ? 'warning' : COLORS[summary.state];
   if (!color) return null;
   return (
     <Text variant="caption" color={color} className="font-semibold">
-      {summary.failureText ?? t(`downloads.state.${summary.state}`)}
+      {summary.retryText ?? summary.failureText ?? t(`downloads.state.${summary.state}`)}
     </Text>
   );
 }

@@ -21,7 +21,7 @@ export function MaterialDownloadProgress({
 }: MaterialDownloadProps): ReactElement {
   const { t } = useTranslation();
   const { startDownload } = useMaterialFile(courseId, material);
-  const { state, percent, sizeText, failureText } = useDownloadSummary(
+  const { state, percent, sizeText, failureText, retryText } = useDownloadSummary(
     createMaterialTarget(courseId, material),
   );
 
@@ -48,6 +48,17 @@ export function MaterialDownloadProgress({
           label: t('common.retry'),
           onPress: startDownload,
         }}
+      />
+    );
+  }
+
+  if (retryText) {
+    return (
+      <EmptyState
+        icon={CloudAlert}
+        tone="warning"
+        title={t('downloads.retrying')}
+        description={retryText}
       />
     );
   }

@@ -57,6 +57,30 @@ it('shows the progress of a paused material', async () => {
   expect(screen.getByText('Paused')).toBeOnTheScreen();
 });
 
+describe('the cause of a retry', () => {
+  const CAUSE = 'The institute’s server can’t be reached.';
+
+  beforeEach(async () => {
+    fixture.api.dropRequests(FILE_ROUTE, { count: 1 });
+    await renderComponent(<MaterialControls material={fixture.video} />, fixture.session);
+    await pressButton('Download Cowl neck');
+    await runTransfers();
+  });
+
+  it('shows on the material’s row', () => {
+    expect(screen.getByText(CAUSE)).toBeOnTheScreen();
+  });
+
+  it('is removed when a chunk arrives', async () => {
+    fixture.api.delayResponses(FILE_ROUTE, { skipCount: 1 });
+
+    await act(() => jest.advanceTimersByTimeAsync(2000));
+    await screen.findByText('File · 66 of 500 KB');
+
+    expect(screen.queryByText(CAUSE)).toBeNull();
+  });
+});
+
 it('does not re-render another row during a download', async () => {
   const onRender = jest.fn();
   await renderComponent(

@@ -1,7 +1,10 @@
-import { hasCurrentCopy } from '@/offline/downloads/download';
-import { hasTransfer, type DownloadState } from '@/offline/downloads/download-state';
+import { useStore } from 'zustand';
+import { describeErrorCode } from '@/lib/error-messages';
+import { getFileName, hasCurrentCopy } from '@/offline/downloads/download';
+import { hasTransfer, isRunning, type DownloadState } from '@/offline/downloads/download-state';
 import type { DownloadTarget } from '@/offline/downloads/download-target';
 import { formatBytes } from '@/lib/format-bytes';
+import { useSession } from '@/providers/session-context';
 import { useDownloadProgress, useDownloadState, useTargetDownloads } from '@/queries/downloads';
 import { describeFailure, formatByteProgress, formatFileTotal } from './download-text';
 
@@ -13,6 +16,8 @@ export interface DownloadSummary {
   /** A transfer's progress; otherwise the size of what is left to download, or of what is saved. */
   sizeText: string;
   failureText: string | undefined;
+  /** The cause of a running transfer's retry. */
+  retryText: string | undefined;
 }
 
 export function useDownloadSummary(target: DownloadTarget): DownloadSummary {
@@ -21,6 +26,9 @@ export function useDownloadSummary(target: DownloadTarget): DownloadSummary {
   const downloads = useTargetDownloads(target);
   const progress = useDownloadProgress(target);
   const remainingBytes = progress.totalBytes - progress.receivedBytes;
+  const retryErrorCode = useStore(useSession().downloadQueue.progressStore, (transfers) =>
+    sources.map((source) => transfers[getFileName(source)]?.retryErrorCode).find(Boolean),
+  );
 
   function describeSize(): string {
     if (hasTransfer(state)) return formatByteProgress(progress);
@@ -37,5 +45,6 @@ export function useDownloadSummary(target: DownloadTarget): DownloadSummary {
     hasSavedCopy: downloads.some((download) => download?.savedFile),
     sizeText: describeSize(),
     failureText: describeFailure(downloads),
+    retryText: retryErrorCode && isRunning(state) ? describeErrorCode(retryErrorCode) : undefined,
   };
 }

@@ -29,6 +29,7 @@ export const downloads = {
   staysCurrent: 'Study with no signal. Files that your tutors add later will download too.',
   notSavedTitle: 'This isn’t on your phone yet',
   notSavedDescription: 'You’re offline. It will download as soon as you’re connected.',
+  retrying: 'Trying again…',
   downloadCourse: 'Download course',
   courseDownloaded: 'Course downloaded',
   state: {

@@ -1,17 +1,21 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { FileSystem } from '@/device/file-system';
-import { AppError } from '@/lib/app-error';
+import { AppError, getErrorCode, isTransientErrorCode, type AppErrorCode } from '@/lib/app-error';
 import type { ApiClient } from '@/services/api-client';
 import type { TransferContext } from '../transfer-scheduler';
 import { getFileName, getPartialFileName, getSavedFileName, type Download } from './download';
 import { fetchChunks } from './fetch-chunks';
 import { calculateShortfallBytes } from './free-space';
 
+interface TransferProgress {
+  receivedBytes: number;
+  isActive: boolean;
+  /** The transient error of the last attempt, until another chunk arrives. */
+  retryErrorCode?: AppErrorCode;
+}
+
 /** The progress of each unfinished transfer, by `getFileName`. */
-export type ProgressByFileName = Record<
-  string,
-  { receivedBytes: number; isActive: boolean } | undefined
->;
+export type ProgressByFileName = Record<string, TransferProgress | undefined>;
 
 /** The content of the download directory. */
 interface DownloadFiles {
@@ -45,7 +49,7 @@ export function createDownloadFiles(
   const getPartialBytes = async (download: Download): Promise<number> =>
     (await fileSystem.getFileSize(getPartialPath(download))) ?? 0;
 
-  function setProgress(download: Download, changes: Partial<ProgressByFileName[string]>): void {
+  function setProgress(download: Download, changes: Partial<TransferProgress>): void {
     const name = getFileName(download);
     progressStore.setState((progress) => ({
       [name]: { receivedBytes: 0, isActive: false, ...progress[name], ...changes },
@@ -90,7 +94,7 @@ export function createDownloadFiles(
       const partialPath = getPartialPath(download);
       const onChunk = (receivedBytes: number): void => {
         resetRetryCount();
-        setProgress(download, { receivedBytes });
+        setProgress(download, { receivedBytes, retryErrorCode: undefined });
       };
       setProgress(download, { isActive: true });
       try {
@@ -98,7 +102,12 @@ export function createDownloadFiles(
         await verifyPartialFile(download);
         await fileSystem.moveFile(partialPath, path);
       } catch (error) {
-        setProgress(download, { isActive: false });
+        const errorCode = getErrorCode(error);
+        const isRetried = !signal.aborted && isTransientErrorCode(errorCode);
+        setProgress(download, {
+          isActive: false,
+          retryErrorCode: isRetried ? errorCode : undefined,
+        });
         throw error;
       }
     },

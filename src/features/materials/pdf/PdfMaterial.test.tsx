@@ -59,6 +59,16 @@ it('opens on reconnection', async () => {
   expect(await screen.findByText('Text of page 1')).toBeVisible();
 });
 
+it('reports an unreachable server after the first attempt', async () => {
+  const { api, openMaterial } = await renderModule();
+  api.dropRequests(FILE_ROUTE);
+
+  await openMaterial();
+  await screen.findByRole('heading', { name: 'Trying again…' });
+
+  expect(screen.getByText('The institute’s server can’t be reached.')).toBeVisible();
+});
+
 it('opens after a failed download is retried', async () => {
   const { api, openMaterial } = await renderModule();
   api.failRequests(FILE_ROUTE, { code: 'file_not_found', count: 1 });
