@@ -6,6 +6,27 @@ import { captureScreen, test } from '../support/screenshot-test';
 const LONG_TITLE =
   'Adaptive Reuse of Victorian Warehouses: Surveying, Conservation, Daylight, Acoustics and Furnishing for Shared Workspace';
 
+/** Stops the time of animation frames 900 ms after a sheet opens, while its confetti is at its peak. */
+function freezeSheetAnimations(page) {
+  return page.evaluateHandle(() => {
+    const requestFrame = window.requestAnimationFrame;
+    let maxTimeMs = Infinity;
+    window.requestAnimationFrame = (callback) =>
+      requestFrame((timeMs) => {
+        if (document.querySelector('[role=dialog]')) maxTimeMs = Math.min(maxTimeMs, timeMs + 900);
+        callback(Math.min(timeMs, maxTimeMs));
+      });
+    return () => void (window.requestAnimationFrame = requestFrame);
+  });
+}
+
+async function captureCompletion(page, name) {
+  const resumeHandle = await freezeSheetAnimations(page);
+  await pressButton(page, 'Mark module complete');
+  await captureScreen(page, name);
+  await resumeHandle.evaluate((resumeAnimations) => resumeAnimations());
+}
+
 test('course outline', async ({ page, phone, demoStudent }) => {
   await phone.launchAppAs(demoStudent);
   await pressButton(page, /^Draping and Silhouette/);
@@ -49,8 +70,7 @@ test('module and its completion', async ({ page, phone, demoStudent }) => {
   await pressButton(page, /You’re here/);
 
   await phone.setNetwork('offline');
-  await pressButton(page, 'Mark module complete');
-  await captureScreen(page, 'module-complete');
+  await captureCompletion(page, 'module-complete');
 
   await pressButton(page, 'Next: Skirts and flare');
   await pressButton(page, 'Previous module');
@@ -61,8 +81,7 @@ test('module and its completion', async ({ page, phone, demoStudent }) => {
 
   await pressButton(page, /^Textile and Surface Design/);
   await pressButton(page, 'Continue module 6');
-  await pressButton(page, 'Mark module complete');
-  await captureScreen(page, 'module-course-complete');
+  await captureCompletion(page, 'module-course-complete');
 });
 
 test('courses with a long title, no cover and no content', async ({

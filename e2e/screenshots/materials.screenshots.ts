@@ -18,7 +18,7 @@ test('video', async ({ phone, page, demoStudent }) => {
   await openRow(page, 'Draping a cowl neck');
   await expect(page.locator('video')).toHaveJSProperty('paused', false);
   await page.getByRole('button', { name: 'Pause', exact: true }).dispatchEvent('click');
-  await page.getByRole('slider').click({ position: { x: 45, y: 22 } });
+  await page.getByRole('slider').click({ position: { x: 150, y: 22 } });
   await captureScreen(page, 'video');
 
   const { width, height } = page.viewportSize();

@@ -12,7 +12,7 @@ import type { DownloadTarget } from '@/offline/downloads/download-target';
 import { calculateShortfallBytes } from '@/offline/downloads/free-space';
 import { useIsCellularRestricted } from '@/queries/downloads';
 import { useFreeBytes } from '@/queries/use-free-bytes';
-import { Message } from '../ui/Message';
+import { IconTile } from '../ui/IconTile';
 import { Notice } from '../ui/Notice';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Sheet } from '../ui/Sheet';
@@ -46,11 +46,17 @@ function SheetContent({ target, onClose }: Omit<DownloadSheetProps, 'isOpen'>): 
 
   return (
     <>
-      <Message
-        icon={isComplete ? Check : Download}
-        title={title}
-        description={isNewGroup ? t('downloads.staysCurrent') : t(`downloads.state.${state}`)}
-      />
+      <View className="flex-row gap-3">
+        <IconTile icon={isComplete ? Check : Download} />
+        <View className="flex-1 gap-0.5">
+          <Text role="heading" variant="heading" numberOfLines={3}>
+            {title}
+          </Text>
+          <Text variant="caption" color="muted-foreground">
+            {isNewGroup ? t('downloads.staysCurrent') : t(`downloads.state.${state}`)}
+          </Text>
+        </View>
+      </View>
       <View className="gap-3 rounded-input bg-muted p-4">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text variant="subheading">{sizeText}</Text>

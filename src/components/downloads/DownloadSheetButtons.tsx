@@ -6,6 +6,7 @@ import { hasTransfer, isRunning, type DownloadState } from '@/offline/downloads/
 import type { DownloadTarget } from '@/offline/downloads/download-target';
 import { useDownloadActions } from '@/queries/downloads.commands';
 import { Button } from '../ui/Button';
+import { TextButton } from '../ui/TextButton';
 import type { DownloadSummary } from './use-download-summary';
 
 interface DownloadSheetButtonsProps {
@@ -76,7 +77,7 @@ export function DownloadSheetButtons({
           onPress={createPressHandler(actions.removeDownload)}
         />
       )}
-      <Button variant="outline" label={t('common.close')} onPress={onClose} />
+      <TextButton label={t('common.close')} onPress={onClose} />
     </View>
   );
 }

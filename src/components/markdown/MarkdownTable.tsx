@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { mergeClasses } from '@/lib/class-names';
 import { useFontScale } from '@/theme/font-scaling';
 import { Text } from '../ui/Text';
@@ -12,6 +12,8 @@ const CHARACTER_WIDTH_EM = 0.5;
 /** Reserves space for a cell whose characters are wider than the average. */
 const EXTRA_CHARACTER_COUNT = 2;
 const MAX_LINE_LENGTH = 26;
+/** Of the window's width. Part of the next column stays visible, which shows that the table scrolls. */
+const MAX_COLUMN_FRACTION = 0.6;
 
 interface MarkdownTableProps {
   table: TableContent;
@@ -21,14 +23,14 @@ interface MarkdownTableProps {
 /** Fills the width, and scrolls sideways when its columns need more. */
 export function MarkdownTable({ table, textScale }: MarkdownTableProps): ReactElement {
   const fontScale = useFontScale();
+  const maxColumnWidth = useWindowDimensions().width * MAX_COLUMN_FRACTION;
   const metrics = getTextMetrics('small', textScale);
   // Rows lay out independently, so a column's width is estimated from its text.
   const characterWidth = metrics.fontSize * fontScale * CHARACTER_WIDTH_EM;
-  const columnWidths = table.columns.map(
-    ({ maxLength }) =>
-      Math.min(maxLength + EXTRA_CHARACTER_COUNT, MAX_LINE_LENGTH) * characterWidth +
-      2 * CELL_PADDING,
-  );
+  const columnWidths = table.columns.map(({ maxLength }) => {
+    const lineLength = Math.min(maxLength + EXTRA_CHARACTER_COUNT, MAX_LINE_LENGTH);
+    return Math.min(lineLength * characterWidth + 2 * CELL_PADDING, maxColumnWidth);
+  });
 
   return (
     <View className="mb-1 overflow-hidden rounded-input border border-border">

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { mergeClasses } from '@/lib/class-names';
-import { formatDateAs } from '@/lib/dates';
+import { countDaysUntil, formatDateAs } from '@/lib/dates';
 import { TONES, type Tone } from '@/theme/tones';
 import { Text } from '../ui/Text';
+
+/** A course can last three years. Beyond this distance, a day and a month are ambiguous. */
+const MAX_DAYS_WITHOUT_YEAR = 180;
 
 export function DateTile({ date, tone }: { date: string; tone: Tone }): ReactElement {
   const { color, backgroundClass } = TONES[tone];
@@ -20,6 +23,11 @@ export function DateTile({ date, tone }: { date: string; tone: Tone }): ReactEle
       <Text variant="overline" color={color}>
         {formatDateAs(date, 'MMM')}
       </Text>
+      {Math.abs(countDaysUntil(date)) > MAX_DAYS_WITHOUT_YEAR && (
+        <Text variant="badge" color={color} className="font-normal">
+          {formatDateAs(date, 'yyyy')}
+        </Text>
+      )}
     </View>
   );
 }

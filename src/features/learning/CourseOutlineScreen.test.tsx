@@ -69,6 +69,16 @@ it.each([
   },
 );
 
+it('shows the year of a distant milestone', async () => {
+  const outline = createOutline();
+  createTestMilestone(outline.api, { course: outline.course });
+  await renderApp(outline);
+
+  await selectSection('Milestones');
+
+  expect(screen.getByText('2020')).toBeOnTheScreen();
+});
+
 it('lists the grades of this course only', async () => {
   const outline = createOutline();
   const { api, user: student, enrollment } = outline;

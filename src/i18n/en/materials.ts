@@ -44,7 +44,6 @@ export const materials = {
     exitFullScreen: 'Exit full screen',
     speed: 'Playback speed',
     rate: '{{rate}}×',
-    watchOffline: 'Watch offline',
     saved: 'Saved on this phone',
     errorTitle: 'This video didn’t play',
     unplayable: 'If it happens again, this phone may not support its format.',

@@ -28,7 +28,7 @@ export function HeroCard({
   return (
     <SpringPressable
       onPress={onPress}
-      surfaceClassName="min-h-48 justify-end overflow-hidden rounded-card bg-media-shade"
+      surfaceClassName="min-h-48 justify-end overflow-hidden rounded-card bg-media-shade pt-12"
     >
       <CourseCover course={course} className="absolute inset-0" />
       {/* The fade ends above the text, which stays legible at any size and on a white cover. */}

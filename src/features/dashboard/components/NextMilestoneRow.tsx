@@ -35,10 +35,10 @@ export function NextMilestoneRow({ milestone, courseTitle }: NextMilestoneRowPro
             describeDueDate(milestone.dueDate),
           ])}
         </Text>
-        <Text variant="subheading" numberOfLines={2}>
+        <Text variant="subheading" numberOfLines={3}>
           {milestone.title}
         </Text>
-        <Text variant="caption" color="muted-foreground" numberOfLines={1}>
+        <Text variant="caption" color="muted-foreground" numberOfLines={2}>
           {courseTitle}
         </Text>
       </View>

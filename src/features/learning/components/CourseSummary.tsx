@@ -3,6 +3,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CourseProgressBar } from '@/components/CourseProgressBar';
 import { CourseDownloadBar } from '@/components/downloads/CourseDownloadBar';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -11,25 +12,25 @@ import { useFontScale } from '@/theme/font-scaling';
 import type { ContentProps } from '../content-selectors';
 import { CourseProgressRing } from './CourseProgressRing';
 
-/** Fits a long word. Yoga, unlike CSS, would narrow the title until the word breaks. */
-const MIN_TITLE_WIDTH = 170;
+/** Larger text leaves a long word no space beside the ring, so a bar replaces it. */
+const MAX_RING_FONT_SCALE = 1.15;
 
 export function CourseSummary({ content }: ContentProps): ReactElement {
   const { t } = useTranslation();
-  const fontScale = useFontScale();
+  const hasRing = useFontScale() <= MAX_RING_FONT_SCALE;
   const { course, enrollment } = content;
   return (
     <>
-      <View className="flex-row flex-wrap items-center gap-4">
+      <View className={hasRing ? 'flex-row items-center gap-4' : 'gap-2'}>
         <Text
           role="heading"
           variant={isLongTitle(course.title) ? 'heading' : 'title'}
-          className="max-w-full grow"
-          style={{ flexBasis: MIN_TITLE_WIDTH * fontScale }}
+          className="shrink grow"
         >
           {course.title}
         </Text>
-        {enrollment && <CourseProgressRing percent={enrollment.progressPct} size={66} />}
+        {enrollment && hasRing && <CourseProgressRing percent={enrollment.progressPct} size={66} />}
+        {enrollment && !hasRing && <CourseProgressBar percent={enrollment.progressPct} />}
       </View>
       {!enrollment && <Notice tone="neutral" icon={Eye} message={t('learning.staffPreview')} />}
       {enrollment?.status === 'completed' && (

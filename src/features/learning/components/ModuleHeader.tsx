@@ -39,7 +39,7 @@ export function ModuleHeader({ content, moduleId }: ModuleHeaderProps): ReactEle
           />
         }
       >
-        <Text variant="control" numberOfLines={1}>
+        <Text variant="control" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {course.title}
         </Text>
         {enrollment && <CourseProgressBar percent={enrollment.progressPct} />}

@@ -5,15 +5,20 @@ import { useStore } from 'zustand';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { formatPlaybackTime } from '@/lib/format-playback-time';
 import { createNoteAnchor } from '@/lib/note-anchor';
+import { useFontScale } from '@/theme/font-scaling';
 import type { NoteTarget } from '../material-view';
 
-interface AddNoteButtonProps extends Pick<ButtonProps, 'onPress' | 'className'> {
+/** With larger text, the icon would push the button beside this one to a second row. */
+const MAX_ICON_FONT_SCALE = 1.3;
+
+interface AddNoteButtonProps extends Pick<ButtonProps, 'onPress'> {
   target: NoteTarget;
 }
 
 /** Its label follows the current page or second. */
-export function AddNoteButton({ target, ...buttonProps }: AddNoteButtonProps): ReactElement {
+export function AddNoteButton({ target, onPress }: AddNoteButtonProps): ReactElement {
   const { t } = useTranslation();
+  const hasIcon = useFontScale() <= MAX_ICON_FONT_SCALE;
   const label = useStore(target.positionStore, ({ position }): string => {
     const { pageNumber, timeSeconds } = createNoteAnchor(target.material.type, position);
     if (pageNumber !== null) return t('notes.addOnPage', { pageNumber });
@@ -21,5 +26,12 @@ export function AddNoteButton({ target, ...buttonProps }: AddNoteButtonProps): R
       return t('notes.addAtTime', { time: formatPlaybackTime(timeSeconds) });
     return t('notes.add');
   });
-  return <Button variant="tinted" icon={NotebookPen} label={label} {...buttonProps} />;
+  return (
+    <Button
+      variant="tinted"
+      icon={hasIcon ? NotebookPen : undefined}
+      label={label}
+      onPress={onPress}
+    />
+  );
 }

@@ -3,13 +3,12 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { MaterialDownloadProgress } from '@/components/downloads/MaterialDownloadProgress';
-import { BottomBar } from '@/components/layout/BottomBar';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { PdfReader } from '@/components/pdf/PdfReader';
-import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useMaterialFile } from '@/queries/downloads';
+import { NextBar } from '../components/NextBar';
 import type { MaterialViewProps } from '../material-view';
 import { NotesButton } from '../notes/NotesButton';
 import { OutdatedCopyNotice } from './OutdatedCopyNotice';
@@ -36,9 +35,7 @@ export function PdfMaterial({
         <ScrollView contentContainerClassName="grow px-5">
           <MaterialDownloadProgress courseId={module.courseId} material={material} />
         </ScrollView>
-        <BottomBar>
-          <Button variant="muted" label={t('common.next')} onPress={onNext} />
-        </BottomBar>
+        <NextBar module={module} material={material} onNext={onNext} />
       </Screen>
     );
   }

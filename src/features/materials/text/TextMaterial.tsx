@@ -1,5 +1,12 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useImperativeHandle, useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type NativeScrollEvent } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
@@ -52,15 +59,23 @@ export function TextMaterial({
   const [percent, setPercent] = useState(startPosition * 100);
   const [isWritingNote, setIsWritingNote] = useState(false);
   const listRef = useRef<FlashListRef<Block>>(null);
+  const topIndexRef = useRef(0);
 
   useImperativeHandle(ref, () => ({
     seekTo: (position) =>
       void listRef.current?.scrollToIndex({ index: findBlockIndex(blocks, position) }),
   }));
 
+  // A new text size changes the height of every block above the one that the student is reading.
+  useEffect(() => {
+    if (topIndexRef.current > 0)
+      void listRef.current?.scrollToIndex({ index: topIndexRef.current });
+  }, [textScale]);
+
   function reportProgress(scrollPercent: number): void {
+    topIndexRef.current = listRef.current?.getFirstVisibleIndex() ?? 0;
     // A block's position, unlike a scroll offset, is the same at any text size and on any phone.
-    const topBlock = blocks[listRef.current?.getFirstVisibleIndex() ?? 0];
+    const topBlock = blocks[topIndexRef.current];
     setPercent(scrollPercent);
     onPositionChange(scrollPercent === 100 ? 1 : (topBlock?.position ?? 0));
   }

@@ -5,12 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Slider } from '@/components/ui/Slider';
-import { Text } from '@/components/ui/Text';
+import { Text, type TextProps } from '@/components/ui/Text';
 import { formatPlaybackTime } from '@/lib/format-playback-time';
 import { SKIP_SECONDS } from './TransportButtons';
 import type { FullScreen } from './use-full-screen';
 
 const DIGIT_WIDTH = 8;
+const TIME_TEXT_PROPS: TextProps = {
+  variant: 'caption',
+  color: 'on-media',
+  className: 'font-semibold',
+  maxFontSizeMultiplier: 1.3,
+};
 
 interface SeekBarProps {
   position: number;
@@ -32,9 +38,7 @@ export function SeekBar({
   return (
     <View className="absolute inset-x-0 bottom-0 flex-row items-center pl-4 pr-1">
       <Text
-        variant="caption"
-        color="on-media"
-        className="font-semibold"
+        {...TIME_TEXT_PROPS}
         // Keeps the track still while the digits change.
         style={{ minWidth: times.duration.length * DIGIT_WIDTH }}
       >
@@ -52,9 +56,7 @@ export function SeekBar({
         onCommit={onSeek}
         className="flex-1"
       />
-      <Text variant="caption" color="on-media" className="font-semibold">
-        {times.duration}
-      </Text>
+      <Text {...TIME_TEXT_PROPS}>{times.duration}</Text>
       <IconButton
         variant="onMedia"
         icon={fullScreen.isActive ? Minimize : Maximize}

@@ -15,7 +15,7 @@ export const SKIP_SECONDS = 10;
 
 const SKIP_ICONS = { skipBack: RotateCcw, skipForward: RotateCw };
 const TOGGLE_ACTIONS = { playing: 'pause', paused: 'play', ended: 'replay' } as const;
-const SURFACE_CLASS = 'h-16 w-16 items-center justify-center';
+const SURFACE_CLASS = 'items-center justify-center rounded-full bg-scrim';
 
 function SkipButton({
   action,
@@ -29,9 +29,9 @@ function SkipButton({
     <SpringPressable
       aria-label={t(`materials.video.${action}`, { seconds: SKIP_SECONDS })}
       onPress={onPress}
-      surfaceClassName={SURFACE_CLASS}
+      surfaceClassName={`h-12 w-12 ${SURFACE_CLASS}`}
     >
-      <Icon icon={SKIP_ICONS[action]} size={34} color="on-media" />
+      <Icon icon={SKIP_ICONS[action]} size={32} color="on-media" />
       <Text
         variant="badge"
         color="on-media"
@@ -58,18 +58,18 @@ export function TransportButtons({
 }: TransportButtonsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-row gap-4">
+    <View className="flex-row items-center gap-6">
       <SkipButton action="skipBack" onPress={() => onSeek(position - SKIP_SECONDS)} />
       <SpringPressable
         aria-label={t(`materials.video.${TOGGLE_ACTIONS[status]}`)}
         aria-busy={isBuffering}
         onPress={onToggle}
-        surfaceClassName={SURFACE_CLASS}
+        surfaceClassName={`h-16 w-16 ${SURFACE_CLASS}`}
       >
         {isBuffering ? (
           <Spinner color="on-media" size="large" />
         ) : (
-          <Icon icon={status === 'playing' ? Pause : Play} size={42} color="on-media" isFilled />
+          <Icon icon={status === 'playing' ? Pause : Play} size={30} color="on-media" isFilled />
         )}
       </SpringPressable>
       <SkipButton action="skipForward" onPress={() => onSeek(position + SKIP_SECONDS)} />

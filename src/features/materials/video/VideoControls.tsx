@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/ui/Text';
-import { useTheme } from '@/theme/ThemeProvider';
+import { DARK_COLORS } from '@/theme/colors';
 import { SeekBar } from './SeekBar';
 import { TransportButtons } from './TransportButtons';
 import { useControlsVisibility } from './use-controls-visibility';
@@ -18,18 +18,15 @@ interface VideoControlsProps {
   fullScreen: FullScreen;
 }
 
-/** Darkest behind the seek bar, whose small text needs the most contrast. */
+/** Hides the frame behind the seek bar, where a video often has captions of its own. */
 function Scrim(): ReactElement {
-  const { colors } = useTheme();
+  const shade = DARK_COLORS.background;
   return (
-    <>
-      <View className="absolute inset-0 bg-scrim opacity-70" />
-      <LinearGradient
-        colors={['transparent', colors.scrim]}
-        locations={[0.65, 1]}
-        style={StyleSheet.absoluteFill}
-      />
-    </>
+    <LinearGradient
+      colors={[`${shade}59`, `${shade}1A`, `${shade}E6`, shade]}
+      locations={[0, 0.5, 0.8, 1]}
+      style={StyleSheet.absoluteFill}
+    />
   );
 }
 
@@ -75,7 +72,7 @@ export function VideoControls({ playback, title, fullScreen }: VideoControlsProp
               variant="subheading"
               color="on-media"
               numberOfLines={1}
-              className="absolute inset-x-4 top-4"
+              className="absolute left-4 top-4 max-w-[90%] overflow-hidden rounded-tile bg-scrim px-4 py-2"
             >
               {title}
             </Text>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { MaterialDownloadProps } from '@/components/downloads/download-props';
 import { MaterialDownloadButton } from '@/components/downloads/MaterialDownloadButton';
 import { MaterialDownloadCaption } from '@/components/downloads/MaterialDownloadCaption';
@@ -13,6 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { useOpenUrl } from '@/hooks/use-open-url';
 import { usePreference } from '@/hooks/use-preference';
 import { describeMaterial } from '@/lib/describe-material';
+import { isLongTitle } from '@/lib/is-long-title';
 import { useMaterialFile } from '@/queries/downloads';
 import type { NoteTarget } from '../material-view';
 import { MaterialNoteList } from '../notes/MaterialNoteList';
@@ -22,17 +24,25 @@ interface VideoDetailsProps extends MaterialDownloadProps {
   noteTarget: NoteTarget | null;
 }
 
-function DownloadRow(props: MaterialDownloadProps): ReactElement {
+function VideoTitle(props: MaterialDownloadProps): ReactElement {
   const { t } = useTranslation();
-  const { path } = useMaterialFile(props.courseId, props.material);
+  const { courseId, material } = props;
+  const { path } = useMaterialFile(courseId, material);
   return (
-    <ListRow
-      title={t(path ? 'materials.video.saved' : 'materials.video.watchOffline')}
-      leading={<MaterialIcon type="video" />}
-      control={<MaterialDownloadButton {...props} />}
-    >
-      <MaterialDownloadCaption {...props} prefix={describeMaterial(props.material)} />
-    </ListRow>
+    <View className="flex-row items-center gap-2">
+      <View className="flex-1 gap-0.5">
+        <Text role="heading" variant={isLongTitle(material.title) ? 'subheading' : 'heading'}>
+          {material.title}
+        </Text>
+        <MaterialDownloadCaption
+          {...props}
+          prefix={path ? t('materials.video.saved') : describeMaterial(material)}
+        />
+      </View>
+      <View className="rounded-full bg-muted">
+        <MaterialDownloadButton {...props} />
+      </View>
+    </View>
   );
 }
 
@@ -55,9 +65,12 @@ export function VideoDetails({ courseId, material, noteTarget }: VideoDetailsPro
   const [playbackRate, savePlaybackRate] = usePreference(playbackRatePreference);
   return (
     <ScreenScrollView contentContainerStyle={{ paddingTop: 16 }}>
-      <Text role="heading" variant="heading">
-        {material.title}
-      </Text>
+      <VideoTitle courseId={courseId} material={material} />
+      {material.url ? (
+        <ListGroup>
+          <YouTubeRow url={material.url} />
+        </ListGroup>
+      ) : null}
       <SegmentedControl
         label={t('materials.video.speed')}
         options={PLAYBACK_RATES.map((rate) => ({
@@ -73,13 +86,6 @@ export function VideoDetails({ courseId, material, noteTarget }: VideoDetailsPro
           <MaterialNoteList material={material} onSeek={noteTarget.seekTo} />
         </>
       )}
-      <ListGroup>
-        {material.url ? (
-          <YouTubeRow url={material.url} />
-        ) : (
-          <DownloadRow courseId={courseId} material={material} />
-        )}
-      </ListGroup>
     </ScreenScrollView>
   );
 }
