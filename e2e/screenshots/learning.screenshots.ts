@@ -108,6 +108,10 @@ test('courses with a long title, no cover and no content', async ({
   await captureScreen(page, 'module-empty');
 
   await pressButton(page, 'Back');
+  await pressButton(page, /^Adaptive Reuse/);
+  await captureScreen(page, 'outline-long-title');
+
+  await pressButton(page, 'Back');
   await pressButton(page, /^Millinery/);
   await expect(page.getByRole('heading', { name: 'No modules yet' })).toBeVisible();
   await captureScreen(page, 'outline-empty');

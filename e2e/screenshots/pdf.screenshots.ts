@@ -79,6 +79,11 @@ test('PDF download states', async ({ page, phone, material }) => {
   await route.fulfill({ status: 404, json: { code: 'file_not_found', message: 'file not found' } });
   await expect(page.getByRole('heading', { name: 'Download failed' })).toBeVisible();
   await captureScreen(page, 'pdf-download-failed');
+
+  await page.route(`**/files/${material.fileKey}*`, (nextRoute) => nextRoute.abort());
+  await pressButton(page, 'Retry');
+  await expect(page.getByRole('heading', { name: 'Trying again…' })).toBeVisible();
+  await captureScreen(page, 'pdf-retrying');
 });
 
 test('PDF that is outdated or does not open', async ({ page, phone, staff, material }) => {

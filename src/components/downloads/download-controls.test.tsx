@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { FILE_ROUTE, flushTransfers, openTestDownloadQueue } from '@dev/testing/download-fixtures';
+import { FILE_ROUTE, openTestDownloadQueue } from '@dev/testing/download-fixtures';
 import { renderComponent } from '@dev/testing/render-component';
 import { pressButton } from '@dev/testing/user-actions';
 import { CourseDownloadBar } from './CourseDownloadBar';
@@ -22,7 +22,7 @@ function MaterialControls({ material }) {
   );
 }
 
-const runTransfers = () => act(flushTransfers);
+const runTransfers = () => act(() => jest.advanceTimersByTimeAsync(1000));
 
 async function openCourseSheet() {
   const { course, session } = fixture;

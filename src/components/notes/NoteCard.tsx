@@ -5,11 +5,15 @@ import { Pressable, View } from 'react-native';
 import { formatDate } from '@/lib/dates';
 import { getNotePosition } from '@/lib/note-anchor';
 import type { Note } from '@/services/generated/api';
+import { useFontScale } from '@/theme/font-scaling';
 import { SyncMark } from '../sync/SyncMark';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { NoteAnchorBadge } from './NoteAnchorBadge';
+
+/** With less space beside the badge, the caption moves below it. */
+const MIN_CAPTION_WIDTH = 112;
 
 interface NoteCardProps {
   note: Note;
@@ -26,6 +30,7 @@ export function NoteCard({
   onOpenMenu,
 }: NoteCardProps): ReactElement {
   const { t } = useTranslation();
+  const fontScale = useFontScale();
   const hasAnchor = getNotePosition(note) !== undefined;
   const caption = materialTitle ?? (hasAnchor ? null : formatDate(note.createdAt));
   const content = (
@@ -37,7 +42,8 @@ export function NoteCard({
             variant="caption"
             color="muted-foreground"
             numberOfLines={2}
-            className="min-w-28 flex-1 font-semibold"
+            className="max-w-full grow font-semibold"
+            style={{ flexBasis: MIN_CAPTION_WIDTH * fontScale }}
           >
             {caption}
           </Text>

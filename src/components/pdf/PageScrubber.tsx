@@ -1,7 +1,6 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { FloatingBar } from '../ui/FloatingBar';
+import { Pressable } from 'react-native';
 import { Slider } from '../ui/Slider';
 import { Text, type TextProps } from '../ui/Text';
 import { GoToPageSheet } from './GoToPageSheet';
@@ -12,71 +11,62 @@ interface PageScrubberProps {
   pageNumber: number;
   pageCount: number;
   onGoToPage(pageNumber: number): void;
-  /** Controls after the slider. */
-  children?: ReactNode;
 }
 
+/** The page number and the slider, as items of a row. */
 export function PageScrubber({
   pageNumber,
   pageCount,
   onGoToPage,
-  children,
-}: PageScrubberProps): ReactElement | null {
+}: PageScrubberProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const positionText = t('pdf.pagePosition', { pageNumber, pageCount });
 
   if (pageCount === 1) {
-    return children ? (
-      <FloatingBar>
-        <View className="flex-row items-center gap-2 pl-5 pr-3">
-          <Text {...POSITION_TEXT_PROPS} className="flex-1">
-            {positionText}
-          </Text>
-          {children}
-        </View>
-      </FloatingBar>
-    ) : null;
+    return (
+      <Text {...POSITION_TEXT_PROPS} className="flex-1">
+        {positionText}
+      </Text>
+    );
   }
 
   return (
-    <FloatingBar>
-      <View className="flex-row items-center gap-2 pl-5 pr-3">
-        <Pressable
-          role="button"
-          aria-label={t('pdf.goToPage.title')}
-          onPress={() => setIsSheetOpen(true)}
-          className="min-h-11 min-w-11 items-center justify-center active:opacity-60"
-        >
-          {/* Reserves the widest label's width, so that the slider stays still during a drag. */}
-          <Text {...POSITION_TEXT_PROPS} aria-hidden className="px-0.5 opacity-0">
-            {t('pdf.shortPagePosition', {
-              pageNumber: '0'.repeat(String(pageCount).length),
-              pageCount,
-            })}
-          </Text>
-          <Text {...POSITION_TEXT_PROPS} className="absolute">
-            {t('pdf.shortPagePosition', { pageNumber, pageCount })}
-          </Text>
-        </Pressable>
-        <Slider
-          className="flex-1"
-          label={t('pdf.page')}
-          min={1}
-          max={pageCount}
-          value={pageNumber}
-          valueText={positionText}
-          onChange={onGoToPage}
-          onCommit={onGoToPage}
-        />
-        {children}
-      </View>
+    <>
+      <Pressable
+        role="button"
+        aria-label={t('pdf.goToPage.title')}
+        onPress={() => setIsSheetOpen(true)}
+        className="min-h-11 min-w-11 items-center justify-center active:opacity-60"
+      >
+        {/* Reserves the widest label's width, so that the slider stays still during a drag. */}
+        <Text {...POSITION_TEXT_PROPS} aria-hidden className="px-0.5 opacity-0">
+          {t('pdf.shortPagePosition', {
+            pageNumber: '0'.repeat(String(pageCount).length),
+            pageCount,
+          })}
+        </Text>
+        <Text {...POSITION_TEXT_PROPS} className="absolute">
+          {t('pdf.shortPagePosition', { pageNumber, pageCount })}
+        </Text>
+      </Pressable>
+      <Slider
+        className="flex-1"
+        label={t('pdf.page')}
+        min={1}
+        max={pageCount}
+        value={pageNumber}
+        valueText={positionText}
+        onChange={onGoToPage}
+        onCommit={onGoToPage}
+      />
+
       <GoToPageSheet
         isOpen={isSheetOpen}
         pageCount={pageCount}
         onGoToPage={onGoToPage}
         onClose={() => setIsSheetOpen(false)}
       />
-    </FloatingBar>
+    </>
   );
 }

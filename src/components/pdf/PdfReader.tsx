@@ -9,14 +9,14 @@ import {
   type Ref,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PdfHostHandle } from '@/device/pdf-host';
 import { useSession } from '@/providers/session-context';
 import { useTheme } from '@/theme/ThemeProvider';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
-import { FLOATING_BAR_HEIGHT } from '../ui/FloatingBar';
+import { FLOATING_BAR_HEIGHT, FloatingBar } from '../ui/FloatingBar';
 import { IconButton } from '../ui/IconButton';
 import { FindBar } from './FindBar';
 import { FindHeader } from './FindHeader';
@@ -62,6 +62,9 @@ export function PdfReader({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  // In landscape a floating bar would cover a third of the page, so its controls join the header.
+  const isLandscape = width > height;
   const { PdfHost } = useSession().device;
   const hostRef = useRef<PdfHostHandle>(null);
   // Null while find is closed.
@@ -72,15 +75,32 @@ export function PdfReader({
     startPageNumber,
     query: findText?.trim() ?? '',
     backgroundColor: colors.muted,
-    bottomInset: insets.bottom + FLOATING_BAR_HEIGHT + 24,
+    bottomInset: insets.bottom + (isLandscape ? 0 : FLOATING_BAR_HEIGHT + 24),
     onPageChange,
   });
   const { document, pageNumber } = viewer;
   const isFinding = findText !== null && document.status !== 'failed';
   useImperativeHandle(ref, () => ({ seekTo: viewer.goToPage }));
 
+  const pageControls =
+    document.status === 'open' && (document.pageCount > 1 || barControls) ? (
+      <>
+        <PageScrubber
+          pageNumber={pageNumber}
+          pageCount={document.pageCount}
+          onGoToPage={viewer.goToPage}
+        />
+        {barControls}
+      </>
+    ) : null;
+
   const headerActions = (
     <>
+      {isLandscape && pageControls && (
+        <View className="flex-row items-center gap-2" style={{ width: width * 0.42 }}>
+          {pageControls}
+        </View>
+      )}
       <IconButton
         icon={Search}
         label={t('pdf.find.title')}
@@ -119,14 +139,10 @@ export function PdfReader({
       {document.status === 'open' && isFinding && (
         <FindBar state={viewer.findState} onGoToMatch={viewer.goToMatch} />
       )}
-      {document.status === 'open' && !isFinding && (
-        <PageScrubber
-          pageNumber={pageNumber}
-          pageCount={document.pageCount}
-          onGoToPage={viewer.goToPage}
-        >
-          {barControls}
-        </PageScrubber>
+      {!isLandscape && !isFinding && pageControls && (
+        <FloatingBar>
+          <View className="flex-row items-center gap-2 pl-5 pr-3">{pageControls}</View>
+        </FloatingBar>
       )}
     </Screen>
   );

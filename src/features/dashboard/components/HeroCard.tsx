@@ -43,7 +43,7 @@ export function HeroCard({
           <Text variant="overline" color="on-media-accent">
             {overline}
           </Text>
-          <Text variant="heading" color="on-media" numberOfLines={2}>
+          <Text variant="heading" color="on-media" numberOfLines={3}>
             {title}
           </Text>
           <Text variant="caption" color="on-media" numberOfLines={2}>

@@ -21,10 +21,12 @@ export function GradeSummary({ records }: { records: AcademicRecord[] }): ReactE
         <View
           key={grade}
           accessible
-          className="flex-row items-center gap-2.5 rounded-input border border-border bg-card p-1 pr-3.5"
+          className="grow flex-row items-center gap-1 rounded-input border border-border bg-card p-1"
         >
           <GradeTile grade={grade} />
-          <Text variant="subheading">{t('dashboard.allGrades.timesReceived', { count })}</Text>
+          <Text variant="subheading" className="grow text-center">
+            {t('dashboard.allGrades.timesReceived', { count })}
+          </Text>
         </View>
       ))}
     </View>

@@ -12,6 +12,8 @@ import { useControlsVisibility } from './use-controls-visibility';
 import type { FullScreen } from './use-full-screen';
 import type { Playback } from './use-playback';
 
+const SCRIM_HEIGHT = 96;
+
 interface VideoControlsProps {
   playback: Playback;
   title: string;
@@ -19,13 +21,13 @@ interface VideoControlsProps {
 }
 
 /** Hides the frame behind the seek bar, where a video often has captions of its own. */
-function Scrim(): ReactElement {
+function Scrim({ bottomInset }: { bottomInset: number }): ReactElement {
   const shade = DARK_COLORS.background;
   return (
     <LinearGradient
-      colors={[`${shade}59`, `${shade}1A`, `${shade}E6`, shade]}
-      locations={[0, 0.5, 0.8, 1]}
-      style={StyleSheet.absoluteFill}
+      colors={[`${shade}00`, `${shade}F2`, shade]}
+      locations={[0, 0.6, 1]}
+      style={{ height: SCRIM_HEIGHT + bottomInset, marginTop: 'auto' }}
     />
   );
 }
@@ -61,7 +63,7 @@ export function VideoControls({ playback, title, fullScreen }: VideoControlsProp
       <Animated.View
         style={[StyleSheet.absoluteFill, fadeStyle, { pointerEvents: isVisible ? 'auto' : 'none' }]}
       >
-        <Scrim />
+        <Scrim bottomInset={fullScreen.isActive ? insets.bottom : 0} />
         <View
           className="absolute inset-0 items-center justify-center"
           style={fullScreen.isActive && insets}

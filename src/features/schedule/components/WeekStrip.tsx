@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
 import { getToday } from '@/lib/dates';
 import { addCalendarDays } from '../calendar-days';
 import type { ScheduleEntry } from '../schedule-entries';
@@ -14,20 +14,14 @@ export interface WeekStripProps {
   onSelect(date: string | undefined): void;
 }
 
-/** The seven days from today. It scrolls where a narrow phone has no space for seven touch targets. */
+/** The seven days from today. On a narrow phone their touch targets extend into the padding. */
 export function WeekStrip({ entries, selectedDate, onSelect }: WeekStripProps): ReactElement {
   const today = getToday();
   const dates = Array.from({ length: DAY_COUNT }, (_, index) => addCalendarDays(today, index));
   const openEntries = entries.filter((entry) => !entry.completedAt);
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      alwaysBounceHorizontal={false}
-      className="-mx-5 shrink-0 grow-0"
-      contentContainerStyle={{ flexGrow: 1, paddingHorizontal: 17 }}
-    >
+    <View className="-mx-5 flex-row justify-center px-[17px]">
       {dates.map((date) => (
         <DayButton
           key={date}
@@ -38,6 +32,6 @@ export function WeekStrip({ entries, selectedDate, onSelect }: WeekStripProps): 
           onPress={() => onSelect(date === selectedDate ? undefined : date)}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 }
