@@ -114,6 +114,7 @@ export function createTestEnrollment(
     status,
     appliedAt,
     decidedAt: status === 'applied' ? null : appliedAt,
+    withdrawnByStaffAt: null,
     ...values,
   });
   listModules(database, course.id)

@@ -17,9 +17,13 @@ interface SeenRecords {
 
 const getPreferenceId = ({ id }: TrackedRecord): string => `seen/${id}`;
 
-/** A corrected grade, or the decision on a second application, is a new version. */
+/** An enrollment that version 1.0.0 saved has no `withdrawnByStaffAt`. */
+const getDecisionTime = ({ withdrawnByStaffAt, decidedAt }: Enrollment): string | null =>
+  withdrawnByStaffAt ?? decidedAt;
+
+/** A corrected grade, or a later decision on an enrollment, is a new version. */
 const getVersion = (record: TrackedRecord): string | null =>
-  'grade' in record ? record.grade : record.decidedAt;
+  'grade' in record ? record.grade : getDecisionTime(record);
 
 /** Tracks which grades and enrollment decisions the student has seen on this phone. */
 export function useSeenRecords(): SeenRecords {
@@ -36,7 +40,7 @@ export function useSeenRecords(): SeenRecords {
   );
 
   function isUnseen(record: TrackedRecord): boolean {
-    const date = 'grade' in record ? record.recordedAt : record.decidedAt;
+    const date = 'grade' in record ? record.recordedAt : getDecisionTime(record);
     if (!date) return false;
     const seenVersion = preferences[getPreferenceId(record)]?.value;
     if (seenVersion) return seenVersion !== getVersion(record);

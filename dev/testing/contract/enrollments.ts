@@ -28,6 +28,7 @@ export function defineEnrollmentTests(context) {
       status: 'applied',
       appliedAt: expect.any(String),
       decidedAt: null,
+      withdrawnByStaffAt: null,
       progressPct: 0,
     });
   });

@@ -97,6 +97,52 @@ describe('enrollment card', () => {
   });
 });
 
+describe('withdrawal notice', () => {
+  const NOTICE_TEXT = /^The institute has withdrawn you/;
+
+  /** Withdraws a student who has already seen their approval. */
+  async function renderWithdrawal(withdrawnByStaffAt) {
+    const { api, user, enrollment } = createStudentInStartedCourse();
+    const app = await renderApp({ api, user });
+    await pressButton('Just approved');
+    api.database.enrollments.updateRow(enrollment.id, { status: 'withdrawn', withdrawnByStaffAt });
+    await app.restartApp();
+    await findButton('Browse courses');
+    return app;
+  }
+
+  it('shows the date of a withdrawal by staff', async () => {
+    await renderWithdrawal('2020-03-05T12:00:00');
+
+    expect(screen.getByText('Withdrawn 5 Mar 2020')).toBeOnTheScreen();
+  });
+
+  it('stays dismissed after a restart', async () => {
+    const app = await renderWithdrawal(new Date().toISOString());
+    await pressButton('Dismiss');
+
+    await app.restartApp();
+    await findButton('Browse courses');
+
+    expect(screen.queryByText(NOTICE_TEXT)).toBeNull();
+  });
+
+  it('is absent after the student’s own withdrawal', async () => {
+    await renderWithdrawal(null);
+
+    expect(screen.queryByText(NOTICE_TEXT)).toBeNull();
+  });
+
+  it('is absent from a version 1.0.0 dashboard, which has no withdrawnByStaffAt', async () => {
+    await renderApp(
+      createStudentInStartedCourse({ status: 'withdrawn', withdrawnByStaffAt: undefined }),
+    );
+    await findButton('Browse courses');
+
+    expect(screen.queryByText(NOTICE_TEXT)).toBeNull();
+  });
+});
+
 describe('next milestone', () => {
   async function renderWeeklyMilestones() {
     const { api, user, course } = createStudentInStartedCourse();

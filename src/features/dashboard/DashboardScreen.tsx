@@ -11,6 +11,7 @@ import { EnrollmentList } from './components/EnrollmentList';
 import { IntendedCourse } from './components/IntendedCourse';
 import { NextMilestoneCard } from './components/NextMilestoneCard';
 import { RecentGrades } from './components/RecentGrades';
+import { WithdrawalNotice } from './components/WithdrawalNotice';
 
 export function DashboardScreen(): ReactElement {
   const { t } = useTranslation();
@@ -27,6 +28,9 @@ export function DashboardScreen(): ReactElement {
         >
           {(dashboard) => (
             <>
+              {dashboard.enrollments.map((enrollment) => (
+                <WithdrawalNotice key={enrollment.id} enrollment={enrollment} />
+              ))}
               <IntendedCourse />
               <ContinueCard dashboard={dashboard} />
               <NextMilestoneCard dashboard={dashboard} />

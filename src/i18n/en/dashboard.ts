@@ -24,6 +24,9 @@ export const dashboard = {
   moduleProgress_other: '{{completedCount}} of {{count}} modules',
   awaitingDecision: 'Awaiting a decision',
   decidedOn: 'Decided {{date}}',
+  withdrawnOn: 'Withdrawn {{date}}',
+  withdrawnByStaff:
+    'The institute has withdrawn you from this course. Your progress and grades are kept if you rejoin.',
   grades: 'Grades',
   seeAllGrades: 'See all grades',
   unseen: { grade: 'New', approval: 'Just approved', decision: 'New decision' },

@@ -54,6 +54,7 @@ export const enrollmentRoutes = [
       status: 'applied',
       appliedAt: new Date().toISOString(),
       decidedAt: null,
+      withdrawnByStaffAt: null,
     });
     return new Created(formatEnrollment(database, row));
   }),
@@ -68,9 +69,11 @@ export const enrollmentRoutes = [
     const refusal = findActionRefusal(body.action, { role: user.role, status, seatsLeft });
     if (refusal === 'course_full') throw new ApiError(refusal, 'Course is full.');
     if (refusal) throw new ApiError(refusal, `cannot ${body.action} with status ${status}`);
+    const now = new Date().toISOString();
     const updatedRow = enrollments.updateRow(row.id, {
       status: getStatusAfterAction(body.action, progressPct),
-      decidedAt: body.action === 'withdraw' ? row.decidedAt : new Date().toISOString(),
+      decidedAt: body.action === 'withdraw' ? row.decidedAt : now,
+      withdrawnByStaffAt: body.action === 'withdraw' && user.role === 'staff' ? now : null,
     });
     return formatEnrollment(database, updatedRow);
   }),

@@ -31,6 +31,7 @@ export const enrollments = pgTable(
     status: enrollmentStatusEnum().notNull().default('applied'),
     appliedAt: instant().notNull().defaultNow(),
     decidedAt: instant(),
+    withdrawnByStaffAt: instant(),
     progressPct: integer().notNull().default(0),
     /** Applying again reuses the row, so the id of that request is kept to recognise a repeat. */
     reapplicationId: uuid().unique('enrollments_reapplication_id_unique'),

@@ -73,6 +73,7 @@ it('returns an enrollment with its course and modules', async () => {
       status: 'active',
       appliedAt: enrollment.appliedAt.toISOString(),
       decidedAt: null,
+      withdrawnByStaffAt: null,
       progressPct: 50,
       course: {
         id: course.id,

@@ -28,6 +28,7 @@ it('accepts an application to a full course', async () => {
     status: 'applied',
     appliedAt: expect.any(String),
     decidedAt: null,
+    withdrawnByStaffAt: null,
     progressPct: 0,
   });
 });

@@ -15,6 +15,9 @@ export const enrollmentSchema = z
     status: enrollmentStatusSchema,
     appliedAt: instantSchema,
     decidedAt: instantSchema.nullable(),
+    withdrawnByStaffAt: instantSchema
+      .nullable()
+      .meta({ description: 'Null unless staff set the current status, `withdrawn`' }),
     progressPct: z.int(),
   })
   .meta({ id: 'Enrollment' });

@@ -53,7 +53,12 @@ export function applyToCourse(
         );
       }
 
-      const application = { status: 'applied', appliedAt: clock.now(), decidedAt: null } as const;
+      const application = {
+        status: 'applied',
+        appliedAt: clock.now(),
+        decidedAt: null,
+        withdrawnByStaffAt: null,
+      } as const;
       const rows = await transaction
         .insert(enrollments)
         .values({ ...application, id: applicationId, courseId, studentId })
@@ -99,7 +104,11 @@ export function updateEnrollment(
       .where(eq(courses.id, course.id));
     const rows = await transaction
       .update(enrollments)
-      .set({ status: newStatus, decidedAt: action === 'withdraw' ? decidedAt : clock.now() })
+      .set({
+        status: newStatus,
+        decidedAt: action === 'withdraw' ? decidedAt : clock.now(),
+        withdrawnByStaffAt: action === 'withdraw' && role === 'staff' ? clock.now() : null,
+      })
       .where(eq(enrollments.id, id))
       .returning(enrollmentColumns);
     if (action !== 'withdraw') {

@@ -1,0 +1,1 @@
+ALTER TABLE "enrollments" ADD COLUMN "withdrawn_by_staff_at" timestamp (3) with time zone;

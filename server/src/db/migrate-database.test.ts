@@ -1,0 +1,56 @@
+import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { expect, it, onTestFinished } from 'vitest';
+import { createScratchDatabase, executeStatement } from '../../test/support/scratch-database.ts';
+import { migrateDatabase } from './migrate-database.ts';
+
+/** Applies only the first migration, which is the schema of version 1.0.0. */
+async function applyInitialMigration(databaseUrl) {
+  const directory = await mkdtemp(path.join(tmpdir(), 'croquis-migrations-'));
+  onTestFinished(() => rm(directory, { recursive: true }));
+  await cp(new URL('../../migrations', import.meta.url), directory, { recursive: true });
+  const journalPath = path.join(directory, 'meta/_journal.json');
+  const { entries } = JSON.parse(await readFile(journalPath, 'utf8'));
+  await writeFile(journalPath, JSON.stringify({ entries: entries.slice(0, 1) }));
+
+  const database = drizzle(databaseUrl);
+  await migrate(database, { migrationsFolder: directory });
+  await database.$client.end();
+}
+
+it('keeps the rows of a version 1.0.0 database', async () => {
+  const { url, drop } = await createScratchDatabase();
+  onTestFinished(drop);
+  await applyInitialMigration(url);
+  await executeStatement(
+    url,
+    `insert into users (email, password_hash, full_name, role, search_text)
+       values ('asha@example.com', 'hash', 'Asha Verma', 'student', 'asha verma');
+     insert into courses
+       (title, search_text, discipline, level, description, duration_weeks, intake_date, seat_limit)
+       values ('Draping', 'draping', 'fashion', 'diploma', '', 12, '2027-03-01', 16);
+     insert into enrollments (course_id, student_id, status, decided_at, progress_pct)
+       select courses.id, users.id, 'withdrawn', '2027-01-04T09:00Z', 50 from courses, users`,
+  );
+
+  await migrateDatabase(url);
+
+  const { rows } = await executeStatement(
+    url,
+    `select full_name, title, status, decided_at, progress_pct, withdrawn_by_staff_at
+     from enrollments join users on users.id = student_id join courses on courses.id = course_id`,
+  );
+  expect(rows).toEqual([
+    {
+      full_name: 'Asha Verma',
+      title: 'Draping',
+      status: 'withdrawn',
+      decided_at: new Date('2027-01-04T09:00Z'),
+      progress_pct: 50,
+      withdrawn_by_staff_at: null,
+    },
+  ]);
+});
