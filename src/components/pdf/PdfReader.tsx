@@ -96,11 +96,6 @@ export function PdfReader({
 
   const headerActions = (
     <>
-      {isLandscape && pageControls && (
-        <View className="flex-row items-center gap-2" style={{ width: width * 0.42 }}>
-          {pageControls}
-        </View>
-      )}
       <IconButton
         icon={Search}
         label={t('pdf.find.title')}
@@ -113,6 +108,11 @@ export function PdfReader({
         isLoading={shareAction.isPending}
         onPress={shareAction.run}
       />
+      {isLandscape && pageControls && (
+        <View className="flex-row items-center gap-2" style={{ width: width * 0.42 }}>
+          {pageControls}
+        </View>
+      )}
     </>
   );
 

@@ -33,7 +33,13 @@ function ModuleHeading({ modules, moduleId }: ModuleHeadingProps): ReactElement 
   const module = modules.find(({ id }) => id === moduleId);
   if (!module) return <View className="h-3" />;
   return (
-    <Text role="heading" variant="overline" color="muted-foreground" className="pb-3 pt-5">
+    <Text
+      role="heading"
+      variant="overline"
+      color="muted-foreground"
+      numberOfLines={2}
+      className="mb-3 mt-5"
+    >
       {t('notes.moduleHeading', { number: modules.indexOf(module) + 1, title: module.title })}
     </Text>
   );

@@ -21,7 +21,7 @@ export function GradeSummary({ records }: { records: AcademicRecord[] }): ReactE
         <View
           key={grade}
           accessible
-          className="grow flex-row items-center gap-1 rounded-input border border-border bg-card p-1"
+          className="max-w-[50%] grow flex-row items-center gap-1 rounded-input border border-border bg-card p-1"
         >
           <GradeTile grade={grade} />
           <Text variant="subheading" className="grow text-center">

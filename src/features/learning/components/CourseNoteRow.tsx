@@ -26,7 +26,13 @@ export function CourseNoteRow({ group, note, onOpenMenu }: CourseNoteRowProps): 
   return (
     <View className="gap-3 pt-3">
       {note === group.notes[0] && (
-        <Text role="heading" variant="overline" color="muted-foreground" className="pt-1">
+        <Text
+          role="heading"
+          variant="overline"
+          color="muted-foreground"
+          numberOfLines={2}
+          className="pt-1"
+        >
           {group.title}
         </Text>
       )}
