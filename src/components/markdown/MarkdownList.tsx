@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, type ReactElement, type Ref } from 'react';
+import { ListCell } from '../layout/ListCell';
 import { useScrollProps } from '../layout/use-scroll-props';
 import type { Block } from './markdown-blocks';
 import { MarkdownBlock } from './MarkdownBlock';
@@ -35,6 +36,7 @@ export function MarkdownList({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={blocks}
       renderItem={renderBlock}
       getItemType={getBlockType}

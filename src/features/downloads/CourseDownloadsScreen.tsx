@@ -9,6 +9,7 @@ import { CourseBanner } from '@/components/CourseBanner';
 import { CourseDownloadBar } from '@/components/downloads/CourseDownloadBar';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { EmptyState } from '@/components/layout/EmptyState';
+import { ListCell } from '@/components/layout/ListCell';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useScrollProps } from '@/components/layout/use-scroll-props';
@@ -75,6 +76,7 @@ export function CourseDownloadsScreen({
     <Screen>
       <ScreenHeader title={t('downloads.onThisPhone')} actions={removeAllButton} />
       <FlashList
+        CellRendererComponent={ListCell}
         {...scrollProps}
         data={listSavedFileItems(savedDownloads)}
         keyExtractor={({ download }) => download.id}
