@@ -56,9 +56,7 @@ export const WorkTile = memo(function WorkTile({
       className="active:opacity-80"
     >
       <WorkThumbnail item={item} />
-      {!upload?.errorMessage && (
-        <View className="absolute left-1.5 right-1.5 top-1.5 items-start">{badge}</View>
-      )}
+      {!upload && <View className="absolute left-1.5 right-1.5 top-1.5 items-start">{badge}</View>}
     </Pressable>
   );
 });

@@ -42,32 +42,13 @@ function Chip({ option: { label, detail }, isSelected, onPress }: ChipProps): Re
   );
 }
 
-/** Chips that scroll sideways, out to the screen's edges, or with `isWrapping` fill several rows. */
+/** Chips that scroll sideways, out to the screen's edges. */
 export function ChipGroup<Value extends string>({
   label,
   options,
   value,
   onChange,
-  isWrapping,
-}: ChoiceProps<Value> & { isWrapping?: boolean }): ReactElement {
-  const chips = (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      className={mergeClasses('flex-row gap-2', isWrapping ? 'flex-wrap' : 'px-5')}
-    >
-      {options.map((option) => (
-        <Chip
-          key={option.value}
-          option={option}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
-    </View>
-  );
-  if (isWrapping) return chips;
-
+}: ChoiceProps<Value>): ReactElement {
   return (
     <ScrollView
       horizontal
@@ -75,7 +56,16 @@ export function ChipGroup<Value extends string>({
       keyboardShouldPersistTaps="handled"
       className="-mx-5 shrink-0 grow-0"
     >
-      {chips}
+      <View role="radiogroup" aria-label={label} className="flex-row gap-2 px-5">
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            option={option}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
     </ScrollView>
   );
 }

@@ -5,6 +5,9 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 
+/** The same as that of the `ListRow`s in its group. */
+const MAX_FONT_SCALE = 1.7;
+
 interface SettingsRowProps {
   icon: LucideIcon;
   title: string;
@@ -30,11 +33,16 @@ export function SettingsRow({
     >
       <Icon icon={icon} color={color} />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text variant="label" color={color} className="shrink">
+        <Text
+          variant="label"
+          color={color}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          className="shrink"
+        >
           {title}
         </Text>
         {value ? (
-          <Text variant="caption" color="muted-foreground">
+          <Text variant="caption" color="muted-foreground" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {value}
           </Text>
         ) : null}
