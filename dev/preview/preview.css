@@ -65,3 +65,13 @@
 [role='dialog'] > [style*='overflow: hidden'] {
   overflow: clip !important;
 }
+
+/*
+ * A covered screen keeps its layout, as on a phone. Under the web stack's `display: none`, a list
+ * measures each row as 0 points high and mounts all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+  content-visibility: hidden;
+}
