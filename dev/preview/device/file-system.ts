@@ -1,6 +1,9 @@
-import { del, delMany, get, keys, set, update } from 'idb-keyval';
+import { createStore, del, delMany, get, keys, promisifyRequest, set, update } from 'idb-keyval';
 import { md5 } from 'js-md5';
 import type { FileSystem } from '@/device/file-system';
+
+/** Opens a transaction on idb-keyval's default store. */
+const runTransaction = createStore('keyval-store', 'keyval');
 
 export async function readBlob(path: string): Promise<Blob> {
   const blob = await get<Blob>(path);
@@ -20,8 +23,12 @@ export const browserFileSystem: FileSystem = {
     update<Blob>(path, (blob) => new Blob([blob ?? '', bytes as BlobPart])),
   importFile: async (sourceUri, path) => set(path, await (await fetch(sourceUri)).blob()),
   async moveFile(sourcePath, targetPath) {
-    await set(targetPath, await readBlob(sourcePath));
-    await del(sourcePath);
+    const blob = await readBlob(sourcePath);
+    await runTransaction('readwrite', (store) => {
+      store.delete(sourcePath);
+      store.put(blob, targetPath);
+      return promisifyRequest(store.transaction);
+    });
   },
   deleteFile: (path) => del(path),
   deleteDirectory: async (path) => delMany(await listPaths(path)),
