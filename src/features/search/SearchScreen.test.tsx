@@ -14,10 +14,10 @@ const MODULE = {
   ],
 };
 
-async function renderSearch({ status = 'active', prepareApi } = {}) {
+async function renderSearch({ status = 'active', module = MODULE, prepareApi } = {}) {
   const api = createTestApi();
   const student = createTestStudent(api);
-  const course = createTestCourse(api, { modules: [MODULE] });
+  const course = createTestCourse(api, { modules: [module] });
   const enrollment = createTestEnrollment(api, { student, course, status });
   prepareApi?.({ api, student, course });
   return { ...(await renderApp({ api, user: student, route: { name: 'Search' } })), enrollment };
@@ -205,6 +205,23 @@ it('searches a PDF whose text failed to load once Retry succeeds', async () => {
   await pressText('Retry');
 
   await waitFor(() => expect(screen.getByText('Handbook')).toBeVisible());
+});
+
+it('searches more PDFs than the first step of the index holds', async () => {
+  const materials = Array.from({ length: 17 }, () => MODULE.materials[0]);
+  await renderSearch({ module: { ...MODULE, materials } });
+
+  typeQuery('crepe');
+
+  expect(await screen.findByText('17 results in your courses')).toBeVisible();
+});
+
+it('marks the result count as partial while a PDF’s text is loading', async () => {
+  await renderSearch({ prepareApi: ({ api }) => api.delayResponses('GET /files/{key}') });
+
+  typeQuery('selvedge');
+
+  expect(await screen.findByText('1 result so far…')).toBeVisible();
 });
 
 it('does not report "No matches" while a PDF’s text is being indexed', async () => {

@@ -7,6 +7,8 @@ export const search = {
     'Search modules, readings, your notes and every page of every PDF. It works without a connection.',
   resultCount_one: '1 result in your courses',
   resultCount_other: '{{count}} results in your courses',
+  partialResultCount_one: '1 result so far…',
+  partialResultCount_other: '{{count}} results so far…',
   noMatchTitle: 'No matches',
   noMatchDescription: 'Check the spelling, or try fewer words.',
   noMatchInFilter: 'Choose All to see the other results.',

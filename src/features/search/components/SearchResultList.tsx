@@ -57,7 +57,9 @@ export const SearchResultList = memo(function SearchResultList({
       ListHeaderComponent={
         entries.length > 0 ? (
           <Text aria-live="polite" variant="overline" color="muted-foreground" className="pb-4">
-            {t('search.resultCount', { count: entries.length })}
+            {t(results.isComplete ? 'search.resultCount' : 'search.partialResultCount', {
+              count: entries.length,
+            })}
           </Text>
         ) : (
           <EmptyState

@@ -7,6 +7,9 @@ import { buildSearchIndex, type IndexedText, type SearchEntry } from '../search-
 import { usePdfTexts, type PdfTexts } from './use-pdf-texts';
 import { useTaskResult } from './use-task-result';
 
+/** The index grows in steps that double, so that a large library shows its first matches early. */
+const INITIAL_PDF_LIMIT = 16;
+
 export interface SearchIndex {
   entries: SearchEntry[];
   /** False while the text of a PDF is loading. */
@@ -20,17 +23,22 @@ export function useSearchIndex(): { index: SearchIndex | undefined; pdfTexts: Pd
   const pdfTexts = usePdfTexts(contents);
   const { savedFileKeys, isLoading } = pdfTexts;
   const [loadPages] = useState(() => createPdfPageLoader(session));
+  const [pdfLimit, setPdfLimit] = useState(INITIAL_PDF_LIMIT);
 
   const index = useTaskResult(
     useCallback(
       async (signal) => {
+        const fileKeys = savedFileKeys.slice(0, pdfLimit);
         async function loadPdfPages(fileKey: string): Promise<IndexedText[]> {
-          return savedFileKeys.includes(fileKey) ? loadPages(fileKey) : [];
+          return fileKeys.includes(fileKey) ? loadPages(fileKey) : [];
         }
         const sources = { contents, notes: notes ?? [], loadPdfPages };
-        return { entries: await buildSearchIndex(sources, signal), isComplete: !isLoading };
+        const entries = await buildSearchIndex(sources, signal);
+        const hasMorePdfs = savedFileKeys.length > pdfLimit;
+        if (hasMorePdfs && !signal.aborted) setPdfLimit(pdfLimit * 2);
+        return { entries, isComplete: !isLoading && !hasMorePdfs };
       },
-      [contents, notes, savedFileKeys, isLoading, loadPages],
+      [contents, notes, savedFileKeys, pdfLimit, isLoading, loadPages],
     ),
   );
   return { index, pdfTexts };

@@ -7,6 +7,7 @@ import { useTaskResult } from './use-task-result';
 export interface SearchResults {
   terms: string[];
   entries: SearchEntry[];
+  isComplete: boolean;
 }
 
 /** Undefined while `query` has no term, and until a match or every PDF is indexed. */
@@ -20,7 +21,8 @@ export function useSearchResults(
         const terms = parseTerms(query);
         if (!index || terms.length === 0) return undefined;
         const entries = await searchEntries(index.entries, terms, signal);
-        return entries.length > 0 || index.isComplete ? { terms, entries } : undefined;
+        const { isComplete } = index;
+        return entries.length > 0 || isComplete ? { terms, entries, isComplete } : undefined;
       },
       [index, query],
     ),
