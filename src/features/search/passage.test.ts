@@ -29,6 +29,10 @@ it('cuts a long text at word boundaries around the match', () => {
   );
 });
 
+it('drops the punctuation before a closing ellipsis', () => {
+  expect(markMatches(`selvedge${' grain.'.repeat(50)}`, 'selvedge')).toMatch(/ grain…$/);
+});
+
 it('prefers the phrase to an earlier single term', () => {
   const text = `bias ${'calico '.repeat(50)}true bias`;
 

@@ -39,7 +39,7 @@ function extractPassage({ text, foldedText }: IndexedText, terms: string[]): str
   const trailingText = text.slice(matchOffset, end);
   return (
     (start > 0 ? `…${leadingText.replace(/^\S*\s/, '')}` : leadingText) +
-    (end < text.length ? `${trailingText.replace(/\s\S*$/, '')}…` : trailingText)
+    (end < text.length ? `${trailingText.replace(/[.,;:]?\s\S*$/, '')}…` : trailingText)
   ).replace(/\s+/g, ' ');
 }
 
