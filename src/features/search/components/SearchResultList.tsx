@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, Keyboard } from 'react-native';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { useScrollProps } from '@/components/layout/use-scroll-props';
 import { ListGroupItem } from '@/components/ui/ListGroup';
@@ -53,7 +53,7 @@ export const SearchResultList = memo(function SearchResultList({
       keyExtractor={(_, index) => String(index)}
       initialNumToRender={ROWS_PER_SCREEN}
       windowSize={MOUNTED_SCREEN_COUNT}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       ListHeaderComponent={
         entries.length > 0 ? (
           <Text aria-live="polite" variant="overline" color="muted-foreground" className="pb-4">
