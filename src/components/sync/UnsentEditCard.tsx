@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useIsNarrowWindow } from '@/hooks/use-window-size';
 import { describeErrorCode } from '@/lib/error-messages';
 import { joinDetails } from '@/lib/join-details';
 import type { UnsentMutation } from '@/offline/mutations/mutation';
@@ -28,6 +29,7 @@ interface UnsentEditCardProps {
 export function UnsentEditCard({ edit, hasRefusedFile }: UnsentEditCardProps): ReactElement {
   const { t } = useTranslation();
   const { mutationQueue, uploadQueue } = useSession();
+  const isNarrowWindow = useIsNarrowWindow();
   const isOnline = useIsOnline();
   const isSending = useStore(mutationQueue.sendingIdStore, (id) => id === edit.id);
   const queueErrorCode = useStore(mutationQueue.errorStore);
@@ -53,10 +55,12 @@ export function UnsentEditCard({ edit, hasRefusedFile }: UnsentEditCardProps): R
         <ListRow
           title={title}
           leading={
-            <IconTile
-              icon={hasFailed ? CircleAlert : CloudUpload}
-              tone={hasFailed ? 'danger' : 'warning'}
-            />
+            !isNarrowWindow && (
+              <IconTile
+                icon={hasFailed ? CircleAlert : CloudUpload}
+                tone={hasFailed ? 'danger' : 'warning'}
+              />
+            )
           }
           control={
             <IconButton
