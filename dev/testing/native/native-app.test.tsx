@@ -2,16 +2,29 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter, Platform, RefreshControl } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { getAnimatedStyle, useHandler } from 'react-native-reanimated';
 import { ErrorState } from '@/components/layout/ErrorState';
 import { RootStack } from '@/navigation/root-stack';
 import { Tabs } from '@/navigation/tabs';
-import { registerCleanup } from '../cleanup';
 import { setLaunchUrl } from '../launch-url';
 import { getNavigation, openScreen } from '../navigation';
 import { listBrowserOnlyProps } from './browser-only-props';
 import { createTestInstitute } from './institute';
 import { launchApp, setInsets } from './launch-app';
 import { listRoutesByRole } from './routes';
+
+jest.mock('react-native-reanimated', () => {
+  const reanimated = jest.requireActual('react-native-reanimated');
+  return { __esModule: true, ...reanimated, useHandler: jest.fn(reanimated.useHandler) };
+});
+
+/** Calls the last registered keyboard worklets, which only a phone's UI thread sends events to. */
+function showKeyboard(height) {
+  const event = { height, progress: 1, duration: 250, target: 1 };
+  const [{ onStart, onEnd }] = useHandler.mock.calls.findLast(([handlers]) => handlers.onStart);
+  onStart(event);
+  onEnd(event);
+}
 
 const getScreenName = ([name, params]) => params?.screen ?? name;
 const listStackNames = () =>
@@ -127,13 +140,14 @@ describe('a sheet', () => {
     expect(getSheetContent()).toHaveStyle({ marginLeft: 59, marginRight: 59 });
   });
 
-  it('ends above the keyboard', () => {
-    act(() => DeviceEventEmitter.emit('KeyboardController::keyboardWillShow', { height: 300 }));
-    registerCleanup(() =>
-      DeviceEventEmitter.emit('KeyboardController::keyboardDidHide', { height: 0 }),
-    );
+  it('ends above the keyboard', async () => {
+    setInsets({ top: 47, bottom: 34, left: 0, right: 0 });
 
-    expect(getSheetContent()).toHaveStyle({ paddingBottom: 312 });
+    showKeyboard(300);
+
+    const spacer = screen.UNSAFE_getByType(KeyboardAwareScrollView).findAllByType('View').at(-1);
+    // The content already ends above the inset of 34, and the library adds 1.
+    await waitFor(() => expect(getAnimatedStyle(spacer).paddingBottom).toBe(267));
   });
 
   it('closes when a link or a reminder opens another screen', async () => {
