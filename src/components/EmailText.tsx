@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { Text } from './ui/Text';
 
 /** One line, because an address has no space to wrap at. A long one loses its middle. */
@@ -9,7 +10,7 @@ export function EmailText({ email }: { email: string }): ReactElement {
       color="muted-foreground"
       numberOfLines={1}
       ellipsizeMode="middle"
-      maxFontSizeMultiplier={1.5}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.cell}
     >
       {email}
     </Text>

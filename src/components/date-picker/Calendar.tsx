@@ -8,8 +8,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
-import { BAR_MAX_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { getToday } from '@/lib/dates';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { listCalendarWeeks } from './calendar-weeks';
 import { CalendarDay } from './CalendarDay';
 
@@ -30,7 +31,7 @@ export function Calendar({ value, onChange }: CalendarProps): ReactElement {
         <Text
           variant="subheading"
           aria-live="polite"
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
           className="flex-1"
         >
           {monthName}
@@ -53,7 +54,7 @@ export function Calendar({ value, onChange }: CalendarProps): ReactElement {
               key={weekday}
               variant="overline"
               color="muted-foreground"
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.cell}
               className="flex-1 text-center"
             >
               {weekday}

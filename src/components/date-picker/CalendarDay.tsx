@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { mergeClasses } from '@/lib/class-names';
 import { formatDateAs, getToday } from '@/lib/dates';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 
 interface CalendarDayProps {
   date: string;
@@ -36,7 +37,7 @@ export function CalendarDay({
         <Text
           variant={isInMonth ? 'label' : 'body'}
           color={isSelected ? 'primary-foreground' : color}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.cell}
         >
           {formatDateAs(date, 'd')}
         </Text>

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Course } from '@/services/generated/api';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { useTheme } from '@/theme/ThemeProvider';
 import { CourseCover } from '../CourseCover';
-import { BAR_MAX_FONT_SCALE, Text } from '../ui/Text';
+import { Text } from '../ui/Text';
 import { BackButton } from './BackButton';
 import { ScreenList, type ScreenListProps } from './ScreenList';
 
@@ -55,7 +56,11 @@ export function CoverScrollView<Item>({
         <View className="flex-row items-center gap-3 px-5 py-1.5">
           <BackButton variant="glass" />
           <Animated.View aria-hidden style={[{ flex: 1 }, fadeStyle]}>
-            <Text variant="subheading" numberOfLines={1} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+            <Text
+              variant="subheading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
+            >
               {course?.title}
             </Text>
           </Animated.View>

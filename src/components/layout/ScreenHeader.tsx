@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { BAR_MAX_FONT_SCALE, Text } from '../ui/Text';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
+import { Text } from '../ui/Text';
 import { BackButton } from './BackButton';
 
 interface ScreenHeaderProps {
@@ -27,7 +28,7 @@ export function ScreenHeader({
             role="heading"
             variant="subheading"
             numberOfLines={1}
-            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
           >
             {title}
           </Text>
@@ -37,7 +38,7 @@ export function ScreenHeader({
             variant="caption"
             color="muted-foreground"
             numberOfLines={1}
-            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
           >
             {subtitle}
           </Text>

@@ -1,11 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { Slider } from '../ui/Slider';
 import { Text, type TextProps } from '../ui/Text';
 import { GoToPageSheet } from './GoToPageSheet';
 
-const POSITION_TEXT_PROPS: TextProps = { variant: 'control', maxFontSizeMultiplier: 1.3 };
+const POSITION_TEXT_PROPS: TextProps = {
+  variant: 'control',
+  maxFontSizeMultiplier: MAX_FONT_SCALES.bar,
+};
 
 interface PageScrubberProps {
   pageNumber: number;

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { mergeClasses } from '@/lib/class-names';
 import type { UploadState } from '@/queries/uploads';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { Icon } from '../ui/Icon';
 import { ProgressRing } from '../ui/ProgressRing';
 import { Text, type TextProps } from '../ui/Text';
@@ -26,7 +27,7 @@ function OverlayText({ className, ...props }: TextProps): ReactElement {
     <Text
       variant="badge"
       color="on-media"
-      maxFontSizeMultiplier={1.2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.tight}
       numberOfLines={4}
       className={mergeClasses('text-center font-semibold', className)}
       {...props}

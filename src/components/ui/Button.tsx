@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { mergeClasses } from '@/lib/class-names';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { SHADOWS } from '@/theme/shadows';
 import { Icon } from './Icon';
 import { PrimaryGradient } from './PrimaryGradient';
@@ -18,8 +19,6 @@ const VARIANTS = {
 
 /** A pill at one line of text, whose corners stay clear of a label that wraps. */
 const BORDER_RADIUS = 28;
-/** Keeps a long word on one line of a narrow button. */
-const MAX_FONT_SCALE = 1.7;
 
 export interface ButtonProps {
   label: string;
@@ -75,7 +74,7 @@ export function Button({
       <Text
         variant={isSmall ? 'control' : 'subheading'}
         color={color}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.row}
         className="shrink text-center font-bold"
       >
         {label}

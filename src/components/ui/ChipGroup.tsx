@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { mergeClasses } from '@/lib/class-names';
 import { joinDetails } from '@/lib/join-details';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import type { ChoiceOption, ChoiceProps } from './choice';
 import { SpringPressable } from './SpringPressable';
-import { BAR_MAX_FONT_SCALE, Text, type TextProps } from './Text';
+import { Text, type TextProps } from './Text';
 
 interface ChipProps {
   option: ChoiceOption<string>;
@@ -16,7 +17,7 @@ function Chip({ option: { label, detail }, isSelected, onPress }: ChipProps): Re
   const textProps: TextProps = {
     variant: 'control',
     color: isSelected ? 'background' : 'foreground',
-    maxFontSizeMultiplier: BAR_MAX_FONT_SCALE,
+    maxFontSizeMultiplier: MAX_FONT_SCALES.bar,
   };
 
   return (

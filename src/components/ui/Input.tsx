@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { mergeClasses } from '@/lib/class-names';
 import { limitTextEdit } from '@/lib/limit-text-edit';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { useTheme } from '@/theme/ThemeProvider';
 
 export interface InputProps extends TextInputProps {
@@ -40,7 +41,7 @@ export function Input({
     >
       {leading}
       <TextInput
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.input}
         placeholderTextColor={colors['muted-foreground']}
         cursorColor={colors.primary}
         textAlignVertical={props.multiline ? 'top' : 'center'}

@@ -3,11 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { mergeClasses } from '@/lib/class-names';
 import type { ColorName } from '@/theme/colors';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { Icon } from './Icon';
 import { Text } from './Text';
-
-/** Keeps a long word on one line between `leading` and `control`. */
-const MAX_FONT_SCALE = 1.7;
 
 interface ListRowProps {
   title: string;
@@ -42,7 +40,7 @@ export function ListRow({
   // A row without `onPress` has no screen that shows its whole text.
   const textProps = {
     numberOfLines: onPress ? 3 : undefined,
-    maxFontSizeMultiplier: MAX_FONT_SCALE,
+    maxFontSizeMultiplier: MAX_FONT_SCALES.row,
   };
   const content = (
     <>

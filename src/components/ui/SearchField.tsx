@@ -2,10 +2,10 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
-import { BAR_MAX_FONT_SCALE } from './Text';
 
 interface SearchFieldProps extends InputProps {
   placeholder: string;
@@ -32,7 +32,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       autoCorrect={false}
       enterKeyHint="search"
       maxLength={120}
-      maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
       frameClassName="min-h-[50px] rounded-full pl-4"
       className="px-2.5"
       leading={<Icon icon={Search} color="muted-foreground" />}

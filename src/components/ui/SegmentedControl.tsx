@@ -2,9 +2,10 @@ import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { mergeClasses } from '@/lib/class-names';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { SHADOWS } from '@/theme/shadows';
 import type { ChoiceProps } from './choice';
-import { BAR_MAX_FONT_SCALE, Text } from './Text';
+import { Text } from './Text';
 
 interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
   /** `tab` when the control switches the content below it, `radio` when it sets a value. */
@@ -49,7 +50,7 @@ export function SegmentedControl<Value extends string | number>({
                 variant="caption"
                 color={isSelected ? 'foreground' : 'muted-foreground'}
                 className="font-semibold"
-                {...(role === 'tab' && { maxFontSizeMultiplier: BAR_MAX_FONT_SCALE })}
+                {...(role === 'tab' && { maxFontSizeMultiplier: MAX_FONT_SCALES.bar })}
               >
                 {option.label}
               </Text>

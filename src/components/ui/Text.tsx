@@ -21,15 +21,12 @@ const VARIANT_CLASSES = {
 type TextVariant = keyof typeof VARIANT_CLASSES;
 
 /** Large type and badges grow less than body text, so that a long word still fits a line. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+const VARIANT_FONT_SCALE_LIMITS: Partial<Record<TextVariant, number>> = {
   display: 1.25,
   title: 1.4,
   heading: 1.7,
   badge: 1.7,
 };
-
-/** For text in a bar of one line, such as a header or tabs, where larger text would not fit. */
-export const BAR_MAX_FONT_SCALE = 1.3;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -48,7 +45,7 @@ export function Text({
   const { ScaledText } = useFontScaling();
   return (
     <ScaledText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={VARIANT_FONT_SCALE_LIMITS[variant] ?? 2}
       // A native Text ignores `aria-live`.
       accessibilityLiveRegion={ariaLive === 'off' ? 'none' : ariaLive}
       className={mergeClasses(VARIANT_CLASSES[variant], className)}

@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useSignIn } from '@/hooks/use-sign-in';
 import { useCachedCourse } from '@/queries/courses';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { ChosenCourse } from './components/ChosenCourse';
 import { RegistrationFields } from './components/RegistrationFields';
 import { useRegistration } from './hooks/use-registration';
@@ -49,7 +50,7 @@ export function RegisterScreen({ route }: RegisterScreenProps): ReactElement {
             <Text
               variant="control"
               color="muted-foreground"
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.cell}
               className="text-center font-normal"
             >
               {t('auth.haveAccount')}

@@ -36,7 +36,6 @@ export function ProfileScreen(): ReactElement {
           profile.data && (
             <TabHeaderButton
               variant="tinted"
-
               icon={Pencil}
               label={t('common.edit')}
               accessibilityLabel={t('profile.edit.title')}

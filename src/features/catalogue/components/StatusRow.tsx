@@ -5,7 +5,7 @@ import { EnrollmentBadge } from '@/components/EnrollmentBadge';
 import { Text } from '@/components/ui/Text';
 import { getToday } from '@/lib/dates';
 import type { Course, EnrollmentStatus } from '@/services/generated/api';
-import { useFontScale } from '@/theme/font-scaling';
+import { useIsLargeText } from '@/theme/font-scaling';
 import { getCourseStatus } from '@server/features/courses/courses.rules';
 
 const COURSE_STATUS_COLORS = {
@@ -14,9 +14,6 @@ const COURSE_STATUS_COLORS = {
   full: 'danger',
   closed: 'muted-foreground',
 } as const;
-
-/** With larger text, the status takes one line above the action. */
-const MAX_ROW_FONT_SCALE = 1.3;
 
 export interface StatusRowProps {
   course: Course;
@@ -30,7 +27,7 @@ export function StatusRow({
   children,
 }: PropsWithChildren<StatusRowProps>): ReactElement {
   const { t } = useTranslation();
-  const isStacked = useFontScale() > MAX_ROW_FONT_SCALE;
+  const isStacked = useIsLargeText();
   const courseStatus = course.published ? getCourseStatus(course, getToday()) : 'closed';
 
   return (

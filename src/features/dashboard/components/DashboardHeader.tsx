@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useSession } from '@/providers/session-context';
 import type { User } from '@/services/generated/api';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 
 function getDayPeriod(): 'morning' | 'afternoon' | 'evening' {
   const hour = new Date().getHours();
@@ -38,11 +39,11 @@ export function DashboardHeader({ profile }: { profile: User | undefined }): Rea
               variant="caption"
               color="muted-foreground"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.tight}
             >
               {t(`dashboard.greeting.${getDayPeriod()}`)}
             </Text>
-            <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALES.tight}>
               {person.fullName}
             </Text>
           </View>

@@ -9,6 +9,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import type { ContentProps } from '../content-selectors';
 import { useOpenModule } from '../hooks/use-open-module';
 import { ModuleMarker } from './ModuleMarker';
@@ -39,7 +40,7 @@ export function ModuleHeader({ content, moduleId }: ModuleHeaderProps): ReactEle
           />
         }
       >
-        <Text variant="control" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text variant="control" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALES.bar}>
           {course.title}
         </Text>
         {enrollment && <CourseProgressBar percent={enrollment.progressPct} />}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { mergeClasses } from '@/lib/class-names';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { findCurrentModule, getModuleNumber, type ModuleProps } from '../content-selectors';
 
 const SURFACE_CLASSES = {
@@ -38,7 +39,7 @@ export function ModuleMarker({ content, module }: ModuleProps): ReactElement {
         <Text
           variant="control"
           color={status === 'current' ? 'primary' : 'muted-foreground'}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
           className="font-bold"
         >
           {number}

@@ -5,11 +5,8 @@ import { useStore } from 'zustand';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { formatPlaybackTime } from '@/lib/format-playback-time';
 import { createNoteAnchor } from '@/lib/note-anchor';
-import { useFontScale } from '@/theme/font-scaling';
+import { useIsLargeText } from '@/theme/font-scaling';
 import type { NoteTarget } from '../material-view';
-
-/** With larger text, the icon would push the button beside this one to a second row. */
-const MAX_ICON_FONT_SCALE = 1.3;
 
 interface AddNoteButtonProps extends Pick<ButtonProps, 'onPress'> {
   target: NoteTarget;
@@ -18,7 +15,8 @@ interface AddNoteButtonProps extends Pick<ButtonProps, 'onPress'> {
 /** Its label follows the current page or second. */
 export function AddNoteButton({ target, onPress }: AddNoteButtonProps): ReactElement {
   const { t } = useTranslation();
-  const hasIcon = useFontScale() <= MAX_ICON_FONT_SCALE;
+  // With large text, the icon would push the button beside this one to a second row.
+  const hasIcon = !useIsLargeText();
   const label = useStore(target.positionStore, ({ position }): string => {
     const { pageNumber, timeSeconds } = createNoteAnchor(target.material.type, position);
     if (pageNumber !== null) return t('notes.addOnPage', { pageNumber });

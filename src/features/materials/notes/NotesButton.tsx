@@ -6,6 +6,7 @@ import { NewNoteSheet } from '@/components/notes/NewNoteSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import type { NoteTarget } from '../material-view';
 import { AddNoteButton } from './AddNoteButton';
 import { MaterialNoteList } from './MaterialNoteList';
@@ -18,7 +19,11 @@ function NoteCount({ count }: { count: number }): ReactElement {
       className="absolute -right-1.5 bottom-7 min-w-5 items-center rounded-full bg-primary px-1.5 py-0.5"
       style={{ pointerEvents: 'none' }}
     >
-      <Text variant="badge" color="primary-foreground" maxFontSizeMultiplier={1.2}>
+      <Text
+        variant="badge"
+        color="primary-foreground"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.tight}
+      >
         {count}
       </Text>
     </View>

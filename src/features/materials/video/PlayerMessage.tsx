@@ -7,10 +7,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import type { FullScreen } from './use-full-screen';
-
-/** The stage does not scroll, so its text must fit a small phone. */
-const MAX_FONT_SCALE = 1.5;
 
 interface PlayerMessageProps {
   title: string;
@@ -36,7 +34,7 @@ export function PlayerMessage({
           variant="subheading"
           color="on-media"
           className="text-center"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.cell}
         >
           {title}
         </Text>
@@ -44,7 +42,7 @@ export function PlayerMessage({
           variant="caption"
           color="on-media"
           className="text-center"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.cell}
         >
           {description}
         </Text>

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Slider } from '@/components/ui/Slider';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { formatPlaybackTime } from '@/lib/format-playback-time';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { SKIP_SECONDS } from './TransportButtons';
 import type { FullScreen } from './use-full-screen';
 
@@ -15,7 +16,7 @@ const TIME_TEXT_PROPS: TextProps = {
   variant: 'caption',
   color: 'on-media',
   className: 'font-semibold',
-  maxFontSizeMultiplier: 1.3,
+  maxFontSizeMultiplier: MAX_FONT_SCALES.bar,
 };
 
 interface SeekBarProps {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { mergeClasses } from '@/lib/class-names';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 
 interface PositionBadgeProps {
   index: number;
@@ -20,7 +21,7 @@ export function PositionBadge({ index, isHighlighted }: PositionBadgeProps): Rea
       <Text
         variant="badge"
         color={isHighlighted ? 'primary-foreground' : 'foreground'}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
       >
         {index + 1}
       </Text>

@@ -15,6 +15,7 @@ import { joinDetails } from '@/lib/join-details';
 import { ITEMS_RECORD_ID, setPortfolioItems } from '@/queries/portfolio.mutations';
 import { useEnqueueMutation, useSyncStatus } from '@/queries/use-mutation-queue';
 import type { Portfolio } from '@/services/generated/api';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { PORTFOLIO_LIMITS } from '@server/features/portfolio/portfolio.rules';
 import { usePortfolioExport } from '../hooks/use-portfolio-export';
 import { ExportSheet } from './ExportSheet';
@@ -35,7 +36,12 @@ function PickWorkTile(): ReactElement {
       surfaceClassName="aspect-[4/5] items-center justify-center gap-1.5 rounded-thumbnail bg-primary-subtle p-1"
     >
       <Icon icon={Plus} size={24} color="primary" />
-      <Text variant="control" color="primary" maxFontSizeMultiplier={1.2} className="text-center">
+      <Text
+        variant="control"
+        color="primary"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.tight}
+        className="text-center"
+      >
         {t('portfolio.pickWork')}
       </Text>
     </SpringPressable>

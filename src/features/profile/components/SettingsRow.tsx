@@ -4,9 +4,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-
-/** The same as that of the `ListRow`s in its group. */
-const MAX_FONT_SCALE = 1.7;
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 
 interface SettingsRowProps {
   icon: LucideIcon;
@@ -36,13 +34,17 @@ export function SettingsRow({
         <Text
           variant="label"
           color={color}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.row}
           className="shrink"
         >
           {title}
         </Text>
         {value ? (
-          <Text variant="caption" color="muted-foreground" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text
+            variant="caption"
+            color="muted-foreground"
+            maxFontSizeMultiplier={MAX_FONT_SCALES.row}
+          >
             {value}
           </Text>
         ) : null}

@@ -12,6 +12,7 @@ import { useFormAutosave } from '@/hooks/use-form-autosave';
 import { useEnqueueMutation } from '@/queries/use-mutation-queue';
 import { setWorkItemCaption } from '@/queries/work-items.mutations';
 import type { WorkItem } from '@/services/generated/api';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { WORK_ITEM_LIMITS } from '@server/features/projects/projects.rules';
 
 interface CaptionProps {
@@ -65,7 +66,7 @@ export function CaptionButton(props: CaptionProps): ReactElement {
           variant="control"
           color={caption ? 'foreground' : 'muted-foreground'}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.cell}
           className="shrink"
         >
           {caption ?? t('projects.work.addCaption')}

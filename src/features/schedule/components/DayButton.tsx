@@ -5,9 +5,8 @@ import { SpringPressable } from '@/components/ui/SpringPressable';
 import { Text } from '@/components/ui/Text';
 import { mergeClasses } from '@/lib/class-names';
 import { formatDateAs } from '@/lib/dates';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { formatDayName } from '../calendar-days';
-
-const MAX_FONT_SCALE = 1.5;
 
 interface DayButtonProps {
   date: string;
@@ -40,10 +39,10 @@ export function DayButton({
         isHighlighted ? 'bg-primary' : 'bg-muted',
       )}
     >
-      <Text variant="caption" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text variant="caption" color={color} maxFontSizeMultiplier={MAX_FONT_SCALES.cell}>
         {formatDateAs(date, 'EEEEE')}
       </Text>
-      <Text variant="subheading" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text variant="subheading" color={color} maxFontSizeMultiplier={MAX_FONT_SCALES.cell}>
         {formatDateAs(date, 'd')}
       </Text>
       <View className={mergeClasses('mt-1 h-1.5 w-1.5 rounded-full', dueCount > 0 && dotClass)} />

@@ -8,9 +8,10 @@ import { FilePickerSheets } from '@/components/picker/FilePickerSheets';
 import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Spinner';
 import { SpringPressable } from '@/components/ui/SpringPressable';
-import { BAR_MAX_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import type { MaterialParents } from '@/queries/materials.mutations';
 import type { MaterialType } from '@/services/generated/api';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { MATERIAL_TYPES } from '@server/features/materials/materials.rules';
 import { useMaterialPicker } from './use-material-picker';
 
@@ -36,7 +37,7 @@ export function AddMaterialBar(parents: MaterialParents): ReactElement {
           {pickers[type]?.preparingCount ? <Spinner /> : <Icon icon={Plus} size={15} />}
           <Text
             variant="caption"
-            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
             className="pr-0.5 font-semibold"
           >
             {t(`staff.material.types.${type}`)}
