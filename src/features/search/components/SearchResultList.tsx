@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard } from 'react-native';
 import { EmptyState } from '@/components/layout/EmptyState';
@@ -12,14 +12,18 @@ import type { SearchEntry, SearchTarget } from '../search-index';
 import { SearchResultRow } from './SearchResultRow';
 
 const ROWS_PER_SCREEN = 5;
-/** Few, because each keystroke renders every mounted row again. */
-const MOUNTED_SCREEN_COUNT = 2;
+const MOUNTED_SCREEN_COUNT = 3;
 
 export type SearchFilter = 'all' | SearchTarget['kind'];
 
 interface SearchResultListProps {
   results: SearchResults;
   filter: SearchFilter;
+}
+
+/** Shows the previous row until React has rendered the new one, which a keystroke can interrupt. */
+function DeferredRow({ children }: { children: ReactElement }): ReactElement {
+  return useDeferredValue(children);
 }
 
 /**
@@ -52,6 +56,7 @@ export const SearchResultList = memo(function SearchResultList({
       // A row holds no state, so new results update the mounted rows instead of replacing them.
       keyExtractor={(_, index) => String(index)}
       initialNumToRender={ROWS_PER_SCREEN}
+      maxToRenderPerBatch={ROWS_PER_SCREEN}
       windowSize={MOUNTED_SCREEN_COUNT}
       onScrollBeginDrag={Keyboard.dismiss}
       ListHeaderComponent={
@@ -72,15 +77,18 @@ export const SearchResultList = memo(function SearchResultList({
           />
         )
       }
-      renderItem={({ item, index }) => (
-        <ListGroupItem index={index} itemCount={entries.length}>
-          <SearchResultRow
-            entry={item}
-            terms={results.terms}
-            onPress={() => openResult(item, results.terms)}
-          />
-        </ListGroupItem>
-      )}
+      renderItem={({ item, index }) => {
+        const row = (
+          <ListGroupItem index={index} itemCount={entries.length}>
+            <SearchResultRow
+              entry={item}
+              terms={results.terms}
+              onPress={() => openResult(item, results.terms)}
+            />
+          </ListGroupItem>
+        );
+        return index < ROWS_PER_SCREEN ? row : <DeferredRow>{row}</DeferredRow>;
+      }}
     />
   );
 });
