@@ -4,6 +4,7 @@ import type { Session } from '@/offline/session';
 import { useSession } from '@/providers/session-context';
 import type { Note } from '@/services/generated/api';
 import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
+import { MAX_NOTE_PAGE_SIZE } from '@server/features/notes/notes.rules';
 import { useDashboard } from './dashboard';
 import { fetchAllPages } from './fetch-all-pages';
 import { useSavedQuery, type SavedQuery } from './use-saved-query';
@@ -13,7 +14,10 @@ export const NOTES_KEY = ['notes'];
 export function getNotesOptions({ api, account }: Session): UseQueryOptions<Note[]> {
   return {
     queryKey: NOTES_KEY,
-    queryFn: () => fetchAllPages((query) => api.GET('/notes', { params: { query } })),
+    queryFn: () =>
+      fetchAllPages(({ cursor }) =>
+        api.GET('/notes', { params: { query: { cursor, limit: MAX_NOTE_PAGE_SIZE } } }),
+      ),
     enabled: account?.role === 'student',
   };
 }

@@ -10,9 +10,13 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
+export function createLimitSchema(maxPageSize: number): z.ZodType<number> {
+  return z.coerce.number().int().min(1).max(maxPageSize).default(50);
+}
+
 export const pageQuerySchema = z.object({
   cursor: z.string().max(2000).optional(),
-  limit: z.coerce.number().int().min(1).max(100).default(50),
+  limit: createLimitSchema(100),
 });
 
 export type PageQuery = z.infer<typeof pageQuerySchema>;

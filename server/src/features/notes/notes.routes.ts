@@ -1,12 +1,17 @@
 import { idParamsSchema } from '../../http/common.schemas.ts';
 import { defineRoute } from '../../http/define-route.ts';
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
+import { createPageSchema } from '../../http/pagination.ts';
 import {
   respondWithCreated,
   respondWithJson,
   respondWithNoContent,
 } from '../../http/responders.ts';
-import { createNoteSchema, noteSchema, updateNoteSchema } from './notes.schemas.ts';
+import {
+  createNoteSchema,
+  noteQuerySchema,
+  noteSchema,
+  updateNoteSchema,
+} from './notes.schemas.ts';
 import { createNote, deleteNote, listNotes, updateNote } from './notes.service.ts';
 
 export const noteRoutes = [
@@ -16,7 +21,7 @@ export const noteRoutes = [
     method: 'get',
     path: '/notes',
     access: 'student',
-    query: pageQuerySchema,
+    query: noteQuerySchema,
     responder: respondWithJson(createPageSchema(noteSchema)),
     handler: (dependencies, { user, query }) => listNotes(dependencies, user.id, query),
   }),

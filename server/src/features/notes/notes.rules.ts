@@ -2,6 +2,9 @@ import { countCharacters, isBlank } from '../../http/validation.rules.ts';
 
 export const NOTE_LIMITS = { body: { min: 1, max: 5000 } } as const;
 
+/** Larger than other lists' pages, because a phone keeps every note and refreshes them together. */
+export const MAX_NOTE_PAGE_SIZE = 1000;
+
 export function validateNoteBody(body: string): 'required' | 'too_big' | undefined {
   if (isBlank(body)) return 'required';
   return countCharacters(body.trim()) > NOTE_LIMITS.body.max ? 'too_big' : undefined;

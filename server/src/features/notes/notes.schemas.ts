@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema, instantSchema } from '../../http/common.schemas.ts';
+import { createLimitSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { MATERIAL_LIMITS } from '../materials/materials.rules.ts';
 import { MAX_POSITION } from '../positions/positions.rules.ts';
-import { NOTE_LIMITS } from './notes.rules.ts';
+import { MAX_NOTE_PAGE_SIZE, NOTE_LIMITS } from './notes.rules.ts';
 
 const anchorSchema = z.object({
   pageNumber: z.int().min(1).max(MAX_POSITION).nullable(),
@@ -38,6 +39,10 @@ export const createNoteSchema = z
     ...updateNoteSchema.shape,
   })
   .meta({ id: 'CreateNoteRequest' });
+
+export const noteQuerySchema = pageQuerySchema.extend({
+  limit: createLimitSchema(MAX_NOTE_PAGE_SIZE),
+});
 
 export const noteSortKeySchema = z.tuple([idSchema]);
 

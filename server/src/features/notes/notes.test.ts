@@ -7,6 +7,7 @@ import {
 } from '../../../test/support/course-factories.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { createTestStaff, createTestStudent } from '../../../test/support/user-factories.ts';
+import { notes } from '../../db/schema/study.ts';
 
 const server = await startTestServer();
 
@@ -175,4 +176,18 @@ describe('access', () => {
 
     expect(await listNotes()).toEqual([]);
   });
+});
+
+it('lists 1,000 notes in one page', async () => {
+  const note = {
+    ownerId: student.id,
+    courseId: course.id,
+    materialTitle: 'Hems',
+    body: 'Pin.',
+  };
+  await server.database.insert(notes).values(Array(1000).fill(note));
+
+  const response = await student.client.get('/notes?limit=1000');
+
+  expect(response.body.items).toHaveLength(1000);
 });
