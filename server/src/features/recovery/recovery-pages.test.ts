@@ -56,6 +56,12 @@ describe('/auth/reset-password', () => {
     expect(response.text).toContain(`href="croquis://reset-password?token&#x3D;${token}"`);
   });
 
+  it('lets the address wrap at its punctuation', async () => {
+    const response = await server.visitorClient.get(path);
+
+    expect(response.text).toContain('For zoe<wbr>@example<wbr>.com. ');
+  });
+
   it('keeps the token out of caches and Referer headers', async () => {
     const { headers } = await server.visitorClient.get(path);
 

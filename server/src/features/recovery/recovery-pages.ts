@@ -26,6 +26,8 @@ export function renderResetPage(
 ): void {
   renderPage(config, response, 'reset-password', {
     email,
+    // An address has no spaces, so the page lets it wrap between these segments.
+    emailSegments: email.split(/(?=[.@_+])/),
     errors,
     passwordHint: `At least ${PASSWORD_MIN_LENGTH} characters, with one digit.`,
     appLinkPath: RESET_LINK_PATH,
