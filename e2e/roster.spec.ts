@@ -7,6 +7,8 @@ import { createCourse, enrollStudent } from './support/course-factories';
 import { openApplications, openRoster } from './support/staff-lists';
 import { test } from './support/test';
 
+const NEXT_PAGE_URL = /[?&]cursor=/;
+
 test('an approved applicant gets a seat, an active card at 0% and a mail', async ({
   page,
   phone,
@@ -116,5 +118,35 @@ for (const [listName, status, openList] of [
     }).toPass({ intervals: [100] });
 
     expect(Math.max(...mountedRowCounts)).toBeLessThan(50);
+  });
+
+  test(`a ${listName} requests a failed next page again only on Retry`, async ({
+    page,
+    phone,
+    server,
+    staff,
+  }) => {
+    const course = await createCourse(staff, { seatLimit: 101 });
+    await executeStatement(
+      server.databaseUrl,
+      buildBulkEnrollmentStatement({ course, status, studentCount: 101 }),
+    );
+    let failedRequestCount = 0;
+    await page.route(NEXT_PAGE_URL, (route) => {
+      failedRequestCount += 1;
+      return route.abort();
+    });
+    await openList(phone, staff, course.title);
+    await page.getByText('Student 0001').hover();
+    const retryButton = page.getByRole('button', { name: /can’t be reached.*Retry/ });
+    await expect(async () => {
+      await page.mouse.wheel(0, 20_000);
+      await expect(retryButton).toBeInViewport({ timeout: 500 });
+    }).toPass({ intervals: [100] });
+    await page.unroute(NEXT_PAGE_URL);
+
+    await Promise.all([page.waitForResponse(NEXT_PAGE_URL), retryButton.click()]);
+
+    expect(failedRequestCount).toBe(1);
   });
 }

@@ -11,7 +11,8 @@ type PagingProps = Pick<
 /** Makes a `QueryList` load the next page as the user scrolls, with a retry when that fails. */
 export function getPagingProps(query: PagedQuery<unknown>): PagingProps {
   return {
-    onEndReached: query.fetchNextPage,
+    // FlashList calls this again for each new `data` array, which would loop on a failing request.
+    onEndReached: query.nextPageError ? undefined : query.fetchNextPage,
     onEndReachedThreshold: 2,
     ListFooterComponent: query.isFetchingNextPage ? (
       <Spinner />

@@ -55,6 +55,7 @@ export function Roster({ course }: { course: Course }): ReactElement {
           <RosterRow entry={entry} onPress={() => openStudent(entry.id)} />
         </ListGroupItem>
       )}
+      ListFooterComponentStyle={{ paddingTop: 16 }}
       {...getPagingProps(roster)}
     />
   );
