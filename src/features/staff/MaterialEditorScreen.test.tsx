@@ -38,6 +38,15 @@ it('closes the editor of a new material when its upload is cancelled', async () 
   expect(await screen.findByRole('button', { name: 'Add module' })).toBeOnTheScreen();
 });
 
+it('replaces the line breaks of a pasted title with spaces', async () => {
+  await renderCourseEditor();
+  await pressButton(/^Woven cloth/);
+
+  await fillField('Title', 'Warp\r\nand\nweft');
+
+  expect(screen.getByLabelText('Title')).toHaveProp('value', 'Warp and weft');
+});
+
 it('shows the unsaved text of a lesson that another user has deleted', async () => {
   const { api, course, device } = await renderCourseEditor();
   await act(async () => device.setNetwork('offline'));
