@@ -6,6 +6,7 @@ import { pressButton } from '@dev/testing/user-actions';
 import { CourseDownloadBar } from './CourseDownloadBar';
 import { MaterialDownloadButton } from './MaterialDownloadButton';
 import { MaterialDownloadCaption } from './MaterialDownloadCaption';
+import { MaterialDownloadProgress } from './MaterialDownloadProgress';
 import { ModuleDownloadHeader } from './ModuleDownloadHeader';
 
 let fixture;
@@ -55,6 +56,26 @@ it('shows the progress of a paused material', async () => {
 
   expect(screen.getByText('File · 66 of 500 KB')).toBeOnTheScreen();
   expect(screen.getByText('Paused')).toBeOnTheScreen();
+});
+
+it('resumes a paused download from the viewer', async () => {
+  const { api, course, pdf, session } = fixture;
+  const releaseResponses = api.delayResponses(FILE_ROUTE);
+  await renderComponent(
+    <>
+      <MaterialControls material={pdf} />
+      <MaterialDownloadProgress courseId={course.id} material={pdf} />
+    </>,
+    session,
+  );
+  await pressButton('Download Bias handbook');
+  await pressButton('Pause Bias handbook');
+  releaseResponses();
+
+  await pressButton('Resume');
+  await runTransfers();
+
+  expect(await fixture.readSavedMd5(pdf)).toBe(pdf.md5);
 });
 
 describe('the cause of a retry', () => {

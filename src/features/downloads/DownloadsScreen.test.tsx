@@ -8,7 +8,7 @@ import {
   openTestDownloadQueue,
 } from '@dev/testing/download-fixtures';
 import { renderApp } from '@dev/testing/render-app';
-import { pressButton } from '@dev/testing/user-actions';
+import { pressButton, pullToRefresh } from '@dev/testing/user-actions';
 
 jest.mock('expo-keep-awake');
 
@@ -165,6 +165,17 @@ it('offers to update an outdated file', async () => {
   await pressButton('Update Bias handbook');
 
   expect(await screen.findByText('1 of 3 files · 120 KB')).toBeOnTheScreen();
+});
+
+it('downloads a course’s replaced file on pull to refresh', async () => {
+  await prepareDownloads(fixture.courseTarget);
+  await openDownloads();
+  await screen.findByText('Whole course · 602 KB');
+  fixture.replaceFile(fixture.pdf);
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('Whole course · 622 KB')).toBeOnTheScreen();
 });
 
 it.each([
