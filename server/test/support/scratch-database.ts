@@ -41,7 +41,12 @@ export function getNamedDatabase(name: string): NamedDatabase {
       (await executeAsAdmin(`select from pg_database where datname = '${name}'`)).rowCount === 1,
     create: (templateName = 'template0') =>
       executeAsAdmin(`create database ${name} template ${templateName} encoding 'UTF8'`),
-    drop: () => executeAsAdmin(`drop database if exists ${name} with (force)`),
+    async drop() {
+      // `with (force)` needs a superuser while an autovacuum worker is connected.
+      await executeAsAdmin(`select pg_terminate_backend(pid) from pg_stat_activity
+        where datname = '${name}' and usename = current_user`);
+      return executeAsAdmin(`drop database if exists ${name}`);
+    },
   };
 }
 
