@@ -10,13 +10,18 @@ import { TextField, type TextFieldProps } from '../ui/TextField';
 type FormTextFieldProps<
   Values extends FieldValues,
   Name extends FieldPath<Values>,
-> = TextFieldProps & Pick<UseControllerProps<Values, Name>, 'control' | 'name' | 'rules'>;
+> = TextFieldProps &
+  Pick<UseControllerProps<Values, Name>, 'control' | 'name' | 'rules'> & {
+    /** Converts the typed text to the form's value. */
+    transformText?(text: string): string;
+  };
 
 /** A `TextField` bound to a react-hook-form field. */
 export function FormTextField<Values extends FieldValues, Name extends FieldPath<Values>>({
   control,
   name,
   rules,
+  transformText = (text) => text,
   ...props
 }: FormTextFieldProps<Values, Name>): ReactElement {
   return (
@@ -28,7 +33,7 @@ export function FormTextField<Values extends FieldValues, Name extends FieldPath
         <TextField
           ref={field.ref}
           value={field.value}
-          onChangeText={field.onChange}
+          onChangeText={(text) => field.onChange(transformText(text))}
           onBlur={field.onBlur}
           error={fieldState.error?.message}
           {...props}

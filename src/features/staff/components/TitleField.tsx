@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useController, type Control, type FieldPath } from 'react-hook-form';
+import type { Control, FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
-import { TextField } from '@/components/ui/TextField';
+import { FormTextField } from '@/components/forms/FormTextField';
 import type { Limits } from '@server/http/validation.rules';
 import { createLineRules } from '../field-rules';
 
@@ -13,26 +13,15 @@ interface TitleFieldProps<Values extends { title: string }> extends TextInputPro
 
 /** A form's `title`. It wraps, so that a long title stays readable, but holds no line break. */
 export function TitleField<Values extends { title: string }>({
-  control,
   limits,
   ...props
 }: TitleFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({
-    control,
-    name: 'title' as FieldPath<Values>,
-    rules: createLineRules(limits),
-  });
   return (
-    <TextField
-      ref={ref}
-      value={value}
-      onChangeText={(text) => onChange(text.replace(/[\r\n]+/g, ' '))}
-      onBlur={onBlur}
-      error={fieldState.error?.message}
+    <FormTextField
+      name={'title' as FieldPath<Values>}
+      rules={createLineRules(limits)}
+      transformText={(text) => text.replace(/[\r\n]+/g, ' ')}
       label={t('staff.form.title')}
       multiline
       enterKeyHint="done"
