@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { subSeconds } from 'date-fns/subSeconds';
 import { getToday } from '@/lib/dates';
 import { formatCourse } from '../fakes/api/resources/courses';
 import { storeFile } from '../fakes/api/resources/file-storage';
@@ -105,7 +106,8 @@ export function createTestEnrollment(
   { student, course, status = 'active', completedModuleCount, ...values },
 ) {
   const id = randomUUID();
-  const appliedAt = new Date().toISOString();
+  // In the past, so that no later decision in a test has the same timestamp.
+  const appliedAt = subSeconds(new Date(), 1).toISOString();
   const row = database.enrollments.insertRow({
     id,
     applicationId: id,
