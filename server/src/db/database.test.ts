@@ -25,12 +25,25 @@ it('repeats a transaction that a deadlock rolled back', async () => {
   expect(await results).toEqual(['committed', 'committed']);
 });
 
-it('replaces a connection that stops responding inside a transaction', async () => {
+async function connectThroughProxy() {
   const proxy = await startTcpProxy(server.config.DATABASE_URL, 5432);
-  const url = new URL(proxy.url);
-  url.searchParams.set('query_timeout', '500');
-  const database = createDatabase(url.href, { logger: server.logger, poolSize: 1 });
+  const options = { logger: server.logger, poolSize: 1, socketTimeoutMs: 2000 };
+  const database = createDatabase(proxy.url, options);
   onTestFinished(() => database.$client.end().finally(proxy.close));
+  return { proxy, database };
+}
+
+it('fails a query on a connection that stops responding', async () => {
+  const { proxy, database } = await connectThroughProxy();
+  await database.execute('select 1');
+
+  proxy.stallConnections();
+
+  await expect(database.execute('select 1')).rejects.toSatisfy(isConnectionError);
+});
+
+it('replaces a connection that stops responding inside a transaction', async () => {
+  const { proxy, database } = await connectThroughProxy();
 
   const result = database.transaction(async (transaction) => {
     proxy.stallConnections();

@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -51,12 +52,20 @@ interface PoolOptions {
   poolSize: number;
 }
 
-export function createPool(databaseUrl: string, { logger, poolSize }: PoolOptions): pg.Pool {
+interface DatabaseOptions extends PoolOptions {
+  socketTimeoutMs?: number;
+}
+
+function createPool(
+  databaseUrl: string,
+  { logger, poolSize }: PoolOptions,
+  timeoutConfig: pg.PoolConfig,
+): pg.Pool {
   const pool = new pg.Pool({
+    ...timeoutConfig,
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    query_timeout: UNRESPONSIVE_PEER_TIMEOUT_MS,
     idle_in_transaction_session_timeout: UNRESPONSIVE_PEER_TIMEOUT_MS,
     onConnect: (client) => client.query(PLANNER_SETTINGS),
   });
@@ -68,9 +77,27 @@ export function createPool(databaseUrl: string, { logger, poolSize }: PoolOption
   return pool;
 }
 
+/** The job runner's LISTEN connection is silent for hours, so the timeout applies to each query. */
+export function createJobPool(databaseUrl: string, options: PoolOptions): pg.Pool {
+  return createPool(databaseUrl, options, { query_timeout: UNRESPONSIVE_PEER_TIMEOUT_MS });
+}
+
+/**
+ * Replaces `query_timeout`, whose callback keeps each result in memory until a full garbage
+ * collection. The pool closes an idle connection after 10 seconds, before this timeout.
+ */
+function createSocket(timeoutMs: number): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(timeoutMs, () => {
+    const error = new Error(`PostgreSQL sent no data within socketTimeoutMs ${timeoutMs}`);
+    socket.destroy(Object.assign(error, { code: 'ETIMEDOUT' }));
+  });
+}
+
 /** A transaction's callback can run more than once, so it changes nothing outside the database. */
-export function createDatabase(databaseUrl: string, options: PoolOptions): Database {
-  const pool = createPool(databaseUrl, options);
+export function createDatabase(databaseUrl: string, options: DatabaseOptions): Database {
+  const { socketTimeoutMs = UNRESPONSIVE_PEER_TIMEOUT_MS } = options;
+  const pool = createPool(databaseUrl, options, { stream: () => createSocket(socketTimeoutMs) });
   const database = drizzle(pool, DRIZZLE_OPTIONS);
   database.transaction = (operation, config) =>
     runTransaction(pool, options.logger, (client) =>

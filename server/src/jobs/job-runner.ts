@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { Logger, parseCronItems, run, type Runner, type RunnerOptions } from 'graphile-worker';
 import type pg from 'pg';
-import { createPool } from '../db/database.ts';
+import { createJobPool } from '../db/database.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Job } from './job.ts';
 import { jobs } from './jobs.ts';
@@ -63,7 +63,7 @@ export async function runJobsUntilAborted(
 ): Promise<void> {
   const { config, logger } = dependencies;
   // A runner removes its own pool's 'error' listener on stopping, so a late error ends the process.
-  const pool = createPool(config.DATABASE_URL, { logger, poolSize: POOL_SIZE });
+  const pool = createJobPool(config.DATABASE_URL, { logger, poolSize: POOL_SIZE });
   const aborted = once(signal, 'abort');
   while (!signal.aborted) {
     try {
