@@ -1,6 +1,6 @@
 import type { Request } from 'express';
 import type { Dependencies } from '../dependencies.ts';
-import { findUserByAccessToken } from '../features/auth/sessions.service.ts';
+import { findUserByAccessToken } from '../features/auth/access-token.service.ts';
 import { ApiError } from './api-error.ts';
 
 export interface AuthenticatedUser {

@@ -1,6 +1,6 @@
 import { addDays, addSeconds } from 'date-fns';
-import { and, eq, gt, sql } from 'drizzle-orm';
-import { definePreparedQuery, type QueryExecutor, type Transaction } from '../../db/database.ts';
+import { and, eq, gt } from 'drizzle-orm';
+import type { QueryExecutor, Transaction } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/rows.ts';
 import {
   accessTokens,
@@ -8,41 +8,13 @@ import {
   deletedAccountTokens,
   refreshTokens,
 } from '../../db/schema/auth.ts';
-import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
-import type { AuthenticatedUser } from '../../http/authenticate.ts';
 import type { Tokens } from './auth.schemas.ts';
 import { generateToken, hashToken } from './tokens.ts';
 
 const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
 const SESSION_LIFETIME_DAYS = 60;
-
-const getUserByAccessTokenQuery = definePreparedQuery((database) =>
-  database
-    .select({ id: users.id, role: users.role, sessionId: authSessions.id })
-    .from(accessTokens)
-    .innerJoin(authSessions, eq(authSessions.id, accessTokens.sessionId))
-    .innerJoin(users, eq(users.id, authSessions.userId))
-    .where(
-      and(
-        eq(accessTokens.tokenHash, sql.placeholder('tokenHash')),
-        gt(accessTokens.expiresAt, sql.placeholder('now')),
-      ),
-    )
-    .prepare('find_user_by_access_token'),
-);
-
-export async function findUserByAccessToken(
-  { database, clock }: Dependencies,
-  accessToken: string,
-): Promise<AuthenticatedUser | undefined> {
-  const [user] = await getUserByAccessTokenQuery(database).execute({
-    tokenHash: hashToken(accessToken),
-    now: clock.now().toISOString(),
-  });
-  return user;
-}
 
 async function issueTokens(
   executor: QueryExecutor,
