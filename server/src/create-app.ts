@@ -10,7 +10,7 @@ import {
 } from './features/recovery/recovery-pages.ts';
 import { ApiError } from './http/api-error.ts';
 import { parseFormBody, parseJsonBody } from './http/body-parsers.ts';
-import { createCompression } from './http/compression.ts';
+import { createStreamCompression } from './http/compression.ts';
 import { createErrorHandler } from './http/error-handler.ts';
 import { createPageAssetRouter } from './http/page-assets.ts';
 import { createPageHeaders } from './http/page-headers.ts';
@@ -32,7 +32,7 @@ export function createApp(dependencies: Dependencies): Express {
     const exposedHeaders = ['Content-Disposition', 'Content-Range', 'ETag', 'Retry-After'];
     app.use(cors({ origin: config.CORS_ORIGINS, exposedHeaders, maxAge: 600 }));
   }
-  app.use(createCompression());
+  app.use(['/assets', '/auth', '/files'], createStreamCompression());
   app.use('/assets', createPageAssetRouter());
   app.use(parseJsonBody);
   app.use('/auth', parseFormBody);

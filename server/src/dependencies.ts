@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Config } from './config.ts';
 import { createDatabase, type Database } from './db/database.ts';
+import { createListCache, type ListCache } from './db/list-cache.ts';
 import {
   createPortfolioExporter,
   type PortfolioExporter,
@@ -19,6 +20,7 @@ export interface Dependencies {
   logger: Logger;
   clock: Clock;
   database: Database;
+  listCache: ListCache;
   mailer: Mailer;
   fileStorage: FileStorage;
   mediaProcessor: MediaProcessor;
@@ -32,6 +34,7 @@ export function createDependencies(config: Config): Dependencies {
     logger,
     clock: { now: () => new Date() },
     database: createDatabase(config.DATABASE_URL, { logger, poolSize: config.DATABASE_POOL_SIZE }),
+    listCache: createListCache(),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     fileStorage: createDiskFileStorage(config.MEDIA_DIRECTORY),
     mediaProcessor: createMediaProcessor(),

@@ -1,20 +1,10 @@
 import { is, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { PgTimestamp, type PgSelectBuilder } from 'drizzle-orm/pg-core';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+import { JsonText } from './json-text.ts';
 import { subquery } from './subquery.ts';
 
 type Columns = Record<string, Column | SQL>;
-
-/** The JSON encoding of a `Value`. A responder sends it without parsing it. */
-export class JsonText<Value> {
-  /** Exists only for the type checker. */
-  declare readonly encodedValue: Value;
-  readonly text: string;
-
-  constructor(text: string) {
-    this.text = text;
-  }
-}
 
 /** Writes a timestamp as `JSON.stringify` writes a `Date`, whatever the connection's time zone. */
 export function buildJsonInstant(timestamp: SQLWrapper): SQL<Date | null> {
@@ -51,6 +41,6 @@ export function buildJsonText<Fields extends Columns>(
   columns: Fields,
 ): SQL<JsonText<SelectResultFields<Fields>>> {
   return sql`${buildJsonObject(columns)}::text`.mapWith(
-    (text: string) => new JsonText<SelectResultFields<Fields>>(text),
+    (text: string) => new JsonText<SelectResultFields<Fields>>([Buffer.from(text)]),
   );
 }

@@ -62,7 +62,7 @@ export function defineRoute<RouteAccess extends Access, Params, Query, Body, Res
         request,
         response,
       } as RouteInput<UserFor<RouteAccess>, Params, Query, Body>;
-      route.responder.sendResult(response, await route.handler(dependencies, input));
+      await route.responder.sendResult(response, await route.handler(dependencies, input));
     },
   };
 }

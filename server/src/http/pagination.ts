@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { JsonText } from '../db/json.ts';
+import { addJsonField, encodeJson, joinJsonArray, type JsonText } from '../db/json-text.ts';
 import { ApiError } from './api-error.ts';
 
 /** The id in a first page's sort key, so that it uses the same prepared statement as the rest. */
@@ -43,15 +43,17 @@ export function buildPage<Item>(
   return { items, nextCursor };
 }
 
-/** `buildPage` for rows whose item is already JSON. */
-export function buildJsonPage<Row extends { json: JsonText<unknown> }>(
-  rows: Row[],
+/** `buildPage` for rows that are already JSON. */
+export function buildJsonPage<Item>(
+  rows: JsonText<Item>[],
   limit: number,
-  getSortKey: (row: Row) => unknown[],
-): JsonText<Page<Row['json']['encodedValue']>> {
-  const { items, nextCursor } = buildPage(rows, limit, getSortKey);
-  const itemsText = items.map(({ json }) => json.text).join(',');
-  return new JsonText(`{"items":[${itemsText}],"nextCursor":${JSON.stringify(nextCursor)}}`);
+  sortFields: (keyof Item)[],
+): JsonText<Page<Item>> {
+  const { items, nextCursor } = buildPage(rows, limit, (row) => {
+    const item = JSON.parse(row.toBuffer().toString()) as Record<keyof Item, unknown>;
+    return sortFields.map((field) => item[field]);
+  });
+  return addJsonField(encodeJson({ nextCursor }), 'items', joinJsonArray(items));
 }
 
 export function parseCursor<SortKey>(

@@ -1,12 +1,13 @@
 import type { Response } from 'express';
 import type { z } from 'zod';
 import type { ZodOpenApiResponseObject, ZodOpenApiResponsesObject } from 'zod-openapi';
-import { JsonText } from '../db/json.ts';
+import { encodeJson, JsonText } from '../db/json-text.ts';
+import { sendCompressedBody } from './compression.ts';
 
 /** How a route sends its handler's result, and how OpenAPI describes that. */
 export interface Responder<Result> {
   responses: ZodOpenApiResponsesObject;
-  sendResult(response: Response, result: Result): void;
+  sendResult(response: Response, result: Result): Promise<void> | void;
 }
 
 /** `isCreated` is false when a repeated request found the record by its client-generated id. */
@@ -19,11 +20,15 @@ export function describeJson(description: string, schema: z.ZodType): ZodOpenApi
   return { description, content: { 'application/json': { schema } } };
 }
 
+export function sendJson(response: Response, body: unknown): Promise<void> {
+  const json = body instanceof JsonText ? body : encodeJson(body);
+  return sendCompressedBody(response.type('json'), json.toBuffer());
+}
+
 export function respondWithJson<Body>(schema: z.ZodType<Body>): Responder<Body | JsonText<Body>> {
   return {
     responses: { 200: describeJson('OK', schema) },
-    sendResult: (response, body) =>
-      body instanceof JsonText ? response.type('json').send(body.text) : response.json(body),
+    sendResult: sendJson,
   };
 }
 
@@ -34,14 +39,14 @@ export function respondWithCreated<Body>(schema: z.ZodType<Body>): Responder<Cre
       201: describeJson('Created', schema),
     },
     sendResult: (response, { record, isCreated }) =>
-      response.status(isCreated ? 201 : 200).json(record),
+      sendJson(response.status(isCreated ? 201 : 200), record),
   };
 }
 
 export function respondWithNoContent(): Responder<void> {
   return {
     responses: { 204: { description: 'No content' } },
-    sendResult: (response) => response.status(204).end(),
+    sendResult: (response) => void response.status(204).end(),
   };
 }
 

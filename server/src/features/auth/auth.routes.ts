@@ -3,6 +3,7 @@ import {
   describeJson,
   respondWithJson,
   respondWithNoContent,
+  sendJson,
   type Responder,
 } from '../../http/responders.ts';
 import {
@@ -19,7 +20,7 @@ import { refreshSession, revokeSession } from './sessions.service.ts';
 
 const registrationResponder: Responder<AuthResult> = {
   responses: { 201: describeJson('Created', authResultSchema) },
-  sendResult: (response, result) => response.status(201).json(result),
+  sendResult: (response, result) => sendJson(response.status(201), result),
 };
 
 export const authRoutes = [

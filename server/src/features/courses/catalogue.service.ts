@@ -1,7 +1,11 @@
 import { and, or, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../db/database.ts';
-import { buildJsonText, type JsonText } from '../../db/json.ts';
+import type { JsonText } from '../../db/json-text.ts';
+import { buildJsonArray, selectJsonObjects } from '../../db/json.ts';
+import { buildChangedList, buildRowVersion, getCachedList } from '../../db/list-cache.ts';
+import { getOnlyRow } from '../../db/rows.ts';
 import { courses } from '../../db/schema/courses.ts';
+import { subquery } from '../../db/subquery.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
@@ -14,26 +18,39 @@ import { courseSortKeySchema, type Course, type CourseQuery } from './courses.sc
 
 const INITIAL_SORT_KEY = ['', NIL_ID] as const;
 
-const getCatalogueQuery = definePreparedQuery((database) => {
-  const { id, title, searchText } = courses;
-  return database
-    .select({ id, title, json: buildJsonText(courseColumns) })
-    .from(courses)
-    .where(
-      and(
-        or(courses.published, sql.placeholder('includesUnpublished')),
-        sql`${courses.discipline} = any(${sql.placeholder('disciplines')})`,
-        sql`${searchText} like all(${sql.placeholder('searchPatterns')})`,
-        sql`(${searchText}, ${id}) > (${sql.placeholder('cursorText')}, ${sql.placeholder('cursorId')})`,
-      ),
-    )
-    .orderBy(searchText, id)
-    .limit(sql.placeholder('rowLimit'))
-    .prepare('list_courses');
-});
+const { id, searchText } = courses;
+
+const isListed = and(
+  or(courses.published, sql.placeholder('includesUnpublished')),
+  sql`${courses.discipline} = any(${sql.placeholder('disciplines')})`,
+  // For a bare `like`, the planner expects one match and sorts every course instead of using the index.
+  sql`coalesce(${searchText} like all(${sql.placeholder('searchPatterns')}), true)`,
+  sql`(${searchText}, ${id}) > (${sql.placeholder('cursorText')}, ${sql.placeholder('cursorId')})`,
+);
+
+const pageCourses = selectJsonObjects(courseColumns)
+  .from(courses)
+  .where(isListed)
+  .orderBy(searchText, id)
+  .limit(sql.placeholder('rowLimit'));
+
+// A row of `files` never changes, so the version of the course covers its thumbhash.
+const pageVersions = subquery
+  .select({ id, version: buildRowVersion(courses), moduleCount: courseColumns.moduleCount })
+  .from(courses)
+  .where(isListed)
+  .orderBy(searchText, id)
+  .limit(sql.placeholder('rowLimit'));
+
+const getCatalogueQuery = definePreparedQuery((database) =>
+  database
+    .select({ changedPage: buildChangedList(pageVersions, buildJsonArray(pageCourses)) })
+    .from(sql`(select) as single_row`)
+    .prepare('list_courses'),
+);
 
 export async function listCourses(
-  { database }: Dependencies,
+  { database, listCache }: Dependencies,
   user: AuthenticatedUser | null,
   { discipline, q, visibility, cursor, limit }: CourseQuery,
 ): Promise<JsonText<Page<Course>>> {
@@ -45,13 +62,16 @@ export async function listCourses(
     );
   }
   const [cursorTitle, cursorId] = parseCursor(cursor, courseSortKeySchema) ?? INITIAL_SORT_KEY;
-  const rows = await getCatalogueQuery(database).execute({
+  const parameters = {
     includesUnpublished,
     disciplines: discipline ? [discipline] : DISCIPLINES,
     searchPatterns: buildSearchPatterns(q),
     cursorText: normalizeSearchText(cursorTitle),
     cursorId,
     rowLimit: limit + 1,
-  });
-  return buildJsonPage(rows, limit, ({ title, id }) => [title, id]);
+  };
+  const cacheKey = `courses/${JSON.stringify(parameters)}`;
+  const { cachedRevision, resolveItems } = getCachedList(listCache, cacheKey);
+  const rows = await getCatalogueQuery(database).execute({ ...parameters, cachedRevision });
+  return buildJsonPage(resolveItems(getOnlyRow(rows).changedPage), limit, ['title', 'id']);
 }

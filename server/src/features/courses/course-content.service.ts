@@ -1,89 +1,27 @@
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
-import { definePreparedQuery } from '../../db/database.ts';
-import {
-  buildJsonArray,
-  buildJsonInstant,
-  buildJsonObject,
-  buildJsonText,
-  selectJsonObjects,
-  type JsonText,
-} from '../../db/json.ts';
-import { courses, materials, milestones, modules } from '../../db/schema/courses.ts';
-import { enrollments } from '../../db/schema/enrollments.ts';
-import { files } from '../../db/schema/files.ts';
-import { materialPositions } from '../../db/schema/study.ts';
+import { addJsonField, encodeJson, joinJsonArray, type JsonText } from '../../db/json-text.ts';
+import { getCachedList } from '../../db/list-cache.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
 import { createNotEnrolledError } from '../enrollments/course-access.ts';
-import { enrollmentColumns } from '../enrollments/enrollments.columns.ts';
 import { hasCourseAccess } from '../enrollments/enrollments.rules.ts';
-import type { Enrollment } from '../enrollments/enrollments.schemas.ts';
-import { materialColumns } from '../materials/materials.columns.ts';
-import { studentMilestoneColumns } from '../milestones/milestones.columns.ts';
-import { positionColumns } from '../positions/positions.columns.ts';
-import { moduleCompletedAt } from '../progress/progress.columns.ts';
+import { getCourseContentQuery } from './course-content.query.ts';
 import type { CourseContent } from './course-content.schemas.ts';
-import { isUserEnrollment, requireVisibleCourse, visibilityColumns } from './course-visibility.ts';
-import { courseColumns } from './courses.columns.ts';
-
-const moduleMaterials = selectJsonObjects(materialColumns)
-  .from(materials)
-  .leftJoin(files, eq(files.key, materials.fileKey))
-  .where(eq(materials.moduleId, modules.id))
-  .orderBy(materials.order);
-
-const courseModules = selectJsonObjects({
-  ...getTableColumns(modules),
-  completedAt: buildJsonInstant(moduleCompletedAt),
-  materials: buildJsonArray(moduleMaterials),
-})
-  .from(modules)
-  .where(eq(modules.courseId, courses.id))
-  .orderBy(modules.order);
-
-const courseMilestones = selectJsonObjects(studentMilestoneColumns)
-  .from(milestones)
-  .where(eq(milestones.courseId, courses.id))
-  .orderBy(milestones.dueWeek, milestones.id);
-
-const studentPositions = selectJsonObjects(positionColumns)
-  .from(materialPositions)
-  .innerJoin(materials, eq(materials.id, materialPositions.materialId))
-  .innerJoin(modules, eq(modules.id, materials.moduleId))
-  .where(and(eq(materialPositions.userId, enrollments.studentId), eq(modules.courseId, courses.id)))
-  .orderBy(materialPositions.viewedAt);
-
-const enrollment = sql<Enrollment | null>`case
-  when ${enrollments.id} is not null then ${buildJsonObject(enrollmentColumns)}
-end`;
-
-const getCourseContentQuery = definePreparedQuery((database) =>
-  database
-    .select({
-      ...visibilityColumns,
-      content: buildJsonText({
-        course: buildJsonObject(courseColumns),
-        enrollment,
-        modules: buildJsonArray(courseModules),
-        milestones: buildJsonArray(courseMilestones),
-        positions: buildJsonArray(studentPositions),
-      }),
-    })
-    .from(courses)
-    .leftJoin(enrollments, isUserEnrollment)
-    .where(eq(courses.id, sql.placeholder('courseId')))
-    .prepare('get_course_content'),
-);
+import { requireVisibleCourse } from './course-visibility.ts';
 
 export async function getCourseContent(
-  { database }: Dependencies,
+  { database, listCache }: Dependencies,
   user: AuthenticatedUser,
   courseId: string,
 ): Promise<JsonText<CourseContent>> {
-  const [row] = await getCourseContentQuery(database).execute({ courseId, userId: user.id });
-  const { enrollmentStatus, content } = requireVisibleCourse(row, user, courseId);
-  if (user.role !== 'staff' && !hasCourseAccess(enrollmentStatus)) {
+  const { cachedRevision, resolveItems } = getCachedList(listCache, `modules/${courseId}`);
+  const parameters = { courseId, userId: user.id, cachedRevision };
+  const [foundRow] = await getCourseContentQuery(database).execute(parameters);
+  const row = requireVisibleCourse(foundRow, user, courseId);
+  if (user.role !== 'staff' && !hasCourseAccess(row.enrollmentStatus)) {
     throw createNotEnrolledError(courseId);
   }
-  return content;
+  const modules = resolveItems(row.changedModules).map((module, index) =>
+    addJsonField(module, 'completedAt', encodeJson(row.completionTimes[index] ?? null)),
+  );
+  return addJsonField(row.content, 'modules', joinJsonArray(modules));
 }

@@ -1,6 +1,7 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../db/database.ts';
-import { buildJsonArray, buildJsonText, selectJsonObjects, type JsonText } from '../../db/json.ts';
+import type { JsonText } from '../../db/json-text.ts';
+import { buildJsonArray, buildJsonText, selectJsonObjects } from '../../db/json.ts';
 import { courses, modules } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import type { Dependencies } from '../../dependencies.ts';

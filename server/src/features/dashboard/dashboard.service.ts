@@ -1,4 +1,4 @@
-import type { JsonText } from '../../db/json.ts';
+import type { JsonText } from '../../db/json-text.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireRecord } from '../../http/api-error.ts';
 import { getDashboardQuery } from './dashboard.query.ts';

@@ -1,7 +1,8 @@
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { createRecordOnce } from '../../db/create-record-once.ts';
 import { definePreparedQuery, type Transaction } from '../../db/database.ts';
-import { buildJsonText, type JsonText } from '../../db/json.ts';
+import type { JsonText } from '../../db/json-text.ts';
+import { buildJsonText } from '../../db/json.ts';
 import { getOnlyRow } from '../../db/rows.ts';
 import { materials, modules } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
@@ -32,7 +33,7 @@ function buildOwnerCondition(ownerId: string, id: string): SQL | undefined {
 const getNoteListQuery = definePreparedQuery((database) => {
   const ownerId = sql.placeholder('ownerId');
   return database
-    .select({ id: notes.id, json: buildJsonText(omitOwnerId(getTableColumns(notes))) })
+    .select({ json: buildJsonText(omitOwnerId(getTableColumns(notes))) })
     .from(notes)
     .innerJoin(
       enrollments,
@@ -57,7 +58,11 @@ export async function listNotes(
 ): Promise<JsonText<Page<Note>>> {
   const [cursorId] = parseCursor(cursor, noteSortKeySchema) ?? [];
   const rows = await getNoteListQuery(database).execute({ ownerId, cursorId, rowLimit: limit + 1 });
-  return buildJsonPage(rows, limit, ({ id }) => [id]);
+  return buildJsonPage(
+    rows.map(({ json }) => json),
+    limit,
+    ['id'],
+  );
 }
 
 /** Keeps the material from being renamed or deleted until the note is stored. */

@@ -16,7 +16,7 @@ const projectColumns = { ...getTableColumns(projects), items: buildJsonArray(pro
 
 export const getProjectListQuery = definePreparedQuery((database) =>
   database
-    .select({ id: projects.id, updatedAt: projects.updatedAt, json: buildJsonText(projectColumns) })
+    .select({ json: buildJsonText(projectColumns) })
     .from(projects)
     .where(
       and(

@@ -1,7 +1,7 @@
 import { and, eq, exists, or } from 'drizzle-orm';
 import { createRecordOnce } from '../../db/create-record-once.ts';
 import type { QueryExecutor, Transaction } from '../../db/database.ts';
-import type { JsonText } from '../../db/json.ts';
+import type { JsonText } from '../../db/json-text.ts';
 import { getOnlyRow } from '../../db/rows.ts';
 import { courses } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
@@ -85,7 +85,11 @@ export async function listProjects(
     cursorId,
     rowLimit: limit + 1,
   });
-  return buildJsonPage(rows, limit, ({ updatedAt, id }) => [updatedAt, id]);
+  return buildJsonPage(
+    rows.map(({ json }) => json),
+    limit,
+    ['updatedAt', 'id'],
+  );
 }
 
 export function createProject(
