@@ -4,7 +4,7 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { deleteSavedVariants, saveFile, type FileReference } from '@/offline/saved-files';
@@ -98,19 +98,4 @@ export function useFilePrefetch(
       isCancelled = true;
     };
   }, [session, isOnline, serializedReferences, processFile]);
-}
-
-/** Removes the saved files of each key that leaves `fileKeys`, which is undefined while loading. */
-export function useSavedFileCleanup(fileKeys: string[] | undefined): void {
-  const session = useSession();
-  const previousKeysRef = useRef(new Set<string>());
-
-  useEffect(() => {
-    if (!fileKeys) return;
-    const currentKeys = new Set(fileKeys);
-    for (const fileKey of previousKeysRef.current) {
-      if (!currentKeys.has(fileKey)) removeSavedFile(session, fileKey).catch(console.warn);
-    }
-    previousKeysRef.current = currentKeys;
-  }, [session, fileKeys]);
 }

@@ -7,6 +7,7 @@ import { getCourseContentKey, useEnrolledCourseContents } from './course-content
 import { useDashboard } from './dashboard';
 import { useFilePrefetch } from './files';
 import { getNotesOptions } from './notes';
+import { useSavedFileCleanup } from './use-saved-file-cleanup';
 
 /** Saves the content, images and notes of enrolled courses, and removes a course once access ends. */
 export function useCoursePrefetch(): void {
@@ -19,12 +20,20 @@ export function useCoursePrefetch(): void {
   const covers = (enrollments ?? [])
     .flatMap(({ course }) => course.coverKey ?? [])
     .map((fileKey): FileReference => ({ fileKey, variant: 'thumbnail' }));
-  const lessonImages = contents
+  const materials = contents
     .flatMap((content) => content.modules)
-    .flatMap((module) => module.materials)
+    .flatMap((module) => module.materials);
+  const lessonImages = materials
     .flatMap((material) => material.images)
     .map(({ fileKey }): FileReference => ({ fileKey, variant: 'original' }));
   useFilePrefetch([...covers, ...lessonImages]);
+
+  const courseCount = enrollments?.filter(({ status }) => hasCourseAccess(status)).length;
+  useSavedFileCleanup({
+    name: 'courses',
+    fileKeys: [...materials, ...lessonImages].flatMap(({ fileKey }) => fileKey ?? []),
+    isComplete: contents.length === courseCount,
+  });
 
   useEffect(() => {
     for (const { courseId, status } of enrollments ?? []) {

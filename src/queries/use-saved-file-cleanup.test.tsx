@@ -1,0 +1,68 @@
+import { waitFor } from '@testing-library/react-native';
+import {
+  createTestCourse,
+  createTestEnrollment,
+  createTestFile,
+  createTestStudent,
+} from '@dev/testing/factories';
+import { createTestApi } from '@dev/testing/fakes';
+import { renderApp } from '@dev/testing/render-app';
+
+/** Two enrolled courses that have saved their own PDF and lesson image, and one PDF in common. */
+async function renderSavedCourses() {
+  const api = createTestApi();
+  const student = createTestStudent(api);
+  const createPdf = () => createTestFile(api, { pageTexts: ['Hem it.'] }).fileKey;
+  const sharedKey = createPdf();
+  const courses = ['Draping', 'Tailoring'].map((title) => {
+    const [pdfKey, imageKey] = [createPdf(), createTestFile(api, { kind: 'image' }).fileKey];
+    const materials = [
+      { type: 'pdf', fileKey: sharedKey },
+      { type: 'pdf', fileKey: pdfKey },
+      { body: `![Dart](/files/${imageKey})` },
+    ];
+    const course = createTestCourse(api, { title, modules: [{ materials }] });
+    const fileNames = [`${pdfKey}.text`, `${pdfKey}.folded`, `${imageKey}.original`];
+    return { fileNames, enrollment: createTestEnrollment(api, { student, course }) };
+  });
+  const app = await renderApp({ api, user: student });
+  const filterSaved = (fileNames) =>
+    fileNames.filter((name) =>
+      app.device.fileSystem.listAllPaths().some((path) => path.endsWith(name)),
+    );
+  for (const { fileNames } of courses) {
+    await waitFor(() => expect(filterSaved(fileNames)).toEqual(fileNames));
+  }
+  return { ...app, courses, sharedKey, filterSaved };
+}
+
+/** Restarts after a withdrawal, of which the app learns before it has read that course's content. */
+async function withdrawWhileClosed({ api, device, restartApp }, { id, courseId }) {
+  api.database.enrollments.updateRow(id, { status: 'withdrawn' });
+  const { getItem } = device.keyValueStorage;
+  jest
+    .spyOn(device.keyValueStorage, 'getItem')
+    .mockImplementation((key) => (key.endsWith(courseId) ? new Promise(() => {}) : getItem(key)));
+  await restartApp();
+}
+
+it('removes the files of a course whose enrollment ended while the app was closed', async () => {
+  const app = await renderSavedCourses();
+  const [{ enrollment, fileNames }] = app.courses;
+
+  await withdrawWhileClosed(app, enrollment);
+
+  await waitFor(() => expect(app.filterSaved(fileNames)).toEqual([]));
+});
+
+it('keeps the files that another course uses', async () => {
+  const app = await renderSavedCourses();
+  const [endedCourse, otherCourse] = app.courses;
+  app.api.dropRequests('GET /files/{key}');
+
+  await withdrawWhileClosed(app, endedCourse.enrollment);
+  await waitFor(() => expect(app.filterSaved(endedCourse.fileNames)).toEqual([]));
+
+  const expectedNames = [...otherCourse.fileNames, `${app.sharedKey}.text`];
+  expect(app.filterSaved(expectedNames)).toEqual(expectedNames);
+});
