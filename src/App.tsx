@@ -10,6 +10,7 @@ import type { Dependencies } from './device/device';
 import { usePreference } from './hooks/use-preference';
 import { AppNavigator } from './navigation/AppNavigator';
 import { BackgroundSync } from './providers/BackgroundSync';
+import { SessionErrorBoundary } from './providers/SessionErrorBoundary';
 import { SessionProvider } from './providers/SessionProvider';
 import { appearancePreference } from './stores/preferences.store';
 import { FontScalingContext } from './theme/font-scaling';
@@ -40,7 +41,9 @@ export function App({ dependencies }: { dependencies: Dependencies }): ReactElem
           <FontScalingContext value={fontScaling}>
             <ErrorBoundary>
               <SessionProvider dependencies={dependencies}>
-                {(areFontsLoaded || fontError !== null) && <SessionContent />}
+                <SessionErrorBoundary>
+                  {(areFontsLoaded || fontError !== null) && <SessionContent />}
+                </SessionErrorBoundary>
               </SessionProvider>
             </ErrorBoundary>
           </FontScalingContext>

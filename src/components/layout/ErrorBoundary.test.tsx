@@ -5,7 +5,9 @@ import { nativeFontScaling } from '@/device/expo/font-scaling';
 import { SessionProvider } from '@/providers/SessionProvider';
 import { FontScalingContext } from '@/theme/font-scaling';
 import { prepareFakes } from '@dev/testing/fakes';
-import { pressButton } from '@dev/testing/user-actions';
+import { renderApp } from '@dev/testing/render-app';
+import { createStudentInStartedCourse } from '@dev/testing/started-course';
+import { pressButton, pullToRefresh } from '@dev/testing/user-actions';
 import { ErrorBoundary } from './ErrorBoundary';
 
 function Wrapper({ children }) {
@@ -43,4 +45,19 @@ it('starts the app on Restart after its storage failed to open', async () => {
   await pressButton('Restart');
 
   expect(await screen.findByText('Welcome')).toBeOnTheScreen();
+});
+
+it('replaces a saved response that crashed a screen on Restart', async () => {
+  const { api } = await renderApp(createStudentInStartedCourse());
+  await screen.findByRole('button', { name: 'Start learning' });
+  const endFault = api.interceptRequests('GET /dashboard', () =>
+    Response.json({ enrollments: [] }),
+  );
+  await pullToRefresh();
+  await screen.findByText('Something went wrong');
+  endFault();
+
+  await pressButton('Restart');
+
+  expect(await screen.findByRole('button', { name: 'Start learning' })).toBeOnTheScreen();
 });

@@ -5,19 +5,30 @@ import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 import { EmptyState } from './EmptyState';
 
-interface ErrorBoundaryState {
-  hasError: boolean;
+interface ErrorBoundaryProps extends PropsWithChildren {
+  prepareRestart?(): Promise<void>;
 }
 
-export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
-  state = { hasError: false };
+interface ErrorBoundaryState {
+  status: 'running' | 'failed' | 'restarting';
+}
+
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
+  state: ErrorBoundaryState = { status: 'running' };
 
   static getDerivedStateFromError(): ErrorBoundaryState {
-    return { hasError: true };
+    return { status: 'failed' };
+  }
+
+  async restartChildren(): Promise<void> {
+    this.setState({ status: 'restarting' });
+    await this.props.prepareRestart?.();
+    this.setState({ status: 'running' });
   }
 
   render(): ReactNode {
-    if (!this.state.hasError) return this.props.children;
+    const { status } = this.state;
+    if (status === 'running') return this.props.children;
     return (
       <ThemeProvider appearance="system">
         <EmptyState
@@ -25,7 +36,11 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
           tone="danger"
           title={t('common.crashTitle')}
           description={t('common.crashDescription')}
-          action={{ label: t('common.restart'), onPress: () => this.setState({ hasError: false }) }}
+          action={{
+            label: t('common.restart'),
+            isLoading: status === 'restarting',
+            onPress: () => this.restartChildren(),
+          }}
         />
       </ThemeProvider>
     );
