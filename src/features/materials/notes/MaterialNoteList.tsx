@@ -1,5 +1,5 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ErrorNotice } from '@/components/layout/ErrorNotice';
@@ -17,12 +17,24 @@ import { useMaterialNotes } from './use-material-notes';
 interface MaterialNoteListProps {
   material: Material;
   onSeek(position: number): void;
+  onEditingChange?(isEditing: boolean): void;
 }
 
-export function MaterialNoteList({ material, onSeek }: MaterialNoteListProps): ReactElement {
+export function MaterialNoteList({
+  material,
+  onSeek,
+  onEditingChange,
+}: MaterialNoteListProps): ReactElement {
   const { t } = useTranslation();
   const { data: notes, error, refetch } = useMaterialNotes(material.id);
   const [menuState, setMenuState] = useState<NoteMenuState>(null);
+  const isEditing = menuState?.step === 'edit';
+
+  useEffect(() => {
+    onEditingChange?.(isEditing);
+    return () => onEditingChange?.(false);
+  }, [isEditing, onEditingChange]);
+
   if (!notes)
     return error ? <ErrorNotice error={error} onRetry={refetch} /> : <SkeletonRows rowCount={1} />;
 

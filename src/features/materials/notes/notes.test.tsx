@@ -48,6 +48,18 @@ describe('a note on a video', () => {
     );
   });
 
+  it('pauses the video while it is edited', async () => {
+    await renderVideoWithNote();
+
+    await pressButton('Note options');
+    await pressButton('Edit note');
+
+    expect(screen.getByTestId('video-host', { includeHiddenElements: true })).toHaveProp(
+      'isPlaying',
+      false,
+    );
+  });
+
   it('seeks to its second', async () => {
     await renderVideoWithNote();
 

@@ -12,9 +12,15 @@ import { VideoTitle } from './VideoTitle';
 
 interface VideoDetailsProps extends MaterialDownloadProps {
   noteTarget: NoteTarget | null;
+  onNoteEditingChange(isEditing: boolean): void;
 }
 
-export function VideoDetails({ courseId, material, noteTarget }: VideoDetailsProps): ReactElement {
+export function VideoDetails({
+  courseId,
+  material,
+  noteTarget,
+  onNoteEditingChange,
+}: VideoDetailsProps): ReactElement {
   const { t } = useTranslation();
   const [playbackRate, savePlaybackRate] = usePreference(playbackRatePreference);
   return (
@@ -32,7 +38,11 @@ export function VideoDetails({ courseId, material, noteTarget }: VideoDetailsPro
       {noteTarget && (
         <>
           <SectionHeader title={t('notes.title')} />
-          <MaterialNoteList material={material} onSeek={noteTarget.seekTo} />
+          <MaterialNoteList
+            material={material}
+            onSeek={noteTarget.seekTo}
+            onEditingChange={onNoteEditingChange}
+          />
         </>
       )}
     </ScreenScrollView>

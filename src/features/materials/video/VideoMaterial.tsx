@@ -28,7 +28,8 @@ export function VideoMaterial({
   const fullScreen = useFullScreen(aspectRatio < 1);
   const [playbackRate] = usePreference(playbackRatePreference);
   const [isWritingNote, setIsWritingNote] = useState(false);
-  const canPlay = useIsFocused() && !isWritingNote;
+  const [isEditingNote, setIsEditingNote] = useState(false);
+  const canPlay = useIsFocused() && !isWritingNote && !isEditingNote;
   const playerProps = { ...viewProps, playbackRate, fullScreen, canPlay };
 
   return (
@@ -49,7 +50,12 @@ export function VideoMaterial({
       </VideoStage>
       {!fullScreen.isActive && (
         <>
-          <VideoDetails courseId={module.courseId} material={material} noteTarget={noteTarget} />
+          <VideoDetails
+            courseId={module.courseId}
+            material={material}
+            noteTarget={noteTarget}
+            onNoteEditingChange={setIsEditingNote}
+          />
           <NextBar module={module} material={material} onNext={onNext}>
             {noteTarget && (
               <AddNoteButton target={noteTarget} onPress={() => setIsWritingNote(true)} />
