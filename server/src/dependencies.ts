@@ -20,7 +20,8 @@ export interface Dependencies {
   logger: Logger;
   clock: Clock;
   database: Database;
-  listCache: ListCache;
+  catalogueCache: ListCache;
+  moduleCache: ListCache;
   mailer: Mailer;
   fileStorage: FileStorage;
   mediaProcessor: MediaProcessor;
@@ -34,7 +35,8 @@ export function createDependencies(config: Config): Dependencies {
     logger,
     clock: { now: () => new Date() },
     database: createDatabase(config.DATABASE_URL, { logger, poolSize: config.DATABASE_POOL_SIZE }),
-    listCache: createListCache(),
+    catalogueCache: createListCache(),
+    moduleCache: createListCache(),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     fileStorage: createDiskFileStorage(config.MEDIA_DIRECTORY),
     mediaProcessor: createMediaProcessor(),

@@ -14,6 +14,7 @@ import * as study from './schema/study.ts';
 import * as users from './schema/users.ts';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const IDLE_CONNECTION_TIMEOUT_MS = 10_000;
 /** In a network partition, neither a query nor the holder of a lock receives an error. */
 const UNRESPONSIVE_PEER_TIMEOUT_MS = 30_000;
 /**
@@ -66,6 +67,7 @@ function createPool(
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: UNRESPONSIVE_PEER_TIMEOUT_MS,
     onConnect: (client) => client.query(PLANNER_SETTINGS),
   });
@@ -77,14 +79,14 @@ function createPool(
   return pool;
 }
 
-/** The job runner's LISTEN connection is silent for hours, so the timeout applies to each query. */
+/** The job runner's LISTEN connection is idle for hours, so the timeout applies to each query. */
 export function createJobPool(databaseUrl: string, options: PoolOptions): pg.Pool {
   return createPool(databaseUrl, options, { query_timeout: UNRESPONSIVE_PEER_TIMEOUT_MS });
 }
 
 /**
  * Replaces `query_timeout`, whose callback keeps each result in memory until a full garbage
- * collection. The pool closes an idle connection after 10 seconds, before this timeout.
+ * collection. The pool closes an unused connection before this timeout.
  */
 function createSocket(timeoutMs: number): Socket {
   const socket = new Socket();

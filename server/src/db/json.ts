@@ -6,6 +6,9 @@ import { subquery } from './subquery.ts';
 
 type Columns = Record<string, Column | SQL>;
 
+/** A subquery whose only column is `element`. */
+export type JsonElements<Element> = SQLWrapper & { _: { result: { element: Element }[] } };
+
 /** Writes a timestamp as `JSON.stringify` writes a `Date`, whatever the connection's time zone. */
 export function buildJsonInstant(timestamp: SQLWrapper): SQL<Date | null> {
   return sql`to_char(${timestamp} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
@@ -30,9 +33,7 @@ export function selectJsonObjects<Fields extends Columns>(
   return subquery.select({ element: buildJsonObject(columns) });
 }
 
-export function buildJsonArray<Element>(
-  elements: SQLWrapper & { _: { result: { element: Element }[] } },
-): SQL<Element[]> {
+export function buildJsonArray<Element>(elements: JsonElements<Element>): SQL<Element[]> {
   return sql`array_to_json(array${elements})`;
 }
 

@@ -1,26 +1,30 @@
 import { sql, type SQL, type SQLWrapper, type Table } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import { encodeJson, type JsonText } from './json-text.ts';
+import { JsonText } from './json-text.ts';
+import type { JsonElements } from './json.ts';
 
 const MAX_LIST_COUNT = 1000;
 const MAX_TOTAL_BYTES = 32 * 1024 * 1024;
 
-interface ListRevision<Item> {
+interface JsonList<Item> {
   revision: string;
-  items: Item[];
+  items: JsonText<Item>[];
 }
 
-/**
- * The JSON of lists that many users read. An entry is never stale: each read sends its revision to
- * PostgreSQL, which returns the list again if a row differs.
- */
-export type ListCache = LRUCache<string, ListRevision<JsonText<unknown>>>;
+/** Its revision matches no rows, so PostgreSQL returns the list. */
+const UNCACHED_LIST: JsonList<unknown> = { revision: '', items: [] };
 
-interface CachedList {
+/**
+ * The JSON of lists that many users read. No read is stale: each sends the cached revision to
+ * PostgreSQL, which returns the list again if a row has changed.
+ */
+export type ListCache = LRUCache<string, JsonList<unknown>>;
+
+interface ListRead {
   /** The value for the placeholder of `buildChangedList`. */
-  cachedRevision: string | null;
-  /** Takes the result of `buildChangedList`, and returns the current items. */
-  resolveItems<Item>(changedList: ListRevision<Item> | null): JsonText<Item>[];
+  cachedRevision: string;
+  /** Caches the result of `buildChangedList` unless it is null, and returns the current items. */
+  finishListRead<Item>(changedList: JsonList<Item> | null): JsonText<Item>[];
 }
 
 export function createListCache(): ListCache {
@@ -38,30 +42,34 @@ export function buildRowVersion(table: Table): SQL {
 }
 
 /**
- * Selects `items`, or null if the placeholder `cachedRevision` is their revision. The revision is a
- * hash of the subquery `rowVersions`, whose result must differ whenever `items` does.
+ * Selects `elements`, or null if the placeholder `cachedRevision` is their revision. The revision
+ * is a hash of the subquery `rowVersions`, whose result must change whenever `elements` does.
  */
 export function buildChangedList<Item>(
   rowVersions: SQLWrapper,
-  items: SQL<Item[]>,
-): SQL<ListRevision<Item> | null> {
+  elements: JsonElements<Item>,
+): SQL<JsonList<Item> | null> {
+  // JSON escapes its own line feeds, so the items can be separated without parsing them.
   return sql`(
-    select json_build_object('revision', revision, 'items', ${items})
+    select array_to_string(revision || array${elements}::text[], chr(10))
     from md5(array(select versions from ${rowVersions} as versions)::text) as revision
-    where revision is distinct from ${sql.placeholder('cachedRevision')}
-  )`;
+    where revision <> ${sql.placeholder('cachedRevision')}
+  )`.mapWith((text: string) => {
+    // Every line is copied, because a cached substring would keep all of `text` in memory.
+    const [revision, ...items] = text.split('\n').map((line) => Buffer.from(line));
+    return { revision: String(revision), items: items.map((bytes) => new JsonText<Item>([bytes])) };
+  });
 }
 
-export function getCachedList(cache: ListCache, key: string): CachedList {
-  // Another request can replace or evict the entry while the statement runs.
-  const cachedList = cache.get(key);
+export function startListRead(cache: ListCache, key: string): ListRead {
+  // Read once, because another request can replace or evict the entry while the statement runs.
+  const cachedList = cache.get(key) ?? UNCACHED_LIST;
   return {
-    cachedRevision: cachedList?.revision ?? null,
-    resolveItems<Item>(changedList: ListRevision<Item> | null) {
-      if (!changedList) return cachedList?.items as JsonText<Item>[];
-      const items = changedList.items.map(encodeJson);
-      cache.set(key, { revision: changedList.revision, items });
-      return items;
+    cachedRevision: cachedList.revision,
+    finishListRead<Item>(changedList: JsonList<Item> | null) {
+      if (!changedList) return cachedList.items as JsonText<Item>[];
+      cache.set(key, changedList);
+      return changedList.items;
     },
   };
 }

@@ -7,7 +7,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
 import { hashToken } from './tokens.ts';
 
-// The subquery hides the array's length, for which PostgreSQL would plan each execution again.
+// The subquery hides the array's length, so PostgreSQL reuses a generic plan instead of replanning.
 const requestedHashes = sql`array(select unnest(${sql.placeholder('tokenHashes')}::text[]))`;
 
 /** Requests that arrive in one turn of the event loop share a statement. No result is reused. */

@@ -15,8 +15,8 @@ async function readBody(client, path) {
   return (await client.get(path).expect(200)).body;
 }
 
-async function countCacheWrites(sendRequest) {
-  const setSpy = vi.spyOn(server.listCache, 'set');
+async function countCacheWrites(cache, sendRequest) {
+  const setSpy = vi.spyOn(cache, 'set');
   onTestFinished(() => setSpy.mockRestore());
   await sendRequest();
   return setSpy.mock.calls.length;
@@ -44,7 +44,7 @@ describe('cached course content', () => {
   it('is reused while no row changes', async () => {
     const { client, path } = await createCachedCourse();
 
-    expect(await countCacheWrites(() => readBody(client, path))).toBe(0);
+    expect(await countCacheWrites(server.moduleCache, () => readBody(client, path))).toBe(0);
   });
 
   it.each([
@@ -71,6 +71,15 @@ describe('cached course content', () => {
     await server.database.execute(statement);
 
     expect(await readOutline(cachedCourse)).toBe(expectedOutline);
+  });
+
+  it('keeps the line breaks of a lesson', async () => {
+    const { modules, client, path } = await createCachedCourse();
+    const body = 'Pin.\n\nCut.\r\nSew.\u2028Press.';
+
+    await createTestMaterial(server, { module: modules[1], body });
+
+    expect((await readBody(client, path)).modules[1].materials).toMatchObject([{ body }]);
   });
 
   it('shows an update that commits after a read', async () => {
@@ -105,7 +114,7 @@ describe('cached course content', () => {
     await createTestEnrollment(server, { course, student: classmate });
     await client.post(`/modules/${modules[0].id}/complete`).expect(200);
     await classmate.client.post(`/modules/${modules[1].id}/complete`).expect(200);
-    server.listCache.clear();
+    server.moduleCache.clear();
     await readBody(client, path);
 
     const content = await readBody(classmate.client, path);
@@ -116,7 +125,7 @@ describe('cached course content', () => {
     ]);
   });
 
-  it('is refused after a withdrawal', async () => {
+  it('returns 403 after a withdrawal', async () => {
     const { client, path } = await createCachedCourse();
 
     await server.database.execute(`update enrollments set status = 'withdrawn'`);
@@ -138,7 +147,7 @@ describe('cached catalogue page', () => {
   it('is reused while no row changes', async () => {
     await createCachedPage();
 
-    expect(await countCacheWrites(readItems)).toBe(0);
+    expect(await countCacheWrites(server.catalogueCache, readItems)).toBe(0);
   });
 
   it.each([

@@ -1,8 +1,8 @@
 import { and, or, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../db/database.ts';
 import type { JsonText } from '../../db/json-text.ts';
-import { buildJsonArray, selectJsonObjects } from '../../db/json.ts';
-import { buildChangedList, buildRowVersion, getCachedList } from '../../db/list-cache.ts';
+import { selectJsonObjects } from '../../db/json.ts';
+import { buildChangedList, buildRowVersion, startListRead } from '../../db/list-cache.ts';
 import { getOnlyRow } from '../../db/rows.ts';
 import { courses } from '../../db/schema/courses.ts';
 import { subquery } from '../../db/subquery.ts';
@@ -34,6 +34,7 @@ const pageCourses = selectJsonObjects(courseColumns)
   .orderBy(searchText, id)
   .limit(sql.placeholder('rowLimit'));
 
+// With `id`, because a course that moves into the page can have the version of the one that left.
 // A row of `files` never changes, so the version of the course covers its thumbhash.
 const pageVersions = subquery
   .select({ id, version: buildRowVersion(courses), moduleCount: courseColumns.moduleCount })
@@ -44,13 +45,14 @@ const pageVersions = subquery
 
 const getCatalogueQuery = definePreparedQuery((database) =>
   database
-    .select({ changedPage: buildChangedList(pageVersions, buildJsonArray(pageCourses)) })
+    .select({ changedPage: buildChangedList(pageVersions, pageCourses) })
+    // Drizzle has no select without `from`.
     .from(sql`(select) as single_row`)
     .prepare('list_courses'),
 );
 
 export async function listCourses(
-  { database, listCache }: Dependencies,
+  { database, catalogueCache }: Dependencies,
   user: AuthenticatedUser | null,
   { discipline, q, visibility, cursor, limit }: CourseQuery,
 ): Promise<JsonText<Page<Course>>> {
@@ -70,8 +72,8 @@ export async function listCourses(
     cursorId,
     rowLimit: limit + 1,
   };
-  const cacheKey = `courses/${JSON.stringify(parameters)}`;
-  const { cachedRevision, resolveItems } = getCachedList(listCache, cacheKey);
+  const cacheKey = JSON.stringify(parameters);
+  const { cachedRevision, finishListRead } = startListRead(catalogueCache, cacheKey);
   const rows = await getCatalogueQuery(database).execute({ ...parameters, cachedRevision });
-  return buildJsonPage(resolveItems(getOnlyRow(rows).changedPage), limit, ['title', 'id']);
+  return buildJsonPage(finishListRead(getOnlyRow(rows).changedPage), limit, ['title', 'id']);
 }

@@ -47,7 +47,7 @@ const moduleVersions = subquery
   .from(modules)
   .where(eq(modules.courseId, courses.id));
 
-/** In the order of `courseModules`, which is cached for all students and so omits them. */
+/** The student's `completedAt` for each of `courseModules`, whose JSON all students share. */
 const completionTimes = subquery
   .select({ element: buildJsonInstant(moduleCompletedAt) })
   .from(modules)
@@ -74,7 +74,7 @@ export const getCourseContentQuery = definePreparedQuery((database) =>
   database
     .select({
       ...visibilityColumns,
-      changedModules: buildChangedList(moduleVersions, buildJsonArray(courseModules)),
+      changedModules: buildChangedList(moduleVersions, courseModules),
       completionTimes: buildJsonArray(completionTimes),
       content: buildJsonText({
         course: buildJsonObject(courseColumns),
