@@ -15,7 +15,7 @@ const SERVER_OPTIONS = {
   headersTimeout: 60_000,
   // Above a proxy's usual 60 seconds, so that it never reuses a connection that is being closed.
   keepAliveTimeout: 65_000,
-  // Above a file stream's 64 KB chunk, so that a download reads and writes at the same time.
+  // Above the 192 KB chunk of a file stream, so that a download reads and writes at the same time.
   highWaterMark: 256 * 1024,
 };
 
