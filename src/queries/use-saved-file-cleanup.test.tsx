@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createTestCourse,
   createTestEnrollment,
@@ -6,7 +6,9 @@ import {
   createTestStudent,
 } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
+import { createTestProject } from '@dev/testing/project-factories';
 import { renderApp } from '@dev/testing/render-app';
+import { fillField, pressButtons } from '@dev/testing/user-actions';
 
 /** Two enrolled courses that have saved their own PDF and lesson image, and one PDF in common. */
 async function renderSavedCourses() {
@@ -65,4 +67,25 @@ it('keeps the files that another course uses', async () => {
 
   const expectedNames = [...otherCourse.fileNames, `${app.sharedKey}.text`];
   expect(app.filterSaved(expectedNames)).toEqual(expectedNames);
+});
+
+it('keeps a project’s thumbnail after an offline restart with a queued new project', async () => {
+  const api = createTestApi();
+  const owner = createTestStudent(api);
+  const { items } = createTestProject(api, { owner, items: [{}] });
+  const route = { name: 'Tabs', params: { screen: 'Projects' } };
+  const { device, restartApp, openScreen } = await renderApp({ api, user: owner, route });
+  const thumbnailPath = expect.stringContaining(`${items[0].fileKey}.thumbnail`);
+  await waitFor(() => expect(device.fileSystem.listAllPaths()).toContainEqual(thumbnailPath));
+  act(() => device.setNetwork('offline'));
+  await pressButtons('New project');
+  await fillField('Title', 'Wool coat');
+  await pressButtons('Create project');
+  await screen.findByRole('button', { name: 'Add work' });
+
+  await restartApp();
+  await openScreen(route.name, route.params);
+  await screen.findByText('Linen capsule');
+
+  expect(device.fileSystem.listAllPaths()).toContainEqual(thumbnailPath);
 });
