@@ -1,4 +1,4 @@
-import { createNoteAnchor } from '@/lib/note-anchor';
+import { createNoteAnchor } from '@/domain/note-anchor';
 import { readData } from '@/services/api-client';
 import type { CourseDetail } from '@/services/generated/api';
 import type { ApiUser } from '../api-user';

@@ -1,5 +1,5 @@
-import { openSession } from '@/offline/session';
-import { mutationDefinitions } from '@/queries/mutation-definitions';
+import { mutationDefinitions } from '@/providers/mutation-definitions';
+import { openSession } from '@/session/open-session';
 import { openAppStores } from '@/stores/app-stores';
 import { selectSignedInAccount } from '@/stores/auth.store';
 import { registerCleanup } from './cleanup';

@@ -3,7 +3,7 @@ import { PortalProvider } from '@gorhom/portal';
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { renderAsync } from '@testing-library/react-native';
-import { SessionContext } from '@/providers/session-context';
+import { SessionContext } from '@/session/session-context';
 import { FontScalingContext } from '@/theme/font-scaling';
 import { FakeSafeAreaProvider } from '../fakes/device/FakeSafeAreaProvider';
 

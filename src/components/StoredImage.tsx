@@ -1,8 +1,8 @@
 import { Image, type ImageContentFit } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { FileReference } from '@/offline/saved-files';
-import { useImageUri } from '@/queries/files';
+import type { FileReference } from '@/offline/files/saved-files';
+import { useImageUri } from '@/queries/files/files';
 
 interface StoredImageProps extends FileReference {
   thumbhash?: string | null;

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { getChangedValues } from '@/lib/changed-values';
-import { useSession } from '@/providers/session-context';
+import { useSession } from '@/session/session-context';
 
 export interface DraftForm<Values extends FieldValues> {
   form: UseFormReturn<Values>;

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { useSession } from '@/providers/session-context';
+import { useSession } from '@/session/session-context';
 
 export function useIsOnline(): boolean {
   return useStore(useSession().device.connectivity, (state) => state.isOnline);

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
-import { useSession } from '@/providers/session-context';
+import { useSession } from '@/session/session-context';
 import { selectPreference, type Preference } from '@/stores/preferences.store';
 
 export function usePreference<Value>(

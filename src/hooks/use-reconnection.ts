@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useSession } from '@/providers/session-context';
+import { useSession } from '@/session/session-context';
 
 /** Calls `onReconnect` each time that the phone comes back online. */
 export function useReconnection(onReconnect: () => void): void {

@@ -1,4 +1,4 @@
-import { useSession } from '@/providers/session-context';
+import { useSession } from '@/session/session-context';
 
 export function useIsVisitor(): boolean {
   return useSession().account === null;

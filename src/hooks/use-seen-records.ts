@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { countDaysUntil } from '@/lib/dates';
-import { useSession } from '@/providers/session-context';
 import type { AcademicRecord, Enrollment } from '@/services/generated/api';
+import { useSession } from '@/session/session-context';
 
 /** A new sign-in has no history, and must not mark the results of past terms as new. */
 const MAX_UNSEEN_AGE_DAYS = 30;

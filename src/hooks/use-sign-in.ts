@@ -1,6 +1,6 @@
-import { startSession } from '@/offline/start-session';
-import { useSession } from '@/providers/session-context';
 import { signInWithHostedPage } from '@/services/auth.service';
+import { useSession } from '@/session/session-context';
+import { startSession } from '@/session/start-session';
 import { useAsyncAction, type AsyncAction } from './use-async-action';
 
 /** Opens the hosted sign-in page. `loginHint` fills in its email field. */

@@ -1,4 +1,4 @@
-import { useSession } from '@/providers/session-context';
+import { useSession } from '@/session/session-context';
 import type { Toast } from '@/stores/toast.store';
 
 export function useToast(): (toast: Toast) => void {

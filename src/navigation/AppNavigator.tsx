@@ -10,7 +10,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { SheetProvider } from '@/components/ui/SheetProvider';
 import { useIsVisitor } from '@/hooks/use-role';
-import { useSession } from '@/providers/session-context';
+import { useSession } from '@/session/session-context';
 import { useTheme } from '@/theme/ThemeProvider';
 import { RootStack } from './root-stack';
 import { useInterruptedNavigation } from './use-interrupted-navigation';

@@ -16,7 +16,7 @@ import { FLOATING_BAR_HEIGHT, FloatingBar } from '@/components/ui/FloatingBar';
 import { Icon } from '@/components/ui/Icon';
 import { PrimaryGradient } from '@/components/ui/PrimaryGradient';
 import { Text } from '@/components/ui/Text';
-import { useApplicationCount } from '@/queries/enrollments';
+import { useApplicationCount } from '@/queries/enrollments/enrollments';
 import { useTheme } from '@/theme/ThemeProvider';
 
 const TAB_ICONS = {

@@ -4,8 +4,8 @@ import { DashboardScreen } from '@/features/dashboard/DashboardScreen';
 import { PortfolioScreen } from '@/features/portfolio/PortfolioScreen';
 import { ProfileScreen } from '@/features/profile/ProfileScreen';
 import { ProjectsScreen } from '@/features/projects/ProjectsScreen';
-import { ConsoleScreen } from '@/features/staff/ConsoleScreen';
 import { useIsStaff, useIsStudent } from '@/hooks/use-role';
+import { ConsoleScreen } from './ConsoleScreen';
 import { TabBar } from './TabBar';
 
 export const Tabs = createBottomTabNavigator({

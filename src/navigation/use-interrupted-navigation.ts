@@ -3,7 +3,7 @@ import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { useEffect, useState } from 'react';
 import { recoverPickedFiles } from '@/components/picker/picker-recovery';
 import { usePreference } from '@/hooks/use-preference';
-import { useSession } from '@/providers/session-context';
+import { useSession } from '@/session/session-context';
 import { selectExpiredAccount } from '@/stores/auth.store';
 import type { Preference } from '@/stores/preferences.store';
 import { RESET_LINK_PATH } from '@server/features/recovery/recovery.rules';

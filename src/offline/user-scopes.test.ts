@@ -2,7 +2,7 @@ import { createTestCourse, createTestFile, createTestStudent } from '@dev/testin
 import { openTestSession } from '@dev/testing/open-test-session';
 import { enqueuePhoto, openQueueSession, runQueues } from '@dev/testing/queue-fixtures';
 import { EDIT_DEFINITIONS, enqueueEdit } from '@dev/testing/queue-simulation/edits';
-import { saveFile } from './saved-files';
+import { saveFile } from './files/saved-files';
 
 /** Leaves one of each kind of data on the phone, then has the server reject the refresh. */
 async function expireSignIn() {

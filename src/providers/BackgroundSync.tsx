@@ -3,13 +3,13 @@ import { useEffect, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { useSignInRecovery } from '@/features/auth/hooks/use-sign-in-recovery';
 import { useDownloadSync } from '@/features/downloads/hooks/use-download-sync';
+import { useCoursePrefetch } from '@/features/learning/hooks/use-course-prefetch';
 import { usePortfolioPrefetch } from '@/features/portfolio/hooks/use-portfolio-prefetch';
 import { useProjectSync } from '@/features/projects/hooks/use-project-sync';
 import { useReminderSync } from '@/features/schedule/hooks/use-reminder-sync';
 import { useSearchPrefetch } from '@/features/search/hooks/use-search-prefetch';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useCoursePrefetch } from '@/queries/use-course-prefetch';
-import { useSession } from './session-context';
+import { useSession } from '@/session/session-context';
 
 function StudentSync(): null {
   useCoursePrefetch();

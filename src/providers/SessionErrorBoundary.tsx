@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
-import { useSession } from './session-context';
+import { useSession } from '@/session/session-context';
 
 /** A saved response that a screen cannot render would fail every restart, so it is fetched again. */
 export function SessionErrorBoundary({ children }: PropsWithChildren): ReactElement {

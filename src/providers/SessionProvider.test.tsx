@@ -1,10 +1,10 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { Text, TextInput } from 'react-native';
-import { useDashboard } from '@/queries/dashboard';
+import { useDashboard } from '@/queries/dashboard/dashboard';
+import { useSession } from '@/session/session-context';
 import { createAuthResult } from '@dev/fakes/api/resources/auth';
 import { createTestStudent } from '@dev/testing/factories';
 import { createTestApi, prepareFakes } from '@dev/testing/fakes';
-import { useSession } from './session-context';
 import { SessionProvider } from './SessionProvider';
 
 let api, dependencies;

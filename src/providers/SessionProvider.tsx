@@ -2,12 +2,13 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import type { Dependencies } from '@/device/device';
-import { openSession, type Session } from '@/offline/session';
-import { DASHBOARD_KEY } from '@/queries/dashboard';
-import { mutationDefinitions } from '@/queries/mutation-definitions';
+import { DASHBOARD_KEY } from '@/queries/dashboard/dashboard';
+import { openSession } from '@/session/open-session';
+import type { Session } from '@/session/session';
+import { SessionContext } from '@/session/session-context';
 import { openAppStores } from '@/stores/app-stores';
 import { selectSignedInAccount } from '@/stores/auth.store';
-import { SessionContext } from './session-context';
+import { mutationDefinitions } from './mutation-definitions';
 
 /** Opens the session of whoever is signed in, and a new one each time that changes. */
 function subscribeToSessions(

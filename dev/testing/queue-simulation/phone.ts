@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { applyCacheUpdates } from '@/offline/cache/cache-update';
-import { openSession } from '@/offline/session';
 import { readData } from '@/services/api-client';
+import { openSession } from '@/session/open-session';
 import { openAppStores } from '@/stores/app-stores';
 import { createAppProcess, createDisk } from './app-process';
 import { EDIT_DEFINITIONS, STATE_KEY } from './edits';

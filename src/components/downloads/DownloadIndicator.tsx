@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRunning, type DownloadState } from '@/offline/downloads/download-state';
 import type { DownloadTarget } from '@/offline/downloads/download-target';
-import { useDownloadProgress } from '@/queries/downloads';
+import { useDownloadProgress } from '@/queries/downloads/downloads';
 import { Icon } from '../ui/Icon';
 import { ProgressRing } from '../ui/ProgressRing';
 import { DownloadedMark } from './DownloadedMark';

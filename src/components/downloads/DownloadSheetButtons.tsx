@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { formatBytes } from '@/lib/format-bytes';
 import { hasTransfer, isRunning, type DownloadState } from '@/offline/downloads/download-state';
 import type { DownloadTarget } from '@/offline/downloads/download-target';
-import { useDownloadActions } from '@/queries/downloads.commands';
+import { useDownloadActions } from '@/queries/downloads/downloads.commands';
 import { Button } from '../ui/Button';
 import { TextButton } from '../ui/TextButton';
 import type { DownloadSummary } from './use-download-summary';

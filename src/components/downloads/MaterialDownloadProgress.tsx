@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRunning } from '@/offline/downloads/download-state';
 import { createMaterialTarget } from '@/offline/downloads/download-target';
-import { useMaterialFile } from '@/queries/downloads';
+import { useMaterialFile } from '@/queries/downloads/downloads';
 import { EmptyState } from '../layout/EmptyState';
 import { Button } from '../ui/Button';
 import { Message } from '../ui/Message';

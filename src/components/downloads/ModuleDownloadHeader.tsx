@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createModuleTarget } from '@/offline/downloads/download-target';
-import { useDownloadState } from '@/queries/downloads';
+import { useDownloadState } from '@/queries/downloads/downloads';
 import { SectionHeader } from '../ui/SectionHeader';
 import type { ModuleDownloadProps } from './download-props';
 import { DownloadSheet } from './DownloadSheet';

@@ -3,7 +3,7 @@ import { describeErrorCode } from '@/lib/error-messages';
 import { formatBytes } from '@/lib/format-bytes';
 import { joinDetails } from '@/lib/join-details';
 import type { Download } from '@/offline/downloads/download';
-import type { DownloadProgress } from '@/queries/downloads';
+import type { DownloadProgress } from '@/queries/downloads/downloads';
 
 /** "61 of 96 MB", or "640 KB of 96 MB" when the units differ. */
 export function formatByteProgress({ receivedBytes, totalBytes }: DownloadProgress): string {

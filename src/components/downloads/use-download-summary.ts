@@ -1,11 +1,15 @@
 import { useStore } from 'zustand';
 import { describeErrorCode } from '@/lib/error-messages';
+import { formatBytes } from '@/lib/format-bytes';
 import { getFileName, hasCurrentCopy } from '@/offline/downloads/download';
 import { hasTransfer, isRunning, type DownloadState } from '@/offline/downloads/download-state';
 import type { DownloadTarget } from '@/offline/downloads/download-target';
-import { formatBytes } from '@/lib/format-bytes';
-import { useSession } from '@/providers/session-context';
-import { useDownloadProgress, useDownloadState, useTargetDownloads } from '@/queries/downloads';
+import {
+  useDownloadProgress,
+  useDownloadState,
+  useTargetDownloads,
+} from '@/queries/downloads/downloads';
+import { useSession } from '@/session/session-context';
 import { describeFailure, formatByteProgress, formatFileTotal } from './download-text';
 
 export interface DownloadSummary {

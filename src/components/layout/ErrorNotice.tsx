@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '@/lib/error-messages';
-import { useVoiceOverAnnouncement } from '@/lib/use-voice-over-announcement';
 import { Notice } from '../ui/Notice';
+import { useVoiceOverAnnouncement } from '../ui/use-voice-over-announcement';
 
 /** Shows why a request failed, or nothing when `error` is null. */
 export function ErrorNotice({

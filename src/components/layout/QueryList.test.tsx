@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { useSavedQuery } from '@/queries/use-saved-query';
+import { useSavedQuery } from '@/queries/core/use-saved-query';
 import { readData } from '@/services/api-client';
 import { createTestCourse } from '@dev/testing/factories';
 import { openStudentSession } from '@dev/testing/open-test-session';

@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { SavedQuery } from '@/queries/use-saved-query';
+import type { SavedQuery } from '@/queries/core/use-saved-query';
 import { ListCell } from './ListCell';
 import { QueryState } from './QueryState';
 import { DRAW_DISTANCE, useScrollProps } from './use-scroll-props';

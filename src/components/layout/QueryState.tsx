@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { getErrorCode } from '@/lib/app-error';
-import type { SavedQuery } from '@/queries/use-saved-query';
+import type { SavedQuery } from '@/queries/core/use-saved-query';
 import { SyncBanner } from '../sync/SyncBanner';
 import { SkeletonGroup } from '../ui/Skeleton';
 import { ErrorState } from './ErrorState';

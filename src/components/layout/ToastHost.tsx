@@ -3,7 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { useSession } from '@/providers/session-context';
+import { useSession } from '@/session/session-context';
 import { SHADOWS } from '@/theme/shadows';
 import { FLOATING_BAR_HEIGHT } from '../ui/FloatingBar';
 import { Text } from '../ui/Text';

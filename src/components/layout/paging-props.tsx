@@ -1,5 +1,5 @@
 import type { FlashListProps } from '@shopify/flash-list';
-import type { PagedQuery } from '@/queries/use-paged-query';
+import type { PagedQuery } from '@/queries/core/use-paged-query';
 import { Spinner } from '../ui/Spinner';
 import { ErrorNotice } from './ErrorNotice';
 

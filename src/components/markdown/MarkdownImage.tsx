@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getErrorCode } from '@/lib/app-error';
-import { useSavedFile } from '@/queries/files';
+import { useSavedFile } from '@/queries/files/files';
 import type { MaterialImage } from '@/services/generated/api';
 import { StoredImage } from '../StoredImage';
 import { Notice } from '../ui/Notice';

@@ -2,10 +2,10 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { createNoteAnchor } from '@/domain/note-anchor';
 import { useDraftForm } from '@/hooks/use-draft-form';
-import { createNoteAnchor } from '@/lib/note-anchor';
-import { createNote } from '@/queries/notes.mutations';
-import { useEnqueueMutation } from '@/queries/use-mutation-queue';
+import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
+import { createNote } from '@/queries/notes/notes.mutations';
 import { Sheet } from '../ui/Sheet';
 import { NoteForm, type NoteSource, type NoteValues } from './NoteForm';
 

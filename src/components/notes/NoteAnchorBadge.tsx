@@ -2,7 +2,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import FileText from 'lucide-react-native/icons/file-text';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { describeNoteAnchor, type NoteAnchor } from '@/lib/note-anchor';
+import { describeNoteAnchor, type NoteAnchor } from '@/domain/note-anchor';
 import { Badge } from '../ui/Badge';
 
 interface NoteAnchorBadgeProps {

@@ -2,7 +2,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useSession } from '@/providers/session-context';
+import { useSession } from '@/session/session-context';
 import { Notice } from '../ui/Notice';
 import { NewNoteSheet } from './NewNoteSheet';
 import type { NoteSource, NoteValues } from './NoteForm';

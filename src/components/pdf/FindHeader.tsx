@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useBackButton } from '@/lib/use-back-button';
 import { SearchField } from '../ui/SearchField';
 import { TextButton } from '../ui/TextButton';
+import { useBackButton } from '../ui/use-back-button';
 
 interface FindHeaderProps {
   text: string;

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PdfHostHandle } from '@/device/pdf-host';
-import { useSession } from '@/providers/session-context';
+import { useSession } from '@/session/session-context';
 import { useTheme } from '@/theme/ThemeProvider';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';

@@ -2,7 +2,7 @@ import { useEffect, useState, type RefObject } from 'react';
 import type { PdfHostHandle } from '@/device/pdf-host';
 import type { FindResult, MatchDirection, PdfEvent, PdfFailureReason } from '@/device/pdf-protocol';
 import { useOpenUrl } from '@/hooks/use-open-url';
-import { useSession } from '@/providers/session-context';
+import { useSession } from '@/session/session-context';
 
 /** A WebView that is too old to run the page sends no event at all. */
 const OPEN_TIMEOUT_MS = 45_000;

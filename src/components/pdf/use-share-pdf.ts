@@ -1,7 +1,7 @@
 import { useAsyncAction, type AsyncAction } from '@/hooks/use-async-action';
 import { useErrorToast } from '@/hooks/use-error-toast';
-import { shareFile } from '@/offline/share-file';
-import { useSession } from '@/providers/session-context';
+import { shareFile } from '@/offline/files/share-file';
+import { useSession } from '@/session/session-context';
 
 /** Offers the PDF at `path` to other apps. A failure shows as a toast. */
 export function useSharePdf(path: string, title: string): AsyncAction<[]> {

@@ -5,7 +5,7 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSession } from '@/providers/session-context';
+import { useSession } from '@/session/session-context';
 import { Button } from '../ui/Button';
 import { Message } from '../ui/Message';
 import { Sheet } from '../ui/Sheet';

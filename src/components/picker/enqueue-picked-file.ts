@@ -5,8 +5,8 @@ import { AppError } from '@/lib/app-error';
 import { describeError } from '@/lib/error-messages';
 import { formatBytes } from '@/lib/format-bytes';
 import { calculateShortfallBytes } from '@/offline/downloads/free-space';
-import type { Session } from '@/offline/session';
 import { prepareFile, type PreparedFile } from '@/offline/uploads/prepare-file';
+import type { Session } from '@/session/session';
 import { BYTES_PER_MEGABYTE, getMaxFileBytes } from '@server/features/files/files.rules';
 import { listMimeTypes, type FileFilter } from './picker-sources';
 

@@ -5,7 +5,7 @@ import { fireEvent, renderAsync, screen, waitFor } from '@testing-library/react-
 import { useState } from 'react';
 import { Button, Text } from 'react-native';
 import { useInterruptedNavigation } from '@/navigation/use-interrupted-navigation';
-import { SessionContext } from '@/providers/session-context';
+import { SessionContext } from '@/session/session-context';
 import { createTestStudent } from '@dev/testing/factories';
 import { openStudentSession, openTestSession } from '@dev/testing/open-test-session';
 import { useFilePicker } from './use-file-picker';

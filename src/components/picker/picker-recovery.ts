@@ -1,7 +1,7 @@
 import type { NavigationState, PartialState } from '@react-navigation/native';
 import type { PickedFile, Pickers } from '@/device/pickers';
 import { getNextSequence, sortBySequence } from '@/offline/sequence';
-import type { Session } from '@/offline/session';
+import type { Session } from '@/session/session';
 
 // Android can end the app while the camera is open, and delivers the photo at the next start.
 // Either system can end it in the background, while picked files still wait for conversion.

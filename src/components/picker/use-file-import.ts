@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PickedFile } from '@/device/pickers';
-import { useSession } from '@/providers/session-context';
+import { useSession } from '@/session/session-context';
 import { enqueuePickedFile, type FileRefusal, type QueuedFile } from './enqueue-picked-file';
 import type { FileFilter } from './picker-sources';
 

@@ -5,7 +5,7 @@ import type { Permission } from '@/device/permissions';
 import type { PickedFile } from '@/device/pickers';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useToast } from '@/hooks/use-toast';
-import { useSession } from '@/providers/session-context';
+import { useSession } from '@/session/session-context';
 import type { FileRefusal } from './enqueue-picked-file';
 import { runRecoverableStep, subscribeToRecoveredFiles } from './picker-recovery';
 import { launchSource, listSources, type FileFilter, type PickerSource } from './picker-sources';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isLongTitle } from '@/lib/is-long-title';
 import { joinDetails } from '@/lib/join-details';
-import type { SavedQuery } from '@/queries/use-saved-query';
+import type { SavedQuery } from '@/queries/core/use-saved-query';
 import type { Portfolio, PortfolioOwner } from '@/services/generated/api';
 import { EmptyState } from '../layout/EmptyState';
 import { QueryList } from '../layout/QueryList';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { clamp } from '@/lib/clamp';
-import { useProjects } from '@/queries/projects';
+import { useProjects } from '@/queries/projects/projects';
 import { useFontScale } from '@/theme/font-scaling';
 import { IconTile } from '../ui/IconTile';
 import { ListGroup } from '../ui/ListGroup';

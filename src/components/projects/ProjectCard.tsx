@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { mergeClasses } from '@/lib/class-names';
-import { useSyncStatus } from '@/queries/use-mutation-queue';
+import { useSyncStatus } from '@/queries/core/use-mutation-queue';
 import type { Project, ProjectStatus } from '@/services/generated/api';
 import { TONES, type Tone } from '@/theme/tones';
 import { Badge } from '../ui/Badge';

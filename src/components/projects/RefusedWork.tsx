@@ -1,7 +1,7 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { UploadState } from '@/queries/uploads';
+import type { UploadState } from '@/queries/files/uploads';
 import { EmptyState } from '../layout/EmptyState';
 import { ScreenScrollView } from '../layout/ScreenScrollView';
 

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { mergeClasses } from '@/lib/class-names';
-import type { UploadState } from '@/queries/uploads';
+import type { UploadState } from '@/queries/files/uploads';
 import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { Icon } from '../ui/Icon';
 import { ProgressRing } from '../ui/ProgressRing';

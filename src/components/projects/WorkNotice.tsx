@@ -2,8 +2,8 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSavedFile } from '@/queries/files';
-import { useUpload } from '@/queries/uploads';
+import { useSavedFile } from '@/queries/files/files';
+import { useUpload } from '@/queries/files/uploads';
 import { Notice } from '../ui/Notice';
 import { isPdfItem, type DisplayedWork } from './displayed-work';
 

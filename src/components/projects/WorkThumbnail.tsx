@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useUpload } from '@/queries/uploads';
+import { useUpload } from '@/queries/files/uploads';
 import { Badge } from '../ui/Badge';
 import { isPdfItem, type DisplayedWork } from './displayed-work';
 import { UploadOverlay } from './UploadOverlay';

@@ -2,7 +2,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { joinDetails } from '@/lib/join-details';
-import { useUpload } from '@/queries/uploads';
+import { useUpload } from '@/queries/files/uploads';
 import { getWorkLabel, type DisplayedWork } from './displayed-work';
 import { WorkThumbnail } from './WorkThumbnail';
 

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
-import { useUpload } from '@/queries/uploads';
+import { useUpload } from '@/queries/files/uploads';
 import { EmptyState } from '../layout/EmptyState';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';

@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { usePreference } from '@/hooks/use-preference';
-import { useSession } from '@/providers/session-context';
+import { useSession } from '@/session/session-context';
 import type { Preference } from '@/stores/preferences.store';
 
 const PERMISSION_KEY = ['notification-permission'];

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useErrorToast } from '@/hooks/use-error-toast';
-import { useSession } from '@/providers/session-context';
+import { useSession } from '@/session/session-context';
 import { Button } from '../ui/Button';
 
 /** Shares a queued file. For a photo taken in the app, the queue holds the only copy. */

@@ -5,8 +5,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useSession } from '@/providers/session-context';
-import { useUnsentEdits } from '@/queries/use-mutation-queue';
+import { useUnsentEdits } from '@/queries/core/use-mutation-queue';
+import { useSession } from '@/session/session-context';
 import { Notice } from '../ui/Notice';
 import { UnsentEditsSheet } from './UnsentEditsSheet';
 

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSyncStatus } from '@/queries/use-mutation-queue';
+import { useSyncStatus } from '@/queries/core/use-mutation-queue';
 import { Badge } from '../ui/Badge';
 
 /** Marks a record that has a pending or failed edit, of its own or of a record that it owns. */

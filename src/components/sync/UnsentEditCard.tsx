@@ -10,7 +10,7 @@ import { useIsNarrowWindow } from '@/hooks/use-window-size';
 import { describeErrorCode } from '@/lib/error-messages';
 import { joinDetails } from '@/lib/join-details';
 import type { UnsentMutation } from '@/offline/mutations/mutation';
-import { useSession } from '@/providers/session-context';
+import { useSession } from '@/session/session-context';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatBytes } from '@/lib/format-bytes';
-import { useUpload } from '@/queries/uploads';
+import { useUpload } from '@/queries/files/uploads';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 

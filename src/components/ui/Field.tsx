@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useVoiceOverAnnouncement } from '@/lib/use-voice-over-announcement';
 import { Text } from './Text';
+import { useVoiceOverAnnouncement } from './use-voice-over-announcement';
 
 /** Space between the cursor and the keyboard, for the field's padding and error. */
 export const FOCUSED_FIELD_MARGIN = 52;

@@ -18,11 +18,11 @@ import {
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBackButton } from '@/lib/use-back-button';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { RegisterSheetContext } from './SheetProvider';
 import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
+import { useBackButton } from './use-back-button';
 
 const CLOSE_DURATION_MS = 200;
 

@@ -9,8 +9,8 @@ import { FormScrollView } from '@/components/layout/FormScrollView';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useDraftForm } from '@/hooks/use-draft-form';
-import { useSession } from '@/providers/session-context';
 import { createApiClient } from '@/services/api-client';
+import { useSession } from '@/session/session-context';
 import { ResetRequested } from './components/ResetRequested';
 
 type ForgotPasswordScreenProps = StaticScreenProps<{ email?: string } | undefined>;

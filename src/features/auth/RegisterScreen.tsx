@@ -12,7 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useSignIn } from '@/hooks/use-sign-in';
-import { useCachedCourse } from '@/queries/courses';
+import { useCachedCourse } from '@/queries/courses/courses';
 import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { ChosenCourse } from './components/ChosenCourse';
 import { RegistrationFields } from './components/RegistrationFields';

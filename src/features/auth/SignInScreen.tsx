@@ -16,7 +16,7 @@ import { Notice } from '@/components/ui/Notice';
 import { TextButton } from '@/components/ui/TextButton';
 import { useSignIn } from '@/hooks/use-sign-in';
 import { useIsShortWindow } from '@/hooks/use-window-size';
-import { useSession } from '@/providers/session-context';
+import { useSession } from '@/session/session-context';
 import { selectExpiredAccount } from '@/stores/auth.store';
 import { ExpiredAccount } from './components/ExpiredAccount';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/components/layout/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
-import { useDashboard } from '@/queries/dashboard';
+import { useDashboard } from '@/queries/dashboard/dashboard';
 import { ContinueCard } from './components/ContinueCard';
 import { DashboardHeader } from './components/DashboardHeader';
 import { DashboardSkeleton } from './components/DashboardSkeleton';

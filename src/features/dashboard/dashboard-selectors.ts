@@ -1,5 +1,5 @@
-import { isPartlyViewed } from '@/lib/material-position';
-import { findIncompleteModule } from '@/lib/module-progress';
+import { isPartlyViewed } from '@/domain/material-position';
+import { findIncompleteModule } from '@/domain/module-progress';
 import type {
   Dashboard,
   DashboardEnrollment,

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { QueryScreen } from '@/components/layout/QueryScreen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { useDashboard } from '@/queries/dashboard';
+import { useDashboard } from '@/queries/dashboard/dashboard';
 import { CourseGradeSection } from './components/CourseGradeSection';
 import { GradeSummary } from './components/GradeSummary';
 import { groupGradesByCourse } from './group-grades';

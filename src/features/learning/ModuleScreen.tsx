@@ -5,7 +5,7 @@ import { QueryState } from '@/components/layout/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
-import { useCourseContent } from '@/queries/course-content';
+import { useCourseContent } from '@/queries/courses/course-content';
 import { ContentSkeleton } from './components/ContentSkeleton';
 import { MaterialList } from './components/MaterialList';
 import { MissingModuleState } from './components/MissingModuleState';

@@ -1,5 +1,5 @@
 import { getMilestoneStatus, type MilestoneStatus } from '@/components/milestones/milestone-status';
-import { findIncompleteModule } from '@/lib/module-progress';
+import { findIncompleteModule } from '@/domain/module-progress';
 import type { ContentModule, CourseContent, StudentMilestone } from '@/services/generated/api';
 
 export interface ContentProps {

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
+import { compareNotes, describeNoteAnchor, selectMaterialNotes } from '@/domain/note-anchor';
 import { joinDetails } from '@/lib/join-details';
-import { compareNotes, describeNoteAnchor, selectMaterialNotes } from '@/lib/note-anchor';
 import type { CourseContent, Note } from '@/services/generated/api';
 
 export interface NoteGroup {

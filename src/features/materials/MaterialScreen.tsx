@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { findPosition } from '@/lib/material-position';
-import { useCourseContent } from '@/queries/course-content';
+import { findPosition } from '@/domain/material-position';
+import { useCourseContent } from '@/queries/courses/course-content';
 import { MaterialFallback } from './components/MaterialFallback';
 import { MaterialViewer } from './MaterialViewer';
 

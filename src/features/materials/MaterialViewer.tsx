@@ -9,8 +9,8 @@ import {
   type ComponentType,
   type ReactElement,
 } from 'react';
+import { getResumePosition } from '@/domain/material-position';
 import { useIsStudent } from '@/hooks/use-role';
-import { getResumePosition } from '@/lib/material-position';
 import type { MaterialPosition, MaterialType } from '@/services/generated/api';
 import { LinkMaterial } from './link/LinkMaterial';
 import {

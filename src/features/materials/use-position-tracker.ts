@@ -1,11 +1,11 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { isEndPosition } from '@/lib/material-position';
+import { isEndPosition } from '@/domain/material-position';
 import { createThrottle } from '@/lib/throttle';
-import { useSession } from '@/providers/session-context';
-import { savePosition } from '@/queries/positions.mutations';
 import type { Material, MaterialPosition } from '@/services/generated/api';
+import { useSession } from '@/session/session-context';
+import { savePosition } from './queries/positions.mutations';
 
 const SAVE_INTERVAL_MS = 10_000;
 

@@ -11,8 +11,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Button } from '@/components/ui/Button';
 import { useFormAutosave } from '@/hooks/use-form-autosave';
-import { updatePortfolioDetails } from '@/queries/portfolio.mutations';
-import { useEnqueueMutation } from '@/queries/use-mutation-queue';
+import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import type { Portfolio } from '@/services/generated/api';
 import { PORTFOLIO_LIMITS } from '@server/features/portfolio/portfolio.rules';
 import {
@@ -21,6 +20,7 @@ import {
   type ValidationErrorCode,
 } from '@server/http/validation.rules';
 import { PortfolioLoader } from './components/PortfolioLoader';
+import { updatePortfolioDetails } from './queries/portfolio.mutations';
 
 function validateTitle(title: string): ValidationErrorCode | undefined {
   return validateLine(title, PORTFOLIO_LIMITS.title);

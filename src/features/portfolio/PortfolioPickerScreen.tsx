@@ -12,15 +12,15 @@ import { Text } from '@/components/ui/Text';
 import { useToast } from '@/hooks/use-toast';
 import { mergeClasses } from '@/lib/class-names';
 import { joinDetails } from '@/lib/join-details';
-import { setPortfolioItems } from '@/queries/portfolio.mutations';
-import { useProjects } from '@/queries/projects';
-import { useEnqueueMutation } from '@/queries/use-mutation-queue';
+import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
+import { useProjects } from '@/queries/projects/projects';
 import type { Project } from '@/services/generated/api';
 import { PORTFOLIO_LIMITS } from '@server/features/portfolio/portfolio.rules';
 import { NoWorkState } from './components/NoWorkState';
 import { PickerTile } from './components/PickerTile';
 import { PortfolioLoader } from './components/PortfolioLoader';
 import { PortfolioSkeleton } from './components/PortfolioSkeleton';
+import { setPortfolioItems } from './queries/portfolio.mutations';
 
 const COLUMN_COUNT = 3;
 const MAX_ITEM_COUNT = PORTFOLIO_LIMITS.itemCount.max;

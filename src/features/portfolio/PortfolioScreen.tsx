@@ -9,7 +9,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { TabHeaderButton } from '@/components/layout/TabHeaderButton';
-import { usePortfolio } from '@/queries/portfolio';
+import { usePortfolio } from '@/queries/portfolio/portfolio';
 import { DetailsCard } from './components/DetailsCard';
 import { NoWorkState } from './components/NoWorkState';
 import { PortfolioSkeleton } from './components/PortfolioSkeleton';

@@ -14,8 +14,8 @@ import { FormScrollView } from '@/components/layout/FormScrollView';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useToast } from '@/hooks/use-toast';
-import { useSession } from '@/providers/session-context';
 import type { ChangePasswordRequest } from '@/services/generated/api';
+import { useSession } from '@/session/session-context';
 import { validatePassword } from '@server/features/users/users.rules';
 
 export function ChangePasswordScreen(): ReactElement {

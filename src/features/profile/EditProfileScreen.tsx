@@ -5,7 +5,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { useProfile } from '@/queries/profile';
+import { useProfile } from '@/queries/profile/profile';
 import { ProfileForm } from './components/ProfileForm';
 
 export function EditProfileScreen(): ReactElement {

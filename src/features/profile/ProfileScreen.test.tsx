@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { setModuleCompletion } from '@/features/learning/queries/progress.mutations';
 import { createMaterialTarget } from '@/offline/downloads/download-target';
-import { setModuleCompletion } from '@/queries/progress.mutations';
 import {
   createTestCourse,
   createTestEnrollment,

@@ -13,7 +13,7 @@ import { RemindersRow } from '@/components/reminders/RemindersRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useIsStudent } from '@/hooks/use-role';
-import { useProfile } from '@/queries/profile';
+import { useProfile } from '@/queries/profile/profile';
 import { AppearanceRow } from './components/AppearanceRow';
 import { DownloadsRow } from './components/DownloadsRow';
 import { ExportRow } from './components/ExportRow';

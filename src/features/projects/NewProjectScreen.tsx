@@ -9,11 +9,11 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Button } from '@/components/ui/Button';
 import { useDraftForm } from '@/hooks/use-draft-form';
-import { useSession } from '@/providers/session-context';
-import { useDashboard } from '@/queries/dashboard';
-import { createProject } from '@/queries/projects.mutations';
-import { useEnqueueMutation } from '@/queries/use-mutation-queue';
+import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
+import { useDashboard } from '@/queries/dashboard/dashboard';
+import { createProject } from '@/queries/projects/projects.mutations';
 import type { Dashboard, Discipline } from '@/services/generated/api';
+import { useSession } from '@/session/session-context';
 import { normalizeLine } from '@server/http/validation.rules';
 import { ProjectFields, type ProjectValues } from './components/ProjectFields';
 

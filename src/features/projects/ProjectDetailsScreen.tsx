@@ -8,13 +8,13 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Button } from '@/components/ui/Button';
 import { useFormAutosave } from '@/hooks/use-form-autosave';
-import { useProject } from '@/queries/projects';
-import { updateProject } from '@/queries/projects.mutations';
-import { useEnqueueMutation } from '@/queries/use-mutation-queue';
+import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
+import { useProject } from '@/queries/projects/projects';
+import { updateProject } from '@/queries/projects/projects.mutations';
 import type { Project } from '@/services/generated/api';
-import { ProjectFallback } from './components/ProjectFallback';
 import { PROJECT_LIMITS } from '@server/features/projects/projects.rules';
 import { normalizeLine, validateLine } from '@server/http/validation.rules';
+import { ProjectFallback } from './components/ProjectFallback';
 import { ProjectFields, type ProjectValues } from './components/ProjectFields';
 
 function DetailsEditor({ project }: { project: Project }): ReactElement {

@@ -15,7 +15,7 @@ import { useColumnCount } from '@/components/projects/use-column-count';
 import { ArtworkFan } from '@/components/ui/ArtworkFan';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { mergeClasses } from '@/lib/class-names';
-import { useProjects } from '@/queries/projects';
+import { useProjects } from '@/queries/projects/projects';
 import type { ProjectStatus } from '@/services/generated/api';
 import { ProjectsSkeleton } from './components/ProjectsSkeleton';
 import { listStatusOptions } from './status-options';

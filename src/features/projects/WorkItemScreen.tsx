@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { WorkViewer } from '@/components/projects/WorkViewer';
-import { useProject } from '@/queries/projects';
+import { useProject } from '@/queries/projects/projects';
 import { CaptionButton } from './components/CaptionButton';
 import { ProjectFallback } from './components/ProjectFallback';
 import { WorkItemActions } from './components/WorkItemActions';

@@ -10,8 +10,8 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { PageSkeleton } from '@/components/pdf/PageSkeleton';
 import { PdfReader } from '@/components/pdf/PdfReader';
 import { getErrorCode } from '@/lib/app-error';
-import { useSession } from '@/providers/session-context';
-import { useSavedFile } from '@/queries/files';
+import { useSavedFile } from '@/queries/files/files';
+import { useSession } from '@/session/session-context';
 
 type WorkPdfScreenProps = StaticScreenProps<{
   fileKey: string;

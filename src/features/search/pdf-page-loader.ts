@@ -1,6 +1,6 @@
-import { getFoldedTextPath, getSavedPath } from '@/offline/saved-files';
-import type { Session } from '@/offline/session';
+import { getFoldedTextPath, getSavedPath } from '@/offline/files/saved-files';
 import type { PdfText } from '@/services/generated/api';
+import type { Session } from '@/session/session';
 import type { IndexedText } from './search-index';
 import { foldText } from './text-matching';
 import { visitInSlices } from './visit-in-slices';

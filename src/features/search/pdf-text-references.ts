@@ -1,4 +1,4 @@
-import type { FileReference } from '@/offline/saved-files';
+import type { FileReference } from '@/offline/files/saved-files';
 import type { CourseContent } from '@/services/generated/api';
 
 export function listPdfTextReferences(contents: CourseContent[]): FileReference[] {

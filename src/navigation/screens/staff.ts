@@ -1,17 +1,17 @@
-import { CourseEditorScreen } from '@/features/staff/CourseEditorScreen';
-import { DuplicateCourseScreen } from '@/features/staff/DuplicateCourseScreen';
-import { GradeEntryScreen } from '@/features/staff/grades/GradeEntryScreen';
-import { MaterialEditorScreen } from '@/features/staff/MaterialEditorScreen';
-import { MilestoneEditorScreen } from '@/features/staff/MilestoneEditorScreen';
-import { ModuleEditorScreen } from '@/features/staff/ModuleEditorScreen';
-import { NewCourseScreen } from '@/features/staff/NewCourseScreen';
-import { SharedItemScreen } from '@/features/staff/portfolios/SharedItemScreen';
-import { SharedPortfolioScreen } from '@/features/staff/portfolios/SharedPortfolioScreen';
+import { DuplicateCourseScreen } from '@/features/course-editor/DuplicateCourseScreen';
+import { MaterialEditorScreen } from '@/features/course-editor/MaterialEditorScreen';
+import { MilestoneEditorScreen } from '@/features/course-editor/MilestoneEditorScreen';
+import { ModuleEditorScreen } from '@/features/course-editor/ModuleEditorScreen';
+import { NewCourseScreen } from '@/features/course-editor/NewCourseScreen';
+import { GradeEntryScreen } from '@/features/roster/grades/GradeEntryScreen';
+import { SharedItemScreen } from '@/features/shared-portfolios/SharedItemScreen';
+import { SharedPortfolioScreen } from '@/features/shared-portfolios/SharedPortfolioScreen';
+import { CourseEditorRoute } from '../CourseEditorRoute';
 import { VIEWER_OPTIONS } from './screen-options';
 
 export const staffScreens = {
   NewCourse: NewCourseScreen,
-  CourseEditor: CourseEditorScreen,
+  CourseEditor: CourseEditorRoute,
   DuplicateCourse: DuplicateCourseScreen,
   ModuleEditor: ModuleEditorScreen,
   MaterialEditor: MaterialEditorScreen,

@@ -8,7 +8,7 @@ import {
 import { Mutex } from 'async-mutex';
 import type { Device } from '@/device/device';
 import { getErrorCode, type AppErrorCode } from '@/lib/app-error';
-import { writeFileAtomically } from '../atomic-write';
+import { writeFileAtomically } from '../files/atomic-write';
 import type { CacheUpdate } from './cache-update';
 import { openQueryStorage } from './query-storage';
 

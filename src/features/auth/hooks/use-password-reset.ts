@@ -6,8 +6,8 @@ import { useFormSubmit } from '@/components/forms/use-form-submit';
 import type { AsyncAction } from '@/hooks/use-async-action';
 import { useToast } from '@/hooks/use-toast';
 import { getErrorCode } from '@/lib/app-error';
-import { useSession } from '@/providers/session-context';
 import { createApiClient, readData } from '@/services/api-client';
+import { useSession } from '@/session/session-context';
 
 interface PasswordReset {
   form: UseFormReturn<{ password: string }>;

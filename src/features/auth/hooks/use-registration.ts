@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormSubmit } from '@/components/forms/use-form-submit';
 import type { AsyncAction } from '@/hooks/use-async-action';
 import { useDraftForm } from '@/hooks/use-draft-form';
-import { startSession } from '@/offline/start-session';
-import { useSession } from '@/providers/session-context';
 import { readData } from '@/services/api-client';
 import type { ProgrammeInterest, RegisterRequest } from '@/services/generated/api';
+import { useSession } from '@/session/session-context';
+import { startSession } from '@/session/start-session';
 
 export interface RegistrationValues extends RegisterRequest {
   phone: string;

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useErrorToast } from '@/hooks/use-error-toast';
-import { startSession } from '@/offline/start-session';
-import { useSession } from '@/providers/session-context';
 import { recoverSignIn } from '@/services/auth.service';
+import { useSession } from '@/session/session-context';
+import { startSession } from '@/session/start-session';
 
 /** Signs the visitor in when Android ended the app while the hosted sign-in page was open. */
 export function useSignInRecovery(): void {

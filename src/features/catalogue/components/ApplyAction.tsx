@@ -5,8 +5,8 @@ import { ApplicationNotice } from '@/components/ApplicationNotice';
 import { Button } from '@/components/ui/Button';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { usePreference } from '@/hooks/use-preference';
-import { useSession } from '@/providers/session-context';
-import { useApplication } from '@/queries/applications';
+import { useApplication } from '@/queries/enrollments/applications';
+import { useSession } from '@/session/session-context';
 import { intendedCoursePreference } from '@/stores/intended-course';
 import { StatusRow, type StatusRowProps } from './StatusRow';
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { ArtworkFan } from '@/components/ui/ArtworkFan';
-import type { CatalogueQuery } from '@/queries/catalogue';
+import type { CatalogueQuery } from '@/queries/courses/catalogue';
 
 interface CatalogueEmptyStateProps {
   catalogue: CatalogueQuery;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import type { ChoiceOption } from '@/components/ui/choice';
 import { SearchField } from '@/components/ui/SearchField';
-import type { CourseFilter } from '@/queries/catalogue';
+import type { CourseFilter } from '@/queries/courses/catalogue';
 import type { Discipline } from '@/services/generated/api';
 import { DISCIPLINES } from '@server/features/courses/courses.rules';
 

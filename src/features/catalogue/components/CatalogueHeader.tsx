@@ -4,7 +4,7 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { SignInButton } from '@/components/SignInButton';
 import { Text } from '@/components/ui/Text';
-import { useSession } from '@/providers/session-context';
+import { useSession } from '@/session/session-context';
 
 export function CatalogueHeader(): ReactElement {
   const { t } = useTranslation();

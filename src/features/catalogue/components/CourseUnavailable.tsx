@@ -8,8 +8,8 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { SignInButton } from '@/components/SignInButton';
 import { ArtworkFan } from '@/components/ui/ArtworkFan';
-import { useSession } from '@/providers/session-context';
 import type { DashboardEnrollment } from '@/services/generated/api';
+import { useSession } from '@/session/session-context';
 import { WithdrawButton } from './WithdrawButton';
 
 interface CourseUnavailableProps {

@@ -11,7 +11,7 @@ import { SkeletonGroup, SkeletonRows } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { getErrorCode } from '@/lib/app-error';
-import type { SavedQuery } from '@/queries/use-saved-query';
+import type { SavedQuery } from '@/queries/core/use-saved-query';
 import type { CourseDetail } from '@/services/generated/api';
 
 interface CurriculumProps {

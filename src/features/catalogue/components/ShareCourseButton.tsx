@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { useErrorToast } from '@/hooks/use-error-toast';
-import { useSession } from '@/providers/session-context';
 import type { Course } from '@/services/generated/api';
+import { useSession } from '@/session/session-context';
 
 export function ShareCourseButton({ course }: { course: Course }): ReactElement {
   const { t } = useTranslation();

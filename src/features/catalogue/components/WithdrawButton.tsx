@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useWithdrawal } from '@/queries/applications';
+import { useWithdrawal } from '@/queries/enrollments/applications';
 import type { DashboardEnrollment } from '@/services/generated/api';
 
 interface WithdrawButtonProps {

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { DASHBOARD_KEY, useDashboard } from '@/queries/dashboard';
-import type { SavedQuery } from '@/queries/use-saved-query';
+import type { SavedQuery } from '@/queries/core/use-saved-query';
+import { DASHBOARD_KEY, useDashboard } from '@/queries/dashboard/dashboard';
 
 /** Makes a refresh of `query` also refresh the dashboard, which holds the student's own statuses. */
 export function useEnrollmentRefresh<Query extends SavedQuery<unknown>>(query: Query): Query {

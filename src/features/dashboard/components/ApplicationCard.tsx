@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { formatDate } from '@/lib/dates';
 import { joinDetails } from '@/lib/join-details';
-import { useApplication } from '@/queries/applications';
+import { useApplication } from '@/queries/enrollments/applications';
 import type { Course } from '@/services/generated/api';
 
 interface ApplicationCardProps {

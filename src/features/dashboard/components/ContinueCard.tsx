@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describePosition } from '@/lib/describe-material';
+import { describePosition } from '@/domain/describe-material';
+import { getResumePosition } from '@/domain/material-position';
+import { countCompletedModules } from '@/domain/module-progress';
 import { joinDetails } from '@/lib/join-details';
-import { getResumePosition } from '@/lib/material-position';
-import { countCompletedModules } from '@/lib/module-progress';
 import type { Dashboard } from '@/services/generated/api';
 import { selectContinueTarget } from '../dashboard-selectors';
 import { HeroCard } from './HeroCard';

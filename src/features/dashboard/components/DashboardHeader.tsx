@@ -7,8 +7,8 @@ import { Pressable, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useSession } from '@/providers/session-context';
 import type { User } from '@/services/generated/api';
+import { useSession } from '@/session/session-context';
 import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 
 function getDayPeriod(): 'morning' | 'afternoon' | 'evening' {

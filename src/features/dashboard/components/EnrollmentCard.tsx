@@ -10,9 +10,9 @@ import { SyncMark } from '@/components/sync/SyncMark';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { countCompletedModules } from '@/domain/module-progress';
 import { useSeenRecords } from '@/hooks/use-seen-records';
 import { formatDate } from '@/lib/dates';
-import { countCompletedModules } from '@/lib/module-progress';
 import type { DashboardEnrollment } from '@/services/generated/api';
 import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
 

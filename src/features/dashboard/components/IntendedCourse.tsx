@@ -3,7 +3,7 @@ import { ErrorNotice } from '@/components/layout/ErrorNotice';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { usePreference } from '@/hooks/use-preference';
 import { getErrorCode } from '@/lib/app-error';
-import { useCourseDetail, useEnrollment } from '@/queries/courses';
+import { useCourseDetail, useEnrollment } from '@/queries/courses/courses';
 import { intendedCoursePreference } from '@/stores/intended-course';
 import { findApplicationRefusal } from '@server/features/enrollments/enrollments.rules';
 import { ApplicationCard } from './ApplicationCard';

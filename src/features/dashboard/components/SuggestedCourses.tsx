@@ -5,7 +5,7 @@ import { CourseCard } from '@/components/CourseCard';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { usePreference } from '@/hooks/use-preference';
 import { getToday } from '@/lib/dates';
-import { useCatalogue } from '@/queries/catalogue';
+import { useCatalogue } from '@/queries/courses/catalogue';
 import type { Dashboard } from '@/services/generated/api';
 import { intendedCoursePreference } from '@/stores/intended-course';
 import { getCourseStatus, type CourseStatus } from '@server/features/courses/courses.rules';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { formatBytes } from '@/lib/format-bytes';
 import type { DownloadTarget } from '@/offline/downloads/download-target';
-import { useDownloadedBytes } from '@/queries/downloads';
-import { useDownloadCommand } from '@/queries/downloads.commands';
+import { useDownloadedBytes } from '@/queries/downloads/downloads';
+import { useDownloadCommand } from '@/queries/downloads/downloads.commands';
 
 interface RemoveDownloadSheetProps {
   /** Null closes the sheet. */

@@ -8,8 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { usePreference } from '@/hooks/use-preference';
 import { formatBytes } from '@/lib/format-bytes';
 import { wifiOnlyPreference } from '@/offline/downloads/download';
-import { useDownloadedBytes } from '@/queries/downloads';
-import { useFreeBytes } from '@/queries/use-free-bytes';
+import { useDownloadedBytes } from '@/queries/downloads/downloads';
+import { useFreeBytes } from '@/queries/downloads/use-free-bytes';
 
 function StorageUsage(): ReactElement {
   const { t } = useTranslation();

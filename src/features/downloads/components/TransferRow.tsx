@@ -16,7 +16,7 @@ import { formatBytes } from '@/lib/format-bytes';
 import { joinDetails } from '@/lib/join-details';
 import type { Download } from '@/offline/downloads/download';
 import { createSourceTarget } from '@/offline/downloads/download-target';
-import { useDownloadActions } from '@/queries/downloads.commands';
+import { useDownloadActions } from '@/queries/downloads/downloads.commands';
 
 const CONTROLS_BY_STATUS = {
   pending: { icon: Pause, label: 'pause', action: 'pauseDownload' },

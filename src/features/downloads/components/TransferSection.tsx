@@ -11,8 +11,8 @@ import { Text } from '@/components/ui/Text';
 import type { TextButtonProps } from '@/components/ui/TextButton';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { Download } from '@/offline/downloads/download';
-import { useIsCellularRestricted } from '@/queries/downloads';
-import { useDownloadCommand } from '@/queries/downloads.commands';
+import { useIsCellularRestricted } from '@/queries/downloads/downloads';
+import { useDownloadCommand } from '@/queries/downloads/downloads.commands';
 import { TransferRow } from './TransferRow';
 
 const COLLAPSED_ROW_COUNT = 4;

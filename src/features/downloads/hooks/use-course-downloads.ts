@@ -3,8 +3,8 @@ import { formatBytes } from '@/lib/format-bytes';
 import { joinDetails } from '@/lib/join-details';
 import { hasCurrentCopy, type Download } from '@/offline/downloads/download';
 import { createCourseTarget, type DownloadTarget } from '@/offline/downloads/download-target';
-import { useCourseContent } from '@/queries/course-content';
-import { useDownloadedBytes, useDownloads } from '@/queries/downloads';
+import { useCourseContent } from '@/queries/courses/course-content';
+import { useDownloadedBytes, useDownloads } from '@/queries/downloads/downloads';
 import type { CourseContent } from '@/services/generated/api';
 
 interface CourseDownloads {

@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 import { createModuleTarget } from '@/offline/downloads/download-target';
 import { BackgroundSync } from '@/providers/BackgroundSync';
-import { DASHBOARD_KEY } from '@/queries/dashboard';
+import { DASHBOARD_KEY } from '@/queries/dashboard/dashboard';
 import { FILE_ROUTE, openTestDownloadQueue } from '@dev/testing/download-fixtures';
 import { createTestMaterial } from '@dev/testing/factories';
 import { renderComponent } from '@dev/testing/render-component';

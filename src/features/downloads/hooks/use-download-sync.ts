@@ -2,10 +2,10 @@ import { focusManager, partialMatchKey, type QueryKey } from '@tanstack/react-qu
 import { useEffect } from 'react';
 import type { DownloadQueue } from '@/offline/downloads/download-queue';
 import { createCourseTarget } from '@/offline/downloads/download-target';
-import { useSession } from '@/providers/session-context';
-import { COURSE_CONTENT_KEY } from '@/queries/course-content';
-import { DASHBOARD_KEY } from '@/queries/dashboard';
+import { COURSE_CONTENT_KEY } from '@/queries/courses/course-content';
+import { DASHBOARD_KEY } from '@/queries/dashboard/dashboard';
 import type { CourseContent, Dashboard } from '@/services/generated/api';
+import { useSession } from '@/session/session-context';
 import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
 
 async function applyResponse(

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { Button } from '@/components/ui/Button';
-import { countCompletedModules } from '@/lib/module-progress';
+import { countCompletedModules } from '@/domain/module-progress';
 import { findCurrentModule, getModuleNumber, type ContentProps } from '../content-selectors';
 import { useOpenModule } from '../hooks/use-open-module';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { NoteCard } from '@/components/notes/NoteCard';
 import { Text } from '@/components/ui/Text';
-import { getNotePosition } from '@/lib/note-anchor';
+import { getNotePosition } from '@/domain/note-anchor';
 import type { Note } from '@/services/generated/api';
 import type { NoteGroup } from '../note-groups';
 

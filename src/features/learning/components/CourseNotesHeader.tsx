@@ -7,7 +7,7 @@ import { NoteDraftNotices } from '@/components/notes/NoteDraftNotices';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useSession } from '@/providers/session-context';
+import { useSession } from '@/session/session-context';
 import type { ContentProps } from '../content-selectors';
 import { useNoteGroups } from '../hooks/use-note-groups';
 import { formatNotesAsText } from '../note-groups';

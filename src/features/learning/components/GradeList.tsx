@@ -5,7 +5,7 @@ import { GradeGroup } from '@/components/grades/GradeGroup';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { ErrorNotice } from '@/components/layout/ErrorNotice';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { useDashboard } from '@/queries/dashboard';
+import { useDashboard } from '@/queries/dashboard/dashboard';
 
 export function GradeList({ courseId }: { courseId: string }): ReactElement {
   const { t } = useTranslation();

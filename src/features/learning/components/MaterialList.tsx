@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ModuleDownloadHeader } from '@/components/downloads/ModuleDownloadHeader';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { findPosition } from '@/lib/material-position';
+import { findPosition } from '@/domain/material-position';
 import type { ModuleProps } from '../content-selectors';
 import { MaterialRow } from './MaterialRow';
 

@@ -10,10 +10,10 @@ import { MaterialIcon } from '@/components/MaterialIcon';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { describeMaterial } from '@/domain/describe-material';
+import { calculateViewedFraction } from '@/domain/material-position';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { describeMaterial } from '@/lib/describe-material';
 import { joinDetails } from '@/lib/join-details';
-import { calculateViewedFraction } from '@/lib/material-position';
 import type { MaterialPosition } from '@/services/generated/api';
 
 interface MaterialRowProps extends MaterialDownloadProps {

@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useCourseContent } from '@/queries/course-content';
-import { DASHBOARD_KEY } from '@/queries/dashboard';
-import { NOTES_KEY } from '@/queries/notes';
-import type { SavedQuery } from '@/queries/use-saved-query';
+import type { SavedQuery } from '@/queries/core/use-saved-query';
+import { useCourseContent } from '@/queries/courses/course-content';
+import { DASHBOARD_KEY } from '@/queries/dashboard/dashboard';
+import { NOTES_KEY } from '@/queries/notes/notes';
 import type { CourseContent } from '@/services/generated/api';
 
 /** The course's content. `refetch` includes the notes, and the dashboard for its grades. */

@@ -1,8 +1,8 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
-import { setModuleCompletion } from '@/queries/progress.mutations';
-import { useEnqueueMutation } from '@/queries/use-mutation-queue';
+import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import type { ContentModule } from '@/services/generated/api';
+import { setModuleCompletion } from '../queries/progress.mutations';
 
 interface ModuleCompletionControls {
   isSheetOpen: boolean;

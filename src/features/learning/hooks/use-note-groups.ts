@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { useNotes } from '@/queries/notes';
-import type { SavedQuery } from '@/queries/use-saved-query';
+import type { SavedQuery } from '@/queries/core/use-saved-query';
+import { useNotes } from '@/queries/notes/notes';
 import type { CourseContent } from '@/services/generated/api';
 import { groupNotesByModule, type NoteGroup } from '../note-groups';
 

@@ -9,7 +9,7 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { NoteDraftNotices } from '@/components/notes/NoteDraftNotices';
 import { Skeleton } from '@/components/ui/Skeleton';
-import type { SavedQuery } from '@/queries/use-saved-query';
+import type { SavedQuery } from '@/queries/core/use-saved-query';
 import type { CourseContent } from '@/services/generated/api';
 
 function MaterialSkeleton(): ReactElement {

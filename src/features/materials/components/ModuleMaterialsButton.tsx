@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { describeMaterial } from '@/lib/describe-material';
+import { describeMaterial } from '@/domain/describe-material';
 import type { MaterialViewProps } from '../material-view';
 
 /** Opens a sheet that switches to another material of the module. */

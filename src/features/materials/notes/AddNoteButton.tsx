@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button, type ButtonProps } from '@/components/ui/Button';
+import { createNoteAnchor } from '@/domain/note-anchor';
 import { formatPlaybackTime } from '@/lib/format-playback-time';
-import { createNoteAnchor } from '@/lib/note-anchor';
 import { useIsLargeText } from '@/theme/font-scaling';
 import type { NoteTarget } from '../material-view';
 

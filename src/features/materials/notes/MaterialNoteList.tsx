@@ -10,7 +10,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { getNotePosition } from '@/lib/note-anchor';
+import { getNotePosition } from '@/domain/note-anchor';
 import type { Material } from '@/services/generated/api';
 import { useMaterialNotes } from './use-material-notes';
 

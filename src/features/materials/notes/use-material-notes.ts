@@ -1,6 +1,6 @@
-import { selectMaterialNotes } from '@/lib/note-anchor';
-import { useNotes } from '@/queries/notes';
-import type { SavedQuery } from '@/queries/use-saved-query';
+import { selectMaterialNotes } from '@/domain/note-anchor';
+import type { SavedQuery } from '@/queries/core/use-saved-query';
+import { useNotes } from '@/queries/notes/notes';
 import type { Note } from '@/services/generated/api';
 
 export function useMaterialNotes(materialId: string): SavedQuery<Note[]> {

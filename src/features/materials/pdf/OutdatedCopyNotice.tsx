@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { isRunning } from '@/offline/downloads/download-state';
-import type { MaterialFile } from '@/queries/downloads';
+import type { MaterialFile } from '@/queries/downloads/downloads';
 
 /** Marks the saved copy of a file that staff have replaced, until the new one is verified. */
 export function OutdatedCopyNotice({ file }: { file: MaterialFile }): ReactElement {

@@ -7,7 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { PdfReader } from '@/components/pdf/PdfReader';
 import { IconButton } from '@/components/ui/IconButton';
-import { useMaterialFile } from '@/queries/downloads';
+import { useMaterialFile } from '@/queries/downloads/downloads';
 import { NextBar } from '../components/NextBar';
 import type { MaterialViewProps } from '../material-view';
 import { NotesButton } from '../notes/NotesButton';

@@ -2,7 +2,7 @@ import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { VideoHostHandle } from '@/device/video-host';
 import { describeErrorCode } from '@/lib/error-messages';
-import { useSession } from '@/providers/session-context';
+import { useSession } from '@/session/session-context';
 import type { PlayerProps } from './player-props';
 import { PlayerMessage } from './PlayerMessage';
 import { usePlayback } from './use-playback';

@@ -7,10 +7,10 @@ import { MaterialDownloadButton } from '@/components/downloads/MaterialDownloadB
 import { MaterialDownloadCaption } from '@/components/downloads/MaterialDownloadCaption';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { describeMaterial } from '@/domain/describe-material';
 import { useOpenUrl } from '@/hooks/use-open-url';
-import { describeMaterial } from '@/lib/describe-material';
 import { isLongTitle } from '@/lib/is-long-title';
-import { useMaterialFile } from '@/queries/downloads';
+import { useMaterialFile } from '@/queries/downloads/downloads';
 
 /** The title, with the button that downloads an uploaded video or opens one in YouTube. */
 export function VideoTitle({ courseId, material }: MaterialDownloadProps): ReactElement {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Spinner } from '@/components/ui/Spinner';
 import type { YouTubeHostProps } from '@/device/youtube-host';
-import { useSession } from '@/providers/session-context';
+import { useSession } from '@/session/session-context';
 import type { YouTubeVideo } from '@server/features/materials/links.rules';
 import { useOnlineLoad } from '../use-online-load';
 import type { PlayerProps } from './player-props';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useBackButton } from '@/lib/use-back-button';
+import { useBackButton } from '@/components/ui/use-back-button';
 
 export interface FullScreen {
   isActive: boolean;

@@ -4,10 +4,10 @@ import type { VideoSource } from '@/device/video-host';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useReconnection } from '@/hooks/use-reconnection';
 import { getErrorCode, type AppErrorCode } from '@/lib/app-error';
-import { useSession } from '@/providers/session-context';
-import { useMaterialFile } from '@/queries/downloads';
-import { useFileUri } from '@/queries/files';
+import { useMaterialFile } from '@/queries/downloads/downloads';
+import { useFileUri } from '@/queries/files/files';
 import type { Material } from '@/services/generated/api';
+import { useSession } from '@/session/session-context';
 
 /** Shorter than the margin by which an access token is refreshed before it expires. */
 const TOKEN_CHECK_INTERVAL_MS = 10_000;

@@ -13,14 +13,14 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
 import { useIsNarrowWindow } from '@/hooks/use-window-size';
+import { useEnqueueMutation, useSyncStatus } from '@/queries/core/use-mutation-queue';
+import type { Portfolio } from '@/services/generated/api';
+import { normalizeLine } from '@server/http/validation.rules';
 import {
   DETAILS_RECORD_ID,
   setPortfolioVisibility,
   VISIBILITY_RECORD_ID,
-} from '@/queries/portfolio.mutations';
-import { useEnqueueMutation, useSyncStatus } from '@/queries/use-mutation-queue';
-import type { Portfolio } from '@/services/generated/api';
-import { normalizeLine } from '@server/http/validation.rules';
+} from '../queries/portfolio.mutations';
 
 function SharingRow({ visibility }: Pick<Portfolio, 'visibility'>): ReactElement {
   const { t } = useTranslation();

@@ -9,9 +9,9 @@ import { getWorkLabel } from '@/components/projects/displayed-work';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useToast } from '@/hooks/use-toast';
-import { setPortfolioItems } from '@/queries/portfolio.mutations';
-import { useEnqueueMutation } from '@/queries/use-mutation-queue';
+import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import type { WorkItem } from '@/services/generated/api';
+import { setPortfolioItems } from '../queries/portfolio.mutations';
 
 interface ItemActionsProps {
   item: WorkItem;

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { ArtworkFan } from '@/components/ui/ArtworkFan';
 import { useIsShortWindow } from '@/hooks/use-window-size';
-import { useProjects } from '@/queries/projects';
+import { useProjects } from '@/queries/projects/projects';
 import { PORTFOLIO_LIMITS } from '@server/features/portfolio/portfolio.rules';
 
 /** Leads to the picker, or to the projects when they hold nothing to pick. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '@/components/layout/QueryScreen';
-import { usePortfolio } from '@/queries/portfolio';
+import { usePortfolio } from '@/queries/portfolio/portfolio';
 import type { Portfolio } from '@/services/generated/api';
 import { PortfolioSkeleton } from './PortfolioSkeleton';
 

@@ -12,12 +12,12 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SpringPressable } from '@/components/ui/SpringPressable';
 import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/lib/join-details';
-import { ITEMS_RECORD_ID, setPortfolioItems } from '@/queries/portfolio.mutations';
-import { useEnqueueMutation, useSyncStatus } from '@/queries/use-mutation-queue';
+import { useEnqueueMutation, useSyncStatus } from '@/queries/core/use-mutation-queue';
 import type { Portfolio } from '@/services/generated/api';
 import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { PORTFOLIO_LIMITS } from '@server/features/portfolio/portfolio.rules';
 import { usePortfolioExport } from '../hooks/use-portfolio-export';
+import { ITEMS_RECORD_ID, setPortfolioItems } from '../queries/portfolio.mutations';
 import { ExportSheet } from './ExportSheet';
 import { PositionBadge } from './PositionBadge';
 

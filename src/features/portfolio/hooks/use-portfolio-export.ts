@@ -1,17 +1,17 @@
 import { t } from 'i18next';
 import { useEffect, useRef, useState } from 'react';
 import { getErrorCode } from '@/lib/app-error';
-import { waitForMutations } from '@/offline/mutations/wait-for-mutations';
-import { saveResponse } from '@/offline/save-response';
-import type { Session } from '@/offline/session';
-import { useSession } from '@/providers/session-context';
-import { PORTFOLIO_RECORD_ID } from '@/queries/portfolio.mutations';
-import { useProfile } from '@/queries/profile';
-import { PROFILE_RECORD_ID } from '@/queries/profile.mutations';
-import { deleteProject } from '@/queries/projects.mutations';
-import { deleteWorkItem } from '@/queries/work-items.mutations';
+import { saveResponse } from '@/offline/files/save-response';
+import { waitForMutations } from '@/queries/core/wait-for-mutations';
+import { useProfile } from '@/queries/profile/profile';
+import { PROFILE_RECORD_ID } from '@/queries/profile/profile.mutations';
+import { deleteProject } from '@/queries/projects/projects.mutations';
+import { deleteWorkItem } from '@/queries/projects/work-items.mutations';
 import { readData } from '@/services/api-client';
 import type { Portfolio, UnprintableText } from '@/services/generated/api';
+import type { Session } from '@/session/session';
+import { useSession } from '@/session/session-context';
+import { PORTFOLIO_RECORD_ID } from '../queries/portfolio.mutations';
 
 export interface ExportState {
   stage: 'syncing' | 'rendering';

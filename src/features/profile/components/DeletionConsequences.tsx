@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { useSession } from '@/providers/session-context';
+import { useSession } from '@/session/session-context';
 
 const TILES = {
   profile: { icon: UserRound, tone: 'danger' },

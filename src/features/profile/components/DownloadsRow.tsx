@@ -3,7 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatBytes } from '@/lib/format-bytes';
-import { useDownloadedBytes } from '@/queries/downloads';
+import { useDownloadedBytes } from '@/queries/downloads/downloads';
 import { SettingsRow } from './SettingsRow';
 
 export function DownloadsRow(): ReactElement {

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { updateProfile } from '@/queries/profile.mutations';
+import { updateProfile } from '@/queries/profile/profile.mutations';
 import { createTestStudent } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
 import { openTestSession } from '@dev/testing/open-test-session';

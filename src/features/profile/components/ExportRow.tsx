@@ -8,8 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { useSession } from '@/providers/session-context';
-import { useUnsentEdits } from '@/queries/use-mutation-queue';
+import { useUnsentEdits } from '@/queries/core/use-mutation-queue';
+import { useSession } from '@/session/session-context';
 import { useDataExport } from '../hooks/use-data-export';
 import { SettingsRow } from './SettingsRow';
 

@@ -8,8 +8,8 @@ import { FilePickerSheets } from '@/components/picker/FilePickerSheets';
 import { useFilePicker } from '@/components/picker/use-file-picker';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { setProfilePhoto } from '@/queries/profile.mutations';
-import { useEnqueueMutation } from '@/queries/use-mutation-queue';
+import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
+import { setProfilePhoto } from '@/queries/profile/profile.mutations';
 import type { User } from '@/services/generated/api';
 import { PhotoUploadStatus } from './PhotoUploadStatus';
 

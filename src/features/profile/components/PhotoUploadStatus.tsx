@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UploadProgress } from '@/components/sync/UploadProgress';
 import { Notice } from '@/components/ui/Notice';
-import { useUpload } from '@/queries/uploads';
+import { useUpload } from '@/queries/files/uploads';
 
 export function PhotoUploadStatus({ fileKey }: { fileKey: string }): ReactElement {
   const { t } = useTranslation();

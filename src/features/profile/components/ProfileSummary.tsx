@@ -6,7 +6,7 @@ import { RoleBadge } from '@/components/RoleBadge';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { Text } from '@/components/ui/Text';
 import { isLongTitle } from '@/lib/is-long-title';
-import { PROFILE_RECORD_ID } from '@/queries/profile.mutations';
+import { PROFILE_RECORD_ID } from '@/queries/profile/profile.mutations';
 import type { User } from '@/services/generated/api';
 import { useFontScale } from '@/theme/font-scaling';
 

@@ -9,9 +9,9 @@ import { Notice } from '@/components/ui/Notice';
 import { Switch } from '@/components/ui/Switch';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { formatBytes } from '@/lib/format-bytes';
-import { endSession } from '@/offline/end-session';
-import { useSession } from '@/providers/session-context';
-import { useDownloadedBytes } from '@/queries/downloads';
+import { useDownloadedBytes } from '@/queries/downloads/downloads';
+import { endSession } from '@/session/end-session';
+import { useSession } from '@/session/session-context';
 import { useUnsentCounts } from '../hooks/use-unsent-counts';
 import { SettingsRow } from './SettingsRow';
 

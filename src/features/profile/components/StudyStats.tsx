@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatTiles } from '@/components/ui/StatTiles';
-import { countCompletedModules } from '@/lib/module-progress';
-import { useDashboard } from '@/queries/dashboard';
-import { useProjects } from '@/queries/projects';
+import { countCompletedModules } from '@/domain/module-progress';
+import { useDashboard } from '@/queries/dashboard/dashboard';
+import { useProjects } from '@/queries/projects/projects';
 import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
 
 export function StudyStats(): ReactElement | null {

@@ -2,9 +2,9 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction, type AsyncAction } from '@/hooks/use-async-action';
 import { formatBytes } from '@/lib/format-bytes';
-import { waitForMutations } from '@/offline/mutations/wait-for-mutations';
-import { shareResponse } from '@/offline/save-response';
-import { useSession } from '@/providers/session-context';
+import { shareResponse } from '@/offline/files/save-response';
+import { waitForMutations } from '@/queries/core/wait-for-mutations';
+import { useSession } from '@/session/session-context';
 
 interface DataExport extends AsyncAction<[]> {
   /** Null until the first bytes arrive. It is text, so that most chunks cause no render. */

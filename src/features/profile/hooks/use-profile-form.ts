@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEditorForm, type EditorForm } from '@/components/forms/use-editor-form';
-import { updateProfile, type ProfileChanges } from '@/queries/profile.mutations';
-import { useEnqueueMutation } from '@/queries/use-mutation-queue';
+import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
+import { updateProfile, type ProfileChanges } from '@/queries/profile/profile.mutations';
 import type { ProgrammeInterest, User } from '@/services/generated/api';
 import { normalizeFullName, normalizePhone } from '@server/features/users/users.rules';
 

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
-import { useSession } from '@/providers/session-context';
-import { useUnsentEdits } from '@/queries/use-mutation-queue';
+import { useUnsentEdits } from '@/queries/core/use-mutation-queue';
+import { useSession } from '@/session/session-context';
 
 /** An edit that waits for its file is counted once, as that upload. */
 export function useUnsentCounts(): { editCount: number; uploadCount: number } {

@@ -10,7 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { useDashboard } from '@/queries/dashboard';
+import { useDashboard } from '@/queries/dashboard/dashboard';
 import type { DashboardCourse } from '@/services/generated/api';
 import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
 

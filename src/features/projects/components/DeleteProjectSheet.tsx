@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { deleteProject } from '@/queries/projects.mutations';
-import { useEnqueueMutation } from '@/queries/use-mutation-queue';
+import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
+import { deleteProject } from '@/queries/projects/projects.mutations';
 import type { Project } from '@/services/generated/api';
 import { usePortfolioCount } from '../hooks/use-portfolio-count';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { QueryScreen } from '@/components/layout/QueryScreen';
 import { Skeleton } from '@/components/ui/Skeleton';
-import type { SavedQuery } from '@/queries/use-saved-query';
+import type { SavedQuery } from '@/queries/core/use-saved-query';
 
 /** The screen in place of a project that is loading, failed to load or has been deleted. */
 export function ProjectFallback({ query }: { query: SavedQuery<unknown> }): ReactElement {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { Badge } from '@/components/ui/Badge';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useSyncStatus } from '@/queries/use-mutation-queue';
+import { useSyncStatus } from '@/queries/core/use-mutation-queue';
 
 interface SaveStatusProps {
   projectId: string;

@@ -1,4 +1,4 @@
-import { usePortfolio } from '@/queries/portfolio';
+import { usePortfolio } from '@/queries/portfolio/portfolio';
 import type { WorkItem } from '@/services/generated/api';
 
 /** How many of `items` are in the student's portfolio. */

@@ -1,7 +1,7 @@
-import { useSession } from '@/providers/session-context';
-import { useFilePrefetch } from '@/queries/files';
-import { PROJECTS_KEY, useProjects } from '@/queries/projects';
-import { useSavedFileCleanup } from '@/queries/use-saved-file-cleanup';
+import { useFilePrefetch } from '@/queries/files/files';
+import { useSavedFileCleanup } from '@/queries/files/use-saved-file-cleanup';
+import { PROJECTS_KEY, useProjects } from '@/queries/projects/projects';
+import { useSession } from '@/session/session-context';
 
 /** Keeps the thumbnails of the student's work saved, and removes the files of deleted items. */
 export function useProjectSync(): void {

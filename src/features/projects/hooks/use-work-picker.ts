@@ -2,11 +2,11 @@ import { randomUUID } from 'expo-crypto';
 import type { QueuedFile } from '@/components/picker/enqueue-picked-file';
 import { useFilePicker, type FilePicker } from '@/components/picker/use-file-picker';
 import { describeErrorCode } from '@/lib/error-messages';
-import { useSession } from '@/providers/session-context';
-import { findCurrentProject } from '@/queries/projects';
-import { useEnqueueMutation } from '@/queries/use-mutation-queue';
-import { createWorkItem } from '@/queries/work-items.mutations';
+import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
+import { findCurrentProject } from '@/queries/projects/projects';
+import { createWorkItem } from '@/queries/projects/work-items.mutations';
 import type { Project } from '@/services/generated/api';
+import { useSession } from '@/session/session-context';
 import { getNextOrder, PROJECT_LIMITS } from '@server/features/projects/projects.rules';
 
 /** Appends picked photos and PDFs to a project. */

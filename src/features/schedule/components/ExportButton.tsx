@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useErrorToast } from '@/hooks/use-error-toast';
-import { shareFile } from '@/offline/share-file';
-import { useSession } from '@/providers/session-context';
+import { shareFile } from '@/offline/files/share-file';
+import { useSession } from '@/session/session-context';
 import { formatCalendar } from '../format-calendar';
 import type { ScheduleEntry } from '../schedule-entries';
 

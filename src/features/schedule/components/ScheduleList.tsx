@@ -4,7 +4,7 @@ import { ScreenList } from '@/components/layout/ScreenList';
 import { RemindersRow } from '@/components/reminders/RemindersRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
-import type { SavedQuery } from '@/queries/use-saved-query';
+import type { SavedQuery } from '@/queries/core/use-saved-query';
 import { useReminders } from '../hooks/use-reminders';
 import type { ScheduleEntry } from '../schedule-entries';
 import { listDayRows, listStatusRows, type ScheduleRow } from '../schedule-rows';

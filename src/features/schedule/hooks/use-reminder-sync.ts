@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useOpenMilestone } from '@/components/milestones/use-open-milestone';
 import type { LocalNotification } from '@/device/notifications';
-import { useSession } from '@/providers/session-context';
+import { useSession } from '@/session/session-context';
 import { useReminders } from './use-reminders';
 import { useSchedule } from './use-schedule';
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { useDashboard } from '@/queries/dashboard';
-import type { SavedQuery } from '@/queries/use-saved-query';
+import type { SavedQuery } from '@/queries/core/use-saved-query';
+import { useDashboard } from '@/queries/dashboard/dashboard';
 import { selectScheduleEntries, type ScheduleEntry } from '../schedule-entries';
 
 export function useSchedule(): SavedQuery<ScheduleEntry[]> {

@@ -7,9 +7,9 @@ import { MaterialIcon } from '@/components/MaterialIcon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { getMaterialKind } from '@/lib/describe-material';
+import { getMaterialKind } from '@/domain/describe-material';
+import { describeNoteAnchor } from '@/domain/note-anchor';
 import { joinDetails } from '@/lib/join-details';
-import { describeNoteAnchor } from '@/lib/note-anchor';
 import { buildPassage } from '../passage';
 import type { SearchEntry, SearchTarget } from '../search-index';
 

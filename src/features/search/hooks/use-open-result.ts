@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getNotePosition } from '@/lib/note-anchor';
+import { getNotePosition } from '@/domain/note-anchor';
 import { findLessonPosition } from '../lesson-text';
 import type { SearchEntry } from '../search-index';
 import { findBestMatch } from '../text-matching';

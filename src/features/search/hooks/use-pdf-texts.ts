@@ -1,7 +1,7 @@
 import { useQueries } from '@tanstack/react-query';
-import { useSession } from '@/providers/session-context';
-import { getSavedFileOptions } from '@/queries/files';
+import { getSavedFileOptions } from '@/queries/files/files';
 import type { CourseContent } from '@/services/generated/api';
+import { useSession } from '@/session/session-context';
 import { listPdfTextReferences } from '../pdf-text-references';
 
 export interface PdfTexts {

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
-import { useSession } from '@/providers/session-context';
-import { useEnrolledCourseContents } from '@/queries/course-content';
-import { useNotes } from '@/queries/notes';
+import { useEnrolledCourseContents } from '@/queries/courses/course-content';
+import { useNotes } from '@/queries/notes/notes';
+import { useSession } from '@/session/session-context';
 import { createPdfPageLoader } from '../pdf-page-loader';
 import { buildSearchIndex, type IndexedText, type SearchEntry } from '../search-index';
 import { usePdfTexts, type PdfTexts } from './use-pdf-texts';

@@ -1,5 +1,5 @@
-import { useEnrolledCourseContents } from '@/queries/course-content';
-import { useFilePrefetch } from '@/queries/files';
+import { useEnrolledCourseContents } from '@/queries/courses/course-content';
+import { useFilePrefetch } from '@/queries/files/files';
 import { saveFoldedText } from '../pdf-page-loader';
 import { listPdfTextReferences } from '../pdf-text-references';
 

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { useFormSubmit } from '@/components/forms/use-form-submit';
+import { ErrorNotice } from '@/components/layout/ErrorNotice';
+import { Button } from '@/components/ui/Button';
+import { raiseSeatLimit } from '@/queries/enrollments/enrollments.commands';
+import type { StaffEnrollment } from '@/services/generated/api';
+import { useSession } from '@/session/session-context';
+import { COURSE_LIMITS } from '@server/features/courses/courses.rules';
+import { parseInteger, validateInteger } from '@server/http/validation.rules';
+
+interface SeatLimitFormProps {
+  course: StaffEnrollment['course'];
+  onSaved(): void;
+}
+
+export function SeatLimitForm({ course, onSaved }: SeatLimitFormProps): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  const seatsTaken = course.seatLimit - course.seatsLeft;
+  const limits = { min: seatsTaken + 1, max: COURSE_LIMITS.seatLimit.max };
+  const form = useForm({
+    defaultValues: { seatLimit: String(Math.max(limits.min, course.seatLimit)) },
+  });
+  const submission = useFormSubmit(form, async ({ seatLimit }) => {
+    await raiseSeatLimit(session, course.id, parseInteger(seatLimit));
+    onSaved();
+  });
+
+  return (
+    <>
+      <FormTextField
+        control={form.control}
+        name="seatLimit"
+        rules={{
+          validate: (text) => validateInteger(text, limits) && t('roster.seats.invalid', limits),
+        }}
+        label={t('roster.seats.label')}
+        hint={t('roster.seats.hint', { count: seatsTaken, title: course.title })}
+        inputMode="numeric"
+        selectTextOnFocus
+        onSubmitEditing={() => submission.run()}
+      />
+      <ErrorNotice error={submission.error} onRetry={submission.run} />
+      <Button
+        label={t('roster.seats.submit')}
+        isLoading={submission.isPending}
+        onPress={submission.run}
+      />
+    </>
+  );
+}

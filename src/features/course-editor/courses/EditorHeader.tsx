@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import Eye from 'lucide-react-native/icons/eye';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { IconButton } from '@/components/ui/IconButton';
+import { countDaysUntil } from '@/lib/dates';
+import { joinDetails } from '@/lib/join-details';
+import { useSyncStatus } from '@/queries/core/use-mutation-queue';
+import type { Course } from '@/services/generated/api';
+
+interface EditorHeaderProps {
+  course: Course;
+  /** Replaces the "View as student" button. */
+  action?: ReactNode;
+}
+
+export function EditorHeader({ course, action }: EditorHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const syncStatus = useSyncStatus(course.id);
+  const { id: courseId, published, durationWeeks } = course;
+  const week = Math.floor(-countDaysUntil(course.intakeDate) / 7) + 1;
+  const isRunning = week >= 1 && week <= durationWeeks;
+
+  return (
+    <ScreenHeader
+      title={course.title}
+      subtitle={joinDetails([
+        t(published ? 'staff.published' : 'staff.draft'),
+        published && syncStatus === 'synced'
+          ? isRunning && t('staff.editor.currentWeek', { week, durationWeeks })
+          : t(`staff.editor.syncStatus.${syncStatus}`),
+      ])}
+      actions={
+        action ?? (
+          <IconButton
+            icon={Eye}
+            label={t('staff.editor.viewAsStudent')}
+            onPress={() => navigation.navigate('CourseOutline', { courseId })}
+          />
+        )
+      }
+    />
+  );
+}

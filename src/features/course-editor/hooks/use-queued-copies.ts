@@ -1,0 +1,8 @@
+import type { QueuedMutation } from '@/offline/mutations/mutation';
+import { useUnsentEdits } from '@/queries/core/use-mutation-queue';
+import { duplicateCourse } from '../queries/courses.mutations';
+
+/** The unsent duplications. `recordId` names the copy, and `referencedIds` holds its source. */
+export function useQueuedCopies(): QueuedMutation[] {
+  return useUnsentEdits().filter(({ type }) => type === duplicateCourse.type);
+}

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useEditorForm, type EditorForm } from '@/components/forms/use-editor-form';
+import type { QueuedMutation } from '@/offline/mutations/mutation';
+import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
+import type { Course, Material, MaterialType, Module } from '@/services/generated/api';
+import type { Session } from '@/session/session';
+import { useSession } from '@/session/session-context';
+import { normalizeLinkUrl } from '@server/features/materials/links.rules';
+import { normalizeMarkdown } from '@server/features/materials/markdown.rules';
+import { getSourceFileKeys, type MaterialSource } from '@server/features/materials/materials.rules';
+import { normalizeLine } from '@server/http/validation.rules';
+import { getMaterialDraftId } from '../draft-ids';
+import {
+  createMaterial,
+  renameMaterial,
+  replaceMaterialSource,
+} from '../queries/materials.mutations';
+
+export interface MaterialFormProps {
+  course: Course;
+  module: Module;
+  type: MaterialType;
+  /** Undefined for a new material. */
+  material?: Material;
+}
+
+export interface MaterialValues {
+  title: string;
+  url: string;
+  body: string;
+}
+
+function parseSource({ url, body }: Partial<MaterialValues>): Partial<MaterialSource> | null {
+  if (url) return { url: normalizeLinkUrl(url) };
+  return body ? { body: normalizeMarkdown(body) } : null;
+}
+
+/** The queued creation of material `id`, if it waits for an upload that `source` does not use. */
+function findObsoleteCreation(
+  { mutationQueue, uploadQueue }: Session,
+  id: string,
+  source: Partial<MaterialSource>,
+): QueuedMutation | undefined {
+  const uploads = uploadQueue.store.getState();
+  const usedKeys = getSourceFileKeys(source);
+  const isObsolete = (fileKey: string): boolean =>
+    !usedKeys.includes(fileKey) && fileKey in uploads && uploads[fileKey]?.status !== 'uploaded';
+  return mutationQueue
+    .listMutations()
+    .find(({ recordId, fileKeys }) => recordId === id && fileKeys.some(isObsolete));
+}
+
+export function useMaterialForm({
+  module,
+  type,
+  material,
+}: MaterialFormProps): EditorForm<MaterialValues> {
+  const navigation = useNavigation();
+  const session = useSession();
+  const enqueueMutation = useEnqueueMutation();
+  const [id] = useState(() => material?.id ?? randomUUID());
+
+  return useEditorForm({
+    draftId: getMaterialDraftId(module.id, type, material?.id),
+    savedValues: {
+      title: material?.title ?? '',
+      url: material?.url ?? '',
+      body: material?.body ?? '',
+    },
+    async enqueueEdit({ title }, changedValues) {
+      const edit = {
+        id,
+        courseId: module.courseId,
+        moduleId: module.id,
+        title: normalizeLine(title),
+      };
+      const source = parseSource(changedValues);
+      if (source && !material) return enqueueMutation(createMaterial, { ...edit, type, source });
+      const creation = source && findObsoleteCreation(session, id, source);
+      if (creation) {
+        const replacement = { ...edit, id: randomUUID(), type, source };
+        const isQueued = await enqueueMutation(createMaterial, replacement);
+        if (isQueued) await session.mutationQueue.discardMutation(creation);
+        return isQueued;
+      }
+      if (changedValues.title && !(await enqueueMutation(renameMaterial, edit))) return false;
+      return !source || enqueueMutation(replaceMaterialSource, { ...edit, source });
+    },
+    onSaved: navigation.goBack,
+  });
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useEditorForm, type EditorForm } from '@/components/forms/use-editor-form';
+import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
+import type { Course, Milestone } from '@/services/generated/api';
+import { useSession } from '@/session/session-context';
+import { calculateDueDate } from '@server/features/milestones/milestones.rules';
+import { normalizeLine, parseInteger } from '@server/http/validation.rules';
+import { getMilestoneDraftId } from '../draft-ids';
+import { useQueuedCreation } from '../hooks/use-queued-creation';
+import { pickChangedFields } from '../pick-changed-fields';
+import { createMilestone, updateMilestone } from '../queries/milestones.mutations';
+
+export interface MilestoneValues extends Pick<Milestone, 'title' | 'moduleId'> {
+  dueWeek: string;
+}
+
+export function useMilestoneForm(
+  { id: courseId, intakeDate }: Course,
+  milestone?: Milestone,
+): EditorForm<MilestoneValues> {
+  const navigation = useNavigation();
+  const { mutationQueue } = useSession();
+  const enqueueMutation = useEnqueueMutation();
+  const [id] = useState(() => milestone?.id ?? randomUUID());
+  const creation = useQueuedCreation(id);
+
+  return useEditorForm({
+    draftId: getMilestoneDraftId(courseId, milestone?.id),
+    savedValues: {
+      title: milestone?.title ?? '',
+      dueWeek: String(milestone?.dueWeek ?? ''),
+      moduleId: milestone?.moduleId ?? null,
+    },
+    async enqueueEdit(values, changedValues) {
+      const fields = {
+        ...values,
+        title: normalizeLine(values.title),
+        dueWeek: parseInteger(values.dueWeek),
+      };
+      const changes = pickChangedFields(fields, changedValues);
+      const dueDate = calculateDueDate(intakeDate, fields.dueWeek);
+      // An update would wait forever behind the refused creation, so a new creation replaces it.
+      if (creation?.errorCode) {
+        const replacement = { id: randomUUID(), courseId, dueDate, ...fields };
+        const isQueued = await enqueueMutation(createMilestone, replacement);
+        if (isQueued) await mutationQueue.discardMutation(creation);
+        return isQueued;
+      }
+      return milestone
+        ? enqueueMutation(updateMilestone, { id, courseId, title: fields.title, changes })
+        : enqueueMutation(createMilestone, { id, courseId, dueDate, ...fields });
+    },
+    onSaved: navigation.goBack,
+  });
+}

@@ -1,0 +1,55 @@
+import { createCacheUpdate, type CacheUpdate } from '@/offline/cache/cache-update';
+import { createPageUpdate } from '@/queries/core/page-updates';
+import { appendRecord } from '@/queries/core/record-lists';
+import { CATALOGUE_KEY } from '@/queries/courses/catalogue';
+import { getCourseContentKey } from '@/queries/courses/course-content';
+import { getCourseDetailKey } from '@/queries/courses/courses';
+import type { Course, CourseContent, CourseDetail, CoursePage } from '@/services/generated/api';
+import { calculateDueDate, compareMilestones } from '@server/features/milestones/milestones.rules';
+import { normalizeSearchText } from '@server/features/search/search.rules';
+import { STAFF_COURSES_KEY } from './staff-courses';
+
+/** Applies `getChanges` to a course's content, and recalculates the fields that the server derives. */
+export function createContentUpdate(
+  courseId: string,
+  getChanges: (content: CourseContent) => Partial<CourseContent>,
+): CacheUpdate {
+  return createCacheUpdate<CourseContent>(getCourseContentKey(courseId), (savedContent) => {
+    const content = { ...savedContent, ...getChanges(savedContent) };
+    const course = { ...content.course, moduleCount: content.modules.length };
+    const milestones = content.milestones
+      .map((milestone) => ({
+        ...milestone,
+        dueDate: calculateDueDate(course.intakeDate, milestone.dueWeek),
+      }))
+      .sort(compareMilestones);
+    return { ...content, course, milestones };
+  });
+}
+
+/** Applies `changes` to every saved copy of a course. */
+export function createCourseUpdates(courseId: string, changes: Partial<Course>): CacheUpdate[] {
+  function applyChanges<Item extends Course>(course: Item): Item {
+    if (course.id !== courseId) return course;
+    const seatsLeft = Math.max((changes.seatLimit ?? course.seatLimit) - course.seatsTaken, 0);
+    return { ...course, ...changes, seatsLeft };
+  }
+
+  return [
+    createContentUpdate(courseId, ({ course }) => ({ course: applyChanges(course) })),
+    createCacheUpdate<Course[]>(STAFF_COURSES_KEY, (courses) => courses.map(applyChanges)),
+    createCacheUpdate<CourseDetail>(getCourseDetailKey(courseId), applyChanges),
+    createPageUpdate<CoursePage>(CATALOGUE_KEY, (page) => ({
+      ...page,
+      items: page.items.map(applyChanges),
+    })),
+  ];
+}
+
+export function createCourseInsertion(course: Course): CacheUpdate {
+  return createCacheUpdate<Course[]>(STAFF_COURSES_KEY, (courses) =>
+    [...appendRecord(courses, course)].sort((first, second) =>
+      normalizeSearchText(first.title).localeCompare(normalizeSearchText(second.title)),
+    ),
+  );
+}

@@ -1,0 +1,66 @@
+import { t } from 'i18next';
+import type { MutationDefinition, MutationTargets } from '@/offline/mutations/mutation';
+import { mergeChanges } from '@/queries/core/merge-changes';
+import { appendRecord, patchRecord, removeRecord } from '@/queries/core/record-lists';
+import type { Milestone, UpdateMilestoneRequest } from '@/services/generated/api';
+import { createContentUpdate } from './course-updates';
+
+type MilestoneEdit = Pick<Milestone, 'id' | 'courseId' | 'title'>;
+
+function getTargets({
+  id,
+  courseId,
+  moduleId,
+}: MilestoneEdit & UpdateMilestoneRequest): MutationTargets {
+  return { recordId: id, parentIds: [courseId], referencedIds: moduleId ? [moduleId] : [] };
+}
+
+export const createMilestone: MutationDefinition<Milestone> = {
+  type: 'createMilestone',
+  operation: 'create',
+  getTargets,
+  sendRequest: (api, { courseId, dueDate, ...body }) =>
+    api.POST('/courses/{id}/milestones', { params: { path: { id: courseId } }, body }),
+  getCacheUpdates: (milestone) => [
+    createContentUpdate(milestone.courseId, ({ milestones }) => ({
+      milestones: appendRecord(milestones, { ...milestone, completedAt: null }),
+    })),
+  ],
+  describeEdit: ({ title }) => ({ title: t('staff.edits.create', { title }) }),
+};
+
+export const updateMilestone: MutationDefinition<
+  MilestoneEdit & { changes: UpdateMilestoneRequest }
+> = {
+  type: 'updateMilestone',
+  operation: 'update',
+  getTargets: ({ changes, ...edit }) => getTargets({ ...edit, ...changes }),
+  sendRequest: (api, { id, changes: body }) =>
+    api.PATCH('/milestones/{id}', { params: { path: { id } }, body }),
+  getCacheUpdates: ({ id, courseId, changes }) => [
+    createContentUpdate(courseId, ({ milestones }) => ({
+      milestones: patchRecord(milestones, id, changes),
+    })),
+  ],
+  describeEdit: ({ title }) => ({ title: t('staff.edits.update', { title }) }),
+  mergePayloads: mergeChanges,
+};
+
+export const deleteMilestone: MutationDefinition<MilestoneEdit> = {
+  type: 'deleteMilestone',
+  operation: 'delete',
+  getTargets,
+  sendRequest: (api, { id }) => api.DELETE('/milestones/{id}', { params: { path: { id } } }),
+  getCacheUpdates: ({ id, courseId }) => [
+    createContentUpdate(courseId, ({ milestones }) => ({
+      milestones: removeRecord(milestones, id),
+    })),
+  ],
+  describeEdit: ({ title }) => ({ title: t('staff.edits.delete', { title }) }),
+};
+
+export const milestoneMutations: MutationDefinition<unknown>[] = [
+  createMilestone,
+  updateMilestone,
+  deleteMilestone,
+];

@@ -1,0 +1,43 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import type { FileReference } from '@/offline/files/saved-files';
+import { getCourseContentKey, useEnrolledCourseContents } from '@/queries/courses/course-content';
+import { useDashboard } from '@/queries/dashboard/dashboard';
+import { useFilePrefetch } from '@/queries/files/files';
+import { useSavedFileCleanup } from '@/queries/files/use-saved-file-cleanup';
+import { getNotesOptions } from '@/queries/notes/notes';
+import { useSession } from '@/session/session-context';
+import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
+
+/** Saves the content, images and notes of enrolled courses, and removes a course once access ends. */
+export function useCoursePrefetch(): void {
+  const session = useSession();
+  const { cache } = session;
+  const enrollments = useDashboard().data?.enrollments;
+  const contents = useEnrolledCourseContents();
+  useQuery({ ...getNotesOptions(session), notifyOnChangeProps: [] });
+
+  const covers = (enrollments ?? [])
+    .flatMap(({ course }) => course.coverKey ?? [])
+    .map((fileKey): FileReference => ({ fileKey, variant: 'thumbnail' }));
+  const materials = contents
+    .flatMap((content) => content.modules)
+    .flatMap((module) => module.materials);
+  const lessonImages = materials
+    .flatMap((material) => material.images)
+    .map(({ fileKey }): FileReference => ({ fileKey, variant: 'original' }));
+  useFilePrefetch([...covers, ...lessonImages]);
+
+  const courseCount = enrollments?.filter(({ status }) => hasCourseAccess(status)).length;
+  useSavedFileCleanup({
+    name: 'courses',
+    fileKeys: [...materials, ...lessonImages].flatMap(({ fileKey }) => fileKey ?? []),
+    isComplete: contents.length === courseCount,
+  });
+
+  useEffect(() => {
+    for (const { courseId, status } of enrollments ?? []) {
+      if (!hasCourseAccess(status)) void cache.removeQueries(getCourseContentKey(courseId));
+    }
+  }, [cache, enrollments]);
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getPagingProps } from '@/components/layout/paging-props';
+import { QueryList } from '@/components/layout/QueryList';
+import { ListGroupItem } from '@/components/ui/ListGroup';
+import { SearchField } from '@/components/ui/SearchField';
+import { useRoster } from '@/queries/enrollments/roster';
+import type { Course } from '@/services/generated/api';
+import { RosterEmptyState } from './RosterEmptyState';
+import { RosterRow } from './RosterRow';
+import { RosterSkeleton } from './RosterSkeleton';
+import { RosterStats } from './RosterStats';
+
+export function Roster({ course }: { course: Course }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [searchText, setSearchText] = useState('');
+  const roster = useRoster(course.id, searchText);
+  const summary = roster.firstPage?.summary;
+  const hasStudents = summary !== undefined && summary.studentCount > 0;
+
+  function openStudent(enrollmentId: string): void {
+    const { id: courseId, title: courseTitle } = course;
+    navigation.navigate('GradeEntry', { courseId, courseTitle, enrollmentId, searchText });
+  }
+
+  return (
+    <QueryList
+      query={roster}
+      errorTitle={t('roster.students.errorTitle')}
+      header={
+        hasStudents && (
+          <>
+            <RosterStats summary={summary} />
+            <SearchField
+              placeholder={t('roster.students.search')}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+          </>
+        )
+      }
+      skeleton={<RosterSkeleton hasHeader={!hasStudents} />}
+      emptyState={
+        <RosterEmptyState
+          hasStudents={hasStudents}
+          isPublished={course.published}
+          onClearSearch={() => setSearchText('')}
+        />
+      }
+      keyExtractor={(entry) => entry.id}
+      renderItem={({ item: entry, index }) => (
+        <ListGroupItem index={index} itemCount={roster.data?.length ?? 0}>
+          <RosterRow entry={entry} onPress={() => openStudent(entry.id)} />
+        </ListGroupItem>
+      )}
+      ListFooterComponentStyle={{ paddingTop: 16 }}
+      {...getPagingProps(roster)}
+    />
+  );
+}

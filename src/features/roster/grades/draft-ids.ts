@@ -1,0 +1,3 @@
+export function getNewGradeDraftId(enrollmentId: string): string {
+  return `new-grade-${enrollmentId}`;
+}

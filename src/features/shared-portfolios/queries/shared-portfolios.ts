@@ -1,0 +1,37 @@
+import { AppError, getErrorCode } from '@/lib/app-error';
+import { usePagedQuery, type PagedQuery } from '@/queries/core/use-paged-query';
+import { useSavedQuery, type SavedQuery } from '@/queries/core/use-saved-query';
+import { readData } from '@/services/api-client';
+import type { PortfolioSummary, SharedPortfolio } from '@/services/generated/api';
+import { useSession } from '@/session/session-context';
+
+/**
+ * A student can stop sharing at any time, so a staff member's phone saves none of this data. The
+ * code `offline` is replaced because its error state promises a saved copy next time.
+ */
+function readUnsavedData<Data>(request: Promise<{ data?: Data }>): Promise<Data> {
+  return readData(request).catch((error: Error) => {
+    throw getErrorCode(error) === 'offline' ? new AppError('unreachable', error.message) : error;
+  });
+}
+
+export function useSharedPortfolios(searchText: string): PagedQuery<PortfolioSummary> {
+  const { api } = useSession();
+  return usePagedQuery({
+    queryKey: ['shared-portfolios', searchText],
+    fetchPage: (cursor) =>
+      readUnsavedData(api.GET('/portfolios', { params: { query: { q: searchText, cursor } } })),
+    isTemporary: true,
+  });
+}
+
+export function useSharedPortfolio(ownerId: string): SavedQuery<SharedPortfolio> {
+  const { api } = useSession();
+  return useSavedQuery({
+    queryKey: ['shared-portfolio', ownerId],
+    queryFn: () =>
+      readUnsavedData(api.GET('/portfolios/{ownerId}', { params: { path: { ownerId } } })),
+    gcTime: 0,
+    meta: { isMemoryOnly: true },
+  });
+}

@@ -1,9 +1,0 @@
-import type { UnsentMutation } from '@/offline/mutations/mutation';
-import { useUnsentEdits } from '@/queries/use-mutation-queue';
-
-/** The edit that creates record `id`, until the server has acknowledged it. */
-export function useQueuedCreation(id: string): UnsentMutation | undefined {
-  return useUnsentEdits().find(
-    ({ operation, recordId }) => operation === 'create' && recordId === id,
-  );
-}

@@ -1,0 +1,31 @@
+import { courseMutations } from '@/features/course-editor/queries/courses.mutations';
+import { materialMutations } from '@/features/course-editor/queries/materials.mutations';
+import { milestoneMutations } from '@/features/course-editor/queries/milestones.mutations';
+import { moduleMutations } from '@/features/course-editor/queries/modules.mutations';
+import { progressMutations } from '@/features/learning/queries/progress.mutations';
+import { positionMutations } from '@/features/materials/queries/positions.mutations';
+import { portfolioMutations } from '@/features/portfolio/queries/portfolio.mutations';
+import { gradeMutations } from '@/features/roster/queries/grades.mutations';
+import type { MutationDefinition } from '@/offline/mutations/mutation';
+import { noteMutations } from '@/queries/notes/notes.mutations';
+import { profileMutations } from '@/queries/profile/profile.mutations';
+import { milestoneProgressMutations } from '@/queries/progress/milestone-progress.mutations';
+import { projectMutations } from '@/queries/projects/projects.mutations';
+import { workItemMutations } from '@/queries/projects/work-items.mutations';
+
+/** Every type of queueable edit. The queue finds a stored entry's definition here by its `type`. */
+export const mutationDefinitions: MutationDefinition<unknown>[] = [
+  ...courseMutations,
+  ...gradeMutations,
+  ...materialMutations,
+  ...milestoneMutations,
+  ...milestoneProgressMutations,
+  ...moduleMutations,
+  ...noteMutations,
+  ...portfolioMutations,
+  ...positionMutations,
+  ...profileMutations,
+  ...progressMutations,
+  ...projectMutations,
+  ...workItemMutations,
+];

@@ -1,0 +1,16 @@
+import { readData } from '@/services/api-client';
+import type { Dashboard } from '@/services/generated/api';
+import { useSession } from '@/session/session-context';
+import { useSavedQuery, type SavedQuery } from '../core/use-saved-query';
+
+export const DASHBOARD_KEY = ['dashboard'];
+
+/** Has data for students only. */
+export function useDashboard(): SavedQuery<Dashboard> {
+  const { api, account } = useSession();
+  return useSavedQuery({
+    queryKey: DASHBOARD_KEY,
+    queryFn: () => readData(api.GET('/dashboard')),
+    enabled: account?.role === 'student',
+  });
+}

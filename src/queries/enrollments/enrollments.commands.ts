@@ -1,0 +1,92 @@
+import { partialMatchKey } from '@tanstack/react-query';
+import { getErrorCode } from '@/lib/app-error';
+import type { CacheUpdate } from '@/offline/cache/cache-update';
+import { readData } from '@/services/api-client';
+import type {
+  Enrollment,
+  EnrollmentAction,
+  EnrollmentPage,
+  StaffEnrollment,
+} from '@/services/generated/api';
+import type { Session } from '@/session/session';
+import type { Decision } from '@server/features/enrollments/enrollments.rules';
+import { createItemRemoval, createPageUpdate } from '../core/page-updates';
+import { APPLICATIONS_KEY } from './enrollments';
+import { getRosterKey } from './roster';
+
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
+function sendAction({ api }: Session, id: string, action: EnrollmentAction): Promise<unknown> {
+  return api.PATCH('/enrollments/{id}', { params: { path: { id } }, body: { action } });
+}
+
+function createSeatUpdate({ id, seatLimit, seatsLeft }: StaffEnrollment['course']): CacheUpdate {
+  return createPageUpdate<EnrollmentPage>(APPLICATIONS_KEY, (page) => ({
+    ...page,
+    items: page.items.map((item) =>
+      item.courseId === id ? { ...item, course: { ...item.course, seatLimit, seatsLeft } } : item,
+    ),
+  }));
+}
+
+/** Updates the seats on a course's applications without refetching every loaded page. */
+async function refreshSeats({ api, cache }: Session, id: string): Promise<void> {
+  const course = await readData(api.GET('/courses/{id}', { params: { path: { id } } }));
+  await cache.commitUpdates([createSeatUpdate(course)]);
+}
+
+/** Takes a decided application out of the queue, and refreshes the counts that it changed. */
+export async function removeApplication(
+  session: Session,
+  { id, courseId }: Enrollment,
+): Promise<void> {
+  const { cache } = session;
+  await cache.commitUpdates([createItemRemoval(APPLICATIONS_KEY, id)]);
+  // The decision stands even if these refreshes fail.
+  void Promise.allSettled([
+    refreshSeats(session, courseId),
+    cache.queryClient.invalidateQueries({
+      predicate: ({ queryKey }) => !partialMatchKey(queryKey, APPLICATIONS_KEY),
+    }),
+  ]);
+}
+
+export async function decideApplication(
+  session: Session,
+  application: Enrollment,
+  decision: Decision,
+): Promise<void> {
+  const doubleTapTimeout = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
+  try {
+    await sendAction(session, application.id, decision);
+  } catch (error) {
+    if (getErrorCode(error) === 'course_full') await refreshSeats(session, application.courseId);
+    throw error;
+  }
+  // The next card takes this one's position, where a second tap would approve it.
+  await doubleTapTimeout;
+  await removeApplication(session, application);
+}
+
+/** Not queued, because the approval that follows needs the new limit on the server. */
+export async function raiseSeatLimit(
+  { api, cache }: Session,
+  id: string,
+  seatLimit: number,
+): Promise<void> {
+  const course = await readData(
+    api.PATCH('/courses/{id}', { params: { path: { id } }, body: { seatLimit } }),
+  );
+  await cache.commitUpdates([createSeatUpdate(course)]);
+}
+
+export async function withdrawStudent(
+  session: Session,
+  { id, courseId }: Enrollment,
+): Promise<void> {
+  await sendAction(session, id, 'withdraw');
+  // Not awaited, so that the student's screen closes before its entry is removed.
+  void session.cache
+    .commitUpdates([createItemRemoval(getRosterKey(courseId), id)])
+    .then(() => session.cache.queryClient.invalidateQueries());
+}

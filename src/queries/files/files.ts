@@ -1,0 +1,101 @@
+import {
+  skipToken,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { deleteSavedVariants, saveFile, type FileReference } from '@/offline/files/saved-files';
+import type { Session } from '@/session/session';
+import { useSession } from '@/session/session-context';
+
+interface LocalFile {
+  path: string;
+  uri: string;
+}
+
+/** The result never changes, so only a failed query runs again on reconnection. */
+const IMMUTABLE_OPTIONS = {
+  staleTime: Infinity,
+  refetchOnReconnect: true,
+  meta: { isMemoryOnly: true },
+};
+
+export function getSavedFileOptions(
+  session: Session,
+  reference: FileReference,
+): UseQueryOptions<LocalFile> {
+  return {
+    ...IMMUTABLE_OPTIONS,
+    queryKey: ['saved-file', reference.fileKey, reference.variant],
+    async queryFn() {
+      const path = await saveFile(session, reference);
+      return { path, uri: await session.device.fileSystem.getUri(path) };
+    },
+  };
+}
+
+export function useSavedFile(
+  reference: FileReference,
+  isEnabled = true,
+): UseQueryResult<LocalFile> {
+  return useQuery({ ...getSavedFileOptions(useSession(), reference), enabled: isEnabled });
+}
+
+/** The URI of the file at `path` in the app's storage. */
+export function useFileUri(path: string | undefined): string | undefined {
+  const { fileSystem } = useSession().device;
+  return useQuery({
+    ...IMMUTABLE_OPTIONS,
+    queryKey: ['file-uri', path],
+    queryFn: path ? () => fileSystem.getUri(path) : skipToken,
+  }).data;
+}
+
+export function useImageUri(reference: FileReference, isProgressive = false): string | undefined {
+  const upload = useStore(useSession().uploadQueue.store, (uploads) => uploads[reference.fileKey]);
+  const uploadUri = useFileUri(upload?.mime.startsWith('image/') ? upload.path : undefined);
+  const isOnServer = !upload || upload.status === 'uploaded';
+  const savedFile = useSavedFile(reference, isOnServer);
+  const thumbnail = useSavedFile(
+    { ...reference, variant: 'thumbnail' },
+    isOnServer && isProgressive,
+  );
+  return savedFile.data?.uri ?? uploadUri ?? thumbnail.data?.uri;
+}
+
+/** Removes every saved variant of `fileKey` from the phone. */
+export async function removeSavedFile(session: Session, fileKey: string): Promise<void> {
+  session.cache.queryClient.removeQueries({ queryKey: ['saved-file', fileKey] });
+  await deleteSavedVariants(session, fileKey);
+}
+
+/** Saves `references` for offline use, one at a time so that screens' requests are not delayed. */
+export function useFilePrefetch(
+  references: FileReference[],
+  processFile?: (session: Session, fileKey: string) => Promise<void>,
+): void {
+  const session = useSession();
+  const isOnline = useIsOnline();
+  // The server does not have a file that is still in the upload queue.
+  const serializedReferences = useStore(session.uploadQueue.store, (uploads) =>
+    JSON.stringify(references.filter(({ fileKey }) => !uploads[fileKey])),
+  );
+
+  useEffect(() => {
+    let isCancelled = !isOnline;
+    async function prefetchFiles(): Promise<void> {
+      for (const reference of JSON.parse(serializedReferences) as FileReference[]) {
+        if (isCancelled) return;
+        await session.cache.queryClient.prefetchQuery(getSavedFileOptions(session, reference));
+        await processFile?.(session, reference.fileKey).catch(console.warn);
+      }
+    }
+    void prefetchFiles();
+    return () => {
+      isCancelled = true;
+    };
+  }, [session, isOnline, serializedReferences, processFile]);
+}

@@ -1,0 +1,37 @@
+import type { UseQueryOptions } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { Note } from '@/services/generated/api';
+import type { Session } from '@/session/session';
+import { useSession } from '@/session/session-context';
+import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
+import { MAX_NOTE_PAGE_SIZE } from '@server/features/notes/notes.rules';
+import { fetchAllPages } from '../core/fetch-all-pages';
+import { useSavedQuery, type SavedQuery } from '../core/use-saved-query';
+import { useDashboard } from '../dashboard/dashboard';
+
+export const NOTES_KEY = ['notes'];
+
+export function getNotesOptions({ api, account }: Session): UseQueryOptions<Note[]> {
+  return {
+    queryKey: NOTES_KEY,
+    queryFn: () =>
+      fetchAllPages(({ cursor }) =>
+        api.GET('/notes', { params: { query: { cursor, limit: MAX_NOTE_PAGE_SIZE } } }),
+      ),
+    enabled: account?.role === 'student',
+  };
+}
+
+/** The student's notes in the courses that they can open, unordered. Has no data for staff. */
+export function useNotes(): SavedQuery<Note[]> {
+  const enrollments = useDashboard().data?.enrollments;
+  const query = useSavedQuery(getNotesOptions(useSession()));
+  // The saved notes can be older than a withdrawal.
+  const data = useMemo(() => {
+    const closedCourseIds = (enrollments ?? [])
+      .filter(({ status }) => !hasCourseAccess(status))
+      .map(({ courseId }) => courseId);
+    return query.data?.filter(({ courseId }) => !closedCourseIds.includes(courseId));
+  }, [query.data, enrollments]);
+  return { ...query, data };
+}

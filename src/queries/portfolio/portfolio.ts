@@ -1,0 +1,37 @@
+import { useCallback } from 'react';
+import { readData } from '@/services/api-client';
+import type { Portfolio } from '@/services/generated/api';
+import { useSession } from '@/session/session-context';
+import { selectItems } from '@server/features/portfolio/portfolio.rules';
+import { useSavedQuery, type SavedQuery } from '../core/use-saved-query';
+import { useProjects } from '../projects/projects';
+
+/** Holds a `Portfolio`. */
+export const PORTFOLIO_KEY = ['portfolio'];
+
+/**
+ * The student's portfolio. Its `items` come from the projects, so an item that is still uploading,
+ * a new caption and a deletion all show at once.
+ */
+export function usePortfolio(): SavedQuery<Portfolio> {
+  const { api } = useSession();
+  const { refetchIfStale: refetchStaleProjects, ...projects } = useProjects();
+  const { refetchIfStale: refetchStalePortfolio, ...portfolio } = useSavedQuery({
+    queryKey: PORTFOLIO_KEY,
+    queryFn: () => readData(api.GET('/portfolio')),
+  });
+  const projectItems = projects.data?.flatMap((project) => project.items) ?? [];
+  const items = selectItems(projectItems, portfolio.data?.itemIds ?? []);
+  const itemIds = items.map(({ id }) => id);
+
+  return {
+    data: portfolio.data && projects.data && { ...portfolio.data, items, itemIds },
+    error: portfolio.error ?? projects.error,
+    isFetching: portfolio.isFetching || projects.isFetching,
+    refetch: () => Promise.all([portfolio.refetch(), projects.refetch()]),
+    refetchIfStale: useCallback(() => {
+      refetchStalePortfolio();
+      refetchStaleProjects();
+    }, [refetchStalePortfolio, refetchStaleProjects]),
+  };
+}

@@ -1,0 +1,58 @@
+import { t } from 'i18next';
+import { createCacheSeed, createCacheUpdate } from '@/offline/cache/cache-update';
+import type { MutationDefinition } from '@/offline/mutations/mutation';
+import type { Project, UpdateProjectRequest } from '@/services/generated/api';
+import { mergeChanges } from '../core/merge-changes';
+import { prependRecord, removeRecord } from '../core/record-lists';
+import { createProjectUpdate } from './project-updates';
+import { PROJECTS_KEY } from './projects';
+
+type ProjectName = Pick<Project, 'id' | 'title'>;
+
+export const createProject: MutationDefinition<Omit<Project, 'items'>> = {
+  type: 'createProject',
+  operation: 'create',
+  getTargets: ({ id }) => ({ recordId: id }),
+  sendRequest: (api, { ownerId, updatedAt, ...body }) => api.POST('/projects', { body }),
+  getCacheUpdates: (project) => [
+    createCacheSeed(PROJECTS_KEY, []),
+    createCacheUpdate<Project[]>(PROJECTS_KEY, (projects) =>
+      prependRecord(projects, { ...project, items: [] }),
+    ),
+  ],
+  describeEdit: ({ title, description }) => ({
+    title: t('projects.edits.create', { title }),
+    text: description ?? undefined,
+  }),
+};
+
+export const updateProject: MutationDefinition<ProjectName & { changes: UpdateProjectRequest }> = {
+  type: 'updateProject',
+  operation: 'update',
+  getTargets: ({ id }) => ({ recordId: id }),
+  sendRequest: (api, { id, changes }) =>
+    api.PATCH('/projects/{id}', { params: { path: { id } }, body: changes }),
+  getCacheUpdates: ({ id, changes }) => [createProjectUpdate(id, () => changes)],
+  describeEdit: ({ title, changes }) => ({
+    title: t('projects.edits.update', { title: changes.title ?? title }),
+    text: changes.description ?? undefined,
+  }),
+  mergePayloads: mergeChanges,
+};
+
+export const deleteProject: MutationDefinition<ProjectName> = {
+  type: 'deleteProject',
+  operation: 'delete',
+  getTargets: ({ id }) => ({ recordId: id }),
+  sendRequest: (api, { id }) => api.DELETE('/projects/{id}', { params: { path: { id } } }),
+  getCacheUpdates: ({ id }) => [
+    createCacheUpdate<Project[]>(PROJECTS_KEY, (projects) => removeRecord(projects, id)),
+  ],
+  describeEdit: ({ title }) => ({ title: t('projects.edits.delete', { title }) }),
+};
+
+export const projectMutations: MutationDefinition<unknown>[] = [
+  createProject,
+  updateProject,
+  deleteProject,
+];

@@ -1,0 +1,37 @@
+import { applyCacheUpdates } from '@/offline/cache/cache-update';
+import type { Project } from '@/services/generated/api';
+import type { Session } from '@/session/session';
+import { useSession } from '@/session/session-context';
+import { fetchAllPages } from '../core/fetch-all-pages';
+import { useSavedQuery, type SavedQuery } from '../core/use-saved-query';
+
+/** Holds `Project[]`. */
+export const PROJECTS_KEY = ['projects'];
+
+/** Every project of the student with its items, most recently changed first. Staff get no data. */
+export function useProjects(): SavedQuery<Project[]> {
+  const { api, account } = useSession();
+  return useSavedQuery({
+    queryKey: PROJECTS_KEY,
+    queryFn: () => fetchAllPages((query) => api.GET('/projects', { params: { query } })),
+    enabled: account?.role === 'student',
+  });
+}
+
+/** The data is null when the project has been deleted. */
+export function useProject(projectId: string): SavedQuery<Project | null> {
+  const query = useProjects();
+  return { ...query, data: query.data && (query.data.find(({ id }) => id === projectId) ?? null) };
+}
+
+/** The data of `useProject`, for code that runs outside a render. */
+export function findCurrentProject(
+  { cache, mutationQueue }: Session,
+  projectId: string,
+): Project | undefined {
+  const savedProjects = cache.queryClient.getQueryData<Project[]>(PROJECTS_KEY);
+  const updates = mutationQueue.listCacheUpdates();
+  return applyCacheUpdates(PROJECTS_KEY, savedProjects, updates)?.find(
+    ({ id }) => id === projectId,
+  );
+}

@@ -1,0 +1,90 @@
+import { t } from 'i18next';
+import type { MutationDefinition, MutationTargets } from '@/offline/mutations/mutation';
+import type { WorkItem } from '@/services/generated/api';
+import { reorderItems, sortItems } from '@server/features/projects/projects.rules';
+import { appendRecord, patchRecord, removeRecord } from '../core/record-lists';
+import { createProjectUpdate } from './project-updates';
+
+interface ProjectEdit {
+  projectId: string;
+  projectTitle: string;
+}
+
+interface WorkItemEdit extends ProjectEdit {
+  id: string;
+}
+
+function getTargets({ id, projectId }: Pick<WorkItem, 'id' | 'projectId'>): MutationTargets {
+  return { recordId: id, parentIds: [projectId] };
+}
+
+export const createWorkItem: MutationDefinition<{ item: WorkItem; projectTitle: string }> = {
+  type: 'createWorkItem',
+  operation: 'create',
+  getTargets: ({ item }) => ({ ...getTargets(item), fileKeys: [item.fileKey] }),
+  sendRequest: (api, { item: { id, projectId, fileKey, order } }) =>
+    api.POST('/projects/{id}/items', {
+      params: { path: { id: projectId } },
+      body: { id, fileKey, order },
+    }),
+  getCacheUpdates: ({ item }) => [
+    createProjectUpdate(item.projectId, ({ items }) => ({
+      items: sortItems(appendRecord(items, item)),
+    })),
+  ],
+  describeEdit: ({ projectTitle: title }) => ({ title: t('projects.edits.addWork', { title }) }),
+};
+
+export const setWorkItemCaption: MutationDefinition<WorkItemEdit & Pick<WorkItem, 'caption'>> = {
+  type: 'setWorkItemCaption',
+  operation: 'update',
+  getTargets: getTargets,
+  sendRequest: (api, { id, caption }) =>
+    api.PATCH('/items/{id}', { params: { path: { id } }, body: { caption } }),
+  getCacheUpdates: ({ id, projectId, caption }) => [
+    createProjectUpdate(projectId, ({ items }) => ({
+      items: patchRecord(items, id, { caption }),
+    })),
+  ],
+  describeEdit: ({ projectTitle: title, caption }) => ({
+    title: t('projects.edits.caption', { title }),
+    text: caption ?? undefined,
+  }),
+  mergePayloads: (_earlier, later) => later,
+};
+
+export const deleteWorkItem: MutationDefinition<WorkItemEdit> = {
+  type: 'deleteWorkItem',
+  operation: 'delete',
+  getTargets: getTargets,
+  sendRequest: (api, { id }) => api.DELETE('/items/{id}', { params: { path: { id } } }),
+  getCacheUpdates: ({ id, projectId }) => [
+    createProjectUpdate(projectId, ({ items }) => ({ items: removeRecord(items, id) })),
+  ],
+  describeEdit: ({ projectTitle: title }) => ({ title: t('projects.edits.deleteWork', { title }) }),
+};
+
+export const reorderWorkItems: MutationDefinition<ProjectEdit & { itemIds: string[] }> = {
+  type: 'reorderWorkItems',
+  operation: 'update',
+  // The order is a record of its own: while it waits for an upload, other edits are sent.
+  getTargets: ({ projectId, itemIds }) => ({
+    recordId: `${projectId}/order`,
+    parentIds: [projectId],
+    referencedIds: itemIds,
+  }),
+  sendRequest: (api, { projectId: id, itemIds }) =>
+    api.PUT('/projects/{id}/items/order', { params: { path: { id } }, body: { ids: itemIds } }),
+  getCacheUpdates: ({ projectId, itemIds }) => [
+    createProjectUpdate(projectId, ({ items }) => ({ items: reorderItems(items, itemIds) })),
+  ],
+  describeEdit: ({ projectTitle: title }) => ({ title: t('projects.edits.reorder', { title }) }),
+  mergePayloads: (_earlier, later) => later,
+};
+
+export const workItemMutations: MutationDefinition<unknown>[] = [
+  createWorkItem,
+  setWorkItemCaption,
+  deleteWorkItem,
+  reorderWorkItems,
+];

@@ -1,0 +1,88 @@
+import type { Dependencies } from '@/device/device';
+import { openPersistedCache } from '@/offline/cache/persisted-cache';
+import { openDownloadQueue } from '@/offline/downloads/download-queue';
+import { saveUploadThumbnail } from '@/offline/files/saved-files';
+import type { MutationDefinition } from '@/offline/mutations/mutation';
+import { openMutationQueue } from '@/offline/mutations/mutation-queue';
+import { removeUnusedUploads } from '@/offline/uploads/remove-unused-uploads';
+import { openUploadQueue } from '@/offline/uploads/upload-queue';
+import { getUserScopes } from '@/offline/user-scopes';
+import { createAccessTokenProvider } from '@/services/access-token-provider';
+import { createApiClient } from '@/services/api-client';
+import type { AppStores } from '@/stores/app-stores';
+import type { Account } from '@/stores/auth.store';
+import { openPersistedCollection } from '@/stores/persisted-collection';
+import type { PreferenceRecord } from '@/stores/preferences.store';
+import { endDeletedSession } from './end-deleted-session';
+import type { Draft, Session } from './session';
+
+interface SessionOptions {
+  dependencies: Dependencies;
+  stores: AppStores;
+  account: Account | null;
+  definitions: MutationDefinition<unknown>[];
+}
+
+export async function openSession({
+  dependencies,
+  stores,
+  account,
+  definitions,
+}: SessionOptions): Promise<Session> {
+  const { device } = dependencies;
+  const { auth, devicePreferences } = stores;
+  const scopes = getUserScopes(account?.id ?? 'visitor');
+  const visitorApi = createApiClient(dependencies);
+  let onAccountDeleted: () => void;
+  const accountDeletion = new Promise<void>((resolve) => (onAccountDeleted = resolve));
+  const api = account
+    ? createApiClient(
+        dependencies,
+        createAccessTokenProvider(auth, visitorApi, account.id, () => onAccountDeleted()),
+      )
+    : visitorApi;
+
+  const cache = await openPersistedCache(device, scopes.queries);
+  const [uploadQueue, downloadQueue, drafts, userPreferences] = await Promise.all([
+    openUploadQueue(dependencies, api, scopes.uploads, (upload, signal) =>
+      saveUploadThumbnail({ api, cache, device, scopes }, upload, signal),
+    ),
+    openDownloadQueue({ device, api, devicePreferences, scope: scopes.downloads }),
+    openPersistedCollection<Draft>(device.keyValueStorage, scopes.drafts),
+    openPersistedCollection<PreferenceRecord>(device.keyValueStorage, scopes.preferences),
+    device.fileSystem.deleteDirectory(scopes.temporary),
+  ]);
+  const mutationQueue = await openMutationQueue({
+    device,
+    api,
+    cache,
+    uploadQueue,
+    definitions,
+    scope: scopes.mutations,
+  });
+  await removeUnusedUploads(uploadQueue, {
+    fileSystem: device.fileSystem,
+    scope: scopes.uploads,
+    referenceStores: [mutationQueue.store, drafts.store, userPreferences.store],
+  }).catch(console.warn);
+
+  const session: Session = {
+    ...dependencies,
+    ...stores,
+    account,
+    scopes,
+    api,
+    cache,
+    mutationQueue,
+    uploadQueue,
+    downloadQueue,
+    drafts,
+    userPreferences,
+    async close() {
+      mutationQueue.close();
+      await Promise.all([cache.close(), uploadQueue.close(), downloadQueue.close()]);
+    },
+  };
+  accountDeletion.then(() => endDeletedSession(session)).catch(console.warn);
+  return session;
+}

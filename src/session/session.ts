@@ -1,0 +1,32 @@
+import type { Dependencies } from '@/device/device';
+import type { PersistedCache } from '@/offline/cache/persisted-cache';
+import type { DownloadQueue } from '@/offline/downloads/download-queue';
+import type { MutationQueue } from '@/offline/mutations/mutation-queue';
+import type { UploadQueue } from '@/offline/uploads/upload-queue';
+import type { UserScopes } from '@/offline/user-scopes';
+import type { ApiClient } from '@/services/api-client';
+import type { AppStores } from '@/stores/app-stores';
+import type { Account } from '@/stores/auth.store';
+import type { PersistedCollection } from '@/stores/persisted-collection';
+import type { PreferenceStore } from '@/stores/preferences.store';
+
+export interface Draft {
+  id: string;
+  values: object;
+}
+
+/** Everything that one user, or the visitor, has on this phone. Sessions share no user data. */
+export interface Session extends Dependencies, AppStores {
+  /** Null for a visitor. */
+  account: Account | null;
+  scopes: UserScopes;
+  api: ApiClient;
+  cache: PersistedCache;
+  mutationQueue: MutationQueue;
+  uploadQueue: UploadQueue;
+  downloadQueue: DownloadQueue;
+  drafts: PersistedCollection<Draft>;
+  userPreferences: PreferenceStore;
+  /** Stops the queues and the saving of queries. Stored data stays. */
+  close(): Promise<void>;
+}
