@@ -2,7 +2,8 @@ const expoPreset = require('jest-expo/jest-preset');
 
 const CONTRACT_DIRECTORY = '<rootDir>/dev/testing/contract';
 const NATIVE_DIRECTORY = '<rootDir>/dev/testing/native';
-const UNTRANSPILED_PACKAGES = 'lucide-react-native|nativewind|@shopify/flash-list|@gorhom';
+const UNTRANSPILED_PACKAGES =
+  'lucide-react-native|nativewind|@shopify/flash-list|@gorhom|node-diff3';
 
 const babelTransform = expoPreset.transform['\\.[jt]sx?$'];
 const [ignoredPackages, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
