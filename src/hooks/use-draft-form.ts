@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { getChangedValues } from '@/lib/changed-values';
+import { createFailureLogger } from '@/lib/logger';
 import { useSession } from '@/session/session-context';
 
 export interface DraftForm<Values extends FieldValues> {
@@ -40,7 +41,9 @@ export function useDraftForm<Values extends FieldValues>(
         // A blur or a submission is reported too, and must not restore a cleared draft.
         if (JSON.stringify(draftValues) === serializedDraft) return;
         serializedDraft = JSON.stringify(draftValues);
-        drafts.putRecord({ id: draftId, values: draftValues }).catch(console.warn);
+        drafts
+          .putRecord({ id: draftId, values: draftValues })
+          .catch(createFailureLogger('save a draft'));
       },
     });
   }, [form, drafts, draftId, initialValues]);

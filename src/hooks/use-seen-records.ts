@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { countDaysUntil } from '@/lib/dates';
+import { createFailureLogger } from '@/lib/logger';
 import type { AcademicRecord, Enrollment } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
 
@@ -34,7 +35,7 @@ export function useSeenRecords(): SeenRecords {
     (record: TrackedRecord) => {
       const [id, value] = [getPreferenceId(record), getVersion(record)];
       if (!value || userPreferences.getRecord(id)?.value === value) return;
-      userPreferences.putRecord({ id, value }).catch(console.warn);
+      userPreferences.putRecord({ id, value }).catch(createFailureLogger('mark a record as seen'));
     },
     [userPreferences],
   );

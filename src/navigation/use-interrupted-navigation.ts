@@ -3,6 +3,7 @@ import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { useEffect, useState } from 'react';
 import { recoverPickedFiles } from '@/components/picker/picker-recovery';
 import { usePreference } from '@/hooks/use-preference';
+import { createFailureLogger } from '@/lib/logger';
 import { useSession } from '@/session/session-context';
 import { selectExpiredAccount } from '@/stores/auth.store';
 import type { Preference } from '@/stores/preferences.store';
@@ -51,7 +52,7 @@ export function useInterruptedNavigation(
   useEffect(() => {
     recoverPickedFiles(session)
       .then((state) => state && navigationRef.resetRoot(state))
-      .catch(console.warn);
+      .catch(createFailureLogger('recover the picked files'));
   }, [session, navigationRef]);
 
   return initialState ?? undefined;

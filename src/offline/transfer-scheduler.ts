@@ -1,6 +1,7 @@
 import type { Connectivity } from '@/device/connectivity';
 import { getErrorCode, isTransientErrorCode, type AppErrorCode } from '@/lib/app-error';
 import { calculateRetryDelayMs, waitForDelay } from '@/lib/backoff';
+import { createFailureLogger } from '@/lib/logger';
 
 const MAX_ACTIVE_COUNT = 2;
 const MAX_RETRY_COUNT = 3;
@@ -58,7 +59,7 @@ export function createTransferScheduler(options: TransferSchedulerOptions): Tran
     const result = Promise.resolve()
       .then(() => runWithRetries(id, controller.signal))
       .finally(() => activeTransfers.delete(id))
-      .then(scheduleTransfers, console.warn);
+      .then(scheduleTransfers, createFailureLogger('run a transfer'));
     activeTransfers.set(id, { controller, result });
   }
 

@@ -1,3 +1,4 @@
+import { createFailureLogger } from '@/lib/logger';
 import { deleteScope } from '@/offline/user-scopes';
 import { createApiClient } from '@/services/api-client';
 import type { Session } from './session';
@@ -20,9 +21,9 @@ export async function endSession(
   for (const scope of Object.values(scopes)) {
     if (keepsDownloads && scope === scopes.downloads) continue;
     // One file that cannot be deleted must not keep the other data, or the tokens, on the phone.
-    await deleteScope(device, scope).catch(console.warn);
+    await deleteScope(device, scope).catch(createFailureLogger('delete a storage scope'));
   }
-  await device.notifications.clearNotifications().catch(console.warn);
+  await device.notifications.clearNotifications().catch(createFailureLogger('clear notifications'));
   const { tokens } = auth.store.getState();
   await auth.clearSignIn();
   if (tokens) revokeTokens(session, tokens.refreshToken).catch(() => undefined);

@@ -1,4 +1,5 @@
 import type { Dependencies } from '@/device/device';
+import { createFailureLogger } from '@/lib/logger';
 import { openPersistedCache } from '@/offline/cache/persisted-cache';
 import { openDownloadQueue } from '@/offline/downloads/download-queue';
 import { saveUploadThumbnail } from '@/offline/files/saved-files';
@@ -64,7 +65,7 @@ export async function openSession({
     fileSystem: device.fileSystem,
     scope: scopes.uploads,
     referenceStores: [mutationQueue.store, drafts.store, userPreferences.store],
-  }).catch(console.warn);
+  }).catch(createFailureLogger('remove unused uploads'));
 
   const session: Session = {
     ...dependencies,
@@ -83,6 +84,8 @@ export async function openSession({
       await Promise.all([cache.close(), uploadQueue.close(), downloadQueue.close()]);
     },
   };
-  accountDeletion.then(() => endDeletedSession(session)).catch(console.warn);
+  accountDeletion
+    .then(() => endDeletedSession(session))
+    .catch(createFailureLogger('end the session of a deleted account'));
   return session;
 }

@@ -1,3 +1,4 @@
+import { createFailureLogger } from '@/lib/logger';
 import { getUserScopes } from '@/offline/user-scopes';
 import type { AuthResult, User } from '@/services/generated/api';
 import { intendedCoursePreference } from '@/stores/intended-course';
@@ -16,10 +17,14 @@ async function moveIntendedCourse({ device, userPreferences }: Session, user: Us
 export async function startSession(session: Session, result: AuthResult): Promise<void> {
   const { auth, device, drafts } = session;
   await drafts.removeRecords(drafts.listRecords().map((draft) => draft.id));
-  await moveIntendedCourse(session, result.user).catch(console.warn);
+  await moveIntendedCourse(session, result.user).catch(
+    createFailureLogger('move the intended course'),
+  );
   // The reminders of an expired sign-in stay only for the same user.
   if (auth.store.getState().account?.id !== result.user.id) {
-    await device.notifications.clearNotifications().catch(console.warn);
+    await device.notifications
+      .clearNotifications()
+      .catch(createFailureLogger('clear notifications'));
   }
   await auth.saveSignIn(result);
 }

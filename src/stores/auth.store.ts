@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { TokenStorage } from '@/device/token-storage';
+import { createFailureLogger } from '@/lib/logger';
 import type { AuthResult, Tokens, User } from '@/services/generated/api';
 import { parseStoredValue, serializeStoredValue } from './stored-format';
 
@@ -43,7 +44,9 @@ function convertToStoredTokens({ accessToken, refreshToken, expiresIn }: Tokens)
 
 export async function openAuthStore(tokenStorage: TokenStorage): Promise<AuthStore> {
   // Android can lose the key of its encrypted storage. A new sign-in replaces the unreadable value.
-  const storedText = await tokenStorage.readValue().catch(console.warn);
+  const storedText = await tokenStorage
+    .readValue()
+    .catch(createFailureLogger('read the saved sign-in'));
   const store = createStore<AuthState>(() =>
     storedText ? (parseStoredValue(storedText) as AuthState) : SIGNED_OUT_STATE,
   );

@@ -5,6 +5,7 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { createFailureLogger } from '@/lib/logger';
 import { useSession } from '@/session/session-context';
 import { Button } from '../ui/Button';
 import { Message } from '../ui/Message';
@@ -30,7 +31,7 @@ export function PermissionSheet({ picker }: { picker: FilePicker }): ReactElemen
 
   function openSettings(): void {
     closeSheet();
-    permissions.openSettings().catch(console.warn);
+    permissions.openSettings().catch(createFailureLogger('open the system settings'));
   }
 
   return (

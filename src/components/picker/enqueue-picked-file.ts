@@ -4,6 +4,7 @@ import type { PickedFile } from '@/device/pickers';
 import { AppError } from '@/lib/app-error';
 import { describeError } from '@/lib/error-messages';
 import { formatBytes } from '@/lib/format-bytes';
+import { createFailureLogger, logFailure } from '@/lib/logger';
 import { calculateShortfallBytes } from '@/offline/downloads/free-space';
 import { prepareFile, type PreparedFile } from '@/offline/uploads/prepare-file';
 import type { Session } from '@/session/session';
@@ -72,9 +73,10 @@ export async function enqueuePickedFile(
     return { ...details, fileKey, name, durationSeconds: pickedFile.durationSeconds };
   } catch (error) {
     if (error instanceof AppError) return { name, reason: describeError(error) };
-    console.warn(error);
+    logFailure('import a picked file', error);
     return { name, reason: t('picker.unreadable') };
   } finally {
-    for (const uri of temporaryUris) await device.pickers.deleteFile(uri).catch(console.warn);
+    for (const uri of temporaryUris)
+      await device.pickers.deleteFile(uri).catch(createFailureLogger('delete a temporary file'));
   }
 }

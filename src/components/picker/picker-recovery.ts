@@ -1,5 +1,6 @@
 import type { NavigationState, PartialState } from '@react-navigation/native';
 import type { PickedFile, Pickers } from '@/device/pickers';
+import { createFailureLogger } from '@/lib/logger';
 import { getNextSequence, sortBySequence } from '@/offline/sequence';
 import type { Session } from '@/session/session';
 
@@ -39,8 +40,12 @@ export async function runRecoverableStep<Result>(
   const sequence = getNextSequence(listSteps(session));
   const id = STEP_ID_PREFIX + sequence;
   // On a full disk the picker still opens, and the refusal then states how much space is needed.
-  await userPreferences.putRecord({ id, value: { ...step, sequence } }).catch(console.warn);
-  return runStep().finally(() => userPreferences.removeRecords([id]).catch(console.warn));
+  await userPreferences
+    .putRecord({ id, value: { ...step, sequence } })
+    .catch(createFailureLogger('save the picker step'));
+  return runStep().finally(() =>
+    userPreferences.removeRecords([id]).catch(createFailureLogger('remove the picker step')),
+  );
 }
 
 /** An import deletes each picked file that it has finished with. */
@@ -86,7 +91,7 @@ export function subscribeToRecoveredFiles(
     userPreferences
       .removeRecords([getFilesId(target)])
       .then(() => onFiles(files))
-      .catch(console.warn);
+      .catch(createFailureLogger('deliver the recovered files'));
   }
 
   deliverFiles();

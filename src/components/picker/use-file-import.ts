@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PickedFile } from '@/device/pickers';
+import { createFailureLogger } from '@/lib/logger';
 import { useSession } from '@/session/session-context';
 import { enqueuePickedFile, type FileRefusal, type QueuedFile } from './enqueue-picked-file';
 import type { FileFilter } from './picker-sources';
@@ -63,7 +64,9 @@ export function useFileImport(options: FileImportOptions): FileImport {
       removePreparingFiles(remainingFiles);
     }
     for (const { uri } of remainingFiles)
-      await session.device.pickers.deleteFile(uri).catch(console.warn);
+      await session.device.pickers
+        .deleteFile(uri)
+        .catch(createFailureLogger('delete a picked file'));
     return refusals;
   }
 

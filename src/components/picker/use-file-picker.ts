@@ -5,6 +5,7 @@ import type { Permission } from '@/device/permissions';
 import type { PickedFile } from '@/device/pickers';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useToast } from '@/hooks/use-toast';
+import { logFailure } from '@/lib/logger';
 import { useSession } from '@/session/session-context';
 import type { FileRefusal } from './enqueue-picked-file';
 import { runRecoverableStep, subscribeToRecoveredFiles } from './picker-recovery';
@@ -67,7 +68,7 @@ export function useFilePicker({ target, ...options }: FilePickerOptions): FilePi
   }
 
   function reportFailure(error: unknown): void {
-    console.warn(error);
+    logFailure('pick files', error);
     showToast({ message: t('picker.failed') });
   }
 

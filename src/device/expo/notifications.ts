@@ -17,6 +17,7 @@ import {
 } from 'expo-notifications';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
+import { createFailureLogger } from '@/lib/logger';
 import type { LocalNotification, Notifications } from '../notifications';
 
 const CHANNEL_ID = 'reminders';
@@ -32,7 +33,7 @@ async function requestPermission(): Promise<boolean> {
     await setNotificationChannelAsync(CHANNEL_ID, {
       name: t('schedule.reminders.title'),
       importance: AndroidImportance.DEFAULT,
-    }).catch(console.warn);
+    }).catch(createFailureLogger('create the notification channel'));
   }
   return isGranted(await requestPermissionsAsync());
 }

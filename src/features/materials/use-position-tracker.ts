@@ -2,6 +2,7 @@ import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isEndPosition } from '@/domain/material-position';
+import { createFailureLogger } from '@/lib/logger';
 import { createThrottle } from '@/lib/throttle';
 import type { Material, MaterialPosition } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
@@ -49,7 +50,7 @@ export function usePositionTracker({
     const summary = { courseId, moduleId, materialId, title, type, pageCount, durationSeconds };
     mutationQueue
       .enqueueMutation(savePosition, { ...summary, position, isFinished, viewedAt })
-      .catch(console.warn);
+      .catch(createFailureLogger('enqueue the material position'));
   });
 
   useEffect(() => {

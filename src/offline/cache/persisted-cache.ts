@@ -8,6 +8,7 @@ import {
 import { Mutex } from 'async-mutex';
 import type { Device } from '@/device/device';
 import { getErrorCode, type AppErrorCode } from '@/lib/app-error';
+import { createFailureLogger } from '@/lib/logger';
 import { writeFileAtomically } from '../files/atomic-write';
 import type { CacheUpdate } from './cache-update';
 import { openQueryStorage } from './query-storage';
@@ -78,12 +79,14 @@ export async function openPersistedCache(device: Device, scope: string): Promise
     // The server holds this data, so a full disk must not fail the request that fetched it.
     await runWrite(() =>
       data === undefined ? storage.removeQuery(queryKey) : storage.writeQuery(queryKey, data),
-    ).catch(console.warn);
+    ).catch(createFailureLogger('save a query'));
   }
 
   async function restoreQuery(queryKey: QueryKey): Promise<void> {
     if (queryClient.getQueryData(queryKey) !== undefined) return;
-    const savedData = await storage.readQuery(queryKey).catch(console.warn);
+    const savedData = await storage
+      .readQuery(queryKey)
+      .catch(createFailureLogger('restore a query'));
     if (!savedData || queryClient.getQueryData(queryKey) !== undefined) return;
     // An `updatedAt` of 0 makes restored data stale, so its first use refreshes it.
     queryClient.setQueryData(queryKey, savedData, { updatedAt: 0 });

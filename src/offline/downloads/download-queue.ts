@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Device } from '@/device/device';
+import { createFailureLogger } from '@/lib/logger';
 import type { ApiClient } from '@/services/api-client';
 import { openPersistedCollection, type RecordsById } from '@/stores/persisted-collection';
 import { selectPreference, type PreferenceStore } from '@/stores/preferences.store';
@@ -105,7 +106,7 @@ export async function openDownloadQueue({
   const commands = createDownloadCommands(downloads, subscriptions, defineCommand);
 
   const resumeTransfers = (): void =>
-    void commands.resumeInterruptedDownloads().catch(console.warn);
+    void commands.resumeInterruptedDownloads().catch(createFailureLogger('resume downloads'));
   const unsubscribeFromConnectivity = connectivity.subscribe(resumeTransfers);
   const unsubscribeFromPreferences = devicePreferences.store.subscribe(scheduler.scheduleTransfers);
   resumeTransfers();

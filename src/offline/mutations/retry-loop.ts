@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Connectivity } from '@/device/connectivity';
 import { AppError, getErrorCode, type AppErrorCode } from '@/lib/app-error';
 import { calculateRetryDelayMs } from '@/lib/backoff';
+import { logFailure } from '@/lib/logger';
 
 interface RetryLoop {
   /** Why the last run failed, or null once a run has made progress. */
@@ -33,7 +34,7 @@ export function createRetryLoop(
   }
 
   function recordFailure(error: unknown): void {
-    if (!(error instanceof AppError)) console.warn(error);
+    if (!(error instanceof AppError)) logFailure('send a queued mutation', error);
     failureCount += 1;
     errorStore.setState(getErrorCode(error));
   }

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Dependencies } from '@/device/device';
 import { isTransientErrorCode } from '@/lib/app-error';
+import { createFailureLogger } from '@/lib/logger';
 import type { ApiClient } from '@/services/api-client';
 import { openPersistedCollection, type RecordsById } from '@/stores/persisted-collection';
 import { getFileExtension } from '@server/features/files/files.rules';
@@ -80,7 +81,8 @@ export async function openUploadQueue(
     markFailed: (id, errorCode) => uploads.patchRecord(id, { status: 'failed', errorCode }),
   });
   const unsubscribe = connectivity.subscribe((state, previousState) => {
-    if (state.isOnline && !previousState.isOnline) retryTransientFailures().catch(console.warn);
+    if (state.isOnline && !previousState.isOnline)
+      retryTransientFailures().catch(createFailureLogger('retry uploads'));
   });
   uploads.store.subscribe(scheduler.scheduleTransfers);
   scheduler.scheduleTransfers();
@@ -115,7 +117,8 @@ export async function openUploadQueue(
       if (removedUploads.length === 0) return;
       await uploads.removeRecords(removedUploads.map(({ id }) => id));
       // A copy that cannot be deleted now is deleted at the next start.
-      for (const { path } of removedUploads) await fileSystem.deleteFile(path).catch(console.warn);
+      for (const { path } of removedUploads)
+        await fileSystem.deleteFile(path).catch(createFailureLogger('delete an upload copy'));
     },
     close() {
       unsubscribe();

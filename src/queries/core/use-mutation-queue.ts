@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { describeErrorCode } from '@/lib/error-messages';
+import { logFailure } from '@/lib/logger';
 import type { CacheUpdate } from '@/offline/cache/cache-update';
 import type { MutationDefinition, UnsentMutation } from '@/offline/mutations/mutation';
 import { useSession } from '@/session/session-context';
@@ -21,7 +22,7 @@ export function useEnqueueMutation(): EnqueueMutation {
         await mutationQueue.enqueueMutation(definition, payload);
         return true;
       } catch (error) {
-        console.warn(error);
+        logFailure('enqueue a mutation', error);
         toastStore.getState().showToast({ message: describeErrorCode('disk_full') });
         return false;
       }

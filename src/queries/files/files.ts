@@ -7,6 +7,7 @@ import {
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { createFailureLogger } from '@/lib/logger';
 import { deleteSavedVariants, saveFile, type FileReference } from '@/offline/files/saved-files';
 import type { Session } from '@/session/session';
 import { useSession } from '@/session/session-context';
@@ -90,7 +91,9 @@ export function useFilePrefetch(
       for (const reference of JSON.parse(serializedReferences) as FileReference[]) {
         if (isCancelled) return;
         await session.cache.queryClient.prefetchQuery(getSavedFileOptions(session, reference));
-        await processFile?.(session, reference.fileKey).catch(console.warn);
+        await processFile?.(session, reference.fileKey).catch(
+          createFailureLogger('process a prefetched file'),
+        );
       }
     }
     void prefetchFiles();

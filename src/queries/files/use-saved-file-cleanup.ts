@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { useEffect, useState } from 'react';
+import { createFailureLogger } from '@/lib/logger';
 import type { Session } from '@/session/session';
 import { useSession } from '@/session/session-context';
 import { parseStoredValue, serializeStoredValue } from '@/stores/stored-format';
@@ -39,6 +40,6 @@ export function useSavedFileCleanup(list: FileList): void {
   useEffect(() => {
     mutex
       .runExclusive(() => updateFileList(session, JSON.parse(serializedList) as FileList))
-      .catch(console.warn);
+      .catch(createFailureLogger('update the saved file list'));
   }, [session, mutex, serializedList]);
 }

@@ -6,6 +6,7 @@ import { useFormSubmit } from '@/components/forms/use-form-submit';
 import type { AsyncAction } from '@/hooks/use-async-action';
 import { useToast } from '@/hooks/use-toast';
 import { getErrorCode } from '@/lib/app-error';
+import { createFailureLogger } from '@/lib/logger';
 import { createApiClient, readData } from '@/services/api-client';
 import { useSession } from '@/session/session-context';
 
@@ -38,7 +39,7 @@ export function usePasswordReset(token: string): PasswordReset {
       // The reset has revoked this phone's session too. Without a new one, Sign in opens next.
       await readData(visitorApi.POST('/auth/login', { body: { email, password } }))
         .then(session.auth.saveSignIn)
-        .catch(console.warn);
+        .catch(createFailureLogger('sign in after the password reset'));
     }
     if (session.account) {
       showToast({ message: t('auth.reset.saved') });

@@ -5,6 +5,7 @@ import { ApplicationNotice } from '@/components/ApplicationNotice';
 import { Button } from '@/components/ui/Button';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { usePreference } from '@/hooks/use-preference';
+import { createFailureLogger } from '@/lib/logger';
 import { useApplication } from '@/queries/enrollments/applications';
 import { useSession } from '@/session/session-context';
 import { intendedCoursePreference } from '@/stores/intended-course';
@@ -19,7 +20,7 @@ export function ApplyAction({ course, enrollmentStatus }: StatusRowProps): React
   const [, saveIntendedCourse] = usePreference(intendedCoursePreference);
 
   function openRegistration(): void {
-    saveIntendedCourse(course.id).catch(console.warn);
+    saveIntendedCourse(course.id).catch(createFailureLogger('save the intended course'));
     navigation.navigate('Register', { courseId: course.id });
   }
 

@@ -3,6 +3,7 @@ import { ErrorNotice } from '@/components/layout/ErrorNotice';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { usePreference } from '@/hooks/use-preference';
 import { getErrorCode } from '@/lib/app-error';
+import { createFailureLogger } from '@/lib/logger';
 import { useCourseDetail, useEnrollment } from '@/queries/courses/courses';
 import { intendedCoursePreference } from '@/stores/intended-course';
 import { findApplicationRefusal } from '@server/features/enrollments/enrollments.rules';
@@ -19,7 +20,7 @@ function CourseOffer({ courseId, saveCourseId }: CourseOfferProps): ReactElement
   const refusal = findApplicationRefusal({ published }, useEnrollment(courseId)?.status);
 
   useEffect(() => {
-    if (refusal) saveCourseId(null).catch(console.warn);
+    if (refusal) saveCourseId(null).catch(createFailureLogger('clear the intended course'));
   }, [refusal, saveCourseId]);
 
   if (refusal) return null;

@@ -1,5 +1,6 @@
 import { focusManager, partialMatchKey, type QueryKey } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { createFailureLogger } from '@/lib/logger';
 import type { DownloadQueue } from '@/offline/downloads/download-queue';
 import { createCourseTarget } from '@/offline/downloads/download-target';
 import { COURSE_CONTENT_KEY } from '@/queries/courses/course-content';
@@ -34,7 +35,9 @@ export function useDownloadSync(): void {
         if (event.type !== 'updated' || event.action.type !== 'success' || event.action.manual) {
           return;
         }
-        applyResponse(downloadQueue, event.query.queryKey, event.action.data).catch(console.warn);
+        applyResponse(downloadQueue, event.query.queryKey, event.action.data).catch(
+          createFailureLogger('update downloads from a response'),
+        );
       }),
     [cache, downloadQueue],
   );
@@ -42,7 +45,8 @@ export function useDownloadSync(): void {
   useEffect(
     () =>
       focusManager.subscribe((isFocused) => {
-        if (isFocused) downloadQueue.resumeInterruptedDownloads().catch(console.warn);
+        if (isFocused)
+          downloadQueue.resumeInterruptedDownloads().catch(createFailureLogger('resume downloads'));
       }),
     [downloadQueue],
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useOpenMilestone } from '@/components/milestones/use-open-milestone';
 import type { LocalNotification } from '@/device/notifications';
+import { createFailureLogger } from '@/lib/logger';
 import { useSession } from '@/session/session-context';
 import { useReminders } from './use-reminders';
 import { useSchedule } from './use-schedule';
@@ -20,7 +21,7 @@ export function useReminderSync(): void {
     if (!serializedReminders) return;
     notifications
       .replaceSchedule(JSON.parse(serializedReminders) as LocalNotification[])
-      .catch(console.warn);
+      .catch(createFailureLogger('schedule reminders'));
   }, [notifications, serializedReminders]);
 
   const openReminder = useEffectEvent((milestoneId: string) => {
