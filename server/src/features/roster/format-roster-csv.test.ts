@@ -67,8 +67,8 @@ it.each([
   expect(formatRosterCsv([createEntry({ phone })])).toContain(`,${expectedField},`);
 });
 
-it('writes a grade label in the header as text', () => {
-  const csv = formatRosterCsv([createEntry({ grades: [createGrade('=A1', 'A')] })]);
+it.each(['=A1', '1/2', '3-4'])('writes the grade label %s in the header as text', (label) => {
+  const csv = formatRosterCsv([createEntry({ grades: [createGrade(label, 'A')] })]);
 
-  expect(csv).toContain(`"Overdue milestones","'=A1"\r\n`);
+  expect(csv).toContain(`"Overdue milestones","'${label}"\r\n`);
 });

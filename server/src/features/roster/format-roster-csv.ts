@@ -1,13 +1,8 @@
-import { stringify } from 'csv-stringify/sync';
+import { formatCsv } from './format-csv.ts';
 import type { RosterEntry } from './roster.schemas.ts';
 
 const STUDENT_COLUMNS = ['Name', 'Email', 'Phone', 'Status', 'Progress (%)', 'Overdue milestones'];
 const nameCollator = new Intl.Collator('en');
-
-/** Without the apostrophe, a spreadsheet reads a phone number as a number and drops leading zeros. */
-function formatPhone(phone: string | null): string {
-  return phone ? `'${phone}` : '';
-}
 
 /** In the order of first use. */
 function listGradeLabels(entries: RosterEntry[]): string[] {
@@ -37,19 +32,12 @@ export function formatRosterCsv(entries: RosterEntry[]): string {
     .map((entry) => [
       entry.student.fullName,
       entry.student.email,
-      formatPhone(entry.student.phone),
+      entry.student.phone ?? '',
       entry.status === 'completed' ? 'Completed' : 'Active',
       entry.progressPct,
       entry.overdueMilestoneTitles.length,
       ...labels.map((label) => formatGrades(entry, label)),
     ]);
 
-  return stringify([[...STUDENT_COLUMNS, ...labels], ...rows], {
-    // Excel reads a file without a byte order mark in the system's legacy encoding.
-    bom: true,
-    escape_formulas: true,
-    // A spreadsheet can also split an unquoted field at a semicolon or a tab.
-    quoted_string: true,
-    record_delimiter: 'windows',
-  });
+  return formatCsv([[...STUDENT_COLUMNS, ...labels], ...rows]);
 }
