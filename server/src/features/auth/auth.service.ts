@@ -3,7 +3,7 @@ import type { Database, Transaction } from '../../db/database.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { userColumns } from '../users/users.columns.ts';
+import { findAccountByEmail, getRateLimitSubject, type Account } from '../users/email-lookup.ts';
 import type { User } from '../users/users.schemas.ts';
 import { createUser } from '../users/users.service.ts';
 import type { AuthResult, Credentials, RegisterRequest } from './auth.schemas.ts';
@@ -52,20 +52,17 @@ function createCredentialsError(): ApiError {
 }
 
 /** An unknown email gets the same errors and rate limit as a wrong password. */
-async function verifyCredentials(
+export async function verifyCredentials(
   { database }: Dependencies,
   { email, password }: Credentials,
   ipAddress = '',
-): Promise<{ user: User; passwordHash: string }> {
-  const accountLimiter = createSignInLimiter(database, email);
+): Promise<Account> {
+  const account = await findAccountByEmail(database, email);
+  const accountLimiter = createSignInLimiter(database, getRateLimitSubject(email, account));
   const addressLimiter = createRateLimiter(database, ADDRESS_FAILURE_LIMIT, ipAddress);
   const limiters = [accountLimiter, addressLimiter];
   await Promise.all(limiters.map((limiter) => limiter.assertBelowLimit()));
 
-  const [account] = await database
-    .select({ user: userColumns, passwordHash: users.passwordHash })
-    .from(users)
-    .where(eq(users.email, email));
   const isPasswordCorrect = await verifyPassword(account?.passwordHash, password);
   if (!account || !isPasswordCorrect) {
     await Promise.all(limiters.map((limiter) => limiter.recordAttempt()));

@@ -10,6 +10,7 @@ import { hashPassword } from '../auth/passwords.ts';
 import { createRateLimiter, type RateLimit, type RateLimiter } from '../auth/rate-limiter.ts';
 import { replacePassword } from '../auth/replace-password.ts';
 import { hashToken } from '../auth/tokens.ts';
+import { findAccountByEmail, getRateLimitSubject } from '../users/email-lookup.ts';
 import { sendResetMailJob } from './send-reset-mail.job.ts';
 import type { ResetAccount, ResetPasswordRequest } from './recovery.schemas.ts';
 
@@ -43,15 +44,15 @@ export async function requestPasswordReset(
   ipAddress = '',
 ): Promise<void> {
   await createRateLimiter(database, ADDRESS_REQUEST_LIMIT, ipAddress).recordAttempt();
+  const account = await findAccountByEmail(database, email);
   try {
-    await createMailLimiter(database, email).recordAttempt();
+    await createMailLimiter(database, getRateLimitSubject(email, account)).recordAttempt();
   } catch (error) {
     // The response is the same as for a success; only the mail job is skipped.
     if (error instanceof ApiError && error.code === 'rate_limited') return;
     throw error;
   }
-  const [user] = await database.select({ id: users.id }).from(users).where(eq(users.email, email));
-  await enqueueJob(database, sendResetMailJob, { userId: user?.id ?? null });
+  await enqueueJob(database, sendResetMailJob, { userId: account?.user.id ?? null });
 }
 
 /** Throws unless `token` is usable. It stays usable, because mail scanners open links. */

@@ -25,6 +25,7 @@ const EMAIL_ATOM = '[^\\s@.,;:<>()[\\]\\\\"]+';
 const EMAIL_PATTERN = new RegExp(
   `^${EMAIL_ATOM}(\\.${EMAIL_ATOM})*@${EMAIL_ATOM}(\\.${EMAIL_ATOM})+$`,
 );
+export const CURLY_APOSTROPHE_PATTERN = /[‘’ʼ]/g;
 const CONTROL_CHARACTER = /\p{Cc}/u;
 
 export function normalizeFullName(fullName: string): string {
@@ -40,6 +41,11 @@ export function validateFullName(input: string): ValidationErrorCode | undefined
 
 export function normalizeEmail(email: string): string {
   return removeInvisibleCharacters(email).normalize('NFKC').trim().toLowerCase();
+}
+
+/** The form in which addresses are compared. Smart punctuation replaces a typed apostrophe. */
+export function foldEmail(email: string): string {
+  return normalizeEmail(email).replace(CURLY_APOSTROPHE_PATTERN, "'");
 }
 
 export function validateEmail(input: string): ValidationErrorCode | undefined {

@@ -6,27 +6,33 @@ import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
 import { attachFile, releaseFiles } from '../files/file-references.service.ts';
 import { normalizeSearchText } from '../search/search.rules.ts';
+import { findAccountByEmail } from './email-lookup.ts';
 import { userColumns } from './users.columns.ts';
+import { foldEmail } from './users.rules.ts';
 import type { UpdateProfileRequest, User } from './users.schemas.ts';
 
 export function buildUserSearchText(user: Pick<User, 'fullName' | 'email'>): string {
   return normalizeSearchText(`${user.fullName} ${user.email}`);
 }
 
+function createEmailTakenError(): ApiError {
+  return new ApiError('email_taken', 'a user with this email already exists', {
+    fieldErrors: { email: 'email_taken' },
+  });
+}
+
+/** Stores `email` folded, so the unique index also refuses a concurrent insert of another spelling. */
 export async function createUser(
   executor: QueryExecutor,
   values: Omit<typeof users.$inferInsert, 'searchText'>,
 ): Promise<User> {
+  if (await findAccountByEmail(executor, values.email)) throw createEmailTakenError();
   const [user] = await executor
     .insert(users)
-    .values({ ...values, searchText: buildUserSearchText(values) })
+    .values({ ...values, email: foldEmail(values.email), searchText: buildUserSearchText(values) })
     .onConflictDoNothing({ target: users.email })
     .returning(userColumns);
-  if (!user) {
-    throw new ApiError('email_taken', 'a user with this email already exists', {
-      fieldErrors: { email: 'email_taken' },
-    });
-  }
+  if (!user) throw createEmailTakenError();
   return user;
 }
 
