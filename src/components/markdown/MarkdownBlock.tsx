@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFontScale } from '@/theme/font-scaling';
-import { Text } from '../ui/Text';
-import type { Block, BlockContainer } from './markdown-blocks';
+import { joinSpans, type Block } from './markdown-blocks';
 import { MarkdownContent } from './MarkdownContent';
 import type { ImageMetadata } from './MarkdownImage';
-import { getTextMetrics } from './text-metrics';
+import { MarkdownIndent } from './MarkdownIndent';
 
 /** Deeper nesting would leave a phone no width for the text. */
 const MAX_INDENT_COUNT = 5;
@@ -16,35 +14,6 @@ function getSpaceAbove({ content, containers }: Block): number {
   return containers.some(({ marker }) => marker) ? 8 : 14;
 }
 
-interface IndentProps {
-  container: BlockContainer;
-  spaceAbove: number;
-  textScale: number;
-}
-
-/** A quote's bar, which continues through the space between its blocks, or a list item's marker. */
-function Indent({
-  container: { marker, isStart },
-  spaceAbove,
-  textScale,
-}: IndentProps): ReactElement {
-  const fontScale = useFontScale();
-  const marginTop = isStart ? spaceAbove : 0;
-  if (!marker) return <View className="mr-4 w-1 bg-progress" style={{ marginTop }} />;
-
-  const metrics = getTextMetrics('paragraph', textScale);
-  const width = metrics.fontSize * fontScale * (0.6 + 0.55 * marker.length);
-  return (
-    <View style={{ marginTop, minWidth: width }}>
-      {isStart && (
-        <Text variant="label" color="primary" style={metrics}>
-          {marker}
-        </Text>
-      )}
-    </View>
-  );
-}
-
 interface MarkdownBlockProps {
   block: Block;
   images: ImageMetadata[];
@@ -53,10 +22,17 @@ interface MarkdownBlockProps {
 
 export function MarkdownBlock({ block, images, textScale }: MarkdownBlockProps): ReactElement {
   const spaceAbove = getSpaceAbove(block) * textScale;
+  const label = block.content.type === 'text' ? joinSpans(block.content.spans) : '';
   return (
     <View className="flex-row">
       {block.containers.slice(-MAX_INDENT_COUNT).map((container, index) => (
-        <Indent key={index} container={container} spaceAbove={spaceAbove} textScale={textScale} />
+        <MarkdownIndent
+          key={index}
+          container={container}
+          label={label}
+          spaceAbove={spaceAbove}
+          textScale={textScale}
+        />
       ))}
       <View className="flex-1" style={{ paddingTop: spaceAbove }}>
         <MarkdownContent

@@ -32,13 +32,58 @@ it('nests a list by its markers', () => {
   expect(listLines('1.\tCut\no\tShears\n\uF0A7\tLeft-handed\n2.\tPress')).toEqual([
     '1. Cut',
     '1. • Shears',
-    '1. • – Left-handed',
+    '1. • ◦ Left-handed',
     '2. Press',
   ]);
 });
 
 it('keeps the letters of a nested list', () => {
-  expect(listLines('1.\tCut\na.\tFront\nb.\tBack')).toEqual(['1. Cut\na. Front\nb. Back']);
+  expect(listLines('1.\tCut\na.\tFront\nb.\tBack')).toEqual([
+    '1. Cut',
+    '1. a. Front',
+    '1. b. Back',
+  ]);
+});
+
+it('gives three pasted lists their own markers', () => {
+  const source =
+    '1.\tPrepare\na.\tPress\ni.\tWarp\nii.\tWeft\niii.\tBias\nb.\tMark\n2.\tCut\n\n' +
+    'A.\tCotton\nB.\tLinen\n\n\uF0D8\tShears\n\uF0D8\tChalk\n';
+
+  expect(listLines(source)).toEqual([
+    '1. Prepare',
+    '1. a. Press',
+    '1. a. i. Warp',
+    '1. a. ii. Weft',
+    '1. a. iii. Bias',
+    '1. b. Mark',
+    '2. Cut',
+    'A. Cotton',
+    'B. Linen',
+    '• Shears',
+    '• Chalk',
+  ]);
+});
+
+it.each([
+  ['h.\tHem\ni.\tIron\nj.\tJoin', ['h. Hem', 'i. Iron', 'j. Join']],
+  ['IV.\tHem\nV.\tIron', ['IV. Hem', 'V. Iron']],
+  ['1.\tCut\n1.1\tFront\n(a)\tYoke', ['1. Cut', '1. 1.1 Front', '1. 1.1 (a) Yoke']],
+  ['✓\tSteam\n✗\tBleach', ['✓ Steam', '✗ Bleach']],
+  ['a.\t> 90 cm\nb.\t- 1 cm', ['a. > 90 cm', 'b. - 1 cm']],
+])('keeps the labels of %j', (source, expectedLines) => {
+  expect(listLines(source)).toEqual(expectedLines);
+});
+
+it.each([
+  'No.\tItem\tQty\n1.\tCalico\t2 m\n2.\tThread\t1',
+  '#\tItem\tQty\n1\tCalico\t2 m\n2\tThread\t1',
+  'Step\tAction\na)\tPress',
+  'Sign\tMeaning\n+\tAdd\n-\tRemove\n>\tLarger',
+])('reads %j as a table with its header', (source) => {
+  const [{ content }] = parseMarkdown(source);
+
+  expect(content.rows.map((cells) => cells.map(joinSpans).join('\t')).join('\n')).toBe(source);
 });
 
 it('ends a list at the next line without a marker', () => {

@@ -1,69 +1,66 @@
-const CODE_FENCE = /(^```[^]*?^```)/m;
-/** Word puts a tab after a marker. U+F0B7 and U+F0A7 are its Symbol and Wingdings bullets. */
-const LIST_ITEM = /^[ \t]*(?:([•●◦▪\uF0B7\uF0A7])[ \t\u00A0]|([·o§]|\d+[.)]|[a-z][.)])\t)\s*(.*)/;
+import {
+  convertPastedList,
+  isBulletItem,
+  isLabelledItem,
+  type SourceLine,
+} from './convert-pasted-list';
+import { convertPastedTable, padTableHeader } from './convert-tables';
+import { escapeLeadingSigns } from './escape-leading-signs';
+
+const CODE_FENCE = /^\s*(?:(?:[-*+]|\d+[.)]) +)?(`{3,}(?!.*`)|~{3,})/;
 const TABLE_ROW = /\S *\t/;
-/** Matches a code span as well, so that an asterisk inside one is skipped. */
-const MULTIPLICATION_SIGN = /`[^`\n]*`|([\p{L}\d"”″])\*(?=\d)/gu;
+const MARKDOWN_PREFIX = /^\s*(?:[-*+>|]\s|#+ )/;
 /** It would keep a line from wrapping. One after a number binds a unit, and stays. */
 const NO_BREAK_SPACE_BETWEEN_WORDS = /(\D)\u00A0(?=\p{L})/gu;
 
-type LineKind = 'list' | 'table' | 'text';
-
-function getLineKind(line: string): LineKind {
-  if (LIST_ITEM.test(line)) return 'list';
-  return TABLE_ROW.test(line) && !/^\s*([-*+>|]|#+)\s/.test(line) ? 'table' : 'text';
+interface LineGroup {
+  kind: 'blank' | 'code' | 'list' | 'table' | 'text';
+  lines: string[];
 }
 
-/** Word gives each level of a list its own kind of marker, and no indentation. */
-function convertList(lines: string[]): string[] {
-  const openLevels: string[] = [];
-  const items = lines.map((line) => {
-    const [, bullet, label, text] = LIST_ITEM.exec(line) ?? [];
-    const marker = bullet ?? label ?? '';
-    const level = marker
-      .replace(/[●·\uF0B7]/, '•')
-      .replace(/^\d+/, '1')
-      .replace(/^[a-z](?=.)/, 'a');
-    if (!openLevels.includes(level)) openLevels.push(level);
-    const depth = openLevels.indexOf(level);
-    openLevels.splice(depth + 1);
-    return `${'    '.repeat(depth)}${marker.length > 1 ? marker : '-'} ${text}`;
-  });
-  // Without a blank line, Markdown joins the next paragraph to the last item.
-  return ['', ...items, ''];
+function getLineKind(line: string, previousGroup?: LineGroup): LineGroup['kind'] {
+  if (line.trim() === '') return 'blank';
+  if (isBulletItem(line)) return 'list';
+  // Under a table's header, a first cell such as `1.` or `-` is not a list marker.
+  const header = previousGroup?.kind === 'table' ? previousGroup.lines[0] : undefined;
+  if (header?.split('\t').length === line.split('\t').length) return 'table';
+  if (isLabelledItem(line)) return 'list';
+  return TABLE_ROW.test(line) && !MARKDOWN_PREFIX.test(line) ? 'table' : 'text';
 }
 
-function convertTable(lines: string[]): string[] {
-  const [header = [], ...rows] = lines.map((line) => line.replaceAll('|', '\\|').split('\t'));
-  if (rows.length === 0 || rows.some((cells) => cells.length !== header.length)) return lines;
-  const tableRows = [header, header.map(() => '---'), ...rows];
-  return ['', ...tableRows.map((cells) => `| ${cells.join(' | ')} |`), ''];
-}
+function groupLines(source: string): LineGroup[] {
+  const groups: LineGroup[] = [];
+  let openFence: string | undefined;
+  for (const line of source.split('\n')) {
+    const fence = CODE_FENCE.exec(line)?.[1];
+    const kind = (openFence ?? fence) ? 'code' : getLineKind(line, groups.at(-1));
+    if (!openFence) openFence = fence;
+    else if (fence?.startsWith(openFence)) openFence = undefined;
 
-function convertSection(text: string): string {
-  const groups: { kind: LineKind; lines: string[] }[] = [];
-  for (const line of text.split('\n')) {
-    const kind = getLineKind(line);
     if (groups.at(-1)?.kind !== kind) groups.push({ kind, lines: [] });
-    groups.at(-1)?.lines.push(line);
+    const text = kind === 'code' ? line : line.replace(NO_BREAK_SPACE_BETWEEN_WORDS, '$1 ');
+    groups.at(-1)?.lines.push(text);
   }
-  return groups
-    .flatMap(({ kind, lines }) => {
-      if (kind === 'text') return lines;
-      return kind === 'list' ? convertList(lines) : convertTable(lines);
-    })
-    .join('\n')
-    .replace(NO_BREAK_SPACE_BETWEEN_WORDS, '$1 ')
-    .replace(MULTIPLICATION_SIGN, (match, operand?: string) => (operand ? `${operand}\\*` : match));
+  return groups;
+}
+
+function convertGroup({ kind, lines }: LineGroup): SourceLine[] {
+  switch (kind) {
+    case 'list':
+      return convertPastedList(lines);
+    case 'table':
+      return escapeLeadingSigns(convertPastedTable(lines)).map((text) => ({ text }));
+    case 'text':
+      return escapeLeadingSigns(padTableHeader(lines)).map((text) => ({ text }));
+    default:
+      return lines.map((text) => ({ text }));
+  }
 }
 
 /**
- * Rewrites the lists and tab-separated tables of a word processor as Markdown, and escapes the
- * asterisk in a size such as 2*3, which Markdown would remove as emphasis. Fenced code is unchanged.
+ * Rewrites the lists and tab-separated tables of a word processor as Markdown, and protects the
+ * signs and cells that Markdown would remove. Fenced code is unchanged.
  */
-export function convertPastedText(source: string): string {
-  return source
-    .split(CODE_FENCE)
-    .map((section, index) => (index % 2 === 0 ? convertSection(section) : section))
-    .join('');
+export function convertPastedText(source: string): SourceLine[] {
+  return groupLines(source).flatMap(convertGroup);
 }

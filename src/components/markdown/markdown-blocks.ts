@@ -1,3 +1,6 @@
+/** Neither is a dash, which would read as a minus before a number. */
+export const BULLETS = { outer: '•', inner: '◦' };
+
 export interface Span {
   text: string;
   isBold?: boolean;
@@ -36,10 +39,17 @@ export interface TableContent {
 export type BlockContent =
   TextContent | ImageContent | TableContent | { type: 'code'; text: string } | { type: 'rule' };
 
+export interface Checkbox {
+  /** Counts the document's checkboxes from 0, so an edit to other text does not change it. */
+  index: number;
+  isChecked: boolean;
+}
+
 /** A quote or list item around a block. */
 export interface BlockContainer {
-  /** A list item's bullet or number. A quote has none. */
+  /** A list item's bullet, or its number, letter or sign as typed. A quote has none. */
   marker?: string;
+  checkbox?: Checkbox;
   /** True for the first block in the container. */
   isStart: boolean;
 }
@@ -51,6 +61,17 @@ export interface Block {
   containers: BlockContainer[];
   /** Where the block starts in the source, as a fraction of its length. */
   position: number;
+}
+
+export function isBullet(marker: string): boolean {
+  return marker === BULLETS.outer || marker === BULLETS.inner;
+}
+
+/** Returns the numbers, letters and signs that show before the content of a block. */
+export function getTypedMarkers({ containers }: Block): string[] {
+  return containers.flatMap(({ marker, isStart }) =>
+    isStart && marker && !isBullet(marker) ? marker : [],
+  );
 }
 
 export function joinSpans(spans: Span[]): string {

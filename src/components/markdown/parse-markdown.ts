@@ -1,16 +1,18 @@
 import type { Token } from 'markdown-it';
 import { normalizeMarkdown } from '@server/features/materials/markdown.rules';
 import { convertPastedText } from './convert-pasted-text';
+import { findListMarkers } from './list-markers';
 import type { Block, BlockContainer, BlockContent } from './markdown-blocks';
 import { parseTextAndImages } from './parse-inline';
 import { parseTable } from './parse-table';
 import { tokenizeMarkdown } from './tokenize-markdown';
+import { getCheckbox } from './tokenizer-rules';
 
-const BULLETS = ['•', '–'];
-
-/** The number of an open list's next item. A bullet list has none. */
-interface OpenList {
-  nextNumber?: number;
+/** An item that holds only a checkbox has a paragraph without content. */
+function isEmptyItem(tokens: Token[], itemIndex: number): boolean {
+  const [firstToken, secondToken] = tokens.slice(itemIndex + 1, itemIndex + 3);
+  if (firstToken?.type === 'paragraph_open') return secondToken?.content === '';
+  return firstToken?.type === 'list_item_close';
 }
 
 function parseContents(token: Token, index: number, tokens: Token[]): BlockContent[] {
@@ -29,33 +31,16 @@ function parseContents(token: Token, index: number, tokens: Token[]): BlockConte
       return [{ type: 'rule' }];
     case 'list_item_open':
       // An empty item still shows its marker.
-      return nextToken?.type === 'list_item_close' ? [{ type: 'text', spans: [] }] : [];
+      return isEmptyItem(tokens, index) ? [{ type: 'text', spans: [] }] : [];
     default:
       return [];
   }
 }
 
-function takeNextMarker(openLists: OpenList[]): string | undefined {
-  const list = openLists.at(-1);
-  if (list?.nextNumber !== undefined) return `${list.nextNumber++}.`;
-  const bulletDepth = openLists.filter(({ nextNumber }) => nextNumber === undefined).length - 1;
-  return BULLETS[bulletDepth % BULLETS.length];
-}
-
-function trackNesting(token: Token, openLists: OpenList[], containers: BlockContainer[]): void {
+function trackNesting(token: Token, containers: BlockContainer[], marker?: string): void {
   switch (token.type) {
-    case 'bullet_list_open':
-      openLists.push({});
-      break;
-    case 'ordered_list_open':
-      openLists.push({ nextNumber: Number(token.attrGet('start') ?? 1) });
-      break;
-    case 'bullet_list_close':
-    case 'ordered_list_close':
-      openLists.pop();
-      break;
     case 'list_item_open':
-      containers.push({ marker: takeNextMarker(openLists), isStart: true });
+      containers.push({ marker, checkbox: getCheckbox(token), isStart: true });
       break;
     case 'blockquote_open':
       containers.push({ isStart: true });
@@ -67,14 +52,16 @@ function trackNesting(token: Token, openLists: OpenList[], containers: BlockCont
 }
 
 export function parseMarkdown(body: string): Block[] {
-  const source = convertPastedText(normalizeMarkdown(body));
+  const lines = convertPastedText(normalizeMarkdown(body));
+  const source = lines.map(({ text }) => text).join('\n');
+  const tokens = tokenizeMarkdown(source);
+  const markers = findListMarkers(tokens, lines);
   const lineOffsets = [0, ...[...source.matchAll(/\n/g)].map((match) => match.index + 1)];
   const blocks: Block[] = [];
-  const openLists: OpenList[] = [];
   let containers: BlockContainer[] = [];
 
-  tokenizeMarkdown(source).forEach((token, index, tokens) => {
-    trackNesting(token, openLists, containers);
+  tokens.forEach((token, index) => {
+    trackNesting(token, containers, markers.get(index));
     for (const content of parseContents(token, index, tokens)) {
       const offset = lineOffsets[token.map?.[0] ?? 0] ?? 0;
       blocks.push({ content, containers, position: offset / source.length });

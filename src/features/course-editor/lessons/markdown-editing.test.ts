@@ -22,6 +22,8 @@ it.each([
   ['heading', '‹›\nEnd', '## ‹›\nEnd'],
   ['bulletList', '‹Pins\nTape\n›End', '- Pins\n- Tape‹›\nEnd'],
   ['numberedList', '‹- Pin\n\n- Cut›', '1. Pin\n2. Cut‹›'],
+  ['heading', '1919. Bau‹›haus', '## 1919. Bauhaus‹›'],
+  ['bulletList', '+ 2 cm‹›', '- + 2 cm‹›'],
   ['link', 'See ‹the archive›.', 'See [the archive](‹›).'],
   ['link', 'See ‹›', 'See [‹›]()'],
 ])('applies %s to %j', (format, markedText, expectedText) => {

@@ -7,7 +7,8 @@ export interface EditorState extends TextSelection {
   text: string;
 }
 
-const BLOCK_PREFIX_PATTERN = /^(?:#{1,6}|[-*+]|\d+\.) /;
+/** The prefix that a new format replaces. A plus sign or a year is part of the text. */
+const BLOCK_PREFIX_PATTERN = /^(?:#{1,6}|[-*]|\d{1,3}\.) /;
 
 /** Markdown ignores an emphasis marker that has a space on its inner side. */
 function trimSelection({ text, start, end }: EditorState): TextSelection {
