@@ -1,5 +1,5 @@
 import type { PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
-import { clamp } from '@/lib/clamp';
+import { clamp } from 'es-toolkit/math/clamp';
 import { sendEvent } from './bridge';
 import { getPageView } from './page-views';
 

@@ -1,5 +1,5 @@
 import type { PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
-import { clamp } from '@/lib/clamp';
+import { clamp } from 'es-toolkit/math/clamp';
 import { applyZoom, getPreviewStyle, type Point, type ZoomChange } from './zoom';
 
 /** Zoom levels are multiples of the scale that fits the screen's width. */

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { clamp } from '@/lib/clamp';
+import { clamp } from 'es-toolkit/math/clamp';
 import { formatPlaybackTime } from '@/lib/format-playback-time';
 import { joinDetails } from '@/lib/join-details';
 import type { Material, MaterialPosition, MaterialType } from '@/services/generated/api';

@@ -1,3 +1,4 @@
+import { debounce } from 'es-toolkit/function/debounce';
 import { useEffect, useEffectEvent } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { AppState } from 'react-native';
@@ -17,23 +18,17 @@ export function useFormAutosave<Values extends FieldValues>(
 
   useEffect(() => {
     let savedValues = { ...form.getValues() };
-    let timer: ReturnType<typeof setTimeout> | undefined;
+    const scheduleFlush = debounce(flushChanges, AUTOSAVE_DELAY_MS);
 
     function flushChanges(): void {
-      clearTimeout(timer);
+      scheduleFlush.cancel();
       const changes = getChangedValues(savedValues, form.getValues());
       savedValues = { ...savedValues, ...changes };
       if (Object.keys(changes).length > 0) onChanges(changes);
     }
 
     const appStateSubscription = AppState.addEventListener('change', flushChanges);
-    const unsubscribe = form.subscribe({
-      formState: { values: true },
-      callback() {
-        clearTimeout(timer);
-        timer = setTimeout(flushChanges, AUTOSAVE_DELAY_MS);
-      },
-    });
+    const unsubscribe = form.subscribe({ formState: { values: true }, callback: scheduleFlush });
     return () => {
       unsubscribe();
       appStateSubscription.remove();

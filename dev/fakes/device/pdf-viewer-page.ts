@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { clamp } from 'es-toolkit/math/clamp';
 import type { PdfCommand, PdfEvent, PdfFailureReason } from '@/device/pdf-protocol';
-import { clamp } from '@/lib/clamp';
 
 const FAKE_PDF_PREFIX = '%FAKE-PDF ';
 const DEFAULT_DOCUMENT = {

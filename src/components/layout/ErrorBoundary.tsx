@@ -1,53 +1,43 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { t } from 'i18next';
-import { Component, type PropsWithChildren, type ReactNode } from 'react';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { ErrorBoundary as ReactErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 import { EmptyState } from './EmptyState';
 
-interface ErrorBoundaryProps extends PropsWithChildren {
+interface CrashScreenProps {
   prepareRestart?(): Promise<void>;
 }
 
-interface ErrorBoundaryState {
-  status: 'running' | 'failed' | 'restarting';
+function CrashScreen({ prepareRestart }: CrashScreenProps): ReactElement {
+  const { resetBoundary } = useErrorBoundary();
+  const [isRestarting, setIsRestarting] = useState(false);
+
+  async function restartChildren(): Promise<void> {
+    setIsRestarting(true);
+    await prepareRestart?.();
+    resetBoundary();
+  }
+
+  return (
+    <ThemeProvider appearance="system">
+      <EmptyState
+        icon={TriangleAlert}
+        tone="danger"
+        title={t('common.crashTitle')}
+        description={t('common.crashDescription')}
+        action={{ label: t('common.restart'), isLoading: isRestarting, onPress: restartChildren }}
+      />
+    </ThemeProvider>
+  );
 }
 
-export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
-  state: ErrorBoundaryState = { status: 'running' };
-
-  static getDerivedStateFromError(): ErrorBoundaryState {
-    return { status: 'failed' };
-  }
-
-  async restartChildren(): Promise<void> {
-    this.setState({ status: 'restarting' });
-    await this.props.prepareRestart?.();
-    this.setState({ status: 'running' });
-  }
-
-  render(): ReactNode {
-    const { status } = this.state;
-    if (status === 'running') return this.props.children;
-    return (
-      <ThemeProvider appearance="system">
-        <EmptyState
-          icon={TriangleAlert}
-          tone="danger"
-          title={t('common.crashTitle')}
-          description={t('common.crashDescription')}
-          action={{
-            label: t('common.restart'),
-            isLoading: status === 'restarting',
-            onPress: () => this.restartChildren(),
-          }}
-        />
-      </ThemeProvider>
-    );
-  }
-
-  componentDidCatch(): void {
+export function ErrorBoundary(props: PropsWithChildren<CrashScreenProps>): ReactElement {
+  return (
     // An error during start-up would otherwise stay behind the splash screen.
-    hideSplashScreen();
-  }
+    <ReactErrorBoundary fallback={<CrashScreen {...props} />} onError={() => hideSplashScreen()}>
+      {props.children}
+    </ReactErrorBoundary>
+  );
 }

@@ -1,4 +1,4 @@
-import { clamp } from '@/lib/clamp';
+import { clamp } from 'es-toolkit/math/clamp';
 import { getAspectRatio, type DisplayedWork } from '../projects/displayed-work';
 
 /** Narrower or wider work is letterboxed, so that it neither fills several screens nor is a line. */

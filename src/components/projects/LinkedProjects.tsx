@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { clamp } from '@/lib/clamp';
+import { clamp } from 'es-toolkit/math/clamp';
 import { useProjects } from '@/queries/projects/projects';
 import { useFontScale } from '@/theme/font-scaling';
 import { IconTile } from '../ui/IconTile';

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
-import { useStableCallback } from '@/hooks/use-stable-callback';
+import useLatestCallback from 'use-latest-callback';
 import type { DisplayedWork } from './displayed-work';
 import { useColumnCount } from './use-column-count';
 import { DRAG_DELAY_MS, WorkTile } from './WorkTile';
@@ -32,11 +32,11 @@ export function SortableWorkGrid<Item extends DisplayedWork>({
   const columnCount = useColumnCount(3);
   const itemIds = items.map((item) => item.id);
 
-  const pressItem = useStableCallback((id: string) => {
+  const pressItem = useLatestCallback((id: string) => {
     const item = items[itemIds.indexOf(id)];
     if (item) onPressItem(item);
   });
-  const moveItem = useStableCallback((id: string, targetIndex: number) => {
+  const moveItem = useLatestCallback((id: string, targetIndex: number) => {
     if (itemIds[targetIndex] === id) return;
     const otherIds = itemIds.filter((itemId) => itemId !== id);
     onReorder([...otherIds.slice(0, targetIndex), id, ...otherIds.slice(targetIndex)]);

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { clamp } from '@/lib/clamp';
+import { clamp } from 'es-toolkit/math/clamp';
 import { mergeClasses } from '@/lib/class-names';
 import { SHADOWS } from '@/theme/shadows';
 

@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { throttle } from 'es-toolkit/function/throttle';
 import { isEndPosition } from '@/domain/material-position';
 import { createFailureLogger } from '@/lib/logger';
-import { createThrottle } from '@/lib/throttle';
 import type { Material, MaterialPosition } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
 import { savePosition } from './queries/positions.mutations';
@@ -55,13 +55,18 @@ export function usePositionTracker({
 
   useEffect(() => {
     if (!isStudent) return undefined;
-    const throttle = createThrottle(() => enqueuePosition(), SAVE_INTERVAL_MS);
-    const unsubscribe = store.subscribe(throttle.requestRun);
-    const appStateSubscription = AppState.addEventListener('change', throttle.flush);
+    const requestSave = throttle(() => enqueuePosition(), SAVE_INTERVAL_MS);
+    function flushPosition(): void {
+      requestSave.flush();
+      // Timers are suspended in the background, so the next change must not wait for one.
+      requestSave.cancel();
+    }
+    const unsubscribe = store.subscribe(requestSave);
+    const appStateSubscription = AppState.addEventListener('change', flushPosition);
     return () => {
       unsubscribe();
       appStateSubscription.remove();
-      throttle.flush();
+      flushPosition();
     };
   }, [store, isStudent]);
 

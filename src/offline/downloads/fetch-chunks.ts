@@ -1,6 +1,6 @@
+import { clamp } from 'es-toolkit/math/clamp';
 import type { FileSystem } from '@/device/file-system';
 import { AppError } from '@/lib/app-error';
-import { clamp } from '@/lib/clamp';
 import type { ApiClient } from '@/services/api-client';
 import type { RemoteFile } from './download';
 import { calculateShortfallBytes } from './free-space';

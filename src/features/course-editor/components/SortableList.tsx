@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 
 import type { ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridProps } from 'react-native-sortables';
-import { useStableCallback } from '@/hooks/use-stable-callback';
+import useLatestCallback from 'use-latest-callback';
 import { DragHandle } from './DragHandle';
 
 /** The default of 5 points cancels a drag whose finger is already moving in its first frame. */
@@ -74,7 +74,7 @@ export function SortableList<Item extends SortableItem>({
   renderItem,
   onReorder,
 }: SortableListProps<Item>): ReactElement {
-  const moveItem = useStableCallback((sourceIndex: number, targetIndex: number) => {
+  const moveItem = useLatestCallback((sourceIndex: number, targetIndex: number) => {
     if (sourceIndex === targetIndex) return;
     const ids = items.map(({ id }) => id);
     ids.splice(targetIndex, 0, ...ids.splice(sourceIndex, 1));

@@ -5,11 +5,11 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { useScrollProps } from '@/components/layout/use-scroll-props';
 import { Button } from '@/components/ui/Button';
-import { useStableCallback } from '@/hooks/use-stable-callback';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import { SortableList } from '../components/SortableList';
 import type { SectionProps } from '../editor-sections';
@@ -38,7 +38,7 @@ export function ModulesSection({
   const scrollProps = useScrollProps(onRefresh);
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const moduleCountRef = useRef(modules.length);
-  const expandModule = useStableCallback(onExpand);
+  const expandModule = useLatestCallback(onExpand);
   const { id: courseId, title } = course;
 
   useEffect(() => {

@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type NativeScrollEvent } from 'react-native';
+import { clamp } from 'es-toolkit/math/clamp';
 import { Screen } from '@/components/layout/Screen';
 import type { Block } from '@/components/markdown/markdown-blocks';
 import { MarkdownList } from '@/components/markdown/MarkdownList';
@@ -19,7 +20,6 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { estimateReadingMinutes } from '@/domain/reading-time';
 import { usePreference } from '@/hooks/use-preference';
-import { clamp } from '@/lib/clamp';
 import { isLongTitle } from '@/lib/is-long-title';
 import { MaterialHeader } from '../components/MaterialHeader';
 import { NextBar } from '../components/NextBar';

@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { clamp } from '@/lib/clamp';
+import { clamp } from 'es-toolkit/math/clamp';
 import { mergeClasses } from '@/lib/class-names';
 
 export const WIDESCREEN_ASPECT_RATIO = 16 / 9;

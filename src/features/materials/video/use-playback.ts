@@ -1,6 +1,6 @@
 import { useState, type RefObject } from 'react';
+import { clamp } from 'es-toolkit/math/clamp';
 import type { VideoHostHandle, VideoHostProps, VideoSource } from '@/device/video-host';
-import { clamp } from '@/lib/clamp';
 
 interface PlaybackOptions {
   source: VideoSource | undefined;
