@@ -1,3 +1,4 @@
+import compression from 'compression';
 import cors from 'cors';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
@@ -10,7 +11,6 @@ import {
 } from './features/recovery/recovery-pages.ts';
 import { ApiError } from './http/api-error.ts';
 import { parseFormBody, parseJsonBody } from './http/body-parsers.ts';
-import { createStreamCompression } from './http/compression.ts';
 import { createErrorHandler } from './http/error-handler.ts';
 import { createPageAssetRouter } from './http/page-assets.ts';
 import { createPageHeaders } from './http/page-headers.ts';
@@ -32,7 +32,7 @@ export function createApp(dependencies: Dependencies): Express {
     const exposedHeaders = ['Content-Disposition', 'Content-Range', 'ETag', 'Retry-After'];
     app.use(cors({ origin: config.CORS_ORIGINS, exposedHeaders, maxAge: 600 }));
   }
-  app.use(['/assets', '/auth', '/files'], createStreamCompression());
+  app.use(compression());
   app.use('/assets', createPageAssetRouter());
   app.use(parseJsonBody);
   app.use('/auth', parseFormBody);

@@ -1,7 +1,6 @@
 import type { Logger } from 'pino';
 import type { Config } from './config.ts';
 import { createDatabase, type Database } from './db/database.ts';
-import { createListCache, type ListCache } from './db/list-cache.ts';
 import {
   createPortfolioExporter,
   type PortfolioExporter,
@@ -20,8 +19,6 @@ export interface Dependencies {
   logger: Logger;
   clock: Clock;
   database: Database;
-  catalogueCache: ListCache;
-  moduleCache: ListCache;
   mailer: Mailer;
   fileStorage: FileStorage;
   mediaProcessor: MediaProcessor;
@@ -35,8 +32,6 @@ export function createDependencies(config: Config): Dependencies {
     logger,
     clock: { now: () => new Date() },
     database: createDatabase(config.DATABASE_URL, { logger, poolSize: config.DATABASE_POOL_SIZE }),
-    catalogueCache: createListCache(),
-    moduleCache: createListCache(),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     fileStorage: createDiskFileStorage(config.MEDIA_DIRECTORY),
     mediaProcessor: createMediaProcessor(),

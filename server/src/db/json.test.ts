@@ -14,7 +14,7 @@ async function selectUserJson(columns, values) {
     await transaction.execute(sql`set local time zone 'Asia/Kolkata'`);
     if (values) await transaction.update(users).set(values);
     const [{ json }] = await transaction.select({ json: buildJsonText(columns) }).from(users);
-    return json.toBuffer().toString();
+    return json.text;
   });
 }
 

@@ -37,11 +37,11 @@ export function buildJsonArray<Element>(elements: JsonElements<Element>): SQL<El
   return sql`array_to_json(array${elements})`;
 }
 
-/** PostgreSQL writes the response, which spares Node's one thread from parsing and serialising. */
+/** Selects a response body as JSON text, so that Node neither parses nor serialises it. */
 export function buildJsonText<Fields extends Columns>(
   columns: Fields,
 ): SQL<JsonText<SelectResultFields<Fields>>> {
   return sql`${buildJsonObject(columns)}::text`.mapWith(
-    (text: string) => new JsonText<SelectResultFields<Fields>>([Buffer.from(text)]),
+    (text: string) => new JsonText<SelectResultFields<Fields>>(text),
   );
 }

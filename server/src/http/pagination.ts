@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { addJsonField, encodeJson, joinJsonArray, type JsonText } from '../db/json-text.ts';
 import { ApiError } from './api-error.ts';
 
 /** The id in a first page's sort key, so that it uses the same prepared statement as the rest. */
@@ -41,19 +40,6 @@ export function buildPage<Item>(
   if (rows.length <= limit || lastItem === undefined) return { items, nextCursor: null };
   const nextCursor = Buffer.from(JSON.stringify(getSortKey(lastItem))).toString('base64url');
   return { items, nextCursor };
-}
-
-/** `buildPage` for rows that are already JSON. */
-export function buildJsonPage<Item>(
-  rows: JsonText<Item>[],
-  limit: number,
-  sortFields: (keyof Item)[],
-): JsonText<Page<Item>> {
-  const { items, nextCursor } = buildPage(rows, limit, (row) => {
-    const item = JSON.parse(row.toBuffer().toString()) as Record<keyof Item, unknown>;
-    return sortFields.map((field) => item[field]);
-  });
-  return addJsonField(encodeJson({ nextCursor }), 'items', joinJsonArray(items));
 }
 
 export function parseCursor<SortKey>(

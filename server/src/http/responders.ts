@@ -1,8 +1,7 @@
 import type { Response } from 'express';
 import type { z } from 'zod';
 import type { ZodOpenApiResponseObject, ZodOpenApiResponsesObject } from 'zod-openapi';
-import { encodeJson, JsonText } from '../db/json-text.ts';
-import { sendCompressedBody } from './compression.ts';
+import { JsonText } from '../db/json-text.ts';
 
 /** How a route sends its handler's result, and how OpenAPI describes that. */
 export interface Responder<Result> {
@@ -20,9 +19,9 @@ export function describeJson(description: string, schema: z.ZodType): ZodOpenApi
   return { description, content: { 'application/json': { schema } } };
 }
 
-export function sendJson(response: Response, body: unknown): Promise<void> {
-  const json = body instanceof JsonText ? body : encodeJson(body);
-  return sendCompressedBody(response.type('json'), json.toBuffer());
+export function sendJson(response: Response, body: unknown): void {
+  if (body instanceof JsonText) response.type('json').send(body.text);
+  else response.json(body);
 }
 
 export function respondWithJson<Body>(schema: z.ZodType<Body>): Responder<Body | JsonText<Body>> {

@@ -15,7 +15,7 @@ import { users } from './users.ts';
 
 export const filePurposeEnum = pgEnum('file_purpose', FILE_PURPOSES);
 
-/** A row is never updated. Phones and `ListCache` keep copies of its fields. */
+/** A row is never updated. Phones keep copies of its fields. */
 export const files = pgTable(
   'files',
   {

@@ -7,7 +7,6 @@ import {
   buildJsonText,
   selectJsonObjects,
 } from '../../db/json.ts';
-import { buildChangedList, buildRowVersion } from '../../db/list-cache.ts';
 import { courses, materials, milestones, modules } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import { files } from '../../db/schema/files.ts';
@@ -30,26 +29,9 @@ const moduleMaterials = selectJsonObjects(materialColumns)
 
 const courseModules = selectJsonObjects({
   ...getTableColumns(modules),
+  completedAt: buildJsonInstant(moduleCompletedAt),
   materials: buildJsonArray(moduleMaterials),
 })
-  .from(modules)
-  .where(eq(modules.courseId, courses.id))
-  .orderBy(modules.order);
-
-// A row of `files` never changes, and a material's images change only together with its body.
-const materialVersions = subquery
-  .select({ version: buildRowVersion(materials) })
-  .from(materials)
-  .where(eq(materials.moduleId, modules.id));
-
-const moduleVersions = subquery
-  .select({ version: buildRowVersion(modules), materialVersions: sql`array${materialVersions}` })
-  .from(modules)
-  .where(eq(modules.courseId, courses.id));
-
-/** The student's `completedAt` for each of `courseModules`, whose JSON all students share. */
-const completionTimes = subquery
-  .select({ element: buildJsonInstant(moduleCompletedAt) })
   .from(modules)
   .where(eq(modules.courseId, courses.id))
   .orderBy(modules.order);
@@ -74,11 +56,10 @@ export const getCourseContentQuery = definePreparedQuery((database) =>
   database
     .select({
       ...visibilityColumns,
-      changedModules: buildChangedList(moduleVersions, courseModules),
-      completionTimes: buildJsonArray(completionTimes),
       content: buildJsonText({
         course: buildJsonObject(courseColumns),
         enrollment,
+        modules: buildJsonArray(courseModules),
         milestones: buildJsonArray(courseMilestones),
         positions: buildJsonArray(studentPositions),
       }),

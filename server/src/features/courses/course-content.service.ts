@@ -1,5 +1,4 @@
-import { addJsonField, encodeJson, joinJsonArray, type JsonText } from '../../db/json-text.ts';
-import { startListRead } from '../../db/list-cache.ts';
+import type { JsonText } from '../../db/json-text.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
 import { createNotEnrolledError } from '../enrollments/course-access.ts';
@@ -9,19 +8,14 @@ import type { CourseContent } from './course-content.schemas.ts';
 import { requireVisibleCourse } from './course-visibility.ts';
 
 export async function getCourseContent(
-  { database, moduleCache }: Dependencies,
+  { database }: Dependencies,
   user: AuthenticatedUser,
   courseId: string,
 ): Promise<JsonText<CourseContent>> {
-  const { cachedRevision, finishListRead } = startListRead(moduleCache, courseId);
-  const parameters = { courseId, userId: user.id, cachedRevision };
-  const [foundRow] = await getCourseContentQuery(database).execute(parameters);
+  const [foundRow] = await getCourseContentQuery(database).execute({ courseId, userId: user.id });
   const row = requireVisibleCourse(foundRow, user, courseId);
   if (user.role !== 'staff' && !hasCourseAccess(row.enrollmentStatus)) {
     throw createNotEnrolledError(courseId);
   }
-  const modules = finishListRead(row.changedModules).map((module, index) =>
-    addJsonField(module, 'completedAt', encodeJson(row.completionTimes[index] ?? null)),
-  );
-  return addJsonField(row.content, 'modules', joinJsonArray(modules));
+  return row.content;
 }

@@ -5,9 +5,6 @@ import { hasErrorCode } from '../../system-errors.ts';
 import type { ReadableFile } from './file-access.service.ts';
 import type { FileVariant } from './files.rules.ts';
 
-/** `sendFile` passes this to its file stream. Each read costs a round trip to the thread pool. */
-const READ_BYTES = 192 * 1024;
-
 export async function sendFileVariant(
   { fileStorage }: Dependencies,
   response: Response,
@@ -27,7 +24,7 @@ export async function sendFileVariant(
   };
 
   const path = fileStorage.getPaths(file.storageId)[variant];
-  const options = { headers, acceptRanges, dotfiles: 'allow', highWaterMark: READ_BYTES } as const;
+  const options = { headers, acceptRanges, dotfiles: 'allow' } as const;
   const error = await new Promise<(Error & { status?: number }) | undefined>((resolve) =>
     response.sendFile(path, options, resolve),
   );

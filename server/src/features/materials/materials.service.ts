@@ -3,13 +3,13 @@ import { createRecordOnce } from '../../db/create-record-once.ts';
 import type { Transaction } from '../../db/database.ts';
 import { materials } from '../../db/schema/courses.ts';
 import { files } from '../../db/schema/files.ts';
+import { notes } from '../../db/schema/study.ts';
 import { buildNextOrder } from '../../db/values.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { lockFiles, releaseFiles } from '../files/file-references.service.ts';
 import { lockModule } from '../modules/modules.service.ts';
-import { updateNoteMaterialTitles } from '../notes/notes.service.ts';
 import { reorderSiblings } from '../ordering/reorder-siblings.ts';
 import { attachMaterialFiles, replaceMaterialImages } from './material-files.service.ts';
 import { materialColumns } from './materials.columns.ts';
@@ -48,6 +48,15 @@ async function lockMaterial(transaction: Transaction, id: string): Promise<Mater
 function assertValidSource(type: Material['type'], source: Partial<MaterialSource>): void {
   const error = findMaterialSourceError(type, source);
   if (error) throw new ApiError('invalid_input', error.message, { fieldErrors: error.fieldErrors });
+}
+
+/** Updates the copy of a material's title that each of its notes holds. */
+async function updateNoteMaterialTitles(
+  transaction: Transaction,
+  materialId: string,
+  materialTitle: string,
+): Promise<void> {
+  await transaction.update(notes).set({ materialTitle }).where(eq(notes.materialId, materialId));
 }
 
 export function createMaterial(

@@ -1,15 +1,13 @@
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { createRecordOnce } from '../../db/create-record-once.ts';
 import { definePreparedQuery, type Transaction } from '../../db/database.ts';
-import type { JsonText } from '../../db/json-text.ts';
-import { buildJsonText } from '../../db/json.ts';
 import { getOnlyRow } from '../../db/rows.ts';
 import { materials, modules } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import { notes } from '../../db/schema/study.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireRecord } from '../../http/api-error.ts';
-import { buildJsonPage, parseCursor, type Page, type PageQuery } from '../../http/pagination.ts';
+import { buildPage, parseCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { assertCourseAccess, buildAccessCondition } from '../enrollments/course-access.ts';
 import {
@@ -33,7 +31,7 @@ function buildOwnerCondition(ownerId: string, id: string): SQL | undefined {
 const getNoteListQuery = definePreparedQuery((database) => {
   const ownerId = sql.placeholder('ownerId');
   return database
-    .select({ json: buildJsonText(omitOwnerId(getTableColumns(notes))) })
+    .select(omitOwnerId(getTableColumns(notes)))
     .from(notes)
     .innerJoin(
       enrollments,
@@ -55,14 +53,10 @@ export async function listNotes(
   { database }: Dependencies,
   ownerId: string,
   { cursor, limit }: PageQuery,
-): Promise<JsonText<Page<Note>>> {
+): Promise<Page<Note>> {
   const [cursorId] = parseCursor(cursor, noteSortKeySchema) ?? [];
   const rows = await getNoteListQuery(database).execute({ ownerId, cursorId, rowLimit: limit + 1 });
-  return buildJsonPage(
-    rows.map(({ json }) => json),
-    limit,
-    ['id'],
-  );
+  return buildPage(rows, limit, (note) => [note.id]);
 }
 
 /** Keeps the material from being renamed or deleted until the note is stored. */
@@ -137,13 +131,4 @@ export async function deleteNote(
 ): Promise<void> {
   const [row] = await database.delete(notes).where(buildOwnerCondition(ownerId, id)).returning();
   requireRecord(row, 'note', id);
-}
-
-/** Updates the copy of a material's title that each of its notes holds. */
-export async function updateNoteMaterialTitles(
-  transaction: Transaction,
-  materialId: string,
-  materialTitle: string,
-): Promise<void> {
-  await transaction.update(notes).set({ materialTitle }).where(eq(notes.materialId, materialId));
 }

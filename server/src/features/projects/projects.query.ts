@@ -1,6 +1,6 @@
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { definePreparedQuery, type QueryExecutor } from '../../db/database.ts';
-import { buildJsonArray, buildJsonText, selectJsonObjects } from '../../db/json.ts';
+import { buildJsonArray, selectJsonObjects } from '../../db/json.ts';
 import { files } from '../../db/schema/files.ts';
 import { projects, workItems } from '../../db/schema/projects.ts';
 import type { Project } from './projects.schemas.ts';
@@ -16,7 +16,7 @@ const projectColumns = { ...getTableColumns(projects), items: buildJsonArray(pro
 
 export const getProjectListQuery = definePreparedQuery((database) =>
   database
-    .select({ json: buildJsonText(projectColumns) })
+    .select(projectColumns)
     .from(projects)
     .where(
       and(

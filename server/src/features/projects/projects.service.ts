@@ -1,7 +1,6 @@
 import { and, eq, exists, or } from 'drizzle-orm';
 import { createRecordOnce } from '../../db/create-record-once.ts';
 import type { QueryExecutor, Transaction } from '../../db/database.ts';
-import type { JsonText } from '../../db/json-text.ts';
 import { getOnlyRow } from '../../db/rows.ts';
 import { courses } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
@@ -9,7 +8,7 @@ import { projects, workItems } from '../../db/schema/projects.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireRecord } from '../../http/api-error.ts';
 import {
-  buildJsonPage,
+  buildPage,
   NIL_ID,
   parseCursor,
   type Page,
@@ -77,7 +76,7 @@ export async function listProjects(
   { database }: Dependencies,
   ownerId: string,
   { cursor, limit }: PageQuery,
-): Promise<JsonText<Page<Project>>> {
+): Promise<Page<Project>> {
   const [cursorInstant, cursorId] = parseCursor(cursor, projectSortKeySchema) ?? INITIAL_SORT_KEY;
   const rows = await getProjectListQuery(database).execute({
     ownerId,
@@ -85,11 +84,7 @@ export async function listProjects(
     cursorId,
     rowLimit: limit + 1,
   });
-  return buildJsonPage(
-    rows.map(({ json }) => json),
-    limit,
-    ['updatedAt', 'id'],
-  );
+  return buildPage(rows, limit, (project) => [project.updatedAt, project.id]);
 }
 
 export function createProject(

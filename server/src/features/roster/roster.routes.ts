@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { idParamsSchema } from '../../http/common.schemas.ts';
-import { sendCompressedBody } from '../../http/compression.ts';
 import { defineRoute } from '../../http/define-route.ts';
 import { respondWithJson, type Responder } from '../../http/responders.ts';
 import { rosterExportQuerySchema, rosterPageSchema, rosterQuerySchema } from './roster.schemas.ts';
@@ -9,7 +8,7 @@ import { exportRoster, listRoster } from './roster.service.ts';
 const csvResponder: Responder<string> = {
   responses: { 200: { description: 'OK', content: { 'text/csv': { schema: z.string() } } } },
   sendResult: (response, csv) =>
-    sendCompressedBody(response.attachment('roster.csv'), Buffer.from(csv)),
+    void response.attachment('roster.csv').send(csv),
 };
 
 export const rosterRoutes = [
