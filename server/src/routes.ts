@@ -1,5 +1,7 @@
 import { accountRoutes } from './features/account/account.routes.ts';
 import { authRoutes } from './features/auth/auth.routes.ts';
+import { catalogueRoutes } from './features/catalogue/catalogue.routes.ts';
+import { courseContentRoutes } from './features/course-content/course-content.routes.ts';
 import { courseRoutes } from './features/courses/courses.routes.ts';
 import { dashboardRoutes } from './features/dashboard/dashboard.routes.ts';
 import { enrollmentRoutes } from './features/enrollments/enrollments.routes.ts';
@@ -24,6 +26,8 @@ export const routes: Route[] = [
   ...authRoutes,
   ...userRoutes,
   ...fileRoutes,
+  ...catalogueRoutes,
+  ...courseContentRoutes,
   ...courseRoutes,
   ...moduleRoutes,
   ...materialRoutes,

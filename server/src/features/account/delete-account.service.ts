@@ -12,8 +12,9 @@ import { files } from '../../db/schema/files.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { lockCourse, lockEnrollments } from '../courses/course-locks.ts';
+import { lockCourse } from '../courses/course-locks.ts';
 import { calculateSeatChange } from '../enrollments/enrollments.rules.ts';
+import { lockEnrollments } from '../enrollments/lock-enrollments.ts';
 import { releaseFiles } from '../files/file-references.service.ts';
 import { resetAccountRateLimits } from '../recovery/recovery.service.ts';
 

@@ -4,13 +4,11 @@
  * module then locks every enrollment. Completing a module locks only the student's enrollment, so
  * students never wait for each other.
  */
-import { eq, type SQL } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import { courses, milestones, modules } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import { requireRecord } from '../../http/api-error.ts';
-import { enrollmentColumns } from '../enrollments/enrollments.columns.ts';
-import type { Enrollment } from '../enrollments/enrollments.schemas.ts';
 
 export type CourseRow = typeof courses.$inferSelect;
 
@@ -37,12 +35,4 @@ export async function lockParentCourse(
     .from(table)
     .where(eq(table.id, id));
   return lockCourse(transaction, requireRecord(record, recordType, id).courseId);
-}
-
-export function lockEnrollments(transaction: Transaction, condition: SQL): Promise<Enrollment[]> {
-  return transaction
-    .select(enrollmentColumns)
-    .from(enrollments)
-    .where(condition)
-    .for('no key update');
 }

@@ -5,14 +5,7 @@ import {
   respondWithJson,
   respondWithNoContent,
 } from '../../http/responders.ts';
-import { listCourses } from './catalogue.service.ts';
-import { courseContentSchema } from './course-content.schemas.ts';
-import { getCourseContent } from './course-content.service.ts';
-import { getCourseDetail } from './course-detail.service.ts';
 import {
-  courseDetailSchema,
-  coursePageSchema,
-  courseQuerySchema,
   courseSchema,
   createCourseSchema,
   duplicateCourseSchema,
@@ -22,36 +15,6 @@ import { createCourse, deleteCourse, updateCourse } from './courses.service.ts';
 import { duplicateCourse } from './duplicate-course.service.ts';
 
 export const courseRoutes = [
-  defineRoute({
-    operationId: 'listCourses',
-    summary: 'List published courses by title',
-    method: 'get',
-    path: '/courses',
-    access: 'optional',
-    query: courseQuerySchema,
-    responder: respondWithJson(coursePageSchema),
-    handler: (dependencies, { user, query }) => listCourses(dependencies, user, query),
-  }),
-  defineRoute({
-    operationId: 'getCourse',
-    summary: 'Get a course with its curriculum',
-    method: 'get',
-    path: '/courses/:id',
-    access: 'optional',
-    params: idParamsSchema,
-    responder: respondWithJson(courseDetailSchema),
-    handler: (dependencies, { user, params }) => getCourseDetail(dependencies, user, params.id),
-  }),
-  defineRoute({
-    operationId: 'getCourseContent',
-    summary: "Get a course's modules, materials and milestones, with the student's progress",
-    method: 'get',
-    path: '/courses/:id/content',
-    access: 'user',
-    params: idParamsSchema,
-    responder: respondWithJson(courseContentSchema),
-    handler: (dependencies, { user, params }) => getCourseContent(dependencies, user, params.id),
-  }),
   defineRoute({
     operationId: 'createCourse',
     summary: 'Create a course',

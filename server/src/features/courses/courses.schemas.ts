@@ -1,9 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema, dateSchema, idSchema } from '../../http/common.schemas.ts';
 import { createLineSchema } from '../../http/line.schemas.ts';
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
-import { moduleSchema } from '../modules/modules.schemas.ts';
-import { searchQuerySchema } from '../search/search.schemas.ts';
 import { COURSE_LIMITS, DISCIPLINES, LEVELS } from './courses.rules.ts';
 
 export const disciplineSchema = z.enum(DISCIPLINES).meta({ id: 'Discipline' });
@@ -29,20 +26,6 @@ export const courseSchema = z
   })
   .meta({ id: 'Course' });
 
-export const coursePageSchema = createPageSchema(courseSchema).meta({ id: 'CoursePage' });
-
-export const courseDetailSchema = courseSchema
-  .extend({ modules: z.array(moduleSchema) })
-  .meta({ id: 'CourseDetail' });
-
-export const courseQuerySchema = pageQuerySchema.extend({
-  discipline: disciplineSchema.optional(),
-  q: searchQuerySchema,
-  visibility: z.enum(['published', 'all']).optional().meta({
-    description: '`all` adds unpublished courses and requires the staff role',
-  }),
-});
-
 const courseFieldsSchema = z.object({
   title: createLineSchema(COURSE_LIMITS.title),
   discipline: disciplineSchema,
@@ -54,8 +37,6 @@ const courseFieldsSchema = z.object({
   seatLimit: z.int().min(COURSE_LIMITS.seatLimit.min).max(COURSE_LIMITS.seatLimit.max),
   published: z.boolean(),
 });
-
-export const courseSortKeySchema = z.tuple([courseFieldsSchema.shape.title, idSchema]);
 
 export const createCourseSchema = courseFieldsSchema
   .extend({
@@ -76,8 +57,6 @@ export const duplicateCourseSchema = z
   .meta({ id: 'DuplicateCourseRequest' });
 
 export type Course = z.infer<typeof courseSchema>;
-export type CourseDetail = z.infer<typeof courseDetailSchema>;
-export type CourseQuery = z.infer<typeof courseQuerySchema>;
 export type CreateCourseRequest = z.infer<typeof createCourseSchema>;
 export type UpdateCourseRequest = z.infer<typeof updateCourseSchema>;
 export type DuplicateCourseRequest = z.infer<typeof duplicateCourseSchema>;

@@ -7,12 +7,12 @@ import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { lockFiles, releaseFiles } from '../files/file-references.service.ts';
-import { listMaterialFileKeys } from '../materials/material-files.service.ts';
 import { normalizeSearchText } from '../search/search.rules.ts';
 import { attachCourseFile } from './attach-course-file.ts';
 import { lockCourse, type CourseRow } from './course-locks.ts';
 import { courseColumns } from './courses.columns.ts';
 import type { Course, CreateCourseRequest, UpdateCourseRequest } from './courses.schemas.ts';
+import { listMaterialFileKeys } from './list-material-file-keys.ts';
 
 export async function findCourse(
   transaction: Transaction,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../../http/common.schemas.ts';
-import { contentModuleSchema } from '../courses/course-content.schemas.ts';
+import { contentModuleSchema } from '../course-content/course-content.schemas.ts';
 import { courseSchema } from '../courses/courses.schemas.ts';
 import { enrollmentSchema } from '../enrollments/enrollments.schemas.ts';
 import { academicRecordSchema } from '../grades/grades.schemas.ts';

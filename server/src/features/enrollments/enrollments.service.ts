@@ -9,9 +9,8 @@ import { ApiError, requireRecord } from '../../http/api-error.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { enqueueJob } from '../../jobs/job.ts';
-import { lockCourse, lockEnrollments, lockParentCourse } from '../courses/course-locks.ts';
+import { lockCourse, lockParentCourse } from '../courses/course-locks.ts';
 import { enrollmentColumns } from './enrollments.columns.ts';
-import { sendDecisionMailJob } from './send-decision-mail.job.ts';
 import {
   calculateSeatChange,
   findActionRefusal,
@@ -20,6 +19,8 @@ import {
   type EnrollmentAction,
 } from './enrollments.rules.ts';
 import type { CreateEnrollmentRequest, Enrollment } from './enrollments.schemas.ts';
+import { lockEnrollments } from './lock-enrollments.ts';
+import { sendDecisionMailJob } from './send-decision-mail.job.ts';
 
 function findApplication(transaction: Transaction, id: string): Promise<Enrollment | undefined> {
   return transaction.query.enrollments.findFirst({

@@ -10,7 +10,7 @@ import { subquery } from '../../db/subquery.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
-import { buildAccessCondition } from '../enrollments/course-access.ts';
+import { buildAccessCondition } from '../course-access/course-access.ts';
 import { createFileNotFoundError } from './file-errors.ts';
 import { isFileAttached } from './file-references.service.ts';
 

@@ -7,8 +7,8 @@ import { buildUpdateValues } from '../../db/values.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
 import type { CreateResult } from '../../http/responders.ts';
-import { lockEnrollments } from '../courses/course-locks.ts';
 import { hasCourseAccess } from '../enrollments/enrollments.rules.ts';
+import { lockEnrollments } from '../enrollments/lock-enrollments.ts';
 import type { AcademicRecord, CreateGradeRequest, UpdateGradeRequest } from './grades.schemas.ts';
 
 function findGrade(transaction: Transaction, id: string): Promise<AcademicRecord | undefined> {

@@ -1,25 +1,11 @@
-import { eq, type SQL } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
-import { materialImages, materials, modules } from '../../db/schema/courses.ts';
+import { materialImages } from '../../db/schema/courses.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { attachCourseFile } from '../courses/attach-course-file.ts';
 import { getFileKind } from '../files/files.rules.ts';
 import { extractImageKeys } from './markdown.rules.ts';
 import type { Material } from './materials.schemas.ts';
-
-/** The files and images of the materials that match `condition`, on materials or modules. */
-export async function listMaterialFileKeys(
-  transaction: Transaction,
-  condition: SQL,
-): Promise<string[]> {
-  const rows = await transaction
-    .select({ fileKey: materials.fileKey, imageKey: materialImages.fileKey })
-    .from(materials)
-    .innerJoin(modules, eq(modules.id, materials.moduleId))
-    .leftJoin(materialImages, eq(materialImages.materialId, materials.id))
-    .where(condition);
-  return rows.flatMap(({ fileKey, imageKey }) => fileKey ?? imageKey ?? []);
-}
 
 export async function attachMaterialFiles(
   transaction: Transaction,

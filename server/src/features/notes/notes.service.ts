@@ -9,7 +9,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { requireRecord } from '../../http/api-error.ts';
 import { buildPage, parseCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import type { CreateResult } from '../../http/responders.ts';
-import { assertCourseAccess, buildAccessCondition } from '../enrollments/course-access.ts';
+import { assertCourseAccess, buildAccessCondition } from '../course-access/course-access.ts';
 import {
   noteSortKeySchema,
   type CreateNoteRequest,

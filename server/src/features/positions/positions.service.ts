@@ -4,7 +4,7 @@ import { materials, modules } from '../../db/schema/courses.ts';
 import { materialPositions } from '../../db/schema/study.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireRecord } from '../../http/api-error.ts';
-import { assertCourseAccess } from '../enrollments/course-access.ts';
+import { assertCourseAccess } from '../course-access/course-access.ts';
 import { positionColumns } from './positions.columns.ts';
 import type { MaterialPosition, SavePositionRequest } from './positions.schemas.ts';
 

@@ -4,7 +4,7 @@ import { milestones } from '../../db/schema/courses.ts';
 import { enrollments, milestoneProgress } from '../../db/schema/enrollments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
-import { createNotEnrolledError } from '../enrollments/course-access.ts';
+import { createNotEnrolledError } from '../course-access/course-access.ts';
 import { hasCourseAccess } from '../enrollments/enrollments.rules.ts';
 
 /** Keeps the milestone from being deleted, and returns the id of the student's enrollment. */

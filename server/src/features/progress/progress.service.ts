@@ -5,10 +5,9 @@ import { modules } from '../../db/schema/courses.ts';
 import { enrollments, moduleProgress } from '../../db/schema/enrollments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireRecord } from '../../http/api-error.ts';
-import { createNotEnrolledError } from '../enrollments/course-access.ts';
+import { createNotEnrolledError } from '../course-access/course-access.ts';
 import { hasCourseAccess } from '../enrollments/enrollments.rules.ts';
 import type { Enrollment } from '../enrollments/enrollments.schemas.ts';
-import { findModule } from '../modules/modules.service.ts';
 import { recalculateProgress } from './recalculate-progress.ts';
 
 async function lockApprovedEnrollment(
@@ -24,8 +23,8 @@ async function lockApprovedEnrollment(
     .for('no key update', { of: enrollments });
   if (enrollment && hasCourseAccess(enrollment.status)) return enrollment;
 
-  const { courseId } = requireRecord(await findModule(transaction, moduleId), 'module', moduleId);
-  throw createNotEnrolledError(courseId);
+  const module = await transaction.query.modules.findFirst({ where: eq(modules.id, moduleId) });
+  throw createNotEnrolledError(requireRecord(module, 'module', moduleId).courseId);
 }
 
 export function completeModule(

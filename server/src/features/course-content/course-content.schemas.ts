@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { instantSchema } from '../../http/common.schemas.ts';
+import { courseSchema } from '../courses/courses.schemas.ts';
 import { enrollmentSchema } from '../enrollments/enrollments.schemas.ts';
 import { materialSchema } from '../materials/materials.schemas.ts';
 import { studentMilestoneSchema } from '../milestones/milestones.schemas.ts';
 import { moduleSchema } from '../modules/modules.schemas.ts';
 import { materialPositionSchema } from '../positions/positions.schemas.ts';
-import { courseSchema } from './courses.schemas.ts';
 
 export const contentModuleSchema = moduleSchema
   .extend({ completedAt: instantSchema.nullable(), materials: z.array(materialSchema) })

@@ -6,9 +6,9 @@ import { courses, modules } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
-import { isUserEnrollment, requireVisibleCourse, visibilityColumns } from './course-visibility.ts';
-import { courseColumns } from './courses.columns.ts';
-import type { CourseDetail } from './courses.schemas.ts';
+import { isUserEnrollment, requireVisibleCourse, visibilityColumns } from '../course-access/course-visibility.ts';
+import { courseColumns } from '../courses/courses.columns.ts';
+import type { CourseDetail } from './catalogue.schemas.ts';
 
 const curriculum = selectJsonObjects(getTableColumns(modules))
   .from(modules)

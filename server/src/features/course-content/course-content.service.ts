@@ -1,11 +1,11 @@
 import type { JsonText } from '../../db/json-text.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
-import { createNotEnrolledError } from '../enrollments/course-access.ts';
+import { createNotEnrolledError } from '../course-access/course-access.ts';
+import { requireVisibleCourse } from '../course-access/course-visibility.ts';
 import { hasCourseAccess } from '../enrollments/enrollments.rules.ts';
 import { getCourseContentQuery } from './course-content.query.ts';
 import type { CourseContent } from './course-content.schemas.ts';
-import { requireVisibleCourse } from './course-visibility.ts';
 
 export async function getCourseContent(
   { database }: Dependencies,

@@ -5,11 +5,12 @@ import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
 import { buildPage, NIL_ID, parseCursor, type Page } from '../../http/pagination.ts';
+import { courseColumns } from '../courses/courses.columns.ts';
+import { DISCIPLINES } from '../courses/courses.rules.ts';
+import type { Course } from '../courses/courses.schemas.ts';
 import { buildSearchPatterns } from '../search/search-patterns.ts';
 import { normalizeSearchText } from '../search/search.rules.ts';
-import { courseColumns } from './courses.columns.ts';
-import { DISCIPLINES } from './courses.rules.ts';
-import { courseSortKeySchema, type Course, type CourseQuery } from './courses.schemas.ts';
+import { courseSortKeySchema, type CourseQuery } from './catalogue.schemas.ts';
 
 const INITIAL_SORT_KEY = ['', NIL_ID] as const;
 

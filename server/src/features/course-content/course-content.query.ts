@@ -12,14 +12,14 @@ import { enrollments } from '../../db/schema/enrollments.ts';
 import { files } from '../../db/schema/files.ts';
 import { materialPositions } from '../../db/schema/study.ts';
 import { subquery } from '../../db/subquery.ts';
+import { isUserEnrollment, visibilityColumns } from '../course-access/course-visibility.ts';
+import { courseColumns } from '../courses/courses.columns.ts';
 import { enrollmentColumns } from '../enrollments/enrollments.columns.ts';
 import type { Enrollment } from '../enrollments/enrollments.schemas.ts';
 import { materialColumns } from '../materials/materials.columns.ts';
 import { studentMilestoneColumns } from '../milestones/milestones.columns.ts';
 import { positionColumns } from '../positions/positions.columns.ts';
 import { moduleCompletedAt } from '../progress/progress.columns.ts';
-import { isUserEnrollment, visibilityColumns } from './course-visibility.ts';
-import { courseColumns } from './courses.columns.ts';
 
 const moduleMaterials = selectJsonObjects(materialColumns)
   .from(materials)

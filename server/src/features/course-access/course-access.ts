@@ -2,7 +2,7 @@ import { and, eq, inArray, type Placeholder, type SQL } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/database.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { APPROVED_STATUSES } from './enrollments.rules.ts';
+import { APPROVED_STATUSES } from '../enrollments/enrollments.rules.ts';
 
 /** Selects the enrollments whose course `studentId` can open. */
 export function buildAccessCondition(studentId: string | Placeholder): SQL | undefined {
