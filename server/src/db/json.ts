@@ -10,7 +10,7 @@ type Columns = Record<string, Column | SQL>;
 export type JsonElements<Element> = SQLWrapper & { _: { result: { element: Element }[] } };
 
 /** Writes a timestamp as `JSON.stringify` writes a `Date`, whatever the connection's time zone. */
-export function buildJsonInstant(timestamp: SQLWrapper): SQL<Date | null> {
+export function buildJsonTimestamp(timestamp: SQLWrapper): SQL<Date | null> {
   return sql`to_char(${timestamp} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
@@ -19,7 +19,7 @@ export function buildJsonObject<Fields extends Columns>(
   columns: Fields,
 ): SQL<SelectResultFields<Fields>> {
   const fields = Object.entries(columns).map(([name, column]) => {
-    const value = is(column, PgTimestamp) ? buildJsonInstant(column) : column;
+    const value = is(column, PgTimestamp) ? buildJsonTimestamp(column) : column;
     return sql`${value} as ${sql.identifier(name)}`;
   });
   // Faster than `json_build_object`, and without its whitespace.

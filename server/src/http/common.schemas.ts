@@ -10,7 +10,7 @@ export const dateSchema = z.iso
   .refine((date) => date >= '1900' && date < '3000', 'expected a year from 1900 to 2999');
 
 /** An instant in a response: handlers return a `Date`, which JSON writes as ISO 8601 in UTC. */
-export const instantSchema = z.date().meta({ format: 'date-time' });
+export const timestampSchema = z.date().meta({ format: 'date-time' });
 
 /** Trimmed text without NUL, which PostgreSQL cannot store. Oversized text skips later checks. */
 export function createTextSchema({ min = 0, max }: { min?: number; max: number }): z.ZodString {

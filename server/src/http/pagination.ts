@@ -21,7 +21,7 @@ export const pageQuerySchema = z.object({
 export type PageQuery = z.infer<typeof pageQuerySchema>;
 
 /** A `Date` in a sort key. PostgreSQL refuses the year 0 and a long fraction of a second. */
-export const cursorInstantSchema = z.iso
+export const cursorTimestampSchema = z.iso
   .datetime({ precision: 3 })
   .refine((instant) => instant >= '0001');
 

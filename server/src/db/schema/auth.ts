@@ -1,5 +1,5 @@
 import { bigint, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from '../columns.ts';
+import { createTimestampColumn } from '../columns.ts';
 import { users } from './users.ts';
 
 export const authSessions = pgTable(
@@ -11,7 +11,7 @@ export const authSessions = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     /** Null until the first refresh. */
     lastUsedTokenHash: text(),
-    expiresAt: instant().notNull(),
+    expiresAt: createTimestampColumn().notNull(),
   },
   (table) => [index().on(table.userId)],
 );
@@ -23,7 +23,7 @@ export const accessTokens = pgTable(
     sessionId: uuid()
       .notNull()
       .references(() => authSessions.id, { onDelete: 'cascade' }),
-    expiresAt: instant().notNull(),
+    expiresAt: createTimestampColumn().notNull(),
   },
   (table) => [index().on(table.sessionId)],
 );
@@ -38,7 +38,7 @@ export const refreshTokens = pgTable(
     sessionId: uuid()
       .notNull()
       .references(() => authSessions.id, { onDelete: 'cascade' }),
-    expiresAt: instant().notNull(),
+    expiresAt: createTimestampColumn().notNull(),
   },
   (table) => [index().on(table.sessionId), index().on(table.expiresAt)],
 );
@@ -50,7 +50,7 @@ export const authorizationCodes = pgTable('authorization_codes', {
     .references(() => users.id, { onDelete: 'cascade' }),
   codeChallenge: text().notNull(),
   redirectUri: text().notNull(),
-  expiresAt: instant().notNull(),
+  expiresAt: createTimestampColumn().notNull(),
 });
 
 export const passwordResetTokens = pgTable(
@@ -60,7 +60,7 @@ export const passwordResetTokens = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    expiresAt: instant().notNull(),
+    expiresAt: createTimestampColumn().notNull(),
   },
   (table) => [index().on(table.userId)],
 );
@@ -68,7 +68,7 @@ export const passwordResetTokens = pgTable(
 /** The refresh tokens of deleted accounts. A refresh with one returns `account_deleted`. */
 export const deletedAccountTokens = pgTable('deleted_account_tokens', {
   tokenHash: text().primaryKey(),
-  expiresAt: instant().notNull(),
+  expiresAt: createTimestampColumn().notNull(),
 });
 
 /** rate-limiter-flexible requires these column names, in this order. */

@@ -13,7 +13,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { DISCIPLINES, LEVELS } from '../../features/courses/courses.rules.ts';
 import { MATERIAL_TYPES } from '../../features/materials/materials.rules.ts';
-import { instant } from '../columns.ts';
+import { createTimestampColumn } from '../columns.ts';
 import { files } from './files.ts';
 import { users } from './users.ts';
 
@@ -41,7 +41,7 @@ export const courses = pgTable(
       .generatedAlwaysAs(sql`seat_limit - seats_taken`),
     published: boolean().notNull().default(false),
     createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
-    createdAt: instant().notNull().defaultNow(),
+    createdAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [
     index().on(table.searchText, table.id),

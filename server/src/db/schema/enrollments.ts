@@ -12,7 +12,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { ENROLLMENT_STATUSES } from '../../features/enrollments/enrollments.rules.ts';
 import { GRADES } from '../../features/grades/grades.rules.ts';
-import { instant } from '../columns.ts';
+import { createTimestampColumn } from '../columns.ts';
 import { courses, milestones, modules } from './courses.ts';
 import { users } from './users.ts';
 
@@ -29,9 +29,9 @@ export const enrollments = pgTable(
     /** Null after the student's account is deleted. */
     studentId: uuid().references(() => users.id, { onDelete: 'set null' }),
     status: enrollmentStatusEnum().notNull().default('applied'),
-    appliedAt: instant().notNull().defaultNow(),
-    decidedAt: instant(),
-    withdrawnByStaffAt: instant(),
+    appliedAt: createTimestampColumn().notNull().defaultNow(),
+    decidedAt: createTimestampColumn(),
+    withdrawnByStaffAt: createTimestampColumn(),
     progressPct: integer().notNull().default(0),
     /** Applying again reuses the row, so the id of that request is kept to recognise a repeat. */
     reapplicationId: uuid().unique('enrollments_reapplication_id_unique'),
@@ -67,7 +67,7 @@ export const moduleProgress = pgTable(
     moduleId: uuid()
       .notNull()
       .references(() => modules.id, { onDelete: 'cascade' }),
-    completedAt: instant().notNull().defaultNow(),
+    completedAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [unique().on(table.enrollmentId, table.moduleId), index().on(table.moduleId)],
 );
@@ -82,7 +82,7 @@ export const milestoneProgress = pgTable(
     milestoneId: uuid()
       .notNull()
       .references(() => milestones.id, { onDelete: 'cascade' }),
-    completedAt: instant().notNull().defaultNow(),
+    completedAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [
     primaryKey({ columns: [table.enrollmentId, table.milestoneId] }),
@@ -101,7 +101,7 @@ export const academicRecords = pgTable(
     grade: gradeEnum().notNull(),
     remarks: text(),
     recordedBy: uuid().references(() => users.id, { onDelete: 'set null' }),
-    recordedAt: instant().notNull().defaultNow(),
+    recordedAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [index().on(table.enrollmentId), index().on(table.recordedBy)],
 );

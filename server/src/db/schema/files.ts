@@ -10,7 +10,7 @@ import {
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import { FILE_PURPOSES } from '../../features/files/files.rules.ts';
-import { instant } from '../columns.ts';
+import { createTimestampColumn } from '../columns.ts';
 import { users } from './users.ts';
 
 export const filePurposeEnum = pgEnum('file_purpose', FILE_PURPOSES);
@@ -34,7 +34,7 @@ export const files = pgTable(
     durationSeconds: real(),
     /** Base64. */
     thumbhash: text(),
-    createdAt: instant().notNull().defaultNow(),
+    createdAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [unique().on(table.uploaderId, table.idempotencyKey), index().on(table.createdAt)],
 );

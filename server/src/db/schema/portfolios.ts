@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, index, integer, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { PORTFOLIO_VISIBILITIES } from '../../features/portfolio/portfolio.rules.ts';
-import { instant } from '../columns.ts';
+import { createTimestampColumn } from '../columns.ts';
 import { workItems } from './projects.ts';
 import { users } from './users.ts';
 
@@ -18,7 +18,7 @@ export const portfolios = pgTable(
     title: text().notNull(),
     bio: text(),
     visibility: visibilityEnum().notNull().default('private'),
-    updatedAt: instant().notNull().defaultNow(),
+    updatedAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [index().on(table.visibility, table.updatedAt, table.id)],
 );

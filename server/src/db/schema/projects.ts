@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { PROJECT_STATUSES } from '../../features/projects/projects.rules.ts';
-import { instant } from '../columns.ts';
+import { createTimestampColumn } from '../columns.ts';
 import { courses, disciplineEnum } from './courses.ts';
 import { files } from './files.ts';
 import { users } from './users.ts';
@@ -20,7 +20,7 @@ export const projects = pgTable(
     discipline: disciplineEnum().notNull(),
     courseId: uuid().references(() => courses.id, { onDelete: 'set null' }),
     status: projectStatusEnum().notNull().default('idea'),
-    updatedAt: instant().notNull().defaultNow(),
+    updatedAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [
     index().on(table.ownerId, table.updatedAt),

@@ -8,7 +8,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant } from '../columns.ts';
+import { createTimestampColumn } from '../columns.ts';
 import { courses, materials } from './courses.ts';
 import { users } from './users.ts';
 
@@ -25,7 +25,7 @@ export const materialPositions = pgTable(
     position: doublePrecision().notNull(),
     /** Stays true when the student goes back to an earlier position. */
     isFinished: boolean().notNull().default(false),
-    viewedAt: instant().notNull(),
+    viewedAt: createTimestampColumn().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.materialId] }),
@@ -51,8 +51,8 @@ export const notes = pgTable(
     timeSeconds: integer(),
     textFraction: doublePrecision(),
     body: text().notNull(),
-    createdAt: instant().notNull().defaultNow(),
-    updatedAt: instant().notNull().defaultNow(),
+    createdAt: createTimestampColumn().notNull().defaultNow(),
+    updatedAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [index().on(table.ownerId, table.courseId), index().on(table.materialId)],
 );

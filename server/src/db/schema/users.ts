@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, index, pgEnum, pgTable, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
 import { PROGRAMME_INTERESTS } from '../../features/users/users.rules.ts';
-import { instant } from '../columns.ts';
+import { createTimestampColumn } from '../columns.ts';
 import { files } from './files.ts';
 
 export const roleEnum = pgEnum('role', ['student', 'staff']);
@@ -21,7 +21,7 @@ export const users = pgTable(
     bio: text(),
     /** `fullName` and `email` after `normalizeSearchText`. */
     searchText: text().notNull(),
-    createdAt: instant().notNull().defaultNow(),
+    createdAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [
     index().on(table.photoKey),

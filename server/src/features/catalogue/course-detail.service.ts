@@ -6,7 +6,11 @@ import { courses, modules } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
-import { isUserEnrollment, requireVisibleCourse, visibilityColumns } from '../course-access/course-visibility.ts';
+import {
+  isUserEnrollment,
+  requireVisibleCourse,
+  visibilityColumns,
+} from '../course-access/course-visibility.ts';
 import { courseColumns } from '../courses/courses.columns.ts';
 import type { CourseDetail } from './catalogue.schemas.ts';
 

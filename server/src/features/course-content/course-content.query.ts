@@ -2,7 +2,7 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../db/database.ts';
 import {
   buildJsonArray,
-  buildJsonInstant,
+  buildJsonTimestamp,
   buildJsonObject,
   buildJsonText,
   selectJsonObjects,
@@ -29,7 +29,7 @@ const moduleMaterials = selectJsonObjects(materialColumns)
 
 const courseModules = selectJsonObjects({
   ...getTableColumns(modules),
-  completedAt: buildJsonInstant(moduleCompletedAt),
+  completedAt: buildJsonTimestamp(moduleCompletedAt),
   materials: buildJsonArray(moduleMaterials),
 })
   .from(modules)

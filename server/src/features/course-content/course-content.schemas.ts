@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema } from '../../http/common.schemas.ts';
+import { timestampSchema } from '../../http/common.schemas.ts';
 import { courseSchema } from '../courses/courses.schemas.ts';
 import { enrollmentSchema } from '../enrollments/enrollments.schemas.ts';
 import { materialSchema } from '../materials/materials.schemas.ts';
@@ -8,7 +8,7 @@ import { moduleSchema } from '../modules/modules.schemas.ts';
 import { materialPositionSchema } from '../positions/positions.schemas.ts';
 
 export const contentModuleSchema = moduleSchema
-  .extend({ completedAt: instantSchema.nullable(), materials: z.array(materialSchema) })
+  .extend({ completedAt: timestampSchema.nullable(), materials: z.array(materialSchema) })
   .meta({ id: 'ContentModule' });
 
 export const courseContentSchema = z

@@ -15,4 +15,3 @@ export async function listMaterialFileKeys(
     .where(condition);
   return rows.flatMap(({ fileKey, imageKey }) => fileKey ?? imageKey ?? []);
 }
-

@@ -2,7 +2,7 @@ import { and, desc, eq, getTableColumns, isNotNull, or, sql } from 'drizzle-orm'
 import { definePreparedQuery } from '../../db/database.ts';
 import {
   buildJsonArray,
-  buildJsonInstant,
+  buildJsonTimestamp,
   buildJsonObject,
   buildJsonText,
   selectJsonObjects,
@@ -31,7 +31,7 @@ const { id, title, discipline, level, coverKey, coverThumbhash, intakeDate, dura
 const visibleModules = selectJsonObjects({
   id: modules.id,
   title: modules.title,
-  completedAt: buildJsonInstant(moduleCompletedAt),
+  completedAt: buildJsonTimestamp(moduleCompletedAt),
 })
   .from(modules)
   .where(

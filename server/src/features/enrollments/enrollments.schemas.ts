@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, instantSchema } from '../../http/common.schemas.ts';
+import { idSchema, timestampSchema } from '../../http/common.schemas.ts';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { courseSchema } from '../courses/courses.schemas.ts';
 import { userSchema } from '../users/users.schemas.ts';
@@ -13,9 +13,9 @@ export const enrollmentSchema = z
     courseId: idSchema,
     studentId: idSchema.nullable().meta({ description: 'Null after the account is deleted' }),
     status: enrollmentStatusSchema,
-    appliedAt: instantSchema,
-    decidedAt: instantSchema.nullable(),
-    withdrawnByStaffAt: instantSchema
+    appliedAt: timestampSchema,
+    decidedAt: timestampSchema.nullable(),
+    withdrawnByStaffAt: timestampSchema
       .nullable()
       .meta({ description: 'Null unless staff set the current status, `withdrawn`' }),
     progressPct: z.int(),

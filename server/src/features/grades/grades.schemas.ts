@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createOptionalTextSchema, idSchema, instantSchema } from '../../http/common.schemas.ts';
+import { createOptionalTextSchema, idSchema, timestampSchema } from '../../http/common.schemas.ts';
 import { createLineSchema } from '../../http/line.schemas.ts';
 import { GRADE_LIMITS, GRADES } from './grades.rules.ts';
 
@@ -13,7 +13,7 @@ export const academicRecordSchema = z
     grade: gradeSchema,
     remarks: z.string().nullable(),
     recordedBy: idSchema.nullable(),
-    recordedAt: instantSchema,
+    recordedAt: timestampSchema,
   })
   .meta({ id: 'AcademicRecord' });
 

@@ -1,5 +1,5 @@
 import { getTableColumns, sql } from 'drizzle-orm';
-import { buildJsonInstant } from '../../db/json.ts';
+import { buildJsonTimestamp } from '../../db/json.ts';
 import { courses, milestones } from '../../db/schema/courses.ts';
 import { milestoneCompletedAt } from '../progress/progress.columns.ts';
 
@@ -13,5 +13,5 @@ export const milestoneColumns = {
 /** The JSON fields of a `StudentMilestone`, with `courses` and `enrollments` in scope. */
 export const studentMilestoneColumns = {
   ...milestoneColumns,
-  completedAt: buildJsonInstant(milestoneCompletedAt),
+  completedAt: buildJsonTimestamp(milestoneCompletedAt),
 };

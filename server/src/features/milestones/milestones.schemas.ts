@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateSchema, idSchema, instantSchema } from '../../http/common.schemas.ts';
+import { dateSchema, idSchema, timestampSchema } from '../../http/common.schemas.ts';
 import { createLineSchema } from '../../http/line.schemas.ts';
 import { MILESTONE_LIMITS } from './milestones.rules.ts';
 
@@ -15,7 +15,7 @@ export const milestoneSchema = z
   .meta({ id: 'Milestone' });
 
 export const studentMilestoneSchema = milestoneSchema
-  .extend({ completedAt: instantSchema.nullable() })
+  .extend({ completedAt: timestampSchema.nullable() })
   .meta({ id: 'StudentMilestone' });
 
 const milestoneFieldsSchema = z.object({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, instantSchema } from '../../http/common.schemas.ts';
+import { createTextSchema, idSchema, timestampSchema } from '../../http/common.schemas.ts';
 import { createLimitSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { MATERIAL_LIMITS } from '../materials/materials.rules.ts';
 import { MAX_POSITION } from '../positions/positions.rules.ts';
@@ -19,8 +19,8 @@ export const noteSchema = z
     materialTitle: z.string(),
     ...anchorSchema.shape,
     body: z.string(),
-    createdAt: instantSchema,
-    updatedAt: instantSchema,
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
   })
   .meta({ id: 'Note' });
 

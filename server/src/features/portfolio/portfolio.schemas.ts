@@ -3,10 +3,10 @@ import {
   createIdListSchema,
   createOptionalTextSchema,
   idSchema,
-  instantSchema,
+  timestampSchema,
 } from '../../http/common.schemas.ts';
 import { createLineSchema } from '../../http/line.schemas.ts';
-import { createPageSchema, cursorInstantSchema, pageQuerySchema } from '../../http/pagination.ts';
+import { createPageSchema, cursorTimestampSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { workItemSchema } from '../projects/work-items.schemas.ts';
 import { searchQuerySchema } from '../search/search.schemas.ts';
 import { userSchema } from '../users/users.schemas.ts';
@@ -21,7 +21,7 @@ export const portfolioSchema = z
     title: z.string(),
     bio: z.string().nullable(),
     visibility: visibilitySchema,
-    updatedAt: instantSchema,
+    updatedAt: timestampSchema,
     itemIds: z.array(idSchema),
     items: z.array(workItemSchema).meta({ description: 'In the order of itemIds' }),
   })
@@ -64,7 +64,7 @@ export const portfolioQuerySchema = pageQuerySchema.extend({
   q: searchQuerySchema.meta({ description: "Words of the owner's name or email" }),
 });
 
-export const portfolioSortKeySchema = z.tuple([cursorInstantSchema, idSchema]);
+export const portfolioSortKeySchema = z.tuple([cursorTimestampSchema, idSchema]);
 
 export const ownerParamsSchema = z.object({ ownerId: idSchema });
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, instantSchema } from '../../http/common.schemas.ts';
+import { idSchema, timestampSchema } from '../../http/common.schemas.ts';
 import { MAX_POSITION } from './positions.rules.ts';
 
 const positionSchema = z.number().min(0).max(MAX_POSITION).meta({
@@ -11,7 +11,7 @@ export const materialPositionSchema = z
     materialId: idSchema,
     position: positionSchema,
     isFinished: z.boolean().meta({ description: 'True once the user has reached the end' }),
-    viewedAt: instantSchema,
+    viewedAt: timestampSchema,
   })
   .meta({ id: 'MaterialPosition' });
 

@@ -21,7 +21,7 @@ export const getProjectListQuery = definePreparedQuery((database) =>
     .where(
       and(
         eq(projects.ownerId, sql.placeholder('ownerId')),
-        sql`(${projects.updatedAt}, ${projects.id}) < (${sql.placeholder('cursorInstant')}, ${sql.placeholder('cursorId')})`,
+        sql`(${projects.updatedAt}, ${projects.id}) < (${sql.placeholder('cursorTimestamp')}, ${sql.placeholder('cursorId')})`,
       ),
     )
     .orderBy(desc(projects.updatedAt), desc(projects.id))

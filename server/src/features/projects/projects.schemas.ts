@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { createOptionalTextSchema, idSchema, instantSchema } from '../../http/common.schemas.ts';
+import { createOptionalTextSchema, idSchema, timestampSchema } from '../../http/common.schemas.ts';
 import { createLineSchema } from '../../http/line.schemas.ts';
-import { createPageSchema, cursorInstantSchema } from '../../http/pagination.ts';
+import { createPageSchema, cursorTimestampSchema } from '../../http/pagination.ts';
 import { disciplineSchema } from '../courses/courses.schemas.ts';
 import { PROJECT_LIMITS, PROJECT_STATUSES } from './projects.rules.ts';
 import { workItemSchema } from './work-items.schemas.ts';
@@ -17,14 +17,14 @@ export const projectSchema = z
     discipline: disciplineSchema,
     courseId: idSchema.nullable(),
     status: projectStatusSchema,
-    updatedAt: instantSchema,
+    updatedAt: timestampSchema,
     items: z.array(workItemSchema).meta({ description: 'In order. The first is the cover.' }),
   })
   .meta({ id: 'Project' });
 
 export const projectPageSchema = createPageSchema(projectSchema).meta({ id: 'ProjectPage' });
 
-export const projectSortKeySchema = z.tuple([cursorInstantSchema, idSchema]);
+export const projectSortKeySchema = z.tuple([cursorTimestampSchema, idSchema]);
 
 const projectFieldsSchema = z.object({
   title: createLineSchema(PROJECT_LIMITS.title),

@@ -77,10 +77,10 @@ export async function listProjects(
   ownerId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Project>> {
-  const [cursorInstant, cursorId] = parseCursor(cursor, projectSortKeySchema) ?? INITIAL_SORT_KEY;
+  const [cursorTimestamp, cursorId] = parseCursor(cursor, projectSortKeySchema) ?? INITIAL_SORT_KEY;
   const rows = await getProjectListQuery(database).execute({
     ownerId,
-    cursorInstant,
+    cursorTimestamp,
     cursorId,
     rowLimit: limit + 1,
   });

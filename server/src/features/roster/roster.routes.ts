@@ -7,8 +7,7 @@ import { exportRoster, listRoster } from './roster.service.ts';
 
 const csvResponder: Responder<string> = {
   responses: { 200: { description: 'OK', content: { 'text/csv': { schema: z.string() } } } },
-  sendResult: (response, csv) =>
-    void response.attachment('roster.csv').send(csv),
+  sendResult: (response, csv) => void response.attachment('roster.csv').send(csv),
 };
 
 export const rosterRoutes = [

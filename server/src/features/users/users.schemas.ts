@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { roleEnum } from '../../db/schema/users.ts';
-import { createOptionalTextSchema, idSchema, instantSchema } from '../../http/common.schemas.ts';
+import { createOptionalTextSchema, idSchema, timestampSchema } from '../../http/common.schemas.ts';
 import type { ValidationErrorCode } from '../../http/validation.rules.ts';
 import {
   BIO_MAX_LENGTH,
@@ -80,7 +80,7 @@ export const userSchema = z
     programmeInterest: programmeInterestSchema.nullable(),
     photoKey: idSchema.nullable(),
     bio: z.string().nullable(),
-    createdAt: instantSchema,
+    createdAt: timestampSchema,
   })
   .meta({ id: 'User' });
 
