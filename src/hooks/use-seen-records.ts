@@ -18,12 +18,11 @@ interface SeenRecords {
 
 const getPreferenceId = ({ id }: TrackedRecord): string => `seen/${id}`;
 
-/** An enrollment that version 1.0.0 saved has no `withdrawnByStaffAt`. */
 const getDecisionTime = ({ withdrawnByStaffAt, decidedAt }: Enrollment): string | null =>
   withdrawnByStaffAt ?? decidedAt;
 
-/** A corrected grade, or a later decision on an enrollment, is a new version. */
-const getVersion = (record: TrackedRecord): string | null =>
+/** A corrected grade, or a later decision on an enrollment, is a new revision. */
+const getRevision = (record: TrackedRecord): string | null =>
   'grade' in record ? record.grade : getDecisionTime(record);
 
 /** Tracks which grades and enrollment decisions the student has seen on this phone. */
@@ -33,7 +32,7 @@ export function useSeenRecords(): SeenRecords {
 
   const markSeen = useCallback(
     (record: TrackedRecord) => {
-      const [id, value] = [getPreferenceId(record), getVersion(record)];
+      const [id, value] = [getPreferenceId(record), getRevision(record)];
       if (!value || userPreferences.getRecord(id)?.value === value) return;
       userPreferences.putRecord({ id, value }).catch(createFailureLogger('mark a record as seen'));
     },
@@ -43,8 +42,8 @@ export function useSeenRecords(): SeenRecords {
   function isUnseen(record: TrackedRecord): boolean {
     const date = 'grade' in record ? record.recordedAt : getDecisionTime(record);
     if (!date) return false;
-    const seenVersion = preferences[getPreferenceId(record)]?.value;
-    if (seenVersion) return seenVersion !== getVersion(record);
+    const seenRevision = preferences[getPreferenceId(record)]?.value;
+    if (seenRevision) return seenRevision !== getRevision(record);
     return -countDaysUntil(date) <= MAX_UNSEEN_AGE_DAYS;
   }
 

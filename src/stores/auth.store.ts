@@ -48,7 +48,7 @@ export async function openAuthStore(tokenStorage: TokenStorage): Promise<AuthSto
     .readValue()
     .catch(createFailureLogger('read the saved sign-in'));
   const store = createStore<AuthState>(() =>
-    storedText ? (parseStoredValue(storedText) as AuthState) : SIGNED_OUT_STATE,
+    storedText ? (parseStoredValue(storedText, 'auth') as AuthState) : SIGNED_OUT_STATE,
   );
   const writeMutex = new Mutex();
 

@@ -25,11 +25,11 @@ export function createScopedStorage<Value>(
     listKeys,
     async readValue(key) {
       const text = await storage.getItem(prefix + key);
-      return text === null ? undefined : (parseStoredValue(text) as Value);
+      return text === null ? undefined : (parseStoredValue(text, prefix + key) as Value);
     },
     async readAllValues() {
       const rows = await storage.multiGet((await listKeys()).map((key) => prefix + key));
-      return rows.flatMap(([, text]) => (text === null ? [] : [parseStoredValue(text) as Value]));
+      return rows.flatMap(([key, text]) => (text === null ? [] : [parseStoredValue(text, key) as Value]));
     },
     writeValue: (key, value) => storage.setItem(prefix + key, serializeStoredValue(value)),
     async removeValues(keys) {

@@ -4,7 +4,7 @@ import { openTestSession } from '@dev/testing/open-test-session';
 import { runQueues } from '@dev/testing/queue-fixtures';
 // What the first release leaves on a phone. A later format adds a migration and never edits this file.
 import fixture from '@dev/testing/stored-values-version-1.json';
-import { parseStoredValue } from './stored-format';
+import { parseStoredValue, serializeStoredValue } from './stored-format';
 
 async function installFixture() {
   const { api, device } = await prepareFakes();
@@ -43,6 +43,31 @@ it('sends the edits and uploads of version 1', async () => {
 
   expect(api.database.completions.listRows()).toMatchObject([{ recordId: moduleId }]);
   expect(api.database.files.listRows()).toMatchObject([{ id: fileKey }]);
+});
+
+it.each([
+  ['row', ({ keyValueStorage }, key, text) => keyValueStorage.setItem(key, text)],
+  ['file', ({ fileSystem }, key, text) => fileSystem.writeFile(`${key}.json`, text)],
+])('migrates a version 1 response that is stored as a %s', async (_kind, storeText) => {
+  const fakes = await installFixture();
+  fakes.device.setNetwork('offline');
+  const enrollments = [{ course: {}, modules: [] }];
+  const value = { profile: {}, enrollments, milestones: [], grades: [] };
+  const key = `users/${fixture.ids.userId}/queries/dashboard`;
+  await storeText(fakes.device, key, JSON.stringify({ version: 1, value }));
+
+  const { cache } = await openTestSession(fakes);
+  await cache.restoreQueries(['dashboard']);
+
+  expect(cache.queryClient.getQueryData(['dashboard']).enrollments).toMatchObject([
+    { withdrawnByStaffAt: null },
+  ]);
+});
+
+it('does not migrate a value of the current version', () => {
+  const value = { enrollments: [{}] };
+
+  expect(parseStoredValue(serializeStoredValue(value), 'users/asha/queries/dashboard')).toEqual(value);
 });
 
 it('refuses a value that a newer release wrote', () => {

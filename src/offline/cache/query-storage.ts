@@ -56,7 +56,7 @@ export async function openQueryStorage(
       const name = getStorageName(queryKey);
       if (rowNames.has(name)) return rows.readValue(name);
       const text = fileNames.has(name) ? await fileSystem.readText(getPath(name)) : null;
-      return text === null ? undefined : parseStoredValue(text);
+      return text === null ? undefined : parseStoredValue(text, getPath(name));
     },
 
     async writeQuery(queryKey, data) {

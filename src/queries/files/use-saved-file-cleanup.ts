@@ -19,7 +19,7 @@ async function updateFileList(
 ): Promise<void> {
   const path = `${session.scopes.files}/${name}.json`;
   const storedText = await session.device.fileSystem.readText(path);
-  const storedKeys = storedText ? (parseStoredValue(storedText) as string[]) : [];
+  const storedKeys = storedText ? (parseStoredValue(storedText, path) as string[]) : [];
   const currentKeys = new Set(isComplete ? fileKeys : [...storedKeys, ...fileKeys]);
   const removedKeys = storedKeys.filter((fileKey) => !currentKeys.has(fileKey));
   if (removedKeys.length === 0 && currentKeys.size === storedKeys.length) return;

@@ -1,0 +1,8 @@
+import { addStaffWithdrawal } from './add-staff-withdrawal';
+import type { Migration } from './migration';
+
+/** Applied in order to each value of version 1, which releases 1.0.0 and 1.1.0 wrote. */
+export const VERSION_1_MIGRATIONS: Migration[] = [
+  // Saved responses
+  addStaffWithdrawal,
+];
