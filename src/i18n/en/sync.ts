@@ -15,6 +15,7 @@ export const sync = {
   allSynced: 'Everything is synced',
   sending: 'Sending…',
   waitingForEarlierEdit: 'Waiting for an earlier change',
+  unknownEdit: 'A change from another version of Croquis',
   uploadingFile: 'Uploading {{name}}',
   sentSize: '{{sent}} of {{total}}',
   retryAll: 'Retry all',

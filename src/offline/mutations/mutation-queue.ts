@@ -14,6 +14,7 @@ import type { MutationDefinition, QueuedMutation, UnsentMutation } from './mutat
 import { createMutationLog } from './mutation-log';
 import { createRetryLoop } from './retry-loop';
 import { sendMutation } from './send-mutation';
+import { unknownMutation } from './unknown-mutation';
 
 export interface MutationQueue {
   store: StoreApi<RecordsById<QueuedMutation>>;
@@ -57,9 +58,7 @@ export async function openMutationQueue(options: MutationQueueOptions): Promise<
   const definitionsByType = new Map(definitions.map((definition) => [definition.type, definition]));
 
   function getDefinition({ type }: QueuedMutation): MutationDefinition<unknown> {
-    const definition = definitionsByType.get(type);
-    if (!definition) throw new Error(`mutation type ${type} is not in mutationDefinitions`);
-    return definition;
+    return definitionsByType.get(type) ?? unknownMutation;
   }
 
   const getCacheUpdates = memoizeByReference((mutation: QueuedMutation) =>
@@ -109,6 +108,8 @@ export async function openMutationQueue(options: MutationQueueOptions): Promise<
     listCacheUpdates: () => collectCacheUpdates(entries.store.getState()),
     getDefinition,
     async enqueueMutation(definition, payload) {
+      if (!definitionsByType.has(definition.type))
+        throw new Error(`mutation type ${definition.type} is not in mutationDefinitions`);
       await log.appendMutation(definition, payload);
       retryLoop.requestRun();
     },
