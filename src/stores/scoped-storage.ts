@@ -29,7 +29,9 @@ export function createScopedStorage<Value>(
     },
     async readAllValues() {
       const rows = await storage.multiGet((await listKeys()).map((key) => prefix + key));
-      return rows.flatMap(([key, text]) => (text === null ? [] : [parseStoredValue(text, key) as Value]));
+      return rows.flatMap(([key, text]) =>
+        text === null ? [] : [parseStoredValue(text, key) as Value],
+      );
     },
     writeValue: (key, value) => storage.setItem(prefix + key, serializeStoredValue(value)),
     async removeValues(keys) {

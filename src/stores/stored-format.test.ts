@@ -67,7 +67,9 @@ it.each([
 it('does not migrate a value of the current version', () => {
   const value = { enrollments: [{}] };
 
-  expect(parseStoredValue(serializeStoredValue(value), 'users/asha/queries/dashboard')).toEqual(value);
+  expect(parseStoredValue(serializeStoredValue(value), 'users/asha/queries/dashboard')).toEqual(
+    value,
+  );
 });
 
 it('refuses a value that a newer release wrote', () => {

@@ -1,4 +1,5 @@
 import { partialMatchKey, type QueryKey } from '@tanstack/react-query';
+import type { TypedKey } from './query-key';
 
 /** How an edit changes the data of every query whose key starts with `queryKey`. */
 export interface CacheUpdate {
@@ -8,14 +9,17 @@ export interface CacheUpdate {
 
 /** `updateData` must be idempotent: a refetch can return data that already holds the edit. */
 export function createCacheUpdate<Data>(
-  queryKey: QueryKey,
-  updateData: (data: Data) => Data,
+  queryKey: TypedKey<Data>,
+  updateData: NoInfer<(data: Data) => Data>,
 ): CacheUpdate {
   return { queryKey, updateData: (data) => (data === undefined ? data : updateData(data as Data)) };
 }
 
 /** Gives a query its first data, for a record that was created on the phone. */
-export function createCacheSeed(queryKey: QueryKey, initialData: unknown): CacheUpdate {
+export function createCacheSeed<Data>(
+  queryKey: TypedKey<Data>,
+  initialData: NoInfer<Data>,
+): CacheUpdate {
   return { queryKey, updateData: (data) => data ?? initialData };
 }
 

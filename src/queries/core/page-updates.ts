@@ -1,21 +1,21 @@
-import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 import { createCacheUpdate, type CacheUpdate } from '@/offline/cache/cache-update';
+import type { PagedKey } from '@/offline/cache/query-key';
 import { removeRecord } from './record-lists';
 import type { RecordPage } from './use-paged-query';
 
 /** How an edit changes each page of the paged queries under `queryKey`. */
 export function createPageUpdate<Result>(
-  queryKey: QueryKey,
-  updatePage: (page: Result) => Result,
+  queryKey: PagedKey<Result>,
+  updatePage: NoInfer<(page: Result) => Result>,
 ): CacheUpdate {
-  return createCacheUpdate<InfiniteData<Result>>(queryKey, (data) => ({
+  return createCacheUpdate(queryKey, (data) => ({
     ...data,
     pages: data.pages.map(updatePage),
   }));
 }
 
-export function createItemRemoval(queryKey: QueryKey, id: string): CacheUpdate {
-  return createPageUpdate<RecordPage>(queryKey, (page) => ({
+export function createItemRemoval(queryKey: PagedKey<RecordPage>, id: string): CacheUpdate {
+  return createPageUpdate(queryKey, (page) => ({
     ...page,
     items: removeRecord(page.items, id),
   }));

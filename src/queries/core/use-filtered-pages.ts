@@ -1,10 +1,10 @@
-import type { QueryKey } from '@tanstack/react-query';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { createQueryKey, type PagedKey } from '@/offline/cache/query-key';
 import { usePagedQuery, type RecordPage, type RecordPagesQuery } from './use-paged-query';
 
 interface FilteredPagesOptions<Result extends RecordPage, Filter> {
-  queryKey: QueryKey;
+  queryKey: PagedKey<Result>;
   filter: Filter;
   /** Without `filter`, requests the unfiltered list. */
   fetchPage(cursor: string | undefined, filter?: Filter): Promise<Result>;
@@ -30,10 +30,10 @@ export function useFilteredPages<
   const isServerSearched = isOnline && savedPages.hasNextPage;
   const serverText = isServerSearched ? (filter.searchText?.trim() ?? '') : '';
   const serverFilter = { ...filter, searchText: useDebouncedValue(serverText) };
-  const matchingPages = usePagedQuery(
+  const matchingPages = usePagedQuery<Result>(
     isServerSearched && Object.values(serverFilter).some(Boolean)
       ? {
-          queryKey: [...queryKey, serverFilter],
+          queryKey: createQueryKey(...queryKey, serverFilter),
           fetchPage: (cursor) => fetchPage(cursor, serverFilter),
           isTemporary: true,
         }

@@ -1,5 +1,6 @@
-import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import type { PagedKey } from '@/offline/cache/query-key';
 import type { Page } from './fetch-all-pages';
 import { useIsRestored } from './use-is-restored';
 import { usePendingEdits, type SavedQuery } from './use-saved-query';
@@ -21,7 +22,7 @@ export interface RecordPagesQuery<Result extends RecordPage> extends PagedQuery<
 }
 
 interface PagedQueryOptions<Result> {
-  queryKey: QueryKey;
+  queryKey: PagedKey<Result>;
   fetchPage(cursor: string | undefined): Promise<Result>;
   /** Not saved, and discarded when the key changes. Required when the key holds typed text. */
   isTemporary?: boolean;

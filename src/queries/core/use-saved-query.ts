@@ -1,13 +1,18 @@
 import {
-  hashKey,
   useQuery,
   useQueryClient,
   type QueryKey,
   type UseQueryOptions,
 } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
+import { useStableValue } from '@/hooks/use-stable-value';
 import { applyCacheUpdates } from '@/offline/cache/cache-update';
+import type { TypedKey } from '@/offline/cache/query-key';
 import { usePendingCacheUpdates } from './use-mutation-queue';
+
+export interface SavedQueryOptions<Data> extends UseQueryOptions<Data> {
+  queryKey: TypedKey<Data>;
+}
 
 export interface SavedQuery<Data> {
   /** The server's data with the queued edits applied. */
@@ -25,8 +30,7 @@ export function usePendingEdits<Data>(
 ): SavedQuery<Data> {
   const queryClient = useQueryClient();
   const updates = usePendingCacheUpdates(queryKey);
-  const queryHash = hashKey(queryKey);
-  const stableKey = useMemo(() => JSON.parse(queryHash) as QueryKey, [queryHash]);
+  const stableKey = useStableValue(queryKey);
 
   const data = useMemo(
     () => applyCacheUpdates(stableKey, serverData, updates),
@@ -47,6 +51,6 @@ export function usePendingEdits<Data>(
 }
 
 /** `useQuery` for screens: saved data at once, with the queued edits applied. */
-export function useSavedQuery<Data>(options: UseQueryOptions<Data>): SavedQuery<Data> {
-  return usePendingEdits(options.queryKey, useQuery(options));
+export function useSavedQuery<Data>(options: SavedQueryOptions<Data>): SavedQuery<Data> {
+  return usePendingEdits(options.queryKey, useQuery<Data>(options));
 }

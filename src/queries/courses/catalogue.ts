@@ -1,3 +1,4 @@
+import { createQueryKey, type PagedKey } from '@/offline/cache/query-key';
 import { readData } from '@/services/api-client';
 import type { Course, CoursePage, Discipline } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
@@ -5,8 +6,7 @@ import { matchesSearchQuery } from '@server/features/search/search.rules';
 import { useFilteredPages } from '../core/use-filtered-pages';
 import type { PagedQuery } from '../core/use-paged-query';
 
-/** Every query under this key holds `InfiniteData<CoursePage>`. */
-export const CATALOGUE_KEY = ['catalogue'];
+export const CATALOGUE_KEY: PagedKey<CoursePage> = createQueryKey('catalogue');
 
 const PAGE_SIZE = 50;
 

@@ -1,26 +1,22 @@
-import {
-  useQueries,
-  type QueryKey,
-  type UseQueryOptions,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { applyCacheUpdates } from '@/offline/cache/cache-update';
+import { createQueryKey, type TypedKey } from '@/offline/cache/query-key';
 import { readData, type ApiClient } from '@/services/api-client';
 import type { CourseContent } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
 import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
 import { usePendingCacheUpdates } from '../core/use-mutation-queue';
-import { useSavedQuery, type SavedQuery } from '../core/use-saved-query';
+import { useSavedQuery, type SavedQuery, type SavedQueryOptions } from '../core/use-saved-query';
 import { useDashboard } from '../dashboard/dashboard';
 
-export const COURSE_CONTENT_KEY = ['course-content'];
+export const COURSE_CONTENT_KEY = createQueryKey<CourseContent>('course-content');
 
-export function getCourseContentKey(courseId: string): QueryKey {
-  return [...COURSE_CONTENT_KEY, courseId];
+export function getCourseContentKey(courseId: string): TypedKey<CourseContent> {
+  return createQueryKey(...COURSE_CONTENT_KEY, courseId);
 }
 
-function getCourseContentOptions(api: ApiClient, id: string): UseQueryOptions<CourseContent> {
+function getCourseContentOptions(api: ApiClient, id: string): SavedQueryOptions<CourseContent> {
   return {
     queryKey: getCourseContentKey(id),
     queryFn: () => readData(api.GET('/courses/{id}/content', { params: { path: { id } } })),

@@ -1,8 +1,8 @@
-import { useQueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import { createQueryKey, type TypedKey } from '@/offline/cache/query-key';
 import { readData } from '@/services/api-client';
 import type {
   Course,
-  CourseContent,
   CourseDetail,
   CoursePage,
   DashboardEnrollment,
@@ -13,14 +13,14 @@ import { useDashboard } from '../dashboard/dashboard';
 import { CATALOGUE_KEY } from './catalogue';
 import { getCourseContentKey } from './course-content';
 
-export function getCourseDetailKey(courseId: string): QueryKey {
-  return ['course-detail', courseId];
+export function getCourseDetailKey(courseId: string): TypedKey<CourseDetail> {
+  return createQueryKey('course-detail', courseId);
 }
 
 /** Falls back to the saved content of a course that the user can open. */
 export function useCourseDetail(id: string): SavedQuery<CourseDetail> {
   const { api } = useSession();
-  const content = useQueryClient().getQueryData<CourseContent>(getCourseContentKey(id));
+  const content = useQueryClient().getQueryData(getCourseContentKey(id));
   const query = useSavedQuery({
     queryKey: getCourseDetailKey(id),
     queryFn: () => readData(api.GET('/courses/{id}', { params: { path: { id } } })),
@@ -33,7 +33,7 @@ export function useCourseDetail(id: string): SavedQuery<CourseDetail> {
 export function useCachedCourse(courseId: string): Course | undefined {
   const queryClient = useQueryClient();
   return (
-    queryClient.getQueryData<CourseDetail>(getCourseDetailKey(courseId)) ??
+    queryClient.getQueryData(getCourseDetailKey(courseId)) ??
     queryClient
       .getQueriesData<InfiniteData<CoursePage>>({ queryKey: CATALOGUE_KEY })
       .flatMap(([, data]) => data?.pages ?? [])

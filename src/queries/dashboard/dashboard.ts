@@ -1,9 +1,10 @@
+import { createQueryKey } from '@/offline/cache/query-key';
 import { readData } from '@/services/api-client';
 import type { Dashboard } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
 import { useSavedQuery, type SavedQuery } from '../core/use-saved-query';
 
-export const DASHBOARD_KEY = ['dashboard'];
+export const DASHBOARD_KEY = createQueryKey<Dashboard>('dashboard');
 
 /** Has data for students only. */
 export function useDashboard(): SavedQuery<Dashboard> {

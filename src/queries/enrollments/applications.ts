@@ -39,7 +39,7 @@ async function saveEnrollment(
   try {
     const enrollment = await readData(request);
     await cache.commitUpdates([
-      createCacheUpdate<Dashboard>(DASHBOARD_KEY, (dashboard) =>
+      createCacheUpdate(DASHBOARD_KEY, (dashboard) =>
         applyEnrollment(dashboard, course, enrollment),
       ),
     ]);

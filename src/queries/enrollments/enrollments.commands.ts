@@ -2,12 +2,7 @@ import { partialMatchKey } from '@tanstack/react-query';
 import { getErrorCode } from '@/lib/app-error';
 import type { CacheUpdate } from '@/offline/cache/cache-update';
 import { readData } from '@/services/api-client';
-import type {
-  Enrollment,
-  EnrollmentAction,
-  EnrollmentPage,
-  StaffEnrollment,
-} from '@/services/generated/api';
+import type { Enrollment, EnrollmentAction, StaffEnrollment } from '@/services/generated/api';
 import type { Session } from '@/session/session';
 import type { Decision } from '@server/features/enrollments/enrollments.rules';
 import { createItemRemoval, createPageUpdate } from '../core/page-updates';
@@ -21,7 +16,7 @@ function sendAction({ api }: Session, id: string, action: EnrollmentAction): Pro
 }
 
 function createSeatUpdate({ id, seatLimit, seatsLeft }: StaffEnrollment['course']): CacheUpdate {
-  return createPageUpdate<EnrollmentPage>(APPLICATIONS_KEY, (page) => ({
+  return createPageUpdate(APPLICATIONS_KEY, (page) => ({
     ...page,
     items: page.items.map((item) =>
       item.courseId === id ? { ...item, course: { ...item.course, seatLimit, seatsLeft } } : item,

@@ -1,18 +1,18 @@
+import { createQueryKey, type PagedKey } from '@/offline/cache/query-key';
 import { readData } from '@/services/api-client';
-import type { ApplicationCounts, StaffEnrollment } from '@/services/generated/api';
+import type { ApplicationCounts, EnrollmentPage, StaffEnrollment } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
 import { useFilteredPages } from '../core/use-filtered-pages';
 import type { PagedQuery } from '../core/use-paged-query';
 import { useSavedQuery, type SavedQuery } from '../core/use-saved-query';
 
-/** Every query under this key holds `InfiniteData<EnrollmentPage>`. */
-export const APPLICATIONS_KEY = ['applications'];
+export const APPLICATIONS_KEY: PagedKey<EnrollmentPage> = createQueryKey('applications');
 
 /** Has data for staff only. */
 export function useApplicationCounts(): SavedQuery<ApplicationCounts> {
   const { api, account } = useSession();
   return useSavedQuery({
-    queryKey: ['application-counts'],
+    queryKey: createQueryKey<ApplicationCounts>('application-counts'),
     queryFn: () => readData(api.GET('/enrollments/application-counts')),
     enabled: account?.role === 'staff',
   });

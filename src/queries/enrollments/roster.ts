@@ -1,5 +1,5 @@
-import type { QueryKey } from '@tanstack/react-query';
 import { getToday } from '@/lib/dates';
+import { createQueryKey, type PagedKey } from '@/offline/cache/query-key';
 import { readData } from '@/services/api-client';
 import type { RosterPage } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
@@ -9,9 +9,8 @@ import type { RecordPagesQuery } from '../core/use-paged-query';
 
 const PAGE_SIZE = 100;
 
-/** Every query under this key holds `InfiniteData<RosterPage>`. */
-export function getRosterKey(courseId: string): QueryKey {
-  return ['roster', courseId];
+export function getRosterKey(courseId: string): PagedKey<RosterPage> {
+  return createQueryKey('roster', courseId);
 }
 
 export function useRoster(id: string, searchText: string): RecordPagesQuery<RosterPage> {

@@ -1,3 +1,4 @@
+import { useShallow } from 'zustand/react/shallow';
 import {
   skipToken,
   useQuery,
@@ -7,6 +8,7 @@ import {
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useStableValue } from '@/hooks/use-stable-value';
 import { createFailureLogger } from '@/lib/logger';
 import { deleteSavedVariants, saveFile, type FileReference } from '@/offline/files/saved-files';
 import type { Session } from '@/session/session';
@@ -80,15 +82,17 @@ export function useFilePrefetch(
 ): void {
   const session = useSession();
   const isOnline = useIsOnline();
+  const stableReferences = useStableValue(references);
   // The server does not have a file that is still in the upload queue.
-  const serializedReferences = useStore(session.uploadQueue.store, (uploads) =>
-    JSON.stringify(references.filter(({ fileKey }) => !uploads[fileKey])),
+  const serverReferences = useStore(
+    session.uploadQueue.store,
+    useShallow((uploads) => stableReferences.filter(({ fileKey }) => !uploads[fileKey])),
   );
 
   useEffect(() => {
     let isCancelled = !isOnline;
     async function prefetchFiles(): Promise<void> {
-      for (const reference of JSON.parse(serializedReferences) as FileReference[]) {
+      for (const reference of serverReferences) {
         if (isCancelled) return;
         await session.cache.queryClient.prefetchQuery(getSavedFileOptions(session, reference));
         await processFile?.(session, reference.fileKey).catch(
@@ -100,5 +104,5 @@ export function useFilePrefetch(
     return () => {
       isCancelled = true;
     };
-  }, [session, isOnline, serializedReferences, processFile]);
+  }, [session, isOnline, serverReferences, processFile]);
 }

@@ -13,7 +13,7 @@ export const createNote: MutationDefinition<Note> = {
     api.POST('/courses/{id}/notes', { params: { path: { id: courseId } }, body }),
   getCacheUpdates: (note) => [
     createCacheSeed(NOTES_KEY, []),
-    createCacheUpdate<Note[]>(NOTES_KEY, (notes) => appendRecord(notes, note)),
+    createCacheUpdate(NOTES_KEY, (notes) => appendRecord(notes, note)),
   ],
   describeEdit: ({ materialTitle: title, body }) => ({
     title: t('notes.edits.create', { title }),
@@ -28,7 +28,7 @@ export const updateNote: MutationDefinition<Pick<Note, 'id' | 'materialTitle' | 
   sendRequest: (api, { id, body }) =>
     api.PATCH('/notes/{id}', { params: { path: { id } }, body: { body } }),
   getCacheUpdates: ({ id, body }) => [
-    createCacheUpdate<Note[]>(NOTES_KEY, (notes) => patchRecord(notes, id, { body })),
+    createCacheUpdate(NOTES_KEY, (notes) => patchRecord(notes, id, { body })),
   ],
   describeEdit: ({ materialTitle: title, body }) => ({
     title: t('notes.edits.update', { title }),
@@ -42,9 +42,7 @@ export const deleteNote: MutationDefinition<Pick<Note, 'id' | 'materialTitle'>> 
   operation: 'delete',
   getTargets: ({ id }) => ({ recordId: id }),
   sendRequest: (api, { id }) => api.DELETE('/notes/{id}', { params: { path: { id } } }),
-  getCacheUpdates: ({ id }) => [
-    createCacheUpdate<Note[]>(NOTES_KEY, (notes) => removeRecord(notes, id)),
-  ],
+  getCacheUpdates: ({ id }) => [createCacheUpdate(NOTES_KEY, (notes) => removeRecord(notes, id))],
   describeEdit: ({ materialTitle: title }) => ({ title: t('notes.edits.delete', { title }) }),
 };
 

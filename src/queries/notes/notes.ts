@@ -1,17 +1,17 @@
-import type { UseQueryOptions } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { createQueryKey } from '@/offline/cache/query-key';
 import type { Note } from '@/services/generated/api';
 import type { Session } from '@/session/session';
 import { useSession } from '@/session/session-context';
 import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
 import { MAX_NOTE_PAGE_SIZE } from '@server/features/notes/notes.rules';
 import { fetchAllPages } from '../core/fetch-all-pages';
-import { useSavedQuery, type SavedQuery } from '../core/use-saved-query';
+import { useSavedQuery, type SavedQuery, type SavedQueryOptions } from '../core/use-saved-query';
 import { useDashboard } from '../dashboard/dashboard';
 
-export const NOTES_KEY = ['notes'];
+export const NOTES_KEY = createQueryKey<Note[]>('notes');
 
-export function getNotesOptions({ api, account }: Session): UseQueryOptions<Note[]> {
+export function getNotesOptions({ api, account }: Session): SavedQueryOptions<Note[]> {
   return {
     queryKey: NOTES_KEY,
     queryFn: () =>

@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { createQueryKey } from '@/offline/cache/query-key';
 import { readData } from '@/services/api-client';
 import type { Portfolio } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
@@ -6,8 +7,7 @@ import { selectItems } from '@server/features/portfolio/portfolio.rules';
 import { useSavedQuery, type SavedQuery } from '../core/use-saved-query';
 import { useProjects } from '../projects/projects';
 
-/** Holds a `Portfolio`. */
-export const PORTFOLIO_KEY = ['portfolio'];
+export const PORTFOLIO_KEY = createQueryKey<Portfolio>('portfolio');
 
 /**
  * The student's portfolio. Its `items` come from the projects, so an item that is still uploading,

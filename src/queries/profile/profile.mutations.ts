@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { createCacheUpdate, type CacheUpdate } from '@/offline/cache/cache-update';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
-import type { Dashboard, UpdateProfileRequest, User } from '@/services/generated/api';
+import type { UpdateProfileRequest, User } from '@/services/generated/api';
 import { DASHBOARD_KEY } from '../dashboard/dashboard';
 import { PROFILE_KEY } from './profile';
 
@@ -11,11 +11,11 @@ export type ProfileChanges = Omit<UpdateProfileRequest, 'photoKey'>;
 
 function createProfileUpdates(changes: UpdateProfileRequest): CacheUpdate[] {
   return [
-    createCacheUpdate<Dashboard>(DASHBOARD_KEY, (dashboard) => ({
+    createCacheUpdate(DASHBOARD_KEY, (dashboard) => ({
       ...dashboard,
       profile: { ...dashboard.profile, ...changes },
     })),
-    createCacheUpdate<User>(PROFILE_KEY, (user) => ({ ...user, ...changes })),
+    createCacheUpdate(PROFILE_KEY, (user) => ({ ...user, ...changes })),
   ];
 }
 

@@ -1,3 +1,4 @@
+import { createQueryKey } from '@/offline/cache/query-key';
 import { readData } from '@/services/api-client';
 import type { User } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
@@ -5,7 +6,7 @@ import { useSavedQuery, type SavedQuery } from '../core/use-saved-query';
 import { useDashboard } from '../dashboard/dashboard';
 
 /** Holds a staff member's `User`. A student's is the dashboard's `profile`. */
-export const PROFILE_KEY = ['profile'];
+export const PROFILE_KEY = createQueryKey<User>('profile');
 
 export function useProfile(): SavedQuery<User> {
   const { api, account } = useSession();

@@ -1,7 +1,6 @@
 import { t } from 'i18next';
 import { createCacheUpdate } from '@/offline/cache/cache-update';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
-import type { CourseContent, Dashboard } from '@/services/generated/api';
 import { getCourseContentKey } from '../courses/course-content';
 import { DASHBOARD_KEY } from '../dashboard/dashboard';
 import { applyMilestoneCompletion, type MilestoneCompletion } from './progress-updates';
@@ -18,12 +17,12 @@ export const setMilestoneCompletion: MutationDefinition<MilestoneCompletion & { 
       ? api.POST('/milestones/{id}/complete', options)
       : api.DELETE('/milestones/{id}/complete', options);
   },
-  getCacheUpdates: (completion) =>
-    [DASHBOARD_KEY, getCourseContentKey(completion.courseId)].map((queryKey) =>
-      createCacheUpdate<Dashboard | CourseContent>(queryKey, (data) =>
-        applyMilestoneCompletion(data, completion),
-      ),
+  getCacheUpdates: (completion) => [
+    createCacheUpdate(DASHBOARD_KEY, (data) => applyMilestoneCompletion(data, completion)),
+    createCacheUpdate(getCourseContentKey(completion.courseId), (data) =>
+      applyMilestoneCompletion(data, completion),
     ),
+  ],
   describeEdit: ({ title, completedAt }) => ({
     title: t(completedAt ? 'learning.completionEdit' : 'learning.undoCompletionEdit', { title }),
   }),

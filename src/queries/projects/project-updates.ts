@@ -6,7 +6,7 @@ export function createProjectUpdate(
   projectId: string,
   getChanges: (project: Project) => Partial<Project>,
 ): CacheUpdate {
-  return createCacheUpdate<Project[]>(PROJECTS_KEY, (projects) =>
+  return createCacheUpdate(PROJECTS_KEY, (projects) =>
     projects.map((project) =>
       project.id === projectId ? { ...project, ...getChanges(project) } : project,
     ),

@@ -16,7 +16,7 @@ export const createProject: MutationDefinition<Omit<Project, 'items'>> = {
   sendRequest: (api, { ownerId, updatedAt, ...body }) => api.POST('/projects', { body }),
   getCacheUpdates: (project) => [
     createCacheSeed(PROJECTS_KEY, []),
-    createCacheUpdate<Project[]>(PROJECTS_KEY, (projects) =>
+    createCacheUpdate(PROJECTS_KEY, (projects) =>
       prependRecord(projects, { ...project, items: [] }),
     ),
   ],
@@ -46,7 +46,7 @@ export const deleteProject: MutationDefinition<ProjectName> = {
   getTargets: ({ id }) => ({ recordId: id }),
   sendRequest: (api, { id }) => api.DELETE('/projects/{id}', { params: { path: { id } } }),
   getCacheUpdates: ({ id }) => [
-    createCacheUpdate<Project[]>(PROJECTS_KEY, (projects) => removeRecord(projects, id)),
+    createCacheUpdate(PROJECTS_KEY, (projects) => removeRecord(projects, id)),
   ],
   describeEdit: ({ title }) => ({ title: t('projects.edits.delete', { title }) }),
 };

@@ -1,12 +1,12 @@
 import { applyCacheUpdates } from '@/offline/cache/cache-update';
+import { createQueryKey } from '@/offline/cache/query-key';
 import type { Project } from '@/services/generated/api';
 import type { Session } from '@/session/session';
 import { useSession } from '@/session/session-context';
 import { fetchAllPages } from '../core/fetch-all-pages';
 import { useSavedQuery, type SavedQuery } from '../core/use-saved-query';
 
-/** Holds `Project[]`. */
-export const PROJECTS_KEY = ['projects'];
+export const PROJECTS_KEY = createQueryKey<Project[]>('projects');
 
 /** Every project of the student with its items, most recently changed first. Staff get no data. */
 export function useProjects(): SavedQuery<Project[]> {
@@ -29,7 +29,7 @@ export function findCurrentProject(
   { cache, mutationQueue }: Session,
   projectId: string,
 ): Project | undefined {
-  const savedProjects = cache.queryClient.getQueryData<Project[]>(PROJECTS_KEY);
+  const savedProjects = cache.queryClient.getQueryData(PROJECTS_KEY);
   const updates = mutationQueue.listCacheUpdates();
   return applyCacheUpdates(PROJECTS_KEY, savedProjects, updates)?.find(
     ({ id }) => id === projectId,

@@ -4,7 +4,7 @@ import { appendRecord } from '@/queries/core/record-lists';
 import { CATALOGUE_KEY } from '@/queries/courses/catalogue';
 import { getCourseContentKey } from '@/queries/courses/course-content';
 import { getCourseDetailKey } from '@/queries/courses/courses';
-import type { Course, CourseContent, CourseDetail, CoursePage } from '@/services/generated/api';
+import type { Course, CourseContent } from '@/services/generated/api';
 import { calculateDueDate, compareMilestones } from '@server/features/milestones/milestones.rules';
 import { normalizeSearchText } from '@server/features/search/search.rules';
 import { STAFF_COURSES_KEY } from './staff-courses';
@@ -14,7 +14,7 @@ export function createContentUpdate(
   courseId: string,
   getChanges: (content: CourseContent) => Partial<CourseContent>,
 ): CacheUpdate {
-  return createCacheUpdate<CourseContent>(getCourseContentKey(courseId), (savedContent) => {
+  return createCacheUpdate(getCourseContentKey(courseId), (savedContent) => {
     const content = { ...savedContent, ...getChanges(savedContent) };
     const course = { ...content.course, moduleCount: content.modules.length };
     const milestones = content.milestones
@@ -37,9 +37,9 @@ export function createCourseUpdates(courseId: string, changes: Partial<Course>):
 
   return [
     createContentUpdate(courseId, ({ course }) => ({ course: applyChanges(course) })),
-    createCacheUpdate<Course[]>(STAFF_COURSES_KEY, (courses) => courses.map(applyChanges)),
-    createCacheUpdate<CourseDetail>(getCourseDetailKey(courseId), applyChanges),
-    createPageUpdate<CoursePage>(CATALOGUE_KEY, (page) => ({
+    createCacheUpdate(STAFF_COURSES_KEY, (courses) => courses.map(applyChanges)),
+    createCacheUpdate(getCourseDetailKey(courseId), applyChanges),
+    createPageUpdate(CATALOGUE_KEY, (page) => ({
       ...page,
       items: page.items.map(applyChanges),
     })),
@@ -47,7 +47,7 @@ export function createCourseUpdates(courseId: string, changes: Partial<Course>):
 }
 
 export function createCourseInsertion(course: Course): CacheUpdate {
-  return createCacheUpdate<Course[]>(STAFF_COURSES_KEY, (courses) =>
+  return createCacheUpdate(STAFF_COURSES_KEY, (courses) =>
     [...appendRecord(courses, course)].sort((first, second) =>
       normalizeSearchText(first.title).localeCompare(normalizeSearchText(second.title)),
     ),

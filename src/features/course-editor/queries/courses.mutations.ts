@@ -113,7 +113,7 @@ export const deleteCourse: MutationDefinition<CourseEdit> = {
   getTargets: ({ courseId }) => ({ recordId: courseId }),
   sendRequest: (api, { courseId: id }) => api.DELETE('/courses/{id}', { params: { path: { id } } }),
   getCacheUpdates: ({ courseId }) => [
-    createCacheUpdate<Course[]>(STAFF_COURSES_KEY, (courses) => removeRecord(courses, courseId)),
+    createCacheUpdate(STAFF_COURSES_KEY, (courses) => removeRecord(courses, courseId)),
     ...createCourseUpdates(courseId, { published: false }),
   ],
   describeEdit: ({ title }) => ({ title: t('staff.edits.delete', { title }) }),

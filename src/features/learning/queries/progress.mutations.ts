@@ -8,7 +8,6 @@ import {
   applyCompletionToDashboard,
   type ModuleCompletion,
 } from '@/queries/progress/progress-updates';
-import type { CourseContent, Dashboard } from '@/services/generated/api';
 
 /** A completion and its undo are one type, so that the later one replaces the earlier in the queue. */
 export const setModuleCompletion: MutationDefinition<ModuleCompletion & { moduleTitle: string }> = {
@@ -23,10 +22,10 @@ export const setModuleCompletion: MutationDefinition<ModuleCompletion & { module
       : api.DELETE('/modules/{id}/complete', options);
   },
   getCacheUpdates: (completion) => [
-    createCacheUpdate<Dashboard>(DASHBOARD_KEY, (dashboard) =>
+    createCacheUpdate(DASHBOARD_KEY, (dashboard) =>
       applyCompletionToDashboard(dashboard, completion),
     ),
-    createCacheUpdate<CourseContent>(getCourseContentKey(completion.courseId), (content) =>
+    createCacheUpdate(getCourseContentKey(completion.courseId), (content) =>
       applyCompletionToContent(content, completion),
     ),
   ],

@@ -42,10 +42,8 @@ export const savePosition: MutationDefinition<LastMaterialPosition> = {
       body: { position, isFinished, viewedAt },
     }),
   getCacheUpdates: (position) => [
-    createCacheUpdate<Dashboard>(DASHBOARD_KEY, (dashboard) =>
-      applyPositionToDashboard(dashboard, position),
-    ),
-    createCacheUpdate<CourseContent>(getCourseContentKey(position.courseId), (content) =>
+    createCacheUpdate(DASHBOARD_KEY, (dashboard) => applyPositionToDashboard(dashboard, position)),
+    createCacheUpdate(getCourseContentKey(position.courseId), (content) =>
       applyPositionToContent(content, position),
     ),
   ],

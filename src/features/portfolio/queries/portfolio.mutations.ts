@@ -24,7 +24,7 @@ function definePortfolioUpdate<Changes extends UpdatePortfolioRequest>(
     operation: 'update',
     sendRequest: (api, body: UpdatePortfolioRequest) => api.PATCH('/portfolio', { body }),
     getCacheUpdates: (changes) => [
-      createCacheUpdate<Portfolio>(PORTFOLIO_KEY, (portfolio) => ({ ...portfolio, ...changes })),
+      createCacheUpdate(PORTFOLIO_KEY, (portfolio) => ({ ...portfolio, ...changes })),
     ],
     mergePayloads: (earlier, later) => ({ ...earlier, ...later }),
   };

@@ -6,7 +6,7 @@ import { mergeChanges } from '@/queries/core/merge-changes';
 import { createPageUpdate } from '@/queries/core/page-updates';
 import { patchRecord, prependRecord, removeRecord } from '@/queries/core/record-lists';
 import { getRosterKey } from '@/queries/enrollments/roster';
-import type { AcademicRecord, RosterPage, UpdateGradeRequest } from '@/services/generated/api';
+import type { AcademicRecord, UpdateGradeRequest } from '@/services/generated/api';
 
 export interface GradeEdit {
   courseId: string;
@@ -26,7 +26,7 @@ function createGradesUpdate(
   { courseId, record }: GradeEdit,
   updateGrades: (grades: AcademicRecord[]) => AcademicRecord[],
 ): CacheUpdate {
-  return createPageUpdate<RosterPage>(getRosterKey(courseId), (page) => ({
+  return createPageUpdate(getRosterKey(courseId), (page) => ({
     ...page,
     items: page.items.map((entry) =>
       entry.id === record.enrollmentId ? { ...entry, grades: updateGrades(entry.grades) } : entry,
@@ -35,7 +35,7 @@ function createGradesUpdate(
 }
 
 function createLabelUpdate({ courseId, record }: GradeEdit): CacheUpdate {
-  return createPageUpdate<RosterPage>(getRosterKey(courseId), (page) => ({
+  return createPageUpdate(getRosterKey(courseId), (page) => ({
     ...page,
     gradeLabels: [...new Set([record.label, ...page.gradeLabels])],
   }));

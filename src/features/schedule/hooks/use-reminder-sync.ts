@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useOpenMilestone } from '@/components/milestones/use-open-milestone';
-import type { LocalNotification } from '@/device/notifications';
+import { useStableValue } from '@/hooks/use-stable-value';
 import { createFailureLogger } from '@/lib/logger';
 import { useSession } from '@/session/session-context';
 import { useReminders } from './use-reminders';
@@ -14,15 +14,12 @@ export function useReminderSync(): void {
   const openMilestone = useOpenMilestone();
   const entries = useSchedule().data;
 
-  // Compared as text, so that a refresh which changes no reminder makes no native call.
-  const reminders = useReminders(entries);
-  const serializedReminders = reminders && JSON.stringify(reminders);
+  // A refresh that changes no reminder makes no native call.
+  const reminders = useStableValue(useReminders(entries));
   useEffect(() => {
-    if (!serializedReminders) return;
-    notifications
-      .replaceSchedule(JSON.parse(serializedReminders) as LocalNotification[])
-      .catch(createFailureLogger('schedule reminders'));
-  }, [notifications, serializedReminders]);
+    if (!reminders) return;
+    notifications.replaceSchedule(reminders).catch(createFailureLogger('schedule reminders'));
+  }, [notifications, reminders]);
 
   const openReminder = useEffectEvent((milestoneId: string) => {
     const entry = entries?.find(({ id }) => id === milestoneId);

@@ -1,4 +1,6 @@
 import { AppError, getErrorCode } from '@/lib/app-error';
+import { createQueryKey } from '@/offline/cache/query-key';
+import type { Page } from '@/queries/core/fetch-all-pages';
 import { usePagedQuery, type PagedQuery } from '@/queries/core/use-paged-query';
 import { useSavedQuery, type SavedQuery } from '@/queries/core/use-saved-query';
 import { readData } from '@/services/api-client';
@@ -17,8 +19,8 @@ function readUnsavedData<Data>(request: Promise<{ data?: Data }>): Promise<Data>
 
 export function useSharedPortfolios(searchText: string): PagedQuery<PortfolioSummary> {
   const { api } = useSession();
-  return usePagedQuery({
-    queryKey: ['shared-portfolios', searchText],
+  return usePagedQuery<Page<PortfolioSummary>>({
+    queryKey: createQueryKey('shared-portfolios', searchText),
     fetchPage: (cursor) =>
       readUnsavedData(api.GET('/portfolios', { params: { query: { q: searchText, cursor } } })),
     isTemporary: true,
@@ -28,7 +30,7 @@ export function useSharedPortfolios(searchText: string): PagedQuery<PortfolioSum
 export function useSharedPortfolio(ownerId: string): SavedQuery<SharedPortfolio> {
   const { api } = useSession();
   return useSavedQuery({
-    queryKey: ['shared-portfolio', ownerId],
+    queryKey: createQueryKey<SharedPortfolio>('shared-portfolio', ownerId),
     queryFn: () =>
       readUnsavedData(api.GET('/portfolios/{ownerId}', { params: { path: { ownerId } } })),
     gcTime: 0,
