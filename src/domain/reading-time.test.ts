@@ -7,3 +7,7 @@ it.each([
 ])('estimates %i words as %i min', (wordCount, expectedMinutes) => {
   expect(estimateReadingMinutes('seam\n\n'.repeat(wordCount))).toBe(expectedMinutes);
 });
+
+it.each(['| seam |\n', '- [ ] seam\n'])('does not count the markup of %j', (line) => {
+  expect(estimateReadingMinutes(line.repeat(360))).toBe(2);
+});

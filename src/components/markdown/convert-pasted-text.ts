@@ -7,7 +7,7 @@ import {
 import { convertPastedTable, padTableHeader } from './convert-tables';
 import { escapeLeadingSigns } from './escape-leading-signs';
 
-const CODE_FENCE = /^\s*(?:(?:[-*+]|\d+[.)]) +)?(`{3,}(?!.*`)|~{3,})/;
+const CODE_FENCE = /^\s*(?:(?:[-*+]|\d+[.)]) +)?(`{3,}(?=[^`]*$)|~{3,})/;
 const TABLE_ROW = /\S *\t/;
 const MARKDOWN_PREFIX = /^\s*(?:[-*+>|]\s|#+ )/;
 /** It would keep a line from wrapping. One after a number binds a unit, and stays. */

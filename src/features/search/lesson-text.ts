@@ -1,8 +1,8 @@
-import { joinSpans, type Block } from '@/components/markdown/markdown-blocks';
+import { getTypedMarkers, joinSpans, type Block } from '@/components/markdown/markdown-blocks';
 import { parseMarkdown } from '@/components/markdown/parse-markdown';
 import { findBestMatch, foldText } from './text-matching';
 
-function getBlockText({ content }: Block): string {
+function getContentText({ content }: Block): string {
   switch (content.type) {
     case 'text':
       return joinSpans(content.spans);
@@ -15,6 +15,10 @@ function getBlockText({ content }: Block): string {
     case 'rule':
       return '';
   }
+}
+
+function getBlockText(block: Block): string {
+  return [...getTypedMarkers(block), getContentText(block)].join(' ');
 }
 
 /** The text of a Markdown lesson as the student reads it, without markup or link addresses. */
