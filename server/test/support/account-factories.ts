@@ -1,12 +1,22 @@
+import { milestoneProgress } from '../../src/db/schema/enrollments.ts';
 import { portfolioItems, portfolios } from '../../src/db/schema/portfolios.ts';
 import { materialPositions, notes } from '../../src/db/schema/study.ts';
-import { createEnrolledCourse, createTestGrade, createTestMaterial } from './course-factories.ts';
+import {
+  createEnrolledCourse,
+  createTestGrade,
+  createTestMaterial,
+  createTestMilestone,
+} from './course-factories.ts';
 import { createTestFile } from './file-factories.ts';
 import { createTestProject, createTestWorkItem } from './project-factories.ts';
 
 async function insertStudyRecords(server, { course, modules: [module], student, enrollment }) {
   const { id: materialId, title: materialTitle } = await createTestMaterial(server, { module });
   await student.client.post(`/modules/${module.id}/complete`).expect(200);
+  const milestone = await createTestMilestone(server, { course });
+  await server.database
+    .insert(milestoneProgress)
+    .values({ enrollmentId: enrollment.id, milestoneId: milestone.id });
   await createTestGrade(server, { enrollment, remarks: 'Well fitted, Zoë' });
   await server.database.insert(notes).values({
     ownerId: student.id,

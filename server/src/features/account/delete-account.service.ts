@@ -2,12 +2,7 @@ import { eq, inArray, sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import { authSessions, deletedAccountTokens, refreshTokens } from '../../db/schema/auth.ts';
 import { courses } from '../../db/schema/courses.ts';
-import {
-  academicRecords,
-  enrollments,
-  milestoneProgress,
-  moduleProgress,
-} from '../../db/schema/enrollments.ts';
+import { enrollments } from '../../db/schema/enrollments.ts';
 import { files } from '../../db/schema/files.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -17,6 +12,7 @@ import { calculateSeatChange } from '../enrollments/enrollments.rules.ts';
 import { lockEnrollments } from '../enrollments/lock-enrollments.ts';
 import { releaseFiles } from '../files/file-references.service.ts';
 import { resetAccountRateLimits } from '../recovery/recovery.service.ts';
+import { ENROLLMENT_TABLES } from './personal-tables.ts';
 
 /** Locks the courses, the enrollments and then the user, whose lock excludes new rows of theirs. */
 async function lockAccount(
@@ -49,8 +45,8 @@ async function withdrawEnrollments(transaction: Transaction, userId: string): Pr
   }
 
   const enrollmentIds = ownEnrollments.map(({ id }) => id);
-  for (const table of [academicRecords, moduleProgress, milestoneProgress]) {
-    await transaction.delete(table).where(inArray(table.enrollmentId, enrollmentIds));
+  for (const { ownerColumn } of ENROLLMENT_TABLES) {
+    await transaction.delete(ownerColumn.table).where(inArray(ownerColumn, enrollmentIds));
   }
   await transaction
     .update(enrollments)
@@ -70,7 +66,7 @@ async function recordDeletedTokens(transaction: Transaction, userId: string): Pr
     );
 }
 
-/** Sessions, notes, positions, projects and the portfolio cascade. Files that a course uses stay. */
+/** `personal-tables.ts` lists the affected tables. Files that a course uses are not deleted. */
 export async function deleteAccount({ database }: Dependencies, userId: string): Promise<void> {
   const { email } = await database.transaction(async (transaction) => {
     const user = await lockAccount(transaction, userId);

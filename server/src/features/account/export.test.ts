@@ -1,20 +1,11 @@
-import { text } from 'node:stream/consumers';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createStudentWithRecords } from '../../../test/support/account-factories.ts';
+import { downloadExport } from '../../../test/support/download-export.ts';
 import { createTestProject, createTestWorkItem } from '../../../test/support/project-factories.ts';
-import { readArchive } from '../../../test/support/read-archive.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { createTestStudent } from '../../../test/support/user-factories.ts';
 
 const server = await startTestServer({ LOG_LEVEL: 'silent' });
-
-async function downloadExport(user) {
-  const { body } = await user.client
-    .get('/me/export')
-    .responseType('blob')
-    .expect('Content-Type', 'application/zip');
-  return readArchive(body, text);
-}
 
 let student, photo, item;
 beforeEach(async () => {

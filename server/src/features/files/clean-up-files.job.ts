@@ -3,7 +3,8 @@ import { and, eq, lt, not } from 'drizzle-orm';
 import { files } from '../../db/schema/files.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Job } from '../../jobs/job.ts';
-import { isFileAttached, releaseFiles } from './file-references.service.ts';
+import { releaseFiles } from './file-references.service.ts';
+import { isFileAttached } from './file-references.ts';
 
 const UNATTACHED_FILE_LIFETIME_DAYS = 7;
 /** Longer than any upload, which may be in progress on another instance. */

@@ -1,11 +1,8 @@
-import { and, eq, exists, inArray, not, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { and, eq, exists, inArray, not } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import { courses, materialImages, materials } from '../../db/schema/courses.ts';
 import { files, type FileRow } from '../../db/schema/files.ts';
-import { workItems } from '../../db/schema/projects.ts';
 import { users } from '../../db/schema/users.ts';
-import { subquery } from '../../db/subquery.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { enqueueJob } from '../../jobs/job.ts';
@@ -15,21 +12,10 @@ import {
   createFileTooLargeError,
   createFileTypeError,
 } from './file-errors.ts';
+import { isFileAttached, isFileReferencedBy } from './file-references.ts';
 import { getFileKind, getMaxFileBytes, type FilePurpose } from './files.rules.ts';
 
 const COURSE_FILE_COLUMNS = [courses.coverKey, materials.fileKey, materialImages.fileKey];
-
-function isReferencedBy(columns: PgColumn[]): SQL {
-  const conditions = columns.map((column) =>
-    exists(subquery.select({ column }).from(column.table).where(eq(column, files.key))),
-  );
-  return sql`(${sql.join(conditions, sql` or `)})`;
-}
-
-/** A condition on `files`: some record refers to the row. */
-export function isFileAttached(): SQL {
-  return isReferencedBy([...COURSE_FILE_COLUMNS, workItems.fileKey, users.photoKey]);
-}
 
 async function lockFile(transaction: Transaction, fileKey: string): Promise<FileRow | undefined> {
   const [file] = await transaction.select().from(files).where(eq(files.key, fileKey)).for('update');
@@ -61,7 +47,7 @@ async function canReuseCourseFile(
       .from(users)
       .where(and(eq(users.id, userId), eq(users.role, 'staff'))),
   );
-  const condition = and(eq(files.key, fileKey), isStaff, isReferencedBy(COURSE_FILE_COLUMNS));
+  const condition = and(eq(files.key, fileKey), isStaff, isFileReferencedBy(COURSE_FILE_COLUMNS));
   return (await transaction.$count(files, condition)) > 0;
 }
 

@@ -3,11 +3,13 @@ import { describe, expect, it } from 'vitest';
 import { createTestCourse } from '../../../test/support/course-factories.ts';
 import { waitForBlockedQueries } from '../../../test/support/database-locks.ts';
 import { createTestFile, listMediaFiles } from '../../../test/support/file-factories.ts';
+import { findUndeclaredForeignKeys } from '../../../test/support/foreign-keys.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { createTestStaff, createTestStudent } from '../../../test/support/user-factories.ts';
 import { files } from '../../db/schema/files.ts';
 import { users } from '../../db/schema/users.ts';
 import { attachFile, releaseFiles } from './file-references.service.ts';
+import { FILE_REFERENCES } from './file-references.ts';
 
 const server = await startTestServer();
 const { database } = server;
@@ -135,4 +137,10 @@ describe('DELETE /files/:key', () => {
     expect(response.status).toBe(409);
     expect(response.body.code).toBe('file_in_use');
   });
+});
+
+it('declares every foreign key to files in FILE_REFERENCES', () => {
+  const declaredColumns = FILE_REFERENCES.map(({ column }) => column);
+
+  expect(findUndeclaredForeignKeys(files, declaredColumns)).toEqual([]);
 });

@@ -1,0 +1,63 @@
+/**
+ * Every table that refers to a user, directly or through one of their records.
+ * `personal-tables.test.ts` checks these lists against the schema, the export and account deletion.
+ */
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import {
+  accessTokens,
+  authorizationCodes,
+  authSessions,
+  passwordResetTokens,
+  refreshTokens,
+} from '../../db/schema/auth.ts';
+import { courses } from '../../db/schema/courses.ts';
+import {
+  academicRecords,
+  enrollments,
+  milestoneProgress,
+  moduleProgress,
+} from '../../db/schema/enrollments.ts';
+import { files } from '../../db/schema/files.ts';
+import { portfolioItems, portfolios } from '../../db/schema/portfolios.ts';
+import { projects, workItems } from '../../db/schema/projects.ts';
+import { materialPositions, notes } from '../../db/schema/study.ts';
+
+interface PersonalTable {
+  /** The foreign key to the user, or to the user's record, that a row belongs to. */
+  ownerColumn: PgColumn;
+  /** The path of the first row in the export's data.json. Null for credentials. */
+  exportPath: string | null;
+}
+
+/** PostgreSQL deletes their rows together with the row that `ownerColumn` refers to. */
+export const CASCADING_TABLES: PersonalTable[] = [
+  { ownerColumn: authSessions.userId, exportPath: null },
+  { ownerColumn: accessTokens.sessionId, exportPath: null },
+  { ownerColumn: refreshTokens.sessionId, exportPath: null },
+  { ownerColumn: authorizationCodes.userId, exportPath: null },
+  { ownerColumn: passwordResetTokens.userId, exportPath: null },
+  { ownerColumn: notes.ownerId, exportPath: 'notes[0]' },
+  { ownerColumn: materialPositions.userId, exportPath: 'readingPositions[0]' },
+  { ownerColumn: projects.ownerId, exportPath: 'projects[0]' },
+  { ownerColumn: workItems.ownerId, exportPath: 'projects[0].items[0]' },
+  { ownerColumn: portfolios.ownerId, exportPath: 'portfolio.id' },
+  { ownerColumn: portfolioItems.portfolioId, exportPath: 'portfolio.itemIds[0]' },
+];
+
+/** An enrollment remains after its student is deleted, so `deleteAccount` deletes these rows. */
+export const ENROLLMENT_TABLES: PersonalTable[] = [
+  { ownerColumn: academicRecords.enrollmentId, exportPath: 'enrollments[0].grades[0]' },
+  { ownerColumn: moduleProgress.enrollmentId, exportPath: 'enrollments[0].completedModules[0]' },
+  {
+    ownerColumn: milestoneProgress.enrollmentId,
+    exportPath: 'enrollments[0].completedMilestones[0]',
+  },
+];
+
+/** Foreign keys to `users` that become null, because the institute keeps their rows. */
+export const ANONYMIZED_COLUMNS: PgColumn[] = [
+  academicRecords.recordedBy,
+  courses.createdBy,
+  enrollments.studentId,
+  files.uploaderId,
+];
