@@ -9,7 +9,9 @@ import { useProjectSync } from '@/features/projects/hooks/use-project-sync';
 import { useReminderSync } from '@/features/schedule/hooks/use-reminder-sync';
 import { useSearchPrefetch } from '@/features/search/hooks/use-search-prefetch';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useSavedFileCleanup } from '@/queries/files/use-saved-file-cleanup';
 import { useSession } from '@/session/session-context';
+import { fileHolders } from './file-holders';
 
 function StudentSync(): null {
   useCoursePrefetch();
@@ -17,6 +19,7 @@ function StudentSync(): null {
   useProjectSync();
   usePortfolioPrefetch();
   useSearchPrefetch();
+  useSavedFileCleanup(fileHolders);
   return null;
 }
 

@@ -64,7 +64,11 @@ export async function openSession({
   await removeUnusedUploads(uploadQueue, {
     fileSystem: device.fileSystem,
     scope: scopes.uploads,
-    referenceStores: [mutationQueue.store, drafts.store, userPreferences.store],
+    records: [
+      ...mutationQueue.listMutations(),
+      ...drafts.listRecords(),
+      ...userPreferences.listRecords(),
+    ],
   }).catch(createFailureLogger('remove unused uploads'));
 
   const session: Session = {

@@ -13,6 +13,8 @@ import type { PreferenceStore } from '@/stores/preferences.store';
 export interface Draft {
   id: string;
   values: object;
+  /** The uploads that `values` refer to. */
+  fileKeys: string[];
 }
 
 /** Everything that one user, or the visitor, has on this phone. Sessions share no user data. */

@@ -11,6 +11,8 @@ export interface Preference<Value> {
 export interface PreferenceRecord {
   id: string;
   value: unknown;
+  /** The uploads that `value` refers to. */
+  fileKeys?: string[];
 }
 
 export type PreferenceStore = PersistedCollection<PreferenceRecord>;

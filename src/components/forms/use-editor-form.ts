@@ -9,6 +9,8 @@ interface EditorFormOptions<Values> {
   /** Resolves to false when the edit could not be queued. Not called when nothing has changed. */
   enqueueEdit(values: Values, changes: Partial<Values>): Promise<boolean>;
   onSaved(): void;
+  /** The uploads that `values` refer to, which the draft keeps across a restart. */
+  listFileKeys?(values: Values): string[];
 }
 
 export interface EditorForm<Values extends FieldValues> {
@@ -23,8 +25,9 @@ export function useEditorForm<Values extends FieldValues>({
   savedValues,
   enqueueEdit,
   onSaved,
+  listFileKeys,
 }: EditorFormOptions<Values>): EditorForm<Values> {
-  const { form, getChanges, clearDraft } = useDraftForm(draftId, savedValues);
+  const { form, getChanges, clearDraft } = useDraftForm(draftId, savedValues, listFileKeys);
   const submission = useFormSubmit(form, async (values) => {
     const changes = getChanges();
     const isSaved = Object.keys(changes).length === 0 || (await enqueueEdit(values, changes));

@@ -35,6 +35,7 @@ export interface PersistedCache {
   removeQueries(queryKey: QueryKey): Promise<void>;
   listSavedKeys(queryKey: QueryKey): QueryKey[];
   writeFile(path: string, content: string | Uint8Array): Promise<void>;
+  waitForWrites(): Promise<void>;
   /** Once this resolves, a response that was still in flight writes nothing to storage. */
   close(): Promise<void>;
 }
@@ -128,6 +129,7 @@ export async function openPersistedCache(device: Device, scope: string): Promise
     },
     writeFile: (path, content) =>
       runWrite(() => writeFileAtomically(device.fileSystem, path, content)),
+    waitForWrites: () => writeMutex.waitForUnlock(),
     async close() {
       isClosed = true;
       await writeMutex.waitForUnlock();

@@ -119,11 +119,11 @@ it('leaves no copy when its record cannot be stored', async () => {
 });
 
 describe('at the next start', () => {
-  it('keeps only the upload that a draft names', async () => {
+  it('keeps only the upload that a draft declares', async () => {
     const { device, session, restartSession } = await openQueueSession();
     await enqueuePhoto(session);
     const fileKey = await enqueuePhoto(session);
-    await session.drafts.putRecord({ id: 'lesson', values: { body: `![Darts](file:${fileKey})` } });
+    await session.drafts.putRecord({ id: 'lesson', values: {}, fileKeys: [fileKey] });
 
     expect(listUploads(await restartSession())).toMatchObject([{ id: fileKey }]);
     expect(device.fileSystem.listAllPaths()).toHaveLength(1);

@@ -1,8 +1,12 @@
 import { addStaffWithdrawal } from './add-staff-withdrawal';
+import { declareDraftFileKeys, declarePreferenceFileKeys } from './declare-file-keys';
 import type { Migration } from './migration';
 
 /** Applied in order to each value of version 1, which releases 1.0.0 and 1.1.0 wrote. */
 export const VERSION_1_MIGRATIONS: Migration[] = [
   // Saved responses
   addStaffWithdrawal,
+  // Drafts, preferences and queues
+  declareDraftFileKeys,
+  declarePreferenceFileKeys,
 ];

@@ -89,5 +89,8 @@ export function useMaterialForm({
       return !source || enqueueMutation(replaceMaterialSource, { ...edit, source });
     },
     onSaved: navigation.goBack,
+    // Includes an image whose Markdown is incomplete because it is being edited.
+    listFileKeys: ({ body }) =>
+      Object.keys(session.uploadQueue.store.getState()).filter((key) => body.includes(key)),
   });
 }

@@ -4,7 +4,6 @@ import type { FileReference } from '@/offline/files/saved-files';
 import { getCourseContentKey, useEnrolledCourseContents } from '@/queries/courses/course-content';
 import { useDashboard } from '@/queries/dashboard/dashboard';
 import { useFilePrefetch } from '@/queries/files/files';
-import { useSavedFileCleanup } from '@/queries/files/use-saved-file-cleanup';
 import { getNotesOptions } from '@/queries/notes/notes';
 import { useSession } from '@/session/session-context';
 import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
@@ -20,20 +19,12 @@ export function useCoursePrefetch(): void {
   const covers = (enrollments ?? [])
     .flatMap(({ course }) => course.coverKey ?? [])
     .map((fileKey): FileReference => ({ fileKey, variant: 'thumbnail' }));
-  const materials = contents
+  const lessonImages = contents
     .flatMap((content) => content.modules)
-    .flatMap((module) => module.materials);
-  const lessonImages = materials
+    .flatMap((module) => module.materials)
     .flatMap((material) => material.images)
     .map(({ fileKey }): FileReference => ({ fileKey, variant: 'original' }));
   useFilePrefetch([...covers, ...lessonImages]);
-
-  const courseCount = enrollments?.filter(({ status }) => hasCourseAccess(status)).length;
-  useSavedFileCleanup({
-    name: 'courses',
-    fileKeys: [...materials, ...lessonImages].flatMap(({ fileKey }) => fileKey ?? []),
-    isComplete: contents.length === courseCount,
-  });
 
   useEffect(() => {
     for (const { courseId, status } of enrollments ?? []) {
