@@ -2,7 +2,7 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isLongTitle } from '@/lib/is-long-title';
+import { isLongTitle } from '../layout/is-long-title';
 import { joinDetails } from '@/lib/join-details';
 import type { SavedQuery } from '@/queries/core/use-saved-query';
 import type { Portfolio, PortfolioOwner } from '@/services/generated/api';

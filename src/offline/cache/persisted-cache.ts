@@ -9,7 +9,7 @@ import { Mutex } from 'async-mutex';
 import type { Device } from '@/device/device';
 import { getErrorCode, type AppErrorCode } from '@/lib/app-error';
 import { createFailureLogger } from '@/lib/logger';
-import { writeFileAtomically } from '../files/atomic-write';
+import { writeFileAtomically } from '../atomic-write';
 import type { CacheUpdate } from './cache-update';
 import { openQueryStorage } from './query-storage';
 

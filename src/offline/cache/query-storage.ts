@@ -2,7 +2,7 @@ import type { QueryKey } from '@tanstack/react-query';
 import type { Device } from '@/device/device';
 import { createScopedStorage } from '@/stores/scoped-storage';
 import { parseStoredValue, serializeStoredValue } from '@/stores/stored-format';
-import { writeFileAtomically } from '../files/atomic-write';
+import { writeFileAtomically } from '../atomic-write';
 
 // Android's async-storage holds 6 MB and the queues need that space, so a user's cached rows stay
 // under 512 KB. A result past either limit is stored as a file.

@@ -8,7 +8,7 @@ import { Skeleton, SkeletonRows } from '@/components/ui/Skeleton';
 import { StatTiles } from '@/components/ui/StatTiles';
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/lib/dates';
-import { isLongTitle } from '@/lib/is-long-title';
+import { isLongTitle } from '@/components/layout/is-long-title';
 import type { Course } from '@/services/generated/api';
 
 export function CourseSummary({ course }: { course: Course }): ReactElement {

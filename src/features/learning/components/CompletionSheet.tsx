@@ -7,7 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { countCompletedModules, findIncompleteModule } from '@/domain/module-progress';
-import { isLongTitle } from '@/lib/is-long-title';
+import { isLongTitle } from '@/components/layout/is-long-title';
 import { getModuleNumber, listModuleMilestones, type ModuleProps } from '../content-selectors';
 import { useOpenModule } from '../hooks/use-open-module';
 import { CourseProgressRing } from './CourseProgressRing';

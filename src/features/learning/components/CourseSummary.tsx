@@ -7,7 +7,7 @@ import { CourseProgressBar } from '@/components/CourseProgressBar';
 import { CourseDownloadBar } from '@/components/downloads/CourseDownloadBar';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { isLongTitle } from '@/lib/is-long-title';
+import { isLongTitle } from '@/components/layout/is-long-title';
 import { useFontScale } from '@/theme/font-scaling';
 import type { ContentProps } from '../content-selectors';
 import { CourseProgressRing } from './CourseProgressRing';

@@ -9,7 +9,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { formatDate, formatDateAs } from '@/lib/dates';
-import { isLongTitle } from '@/lib/is-long-title';
+import { isLongTitle } from '@/components/layout/is-long-title';
 import {
   getModuleNumber,
   getViewerMilestoneStatus,

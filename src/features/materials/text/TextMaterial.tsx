@@ -20,7 +20,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { estimateReadingMinutes } from '@/domain/reading-time';
 import { usePreference } from '@/hooks/use-preference';
-import { isLongTitle } from '@/lib/is-long-title';
+import { isLongTitle } from '@/components/layout/is-long-title';
 import { MaterialHeader } from '../components/MaterialHeader';
 import { NextBar } from '../components/NextBar';
 import type { MaterialViewProps } from '../material-view';

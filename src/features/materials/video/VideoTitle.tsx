@@ -9,7 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { describeMaterial } from '@/domain/describe-material';
 import { useOpenUrl } from '@/hooks/use-open-url';
-import { isLongTitle } from '@/lib/is-long-title';
+import { isLongTitle } from '@/components/layout/is-long-title';
 import { useMaterialFile } from '@/queries/downloads/downloads';
 
 /** The title, with the button that downloads an uploaded video or opens one in YouTube. */

@@ -5,7 +5,7 @@ import { EmailText } from '@/components/EmailText';
 import { RoleBadge } from '@/components/RoleBadge';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { Text } from '@/components/ui/Text';
-import { isLongTitle } from '@/lib/is-long-title';
+import { isLongTitle } from '@/components/layout/is-long-title';
 import { PROFILE_RECORD_ID } from '@/queries/profile/profile.mutations';
 import type { User } from '@/services/generated/api';
 import { useFontScale } from '@/theme/font-scaling';

@@ -7,7 +7,7 @@ import { Badge } from '@/components/ui/Badge';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { useIsNarrowWindow } from '@/hooks/use-window-size';
-import { isLongTitle } from '@/lib/is-long-title';
+import { isLongTitle } from '@/components/layout/is-long-title';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import { useDashboard } from '@/queries/dashboard/dashboard';
 import { updateProject } from '@/queries/projects/projects.mutations';
