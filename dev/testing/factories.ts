@@ -1,12 +1,11 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { subSeconds } from 'date-fns/subSeconds';
 import { getToday } from '@/lib/dates';
 import { formatCourse } from '../fakes/api/resources/courses';
 import { storeFile } from '../fakes/api/resources/file-storage';
-import { insertGrade } from '../fakes/api/resources/grades';
-import { formatMaterial, insertMaterial } from '../fakes/api/resources/materials';
-import { formatMilestone, insertMilestone } from '../fakes/api/resources/milestones';
-import { insertModule, listModules } from '../fakes/api/resources/modules';
+import { buildMaterialRow, formatMaterial } from '../fakes/api/resources/materials';
+import { formatMilestone } from '../fakes/api/resources/milestones';
+import { listModules } from '../fakes/api/resources/modules';
 import { formatEnrollment, insertCompletion } from '../fakes/api/resources/progress';
 import { insertUser } from '../fakes/api/resources/users';
 
@@ -37,11 +36,9 @@ export function createTestStaff(api, values = {}) {
 /** `kind` is `image`, `pdf` or `video`. The content is `bytes`, or `sizeBytes` random bytes. */
 export function createTestFile(
   { database },
-  { kind = 'pdf', sizeBytes = 2000, bytes = randomBytes(sizeBytes), pageTexts, ...values } = {},
+  { kind = 'pdf', sizeBytes = 2000, bytes = randomBytes(sizeBytes), ...values } = {},
 ) {
-  const metadata = { ...FILE_DEFAULTS[kind], ...values };
-  const row = { id: randomUUID(), uploaderId: null, idempotencyKey: null, metadata, pageTexts };
-  return storeFile(database, bytes, row).metadata;
+  return storeFile(database, bytes, { ...FILE_DEFAULTS[kind], ...values });
 }
 
 function createMaterialSource(api, type, file) {
@@ -53,19 +50,19 @@ function createMaterialSource(api, type, file) {
 /** Without `fileKey`, `url` or `body`, the material gets a source that fits its `type`. */
 export function createTestMaterial(api, { module, type = 'text', file, ...values }) {
   const hasSource = values.fileKey || values.url || values.body;
-  const row = insertMaterial(api.database, module.id, {
-    id: randomUUID(),
+  const row = buildMaterialRow(api.database, module.id, {
     type,
     title: 'Preparing the form',
     ...(hasSource ? {} : createMaterialSource(api, type, file)),
     ...values,
   });
-  return formatMaterial(api.database, row);
+  return formatMaterial(api.database, api.database.materials.insertRow(row));
 }
 
 export function createTestModule(api, { course, materials = [], ...values }) {
-  const defaults = { id: randomUUID(), title: 'The basic bodice' };
-  const module = insertModule(api.database, course.id, { ...defaults, ...values });
+  const order = listModules(api.database, course.id).length;
+  const defaults = { courseId: course.id, order, title: 'The basic bodice', summary: '' };
+  const module = api.database.modules.insertRow({ ...defaults, ...values });
   return {
     ...module,
     materials: materials.map((material) => createTestMaterial(api, { module, ...material })),
@@ -73,17 +70,13 @@ export function createTestModule(api, { course, materials = [], ...values }) {
 }
 
 export function createTestMilestone({ database }, { course, ...values }) {
-  const defaults = { id: randomUUID(), title: 'First toile review', dueWeek: 2 };
-  return formatMilestone(
-    database,
-    insertMilestone(database, course.id, { ...defaults, ...values }),
-  );
+  const defaults = { courseId: course.id, moduleId: null, title: 'First toile review', dueWeek: 2 };
+  return formatMilestone(database, database.milestones.insertRow({ ...defaults, ...values }));
 }
 
 /** A published course that starts today. Each of `modules` is `{ title, materials? }`. */
 export function createTestCourse(api, { modules = [], ...values } = {}) {
   const course = api.database.courses.insertRow({
-    id: randomUUID(),
     title: 'Draping and Silhouette',
     discipline: 'fashion',
     level: 'diploma',
@@ -105,12 +98,9 @@ export function createTestEnrollment(
   { database },
   { student, course, status = 'active', completedModuleCount, ...values },
 ) {
-  const id = randomUUID();
   // In the past, so that no later decision in a test has the same timestamp.
   const appliedAt = subSeconds(new Date(), 1).toISOString();
   const row = database.enrollments.insertRow({
-    id,
-    applicationId: id,
     courseId: course.id,
     studentId: student.id,
     status,
@@ -126,6 +116,12 @@ export function createTestEnrollment(
 }
 
 export function createTestGrade({ database }, { enrollment, ...values }) {
-  const defaults = { id: randomUUID(), label: 'Bodice toile', grade: 'A', recordedBy: null };
-  return insertGrade(database, enrollment.id, { ...defaults, ...values });
+  const defaults = { label: 'Bodice toile', grade: 'A', remarks: null, recordedBy: null };
+  const recordedAt = new Date().toISOString();
+  return database.grades.insertRow({
+    enrollmentId: enrollment.id,
+    recordedAt,
+    ...defaults,
+    ...values,
+  });
 }

@@ -83,6 +83,19 @@ it('uses the refreshed tokens after a restart', async () => {
   expect(api.listRequests(REFRESH_ROUTE)).toHaveLength(1);
 });
 
+it('sends the rotated refresh token in the next refresh', async () => {
+  const { api, session } = await openStudentSession();
+  api.stubResponses(REFRESH_ROUTE, (tokens) => ({ ...tokens, refreshToken: 'rotated' }));
+  api.expireAccessTokens();
+  await getFullName(session);
+  api.expireAccessTokens();
+  api.dropRequests(REFRESH_ROUTE);
+
+  await expect(getFullName(session)).rejects.toThrow();
+
+  expect(api.listRequests(REFRESH_ROUTE)[1].body).toEqual({ refreshToken: 'rotated' });
+});
+
 it('keeps the account and drops its tokens when the server rejects the refresh', async () => {
   const { api, session, student } = await openStudentSession();
   api.revokeSessions();

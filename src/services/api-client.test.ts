@@ -24,7 +24,8 @@ it('sends the headers of a typed request', async () => {
 });
 
 it('rejects with the code and field errors of a refusal', async () => {
-  const { session } = await openStudentSession();
+  const { api, session } = await openStudentSession();
+  api.failRequests('PATCH /me', { code: 'invalid_input', fieldErrors: { fullName: 'required' } });
 
   await expect(session.api.PATCH('/me', { body: { fullName: '' } })).rejects.toMatchObject({
     code: 'invalid_input',

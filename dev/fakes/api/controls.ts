@@ -1,7 +1,6 @@
 import { ApiError } from '@server/http/api-error';
-import type { ErrorCode } from '@server/http/error.rules';
+import type { ErrorCode, FieldErrors } from '@server/http/error.rules';
 import type { FakeDatabase } from './database';
-import { createErrorResponse } from './error-response';
 import type {
   InterceptOptions,
   Interceptor,
@@ -10,6 +9,7 @@ import type {
 } from './interceptors';
 import { matchRoute } from './match-route';
 import type { ReceivedRequest } from './received-request';
+import { createErrorResponse } from './responses';
 
 type Fault = (pattern: string, options?: InterceptOptions) => RemoveInterceptor;
 
@@ -19,8 +19,10 @@ export interface FakeApiControls {
   /** Responds with an API error, by default `internal_error`. The route does not run. */
   failRequests(
     pattern: string,
-    options?: InterceptOptions & { code?: ErrorCode },
+    options?: InterceptOptions & { code?: ErrorCode; fieldErrors?: FieldErrors },
   ): RemoveInterceptor;
+  /** Responds with the JSON `body`. A function receives the route's own JSON and returns the body. */
+  stubResponses(pattern: string, body: object, options?: InterceptOptions): RemoveInterceptor;
   /** The connection fails before the route runs. */
   dropRequests: Fault;
   /** The connection fails after the route has run. */
@@ -48,9 +50,14 @@ export function createControls(
 ): FakeApiControls {
   return {
     interceptRequests,
-    failRequests(pattern, { code = 'internal_error', ...options } = {}) {
-      const error = new ApiError(code, `simulated ${code}`);
+    failRequests(pattern, { code = 'internal_error', fieldErrors, ...options } = {}) {
+      const error = new ApiError(code, `simulated ${code}`, { fieldErrors });
       return interceptRequests(pattern, () => createErrorResponse(error), options);
+    },
+    stubResponses(pattern, body, options) {
+      const sendBody: Interceptor = async (_request, runRoute) =>
+        Response.json(typeof body === 'function' ? body(await (await runRoute()).json()) : body);
+      return interceptRequests(pattern, sendBody, options);
     },
     dropRequests: (pattern, options) => interceptRequests(pattern, dropRequest, options),
     dropResponses: (pattern, options) => interceptRequests(pattern, dropResponse, options),

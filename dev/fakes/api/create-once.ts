@@ -1,27 +1,12 @@
-import { randomUUID } from 'node:crypto';
-import { ApiError } from '@server/http/api-error';
 import { Created } from './define-route';
-import type { Table } from './table';
+import type { NewRow, Table } from './table';
 
-interface CreateOperation<Row, Body> {
-  id: string | undefined;
-  /** The parent or owner that an existing row with `id` must have. */
-  owner: Partial<Row>;
-  insertRow(id: string): Row;
-  formatRow(row: Row): Body;
-}
-
-/** A repeated client-generated `id` returns the existing record. */
-export function createRecordOnce<Row extends { id: string }, Body>(
+/** Inserts `values` with status 201. A repeated client-generated `id` gets the stored row and 200. */
+export function createRowOnce<Row extends { id: string }, Body = Row>(
   table: Table<Row>,
-  { id = randomUUID(), owner, insertRow, formatRow }: CreateOperation<Row, Body>,
-): Body | Created<Body> {
-  const existingRow = table.findRow({ ...owner, id });
-  if (existingRow) return formatRow(existingRow);
-  if (table.listRows().some((row) => row.id === id)) {
-    throw new ApiError('id_taken', `id ${id} belongs to another record`, {
-      fieldErrors: { id: 'id_taken' },
-    });
-  }
-  return new Created(formatRow(insertRow(id)));
+  values: NewRow<NoInfer<Row>>,
+  formatRow: (row: Row) => Body = (row) => row as Row & Body,
+): NoInfer<Body | Created<Body>> {
+  const storedRow = table.listRows().find(({ id }) => id === values.id);
+  return storedRow ? formatRow(storedRow) : new Created(formatRow(table.insertRow(values)));
 }

@@ -1,12 +1,15 @@
 import { ApiError } from '@server/http/api-error';
 import { createControls, type FakeApiControls } from './controls';
-import { createFakeDatabase, type FakeDatabase } from './database';
-import { createErrorResponse } from './error-response';
+import { FakeDatabase } from './database';
 import { createInterceptorList } from './interceptors';
 import { parseRequest, type ReceivedRequest } from './received-request';
+import { applyEtag, createErrorResponse } from './responses';
 import { ROUTES } from './routes';
 
-/** The API in memory, reached through `fetch`. dev/testing/contract verifies it against the real server. */
+/**
+ * The API's routes over memory, reached through `fetch`. It does not authorize, validate or compute
+ * reports: a test states such a response with `failRequests` or `stubResponses`.
+ */
 interface FakeApi extends FakeApiControls {
   url: string;
   database: FakeDatabase;
@@ -31,7 +34,7 @@ async function routeRequest(database: FakeDatabase, request: ReceivedRequest): P
 }
 
 export function createFakeApi(mediaDirectory: string): FakeApi {
-  const database = createFakeDatabase(mediaDirectory);
+  const database = new FakeDatabase(mediaDirectory);
   const { addInterceptor, takeInterceptor } = createInterceptorList();
   const requests: ReceivedRequest[] = [];
   const abortCallbacks = new Set<() => void>();
@@ -40,7 +43,7 @@ export function createFakeApi(mediaDirectory: string): FakeApi {
     const request = await parseRequest(httpRequest);
     requests.push(request);
     const runRoute = (): Promise<Response> => routeRequest(database, request);
-    return (takeInterceptor(request) ?? runRoute)(request, runRoute);
+    return applyEtag(request, await (takeInterceptor(request) ?? runRoute)(request, runRoute));
   }
 
   return {

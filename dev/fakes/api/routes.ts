@@ -2,7 +2,6 @@ import type { Route } from './define-route';
 import { accountRoutes } from './resources/account';
 import { authRoutes } from './resources/auth';
 import { courseContentRoutes } from './resources/course-content';
-import { courseEditingRoutes } from './resources/course-editing';
 import { courseRoutes } from './resources/courses';
 import { dashboardRoutes } from './resources/dashboard';
 import { enrollmentRoutes } from './resources/enrollments';
@@ -24,7 +23,6 @@ export const ROUTES: Route[] = [
   ...accountRoutes,
   ...authRoutes,
   ...courseContentRoutes,
-  ...courseEditingRoutes,
   ...courseRoutes,
   ...dashboardRoutes,
   ...enrollmentRoutes,

@@ -1,8 +1,7 @@
-import { randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import type { AuthBrowser } from '@/device/auth-browser';
 import type { Dependencies } from '@/device/device';
 import type { Credentials } from '@/services/generated/api';
-import { calculateCodeChallenge } from '../api/resources/auth';
 
 const REDIRECT_URI = 'croquis://auth';
 
@@ -32,7 +31,7 @@ export function createFakeAuthBrowser(fetch: Dependencies['fetch']): FakeAuthBro
         response_type: 'code',
         client_id: request.clientId,
         redirect_uri: REDIRECT_URI,
-        code_challenge: calculateCodeChallenge(codeVerifier),
+        code_challenge: hash('sha256', codeVerifier, 'base64url'),
         code_challenge_method: 'S256',
       });
       const response = await fetch(`${request.authorizationEndpoint}?${query}`, {

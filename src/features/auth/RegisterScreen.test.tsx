@@ -1,5 +1,4 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { createTestStudent } from '@dev/testing/factories';
 import { readStoredText } from '@dev/testing/read-stored-text';
 import { renderApp } from '@dev/testing/render-app';
 import { doubleTapButton, fillFields, pressButton } from '@dev/testing/user-actions';
@@ -59,7 +58,10 @@ it('updates the password checklist before any submission', async () => {
 describe('with an email that is already registered', () => {
   beforeEach(async () => {
     const { api } = await renderFilledForm();
-    createTestStudent(api, { email: 'mai@example.com' });
+    api.failRequests('POST /auth/register', {
+      code: 'email_taken',
+      fieldErrors: { email: 'email_taken' },
+    });
     await pressButton('Register');
     await screen.findByRole('alert');
   });

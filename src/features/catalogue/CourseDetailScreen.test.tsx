@@ -146,6 +146,7 @@ it.each([
   ['a visitor', () => undefined],
   ['a student', createTestStudent],
 ])('navigates %s from an unpublished course to the catalogue', async (_description, createUser) => {
+  api.failRequests('GET /courses/{id}', { code: 'not_found' });
   await renderCourse(createTestCourse(api, { published: false }), createUser(api));
   await screen.findByText('This course isn’t available');
 

@@ -228,11 +228,11 @@ describe('milestones', () => {
   });
 
   it('sends the correction of a new milestone that was refused', async () => {
-    const { api, course } = await renderCourseEditor({ section: 'milestones' });
+    const { api } = await renderCourseEditor({ section: 'milestones' });
     await pressButton('Add milestone');
     await fillField('Title', 'Final garment');
     await fillField('Due in week', '10');
-    api.database.courses.updateRow(course.id, { durationWeeks: 6 });
+    api.failRequests('POST /courses/{id}/milestones', { code: 'due_week_out_of_range', count: 1 });
     await pressButton('Save');
     await screen.findByText('Not saved');
 

@@ -113,14 +113,20 @@ it('does not mark a past milestone as overdue for staff', async () => {
   expect(screen.queryByText('Overdue')).toBeNull();
 });
 
+function renderWithdrawnOutline() {
+  const outline = createOutline({ status: 'withdrawn' });
+  outline.api.failRequests('GET /courses/{id}/content', { code: 'not_enrolled' });
+  return renderApp(outline);
+}
+
 it('tells a withdrawn student that they are not enrolled', async () => {
-  await renderApp(createOutline({ status: 'withdrawn' }));
+  await renderWithdrawnOutline();
 
   expect(await screen.findByText('You’re not enrolled in this course.')).toBeOnTheScreen();
 });
 
 it('returns a withdrawn student to the dashboard', async () => {
-  const { getCurrentRoute } = await renderApp(createOutline({ status: 'withdrawn' }));
+  const { getCurrentRoute } = await renderWithdrawnOutline();
 
   await pressButton('Back to Home');
 

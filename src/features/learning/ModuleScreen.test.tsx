@@ -165,6 +165,8 @@ describe('completion', () => {
     const { api } = await renderModule();
     const [enrollment] = api.database.enrollments.listRows();
     api.database.enrollments.updateRow(enrollment.id, { status: 'withdrawn' });
+    api.failRequests('POST /modules/{id}/complete', { code: 'not_enrolled' });
+    api.failRequests('GET /courses/{id}/content', { code: 'not_enrolled' });
 
     await pressButton('Mark module complete');
 

@@ -14,7 +14,7 @@ async function readPdfOffline() {
   const course = createTestCourse(api, { modules: [MODULE] });
   createTestEnrollment(api, { student, course });
   const saveOtherPhonePosition = (position, viewedAt) =>
-    upsertPosition(api.database, student, course.modules[0].materials[0].id, {
+    upsertPosition(api.database, student.id, course.modules[0].materials[0].id, {
       position,
       viewedAt,
     });

@@ -28,6 +28,10 @@ it('sends one request for a double tap', async () => {
 
 describe('with a wrong current password', () => {
   beforeEach(async () => {
+    api.failRequests('POST /me/password', {
+      code: 'wrong_password',
+      fieldErrors: { currentPassword: 'wrong_password' },
+    });
     await fillFields({ 'Current password': 'calico2026' });
     await pressLastButton('Save password');
     await screen.findByRole('alert');

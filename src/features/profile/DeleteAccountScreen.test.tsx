@@ -81,6 +81,7 @@ it('finishes on a retry after the response was lost', async () => {
   api.dropResponses('DELETE /me', { count: 1 });
   await pressLastButton('Delete my account');
   await screen.findByText('The institute’s server can’t be reached.');
+  api.failRequests('POST /auth/refresh', { code: 'account_deleted' });
 
   await pressLastButton('Delete my account');
 
@@ -89,7 +90,7 @@ it('finishes on a retry after the response was lost', async () => {
 
 it('erases the user’s records after a deletion on another phone', async () => {
   const app = await renderFilledForm();
-  api.database.users.deleteRows();
+  api.failRequests('POST /auth/refresh', { code: 'account_deleted' });
   api.expireAccessTokens();
 
   await app.restartApp();

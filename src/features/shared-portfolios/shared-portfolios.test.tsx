@@ -1,4 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { merge } from 'es-toolkit/object';
 import { updatePortfolio } from '@dev/fakes/api/resources/portfolio';
 import { createTestCourse, createTestEnrollment, createTestStaff } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
@@ -24,7 +25,10 @@ async function renderList() {
   return app;
 }
 
-async function renderGradeEntry() {
+async function renderGradeEntry(rosterEntry) {
+  api.stubResponses('GET /courses/{id}/roster', (roster) =>
+    merge(roster, { items: [rosterEntry] }),
+  );
   const course = createTestCourse(api);
   const { id } = createTestEnrollment(api, { student: owner, course });
   const params = { courseId: course.id, courseTitle: '', enrollmentId: id, searchText: '' };
@@ -80,7 +84,7 @@ it('does not persist the portfolios across a restart', async () => {
 });
 
 it('opens a shared portfolio from the grade screen', async () => {
-  await renderGradeEntry();
+  await renderGradeEntry({ hasSharedPortfolio: true });
 
   await pressButtons('Open portfolio');
 
@@ -88,9 +92,7 @@ it('opens a shared portfolio from the grade screen', async () => {
 });
 
 it('has no button for a private portfolio on the grade screen', async () => {
-  stopSharing();
-
-  await renderGradeEntry();
+  await renderGradeEntry({ hasSharedPortfolio: false });
 
   expect(screen.queryByRole('button', { name: 'Open portfolio' })).toBeNull();
 });

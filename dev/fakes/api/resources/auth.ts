@@ -1,88 +1,59 @@
-import { createHash, randomUUID } from 'node:crypto';
 import type { AuthResult, Credentials } from '@/services/generated/api';
-import {
-  normalizeEmail,
-  normalizePassword,
-  validateEmail,
-  validateFullName,
-  validateNewPassword,
-  validatePhone,
-} from '@server/features/users/users.rules';
+import { normalizeEmail } from '@server/features/users/users.rules';
 import { ApiError } from '@server/http/api-error';
-import { createAuthSession, rotateRefreshToken } from '../auth-sessions';
+import { issueTokens } from '../auth-sessions';
 import type { FakeDatabase, UserRow } from '../database';
-import { Created, createEmptyResponse, defineRoute } from '../define-route';
-import { assertFieldsValid } from '../validate-fields';
+import { Created, definePublicRoute, defineRoute } from '../define-route';
 import { formatUser, insertUser } from './users';
 
-export function calculateCodeChallenge(codeVerifier: string): string {
-  return createHash('sha256').update(codeVerifier).digest('base64url');
-}
-
 export function createAuthResult(database: FakeDatabase, user: UserRow): AuthResult {
-  return { ...createAuthSession(database, user.id), user: formatUser(user) };
+  const session = database.authSessions.insertRow({ userId: user.id });
+  return { ...issueTokens(database, session.id), user: formatUser(user) };
 }
 
-function verifyCredentials({ users }: FakeDatabase, { email, password }: Credentials): UserRow {
-  const user = users.findRow({ email: normalizeEmail(email) });
-  if (user && normalizePassword(user.password) === normalizePassword(password)) return user;
-  throw new ApiError('invalid_credentials', 'email or password is incorrect');
+function getUserByCredentials({ users }: FakeDatabase, { email, password }: Credentials): UserRow {
+  const user = users.findRow({ email, password });
+  if (!user) throw new ApiError('invalid_credentials', 'no user has this email and password');
+  return user;
 }
 
 export const authRoutes = [
-  defineRoute('POST', '/auth/register', 'public', (database, { body }) => {
-    assertFieldsValid({
-      fullName: validateFullName(body.fullName),
-      email: validateEmail(body.email),
-      password: validateNewPassword(body.password),
-      programmeInterest: body.programmeInterest ? undefined : 'required',
-      phone: validatePhone(body.phone ?? ''),
+  definePublicRoute('POST /auth/register', (database, { body }) => {
+    const user = insertUser(database, {
+      ...body,
+      email: normalizeEmail(body.email),
+      role: 'student',
     });
-    const user = insertUser(database, { ...body, role: 'student' });
     return new Created(createAuthResult(database, user));
   }),
 
-  defineRoute('POST', '/auth/login', 'public', (database, { body }) =>
-    createAuthResult(database, verifyCredentials(database, body)),
+  definePublicRoute('POST /auth/login', (database, { body }) =>
+    createAuthResult(database, getUserByCredentials(database, body)),
   ),
 
-  defineRoute('POST', '/auth/refresh', 'public', (database, { body }) =>
-    rotateRefreshToken(database, body.refreshToken),
+  definePublicRoute('POST /auth/refresh', (database, { body }) => {
+    const session = database.authSessions.findRow({ id: body.refreshToken });
+    if (!session) throw new ApiError('invalid_refresh_token', 'refreshToken has no session');
+    return issueTokens(database, session.id);
+  }),
+
+  defineRoute('POST /auth/logout', ({ authSessions }, { user }) =>
+    authSessions.deleteRow(user.sessionId),
   ),
 
-  defineRoute('POST', '/auth/logout', 'user', ({ authSessions }, { user }) => {
-    authSessions.deleteRows({ id: user.sessionId });
-    return createEmptyResponse();
+  // The authorization code is the user's id.
+  definePublicRoute('POST /auth/authorize', (database, { query, body }) => {
+    const location = `${query.redirect_uri}?code=${getUserByCredentials(database, body).id}`;
+    return new Response(null, { status: 303, headers: { location } });
   }),
 
-  defineRoute('POST', '/auth/authorize', 'public', (database, { query, body }) => {
-    const { id: code, redirectUri } = database.authorizationCodes.insertRow({
-      id: randomUUID(),
-      userId: verifyCredentials(database, body).id,
-      codeChallenge: query.code_challenge,
-      redirectUri: query.redirect_uri,
-    });
-    const headers = { Location: `${redirectUri}?code=${code}` };
-    return new Response(null, { status: 303, headers });
-  }),
-
-  defineRoute('POST', '/auth/token', 'public', (database, { body }) => {
-    const grant = database.authorizationCodes.findRow({
-      id: body.code,
-      codeChallenge: calculateCodeChallenge(body.code_verifier),
-      redirectUri: body.redirect_uri,
-    });
-    if (!grant) {
-      const error = { code: 'invalid_grant', error: 'invalid_grant', message: 'code is not valid' };
-      return Response.json(error, { status: 400 });
-    }
-    database.authorizationCodes.deleteRows({ id: grant.id });
-    const { accessToken, refreshToken, expiresIn } = createAuthSession(database, grant.userId);
+  definePublicRoute('POST /auth/token', (database, { body }) => {
+    const tokens = createAuthResult(database, database.users.getRow(body.code));
     return {
       token_type: 'Bearer' as const,
-      access_token: accessToken,
-      refresh_token: refreshToken,
-      expires_in: expiresIn,
+      access_token: tokens.accessToken,
+      refresh_token: tokens.refreshToken,
+      expires_in: tokens.expiresIn,
     };
   }),
 ];

@@ -1,5 +1,4 @@
 import { defineRoute } from '../define-route';
-import { assertCanOpenCourse, getVisibleCourse } from './course-access';
 import { formatCourse } from './courses';
 import { listMaterials } from './materials';
 import { listStudentMilestones } from './milestones';
@@ -8,9 +7,8 @@ import { listPositions } from './positions';
 import { findCompletedAt, formatEnrollment } from './progress';
 
 export const courseContentRoutes = [
-  defineRoute('GET', '/courses/{id}/content', 'user', (database, { user, params }) => {
-    const course = getVisibleCourse(database, user, params.id);
-    assertCanOpenCourse(database, user, course.id);
+  defineRoute('GET /courses/{id}/content', (database, { user, params }) => {
+    const course = database.courses.getRow(params.id);
     const enrollment = database.enrollments.findRow({ courseId: course.id, studentId: user.id });
     return {
       course: formatCourse(database, course),

@@ -1,14 +1,10 @@
 import type { Course } from '@/services/generated/api';
-import { COURSE_LIMITS } from '@server/features/courses/courses.rules';
 import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
 import { matchesSearchQuery, normalizeSearchText } from '@server/features/search/search.rules';
-import { ApiError } from '@server/http/api-error';
-import { createRecordOnce } from '../create-once';
+import { createRowOnce } from '../create-once';
 import type { CourseRow, FakeDatabase } from '../database';
-import { defineRoute } from '../define-route';
+import { definePublicRoute, defineRoute } from '../define-route';
 import { paginateItems } from '../paginate';
-import { assertWithinLimits } from '../validate-fields';
-import { getVisibleCourse } from './course-access';
 import { listModules } from './modules';
 
 export function formatCourse(database: FakeDatabase, row: CourseRow): Course {
@@ -28,10 +24,7 @@ function compareTitles(first: CourseRow, second: CourseRow): number {
 }
 
 export const courseRoutes = [
-  defineRoute('GET', '/courses', 'optional', (database, { user, query }) => {
-    if (query.visibility === 'all' && user?.role !== 'staff') {
-      throw new ApiError(user ? 'forbidden' : 'unauthenticated', 'visibility all requires staff');
-    }
+  definePublicRoute('GET /courses', (database, { query }) => {
     const courses = database.courses
       .listRows(query.visibility === 'all' ? {} : { published: true })
       .filter(({ discipline }) => !query.discipline || discipline === query.discipline)
@@ -41,19 +34,21 @@ export const courseRoutes = [
     return paginateItems(courses, query);
   }),
 
-  defineRoute('GET', '/courses/{id}', 'optional', (database, { user, params }) => ({
-    ...formatCourse(database, getVisibleCourse(database, user, params.id)),
+  definePublicRoute('GET /courses/{id}', (database, { params }) => ({
+    ...formatCourse(database, database.courses.getRow(params.id)),
     modules: listModules(database, params.id),
   })),
 
-  defineRoute('POST', '/courses', 'staff', (database, { user, body }) => {
-    assertWithinLimits(body, COURSE_LIMITS);
-    const values = { description: '', coverKey: null, published: false, ...body };
-    return createRecordOnce(database.courses, {
-      id: body.id,
-      owner: { createdBy: user.id },
-      insertRow: (id) => database.courses.insertRow({ ...values, id, createdBy: user.id }),
-      formatRow: (row) => formatCourse(database, row),
-    });
+  defineRoute('POST /courses', (database, { user, body }) => {
+    const defaults = { description: '', coverKey: null, published: false, createdBy: user.id };
+    return createRowOnce(database.courses, { ...defaults, ...body }, (row) =>
+      formatCourse(database, row),
+    );
   }),
+
+  defineRoute('PATCH /courses/{id}', (database, { params, body }) =>
+    formatCourse(database, database.courses.updateRow(params.id, body)),
+  ),
+
+  defineRoute('DELETE /courses/{id}', ({ courses }, { params }) => courses.deleteRow(params.id)),
 ];

@@ -17,17 +17,14 @@ function formatDashboardEnrollment(
   const course = formatCourse(database, database.courses.getRow(row.courseId));
   const { id, title, discipline, level, coverKey, coverThumbhash, intakeDate, durationWeeks } =
     course;
-  const isCurriculumVisible = course.published || hasCourseAccess(row.status);
   return {
     ...formatEnrollment(database, row),
     course: { id, title, discipline, level, coverKey, coverThumbhash, intakeDate, durationWeeks },
-    modules: listModules(database, id)
-      .map((module) => ({
-        id: module.id,
-        title: module.title,
-        completedAt: findCompletedAt(database, row.id, module.id),
-      }))
-      .filter(({ completedAt }) => isCurriculumVisible || completedAt),
+    modules: listModules(database, id).map((module) => ({
+      id: module.id,
+      title: module.title,
+      completedAt: findCompletedAt(database, row.id, module.id),
+    })),
   };
 }
 
@@ -42,7 +39,7 @@ function listGrades({ grades }: FakeDatabase, enrollments: EnrollmentRow[]): Das
 }
 
 export const dashboardRoutes = [
-  defineRoute('GET', '/dashboard', 'user', (database, { user }) => {
+  defineRoute('GET /dashboard', (database, { user }) => {
     const enrollments = database.enrollments.listRows({ studentId: user.id });
     return {
       profile: formatUser(database.users.getRow(user.id)),
@@ -52,7 +49,7 @@ export const dashboardRoutes = [
         .flatMap(({ id, courseId }) => listStudentMilestones(database, courseId, id))
         .sort(compareMilestones),
       grades: listGrades(database, enrollments),
-      lastMaterialPosition: findLastPosition(database, user),
+      lastMaterialPosition: findLastPosition(database, user.id),
     };
   }),
 ];

@@ -1,10 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import {
-  findActionRefusal,
-  findApplicationRefusal,
-  getStatusAfterAction,
-} from '@server/features/enrollments/enrollments.rules';
-import { ApiError, requireRecord } from '@server/http/api-error';
+import { getStatusAfterAction } from '@server/features/enrollments/enrollments.rules';
 import { Created, defineRoute } from '../define-route';
 import { paginateItems } from '../paginate';
 import { formatCourse } from './courses';
@@ -12,7 +6,7 @@ import { formatEnrollment } from './progress';
 import { formatUser } from './users';
 
 export const enrollmentRoutes = [
-  defineRoute('GET', '/enrollments', 'staff', (database, { query }) => {
+  defineRoute('GET /enrollments', (database, { query }) => {
     const enrollments = database.enrollments
       .listRows(query.courseId ? { courseId: query.courseId } : {})
       .map((row) => ({
@@ -25,7 +19,7 @@ export const enrollmentRoutes = [
     return paginateItems(enrollments, query);
   }),
 
-  defineRoute('GET', '/enrollments/application-counts', 'staff', ({ courses, enrollments }) => ({
+  defineRoute('GET /enrollments/application-counts', ({ courses, enrollments }) => ({
     courses: courses
       .listRows()
       .map(({ id, title, intakeDate }) => {
@@ -35,20 +29,11 @@ export const enrollmentRoutes = [
       .filter(({ applicationCount }) => applicationCount > 0),
   })),
 
-  defineRoute('POST', '/enrollments', 'student', (database, { user, body }) => {
-    const { id: applicationId = randomUUID(), courseId } = body;
-    const earlierRow = database.enrollments.findRow({ courseId, studentId: user.id });
-    const earlierEnrollment = earlierRow && formatEnrollment(database, earlierRow);
-    if (earlierEnrollment && [earlierRow.id, earlierRow.applicationId].includes(applicationId)) {
-      return earlierEnrollment;
-    }
-
-    const course = database.courses.getRow(courseId);
-    const refusal = findApplicationRefusal(course, earlierEnrollment?.status);
-    if (refusal) throw new ApiError(refusal, `user cannot apply to course ${courseId}`);
+  defineRoute('POST /enrollments', (database, { user, body: { id, courseId } }) => {
+    const storedRow = database.enrollments.findRow({ courseId, studentId: user.id });
+    if (storedRow?.status === 'applied') return formatEnrollment(database, storedRow);
     const row = database.enrollments.insertRow({
-      id: earlierRow?.id ?? applicationId,
-      applicationId,
+      id: storedRow?.id ?? id,
       courseId,
       studentId: user.id,
       status: 'applied',
@@ -59,22 +44,14 @@ export const enrollmentRoutes = [
     return new Created(formatEnrollment(database, row));
   }),
 
-  defineRoute('PATCH', '/enrollments/{id}', 'user', (database, { user, params, body }) => {
-    const { enrollments, courses } = database;
-    const filter = user.role === 'staff' ? params : { ...params, studentId: user.id };
-    const row = requireRecord(enrollments.findRow(filter), 'enrollment', params.id);
-    const { status, progressPct } = formatEnrollment(database, row);
-    const { seatsLeft } = formatCourse(database, courses.getRow(row.courseId));
-
-    const refusal = findActionRefusal(body.action, { role: user.role, status, seatsLeft });
-    if (refusal === 'course_full') throw new ApiError(refusal, 'Course is full.');
-    if (refusal) throw new ApiError(refusal, `cannot ${body.action} with status ${status}`);
+  defineRoute('PATCH /enrollments/{id}', (database, { user, params, body: { action } }) => {
+    const enrollment = formatEnrollment(database, database.enrollments.getRow(params.id));
     const now = new Date().toISOString();
-    const updatedRow = enrollments.updateRow(row.id, {
-      status: getStatusAfterAction(body.action, progressPct),
-      decidedAt: body.action === 'withdraw' ? row.decidedAt : now,
-      withdrawnByStaffAt: body.action === 'withdraw' && user.role === 'staff' ? now : null,
+    const row = database.enrollments.updateRow(params.id, {
+      status: getStatusAfterAction(action, enrollment.progressPct),
+      decidedAt: action === 'withdraw' ? enrollment.decidedAt : now,
+      withdrawnByStaffAt: action === 'withdraw' && user.role === 'staff' ? now : null,
     });
-    return formatEnrollment(database, updatedRow);
+    return formatEnrollment(database, row);
   }),
 ];

@@ -1,6 +1,4 @@
 import type { PdfText } from '@/services/generated/api';
-import { getFileKind } from '@server/features/files/files.rules';
-import { ApiError } from '@server/http/api-error';
 import type { FakeDatabase, FileRow } from '../database';
 import type { ReceivedRequest } from '../received-request';
 import { readStoredFile } from './file-storage';
@@ -40,10 +38,6 @@ export function createFileResponse(
   variant: string,
   requestHeaders: ReceivedRequest['headers'],
 ): Response {
-  const kind = getFileKind(metadata.mime);
-  if ((variant === 'text' && kind !== 'pdf') || (variant === 'thumbnail' && kind === 'video')) {
-    throw new ApiError('file_not_found', `file ${id} has no variant ${variant}`);
-  }
   if (variant === 'text') return Response.json({ pages: pageTexts } satisfies PdfText);
 
   const headers = {

@@ -1,43 +1,36 @@
-import { createHash } from 'node:crypto';
-import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { hash, randomUUID } from 'node:crypto';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { detectMime } from '@/lib/detect-mime';
 import type { StoredFile } from '@/services/generated/api';
 import type { FakeDatabase, FileRow } from '../database';
 
-export function getStoredMime(bytes: Uint8Array): string {
-  return detectMime(bytes) ?? 'application/octet-stream';
-}
-
-/** The bytes are stored as they are and never decoded, so only `metadata` gives dimensions. */
+/** `bytes` are stored as they are and never decoded, so only `values` gives dimensions. */
 export function storeFile(
   database: FakeDatabase,
   bytes: Uint8Array,
-  { metadata, ...row }: Omit<FileRow, 'metadata'> & { metadata?: Partial<StoredFile> },
-): FileRow {
-  writeFileSync(path.join(database.mediaDirectory, row.id), bytes);
-  return database.files.insertRow({
-    ...row,
-    metadata: {
-      fileKey: row.id,
-      sizeBytes: bytes.length,
-      mime: getStoredMime(bytes),
-      md5: createHash('md5').update(bytes).digest('hex'),
-      width: null,
-      height: null,
-      pageCount: null,
-      durationSeconds: null,
-      thumbhash: null,
-      ...metadata,
-    },
-  });
+  {
+    fileKey = randomUUID(),
+    pageTexts,
+    ...values
+  }: Partial<StoredFile> & Pick<FileRow, 'pageTexts'>,
+): StoredFile {
+  writeFileSync(path.join(database.mediaDirectory, fileKey), bytes);
+  const metadata = {
+    fileKey,
+    sizeBytes: bytes.length,
+    mime: detectMime(bytes) ?? 'application/octet-stream',
+    md5: hash('md5', bytes),
+    width: null,
+    height: null,
+    pageCount: null,
+    durationSeconds: null,
+    thumbhash: null,
+    ...values,
+  };
+  return database.files.insertRow({ id: fileKey, metadata, pageTexts }).metadata;
 }
 
 export function readStoredFile(database: FakeDatabase, fileKey: string): Uint8Array<ArrayBuffer> {
   return new Uint8Array(readFileSync(path.join(database.mediaDirectory, fileKey)));
-}
-
-export function deleteStoredFile(database: FakeDatabase, fileKey: string): void {
-  database.files.deleteRows({ id: fileKey });
-  rmSync(path.join(database.mediaDirectory, fileKey));
 }

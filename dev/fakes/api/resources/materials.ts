@@ -1,16 +1,15 @@
 import type { CreateMaterialRequest, Material, MaterialImage } from '@/services/generated/api';
-import { normalizeLinkUrl } from '@server/features/materials/links.rules';
-import { extractImageKeys, normalizeMarkdown } from '@server/features/materials/markdown.rules';
+import { extractImageKeys } from '@server/features/materials/markdown.rules';
 import {
   EMPTY_FILE_PROPERTIES,
-  findMaterialSourceError,
-  MATERIAL_LIMITS,
+  mergeMaterialSource,
 } from '@server/features/materials/materials.rules';
 import { getNextOrder, sortItems } from '@server/features/projects/projects.rules';
-import { createRecordOnce } from '../create-once';
+import { createRowOnce } from '../create-once';
 import type { FakeDatabase, MaterialRow } from '../database';
 import { defineRoute } from '../define-route';
-import { assertFieldsValid, assertWithinLimits } from '../validate-fields';
+import { reorderRows } from '../reorder-rows';
+import type { NewRow } from '../table';
 
 function formatImage({ files }: FakeDatabase, fileKey: string): MaterialImage {
   const { pageCount, durationSeconds, ...image } = files.getRow(fileKey).metadata;
@@ -30,34 +29,32 @@ export function listMaterials(database: FakeDatabase, moduleId: string): Materia
   return rows.map((row) => formatMaterial(database, row));
 }
 
-export function insertMaterial(
-  { materials, modules }: FakeDatabase,
+export function buildMaterialRow(
+  { materials }: FakeDatabase,
   moduleId: string,
-  values: CreateMaterialRequest & { id: string },
-): MaterialRow {
-  const url = values.url ? normalizeLinkUrl(values.url) : null;
-  assertWithinLimits(values, MATERIAL_LIMITS);
-  assertFieldsValid({
-    url: values.url && !url ? 'invalid' : undefined,
-    ...findMaterialSourceError(values.type, values)?.fieldErrors,
-  });
-  return materials.insertRow({
-    ...values,
-    moduleId: modules.getRow(moduleId).id,
-    order: getNextOrder(materials.listRows({ moduleId })),
-    fileKey: values.fileKey ?? null,
-    url,
-    body: values.body ? normalizeMarkdown(values.body) : null,
-  });
+  values: CreateMaterialRequest,
+): NewRow<MaterialRow> {
+  const order = getNextOrder(materials.listRows({ moduleId }));
+  return { fileKey: null, url: null, body: null, ...values, moduleId, order };
 }
 
 export const materialRoutes = [
-  defineRoute('POST', '/modules/{id}/materials', 'staff', (database, { params, body }) =>
-    createRecordOnce(database.materials, {
-      id: body.id,
-      owner: { moduleId: params.id },
-      insertRow: (id) => insertMaterial(database, params.id, { ...body, id }),
-      formatRow: (row) => formatMaterial(database, row),
-    }),
+  defineRoute('POST /modules/{id}/materials', (database, { params, body }) =>
+    createRowOnce(database.materials, buildMaterialRow(database, params.id, body), (row) =>
+      formatMaterial(database, row),
+    ),
+  ),
+
+  defineRoute('PUT /modules/{id}/materials/order', ({ materials }, { params, body }) =>
+    reorderRows(materials, { moduleId: params.id }, body.ids),
+  ),
+
+  defineRoute('PATCH /materials/{id}', (database, { params: { id }, body }) => {
+    const source = mergeMaterialSource(database.materials.getRow(id), body);
+    return formatMaterial(database, database.materials.updateRow(id, { ...body, ...source }));
+  }),
+
+  defineRoute('DELETE /materials/{id}', ({ materials }, { params }) =>
+    materials.deleteRow(params.id),
   ),
 ];

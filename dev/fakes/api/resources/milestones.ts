@@ -1,14 +1,8 @@
-import type { CreateMilestoneRequest, Milestone, StudentMilestone } from '@/services/generated/api';
-import {
-  calculateDueDate,
-  compareMilestones,
-  MILESTONE_LIMITS,
-} from '@server/features/milestones/milestones.rules';
-import { ApiError } from '@server/http/api-error';
-import { createRecordOnce } from '../create-once';
+import type { Milestone, StudentMilestone } from '@/services/generated/api';
+import { calculateDueDate, compareMilestones } from '@server/features/milestones/milestones.rules';
+import { createRowOnce } from '../create-once';
 import type { FakeDatabase, MilestoneRow } from '../database';
 import { defineRoute } from '../define-route';
-import { assertWithinLimits } from '../validate-fields';
 import { findCompletedAt } from './progress';
 
 export function formatMilestone({ courses }: FakeDatabase, row: MilestoneRow): Milestone {
@@ -30,27 +24,18 @@ export function listStudentMilestones(
     .sort(compareMilestones);
 }
 
-export function insertMilestone(
-  { courses, milestones }: FakeDatabase,
-  courseId: string,
-  values: CreateMilestoneRequest & { id: string },
-): MilestoneRow {
-  assertWithinLimits(values, MILESTONE_LIMITS);
-  if (values.dueWeek > courses.getRow(courseId).durationWeeks) {
-    throw new ApiError('due_week_out_of_range', `dueWeek ${values.dueWeek} exceeds durationWeeks`, {
-      fieldErrors: { dueWeek: 'due_week_out_of_range' },
-    });
-  }
-  return milestones.insertRow({ ...values, courseId, moduleId: values.moduleId ?? null });
-}
-
 export const milestoneRoutes = [
-  defineRoute('POST', '/courses/{id}/milestones', 'staff', (database, { params, body }) =>
-    createRecordOnce(database.milestones, {
-      id: body.id,
-      owner: { courseId: params.id },
-      insertRow: (id) => insertMilestone(database, params.id, { ...body, id }),
-      formatRow: (row) => formatMilestone(database, row),
-    }),
+  defineRoute('POST /courses/{id}/milestones', (database, { params, body }) =>
+    createRowOnce(database.milestones, { moduleId: null, ...body, courseId: params.id }, (row) =>
+      formatMilestone(database, row),
+    ),
+  ),
+
+  defineRoute('PATCH /milestones/{id}', (database, { params, body }) =>
+    formatMilestone(database, database.milestones.updateRow(params.id, body)),
+  ),
+
+  defineRoute('DELETE /milestones/{id}', ({ milestones }, { params }) =>
+    milestones.deleteRow(params.id),
   ),
 ];

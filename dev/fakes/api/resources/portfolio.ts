@@ -1,25 +1,20 @@
-import { randomUUID } from 'node:crypto';
 import type { Portfolio, SharedPortfolio, UpdatePortfolioRequest } from '@/services/generated/api';
 import {
   DEFAULT_PORTFOLIO_TITLE,
-  PORTFOLIO_LIMITS,
   PREVIEW_ITEM_COUNT,
   selectItems,
 } from '@server/features/portfolio/portfolio.rules';
 import { matchesSearchQuery } from '@server/features/search/search.rules';
-import { ApiError, requireRecord } from '@server/http/api-error';
+import { requireRecord } from '@server/http/api-error';
 import type { FakeDatabase, PortfolioRow } from '../database';
 import { defineRoute } from '../define-route';
 import { paginateItems } from '../paginate';
-import { assertWithinLimits } from '../validate-fields';
-import { findSharedPortfolio } from './portfolio-access';
 import { formatWorkItem } from './work-items';
 
 function getOrCreatePortfolio({ portfolios }: FakeDatabase, ownerId: string): PortfolioRow {
   return (
     portfolios.findRow({ ownerId }) ??
     portfolios.insertRow({
-      id: randomUUID(),
       ownerId,
       title: DEFAULT_PORTFOLIO_TITLE,
       bio: null,
@@ -54,35 +49,30 @@ export function updatePortfolio(
   ownerId: string,
   changes: UpdatePortfolioRequest,
 ): Portfolio {
-  assertWithinLimits(
-    { ...changes, itemIds: changes.itemIds?.length },
-    { ...PORTFOLIO_LIMITS, itemIds: PORTFOLIO_LIMITS.itemCount },
-  );
   const { id } = getOrCreatePortfolio(database, ownerId);
   const updatedAt = new Date().toISOString();
   return formatPortfolio(database, database.portfolios.updateRow(id, { ...changes, updatedAt }));
 }
 
 export const portfolioRoutes = [
-  defineRoute('GET', '/portfolio', 'student', (database, { user }) =>
+  defineRoute('GET /portfolio', (database, { user }) =>
     formatPortfolio(database, getOrCreatePortfolio(database, user.id)),
   ),
 
-  defineRoute('PATCH', '/portfolio', 'student', (database, { user, body }) =>
+  defineRoute('PATCH /portfolio', (database, { user, body }) =>
     updatePortfolio(database, user.id, body),
   ),
 
   // The body is a PDF header followed by the title and the captions, one per line.
-  defineRoute('GET', '/portfolio/export', 'student', (database, { user }) => {
+  defineRoute('GET /portfolio/export', (database, { user }) => {
     const { title, items } = formatPortfolio(database, getOrCreatePortfolio(database, user.id));
-    if (items.length === 0) throw new ApiError('portfolio_empty', 'portfolio has no items');
     const lines = ['%PDF-1.7', title, ...items.map(({ caption }) => caption)];
     return new Response(lines.join('\n'), { headers: { 'Content-Type': 'application/pdf' } });
   }),
 
-  defineRoute('GET', '/portfolio/unprintable-texts', 'student', () => ({ items: [] })),
+  defineRoute('GET /portfolio/unprintable-texts', () => ({ items: [] })),
 
-  defineRoute('GET', '/portfolios', 'staff', (database, { query }) => {
+  defineRoute('GET /portfolios', (database, { query }) => {
     const summaries = database.portfolios
       .listRows({ visibility: 'institute' })
       .filter(({ ownerId }) => {
@@ -98,8 +88,8 @@ export const portfolioRoutes = [
     return paginateItems(summaries, query);
   }),
 
-  defineRoute('GET', '/portfolios/{ownerId}', 'staff', (database, { params: { ownerId } }) => {
-    const row = requireRecord(findSharedPortfolio(database, ownerId), 'portfolio of user', ownerId);
-    return formatSharedPortfolio(database, row);
+  defineRoute('GET /portfolios/{ownerId}', (database, { params: { ownerId } }) => {
+    const row = database.portfolios.findRow({ ownerId, visibility: 'institute' });
+    return formatSharedPortfolio(database, requireRecord(row, 'portfolio of user', ownerId));
   }),
 ];

@@ -4,10 +4,8 @@ import type {
   SavePositionRequest,
 } from '@/services/generated/api';
 import { mergePositions } from '@server/features/positions/positions.rules';
-import type { AuthenticatedUser } from '../auth-sessions';
 import type { FakeDatabase, PositionRow } from '../database';
 import { defineRoute } from '../define-route';
-import { assertCanOpenCourse, canOpenCourse } from './course-access';
 import { formatMaterial } from './materials';
 
 function formatPosition({ id, userId, courseId, ...position }: PositionRow): MaterialPosition {
@@ -35,13 +33,11 @@ export function listPositions(
 
 export function findLastPosition(
   database: FakeDatabase,
-  user: AuthenticatedUser,
+  userId: string,
 ): LastMaterialPosition | null {
-  const row = listPositionRows(database, { userId: user.id }).findLast(({ courseId }) =>
-    canOpenCourse(database, user, courseId),
-  );
+  const row = listPositionRows(database, { userId }).at(-1);
   if (!row) return null;
-  const { id, userId, ...position } = row;
+  const position = { ...formatPosition(row), courseId: row.courseId };
   const material = formatMaterial(database, database.materials.getRow(row.materialId));
   const { moduleId, title, type, pageCount, durationSeconds } = material;
   return { ...position, moduleId, title, type, pageCount, durationSeconds };
@@ -49,27 +45,19 @@ export function findLastPosition(
 
 export function upsertPosition(
   database: FakeDatabase,
-  user: AuthenticatedUser,
+  userId: string,
   materialId: string,
   { position, isFinished = false, viewedAt }: SavePositionRequest,
 ): PositionRow {
   const { materials, modules, positions } = database;
   const { courseId } = modules.getRow(materials.getRow(materialId).moduleId);
-  assertCanOpenCourse(database, user, courseId);
-  const row = {
-    id: `${user.id}/${materialId}`,
-    userId: user.id,
-    courseId,
-    materialId,
-    position,
-    isFinished,
-    viewedAt: new Date(Math.min(Date.parse(viewedAt), Date.now())).toISOString(),
-  };
-  return positions.insertRow(mergePositions(positions.findRow({ id: row.id }), row));
+  const id = `${userId}/${materialId}`;
+  const row = { id, userId, courseId, materialId, position, isFinished, viewedAt };
+  return positions.insertRow(mergePositions(positions.findRow({ id }), row));
 }
 
 export const positionRoutes = [
-  defineRoute('PUT', '/materials/{id}/position', 'student', (database, { user, params, body }) =>
-    formatPosition(upsertPosition(database, user, params.id, body)),
+  defineRoute('PUT /materials/{id}/position', (database, { user, params, body }) =>
+    formatPosition(upsertPosition(database, user.id, params.id, body)),
   ),
 ];

@@ -1,14 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import type { Enrollment } from '@/services/generated/api';
 import {
   calculateProgressPercent,
   getStatusForProgress,
 } from '@server/features/progress/progress.rules';
-import { ApiError, requireRecord } from '@server/http/api-error';
-import type { AuthenticatedUser } from '../auth-sessions';
+import { requireRecord } from '@server/http/api-error';
 import type { EnrollmentRow, FakeDatabase } from '../database';
-import { createEmptyResponse, defineRoute } from '../define-route';
-import { assertCanOpenCourse } from './course-access';
+import { defineRoute } from '../define-route';
 import { listModules } from './modules';
 
 export function findCompletedAt(
@@ -25,65 +22,45 @@ export function insertCompletion(
   recordId: string,
 ): void {
   if (completions.findRow({ enrollmentId, recordId })) return;
-  const completedAt = new Date().toISOString();
-  completions.insertRow({ id: randomUUID(), enrollmentId, recordId, completedAt });
+  completions.insertRow({ enrollmentId, recordId, completedAt: new Date().toISOString() });
 }
 
 /** Derives `progressPct` and `status` from the course's current modules. */
-export function formatEnrollment(
-  database: FakeDatabase,
-  { applicationId, ...row }: EnrollmentRow,
-): Enrollment {
+export function formatEnrollment(database: FakeDatabase, row: EnrollmentRow): Enrollment {
   const modules = listModules(database, row.courseId);
   const completedCount = modules.filter(({ id }) => findCompletedAt(database, row.id, id)).length;
   const progressPct = calculateProgressPercent(completedCount, modules.length);
   return { ...row, progressPct, status: getStatusForProgress(row.status, progressPct) };
 }
 
-function getApprovedEnrollment(
-  database: FakeDatabase,
-  student: AuthenticatedUser,
+function getEnrollment(
+  { enrollments }: FakeDatabase,
+  studentId: string,
   { courseId }: { courseId: string },
 ): EnrollmentRow {
-  assertCanOpenCourse(database, student, courseId);
-  const enrollment = database.enrollments.findRow({ courseId, studentId: student.id });
-  return requireRecord(enrollment, 'enrollment in course', courseId);
-}
-
-function getMilestoneEnrollment(
-  database: FakeDatabase,
-  student: AuthenticatedUser,
-  milestoneId: string,
-): EnrollmentRow {
-  const milestone = database.milestones.getRow(milestoneId);
-  const enrollment = getApprovedEnrollment(database, student, milestone);
-  if (milestone.moduleId) {
-    throw new ApiError('milestone_has_module', `milestone ${milestoneId} has a module`);
-  }
-  return enrollment;
+  return requireRecord(enrollments.findRow({ courseId, studentId }), 'enrollment in', courseId);
 }
 
 export const progressRoutes = [
-  defineRoute('POST', '/modules/{id}/complete', 'student', (database, { user, params }) => {
-    const enrollment = getApprovedEnrollment(database, user, database.modules.getRow(params.id));
+  defineRoute('POST /modules/{id}/complete', (database, { user, params }) => {
+    const enrollment = getEnrollment(database, user.id, database.modules.getRow(params.id));
     insertCompletion(database, enrollment.id, params.id);
     return formatEnrollment(database, enrollment);
   }),
 
-  defineRoute('DELETE', '/modules/{id}/complete', 'student', (database, { user, params }) => {
-    const enrollment = getApprovedEnrollment(database, user, database.modules.getRow(params.id));
+  defineRoute('DELETE /modules/{id}/complete', (database, { user, params }) => {
+    const enrollment = getEnrollment(database, user.id, database.modules.getRow(params.id));
     database.completions.deleteRows({ enrollmentId: enrollment.id, recordId: params.id });
     return formatEnrollment(database, enrollment);
   }),
 
-  defineRoute('POST', '/milestones/{id}/complete', 'student', (database, { user, params }) => {
-    insertCompletion(database, getMilestoneEnrollment(database, user, params.id).id, params.id);
-    return createEmptyResponse();
+  defineRoute('POST /milestones/{id}/complete', (database, { user, params }) => {
+    const enrollment = getEnrollment(database, user.id, database.milestones.getRow(params.id));
+    insertCompletion(database, enrollment.id, params.id);
   }),
 
-  defineRoute('DELETE', '/milestones/{id}/complete', 'student', (database, { user, params }) => {
-    const enrollment = getMilestoneEnrollment(database, user, params.id);
+  defineRoute('DELETE /milestones/{id}/complete', (database, { user, params }) => {
+    const enrollment = getEnrollment(database, user.id, database.milestones.getRow(params.id));
     database.completions.deleteRows({ enrollmentId: enrollment.id, recordId: params.id });
-    return createEmptyResponse();
   }),
 ];

@@ -1,30 +1,18 @@
 import type { CreateProjectRequest } from '@/services/generated/api';
-import { PROJECT_LIMITS } from '@server/features/projects/projects.rules';
-import { createRecordOnce } from '../create-once';
+import { createRowOnce } from '../create-once';
 import type { FakeDatabase, ProjectRow } from '../database';
-import { createEmptyResponse, defineRoute } from '../define-route';
+import { defineRoute } from '../define-route';
 import { paginateItems } from '../paginate';
-import { assertWithinLimits } from '../validate-fields';
-import { deleteWorkItem, formatProject, getOwnRow } from './work-items';
+import type { NewRow } from '../table';
+import { formatProject } from './work-items';
 
-export function insertProject(
-  database: FakeDatabase,
-  ownerId: string,
-  values: CreateProjectRequest & { id: string },
-): ProjectRow {
-  assertWithinLimits(values, PROJECT_LIMITS);
-  return database.projects.insertRow({
-    description: null,
-    courseId: null,
-    status: 'idea',
-    updatedAt: new Date().toISOString(),
-    ...values,
-    ownerId,
-  });
+export function buildProjectRow(ownerId: string, values: CreateProjectRequest): NewRow<ProjectRow> {
+  const updatedAt = new Date().toISOString();
+  return { description: null, courseId: null, status: 'idea', updatedAt, ...values, ownerId };
 }
 
 export const projectRoutes = [
-  defineRoute('GET', '/projects', 'student', (database, { user, query }) => {
+  defineRoute('GET /projects', (database, { user, query }) => {
     const projects = database.projects
       .listRows({ ownerId: user.id })
       .reverse()
@@ -33,27 +21,19 @@ export const projectRoutes = [
     return paginateItems(projects, query);
   }),
 
-  defineRoute('POST', '/projects', 'student', (database, { user, body }) =>
-    createRecordOnce(database.projects, {
-      id: body.id,
-      owner: { ownerId: user.id },
-      insertRow: (id) => insertProject(database, user.id, { ...body, id }),
-      formatRow: (row) => formatProject(database, row),
-    }),
+  defineRoute('POST /projects', (database, { user, body }) =>
+    createRowOnce(database.projects, buildProjectRow(user.id, body), (row) =>
+      formatProject(database, row),
+    ),
   ),
 
-  defineRoute('PATCH', '/projects/{id}', 'student', (database, { user, params, body }) => {
-    assertWithinLimits(body, PROJECT_LIMITS);
-    const { id } = getOwnRow(database.projects, user.id, params.id);
+  defineRoute('PATCH /projects/{id}', (database, { params, body }) => {
     const updatedAt = new Date().toISOString();
-    return formatProject(database, database.projects.updateRow(id, { ...body, updatedAt }));
+    return formatProject(database, database.projects.updateRow(params.id, { ...body, updatedAt }));
   }),
 
-  defineRoute('DELETE', '/projects/{id}', 'student', (database, { user, params }) => {
-    const { id } = getOwnRow(database.projects, user.id, params.id);
-    for (const item of database.workItems.listRows({ projectId: id }))
-      deleteWorkItem(database, item);
-    database.projects.deleteRows({ id });
-    return createEmptyResponse();
+  defineRoute('DELETE /projects/{id}', ({ projects, workItems }, { params }) => {
+    projects.deleteRow(params.id);
+    workItems.deleteRows({ projectId: params.id });
   }),
 ];

@@ -10,12 +10,12 @@ import { createTestApi } from '@dev/testing/fakes';
 import { renderApp } from '@dev/testing/render-app';
 import { pressButton } from '@dev/testing/user-actions';
 
-let api, enrollment, nextEnrollment, params;
+let api, enrollment, params;
 
 beforeEach(() => {
   api = createTestApi();
   const course = createTestCourse(api);
-  [enrollment, nextEnrollment] = ['Asha Verma', 'Yuki Mori'].map((fullName) =>
+  [enrollment] = ['Asha Verma', 'Yuki Mori'].map((fullName) =>
     createTestEnrollment(api, { student: createTestStudent(api, { fullName }), course }),
   );
   params = {
@@ -56,7 +56,10 @@ it.each([
 });
 
 it('suggests a label that was used for another student', async () => {
-  createTestGrade(api, { enrollment: nextEnrollment, label: 'Bodice block' });
+  api.stubResponses('GET /courses/{id}/roster', (roster) => ({
+    ...roster,
+    gradeLabels: ['Bodice block'],
+  }));
   await renderGradeEntry();
 
   await userEvent.press(screen.getByRole('radio', { name: 'Bodice block' }));
