@@ -43,6 +43,9 @@ export const STATUS_BY_ERROR_CODE = {
   file_type_unsupported: 415,
   file_corrupt: 415,
   pdf_password_protected: 415,
+  video_codec_unsupported: 415,
+  video_edits_unsupported: 415,
+  video_multiple_audio_tracks: 415,
 
   rate_limited: 429,
   internal_error: 500,

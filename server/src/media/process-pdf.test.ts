@@ -1,7 +1,8 @@
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { downloadTestFile, uploadTestFile } from '../../test/support/file-factories.ts';
-import { createTestPdf } from '../../test/support/media-fixtures.ts';
+import { createTestFormPdf, readDarkestValue } from '../../test/support/form-fixtures.ts';
+import { createTestPdf, readFixture } from '../../test/support/media-fixtures.ts';
 import { startTestServer } from '../../test/support/test-server.ts';
 import { createTestStudent } from '../../test/support/user-factories.ts';
 
@@ -41,6 +42,24 @@ it('serves a thumbnail of the first page', async () => {
   const thumbnail = await downloadTestFile(client, body.fileKey, 'thumbnail');
 
   expect(await sharp(thumbnail).metadata()).toMatchObject({ width: 540, height: 720 });
+});
+
+it('serves form values and typed comments after the text of their page', async () => {
+  const { body, client } = await uploadPdf(readFixture('filled-form.pdf'));
+
+  const response = await client.get(`/files/${body.fileKey}?variant=text`);
+
+  expect(response.body.pages).toEqual([
+    'Specification sheet Fabric: Comment: Sketch: Lining: Lengthen the peplum Seersucker Habotai',
+  ]);
+});
+
+it('shows a form value in the thumbnail', async () => {
+  const { body, client } = await uploadPdf(await createTestFormPdf('Habotai'));
+
+  const thumbnail = await downloadTestFile(client, body.fileKey, 'thumbnail');
+
+  expect(await readDarkestValue(sharp(thumbnail))).toBeLessThan(50);
 });
 
 it('returns 415 for a PDF with a password', async () => {

@@ -2,6 +2,7 @@ import { readFile, rename, writeFile } from 'node:fs/promises';
 import { PDFiumLibrary, type PDFiumDocument, type PDFiumPage } from '@hyzyla/pdfium';
 import { ApiError } from '../http/api-error.ts';
 import type { MediaProperties, MediaTask } from './media-task.ts';
+import { extractAnnotationTexts } from './pdf-annotations.ts';
 import { normalizePdfText } from './pdf-text.ts';
 import { calculateThumbhash, GRID_THUMBNAIL, writeThumbnail, type Bitmap } from './thumbnails.ts';
 
@@ -23,6 +24,7 @@ export async function renderPdfPage(page: PDFiumPage, longEdgePixels: number): P
   const scale = longEdgePixels / Math.max(originalWidth, originalHeight);
   const { data, width, height } = await page.render({
     render: 'bitmap',
+    renderFormFields: true,
     width: Math.ceil(originalWidth * scale),
     height: Math.ceil(originalHeight * scale),
   });
@@ -31,7 +33,10 @@ export async function renderPdfPage(page: PDFiumPage, longEdgePixels: number): P
 
 export async function processPdf({ paths }: MediaTask): Promise<MediaProperties> {
   const document = await openDocument(paths.upload);
-  const pages = Array.from(document.pages(), (page) => normalizePdfText(page.getText()));
+  const annotationTexts = await extractAnnotationTexts(paths.upload);
+  const pages = Array.from(document.pages(), (page, index) =>
+    normalizePdfText(`${page.getText()}\n${annotationTexts[index] ?? ''}`),
+  );
   if (pages.length === 0) throw new ApiError('file_corrupt', 'PDF has no pages');
 
   const firstPage = document.getPage(0);

@@ -10,16 +10,16 @@ import {
   Output,
   QTFF,
   StreamTarget,
+  type InputTrack,
   type InputVideoTrack,
   type StreamTargetChunk,
 } from 'mediabunny';
 import { ApiError } from '../http/api-error.ts';
 import type { MediaProperties, MediaTask } from './media-task.ts';
+import { selectPlayableTracks } from './video-tracks.ts';
+import { calculateTrimEnd, DURATION_TOLERANCE_SECONDS } from './video-trim.ts';
 
-/** Videos are not re-encoded, so an editing codec such as ProRes would not play on a phone. */
-const PLAYABLE_CODECS = ['avc', 'hevc', 'vp9', 'av1'];
 const WRITE_CHUNK_BYTES = 4 * 1024 * 1024;
-const DURATION_TOLERANCE_SECONDS = 1;
 
 async function readVideo<Result>(
   path: string,
@@ -46,7 +46,11 @@ async function createFileTarget(path: string): Promise<StreamTarget> {
 }
 
 /** Copies the packets and the rotation into a new MP4, without the tags that hold the location. */
-async function remuxToMp4(input: Input, outputPath: string): Promise<void> {
+async function remuxToMp4(
+  input: Input,
+  { tracks, endSeconds }: { tracks: InputTrack[]; endSeconds: number },
+  outputPath: string,
+): Promise<void> {
   const output = new Output({
     // Writing the index first would hold every packet in memory.
     format: new Mp4OutputFormat({ fastStart: false }),
@@ -55,15 +59,18 @@ async function remuxToMp4(input: Input, outputPath: string): Promise<void> {
   const conversion = await Conversion.init({
     input,
     output,
-    tracks: 'primary',
+    tracks: 'all',
+    video: (track) => ({ discard: !tracks.includes(track) }),
+    audio: (track) => ({ discard: !tracks.includes(track) }),
+    trim: { end: endSeconds },
     copy: { mode: 'forced' },
     tags: {},
     showWarnings: false,
   });
-  const [discarded] = conversion.discardedTracks;
+  const discarded = conversion.discardedTracks.find(({ track }) => tracks.includes(track));
   if (discarded) {
     throw new ApiError(
-      'file_type_unsupported',
+      'video_codec_unsupported',
       `${discarded.track.type} track cannot be stored in an MP4: ${discarded.reason}`,
     );
   }
@@ -72,20 +79,15 @@ async function remuxToMp4(input: Input, outputPath: string): Promise<void> {
 
 export async function processVideo({ paths }: MediaTask): Promise<MediaProperties> {
   const declaredSeconds = await readVideo(paths.upload, async (input, track) => {
-    const codec = (await track.getCodec()) ?? 'unknown';
-    if (!PLAYABLE_CODECS.includes(codec)) {
-      throw new ApiError(
-        'file_type_unsupported',
-        `video codec is ${codec}, expected one of ${PLAYABLE_CODECS.join(', ')}`,
-      );
-    }
-    await remuxToMp4(input, paths.original);
-    return track.getDurationFromMetadata();
+    const tracks = await selectPlayableTracks(input, track);
+    const endSeconds = await calculateTrimEnd(paths.upload, tracks);
+    await remuxToMp4(input, { tracks, endSeconds }, paths.original);
+    return Math.min(endSeconds, (await track.getDurationFromMetadata()) ?? 0);
   });
 
   return readVideo(paths.original, async (input, track) => {
     const durationSeconds = await input.computeDuration();
-    if (durationSeconds < (declaredSeconds ?? 0) - DURATION_TOLERANCE_SECONDS) {
+    if (durationSeconds < declaredSeconds - DURATION_TOLERANCE_SECONDS) {
       throw new ApiError(
         'file_corrupt',
         `video is truncated at ${durationSeconds} of ${declaredSeconds} seconds`,

@@ -48,6 +48,12 @@ export const errors = {
   file_type_unsupported: 'This type of file isn’t supported here.',
   file_corrupt: 'This file is damaged and can’t be opened.',
   pdf_password_protected: 'This PDF has a password. Save a copy without one and add that.',
+  video_codec_unsupported:
+    'Some phones can’t play this video. Export it as an MP4 with H.264 video (8-bit, 4:2:0) and AAC sound, and add that.',
+  video_edits_unsupported:
+    'This video has cuts or speed changes that would be lost. Export it as a new MP4 (H.264 and AAC), and add that.',
+  video_multiple_audio_tracks:
+    'This video has two or more sound tracks, and students would hear only one. Export it with the sound mixed into one track.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
   internal_error: 'The institute’s server had a problem.',
   service_unavailable: 'The institute’s server is unavailable right now.',

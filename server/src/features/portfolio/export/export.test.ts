@@ -1,7 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { PDFiumLibrary } from '@hyzyla/pdfium';
+import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { listMediaFiles } from '../../../../test/support/file-factories.ts';
+import { createTestFormPdf, readDarkestValue } from '../../../../test/support/form-fixtures.ts';
 import {
   createTestImage,
   createTestJpeg,
@@ -49,6 +51,21 @@ it('prints each image and each page of a PDF with its caption, in order', async 
     '01 Lookbook · 2/2',
     '02 Wrap dress',
   ]);
+});
+
+it('prints the form values of a PDF', async () => {
+  const form = {
+    content: await createTestFormPdf('Habotai'),
+    mime: 'application/pdf',
+    pageCount: 1,
+  };
+
+  const [, page] = await exportPages({ items: [form] });
+
+  const { data, width, height } = await page.render();
+  const image = sharp(data, { raw: { width, height, channels: 4 } });
+  const areaAboveCaption = image.extract({ left: 0, top: 0, width, height: 600 });
+  expect(await readDarkestValue(areaAboveCaption)).toBeLessThan(50);
 });
 
 it('uses landscape orientation for a wide image', async () => {
