@@ -102,7 +102,21 @@ button {
   text-decoration: none;
 }
 
-.text-link:active {
+.secondary-button {
+  display: grid;
+  place-items: center;
+  min-height: 48px;
+  padding: 0 20px;
+  border: 1px solid var(--border);
+  border-radius: 999px;
+  background: var(--card);
+  color: inherit;
+  font-weight: 700;
+  text-decoration: none;
+}
+
+.text-link:active,
+.secondary-button:active {
   opacity: 0.6;
 }
 

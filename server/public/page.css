@@ -21,6 +21,8 @@
 
 :root {
   --background: #ffffff;
+  --card: #ffffff;
+  --border: #e7e7ea;
   --foreground: #09090b;
   --muted: #f4f4f5;
   --muted-foreground: #63636c;
@@ -29,6 +31,10 @@
   --primary-foreground: #ffffff;
   --primary-gradient: linear-gradient(135deg, #05875f, #046c4e);
   --primary-shadow: #10b98159;
+  --fashion: #a3431f;
+  --fashion-subtle: #fbeae2;
+  --interior: #33427a;
+  --interior-subtle: #e8ebf8;
   --warning: #8a5200;
   --warning-subtle: #fdf1d6;
   --danger: #b91c1c;
@@ -38,6 +44,8 @@
 @media (prefers-color-scheme: dark) {
   :root {
     --background: #09090b;
+    --card: #18181b;
+    --border: #27272a;
     --foreground: #fafafa;
     --muted: #232327;
     --muted-foreground: #a1a1aa;
@@ -46,6 +54,10 @@
     --primary-foreground: #022c22;
     --primary-gradient: linear-gradient(135deg, #34d399, #10b981);
     --primary-shadow: #10b98133;
+    --fashion: #f3b296;
+    --fashion-subtle: #38201a;
+    --interior: #b4c0f5;
+    --interior-subtle: #1d2340;
     --warning: #f5c76a;
     --warning-subtle: #33270e;
     --danger: #fca5a5;
@@ -156,4 +168,58 @@ svg {
   display: block;
   color: var(--foreground);
   font: inherit;
+}
+
+.section-header {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  justify-content: space-between;
+  margin: 28px 0 12px;
+}
+
+.section-header h2 {
+  font-size: 1.25rem;
+  font-weight: 800;
+  letter-spacing: -0.03em;
+}
+
+.list-group {
+  padding: 0;
+  border: 1px solid var(--border);
+  border-radius: 28px;
+  background: var(--card);
+  list-style: none;
+}
+
+.list-group li {
+  padding: 12px 20px;
+}
+
+.list-group li + li {
+  border-top: 1px solid var(--border);
+}
+
+.list-group :is(h2, h3) {
+  font-size: 0.9375rem;
+}
+
+.section-header p,
+.list-group p {
+  color: var(--muted-foreground);
+  font-size: 0.8125rem;
+}
+
+.badge {
+  padding: 4px 10px;
+  border-radius: 999px;
+  background: var(--muted);
+  color: var(--muted-foreground);
+  font-size: 0.75rem;
+  font-weight: 700;
+}
+
+.badge.primary {
+  background: var(--primary-subtle);
+  color: var(--primary);
 }

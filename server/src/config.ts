@@ -7,10 +7,12 @@ const commaSeparatedSchema = z.string().transform((value) =>
     .filter(Boolean),
 );
 
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
+
 const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(10),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
+  PUBLIC_URL: httpUrlSchema.transform((url) => url.replace(/\/+$/, '')),
   MEDIA_DIRECTORY: z.string().min(1),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
@@ -20,6 +22,9 @@ const environmentSchema = z.object({
     .pipe(z.array(z.url()).min(1))
     .default(['croquis://auth']),
   CORS_ORIGINS: commaSeparatedSchema.default([]),
+  PRIVACY_POLICY_URL: httpUrlSchema.optional(),
+  APP_STORE_URL: httpUrlSchema.optional(),
+  PLAY_STORE_URL: httpUrlSchema.optional(),
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
   IDLE_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(3600).default(120),
   SHUTDOWN_TIMEOUT_SECONDS: z.coerce.number().int().min(0).max(3600).default(25),

@@ -5,6 +5,9 @@ import helmet from 'helmet';
 import type { Dependencies } from './dependencies.ts';
 import { createSignInErrorSender } from './features/auth/sign-in-errors.ts';
 import { sendTokenError } from './features/auth/token-errors.ts';
+import { createCoursePageErrorSender } from './features/pages/course-page.ts';
+import { createDeletionPageErrorSender } from './features/pages/deletion-page.ts';
+import { COURSE_PAGES_PATH, DELETION_PAGE_PATH } from './features/pages/pages.rules.ts';
 import {
   createForgotPageErrorSender,
   createResetPageErrorSender,
@@ -25,7 +28,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createRequestLogger(logger));
   app.use(helmet());
   app.use(
-    ['/auth/authorize', '/auth/forgot-password', '/auth/reset-password'],
+    ['/auth/authorize', '/auth/forgot-password', '/auth/reset-password', '/pages'],
     createPageHeaders(config),
   );
   if (config.CORS_ORIGINS.length > 0) {
@@ -35,7 +38,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(compression());
   app.use('/assets', createPageAssetRouter());
   app.use(parseJsonBody);
-  app.use('/auth', parseFormBody);
+  app.use(['/auth', '/pages'], parseFormBody);
 
   for (const route of routes) {
     app[route.method](route.path, (request, response) => {
@@ -54,6 +57,8 @@ export function createApp(dependencies: Dependencies): Express {
   app.use('/auth/forgot-password', createErrorHandler(logger, createForgotPageErrorSender(config)));
   app.use('/auth/reset-password', createErrorHandler(logger, createResetPageErrorSender(config)));
   app.use('/auth/token', createErrorHandler(logger, sendTokenError));
+  app.use(COURSE_PAGES_PATH, createErrorHandler(logger, createCoursePageErrorSender(config)));
+  app.use(DELETION_PAGE_PATH, createErrorHandler(logger, createDeletionPageErrorSender(config)));
   app.use(createErrorHandler(logger));
   return app;
 }

@@ -12,6 +12,7 @@ import { materialRoutes } from './features/materials/materials.routes.ts';
 import { milestoneRoutes } from './features/milestones/milestones.routes.ts';
 import { moduleRoutes } from './features/modules/modules.routes.ts';
 import { noteRoutes } from './features/notes/notes.routes.ts';
+import { pageRoutes } from './features/pages/pages.routes.ts';
 import { portfolioRoutes } from './features/portfolio/portfolio.routes.ts';
 import { positionRoutes } from './features/positions/positions.routes.ts';
 import { progressRoutes } from './features/progress/progress.routes.ts';
@@ -38,6 +39,7 @@ export const routes: Route[] = [
   ...dashboardRoutes,
   ...accountRoutes,
   ...recoveryRoutes,
+  ...pageRoutes,
   ...noteRoutes,
   ...positionRoutes,
   ...rosterRoutes,

@@ -24,6 +24,10 @@ const VISITOR_ROUTES = [
   'POST /auth/reset-password',
   'GET /courses',
   'GET /courses/{id}',
+  'GET /pages/courses/{id}',
+  'GET /pages/privacy',
+  'GET /pages/delete-account',
+  'POST /pages/delete-account',
 ];
 
 const SIGNED_IN_ROUTES = [

@@ -20,7 +20,8 @@ let records = await createRecords(deployment);
 /** True for an operation whose success consumes a record or a credential. */
 function consumesRecords({ method, path }) {
   return (
-    method === 'DELETE' || (method !== 'GET' && /^\/(auth|me|enrollments)|\/items$/.test(path))
+    method === 'DELETE' ||
+    (method !== 'GET' && /^\/(auth|me|pages|enrollments)|\/items$/.test(path))
   );
 }
 

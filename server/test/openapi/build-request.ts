@@ -13,6 +13,7 @@ function getValidValue({ location, name, schema }, operation, { ids, credentials
     registerStudent: { email: `${randomUUID()}@example.com` },
     createEnrollment: { courseId: ids.emptyCourse },
     updateEnrollment: { action: 'withdraw' },
+    getCoursePage: { id: ids.courses },
     deleteCourse: { id: ids.emptyCourse },
     createWorkItem: { fileKey: ids.files },
   };

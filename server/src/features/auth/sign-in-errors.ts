@@ -12,7 +12,7 @@ import { authorizationRequestSchema } from './oauth.schemas.ts';
 
 const CREDENTIALS_MESSAGE = 'That email and password don’t match. Try again.';
 
-function describeSignInError(error: ApiError): FormErrors {
+export function describeSignInError(error: ApiError): FormErrors {
   if (error.code === 'invalid_credentials') return { password: CREDENTIALS_MESSAGE };
   if (!error.details.fieldErrors) return { form: describeRequestError(error) };
   const { password } = error.details.fieldErrors;

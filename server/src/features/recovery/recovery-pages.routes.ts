@@ -1,7 +1,6 @@
 import { defineRoute } from '../../http/define-route.ts';
-import { describeFormOrJsonBody, describePage } from '../../http/describe-page.ts';
+import { describeFormOrJsonBody, respondWithPage } from '../../http/describe-page.ts';
 import { renderPage } from '../../http/render-page.ts';
-import { respondInHandler, type Responder } from '../../http/responders.ts';
 import { authorizationRequestSchema } from '../auth/oauth.schemas.ts';
 import { renderResetPage } from './recovery-pages.ts';
 import { RESET_LINK_LIFETIME_MINUTES, RESET_REQUESTED_MESSAGE } from './recovery.rules.ts';
@@ -11,13 +10,6 @@ import {
   resetTokenSchema,
 } from './recovery.schemas.ts';
 import { getResetAccount, requestPasswordReset, resetPassword } from './recovery.service.ts';
-
-function respondWithPage(description: string): Responder<void> {
-  return respondInHandler({
-    200: describePage(description),
-    '4XX': describePage('A page that shows the error'),
-  });
-}
 
 export const recoveryPageRoutes = [
   defineRoute({
