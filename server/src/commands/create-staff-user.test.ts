@@ -37,10 +37,14 @@ it('refuses a weak password', () => {
   });
 });
 
-it('refuses the email of an existing user', async () => {
-  await createTestStudent(server, { email: 'ines@example.com' });
+it.each([
+  ['ines@example.com', 'Ines@Example.com'],
+  ["d'arc@example.com", 'd’arc@example.com'],
+])('refuses the existing email %s typed as %s', async (storedEmail, typedEmail) => {
+  await createTestStudent(server, { email: storedEmail });
+  const options = ['--email', typedEmail, '--full-name', 'Ines Duarte'];
 
-  expect(runCreateStaffUser(OPTIONS, 'atelier 2024\n')).toMatchObject({
+  expect(runCreateStaffUser(options, 'atelier 2024\n')).toMatchObject({
     status: 1,
     stderr: 'a user with this email already exists\n',
   });

@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { readStoredText } from '@dev/testing/read-stored-text';
 import { renderApp } from '@dev/testing/render-app';
 import { doubleTapButton, fillFields, pressButton } from '@dev/testing/user-actions';
@@ -129,4 +130,13 @@ it('clears the draft after registering', async () => {
 
   await findDashboard();
   expect(await readStoredText(device)).not.toContain('users/visitor/drafts');
+});
+
+it('opens the privacy policy', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const { api } = await renderApp({ route: { name: 'Register' } });
+
+  await pressButton('Privacy policy');
+
+  expect(openUrl).toHaveBeenCalledWith(`${api.url}/pages/privacy`);
 });

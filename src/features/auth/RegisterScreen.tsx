@@ -11,6 +11,7 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { useOpenPrivacyPolicy } from '@/hooks/use-open-privacy-policy';
 import { useSignIn } from '@/hooks/use-sign-in';
 import { useCachedCourse } from '@/queries/courses/courses';
 import { MAX_FONT_SCALES } from '@/theme/font-scaling';
@@ -25,6 +26,7 @@ export function RegisterScreen({ route }: RegisterScreenProps): ReactElement {
   const course = useCachedCourse(route.params?.courseId ?? '');
   const { form, submission } = useRegistration(course?.discipline ?? 'both');
   const signIn = useSignIn();
+  const openPrivacyPolicy = useOpenPrivacyPolicy();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   return (
@@ -36,6 +38,11 @@ export function RegisterScreen({ route }: RegisterScreenProps): ReactElement {
         </Text>
         {course && <ChosenCourse course={course} />}
         <RegistrationFields form={form} onSubmit={submission.run} />
+        <TextButton
+          label={t('account.privacyPolicy')}
+          className="-my-2 self-start px-1"
+          onPress={openPrivacyPolicy}
+        />
       </FormScrollView>
       <BottomBar>
         <ErrorNotice error={submission.error ?? signIn.error} />

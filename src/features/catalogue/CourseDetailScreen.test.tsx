@@ -64,14 +64,14 @@ it('shows staff that an unpublished course is closed', async () => {
   expect(await screen.findByText('Closed')).toBeOnTheScreen();
 });
 
-it('shares the title and a link', async () => {
+it('shares the title and a link to the hosted page', async () => {
   const course = createTestCourse(api);
   const { device } = await renderCourse(course);
 
   await pressButton('Share course');
 
   expect(device.sharing.sharedTexts).toEqual([
-    `Draping and Silhouette on Croquis\ncroquis://courses/${course.id}`,
+    `Draping and Silhouette on Croquis\n${api.url}/pages/courses/${course.id}`,
   ]);
 });
 

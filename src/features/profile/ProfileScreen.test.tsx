@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { setModuleCompletion } from '@/features/learning/queries/progress.mutations';
 import { createMaterialTarget } from '@/offline/downloads/download-target';
 import {
@@ -11,7 +12,7 @@ import { createTestApi } from '@dev/testing/fakes';
 import { openTestSession } from '@dev/testing/open-test-session';
 import { renderApp } from '@dev/testing/render-app';
 import { renderComponent } from '@dev/testing/render-component';
-import { pressLastButton, pullToRefresh } from '@dev/testing/user-actions';
+import { pressButton, pressLastButton, pullToRefresh } from '@dev/testing/user-actions';
 import { SignOutRow } from './components/SignOutRow';
 
 const route = { name: 'Tabs', params: { screen: 'Profile' } };
@@ -153,4 +154,13 @@ it('loads a changed bio on pull to refresh', async () => {
   await pullToRefresh();
 
   expect(await screen.findByText('Knitwear')).toBeOnTheScreen();
+});
+
+it('opens the privacy policy', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderApp({ api, user: student, route });
+
+  await pressButton('Privacy policy');
+
+  expect(openUrl).toHaveBeenCalledWith(`${api.url}/pages/privacy`);
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Pencil from 'lucide-react-native/icons/pencil';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,7 @@ import { TabHeaderButton } from '@/components/layout/TabHeaderButton';
 import { RemindersRow } from '@/components/reminders/RemindersRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SkeletonRows } from '@/components/ui/Skeleton';
+import { useOpenPrivacyPolicy } from '@/hooks/use-open-privacy-policy';
 import { useIsStudent } from '@/hooks/use-role';
 import { useProfile } from '@/queries/profile/profile';
 import { AppearanceRow } from './components/AppearanceRow';
@@ -27,6 +29,7 @@ export function ProfileScreen(): ReactElement {
   const navigation = useNavigation();
   const isStudent = useIsStudent();
   const profile = useProfile();
+  const openPrivacyPolicy = useOpenPrivacyPolicy();
 
   return (
     <Screen>
@@ -63,6 +66,11 @@ export function ProfileScreen(): ReactElement {
             icon={KeyRound}
             title={t('account.password.title')}
             onPress={() => navigation.navigate('ChangePassword')}
+          />
+          <SettingsRow
+            icon={ShieldCheck}
+            title={t('account.privacyPolicy')}
+            onPress={openPrivacyPolicy}
           />
           <ExportRow />
           <SignOutRow />

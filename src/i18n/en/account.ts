@@ -6,6 +6,7 @@ export const account = {
     description: 'You’ll stay signed in on this phone, and be signed out everywhere else.',
     current: 'Current password',
   },
+  privacyPolicy: 'Privacy policy',
   export: {
     title: 'Export my data',
     description: {

@@ -1,4 +1,3 @@
-import { createURL } from 'expo-linking';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,15 +5,16 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useErrorToast } from '@/hooks/use-error-toast';
 import type { Course } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
+import { getCoursePagePath } from '@server/features/pages/pages.rules';
 
 export function ShareCourseButton({ course }: { course: Course }): ReactElement {
   const { t } = useTranslation();
-  const { sharing } = useSession().device;
+  const { apiUrl, device } = useSession();
   const showError = useErrorToast();
 
   function shareCourse(): void {
-    const url = createURL(`courses/${course.id}`);
-    sharing
+    const url = apiUrl + getCoursePagePath(course.id);
+    device.sharing
       .shareText(t('catalogue.detail.shareText', { title: course.title, url }))
       .catch(showError);
   }
