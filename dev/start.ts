@@ -5,9 +5,10 @@ import { existsSync } from 'node:fs';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import getPort from 'get-port';
-import { getNamedDatabase } from '../server/test/support/scratch-database';
+import { executeStatement, getNamedDatabase } from '../server/test/support/scratch-database';
 import { startSmtpServer } from '../server/test/support/smtp-server';
 import { PREVIEW_DIRECTORY, ROOT_DIRECTORY } from './paths';
 import { createStaffUser, migrateDatabase, startApiServer } from './processes/api-server';
@@ -15,6 +16,8 @@ import { stopProcess, waitForListening } from './processes/child-process';
 import { spawnExpo } from './processes/expo';
 import { STAFF_LOGIN, STUDENT_LOGIN } from './seed/logins';
 import { seedDemoData } from './seed/seed-demo-data';
+
+const JOB_POLL_INTERVAL_MS = 100;
 
 const { values: options } = parseArgs({
   options: { empty: { type: 'boolean' }, reset: { type: 'boolean' } },
@@ -42,10 +45,19 @@ async function recreateDatabase(): Promise<void> {
   await database.create();
 }
 
+/** A failed job is excluded, because its retry can be hours away. */
+async function waitForQueuedJobs(): Promise<void> {
+  const statement = 'select from graphile_worker.jobs where last_error is null and run_at <= now()';
+  while ((await executeStatement(database.url, statement)).rowCount) {
+    await setTimeout(JOB_POLL_INTERVAL_MS);
+  }
+}
+
 async function seedDatabase(apiUrl: string): Promise<void> {
   console.log(`Seeding ${database.name}…`);
   await createStaffUser(database.url, STAFF_LOGIN);
   if (!options.empty) await seedDemoData(apiUrl);
+  await waitForQueuedJobs();
   await writeFile(seedMarkerPath, '');
 }
 
