@@ -4,7 +4,7 @@ import { getErrorCode } from '@/lib/app-error';
 import { useReconnection } from './use-reconnection';
 
 /** `action` can reference a typed password, so its mutation is not cached for long. */
-const GC_TIME_MS = 1000;
+const GC_TIME_MS = 100;
 
 export interface AsyncAction<Arguments extends unknown[]> {
   /** Ignored while a run is in progress, so a double tap submits once. Never rejects. */
