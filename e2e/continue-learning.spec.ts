@@ -79,7 +79,7 @@ test.describe('a text that is scrolled to step 30', () => {
       await expect(getStep(page, 30)).toBeAttached({ timeout: 200 });
     }).toPass({ intervals: [0] });
     await getStep(page, 30).evaluate((element) => element.scrollIntoView({ block: 'center' }));
-    // Scroll events are throttled, so the app learns the position later.
+    // Scroll events are throttled, so the app receives the position later.
     await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', /^3\d$/);
   });
 

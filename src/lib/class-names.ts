@@ -21,7 +21,7 @@ const mergeTailwindClasses = extendTailwindMerge({
   },
 });
 
-/** Joins class names. Of two classes that set one property, the later wins. */
+/** Joins class names. Of two classes that set one property, the later takes precedence. */
 export function mergeClasses(...classNames: ClassValue[]): string {
   return mergeTailwindClasses(clsx(classNames));
 }

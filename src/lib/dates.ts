@@ -14,13 +14,13 @@ export function getToday(): string {
   return formatCalendarDate(new Date());
 }
 
-/** Formats a calendar date or an instant: "14 Jan", with the year when it is not the current one. */
+/** Formats a calendar date or a timestamp: "14 Jan", with the year when it is not the current one. */
 export function formatDate(isoValue: string): string {
   const date = parseISO(isoValue);
   return format(date, isThisYear(date) ? 'd MMM' : 'd MMM yyyy');
 }
 
-/** Formats a calendar date or an instant with a date-fns `pattern`. */
+/** Formats a calendar date or a timestamp with a date-fns `pattern`. */
 export function formatDateAs(isoValue: string, pattern: string): string {
   return format(parseISO(isoValue), pattern);
 }

@@ -16,7 +16,7 @@ interface TabHeaderButtonProps extends Pick<
   variant?: 'primary' | 'tinted';
 }
 
-/** The action of a `TabHeader`. It drops its label when large text leaves no room for it. */
+/** The action of a `TabHeader`. It hides its label when large text leaves no space for it. */
 export function TabHeaderButton({
   variant = 'primary',
   ...props

@@ -20,7 +20,7 @@ const CARD_SIDES = [-1, 1, 0];
 
 interface ArtworkFanProps {
   set: keyof typeof ARTWORK_SETS;
-  /** The width of the centre card. The default leaves room for an empty state's text and button. */
+  /** The width of the centre card. The default leaves space for an empty state's text and button. */
   cardWidth?: number;
 }
 

@@ -6,7 +6,7 @@ import { SHADOWS } from '@/theme/shadows';
 import { useTheme } from '@/theme/ThemeProvider';
 
 export const FLOATING_BAR_HEIGHT = 70;
-/** Below this width, five tabs need the room of the side margins. */
+/** Below this width, five tabs need the width of the side margins. */
 const NARROW_WINDOW_WIDTH = 360;
 
 /** A translucent capsule that floats above the bottom of the screen. */

@@ -57,7 +57,7 @@ function Handle(): ReactElement {
   );
 }
 
-/** Keeps the last open content during the closing animation, when its data may already be gone. */
+/** Keeps the last open content during the closing animation, when its data may already be deleted. */
 const RetainedContent = memo(
   function RetainedContent({ children }: Pick<SheetProps, 'isOpen' | 'children'>): ReactNode {
     return children;

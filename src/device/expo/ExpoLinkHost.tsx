@@ -44,7 +44,7 @@ export function ExpoLinkHost({
     <WebView
       ref={webViewRef}
       source={{ uri: url }}
-      // The library hands a URL outside this list to another app, so the callback filters instead.
+      // The library passes a URL outside this list to another app, so the callback filters instead.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={filterRequest}
       allowFileAccess={false}

@@ -39,7 +39,7 @@ export function ExpoPdfHost({ ref, onEvent }: PdfHostProps): ReactElement | null
   if (!pageUri) return null;
   return (
     <WebView
-      // Android cannot reuse a WebView whose process is gone.
+      // Android cannot reuse a WebView whose process has terminated.
       key={restartedAt}
       ref={webViewRef}
       source={{ uri: pageUri }}

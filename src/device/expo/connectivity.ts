@@ -8,7 +8,7 @@ export function createNetInfoConnectivity(): Connectivity {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   NetInfo.addEventListener(({ type }) => {
     store.setState({
-      // `isConnected` is also false for a transport that NetInfo does not know, such as USB.
+      // `isConnected` is also false for a transport that NetInfo does not recognise, such as USB.
       isOnline: type !== 'none',
       isWifi: type === 'wifi' || type === 'ethernet',
     });

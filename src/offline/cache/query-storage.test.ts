@@ -29,7 +29,7 @@ it('deletes the file of a result that now fits a row', async () => {
   expect(device.fileSystem.listAllPaths()).toEqual([]);
 });
 
-it('stores the results after the first 64 as files, which leaves room for the queues', async () => {
+it('stores the results after the first 64 as files, which reserves database capacity for the queues', async () => {
   for (let index = 0; index < 65; index += 1) await storage.writeQuery([`query-${index}`], 'Text');
 
   expect(device.fileSystem.listAllPaths()).toEqual(['queries/query-64.json']);

@@ -14,7 +14,7 @@ export interface DownloadSource {
   moduleId: string;
   title: string;
   type: MaterialType;
-  /** The newest version that the phone knows of. */
+  /** The newest version that the server has reported. */
   file: RemoteFile;
 }
 

@@ -37,7 +37,7 @@ function isBlockedBy(mutation: UnsentMutation, earlier: UnsentMutation): boolean
   const isFailedUpdate = earlier.operation === 'update' && earlier.errorCode !== null;
   if (isFailedUpdate && mutation.parentIds.includes(earlier.recordId)) return false;
   if (refersToRecord(mutation, earlier.recordId)) return true;
-  // The server appends a new record to its list, so a small file must not overtake a large one.
+  // The server appends a new record to its list, so creates keep their order whatever their file size.
   return (
     earlier.isUploading &&
     earlier.operation === 'create' &&

@@ -57,7 +57,7 @@ export function createRetryLoop(
     if (!isRunning) void runTask();
   }
 
-  // Failures on the previous network say nothing about the new one.
+  // A new network resets the backoff of the previous one.
   const unsubscribe = connectivity.subscribe(() => {
     resetBackoff();
     requestRun();

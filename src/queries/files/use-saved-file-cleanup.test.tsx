@@ -38,7 +38,7 @@ async function renderSavedCourses() {
   return { ...app, courses, sharedKey, filterSaved };
 }
 
-/** Restarts after a withdrawal, of which the app learns before it has read that course's content. */
+/** Restarts after a withdrawal, which the app receives before it has read that course's content. */
 async function withdrawWhileClosed({ api, device, restartApp }, { id, courseId }) {
   api.database.enrollments.updateRow(id, { status: 'withdrawn' });
   const { getItem } = device.keyValueStorage;

@@ -27,7 +27,7 @@ function describeEnrollment({ status, decidedAt, modules }: DashboardEnrollment)
   });
 }
 
-/** Such a student knows of the approval, although they may have seen it on another phone. */
+/** Such a student has already seen the approval, possibly on another phone. */
 function hasStudiedSinceDecision({ decidedAt, modules }: DashboardEnrollment): boolean {
   return modules.some(({ completedAt }) => completedAt && decidedAt && completedAt >= decidedAt);
 }
