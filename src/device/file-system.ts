@@ -17,6 +17,7 @@ export interface FileSystem {
   listFileNames(directoryPath: string): Promise<string[]>;
   /** Resolves to null when the file does not exist. */
   getFileSize(path: string): Promise<number | null>;
+  /** For small files only: iOS loads the whole file into memory. */
   calculateMd5(path: string): Promise<string>;
   /** Returns a URI that views can load. Never persist it. */
   getUri(path: string): Promise<string>;

@@ -18,6 +18,11 @@ jest.mock('expo-crypto', () => ({
   randomUUID: jest.requireActual('node:crypto').randomUUID,
 }));
 
+jest.mock('expo-file-system/legacy', () => ({
+  getFreeDiskStorageAsync: async () => 16_000_000_000,
+  getInfoAsync: jest.fn(async () => ({ exists: true, md5: 'md5' })),
+}));
+
 // A copy whose functions `setLaunchUrl` can replace.
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking') }));
 

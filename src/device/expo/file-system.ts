@@ -1,9 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { getInfoAsync } from 'expo-file-system/legacy';
-import { Platform } from 'react-native';
+import { getFreeDiskStorageAsync, getInfoAsync } from 'expo-file-system/legacy';
 import type { FileSystem } from '../file-system';
-
-const MAX_BUFFERED_MD5_BYTES = 128 * 1024 * 1024;
 
 export function getFile(path: string): File {
   return new File(Paths.document, path);
@@ -28,16 +25,6 @@ function writeBytes(path: string, bytes: Uint8Array, mode: FileMode): void {
   } finally {
     handle.close();
   }
-}
-
-/**
- * `File.md5` reads in blocks, but on the JavaScript thread. The legacy call leaves that thread free,
- * but on iOS it loads the whole file into memory.
- */
-async function readMd5(file: File): Promise<string | null | undefined> {
-  if (Platform.OS === 'ios' && file.size > MAX_BUFFERED_MD5_BYTES) return file.md5;
-  const info = await getInfoAsync(file.uri, { md5: true });
-  return info.exists ? info.md5 : null;
 }
 
 export const expoFileSystem: FileSystem = {
@@ -73,10 +60,12 @@ export const expoFileSystem: FileSystem = {
     return file.exists ? file.size : null;
   },
   async calculateMd5(path) {
-    const md5 = await readMd5(getFile(path));
-    if (!md5) throw new Error(`cannot calculate the MD5 of ${path}`);
-    return md5;
+    // `File.md5` would run on the JavaScript thread.
+    const info = await getInfoAsync(getFile(path).uri, { md5: true });
+    if (!info.exists || !info.md5) throw new Error(`cannot calculate the MD5 of ${path}`);
+    return info.md5;
   },
   getUri: async (path) => getFile(path).uri,
-  getFreeBytes: async () => Paths.availableDiskSpace,
+  // `Paths.availableDiskSpace` excludes the space that iOS frees on demand.
+  getFreeBytes: () => getFreeDiskStorageAsync(),
 };
