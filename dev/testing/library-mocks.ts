@@ -16,10 +16,11 @@ jest.mock('react-native-sortables', () => jest.requireActual('./sortables-mock')
 jest.requireActual('@shopify/flash-list/jestSetup');
 jest.dontMock('@shopify/flash-list');
 
-// jest-expo's native modules return no UUID and no app manifest.
+// jest-expo's native modules return no UUID, no digest and no app manifest.
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: jest.requireActual('node:crypto').randomUUID,
+  digest: async (algorithm, bytes) => jest.requireActual('node:crypto').createHash(algorithm).update(bytes).digest(),
 }));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),

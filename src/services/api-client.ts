@@ -14,6 +14,7 @@ type GetOptions = Partial<Pick<HttpRequest, 'headers' | 'signal' | 'timeoutMs'>>
 
 interface BytesResponse {
   status: number;
+  headers: Headers;
   bytes: Uint8Array;
 }
 
@@ -84,7 +85,7 @@ export function createApiClient(
   const fetchBytes: ApiClient['fetchBytes'] = (path, options = {}) =>
     fetchFile(path, options, async (response) => {
       const bytes = new Uint8Array(await response.arrayBuffer());
-      return { status: response.status, bytes };
+      return { status: response.status, headers: response.headers, bytes };
     });
 
   const streamBytes: ApiClient['streamBytes'] = (path, onChunk, options = {}) =>

@@ -3,6 +3,7 @@ import type { FileSystem } from '@/device/file-system';
 import { AppError, getErrorCode, isTransientErrorCode, type AppErrorCode } from '@/lib/app-error';
 import type { ApiClient } from '@/services/api-client';
 import type { TransferContext } from '../transfer-scheduler';
+import { isVerifiedInChunks } from './chunk-digest';
 import { getFileName, getPartialFileName, getSavedFileName, type Download } from './download';
 import { fetchChunks } from './fetch-chunks';
 import { calculateShortfallBytes } from './free-space';
@@ -60,6 +61,7 @@ export function createDownloadFiles(
     const { fileKey, sizeBytes, md5 } = download.file;
     const path = getPartialPath(download);
     const hasExpectedSize = (await getPartialBytes(download)) === sizeBytes;
+    if (hasExpectedSize && isVerifiedInChunks(download.file)) return;
     if (hasExpectedSize && (await fileSystem.calculateMd5(path)) === md5) return;
 
     await fileSystem.deleteFile(path);

@@ -2,6 +2,7 @@ import { clamp } from 'es-toolkit/math/clamp';
 import type { FileSystem } from '@/device/file-system';
 import { AppError } from '@/lib/app-error';
 import type { ApiClient } from '@/services/api-client';
+import { DIGEST_REQUEST_HEADERS, isVerifiedInChunks, matchesContentDigest } from './chunk-digest';
 import type { RemoteFile } from './download';
 import { calculateShortfallBytes } from './free-space';
 
@@ -38,16 +39,23 @@ async function fetchRange(
   offset: number,
   length: number,
 ): Promise<Uint8Array> {
-  const { status, bytes } = await api.fetchBytes(`/files/${file.fileKey}`, {
-    headers: { Range: `bytes=${offset}-${offset + length - 1}` },
+  const range = `bytes=${offset}-${offset + length - 1}`;
+  const needsDigest = isVerifiedInChunks(file);
+  const { status, headers, bytes } = await api.fetchBytes(`/files/${file.fileKey}`, {
+    headers: { Range: range, ...(needsDigest && DIGEST_REQUEST_HEADERS) },
     signal,
     timeoutMs: CHUNK_TIMEOUT_MS,
   });
-  if (bytes.length === length) return bytes;
-  throw new AppError(
-    'unexpected_response',
-    `expected ${length} bytes of file ${file.fileKey}, received ${bytes.length} with status ${status}`,
-  );
+  if (bytes.length !== length) {
+    throw new AppError(
+      'unexpected_response',
+      `expected ${length} bytes of file ${file.fileKey}, received ${bytes.length} with status ${status}`,
+    );
+  }
+  if (needsDigest && !(await matchesContentDigest(bytes, headers))) {
+    throw new AppError('unexpected_response', `${range} of file ${file.fileKey} does not match its Content-Digest`);
+  }
+  return bytes;
 }
 
 /** Appends the bytes of `file` that `partialPath` lacks, in chunks sized to the link's speed. */

@@ -26,18 +26,20 @@ function calculateExpectedMd5() {
 
 const expectedMd5 = calculateExpectedMd5();
 
-/** Downloads up to 60%, where the server sends one chunk that never arrives. */
-async function downloadUntilInterruption({ api, queue, video, getTarget }) {
+const stallResponse = () => new Promise(() => undefined);
+
+/** Downloads up to 60%, where `createFaultyResponse` replaces the response of one chunk. */
+async function downloadUntilInterruption({ api, queue, video, getTarget }, createFaultyResponse = stallResponse) {
   const traffic = { sentBytes: 0, isInterrupted: false };
   api.interceptRequests(FILE_ROUTE, ({ headers }) => {
     const [firstByte, lastByte] = headers.range.match(/\d+/g).map(Number);
     const bytes = readRange(firstByte, lastByte - firstByte + 1);
     traffic.sentBytes += bytes.length;
-    if (traffic.isInterrupted || firstByte < INTERRUPTION_OFFSET) {
-      return new Response(bytes, { status: 206 });
-    }
+    const hash = createHash('sha256').update(bytes).digest('base64');
+    const init = { status: 206, headers: { 'Content-Digest': `sha-256=:${hash}:` } };
+    if (traffic.isInterrupted || firstByte < INTERRUPTION_OFFSET) return new Response(bytes, init);
     traffic.isInterrupted = true;
-    return new Promise(() => undefined);
+    return createFaultyResponse(bytes, init);
   });
   await queue.enqueueDownloads(getTarget({ ...video, sizeBytes: FILE_BYTES, md5: expectedMd5 }));
   await flushTransfers();
@@ -71,6 +73,19 @@ it.each([
     expect(traffic.sentBytes - FILE_BYTES).toBe(MAX_CHUNK_BYTES);
   },
 );
+
+it('repeats only a corrupt chunk, without hashing the whole file', async () => {
+  const fixture = await openTestDownloadQueue();
+  const calculateMd5 = jest.spyOn(fixture.device.fileSystem, 'calculateMd5');
+  const createCorruptResponse = (bytes, init) => new Response(Buffer.alloc(bytes.length), init);
+
+  const traffic = await downloadUntilInterruption(fixture, createCorruptResponse);
+  await jest.runAllTimersAsync();
+
+  expect(calculateMd5).not.toHaveBeenCalled();
+  expect(await fixture.readSavedMd5(fixture.video)).toBe(expectedMd5);
+  expect(traffic.sentBytes - FILE_BYTES).toBe(MAX_CHUNK_BYTES);
+});
 
 it('retains at most 2 of the 75 chunks that it has written', async () => {
   const fixture = await openTestDownloadQueue();

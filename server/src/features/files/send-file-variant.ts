@@ -4,6 +4,7 @@ import { ApiError } from '../../http/api-error.ts';
 import { hasErrorCode } from '../../system-errors.ts';
 import type { ReadableFile } from './file-access.service.ts';
 import type { FileVariant } from './files.rules.ts';
+import { calculateRangeDigest } from './range-digest.ts';
 
 export async function sendFileVariant(
   { fileStorage }: Dependencies,
@@ -24,6 +25,9 @@ export async function sendFileVariant(
   };
 
   const path = fileStorage.getPaths(file.storageId)[variant];
+  const digest = acceptRanges && (await calculateRangeDigest(response.req, path));
+  if (digest) response.setHeader('Content-Digest', digest);
+
   const options = { headers, acceptRanges, dotfiles: 'allow' } as const;
   const error = await new Promise<(Error & { status?: number }) | undefined>((resolve) =>
     response.sendFile(path, options, resolve),
