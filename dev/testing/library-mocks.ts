@@ -20,7 +20,8 @@ jest.dontMock('@shopify/flash-list');
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: jest.requireActual('node:crypto').randomUUID,
-  digest: async (algorithm, bytes) => jest.requireActual('node:crypto').createHash(algorithm).update(bytes).digest(),
+  digest: async (algorithm, bytes) =>
+    jest.requireActual('node:crypto').createHash(algorithm).update(bytes).digest(),
 }));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),

@@ -32,7 +32,13 @@ export function createApp(dependencies: Dependencies): Express {
     createPageHeaders(config),
   );
   if (config.CORS_ORIGINS.length > 0) {
-    const exposedHeaders = ['Content-Disposition', 'Content-Range', 'ETag', 'Retry-After'];
+    const exposedHeaders = [
+      'Content-Digest',
+      'Content-Disposition',
+      'Content-Range',
+      'ETag',
+      'Retry-After',
+    ];
     app.use(cors({ origin: config.CORS_ORIGINS, exposedHeaders, maxAge: 600 }));
   }
   app.use(compression());

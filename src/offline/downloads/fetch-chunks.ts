@@ -53,7 +53,10 @@ async function fetchRange(
     );
   }
   if (needsDigest && !(await matchesContentDigest(bytes, headers))) {
-    throw new AppError('unexpected_response', `${range} of file ${file.fileKey} does not match its Content-Digest`);
+    throw new AppError(
+      'unexpected_response',
+      `${range} of file ${file.fileKey} does not match its Content-Digest`,
+    );
   }
   return bytes;
 }

@@ -29,7 +29,10 @@ const expectedMd5 = calculateExpectedMd5();
 const stallResponse = () => new Promise(() => undefined);
 
 /** Downloads up to 60%, where `createFaultyResponse` replaces the response of one chunk. */
-async function downloadUntilInterruption({ api, queue, video, getTarget }, createFaultyResponse = stallResponse) {
+async function downloadUntilInterruption(
+  { api, queue, video, getTarget },
+  createFaultyResponse = stallResponse,
+) {
   const traffic = { sentBytes: 0, isInterrupted: false };
   api.interceptRequests(FILE_ROUTE, ({ headers }) => {
     const [firstByte, lastByte] = headers.range.match(/\d+/g).map(Number);
