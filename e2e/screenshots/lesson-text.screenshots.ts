@@ -12,9 +12,9 @@ const LESSON_LOCATORS = {
 };
 
 for (const [name, getLocator] of Object.entries(LESSON_LOCATORS)) {
-  test(name, async ({ phone, page, staff, student }) => {
+  test(name, async ({ phone, page, staff, registerStudent }) => {
     const body = await readFile(path.join(ROOT_DIRECTORY, `e2e/fixtures/${name}.txt`), 'utf8');
-    await openModuleWithMaterials({ phone, staff, student }, [
+    await openModuleWithMaterials({ phone, staff, student: await registerStudent() }, [
       { type: 'text', title: 'Studio notes', body },
     ]);
     await openRow(page, 'Studio notes');
