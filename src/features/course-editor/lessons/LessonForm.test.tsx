@@ -39,6 +39,16 @@ it('uploads a lesson’s image before the lesson', async () => {
   expect(body).toBe(`Pin the calico along the centre front.\n\n![toile](/files/${fileKey})\n\n`);
 });
 
+it('keeps the image of an unsaved lesson across a restart', async () => {
+  const { device, restartApp } = await renderCourseEditor();
+  await act(async () => device.setNetwork('offline'));
+  await writeLessonWithImage(device);
+
+  await restartApp();
+
+  expect(device.fileSystem.listAllPaths()).toContainEqual(expect.stringContaining('/uploads/'));
+});
+
 it('removes an image from the text when its upload is cancelled', async () => {
   const { device } = await renderCourseEditor();
   await act(async () => device.setNetwork('offline'));
