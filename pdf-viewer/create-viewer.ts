@@ -1,9 +1,14 @@
 // The viewer components read the library from a global, so this import has to come first.
-import { AnnotationEditorType, AnnotationMode } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {
+  AnnotationEditorType,
+  AnnotationMode,
+  type PDFDocumentProxy,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
 import noteIconUrl from 'pdfjs-dist/legacy/web/images/annotation-note.svg';
 import { EventBus, PDFLinkService, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 import { sendEvent } from './bridge';
 import { FindController } from './find-controller';
+import { FindLinkService } from './find-link-service';
 import { releaseDistantCanvases } from './page-views';
 
 /** The largest canvas that iOS allows. */
@@ -11,7 +16,6 @@ const MAX_CANVAS_PIXELS = 4096 * 4096;
 
 interface ViewerComponents {
   viewer: PDFViewer;
-  linkService: PDFLinkService;
   findController: FindController;
 }
 
@@ -23,10 +27,11 @@ function forwardLinkPress(event: MouseEvent): void {
   sendEvent({ type: 'linkPressed', url: link.href });
 }
 
-export function createViewer(container: HTMLDivElement): ViewerComponents {
+export function createViewer(container: HTMLDivElement, pdf: PDFDocumentProxy): ViewerComponents {
   const eventBus = new EventBus();
   const linkService = new PDFLinkService({ eventBus, ignoreDestinationZoom: true });
-  const findController = new FindController({ eventBus, linkService });
+  const findLinkService = new FindLinkService({ eventBus });
+  const findController = new FindController({ eventBus, linkService: findLinkService });
   const viewer = new PDFViewer({
     container,
     eventBus,
@@ -38,9 +43,12 @@ export function createViewer(container: HTMLDivElement): ViewerComponents {
     imageResourcesPath: `${noteIconUrl}#`,
     maxCanvasPixels: MAX_CANVAS_PIXELS,
   });
-  linkService.setViewer(viewer);
+  for (const service of [linkService, findLinkService]) {
+    service.setViewer(viewer);
+    service.setDocument(pdf);
+  }
   eventBus.on('updateviewarea', () => releaseDistantCanvases(viewer));
   eventBus.on('pagerender', () => releaseDistantCanvases(viewer));
   container.addEventListener('click', forwardLinkPress);
-  return { viewer, linkService, findController };
+  return { viewer, findController };
 }

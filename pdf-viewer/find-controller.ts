@@ -1,11 +1,8 @@
-import {
-  FindState,
-  PDFFindController,
-  type EventBus,
-  type PDFLinkService,
-} from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
+import { FindState, PDFFindController, type EventBus } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 import type { FindResult, MatchDirection } from '@/device/pdf-protocol';
 import { sendEvent } from './bridge';
+import type { FindLinkService } from './find-link-service';
+import { findMatches } from './find-matches';
 
 /** pdf.js scrolls a match to 400 px from the left edge, which is off a phone's screen. */
 const MATCH_SCROLL_CORRECTION = 340;
@@ -15,15 +12,17 @@ interface FindUpdate {
   matchesCount: { current: number; total: number };
 }
 
-/** Searches without regard to case or accents, and reports each result to the app. */
+/** Matches whatever the app's search does, and reports each result to the app. */
 export class FindController extends PDFFindController {
   readonly #eventBus: EventBus;
+  readonly #linkService: FindLinkService;
   #query = '';
   #hasText = false;
 
-  constructor(options: { eventBus: EventBus; linkService: PDFLinkService }) {
+  constructor(options: { eventBus: EventBus; linkService: FindLinkService }) {
     super(options);
     this.#eventBus = options.eventBus;
+    this.#linkService = options.linkService;
     for (const eventName of ['updatefindcontrolstate', 'updatefindmatchescount']) {
       this.#eventBus.on(eventName, (update: FindUpdate) => {
         const result = this.#getResult(update);
@@ -32,12 +31,15 @@ export class FindController extends PDFFindController {
     }
   }
 
-  findText(query: string): void {
+  /** With `lockedPageNumber`, a match on another page is not scrolled to. */
+  findText(query: string, lockedPageNumber?: number): void {
+    this.#linkService.lockedPageNumber = lockedPageNumber;
     this.#query = query;
     this.#eventBus.dispatch(query ? 'find' : 'findbarclose', { query, highlightAll: true });
   }
 
   goToMatch(direction: MatchDirection): void {
+    this.#linkService.lockedPageNumber = undefined;
     this.#eventBus.dispatch('find', {
       type: 'again',
       query: this.#query,
@@ -52,12 +54,15 @@ export class FindController extends PDFFindController {
     pageIndex: number,
   ): ReturnType<PDFFindController['match']> {
     this.#hasText ||= pageText.trim() !== '';
-    return super.match(query, pageText, pageIndex);
+    const matches = findMatches(String(query), pageText);
+    // pdf.js also finds a lone hyphen, and ignores Arabic and Hebrew vowel marks.
+    return matches.length > 0 ? matches : super.match(query, pageText, pageIndex);
   }
 
   override scrollMatchIntoView(
     match: Parameters<PDFFindController['scrollMatchIntoView']>[0],
   ): void {
+    if (!this.#linkService.allowsPage(match.pageIndex + 1)) return;
     super.scrollMatchIntoView({
       ...match,
       selectedLeft: match.selectedLeft + MATCH_SCROLL_CORRECTION,
@@ -65,9 +70,13 @@ export class FindController extends PDFFindController {
   }
 
   #getResult({ state, matchesCount: { current, total } }: FindUpdate): FindResult | null {
-    if (state === FindState.NOT_FOUND) return { status: this.#hasText ? 'notFound' : 'noText' };
+    if (state === FindState.NOT_FOUND) {
+      if (this.#linkService.lockedPageNumber) return { status: 'notHighlighted' };
+      return { status: this.#hasText ? 'notFound' : 'noText' };
+    }
     if (state === FindState.PENDING || total === 0 || !this.selected) return null;
     const pageNumber = this.selected.pageIdx + 1;
+    if (!this.#linkService.allowsPage(pageNumber)) return { status: 'notHighlighted' };
     return { status: 'found', matchNumber: current, matchCount: total, pageNumber };
   }
 }

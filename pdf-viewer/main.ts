@@ -1,4 +1,5 @@
 import type { PdfFailureReason, PdfFile } from '@/device/pdf-protocol';
+import { includeAnnotationText } from './annotation-text';
 import { sendEvent, subscribeToCommands } from './bridge';
 import { createViewer } from './create-viewer';
 import { loadDocument } from './load-document';
@@ -18,13 +19,16 @@ function reportFailure(error: unknown): void {
 
 async function openDocument(file: PdfFile, pageNumber: number): Promise<void> {
   const pdf = await loadDocument(file, reportFailure);
-  const { viewer, linkService, findController } = createViewer(container);
-  linkService.setDocument(pdf);
+  includeAnnotationText(pdf);
+  const { viewer, findController } = createViewer(container, pdf);
   const navigation = await showDocument(viewer, pdf, pageNumber);
 
   subscribeToCommands((command) => {
     if (command.type === 'goToPage') navigation.goToPage(command.pageNumber);
-    if (command.type === 'find') findController.findText(command.query);
+    if (command.type === 'find') {
+      const lockedPageNumber = command.staysOnPage ? navigation.getPageNumber() : undefined;
+      findController.findText(command.query, lockedPageNumber);
+    }
     if (command.type === 'goToMatch') findController.goToMatch(command.direction);
   });
   sendEvent({ type: 'opened', pageCount: pdf.numPages });

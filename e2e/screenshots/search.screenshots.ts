@@ -12,6 +12,11 @@ test('search', async ({ page, phone, demoStudent }) => {
   await page.getByRole('searchbox').fill('crinoline hoop');
   await page.getByText('No matches').waitFor();
   await captureScreen(page, 'search-no-match');
+
+  await phone.setNetwork('offline');
+  await page.getByRole('searchbox').fill('selvedge');
+  await page.getByText('Not downloaded').first().waitFor();
+  await captureScreen(page, 'search-offline');
 });
 
 test('search without the text of PDFs', async ({ page, phone, demoStudent }) => {

@@ -9,10 +9,14 @@ export type MatchDirection = 'previous' | 'next';
 
 export type PdfFailureReason = 'password' | 'damaged' | 'missing' | 'unknown';
 
-/** `matchCount` grows while later pages are searched. `noText` means that no page has any text. */
+/**
+ * `matchCount` grows while later pages are searched. `noText` means that no page has any text, and
+ * `notHighlighted` that a find with `staysOnPage` has no match on its page.
+ */
 export type FindResult =
   | { status: 'found'; matchNumber: number; matchCount: number; pageNumber: number }
-  | { status: 'notFound' | 'noText' };
+  | { status: 'notFound' }
+  | { status: 'noText' | 'notHighlighted' };
 
 /** From the app to the page. Page numbers start at 1 and are clamped to the document. */
 export type PdfCommand =
@@ -22,7 +26,7 @@ export type PdfCommand =
   | { type: 'setAppearance'; backgroundColor: string; bottomInset: number }
   | { type: 'goToPage'; pageNumber: number }
   /** Searches from the current page on. An empty `query` removes the highlights. */
-  | { type: 'find'; query: string }
+  | { type: 'find'; query: string; staysOnPage: boolean }
   | { type: 'goToMatch'; direction: MatchDirection };
 
 /** From the page to the app. */

@@ -76,6 +76,9 @@ export function createFakeViewerPage(): FakeViewerPage {
           return [goToPage(command.pageNumber)];
         case 'find':
           query = command.query;
+          if (command.staysOnPage && !pageTexts[pageNumber - 1]?.includes(query)) {
+            return [{ type: 'findUpdated', query, result: { status: 'notHighlighted' } }];
+          }
           return query ? goToMatch(0) : [];
         case 'goToMatch':
           return goToMatch(command.direction === 'next' ? 1 : -1);

@@ -24,9 +24,9 @@ export function FindBar({ state, onGoToMatch }: FindBarProps): ReactElement {
         <Text variant="label">
           {hasMatches ? t('pdf.find.found', state) : t(`pdf.find.${state.status}`)}
         </Text>
-        {(hasMatches || state.status === 'noText') && (
+        {(hasMatches || state.status === 'noText' || state.status === 'notHighlighted') && (
           <Text variant="caption" color="muted-foreground">
-            {hasMatches ? t('pdf.find.matchPage', state) : t('pdf.find.noTextDescription')}
+            {hasMatches ? t('pdf.find.matchPage', state) : t(`pdf.find.${state.status}Description`)}
           </Text>
         )}
       </View>

@@ -83,7 +83,7 @@ describe('find', () => {
   });
 
   it('steps to the next match', async () => {
-    await renderReader({ startQuery: 'bias' });
+    await renderReader({ startQuery: 'bias', startPageNumber: 2 });
 
     await pressButton('Next match');
 
@@ -96,14 +96,34 @@ describe('find', () => {
     expect(await screen.findByText('Match 2 of 2')).toBeVisible();
   });
 
+  it('stays on the start page when the start query cannot be highlighted there', async () => {
+    await renderReader({ startQuery: 'bias', startPageNumber: 3 });
+    await screen.findByText('Your search result is on this page');
+
+    await pressButton('Done');
+
+    expect(await screen.findByText('3 / 4')).toBeVisible();
+  });
+
+  it('leaves the start page once the query is edited', async () => {
+    await renderReader({ startQuery: 'Seams', startPageNumber: 3 });
+
+    fireEvent.changeText(screen.getByPlaceholderText('Find in this PDF'), 'bias');
+
+    expect(await screen.findByText('On page 4')).toBeVisible();
+  });
+
   it('reports a query without matches', async () => {
-    await renderReader({ startQuery: 'tweed' });
+    await renderReader();
+
+    await searchDocument('tweed');
 
     expect(await screen.findByText('No matches')).toBeVisible();
   });
 
   it('returns to the scrubber at the page of the match', async () => {
-    await renderReader({ startQuery: 'Seams' });
+    await renderReader();
+    await searchDocument('Seams');
     await screen.findByText('Match 1 of 1');
 
     await pressButton('Done');

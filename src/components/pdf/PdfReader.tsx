@@ -38,7 +38,7 @@ interface PdfReaderProps {
   title: string;
   subtitle?: string;
   startPageNumber?: number;
-  /** Opens find with this text, at its first match from the start page on. */
+  /** Opens find with this text, which search has found on the start page. */
   startQuery?: string;
   onPageChange?(pageNumber: number): void;
   /** Shown between the header and the pages. */
@@ -69,11 +69,13 @@ export function PdfReader({
   const hostRef = useRef<PdfHostHandle>(null);
   // Null while find is closed.
   const [findText, setFindText] = useState(startQuery || null);
+  const [isStartQuery, setIsStartQuery] = useState(Boolean(startQuery));
   const shareAction = useSharePdf(path, title);
   const viewer = usePdfViewer(hostRef, {
     path,
     startPageNumber,
     query: findText?.trim() ?? '',
+    staysOnPage: isStartQuery,
     backgroundColor: colors.muted,
     bottomInset: insets.bottom + (isLandscape ? 0 : FLOATING_BAR_HEIGHT + 24),
     onPageChange,
@@ -81,6 +83,11 @@ export function PdfReader({
   const { document, pageNumber } = viewer;
   const isFinding = findText !== null && document.status !== 'failed';
   useImperativeHandle(ref, () => ({ seekTo: viewer.goToPage }));
+
+  function changeFindText(text: string | null): void {
+    setFindText(text);
+    setIsStartQuery(false);
+  }
 
   const pageControls =
     document.status === 'open' && (document.pageCount > 1 || barControls) ? (
@@ -100,7 +107,7 @@ export function PdfReader({
         icon={Search}
         label={t('pdf.find.title')}
         isDisabled={document.status === 'failed'}
-        onPress={() => setFindText('')}
+        onPress={() => changeFindText('')}
       />
       <IconButton
         icon={Share2}
@@ -119,7 +126,11 @@ export function PdfReader({
   return (
     <Screen>
       {isFinding ? (
-        <FindHeader text={findText} onChangeText={setFindText} onClose={() => setFindText(null)} />
+        <FindHeader
+          text={findText}
+          onChangeText={changeFindText}
+          onClose={() => changeFindText(null)}
+        />
       ) : (
         <ScreenHeader title={title} subtitle={subtitle} actions={headerActions} />
       )}

@@ -20,6 +20,8 @@ interface PdfViewerOptions {
   path: string;
   startPageNumber: number;
   query: string;
+  /** Keeps the current page even when `query` matches only on others. */
+  staysOnPage: boolean;
   backgroundColor: string;
   bottomInset: number;
   onPageChange?(pageNumber: number): void;
@@ -40,7 +42,7 @@ export function usePdfViewer(
   hostRef: RefObject<PdfHostHandle | null>,
   options: PdfViewerOptions,
 ): PdfViewer {
-  const { path, query, backgroundColor, bottomInset } = options;
+  const { path, query, staysOnPage, backgroundColor, bottomInset } = options;
   const { fileSystem } = useSession().device;
   const openUrl = useOpenUrl();
   const [document, setDocument] = useState<DocumentState>({ status: 'loading' });
@@ -69,8 +71,8 @@ export function usePdfViewer(
   }, [hostRef, status, backgroundColor, bottomInset]);
 
   useEffect(() => {
-    if (status === 'open') hostRef.current?.sendCommand({ type: 'find', query });
-  }, [hostRef, status, query]);
+    if (status === 'open') hostRef.current?.sendCommand({ type: 'find', query, staysOnPage });
+  }, [hostRef, status, query, staysOnPage]);
 
   async function openFile(): Promise<void> {
     setDocument({ status: 'loading' });

@@ -17,7 +17,7 @@ const MODULE = {
 async function renderSearch({ status = 'active', module = MODULE, prepareApi } = {}) {
   const api = createTestApi();
   const student = createTestStudent(api);
-  const course = createTestCourse(api, { modules: [module] });
+  const course = createTestCourse(api, { title: 'Pattern Cutting', modules: [module] });
   const enrollment = createTestEnrollment(api, { student, course, status });
   prepareApi?.({ api, student, course });
   return { ...(await renderApp({ api, user: student, route: { name: 'Search' } })), enrollment };
@@ -84,9 +84,43 @@ it('folds the text that version 1.0.0 saved before Search opens', async () => {
 
   await waitFor(async () =>
     expect(await device.fileSystem.readText(foldedPath)).toBe(
-      '{"pages":["contents","fold the crepe along the selvedge.","hem it."]}',
+      '{"version":2,"pages":["contents","fold the crepe along the selvedge.","hem it."]}',
     ),
   );
+});
+
+it('folds the text again that an earlier version folded', async () => {
+  const app = await renderWithSavedText();
+  await app.device.fileSystem.writeFile(app.foldedPath, '{"pages":["","c r e p e",""]}');
+  await reopenSearchOffline(app);
+
+  typeQuery('crepe');
+
+  expect(await screen.findByText('Page 2 · Grain and balance')).toBeVisible();
+});
+
+it('names the course of a result', async () => {
+  await renderWithSavedText();
+
+  expect(screen.getByRole('button', { name: /Handbook/ })).toHaveTextContent(/Pattern Cutting/);
+});
+
+it('marks a PDF that is not downloaded only while offline', async () => {
+  const { device } = await renderWithSavedText();
+  expect(screen.queryByText('Not downloaded')).toBeNull();
+
+  act(() => device.setNetwork('offline'));
+
+  expect(await screen.findByText('Not downloaded')).toBeVisible();
+});
+
+it('passes the query to the PDF as it was typed', async () => {
+  const app = await renderSearch();
+  typeQuery('Selv-edge');
+
+  await pressText('Handbook');
+
+  expect(app.getCurrentRoute().params.query).toBe('Selv-edge');
 });
 
 it('reads no PDF text at launch', async () => {

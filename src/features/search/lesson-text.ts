@@ -1,6 +1,7 @@
 import { getTypedMarkers, joinSpans, type Block } from '@/components/markdown/markdown-blocks';
 import { parseMarkdown } from '@/components/markdown/parse-markdown';
-import { findBestMatch, foldText } from './text-matching';
+import { foldText } from '@/domain/text-folding';
+import { findBestMatch } from './text-matching';
 
 function getContentText({ content }: Block): string {
   switch (content.type) {

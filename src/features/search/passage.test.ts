@@ -1,5 +1,6 @@
+import { foldText } from '@/domain/text-folding';
 import { buildPassage } from './passage';
-import { foldText, parseTerms } from './text-matching';
+import { parseTerms } from './text-matching';
 
 function markMatches(text, query) {
   return buildPassage({ text, foldedText: foldText(text) }, parseTerms(query))
@@ -15,6 +16,8 @@ it.each([
   ['surrogate pairs', '🧵 𝑥𝑦 = 𝑧 here', 'z', '🧵 𝑥𝑦 = [𝑧] here'],
   ['hyphens before it', 'ready-to-wear line', 'line', 'ready-to-wear [line]'],
   ['a hyphen that the text lost', 'in SchwarzWeiß', 'schwarz-weiß', 'in [SchwarzWeiß]'],
+  ['letter spacing', 'T U L L E and T W I L L', 'twill', 'T U L L E and [T W I L L]'],
+  ['spaces in a Hindi word', 'सि ला ई और', 'सिलाई', '[सि ला ई] और'],
   ['quotation marks in the query', 'the true bias', '“true bias”', 'the [true] [bias]'],
   ['regular expression syntax', 'cut 2 * 3 (bias)', '* (bias)', 'cut 2 [*] 3 [(bias)]'],
 ])('marks a match despite %s', (_difference, text, query, expected) => {

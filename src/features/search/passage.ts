@@ -1,5 +1,7 @@
+import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
+import { findFoldedRanges, foldCharacters, maskWordSplits } from '@/domain/text-folding';
 import type { IndexedText } from './search-index';
-import { findBestMatch, foldText } from './text-matching';
+import { findBestMatch } from './text-matching';
 
 const LEADING_LENGTH = 36;
 const PASSAGE_LENGTH = 130;
@@ -9,7 +11,7 @@ interface PassageSegment {
   isMatch: boolean;
 }
 
-/** Converts an offset in `foldText(text)` to one in `text`. Folding changes lengths: ß is ss. */
+/** Converts an offset in `foldCharacters(text)` to one in `text`. Lengths differ: ß is ss. */
 function findSourceOffset(text: string, foldedOffset: number): number {
   let offset = 0;
   let remainingLength = foldedOffset;
@@ -18,7 +20,7 @@ function findSourceOffset(text: string, foldedOffset: number): number {
   while (stepLength > 0 && offset < text.length) {
     const splitsSurrogatePair = (text.codePointAt(offset + stepLength - 1) ?? 0) > 0xffff;
     const chunk = text.slice(offset, offset + stepLength + (splitsSurrogatePair ? 1 : 0));
-    const foldedLength = foldText(chunk).length;
+    const foldedLength = foldCharacters(chunk).length;
     if (foldedLength > remainingLength) {
       stepLength = Math.floor(stepLength / 2);
     } else {
@@ -32,7 +34,10 @@ function findSourceOffset(text: string, foldedOffset: number): number {
 
 /** Extracts the text around the best match, at word boundaries where the script has them. */
 function extractPassage({ text, foldedText }: IndexedText, terms: string[]): string {
-  const matchOffset = findSourceOffset(text, findBestMatch(foldedText, terms).offset);
+  const matchOffset = findSourceOffset(
+    maskWordSplits(text),
+    findBestMatch(foldedText, terms).offset,
+  );
   const start = Math.max(0, matchOffset - LEADING_LENGTH);
   const end = start + PASSAGE_LENGTH;
   const leadingText = text.slice(start, matchOffset);
@@ -46,14 +51,10 @@ function extractPassage({ text, foldedText }: IndexedText, terms: string[]): str
 /** Returns the passage of `source` that matches `terms`, split so that each match can be marked. */
 export function buildPassage(source: IndexedText, terms: string[]): PassageSegment[] {
   const passage = extractPassage(source, terms);
-  const foldedPassage = foldText(passage);
   const isMatchAt = new Array<boolean>(passage.length).fill(false);
   for (const term of terms) {
-    let offset = foldedPassage.indexOf(term);
-    while (offset >= 0) {
-      const endOffset = offset + term.length;
-      isMatchAt.fill(true, findSourceOffset(passage, offset), findSourceOffset(passage, endOffset));
-      offset = foldedPassage.indexOf(term, endOffset);
+    for (const { start, end } of findFoldedRanges(passage, new RegExp(escapeRegExp(term), 'g'))) {
+      isMatchAt.fill(true, start, end);
     }
   }
 

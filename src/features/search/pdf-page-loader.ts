@@ -1,13 +1,18 @@
+import { FOLDING_VERSION, foldText } from '@/domain/text-folding';
 import { getFoldedTextPath, getSavedPath } from '@/offline/files/saved-files';
 import type { PdfText } from '@/services/generated/api';
 import type { Session } from '@/session/session';
 import type { IndexedText } from './search-index';
-import { foldText } from './text-matching';
 import { visitInSlices } from './visit-in-slices';
 
-async function readPages({ device }: Session, path: string): Promise<string[] | undefined> {
+interface FoldedPdfText extends PdfText {
+  /** Absent in the first version. */
+  version?: number;
+}
+
+async function readJson<Value>({ device }: Session, path: string): Promise<Value | undefined> {
   const json = await device.fileSystem.readText(path);
-  return json ? (JSON.parse(json) as PdfText).pages : undefined;
+  return json ? (JSON.parse(json) as Value) : undefined;
 }
 
 async function foldAndSavePages(
@@ -17,20 +22,24 @@ async function foldAndSavePages(
 ): Promise<string[]> {
   const pages: string[] = [];
   await visitInSlices(texts, (text) => void pages.push(foldText(text)));
+  const folded: FoldedPdfText = { version: FOLDING_VERSION, pages };
   // A full disk must not fail the search: the next load folds the pages again.
-  await session.cache.writeFile(path, JSON.stringify({ pages })).catch(() => undefined);
+  await session.cache.writeFile(path, JSON.stringify(folded)).catch(() => undefined);
   return pages;
 }
 
 async function loadPdfPages(session: Session, fileKey: string): Promise<IndexedText[]> {
   const foldedPath = getFoldedTextPath(session, fileKey);
-  const [texts, savedFoldedTexts] = await Promise.all([
-    readPages(session, getSavedPath(session, { fileKey, variant: 'text' })),
-    readPages(session, foldedPath),
+  const [source, folded] = await Promise.all([
+    readJson<PdfText>(session, getSavedPath(session, { fileKey, variant: 'text' })),
+    readJson<FoldedPdfText>(session, foldedPath),
   ]);
-  if (!texts) return [];
-  const foldedTexts = savedFoldedTexts ?? (await foldAndSavePages(session, foldedPath, texts));
-  return texts.map((text, index) => ({ text, foldedText: foldedTexts[index] ?? '' }));
+  if (!source) return [];
+  const foldedTexts =
+    folded?.version === FOLDING_VERSION
+      ? folded.pages
+      : await foldAndSavePages(session, foldedPath, source.pages);
+  return source.pages.map((text, index) => ({ text, foldedText: foldedTexts[index] ?? '' }));
 }
 
 /** Folding is the slowest step of indexing, so it runs once, when a PDF's text is saved. */

@@ -1,6 +1,6 @@
+import { foldText } from '@/domain/text-folding';
 import type { ContentModule, CourseContent, Material, Note } from '@/services/generated/api';
 import { extractLessonText } from './lesson-text';
-import { foldText } from './text-matching';
 import { visitInSlices } from './visit-in-slices';
 
 export interface IndexedText {
@@ -10,10 +10,11 @@ export interface IndexedText {
   foldedText: string;
 }
 
-export type SearchTarget =
-  | { kind: 'module'; module: ContentModule; courseTitle: string }
+export type SearchTarget = { courseTitle: string } & (
+  | { kind: 'module'; module: ContentModule }
   | { kind: 'material'; module: ContentModule; material: Material; pageNumber?: number }
-  | { kind: 'note'; note: Note };
+  | { kind: 'note'; note: Note }
+);
 
 export interface SearchEntry extends IndexedText {
   /** Empty for a PDF's page and a note, which have no title of their own. */
@@ -44,16 +45,21 @@ export async function buildSearchIndex(
       }),
     ),
   );
-  const materialTargets = contents
-    .flatMap((content) => content.modules)
-    .flatMap((module) =>
-      module.materials.map((material) => ({ kind: 'material' as const, module, material })),
-    );
+  const materialTargets = contents.flatMap(({ course, modules }) =>
+    modules.flatMap((module) =>
+      module.materials.map((material) => ({
+        kind: 'material' as const,
+        module,
+        material,
+        courseTitle: course.title,
+      })),
+    ),
+  );
 
   await visitInSlices(
     materialTargets,
     async (target) => {
-      const { module, material } = target;
+      const { module, material, courseTitle } = target;
       const { type, title, body, fileKey } = material;
       entries.push(createEntry(title, body ? extractLessonText(body) : '', target));
       if (type !== 'pdf' || !fileKey) return;
@@ -62,7 +68,7 @@ export async function buildSearchIndex(
       pages.forEach(({ text, foldedText }, index) => {
         entries.push({
           text,
-          target: { kind: 'material', module, material, pageNumber: index + 1 },
+          target: { kind: 'material', module, material, courseTitle, pageNumber: index + 1 },
           foldedTitle: '',
           foldedText,
         });
@@ -71,9 +77,10 @@ export async function buildSearchIndex(
     signal,
   );
 
-  const courseIds = contents.map((content) => content.course.id);
-  for (const note of notes.filter(({ courseId }) => courseIds.includes(courseId))) {
-    entries.push(createEntry('', note.body, { kind: 'note', note }));
+  for (const { course } of contents) {
+    for (const note of notes.filter(({ courseId }) => courseId === course.id)) {
+      entries.push(createEntry('', note.body, { kind: 'note', note, courseTitle: course.title }));
+    }
   }
   return entries;
 }
@@ -84,7 +91,7 @@ export async function searchEntries(
   terms: string[],
   signal: AbortSignal,
 ): Promise<SearchEntry[]> {
-  const phrase = terms.join(' ');
+  const phrase = foldText(terms.join(' '));
   const titleMatches: SearchEntry[] = [];
   const phraseMatches: SearchEntry[] = [];
   const otherMatches: SearchEntry[] = [];

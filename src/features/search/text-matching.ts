@@ -1,21 +1,21 @@
-import { normalizeSearchText } from '@server/features/search/search.rules';
+import { foldCharacters, foldText } from '@/domain/text-folding';
 
-/** Hyphens are ignored too, because a PDF's text loses one that falls at the end of a line. */
-export function foldText(text: string): string {
-  return normalizeSearchText(text).replace(/[-\u2010]/g, '');
+/** Returns the words of `query` as they were typed. */
+export function splitQuery(query: string): string[] {
+  return query.split(/[\s"“”]+/).filter((word) => foldCharacters(word) !== '');
 }
 
 export function parseTerms(query: string): string[] {
-  return foldText(query).replaceAll('"', ' ').split(/\s+/).filter(Boolean);
+  return splitQuery(foldCharacters(query));
 }
 
-/** Returns the terms as a phrase when `foldedText` holds it, otherwise its longest matching term. */
+/** Returns `words` as a phrase when `foldedText` holds it, otherwise the longest matching word. */
 export function findBestMatch(
   foldedText: string,
-  terms: string[],
+  words: string[],
 ): { text: string; offset: number } {
-  const matches = [terms.join(' '), ...terms]
+  const matches = [words.join(' '), ...words]
     .sort((first, second) => second.length - first.length)
-    .map((text) => ({ text, offset: foldedText.indexOf(text) }));
+    .map((text) => ({ text, offset: foldedText.indexOf(foldText(text)) }));
   return matches.find(({ offset }) => offset >= 0) ?? { text: '', offset: 0 };
 }

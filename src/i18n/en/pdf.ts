@@ -27,6 +27,8 @@ export const pdf = {
     found: 'Match {{matchNumber}} of {{matchCount}}',
     matchPage: 'On page {{pageNumber}}',
     notFound: 'No matches',
+    notHighlighted: 'Your search result is on this page',
+    notHighlightedDescription: 'This PDF’s lettering can’t be highlighted.',
     noText: 'This PDF has no searchable text',
     noTextDescription: 'Its pages are scans or pictures.',
   },

@@ -83,7 +83,7 @@ export const SearchResultList = memo(function SearchResultList({
             <SearchResultRow
               entry={item}
               terms={results.terms}
-              onPress={() => openResult(item, results.terms)}
+              onPress={() => openResult(item, results.query)}
             />
           </ListGroupItem>
         );

@@ -9,9 +9,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { getMaterialKind } from '@/domain/describe-material';
 import { describeNoteAnchor } from '@/domain/note-anchor';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { joinDetails } from '@/lib/join-details';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { buildPassage } from '../passage';
 import type { SearchEntry, SearchTarget } from '../search-index';
+import { NotDownloadedBadge } from './NotDownloadedBadge';
 
 function describeTarget(target: SearchTarget): {
   title: string;
@@ -22,7 +25,7 @@ function describeTarget(target: SearchTarget): {
     case 'module':
       return {
         title: target.module.title,
-        subtitle: joinDetails([t('search.module'), target.courseTitle]),
+        subtitle: t('search.module'),
         leading: <IconTile icon={BookOpen} tone="neutral" />,
       };
     case 'material': {
@@ -47,7 +50,22 @@ function describeTarget(target: SearchTarget): {
 
 /** Memoised, because a longer query often changes only a result's passage. */
 const TargetRow = memo(function TargetRow({ target }: { target: SearchTarget }): ReactElement {
-  return <ListRow {...describeTarget(target)} hasChevron />;
+  const isOnline = useIsOnline();
+  return (
+    <ListRow {...describeTarget(target)} hasChevron>
+      <Text
+        variant="caption"
+        color="muted-foreground"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.row}
+      >
+        {target.courseTitle}
+      </Text>
+      {!isOnline && target.kind === 'material' && target.material.type === 'pdf' && (
+        <NotDownloadedBadge courseId={target.module.courseId} material={target.material} />
+      )}
+    </ListRow>
+  );
 });
 
 interface SearchResultRowProps {

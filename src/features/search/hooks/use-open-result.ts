@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { getNotePosition } from '@/domain/note-anchor';
 import { findLessonPosition } from '../lesson-text';
 import type { SearchEntry } from '../search-index';
-import { findBestMatch } from '../text-matching';
+import { findBestMatch, splitQuery } from '../text-matching';
 
 /** Opens a result at its page, second or paragraph. */
-export function useOpenResult(): (entry: SearchEntry, terms: string[]) => void {
+export function useOpenResult(): (entry: SearchEntry, query: string) => void {
   const navigation = useNavigation();
 
-  return ({ target, foldedText }, terms) => {
+  return ({ target, foldedText }, query) => {
+    const words = splitQuery(query);
     if (target.kind === 'module') {
       navigation.navigate('Module', {
         courseId: target.module.courseId,
@@ -19,8 +20,8 @@ export function useOpenResult(): (entry: SearchEntry, terms: string[]) => void {
       navigation.navigate('Material', {
         courseId: module.courseId,
         materialId: material.id,
-        position: material.body ? findLessonPosition(material.body, terms) : pageNumber,
-        query: pageNumber ? findBestMatch(foldedText, terms).text : undefined,
+        position: material.body ? findLessonPosition(material.body, words) : pageNumber,
+        query: pageNumber ? findBestMatch(foldedText, words).text : undefined,
       });
     } else if (target.note.materialId) {
       const { courseId, materialId } = target.note;

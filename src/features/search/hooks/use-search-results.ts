@@ -5,6 +5,7 @@ import type { SearchIndex } from './use-search-index';
 import { useTaskResult } from './use-task-result';
 
 export interface SearchResults {
+  query: string;
   terms: string[];
   entries: SearchEntry[];
   isComplete: boolean;
@@ -22,7 +23,7 @@ export function useSearchResults(
         if (!index || terms.length === 0) return undefined;
         const entries = await searchEntries(index.entries, terms, signal);
         const { isComplete } = index;
-        return entries.length > 0 || isComplete ? { terms, entries, isComplete } : undefined;
+        return entries.length > 0 || isComplete ? { query, terms, entries, isComplete } : undefined;
       },
       [index, query],
     ),
