@@ -1,7 +1,9 @@
 import { expect, it } from 'vitest';
 import { startTestServer } from '../test/support/test-server.ts';
 
-const { visitorClient } = await startTestServer();
+const ALLOWED_ORIGIN = 'http://localhost:8081';
+
+const { visitorClient } = await startTestServer({ CORS_ORIGINS: ALLOWED_ORIGIN });
 
 it('reports health when PostgreSQL responds', async () => {
   const response = await visitorClient.get('/health');
@@ -25,6 +27,22 @@ it('returns 304 for a conditional request with the no-cache header that fetch ad
     .set({ 'If-None-Match': headers.etag, 'Cache-Control': 'no-cache' });
 
   expect(response.status).toBe(304);
+});
+
+it('allows If-None-Match in a cross-origin request', async () => {
+  const response = await visitorClient.options('/health').set({
+    Origin: ALLOWED_ORIGIN,
+    'Access-Control-Request-Method': 'GET',
+    'Access-Control-Request-Headers': 'if-none-match',
+  });
+
+  expect(response.headers['access-control-allow-headers']).toBe('if-none-match');
+});
+
+it('exposes ETag to a cross-origin request', async () => {
+  const response = await visitorClient.get('/health').set('Origin', ALLOWED_ORIGIN);
+
+  expect(response.headers['access-control-expose-headers']).toContain('ETag');
 });
 
 it('ignores query parameters that have an empty value', async () => {

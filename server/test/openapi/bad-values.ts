@@ -111,7 +111,7 @@ export const BAD_HEADERS = [
   ['Range', 'bytes=99999999999999999999-'],
 ];
 
-/** Values of the right type for the field, which are the likeliest to pass validation. */
+/** Values of the right type for the field, which are the most likely to pass validation. */
 export function listBadValues(name, schema, recordIds) {
   const ids = [...recordIds, UNKNOWN_ID];
   if (name === 'cursor') return BAD_CURSORS;

@@ -55,6 +55,19 @@ it.each(jsonOperations)(
   },
 );
 
+it.each(jsonOperations.filter(({ method }) => method === 'GET'))(
+  '$method $path returns 304 for its current ETag',
+  async (operation) => {
+    const request = buildRequest(operation, await createNestedRecords());
+    const { etag } = await sendRequest(server, operation, request);
+    const header = { ...request.header, 'If-None-Match': etag };
+
+    const { status } = await sendRequest(server, operation, { ...request, header });
+
+    expect(status).toBe(304);
+  },
+);
+
 it('detects an undocumented field in a nested record', async () => {
   const { student } = await createRecords(server);
   const { body } = await student.client.get('/dashboard');

@@ -33,5 +33,5 @@ export async function sendRequest({ url }, operation, { header, path, query, bod
     },
   });
   const [response] = await once(request.end(content), 'response');
-  return { status: response.statusCode, text: await text(response) };
+  return { status: response.statusCode, etag: response.headers.etag, text: await text(response) };
 }
