@@ -41,8 +41,8 @@ async function recreateDatabase(): Promise<void> {
   await rm(seedMarkerPath, { force: true });
   await rm(mediaDirectory, { recursive: true, force: true });
   await mkdir(mediaDirectory, { recursive: true });
-  await database.drop();
-  await database.create();
+  await database.dropDatabase();
+  await database.createDatabase();
 }
 
 /** A failed job is excluded, because its retry can be hours away. */

@@ -40,7 +40,11 @@ export async function startScratchServer(
   const smtpServer = await startSmtpServer((mail) => receivedMail.push(mail));
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'croquis-media-'));
   const releaseResources = (): Promise<unknown> =>
-    Promise.all([smtpServer.close(), database.drop(), rm(mediaDirectory, { recursive: true })]);
+    Promise.all([
+      smtpServer.close(),
+      database.dropDatabase(),
+      rm(mediaDirectory, { recursive: true }),
+    ]);
 
   let port: number;
   let child: ChildProcess;

@@ -48,7 +48,7 @@ export function createApp(dependencies: Dependencies): Express {
 
   for (const route of routes) {
     app[route.method](route.path, (request, response) => {
-      // The app keeps its own cache per user; an HTTP cache would outlive signing out.
+      // The app keeps its own cache per user; an HTTP cache would persist after sign-out.
       response.setHeader('Cache-Control', 'no-store');
       // `fetch` adds `no-cache` to a conditional request, for which Express never answers 304.
       delete request.headers['cache-control'];

@@ -18,7 +18,7 @@ const IDLE_CONNECTION_TIMEOUT_MS = 10_000;
 /** In a network partition, neither a query nor the holder of a lock receives an error. */
 const UNRESPONSIVE_PEER_TIMEOUT_MS = 30_000;
 /**
- * The default page cost models a spinning disk, so rows are sorted that an index has in order.
+ * The default `random_page_cost` assumes a hard disk, so the planner prefers sorts to index scans.
  * Compiling a statement with many subqueries takes far longer than running it.
  */
 const PLANNER_SETTINGS = 'set random_page_cost = 1.1; set jit = off';

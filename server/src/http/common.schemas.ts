@@ -9,7 +9,7 @@ export const dateSchema = z.iso
   .date()
   .refine((date) => date >= '1900' && date < '3000', 'expected a year from 1900 to 2999');
 
-/** An instant in a response: handlers return a `Date`, which JSON writes as ISO 8601 in UTC. */
+/** A timestamp in a response: handlers return a `Date`, which JSON writes as ISO 8601 in UTC. */
 export const timestampSchema = z.date().meta({ format: 'date-time' });
 
 /** Trimmed text without NUL, which PostgreSQL cannot store. Oversized text skips later checks. */

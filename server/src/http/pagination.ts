@@ -23,7 +23,7 @@ export type PageQuery = z.infer<typeof pageQuerySchema>;
 /** A `Date` in a sort key. PostgreSQL refuses the year 0 and a long fraction of a second. */
 export const cursorTimestampSchema = z.iso
   .datetime({ precision: 3 })
-  .refine((instant) => instant >= '0001');
+  .refine((timestamp) => timestamp >= '0001');
 
 export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Page<Item>> {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });

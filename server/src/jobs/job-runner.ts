@@ -16,7 +16,7 @@ async function runJob(
   payload: unknown,
 ): Promise<void> {
   try {
-    await job.run(dependencies, payload);
+    await job.runJob(dependencies, payload);
   } catch (error) {
     dependencies.logger.error({ error, job: job.name }, 'job failed');
     // The queue stores the thrown message, and an SMTP error quotes the recipient's address.

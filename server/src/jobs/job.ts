@@ -7,7 +7,7 @@ export interface Job<Payload> {
   name: string;
   /** A crontab pattern, for a job that runs on a schedule. */
   schedule?: string;
-  run(dependencies: Dependencies, payload: Payload): Promise<void>;
+  runJob(dependencies: Dependencies, payload: Payload): Promise<void>;
 }
 
 /** Inside a transaction, the job is enqueued only if the transaction commits. */

@@ -8,7 +8,7 @@ import type { Job } from './job.ts';
 export const unlockAbandonedJobsJob: Job<unknown> = {
   name: 'unlock_abandoned_jobs',
   schedule: '* * * * *',
-  async run({ database }) {
+  async runJob({ database }) {
     await database.execute(sql`
       select graphile_worker.force_unlock_workers(array(
         select locked_by from graphile_worker.jobs where locked_at < now() - interval '5 minutes'

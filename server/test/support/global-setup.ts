@@ -6,5 +6,5 @@ export default async function setUpTemplateDatabase(project) {
   const template = await createScratchDatabase();
   await migrateDatabase(template.url);
   project.provide('templateDatabaseName', template.name);
-  return template.drop;
+  return template.dropDatabase;
 }

@@ -8,8 +8,8 @@ interface NamedDatabase {
   name: string;
   url: string;
   checkExists(): Promise<boolean>;
-  create(templateName?: string): Promise<unknown>;
-  drop(): Promise<unknown>;
+  createDatabase(templateName?: string): Promise<unknown>;
+  dropDatabase(): Promise<unknown>;
 }
 
 export async function executeStatement(
@@ -39,9 +39,9 @@ export function getNamedDatabase(name: string): NamedDatabase {
     url: url.href,
     checkExists: async () =>
       (await executeAsAdmin(`select from pg_database where datname = '${name}'`)).rowCount === 1,
-    create: (templateName = 'template0') =>
+    createDatabase: (templateName = 'template0') =>
       executeAsAdmin(`create database ${name} template ${templateName} encoding 'UTF8'`),
-    async drop() {
+    async dropDatabase() {
       // `with (force)` needs a superuser while an autovacuum worker is connected.
       await executeAsAdmin(`select pg_terminate_backend(pid) from pg_stat_activity
         where datname = '${name}' and usename = current_user`);
@@ -52,6 +52,6 @@ export function getNamedDatabase(name: string): NamedDatabase {
 
 export async function createScratchDatabase(templateName?: string): Promise<NamedDatabase> {
   const database = getNamedDatabase(`croquis_test_${randomBytes(6).toString('hex')}`);
-  await database.create(templateName);
+  await database.createDatabase(templateName);
   return database;
 }

@@ -39,7 +39,7 @@ export async function startTestDeployment({ onMail } = {}) {
     databaseProxy.close();
     smtpProxy.close();
     await Promise.all([smtpServer.close(), closeDependencies(dependencies)]);
-    await scratchDatabase.drop();
+    await scratchDatabase.dropDatabase();
     await rm(environment.MEDIA_DIRECTORY, { recursive: true, force: true });
   });
 

@@ -69,7 +69,7 @@ export async function startTestServer(environment = {}) {
   afterAll(async () => {
     httpServer.close().closeAllConnections();
     await closeDependencies(dependencies);
-    await scratchDatabase.drop();
+    await scratchDatabase.dropDatabase();
     await rm(mediaDirectory, { recursive: true, force: true });
   });
 

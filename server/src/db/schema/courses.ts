@@ -100,10 +100,7 @@ export const materials = pgTable(
   ],
 );
 
-/**
- * The stored images that a text material's Markdown refers to as `/files/<fileKey>`. Change them only
- * in a transaction that writes the material, whose row version invalidates `moduleCache`.
- */
+/** The stored images that a text material's Markdown refers to as `/files/<fileKey>`. */
 export const materialImages = pgTable(
   'material_images',
   {

@@ -20,7 +20,7 @@ export const files = pgTable(
   'files',
   {
     key: uuid().primaryKey().defaultRandom(),
-    /** Names the bytes in `FileStorage`. A client may reuse a deleted `key`, but never this id. */
+    /** Identifies the `FileStorage` entry. A client may reuse a deleted `key`, but never this id. */
     storageId: uuid().notNull().unique().defaultRandom(),
     uploaderId: uuid().references((): AnyPgColumn => users.id, { onDelete: 'set null' }),
     idempotencyKey: text(),

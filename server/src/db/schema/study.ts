@@ -45,7 +45,7 @@ export const notes = pgTable(
       .notNull()
       .references(() => courses.id, { onDelete: 'cascade' }),
     materialId: uuid().references(() => materials.id, { onDelete: 'set null' }),
-    /** A copy, because a note outlives its material. */
+    /** A copy of `materials.title`, because a note remains after its material is deleted. */
     materialTitle: text().notNull(),
     pageNumber: integer(),
     timeSeconds: integer(),

@@ -12,7 +12,7 @@ function formatOrdinal(index: number): string {
   return String(index + 1).padStart(2, '0');
 }
 
-/** Letters and digits are valid on every file system, and the ordinal keeps equal titles apart. */
+/** Letters and digits are valid on every file system, and the ordinal makes the name unique. */
 function createDirectoryName(index: number, title: string): string {
   const characters = Array.from(title.replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ').trim());
   return `${formatOrdinal(index)} ${characters.slice(0, MAX_DIRECTORY_TITLE_LENGTH).join('')}`.trim();

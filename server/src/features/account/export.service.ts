@@ -33,7 +33,7 @@ async function readAccount(transaction: Transaction, userId: string): Promise<Ac
   };
 }
 
-/** Reads from one snapshot, so that the records agree with each other. */
+/** Reads from one snapshot, so that the records are consistent. */
 export function readAccountExport(
   { database }: Dependencies,
   userId: string,

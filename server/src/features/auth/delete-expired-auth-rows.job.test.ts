@@ -25,7 +25,7 @@ it.each([
   await server.visitorClient.post('/auth/login').send({ email, password: 'incorrect' });
   server.clock.advanceTime(milliseconds(elapsedTime));
 
-  await deleteExpiredAuthRowsJob.run(server);
+  await deleteExpiredAuthRowsJob.runJob(server);
 
   expect(await server.database.$count(tables[tableName])).toBe(expectedRowCount);
 });
@@ -37,7 +37,7 @@ it.each([
   await requestResetToken(server, (await createTestStudent(server)).email);
   server.clock.advanceTime(milliseconds(elapsedTime));
 
-  await deleteExpiredAuthRowsJob.run(server);
+  await deleteExpiredAuthRowsJob.runJob(server);
 
   expect(await server.database.$count(tables.passwordResetTokens)).toBe(expectedRowCount);
 });

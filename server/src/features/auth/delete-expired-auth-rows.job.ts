@@ -24,7 +24,7 @@ const EXPIRED_RESET_TOKEN_RETENTION_DAYS = 7;
 export const deleteExpiredAuthRowsJob: Job<unknown> = {
   name: 'delete_expired_auth_rows',
   schedule: '15 * * * *',
-  async run({ database, clock }) {
+  async runJob({ database, clock }) {
     const now = clock.now();
     for (const table of EXPIRING_TABLES) {
       await database.delete(table).where(lte(table.expiresAt, now));

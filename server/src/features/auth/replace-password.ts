@@ -16,7 +16,7 @@ export async function replacePassword(
 ): Promise<void> {
   await transaction.update(users).set({ passwordHash }).where(eq(users.id, userId));
   await transaction.delete(passwordResetTokens).where(eq(passwordResetTokens.userId, userId));
-  // Codes go before sessions: this waits for an exchange in progress, whose session is then visible.
+  // Deleting codes first waits for a code exchange in progress, whose session is then visible.
   await transaction.delete(authorizationCodes).where(eq(authorizationCodes.userId, userId));
   const isOtherSession = exemptSessionId ? ne(authSessions.id, exemptSessionId) : undefined;
   await transaction

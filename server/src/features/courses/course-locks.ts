@@ -2,7 +2,7 @@
  * Lock order: the course, then its enrollments, then files. A transaction that changes a course's
  * seats, modules, materials or milestones locks the course first, and one that adds or deletes a
  * module then locks every enrollment. Completing a module locks only the student's enrollment, so
- * students never wait for each other.
+ * requests of different students never block each other.
  */
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';

@@ -17,7 +17,7 @@ import { lockCourse } from './course-locks.ts';
 import type { Course, DuplicateCourseRequest } from './courses.schemas.ts';
 import { findCourse } from './courses.service.ts';
 
-/** The copies refer to the same files, which the lock on the source course keeps from deletion. */
+/** The copies refer to the same files, whose deletion the lock on the source course prevents. */
 async function copyContent(
   transaction: Transaction,
   sourceId: string,

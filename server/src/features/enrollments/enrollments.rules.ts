@@ -19,7 +19,7 @@ interface ActionContext {
   seatsLeft: number;
 }
 
-/** These enrollments hold a seat and open the course's materials. */
+/** These statuses count towards `seatsTaken` and grant access to the course's materials. */
 export const APPROVED_STATUSES: readonly EnrollmentStatus[] = ['active', 'completed'];
 
 /** `status` is absent when the student has no enrollment in the course. */

@@ -7,7 +7,7 @@ import { getStatusAfterAction, type Decision } from './enrollments.rules.ts';
 
 export const sendDecisionMailJob: Job<{ enrollmentId: string; decision: Decision }> = {
   name: 'send_decision_mail',
-  async run({ database, mailer, config }, { enrollmentId, decision }) {
+  async runJob({ database, mailer, config }, { enrollmentId, decision }) {
     const enrollment = await database.query.enrollments.findFirst({
       where: eq(enrollments.id, enrollmentId),
       with: {

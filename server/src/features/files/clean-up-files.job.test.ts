@@ -12,7 +12,7 @@ const server = await startTestServer();
 
 async function runCleanUpAfter(duration) {
   server.clock.advanceTime(milliseconds(duration));
-  await cleanUpFilesJob.run(server);
+  await cleanUpFilesJob.runJob(server);
   await server.runPendingJobs();
 }
 

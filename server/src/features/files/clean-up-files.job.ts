@@ -37,7 +37,7 @@ async function resolvePendingEntries({
 export const cleanUpFilesJob: Job<unknown> = {
   name: 'clean_up_files',
   schedule: '41 * * * *',
-  async run(dependencies) {
+  async runJob(dependencies) {
     await deleteExpiredFiles(dependencies);
     await resolvePendingEntries(dependencies);
   },

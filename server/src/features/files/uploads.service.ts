@@ -89,7 +89,7 @@ async function storeFile(
       .onConflictDoNothing()
       .returning();
   } catch (error) {
-    // After a lost connection the row may be committed, so the clean-up job decides.
+    // After a lost connection the row may be committed, so `cleanUpFilesJob` resolves it.
     if (!isConnectionError(error)) await fileStorage.deleteEntry(storageId);
     throw convertDiskFullError(error);
   }

@@ -20,7 +20,7 @@ export function findModule(executor: QueryExecutor, id: string): Promise<Module 
   return executor.query.modules.findFirst({ where: eq(modules.id, id) });
 }
 
-/** Locks the module's course, which keeps the module and its materials from changing. */
+/** Locks the module's course, which blocks concurrent changes to the module and its materials. */
 export async function lockModule(transaction: Transaction, id: string): Promise<Module> {
   await lockParentCourse(transaction, 'module', id);
   return requireRecord(await findModule(transaction, id), 'module', id);

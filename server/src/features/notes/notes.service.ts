@@ -59,7 +59,7 @@ export async function listNotes(
   return buildPage(rows, limit, (note) => [note.id]);
 }
 
-/** Keeps the material from being renamed or deleted until the note is stored. */
+/** Takes a share lock, which blocks an update or delete of the material until the commit. */
 async function lockCourseMaterial(
   transaction: Transaction,
   courseId: string,

@@ -7,7 +7,7 @@ interface ViewedPosition {
   viewedAt: string;
 }
 
-/** The more recently viewed position wins, and a finished material stays finished. */
+/** Returns the position with the later `viewedAt`. `isFinished` is true if it is in either. */
 export function mergePositions<Position extends ViewedPosition>(
   saved: Position | undefined,
   incoming: Position,

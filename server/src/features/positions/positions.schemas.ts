@@ -21,8 +21,8 @@ export const savePositionSchema = z
     isFinished: z.boolean().default(false),
     viewedAt: z.iso
       .datetime({ offset: true })
-      .refine((instant) => instant >= '1970', 'expected a year from 1970')
-      .meta({ description: "An instant in the future is stored as the server's current time" }),
+      .refine((timestamp) => timestamp >= '1970', 'expected a year from 1970')
+      .meta({ description: "A timestamp in the future is stored as the server's current time" }),
   })
   .meta({ id: 'SavePositionRequest' });
 

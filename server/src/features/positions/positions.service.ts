@@ -23,7 +23,7 @@ export function savePosition(
   materialId: string,
   request: SavePositionRequest,
 ): Promise<MaterialPosition> {
-  // Otherwise a phone whose clock is ahead would override every later `viewedAt`.
+  // Otherwise a client with positive clock skew would override every later `viewedAt`.
   const viewedAtMs = Math.min(Date.parse(request.viewedAt), clock.now().getTime());
   return database.transaction(async (transaction) => {
     const [material] = await transaction

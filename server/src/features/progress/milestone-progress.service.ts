@@ -7,7 +7,7 @@ import { ApiError, requireRecord } from '../../http/api-error.ts';
 import { createNotEnrolledError } from '../course-access/course-access.ts';
 import { hasCourseAccess } from '../enrollments/enrollments.rules.ts';
 
-/** Keeps the milestone from being deleted, and returns the id of the student's enrollment. */
+/** Locks the milestone against deletion, and returns the id of the student's enrollment. */
 async function lockUnlinkedMilestone(
   transaction: Transaction,
   studentId: string,

@@ -11,8 +11,8 @@ import { createTestStaff, createTestStudent } from '../../../test/support/user-f
 const server = await startTestServer();
 let course, modules, student, milestone;
 
-function setServerTime(instant) {
-  const nowSpy = vi.spyOn(server.clock, 'now').mockReturnValue(new Date(instant));
+function setServerTime(timestamp) {
+  const nowSpy = vi.spyOn(server.clock, 'now').mockReturnValue(new Date(timestamp));
   onTestFinished(() => nowSpy.mockRestore());
 }
 

@@ -18,7 +18,7 @@ interface OrderedItem {
   order: number;
 }
 
-/** Two phones can give their new items the same `order`; `id` then decides. */
+/** Two clients can assign the same `order`, so `id` is the secondary sort key. */
 export function sortItems<Item extends OrderedItem>(items: readonly Item[]): Item[] {
   return [...items].sort(
     (first, second) => first.order - second.order || (first.id < second.id ? -1 : 1),

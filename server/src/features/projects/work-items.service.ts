@@ -32,7 +32,7 @@ async function getWorkItem(transaction: Transaction, { id, ownerId }: OwnedId): 
   return requireRecord(item?.ownerId === ownerId ? item : undefined, 'work item', id);
 }
 
-/** The caller holds the project's lock, so concurrent creates count one after another. */
+/** The caller holds the project's lock, which serialises concurrent creates. */
 async function assertCapacity(transaction: Transaction, projectId: string): Promise<void> {
   const { max } = PROJECT_LIMITS.itemCount;
   if ((await transaction.$count(workItems, eq(workItems.projectId, projectId))) >= max) {

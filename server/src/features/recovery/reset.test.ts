@@ -96,7 +96,7 @@ describe('POST /auth/reset', () => {
     [{ days: 8 }, 'reset_link_invalid'],
   ])('after %j and a clean-up, returns the code %s', async (duration, expectedCode) => {
     server.clock.advanceTime(milliseconds(duration));
-    await deleteExpiredAuthRowsJob.run(server);
+    await deleteExpiredAuthRowsJob.runJob(server);
 
     expect((await resetPassword()).body.code).toBe(expectedCode);
   });

@@ -23,7 +23,7 @@ function buildResetMail(url: string): MailContent {
 /** Creates the token itself, so the queue never holds one. An unknown email has a null `userId`. */
 export const sendResetMailJob: Job<{ userId: string | null }> = {
   name: 'send_reset_mail',
-  async run({ config, database, clock, mailer }, { userId }) {
+  async runJob({ config, database, clock, mailer }, { userId }) {
     const user = userId && (await database.query.users.findFirst({ where: eq(users.id, userId) }));
     if (!user) return;
 

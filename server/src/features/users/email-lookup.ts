@@ -19,7 +19,7 @@ export function buildEmailCondition(column: Column, email: string): SQL {
   return eq(foldedColumn, foldedEmail);
 }
 
-/** Two stored addresses can differ only in their apostrophes. The exact match wins, then the oldest. */
+/** Two stored addresses can differ only in their apostrophes. Prefers an exact match, then the oldest. */
 export async function findAccountByEmail(
   executor: QueryExecutor,
   email: string,

@@ -48,9 +48,9 @@ export async function drawCover(
 
   let y = panelHeight + PANEL_GAP;
   const yearStyle = { ...TEXT_STYLES.overline, isAlignedRight: true };
-  createTextBlock(document, String(year), yearStyle, { width }).draw(PAGE_MARGIN, y);
+  createTextBlock(document, String(year), yearStyle, { width }).drawText(PAGE_MARGIN, y);
   for (const block of blocks) {
-    block.draw(PAGE_MARGIN, y);
+    block.drawText(PAGE_MARGIN, y);
     y += block.height + TEXT_GAP;
   }
 }

@@ -19,8 +19,8 @@ function drawFooter(document: PDFKit.PDFDocument, { fullName, pageNumber }: Foot
   const y = document.page.height - PAGE_MARGIN + FOOTER_GAP;
   const nameFrame = { width: width - ITEM_NUMBER_WIDTH, maxHeight: 24 };
   const numberStyle = { ...TEXT_STYLES.footer, isAlignedRight: true };
-  createTextBlock(document, fullName, TEXT_STYLES.footer, nameFrame).draw(PAGE_MARGIN, y);
-  createTextBlock(document, String(pageNumber), numberStyle, { width }).draw(PAGE_MARGIN, y);
+  createTextBlock(document, fullName, TEXT_STYLES.footer, nameFrame).drawText(PAGE_MARGIN, y);
+  createTextBlock(document, String(pageNumber), numberStyle, { width }).drawText(PAGE_MARGIN, y);
 }
 
 function formatCaption({ item: { caption, pageCount }, pageIndex }: WorkPage): string {
@@ -61,7 +61,7 @@ export function drawWorkPage(
   }
 
   const captionY = PAGE_MARGIN + frameHeight + CAPTION_GAP;
-  itemNumber.draw(PAGE_MARGIN, captionY);
-  caption.draw(PAGE_MARGIN + ITEM_NUMBER_WIDTH, captionY);
+  itemNumber.drawText(PAGE_MARGIN, captionY);
+  caption.drawText(PAGE_MARGIN + ITEM_NUMBER_WIDTH, captionY);
   drawFooter(document, footer);
 }

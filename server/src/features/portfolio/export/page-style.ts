@@ -26,7 +26,7 @@ export const TEXT_STYLES = {
   },
 } satisfies Record<string, TextStyle>;
 
-/** Scales `image` to fit `frame` uncropped. A pixel never grows beyond one point. */
+/** Scales `image` to fit `frame` uncropped. The scale is at most one point per pixel. */
 export function fitImage(image: Size, frame: Size): Size {
   const scale = Math.min(frame.width / image.width, frame.height / image.height, 1);
   return { width: image.width * scale, height: image.height * scale };

@@ -15,7 +15,7 @@ export interface TextStyle {
 
 interface TextBlock {
   height: number;
-  draw(x: number, y: number): void;
+  drawText(x: number, y: number): void;
 }
 
 /** Half the height of a capital letter, as a multiple of the font size. */
@@ -54,7 +54,7 @@ function layOutText(
 
   return {
     height: text === '' ? 0 : lines.length * lineHeight,
-    draw(x, y) {
+    drawText(x, y) {
       document.fillColor(style.color);
       for (const [index, { runs, isAlignedRight }] of lines.entries()) {
         const baselineY = y + (index + 0.5) * lineHeight + size * BASELINE_OFFSET;
@@ -68,7 +68,7 @@ function layOutText(
   };
 }
 
-/** Text that exceeds `maxHeight` loses its line breaks, then shrinks. It is never truncated. */
+/** Text that exceeds `maxHeight` has its line breaks removed, then its font size reduced. */
 export function createTextBlock(
   document: PDFKit.PDFDocument,
   text: string,
