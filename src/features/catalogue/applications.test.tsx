@@ -114,6 +114,7 @@ describe('withdrawing', () => {
 
   it('is possible after the course was unpublished', async () => {
     api.database.courses.updateRow(course.id, { published: false });
+    api.failRequests('GET /courses/{id}', { code: 'not_found' });
     await renderWithStatus('applied');
     await pressButton('Withdraw your application');
 
