@@ -1,13 +1,15 @@
-/** Fails a test whose form saved an upload's key in a draft without declaring it in `fileKeys`. */
-export async function expectDeclaredUploads({ getAllKeys, multiGet }) {
-  const keys = await getAllKeys();
-  const uploadKeys = keys.flatMap((key) => key.match(/\/uploads\/(.+)/)?.[1] ?? []);
+/** Logs an error, which fails the test, when a draft names an upload that its `fileKeys` omit. */
+export function reportUndeclaredUploads(keyValueStorage) {
+  const { setItem } = keyValueStorage;
+  const uploadKeys = [];
 
-  for (const [key, text] of await multiGet(keys.filter((key) => key.includes('/drafts/')))) {
-    const { fileKeys } = JSON.parse(text).value;
+  keyValueStorage.setItem = (key, text) => {
+    if (key.includes('/uploads/')) uploadKeys.push(key.split('/').at(-1));
     // A draft of version 1 has no `fileKeys` until it is read.
-    if (!fileKeys) continue;
-    const fileKey = uploadKeys.find((id) => text.includes(id) && !fileKeys.includes(id));
-    if (fileKey) throw new Error(`draft ${key} names upload ${fileKey}: pass listFileKeys`);
-  }
+    const fileKeys = key.includes('/drafts/') && JSON.parse(text).value.fileKeys;
+    const fileKey =
+      fileKeys && uploadKeys.find((id) => text.includes(id) && !fileKeys.includes(id));
+    if (fileKey) console.error(`draft ${key} names upload ${fileKey}: pass listFileKeys`);
+    return setItem(key, text);
+  };
 }

@@ -3,7 +3,7 @@ import { createFakeApi } from '../fakes/api/fake-api';
 import { createAuthResult } from '../fakes/api/resources/auth';
 import { createFakeDevice } from '../fakes/device/fake-device';
 import { registerCleanup } from './cleanup';
-import { expectDeclaredUploads } from './declared-uploads';
+import { reportUndeclaredUploads } from './declared-uploads';
 import { createTemporaryDirectory } from './temporary-directory';
 
 export function createTestApi() {
@@ -17,9 +17,7 @@ export function createTestApi() {
 
 export function createTestDevice(api = createTestApi()) {
   const device = createFakeDevice(api.fetch, createTemporaryDirectory());
-  // A copy, so that the test's spies on the storage do not affect the check.
-  const storage = { ...device.keyValueStorage };
-  registerCleanup(() => expectDeclaredUploads(storage));
+  reportUndeclaredUploads(device.keyValueStorage);
   return device;
 }
 
