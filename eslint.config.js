@@ -1,30 +1,52 @@
+const { readdirSync } = require('node:fs');
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const typescript = require('typescript-eslint');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'dev/testing/**', 'e2e/**'];
 
-/** Forbids imports from the `src` directories that `upperLayers` matches. */
-function restrictImports(files, upperLayers) {
-  const patterns = [
-    { regex: '^@dev/|^(\\.\\.?/)+dev/', message: 'Product code does not import dev/.' },
-    { regex: '^@server/(?!.*\\.rules$)', message: 'Import only *.rules from the server.' },
-    { regex: '^\\.\\./\\.\\./', message: 'Import other directories through @/.' },
-  ];
-  if (upperLayers) {
-    patterns.push({ regex: `^@/(${upperLayers})/`, message: 'See docs/architecture.md.' });
-  }
-  const paths = ['lucide-react-native', 'date-fns'].map((name) => ({
-    name,
+/** The directories of `src`, from the top layer down. See docs/architecture.md. */
+const LAYERS = [
+  ['App.tsx', 'navigation', 'providers'],
+  ['features'],
+  ['components'],
+  ['queries', 'hooks'],
+  ['session'],
+  ['offline', 'services', 'stores'],
+  ['domain'],
+  ['components/ui'],
+  ['device', 'lib', 'theme', 'i18n'],
+];
+
+const layerZones = LAYERS.flatMap((layer, index) =>
+  LAYERS.slice(0, index)
+    .flat()
+    .map((upperDirectory) => ({
+      target: layer,
+      from: upperDirectory,
+      // `components/ui` is a layer of its own, and every layer may import the generated API types.
+      except: { components: ['ui'], services: ['generated'] }[upperDirectory] ?? [],
+      message: 'A layer does not import those above it. See docs/architecture.md.',
+    })),
+);
+
+const featureZones = readdirSync(`${__dirname}/src/features`).map((feature) => ({
+  target: `features/${feature}`,
+  from: 'features',
+  except: [feature],
+  message: 'Features do not import each other. Move the shared code to a lower layer.',
+}));
+
+const restrictedImportPatterns = [
+  { regex: '^@dev/|^(\\.\\.?/)+dev/', message: 'Product code does not import dev/.' },
+  { regex: '^@server/(?!.*\\.rules$)', message: 'Import only *.rules from the server.' },
+  { regex: '^\\.\\./\\.\\./', message: 'Import other directories through @/.' },
+  {
+    regex: '^(lucide-react-native|date-fns|es-toolkit(/[^/]+)?)$',
     allowTypeImports: true,
     message: 'Import the single module: Metro bundles all that a barrel exports.',
-  }));
-  return {
-    files,
-    ignores: TEST_FILES,
-    rules: { '@typescript-eslint/no-restricted-imports': ['error', { paths, patterns }] },
-  };
-}
+  },
+];
 
 module.exports = defineConfig(
   { ignores: ['server', '**/dist', '**/.expo', '.cache', '.data', '**/generated', 'test-results'] },
@@ -75,15 +97,32 @@ module.exports = defineConfig(
       ],
     },
   },
-  restrictImports(['index.ts', 'src/**']),
-  restrictImports(['src/features/**', 'src/components/**'], 'navigation|features'),
-  restrictImports(['src/{hooks,queries}/**'], 'navigation|features|components'),
-  restrictImports(
-    ['src/{offline,services,stores}/**'],
-    'navigation|features|components|hooks|queries|providers',
-  ),
-  restrictImports(
-    ['src/{device,lib,theme,i18n}/**', 'src/components/ui/**'],
-    'navigation|features|components|hooks|queries|providers|offline|stores|services(?!/generated)',
-  ),
+  {
+    files: ['index.ts', 'src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
+    rules: {
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': [
+        'error',
+        // Event handlers, passed as props or in an action object, can be async.
+        { checksVoidReturn: { attributes: false, properties: false } },
+      ],
+    },
+  },
+  {
+    files: ['index.ts', 'src/**'],
+    ignores: TEST_FILES,
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: restrictedImportPatterns }],
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: `${__dirname}/src`, zones: [...layerZones, ...featureZones] },
+      ],
+      'no-console': 'error',
+    },
+  },
+  { files: ['src/lib/logger.ts'], rules: { 'no-console': 'off' } },
 );

@@ -105,7 +105,9 @@ export async function openPersistedCache(device: Device, scope: string): Promise
     const { queryKey } = update;
     await restoreQueries(queryKey);
     // A response to a request that started before the edit would overwrite it.
-    await Promise.allSettled(queryCache.findAll({ queryKey }).map((query) => query.promise));
+    await Promise.allSettled(
+      queryCache.findAll({ queryKey }).flatMap((query) => query.promise ?? []),
+    );
     if (update.updateData(undefined) !== undefined) queryCache.build(queryClient, { queryKey });
 
     for (const query of queryCache.findAll({ queryKey })) {

@@ -45,7 +45,7 @@ export function usePendingEdits<Data>(
     });
   }, [queryClient, stableKey]);
 
-  // The server does not know a record whose creation is still queued, which is not a failure.
+  // The server has no record whose creation is still queued, which is not a failure.
   const isUnsentRecord = serverData === undefined && data !== undefined;
   return { data, error: isUnsentRecord ? null : error, isFetching, refetch, refetchIfStale };
 }

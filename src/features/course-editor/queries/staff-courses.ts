@@ -22,7 +22,7 @@ export function useStaffCourses(): SavedQuery<Course[]> {
   });
 }
 
-/** True when anyone has ever applied to `course`, as far as the phone knows. */
+/** True when anyone has ever applied to `course`, according to the cache. */
 export function useHasEnrollments({ id: courseId, seatsTaken }: Course): boolean {
   const { api } = useSession();
   const { data } = useSavedQuery({
