@@ -43,6 +43,15 @@ it('defaults to an empty summary', async () => {
   expect(response.body.summary).toBe('');
 });
 
+it('names each field that is outside its limits', async () => {
+  const course = await createTestCourse(server);
+  const values = { title: ' ', summary: 'a'.repeat(2001) };
+
+  const response = await staff.client.post(`/courses/${course.id}/modules`).send(values);
+
+  expect(response.body.fieldErrors).toEqual({ title: 'required', summary: 'too_big' });
+});
+
 it('gives concurrently created modules distinct orders', async () => {
   const course = await createTestCourse(server);
 

@@ -46,6 +46,12 @@ describe('POST /projects', () => {
     expect(body.title).toBe('Linen capsule');
   });
 
+  it('accepts a title of 80 emoji', async () => {
+    const title = '🧵'.repeat(80);
+
+    expect((await postProject({ title })).body.title).toBe(title);
+  });
+
   it('accepts the longest title and description', async () => {
     const response = await postProject({ title: 'é'.repeat(80), description: 'é'.repeat(2000) });
 

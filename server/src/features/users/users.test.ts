@@ -53,6 +53,14 @@ it('changes only the fields that are sent', async () => {
   });
 });
 
+it('trims the bio', async () => {
+  const student = await createTestStudent(server);
+
+  const response = await student.client.patch('/me').send({ bio: ' Knitwear ' });
+
+  expect(response.body.bio).toBe('Knitwear');
+});
+
 it.each(['', null])('clears phone and bio with %j', async (value) => {
   const student = await createTestStudent(server, { phone: '020 7946 0958', bio: 'Knitwear' });
 

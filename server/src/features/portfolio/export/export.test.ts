@@ -30,6 +30,14 @@ async function readCenterPixel(page) {
   return [...data.subarray(offset, offset + 3)];
 }
 
+it('sends the export as application/pdf', async () => {
+  const { client } = await createTestPortfolio(server, { items: [photo] });
+
+  const response = await client.get('/portfolio/export').responseType('blob');
+
+  expect(response.type).toBe('application/pdf');
+});
+
 it('prints the title, name and bio on the cover', async () => {
   const [cover] = await exportPages({ title: 'Cloth & <Climate>', bio: 'Natural dyes.' });
 
