@@ -15,8 +15,10 @@ export interface Pickers {
   takePhoto(): Promise<PickedFile[]>;
   pickMedia(options: { kinds: MediaKind[]; isMultiple: boolean }): Promise<PickedFile[]>;
   pickDocuments(options: { mimeTypes: string[]; isMultiple: boolean }): Promise<PickedFile[]>;
-  /** The result of a camera or gallery during which Android ended the app. It is returned once. */
+  /** The result of a camera or gallery during which Android destroyed the activity. It is returned once. */
   recoverFiles(): Promise<PickedFile[]>;
+  /** The photo of a camera that was opened at `openedAt`, behind which Android killed the app. */
+  findCameraPhoto(openedAt: number): Promise<PickedFile | null>;
   /** Reads the size of a temporary file, and at most its first `headerLength` bytes. */
   inspectFile(
     uri: string,

@@ -13,6 +13,8 @@ export interface FakePickers extends Pickers {
   selectFiles(selection: FakeSelection): PickedFile[];
   /** The next picker never resolves, and `selection` is recovered after a restart. */
   selectFilesAfterRestart(selection: FakeSelection): void;
+  /** The next picker never resolves, and after a restart the photo is only in the cache. */
+  leavePhotoInCache(): void;
   /** The pickers that were opened, in order. */
   openedPickers: ('camera' | 'library' | 'files')[];
 }
@@ -21,6 +23,7 @@ export function createFakePickers(directory: string): FakePickers {
   const openedPickers: FakePickers['openedPickers'] = [];
   let selectedFiles: PickedFile[] = [];
   let recoverableFiles: PickedFile[] = [];
+  let cachedPhoto: PickedFile | undefined;
 
   function createFiles(selection: FakeSelection): PickedFile[] {
     return selection.map(
@@ -35,7 +38,8 @@ export function createFakePickers(directory: string): FakePickers {
 
   async function openPicker(name: (typeof openedPickers)[number]): Promise<PickedFile[]> {
     openedPickers.push(name);
-    return recoverableFiles.length > 0 ? new Promise(() => undefined) : selectedFiles.splice(0);
+    const isInterrupted = recoverableFiles.length > 0 || cachedPhoto !== undefined;
+    return isInterrupted ? new Promise(() => undefined) : selectedFiles.splice(0);
   }
 
   return {
@@ -47,10 +51,14 @@ export function createFakePickers(directory: string): FakePickers {
     selectFilesAfterRestart(selection) {
       recoverableFiles = createFiles(selection);
     },
+    leavePhotoInCache() {
+      [cachedPhoto] = createFiles([{}]);
+    },
     takePhoto: () => openPicker('camera'),
     pickMedia: () => openPicker('library'),
     pickDocuments: () => openPicker('files'),
     recoverFiles: async () => recoverableFiles.splice(0),
+    findCameraPhoto: async () => cachedPhoto ?? null,
     inspectFile: async (uri, headerLength) => ({
       sizeBytes: readTemporaryFile(uri).sizeBytes,
       header: readFileSync(fileURLToPath(uri)).subarray(0, headerLength),

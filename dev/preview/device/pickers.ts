@@ -33,6 +33,7 @@ export const browserPickers: Pickers = {
     ),
   pickDocuments: ({ mimeTypes, isMultiple }) => chooseFiles(mimeTypes, isMultiple),
   recoverFiles: async () => [],
+  findCameraPhoto: async () => null,
   async inspectFile(uri, headerLength) {
     const blob = await (await fetch(uri)).blob();
     const header = new Uint8Array(await blob.slice(0, headerLength).arrayBuffer());

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
 import { PermissionSheet } from './PermissionSheet';
 import { listSources, SOURCE_ICONS } from './picker-sources';
+import { RecoveredPhotoSheet } from './RecoveredPhotoSheet';
 import { RefusalSheet } from './RefusalSheet';
 import type { FilePicker } from './use-file-picker';
 
@@ -35,6 +36,7 @@ export function FilePickerSheets({
         actions={[...sourceActions, ...extraActions]}
       />
       <PermissionSheet picker={picker} />
+      <RecoveredPhotoSheet picker={picker} />
       <RefusalSheet picker={picker} />
     </>
   );

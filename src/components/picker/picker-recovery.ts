@@ -4,7 +4,7 @@ import { createFailureLogger } from '@/lib/logger';
 import { getNextSequence, sortBySequence } from '@/offline/sequence';
 import type { Session } from '@/session/session';
 
-// Android can end the app while the camera is open, and delivers the photo at the next start.
+// Android can end the app while the camera is open, and the photo is found at the next start.
 // Either system can end it in the background, while picked files still wait for conversion.
 
 const STEP_ID_PREFIX = 'picker/step/';
@@ -15,10 +15,17 @@ interface PickerStep {
   navigationState: NavigationState | undefined;
   /** The files that are being imported. Absent while the picker is open. */
   files?: PickedFile[];
+  /** In epoch milliseconds. Present while the camera is open. */
+  cameraOpenedAt?: number;
 }
 
 function getFilesId(target: string): string {
   return `picker/files/${target}`;
+}
+
+/** The record of a photo that the user may have rejected in the camera app, and so has to confirm. */
+export function getRecoveredPhotoId(target: string): string {
+  return `picker/photo/${target}`;
 }
 
 function getRecoveredFiles({ userPreferences }: Session, target: string): PickedFile[] {
@@ -68,6 +75,12 @@ export async function recoverPickedFiles(
       const value = [...getRecoveredFiles(session, step.target), ...files];
       await userPreferences.putRecord({ id: getFilesId(step.target), value });
       navigationState = step.navigationState;
+    } else if (step.cameraOpenedAt) {
+      const photo = await device.pickers.findCameraPhoto(step.cameraOpenedAt);
+      if (photo) {
+        await userPreferences.putRecord({ id: getRecoveredPhotoId(step.target), value: photo });
+        navigationState = step.navigationState;
+      }
     }
     await userPreferences.removeRecords([STEP_ID_PREFIX + step.sequence]);
   }

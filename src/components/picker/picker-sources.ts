@@ -13,6 +13,9 @@ export type PickerSource = 'camera' | 'library' | 'files';
 
 export const SOURCE_ICONS = { camera: Camera, library: Images, files: FolderOpen };
 
+/** The server refuses these, so `prepareFile` converts them. */
+const CONVERTED_MIME_TYPES = ['image/avif', 'image/gif', 'image/webp'];
+
 export interface FileFilter {
   purpose: FilePurpose;
   /** Which of the kinds that `purpose` allows this picker offers. */
@@ -36,7 +39,10 @@ export function launchSource(
   { isMultiple, ...filter }: FileFilter & { isMultiple: boolean },
 ): Promise<PickedFile[]> {
   if (source === 'camera') return pickers.takePhoto();
-  if (source === 'files')
-    return pickers.pickDocuments({ mimeTypes: listMimeTypes(filter), isMultiple });
+  if (source === 'files') {
+    const convertedTypes = filter.kinds.includes('image') ? CONVERTED_MIME_TYPES : [];
+    const mimeTypes = [...listMimeTypes(filter), ...convertedTypes];
+    return pickers.pickDocuments({ mimeTypes, isMultiple });
+  }
   return pickers.pickMedia({ kinds: filter.kinds.filter((kind) => kind !== 'pdf'), isMultiple });
 }

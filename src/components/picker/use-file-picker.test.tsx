@@ -1,11 +1,12 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { openStudentSession } from '@dev/testing/open-test-session';
 import { renderComponent } from '@dev/testing/render-component';
 import { doubleTapButton, pressButtons } from '@dev/testing/user-actions';
 import { Button } from '../ui/Button';
 import { FilePickerSheets } from './FilePickerSheets';
+import { PreparingVideoStatus } from './PreparingVideoStatus';
 import { useFilePicker } from './use-file-picker';
 
 const WORK_OPTIONS = {
@@ -20,6 +21,7 @@ function AddButton({ options }) {
   return (
     <>
       <Button label="Add" onPress={picker.openPicker} />
+      <PreparingVideoStatus picker={picker} />
       <FilePickerSheets picker={picker} title="Add work" />
     </>
   );
@@ -82,7 +84,7 @@ it.each([
 it.each([
   [{ mime: 'application/pdf', sizeBytes: 34_000_000 }, 'This file is 34 MB. The limit is 20 MB.'],
   [
-    { mime: 'image/gif' },
+    { mime: 'image/avif', isDecodable: false },
     'This type of file isn’t supported here. Choose a JPEG, PNG or HEIC image, or a PDF.',
   ],
   [{ width: 16_000, height: 12_000 }, 'This image is larger than 120 megapixels.'],
@@ -95,6 +97,32 @@ it.each([
   expect(await screen.findByText(expectedReason)).toBeOnTheScreen();
   expect(screen.getByText('Final board')).toBeOnTheScreen();
   expect(session.uploadQueue.store.getState()).toEqual({});
+});
+
+it.each([
+  ['image/webp', 'image/jpeg'],
+  ['image/avif', 'image/jpeg'],
+  ['image/bmp', 'image/jpeg'],
+  ['image/gif', 'image/png'],
+  ['image/apng', 'image/png'],
+])('converts %s that is declared as JPEG to %s', async (mime, expectedMime) => {
+  const { device, files } = await renderPicker();
+
+  await chooseFromGallery(device, [{ mime, declaredMime: 'image/jpeg' }]);
+
+  await waitFor(() => expect(files).toMatchObject([{ mime: expectedMime, sizeBytes: 900_000 }]));
+});
+
+it('shows that a video is being prepared until the picker returns', async () => {
+  const { device } = await renderPicker({ purpose: 'material', kinds: ['video'] });
+  let finishExport;
+  device.pickers.pickMedia = () => new Promise((resolve) => (finishExport = resolve));
+  await pressButtons('Add', 'Choose from gallery');
+  await screen.findByText(/^Preparing video/);
+
+  await act(async () => finishExport([]));
+
+  await waitFor(() => expect(screen.queryByText(/^Preparing video/)).toBeNull());
 });
 
 it('reports the storage shortfall', async () => {

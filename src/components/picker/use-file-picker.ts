@@ -26,9 +26,13 @@ type PickerSheet =
   | { name: 'refusals'; refusals: FileRefusal[] };
 
 export interface FilePicker extends FileFilter {
+  target: string;
   /** Opens the sheet of sources, or the document picker when that is the only source. */
   openPicker(): void;
   pickFromSource(source: PickerSource): Promise<void>;
+  startImport(files: PickedFile[]): void;
+  /** The system's picker is open, or is still exporting or copying the selection. */
+  isPicking: boolean;
   /** The chosen files that have not reached `onFile` yet. */
   preparingFiles: PickedFile[];
   preparingCount: number;
@@ -72,6 +76,12 @@ export function useFilePicker({ target, ...options }: FilePickerOptions): FilePi
     showToast({ message: t('picker.failed') });
   }
 
+  /** Returns at once, so that the next photo can be taken while this one is converted. */
+  function startImport(files: PickedFile[]): void {
+    const step = { target, navigationState: rootNavigation?.getRootState(), files };
+    runRecoverableStep(session, step, () => addFiles(files)).catch(reportFailure);
+  }
+
   async function pickFiles(source: PickerSource): Promise<void> {
     const { permissions, pickers } = session.device;
     if (source !== 'files' && !(await permissions.requestPermission(source))) {
@@ -79,12 +89,11 @@ export function useFilePicker({ target, ...options }: FilePickerOptions): FilePi
       return;
     }
     setSheet(null);
-    const launch = { target, navigationState: rootNavigation?.getRootState() };
+    const launch = { target, navigationState: rootNavigation?.getRootState(), cameraOpenedAt: source === 'camera' ? Date.now() : undefined };
     const files = await runRecoverableStep(session, launch, () =>
       launchSource(pickers, source, { purpose, kinds, isMultiple: limit !== undefined }),
     );
-    // Not awaited, so that the next photo can be taken while this one is converted.
-    runRecoverableStep(session, { ...launch, files }, () => addFiles(files)).catch(reportFailure);
+    startImport(files);
   }
 
   const pickAction = useAsyncAction((source: PickerSource) =>
@@ -98,8 +107,11 @@ export function useFilePicker({ target, ...options }: FilePickerOptions): FilePi
   );
 
   return {
+    target,
     purpose,
     kinds,
+    startImport,
+    isPicking: pickAction.isPending,
     preparingFiles,
     preparingCount: preparingFiles.length,
     sheet,

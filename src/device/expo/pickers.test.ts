@@ -1,17 +1,20 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import {
   getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   VideoExportPreset,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { expoPickers } from './pickers';
 
 jest.mock('expo-document-picker');
 jest.mock('expo-image-picker');
 
 const CANCELLED_RESULT = { canceled: true, assets: null };
+
+afterEach(() => jest.restoreAllMocks());
 
 it.each([
   ['both media types', { mediaTypes: ['images', 'videos'] }],
@@ -49,6 +52,46 @@ it('returns a document with its name', async () => {
   ).toEqual([
     { uri: 'file:///a.pdf', name: 'Brief.pdf', mime: 'application/pdf', durationSeconds: null },
   ]);
+});
+
+describe('a document on Android', () => {
+  const original = new File(Paths.document, 'original.pdf');
+
+  async function pickDocument() {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    original.write('%PDF-1.7');
+    getDocumentAsync.mockResolvedValue({ assets: [{ uri: original.uri, name: 'Brief.pdf' }] });
+    return (await expoPickers.pickDocuments({ mimeTypes: ['*/*'], isMultiple: false }))[0];
+  }
+
+  it('is copied to the cache by the asynchronous call', async () => {
+    const { uri } = await pickDocument();
+    original.delete();
+
+    expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(false);
+    expect(await new File(uri).text()).toBe('%PDF-1.7');
+  });
+
+  it('keeps its own URI when the copy fails', async () => {
+    jest.spyOn(File.prototype, 'copy').mockRejectedValue(new Error('ENOSPC'));
+
+    expect((await pickDocument()).uri).toBe(original.uri);
+  });
+});
+
+it.each([
+  ['a photo taken since the camera opened', 'jpeg', 2000, true],
+  ['an earlier photo', 'jpeg', 999, false],
+  ['the empty file of a cancelled camera', '', 2000, false],
+])('searches the cache, which holds %s', async (_description, content, modifiedAt, isFound) => {
+  const directory = new Directory(Paths.cache, 'ImagePicker');
+  directory.create({ idempotent: true });
+  new File(directory, 'a.jpg').write(content);
+  jest.spyOn(File.prototype, 'lastModified', 'get').mockReturnValue(modifiedAt);
+
+  const photo = await expoPickers.findCameraPhoto(1000);
+
+  expect(photo?.uri).toBe(isFound ? new File(directory, 'a.jpg').uri : undefined);
 });
 
 it('returns no file when the camera is cancelled', async () => {

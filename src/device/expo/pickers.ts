@@ -1,5 +1,6 @@
+import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, FileMode } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -8,7 +9,11 @@ import {
   VideoExportPreset,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import type { PickedFile, Pickers } from '../pickers';
+
+/** Where expo-image-picker has the camera app write, in the cache directory. */
+const CAMERA_DIRECTORY = 'ImagePicker';
 
 function convertAssets({ assets }: ImagePickerResult): PickedFile[] {
   return (assets ?? []).map(({ uri, fileName, mimeType, duration }) => ({
@@ -17,6 +22,18 @@ function convertAssets({ assets }: ImagePickerResult): PickedFile[] {
     mime: mimeType ?? '',
     durationSeconds: duration ? duration / 1000 : null,
   }));
+}
+
+/** Resolves to `uri` itself if the copy fails, so that the import can name the file and the cause. */
+async function copyToCache(uri: string): Promise<string> {
+  const copy = new File(Paths.cache, randomUUID());
+  try {
+    await new File(uri).copy(copy);
+    return copy.uri;
+  } catch {
+    if (copy.exists) copy.delete();
+    return uri;
+  }
 }
 
 // With `quality: 1` and the current representation, the picker copies an image without re-encoding.
@@ -41,17 +58,28 @@ export const expoPickers: Pickers = {
     return convertAssets(result);
   },
   async pickDocuments({ mimeTypes, isMultiple }) {
-    const { assets } = await getDocumentAsync({ type: mimeTypes, multiple: isMultiple });
-    return (assets ?? []).map(({ uri, name, mimeType }) => ({
-      uri,
+    // On Android the library would copy on the main thread.
+    const copyToCacheDirectory = Platform.OS !== 'android';
+    const { assets } = await getDocumentAsync({ type: mimeTypes, multiple: isMultiple, copyToCacheDirectory });
+    return Promise.all((assets ?? []).map(async ({ uri, name, mimeType }) => ({
+      uri: copyToCacheDirectory ? uri : await copyToCache(uri),
       name,
       mime: mimeType ?? '',
       durationSeconds: null,
-    }));
+    })));
   },
   async recoverFiles() {
     const result = await getPendingResultAsync();
     return result && 'assets' in result ? convertAssets(result) : [];
+  },
+  // The library saves its pending request in `onHostDestroy`, which a killed process never runs.
+  async findCameraPhoto(openedAt) {
+    const directory = new Directory(Paths.cache, CAMERA_DIRECTORY);
+    // The file is created empty, before the camera opens.
+    const photo = (directory.exists ? directory.list() : []).find(
+      (entry) => entry instanceof File && entry.size > 0 && (entry.lastModified ?? 0) >= openedAt,
+    );
+    return photo ? { uri: photo.uri, name: null, mime: 'image/jpeg', durationSeconds: null } : null;
   },
   async inspectFile(uri, headerLength) {
     const file = new File(uri);

@@ -21,6 +21,13 @@ export const picker = {
   openSettings: 'Open settings',
   saveCopy: 'Save a copy',
   photoName: 'Photo',
+  preparingVideo: 'Preparing video. A long one can take a few minutes, so keep Croquis open.',
+  recovered: {
+    title: 'Add this photo?',
+    description: 'Your phone closed Croquis while the camera was open. This is the photo that you took.',
+    add: 'Add photo',
+    discard: 'Discard',
+  },
   failed: 'Nothing was added. Check that this phone has free space, and try again.',
   refusalTitle: 'Not added',
   refusalSummary: 'Not added: {{names}}. {{reason}}',

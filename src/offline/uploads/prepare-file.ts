@@ -1,9 +1,8 @@
 import type { Device } from '@/device/device';
 import type { PickedFile } from '@/device/pickers';
 import { AppError } from '@/lib/app-error';
-import { detectMime, MIME_HEADER_LENGTH } from '@/lib/detect-mime';
+import { canHaveAlpha, detectMime, MIME_HEADER_LENGTH } from '@/lib/detect-mime';
 import {
-  getFileKind,
   MAX_IMAGE_BYTES,
   MAX_IMAGE_EDGE_PIXELS,
   MAX_IMAGE_PIXEL_COUNT,
@@ -19,7 +18,7 @@ export interface PreparedFile {
 }
 
 /** An image that the phone cannot decode stays as it is: the server converts or refuses it. */
-async function prepareImage({ imageResizer }: Device, file: PreparedFile): Promise<PreparedFile> {
+async function prepareImage({ imageResizer }: Device, file: PreparedFile, header: Uint8Array): Promise<PreparedFile> {
   const size = await imageResizer.measureImage(file.uri).catch(() => null);
   if (!size) return file;
   const { width, height } = size;
@@ -31,10 +30,10 @@ async function prepareImage({ imageResizer }: Device, file: PreparedFile): Promi
   }
 
   const original = { ...file, width, height };
-  const mime = file.mime === 'image/png' ? 'image/png' : 'image/jpeg';
+  const mime = canHaveAlpha(file.mime, header) ? 'image/png' : 'image/jpeg';
   const isWithinLimits =
     Math.max(width, height) <= MAX_IMAGE_EDGE_PIXELS && file.sizeBytes <= MAX_IMAGE_BYTES;
-  if (isWithinLimits && mime === file.mime) return original;
+  if (isWithinLimits && mime === detectMime(header)) return original;
 
   const options = { maxEdgePixels: MAX_IMAGE_EDGE_PIXELS, mime } as const;
   const resizedImage = await imageResizer.resizeImage(file.uri, options).catch(() => null);
@@ -50,5 +49,5 @@ export async function prepareFile(device: Device, pickedFile: PickedFile): Promi
   // A PNG that is named .jpg would otherwise lose its transparency.
   const mime = detectMime(header) ?? pickedFile.mime;
   const file = { uri, mime, sizeBytes, width: null, height: null };
-  return getFileKind(mime) === 'image' ? prepareImage(device, file) : file;
+  return mime.startsWith('image/') ? prepareImage(device, file, header) : file;
 }

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FilePickerSheets } from '@/components/picker/FilePickerSheets';
+import { PreparingVideoStatus } from '@/components/picker/PreparingVideoStatus';
 import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Spinner';
 import { SpringPressable } from '@/components/ui/SpringPressable';
@@ -44,6 +45,7 @@ export function AddMaterialBar(parents: MaterialParents): ReactElement {
           </Text>
         </SpringPressable>
       ))}
+      <PreparingVideoStatus picker={videoPicker} />
       <FilePickerSheets picker={pdfPicker} title={t('staff.material.add.pdf')} />
       <FilePickerSheets
         picker={videoPicker}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MaterialIcon } from '@/components/MaterialIcon';
 import { FilePickerSheets } from '@/components/picker/FilePickerSheets';
+import { PreparingVideoStatus } from '@/components/picker/PreparingVideoStatus';
 import { useFilePicker } from '@/components/picker/use-file-picker';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
@@ -72,6 +73,7 @@ export function FileField({ courseId, material }: FileProps): ReactElement {
             isLoading={picker.preparingCount > 0}
             onPress={picker.openPicker}
           />
+          <PreparingVideoStatus picker={picker} />
         </View>
       )}
       <FilePickerSheets picker={picker} title={t('staff.material.replaceFile')} />
