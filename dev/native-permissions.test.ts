@@ -43,19 +43,27 @@ it('requests only the Android permissions that the app uses', () => {
     'android.permission.CAMERA',
     'android.permission.INTERNET',
     'android.permission.POST_NOTIFICATIONS',
+    'android.permission.READ_CALENDAR',
     'android.permission.READ_EXTERNAL_STORAGE',
     'android.permission.RECEIVE_BOOT_COMPLETED',
     'android.permission.VIBRATE',
+    'android.permission.WRITE_CALENDAR',
     'android.permission.WRITE_EXTERNAL_STORAGE',
   ]);
 });
 
-it('describes only the camera and the photo library on iOS', () => {
+it('describes only the calendar, the camera and the photo library on iOS', () => {
   const keys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
 
-  expect(keys.sort()).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
+  expect(keys.sort()).toEqual(['NSCalendarsFullAccessUsageDescription', 'NSCalendarsUsageDescription', 'NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
 });
 
 it('has no iOS entitlement', () => {
   expect(ios.entitlements).toEqual({});
+});
+
+it('declares the scene delegate that the iOS 27 SDK requires', () => {
+  expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+    UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+  });
 });

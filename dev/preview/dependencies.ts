@@ -6,6 +6,7 @@ import { BrowserPdfHost } from './device/BrowserPdfHost';
 import { BrowserSafeAreaProvider } from './device/BrowserSafeAreaProvider';
 import { BrowserVideoHost } from './device/BrowserVideoHost';
 import { BrowserYouTubeHost } from './device/BrowserYouTubeHost';
+import { browserCalendar } from './device/calendar';
 import { browserFileSystem } from './device/file-system';
 import { browserFontScaling } from './device/font-scaling';
 import { browserImageResizer } from './device/image-resizer';
@@ -28,6 +29,7 @@ export function createPreviewDependencies(): Dependencies {
     fetch: fetchOverSimulatedNetwork,
     device: {
       authBrowser: expoAuthBrowser,
+      calendar: browserCalendar,
       connectivity: createBrowserConnectivity(),
       fileSystem: trackFileOperations(browserFileSystem),
       fontScaling: browserFontScaling,

@@ -1,5 +1,6 @@
 import type { ComponentType, PropsWithChildren } from 'react';
 import type { AuthBrowser } from './auth-browser';
+import type { Calendar } from './calendar';
 import type { Connectivity } from './connectivity';
 import type { FileSystem } from './file-system';
 import type { FontScaling } from './font-scaling';
@@ -19,6 +20,7 @@ import type { YouTubeHostProps } from './youtube-host';
 /** The capabilities that need a phone. Each interface is a thin wrapper around a library. */
 export interface Device {
   authBrowser: AuthBrowser;
+  calendar: Calendar;
   connectivity: Connectivity;
   fileSystem: FileSystem;
   fontScaling: FontScaling;

@@ -3,6 +3,7 @@ import type { ConnectivityState } from '@/device/connectivity';
 import type { Dependencies, Device } from '@/device/device';
 import { nativeFontScaling } from '@/device/expo/font-scaling';
 import { createFakeAuthBrowser, type FakeAuthBrowser } from './auth-browser';
+import { createFakeCalendar, type FakeCalendar } from './calendar';
 import { FakeLinkHost } from './FakeLinkHost';
 import { FakePdfHost } from './FakePdfHost';
 import { FakeSafeAreaProvider } from './FakeSafeAreaProvider';
@@ -26,6 +27,7 @@ const NETWORK_STATES = {
 
 interface FakeDevice extends Device {
   authBrowser: FakeAuthBrowser;
+  calendar: FakeCalendar;
   fileSystem: FakeFileSystem;
   notifications: FakeNotifications;
   permissions: FakePermissions;
@@ -51,6 +53,7 @@ export function createFakeDevice(
 
   return {
     authBrowser: createFakeAuthBrowser(fetch),
+    calendar: createFakeCalendar(),
     connectivity,
     fileSystem,
     fontScaling: nativeFontScaling,

@@ -52,6 +52,12 @@ NativeModules.KeyboardController = {
 const { modules, SharedObject } = globalThis.expo;
 const secureValues = new Map();
 
+modules.CalendarNext = {
+  ExpoCalendar: SharedObject,
+  ExpoCalendarAttendee: SharedObject,
+  ExpoCalendarEvent: SharedObject,
+  ExpoCalendarReminder: SharedObject,
+};
 modules.ExponentConstants = {
   executionEnvironment: 'bare',
   manifest: { scheme: 'croquis', extra: { apiUrl: 'https://api.croquis.test' } },

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Device } from '../device';
 import { expoAuthBrowser } from './auth-browser';
+import { expoCalendar } from './calendar';
 import { createNetInfoConnectivity } from './connectivity';
 import { ExpoLinkHost } from './ExpoLinkHost';
 import { ExpoPdfHost } from './ExpoPdfHost';
@@ -20,6 +21,7 @@ import { expoUploader } from './uploader';
 export function createExpoDevice(): Device {
   return {
     authBrowser: expoAuthBrowser,
+    calendar: expoCalendar,
     connectivity: createNetInfoConnectivity(),
     fileSystem: expoFileSystem,
     fontScaling: nativeFontScaling,

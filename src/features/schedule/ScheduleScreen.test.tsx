@@ -69,8 +69,19 @@ it('has no export while there are no milestones', async () => {
   expect(screen.queryByRole('button', { name: 'Add to calendar' })).toBeNull();
 });
 
-it('shares every milestone as a calendar file while offline', async () => {
+it('writes every milestone to the phone’s calendar', async () => {
   const { device } = await renderSchedule();
+
+  await pressButton('Add to calendar');
+
+  await screen.findByText('Your calendar now shows 4 milestones.');
+  const titles = device.calendar.events.map(({ title }) => title);
+  expect(titles).toEqual(['Review 1', 'Review 2', 'Review 3', 'Review 4']);
+});
+
+it('shares a calendar file while offline when calendar access is denied', async () => {
+  const { device } = await renderSchedule();
+  device.calendar.isPermissionGranted = false;
   device.setNetwork('offline');
 
   await pressButton('Add to calendar');

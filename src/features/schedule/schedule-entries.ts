@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import type { AllDayEvent } from '@/device/calendar';
 import { joinDetails } from '@/lib/join-details';
 import type { Dashboard, StudentMilestone } from '@/services/generated/api';
 
@@ -18,4 +19,8 @@ export function selectScheduleEntries({ enrollments, milestones }: Dashboard): S
 /** Describes a milestone's course and week, for display outside the app: "Pattern Cutting · Week 6". */
 export function describeEntry({ courseTitle, dueWeek }: ScheduleEntry): string {
   return joinDetails([courseTitle, t('learning.milestone.week', { week: dueWeek })]);
+}
+
+export function createCalendarEvent(entry: ScheduleEntry): AllDayEvent {
+  return { title: entry.title, notes: describeEntry(entry), date: entry.dueDate };
 }

@@ -20,6 +20,9 @@ export const schedule = {
 
   ticked: '“{{title}}” is done.',
   exportCalendar: 'Add to calendar',
+  calendarUpdated_one: 'Your calendar now shows 1 milestone.',
+  calendarUpdated_other: 'Your calendar now shows {{count}} milestones.',
+  calendarDenied: 'Calendar access is off, so here is a file to import.',
   calendarName: 'Croquis milestones',
 
   reminders: {
