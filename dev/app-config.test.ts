@@ -1,4 +1,5 @@
 import createAppConfig from '../app.config';
+import packageJson from '../package.json';
 
 function loadAppConfig(environment: Record<string, string | undefined>) {
   jest.replaceProperty(process, 'env', { NODE_ENV: 'development', ...environment });
@@ -28,4 +29,10 @@ it('accepts an HTTP API_URL in development', () => {
   const config = loadAppConfig({ API_URL: 'http://127.0.0.1:3000' });
 
   expect(config.extra.apiUrl).toBe('http://127.0.0.1:3000');
+});
+
+// In the SDK's 4.5.1, a finished animation can revert after JavaScript has paused.
+it('keeps `expo install --fix` from downgrading Reanimated', () => {
+  expect(packageJson.dependencies['react-native-reanimated']).toBe('4.5.5');
+  expect(packageJson.expo.install.exclude).toContain('react-native-reanimated');
 });
