@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { mergeClasses } from '@/lib/class-names';
 import { TONES, type Tone } from '@/theme/tones';
@@ -25,6 +25,10 @@ export function Avatar({
 }: AvatarProps): ReactElement {
   const { color, backgroundClass } =
     TONES[AVATAR_TONES[fullName.length % AVATAR_TONES.length] ?? 'primary'];
+  const [loadedPhotoKey, setLoadedPhotoKey] = useState('');
+  // They would show through a transparent photo.
+  const hasInitials = photoKey !== loadedPhotoKey;
+
   return (
     <View
       aria-hidden
@@ -40,15 +44,15 @@ export function Avatar({
         )}
         style={{ width: size, height: size }}
       >
-        <Text
+        {hasInitials && <Text
           variant="subheading"
           color={color}
           allowFontScaling={false}
           style={{ fontSize: size * 0.35, lineHeight: size * 0.5 }}
         >
           {getInitials(fullName)}
-        </Text>
-        {photoKey ? <StoredImage fileKey={photoKey} variant="thumbnail" /> : null}
+        </Text>}
+        {photoKey ? <StoredImage fileKey={photoKey} variant="thumbnail" onLoad={() => setLoadedPhotoKey(photoKey)} /> : null}
       </View>
     </View>
   );

@@ -13,6 +13,7 @@ interface StoredImageProps extends FileReference {
   isProgressive?: boolean;
   /** Decodes every pixel, instead of only as many as the view has. */
   isZoomable?: boolean;
+  onLoad?(): void;
 }
 
 /** Fills its parent with a server image, or with the local copy of one that is still uploading. */
@@ -22,6 +23,7 @@ export function StoredImage({
   contentFit = 'cover',
   isProgressive,
   isZoomable,
+  onLoad,
   ...reference
 }: StoredImageProps): ReactElement {
   const uri = useImageUri(reference, isProgressive);
@@ -37,6 +39,7 @@ export function StoredImage({
       // The file is already on disk, in the directory that is deleted when the user signs out.
       cachePolicy="memory"
       transition={150}
+      onLoad={onLoad}
       accessible={label !== ''}
       accessibilityLabel={label}
       style={StyleSheet.absoluteFill}

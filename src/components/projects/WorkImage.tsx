@@ -7,6 +7,7 @@ import { mergeClasses } from '@/lib/class-names';
 import { StoredImage } from '../StoredImage';
 import { Icon } from '../ui/Icon';
 import { isPdfItem, type DisplayedWork } from './displayed-work';
+import { getBackdropClass } from './image-backdrop';
 
 interface WorkImageProps {
   item: DisplayedWork;
@@ -26,14 +27,13 @@ export function WorkImage({
   ...imageProps
 }: WorkImageProps): ReactElement {
   const isPdf = isPdfItem(item);
-  // Line work on a transparent PNG would be invisible on a dark surface.
   const canBeTransparent = item.mime === 'image/png';
 
   return (
     <View
       className={mergeClasses(
         'pointer-events-none absolute inset-0 items-center justify-center',
-        canBeTransparent ? 'bg-white' : 'bg-muted',
+        canBeTransparent ? getBackdropClass(item.thumbhash) : 'bg-muted',
       )}
     >
       {hasPlaceholderIcon && !canBeTransparent && (

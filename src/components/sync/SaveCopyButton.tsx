@@ -3,18 +3,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useErrorToast } from '@/hooks/use-error-toast';
+import { shareUpload } from '@/offline/files/share-file';
 import { useSession } from '@/session/session-context';
 import { Button } from '../ui/Button';
 
 /** Shares a queued file. For a photo taken in the app, the queue holds the only copy. */
 export function SaveCopyButton({ fileKey }: { fileKey: string }): ReactElement | null {
   const { t } = useTranslation();
-  const { device, uploadQueue } = useSession();
+  const session = useSession();
   const showError = useErrorToast();
-  const upload = useStore(uploadQueue.store, (uploads) => uploads[fileKey]);
+  const upload = useStore(session.uploadQueue.store, (uploads) => uploads[fileKey]);
   if (!upload) return null;
 
-  const { path, mime } = upload;
   return (
     <Button
       variant="muted"
@@ -22,7 +22,7 @@ export function SaveCopyButton({ fileKey }: { fileKey: string }): ReactElement |
       className="grow"
       icon={Share}
       label={t('picker.saveCopy')}
-      onPress={() => device.sharing.shareFile({ path, mime }).catch(showError)}
+      onPress={() => shareUpload(session, upload).catch(showError)}
     />
   );
 }

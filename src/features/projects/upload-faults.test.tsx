@@ -68,6 +68,21 @@ it('shares a copy of a photo whose project was deleted on another phone', async 
   await waitFor(() => expect(device.sharing.sharedFiles).toMatchObject([{ mime: 'image/jpeg' }]));
 });
 
+it.each([
+  [1_000_000_000, /\/Sleeve study\.jpg$/],
+  [0, /\/uploads\//],
+])('with %i free bytes saves a copy from the path %s', async (freeBytes, expectedPath) => {
+  const { api, device } = await renderProject();
+  api.failRequests('POST /projects/{id}/items', { code: 'not_found' });
+  await addWork(device, [{ name: 'Sleeve study.HEIC', mime: 'image/heic' }]);
+  await pressButtons(/wasn’t saved/);
+  device.fileSystem.setFreeBytes(freeBytes);
+
+  await pressButtons('Save a copy');
+
+  await waitFor(() => expect(device.sharing.sharedFiles[0].path).toMatch(expectedPath));
+});
+
 it('stores 60 offline photos once each and in order, despite a restart and lost responses', async () => {
   const { api, device, restartApp } = await renderProject();
   await act(async () => device.setNetwork('offline'));

@@ -1,4 +1,5 @@
-import { AppError } from '@/lib/app-error';
+import { AppError, getErrorCode } from '@/lib/app-error';
+import { getFileExtension } from '@server/features/files/files.rules';
 import type { FileContext } from './file-context';
 
 const MIME_TYPES = {
@@ -12,10 +13,12 @@ const MIME_TYPES = {
 const MAX_NAME_LENGTH = 60;
 const DEFAULT_NAME = 'Croquis';
 
-interface SharedFile {
+type ShareContext = Pick<FileContext, 'device' | 'scopes'>;
+
+interface SharedFile<Extension = keyof typeof MIME_TYPES> {
   /** Any text. The receiving app sees it as the file's name. */
   title: string;
-  extension: keyof typeof MIME_TYPES;
+  extension: Extension;
   source: { path: string } | { content: string | Uint8Array };
 }
 
@@ -42,9 +45,10 @@ export function createFileName(title: string, extension: string): string {
  * Opens the share sheet with a copy of `source` that is named after `title`. The copy stays until
  * the next start, because the receiving app may read it after the sheet has closed.
  */
-export async function shareFile(
-  { device: { fileSystem, sharing }, scopes }: Pick<FileContext, 'device' | 'scopes'>,
-  { title, extension, source }: SharedFile,
+async function shareNamedCopy(
+  { device: { fileSystem, sharing }, scopes }: ShareContext,
+  { title, extension, source }: SharedFile<string>,
+  mime: string,
 ): Promise<void> {
   const sizeBytes =
     'path' in source ? await fileSystem.getFileSize(source.path) : source.content.length;
@@ -56,5 +60,20 @@ export async function shareFile(
   const path = `${scopes.temporary}/shared/${createFileName(title, extension)}`;
   if ('path' in source) await fileSystem.importFile(await fileSystem.getUri(source.path), path);
   else await fileSystem.writeFile(path, source.content);
-  await sharing.shareFile({ path, mime: MIME_TYPES[extension] });
+  await sharing.shareFile({ path, mime });
+}
+
+export function shareFile(context: ShareContext, file: SharedFile): Promise<void> {
+  return shareNamedCopy(context, file, MIME_TYPES[file.extension]);
+}
+
+/** The extension follows `mime`, because a converted file keeps the name that it was picked with. */
+export async function shareUpload(context: ShareContext, { name, mime, path }: { name: string; mime: string; path: string }): Promise<void> {
+  const title = name.replace(/\.(avif|gif|hei[cf]|jpe?g|m4v|mov|mp4|png|webp)$/i, '');
+  const file = { title, extension: getFileExtension(mime), source: { path } };
+  await shareNamedCopy(context, file, mime).catch((error: unknown) => {
+    if (getErrorCode(error) !== 'disk_full') throw error;
+    // This may be the only copy of a photo, so a full phone must still be able to share it.
+    return context.device.sharing.shareFile({ path, mime });
+  });
 }
