@@ -77,7 +77,13 @@ const config: ExpoConfig = {
     'expo-web-browser',
     // An app built with the iOS 27 SDK stops at launch unless it uses the scene life cycle.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
-    ['expo-calendar', { calendarPermission: 'Croquis keeps your milestones in a calendar of its own.', remindersPermission: false }],
+    [
+      'expo-calendar',
+      {
+        calendarPermission: 'Croquis keeps your milestones in a calendar of its own.',
+        remindersPermission: false,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     './config-plugins/remove-push-entitlement.js',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],

@@ -55,7 +55,12 @@ it('requests only the Android permissions that the app uses', () => {
 it('describes only the calendar, the camera and the photo library on iOS', () => {
   const keys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
 
-  expect(keys.sort()).toEqual(['NSCalendarsFullAccessUsageDescription', 'NSCalendarsUsageDescription', 'NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
+  expect(keys.sort()).toEqual([
+    'NSCalendarsFullAccessUsageDescription',
+    'NSCalendarsUsageDescription',
+    'NSCameraUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ]);
 });
 
 it('has no iOS entitlement', () => {

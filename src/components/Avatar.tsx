@@ -44,15 +44,23 @@ export function Avatar({
         )}
         style={{ width: size, height: size }}
       >
-        {hasInitials && <Text
-          variant="subheading"
-          color={color}
-          allowFontScaling={false}
-          style={{ fontSize: size * 0.35, lineHeight: size * 0.5 }}
-        >
-          {getInitials(fullName)}
-        </Text>}
-        {photoKey ? <StoredImage fileKey={photoKey} variant="thumbnail" onLoad={() => setLoadedPhotoKey(photoKey)} /> : null}
+        {hasInitials && (
+          <Text
+            variant="subheading"
+            color={color}
+            allowFontScaling={false}
+            style={{ fontSize: size * 0.35, lineHeight: size * 0.5 }}
+          >
+            {getInitials(fullName)}
+          </Text>
+        )}
+        {photoKey ? (
+          <StoredImage
+            fileKey={photoKey}
+            variant="thumbnail"
+            onLoad={() => setLoadedPhotoKey(photoKey)}
+          />
+        ) : null}
       </View>
     </View>
   );

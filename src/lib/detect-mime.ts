@@ -16,7 +16,9 @@ const MIME_SIGNATURES: [RegExp, string][] = [
 const OPAQUE_MIME_TYPES = ['image/jpeg', 'image/heic', 'image/heif'];
 
 function decodeHeader(bytes: Uint8Array): string {
-  return Array.from(bytes.subarray(0, MIME_HEADER_LENGTH), (byte) => String.fromCharCode(byte)).join('');
+  return Array.from(bytes.subarray(0, MIME_HEADER_LENGTH), (byte) =>
+    String.fromCharCode(byte),
+  ).join('');
 }
 
 /** The type that the first `MIME_HEADER_LENGTH` bytes of a file identify, if any. */

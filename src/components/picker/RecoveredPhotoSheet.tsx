@@ -26,18 +26,34 @@ export function RecoveredPhotoSheet({ picker }: { picker: FilePicker }): ReactEl
     setIsDismissed(true);
     if (isAccepted) picker.startImport([photo]);
     else device.pickers.deleteFile(photo.uri).catch(createFailureLogger('delete a picked file'));
-    userPreferences.removeRecords([recordId]).catch(createFailureLogger('remove a recovered photo'));
+    userPreferences
+      .removeRecords([recordId])
+      .catch(createFailureLogger('remove a recovered photo'));
   }
 
   return (
-    <Sheet isOpen={photo !== undefined && !isDismissed} onClose={() => setIsDismissed(true)} title={t('picker.recovered.title')}>
+    <Sheet
+      isOpen={photo !== undefined && !isDismissed}
+      onClose={() => setIsDismissed(true)}
+      title={t('picker.recovered.title')}
+    >
       <View className="aspect-[4/3] overflow-hidden rounded-thumbnail bg-muted">
-        <Image source={photo?.uri} contentFit="contain" cachePolicy="none" accessibilityLabel={t('picker.photoName')} style={StyleSheet.absoluteFill} />
+        <Image
+          source={photo?.uri}
+          contentFit="contain"
+          cachePolicy="none"
+          accessibilityLabel={t('picker.photoName')}
+          style={StyleSheet.absoluteFill}
+        />
       </View>
       <Text color="muted-foreground">{t('picker.recovered.description')}</Text>
       <View className="gap-3">
         <Button label={t('picker.recovered.add')} onPress={() => resolvePhoto(true)} />
-        <Button variant="outline" label={t('picker.recovered.discard')} onPress={() => resolvePhoto(false)} />
+        <Button
+          variant="outline"
+          label={t('picker.recovered.discard')}
+          onPress={() => resolvePhoto(false)}
+        />
       </View>
     </Sheet>
   );

@@ -89,7 +89,11 @@ export function useFilePicker({ target, ...options }: FilePickerOptions): FilePi
       return;
     }
     setSheet(null);
-    const launch = { target, navigationState: rootNavigation?.getRootState(), cameraOpenedAt: source === 'camera' ? Date.now() : undefined };
+    const launch = {
+      target,
+      navigationState: rootNavigation?.getRootState(),
+      cameraOpenedAt: source === 'camera' ? Date.now() : undefined,
+    };
     const files = await runRecoverableStep(session, launch, () =>
       launchSource(pickers, source, { purpose, kinds, isMultiple: limit !== undefined }),
     );

@@ -7,7 +7,10 @@ import { expoCalendar } from './calendar';
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn(() => true) }));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  isRunningInExpoGo: jest.fn(() => true),
+}));
 jest.mock('expo-calendar', () => ({
   ...jest.requireActual('expo-calendar'),
   createCalendar: jest.fn(),
@@ -42,7 +45,14 @@ beforeEach(() => {
 
 describe.each([
   ['ios', { startDate: new Date(2027, 11, 31), endDate: new Date(2027, 11, 31) }],
-  ['android', { startDate: new Date('2027-12-31T00:00Z'), endDate: new Date('2028-01-01T00:00Z'), timeZone: 'UTC' }],
+  [
+    'android',
+    {
+      startDate: new Date('2027-12-31T00:00Z'),
+      endDate: new Date('2028-01-01T00:00Z'),
+      timeZone: 'UTC',
+    },
+  ],
 ])('on %s', (platform, expectedDates) => {
   beforeEach(() => void jest.replaceProperty(Platform, 'OS', platform));
 
@@ -57,7 +67,10 @@ describe.each([
 
     await expoCalendar.replaceEvents([{ ...EVENT, title: 'Second toile' }]);
 
-    expect(calendars).toMatchObject([{ source: { name: 'Gmail' } }, { events: [{ title: 'Second toile' }] }]);
+    expect(calendars).toMatchObject([
+      { source: { name: 'Gmail' } },
+      { events: [{ title: 'Second toile' }] },
+    ]);
   });
 });
 

@@ -2,7 +2,17 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addHours } from 'date-fns/addHours';
 import { parseISO } from 'date-fns/parseISO';
 import { isRunningInExpoGo } from 'expo';
-import { Availability, CalendarAccessLevel, createCalendar, EntityTypes, getCalendars, getSourcesSync, requestCalendarPermissions, SourceType, type ExpoCalendar } from 'expo-calendar';
+import {
+  Availability,
+  CalendarAccessLevel,
+  createCalendar,
+  EntityTypes,
+  getCalendars,
+  getSourcesSync,
+  requestCalendarPermissions,
+  SourceType,
+  type ExpoCalendar,
+} from 'expo-calendar';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
 import { LIGHT_COLORS } from '@/theme/colors';
@@ -33,7 +43,8 @@ async function recreateCalendar(): Promise<ExpoCalendar> {
   const previousCalendar = calendars.find(({ id, source }) =>
     Platform.OS === 'ios' ? id === storedId : source?.name === ANDROID_SOURCE.name,
   );
-  const location = Platform.OS === 'ios' ? { sourceId: findIosSourceId(calendars) } : { source: ANDROID_SOURCE };
+  const location =
+    Platform.OS === 'ios' ? { sourceId: findIosSourceId(calendars) } : { source: ANDROID_SOURCE };
   await previousCalendar?.delete();
 
   const calendar = await createCalendar({
@@ -51,11 +62,18 @@ async function recreateCalendar(): Promise<ExpoCalendar> {
 
 export const expoCalendar: Calendar = {
   // In Expo Go every function of the library throws.
-  requestPermission: async () => !isRunningInExpoGo() && (await requestCalendarPermissions()).granted,
+  requestPermission: async () =>
+    !isRunningInExpoGo() && (await requestCalendarPermissions()).granted,
   async replaceEvents(events) {
     const calendar = await recreateCalendar();
     for (const { title, notes, date } of events) {
-      await calendar.createEvent({ title, notes, allDay: true, availability: Availability.FREE, ...getEventDates(date) });
+      await calendar.createEvent({
+        title,
+        notes,
+        allDay: true,
+        availability: Availability.FREE,
+        ...getEventDates(date),
+      });
     }
   },
 };

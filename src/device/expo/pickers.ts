@@ -60,13 +60,19 @@ export const expoPickers: Pickers = {
   async pickDocuments({ mimeTypes, isMultiple }) {
     // On Android the library would copy on the main thread.
     const copyToCacheDirectory = Platform.OS !== 'android';
-    const { assets } = await getDocumentAsync({ type: mimeTypes, multiple: isMultiple, copyToCacheDirectory });
-    return Promise.all((assets ?? []).map(async ({ uri, name, mimeType }) => ({
-      uri: copyToCacheDirectory ? uri : await copyToCache(uri),
-      name,
-      mime: mimeType ?? '',
-      durationSeconds: null,
-    })));
+    const { assets } = await getDocumentAsync({
+      type: mimeTypes,
+      multiple: isMultiple,
+      copyToCacheDirectory,
+    });
+    return Promise.all(
+      (assets ?? []).map(async ({ uri, name, mimeType }) => ({
+        uri: copyToCacheDirectory ? uri : await copyToCache(uri),
+        name,
+        mime: mimeType ?? '',
+        durationSeconds: null,
+      })),
+    );
   },
   async recoverFiles() {
     const result = await getPendingResultAsync();

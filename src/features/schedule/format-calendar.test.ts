@@ -71,7 +71,7 @@ it.each([
   ['裁', 74],
   ['🧵', 73],
 ])('folds a title of %s into lines of at most %i octets', (character, expectedLength) => {
-  const lines = formatEntry({ title: character.repeat(120) }).split('\r\n');
+  const lines = formatEntry({ title: character.repeat(160) }).split('\r\n');
 
   expect(Math.max(...lines.map((line) => Buffer.byteLength(line)))).toBe(expectedLength);
 });

@@ -24,7 +24,8 @@ export const picker = {
   preparingVideo: 'Preparing video. A long one can take a few minutes, so keep Croquis open.',
   recovered: {
     title: 'Add this photo?',
-    description: 'Your phone closed Croquis while the camera was open. This is the photo that you took.',
+    description:
+      'Your phone closed Croquis while the camera was open. This is the photo that you took.',
     add: 'Add photo',
     discard: 'Discard',
   },

@@ -68,7 +68,10 @@ export function shareFile(context: ShareContext, file: SharedFile): Promise<void
 }
 
 /** The extension follows `mime`, because a converted file keeps the name that it was picked with. */
-export async function shareUpload(context: ShareContext, { name, mime, path }: { name: string; mime: string; path: string }): Promise<void> {
+export async function shareUpload(
+  context: ShareContext,
+  { name, mime, path }: { name: string; mime: string; path: string },
+): Promise<void> {
   const title = name.replace(/\.(avif|gif|hei[cf]|jpe?g|m4v|mov|mp4|png|webp)$/i, '');
   const file = { title, extension: getFileExtension(mime), source: { path } };
   await shareNamedCopy(context, file, mime).catch((error: unknown) => {

@@ -18,7 +18,11 @@ export interface PreparedFile {
 }
 
 /** An image that the phone cannot decode stays as it is: the server converts or refuses it. */
-async function prepareImage({ imageResizer }: Device, file: PreparedFile, header: Uint8Array): Promise<PreparedFile> {
+async function prepareImage(
+  { imageResizer }: Device,
+  file: PreparedFile,
+  header: Uint8Array,
+): Promise<PreparedFile> {
   const size = await imageResizer.measureImage(file.uri).catch(() => null);
   if (!size) return file;
   const { width, height } = size;
