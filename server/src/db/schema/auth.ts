@@ -28,6 +28,20 @@ export const accessTokens = pgTable(
   (table) => [index().on(table.sessionId)],
 );
 
+/** Identifies a session for one file. The user's access to the file is checked on each request. */
+export const streamTokens = pgTable(
+  'stream_tokens',
+  {
+    tokenHash: text().primaryKey(),
+    sessionId: uuid()
+      .notNull()
+      .references(() => authSessions.id, { onDelete: 'cascade' }),
+    streamedFileKey: uuid().notNull(),
+    expiresAt: createTimestampColumn().notNull(),
+  },
+  (table) => [index().on(table.sessionId)],
+);
+
 /** A replaced token stays until it expires, so that its reuse is detected. */
 export const refreshTokens = pgTable(
   'refresh_tokens',

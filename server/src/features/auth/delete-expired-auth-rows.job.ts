@@ -8,6 +8,7 @@ import {
   passwordResetTokens,
   rateLimits,
   refreshTokens,
+  streamTokens,
 } from '../../db/schema/auth.ts';
 import type { Job } from '../../jobs/job.ts';
 
@@ -15,6 +16,7 @@ const EXPIRING_TABLES = [
   authSessions,
   accessTokens,
   refreshTokens,
+  streamTokens,
   authorizationCodes,
   deletedAccountTokens,
 ];
