@@ -69,6 +69,7 @@ function createPool(
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: UNRESPONSIVE_PEER_TIMEOUT_MS,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg-pool awaits it, but @types/pg declares void
     onConnect: (client) => client.query(PLANNER_SETTINGS),
   });
   // An 'error' event without a listener ends the process. The pool emits it for an idle client,

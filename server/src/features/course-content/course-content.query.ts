@@ -11,7 +11,6 @@ import { courses, materials, milestones, modules } from '../../db/schema/courses
 import { enrollments } from '../../db/schema/enrollments.ts';
 import { files } from '../../db/schema/files.ts';
 import { materialPositions } from '../../db/schema/study.ts';
-import { subquery } from '../../db/subquery.ts';
 import { isUserEnrollment, visibilityColumns } from '../course-access/course-visibility.ts';
 import { courseColumns } from '../courses/courses.columns.ts';
 import { enrollmentColumns } from '../enrollments/enrollments.columns.ts';
