@@ -4,7 +4,8 @@ import type { ApiError } from '@server/http/api-error';
 import type { ReceivedRequest } from './received-request';
 
 export function createErrorResponse({ code, message, details, status }: ApiError): Response {
-  const body: ErrorResponse = { code, message, fieldErrors: details.fieldErrors };
+  const currentRecord = details.currentRecord && { ...details.currentRecord };
+  const body: ErrorResponse = { code, message, fieldErrors: details.fieldErrors, currentRecord };
   return Response.json(body, { status });
 }
 

@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { requireRecord } from '@server/http/api-error';
+import type { FieldValues } from '@server/http/conflict.rules';
+import { checkExpectedValues } from '@server/http/conflicts';
+
+type Precondition = { expectedValues?: FieldValues };
 
 export type NewRow<Row> = Omit<Row, 'id'> & { id?: string };
 
@@ -30,12 +34,15 @@ export class Table<Row extends { id: string }> {
     );
   }
 
-  updateRow(id: string, changes: Partial<Row>): Row {
-    return this.insertRow({ ...this.getRow(id), ...changes });
+  /** Throws `edit_conflict` when the row differs from `expectedValues`, as `deleteRow` does. */
+  updateRow(id: string, request: Partial<Row> & Precondition): Row {
+    const row = this.getRow(id);
+    return this.insertRow({ ...row, ...checkExpectedValues(row, request) });
   }
 
-  deleteRow(id: string): void {
-    this.rowsById.delete(this.getRow(id).id);
+  deleteRow(id: string, precondition?: Precondition): void {
+    checkExpectedValues(this.getRow(id), { ...precondition });
+    this.rowsById.delete(id);
   }
 
   deleteRows(filter?: Partial<Row>): void {

@@ -7,7 +7,11 @@ export class ApiError extends Error {
   constructor(
     readonly code: ErrorCode,
     message: string,
-    readonly details: { fieldErrors?: FieldErrors; retryAfterSeconds?: number } = {},
+    readonly details: {
+      fieldErrors?: FieldErrors;
+      retryAfterSeconds?: number;
+      currentRecord?: object;
+    } = {},
   ) {
     super(message);
     this.status = STATUS_BY_ERROR_CODE[code];

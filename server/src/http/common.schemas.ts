@@ -41,6 +41,10 @@ export const errorSchema = z
     code: errorCodeSchema,
     message: z.string(),
     fieldErrors: z.record(z.string(), z.enum(FIELD_ERROR_CODES).or(errorCodeSchema)).optional(),
+    currentRecord: z
+      .record(z.string(), z.unknown())
+      .optional()
+      .meta({ description: 'The stored record, with code `edit_conflict`' }),
   })
   .meta({ id: 'ErrorResponse' });
 

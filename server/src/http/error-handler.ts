@@ -27,7 +27,8 @@ function convertToApiError(error: unknown): ApiError {
 export type ErrorSender = (response: Response, error: ApiError) => void;
 
 function sendJsonError(response: Response, { code, message, details }: ApiError): void {
-  response.type('json').json({ code, message, fieldErrors: details.fieldErrors });
+  const { fieldErrors, currentRecord } = details;
+  response.type('json').json({ code, message, fieldErrors, currentRecord });
 }
 
 export function createErrorHandler(

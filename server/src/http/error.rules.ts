@@ -17,6 +17,7 @@ export const STATUS_BY_ERROR_CODE = {
   not_found: 404,
   file_not_found: 404,
 
+  edit_conflict: 409,
   id_taken: 409,
   email_taken: 409,
   course_full: 409,

@@ -23,6 +23,7 @@ export const errors = {
   not_enrolled: 'You’re not enrolled in this course.',
   not_found: 'This is no longer available.',
   file_not_found: 'The file is no longer on the server.',
+  edit_conflict: 'This changed in the meantime. Check it and try again.',
   id_taken: 'This couldn’t be created. Discard it and add it again.',
   email_taken: 'An account with this email already exists.',
   course_full: 'Course is full.',

@@ -1,6 +1,7 @@
 import type { Course } from '@/services/generated/api';
 import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
 import { matchesSearchQuery, normalizeSearchText } from '@server/features/search/search.rules';
+import { assertExpectedChildren } from '@server/http/conflicts';
 import { createRowOnce } from '../create-once';
 import type { CourseRow, FakeDatabase } from '../database';
 import { definePublicRoute, defineRoute } from '../define-route';
@@ -50,5 +51,11 @@ export const courseRoutes = [
     formatCourse(database, database.courses.updateRow(params.id, body)),
   ),
 
-  defineRoute('DELETE /courses/{id}', ({ courses }, { params }) => courses.deleteRow(params.id)),
+  defineRoute('DELETE /courses/{id}', (database, { params: { id: courseId }, body }) => {
+    const modules = database.modules.listRows({ courseId });
+    const materials = modules.flatMap(({ id }) => database.materials.listRows({ moduleId: id }));
+    const children = [...modules, ...materials, ...database.milestones.listRows({ courseId })];
+    assertExpectedChildren(database.courses.getRow(courseId), children, { ...body });
+    database.courses.deleteRow(courseId);
+  }),
 ];

@@ -44,10 +44,12 @@ export const enrollmentRoutes = [
     return new Created(formatEnrollment(database, row));
   }),
 
-  defineRoute('PATCH /enrollments/{id}', (database, { user, params, body: { action } }) => {
+  defineRoute('PATCH /enrollments/{id}', (database, { user, params, body }) => {
+    const { action, expectedValues } = body;
     const enrollment = formatEnrollment(database, database.enrollments.getRow(params.id));
     const now = new Date().toISOString();
     const row = database.enrollments.updateRow(params.id, {
+      expectedValues,
       status: getStatusAfterAction(action, enrollment.progressPct),
       decidedAt: action === 'withdraw' ? enrollment.decidedAt : now,
       withdrawnByStaffAt: action === 'withdraw' && user.role === 'staff' ? now : null,

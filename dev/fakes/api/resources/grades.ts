@@ -11,5 +11,7 @@ export const gradeRoutes = [
     grades.updateRow(params.id, body),
   ),
 
-  defineRoute('DELETE /grades/{id}', ({ grades }, { params }) => grades.deleteRow(params.id)),
+  defineRoute('DELETE /grades/{id}', ({ grades }, { params, body }) =>
+    grades.deleteRow(params.id, body),
+  ),
 ];

@@ -54,7 +54,7 @@ export const materialRoutes = [
     return formatMaterial(database, database.materials.updateRow(id, { ...body, ...source }));
   }),
 
-  defineRoute('DELETE /materials/{id}', ({ materials }, { params }) =>
-    materials.deleteRow(params.id),
+  defineRoute('DELETE /materials/{id}', ({ materials }, { params, body }) =>
+    materials.deleteRow(params.id, body),
   ),
 ];

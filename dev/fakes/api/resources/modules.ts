@@ -1,5 +1,6 @@
 import type { Module } from '@/services/generated/api';
 import { getNextOrder, sortItems } from '@server/features/projects/projects.rules';
+import { assertExpectedChildren } from '@server/http/conflicts';
 import { createRowOnce } from '../create-once';
 import type { FakeDatabase } from '../database';
 import { defineRoute } from '../define-route';
@@ -23,7 +24,9 @@ export const moduleRoutes = [
     modules.updateRow(params.id, body),
   ),
 
-  defineRoute('DELETE /modules/{id}', ({ materials, milestones, modules }, { params }) => {
+  defineRoute('DELETE /modules/{id}', ({ materials, milestones, modules }, { params, body }) => {
+    const children = materials.listRows({ moduleId: params.id });
+    assertExpectedChildren(modules.getRow(params.id), children, { ...body });
     modules.deleteRow(params.id);
     materials.deleteRows({ moduleId: params.id });
     for (const { id } of milestones.listRows({ moduleId: params.id })) {

@@ -35,5 +35,7 @@ export const noteRoutes = [
     return formatNote(database, database.notes.updateRow(params.id, changes));
   }),
 
-  defineRoute('DELETE /notes/{id}', ({ notes }, { params }) => notes.deleteRow(params.id)),
+  defineRoute('DELETE /notes/{id}', ({ notes }, { params, body }) =>
+    notes.deleteRow(params.id, body),
+  ),
 ];

@@ -1,4 +1,5 @@
 import type { CreateProjectRequest } from '@/services/generated/api';
+import { assertExpectedChildren } from '@server/http/conflicts';
 import { createRowOnce } from '../create-once';
 import type { FakeDatabase, ProjectRow } from '../database';
 import { defineRoute } from '../define-route';
@@ -32,7 +33,9 @@ export const projectRoutes = [
     return formatProject(database, database.projects.updateRow(params.id, { ...body, updatedAt }));
   }),
 
-  defineRoute('DELETE /projects/{id}', ({ projects, workItems }, { params }) => {
+  defineRoute('DELETE /projects/{id}', ({ projects, workItems }, { params, body }) => {
+    const children = workItems.listRows({ projectId: params.id });
+    assertExpectedChildren(projects.getRow(params.id), children, { ...body });
     projects.deleteRow(params.id);
     workItems.deleteRows({ projectId: params.id });
   }),

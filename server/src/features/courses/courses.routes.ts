@@ -1,4 +1,5 @@
 import { idParamsSchema } from '../../http/common.schemas.ts';
+import { cascadingDeleteSchema } from '../../http/conflict.schemas.ts';
 import { defineRoute } from '../../http/define-route.ts';
 import {
   respondWithCreated,
@@ -56,7 +57,8 @@ export const courseRoutes = [
     path: '/courses/:id',
     access: 'staff',
     params: idParamsSchema,
+    body: cascadingDeleteSchema,
     responder: respondWithNoContent(),
-    handler: (dependencies, { params }) => deleteCourse(dependencies, params.id),
+    handler: (dependencies, { params, body }) => deleteCourse(dependencies, params.id, body),
   }),
 ];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema, dateSchema, idSchema } from '../../http/common.schemas.ts';
+import { expectedValuesShape } from '../../http/conflict.schemas.ts';
 import { createLineSchema } from '../../http/line.schemas.ts';
 import { COURSE_LIMITS, DISCIPLINES, LEVELS } from './courses.rules.ts';
 
@@ -46,7 +47,10 @@ export const createCourseSchema = courseFieldsSchema
   })
   .meta({ id: 'CreateCourseRequest' });
 
-export const updateCourseSchema = courseFieldsSchema.partial().meta({ id: 'UpdateCourseRequest' });
+export const updateCourseSchema = courseFieldsSchema
+  .partial()
+  .extend(expectedValuesShape)
+  .meta({ id: 'UpdateCourseRequest' });
 
 export const duplicateCourseSchema = z
   .object({

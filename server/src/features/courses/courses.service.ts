@@ -5,13 +5,21 @@ import { courses, milestones, modules } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
+import type { CascadingDeleteRequest } from '../../http/conflict.schemas.ts';
+import { assertExpectedChildren, checkExpectedValues } from '../../http/conflicts.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { lockFiles, releaseFiles } from '../files/file-references.service.ts';
 import { normalizeSearchText } from '../search/search.rules.ts';
 import { attachCourseFile } from './attach-course-file.ts';
 import { lockCourse, type CourseRow } from './course-locks.ts';
 import { courseColumns } from './courses.columns.ts';
-import type { Course, CreateCourseRequest, UpdateCourseRequest } from './courses.schemas.ts';
+import {
+  updateCourseSchema,
+  type Course,
+  type CreateCourseRequest,
+  type UpdateCourseRequest,
+} from './courses.schemas.ts';
+import { listCourseChildren } from './list-course-children.ts';
 import { listMaterialFileKeys } from './list-material-file-keys.ts';
 
 export async function findCourse(
@@ -20,6 +28,10 @@ export async function findCourse(
 ): Promise<Course | undefined> {
   const [course] = await transaction.select(courseColumns).from(courses).where(eq(courses.id, id));
   return course;
+}
+
+async function getCourse(transaction: Transaction, id: string): Promise<Course> {
+  return requireRecord(await findCourse(transaction, id), 'course', id);
 }
 
 export function createCourse(
@@ -46,7 +58,7 @@ export function createCourse(
         createdBy: userId,
         createdAt: clock.now(),
       });
-      return requireRecord(await findCourse(transaction, courseId), 'course', courseId);
+      return getCourse(transaction, courseId);
     },
   });
 }
@@ -81,10 +93,12 @@ export function updateCourse(
   { database }: Dependencies,
   userId: string,
   courseId: string,
-  changes: UpdateCourseRequest,
+  request: UpdateCourseRequest,
 ): Promise<Course> {
   return database.transaction(async (transaction) => {
     const course = await lockCourse(transaction, courseId);
+    const currentCourse = await getCourse(transaction, courseId);
+    const changes = checkExpectedValues(currentCourse, request, updateCourseSchema);
     const { title = course.title, coverKey = course.coverKey, seatLimit, durationWeeks } = changes;
     if (seatLimit) assertValidSeatLimit(course, seatLimit);
     if (durationWeeks) await assertValidDuration(transaction, courseId, durationWeeks);
@@ -99,11 +113,15 @@ export function updateCourse(
       .set({ ...changes, searchText: normalizeSearchText(title) })
       .where(eq(courses.id, courseId));
     if (isCoverChanged) await releaseFiles(transaction, [course.coverKey]);
-    return requireRecord(await findCourse(transaction, courseId), 'course', courseId);
+    return getCourse(transaction, courseId);
   });
 }
 
-export function deleteCourse({ database }: Dependencies, courseId: string): Promise<void> {
+export function deleteCourse(
+  { database }: Dependencies,
+  courseId: string,
+  request: CascadingDeleteRequest,
+): Promise<void> {
   return database.transaction(async (transaction) => {
     const { coverKey } = await lockCourse(transaction, courseId);
     if ((await transaction.$count(enrollments, eq(enrollments.courseId, courseId))) > 0) {
@@ -112,6 +130,8 @@ export function deleteCourse({ database }: Dependencies, courseId: string): Prom
         `course ${courseId} has enrollments and can only be unpublished`,
       );
     }
+    const children = await listCourseChildren(transaction, courseId);
+    assertExpectedChildren(await getCourse(transaction, courseId), children, request);
     const fileKeys = await listMaterialFileKeys(transaction, eq(modules.courseId, courseId));
     await transaction.delete(courses).where(eq(courses.id, courseId));
     await releaseFiles(transaction, [coverKey, ...fileKeys]);

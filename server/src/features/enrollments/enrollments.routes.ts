@@ -52,6 +52,6 @@ export const enrollmentRoutes = [
     body: updateEnrollmentSchema,
     responder: respondWithJson(enrollmentSchema),
     handler: (dependencies, { user, params, body }) =>
-      updateEnrollment(dependencies, user, params.id, body.action),
+      updateEnrollment(dependencies, user, params.id, body),
   }),
 ];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../../http/common.schemas.ts';
+import { expectedValuesShape } from '../../http/conflict.schemas.ts';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { courseSchema } from '../courses/courses.schemas.ts';
 import { userSchema } from '../users/users.schemas.ts';
@@ -64,6 +65,7 @@ export const createEnrollmentSchema = z
 
 export const updateEnrollmentSchema = z
   .object({ action: z.enum(ENROLLMENT_ACTIONS).meta({ id: 'EnrollmentAction' }) })
+  .extend(expectedValuesShape)
   .meta({ id: 'UpdateEnrollmentRequest' });
 
 export type Enrollment = z.infer<typeof enrollmentSchema>;
@@ -71,3 +73,4 @@ export type StaffEnrollment = z.infer<typeof staffEnrollmentSchema>;
 export type ApplicationCounts = z.infer<typeof applicationCountsSchema>;
 export type EnrollmentQuery = z.infer<typeof enrollmentQuerySchema>;
 export type CreateEnrollmentRequest = z.infer<typeof createEnrollmentSchema>;
+export type UpdateEnrollmentRequest = z.infer<typeof updateEnrollmentSchema>;

@@ -7,6 +7,7 @@ import { enrollments } from '../../db/schema/enrollments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
+import { checkExpectedValues } from '../../http/conflicts.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import { lockCourse, lockParentCourse } from '../courses/course-locks.ts';
@@ -16,9 +17,12 @@ import {
   findActionRefusal,
   findApplicationRefusal,
   getStatusAfterAction,
-  type EnrollmentAction,
 } from './enrollments.rules.ts';
-import type { CreateEnrollmentRequest, Enrollment } from './enrollments.schemas.ts';
+import type {
+  CreateEnrollmentRequest,
+  Enrollment,
+  UpdateEnrollmentRequest,
+} from './enrollments.schemas.ts';
 import { lockEnrollments } from './lock-enrollments.ts';
 import { sendDecisionMailJob } from './send-decision-mail.job.ts';
 
@@ -77,17 +81,16 @@ export function updateEnrollment(
   { database, clock }: Dependencies,
   { id: userId, role }: AuthenticatedUser,
   id: string,
-  action: EnrollmentAction,
+  { action, expectedValues }: UpdateEnrollmentRequest,
 ): Promise<Enrollment> {
   return database.transaction(async (transaction) => {
     const course = await lockParentCourse(transaction, 'enrollment', id);
     const [row] = await lockEnrollments(transaction, eq(enrollments.id, id));
     const isVisible = role === 'staff' || row?.studentId === userId;
-    const { status, progressPct, decidedAt } = requireRecord(
-      isVisible ? row : undefined,
-      'enrollment',
-      id,
-    );
+    const enrollment = requireRecord(isVisible ? row : undefined, 'enrollment', id);
+    const { status, progressPct, decidedAt } = enrollment;
+    const newStatus = getStatusAfterAction(action, progressPct);
+    checkExpectedValues(enrollment, { status: newStatus, expectedValues });
 
     const refusal = findActionRefusal(action, { role, status, seatsLeft: course.seatsLeft });
     if (refusal === 'course_full') throw new ApiError(refusal, 'Course is full.');
@@ -98,7 +101,6 @@ export function updateEnrollment(
       );
     }
 
-    const newStatus = getStatusAfterAction(action, progressPct);
     await transaction
       .update(courses)
       .set({ seatsTaken: course.seatsTaken + calculateSeatChange(status, newStatus) })

@@ -1,4 +1,5 @@
 import { idParamsSchema } from '../../http/common.schemas.ts';
+import { deleteRequestSchema } from '../../http/conflict.schemas.ts';
 import { defineRoute } from '../../http/define-route.ts';
 import {
   respondWithCreated,
@@ -39,7 +40,8 @@ export const gradeRoutes = [
     path: '/grades/:id',
     access: 'staff',
     params: idParamsSchema,
+    body: deleteRequestSchema,
     responder: respondWithNoContent(),
-    handler: (dependencies, { params }) => deleteGrade(dependencies, params.id),
+    handler: (dependencies, { params, body }) => deleteGrade(dependencies, params.id, body),
   }),
 ];

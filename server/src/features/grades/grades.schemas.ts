@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createOptionalTextSchema, idSchema, timestampSchema } from '../../http/common.schemas.ts';
+import { expectedValuesShape } from '../../http/conflict.schemas.ts';
 import { createLineSchema } from '../../http/line.schemas.ts';
 import { GRADE_LIMITS, GRADES } from './grades.rules.ts';
 
@@ -27,7 +28,10 @@ export const createGradeSchema = gradeFieldsSchema
   .extend({ id: idSchema.optional() })
   .meta({ id: 'CreateGradeRequest' });
 
-export const updateGradeSchema = gradeFieldsSchema.partial().meta({ id: 'UpdateGradeRequest' });
+export const updateGradeSchema = gradeFieldsSchema
+  .partial()
+  .extend(expectedValuesShape)
+  .meta({ id: 'UpdateGradeRequest' });
 
 export type AcademicRecord = z.infer<typeof academicRecordSchema>;
 export type CreateGradeRequest = z.infer<typeof createGradeSchema>;

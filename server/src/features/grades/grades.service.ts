@@ -6,10 +6,17 @@ import { academicRecords, enrollments } from '../../db/schema/enrollments.ts';
 import { buildUpdateValues } from '../../db/values.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
+import type { DeleteRequest } from '../../http/conflict.schemas.ts';
+import { checkExpectedValues } from '../../http/conflicts.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { hasCourseAccess } from '../enrollments/enrollments.rules.ts';
 import { lockEnrollments } from '../enrollments/lock-enrollments.ts';
-import type { AcademicRecord, CreateGradeRequest, UpdateGradeRequest } from './grades.schemas.ts';
+import {
+  updateGradeSchema,
+  type AcademicRecord,
+  type CreateGradeRequest,
+  type UpdateGradeRequest,
+} from './grades.schemas.ts';
 
 function findGrade(transaction: Transaction, id: string): Promise<AcademicRecord | undefined> {
   return transaction.query.academicRecords.findFirst({ where: eq(academicRecords.id, id) });
@@ -49,23 +56,39 @@ export function createGrade(
   });
 }
 
-export async function updateGrade(
-  { database }: Dependencies,
-  id: string,
-  changes: UpdateGradeRequest,
-): Promise<AcademicRecord> {
-  const [record] = await database
-    .update(academicRecords)
-    .set(buildUpdateValues(id, changes))
+async function lockGrade(transaction: Transaction, id: string): Promise<AcademicRecord> {
+  const [record] = await transaction
+    .select()
+    .from(academicRecords)
     .where(eq(academicRecords.id, id))
-    .returning();
+    .for('no key update');
   return requireRecord(record, 'grade', id);
 }
 
-export async function deleteGrade({ database }: Dependencies, id: string): Promise<void> {
-  const [record] = await database
-    .delete(academicRecords)
-    .where(eq(academicRecords.id, id))
-    .returning();
-  requireRecord(record, 'grade', id);
+export function updateGrade(
+  { database }: Dependencies,
+  id: string,
+  request: UpdateGradeRequest,
+): Promise<AcademicRecord> {
+  return database.transaction(async (transaction) => {
+    const record = await lockGrade(transaction, id);
+    const changes = checkExpectedValues(record, request, updateGradeSchema);
+    const rows = await transaction
+      .update(academicRecords)
+      .set(buildUpdateValues(id, changes))
+      .where(eq(academicRecords.id, id))
+      .returning();
+    return getOnlyRow(rows);
+  });
+}
+
+export function deleteGrade(
+  { database }: Dependencies,
+  id: string,
+  request: DeleteRequest,
+): Promise<void> {
+  return database.transaction(async (transaction) => {
+    checkExpectedValues(await lockGrade(transaction, id), request, updateGradeSchema);
+    await transaction.delete(academicRecords).where(eq(academicRecords.id, id));
+  });
 }

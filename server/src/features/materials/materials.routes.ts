@@ -1,4 +1,5 @@
 import { idParamsSchema } from '../../http/common.schemas.ts';
+import { deleteRequestSchema } from '../../http/conflict.schemas.ts';
 import { defineRoute } from '../../http/define-route.ts';
 import {
   respondWithCreated,
@@ -58,7 +59,8 @@ export const materialRoutes = [
     path: '/materials/:id',
     access: 'staff',
     params: idParamsSchema,
+    body: deleteRequestSchema,
     responder: respondWithNoContent(),
-    handler: (dependencies, { params }) => deleteMaterial(dependencies, params.id),
+    handler: (dependencies, { params, body }) => deleteMaterial(dependencies, params.id, body),
   }),
 ];

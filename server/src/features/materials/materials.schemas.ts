@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema } from '../../http/common.schemas.ts';
+import { expectedValuesShape } from '../../http/conflict.schemas.ts';
 import { createLineSchema } from '../../http/line.schemas.ts';
 import { isBlank } from '../../http/validation.rules.ts';
 import { orderSchema } from '../modules/modules.schemas.ts';
@@ -69,6 +70,7 @@ export const createMaterialSchema = materialFieldsSchema
 
 export const updateMaterialSchema = materialFieldsSchema
   .partial()
+  .extend(expectedValuesShape)
   .meta({ id: 'UpdateMaterialRequest' });
 
 export type Material = z.infer<typeof materialSchema>;

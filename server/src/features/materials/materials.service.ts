@@ -7,6 +7,8 @@ import { notes } from '../../db/schema/study.ts';
 import { buildNextOrder } from '../../db/values.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
+import type { DeleteRequest } from '../../http/conflict.schemas.ts';
+import { checkExpectedValues } from '../../http/conflicts.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { lockFiles, releaseFiles } from '../files/file-references.service.ts';
 import { lockModule } from '../modules/modules.service.ts';
@@ -19,10 +21,11 @@ import {
   mergeMaterialSource,
   type MaterialSource,
 } from './materials.rules.ts';
-import type {
-  CreateMaterialRequest,
-  Material,
-  UpdateMaterialRequest,
+import {
+  updateMaterialSchema,
+  type CreateMaterialRequest,
+  type Material,
+  type UpdateMaterialRequest,
 } from './materials.schemas.ts';
 
 async function findMaterial(transaction: Transaction, id: string): Promise<Material | undefined> {
@@ -87,10 +90,11 @@ export function updateMaterial(
   { database }: Dependencies,
   userId: string,
   id: string,
-  changes: UpdateMaterialRequest,
+  request: UpdateMaterialRequest,
 ): Promise<Material> {
   return database.transaction(async (transaction) => {
     const material = await lockMaterial(transaction, id);
+    const changes = checkExpectedValues(material, request, updateMaterialSchema);
     const { type = material.type, title } = changes;
     const source = mergeMaterialSource(material, changes);
     assertValidSource(type, source);
@@ -114,9 +118,14 @@ export function updateMaterial(
   });
 }
 
-export function deleteMaterial({ database }: Dependencies, id: string): Promise<void> {
+export function deleteMaterial(
+  { database }: Dependencies,
+  id: string,
+  request: DeleteRequest,
+): Promise<void> {
   return database.transaction(async (transaction) => {
     const material = await lockMaterial(transaction, id);
+    checkExpectedValues(material, request, updateMaterialSchema);
     await transaction.delete(materials).where(eq(materials.id, id));
     await releaseFiles(transaction, getSourceFileKeys(material));
   });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { dateSchema, idSchema, timestampSchema } from '../../http/common.schemas.ts';
+import { expectedValuesShape } from '../../http/conflict.schemas.ts';
 import { createLineSchema } from '../../http/line.schemas.ts';
 import { MILESTONE_LIMITS } from './milestones.rules.ts';
 
@@ -30,6 +31,7 @@ export const createMilestoneSchema = milestoneFieldsSchema
 
 export const updateMilestoneSchema = milestoneFieldsSchema
   .partial()
+  .extend(expectedValuesShape)
   .meta({ id: 'UpdateMilestoneRequest' });
 
 export type Milestone = z.infer<typeof milestoneSchema>;

@@ -5,14 +5,16 @@ import { courses, milestones } from '../../db/schema/courses.ts';
 import { buildUpdateValues } from '../../db/values.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
+import { checkExpectedValues } from '../../http/conflicts.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { lockCourse, lockParentCourse, type CourseRow } from '../courses/course-locks.ts';
 import { findModule } from '../modules/modules.service.ts';
 import { milestoneColumns } from './milestones.columns.ts';
-import type {
-  CreateMilestoneRequest,
-  Milestone,
-  UpdateMilestoneRequest,
+import {
+  updateMilestoneSchema,
+  type CreateMilestoneRequest,
+  type Milestone,
+  type UpdateMilestoneRequest,
 } from './milestones.schemas.ts';
 
 async function findMilestone(transaction: Transaction, id: string): Promise<Milestone | undefined> {
@@ -68,10 +70,12 @@ export function createMilestone(
 export function updateMilestone(
   { database }: Dependencies,
   id: string,
-  changes: UpdateMilestoneRequest,
+  request: UpdateMilestoneRequest,
 ): Promise<Milestone> {
   return database.transaction(async (transaction) => {
     const course = await lockParentCourse(transaction, 'milestone', id);
+    const milestone = await getMilestone(transaction, id);
+    const changes = checkExpectedValues(milestone, request, updateMilestoneSchema);
     await assertValidMilestone(transaction, course, changes);
     await transaction
       .update(milestones)

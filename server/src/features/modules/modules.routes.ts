@@ -1,4 +1,5 @@
 import { idParamsSchema } from '../../http/common.schemas.ts';
+import { cascadingDeleteSchema } from '../../http/conflict.schemas.ts';
 import { defineRoute } from '../../http/define-route.ts';
 import {
   respondWithCreated,
@@ -50,7 +51,8 @@ export const moduleRoutes = [
     path: '/modules/:id',
     access: 'staff',
     params: idParamsSchema,
+    body: cascadingDeleteSchema,
     responder: respondWithNoContent(),
-    handler: (dependencies, { params }) => deleteModule(dependencies, params.id),
+    handler: (dependencies, { params, body }) => deleteModule(dependencies, params.id, body),
   }),
 ];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema } from '../../http/common.schemas.ts';
+import { expectedValuesShape } from '../../http/conflict.schemas.ts';
 import { createLineSchema } from '../../http/line.schemas.ts';
 import { MODULE_LIMITS } from './modules.rules.ts';
 
@@ -24,7 +25,10 @@ export const createModuleSchema = moduleFieldsSchema
   .extend({ id: idSchema.optional(), summary: moduleFieldsSchema.shape.summary.default('') })
   .meta({ id: 'CreateModuleRequest' });
 
-export const updateModuleSchema = moduleFieldsSchema.partial().meta({ id: 'UpdateModuleRequest' });
+export const updateModuleSchema = moduleFieldsSchema
+  .partial()
+  .extend(expectedValuesShape)
+  .meta({ id: 'UpdateModuleRequest' });
 
 export type Module = z.infer<typeof moduleSchema>;
 export type CreateModuleRequest = z.infer<typeof createModuleSchema>;

@@ -2,11 +2,13 @@ import { eq } from 'drizzle-orm';
 import { createRecordOnce } from '../../db/create-record-once.ts';
 import type { QueryExecutor, Transaction } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/rows.ts';
-import { modules } from '../../db/schema/courses.ts';
+import { materials, modules } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import { buildNextOrder, buildUpdateValues } from '../../db/values.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireRecord } from '../../http/api-error.ts';
+import type { CascadingDeleteRequest } from '../../http/conflict.schemas.ts';
+import { assertExpectedChildren, checkExpectedValues } from '../../http/conflicts.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { lockCourse, lockParentCourse } from '../courses/course-locks.ts';
 import { listMaterialFileKeys } from '../courses/list-material-file-keys.ts';
@@ -14,7 +16,12 @@ import { lockEnrollments } from '../enrollments/lock-enrollments.ts';
 import { releaseFiles } from '../files/file-references.service.ts';
 import { reorderSiblings } from '../ordering/reorder-siblings.ts';
 import { recalculateProgress } from '../progress/recalculate-progress.ts';
-import type { CreateModuleRequest, Module, UpdateModuleRequest } from './modules.schemas.ts';
+import {
+  updateModuleSchema,
+  type CreateModuleRequest,
+  type Module,
+  type UpdateModuleRequest,
+} from './modules.schemas.ts';
 
 export function findModule(executor: QueryExecutor, id: string): Promise<Module | undefined> {
   return executor.query.modules.findFirst({ where: eq(modules.id, id) });
@@ -50,22 +57,38 @@ export function createModule(
   });
 }
 
-export async function updateModule(
+export function updateModule(
   { database }: Dependencies,
   id: string,
-  changes: UpdateModuleRequest,
+  request: UpdateModuleRequest,
 ): Promise<Module> {
-  const [module] = await database
-    .update(modules)
-    .set(buildUpdateValues(id, changes))
-    .where(eq(modules.id, id))
-    .returning();
-  return requireRecord(module, 'module', id);
+  return database.transaction(async (transaction) => {
+    const module = await lockModule(transaction, id);
+    const changes = checkExpectedValues(module, request, updateModuleSchema);
+    const rows = await transaction
+      .update(modules)
+      .set(buildUpdateValues(id, changes))
+      .where(eq(modules.id, id))
+      .returning();
+    return getOnlyRow(rows);
+  });
 }
 
-export function deleteModule({ database }: Dependencies, id: string): Promise<void> {
+export function deleteModule(
+  { database }: Dependencies,
+  id: string,
+  request: CascadingDeleteRequest,
+): Promise<void> {
   return database.transaction(async (transaction) => {
-    const { courseId } = await lockModule(transaction, id);
+    const module = await lockModule(transaction, id);
+    const children = await transaction
+      .select({ id: materials.id, title: materials.title })
+      .from(materials)
+      .where(eq(materials.moduleId, id))
+      .orderBy(materials.order);
+    assertExpectedChildren(module, children, request);
+
+    const { courseId } = module;
     const isInCourse = eq(enrollments.courseId, courseId);
     await lockEnrollments(transaction, isInCourse);
     const fileKeys = await listMaterialFileKeys(transaction, eq(modules.id, id));

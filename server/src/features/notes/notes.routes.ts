@@ -1,4 +1,5 @@
 import { idParamsSchema } from '../../http/common.schemas.ts';
+import { deleteRequestSchema } from '../../http/conflict.schemas.ts';
 import { defineRoute } from '../../http/define-route.ts';
 import { createPageSchema } from '../../http/pagination.ts';
 import {
@@ -56,7 +57,9 @@ export const noteRoutes = [
     path: '/notes/:id',
     access: 'student',
     params: idParamsSchema,
+    body: deleteRequestSchema,
     responder: respondWithNoContent(),
-    handler: (dependencies, { user, params }) => deleteNote(dependencies, user.id, params.id),
+    handler: (dependencies, { user, params, body }) =>
+      deleteNote(dependencies, user.id, params.id, body),
   }),
 ];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema, timestampSchema } from '../../http/common.schemas.ts';
+import { expectedValuesShape } from '../../http/conflict.schemas.ts';
 import { createLimitSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { MATERIAL_LIMITS } from '../materials/materials.rules.ts';
 import { MAX_POSITION } from '../positions/positions.rules.ts';
@@ -26,6 +27,7 @@ export const noteSchema = z
 
 export const updateNoteSchema = z
   .object({ body: createTextSchema(NOTE_LIMITS.body) })
+  .extend(expectedValuesShape)
   .meta({ id: 'UpdateNoteRequest' });
 
 export const createNoteSchema = z
@@ -36,7 +38,7 @@ export const createNoteSchema = z
       description: 'Used only when the course has no material with `materialId`',
     }),
     ...anchorSchema.partial().shape,
-    ...updateNoteSchema.shape,
+    body: updateNoteSchema.shape.body,
   })
   .meta({ id: 'CreateNoteRequest' });
 

@@ -7,11 +7,14 @@ import { enrollments } from '../../db/schema/enrollments.ts';
 import { notes } from '../../db/schema/study.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireRecord } from '../../http/api-error.ts';
+import type { DeleteRequest } from '../../http/conflict.schemas.ts';
+import { checkExpectedValues } from '../../http/conflicts.ts';
 import { buildPage, parseCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { assertCourseAccess, buildAccessCondition } from '../course-access/course-access.ts';
 import {
   noteSortKeySchema,
+  updateNoteSchema,
   type CreateNoteRequest,
   type Note,
   type UpdateNoteRequest,
@@ -110,25 +113,41 @@ export async function createNote(
   return { record: omitOwnerId(record), isCreated };
 }
 
-export async function updateNote(
-  { database, clock }: Dependencies,
-  ownerId: string,
-  id: string,
-  { body }: UpdateNoteRequest,
-): Promise<Note> {
-  const [row] = await database
-    .update(notes)
-    .set({ body, updatedAt: clock.now() })
+async function lockNote(transaction: Transaction, ownerId: string, id: string): Promise<Note> {
+  const [row] = await transaction
+    .select()
+    .from(notes)
     .where(buildOwnerCondition(ownerId, id))
-    .returning();
+    .for('no key update');
   return omitOwnerId(requireRecord(row, 'note', id));
 }
 
-export async function deleteNote(
+export function updateNote(
+  { database, clock }: Dependencies,
+  ownerId: string,
+  id: string,
+  request: UpdateNoteRequest,
+): Promise<Note> {
+  return database.transaction(async (transaction) => {
+    const note = await lockNote(transaction, ownerId, id);
+    const changes = checkExpectedValues(note, request, updateNoteSchema);
+    const rows = await transaction
+      .update(notes)
+      .set({ ...changes, updatedAt: clock.now() })
+      .where(eq(notes.id, id))
+      .returning();
+    return omitOwnerId(getOnlyRow(rows));
+  });
+}
+
+export function deleteNote(
   { database }: Dependencies,
   ownerId: string,
   id: string,
+  request: DeleteRequest,
 ): Promise<void> {
-  const [row] = await database.delete(notes).where(buildOwnerCondition(ownerId, id)).returning();
-  requireRecord(row, 'note', id);
+  return database.transaction(async (transaction) => {
+    checkExpectedValues(await lockNote(transaction, ownerId, id), request, updateNoteSchema);
+    await transaction.delete(notes).where(eq(notes.id, id));
+  });
 }

@@ -5,6 +5,7 @@ import {
   idSchema,
   timestampSchema,
 } from '../../http/common.schemas.ts';
+import { expectedValuesShape } from '../../http/conflict.schemas.ts';
 import { createLineSchema } from '../../http/line.schemas.ts';
 import { createPageSchema, cursorTimestampSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { workItemSchema } from '../projects/work-items.schemas.ts';
@@ -37,6 +38,7 @@ export const updatePortfolioSchema = z
     }),
   })
   .partial()
+  .extend(expectedValuesShape)
   .meta({ id: 'UpdatePortfolioRequest' });
 
 const sharedItemSchema = workItemSchema

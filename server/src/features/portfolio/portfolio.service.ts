@@ -4,14 +4,21 @@ import { getOnlyRow } from '../../db/rows.ts';
 import { portfolioItems, portfolios } from '../../db/schema/portfolios.ts';
 import { projects, workItems } from '../../db/schema/projects.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { checkExpectedValues } from '../../http/conflicts.ts';
 import { workItemColumns } from '../projects/work-items.columns.ts';
 import { buildItemsColumn, portfolioColumns } from './portfolio.columns.ts';
 import { DEFAULT_PORTFOLIO_TITLE, selectItems } from './portfolio.rules.ts';
-import type { Portfolio, UpdatePortfolioRequest } from './portfolio.schemas.ts';
+import {
+  updatePortfolioSchema,
+  type Portfolio,
+  type UpdatePortfolioRequest,
+} from './portfolio.schemas.ts';
+
+const ownerColumns = { ...portfolioColumns, items: buildItemsColumn(workItemColumns) };
 
 const getPortfolioQuery = definePreparedQuery((database) =>
   database
-    .select({ ...portfolioColumns, items: buildItemsColumn(workItemColumns) })
+    .select(ownerColumns)
     .from(portfolios)
     .where(eq(portfolios.ownerId, sql.placeholder('ownerId')))
     .prepare('get_portfolio'),
@@ -60,19 +67,40 @@ async function replaceItems(
   if (rows.length > 0) await transaction.insert(portfolioItems).values(rows);
 }
 
+/** Making a portfolio private is unconditional: only the request's other changes are checked. */
+function omitPrivacyConditions(request: UpdatePortfolioRequest): UpdatePortfolioRequest {
+  const { visibility, expectedValues = {}, ...changes } = request;
+  if (visibility !== 'private') return request;
+  const entries = Object.entries(expectedValues).filter(([field]) => field in changes);
+  return { ...request, expectedValues: Object.fromEntries(entries) };
+}
+
 export async function updatePortfolio(
   dependencies: Dependencies,
   ownerId: string,
-  { itemIds, ...fields }: UpdatePortfolioRequest,
+  request: UpdatePortfolioRequest,
 ): Promise<Portfolio> {
-  const changes = { ...fields, updatedAt: dependencies.clock.now() };
+  const updatedAt = dependencies.clock.now();
+  const isOwned = eq(portfolios.ownerId, ownerId);
   await dependencies.database.transaction(async (transaction) => {
-    const rows = await transaction
+    // The upsert locks the portfolio.
+    await transaction
       .insert(portfolios)
-      .values({ ownerId, title: DEFAULT_PORTFOLIO_TITLE, ...changes })
-      .onConflictDoUpdate({ target: portfolios.ownerId, set: changes })
-      .returning();
-    if (itemIds) await replaceItems(transaction, getOnlyRow(rows), itemIds);
+      .values({ ownerId, title: DEFAULT_PORTFOLIO_TITLE, updatedAt })
+      .onConflictDoUpdate({ target: portfolios.ownerId, set: { ownerId } });
+    const portfolio = getOnlyRow(
+      await transaction.select(ownerColumns).from(portfolios).where(isOwned),
+    );
+    const { itemIds, ...fields } = checkExpectedValues(
+      portfolio,
+      omitPrivacyConditions(request),
+      updatePortfolioSchema,
+    );
+    await transaction
+      .update(portfolios)
+      .set({ ...fields, updatedAt })
+      .where(isOwned);
+    if (itemIds) await replaceItems(transaction, portfolio, itemIds);
   });
   return getPortfolio(dependencies, ownerId);
 }

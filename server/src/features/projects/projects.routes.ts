@@ -1,4 +1,5 @@
 import { idParamsSchema } from '../../http/common.schemas.ts';
+import { cascadingDeleteSchema } from '../../http/conflict.schemas.ts';
 import { defineRoute } from '../../http/define-route.ts';
 import { pageQuerySchema } from '../../http/pagination.ts';
 import {
@@ -72,9 +73,10 @@ export const projectRoutes = [
     path: '/projects/:id',
     access: 'student',
     params: idParamsSchema,
+    body: cascadingDeleteSchema,
     responder: respondWithNoContent(),
-    handler: (dependencies, { user, params }) =>
-      deleteProject(dependencies, { id: params.id, ownerId: user.id }),
+    handler: (dependencies, { user, params, body }) =>
+      deleteProject(dependencies, { id: params.id, ownerId: user.id }, body),
   }),
   ...workItemRoutes,
 ];

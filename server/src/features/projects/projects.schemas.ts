@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createOptionalTextSchema, idSchema, timestampSchema } from '../../http/common.schemas.ts';
+import { expectedValuesShape } from '../../http/conflict.schemas.ts';
 import { createLineSchema } from '../../http/line.schemas.ts';
 import { createPageSchema, cursorTimestampSchema } from '../../http/pagination.ts';
 import { disciplineSchema } from '../courses/courses.schemas.ts';
@@ -40,6 +41,7 @@ export const createProjectSchema = projectFieldsSchema
 
 export const updateProjectSchema = projectFieldsSchema
   .partial()
+  .extend(expectedValuesShape)
   .meta({ id: 'UpdateProjectRequest' });
 
 export type Project = z.infer<typeof projectSchema>;

@@ -5,8 +5,11 @@ import { getOnlyRow } from '../../db/rows.ts';
 import { courses } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import { projects, workItems } from '../../db/schema/projects.ts';
+import { buildUpdateValues } from '../../db/values.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireRecord } from '../../http/api-error.ts';
+import type { CascadingDeleteRequest } from '../../http/conflict.schemas.ts';
+import { assertExpectedChildren, checkExpectedValues } from '../../http/conflicts.ts';
 import {
   buildPage,
   NIL_ID,
@@ -16,9 +19,11 @@ import {
 } from '../../http/pagination.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { releaseFiles } from '../files/file-references.service.ts';
+import { listReferringPortfolios } from './list-referring-portfolios.ts';
 import { findProject, getProjectListQuery } from './projects.query.ts';
 import {
   projectSortKeySchema,
+  updateProjectSchema,
   type CreateProjectRequest,
   type Project,
   type UpdateProjectRequest,
@@ -110,22 +115,35 @@ export function createProject(
 export function updateProject(
   { database, clock }: Dependencies,
   ownedId: OwnedId,
-  changes: UpdateProjectRequest,
+  request: UpdateProjectRequest,
 ): Promise<Project> {
   const { id, ownerId } = ownedId;
   return database.transaction(async (transaction) => {
-    if (changes.courseId) await lockLinkableCourse(transaction, ownerId, changes.courseId);
+    if (request.courseId) await lockLinkableCourse(transaction, ownerId, request.courseId);
+    await touchProject(transaction, ownedId, clock.now());
+    const project = await getProject(transaction, ownedId);
+    const changes = checkExpectedValues(project, request, updateProjectSchema);
     await transaction
       .update(projects)
-      .set({ ...changes, updatedAt: clock.now() })
-      .where(and(eq(projects.id, id), eq(projects.ownerId, ownerId)));
+      .set(buildUpdateValues(id, changes))
+      .where(eq(projects.id, id));
     return getProject(transaction, ownedId);
   });
 }
 
-export function deleteProject({ database, clock }: Dependencies, ownedId: OwnedId): Promise<void> {
+export function deleteProject(
+  { database, clock }: Dependencies,
+  ownedId: OwnedId,
+  request: CascadingDeleteRequest,
+): Promise<void> {
   return database.transaction(async (transaction) => {
     await touchProject(transaction, ownedId, clock.now());
+    const project = await getProject(transaction, ownedId);
+    const children = [
+      ...project.items.map(({ id, caption }) => ({ id, title: caption })),
+      ...(await listReferringPortfolios(transaction, eq(workItems.projectId, project.id))),
+    ];
+    assertExpectedChildren(project, children, request);
     const items = await transaction
       .delete(workItems)
       .where(eq(workItems.projectId, ownedId.id))

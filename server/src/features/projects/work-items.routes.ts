@@ -1,4 +1,5 @@
 import { idParamsSchema } from '../../http/common.schemas.ts';
+import { cascadingDeleteSchema } from '../../http/conflict.schemas.ts';
 import { defineRoute } from '../../http/define-route.ts';
 import {
   respondWithCreated,
@@ -63,8 +64,9 @@ export const workItemRoutes = [
     path: '/items/:id',
     access: 'student',
     params: idParamsSchema,
+    body: cascadingDeleteSchema,
     responder: respondWithNoContent(),
-    handler: (dependencies, { user, params }) =>
-      deleteWorkItem(dependencies, { id: params.id, ownerId: user.id }),
+    handler: (dependencies, { user, params, body }) =>
+      deleteWorkItem(dependencies, { id: params.id, ownerId: user.id }, body),
   }),
 ];

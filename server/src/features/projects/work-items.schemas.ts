@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createOptionalTextSchema, idSchema } from '../../http/common.schemas.ts';
+import { expectedValuesShape } from '../../http/conflict.schemas.ts';
 import { storedFileSchema } from '../files/files.schemas.ts';
 import { orderSchema } from '../modules/modules.schemas.ts';
 import { WORK_ITEM_LIMITS } from './projects.rules.ts';
@@ -33,6 +34,7 @@ export const createWorkItemSchema = z
 
 export const updateWorkItemSchema = z
   .object({ caption: captionSchema })
+  .extend(expectedValuesShape)
   .meta({ id: 'UpdateWorkItemRequest' });
 
 export type WorkItem = z.infer<typeof workItemSchema>;

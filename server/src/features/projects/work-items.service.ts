@@ -6,16 +6,20 @@ import { workItems } from '../../db/schema/projects.ts';
 import { buildNextOrder, buildUpdateValues } from '../../db/values.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
+import type { CascadingDeleteRequest } from '../../http/conflict.schemas.ts';
+import { assertExpectedChildren, checkExpectedValues } from '../../http/conflicts.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { attachFile, releaseFiles } from '../files/file-references.service.ts';
+import { listReferringPortfolios } from './list-referring-portfolios.ts';
 import { PROJECT_LIMITS, reorderItems } from './projects.rules.ts';
 import type { Project } from './projects.schemas.ts';
 import { getProject, touchProject, type OwnedId } from './projects.service.ts';
 import { workItemColumns } from './work-items.columns.ts';
-import type {
-  CreateWorkItemRequest,
-  UpdateWorkItemRequest,
-  WorkItem,
+import {
+  updateWorkItemSchema,
+  type CreateWorkItemRequest,
+  type UpdateWorkItemRequest,
+  type WorkItem,
 } from './work-items.schemas.ts';
 
 async function findWorkItem(transaction: Transaction, id: string): Promise<WorkItem | undefined> {
@@ -69,11 +73,14 @@ export function createWorkItem(
 export function updateWorkItem(
   { database, clock }: Dependencies,
   ownedId: OwnedId,
-  changes: UpdateWorkItemRequest,
+  request: UpdateWorkItemRequest,
 ): Promise<WorkItem> {
   return database.transaction(async (transaction) => {
     const { id, ownerId, projectId } = await getWorkItem(transaction, ownedId);
     await touchProject(transaction, { id: projectId, ownerId }, clock.now());
+    // The item can change during the lock wait.
+    const item = await getWorkItem(transaction, ownedId);
+    const changes = checkExpectedValues(item, request, updateWorkItemSchema);
     await transaction
       .update(workItems)
       .set(buildUpdateValues(id, changes))
@@ -82,10 +89,17 @@ export function updateWorkItem(
   });
 }
 
-export function deleteWorkItem({ database, clock }: Dependencies, ownedId: OwnedId): Promise<void> {
+export function deleteWorkItem(
+  { database, clock }: Dependencies,
+  ownedId: OwnedId,
+  request: CascadingDeleteRequest,
+): Promise<void> {
   return database.transaction(async (transaction) => {
-    const { id, ownerId, projectId, fileKey } = await getWorkItem(transaction, ownedId);
+    const item = await getWorkItem(transaction, ownedId);
+    const { id, ownerId, projectId, fileKey } = item;
     await touchProject(transaction, { id: projectId, ownerId }, clock.now());
+    const portfolios = await listReferringPortfolios(transaction, eq(workItems.id, id));
+    assertExpectedChildren(item, portfolios, request);
     await transaction.delete(workItems).where(eq(workItems.id, id));
     await releaseFiles(transaction, [fileKey]);
   });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { roleEnum } from '../../db/schema/users.ts';
 import { createOptionalTextSchema, idSchema, timestampSchema } from '../../http/common.schemas.ts';
+import { expectedValuesShape } from '../../http/conflict.schemas.ts';
 import type { ValidationErrorCode } from '../../http/validation.rules.ts';
 import {
   BIO_MAX_LENGTH,
@@ -92,6 +93,7 @@ export const updateProfileSchema = z
     programmeInterest: programmeInterestSchema.optional(),
     photoKey: idSchema.nullable().optional(),
   })
+  .extend(expectedValuesShape)
   .meta({ id: 'UpdateProfileRequest' });
 
 export type User = z.infer<typeof userSchema>;

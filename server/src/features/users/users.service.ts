@@ -4,12 +4,13 @@ import { getOnlyRow } from '../../db/rows.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
+import { checkExpectedValues } from '../../http/conflicts.ts';
 import { attachFile, releaseFiles } from '../files/file-references.service.ts';
 import { normalizeSearchText } from '../search/search.rules.ts';
 import { findAccountByEmail } from './email-lookup.ts';
 import { userColumns } from './users.columns.ts';
 import { foldEmail } from './users.rules.ts';
-import type { UpdateProfileRequest, User } from './users.schemas.ts';
+import { updateProfileSchema, type UpdateProfileRequest, type User } from './users.schemas.ts';
 
 export function buildUserSearchText(user: Pick<User, 'fullName' | 'email'>): string {
   return normalizeSearchText(`${user.fullName} ${user.email}`);
@@ -52,7 +53,7 @@ export async function getProfile({ database }: Dependencies, userId: string): Pr
 export function updateProfile(
   { database }: Dependencies,
   userId: string,
-  changes: UpdateProfileRequest,
+  request: UpdateProfileRequest,
 ): Promise<User> {
   return database.transaction(async (transaction) => {
     const [row] = await transaction
@@ -61,6 +62,7 @@ export function updateProfile(
       .where(eq(users.id, userId))
       .for('no key update');
     const user = requireRecord(row, 'user', userId);
+    const changes = checkExpectedValues(user, request, updateProfileSchema);
 
     const { photoKey } = changes;
     if (photoKey) await attachFile(transaction, { fileKey: photoKey, userId, purpose: 'photo' });

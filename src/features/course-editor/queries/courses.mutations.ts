@@ -8,7 +8,9 @@ import type { Course, CourseContent, UpdateCourseRequest } from '@/services/gene
 import { createCourseInsertion, createCourseUpdates } from './course-updates';
 import { STAFF_COURSES_KEY } from './staff-courses';
 
-export type CourseFields = Required<Omit<UpdateCourseRequest, 'coverKey' | 'published'>>;
+export type CourseFields = Required<
+  Omit<UpdateCourseRequest, 'coverKey' | 'published' | 'expectedValues'>
+>;
 
 interface CourseEdit {
   courseId: string;
