@@ -39,12 +39,12 @@ test('video that cannot play', async ({ phone, page, demoStudent }) => {
   await expect(page.getByText('This video isn’t on this phone')).toBeVisible();
   await captureScreen(page, 'video-offline');
 
-  await page.route('**/files/*', (route) => route.abort());
+  await page.route('**/files/**', (route) => route.abort());
   await phone.setNetwork('wifi');
   await expect(page.getByText('This video didn’t play')).toBeVisible();
   await captureScreen(page, 'video-error');
 
-  await page.route('**/files/*', () => {});
+  await page.route('**/files/**', () => {});
   await pressButton(page, 'Retry');
   await captureScreen(page, 'video-buffering');
 });

@@ -6,6 +6,7 @@ import { courseRoutes } from './features/courses/courses.routes.ts';
 import { dashboardRoutes } from './features/dashboard/dashboard.routes.ts';
 import { enrollmentRoutes } from './features/enrollments/enrollments.routes.ts';
 import { fileRoutes } from './features/files/files.routes.ts';
+import { streamRoutes } from './features/files/streams.routes.ts';
 import { gradeRoutes } from './features/grades/grades.routes.ts';
 import { healthRoutes } from './features/health/health.routes.ts';
 import { materialRoutes } from './features/materials/materials.routes.ts';
@@ -27,6 +28,7 @@ export const routes: Route[] = [
   ...authRoutes,
   ...userRoutes,
   ...fileRoutes,
+  ...streamRoutes,
   ...catalogueRoutes,
   ...courseContentRoutes,
   ...courseRoutes,

@@ -41,6 +41,8 @@ const SIGNED_IN_ROUTES = [
   // A visitor gets 401 for every key except the cover of a published course.
   'GET /files/{key}',
   'DELETE /files/{key}',
+  'POST /files/{key}/stream-token',
+  'GET /files/{key}/stream',
   'GET /courses/{id}/content',
   'PATCH /enrollments/{id}',
   'GET /dashboard',

@@ -15,6 +15,10 @@ export interface AuthenticatedUser {
  */
 export type Access = 'public' | 'optional' | 'user' | AuthenticatedUser['role'];
 
+export function readBearerToken(request: Request): string | undefined {
+  return request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+}
+
 export async function authenticateRequest(
   dependencies: Dependencies,
   request: Request,
@@ -23,7 +27,7 @@ export async function authenticateRequest(
   const header = request.headers.authorization;
   if (access === 'public' || (access === 'optional' && !header)) return null;
 
-  const accessToken = header?.match(/^Bearer (\S+)$/i)?.[1];
+  const accessToken = readBearerToken(request);
   const user = accessToken && (await findUserByAccessToken(dependencies, accessToken));
   if (!user) throw new ApiError('unauthenticated', 'access token is missing, invalid or expired');
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { ApiError } from '@server/http/api-error';
 import { authenticateRequest } from '../auth-sessions';
 import { Created, definePublicRoute, defineRoute } from '../define-route';
@@ -17,6 +18,11 @@ export const fileRoutes = [
     if (!file) throw new ApiError('file_not_found', `file ${key} does not exist`);
     return createFileResponse(database, file, query.variant ?? 'original', headers);
   }),
+
+  defineRoute('POST /files/{key}/stream-token', () => ({
+    streamToken: randomUUID(),
+    expiresIn: 43_200,
+  })),
 
   defineRoute('DELETE /files/{key}', ({ files }, { params }) =>
     files.deleteRows({ id: params.key }),

@@ -105,11 +105,11 @@ describe('the controls', () => {
 });
 
 describe('an uploaded video', () => {
-  it('streams with the access token in a header', async () => {
+  it('streams with a stream token in a header', async () => {
     const { api, module } = await renderPlayingVideo();
 
     expect(getHost().props.source).toEqual({
-      uri: `${api.url}/files/${module.materials[0].fileKey}`,
+      uri: `${api.url}/files/${module.materials[0].fileKey}/stream`,
       headers: { Authorization: expect.stringMatching(/^Bearer \S+$/) },
     });
   });
@@ -123,21 +123,24 @@ describe('an uploaded video', () => {
     expect(getHost()).toHaveTextContent('seekTo 95');
   });
 
-  it('gets a new access token before the current one expires', async () => {
-    jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
-    await renderPlayingVideo();
-    const oldAuthorization = getAuthorization();
+  it('keeps its source while the access token and all queries are refreshed', async () => {
+    const app = await renderPlayingVideo();
+    const { source } = getHost().props;
+    app.api.expireAccessTokens();
 
-    jest.setSystemTime(Date.now() + 14.5 * 60_000);
-    await act(() => jest.advanceTimersByTimeAsync(10_000));
+    await act(async () => app.device.setNetwork('offline'));
+    await act(async () => app.device.setNetwork('wifi'));
 
-    await waitFor(() => expect(getAuthorization()).not.toBe(oldAuthorization));
+    await waitFor(() => expect(app.api.listRequests('POST /auth/refresh')).toHaveLength(1));
+    expect(app.api.listRequests('POST /files/{key}/stream-token')).toHaveLength(1);
+    expect(getHost().props.source).toBe(source);
   });
 
-  it('resumes at its position after the server rejects the access token', async () => {
-    const app = await renderPlayingVideo(62);
+  it('resumes at its position after the stream token has expired', async () => {
+    jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
+    await renderPlayingVideo(62);
     const oldAuthorization = getAuthorization();
-    app.api.expireAccessTokens();
+    jest.setSystemTime(Date.now() + 12 * 3_600_000);
 
     fireEvent(getHost(), 'error');
     await waitFor(() => expect(getAuthorization()).not.toBe(oldAuthorization));

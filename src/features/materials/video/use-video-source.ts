@@ -6,11 +6,12 @@ import { useReconnection } from '@/hooks/use-reconnection';
 import { getErrorCode, type AppErrorCode } from '@/lib/app-error';
 import { useMaterialFile } from '@/queries/downloads/downloads';
 import { useFileUri } from '@/queries/files/files';
+import { readData } from '@/services/api-client';
 import type { Material } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
 
-/** Shorter than the margin by which an access token is refreshed before it expires. */
-const TOKEN_CHECK_INTERVAL_MS = 10_000;
+/** The server starts a token's lifetime slightly before the phone receives it. */
+const EXPIRY_MARGIN_MS = 60_000;
 
 /** `unplayable` means that the file is reachable, but the player failed. */
 type VideoFailure = AppErrorCode | 'unplayable';
@@ -23,7 +24,7 @@ interface VideoSourceState {
   retryLoad(): void;
 }
 
-/** The downloaded copy of a video, or its stream with the current access token. */
+/** The downloaded copy of a video, or its stream with a token that outlasts the access token. */
 export function useVideoSource(courseId: string, material: Material): VideoSourceState {
   const { api, apiUrl } = useSession();
   const isOnline = useIsOnline();
@@ -31,26 +32,34 @@ export function useVideoSource(courseId: string, material: Material): VideoSourc
   const localUri = useFileUri(path);
   const localSource = useMemo(() => (localUri ? { uri: localUri } : undefined), [localUri]);
   const [lastError, setLastError] = useState<{ source?: VideoSource; failure: VideoFailure }>();
-  const streamPath = `/files/${material.fileKey}`;
+  const key = material.fileKey ?? '';
 
-  // This sends no request until the token needs a refresh, and `data` changes only with the token.
+  // A new token reloads the video, so only a failure replaces it.
   const stream = useQuery({
-    queryKey: ['video-stream', streamPath],
-    queryFn: () => api.runAuthorized(async (headers) => ({ uri: apiUrl + streamPath, headers })),
+    queryKey: ['video-stream', key],
+    async queryFn() {
+      const { streamToken, expiresIn } = await readData(
+        api.POST('/files/{key}/stream-token', { params: { path: { key } } }),
+      );
+      const headers = { Authorization: `Bearer ${streamToken}` };
+      return {
+        source: { uri: `${apiUrl}/files/${key}/stream`, headers },
+        expiresAt: Date.now() + expiresIn * 1000 - EXPIRY_MARGIN_MS,
+      };
+    },
     enabled: isOnline && !path,
-    refetchInterval: TOKEN_CHECK_INTERVAL_MS,
-    staleTime: 0,
+    staleTime: 'static',
     gcTime: 0,
     meta: { isMemoryOnly: true },
   });
-  const source = path ? localSource : stream.data;
+  const source = path ? localSource : stream.data?.source;
   useReconnection(() => setLastError(undefined));
 
-  /** A player reports no status code. This request finds the cause, and refreshes a rejected token. */
+  /** A player reports no status code. This request finds the cause. */
   async function diagnoseStream(): Promise<VideoFailure> {
     try {
-      await api.fetchBytes(streamPath, { headers: { Range: 'bytes=0-0' } });
-      await stream.refetch();
+      await api.fetchBytes(`/files/${key}`, { headers: { Range: 'bytes=0-0' } });
+      if (stream.data && stream.data.expiresAt <= Date.now()) await stream.refetch();
       return 'unplayable';
     } catch (error) {
       return getErrorCode(error);
