@@ -3,7 +3,7 @@ import type { Dependencies } from '@/device/device';
 import { getErrorCode } from '@/lib/app-error';
 import { createResponseError, parseResponseBody } from './api-response';
 import type { paths } from './generated/api';
-import { readBodyChunks, sendHttpRequest, type HttpRequest } from './http';
+import { readBodyChunks, readBodyText, sendHttpRequest, type HttpRequest } from './http';
 
 export type AuthHeaders = Record<string, string>;
 
@@ -11,6 +11,8 @@ export type AuthHeaders = Record<string, string>;
 export type AccessTokenProvider = (rejectedToken?: string) => Promise<string>;
 
 type GetOptions = Partial<Pick<HttpRequest, 'headers' | 'signal' | 'timeoutMs'>>;
+
+type BodyReader<Result> = (response: Response, restartTimeout: () => void) => Promise<Result>;
 
 interface BytesResponse {
   status: number;
@@ -30,6 +32,8 @@ export interface ApiClient extends Client<paths> {
     onChunk: (bytes: Uint8Array) => Promise<void>,
     options?: GetOptions,
   ): Promise<string>;
+  /** Calls `listener` after each request that the API answered with success. Returns `unsubscribe`. */
+  subscribeToSuccess(listener: () => void): () => void;
 }
 
 /** Returns the body of a typed request: `readData(api.GET('/dashboard'))`. */
@@ -37,11 +41,31 @@ export async function readData<Data>(request: Promise<{ data?: Data }>): Promise
   return (await request).data as Data;
 }
 
+function getMediaType(response: Response): string | undefined {
+  return response.headers.get('Content-Type')?.split(';')[0];
+}
+
 /** Without `getAccessToken`, the client sends requests as a visitor. */
 export function createApiClient(
   dependencies: Dependencies,
   getAccessToken?: AccessTokenProvider,
 ): ApiClient {
+  const successListeners = new Set<() => void>();
+
+  const subscribeToSuccess: ApiClient['subscribeToSuccess'] = (listener) => {
+    successListeners.add(listener);
+    return () => void successListeners.delete(listener);
+  };
+
+  async function sendAndNotify<Result>(
+    request: HttpRequest,
+    readBody: BodyReader<Result>,
+  ): Promise<Result> {
+    const result = await sendHttpRequest(dependencies, request, readBody);
+    successListeners.forEach((listener) => listener());
+    return result;
+  }
+
   const runAuthorized: ApiClient['runAuthorized'] = async (sendRequest) => {
     if (!getAccessToken) return sendRequest({});
     const accessToken = await getAccessToken();
@@ -59,8 +83,8 @@ export function createApiClient(
     return runAuthorized((authHeaders) => {
       const headers = { ...Object.fromEntries(request.headers), ...authHeaders };
       const httpRequest = { url, method, headers, body, signal };
-      return sendHttpRequest(dependencies, httpRequest, async (response) => {
-        const text = await response.text();
+      return sendAndNotify(httpRequest, async (response, restartTimeout) => {
+        const text = await readBodyText(response, restartTimeout);
         parseResponseBody(response.status, text);
         return new Response(text || null, { status: response.status });
       });
@@ -70,13 +94,16 @@ export function createApiClient(
   function fetchFile<Result>(
     path: string,
     options: GetOptions,
-    readBody: (response: Response, restartTimeout: () => void) => Promise<Result>,
+    readBody: BodyReader<Result>,
   ): Promise<Result> {
     return runAuthorized((authHeaders) => {
       const headers = { ...authHeaders, ...options.headers };
       const request = { ...options, url: dependencies.apiUrl + path, method: 'GET', headers };
-      return sendHttpRequest(dependencies, request, async (response, restartTimeout) => {
-        if (!response.ok) throw createResponseError(response.status, await response.text());
+      return sendAndNotify(request, async (response, restartTimeout) => {
+        // The API sends no file as HTML, but a captive portal responds with a page and status 200.
+        if (!response.ok || getMediaType(response) === 'text/html') {
+          throw createResponseError(response.status, await response.text());
+        }
         return readBody(response, restartTimeout);
       });
     });
@@ -90,11 +117,8 @@ export function createApiClient(
 
   const streamBytes: ApiClient['streamBytes'] = (path, onChunk, options = {}) =>
     fetchFile(path, options, async (response, restartTimeout) => {
-      const mime = response.headers.get('Content-Type')?.split(';')[0];
-      // The API sends no file as HTML, but a captive portal responds with a page and status 200.
-      if (!mime || mime === 'text/html') {
-        throw createResponseError(response.status, await response.text());
-      }
+      const mime = getMediaType(response);
+      if (!mime) throw createResponseError(response.status, await response.text());
       await readBodyChunks(response, (bytes) => {
         restartTimeout();
         return onChunk(bytes);
@@ -103,5 +127,5 @@ export function createApiClient(
     });
 
   const typedClient = createClient<paths>({ baseUrl: dependencies.apiUrl, fetch: fetchJson });
-  return { ...typedClient, runAuthorized, fetchBytes, streamBytes };
+  return { ...typedClient, runAuthorized, fetchBytes, streamBytes, subscribeToSuccess };
 }

@@ -1,6 +1,5 @@
 import type { AuthorizationGrant } from '@/device/auth-browser';
 import type { Dependencies } from '@/device/device';
-import { AppError } from '@/lib/app-error';
 import { createApiClient, readData } from './api-client';
 import type { AuthResult } from './generated/api';
 
@@ -37,10 +36,8 @@ export async function signInWithHostedPage(
 ): Promise<AuthResult | null> {
   const { apiUrl, device } = dependencies;
   const authorizationEndpoint = `${apiUrl}/auth/authorize`;
-  // The browser would otherwise open on its own error page.
-  if (!device.connectivity.getState().isOnline) {
-    throw new AppError('offline', `${authorizationEndpoint} was not opened: no network connection`);
-  }
+  // Rejects if the phone really is offline, where the browser would open on its own error page.
+  if (!device.connectivity.getState().isOnline) await createApiClient(dependencies).GET('/health');
 
   const grant = await device.authBrowser.requestAuthorization({
     authorizationEndpoint,

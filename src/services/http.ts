@@ -1,6 +1,7 @@
 import type { Dependencies } from '@/device/device';
 import { createAbortTimeout } from '@/lib/abort-timeout';
 import { AppError } from '@/lib/app-error';
+import { concatenateBytes } from '@/lib/concatenate-bytes';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
@@ -26,26 +27,26 @@ function rejectOnAbort<Result>(promise: Promise<Result>, signal: AbortSignal): P
  * arrives. Every failure is an `AppError`.
  */
 export async function sendHttpRequest<Result>(
-  { fetch, device }: Dependencies,
+  { fetch, device: { connectivity } }: Dependencies,
   { url, signal, timeoutMs = DEFAULT_TIMEOUT_MS, ...init }: HttpRequest,
   readResponse: (response: Response, restartTimeout: () => void) => Promise<Result>,
 ): Promise<Result> {
-  const description = `${init.method} ${url}`;
-  if (!device.connectivity.getState().isOnline) {
-    throw new AppError('offline', `${description} was not sent: no network connection`);
-  }
-
+  const wasOffline = !connectivity.getState().isOnline;
   const timeout = createAbortTimeout(timeoutMs, signal);
   try {
     const resultPromise = fetch(url, { ...init, signal: timeout.signal }).then((response) =>
       readResponse(response, timeout.restartTimeout),
     );
     // On iOS, a body stream whose connection failed before its first read ignores the signal.
-    return await rejectOnAbort(resultPromise, timeout.signal);
+    const result = await rejectOnAbort(resultPromise, timeout.signal);
+    // NetInfo misses changes while the app is in the background, so its `none` can be stale.
+    if (wasOffline && !connectivity.getState().isOnline) connectivity.setState({ isOnline: true });
+    return result;
   } catch (error) {
     if (error instanceof AppError) throw error;
-    const code = timeout.signal.aborted ? 'timeout' : 'unreachable';
-    throw new AppError(code, `${description} failed: ${String(error)}`);
+    const message = `${init.method} ${url} failed: ${String(error)}`;
+    if (wasOffline) throw new AppError('offline', message);
+    throw new AppError(timeout.signal.aborted ? 'timeout' : 'unreachable', message);
   } finally {
     timeout.cancelTimeout();
   }
@@ -66,4 +67,15 @@ export async function readBodyChunks(
     await reader.cancel();
     throw error;
   }
+}
+
+/** Unlike `response.text()`, calls `onProgress` each time that bytes arrive. */
+export async function readBodyText(response: Response, onProgress: () => void): Promise<string> {
+  if (!response.body) return '';
+  const chunks: Uint8Array[] = [];
+  await readBodyChunks(response, async (bytes) => {
+    chunks.push(bytes);
+    onProgress();
+  });
+  return new TextDecoder().decode(concatenateBytes(chunks));
 }

@@ -61,7 +61,7 @@ export function createAppProcess(disk, network, isOnline) {
 
   async function fetch(url, init) {
     const { status, body } = await sendRequest({ url, ...init });
-    return { status, text: async () => body };
+    return new Response(body || null, { status });
   }
 
   return {

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import type { Connectivity, ConnectivityState } from '../connectivity';
 
@@ -12,6 +13,10 @@ export function createNetInfoConnectivity(): Connectivity {
       isOnline: type !== 'none',
       isWifi: type === 'wifi' || type === 'ethernet',
     });
+  });
+  // iOS reports no change of network to an app in the background.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') void NetInfo.refresh();
   });
   return store;
 }
