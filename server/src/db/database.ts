@@ -70,7 +70,6 @@ function createPool(
     idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: UNRESPONSIVE_PEER_TIMEOUT_MS,
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg-pool awaits it, but @types/pg declares void
-    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg-pool awaits it.
     onConnect: (client) => client.query(PLANNER_SETTINGS),
   });
   // An 'error' event without a listener ends the process. The pool emits it for an idle client,
