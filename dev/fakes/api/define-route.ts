@@ -28,6 +28,7 @@ export class Created<Body> {
 }
 
 type RouteResult<Responses, Body = Content<Lookup<Responses, 200 | 201>>> =
+  // eslint-disable-next-line @typescript-eslint/no-invalid-void-type -- a 204 handler returns void
   Body | Created<Body> | Response | (204 extends keyof Responses ? void : never);
 
 type RouteHandler<Pattern, Input, Result = RouteResult<OperationPart<Pattern, 'responses'>>> = (

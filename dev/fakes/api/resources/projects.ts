@@ -1,7 +1,7 @@
 import type { CreateProjectRequest } from '@/services/generated/api';
 import { assertExpectedChildren } from '@server/http/conflicts';
 import { createRowOnce } from '../create-once';
-import type { FakeDatabase, ProjectRow } from '../database';
+import type { ProjectRow } from '../database';
 import { defineRoute } from '../define-route';
 import { paginateItems } from '../paginate';
 import type { NewRow } from '../table';
