@@ -37,6 +37,15 @@ test('find highlights a form value', async ({ page, viewer }) => {
   await expect(page.locator('.highlight', { hasText: 'Seersucker' })).toBeInViewport();
 });
 
+test('a match at the foot of a page keeps that page current', async ({ page, viewer }) => {
+  await viewer.openPages([{ text: `${'\n'.repeat(20)}A-line` }, ...createNumberedPages(3)]);
+
+  await findOnPage(viewer, 'A-line');
+
+  await expect(page.locator('.highlight.selected')).toHaveText('A-line');
+  await expect(viewer.getCanvas(1)).toBeInViewport({ ratio: 0.99 });
+});
+
 test('find stays on a page that has no match to highlight', async ({ page, viewer }) => {
   await viewer.openPages([...createNumberedPages(9), { text: 'Tweed' }], 4);
 

@@ -1,8 +1,14 @@
-import { FindState, PDFFindController, type EventBus } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
+import {
+  FindState,
+  PDFFindController,
+  type EventBus,
+  type PDFViewer,
+} from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 import type { FindResult, MatchDirection } from '@/device/pdf-protocol';
 import { sendEvent } from './bridge';
 import type { FindLinkService } from './find-link-service';
 import { findMatches } from './find-matches';
+import { clampScrollToPage } from './page-views';
 
 /** pdf.js scrolls a match to 400 px from the left edge, which is off a phone's screen. */
 const MATCH_SCROLL_CORRECTION = 340;
@@ -63,10 +69,17 @@ export class FindController extends PDFFindController {
     match: Parameters<PDFFindController['scrollMatchIntoView']>[0],
   ): void {
     if (!this.#linkService.allowsPage(match.pageIndex + 1)) return;
+    const viewer = this.#linkService.pdfViewer as PDFViewer;
+    const previousScrollTop = viewer.container.scrollTop;
     super.scrollMatchIntoView({
       ...match,
       selectedLeft: match.selectedLeft + MATCH_SCROLL_CORRECTION,
     });
+    // pdf.js scrolls a match to the top, which can make the next page the current one.
+    const { lockedPageNumber } = this.#linkService;
+    if (lockedPageNumber && viewer.container.scrollTop !== previousScrollTop) {
+      clampScrollToPage(viewer, lockedPageNumber);
+    }
   }
 
   #getResult({ state, matchesCount: { current, total } }: FindUpdate): FindResult | null {

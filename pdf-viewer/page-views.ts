@@ -1,7 +1,16 @@
+import { clamp } from 'es-toolkit/math/clamp';
 import type { PDFPageView, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 
 export function getPageView(viewer: PDFViewer, pageNumber: number): PDFPageView {
   return viewer.getPageView(pageNumber - 1) as PDFPageView;
+}
+
+/** Scrolls the least distance that makes a page start at the top of the screen, or fill it. */
+export function clampScrollToPage(viewer: PDFViewer, pageNumber: number): void {
+  const { container } = viewer;
+  const { offsetTop, offsetHeight } = getPageView(viewer, pageNumber).div;
+  const overflowHeight = Math.max(0, offsetHeight - container.clientHeight);
+  container.scrollTop = clamp(container.scrollTop, offsetTop, offsetTop + overflowHeight);
 }
 
 function isPageVisible(viewer: PDFViewer, pageNumber: number): boolean {
