@@ -8,8 +8,8 @@ export const FOLDING_VERSION = 2;
 const SPLIT_WORD_PATTERNS = [
   // After a typographic hyphen at the end of a line.
   /[\u00ad\u2010] /g,
-  // Between the letters of a letter-spaced heading.
-  /(?:(?:^| )[^\s\d][\u0300-\u036f]*(?= )){2,} /g,
+  // Between the letters of a letter-spaced heading, of which kerning can join two or three.
+  /(?:(?:^| )[^\s\d][\u0300-\u036f]*(?: \S{2,3})?(?= )){2,} /g,
   // After a vowel sign of an Indic script, such as Hindi's.
   / (?=[\u0900-\u0dff])(?<=\p{M} )/gu,
 ];
