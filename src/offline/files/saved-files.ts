@@ -30,7 +30,7 @@ export function getSavedPath(
   return `${isTemporary ? scopes.temporary : scopes.files}/${fileKey}.${variant}`;
 }
 
-/** Where search saves a PDF's text after `foldText`. A change to its output needs a new extension. */
+/** Where search saves a PDF's text after `foldText`. */
 export function getFoldedTextPath({ scopes }: SavedFileContext, fileKey: string): string {
   return `${scopes.files}/${fileKey}.folded`;
 }
