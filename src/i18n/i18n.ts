@@ -4,6 +4,7 @@ import { account } from './en/account';
 import { auth } from './en/auth';
 import { catalogue } from './en/catalogue';
 import { common } from './en/common';
+import { conflicts } from './en/conflicts';
 import { dashboard } from './en/dashboard';
 import { downloads } from './en/downloads';
 import { errors } from './en/errors';
@@ -27,6 +28,7 @@ const en = {
     auth,
     catalogue,
     common,
+    conflicts,
     dashboard,
     downloads,
     errors,

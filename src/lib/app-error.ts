@@ -1,3 +1,4 @@
+import type { FieldValues } from '@server/http/conflict.rules';
 import type { ErrorCode, FieldErrors } from '@server/http/error.rules';
 
 const TRANSIENT_CODES = [
@@ -20,16 +21,28 @@ export type AppErrorCode =
 export class AppError extends Error {
   readonly code: AppErrorCode;
   readonly fieldErrors: FieldErrors;
+  /** The server's record, with code `edit_conflict`. */
+  readonly currentRecord?: FieldValues;
 
-  constructor(code: AppErrorCode, message: string, fieldErrors: FieldErrors = {}) {
+  constructor(
+    code: AppErrorCode,
+    message: string,
+    fieldErrors: FieldErrors = {},
+    currentRecord?: FieldValues,
+  ) {
     super(message);
     this.code = code;
     this.fieldErrors = fieldErrors;
+    this.currentRecord = currentRecord;
   }
 }
 
 export function getErrorCode(error: unknown): AppErrorCode {
   return error instanceof AppError ? error.code : 'unknown';
+}
+
+export function getCurrentRecord(error: unknown): FieldValues | undefined {
+  return error instanceof AppError ? error.currentRecord : undefined;
 }
 
 /** True when the same request may succeed later. */

@@ -8,6 +8,7 @@ import {
 import { createURL, getLinkingURL } from 'expo-linking';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { ConflictHost } from '@/components/conflicts/ConflictHost';
 import { SheetProvider } from '@/components/ui/SheetProvider';
 import { useIsVisitor } from '@/hooks/use-role';
 import { useSession } from '@/session/session-context';
@@ -51,6 +52,7 @@ export function AppNavigator({ children }: { children: ReactNode }): ReactElemen
     >
       <SheetProvider onSheetOpen={hideToast}>
         <RootStackComponent />
+        <ConflictHost />
       </SheetProvider>
       {children}
     </NavigationContainer>

@@ -36,7 +36,7 @@ it('sends a refused module edit with its correction', async () => {
   const [module] = createTestCourse(api, { modules: [{ title: 'Grain' }] }).modules;
   const { mutationQueue } = await openTestSession({ api, user: createTestStaff(api) });
   const enqueueChanges = (changes) =>
-    mutationQueue.enqueueMutation(updateModule, { ...module, changes });
+    mutationQueue.enqueueMutation(updateModule, { ...module, changes, expectedValues: {} });
   api.failRequests('PATCH /modules/{id}', { code: 'invalid_input', count: 1 });
   await enqueueChanges({ title: 'Bais', summary: 'Warp and weft' });
   await waitFor(() => expect(mutationQueue.listMutations()[0].errorCode).toBe('invalid_input'));

@@ -16,7 +16,8 @@ function isErrorResponse(body: unknown): body is ErrorResponse {
 /** A body that is not the API's error JSON comes from a proxy or a captive portal. */
 export function createResponseError(status: number, text: string): AppError {
   const body = parseJson(text);
-  if (isErrorResponse(body)) return new AppError(body.code, body.message, body.fieldErrors);
+  if (isErrorResponse(body))
+    return new AppError(body.code, body.message, body.fieldErrors, body.currentRecord);
   if (status === 413) return new AppError('body_too_large', 'a proxy responded with status 413');
   const code = status >= 500 ? 'service_unavailable' : 'unexpected_response';
   return new AppError(code, `response with status ${status} is not from the API`);

@@ -31,7 +31,15 @@ function EditNoteForm({ note, onClose }: { note: Note; onClose(): void }): React
   const draft = useDraftForm<NoteValues>(getDraftId(id), { body: note.body });
 
   async function saveBody(body: string): Promise<boolean> {
-    return body === note.body || enqueueMutation(updateNote, { id, materialTitle, body });
+    return (
+      body === note.body ||
+      enqueueMutation(updateNote, {
+        id,
+        materialTitle,
+        changes: { body },
+        expectedValues: { body: note.body },
+      })
+    );
   }
 
   return (
@@ -53,9 +61,9 @@ export function NoteMenu({ state, onChange }: NoteMenuProps): ReactElement {
   const closeMenu = (): void => onChange(null);
   const openStep = (step: NoteMenuStep): void => onChange(state && { ...state, step });
 
-  async function confirmDeletion({ id, materialTitle }: Note): Promise<void> {
+  async function confirmDeletion({ id, materialTitle, body }: Note): Promise<void> {
     closeMenu();
-    if (await enqueueMutation(deleteNote, { id, materialTitle }))
+    if (await enqueueMutation(deleteNote, { id, materialTitle, expectedValues: { body } }))
       await drafts.removeRecords([getDraftId(id)]);
   }
 

@@ -35,6 +35,7 @@ function DetailsEditor({ project }: { project: Project }): ReactElement {
       id,
       title,
       changes: changes.title === undefined ? changes : { ...changes, title: newTitle },
+      expectedValues: { ...project, items: undefined },
     });
   });
 

@@ -69,7 +69,7 @@ export function findMergeTarget(
       refersToRecord(earlier, mutation.recordId) || refersToRecord(mutation, earlier.recordId),
   );
   const lastEdit = relatedEdits.findLast((earlier) => earlier.recordId === mutation.recordId);
-  if (lastEdit?.type !== mutation.type) return undefined;
+  if (lastEdit?.type !== mutation.type || lastEdit.isUnconfirmed) return undefined;
 
   const laterEdits = relatedEdits.slice(relatedEdits.indexOf(lastEdit) + 1);
   if (laterEdits.some((later) => refersToRecord(mutation, later.recordId))) return undefined;

@@ -8,6 +8,7 @@ import type { ApiClient } from '@/services/api-client';
 import { openPersistedCollection, type RecordsById } from '@/stores/persisted-collection';
 import type { CacheUpdate } from '../cache/cache-update';
 import type { PersistedCache } from '../cache/persisted-cache';
+import { includeOwnEdits } from '../conflicts/deletion-conflicts';
 import { sortBySequence } from '../sequence';
 import type { UploadQueue } from '../uploads/upload-queue';
 import type { MutationDefinition, QueuedMutation, UnsentMutation } from './mutation';
@@ -33,6 +34,8 @@ export interface MutationQueue {
     payload: Payload,
   ): Promise<void>;
   retryMutation(mutation: QueuedMutation): Promise<void>;
+  /** Sends a conflicting edit again, with the `payload` that its author decided on. */
+  resolveConflict(mutation: QueuedMutation, payload: unknown): Promise<void>;
   /** Does nothing while the edit's request is in flight. */
   discardMutation(mutation: QueuedMutation): Promise<void>;
   /** Sends waiting edits now instead of after the backoff delay. */
@@ -110,7 +113,10 @@ export async function openMutationQueue(options: MutationQueueOptions): Promise<
     async enqueueMutation(definition, payload) {
       if (!definitionsByType.has(definition.type))
         throw new Error(`mutation type ${definition.type} is not in mutationDefinitions`);
-      await log.appendMutation(definition, payload);
+      await log.appendMutation(
+        definition,
+        includeOwnEdits(definition, payload, log.listMutations()),
+      );
       retryLoop.requestRun();
     },
     async retryMutation({ id, fileKeys }) {
@@ -118,6 +124,10 @@ export async function openMutationQueue(options: MutationQueueOptions): Promise<
       const failedKeys = fileKeys.filter((fileKey) => uploads[fileKey]?.status === 'failed');
       await Promise.all(failedKeys.map(uploadQueue.retryUpload));
       await log.patchMutation(id, { errorCode: null, serverErrorCount: 0 });
+      retryLoop.requestRun();
+    },
+    async resolveConflict({ id }, payload) {
+      await log.patchMutation(id, { payload, errorCode: null, currentRecord: undefined });
       retryLoop.requestRun();
     },
     async discardMutation({ id }) {

@@ -1,5 +1,7 @@
+import type { conflicts } from '@/i18n/en/conflicts';
 import type { AppErrorCode } from '@/lib/app-error';
 import type { ApiClient } from '@/services/api-client';
+import type { FieldValues } from '@server/http/conflict.rules';
 import type { CacheUpdate } from '../cache/cache-update';
 
 type MutationOperation = 'create' | 'update' | 'delete';
@@ -30,6 +32,8 @@ export interface MutationDefinition<Payload> {
   getCacheUpdates(payload: Payload): CacheUpdate[];
   /** What the list of unsent edits shows. `text` is what the user typed. */
   describeEdit(payload: Payload): { title: string; text?: string };
+  /** What the conflict sheet calls the record, for a payload with expected values or children. */
+  describeRecord?(payload: Payload): { type: keyof typeof conflicts.subjects; name?: string };
   /** Combines two consecutive updates of one record. Not for a creation: its repeat is ignored. */
   mergePayloads?(earlier: Payload, later: Payload): Payload;
 }
@@ -43,6 +47,10 @@ export interface QueuedMutation extends Required<MutationTargets> {
   /** Set when the edit has failed and waits for Retry or Discard. */
   errorCode: AppErrorCode | null;
   serverErrorCount: number;
+  /** The server may have applied this conditional update, so no later one is merged into it. */
+  isUnconfirmed?: boolean;
+  /** The server's record at the last `edit_conflict`. */
+  currentRecord?: FieldValues;
 }
 
 /** An entry with the state of its uploads. A failed upload gives the entry its `errorCode`. */

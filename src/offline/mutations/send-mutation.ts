@@ -1,6 +1,7 @@
-import { getErrorCode, isTransientErrorCode } from '@/lib/app-error';
+import { getCurrentRecord, getErrorCode, isTransientErrorCode } from '@/lib/app-error';
 import type { ApiClient } from '@/services/api-client';
 import type { PersistedCache } from '../cache/persisted-cache';
+import { handleConflict, isConditionalUpdate } from '../conflicts/handle-conflict';
 import type { UploadQueue } from '../uploads/upload-queue';
 import type { MutationDefinition, QueuedMutation } from './mutation';
 import type { MutationLog } from './mutation-log';
@@ -17,13 +18,16 @@ interface SendContext {
   closeSignal: AbortSignal;
 }
 
-type SendResult = 'acknowledged' | 'failed' | 'serverError' | 'closed';
+type SendResult = 'acknowledged' | 'failed' | 'rebased' | 'serverError' | 'closed';
 
 async function handleFailure(
   mutation: QueuedMutation,
   error: unknown,
   { log, uploadQueue, definition }: SendContext,
 ): Promise<SendResult> {
+  const currentRecord = getCurrentRecord(error);
+  if (currentRecord) return handleConflict(mutation, currentRecord, log);
+
   const errorCode = getErrorCode(error);
   // The server deletes a file that stays unattached for 7 days, but the queue still has its copy.
   const isFileExpired = errorCode === 'file_not_found';
@@ -39,7 +43,7 @@ async function handleFailure(
     throw error;
   }
   if (definition.isBackground) await log.removeMutation(mutation);
-  else await log.patchMutation(mutation.id, { errorCode });
+  else await log.patchMutation(mutation.id, { errorCode, isUnconfirmed: false });
   return 'failed';
 }
 
@@ -49,6 +53,8 @@ export async function sendMutation(
   context: SendContext,
 ): Promise<SendResult> {
   const { api, cache, log, definition, closeSignal } = context;
+  if (isConditionalUpdate(mutation) && !mutation.isUnconfirmed)
+    await log.patchMutation(mutation.id, { isUnconfirmed: true });
   try {
     await definition.sendRequest(api, mutation.payload);
   } catch (error) {

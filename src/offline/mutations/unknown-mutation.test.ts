@@ -43,7 +43,10 @@ it('applies no cache update for a stored edit of an unknown type', async () => {
 
 it('marks a stored edit of an unknown type as failed and sends the next edit', async () => {
   const { device, mutationQueue } = await openWithUnknownEdit();
-  await mutationQueue.enqueueMutation(updateProfile, { bio: 'Natural fibres' });
+  await mutationQueue.enqueueMutation(updateProfile, {
+    changes: { bio: 'Natural fibres' },
+    expectedValues: {},
+  });
 
   device.setNetwork('wifi');
   await runQueues();

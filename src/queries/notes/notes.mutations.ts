@@ -1,7 +1,10 @@
 import { t } from 'i18next';
 import { createCacheSeed, createCacheUpdate } from '@/offline/cache/cache-update';
+import type { ConfirmedState } from '@/offline/conflicts/deletion-conflicts';
+import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
 import type { Note } from '@/services/generated/api';
+import { mergeChanges } from '../core/merge-changes';
 import { appendRecord, patchRecord, removeRecord } from '../core/record-lists';
 import { NOTES_KEY } from './notes';
 
@@ -21,28 +24,33 @@ export const createNote: MutationDefinition<Note> = {
   }),
 };
 
-export const updateNote: MutationDefinition<Pick<Note, 'id' | 'materialTitle' | 'body'>> = {
+export const updateNote: MutationDefinition<
+  Pick<Note, 'id' | 'materialTitle'> & FieldEdit<Pick<Note, 'body'>>
+> = {
   type: 'updateNote',
   operation: 'update',
   getTargets: ({ id }) => ({ recordId: id }),
-  sendRequest: (api, { id, body }) =>
-    api.PATCH('/notes/{id}', { params: { path: { id } }, body: { body } }),
-  getCacheUpdates: ({ id, body }) => [
-    createCacheUpdate(NOTES_KEY, (notes) => patchRecord(notes, id, { body })),
+  sendRequest: (api, { id, ...edit }) =>
+    api.PATCH('/notes/{id}', { params: { path: { id } }, body: buildPatchBody(edit) }),
+  getCacheUpdates: ({ id, changes }) => [
+    createCacheUpdate(NOTES_KEY, (notes) => patchRecord(notes, id, changes)),
   ],
-  describeEdit: ({ materialTitle: title, body }) => ({
+  describeRecord: ({ materialTitle }) => ({ type: 'note', name: materialTitle }),
+  describeEdit: ({ materialTitle: title, changes }) => ({
     title: t('notes.edits.update', { title }),
-    text: body,
+    text: changes.body,
   }),
-  mergePayloads: (_earlier, later) => later,
+  mergePayloads: mergeChanges,
 };
 
-export const deleteNote: MutationDefinition<Pick<Note, 'id' | 'materialTitle'>> = {
+export const deleteNote: MutationDefinition<Pick<Note, 'id' | 'materialTitle'> & ConfirmedState> = {
   type: 'deleteNote',
   operation: 'delete',
   getTargets: ({ id }) => ({ recordId: id }),
-  sendRequest: (api, { id }) => api.DELETE('/notes/{id}', { params: { path: { id } } }),
+  sendRequest: (api, { id, expectedValues }) =>
+    api.DELETE('/notes/{id}', { params: { path: { id } }, body: { expectedValues } }),
   getCacheUpdates: ({ id }) => [createCacheUpdate(NOTES_KEY, (notes) => removeRecord(notes, id))],
+  describeRecord: () => ({ type: 'note' }),
   describeEdit: ({ materialTitle: title }) => ({ title: t('notes.edits.delete', { title }) }),
 };
 

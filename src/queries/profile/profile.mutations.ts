@@ -1,7 +1,9 @@
 import { t } from 'i18next';
 import { createCacheUpdate, type CacheUpdate } from '@/offline/cache/cache-update';
+import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
 import type { UpdateProfileRequest, User } from '@/services/generated/api';
+import { mergeChanges } from '../core/merge-changes';
 import { DASHBOARD_KEY } from '../dashboard/dashboard';
 import { PROFILE_KEY } from './profile';
 
@@ -19,32 +21,34 @@ function createProfileUpdates(changes: UpdateProfileRequest): CacheUpdate[] {
   ];
 }
 
-export const updateProfile: MutationDefinition<ProfileChanges> = {
+export const updateProfile: MutationDefinition<FieldEdit<ProfileChanges>> = {
   type: 'updateProfile',
   operation: 'update',
   getTargets: () => ({ recordId: PROFILE_RECORD_ID }),
-  sendRequest: (api, body) => api.PATCH('/me', { body }),
-  getCacheUpdates: createProfileUpdates,
-  describeEdit: ({ fullName, phone, bio }) => ({
+  sendRequest: (api, edit) => api.PATCH('/me', { body: buildPatchBody(edit) }),
+  getCacheUpdates: ({ changes }) => createProfileUpdates(changes),
+  describeRecord: () => ({ type: 'profile' }),
+  describeEdit: ({ changes: { fullName, phone, bio } }) => ({
     title: t('profile.edit.detailsEdit'),
     text: [fullName, phone, bio].filter(Boolean).join('\n'),
   }),
-  mergePayloads: (earlier, later) => ({ ...earlier, ...later }),
+  mergePayloads: mergeChanges,
 };
 
 /** The photo is a record of its own, so that other profile edits do not wait for its upload. */
-export const setProfilePhoto: MutationDefinition<Pick<User, 'photoKey'>> = {
+export const setProfilePhoto: MutationDefinition<FieldEdit<Pick<User, 'photoKey'>>> = {
   type: 'setProfilePhoto',
   operation: 'update',
-  getTargets: ({ photoKey }) => ({
+  getTargets: ({ changes: { photoKey } }) => ({
     recordId: 'profile-photo',
     parentIds: [PROFILE_RECORD_ID],
     fileKeys: photoKey ? [photoKey] : [],
   }),
-  sendRequest: (api, body) => api.PATCH('/me', { body }),
-  getCacheUpdates: createProfileUpdates,
+  sendRequest: (api, edit) => api.PATCH('/me', { body: buildPatchBody(edit) }),
+  getCacheUpdates: ({ changes }) => createProfileUpdates(changes),
+  describeRecord: () => ({ type: 'profile' }),
   describeEdit: () => ({ title: t('profile.photo.title') }),
-  mergePayloads: (_earlier, later) => later,
+  mergePayloads: mergeChanges,
 };
 
 export const profileMutations: MutationDefinition<unknown>[] = [updateProfile, setProfilePhoto];

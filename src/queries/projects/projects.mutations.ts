@@ -1,5 +1,7 @@
 import { t } from 'i18next';
 import { createCacheSeed, createCacheUpdate } from '@/offline/cache/cache-update';
+import type { ConfirmedState } from '@/offline/conflicts/deletion-conflicts';
+import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
 import type { Project, UpdateProjectRequest } from '@/services/generated/api';
 import { mergeChanges } from '../core/merge-changes';
@@ -26,13 +28,14 @@ export const createProject: MutationDefinition<Omit<Project, 'items'>> = {
   }),
 };
 
-export const updateProject: MutationDefinition<ProjectName & { changes: UpdateProjectRequest }> = {
+export const updateProject: MutationDefinition<ProjectName & FieldEdit<UpdateProjectRequest>> = {
   type: 'updateProject',
   operation: 'update',
   getTargets: ({ id }) => ({ recordId: id }),
-  sendRequest: (api, { id, changes }) =>
-    api.PATCH('/projects/{id}', { params: { path: { id } }, body: changes }),
+  sendRequest: (api, { id, ...edit }) =>
+    api.PATCH('/projects/{id}', { params: { path: { id } }, body: buildPatchBody(edit) }),
   getCacheUpdates: ({ id, changes }) => [createProjectUpdate(id, () => changes)],
+  describeRecord: ({ title }) => ({ type: 'project', name: title }),
   describeEdit: ({ title, changes }) => ({
     title: t('projects.edits.update', { title: changes.title ?? title }),
     text: changes.description ?? undefined,
@@ -40,14 +43,16 @@ export const updateProject: MutationDefinition<ProjectName & { changes: UpdatePr
   mergePayloads: mergeChanges,
 };
 
-export const deleteProject: MutationDefinition<ProjectName> = {
+export const deleteProject: MutationDefinition<ProjectName & ConfirmedState> = {
   type: 'deleteProject',
   operation: 'delete',
   getTargets: ({ id }) => ({ recordId: id }),
-  sendRequest: (api, { id }) => api.DELETE('/projects/{id}', { params: { path: { id } } }),
+  sendRequest: (api, { id, expectedChildIds }) =>
+    api.DELETE('/projects/{id}', { params: { path: { id } }, body: { expectedChildIds } }),
   getCacheUpdates: ({ id }) => [
     createCacheUpdate(PROJECTS_KEY, (projects) => removeRecord(projects, id)),
   ],
+  describeRecord: ({ title }) => ({ type: 'project', name: title }),
   describeEdit: ({ title }) => ({ title: t('projects.edits.delete', { title }) }),
 };
 

@@ -1,7 +1,10 @@
 import { t } from 'i18next';
+import type { ConfirmedState } from '@/offline/conflicts/deletion-conflicts';
+import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
 import type { MutationDefinition, MutationTargets } from '@/offline/mutations/mutation';
 import type { WorkItem } from '@/services/generated/api';
 import { reorderItems, sortItems } from '@server/features/projects/projects.rules';
+import { mergeChanges } from '../core/merge-changes';
 import { appendRecord, patchRecord, removeRecord } from '../core/record-lists';
 import { createProjectUpdate } from './project-updates';
 
@@ -35,32 +38,37 @@ export const createWorkItem: MutationDefinition<{ item: WorkItem; projectTitle: 
   describeEdit: ({ projectTitle: title }) => ({ title: t('projects.edits.addWork', { title }) }),
 };
 
-export const setWorkItemCaption: MutationDefinition<WorkItemEdit & Pick<WorkItem, 'caption'>> = {
+export const setWorkItemCaption: MutationDefinition<
+  WorkItemEdit & FieldEdit<Pick<WorkItem, 'caption'>>
+> = {
   type: 'setWorkItemCaption',
   operation: 'update',
   getTargets: getTargets,
-  sendRequest: (api, { id, caption }) =>
-    api.PATCH('/items/{id}', { params: { path: { id } }, body: { caption } }),
-  getCacheUpdates: ({ id, projectId, caption }) => [
+  sendRequest: (api, { id, ...edit }) =>
+    api.PATCH('/items/{id}', { params: { path: { id } }, body: buildPatchBody(edit) }),
+  getCacheUpdates: ({ id, projectId, changes }) => [
     createProjectUpdate(projectId, ({ items }) => ({
-      items: patchRecord(items, id, { caption }),
+      items: patchRecord(items, id, changes),
     })),
   ],
-  describeEdit: ({ projectTitle: title, caption }) => ({
+  describeRecord: () => ({ type: 'workItem' }),
+  describeEdit: ({ projectTitle: title, changes }) => ({
     title: t('projects.edits.caption', { title }),
-    text: caption ?? undefined,
+    text: changes.caption ?? undefined,
   }),
-  mergePayloads: (_earlier, later) => later,
+  mergePayloads: mergeChanges,
 };
 
-export const deleteWorkItem: MutationDefinition<WorkItemEdit> = {
+export const deleteWorkItem: MutationDefinition<WorkItemEdit & ConfirmedState> = {
   type: 'deleteWorkItem',
   operation: 'delete',
   getTargets: getTargets,
-  sendRequest: (api, { id }) => api.DELETE('/items/{id}', { params: { path: { id } } }),
+  sendRequest: (api, { id, expectedChildIds }) =>
+    api.DELETE('/items/{id}', { params: { path: { id } }, body: { expectedChildIds } }),
   getCacheUpdates: ({ id, projectId }) => [
     createProjectUpdate(projectId, ({ items }) => ({ items: removeRecord(items, id) })),
   ],
+  describeRecord: () => ({ type: 'workItem' }),
   describeEdit: ({ projectTitle: title }) => ({ title: t('projects.edits.deleteWork', { title }) }),
 };
 

@@ -1,3 +1,4 @@
+import { addExpectedValues } from './add-expected-values';
 import { addStaffWithdrawal } from './add-staff-withdrawal';
 import { declareDraftFileKeys, declarePreferenceFileKeys } from './declare-file-keys';
 import type { Migration } from './migration';
@@ -7,6 +8,7 @@ export const VERSION_1_MIGRATIONS: Migration[] = [
   // Saved responses
   addStaffWithdrawal,
   // Drafts, preferences and queues
+  ...addExpectedValues,
   declareDraftFileKeys,
   declarePreferenceFileKeys,
 ];

@@ -7,7 +7,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
-import type { Course } from '@/services/generated/api';
+import type { Course, CourseContent } from '@/services/generated/api';
 import { DeleteSheet } from '../components/DeleteSheet';
 import { useQueuedCopies } from '../hooks/use-queued-copies';
 import { deleteCourse } from '../queries/courses.mutations';
@@ -24,7 +24,13 @@ function useDeletionRefusal(course: Course): string | undefined {
   return isBeingCopied ? t('staff.course.deleteWhileCopying') : undefined;
 }
 
-export function CourseActions({ course }: { course: Course }): ReactElement {
+function listChildIds({ modules, milestones }: CourseContent): string[] {
+  const materials = modules.flatMap((module) => module.materials);
+  return [...modules, ...materials, ...milestones].map(({ id }) => id);
+}
+
+export function CourseActions({ content }: { content: CourseContent }): ReactElement {
+  const { course } = content;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const enqueueMutation = useEnqueueMutation();
@@ -54,7 +60,13 @@ export function CourseActions({ course }: { course: Course }): ReactElement {
         onClose={() => setIsConfirming(false)}
         recordTitle={title}
         description={t('staff.course.deleteDescription')}
-        onDelete={() => enqueueMutation(deleteCourse, { courseId, title })}
+        onDelete={() =>
+          enqueueMutation(deleteCourse, {
+            courseId,
+            title,
+            expectedChildIds: listChildIds(content),
+          })
+        }
       />
     </>
   );

@@ -20,7 +20,12 @@ export function CoverField({ course }: { course: Course }): ReactElement {
   const enqueueMutation = useEnqueueMutation();
   const upload = useUpload(course.coverKey);
   const saveCover = (coverKey: string | null): Promise<boolean> =>
-    enqueueMutation(setCourseCover, { courseId: course.id, title: course.title, coverKey });
+    enqueueMutation(setCourseCover, {
+      courseId: course.id,
+      title: course.title,
+      changes: { coverKey },
+      expectedValues: { coverKey: course.coverKey },
+    });
   const picker = useFilePicker({
     target: `course/${course.id}/cover`,
     purpose: 'cover',

@@ -29,7 +29,12 @@ function DetailsForm({
     enqueueEdit(values, changedValues) {
       const fields = parseCourseValues(values);
       const changes = pickChangedFields(fields, changedValues);
-      return enqueueMutation(updateCourse, { courseId: course.id, title: fields.title, changes });
+      return enqueueMutation(updateCourse, {
+        courseId: course.id,
+        title: fields.title,
+        changes,
+        expectedValues: course,
+      });
     },
     onSaved,
   });
@@ -41,7 +46,7 @@ function DetailsForm({
         <CoverField course={course} />
         <DraftNotice form={form} savedValues={savedValues} />
         <CourseFormFields form={form} content={content} />
-        <CourseActions course={course} />
+        <CourseActions content={content} />
       </FormScrollView>
       <SubmitBar label={t('staff.form.saveChanges')} submission={submission} />
     </>

@@ -7,7 +7,7 @@ import { deleteMaterial } from '../queries/materials.mutations';
 
 export function DeleteMaterialButton({
   course,
-  material: { id, moduleId, title },
+  material: { id, moduleId, title, fileKey, url, body },
 }: {
   course: Course;
   material: Material;
@@ -19,7 +19,15 @@ export function DeleteMaterialButton({
       label={t('staff.material.delete')}
       recordTitle={title}
       description={t('staff.material.deleteDescription', { count: course.seatsTaken })}
-      onDelete={() => enqueueMutation(deleteMaterial, { id, courseId: course.id, moduleId, title })}
+      onDelete={() =>
+        enqueueMutation(deleteMaterial, {
+          id,
+          courseId: course.id,
+          moduleId,
+          title,
+          expectedValues: { title, fileKey, url, body },
+        })
+      }
     />
   );
 }

@@ -37,7 +37,8 @@ export function FileField({ courseId, material }: FileProps): ReactElement {
         courseId,
         moduleId,
         title,
-        source: { fileKey },
+        changes: { fileKey },
+        expectedValues: { fileKey: material.fileKey },
       }),
   });
 

@@ -85,8 +85,20 @@ export function useMaterialForm({
         if (isQueued) await session.mutationQueue.discardMutation(creation);
         return isQueued;
       }
-      if (changedValues.title && !(await enqueueMutation(renameMaterial, edit))) return false;
-      return !source || enqueueMutation(replaceMaterialSource, { ...edit, source });
+      const renaming = {
+        ...edit,
+        changes: { title: edit.title },
+        expectedValues: { title: material?.title },
+      };
+      if (changedValues.title && !(await enqueueMutation(renameMaterial, renaming))) return false;
+      return (
+        !source ||
+        enqueueMutation(replaceMaterialSource, {
+          ...edit,
+          changes: source,
+          expectedValues: { url: material?.url, body: material?.body },
+        })
+      );
     },
     onSaved: navigation.goBack,
     // Includes an image whose Markdown is incomplete because it is being edited.

@@ -49,7 +49,13 @@ export function useMilestoneForm(
         return isQueued;
       }
       return milestone
-        ? enqueueMutation(updateMilestone, { id, courseId, title: fields.title, changes })
+        ? enqueueMutation(updateMilestone, {
+            id,
+            courseId,
+            title: fields.title,
+            changes,
+            expectedValues: milestone,
+          })
         : enqueueMutation(createMilestone, { id, courseId, dueDate, ...fields });
     },
     onSaved: navigation.goBack,

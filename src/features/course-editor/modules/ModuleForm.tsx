@@ -51,6 +51,7 @@ export function ModuleForm({
                 courseId: course.id,
                 title: module.title,
                 moduleCount: course.moduleCount - 1,
+                expectedChildIds: module.materials.map(({ id }) => id),
               })
             }
           >

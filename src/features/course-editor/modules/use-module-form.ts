@@ -25,7 +25,13 @@ export function useModuleForm(
       const fields = { title: normalizeLine(values.title), summary: values.summary.trim() };
       const changes = pickChangedFields(fields, changedValues);
       return module
-        ? enqueueMutation(updateModule, { id, courseId, title: fields.title, changes })
+        ? enqueueMutation(updateModule, {
+            id,
+            courseId,
+            title: fields.title,
+            changes,
+            expectedValues: { title: module.title, summary: module.summary },
+          })
         : enqueueMutation(createModule, {
             id,
             courseId,

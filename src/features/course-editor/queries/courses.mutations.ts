@@ -1,5 +1,7 @@
 import { t } from 'i18next';
 import { createCacheSeed, createCacheUpdate } from '@/offline/cache/cache-update';
+import type { ConfirmedState } from '@/offline/conflicts/deletion-conflicts';
+import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
 import { mergeChanges } from '@/queries/core/merge-changes';
 import { removeRecord } from '@/queries/core/record-lists';
@@ -78,13 +80,14 @@ export const duplicateCourse: MutationDefinition<CourseCopy> = {
   describeEdit: ({ source: { title } }) => ({ title: t('staff.edits.duplicate', { title }) }),
 };
 
-export const updateCourse: MutationDefinition<CourseEdit & { changes: Partial<CourseFields> }> = {
+export const updateCourse: MutationDefinition<CourseEdit & FieldEdit<Partial<CourseFields>>> = {
   type: 'updateCourse',
   operation: 'update',
   getTargets: ({ courseId }) => ({ recordId: courseId }),
-  sendRequest: (api, { courseId: id, changes: body }) =>
-    api.PATCH('/courses/{id}', { params: { path: { id } }, body }),
+  sendRequest: (api, { courseId: id, ...edit }) =>
+    api.PATCH('/courses/{id}', { params: { path: { id } }, body: buildPatchBody(edit) }),
   getCacheUpdates: ({ courseId, changes }) => createCourseUpdates(courseId, changes),
+  describeRecord: ({ title }) => ({ type: 'course', name: title }),
   describeEdit: ({ title, changes }) => ({
     title: t('staff.edits.update', { title }),
     text: changes.description,
@@ -93,31 +96,35 @@ export const updateCourse: MutationDefinition<CourseEdit & { changes: Partial<Co
 };
 
 /** Has its own `recordId`, so that the course's other edits do not wait for the upload. */
-export const setCourseCover: MutationDefinition<CourseEdit & Pick<Course, 'coverKey'>> = {
-  type: 'setCourseCover',
-  operation: 'update',
-  getTargets: ({ courseId, coverKey }) => ({
-    recordId: `${courseId}/cover`,
-    parentIds: [courseId],
-    fileKeys: coverKey ? [coverKey] : [],
-  }),
-  sendRequest: (api, { courseId: id, coverKey }) =>
-    api.PATCH('/courses/{id}', { params: { path: { id } }, body: { coverKey } }),
-  getCacheUpdates: ({ courseId, coverKey }) =>
-    createCourseUpdates(courseId, { coverKey, coverThumbhash: null }),
-  describeEdit: ({ title }) => ({ title: t('staff.edits.cover', { title }) }),
-  mergePayloads: (_earlier, later) => later,
-};
+export const setCourseCover: MutationDefinition<CourseEdit & FieldEdit<Pick<Course, 'coverKey'>>> =
+  {
+    type: 'setCourseCover',
+    operation: 'update',
+    getTargets: ({ courseId, changes: { coverKey } }) => ({
+      recordId: `${courseId}/cover`,
+      parentIds: [courseId],
+      fileKeys: coverKey ? [coverKey] : [],
+    }),
+    sendRequest: (api, { courseId: id, ...edit }) =>
+      api.PATCH('/courses/{id}', { params: { path: { id } }, body: buildPatchBody(edit) }),
+    getCacheUpdates: ({ courseId, changes: { coverKey } }) =>
+      createCourseUpdates(courseId, { coverKey, coverThumbhash: null }),
+    describeRecord: ({ title }) => ({ type: 'course', name: title }),
+    describeEdit: ({ title }) => ({ title: t('staff.edits.cover', { title }) }),
+    mergePayloads: mergeChanges,
+  };
 
-export const deleteCourse: MutationDefinition<CourseEdit> = {
+export const deleteCourse: MutationDefinition<CourseEdit & ConfirmedState> = {
   type: 'deleteCourse',
   operation: 'delete',
   getTargets: ({ courseId }) => ({ recordId: courseId }),
-  sendRequest: (api, { courseId: id }) => api.DELETE('/courses/{id}', { params: { path: { id } } }),
+  sendRequest: (api, { courseId: id, expectedChildIds }) =>
+    api.DELETE('/courses/{id}', { params: { path: { id } }, body: { expectedChildIds } }),
   getCacheUpdates: ({ courseId }) => [
     createCacheUpdate(STAFF_COURSES_KEY, (courses) => removeRecord(courses, courseId)),
     ...createCourseUpdates(courseId, { published: false }),
   ],
+  describeRecord: ({ title }) => ({ type: 'course', name: title }),
   describeEdit: ({ title }) => ({ title: t('staff.edits.delete', { title }) }),
 };
 

@@ -1,6 +1,9 @@
 import { t } from 'i18next';
 import type { CacheUpdate } from '@/offline/cache/cache-update';
+import type { ConfirmedState } from '@/offline/conflicts/deletion-conflicts';
+import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
 import type { MutationDefinition, MutationTargets } from '@/offline/mutations/mutation';
+import { mergeChanges } from '@/queries/core/merge-changes';
 import { appendRecord, patchRecord, removeRecord } from '@/queries/core/record-lists';
 import type { Material } from '@/services/generated/api';
 import {
@@ -62,38 +65,46 @@ export const createMaterial: MutationDefinition<SourceEdit & Pick<Material, 'typ
   }),
 };
 
-export const renameMaterial: MutationDefinition<MaterialEdit> = {
-  type: 'renameMaterial',
-  operation: 'update',
-  getTargets,
-  sendRequest: (api, { id, title }) =>
-    api.PATCH('/materials/{id}', { params: { path: { id } }, body: { title } }),
-  getCacheUpdates: ({ id, title, ...parents }) =>
-    createMaterialUpdates(parents, (materials) => patchRecord(materials, id, { title })),
-  describeEdit: ({ title }) => ({ title: t('staff.edits.rename', { title }) }),
-  mergePayloads: (_earlier, later) => later,
-};
+export const renameMaterial: MutationDefinition<MaterialEdit & FieldEdit<Pick<Material, 'title'>>> =
+  {
+    type: 'renameMaterial',
+    operation: 'update',
+    getTargets,
+    sendRequest: (api, { id, ...edit }) =>
+      api.PATCH('/materials/{id}', { params: { path: { id } }, body: buildPatchBody(edit) }),
+    getCacheUpdates: ({ id, changes, ...parents }) =>
+      createMaterialUpdates(parents, (materials) => patchRecord(materials, id, changes)),
+    describeRecord: ({ title }) => ({ type: 'material', name: title }),
+    describeEdit: ({ title }) => ({ title: t('staff.edits.rename', { title }) }),
+    mergePayloads: mergeChanges,
+  };
 
 /** Has its own `recordId`, so that cancelling the upload discards only the replacement. */
-export const replaceMaterialSource: MutationDefinition<SourceEdit> = {
+export const replaceMaterialSource: MutationDefinition<
+  MaterialEdit & FieldEdit<Partial<MaterialSource>>
+> = {
   type: 'replaceMaterialSource',
   operation: 'update',
-  getTargets: ({ id, courseId, moduleId, source }) => ({
+  getTargets: ({ id, courseId, moduleId, changes }) => ({
     recordId: `${id}/source`,
     parentIds: [courseId, moduleId, id],
-    fileKeys: getSourceFileKeys(source),
+    fileKeys: getSourceFileKeys(changes),
   }),
-  sendRequest: (api, { id, source: body }) =>
-    api.PATCH('/materials/{id}', { params: { path: { id } }, body }),
-  getCacheUpdates: ({ id, source, ...parents }) =>
+  sendRequest: (api, { id, ...edit }) =>
+    api.PATCH('/materials/{id}', { params: { path: { id } }, body: buildPatchBody(edit) }),
+  getCacheUpdates: ({ id, changes, ...parents }) =>
     createMaterialUpdates(parents, (materials) =>
-      patchRecord(materials, id, { ...EMPTY_SOURCE, ...source }),
+      patchRecord(materials, id, { ...EMPTY_SOURCE, ...changes }),
     ),
-  describeEdit: ({ title, source }) => ({
-    title: t('staff.edits.update', { title }),
-    text: source.body ?? source.url ?? undefined,
+  describeRecord: ({ title, changes }) => ({
+    type: changes.body ? 'lesson' : 'material',
+    name: title,
   }),
-  mergePayloads: (_earlier, later) => later,
+  describeEdit: ({ title, changes }) => ({
+    title: t('staff.edits.update', { title }),
+    text: changes.body ?? changes.url ?? undefined,
+  }),
+  mergePayloads: mergeChanges,
 };
 
 export const reorderMaterials: MutationDefinition<
@@ -113,13 +124,15 @@ export const reorderMaterials: MutationDefinition<
   mergePayloads: (_earlier, later) => later,
 };
 
-export const deleteMaterial: MutationDefinition<MaterialEdit> = {
+export const deleteMaterial: MutationDefinition<MaterialEdit & ConfirmedState> = {
   type: 'deleteMaterial',
   operation: 'delete',
   getTargets,
-  sendRequest: (api, { id }) => api.DELETE('/materials/{id}', { params: { path: { id } } }),
+  sendRequest: (api, { id, expectedValues }) =>
+    api.DELETE('/materials/{id}', { params: { path: { id } }, body: { expectedValues } }),
   getCacheUpdates: (edit) =>
     createMaterialUpdates(edit, (materials) => removeRecord(materials, edit.id)),
+  describeRecord: ({ title }) => ({ type: 'material', name: title }),
   describeEdit: ({ title }) => ({ title: t('staff.edits.delete', { title }) }),
 };
 

@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
 import type { MutationDefinition, MutationTargets } from '@/offline/mutations/mutation';
 import { mergeChanges } from '@/queries/core/merge-changes';
 import { appendRecord, patchRecord, removeRecord } from '@/queries/core/record-lists';
@@ -30,18 +31,19 @@ export const createMilestone: MutationDefinition<Milestone> = {
 };
 
 export const updateMilestone: MutationDefinition<
-  MilestoneEdit & { changes: UpdateMilestoneRequest }
+  MilestoneEdit & FieldEdit<UpdateMilestoneRequest>
 > = {
   type: 'updateMilestone',
   operation: 'update',
   getTargets: ({ changes, ...edit }) => getTargets({ ...edit, ...changes }),
-  sendRequest: (api, { id, changes: body }) =>
-    api.PATCH('/milestones/{id}', { params: { path: { id } }, body }),
+  sendRequest: (api, { id, ...edit }) =>
+    api.PATCH('/milestones/{id}', { params: { path: { id } }, body: buildPatchBody(edit) }),
   getCacheUpdates: ({ id, courseId, changes }) => [
     createContentUpdate(courseId, ({ milestones }) => ({
       milestones: patchRecord(milestones, id, changes),
     })),
   ],
+  describeRecord: ({ title }) => ({ type: 'milestone', name: title }),
   describeEdit: ({ title }) => ({ title: t('staff.edits.update', { title }) }),
   mergePayloads: mergeChanges,
 };

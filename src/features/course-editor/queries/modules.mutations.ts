@@ -1,4 +1,6 @@
 import { t } from 'i18next';
+import type { ConfirmedState } from '@/offline/conflicts/deletion-conflicts';
+import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
 import type { MutationDefinition, MutationTargets } from '@/offline/mutations/mutation';
 import { mergeChanges } from '@/queries/core/merge-changes';
 import { appendRecord, patchRecord, removeRecord } from '@/queries/core/record-lists';
@@ -38,17 +40,18 @@ export const createModule: MutationDefinition<ModuleCountEdit & Pick<Module, 'su
   }),
 };
 
-export const updateModule: MutationDefinition<ModuleEdit & { changes: UpdateModuleRequest }> = {
+export const updateModule: MutationDefinition<ModuleEdit & FieldEdit<UpdateModuleRequest>> = {
   type: 'updateModule',
   operation: 'update',
   getTargets,
-  sendRequest: (api, { id, changes: body }) =>
-    api.PATCH('/modules/{id}', { params: { path: { id } }, body }),
+  sendRequest: (api, { id, ...edit }) =>
+    api.PATCH('/modules/{id}', { params: { path: { id } }, body: buildPatchBody(edit) }),
   getCacheUpdates: ({ id, courseId, changes }) => [
     createContentUpdate(courseId, ({ modules }) => ({
       modules: patchRecord(modules, id, changes),
     })),
   ],
+  describeRecord: ({ title }) => ({ type: 'module', name: title }),
   describeEdit: ({ title, changes }) => ({
     title: t('staff.edits.update', { title }),
     text: changes.summary,
@@ -77,11 +80,12 @@ export const reorderModules: MutationDefinition<{
   mergePayloads: (_earlier, later) => later,
 };
 
-export const deleteModule: MutationDefinition<ModuleCountEdit> = {
+export const deleteModule: MutationDefinition<ModuleCountEdit & ConfirmedState> = {
   type: 'deleteModule',
   operation: 'delete',
   getTargets,
-  sendRequest: (api, { id }) => api.DELETE('/modules/{id}', { params: { path: { id } } }),
+  sendRequest: (api, { id, expectedChildIds }) =>
+    api.DELETE('/modules/{id}', { params: { path: { id } }, body: { expectedChildIds } }),
   getCacheUpdates: ({ id, courseId, moduleCount }) => [
     createContentUpdate(courseId, ({ modules, milestones }) => ({
       modules: removeRecord(modules, id),
@@ -91,6 +95,7 @@ export const deleteModule: MutationDefinition<ModuleCountEdit> = {
     })),
     ...createCourseUpdates(courseId, { moduleCount }),
   ],
+  describeRecord: ({ title }) => ({ type: 'module', name: title }),
   describeEdit: ({ title }) => ({ title: t('staff.edits.delete', { title }) }),
 };
 

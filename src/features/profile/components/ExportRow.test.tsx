@@ -16,7 +16,12 @@ beforeEach(async () => {
 });
 
 const enqueueEdit = () =>
-  act(() => session.mutationQueue.enqueueMutation(updateProfile, { bio: 'Knitwear' }));
+  act(() =>
+    session.mutationQueue.enqueueMutation(updateProfile, {
+      changes: { bio: 'Knitwear' },
+      expectedValues: {},
+    }),
+  );
 
 it('shares one archive for a double tap', async () => {
   await doubleTapButton('Export as ZIP');

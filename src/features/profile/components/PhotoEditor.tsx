@@ -18,11 +18,16 @@ export function PhotoEditor({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
   const enqueueMutation = useEnqueueMutation();
   const [isRemovalOpen, setIsRemovalOpen] = useState(false);
+  const savePhoto = (photoKey: string | null): Promise<boolean> =>
+    enqueueMutation(setProfilePhoto, {
+      changes: { photoKey },
+      expectedValues: { photoKey: user.photoKey },
+    });
   const picker = useFilePicker({
     target: 'profile-photo',
     purpose: 'photo',
     kinds: ['image'],
-    onFile: ({ fileKey }) => enqueueMutation(setProfilePhoto, { photoKey: fileKey }),
+    onFile: ({ fileKey }) => savePhoto(fileKey),
   });
   const removeAction = {
     label: t('profile.photo.remove'),
@@ -33,7 +38,7 @@ export function PhotoEditor({ user }: { user: User }): ReactElement {
 
   function removePhoto(): void {
     setIsRemovalOpen(false);
-    void enqueueMutation(setProfilePhoto, { photoKey: null });
+    void savePhoto(null);
   }
 
   return (

@@ -39,7 +39,8 @@ export function useProfileForm(user: User): EditorForm<ProfileValues> {
       bio: user.bio ?? '',
       programmeInterest: user.programmeInterest ?? 'both',
     },
-    enqueueEdit: (_values, changes) => enqueueMutation(updateProfile, normalizeChanges(changes)),
+    enqueueEdit: (_values, changes) =>
+      enqueueMutation(updateProfile, { changes: normalizeChanges(changes), expectedValues: user }),
     onSaved: navigation.goBack,
   });
 }

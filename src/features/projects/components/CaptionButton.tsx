@@ -30,7 +30,8 @@ function CaptionField({ item, projectTitle }: CaptionProps): ReactElement {
       id,
       projectId,
       projectTitle,
-      caption: caption?.trim() || null,
+      changes: { caption: caption?.trim() || null },
+      expectedValues: { caption: item.caption },
     }),
   );
 

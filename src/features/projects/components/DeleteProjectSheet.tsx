@@ -8,7 +8,7 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import { deleteProject } from '@/queries/projects/projects.mutations';
 import type { Project } from '@/services/generated/api';
-import { usePortfolioCount } from '../hooks/use-portfolio-count';
+import { usePortfolioCount, useReferringPortfolioIds } from '../hooks/use-portfolio-count';
 
 interface DeleteProjectSheetProps {
   project: Project;
@@ -24,8 +24,10 @@ export function DeleteProjectSheet({
   const navigation = useNavigation();
   const enqueueMutation = useEnqueueMutation();
   const portfolioCount = usePortfolioCount(items);
+  const portfolioIds = useReferringPortfolioIds(items);
   const deletion = useAsyncAction(async () => {
-    if (await enqueueMutation(deleteProject, { id, title })) navigation.goBack();
+    const expectedChildIds = [...items.map((item) => item.id), ...portfolioIds];
+    if (await enqueueMutation(deleteProject, { id, title, expectedChildIds })) navigation.goBack();
   });
 
   return (

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DisciplineBadge } from '@/components/DisciplineBadge';
+import { isLongTitle } from '@/components/layout/is-long-title';
 import { Badge } from '@/components/ui/Badge';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { useIsNarrowWindow } from '@/hooks/use-window-size';
-import { isLongTitle } from '@/components/layout/is-long-title';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import { useDashboard } from '@/queries/dashboard/dashboard';
 import { updateProject } from '@/queries/projects/projects.mutations';
@@ -45,7 +45,14 @@ export function ProjectSummary({ project }: { project: Project }): ReactElement 
         label={t('projects.fields.status')}
         options={listStatusOptions()}
         value={project.status}
-        onChange={(status) => enqueueMutation(updateProject, { id, title, changes: { status } })}
+        onChange={(status) =>
+          enqueueMutation(updateProject, {
+            id,
+            title,
+            changes: { status },
+            expectedValues: { status: project.status },
+          })
+        }
       />
     </>
   );

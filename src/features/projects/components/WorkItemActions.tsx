@@ -16,7 +16,7 @@ import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import { deleteWorkItem, reorderWorkItems } from '@/queries/projects/work-items.mutations';
 import type { Project, WorkItem } from '@/services/generated/api';
 import { applyOrder } from '@server/features/ordering/ordering.rules';
-import { usePortfolioCount } from '../hooks/use-portfolio-count';
+import { useReferringPortfolioIds } from '../hooks/use-portfolio-count';
 
 export function WorkItemActions({
   project,
@@ -29,7 +29,7 @@ export function WorkItemActions({
   const navigation = useNavigation();
   const showToast = useToast();
   const enqueueMutation = useEnqueueMutation();
-  const isInPortfolio = usePortfolioCount([item]) > 0;
+  const portfolioIds = useReferringPortfolioIds([item]);
   const [sheet, setSheet] = useState<'menu' | 'delete' | null>(null);
   const projectEdit = { projectId: project.id, projectTitle: project.title };
   const currentIds = project.items.map(({ id }) => id);
@@ -43,7 +43,11 @@ export function WorkItemActions({
 
   const deletion = useAsyncAction(async () => {
     if (currentIds.length === 1) navigation.goBack();
-    await enqueueMutation(deleteWorkItem, { ...projectEdit, id: item.id });
+    await enqueueMutation(deleteWorkItem, {
+      ...projectEdit,
+      id: item.id,
+      expectedChildIds: portfolioIds,
+    });
   });
 
   const coverAction: SheetAction = {
@@ -79,7 +83,7 @@ export function WorkItemActions({
         confirmLabel={t('projects.work.delete')}
         onConfirm={deletion.run}
       >
-        {isInPortfolio && (
+        {portfolioIds.length > 0 && (
           <Notice tone="warning" icon={BookOpen} message={t('projects.work.portfolioWarning')} />
         )}
       </ConfirmSheet>

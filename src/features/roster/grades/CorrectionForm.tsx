@@ -21,7 +21,11 @@ export function CorrectionForm({
     savedValues: { label, grade, remarks: remarks ?? '' },
     enqueueEdit(_values, { grade: newGrade, ...textChanges }) {
       const changes = { ...textChanges, ...(newGrade && { grade: newGrade }) };
-      return enqueueMutation(updateGrade, { ...edit, changes });
+      return enqueueMutation(updateGrade, {
+        ...edit,
+        changes,
+        expectedValues: { label, grade, remarks },
+      });
     },
     onSaved,
   });

@@ -58,7 +58,7 @@ export function RecordedGradeRow({ edit }: { edit: GradeEdit }): ReactElement {
         confirmLabel={t('common.delete')}
         onConfirm={() => {
           closeSheet();
-          void enqueueMutation(deleteGrade, edit);
+          void enqueueMutation(deleteGrade, { ...edit, expectedValues: { label, grade, remarks } });
         }}
       />
     </>

@@ -1,6 +1,8 @@
 import { t } from 'i18next';
 import { joinDetails } from '@/lib/join-details';
 import type { CacheUpdate } from '@/offline/cache/cache-update';
+import type { ConfirmedState } from '@/offline/conflicts/deletion-conflicts';
+import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
 import type { MutationDefinition, MutationTargets } from '@/offline/mutations/mutation';
 import { mergeChanges } from '@/queries/core/merge-changes';
 import { createPageUpdate } from '@/queries/core/page-updates';
@@ -20,6 +22,10 @@ function getTargets({ courseId, record }: GradeEdit): MutationTargets {
 
 function describeGrade({ label, grade, remarks }: AcademicRecord): string {
   return joinDetails([label, grade, remarks]);
+}
+
+function describeRecord({ studentName, record }: GradeEdit): { type: 'grade'; name: string } {
+  return { type: 'grade', name: joinDetails([record.label, studentName]) };
 }
 
 function createGradesUpdate(
@@ -60,15 +66,16 @@ export const createGrade: MutationDefinition<GradeEdit> = {
   }),
 };
 
-export const updateGrade: MutationDefinition<GradeEdit & { changes: UpdateGradeRequest }> = {
+export const updateGrade: MutationDefinition<GradeEdit & FieldEdit<UpdateGradeRequest>> = {
   type: 'updateGrade',
   operation: 'update',
   getTargets,
-  sendRequest: (api, { record: { id }, changes }) =>
-    api.PATCH('/grades/{id}', { params: { path: { id } }, body: changes }),
+  sendRequest: (api, { record: { id }, ...edit }) =>
+    api.PATCH('/grades/{id}', { params: { path: { id } }, body: buildPatchBody(edit) }),
   getCacheUpdates: (edit) => [
     createGradesUpdate(edit, (grades) => patchRecord(grades, edit.record.id, edit.changes)),
   ],
+  describeRecord,
   describeEdit: ({ studentName: name, record, changes }) => ({
     title: t('roster.grades.updateEdit', { name }),
     text: describeGrade({ ...record, ...changes }),
@@ -76,15 +83,16 @@ export const updateGrade: MutationDefinition<GradeEdit & { changes: UpdateGradeR
   mergePayloads: mergeChanges,
 };
 
-export const deleteGrade: MutationDefinition<GradeEdit> = {
+export const deleteGrade: MutationDefinition<GradeEdit & ConfirmedState> = {
   type: 'deleteGrade',
   operation: 'delete',
   getTargets,
-  sendRequest: (api, { record: { id } }) =>
-    api.DELETE('/grades/{id}', { params: { path: { id } } }),
+  sendRequest: (api, { record: { id }, expectedValues }) =>
+    api.DELETE('/grades/{id}', { params: { path: { id } }, body: { expectedValues } }),
   getCacheUpdates: (edit) => [
     createGradesUpdate(edit, (grades) => removeRecord(grades, edit.record.id)),
   ],
+  describeRecord,
   describeEdit: ({ studentName: name, record }) => ({
     title: t('roster.grades.deleteEdit', { name }),
     text: describeGrade(record),

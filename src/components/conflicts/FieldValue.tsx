@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useCourseContent } from '@/queries/courses/course-content';
+import { useCourseDetail } from '@/queries/courses/courses';
+import { useUpload } from '@/queries/files/uploads';
+import { StoredImage } from '../StoredImage';
+import { Text } from '../ui/Text';
+import { formatFieldValue, getFieldLabel } from './conflict-fields';
+
+interface FieldValueProps<Value = unknown> {
+  field: string;
+  value: Value;
+  /** The payload of the edit, which names the record's parents. */
+  payload: unknown;
+}
+
+function ImageValue({ field, value }: FieldValueProps<string>): ReactElement {
+  return (
+    <View className="h-24 w-32 overflow-hidden rounded-thumbnail">
+      <StoredImage fileKey={value} variant="thumbnail" label={getFieldLabel(field)} />
+    </View>
+  );
+}
+
+function FileValue({ value }: FieldValueProps<string>): ReactElement {
+  const { t } = useTranslation();
+  return <Text variant="label">{useUpload(value)?.name ?? t('conflicts.savedFile')}</Text>;
+}
+
+function CourseValue({ value }: FieldValueProps<string>): ReactElement {
+  const { t } = useTranslation();
+  const course = useCourseDetail(value).data;
+  return <Text variant="label">{course?.title ?? t('conflicts.unknownRecord')}</Text>;
+}
+
+function ModuleValue({ value, payload }: FieldValueProps<string>): ReactElement {
+  const { t } = useTranslation();
+  const content = useCourseContent((payload as { courseId: string }).courseId).data;
+  const module = content?.modules.find(({ id }) => id === value);
+  return <Text variant="label">{module?.title ?? t('conflicts.unknownRecord')}</Text>;
+}
+
+const REFERENCE_COMPONENTS: Record<string, (props: FieldValueProps<string>) => ReactElement> = {
+  coverKey: ImageValue,
+  photoKey: ImageValue,
+  fileKey: FileValue,
+  courseId: CourseValue,
+  moduleId: ModuleValue,
+};
+
+/** Shows a field's value as the user knows it: an id as its record, and a key as its file. */
+export function FieldValue({ field, value, payload }: FieldValueProps): ReactElement {
+  const Reference = REFERENCE_COMPONENTS[field];
+  return Reference && typeof value === 'string' ? (
+    <Reference field={field} value={value} payload={payload} />
+  ) : (
+    <Text variant="label">{formatFieldValue(field, value)}</Text>
+  );
+}

@@ -1,0 +1,36 @@
+import { t } from 'i18next';
+import { conflicts } from '@/i18n/en/conflicts';
+import { formatDate } from '@/lib/dates';
+import type { Level, ProgrammeInterest, ProjectStatus } from '@/services/generated/api';
+
+const SINGLE_LINE_FIELDS = ['title', 'label', 'fullName', 'phone', 'url'];
+const MULTILINE_FIELDS = ['body', 'description', 'summary', 'bio', 'caption', 'remarks'];
+
+/** For the fields whose stored value is not what the user reads. */
+const FORMATTERS_BY_FIELD: Record<string, (value: never) => string> = {
+  discipline: (value: ProgrammeInterest) => t(`common.discipline.${value}`),
+  programmeInterest: (value: ProgrammeInterest) => t(`common.discipline.${value}`),
+  level: (value: Level) => t(`common.level.${value}`),
+  status: (value: ProjectStatus) => t(`projects.status.${value}`),
+  intakeDate: formatDate,
+};
+
+export function isMultilineField(field: string): boolean {
+  return MULTILINE_FIELDS.includes(field);
+}
+
+export function isTextField(field: string): boolean {
+  return isMultilineField(field) || SINGLE_LINE_FIELDS.includes(field);
+}
+
+export function getFieldLabel(field: string): string {
+  return field in conflicts.fields
+    ? t(`conflicts.fields.${field as keyof typeof conflicts.fields}`)
+    : t('conflicts.unknownField');
+}
+
+export function formatFieldValue(field: string, value: unknown): string {
+  if (value === null || value === '') return t('conflicts.emptyValue');
+  if (typeof value === 'boolean') return t(value ? 'conflicts.yes' : 'conflicts.no');
+  return FORMATTERS_BY_FIELD[field]?.(value as never) ?? String(value);
+}
