@@ -44,6 +44,9 @@ const SIGNED_IN_ROUTES = [
   'POST /files/{key}/stream-token',
   'GET /files/{key}/stream',
   'GET /courses/{id}/content',
+  'GET /courses/{id}/outline',
+  'GET /courses/{id}/state',
+  'GET /courses/{id}/lessons',
   'PATCH /enrollments/{id}',
   'GET /dashboard',
 ];

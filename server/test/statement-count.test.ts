@@ -19,6 +19,8 @@ it.each([
   ['/courses', 2],
   ['/courses/:id', 2],
   ['/courses/:id/content', 2],
+  ['/courses/:id/outline', 2],
+  ['/courses/:id/state', 2],
   ['/notes', 2],
   ['/projects', 2],
   ['/portfolio', 2],

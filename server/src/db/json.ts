@@ -4,7 +4,7 @@ import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types
 import { JsonText } from './json-text.ts';
 import { subquery } from './subquery.ts';
 
-type Columns = Record<string, Column | SQL>;
+export type Columns = Record<string, Column | SQL>;
 
 /** A subquery whose only column is `element`. */
 export type JsonElements<Element> = SQLWrapper & { _: { result: { element: Element }[] } };

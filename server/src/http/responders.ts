@@ -3,6 +3,18 @@ import type { z } from 'zod';
 import type { ZodOpenApiResponseObject, ZodOpenApiResponsesObject } from 'zod-openapi';
 import { JsonText } from '../db/json-text.ts';
 
+/** Helmet's headers that only affect a page. They would be half the bytes of each 304 exchange. */
+const PAGE_ONLY_HEADERS = [
+  'Content-Security-Policy',
+  'Cross-Origin-Opener-Policy',
+  'Origin-Agent-Cluster',
+  'Referrer-Policy',
+  'X-DNS-Prefetch-Control',
+  'X-Download-Options',
+  'X-Permitted-Cross-Domain-Policies',
+  'X-XSS-Protection',
+];
+
 /** How a route sends its handler's result, and how OpenAPI describes that. */
 export interface Responder<Result> {
   responses: ZodOpenApiResponsesObject;
@@ -20,6 +32,7 @@ export function describeJson(description: string, schema: z.ZodType): ZodOpenApi
 }
 
 export function sendJson(response: Response, body: unknown): void {
+  for (const name of PAGE_ONLY_HEADERS) response.removeHeader(name);
   if (body instanceof JsonText) response.type('json').send(body.text);
   else response.json(body);
 }

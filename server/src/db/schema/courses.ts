@@ -80,6 +80,11 @@ export const materials = pgTable(
     fileKey: uuid().references(() => files.key),
     url: text(),
     body: text(),
+    bodyHash: text().generatedAlwaysAs(sql`md5(body)`),
+    /** Markup such as `##`, `-` or a table's `|` is not a word. */
+    wordCount: integer().generatedAlwaysAs(
+      sql`cardinality(regexp_split_to_array(body, '[^[:space:][:punct:]][^[:space:]]*')) - 1`,
+    ),
   },
   (table) => [
     index().on(table.moduleId, table.order),

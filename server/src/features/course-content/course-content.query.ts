@@ -1,44 +1,55 @@
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
-import { definePreparedQuery } from '../../db/database.ts';
+import { and, eq, getTableColumns, isNotNull, sql, type SQL } from 'drizzle-orm';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import {
   buildJsonArray,
   buildJsonTimestamp,
   buildJsonObject,
   buildJsonText,
   selectJsonObjects,
+  type Columns,
 } from '../../db/json.ts';
 import { courses, materials, milestones, modules } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import { files } from '../../db/schema/files.ts';
 import { materialPositions } from '../../db/schema/study.ts';
-import { isUserEnrollment, visibilityColumns } from '../course-access/course-visibility.ts';
 import { courseColumns } from '../courses/courses.columns.ts';
 import { enrollmentColumns } from '../enrollments/enrollments.columns.ts';
 import type { Enrollment } from '../enrollments/enrollments.schemas.ts';
-import { materialColumns } from '../materials/materials.columns.ts';
-import { studentMilestoneColumns } from '../milestones/milestones.columns.ts';
+import { materialColumns, outlineMaterialColumns } from '../materials/materials.columns.ts';
+import { milestoneColumns, studentMilestoneColumns } from '../milestones/milestones.columns.ts';
 import { positionColumns } from '../positions/positions.columns.ts';
-import { moduleCompletedAt } from '../progress/progress.columns.ts';
+import { milestoneCompletedAt, moduleCompletedAt } from '../progress/progress.columns.ts';
+import { defineCourseQuery } from './define-course-query.ts';
 
-const moduleMaterials = selectJsonObjects(materialColumns)
-  .from(materials)
-  .leftJoin(files, eq(files.key, materials.fileKey))
-  .where(eq(materials.moduleId, modules.id))
-  .orderBy(materials.order);
+type JsonArray<Fields> = SQL<SelectResultFields<Fields>[]>;
 
-const courseModules = selectJsonObjects({
-  ...getTableColumns(modules),
-  completedAt: buildJsonTimestamp(moduleCompletedAt),
-  materials: buildJsonArray(moduleMaterials),
-})
-  .from(modules)
-  .where(eq(modules.courseId, courses.id))
-  .orderBy(modules.order);
+function buildMaterialArray<Fields extends Columns>(columns: Fields): JsonArray<Fields> {
+  return buildJsonArray(
+    selectJsonObjects(columns)
+      .from(materials)
+      .leftJoin(files, eq(files.key, materials.fileKey))
+      .where(eq(materials.moduleId, modules.id))
+      .orderBy(materials.order),
+  );
+}
 
-const courseMilestones = selectJsonObjects(studentMilestoneColumns)
-  .from(milestones)
-  .where(eq(milestones.courseId, courses.id))
-  .orderBy(milestones.dueWeek, milestones.id);
+function buildModuleArray<Fields extends Columns>(columns: Fields, filter?: SQL): JsonArray<Fields> {
+  return buildJsonArray(
+    selectJsonObjects(columns)
+      .from(modules)
+      .where(and(eq(modules.courseId, courses.id), filter))
+      .orderBy(modules.order),
+  );
+}
+
+function buildMilestoneArray<Fields extends Columns>(columns: Fields, filter?: SQL): JsonArray<Fields> {
+  return buildJsonArray(
+    selectJsonObjects(columns)
+      .from(milestones)
+      .where(and(eq(milestones.courseId, courses.id), filter))
+      .orderBy(milestones.dueWeek, milestones.id),
+  );
+}
 
 const studentPositions = selectJsonObjects(positionColumns)
   .from(materialPositions)
@@ -51,20 +62,46 @@ const enrollment = sql<Enrollment | null>`case
   when ${enrollments.id} is not null then ${buildJsonObject(enrollmentColumns)}
 end`;
 
-export const getCourseContentQuery = definePreparedQuery((database) =>
-  database
-    .select({
-      ...visibilityColumns,
-      content: buildJsonText({
-        course: buildJsonObject(courseColumns),
-        enrollment,
-        modules: buildJsonArray(courseModules),
-        milestones: buildJsonArray(courseMilestones),
-        positions: buildJsonArray(studentPositions),
-      }),
-    })
-    .from(courses)
-    .leftJoin(enrollments, isUserEnrollment)
-    .where(eq(courses.id, sql.placeholder('courseId')))
-    .prepare('get_course_content'),
-);
+const requestedLessons = selectJsonObjects({
+  id: materials.id,
+  bodyHash: sql<string>`${materials.bodyHash}`,
+  body: sql<string>`${materials.body}`,
+})
+  .from(materials)
+  .innerJoin(modules, eq(modules.id, materials.moduleId))
+  .where(
+    and(
+      sql`${materials.id} = any(${sql.placeholder('materialIds')})`,
+      eq(modules.courseId, courses.id),
+      isNotNull(materials.body),
+    ),
+  )
+  .orderBy(modules.order, materials.order);
+
+const completedAt = buildJsonTimestamp(moduleCompletedAt);
+
+export const getCourseContentQuery = defineCourseQuery('get_course_content', buildJsonText({
+  course: buildJsonObject(courseColumns),
+  enrollment,
+  modules: buildModuleArray({ ...getTableColumns(modules), completedAt, materials: buildMaterialArray(materialColumns) }),
+  milestones: buildMilestoneArray(studentMilestoneColumns),
+  positions: buildJsonArray(studentPositions),
+}));
+
+export const getCourseOutlineQuery = defineCourseQuery('get_course_outline', buildJsonText({
+  modules: buildModuleArray({ ...getTableColumns(modules), materials: buildMaterialArray(outlineMaterialColumns) }),
+  milestones: buildMilestoneArray(milestoneColumns),
+}));
+
+export const getCourseStateQuery = defineCourseQuery('get_course_state', buildJsonText({
+  course: buildJsonObject(courseColumns),
+  enrollment,
+  completedModules: buildModuleArray({ id: modules.id, completedAt }, isNotNull(moduleCompletedAt)),
+  completedMilestones: buildMilestoneArray(
+    { id: milestones.id, completedAt: studentMilestoneColumns.completedAt },
+    isNotNull(milestoneCompletedAt),
+  ),
+  positions: buildJsonArray(studentPositions),
+}));
+
+export const listLessonsQuery = defineCourseQuery('list_lessons', buildJsonText({ items: buildJsonArray(requestedLessons) }));

@@ -4,18 +4,19 @@ import type { AuthenticatedUser } from '../../http/authenticate.ts';
 import { createNotEnrolledError } from '../course-access/course-access.ts';
 import { requireVisibleCourse } from '../course-access/course-visibility.ts';
 import { hasCourseAccess } from '../enrollments/enrollments.rules.ts';
-import { getCourseContentQuery } from './course-content.query.ts';
-import type { CourseContent } from './course-content.schemas.ts';
+import type { CourseQuery } from './define-course-query.ts';
 
-export async function getCourseContent(
+/** Returns the result of `courseQuery` to staff and to the course's approved students. */
+export async function readCourse<Body>(
   { database }: Dependencies,
   user: AuthenticatedUser,
-  courseId: string,
-): Promise<JsonText<CourseContent>> {
-  const [foundRow] = await getCourseContentQuery(database).execute({ courseId, userId: user.id });
-  const row = requireVisibleCourse(foundRow, user, courseId);
+  courseQuery: CourseQuery<Body>,
+  placeholders: { courseId: string; materialIds?: string[] },
+): Promise<JsonText<Body>> {
+  const [foundRow] = await courseQuery(database).execute({ ...placeholders, userId: user.id });
+  const row = requireVisibleCourse(foundRow, user, placeholders.courseId);
   if (user.role !== 'staff' && !hasCourseAccess(row.enrollmentStatus)) {
-    throw createNotEnrolledError(courseId);
+    throw createNotEnrolledError(placeholders.courseId);
   }
-  return row.content;
+  return row.json;
 }

@@ -1,4 +1,4 @@
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { buildJsonArray, selectJsonObjects } from '../../db/json.ts';
 import { materialImages, materials } from '../../db/schema/courses.ts';
 import { files } from '../../db/schema/files.ts';
@@ -12,11 +12,20 @@ const images = selectJsonObjects({ fileKey: files.key, ...fileColumns, thumbhash
   .where(eq(materialImages.materialId, materials.id))
   .orderBy(files.key);
 
+const { bodyHash, wordCount, ...tableColumns } = getTableColumns(materials);
+
 /** The fields of a `Material`, from `materials` left-joined with `files`. */
 export const materialColumns = {
-  ...getTableColumns(materials),
+  ...tableColumns,
   ...fileColumns,
   pageCount,
   durationSeconds,
   images: buildJsonArray(images),
+};
+
+export const outlineMaterialColumns = {
+  ...materialColumns,
+  body: sql<null>`null`,
+  bodyHash,
+  wordCount,
 };

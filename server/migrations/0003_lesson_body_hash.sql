@@ -1,0 +1,2 @@
+ALTER TABLE "materials" ADD COLUMN "body_hash" text GENERATED ALWAYS AS (md5(body)) STORED;--> statement-breakpoint
+ALTER TABLE "materials" ADD COLUMN "word_count" integer GENERATED ALWAYS AS (cardinality(regexp_split_to_array(body, '[^[:space:][:punct:]][^[:space:]]*')) - 1) STORED;

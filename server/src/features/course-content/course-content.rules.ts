@@ -1,0 +1,1 @@
+export const MAX_LESSON_BATCH_SIZE = 30;
