@@ -34,8 +34,8 @@ export function createTestModule(server, { course, ...values }) {
 }
 
 /** Inserts a text material, unless `type` and its `fileKey` or `url` are given. */
-export function createTestMaterial(server, { module, type = 'text', ...values }) {
-  return insertRow(server, materials, {
+export async function createTestMaterial(server, { module, type = 'text', ...values }) {
+  const { bodyHash, wordCount, ...material } = await insertRow(server, materials, {
     moduleId: module.id,
     order: buildNextOrder(materials.order, eq(materials.moduleId, module.id)),
     type,
@@ -43,6 +43,7 @@ export function createTestMaterial(server, { module, type = 'text', ...values })
     body: type === 'text' ? 'Measure over close-fitting clothes.' : null,
     ...values,
   });
+  return material;
 }
 
 export function createTestMilestone(server, { course, ...values }) {

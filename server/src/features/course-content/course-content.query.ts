@@ -33,7 +33,10 @@ function buildMaterialArray<Fields extends Columns>(columns: Fields): JsonArray<
   );
 }
 
-function buildModuleArray<Fields extends Columns>(columns: Fields, filter?: SQL): JsonArray<Fields> {
+function buildModuleArray<Fields extends Columns>(
+  columns: Fields,
+  filter?: SQL,
+): JsonArray<Fields> {
   return buildJsonArray(
     selectJsonObjects(columns)
       .from(modules)
@@ -42,7 +45,10 @@ function buildModuleArray<Fields extends Columns>(columns: Fields, filter?: SQL)
   );
 }
 
-function buildMilestoneArray<Fields extends Columns>(columns: Fields, filter?: SQL): JsonArray<Fields> {
+function buildMilestoneArray<Fields extends Columns>(
+  columns: Fields,
+  filter?: SQL,
+): JsonArray<Fields> {
   return buildJsonArray(
     selectJsonObjects(columns)
       .from(milestones)
@@ -80,28 +86,50 @@ const requestedLessons = selectJsonObjects({
 
 const completedAt = buildJsonTimestamp(moduleCompletedAt);
 
-export const getCourseContentQuery = defineCourseQuery('get_course_content', buildJsonText({
-  course: buildJsonObject(courseColumns),
-  enrollment,
-  modules: buildModuleArray({ ...getTableColumns(modules), completedAt, materials: buildMaterialArray(materialColumns) }),
-  milestones: buildMilestoneArray(studentMilestoneColumns),
-  positions: buildJsonArray(studentPositions),
-}));
+export const getCourseContentQuery = defineCourseQuery(
+  'get_course_content',
+  buildJsonText({
+    course: buildJsonObject(courseColumns),
+    enrollment,
+    modules: buildModuleArray({
+      ...getTableColumns(modules),
+      completedAt,
+      materials: buildMaterialArray(materialColumns),
+    }),
+    milestones: buildMilestoneArray(studentMilestoneColumns),
+    positions: buildJsonArray(studentPositions),
+  }),
+);
 
-export const getCourseOutlineQuery = defineCourseQuery('get_course_outline', buildJsonText({
-  modules: buildModuleArray({ ...getTableColumns(modules), materials: buildMaterialArray(outlineMaterialColumns) }),
-  milestones: buildMilestoneArray(milestoneColumns),
-}));
+export const getCourseOutlineQuery = defineCourseQuery(
+  'get_course_outline',
+  buildJsonText({
+    modules: buildModuleArray({
+      ...getTableColumns(modules),
+      materials: buildMaterialArray(outlineMaterialColumns),
+    }),
+    milestones: buildMilestoneArray(milestoneColumns),
+  }),
+);
 
-export const getCourseStateQuery = defineCourseQuery('get_course_state', buildJsonText({
-  course: buildJsonObject(courseColumns),
-  enrollment,
-  completedModules: buildModuleArray({ id: modules.id, completedAt }, isNotNull(moduleCompletedAt)),
-  completedMilestones: buildMilestoneArray(
-    { id: milestones.id, completedAt: studentMilestoneColumns.completedAt },
-    isNotNull(milestoneCompletedAt),
-  ),
-  positions: buildJsonArray(studentPositions),
-}));
+export const getCourseStateQuery = defineCourseQuery(
+  'get_course_state',
+  buildJsonText({
+    course: buildJsonObject(courseColumns),
+    enrollment,
+    completedModules: buildModuleArray(
+      { id: modules.id, completedAt },
+      isNotNull(moduleCompletedAt),
+    ),
+    completedMilestones: buildMilestoneArray(
+      { id: milestones.id, completedAt: studentMilestoneColumns.completedAt },
+      isNotNull(milestoneCompletedAt),
+    ),
+    positions: buildJsonArray(studentPositions),
+  }),
+);
 
-export const listLessonsQuery = defineCourseQuery('list_lessons', buildJsonText({ items: buildJsonArray(requestedLessons) }));
+export const listLessonsQuery = defineCourseQuery(
+  'list_lessons',
+  buildJsonText({ items: buildJsonArray(requestedLessons) }),
+);

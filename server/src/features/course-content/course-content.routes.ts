@@ -1,8 +1,19 @@
 import { idParamsSchema } from '../../http/common.schemas.ts';
 import { defineRoute } from '../../http/define-route.ts';
 import { respondWithJson } from '../../http/responders.ts';
-import { getCourseContentQuery, getCourseOutlineQuery, getCourseStateQuery, listLessonsQuery } from './course-content.query.ts';
-import { courseContentSchema, courseOutlineSchema, courseStateSchema, lessonListSchema, lessonQuerySchema } from './course-content.schemas.ts';
+import {
+  getCourseContentQuery,
+  getCourseOutlineQuery,
+  getCourseStateQuery,
+  listLessonsQuery,
+} from './course-content.query.ts';
+import {
+  courseContentSchema,
+  courseOutlineSchema,
+  courseStateSchema,
+  lessonListSchema,
+  lessonQuerySchema,
+} from './course-content.schemas.ts';
 import { readCourse } from './course-content.service.ts';
 
 export const courseContentRoutes = [
@@ -52,6 +63,9 @@ export const courseContentRoutes = [
     query: lessonQuerySchema,
     responder: respondWithJson(lessonListSchema),
     handler: (dependencies, { user, params, query }) =>
-      readCourse(dependencies, user, listLessonsQuery, { courseId: params.id, materialIds: query.ids }),
+      readCourse(dependencies, user, listLessonsQuery, {
+        courseId: params.id,
+        materialIds: query.ids,
+      }),
   }),
 ];

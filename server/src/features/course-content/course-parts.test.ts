@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createEnrolledCourse, createTestMaterial, createTestMilestone } from '../../../test/support/course-factories.ts';
+import {
+  createEnrolledCourse,
+  createTestMaterial,
+  createTestMilestone,
+} from '../../../test/support/course-factories.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { createTestStudent } from '../../../test/support/user-factories.ts';
 
@@ -24,7 +28,9 @@ describe('the outline', () => {
 
     const response = await getPart('outline');
 
-    expect(response.body.modules[0].materials).toMatchObject([{ body: null, bodyHash, wordCount: 6 }]);
+    expect(response.body.modules[0].materials).toMatchObject([
+      { body: null, bodyHash, wordCount: 6 },
+    ]);
   });
 
   it('is unchanged by a completion', async () => {

@@ -17,7 +17,10 @@ export type CourseQuery<Body> = (database: Database) => {
 };
 
 /** Selects `json` for course `courseId`, with the enrollment of `userId` in scope. */
-export function defineCourseQuery<Body>(name: string, json: SQL<JsonText<Body>>): CourseQuery<Body> {
+export function defineCourseQuery<Body>(
+  name: string,
+  json: SQL<JsonText<Body>>,
+): CourseQuery<Body> {
   return definePreparedQuery((database) =>
     database
       .select({ ...visibilityColumns, json })
