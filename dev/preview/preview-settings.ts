@@ -14,4 +14,6 @@ export interface PreviewSettings {
   scheduledNotifications: LocalNotification[];
   /** A tap that the app has not handled yet. */
   tappedNotificationId: string | null;
+  /** The photo that is found after a reload during which the camera was open. */
+  cameraPhotoUri?: string;
 }

@@ -1,4 +1,5 @@
 import type { PickedFile, Pickers } from '@/device/pickers';
+import { previewSettingsStore } from '../preview-settings.store';
 
 async function chooseFiles(mimeTypes: string[], isMultiple: boolean): Promise<PickedFile[]> {
   const input = document.createElement('input');
@@ -33,7 +34,10 @@ export const browserPickers: Pickers = {
     ),
   pickDocuments: ({ mimeTypes, isMultiple }) => chooseFiles(mimeTypes, isMultiple),
   recoverFiles: async () => [],
-  findCameraPhoto: async () => null,
+  async findCameraPhoto() {
+    const uri = previewSettingsStore.getState().cameraPhotoUri;
+    return uri ? { uri, name: null, mime: 'image/jpeg', durationSeconds: null } : null;
+  },
   async inspectFile(uri, headerLength) {
     const blob = await (await fetch(uri)).blob();
     const header = new Uint8Array(await blob.slice(0, headerLength).arrayBuffer());

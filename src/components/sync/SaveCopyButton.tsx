@@ -2,6 +2,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useAsyncAction } from '@/hooks/use-async-action';
 import { useErrorToast } from '@/hooks/use-error-toast';
 import { shareUpload } from '@/offline/files/share-file';
 import { useSession } from '@/session/session-context';
@@ -13,6 +14,10 @@ export function SaveCopyButton({ fileKey }: { fileKey: string }): ReactElement |
   const session = useSession();
   const showError = useErrorToast();
   const upload = useStore(session.uploadQueue.store, (uploads) => uploads[fileKey]);
+  // Android rejects a second share while the first one's sheet is open.
+  const shareAction = useAsyncAction(async () => {
+    if (upload) await shareUpload(session, upload).catch(showError);
+  });
   if (!upload) return null;
 
   return (
@@ -22,7 +27,8 @@ export function SaveCopyButton({ fileKey }: { fileKey: string }): ReactElement |
       className="grow"
       icon={Share}
       label={t('picker.saveCopy')}
-      onPress={() => shareUpload(session, upload).catch(showError)}
+      isLoading={shareAction.isPending}
+      onPress={shareAction.run}
     />
   );
 }
