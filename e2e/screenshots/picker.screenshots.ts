@@ -31,7 +31,12 @@ test('transparent line work', async ({ page, phone, registerStudent }) => {
   await createProject(student);
   await phone.launchAppAs(student);
   await openProject(page);
-  const colorPairs = [['white', 'white'], ['black', 'black'], ['white', 'black'], ['gray', 'gray']];
+  const colorPairs = [
+    ['white', 'white'],
+    ['black', 'black'],
+    ['white', 'black'],
+    ['gray', 'gray'],
+  ];
   const files = await Promise.all(colorPairs.map((colors) => createLineWork(page, colors)));
 
   await pressButton(page, 'Add work');
