@@ -12,6 +12,7 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { useSavedFileCleanup } from '@/queries/files/use-saved-file-cleanup';
 import { useSession } from '@/session/session-context';
 import { fileHolders } from './file-holders';
+import { TransferKeepAwake } from './TransferKeepAwake';
 
 function StudentSync(): null {
   useCoursePrefetch();
@@ -24,7 +25,7 @@ function StudentSync(): null {
 }
 
 /** Refreshes data on reconnection and on return to the foreground, whichever screen is open. */
-export function BackgroundSync(): ReactElement | null {
+export function BackgroundSync(): ReactElement {
   const { account, mutationQueue } = useSession();
   const isOnline = useIsOnline();
 
@@ -39,5 +40,10 @@ export function BackgroundSync(): ReactElement | null {
     return () => subscription.remove();
   }, [mutationQueue]);
 
-  return account?.role === 'student' ? <StudentSync /> : null;
+  return (
+    <>
+      <TransferKeepAwake />
+      {account?.role === 'student' && <StudentSync />}
+    </>
+  );
 }

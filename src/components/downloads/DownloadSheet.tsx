@@ -10,7 +10,7 @@ import { formatBytes } from '@/lib/format-bytes';
 import { hasTransfer } from '@/offline/downloads/download-state';
 import type { DownloadTarget } from '@/offline/downloads/download-target';
 import { calculateShortfallBytes } from '@/offline/downloads/free-space';
-import { useIsCellularRestricted } from '@/queries/downloads/downloads';
+import { useIsCellularRestricted } from '@/queries/downloads/use-is-cellular-restricted';
 import { useFreeBytes } from '@/queries/downloads/use-free-bytes';
 import { IconTile } from '../ui/IconTile';
 import { Notice } from '../ui/Notice';

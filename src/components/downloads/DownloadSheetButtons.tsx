@@ -33,6 +33,7 @@ export function DownloadSheetButtons({
     paused: t('downloads.action.resume'),
     failed: t('common.retry'),
   };
+  const isStarted = hasTransfer(state);
   const startLabel = startLabels[state];
   const createPressHandler = (action: () => void) => (): void => {
     onClose();
@@ -45,7 +46,7 @@ export function DownloadSheetButtons({
         <Button
           label={needsWifi ? t('downloads.action.downloadOnWifi') : startLabel}
           isDisabled={!hasSpace}
-          onPress={createPressHandler(actions.startDownload)}
+          onPress={createPressHandler(isStarted ? actions.resumeDownload : actions.startDownload)}
         />
       ) : null}
       {needsWifi && (
@@ -53,7 +54,9 @@ export function DownloadSheetButtons({
           variant="tinted"
           label={t('downloads.action.useCellular')}
           isDisabled={!hasSpace}
-          onPress={createPressHandler(actions.startOnCellular)}
+          onPress={createPressHandler(
+            isStarted ? actions.resumeOnCellular : actions.startOnCellular,
+          )}
         />
       )}
       {isRunning(state) && (
@@ -63,14 +66,14 @@ export function DownloadSheetButtons({
           onPress={createPressHandler(actions.pauseDownload)}
         />
       )}
-      {hasTransfer(state) && (
+      {isStarted && (
         <Button
           variant="danger"
           label={t('downloads.action.cancel')}
           onPress={createPressHandler(actions.cancelDownload)}
         />
       )}
-      {hasSavedCopy && !hasTransfer(state) && (
+      {hasSavedCopy && !isStarted && (
         <Button
           variant="danger"
           label={t('downloads.action.remove')}

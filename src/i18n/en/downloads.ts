@@ -9,7 +9,7 @@ export const downloads = {
   unknownCourse: 'Course',
   inProgress: 'In progress',
   onThisPhone: 'On this phone',
-  keepOpen: 'Downloads pause when you leave Croquis. This screen stays on until they finish.',
+  keepOpen: 'Downloads pause when you leave Croquis. The screen stays on until they finish.',
   wifiOnly: 'Download on Wi-Fi only',
   freeSpace: '{{size}} free on this phone',
   videoSize: 'Video {{size}}',

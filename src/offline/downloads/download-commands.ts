@@ -1,4 +1,3 @@
-import { isTransientErrorCode } from '@/lib/app-error';
 import { removeMatchingRecords, type PersistedCollection } from '@/stores/persisted-collection';
 import { getNextSequence } from '../sequence';
 import { hasCurrentCopy, type Download, type DownloadSource } from './download';
@@ -18,8 +17,8 @@ export interface DownloadCommands {
   pauseDownloads(materialIds: string[]): Promise<void>;
   /** Resumes paused and failed transfers with their order and Wi-Fi rule unchanged. */
   resumeDownloads(materialIds: string[]): Promise<void>;
-  /** Resumes the transfers that failed for lack of a network or of space. */
-  resumeInterruptedDownloads(): Promise<void>;
+  /** Resumes a failed transfer after all others. */
+  requeueDownload(materialId: string): Promise<void>;
   /** Exempts the current transfers from the Wi-Fi only preference. */
   allowCellular(materialIds: string[]): Promise<void>;
   /** Discards the unfinished transfers of `target` and keeps its saved copies. */
@@ -27,8 +26,8 @@ export interface DownloadCommands {
   removeDownloads(target: DownloadTarget): Promise<void>;
   /** Applies a course's new, replaced and deleted materials. `course` must be a server response. */
   reconcileCourse(course: DownloadTarget): Promise<void>;
-  /** Removes the downloads of every other course. `courseIds` must be from a server response. */
-  retainCourses(courseIds: string[]): Promise<void>;
+  /** Removes the downloads of each course for which the server reported `isInaccessible`. */
+  removeCourses(isInaccessible: (courseId: string) => boolean): Promise<void>;
 }
 
 export type DefineCommand = <Arguments extends unknown[]>(
@@ -36,11 +35,6 @@ export type DefineCommand = <Arguments extends unknown[]>(
 ) => (...args: Arguments) => Promise<void>;
 
 const PENDING_FIELDS = { status: 'pending', errorCode: null, shortfallBytes: 0 } as const;
-
-function isInterrupted({ status, errorCode }: Download): boolean {
-  if (status !== 'failed' || !errorCode) return false;
-  return errorCode === 'disk_full' || isTransientErrorCode(errorCode);
-}
 
 /** The commands change records only. `defineCommand` applies each change to transfers and files. */
 export function createDownloadCommands(
@@ -95,10 +89,12 @@ export function createDownloadCommands(
         if (getRecord(id)?.status !== 'idle') await patchRecord(id, PENDING_FIELDS);
       }
     }),
-    resumeInterruptedDownloads: defineCommand(async () => {
-      for (const { id } of listRecords().filter(isInterrupted)) {
-        await patchRecord(id, PENDING_FIELDS);
-      }
+    requeueDownload: defineCommand(async (materialId) => {
+      if (getRecord(materialId)?.status !== 'failed') return;
+      await patchRecord(materialId, {
+        ...PENDING_FIELDS,
+        sequence: getNextSequence(listRecords()),
+      });
     }),
     allowCellular: defineCommand(async (materialIds) => {
       for (const id of materialIds) await patchRecord(id, { allowsCellular: true });
@@ -122,9 +118,9 @@ export function createDownloadCommands(
       );
       for (const source of course.sources) await reconcileSource(source);
     }),
-    retainCourses: defineCommand(async (courseIds) => {
-      await subscriptions.retainCourses(courseIds);
-      await removeMatchingRecords(downloads, ({ courseId }) => !courseIds.includes(courseId));
+    removeCourses: defineCommand(async (isInaccessible) => {
+      await subscriptions.removeCourses(isInaccessible);
+      await removeMatchingRecords(downloads, ({ courseId }) => isInaccessible(courseId));
     }),
   };
 }

@@ -11,6 +11,7 @@ import {
   getFileName,
   getSavedFileName,
   isCellularRestricted,
+  isRunnable,
   wifiOnlyPreference,
   type Download,
 } from './download';
@@ -20,12 +21,13 @@ import {
   type DownloadCommands,
 } from './download-commands';
 import { createDownloadFiles, type ProgressByFileName } from './download-files';
-import { openDownloadSubscriptions } from './download-subscriptions';
+import { openDownloadSubscriptions, type DownloadSubscriptions } from './download-subscriptions';
 
 export interface DownloadQueue extends DownloadCommands {
   /** By material id. */
   store: StoreApi<RecordsById<Download>>;
   progressStore: StoreApi<ProgressByFileName>;
+  subscriptionStore: DownloadSubscriptions['store'];
   close(): Promise<void>;
 }
 
@@ -59,13 +61,13 @@ export async function openDownloadQueue({
     downloads.listRecords().find((download) => getFileName(download) === fileName);
 
   const scheduler = createTransferScheduler({
+    api,
     connectivity,
     listRunnableIds() {
       const isWifiOnly = selectPreference(devicePreferences.store.getState(), wifiOnlyPreference);
       const isRestricted = isCellularRestricted(connectivity.getState(), isWifiOnly);
       return sortBySequence(downloads.listRecords())
-        .filter(({ status }) => status === 'pending')
-        .filter(({ allowsCellular }) => allowsCellular || !isRestricted)
+        .filter((download) => isRunnable(download, isRestricted))
         .map(getFileName);
     },
     async runTransfer(fileName, context) {
@@ -85,6 +87,8 @@ export async function openDownloadQueue({
       const shortfallBytes = await files.getShortfallBytes(download);
       await downloads.patchRecord(download.id, { status: 'failed', errorCode, shortfallBytes });
     },
+    listRecords: () => sortBySequence(downloads.listRecords()),
+    requeueRecord: (id) => commands.requeueDownload(id),
   });
 
   const commandMutex = new Mutex();
@@ -105,19 +109,19 @@ export async function openDownloadQueue({
     };
   const commands = createDownloadCommands(downloads, subscriptions, defineCommand);
 
-  const resumeTransfers = (): void =>
-    void commands.resumeInterruptedDownloads().catch(createFailureLogger('resume downloads'));
-  const unsubscribeFromConnectivity = connectivity.subscribe(resumeTransfers);
   const unsubscribeFromPreferences = devicePreferences.store.subscribe(scheduler.scheduleTransfers);
-  resumeTransfers();
+  await files
+    .deleteUnreferencedFiles(downloads.listRecords)
+    .catch(createFailureLogger('delete unreferenced downloads'));
+  scheduler.restoreTransfers();
 
   return {
     ...commands,
     store: downloads.store,
     progressStore: files.progressStore,
+    subscriptionStore: subscriptions.store,
     async close() {
       isClosed = true;
-      unsubscribeFromConnectivity();
       unsubscribeFromPreferences();
       await Promise.all([scheduler.close(), commandMutex.waitForUnlock()]);
     },

@@ -1,5 +1,10 @@
+import type { StoreApi } from 'zustand/vanilla';
 import type { KeyValueStorage } from '@/device/key-value-storage';
-import { openPersistedCollection, removeMatchingRecords } from '@/stores/persisted-collection';
+import {
+  openPersistedCollection,
+  removeMatchingRecords,
+  type RecordsById,
+} from '@/stores/persisted-collection';
 import type { DownloadSource } from './download';
 import type { DownloadTarget } from './download-target';
 
@@ -13,10 +18,19 @@ interface Subscription {
 
 /** Which courses and modules download their new and replaced materials automatically. */
 export interface DownloadSubscriptions {
+  store: StoreApi<RecordsById<Subscription>>;
   isSubscribed(source: DownloadSource): boolean;
   includeTarget(target: DownloadTarget): Promise<void>;
   excludeTarget(target: DownloadTarget): Promise<void>;
-  retainCourses(courseIds: string[]): Promise<void>;
+  removeCourses(isMatch: (courseId: string) => boolean): Promise<void>;
+}
+
+/** True when the user requested `target` as a whole, or the course that contains it. */
+export function selectIsRequested(
+  subscriptions: RecordsById<Subscription>,
+  { id, courseId }: DownloadTarget,
+): boolean {
+  return (subscriptions[id] ?? subscriptions[courseId])?.isEnabled ?? false;
 }
 
 export async function openDownloadSubscriptions(
@@ -35,6 +49,7 @@ export async function openDownloadSubscriptions(
   }
 
   return {
+    store: subscriptions.store,
     isSubscribed: ({ id, moduleId, courseId }) =>
       (getRecord(id) ?? getRecord(moduleId) ?? getRecord(courseId))?.isEnabled ?? false,
     async includeTarget(target) {
@@ -47,7 +62,7 @@ export async function openDownloadSubscriptions(
       await clearTarget(target);
       if (kind !== 'course') await putRecord({ id, courseId, isEnabled: false });
     },
-    retainCourses: (courseIds) =>
-      removeMatchingRecords(subscriptions, ({ courseId }) => !courseIds.includes(courseId)),
+    removeCourses: (isMatch) =>
+      removeMatchingRecords(subscriptions, ({ courseId }) => isMatch(courseId)),
   };
 }

@@ -57,3 +57,7 @@ export function hasCurrentCopy(download: Download | undefined, { file }: Downloa
 export function isCellularRestricted(network: ConnectivityState, isWifiOnly: boolean): boolean {
   return isWifiOnly && network.isOnline && !network.isWifi;
 }
+
+export function isRunnable({ status, allowsCellular }: Download, isRestricted: boolean): boolean {
+  return status === 'pending' && (allowsCellular || !isRestricted);
+}

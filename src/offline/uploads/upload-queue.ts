@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Dependencies } from '@/device/device';
-import { isTransientErrorCode } from '@/lib/app-error';
 import { createFailureLogger } from '@/lib/logger';
 import type { ApiClient } from '@/services/api-client';
 import { openPersistedCollection, type RecordsById } from '@/stores/persisted-collection';
@@ -66,26 +65,18 @@ export async function openUploadQueue(
     await uploads.patchRecord(fileKey, getPendingFields());
   }
 
-  /** An unstable connection exhausts the retries before the phone reports that it is offline. */
-  async function retryTransientFailures(): Promise<void> {
-    for (const { id, errorCode } of listUploads()) {
-      if (errorCode && isTransientErrorCode(errorCode)) await retryUpload(id);
-    }
-  }
-
   const scheduler = createTransferScheduler({
+    api,
     connectivity,
     listRunnableIds: () =>
       listUploads().flatMap(({ id, status }) => (status === 'pending' ? id : [])),
     runTransfer,
     markFailed: (id, errorCode) => uploads.patchRecord(id, { status: 'failed', errorCode }),
-  });
-  const unsubscribe = connectivity.subscribe((state, previousState) => {
-    if (state.isOnline && !previousState.isOnline)
-      retryTransientFailures().catch(createFailureLogger('retry uploads'));
+    listRecords: listUploads,
+    requeueRecord: retryUpload,
   });
   uploads.store.subscribe(scheduler.scheduleTransfers);
-  scheduler.scheduleTransfers();
+  scheduler.restoreTransfers();
 
   return {
     store: uploads.store,
@@ -120,9 +111,6 @@ export async function openUploadQueue(
       for (const { path } of removedUploads)
         await fileSystem.deleteFile(path).catch(createFailureLogger('delete an upload copy'));
     },
-    close() {
-      unsubscribe();
-      return scheduler.close();
-    },
+    close: scheduler.close,
   };
 }

@@ -3,15 +3,18 @@ import { useErrorToast } from '@/hooks/use-error-toast';
 import type { DownloadCommands } from '@/offline/downloads/download-commands';
 import type { DownloadTarget } from '@/offline/downloads/download-target';
 import { useSession } from '@/session/session-context';
+import { useIsCellularRestricted } from './use-is-cellular-restricted';
 
 type RunCommand = (command: (queue: DownloadCommands) => Promise<void>) => void;
 
 interface DownloadActions {
-  /** A single material starts on any network; a module or course follows the Wi-Fi preference. */
+  /** A single material starts on the current network; a module or course follows the Wi-Fi preference. */
   startDownload(): void;
   startOnCellular(): void;
   pauseDownload(): void;
+  /** Unlike `startDownload`, leaves the cancelled materials of a module or course out. */
   resumeDownload(): void;
+  resumeOnCellular(): void;
   cancelDownload(): void;
   removeDownload(): void;
 }
@@ -33,12 +36,20 @@ export function useDownloadActions(target: DownloadTarget): DownloadActions {
   const materialIds = target.sources.map(({ id }) => id);
   const enqueueTarget = (allowsCellular: boolean): void =>
     runCommand((queue) => queue.enqueueDownloads(target, { allowsCellular }));
+  const resumeTarget = (allowsCellular: boolean): void =>
+    runCommand(async (queue) => {
+      if (allowsCellular) await queue.allowCellular(materialIds);
+      await queue.resumeDownloads(materialIds);
+    });
+  // A request made on Wi-Fi or offline is no consent to mobile data.
+  const hasCellularConsent = useIsCellularRestricted() && target.kind === 'material';
 
   return {
-    startDownload: () => enqueueTarget(target.kind === 'material'),
+    startDownload: () => enqueueTarget(hasCellularConsent),
     startOnCellular: () => enqueueTarget(true),
     pauseDownload: () => runCommand((queue) => queue.pauseDownloads(materialIds)),
-    resumeDownload: () => runCommand((queue) => queue.resumeDownloads(materialIds)),
+    resumeDownload: () => resumeTarget(hasCellularConsent),
+    resumeOnCellular: () => resumeTarget(true),
     cancelDownload: () => runCommand((queue) => queue.cancelDownloads(target)),
     removeDownload: () => runCommand((queue) => queue.removeDownloads(target)),
   };

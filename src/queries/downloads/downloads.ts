@@ -2,13 +2,10 @@ import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { usePreference } from '@/hooks/use-preference';
 import {
   getFileName,
   getSavedFileName,
   hasCurrentCopy,
-  isCellularRestricted,
-  wifiOnlyPreference,
   type Download,
 } from '@/offline/downloads/download';
 import {
@@ -16,10 +13,12 @@ import {
   getDownloadState,
   type DownloadState,
 } from '@/offline/downloads/download-state';
+import { selectIsRequested } from '@/offline/downloads/download-subscriptions';
 import { createMaterialTarget, type DownloadTarget } from '@/offline/downloads/download-target';
 import type { Material } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
 import { useDownloadCommand } from './downloads.commands';
+import { useIsCellularRestricted } from './use-is-cellular-restricted';
 
 export interface DownloadProgress {
   receivedBytes: number;
@@ -32,7 +31,7 @@ export interface MaterialFile {
   /** The verified copy in the app's storage, which may be outdated. */
   path: string | undefined;
   isOutdated: boolean;
-  /** Downloads the current version first, on any network. Does nothing when it is saved. */
+  /** Downloads the current version first, on the current network. Does nothing when it is saved. */
   startDownload(): void;
 }
 
@@ -55,14 +54,19 @@ export function useTargetDownloads({ sources }: DownloadTarget): (Download | und
   );
 }
 
-export function useIsCellularRestricted(): boolean {
-  const [isWifiOnly] = usePreference(wifiOnlyPreference);
-  return useStore(useSession().device.connectivity, (network) =>
-    isCellularRestricted(network, isWifiOnly),
+/** While a requested course or module transfers, its cancelled and removed materials do not count. */
+function useRequestedTarget(target: DownloadTarget): DownloadTarget {
+  const downloads = useTargetDownloads(target);
+  const isRequested = useStore(useSession().downloadQueue.subscriptionStore, (subscriptions) =>
+    selectIsRequested(subscriptions, target),
   );
+  const isTransferring = downloads.some((download) => download && download.status !== 'idle');
+  if (!isRequested || !isTransferring) return target;
+  return { ...target, sources: target.sources.filter((_, index) => downloads[index]) };
 }
 
-export function useDownloadState(target: DownloadTarget): DownloadState {
+export function useDownloadState(wholeTarget: DownloadTarget): DownloadState {
+  const target = useRequestedTarget(wholeTarget);
   const downloads = useTargetDownloads(target);
   const network = { isOnline: useIsOnline(), isCellularRestricted: useIsCellularRestricted() };
   return useStore(useSession().downloadQueue.progressStore, (progress) =>
@@ -75,8 +79,9 @@ export function useDownloadState(target: DownloadTarget): DownloadState {
   );
 }
 
-/** Re-renders its component for each chunk of `target`, and for no other. */
-export function useDownloadProgress(target: DownloadTarget): DownloadProgress {
+/** Re-renders its component for each chunk of `wholeTarget`, and for no other. */
+export function useDownloadProgress(wholeTarget: DownloadTarget): DownloadProgress {
+  const target = useRequestedTarget(wholeTarget);
   const downloads = useTargetDownloads(target);
   const receivedBytes = useStore(useSession().downloadQueue.progressStore, (progress) =>
     sumValues(
@@ -110,9 +115,10 @@ export function useMaterialFile(courseId: string, material: Material): MaterialF
   const fileName = download && getSavedFileName(download);
   const path = fileName ? `${scopes.downloads}/${fileName}` : undefined;
 
+  const allowsCellular = useIsCellularRestricted();
   const startDownload = useCallback(() => {
-    runCommand((queue) => queue.enqueueDownloads(target, { isUrgent: true, allowsCellular: true }));
-  }, [runCommand, target]);
+    runCommand((queue) => queue.enqueueDownloads(target, { isUrgent: true, allowsCellular }));
+  }, [runCommand, target, allowsCellular]);
 
   return { state, path, isOutdated: path !== undefined && state !== 'downloaded', startDownload };
 }

@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useKeepAwake } from 'expo-keep-awake';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,27 +9,15 @@ import { Text } from '@/components/ui/Text';
 import type { TextButtonProps } from '@/components/ui/TextButton';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { Download } from '@/offline/downloads/download';
-import { useIsCellularRestricted } from '@/queries/downloads/downloads';
+import { useIsCellularRestricted } from '@/queries/downloads/use-is-cellular-restricted';
 import { useDownloadCommand } from '@/queries/downloads/downloads.commands';
 import { TransferRow } from './TransferRow';
 
 const COLLAPSED_ROW_COUNT = 4;
 
-/** The system suspends the app, and with it the transfers, when the display turns off. */
-function KeepAwakeNote(): ReactElement {
-  const { t } = useTranslation();
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return (
-    <Text variant="caption" color="muted-foreground" className="-mt-1 px-4">
-      {t('downloads.keepOpen')}
-    </Text>
-  );
-}
-
 export function TransferSection({ transfers }: { transfers: Download[] }): ReactElement {
   const { t } = useTranslation();
   const runCommand = useDownloadCommand();
-  const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const isCellularRestricted = useIsCellularRestricted();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -86,7 +72,11 @@ export function TransferSection({ transfers }: { transfers: Download[] }): React
           />
         )}
       </ListGroup>
-      {isRunning && isFocused && <KeepAwakeNote />}
+      {isRunning && (
+        <Text variant="caption" color="muted-foreground" className="-mt-1 px-4">
+          {t('downloads.keepOpen')}
+        </Text>
+      )}
     </>
   );
 }
