@@ -97,6 +97,7 @@ it('keeps a work item that was added to the portfolio', async () => {
 it.each([
   ['staff', 'grades', { label: 'Outdated' }],
   ['staff', 'materials', { body: 'Outdated' }],
+  ['staff', 'milestones', { title: 'Outdated' }],
   ['student', 'notes', { body: 'Outdated' }],
 ])('refuses %s the deletion of changed %s', async (role, type, expectedValues) => {
   const { ids, ...clients } = await createClients();

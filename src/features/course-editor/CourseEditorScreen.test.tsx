@@ -31,7 +31,10 @@ describe('details', () => {
     await fillField('Seats', text);
     await pressButton('Save changes');
 
-    expect(await waitForRequest('PATCH /courses/{id}')).toEqual({ seatLimit: 24 });
+    expect(await waitForRequest('PATCH /courses/{id}')).toEqual({
+      seatLimit: 24,
+      expectedValues: { seatLimit: 16 },
+    });
   });
 
   it.each([
@@ -175,7 +178,10 @@ describe('modules', () => {
     await fillField('Title', 'Grain and bias ');
     await pressButton('Save');
 
-    expect(await waitForRequest('PATCH /modules/{id}')).toEqual({ title: 'Grain and bias' });
+    expect(await waitForRequest('PATCH /modules/{id}')).toEqual({
+      title: 'Grain and bias',
+      expectedValues: { title: 'Grain' },
+    });
   });
 
   it('shows the affected student count before a deletion', async () => {
@@ -215,7 +221,10 @@ describe('milestones', () => {
 
     await pressButton('Save');
 
-    expect(await waitForRequest('PATCH /milestones/{id}')).toEqual({ dueWeek: 2 });
+    expect(await waitForRequest('PATCH /milestones/{id}')).toEqual({
+      dueWeek: 2,
+      expectedValues: { dueWeek: 4 },
+    });
   });
 
   it('steps to the next week', async () => {
@@ -258,7 +267,10 @@ describe('milestones', () => {
     await fillField('Due in week', '2');
     await pressButton('Save');
 
-    expect(await waitForRequest('PATCH /milestones/{id}')).toEqual({ dueWeek: 2 });
+    expect(await waitForRequest('PATCH /milestones/{id}')).toEqual({
+      dueWeek: 2,
+      expectedValues: { dueWeek: 4 },
+    });
   });
 
   it('deletes a milestone', async () => {

@@ -56,6 +56,8 @@ export const catalogue = {
   withdrawal: {
     label: 'Withdraw',
     offline: 'Withdrawing needs a connection.',
+    approved: 'You’ve been accepted, so nothing was withdrawn.',
+    changed: 'Your status in this course has changed, so nothing was withdrawn.',
     applied: {
       label: 'Withdraw your application',
       title: 'Withdraw your application?',

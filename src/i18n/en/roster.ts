@@ -32,6 +32,7 @@ export const roster = {
     hint_one: 'The only seat in {{title}} is taken.',
     hint_other: 'All {{count}} seats in {{title}} are taken.',
     invalid: 'Enter a whole number from {{min, number}} to {{max, number}}.',
+    changed: 'Someone has just changed the seats to {{seatLimit, number}}.',
     submit: 'Save and approve',
   },
   students: {

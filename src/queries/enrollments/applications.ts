@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { useAsyncAction, type AsyncAction } from '@/hooks/use-async-action';
 import { useToast } from '@/hooks/use-toast';
+import { getCurrentRecord } from '@/lib/app-error';
 import { createCacheUpdate } from '@/offline/cache/cache-update';
 import type { PersistedCache } from '@/offline/cache/persisted-cache';
 import { readData } from '@/services/api-client';
@@ -11,6 +12,7 @@ import type {
   Enrollment,
 } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
+import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
 import { CATALOGUE_KEY } from '../courses/catalogue';
 import { getCourseDetailKey } from '../courses/courses';
 import { DASHBOARD_KEY } from '../dashboard/dashboard';
@@ -61,13 +63,28 @@ export function useApplication(course: DashboardCourse): AsyncAction<[]> {
   });
 }
 
-export function useWithdrawal({ id, course }: DashboardEnrollment): AsyncAction<[]> {
+/** Withdraws only an enrollment that still has `status`. Otherwise it calls `onConflict` and shows why. */
+export function useWithdrawal(
+  { id, course, status }: DashboardEnrollment,
+  onConflict: () => void,
+): AsyncAction<[]> {
   const { api, cache } = useSession();
-  return useAsyncAction(() => {
+  const showToast = useToast();
+  return useAsyncAction(async () => {
     const request = api.PATCH('/enrollments/{id}', {
       params: { path: { id } },
-      body: { action: 'withdraw' },
+      body: { action: 'withdraw', expectedValues: { status } },
     });
-    return saveEnrollment(cache, course, request);
+    try {
+      await saveEnrollment(cache, course, request);
+    } catch (error) {
+      const enrollment = getCurrentRecord(error) as Enrollment | undefined;
+      if (!enrollment) throw error;
+      const wasApproved = status === 'applied' && hasCourseAccess(enrollment.status);
+      onConflict();
+      showToast({
+        message: t(wasApproved ? 'catalogue.withdrawal.approved' : 'catalogue.withdrawal.changed'),
+      });
+    }
   });
 }

@@ -1,8 +1,12 @@
 import { partialMatchKey } from '@tanstack/react-query';
-import { getErrorCode } from '@/lib/app-error';
+import { getCurrentRecord, getErrorCode } from '@/lib/app-error';
 import type { CacheUpdate } from '@/offline/cache/cache-update';
 import { readData } from '@/services/api-client';
-import type { Enrollment, EnrollmentAction, StaffEnrollment } from '@/services/generated/api';
+import type {
+  Enrollment,
+  StaffEnrollment,
+  UpdateEnrollmentRequest,
+} from '@/services/generated/api';
 import type { Session } from '@/session/session';
 import type { Decision } from '@server/features/enrollments/enrollments.rules';
 import { createItemRemoval, createPageUpdate } from '../core/page-updates';
@@ -11,8 +15,8 @@ import { getRosterKey } from './roster';
 
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
-function sendAction({ api }: Session, id: string, action: EnrollmentAction): Promise<unknown> {
-  return api.PATCH('/enrollments/{id}', { params: { path: { id } }, body: { action } });
+function sendAction({ api }: Session, id: string, body: UpdateEnrollmentRequest): Promise<unknown> {
+  return api.PATCH('/enrollments/{id}', { params: { path: { id } }, body });
 }
 
 function createSeatUpdate({ id, seatLimit, seatsLeft }: StaffEnrollment['course']): CacheUpdate {
@@ -53,7 +57,7 @@ export async function decideApplication(
 ): Promise<void> {
   const doubleTapTimeout = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
   try {
-    await sendAction(session, application.id, decision);
+    await sendAction(session, application.id, { action: decision });
   } catch (error) {
     if (getErrorCode(error) === 'course_full') await refreshSeats(session, application.courseId);
     throw error;
@@ -65,23 +69,37 @@ export async function decideApplication(
 
 /** Not queued, because the approval that follows needs the new limit on the server. */
 export async function raiseSeatLimit(
-  { api, cache }: Session,
+  session: Session,
   id: string,
-  seatLimit: number,
+  { seatLimit, expectedSeatLimit }: { seatLimit: number; expectedSeatLimit: number },
 ): Promise<void> {
-  const course = await readData(
-    api.PATCH('/courses/{id}', { params: { path: { id } }, body: { seatLimit } }),
-  );
-  await cache.commitUpdates([createSeatUpdate(course)]);
+  const body = { seatLimit, expectedValues: { seatLimit: expectedSeatLimit } };
+  try {
+    const course = await readData(
+      session.api.PATCH('/courses/{id}', { params: { path: { id } }, body }),
+    );
+    await session.cache.commitUpdates([createSeatUpdate(course)]);
+  } catch (error) {
+    if (getCurrentRecord(error)) await refreshSeats(session, id);
+    throw error;
+  }
 }
 
+/** Resolves to false, and changes nothing, when the enrollment no longer has `status`. */
 export async function withdrawStudent(
   session: Session,
-  { id, courseId }: Enrollment,
-): Promise<void> {
-  await sendAction(session, id, 'withdraw');
+  { id, courseId, status }: Enrollment,
+): Promise<boolean> {
+  try {
+    await sendAction(session, id, { action: 'withdraw', expectedValues: { status } });
+  } catch (error) {
+    if (!getCurrentRecord(error)) throw error;
+    void session.cache.queryClient.invalidateQueries();
+    return false;
+  }
   // Not awaited, so that the student's screen closes before its entry is removed.
   void session.cache
     .commitUpdates([createItemRemoval(getRosterKey(courseId), id)])
     .then(() => session.cache.queryClient.invalidateQueries());
+  return true;
 }

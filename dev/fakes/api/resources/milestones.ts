@@ -35,7 +35,7 @@ export const milestoneRoutes = [
     formatMilestone(database, database.milestones.updateRow(params.id, body)),
   ),
 
-  defineRoute('DELETE /milestones/{id}', ({ milestones }, { params }) =>
-    milestones.deleteRow(params.id),
+  defineRoute('DELETE /milestones/{id}', ({ milestones }, { params, body }) =>
+    milestones.deleteRow(params.id, body),
   ),
 ];

@@ -1,4 +1,5 @@
 import { idParamsSchema } from '../../http/common.schemas.ts';
+import { deleteRequestSchema } from '../../http/conflict.schemas.ts';
 import { defineRoute } from '../../http/define-route.ts';
 import {
   respondWithCreated,
@@ -42,7 +43,8 @@ export const milestoneRoutes = [
     path: '/milestones/:id',
     access: 'staff',
     params: idParamsSchema,
+    body: deleteRequestSchema,
     responder: respondWithNoContent(),
-    handler: (dependencies, { params }) => deleteMilestone(dependencies, params.id),
+    handler: (dependencies, { params, body }) => deleteMilestone(dependencies, params.id, body),
   }),
 ];

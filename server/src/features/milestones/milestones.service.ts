@@ -5,6 +5,7 @@ import { courses, milestones } from '../../db/schema/courses.ts';
 import { buildUpdateValues } from '../../db/values.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
+import type { DeleteRequest } from '../../http/conflict.schemas.ts';
 import { checkExpectedValues } from '../../http/conflicts.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { lockCourse, lockParentCourse, type CourseRow } from '../courses/course-locks.ts';
@@ -85,7 +86,14 @@ export function updateMilestone(
   });
 }
 
-export async function deleteMilestone({ database }: Dependencies, id: string): Promise<void> {
-  const [row] = await database.delete(milestones).where(eq(milestones.id, id)).returning();
-  requireRecord(row, 'milestone', id);
+export function deleteMilestone(
+  { database }: Dependencies,
+  id: string,
+  request: DeleteRequest,
+): Promise<void> {
+  return database.transaction(async (transaction) => {
+    await lockParentCourse(transaction, 'milestone', id);
+    checkExpectedValues(await getMilestone(transaction, id), request, updateMilestoneSchema);
+    await transaction.delete(milestones).where(eq(milestones.id, id));
+  });
 }

@@ -19,8 +19,9 @@ interface WithdrawButtonProps {
 export function WithdrawButton({ enrollment, label }: WithdrawButtonProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { run, isPending, error } = useWithdrawal(enrollment);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = (): void => setIsSheetOpen(false);
+  const { run, isPending, error } = useWithdrawal(enrollment, closeSheet);
   const status = enrollment.status === 'active' ? 'active' : 'applied';
 
   return (
@@ -28,7 +29,7 @@ export function WithdrawButton({ enrollment, label }: WithdrawButtonProps): Reac
       <Button variant="outline" label={label} onPress={() => setIsSheetOpen(true)} />
       <ConfirmSheet
         isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
+        onClose={closeSheet}
         icon={CircleMinus}
         title={t(`catalogue.withdrawal.${status}.title`)}
         description={t(`catalogue.withdrawal.${status}.description`)}

@@ -41,6 +41,7 @@ export function MilestoneForm({
                 id: milestone.id,
                 courseId: course.id,
                 title: milestone.title,
+                expectedValues: { title: milestone.title, dueWeek: milestone.dueWeek },
               })
             }
           />

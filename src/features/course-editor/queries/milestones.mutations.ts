@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import type { ConfirmedState } from '@/offline/conflicts/deletion-conflicts';
 import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
 import type { MutationDefinition, MutationTargets } from '@/offline/mutations/mutation';
 import { mergeChanges } from '@/queries/core/merge-changes';
@@ -48,11 +49,13 @@ export const updateMilestone: MutationDefinition<
   mergePayloads: mergeChanges,
 };
 
-export const deleteMilestone: MutationDefinition<MilestoneEdit> = {
+export const deleteMilestone: MutationDefinition<MilestoneEdit & ConfirmedState> = {
   type: 'deleteMilestone',
   operation: 'delete',
   getTargets,
-  sendRequest: (api, { id }) => api.DELETE('/milestones/{id}', { params: { path: { id } } }),
+  sendRequest: (api, { id, expectedValues }) =>
+    api.DELETE('/milestones/{id}', { params: { path: { id } }, body: { expectedValues } }),
+  describeRecord: ({ title }) => ({ type: 'milestone', name: title }),
   getCacheUpdates: ({ id, courseId }) => [
     createContentUpdate(courseId, ({ milestones }) => ({
       milestones: removeRecord(milestones, id),

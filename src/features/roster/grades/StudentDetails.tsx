@@ -25,7 +25,11 @@ export function StudentDetails({ entry }: { entry: RosterEntry }): ReactElement 
   const [isConfirming, setIsConfirming] = useState(false);
   const name = entry.student.fullName;
   const withdrawal = useAsyncAction(async () => {
-    await withdrawStudent(session, entry);
+    if (!(await withdrawStudent(session, entry))) {
+      setIsConfirming(false);
+      showToast({ message: t('errors.edit_conflict') });
+      return;
+    }
     showToast({ message: t('roster.student.withdrawn', { name }) });
     if (navigation.isFocused()) navigation.goBack();
   });
