@@ -4,7 +4,7 @@ import { formatPlaybackTime } from '@/lib/format-playback-time';
 import { joinDetails } from '@/lib/join-details';
 import type { Material, MaterialPosition, MaterialType } from '@/services/generated/api';
 import type { MaterialLength } from './material-position';
-import { estimateReadingMinutes } from './reading-time';
+import { convertWordsToMinutes, countWords } from './reading-time';
 
 export function getMaterialKind({ type, fileKey }: Material): MaterialType | 'youtube' {
   return type === 'video' && !fileKey ? 'youtube' : type;
@@ -14,7 +14,10 @@ function describeContent(material: Material): string | null {
   const { type, pageCount, durationSeconds, body, url } = material;
   if (pageCount) return t('learning.pageCount', { count: pageCount });
   if (durationSeconds) return t('learning.minutes', { count: Math.ceil(durationSeconds / 60) });
-  if (body) return t('learning.minutes', { count: estimateReadingMinutes(body) });
+  if (type === 'text') {
+    const wordCount = body ? countWords(body) : (material.wordCount ?? 0);
+    return t('learning.minutes', { count: convertWordsToMinutes(wordCount) });
+  }
   return type === 'link' && url ? new URL(url).hostname.replace(/^www\./, '') : null;
 }
 

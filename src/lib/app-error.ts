@@ -45,6 +45,11 @@ export function getCurrentRecord(error: unknown): FieldValues | undefined {
   return error instanceof AppError ? error.currentRecord : undefined;
 }
 
+/** True when a saved copy is not merely stale: the user may no longer see it. */
+export function isAccessErrorCode(code: AppErrorCode): boolean {
+  return code === 'forbidden' || code === 'not_enrolled' || code === 'not_found';
+}
+
 /** True when the same request may succeed later. */
 export function isTransientErrorCode(code: AppErrorCode): boolean {
   return TRANSIENT_CODES.some((transientCode) => transientCode === code);

@@ -5,6 +5,7 @@ const SCOPE_NAMES = [
   'downloads',
   'drafts',
   'files',
+  'lessons',
   'mutations',
   'preferences',
   'queries',

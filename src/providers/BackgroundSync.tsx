@@ -9,6 +9,7 @@ import { useProjectSync } from '@/features/projects/hooks/use-project-sync';
 import { useReminderSync } from '@/features/schedule/hooks/use-reminder-sync';
 import { useSearchPrefetch } from '@/features/search/hooks/use-search-prefetch';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useLessonPrefetch } from '@/queries/courses/use-lesson-prefetch';
 import { useSavedFileCleanup } from '@/queries/files/use-saved-file-cleanup';
 import { useSession } from '@/session/session-context';
 import { fileHolders } from './file-holders';
@@ -30,6 +31,7 @@ export function BackgroundSync(): ReactElement {
   const isOnline = useIsOnline();
 
   useDownloadSync();
+  useLessonPrefetch();
   useSignInRecovery();
   useEffect(() => onlineManager.setOnline(isOnline), [isOnline]);
   useEffect(() => {

@@ -4,6 +4,7 @@ import { getErrorCode } from '@/lib/app-error';
 import { createResponseError, parseResponseBody } from './api-response';
 import type { paths } from './generated/api';
 import { readBodyChunks, readBodyText, sendHttpRequest, type HttpRequest } from './http';
+import { revalidateResponse, type ResponseStorage } from './revalidate-response';
 
 export type AuthHeaders = Record<string, string>;
 
@@ -49,6 +50,7 @@ function getMediaType(response: Response): string | undefined {
 export function createApiClient(
   dependencies: Dependencies,
   getAccessToken?: AccessTokenProvider,
+  responseStorage?: ResponseStorage,
 ): ApiClient {
   const successListeners = new Set<() => void>();
 
@@ -84,9 +86,13 @@ export function createApiClient(
       const headers = { ...Object.fromEntries(request.headers), ...authHeaders };
       const httpRequest = { url, method, headers, body, signal };
       return sendAndNotify(httpRequest, async (response, restartTimeout) => {
+        const { status } = response;
+        if (status === 304 && request.headers.has('If-None-Match'))
+          return new Response(null, { status });
         const text = await readBodyText(response, restartTimeout);
-        parseResponseBody(response.status, text);
-        return new Response(text || null, { status: response.status });
+        parseResponseBody(status, text);
+        const etag = response.headers.get('ETag');
+        return new Response(text || null, { status, headers: etag ? { etag } : {} });
       });
     });
   }
@@ -126,6 +132,12 @@ export function createApiClient(
       return mime;
     });
 
-  const typedClient = createClient<paths>({ baseUrl: dependencies.apiUrl, fetch: fetchJson });
+  const typedClient = createClient<paths>({
+    baseUrl: dependencies.apiUrl,
+    fetch: (request) =>
+      responseStorage
+        ? revalidateResponse(request, responseStorage, fetchJson)
+        : fetchJson(request),
+  });
   return { ...typedClient, runAuthorized, fetchBytes, streamBytes, subscribeToSuccess };
 }

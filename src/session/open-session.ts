@@ -33,6 +33,7 @@ export async function openSession({
   const { device } = dependencies;
   const { auth, devicePreferences } = stores;
   const scopes = getUserScopes(account?.id ?? 'visitor');
+  const cache = await openPersistedCache(device, scopes.queries);
   const visitorApi = createApiClient(dependencies);
   let onAccountDeleted: () => void;
   const accountDeletion = new Promise<void>((resolve) => (onAccountDeleted = resolve));
@@ -40,10 +41,10 @@ export async function openSession({
     ? createApiClient(
         dependencies,
         createAccessTokenProvider(auth, visitorApi, account.id, () => onAccountDeleted()),
+        cache.responseStorage,
       )
-    : visitorApi;
+    : createApiClient(dependencies, undefined, cache.responseStorage);
 
-  const cache = await openPersistedCache(device, scopes.queries);
   const [uploadQueue, downloadQueue, drafts, userPreferences] = await Promise.all([
     openUploadQueue(dependencies, api, scopes.uploads, (upload, signal) =>
       saveUploadThumbnail({ api, cache, device, scopes }, upload, signal),

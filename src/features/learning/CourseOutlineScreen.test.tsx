@@ -115,7 +115,7 @@ it('does not mark a past milestone as overdue for staff', async () => {
 
 function renderWithdrawnOutline() {
   const outline = createOutline({ status: 'withdrawn' });
-  outline.api.failRequests('GET /courses/{id}/content', { code: 'not_enrolled' });
+  outline.api.failRequests('GET /courses/{id}/outline', { code: 'not_enrolled' });
   return renderApp(outline);
 }
 

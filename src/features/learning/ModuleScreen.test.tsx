@@ -166,7 +166,7 @@ describe('completion', () => {
     const [enrollment] = api.database.enrollments.listRows();
     api.database.enrollments.updateRow(enrollment.id, { status: 'withdrawn' });
     api.failRequests('POST /modules/{id}/complete', { code: 'not_enrolled' });
-    api.failRequests('GET /courses/{id}/content', { code: 'not_enrolled' });
+    api.failRequests('GET /courses/{id}/outline', { code: 'not_enrolled' });
 
     await pressButton('Mark module complete');
 

@@ -50,7 +50,7 @@ describe('a material', () => {
     const api = createTestApi();
     const course = createTestCourse(api, { modules: [{ materials: [LESSON] }] });
     const params = { courseId: course.id, materialId: course.modules[0].materials[0].id };
-    const endFault = api.failRequests('GET /courses/{id}/content');
+    const endFault = api.failRequests('GET /courses/{id}/outline');
     await renderApp({ api, user: createTestStaff(api), route: { name: 'Material', params } });
     await screen.findByText('This material didn’t load');
 

@@ -7,11 +7,14 @@ import {
 } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
 import type { Device } from '@/device/device';
-import { getErrorCode, type AppErrorCode } from '@/lib/app-error';
+import { getErrorCode, isAccessErrorCode } from '@/lib/app-error';
 import { createFailureLogger } from '@/lib/logger';
+import type { ResponseStorage } from '@/services/revalidate-response';
 import { writeFileAtomically } from '../atomic-write';
 import type { CacheUpdate } from './cache-update';
+import { createIncrementalStorage } from './incremental-storage';
 import { openQueryStorage } from './query-storage';
+import { openResponseStorage } from './response-storage';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -22,12 +25,10 @@ declare module '@tanstack/react-query' {
 
 const STALE_TIME_MS = 30_000;
 
-/** After these errors the saved copy is not merely stale: the user may no longer see it. */
-const ACCESS_ERROR_CODES: AppErrorCode[] = ['forbidden', 'not_enrolled', 'not_found'];
-
 /** A query cache that saves each result, and restores it when the query is first used. */
 export interface PersistedCache {
   queryClient: QueryClient;
+  responseStorage: ResponseStorage;
   /** Loads the saved queries whose key starts with `queryKey` into memory. */
   restoreQueries(queryKey: QueryKey): Promise<void>;
   /** Writes an edit that the server has acknowledged into memory and storage. */
@@ -41,14 +42,14 @@ export interface PersistedCache {
 }
 
 export async function openPersistedCache(device: Device, scope: string): Promise<PersistedCache> {
-  const storage = await openQueryStorage(device, scope);
+  const storage = createIncrementalStorage(await openQueryStorage(device, scope));
   const writeMutex = new Mutex();
   let isClosed = false;
 
   const queryCache = new QueryCache({
     onSuccess: (_data, query) => void saveQuery(query as Query),
     onError(error, query) {
-      if (!ACCESS_ERROR_CODES.includes(getErrorCode(error))) return;
+      if (!isAccessErrorCode(getErrorCode(error))) return;
       query.setState({ data: undefined });
       void saveQuery(query as Query);
     },
@@ -57,7 +58,7 @@ export async function openPersistedCache(device: Device, scope: string): Promise
     queryCache,
     defaultOptions: {
       queries: {
-        // The API client fails at once when offline, so no query waits in a paused state.
+        // A request fails at once when offline, so no query waits in a paused state.
         networkMode: 'always',
         retry: false,
         staleTime: STALE_TIME_MS,
@@ -120,6 +121,7 @@ export async function openPersistedCache(device: Device, scope: string): Promise
 
   return {
     queryClient,
+    responseStorage: await openResponseStorage(device.fileSystem, `${scope}/responses`, runWrite),
     restoreQueries,
     listSavedKeys,
     async commitUpdates(updates) {

@@ -13,7 +13,7 @@ const KEY_SEPARATOR = '.';
 const FILE_EXTENSION = '.json';
 
 /** One row or file per query. The parts of a saved query's key are ids and fixed names. */
-interface QueryStorage {
+export interface QueryStorage {
   listQueryKeys(): QueryKey[];
   readQuery(queryKey: QueryKey): Promise<unknown>;
   writeQuery(queryKey: QueryKey, data: unknown): Promise<void>;

@@ -1,14 +1,19 @@
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { createFailureLogger } from '@/lib/logger';
 import { applyCacheUpdates } from '@/offline/cache/cache-update';
 import { createQueryKey, type TypedKey } from '@/offline/cache/query-key';
-import { readData, type ApiClient } from '@/services/api-client';
+import { saveInlineBodies } from '@/offline/lessons/lesson-bodies';
+import { deleteLessons } from '@/offline/lessons/lesson-files';
 import type { CourseContent } from '@/services/generated/api';
+import type { Session } from '@/session/session';
 import { useSession } from '@/session/session-context';
 import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
+import { getRecoveryDelayMs } from '../core/background-fetching';
 import { usePendingCacheUpdates } from '../core/use-mutation-queue';
 import { useSavedQuery, type SavedQuery, type SavedQueryOptions } from '../core/use-saved-query';
 import { useDashboard } from '../dashboard/dashboard';
+import { fetchCourseContent } from './fetch-course-content';
 
 export const COURSE_CONTENT_KEY = createQueryKey<CourseContent>('course-content');
 
@@ -16,30 +21,59 @@ export function getCourseContentKey(courseId: string): TypedKey<CourseContent> {
   return createQueryKey(...COURSE_CONTENT_KEY, courseId);
 }
 
-function getCourseContentOptions(api: ApiClient, id: string): SavedQueryOptions<CourseContent> {
+function getCourseContentOptions(session: Session, id: string): SavedQueryOptions<CourseContent> {
   return {
     queryKey: getCourseContentKey(id),
-    queryFn: () => readData(api.GET('/courses/{id}/content', { params: { path: { id } } })),
+    async queryFn({ client }) {
+      const content = await fetchCourseContent(session.api, id);
+      const replacedContent = client.getQueryData(getCourseContentKey(id));
+      if (replacedContent) {
+        await saveInlineBodies(session, replacedContent).catch(createFailureLogger('save lessons'));
+      }
+      return content;
+    },
   };
 }
 
+/** Removes the content and lesson bodies of course `id` from the phone. */
+export async function removeCourseContent(session: Session, id: string): Promise<void> {
+  await session.cache.removeQueries(getCourseContentKey(id));
+  await session.cache.responseStorage.removeResponses(`/courses/${id}/`);
+  await deleteLessons(session, id);
+}
+
+/** A lesson's `body` is usually null here: `useMaterialWithBody` loads it. */
 export function useCourseContent(courseId: string): SavedQuery<CourseContent> {
-  return useSavedQuery(getCourseContentOptions(useSession().api, courseId));
+  return useSavedQuery(getCourseContentOptions(useSession(), courseId));
 }
 
 function collectContents(results: UseQueryResult<CourseContent>[]): CourseContent[] {
   return results.flatMap((result) => result.data ?? []);
 }
 
+function findUnloadedIndex(results: UseQueryResult<CourseContent>[]): number {
+  return results.findIndex((result) => !result.isFetched);
+}
+
 /** The content of each course that the student can open, as far as it has loaded. */
 export function useEnrolledCourseContents(): CourseContent[] {
-  const { api } = useSession();
+  const session = useSession();
   const enrollments = useDashboard().data?.enrollments ?? [];
   const updates = usePendingCacheUpdates(COURSE_CONTENT_KEY);
+  const queries = enrollments
+    .filter((enrollment) => hasCourseAccess(enrollment.status))
+    .map((enrollment) => getCourseContentOptions(session, enrollment.courseId));
+  // Unsaved courses load one at a time, which leaves bandwidth for the one that is opened.
+  const loadingIndex = useQueries({
+    queries: queries.map((query) => ({ ...query, enabled: false })),
+    combine: findUnloadedIndex,
+  });
   const contents = useQueries({
-    queries: enrollments
-      .filter((enrollment) => hasCourseAccess(enrollment.status))
-      .map((enrollment) => getCourseContentOptions(api, enrollment.courseId)),
+    queries: queries.map((query, index) => ({
+      ...query,
+      enabled: loadingIndex === -1 || index <= loadingIndex,
+      refetchInterval: getRecoveryDelayMs,
+    })),
     combine: collectContents,
   });
   return useMemo(

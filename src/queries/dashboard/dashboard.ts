@@ -2,6 +2,7 @@ import { createQueryKey } from '@/offline/cache/query-key';
 import { readData } from '@/services/api-client';
 import type { Dashboard } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
+import { getRecoveryDelayMs } from '../core/background-fetching';
 import { useSavedQuery, type SavedQuery } from '../core/use-saved-query';
 
 export const DASHBOARD_KEY = createQueryKey<Dashboard>('dashboard');
@@ -13,5 +14,6 @@ export function useDashboard(): SavedQuery<Dashboard> {
     queryKey: DASHBOARD_KEY,
     queryFn: () => readData(api.GET('/dashboard')),
     enabled: account?.role === 'student',
+    refetchInterval: getRecoveryDelayMs,
   });
 }

@@ -1,18 +1,27 @@
 import { useShallow } from 'zustand/react/shallow';
 import {
+  partialMatchKey,
   skipToken,
   useQuery,
+  type Query,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { useIsOnline } from '@/hooks/use-is-online';
+import { useIsWifi } from '@/hooks/use-is-wifi';
 import { useStableValue } from '@/hooks/use-stable-value';
 import { createFailureLogger } from '@/lib/logger';
-import { deleteSavedVariants, saveFile, type FileReference } from '@/offline/files/saved-files';
+import {
+  deleteSavedVariants,
+  getSavedPath,
+  saveFile,
+  type FileReference,
+} from '@/offline/files/saved-files';
 import type { Session } from '@/session/session';
 import { useSession } from '@/session/session-context';
+import { isSavedQuery, waitForQueries } from '../core/background-fetching';
+import { LESSON_PREFETCH_KEY } from '../courses/use-lesson-prefetch';
 
 interface LocalFile {
   path: string;
@@ -36,6 +45,22 @@ export function getSavedFileOptions(
     async queryFn() {
       const path = await saveFile(session, reference);
       return { path, uri: await session.device.fileSystem.getUri(path) };
+    },
+  };
+}
+
+/** Like `getSavedFileOptions`, but the query fails instead of fetching a file that is not saved. */
+export function getLocalFileOptions(
+  session: Session,
+  reference: FileReference,
+): UseQueryOptions<LocalFile> {
+  const { fileSystem } = session.device;
+  const path = getSavedPath(session, reference);
+  return {
+    ...getSavedFileOptions(session, reference),
+    async queryFn() {
+      if ((await fileSystem.getFileSize(path)) === null) throw new Error(`${path} is not saved`);
+      return { path, uri: await fileSystem.getUri(path) };
     },
   };
 }
@@ -75,13 +100,17 @@ export async function removeSavedFile(session: Session, fileKey: string): Promis
   await deleteSavedVariants(session, fileKey);
 }
 
-/** Saves `references` for offline use, one at a time so that screens' requests are not delayed. */
+function hasPriorityOverFiles(query: Query): boolean {
+  return isSavedQuery(query) || partialMatchKey(query.queryKey, LESSON_PREFETCH_KEY);
+}
+
+/** Saves `references` for offline use: on Wi-Fi only, one at a time, after screens and lessons. */
 export function useFilePrefetch(
   references: FileReference[],
   processFile?: (session: Session, fileKey: string) => Promise<void>,
 ): void {
   const session = useSession();
-  const isOnline = useIsOnline();
+  const isWifi = useIsWifi();
   const stableReferences = useStableValue(references);
   // The server does not have a file that is still in the upload queue.
   const serverReferences = useStore(
@@ -90,9 +119,10 @@ export function useFilePrefetch(
   );
 
   useEffect(() => {
-    let isCancelled = !isOnline;
+    let isCancelled = !isWifi;
     async function prefetchFiles(): Promise<void> {
       for (const reference of serverReferences) {
+        await waitForQueries(session.cache.queryClient, hasPriorityOverFiles);
         if (isCancelled) return;
         await session.cache.queryClient.prefetchQuery(getSavedFileOptions(session, reference));
         await processFile?.(session, reference.fileKey).catch(
@@ -104,5 +134,5 @@ export function useFilePrefetch(
     return () => {
       isCancelled = true;
     };
-  }, [session, isOnline, serverReferences, processFile]);
+  }, [session, isWifi, serverReferences, processFile]);
 }

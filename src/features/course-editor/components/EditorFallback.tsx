@@ -10,10 +10,9 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { getErrorCode } from '@/lib/app-error';
 import type { SavedQuery } from '@/queries/core/use-saved-query';
-import type { CourseContent } from '@/services/generated/api';
 
 interface EditorFallbackProps {
-  query: SavedQuery<CourseContent>;
+  query: SavedQuery<unknown>;
   draftId?: string;
 }
 

@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { createFailureLogger } from '@/lib/logger';
 import type { FileReference } from '@/offline/files/saved-files';
-import { getCourseContentKey, useEnrolledCourseContents } from '@/queries/courses/course-content';
+import { getRecoveryDelayMs } from '@/queries/core/background-fetching';
+import { removeCourseContent, useEnrolledCourseContents } from '@/queries/courses/course-content';
 import { useDashboard } from '@/queries/dashboard/dashboard';
 import { useFilePrefetch } from '@/queries/files/files';
 import { getNotesOptions } from '@/queries/notes/notes';
@@ -11,10 +13,13 @@ import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules'
 /** Saves the content, images and notes of enrolled courses, and removes a course once access ends. */
 export function useCoursePrefetch(): void {
   const session = useSession();
-  const { cache } = session;
   const enrollments = useDashboard().data?.enrollments;
   const contents = useEnrolledCourseContents();
-  useQuery({ ...getNotesOptions(session), notifyOnChangeProps: [] });
+  useQuery({
+    ...getNotesOptions(session),
+    refetchInterval: getRecoveryDelayMs,
+    notifyOnChangeProps: [],
+  });
 
   const covers = (enrollments ?? [])
     .flatMap(({ course }) => course.coverKey ?? [])
@@ -28,7 +33,8 @@ export function useCoursePrefetch(): void {
 
   useEffect(() => {
     for (const { courseId, status } of enrollments ?? []) {
-      if (!hasCourseAccess(status)) void cache.removeQueries(getCourseContentKey(courseId));
+      if (hasCourseAccess(status)) continue;
+      removeCourseContent(session, courseId).catch(createFailureLogger('remove a course'));
     }
-  }, [cache, enrollments]);
+  }, [session, enrollments]);
 }

@@ -10,7 +10,6 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { NoteDraftNotices } from '@/components/notes/NoteDraftNotices';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { SavedQuery } from '@/queries/core/use-saved-query';
-import type { CourseContent } from '@/services/generated/api';
 
 function MaterialSkeleton(): ReactElement {
   return (
@@ -25,7 +24,7 @@ function MaterialSkeleton(): ReactElement {
 }
 
 interface MaterialFallbackProps {
-  query: SavedQuery<CourseContent>;
+  query: SavedQuery<unknown>;
   materialId: string;
 }
 

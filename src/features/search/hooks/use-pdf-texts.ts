@@ -1,12 +1,13 @@
 import { useQueries } from '@tanstack/react-query';
-import { getSavedFileOptions } from '@/queries/files/files';
+import { useIsWifi } from '@/hooks/use-is-wifi';
+import { getLocalFileOptions, getSavedFileOptions } from '@/queries/files/files';
 import type { CourseContent } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
 import { listPdfTextReferences } from '../pdf-text-references';
 
 export interface PdfTexts {
   savedFileKeys: string[];
-  /** PDFs whose text is not saved and could not be fetched. */
+  /** PDFs whose text is not saved, and could not be fetched or waits for Wi-Fi. */
   missingCount: number;
   isLoading: boolean;
   fetchMissingTexts(): void;
@@ -15,9 +16,12 @@ export interface PdfTexts {
 export function usePdfTexts(contents: CourseContent[]): PdfTexts {
   const session = useSession();
   const references = listPdfTextReferences(contents);
+  const isWifi = useIsWifi();
   const queries = references.map((reference) => getSavedFileOptions(session, reference));
   const state = useQueries({
-    queries,
+    queries: isWifi
+      ? queries
+      : references.map((reference) => getLocalFileOptions(session, reference)),
     combine: (results) => ({
       savedFileKeys: references
         .filter((_, index) => results[index]?.isSuccess)

@@ -4,6 +4,7 @@ import { useNotes } from '@/queries/notes/notes';
 import { useSession } from '@/session/session-context';
 import { createPdfPageLoader } from '../pdf-page-loader';
 import { buildSearchIndex, type IndexedText, type SearchEntry } from '../search-index';
+import { useContentsWithBodies } from './use-contents-with-bodies';
 import { usePdfTexts, type PdfTexts } from './use-pdf-texts';
 import { useTaskResult } from './use-task-result';
 
@@ -12,13 +13,14 @@ const INITIAL_PDF_LIMIT = 16;
 
 export interface SearchIndex {
   entries: SearchEntry[];
-  /** False while the text of a PDF is loading. */
+  /** False while the text of a lesson or PDF is loading. */
   isComplete: boolean;
 }
 
 export function useSearchIndex(): { index: SearchIndex | undefined; pdfTexts: PdfTexts } {
   const session = useSession();
   const contents = useEnrolledCourseContents();
+  const courses = useContentsWithBodies(contents);
   const notes = useNotes().data;
   const pdfTexts = usePdfTexts(contents);
   const { savedFileKeys, isLoading } = pdfTexts;
@@ -28,17 +30,18 @@ export function useSearchIndex(): { index: SearchIndex | undefined; pdfTexts: Pd
   const index = useTaskResult(
     useCallback(
       async (signal) => {
+        if (!courses) return undefined;
         const fileKeys = savedFileKeys.slice(0, pdfLimit);
         async function loadPdfPages(fileKey: string): Promise<IndexedText[]> {
           return fileKeys.includes(fileKey) ? loadPages(fileKey) : [];
         }
-        const sources = { contents, notes: notes ?? [], loadPdfPages };
+        const sources = { contents: courses.contents, notes: notes ?? [], loadPdfPages };
         const entries = await buildSearchIndex(sources, signal);
         const hasMorePdfs = savedFileKeys.length > pdfLimit;
         if (hasMorePdfs && !signal.aborted) setPdfLimit(pdfLimit * 2);
-        return { entries, isComplete: !isLoading && !hasMorePdfs };
+        return { entries, isComplete: courses.isComplete && !isLoading && !hasMorePdfs };
       },
-      [contents, notes, savedFileKeys, pdfLimit, isLoading, loadPages],
+      [courses, notes, savedFileKeys, pdfLimit, isLoading, loadPages],
     ),
   );
   return { index, pdfTexts };

@@ -5,6 +5,7 @@ import { usePagedQuery, type PagedQuery } from '@/queries/core/use-paged-query';
 import { useSavedQuery, type SavedQuery } from '@/queries/core/use-saved-query';
 import { readData } from '@/services/api-client';
 import type { PortfolioSummary, SharedPortfolio } from '@/services/generated/api';
+import { NO_STORE_HEADERS } from '@/services/revalidate-response';
 import { useSession } from '@/session/session-context';
 
 /**
@@ -22,7 +23,12 @@ export function useSharedPortfolios(searchText: string): PagedQuery<PortfolioSum
   return usePagedQuery<Page<PortfolioSummary>>({
     queryKey: createQueryKey('shared-portfolios', searchText),
     fetchPage: (cursor) =>
-      readUnsavedData(api.GET('/portfolios', { params: { query: { q: searchText, cursor } } })),
+      readUnsavedData(
+        api.GET('/portfolios', {
+          params: { query: { q: searchText, cursor } },
+          headers: NO_STORE_HEADERS,
+        }),
+      ),
     isTemporary: true,
   });
 }
@@ -32,7 +38,12 @@ export function useSharedPortfolio(ownerId: string): SavedQuery<SharedPortfolio>
   return useSavedQuery({
     queryKey: createQueryKey<SharedPortfolio>('shared-portfolio', ownerId),
     queryFn: () =>
-      readUnsavedData(api.GET('/portfolios/{ownerId}', { params: { path: { ownerId } } })),
+      readUnsavedData(
+        api.GET('/portfolios/{ownerId}', {
+          params: { path: { ownerId } },
+          headers: NO_STORE_HEADERS,
+        }),
+      ),
     gcTime: 0,
     meta: { isMemoryOnly: true },
   });

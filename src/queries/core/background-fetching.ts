@@ -1,0 +1,37 @@
+import type { Query, QueryClient } from '@tanstack/react-query';
+import { getErrorCode } from '@/lib/app-error';
+import { calculateRetryDelayMs } from '@/lib/backoff';
+
+/** True for the data that screens show, as opposed to files and device state. */
+export function isSavedQuery(query: Query): boolean {
+  return !query.meta?.isMemoryOnly;
+}
+
+/** Resolves once no query that matches `predicate` is fetching. */
+export async function waitForQueries(
+  queryClient: QueryClient,
+  predicate: (query: Query) => boolean,
+): Promise<void> {
+  const isIdle = (): boolean => queryClient.isFetching({ predicate }) === 0;
+  if (isIdle()) return;
+  await new Promise<void>((resolve) => {
+    const unsubscribe = queryClient.getQueryCache().subscribe(() => {
+      if (!isIdle()) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
+/**
+ * A `refetchInterval` that repeats a query whose connection dropped. In a tunnel the phone often
+ * keeps reporting a network, so no reconnection would refresh it.
+ */
+export function getRecoveryDelayMs({
+  state,
+}: {
+  state: Pick<Query['state'], 'error' | 'errorUpdateCount'>;
+}): number | false {
+  const isDropped = ['timeout', 'unreachable'].includes(getErrorCode(state.error));
+  return isDropped && calculateRetryDelayMs(state.errorUpdateCount);
+}
