@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createTestCourse, createTestEnrollment, createTestStudent } from './factories';
 import { createTestApi } from './fakes';
 import { renderApp } from './render-app';
@@ -14,12 +14,11 @@ export async function renderModuleWithMaterials(materials, api = createTestApi()
   await screen.findByText(module.materials[0].title);
 
   /** Opens the first material, unless `params` names another. */
-  const openMaterial = (params = {}) =>
-    app.openScreen('Material', {
-      courseId: course.id,
-      materialId: module.materials[0].id,
-      ...params,
-    });
+  async function openMaterial({ materialId = module.materials[0].id, ...params } = {}) {
+    await app.openScreen('Material', { courseId: course.id, materialId, ...params });
+    if (module.materials.some(({ id, type }) => id === materialId && type === 'text'))
+      await waitFor(() => expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen());
+  }
   return { ...app, student, module, openMaterial };
 }
 
