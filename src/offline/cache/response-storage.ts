@@ -12,9 +12,9 @@ const MAX_QUERY_LENGTH = 120;
 const escapeName = (text: string): string => text.replace(/[^\w-]/g, '_');
 const getPathPrefix = (url: URL): string => `${escapeName(url.pathname)}.`;
 const getUrlSuffix = (url: URL): string =>
-  `.${escapeName(url.search).slice(0, MAX_QUERY_LENGTH)}.json`;
+  `.${escapeName(url.search).slice(0, MAX_QUERY_LENGTH)}.response`;
 
-/** One file per response, named `<path>.<time of writing>.<query>.json`. */
+/** One file per response, named `<path>.<time of writing>.<query>.response`. */
 export async function openResponseStorage(
   fileSystem: FileSystem,
   directory: string,
