@@ -1,65 +1,125 @@
 import { cloneDeep } from 'es-toolkit/object/cloneDeep';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { getChangedValues } from '@/lib/changed-values';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { createEdit, type FormEdit } from '@/lib/changed-values';
 import { createFailureLogger } from '@/lib/logger';
+import type { Draft } from '@/session/session';
 import { useSession } from '@/session/session-context';
+import { useOnLeave } from './use-on-leave';
+import { useTrackedForm } from './use-tracked-form';
+
+export interface DraftOptions<Values> {
+  /** Changes to these fields end when the user leaves the form. List the choices of a sheet. */
+  transientFields?: (keyof Values)[];
+  /** Fields that the user filled by opening the form. A different prefill replaces their draft. */
+  prefilledFields?: (keyof Values)[];
+  /** The uploads that `values` refer to. The next start removes an upload that is not listed. */
+  listFileKeys?(values: Values): string[];
+}
+
+export interface RestoredDraft {
+  /** Resets the form to its saved values. Returns the function that undoes this. */
+  discardDraft(): () => void;
+}
 
 export interface DraftForm<Values extends FieldValues> {
   form: UseFormReturn<Values>;
-  /** The fields that differ from the initial values: what an edit sends. */
-  getChanges(): Partial<Values>;
+  /** For `DraftNotice`. Null unless the form opened with a draft that it still has. */
+  restoredDraft: RestoredDraft | null;
+  getBaseValues(): Values;
   /** Call once the values are saved or queued. */
   clearDraft(): Promise<void>;
 }
 
-function omitPasswords(values: object): object {
-  return Object.fromEntries(Object.entries(values).filter(([name]) => !/password/i.test(name)));
+function restoreEdit<Values extends FieldValues>(
+  draft: Draft | undefined,
+  savedValues: Values,
+  prefilledFields: (keyof Values)[],
+): FormEdit<Values> | null {
+  const baseValues: Values = { ...savedValues, ...draft?.baseValues };
+  const values: Values = { ...savedValues, ...draft?.values };
+  return createEdit(baseValues, values, (name) => {
+    const isReplaced = prefilledFields.includes(name) && baseValues[name] !== savedValues[name];
+    return !isReplaced && !isEqual(values[name], savedValues[name]);
+  });
 }
 
 /**
- * A form whose changed fields survive leaving the screen, a restart and an expired sign-in.
- * A field with "password" in its name is never stored. A form whose values can refer to an upload
- * needs `listFileKeys`, or the next start removes that upload.
+ * A form whose changes survive leaving it, a restart and an expired sign-in, and whose other fields
+ * follow `savedValues`. A visitor's changes end on leaving, because the phone may be shared. A
+ * field with "password" in its name is never stored.
  */
 export function useDraftForm<Values extends FieldValues>(
   draftId: string,
-  values: Values,
-  listFileKeys?: (values: Values) => string[],
+  savedValues: Values,
+  { transientFields = [], prefilledFields = [], listFileKeys }: DraftOptions<Values> = {},
 ): DraftForm<Values> {
-  const { drafts } = useSession();
-  const [initialValues] = useState(values);
-  const defaultValues = { ...initialValues, ...drafts.getRecord(draftId)?.values };
-  const form = useForm<Values>({ defaultValues: defaultValues as DefaultValues<Values> });
-
-  const saveDraft = useEffectEvent((draftValues: object) => {
-    const fileKeys = listFileKeys?.(form.getValues()) ?? [];
-    drafts
-      .putRecord({ id: draftId, values: draftValues, fileKeys })
-      .catch(createFailureLogger('save a draft'));
+  const { account, drafts } = useSession();
+  const [initialEdit] = useState(() =>
+    restoreEdit(drafts.getRecord(draftId), savedValues, prefilledFields),
+  );
+  const [isRestored, setIsRestored] = useState(initialEdit !== null);
+  const { form, getBaseValues, commitValues, resetForm } = useTrackedForm(savedValues, {
+    initialEdit,
   });
 
-  useEffect(() => {
-    const getDraftValues = (): object =>
-      omitPasswords(getChangedValues(initialValues, form.getValues()));
-    let savedValues = cloneDeep(getDraftValues());
+  function getDraftEdit(excludedFields: (keyof Values)[] = []): FormEdit<Values> | null {
+    const isStored = (name: keyof Values): boolean =>
+      !/password/i.test(String(name)) && !excludedFields.includes(name);
+    return cloneDeep(createEdit(getBaseValues(), form.getValues(), isStored));
+  }
 
+  function storeDraft(edit: FormEdit<Values> | null): void {
+    const write = edit
+      ? drafts.putRecord({
+          id: draftId,
+          values: edit.changes,
+          baseValues: edit.expectedValues,
+          fileKeys: listFileKeys?.(form.getValues()) ?? [],
+        })
+      : drafts.removeRecords([draftId]);
+    write.catch(createFailureLogger('store a draft'));
+  }
+
+  const readEdit = useEffectEvent(getDraftEdit);
+  const onEdit = useEffectEvent(storeDraft);
+  useEffect(() => {
+    let storedEdit = readEdit();
+    if (!storedEdit && drafts.getRecord(draftId)) onEdit(null);
     return form.subscribe({
       formState: { values: true },
       callback() {
-        const draftValues = getDraftValues();
-        // A blur or a submission is reported too, and must not restore a cleared draft.
-        if (isEqual(draftValues, savedValues)) return;
-        savedValues = cloneDeep(draftValues);
-        saveDraft(savedValues);
+        const edit = readEdit();
+        // A blur is reported too, and must not store again what leaving has removed.
+        if (!isEqual(edit, storedEdit)) onEdit(edit);
+        storedEdit = edit;
       },
     });
-  }, [form, initialValues]);
+  }, [form, drafts, draftId]);
 
-  return {
-    form,
-    getChanges: () => getChangedValues(initialValues, form.getValues()),
-    clearDraft: () => drafts.removeRecords([draftId]),
-  };
+  useOnLeave(() => {
+    if (!account) storeDraft(null);
+    else if (transientFields.length > 0) storeDraft(getDraftEdit(transientFields));
+  });
+
+  function replaceDraft(edit: FormEdit<Values> | null): void {
+    resetForm(edit);
+    storeDraft(edit);
+    setIsRestored(edit !== null);
+  }
+
+  function discardDraft(): () => void {
+    const edit = getDraftEdit();
+    replaceDraft(null);
+    return () => replaceDraft(edit);
+  }
+
+  function clearDraft(): Promise<void> {
+    commitValues();
+    setIsRestored(false);
+    return drafts.removeRecords([draftId]);
+  }
+
+  return { form, restoredDraft: isRestored ? { discardDraft } : null, getBaseValues, clearDraft };
 }

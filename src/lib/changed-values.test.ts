@@ -1,13 +1,16 @@
-import { getChangedValues } from './changed-values';
+import { createEdit } from './changed-values';
 
 it('returns a cleared field', () => {
-  expect(getChangedValues({ bio: 'Knitwear' }, { bio: null })).toEqual({ bio: null });
+  expect(createEdit({ bio: 'Knitwear' }, { bio: null })).toEqual({
+    changes: { bio: null },
+    expectedValues: { bio: 'Knitwear' },
+  });
 });
 
 it('omits an unchanged field', () => {
-  expect(getChangedValues({ title: 'Toile' }, { title: 'Toile' })).toEqual({});
+  expect(createEdit({ title: 'Toile' }, { title: 'Toile' })).toBeNull();
 });
 
 it('compares lists by their content', () => {
-  expect(getChangedValues({ itemIds: ['a', 'b'] }, { itemIds: ['a', 'b'] })).toEqual({});
+  expect(createEdit({ itemIds: ['a', 'b'] }, { itemIds: ['a', 'b'] })).toBeNull();
 });

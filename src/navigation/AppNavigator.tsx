@@ -9,6 +9,7 @@ import { createURL, getLinkingURL } from 'expo-linking';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { ConflictHost } from '@/components/conflicts/ConflictHost';
+import { PressGuardProvider } from '@/components/ui/PressGuardProvider';
 import { SheetProvider } from '@/components/ui/SheetProvider';
 import { useIsVisitor } from '@/hooks/use-role';
 import { useSession } from '@/session/session-context';
@@ -50,11 +51,13 @@ export function AppNavigator({ children }: { children: ReactNode }): ReactElemen
       initialState={initialState}
       onReady={hideSplashScreen}
     >
-      <SheetProvider onSheetOpen={hideToast}>
-        <RootStackComponent />
-        <ConflictHost />
-      </SheetProvider>
-      {children}
+      <PressGuardProvider>
+        <SheetProvider onSheetOpen={hideToast}>
+          <RootStackComponent />
+          <ConflictHost />
+        </SheetProvider>
+        {children}
+      </PressGuardProvider>
     </NavigationContainer>
   );
 }

@@ -12,7 +12,10 @@ import type { PreferenceStore } from '@/stores/preferences.store';
 
 export interface Draft {
   id: string;
+  /** The changed fields. */
   values: object;
+  /** What those fields held before. Release 1.1.0 did not store this. */
+  baseValues?: object;
   /** The uploads that `values` refer to. */
   fileKeys: string[];
 }

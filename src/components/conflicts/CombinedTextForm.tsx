@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { listLineConflicts, resolveText, type MergedText } from '@/offline/conflicts/merge-text';
+import { DraftNotice } from '../forms/DraftNotice';
 import { FormTextField } from '../forms/FormTextField';
 import { useFormSubmit } from '../forms/use-form-submit';
 import { Button } from '../ui/Button';
@@ -32,7 +33,7 @@ export function CombinedTextForm({
     ({ savedLines, ownLines }, index) =>
       [getFieldName(index), [...savedLines, ...ownLines].join(isMultiline ? '\n' : ' ')] as const,
   );
-  const { form, clearDraft } = useDraftForm<Record<string, string>>(
+  const { form, restoredDraft, clearDraft } = useDraftForm<Record<string, string>>(
     draftId,
     Object.fromEntries(entries),
   );
@@ -46,6 +47,7 @@ export function CombinedTextForm({
 
   return (
     <>
+      <DraftNotice draft={restoredDraft} />
       {entries.map(([name], index) => (
         <FormTextField
           key={name}

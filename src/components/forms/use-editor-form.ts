@@ -1,39 +1,39 @@
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import type { AsyncAction } from '@/hooks/use-async-action';
-import { useDraftForm } from '@/hooks/use-draft-form';
+import { useDraftForm, type DraftForm, type DraftOptions } from '@/hooks/use-draft-form';
+import { createEdit, type FormEdit } from '@/lib/changed-values';
 import { useFormSubmit } from './use-form-submit';
 
-interface EditorFormOptions<Values> {
+interface EditorFormOptions<Values, Fields> extends DraftOptions<Values> {
   draftId: string;
   savedValues: Values;
+  /** Converts the form's values, and its base values, to the record's fields. */
+  parseValues(values: Values): Fields;
   /** Resolves to false when the edit could not be queued. Not called when nothing has changed. */
-  enqueueEdit(values: Values, changes: Partial<Values>): Promise<boolean>;
+  enqueueEdit(edit: FormEdit<Fields>, fields: Fields): Promise<boolean>;
   onSaved(): void;
-  /** The uploads that `values` refer to, which the draft keeps across a restart. */
-  listFileKeys?(values: Values): string[];
 }
 
-export interface EditorForm<Values extends FieldValues> {
-  form: UseFormReturn<Values>;
-  savedValues: Values;
+export interface EditorForm<Values extends FieldValues> extends DraftForm<Values> {
   submission: AsyncAction<[]>;
 }
 
 /** A form that keeps its draft until its edit is in the queue. */
-export function useEditorForm<Values extends FieldValues>({
+export function useEditorForm<Values extends FieldValues, Fields extends object>({
   draftId,
   savedValues,
+  parseValues,
   enqueueEdit,
   onSaved,
-  listFileKeys,
-}: EditorFormOptions<Values>): EditorForm<Values> {
-  const { form, getChanges, clearDraft } = useDraftForm(draftId, savedValues, listFileKeys);
-  const submission = useFormSubmit(form, async (values) => {
-    const changes = getChanges();
-    const isSaved = Object.keys(changes).length === 0 || (await enqueueEdit(values, changes));
-    if (!isSaved) return;
-    await clearDraft();
+  ...draftOptions
+}: EditorFormOptions<Values, Fields>): EditorForm<Values> {
+  const draftForm = useDraftForm(draftId, savedValues, draftOptions);
+  const submission = useFormSubmit(draftForm.form, async (values) => {
+    const fields = parseValues(values);
+    const edit = createEdit(parseValues(draftForm.getBaseValues()), fields);
+    if (edit && !(await enqueueEdit(edit, fields))) return;
+    await draftForm.clearDraft();
     onSaved();
   });
-  return { form, savedValues, submission };
+  return { ...draftForm, submission };
 }

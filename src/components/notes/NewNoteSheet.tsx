@@ -22,12 +22,12 @@ function NewNoteForm({ target, onClose }: NewNoteFormProps): ReactElement {
   const enqueueMutation = useEnqueueMutation();
   // One id for the form makes a second tap on Save, while the sheet closes, harmless.
   const [id] = useState(() => randomUUID());
-  const [openingPosition] = useState(positionStore?.getState().position ?? 0);
-  const draft = useDraftForm<NoteValues>(`new-note-${materialId}`, {
-    body: '',
-    position: null,
-    source: null,
-  });
+  const [openingPosition] = useState(positionStore?.getState().position ?? target.position ?? 0);
+  const draft = useDraftForm<NoteValues>(
+    `new-note-${materialId}`,
+    { body: '', position: null, source: null },
+    { transientFields: ['position'] },
+  );
   const { control, setValue } = draft.form;
   const [typedBody, draftPosition] = useWatch({ control, name: ['body', 'position'] });
   const hasText = typedBody !== '';
@@ -36,8 +36,9 @@ function NewNoteForm({ target, onClose }: NewNoteFormProps): ReactElement {
 
   // A draft keeps its source and the position at which it was begun, for as long as it has text.
   useEffect(() => {
+    const source = { courseId, material: { id: materialId, title, type }, position };
     setValue('position', hasText ? position : null);
-    setValue('source', hasText ? { courseId, material: { id: materialId, title, type } } : null);
+    setValue('source', hasText ? source : null);
   }, [setValue, hasText, position, courseId, materialId, title, type]);
 
   function saveNote(body: string): Promise<boolean> {

@@ -6,6 +6,7 @@ import type { NoteAnchor } from '@/domain/note-anchor';
 import type { DraftForm } from '@/hooks/use-draft-form';
 import type { Material } from '@/services/generated/api';
 import { NOTE_LIMITS, validateNoteBody } from '@server/features/notes/notes.rules';
+import { DraftNotice } from '../forms/DraftNotice';
 import { createFieldRules } from '../forms/field-errors';
 import { FormTextField } from '../forms/FormTextField';
 import { useFormSubmit } from '../forms/use-form-submit';
@@ -17,11 +18,13 @@ import { NoteAnchorBadge } from './NoteAnchorBadge';
 export interface NoteSource {
   courseId: string;
   material: Pick<Material, 'id' | 'title' | 'type'>;
+  /** Where the note was begun, for finishing it while the material is closed. */
+  position?: number;
 }
 
 export interface NoteValues {
   body: string;
-  /** Where the draft of a new note was begun. */
+  /** Where an interrupted new note was begun. Dismissing its sheet clears this. */
   position?: number | null;
   source?: NoteSource | null;
 }
@@ -37,8 +40,11 @@ interface NoteFormProps {
 
 export function NoteForm({ title, anchor, draft, onSave, onClose }: NoteFormProps): ReactElement {
   const { t } = useTranslation();
-  const { form, getChanges, clearDraft } = draft;
-  const hasDraft = useWatch({ control: form.control, compute: () => 'body' in getChanges() });
+  const { form, restoredDraft, getBaseValues, clearDraft } = draft;
+  const isChanged = useWatch({
+    control: form.control,
+    compute: ({ body }) => body !== getBaseValues().body,
+  });
 
   async function closeWithoutDraft(): Promise<void> {
     onClose();
@@ -57,6 +63,7 @@ export function NoteForm({ title, anchor, draft, onSave, onClose }: NoteFormProp
         </Text>
         <NoteAnchorBadge anchor={anchor} />
       </View>
+      <DraftNotice draft={restoredDraft} onDiscarded={onClose} />
       <FormTextField
         control={form.control}
         name="body"
@@ -72,7 +79,7 @@ export function NoteForm({ title, anchor, draft, onSave, onClose }: NoteFormProp
         className="max-h-44"
       />
       <View className="flex-row flex-wrap gap-3">
-        {hasDraft && (
+        {isChanged && !restoredDraft && (
           <Button
             variant="outline"
             label={t('notes.discardDraft')}

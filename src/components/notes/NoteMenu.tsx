@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
+import { useNotes } from '@/queries/notes/notes';
 import { deleteNote, updateNote } from '@/queries/notes/notes.mutations';
 import type { Note } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
@@ -28,18 +29,14 @@ function EditNoteForm({ note, onClose }: { note: Note; onClose(): void }): React
   const { t } = useTranslation();
   const { id, materialTitle } = note;
   const enqueueMutation = useEnqueueMutation();
-  const draft = useDraftForm<NoteValues>(getDraftId(id), { body: note.body });
+  // `note` is the list's copy from when the menu opened.
+  const savedNote = useNotes().data?.find((candidate) => candidate.id === id) ?? note;
+  const draft = useDraftForm<NoteValues>(getDraftId(id), { body: savedNote.body });
 
   async function saveBody(body: string): Promise<boolean> {
-    return (
-      body === note.body ||
-      enqueueMutation(updateNote, {
-        id,
-        materialTitle,
-        changes: { body },
-        expectedValues: { body: note.body },
-      })
-    );
+    const expectedValues = { body: draft.getBaseValues().body.trim() };
+    if (body === expectedValues.body) return true;
+    return enqueueMutation(updateNote, { id, materialTitle, changes: { body }, expectedValues });
   }
 
   return (

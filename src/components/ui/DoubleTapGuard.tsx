@@ -1,13 +1,13 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 const DOUBLE_TAP_TIMEOUT_MS = 350;
 
 /**
- * Covers its parent for a moment after mounting, so that the second tap of a double tap does not
- * press a control that the first tap brought under the finger. It must be the last child.
+ * Covers its parent, or `frame` within it, for a moment after mounting, so that the second tap of a
+ * double tap does not press what the first tap brought under the finger. It must be the last child.
  */
-export function DoubleTapGuard(): ReactElement | null {
+export function DoubleTapGuard({ frame }: { frame?: ViewStyle }): ReactElement | null {
   const [isActive, setIsActive] = useState(true);
 
   useEffect(() => {
@@ -16,5 +16,7 @@ export function DoubleTapGuard(): ReactElement | null {
   }, []);
 
   // React Native removes a view that draws nothing unless `collapsable` is false.
-  return isActive ? <View collapsable={false} className="absolute inset-0" /> : null;
+  return isActive ? (
+    <View collapsable={false} className={frame ? 'absolute' : 'absolute inset-0'} style={frame} />
+  ) : null;
 }

@@ -35,6 +35,7 @@ export function IconButton({
   const { color, surfaceClass } = VARIANTS[variant];
   return (
     <SpringPressable
+      isRepeatable
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}

@@ -5,6 +5,7 @@ import { mergeClasses } from '@/lib/class-names';
 import type { ColorName } from '@/theme/colors';
 import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { Icon } from './Icon';
+import { useGuardedPress } from './PressGuardProvider';
 import { Text } from './Text';
 
 interface ListRowProps {
@@ -33,6 +34,7 @@ export function ListRow({
   onPress,
   children,
 }: ListRowProps): ReactElement {
+  const onGuardedPress = useGuardedPress(onPress);
   const className = mergeClasses(
     'min-h-14 flex-1 flex-row items-center gap-3 py-3 pl-4',
     control ? 'pr-2' : 'pr-4',
@@ -66,7 +68,7 @@ export function ListRow({
       {onPress ? (
         <Pressable
           role="button"
-          onPress={() => onPress()}
+          onPress={onGuardedPress}
           className={`${className} active:opacity-60`}
         >
           {content}

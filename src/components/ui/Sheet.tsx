@@ -18,6 +18,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IsSheetClosingContext } from '@/hooks/use-on-leave';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { RegisterSheetContext } from './SheetProvider';
 import { SheetScrollView } from './SheetScrollView';
@@ -97,14 +98,16 @@ function SheetPanel({ isOpen, onClose, title, isTitleHidden, children }: SheetPr
         onClose={isOpen ? onClose : undefined}
       >
         <SheetScrollView>
-          <RetainedContent isOpen={isOpen}>
-            {!isTitleHidden && (
-              <Text role="heading" variant="heading">
-                {title}
-              </Text>
-            )}
-            {children}
-          </RetainedContent>
+          <IsSheetClosingContext value={!isOpen}>
+            <RetainedContent isOpen={isOpen}>
+              {!isTitleHidden && (
+                <Text role="heading" variant="heading">
+                  {title}
+                </Text>
+              )}
+              {children}
+            </RetainedContent>
+          </IsSheetClosingContext>
         </SheetScrollView>
       </BottomSheet>
       <DoubleTapGuard key={String(isOpen)} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { mergeClasses } from '@/lib/class-names';
 import type { ColorName } from '@/theme/colors';
+import { useGuardedPress } from './PressGuardProvider';
 import { Text } from './Text';
 
 export interface TextButtonProps {
@@ -19,11 +20,12 @@ export function TextButton({
   accessibilityLabel,
   className,
 }: TextButtonProps): ReactElement {
+  const onGuardedPress = useGuardedPress(onPress);
   return (
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
-      onPress={() => onPress()}
+      onPress={onGuardedPress}
       className={mergeClasses(
         'min-h-11 min-w-11 items-center justify-center active:opacity-60',
         className,

@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DraftNotice } from '@/components/forms/DraftNotice';
 import { FormHeading } from '@/components/forms/FormHeading';
 import { SubmitBar } from '@/components/forms/SubmitBar';
 import { useFormSubmit } from '@/components/forms/use-form-submit';
@@ -19,7 +20,11 @@ export function ForgotPasswordScreen({ route }: ForgotPasswordScreenProps): Reac
   const { t } = useTranslation();
   const session = useSession();
   const [isRequested, setIsRequested] = useState(false);
-  const { form, clearDraft } = useDraftForm('recovery', { email: route.params?.email ?? '' });
+  const { form, restoredDraft, clearDraft } = useDraftForm(
+    'recovery',
+    { email: route.params?.email ?? '' },
+    { transientFields: ['email'] },
+  );
 
   async function requestResetLink(body: { email: string }): Promise<void> {
     await createApiClient(session).POST('/auth/forgot', { body });
@@ -41,6 +46,7 @@ export function ForgotPasswordScreen({ route }: ForgotPasswordScreenProps): Reac
               title={t('auth.forgot.title')}
               description={t('auth.forgot.description')}
             />
+            <DraftNotice draft={restoredDraft} />
             <EmailField
               control={form.control}
               name="email"

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { DraftNotice } from '@/components/forms/DraftNotice';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { ErrorNotice } from '@/components/layout/ErrorNotice';
 import { FormScrollView } from '@/components/layout/FormScrollView';
@@ -24,7 +25,7 @@ type RegisterScreenProps = StaticScreenProps<{ courseId: string } | undefined>;
 export function RegisterScreen({ route }: RegisterScreenProps): ReactElement {
   const { t } = useTranslation();
   const course = useCachedCourse(route.params?.courseId ?? '');
-  const { form, submission } = useRegistration(course?.discipline ?? 'both');
+  const { form, restoredDraft, submission } = useRegistration(course?.discipline ?? 'both');
   const signIn = useSignIn();
   const openPrivacyPolicy = useOpenPrivacyPolicy();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
@@ -37,6 +38,7 @@ export function RegisterScreen({ route }: RegisterScreenProps): ReactElement {
           {t('auth.registerTitle')}
         </Text>
         {course && <ChosenCourse course={course} />}
+        <DraftNotice draft={restoredDraft} />
         <RegistrationFields form={form} onSubmit={submission.run} />
         <TextButton
           label={t('account.privacyPolicy')}

@@ -20,6 +20,7 @@ import { getCourseDraftId } from './draft-ids';
 import { EDITOR_SECTIONS, type CourseEditorParams } from './editor-sections';
 import { usePublishing } from './hooks/use-publishing';
 import { useQueuedCopies } from './hooks/use-queued-copies';
+import { useUnsavedTitle } from './hooks/use-unsaved-title';
 import { MilestonesSection } from './milestones/MilestonesSection';
 import { ModulesSection } from './modules/ModulesSection';
 
@@ -39,8 +40,9 @@ function CourseEditor({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useCourseContent(courseId);
-  const publishing = usePublishing(courseId);
   const content = query.data;
+  const unsavedTitle = useUnsavedTitle(content);
+  const publishing = usePublishing(courseId, unsavedTitle);
   useFocusEffect(query.refetchIfStale);
   if (!content) return <EditorFallback query={query} draftId={getCourseDraftId(courseId)} />;
 
@@ -58,6 +60,7 @@ function CourseEditor({
     <Screen>
       <EditorHeader
         course={content.course}
+        hasDraft={unsavedTitle !== undefined}
         action={section === 'students' ? <RosterAction course={content.course} /> : undefined}
       />
       <SectionTabs

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormDateField } from '@/components/date-picker/FormDateField';
+import { DraftNotice } from '@/components/forms/DraftNotice';
 import { useEditorForm } from '@/components/forms/use-editor-form';
 import { useEnqueueMutation, useUnsentEdits } from '@/queries/core/use-mutation-queue';
 import { useCourseContent } from '@/queries/courses/course-content';
@@ -26,14 +27,15 @@ function DuplicateForm({ content }: { content: CourseContent }): ReactElement {
   const unsentIds = useUnsentEdits()
     .filter(({ parentIds }) => parentIds.includes(source.id))
     .map(({ recordId }) => recordId);
-  const { form, submission } = useEditorForm({
+  const { form, restoredDraft, submission } = useEditorForm({
     draftId: `course/${source.id}/copy`,
     savedValues: { title: source.title, intakeDate: '' },
-    enqueueEdit: (values) =>
+    parseValues: (values) => ({ ...values, title: normalizeLine(values.title) }),
+    enqueueEdit: (_edit, fields) =>
       enqueueMutation(duplicateCourse, {
         source,
         unsentIds,
-        fields: { ...values, id, title: normalizeLine(values.title) },
+        fields: { ...fields, id },
       }),
     onSaved: () => navigation.dispatch(StackActions.popTo('CourseEditor', { courseId: id })),
   });
@@ -47,6 +49,7 @@ function DuplicateForm({ content }: { content: CourseContent }): ReactElement {
       submission={submission}
     >
       <CopySummary content={content} />
+      <DraftNotice draft={restoredDraft} />
       <TitleField control={form.control} limits={COURSE_LIMITS.title} autoCapitalize="words" />
       <FormDateField
         control={form.control}

@@ -2,9 +2,9 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DraftNotice } from '@/components/forms/DraftNotice';
 import { useEditorForm } from '@/components/forms/use-editor-form';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
-import { DraftNotice } from './components/DraftNotice';
 import { FormScreen } from './components/FormScreen';
 import { parseCourseValues, type CourseValues } from './courses/course-values';
 import { CourseFormFields } from './courses/CourseFormFields';
@@ -25,10 +25,11 @@ export function NewCourseScreen(): ReactElement {
   const navigation = useNavigation();
   const enqueueMutation = useEnqueueMutation();
   const [id] = useState(randomUUID);
-  const { form, submission } = useEditorForm({
+  const { form, restoredDraft, submission } = useEditorForm({
     draftId: 'course/new',
     savedValues: DEFAULT_VALUES,
-    enqueueEdit: (values) => enqueueMutation(createCourse, { id, ...parseCourseValues(values) }),
+    parseValues: parseCourseValues,
+    enqueueEdit: (_edit, fields) => enqueueMutation(createCourse, { id, ...fields }),
     onSaved: () => navigation.dispatch(StackActions.replace('CourseEditor', { courseId: id })),
   });
 
@@ -39,7 +40,7 @@ export function NewCourseScreen(): ReactElement {
       submitLabel={t('staff.course.create')}
       submission={submission}
     >
-      <DraftNotice form={form} savedValues={DEFAULT_VALUES} />
+      <DraftNotice draft={restoredDraft} />
       <CourseFormFields form={form} />
     </FormScreen>
   );

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createFieldRules } from '@/components/forms/field-errors';
 import { LimitedTextField } from '@/components/forms/LimitedTextField';
@@ -10,7 +9,7 @@ import { FormScrollView } from '@/components/layout/FormScrollView';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Button } from '@/components/ui/Button';
-import { useFormAutosave } from '@/hooks/use-form-autosave';
+import { useAutosaveForm } from '@/hooks/use-autosave-form';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import type { Portfolio } from '@/services/generated/api';
 import { PORTFOLIO_LIMITS } from '@server/features/portfolio/portfolio.rules';
@@ -30,17 +29,13 @@ function DetailsEditor({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const enqueueMutation = useEnqueueMutation();
-  const [defaultValues] = useState({ title: portfolio.title, bio: portfolio.bio ?? '' });
-  const form = useForm({ mode: 'onChange', defaultValues });
-
-  useFormAutosave(form, (changes) => {
-    const typedTitle = normalizeLine(changes.title ?? '');
-    // While the field is invalid, the portfolio has the title that the screen opened with.
-    const title = validateTitle(typedTitle) ? defaultValues.title : typedTitle;
-    return enqueueMutation(
-      updatePortfolioDetails,
-      changes.title === undefined ? changes : { ...changes, title },
-    );
+  const form = useAutosaveForm({
+    savedValues: { title: portfolio.title, bio: portfolio.bio ?? '' },
+    parseValues: ({ title, bio }, baseValues) => ({
+      title: validateTitle(title) ? baseValues.title : normalizeLine(title),
+      bio: bio.trim(),
+    }),
+    enqueueEdit: ({ changes }) => enqueueMutation(updatePortfolioDetails, changes),
   });
 
   return (

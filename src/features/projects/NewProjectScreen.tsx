@@ -2,6 +2,7 @@ import { StackActions, useNavigation, type StaticScreenProps } from '@react-navi
 import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DraftNotice } from '@/components/forms/DraftNotice';
 import { useFormSubmit } from '@/components/forms/use-form-submit';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { FormScrollView } from '@/components/layout/FormScrollView';
@@ -37,12 +38,15 @@ export function NewProjectScreen({
   const { account } = useSession();
   const enqueueMutation = useEnqueueMutation();
   const discipline = getDefaultDiscipline(useDashboard().data, courseId);
-  const { form, clearDraft } = useDraftForm<ProjectValues>(`new-project/${courseId}`, {
-    title: '',
-    description: '',
-    discipline,
-    courseId,
-  });
+  const { form, restoredDraft, clearDraft } = useDraftForm<ProjectValues>(
+    `new-project/${courseId}`,
+    {
+      title: '',
+      description: '',
+      discipline,
+      courseId,
+    },
+  );
 
   const submission = useFormSubmit(form, async ({ title, description, ...values }) => {
     const projectId = randomUUID();
@@ -66,6 +70,7 @@ export function NewProjectScreen({
     <Screen>
       <ScreenHeader title={t('projects.newProject')} />
       <FormScrollView>
+        <DraftNotice draft={restoredDraft} />
         <ProjectFields form={form} isTitleFocused />
       </FormScrollView>
       <BottomBar>

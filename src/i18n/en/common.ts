@@ -21,6 +21,12 @@ export const common = {
   seeAll: 'See all',
   showPassword: 'Show password',
   percent: '{{percent}}%',
+  draft: {
+    restored: 'Unsaved changes restored',
+    discard: 'Discard',
+    discarded: 'Changes discarded',
+    undo: 'Undo',
+  },
   tabs: {
     Home: 'Home',
     Console: 'Console',

@@ -2,11 +2,14 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormSubmit } from '@/components/forms/use-form-submit';
 import type { AsyncAction } from '@/hooks/use-async-action';
-import { useDraftForm } from '@/hooks/use-draft-form';
+import { useDraftForm, type RestoredDraft } from '@/hooks/use-draft-form';
+import { useOnLeave } from '@/hooks/use-on-leave';
+import { createFailureLogger } from '@/lib/logger';
 import { readData } from '@/services/api-client';
 import type { ProgrammeInterest, RegisterRequest } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
 import { startSession } from '@/session/start-session';
+import { intendedCoursePreference } from '@/stores/intended-course';
 
 export interface RegistrationValues extends RegisterRequest {
   phone: string;
@@ -14,13 +17,14 @@ export interface RegistrationValues extends RegisterRequest {
 
 interface Registration {
   form: UseFormReturn<RegistrationValues>;
+  restoredDraft: RestoredDraft | null;
   submission: AsyncAction<[]>;
 }
 
 export function useRegistration(programmeInterest: ProgrammeInterest): Registration {
   const { t } = useTranslation();
   const session = useSession();
-  const { form } = useDraftForm<RegistrationValues>('registration', {
+  const { form, restoredDraft } = useDraftForm<RegistrationValues>('registration', {
     fullName: '',
     email: '',
     password: '',
@@ -28,10 +32,17 @@ export function useRegistration(programmeInterest: ProgrammeInterest): Registrat
     phone: '',
   });
 
+  // The next person to sign in on this phone would otherwise be offered the visitor's course.
+  useOnLeave(() => {
+    session.userPreferences
+      .removeRecords([intendedCoursePreference.id])
+      .catch(createFailureLogger('remove the intended course'));
+  });
+
   async function registerStudent(body: RegistrationValues): Promise<void> {
     await startSession(session, await readData(session.api.POST('/auth/register', { body })));
   }
 
   const messages = t('auth.fieldErrors', { returnObjects: true });
-  return { form, submission: useFormSubmit(form, registerStudent, messages) };
+  return { form, restoredDraft, submission: useFormSubmit(form, registerStudent, messages) };
 }

@@ -1,42 +1,35 @@
-import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DraftNotice } from '@/components/forms/DraftNotice';
 import { SubmitBar } from '@/components/forms/SubmitBar';
 import { useEditorForm } from '@/components/forms/use-editor-form';
 import { FormScrollView } from '@/components/layout/FormScrollView';
 import { useToast } from '@/hooks/use-toast';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
-import { DraftNotice } from '../components/DraftNotice';
 import { getCourseDraftId } from '../draft-ids';
 import type { SectionProps } from '../editor-sections';
-import { pickChangedFields } from '../pick-changed-fields';
 import { updateCourse } from '../queries/courses.mutations';
 import { formatCourseValues, parseCourseValues } from './course-values';
 import { CourseActions } from './CourseActions';
 import { CourseFormFields } from './CourseFormFields';
 import { CoverField } from './CoverField';
 
-function DetailsForm({
-  content,
-  header,
-  onSaved,
-}: SectionProps & { onSaved(): void }): ReactElement {
+export function DetailsSection({ content, header }: SectionProps): ReactElement {
   const { t } = useTranslation();
   const enqueueMutation = useEnqueueMutation();
+  const showToast = useToast();
   const { course } = content;
-  const { form, savedValues, submission } = useEditorForm({
+  const { form, restoredDraft, submission } = useEditorForm({
     draftId: getCourseDraftId(course.id),
     savedValues: formatCourseValues(course),
-    enqueueEdit(values, changedValues) {
-      const fields = parseCourseValues(values);
-      const changes = pickChangedFields(fields, changedValues);
-      return enqueueMutation(updateCourse, {
-        courseId: course.id,
-        title: fields.title,
-        changes,
-        expectedValues: course,
-      });
+    parseValues: parseCourseValues,
+    enqueueEdit: (edit, { title }) =>
+      enqueueMutation(updateCourse, { courseId: course.id, title, ...edit }),
+    onSaved() {
+      Keyboard.dismiss();
+      showToast({ message: t('staff.form.saved') });
     },
-    onSaved,
   });
 
   return (
@@ -44,26 +37,11 @@ function DetailsForm({
       <FormScrollView>
         {header}
         <CoverField course={course} />
-        <DraftNotice form={form} savedValues={savedValues} />
+        <DraftNotice draft={restoredDraft} />
         <CourseFormFields form={form} content={content} />
         <CourseActions content={content} />
       </FormScrollView>
       <SubmitBar label={t('staff.form.saveChanges')} submission={submission} />
     </>
   );
-}
-
-export function DetailsSection(props: SectionProps): ReactElement {
-  const { t } = useTranslation();
-  const showToast = useToast();
-  const [saveCount, setSaveCount] = useState(0);
-
-  function confirmSave(): void {
-    setSaveCount((count) => count + 1);
-    showToast({ message: t('staff.form.saved') });
-  }
-
-  // A form compares with the values that it mounted with, so a save or a refresh mounts a new one.
-  const formKey = JSON.stringify([saveCount, formatCourseValues(props.content.course)]);
-  return <DetailsForm key={formKey} {...props} onSaved={confirmSave} />;
 }

@@ -11,14 +11,17 @@ import type { Course } from '@/services/generated/api';
 
 interface EditorHeaderProps {
   course: Course;
+  /** Whether a form of the course has unsaved changes. */
+  hasDraft: boolean;
   /** Replaces the "View as student" button. */
   action?: ReactNode;
 }
 
-export function EditorHeader({ course, action }: EditorHeaderProps): ReactElement {
+export function EditorHeader({ course, hasDraft, action }: EditorHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const syncStatus = useSyncStatus(course.id);
+  const saveStatus = hasDraft && syncStatus === 'synced' ? 'unsaved' : syncStatus;
   const { id: courseId, published, durationWeeks } = course;
   const week = Math.floor(-countDaysUntil(course.intakeDate) / 7) + 1;
   const isRunning = week >= 1 && week <= durationWeeks;
@@ -28,9 +31,9 @@ export function EditorHeader({ course, action }: EditorHeaderProps): ReactElemen
       title={course.title}
       subtitle={joinDetails([
         t(published ? 'staff.published' : 'staff.draft'),
-        published && syncStatus === 'synced'
+        published && saveStatus === 'synced'
           ? isRunning && t('staff.editor.currentWeek', { week, durationWeeks })
-          : t(`staff.editor.syncStatus.${syncStatus}`),
+          : t(`staff.editor.syncStatus.${saveStatus}`),
       ])}
       actions={
         action ?? (

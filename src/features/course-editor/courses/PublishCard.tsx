@@ -48,6 +48,12 @@ export function PublishCard({ course, publishing }: PublishCardProps): ReactElem
           onChange={publishing.run}
         />
       </View>
+      {publishing.blockingDraftTitle !== undefined && (
+        <Notice
+          tone="danger"
+          message={t('staff.publishing.unsaved', { title: publishing.blockingDraftTitle })}
+        />
+      )}
       {publishing.isBlocked ? (
         <Notice tone="danger" message={t('staff.publishing.blocked')} />
       ) : (

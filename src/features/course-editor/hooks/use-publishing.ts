@@ -8,21 +8,28 @@ import { setCoursePublished } from '../queries/courses.commands';
 export interface Publishing extends AsyncAction<[published: boolean]> {
   /** Whether a failed edit of the course stopped the last attempt and is still queued. */
   isBlocked: boolean;
+  /** The title of the form whose draft stopped the last attempt, while it has that draft. */
+  blockingDraftTitle: string | undefined;
 }
 
 /** Publishing waits for the course's queued edits, so that students never see it half-built. */
-export function usePublishing(id: string): Publishing {
+export function usePublishing(id: string, unsavedTitle: string | undefined): Publishing {
   const session = useSession();
   const hasFailedEdit = useSyncStatus(id) === 'failed';
   const [wasBlocked, setWasBlocked] = useState(false);
 
   const action = useAsyncAction(async (published: boolean) => {
-    const isBlocked = published && !(await sendCourseEdits(session, id));
+    const isBlocked =
+      published && (unsavedTitle !== undefined || !(await sendCourseEdits(session, id)));
     setWasBlocked(isBlocked);
     if (isBlocked) return;
 
     await setCoursePublished(session, id, published);
   });
 
-  return { ...action, isBlocked: wasBlocked && hasFailedEdit };
+  return {
+    ...action,
+    isBlocked: wasBlocked && hasFailedEdit,
+    blockingDraftTitle: wasBlocked ? unsavedTitle : undefined,
+  };
 }

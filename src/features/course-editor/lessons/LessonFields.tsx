@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
+import { DraftNotice } from '@/components/forms/DraftNotice';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { getNextFieldProps } from '@/components/forms/next-field-props';
 import type { EditorForm } from '@/components/forms/use-editor-form';
@@ -11,17 +12,16 @@ import { isRefusedUpload } from '@/offline/uploads/upload';
 import { useSession } from '@/session/session-context';
 import { extractImageKeys, validateMarkdown } from '@server/features/materials/markdown.rules';
 import { MATERIAL_LIMITS } from '@server/features/materials/materials.rules';
-import { DraftNotice } from '../components/DraftNotice';
 import { TitleField } from '../components/TitleField';
 import { createTextRules } from '../field-rules';
 import type { MaterialValues } from '../materials/use-material-form';
 import { ImageUploads } from './ImageUploads';
 
-interface LessonFieldsProps extends Pick<EditorForm<MaterialValues>, 'form' | 'savedValues'> {
+interface LessonFieldsProps extends Pick<EditorForm<MaterialValues>, 'form' | 'restoredDraft'> {
   bodyProps: TextInputProps;
 }
 
-export function LessonFields({ form, savedValues, bodyProps }: LessonFieldsProps): ReactElement {
+export function LessonFields({ form, restoredDraft, bodyProps }: LessonFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { uploadQueue } = useSession();
 
@@ -40,7 +40,7 @@ export function LessonFields({ form, savedValues, bodyProps }: LessonFieldsProps
 
   return (
     <FormScrollView>
-      <DraftNotice form={form} savedValues={savedValues} />
+      <DraftNotice draft={restoredDraft} />
       <TitleField
         control={form.control}
         limits={MATERIAL_LIMITS.title}

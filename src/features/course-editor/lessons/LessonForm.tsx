@@ -24,7 +24,7 @@ const MODES = ['write', 'preview'] as const;
 export function LessonForm(props: MaterialFormProps): ReactElement {
   const { course, module, material } = props;
   const { t } = useTranslation();
-  const { form, savedValues, submission } = useMaterialForm(props);
+  const { form, restoredDraft, submission } = useMaterialForm(props);
   const { inputProps, applyEdit } = useMarkdownEditor(form);
   const [mode, setMode] = useState<(typeof MODES)[number]>('write');
   const imagePicker = useFilePicker({
@@ -58,7 +58,7 @@ export function LessonForm(props: MaterialFormProps): ReactElement {
       />
       {/* The fields stay mounted, because react-hook-form validates only mounted ones. */}
       <View className="flex-1" style={{ display: mode === 'write' ? 'flex' : 'none' }}>
-        <LessonFields form={form} savedValues={savedValues} bodyProps={inputProps} />
+        <LessonFields form={form} restoredDraft={restoredDraft} bodyProps={inputProps} />
       </View>
       {mode === 'preview' && (
         <LessonPreview values={form.getValues()} images={material?.images ?? []} />

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DraftNotice } from '@/components/forms/DraftNotice';
 import { getNextFieldProps } from '@/components/forms/next-field-props';
 import { MATERIAL_LIMITS } from '@server/features/materials/materials.rules';
-import { DraftNotice } from '../components/DraftNotice';
 import { FormScreen } from '../components/FormScreen';
 import { TitleField } from '../components/TitleField';
 import { DeleteMaterialButton } from './DeleteMaterialButton';
@@ -14,7 +14,7 @@ import { useMaterialForm, type MaterialFormProps } from './use-material-form';
 export function MaterialForm(props: MaterialFormProps): ReactElement {
   const { course, module, type, material } = props;
   const { t } = useTranslation();
-  const { form, savedValues, submission } = useMaterialForm(props);
+  const { form, restoredDraft, submission } = useMaterialForm(props);
 
   return (
     <FormScreen
@@ -24,7 +24,7 @@ export function MaterialForm(props: MaterialFormProps): ReactElement {
       submitLabel={t('common.save')}
       submission={submission}
     >
-      <DraftNotice form={form} savedValues={savedValues} />
+      <DraftNotice draft={restoredDraft} />
       <TitleField
         control={form.control}
         limits={MATERIAL_LIMITS.title}

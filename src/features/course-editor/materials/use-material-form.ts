@@ -32,9 +32,17 @@ export interface MaterialValues {
   body: string;
 }
 
-function parseSource({ url, body }: Partial<MaterialValues>): Partial<MaterialSource> | null {
-  if (url) return { url: normalizeLinkUrl(url) };
-  return body ? { body: normalizeMarkdown(body) } : null;
+function parseValues({ title, url, body }: MaterialValues): MaterialValues {
+  return {
+    title: normalizeLine(title),
+    url: normalizeLinkUrl(url) ?? url,
+    body: normalizeMarkdown(body),
+  };
+}
+
+function getSource({ url, body }: Partial<MaterialValues>): Partial<MaterialSource> | null {
+  if (url) return { url };
+  return body ? { body } : null;
 }
 
 /** The queued creation of material `id`, if it waits for an upload that `source` does not use. */
@@ -69,14 +77,10 @@ export function useMaterialForm({
       url: material?.url ?? '',
       body: material?.body ?? '',
     },
-    async enqueueEdit({ title }, changedValues) {
-      const edit = {
-        id,
-        courseId: module.courseId,
-        moduleId: module.id,
-        title: normalizeLine(title),
-      };
-      const source = parseSource(changedValues);
+    parseValues,
+    async enqueueEdit({ changes, expectedValues }, { title }) {
+      const edit = { id, courseId: module.courseId, moduleId: module.id, title };
+      const source = getSource(changes);
       if (source && !material) return enqueueMutation(createMaterial, { ...edit, type, source });
       const creation = source && findObsoleteCreation(session, id, source);
       if (creation) {
@@ -85,19 +89,11 @@ export function useMaterialForm({
         if (isQueued) await session.mutationQueue.discardMutation(creation);
         return isQueued;
       }
-      const renaming = {
-        ...edit,
-        changes: { title: edit.title },
-        expectedValues: { title: material?.title },
-      };
-      if (changedValues.title && !(await enqueueMutation(renameMaterial, renaming))) return false;
+      const renaming = { ...edit, changes: { title }, expectedValues };
+      if (changes.title && !(await enqueueMutation(renameMaterial, renaming))) return false;
       return (
         !source ||
-        enqueueMutation(replaceMaterialSource, {
-          ...edit,
-          changes: source,
-          expectedValues: { url: material?.url, body: material?.body },
-        })
+        enqueueMutation(replaceMaterialSource, { ...edit, changes: source, expectedValues })
       );
     },
     onSaved: navigation.goBack,

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DraftNotice } from '@/components/forms/DraftNotice';
 import { getNextFieldProps } from '@/components/forms/next-field-props';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import type { CourseContent, Milestone } from '@/services/generated/api';
 import { MILESTONE_LIMITS } from '@server/features/milestones/milestones.rules';
 import { DeleteButton } from '../components/DeleteButton';
-import { DraftNotice } from '../components/DraftNotice';
 import { FormScreen } from '../components/FormScreen';
 import { TitleField } from '../components/TitleField';
 import { deleteMilestone } from '../queries/milestones.mutations';
@@ -22,7 +22,7 @@ export function MilestoneForm({
 }): ReactElement {
   const { t } = useTranslation();
   const enqueueMutation = useEnqueueMutation();
-  const { form, savedValues, submission } = useMilestoneForm(course, milestone);
+  const { form, restoredDraft, submission } = useMilestoneForm(course, milestone);
 
   return (
     <FormScreen
@@ -48,7 +48,7 @@ export function MilestoneForm({
         )
       }
     >
-      <DraftNotice form={form} savedValues={savedValues} />
+      <DraftNotice draft={restoredDraft} />
       <TitleField
         control={form.control}
         limits={MILESTONE_LIMITS.title}

@@ -9,7 +9,6 @@ import { calculateDueDate } from '@server/features/milestones/milestones.rules';
 import { normalizeLine, parseInteger } from '@server/http/validation.rules';
 import { getMilestoneDraftId } from '../draft-ids';
 import { useQueuedCreation } from '../hooks/use-queued-creation';
-import { pickChangedFields } from '../pick-changed-fields';
 import { createMilestone, updateMilestone } from '../queries/milestones.mutations';
 
 export interface MilestoneValues extends Pick<Milestone, 'title' | 'moduleId'> {
@@ -33,13 +32,12 @@ export function useMilestoneForm(
       dueWeek: String(milestone?.dueWeek ?? ''),
       moduleId: milestone?.moduleId ?? null,
     },
-    async enqueueEdit(values, changedValues) {
-      const fields = {
-        ...values,
-        title: normalizeLine(values.title),
-        dueWeek: parseInteger(values.dueWeek),
-      };
-      const changes = pickChangedFields(fields, changedValues);
+    parseValues: ({ title, dueWeek, moduleId }) => ({
+      title: normalizeLine(title),
+      dueWeek: parseInteger(dueWeek),
+      moduleId,
+    }),
+    async enqueueEdit(edit, fields) {
       const dueDate = calculateDueDate(intakeDate, fields.dueWeek);
       // An update would wait forever behind the refused creation, so a new creation replaces it.
       if (creation?.errorCode) {
@@ -49,13 +47,7 @@ export function useMilestoneForm(
         return isQueued;
       }
       return milestone
-        ? enqueueMutation(updateMilestone, {
-            id,
-            courseId,
-            title: fields.title,
-            changes,
-            expectedValues: milestone,
-          })
+        ? enqueueMutation(updateMilestone, { id, courseId, title: fields.title, ...edit })
         : enqueueMutation(createMilestone, { id, courseId, dueDate, ...fields });
     },
     onSaved: navigation.goBack,

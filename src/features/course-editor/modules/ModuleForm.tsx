@@ -1,6 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DraftNotice } from '@/components/forms/DraftNotice';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { getNextFieldProps } from '@/components/forms/next-field-props';
 import { Notice } from '@/components/ui/Notice';
@@ -8,7 +9,6 @@ import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import type { ContentModule, Course } from '@/services/generated/api';
 import { MODULE_LIMITS } from '@server/features/modules/modules.rules';
 import { DeleteButton } from '../components/DeleteButton';
-import { DraftNotice } from '../components/DraftNotice';
 import { FormScreen } from '../components/FormScreen';
 import { TitleField } from '../components/TitleField';
 import { createTextRules } from '../field-rules';
@@ -24,7 +24,7 @@ export function ModuleForm({
 }): ReactElement {
   const { t } = useTranslation();
   const enqueueMutation = useEnqueueMutation();
-  const { form, savedValues, submission } = useModuleForm(course, module);
+  const { form, restoredDraft, submission } = useModuleForm(course, module);
   const progressNotice = course.seatsTaken > 0 && (
     <Notice
       tone="warning"
@@ -60,7 +60,7 @@ export function ModuleForm({
         )
       }
     >
-      <DraftNotice form={form} savedValues={savedValues} />
+      <DraftNotice draft={restoredDraft} />
       <TitleField
         control={form.control}
         limits={MODULE_LIMITS.title}

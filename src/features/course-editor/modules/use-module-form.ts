@@ -6,7 +6,6 @@ import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import type { Course, Module } from '@/services/generated/api';
 import { normalizeLine } from '@server/http/validation.rules';
 import { getModuleDraftId } from '../draft-ids';
-import { pickChangedFields } from '../pick-changed-fields';
 import { createModule, updateModule } from '../queries/modules.mutations';
 
 export function useModuleForm(
@@ -21,17 +20,10 @@ export function useModuleForm(
   return useEditorForm({
     draftId: getModuleDraftId(courseId, module?.id),
     savedValues: { title: module?.title ?? '', summary: module?.summary ?? '' },
-    enqueueEdit(values, changedValues) {
-      const fields = { title: normalizeLine(values.title), summary: values.summary.trim() };
-      const changes = pickChangedFields(fields, changedValues);
+    parseValues: ({ title, summary }) => ({ title: normalizeLine(title), summary: summary.trim() }),
+    enqueueEdit(edit, fields) {
       return module
-        ? enqueueMutation(updateModule, {
-            id,
-            courseId,
-            title: fields.title,
-            changes,
-            expectedValues: { title: module.title, summary: module.summary },
-          })
+        ? enqueueMutation(updateModule, { id, courseId, title: fields.title, ...edit })
         : enqueueMutation(createModule, {
             id,
             courseId,

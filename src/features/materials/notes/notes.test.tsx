@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { refreshQueries } from '@dev/testing/refresh-queries';
 import { renderMaterial } from '@dev/testing/render-material';
 import { fillField, pressButton } from '@dev/testing/user-actions';
 
@@ -96,6 +97,34 @@ describe('a note on a video', () => {
         { timeSeconds: 62, body: 'Weight the facing' },
       ]),
     );
+  });
+
+  it('is saved at the current second after its sheet was dismissed at another', async () => {
+    const { api } = await renderVideoAt(62);
+    await pressButton('Note at 1:02');
+    await typeNote('Weight the facing');
+    fireEvent(screen.getByLabelText('New note'), 'accessibilityEscape');
+
+    fireEvent(await screen.findByTestId('video-host'), 'timeUpdate', 200);
+    await pressButton('Note at 3:20');
+    await pressButton('Save note');
+
+    await waitFor(() =>
+      expect(api.database.notes.listRows()).toMatchObject([
+        { timeSeconds: 200, body: 'Weight the facing' },
+      ]),
+    );
+  });
+
+  it('shows another phone’s text in its untouched form', async () => {
+    const { api, listServerNotes } = await renderVideoWithNote();
+    await pressButton('Note options');
+    await pressButton('Edit note');
+
+    api.database.notes.updateRow(listServerNotes()[0].id, { body: 'Pin one shoulder.' });
+    await refreshQueries();
+
+    expect(await screen.findByDisplayValue('Pin one shoulder.')).toBeOnTheScreen();
   });
 
   it('is marked while it waits for a connection', async () => {

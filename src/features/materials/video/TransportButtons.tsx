@@ -27,6 +27,7 @@ function SkipButton({
   const { t } = useTranslation();
   return (
     <SpringPressable
+      isRepeatable
       aria-label={t(`materials.video.${action}`, { seconds: SKIP_SECONDS })}
       onPress={onPress}
       surfaceClassName={`h-12 w-12 ${SURFACE_CLASS}`}
@@ -61,6 +62,7 @@ export function TransportButtons({
     <View className="flex-row items-center gap-6">
       <SkipButton action="skipBack" onPress={() => onSeek(position - SKIP_SECONDS)} />
       <SpringPressable
+        isRepeatable
         aria-label={t(`materials.video.${TOGGLE_ACTIONS[status]}`)}
         aria-busy={isBuffering}
         onPress={onToggle}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { DraftNotice } from '@/components/forms/DraftNotice';
 import { createFieldRules } from '@/components/forms/field-errors';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { getNextFieldProps } from '@/components/forms/next-field-props';
@@ -31,13 +32,14 @@ function BioField({ control }: { control: Control<ProfileValues> }): ReactElemen
 
 export function ProfileForm({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
-  const { form, submission } = useProfileForm(user);
+  const { form, restoredDraft, submission } = useProfileForm(user);
   const { control } = form;
 
   return (
     <>
       <FormScrollView>
         <PhotoEditor user={user} />
+        <DraftNotice draft={restoredDraft} />
         <FullNameField control={control} name="fullName" {...getNextFieldProps(form, 'phone')} />
         <PhoneField control={control} name="phone" {...getNextFieldProps(form, 'bio')} />
         {user.role === 'student' && (

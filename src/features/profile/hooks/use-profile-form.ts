@@ -13,17 +13,12 @@ export interface ProfileValues {
 }
 
 /** Normalises the text as the server does, so that it does not change when it syncs. */
-function normalizeChanges({
-  fullName,
-  phone,
-  bio,
-  ...changes
-}: Partial<ProfileValues>): ProfileChanges {
+function parseValues({ fullName, phone, bio, programmeInterest }: ProfileValues): ProfileChanges {
   return {
-    ...changes,
-    ...(fullName !== undefined && { fullName: normalizeFullName(fullName) }),
-    ...(phone !== undefined && { phone: normalizePhone(phone) || null }),
-    ...(bio !== undefined && { bio: bio.trim() || null }),
+    fullName: normalizeFullName(fullName),
+    phone: normalizePhone(phone) || null,
+    bio: bio.trim() || null,
+    programmeInterest,
   };
 }
 
@@ -31,7 +26,7 @@ export function useProfileForm(user: User): EditorForm<ProfileValues> {
   const navigation = useNavigation();
   const enqueueMutation = useEnqueueMutation();
 
-  return useEditorForm<ProfileValues>({
+  return useEditorForm({
     draftId: 'profile',
     savedValues: {
       fullName: user.fullName,
@@ -39,8 +34,8 @@ export function useProfileForm(user: User): EditorForm<ProfileValues> {
       bio: user.bio ?? '',
       programmeInterest: user.programmeInterest ?? 'both',
     },
-    enqueueEdit: (_values, changes) =>
-      enqueueMutation(updateProfile, { changes: normalizeChanges(changes), expectedValues: user }),
+    parseValues,
+    enqueueEdit: (edit) => enqueueMutation(updateProfile, edit),
     onSaved: navigation.goBack,
   });
 }

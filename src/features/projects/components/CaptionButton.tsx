@@ -1,6 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LimitedTextField } from '@/components/forms/LimitedTextField';
 import { Button } from '@/components/ui/Button';
@@ -8,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { SpringPressable } from '@/components/ui/SpringPressable';
 import { Text } from '@/components/ui/Text';
-import { useFormAutosave } from '@/hooks/use-form-autosave';
+import { useAutosaveForm } from '@/hooks/use-autosave-form';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import { setWorkItemCaption } from '@/queries/projects/work-items.mutations';
 import type { WorkItem } from '@/services/generated/api';
@@ -24,16 +23,18 @@ function CaptionField({ item, projectTitle }: CaptionProps): ReactElement {
   const { t } = useTranslation();
   const enqueueMutation = useEnqueueMutation();
   const { id, projectId } = item;
-  const form = useForm({ defaultValues: { caption: item.caption ?? '' } });
-  useFormAutosave(form, ({ caption }) =>
-    enqueueMutation(setWorkItemCaption, {
-      id,
-      projectId,
-      projectTitle,
-      changes: { caption: caption?.trim() || null },
-      expectedValues: { caption: item.caption },
-    }),
-  );
+  const form = useAutosaveForm({
+    savedValues: { caption: item.caption ?? '' },
+    parseValues: ({ caption }) => ({ caption: caption.trim() || null }),
+    enqueueEdit: ({ changes: { caption = null }, expectedValues }) =>
+      enqueueMutation(setWorkItemCaption, {
+        id,
+        projectId,
+        projectTitle,
+        changes: { caption },
+        expectedValues,
+      }),
+  });
 
   return (
     <LimitedTextField

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DraftNotice } from '@/components/forms/DraftNotice';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { FormScrollView } from '@/components/layout/FormScrollView';
 import { SyncBanner } from '@/components/sync/SyncBanner';
@@ -28,21 +29,25 @@ export function GradeEntry({
   onNextStudent,
 }: GradeEntryProps): ReactElement {
   const { t } = useTranslation();
-  const { form, saveGrade } = useNewGrade(entry, initialLabel);
+  const { form, restoredDraft, saveGrade } = useNewGrade(entry, initialLabel);
+
+  /** Moves the typed label to the next student, so that it does not stay in this one's draft. */
+  function skipStudent(): void {
+    const label = form.getValues('label');
+    form.setValue('label', initialLabel);
+    onNextStudent?.(label);
+  }
 
   return (
     <>
       <FormScrollView>
         <SyncBanner hasRefreshError={roster.error !== null} onRetry={roster.refetch} />
+        <DraftNotice draft={restoredDraft} />
         <GradeFields form={form} earlierLabels={roster.firstPage?.gradeLabels}>
           <ExistingGradeNotice control={form.control} grades={entry.grades} />
         </GradeFields>
         {onNextStudent && (
-          <TextButton
-            className="-my-2"
-            label={t('roster.grades.skip')}
-            onPress={() => onNextStudent(form.getValues('label'))}
-          />
+          <TextButton className="-my-2" label={t('roster.grades.skip')} onPress={skipStudent} />
         )}
         <RecordedGrades entry={entry} />
         <StudentDetails entry={entry} />

@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import {
   createTestCourse,
   createTestEnrollment,
@@ -139,6 +139,21 @@ it('restores an unsaved grade after a restart', async () => {
   expect(screen.getByRole('radio', { name: 'C' })).toBeChecked();
 });
 
+it.each([
+  ['Skip to the next student', undefined],
+  ['Skip to the next student', 'Final review'],
+  ['Back', undefined],
+])('prefers the carried label to one left by %s over %s', async (buttonName, initialLabel) => {
+  params = { ...params, initialLabel };
+  const app = await renderGradeEntry();
+  await userEvent.paste(screen.getByLabelText('Assessment'), 'Sketchbook');
+  await pressButton(buttonName);
+
+  await app.openScreen('GradeEntry', { ...params, initialLabel: 'Final review' });
+
+  expect(await screen.findByLabelText('Assessment')).toHaveDisplayValue('Final review');
+});
+
 it('clears the draft of a saved grade', async () => {
   const app = await renderGradeEntry();
   await enterGrade('Toile', 'C');
@@ -166,6 +181,18 @@ describe('with a recorded grade', () => {
 
     await expectServerGrades([{ grade: 'A' }]);
     expect(api.listRequests('PATCH /grades/{id}')[0].body).toEqual({ grade: 'A' });
+  });
+
+  it('keeps the remarks of a dismissed correction, but not its grade', async () => {
+    const sheet = await screen.findByLabelText('Correct grade');
+    await userEvent.press(within(sheet).getByRole('radio', { name: 'F' }));
+    await userEvent.paste(within(sheet).getByLabelText('Remarks (optional)'), 'Neat seams');
+    fireEvent(sheet, 'accessibilityEscape');
+
+    await pressButton('Correct Toile');
+    await pressButton('Save correction');
+
+    await expectServerGrades([{ grade: 'C', remarks: 'Neat seams' }]);
   });
 
   it('deletes it after confirmation', async () => {

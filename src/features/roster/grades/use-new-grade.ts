@@ -1,9 +1,8 @@
 import { randomUUID } from 'expo-crypto';
-import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useDraftForm } from '@/hooks/use-draft-form';
+import { useDraftForm, type DraftForm } from '@/hooks/use-draft-form';
 import { useToast } from '@/hooks/use-toast';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import type { RosterEntry } from '@/services/generated/api';
@@ -15,8 +14,7 @@ import type { GradeValues } from './GradeFields';
 
 type SaveCallback = (label: string) => void;
 
-interface NewGrade {
-  form: UseFormReturn<GradeValues>;
+interface NewGrade extends Pick<DraftForm<GradeValues>, 'form' | 'restoredDraft'> {
   saveGrade(onSaved?: SaveCallback): Promise<void>;
 }
 
@@ -30,10 +28,11 @@ export function useNewGrade(
   const { account } = useSession();
   const enqueueMutation = useEnqueueMutation();
   const showToast = useToast();
-  const { form, clearDraft } = useDraftForm(getNewGradeDraftId(id), {
-    ...EMPTY_VALUES,
-    label: initialLabel,
-  });
+  const { form, restoredDraft, clearDraft } = useDraftForm(
+    getNewGradeDraftId(id),
+    { ...EMPTY_VALUES, label: initialLabel },
+    { prefilledFields: initialLabel ? ['label'] : [] },
+  );
 
   async function saveValues(
     { label, grade, remarks }: GradeValues,
@@ -62,5 +61,5 @@ export function useNewGrade(
   const submission = useAsyncAction((onSaved?: SaveCallback) =>
     form.handleSubmit((values) => saveValues(values, onSaved))(),
   );
-  return { form, saveGrade: submission.run };
+  return { form, restoredDraft, saveGrade: submission.run };
 }
