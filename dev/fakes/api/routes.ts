@@ -2,6 +2,7 @@ import type { Route } from './define-route';
 import { accountRoutes } from './resources/account';
 import { authRoutes } from './resources/auth';
 import { courseContentRoutes } from './resources/course-content';
+import { courseCopyRoutes } from './resources/course-copies';
 import { courseRoutes } from './resources/courses';
 import { dashboardRoutes } from './resources/dashboard';
 import { enrollmentRoutes } from './resources/enrollments';
@@ -23,6 +24,7 @@ export const ROUTES: Route[] = [
   ...accountRoutes,
   ...authRoutes,
   ...courseContentRoutes,
+  ...courseCopyRoutes,
   ...courseRoutes,
   ...dashboardRoutes,
   ...enrollmentRoutes,

@@ -34,6 +34,7 @@ export const STATUS_BY_ERROR_CODE = {
   file_in_use: 409,
   project_full: 409,
   portfolio_empty: 409,
+  portfolio_full: 409,
   portfolio_too_long: 409,
   text_unprintable: 409,
 

@@ -25,7 +25,7 @@ function describeOperation(route: Route): ZodOpenApiOperationObject {
       ...(route.query && { query: route.query as z.ZodObject }),
     },
     requestBody: route.body && {
-      required: route.method !== 'delete' || !route.body.safeParse({}).success,
+      required: route.method === 'patch' || !route.body.safeParse({}).success,
       content: { 'application/json': { schema: route.body } },
     },
     responses: { ...route.responder.responses, default: describeJson('Error', errorSchema) },

@@ -16,6 +16,7 @@ function getValidValue({ location, name, schema }, operation, { ids, credentials
     getCoursePage: { id: ids.courses },
     deleteCourse: { id: ids.emptyCourse },
     createWorkItem: { fileKey: ids.files },
+    removePortfolioItem: { id: ids.items },
   };
   const valuesByName = {
     ...credentials,

@@ -40,6 +40,7 @@ export const errors = {
   file_in_use: 'This file is still in use.',
   project_full: 'A project holds at most 60 items.',
   portfolio_empty: 'Add work to your portfolio first.',
+  portfolio_full: 'A portfolio holds at most 40 pieces. Remove one first.',
   portfolio_too_long:
     'A PDF export holds at most 200 pages. Remove a long PDF from your portfolio.',
   text_unprintable: 'Some of your text can’t be printed.',

@@ -22,16 +22,16 @@ export const noteRoutes = [
   }),
 
   defineRoute('POST /courses/{id}/notes', (database, { user, params, body }) => {
-    const now = new Date().toISOString();
+    const { createdAt = new Date().toISOString() } = body;
     const anchor = { pageNumber: null, timeSeconds: null, textFraction: null };
-    const values = { ownerId: user.id, courseId: params.id, createdAt: now, updatedAt: now };
+    const values = { ownerId: user.id, courseId: params.id, createdAt, updatedAt: createdAt };
     return createRowOnce(database.notes, { ...anchor, ...body, ...values }, (row) =>
       formatNote(database, row),
     );
   }),
 
   defineRoute('PATCH /notes/{id}', (database, { params, body }) => {
-    const changes = { ...body, updatedAt: new Date().toISOString() };
+    const changes = { updatedAt: new Date().toISOString(), ...body };
     return formatNote(database, database.notes.updateRow(params.id, changes));
   }),
 

@@ -1,4 +1,5 @@
 import type { Portfolio, SharedPortfolio, UpdatePortfolioRequest } from '@/services/generated/api';
+import { applyOrder } from '@server/features/ordering/ordering.rules';
 import {
   DEFAULT_PORTFOLIO_TITLE,
   PREVIEW_ITEM_COUNT,
@@ -54,6 +55,16 @@ export function updatePortfolio(
   return formatPortfolio(database, database.portfolios.updateRow(id, { ...changes, updatedAt }));
 }
 
+function changeItemIds(
+  database: FakeDatabase,
+  ownerId: string,
+  getItemIds: (itemIds: string[]) => string[],
+): Portfolio {
+  const itemIds = getItemIds(getOrCreatePortfolio(database, ownerId).itemIds);
+  const items = selectItems(database.workItems.listRows({ ownerId }), itemIds);
+  return updatePortfolio(database, ownerId, { itemIds: items.map(({ id }) => id) });
+}
+
 export const portfolioRoutes = [
   defineRoute('GET /portfolio', (database, { user }) =>
     formatPortfolio(database, getOrCreatePortfolio(database, user.id)),
@@ -61,6 +72,18 @@ export const portfolioRoutes = [
 
   defineRoute('PATCH /portfolio', (database, { user, body }) =>
     updatePortfolio(database, user.id, body),
+  ),
+
+  defineRoute('POST /portfolio/items', (database, { user, body }) =>
+    changeItemIds(database, user.id, (itemIds) => [...itemIds, ...body.itemIds]),
+  ),
+
+  defineRoute('DELETE /portfolio/items/{id}', (database, { user, params }) => {
+    changeItemIds(database, user.id, (itemIds) => itemIds.filter((id) => id !== params.id));
+  }),
+
+  defineRoute('PUT /portfolio/items/order', (database, { user, body }) =>
+    changeItemIds(database, user.id, (itemIds) => applyOrder(itemIds, body.ids)),
   ),
 
   // The body is a PDF header followed by the title and the captions, one per line.

@@ -20,9 +20,10 @@ export function insertCompletion(
   { completions }: FakeDatabase,
   enrollmentId: string,
   recordId: string,
+  completedAt = new Date().toISOString(),
 ): void {
   if (completions.findRow({ enrollmentId, recordId })) return;
-  completions.insertRow({ enrollmentId, recordId, completedAt: new Date().toISOString() });
+  completions.insertRow({ enrollmentId, recordId, completedAt });
 }
 
 /** Derives `progressPct` and `status` from the course's current modules. */
@@ -42,9 +43,9 @@ function getEnrollment(
 }
 
 export const progressRoutes = [
-  defineRoute('POST /modules/{id}/complete', (database, { user, params }) => {
+  defineRoute('POST /modules/{id}/complete', (database, { user, params, body }) => {
     const enrollment = getEnrollment(database, user.id, database.modules.getRow(params.id));
-    insertCompletion(database, enrollment.id, params.id);
+    insertCompletion(database, enrollment.id, params.id, body?.completedAt);
     return formatEnrollment(database, enrollment);
   }),
 
@@ -54,9 +55,9 @@ export const progressRoutes = [
     return formatEnrollment(database, enrollment);
   }),
 
-  defineRoute('POST /milestones/{id}/complete', (database, { user, params }) => {
+  defineRoute('POST /milestones/{id}/complete', (database, { user, params, body }) => {
     const enrollment = getEnrollment(database, user.id, database.milestones.getRow(params.id));
-    insertCompletion(database, enrollment.id, params.id);
+    insertCompletion(database, enrollment.id, params.id, body?.completedAt);
   }),
 
   defineRoute('DELETE /milestones/{id}/complete', (database, { user, params }) => {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createOptionalTextSchema, idSchema, timestampSchema } from '../../http/common.schemas.ts';
 import { expectedValuesShape } from '../../http/conflict.schemas.ts';
+import { editTimeSchema } from '../../http/edit-time.ts';
 import { createLineSchema } from '../../http/line.schemas.ts';
 import { GRADE_LIMITS, GRADES } from './grades.rules.ts';
 
@@ -25,7 +26,7 @@ const gradeFieldsSchema = z.object({
 });
 
 export const createGradeSchema = gradeFieldsSchema
-  .extend({ id: idSchema.optional() })
+  .extend({ id: idSchema.optional(), recordedAt: editTimeSchema.optional() })
   .meta({ id: 'CreateGradeRequest' });
 
 export const updateGradeSchema = gradeFieldsSchema

@@ -8,6 +8,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
 import type { DeleteRequest } from '../../http/conflict.schemas.ts';
 import { checkExpectedValues } from '../../http/conflicts.ts';
+import { resolveEditTime } from '../../http/edit-time.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { hasCourseAccess } from '../enrollments/enrollments.rules.ts';
 import { lockEnrollments } from '../enrollments/lock-enrollments.ts';
@@ -48,7 +49,7 @@ export function createGrade(
           id: gradeId,
           enrollmentId,
           recordedBy: userId,
-          recordedAt: clock.now(),
+          recordedAt: resolveEditTime(clock, fields.recordedAt),
         })
         .returning();
       return getOnlyRow(rows);

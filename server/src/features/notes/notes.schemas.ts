@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema, timestampSchema } from '../../http/common.schemas.ts';
 import { expectedValuesShape } from '../../http/conflict.schemas.ts';
+import { editTimeSchema } from '../../http/edit-time.ts';
 import { createLimitSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { MATERIAL_LIMITS } from '../materials/materials.rules.ts';
 import { MAX_POSITION } from '../positions/positions.rules.ts';
@@ -26,7 +27,7 @@ export const noteSchema = z
   .meta({ id: 'Note' });
 
 export const updateNoteSchema = z
-  .object({ body: createTextSchema(NOTE_LIMITS.body) })
+  .object({ body: createTextSchema(NOTE_LIMITS.body), updatedAt: editTimeSchema.optional() })
   .extend(expectedValuesShape)
   .meta({ id: 'UpdateNoteRequest' });
 
@@ -39,6 +40,7 @@ export const createNoteSchema = z
     }),
     ...anchorSchema.partial().shape,
     body: updateNoteSchema.shape.body,
+    createdAt: editTimeSchema.optional(),
   })
   .meta({ id: 'CreateNoteRequest' });
 

@@ -9,6 +9,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { requireRecord } from '../../http/api-error.ts';
 import type { DeleteRequest } from '../../http/conflict.schemas.ts';
 import { checkExpectedValues } from '../../http/conflicts.ts';
+import { resolveEditTime } from '../../http/edit-time.ts';
 import { buildPage, parseCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { assertCourseAccess, buildAccessCondition } from '../course-access/course-access.ts';
@@ -94,7 +95,7 @@ export async function createNote(
       const material = materialId
         ? await lockCourseMaterial(transaction, courseId, materialId)
         : undefined;
-      const createdAt = clock.now();
+      const createdAt = resolveEditTime(clock, fields.createdAt);
       const rows = await transaction
         .insert(notes)
         .values({
@@ -133,7 +134,7 @@ export function updateNote(
     const changes = checkExpectedValues(note, request, updateNoteSchema);
     const rows = await transaction
       .update(notes)
-      .set({ ...changes, updatedAt: clock.now() })
+      .set({ ...changes, updatedAt: resolveEditTime(clock, changes.updatedAt) })
       .where(eq(notes.id, id))
       .returning();
     return omitOwnerId(getOnlyRow(rows));

@@ -1,9 +1,13 @@
+import { idParamsSchema } from '../../http/common.schemas.ts';
 import { defineRoute } from '../../http/define-route.ts';
-import { respondInHandler, respondWithJson } from '../../http/responders.ts';
+import { respondInHandler, respondWithJson, respondWithNoContent } from '../../http/responders.ts';
 import { binarySchema } from '../files/files.schemas.ts';
+import { reorderSchema } from '../ordering/ordering.schemas.ts';
 import { findUnprintableTexts } from './export/export-content.ts';
 import { getExportContent, sendPortfolioPdf } from './export/export.service.ts';
+import { addPortfolioItems, removePortfolioItem, reorderPortfolioItems } from './portfolio-items.service.ts';
 import {
+  addPortfolioItemsSchema,
   ownerParamsSchema,
   portfolioPageSchema,
   portfolioQuerySchema,
@@ -34,6 +38,36 @@ export const portfolioRoutes = [
     body: updatePortfolioSchema,
     responder: respondWithJson(portfolioSchema),
     handler: (dependencies, { user, body }) => updatePortfolio(dependencies, user.id, body),
+  }),
+  defineRoute({
+    operationId: 'addPortfolioItems',
+    summary: "Append work items to the student's portfolio",
+    method: 'post',
+    path: '/portfolio/items',
+    access: 'student',
+    body: addPortfolioItemsSchema,
+    responder: respondWithJson(portfolioSchema),
+    handler: (dependencies, { user, body }) => addPortfolioItems(dependencies, user.id, body.itemIds),
+  }),
+  defineRoute({
+    operationId: 'removePortfolioItem',
+    summary: "Remove a work item from the student's portfolio, if it is listed",
+    method: 'delete',
+    path: '/portfolio/items/:id',
+    access: 'student',
+    params: idParamsSchema,
+    responder: respondWithNoContent(),
+    handler: (dependencies, { user, params }) => removePortfolioItem(dependencies, user.id, params.id),
+  }),
+  defineRoute({
+    operationId: 'reorderPortfolioItems',
+    summary: "Reorder the items of the student's portfolio",
+    method: 'put',
+    path: '/portfolio/items/order',
+    access: 'student',
+    body: reorderSchema,
+    responder: respondWithJson(portfolioSchema),
+    handler: (dependencies, { user, body }) => reorderPortfolioItems(dependencies, user.id, body.ids),
   }),
   defineRoute({
     operationId: 'exportPortfolio',

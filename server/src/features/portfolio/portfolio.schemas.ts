@@ -41,6 +41,14 @@ export const updatePortfolioSchema = z
   .extend(expectedValuesShape)
   .meta({ id: 'UpdatePortfolioRequest' });
 
+export const addPortfolioItemsSchema = z
+  .object({
+    itemIds: createIdListSchema(PORTFOLIO_LIMITS.itemCount.max).meta({
+      description: "An id that is already listed, or is not of the student's work items, is ignored.",
+    }),
+  })
+  .meta({ id: 'AddPortfolioItemsRequest' });
+
 const sharedItemSchema = workItemSchema
   .omit({ projectId: true, order: true })
   .meta({ id: 'SharedItem' });

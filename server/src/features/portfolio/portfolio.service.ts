@@ -4,10 +4,11 @@ import { getOnlyRow } from '../../db/rows.ts';
 import { portfolioItems, portfolios } from '../../db/schema/portfolios.ts';
 import { projects, workItems } from '../../db/schema/projects.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { ApiError } from '../../http/api-error.ts';
 import { checkExpectedValues } from '../../http/conflicts.ts';
 import { workItemColumns } from '../projects/work-items.columns.ts';
 import { buildItemsColumn, portfolioColumns } from './portfolio.columns.ts';
-import { DEFAULT_PORTFOLIO_TITLE, selectItems } from './portfolio.rules.ts';
+import { DEFAULT_PORTFOLIO_TITLE, PORTFOLIO_LIMITS, selectItems } from './portfolio.rules.ts';
 import {
   updatePortfolioSchema,
   type Portfolio,
@@ -62,6 +63,10 @@ async function replaceItems(
     itemId: id,
     order,
   }));
+  const { max } = PORTFOLIO_LIMITS.itemCount;
+  if (rows.length > max) {
+    throw new ApiError('portfolio_full', `item count ${rows.length} exceeds the limit of ${max}`);
+  }
 
   await transaction.delete(portfolioItems).where(eq(portfolioItems.portfolioId, portfolioId));
   if (rows.length > 0) await transaction.insert(portfolioItems).values(rows);
@@ -75,10 +80,11 @@ function omitPrivacyConditions(request: UpdatePortfolioRequest): UpdatePortfolio
   return { ...request, expectedValues: Object.fromEntries(entries) };
 }
 
-export async function updatePortfolio(
+/** Calls `getChanges` with the locked portfolio, and stores its result. */
+export async function changePortfolio(
   dependencies: Dependencies,
   ownerId: string,
-  request: UpdatePortfolioRequest,
+  getChanges: (portfolio: Portfolio) => Omit<UpdatePortfolioRequest, 'expectedValues'>,
 ): Promise<Portfolio> {
   const updatedAt = dependencies.clock.now();
   const isOwned = eq(portfolios.ownerId, ownerId);
@@ -91,11 +97,7 @@ export async function updatePortfolio(
     const portfolio = getOnlyRow(
       await transaction.select(ownerColumns).from(portfolios).where(isOwned),
     );
-    const { itemIds, ...fields } = checkExpectedValues(
-      portfolio,
-      omitPrivacyConditions(request),
-      updatePortfolioSchema,
-    );
+    const { itemIds, ...fields } = getChanges(portfolio);
     await transaction
       .update(portfolios)
       .set({ ...fields, updatedAt })
@@ -103,4 +105,14 @@ export async function updatePortfolio(
     if (itemIds) await replaceItems(transaction, portfolio, itemIds);
   });
   return getPortfolio(dependencies, ownerId);
+}
+
+export function updatePortfolio(
+  dependencies: Dependencies,
+  ownerId: string,
+  request: UpdatePortfolioRequest,
+): Promise<Portfolio> {
+  return changePortfolio(dependencies, ownerId, (portfolio) =>
+    checkExpectedValues(portfolio, omitPrivacyConditions(request), updatePortfolioSchema),
+  );
 }

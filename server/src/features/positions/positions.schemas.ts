@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../../http/common.schemas.ts';
+import { editTimeSchema } from '../../http/edit-time.ts';
 import { MAX_POSITION } from './positions.rules.ts';
 
 const positionSchema = z.number().min(0).max(MAX_POSITION).meta({
@@ -19,10 +20,7 @@ export const savePositionSchema = z
   .object({
     position: positionSchema,
     isFinished: z.boolean().default(false),
-    viewedAt: z.iso
-      .datetime({ offset: true })
-      .refine((timestamp) => timestamp >= '1970', 'expected a year from 1970')
-      .meta({ description: "A timestamp in the future is stored as the server's current time" }),
+    viewedAt: editTimeSchema,
   })
   .meta({ id: 'SavePositionRequest' });
 

@@ -4,6 +4,7 @@ import { materials, modules } from '../../db/schema/courses.ts';
 import { materialPositions } from '../../db/schema/study.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireRecord } from '../../http/api-error.ts';
+import { resolveEditTime } from '../../http/edit-time.ts';
 import { assertCourseAccess } from '../course-access/course-access.ts';
 import { positionColumns } from './positions.columns.ts';
 import type { MaterialPosition, SavePositionRequest } from './positions.schemas.ts';
@@ -23,8 +24,7 @@ export function savePosition(
   materialId: string,
   request: SavePositionRequest,
 ): Promise<MaterialPosition> {
-  // Otherwise a client with positive clock skew would override every later `viewedAt`.
-  const viewedAtMs = Math.min(Date.parse(request.viewedAt), clock.now().getTime());
+  const viewingTime = resolveEditTime(clock, request.viewedAt);
   return database.transaction(async (transaction) => {
     const [material] = await transaction
       .select({ courseId: modules.courseId })
@@ -36,7 +36,7 @@ export function savePosition(
     await assertCourseAccess(transaction, userId, courseId);
     const rows = await transaction
       .insert(materialPositions)
-      .values({ ...request, userId, materialId, viewedAt: new Date(viewedAtMs) })
+      .values({ ...request, userId, materialId, viewedAt: viewingTime })
       .onConflictDoUpdate({
         target: [materialPositions.userId, materialPositions.materialId],
         set: MERGED_VALUES,

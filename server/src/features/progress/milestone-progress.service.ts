@@ -4,8 +4,10 @@ import { milestones } from '../../db/schema/courses.ts';
 import { enrollments, milestoneProgress } from '../../db/schema/enrollments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
+import { resolveEditTime } from '../../http/edit-time.ts';
 import { createNotEnrolledError } from '../course-access/course-access.ts';
 import { hasCourseAccess } from '../enrollments/enrollments.rules.ts';
+import type { CompletionRequest } from './progress.schemas.ts';
 
 /** Locks the milestone against deletion, and returns the id of the student's enrollment. */
 async function lockUnlinkedMilestone(
@@ -44,12 +46,14 @@ export function completeMilestone(
   { database, clock }: Dependencies,
   studentId: string,
   milestoneId: string,
+  request: CompletionRequest,
 ): Promise<void> {
+  const completedAt = resolveEditTime(clock, request.completedAt);
   return database.transaction(async (transaction) => {
     const { enrollmentId } = await lockUnlinkedMilestone(transaction, studentId, milestoneId);
     await transaction
       .insert(milestoneProgress)
-      .values({ enrollmentId, milestoneId, completedAt: clock.now() })
+      .values({ enrollmentId, milestoneId, completedAt })
       .onConflictDoNothing();
   });
 }

@@ -3,6 +3,7 @@ import { defineRoute } from '../../http/define-route.ts';
 import { respondWithJson, respondWithNoContent } from '../../http/responders.ts';
 import { enrollmentSchema } from '../enrollments/enrollments.schemas.ts';
 import { completeMilestone, undoMilestoneCompletion } from './milestone-progress.service.ts';
+import { completionSchema } from './progress.schemas.ts';
 import { completeModule, undoModuleCompletion } from './progress.service.ts';
 
 export const progressRoutes = [
@@ -13,8 +14,9 @@ export const progressRoutes = [
     path: '/modules/:id/complete',
     access: 'student',
     params: idParamsSchema,
+    body: completionSchema,
     responder: respondWithJson(enrollmentSchema),
-    handler: (dependencies, { user, params }) => completeModule(dependencies, user.id, params.id),
+    handler: (dependencies, { user, params, body }) => completeModule(dependencies, user.id, params.id, body),
   }),
   defineRoute({
     operationId: 'undoModuleCompletion',
@@ -34,9 +36,10 @@ export const progressRoutes = [
     path: '/milestones/:id/complete',
     access: 'student',
     params: idParamsSchema,
+    body: completionSchema,
     responder: respondWithNoContent(),
-    handler: (dependencies, { user, params }) =>
-      completeMilestone(dependencies, user.id, params.id),
+    handler: (dependencies, { user, params, body }) =>
+      completeMilestone(dependencies, user.id, params.id, body),
   }),
   defineRoute({
     operationId: 'undoMilestoneCompletion',

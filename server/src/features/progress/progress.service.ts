@@ -5,9 +5,11 @@ import { modules } from '../../db/schema/courses.ts';
 import { enrollments, moduleProgress } from '../../db/schema/enrollments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireRecord } from '../../http/api-error.ts';
+import { resolveEditTime } from '../../http/edit-time.ts';
 import { createNotEnrolledError } from '../course-access/course-access.ts';
 import { hasCourseAccess } from '../enrollments/enrollments.rules.ts';
 import type { Enrollment } from '../enrollments/enrollments.schemas.ts';
+import type { CompletionRequest } from './progress.schemas.ts';
 import { recalculateProgress } from './recalculate-progress.ts';
 
 async function lockApprovedEnrollment(
@@ -31,13 +33,15 @@ export function completeModule(
   { database, clock }: Dependencies,
   studentId: string,
   moduleId: string,
+  request: CompletionRequest,
 ): Promise<Enrollment> {
+  const completedAt = resolveEditTime(clock, request.completedAt);
   return database.transaction(async (transaction) => {
     const { id, courseId } = await lockApprovedEnrollment(transaction, studentId, moduleId);
     // Selecting from modules inserts nothing if the module was deleted during the lock wait.
     await transaction.execute(sql`
       insert into ${moduleProgress} (enrollment_id, module_id, completed_at)
-      select ${id}, ${modules.id}, ${clock.now()} from ${modules} where ${modules.id} = ${moduleId}
+      select ${id}, ${modules.id}, ${completedAt} from ${modules} where ${modules.id} = ${moduleId}
       on conflict do nothing`);
     return getOnlyRow(await recalculateProgress(transaction, courseId, eq(enrollments.id, id)));
   });
