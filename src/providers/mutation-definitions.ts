@@ -4,6 +4,7 @@ import { milestoneMutations } from '@/features/course-editor/queries/milestones.
 import { moduleMutations } from '@/features/course-editor/queries/modules.mutations';
 import { progressMutations } from '@/features/learning/queries/progress.mutations';
 import { positionMutations } from '@/features/materials/queries/positions.mutations';
+import { portfolioItemMutations } from '@/features/portfolio/queries/portfolio-items.mutations';
 import { portfolioMutations } from '@/features/portfolio/queries/portfolio.mutations';
 import { gradeMutations } from '@/features/roster/queries/grades.mutations';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
@@ -22,6 +23,7 @@ export const mutationDefinitions: MutationDefinition<unknown>[] = [
   ...milestoneProgressMutations,
   ...moduleMutations,
   ...noteMutations,
+  ...portfolioItemMutations,
   ...portfolioMutations,
   ...positionMutations,
   ...profileMutations,

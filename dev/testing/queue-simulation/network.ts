@@ -2,6 +2,7 @@ import { createError } from './server';
 
 const FAULT_RESPONSES = {
   serverError: createError(500, 'internal_error'),
+  refusal: createError(400, 'invalid_input'),
   captivePortal: { status: 200, body: '<title>Sign in to Wi-Fi</title>' },
 };
 
@@ -22,12 +23,12 @@ export function createNetwork(server) {
         request.signal.addEventListener('abort', () => closeConnection(connection));
         if (request.signal.aborted) closeConnection(connection);
       }),
-    settleRequest(index, outcome) {
+    async settleRequest(index, outcome) {
       const connection = [...connections][index % connections.size];
       if (!connection) return;
       if (outcome !== 'lostRequest') {
         connection.response ??=
-          FAULT_RESPONSES[outcome] ?? server.handleRequest(connection.request);
+          FAULT_RESPONSES[outcome] ?? (await server.handleRequest(connection.request));
       }
       if (outcome === 'lostRequest' || outcome === 'lostResponse') {
         closeConnection(connection);

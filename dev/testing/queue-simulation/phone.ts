@@ -1,27 +1,28 @@
 import { setImmediate } from 'node:timers/promises';
 import { applyCacheUpdates } from '@/offline/cache/cache-update';
-import { readData } from '@/services/api-client';
 import { openSession } from '@/session/open-session';
 import { openAppStores } from '@/stores/app-stores';
 import { createAppProcess, createDisk } from './app-process';
-import { EDIT_DEFINITIONS, STATE_KEY } from './edits';
-
-const ACCOUNT = { id: 'student', role: 'student' };
+import { QUERIES_BY_ROLE } from './state';
 
 /** A real `Session`, and a user who starts the app again and signs in again when necessary. */
-export async function createPhone(server, network) {
+export async function createPhone({ server, network, role, definitions }) {
+  const queries = QUERIES_BY_ROLE[role];
+
   async function openSignedInSession() {
     const { dependencies } = phone.appProcess;
     const stores = await openAppStores(dependencies.device);
-    if (!stores.auth.store.getState().tokens)
-      await stores.auth.saveSignIn({ ...server.issueTokens(), user: ACCOUNT });
-    const definitions = Object.values(EDIT_DEFINITIONS);
-    phone.session = await openSession({ dependencies, stores, account: ACCOUNT, definitions });
-    await phone.session.cache.restoreQueries(STATE_KEY);
+    if (!stores.auth.store.getState().tokens) await stores.auth.saveSignIn(server.signInUser(role));
+    phone.session = await openSession({
+      dependencies,
+      stores,
+      account: { id: role, role },
+      definitions,
+    });
+    await phone.session.cache.restoreQueries([]);
   }
 
   async function startApp(isOnline) {
-    jest.clearAllTimers();
     network.connections.clear();
     phone.appProcess = createAppProcess(phone.disk, network, isOnline);
     await openSignedInSession();
@@ -40,19 +41,27 @@ export async function createPhone(server, network) {
       }
       if (phone.appProcess.isKilled()) await startApp(device.connectivity.getState().isOnline);
     },
-    refetchState() {
-      const { api, cache } = phone.session;
-      const queryFn = () => readData(api.GET('/state'));
-      void cache.queryClient.prefetchQuery({ queryKey: STATE_KEY, queryFn, staleTime: 0 });
-    },
+    refetchState: (api = phone.session.api) =>
+      Promise.all(
+        queries.map(({ queryKey, fetchData }) =>
+          phone.session.cache.queryClient.prefetchQuery({
+            queryKey,
+            queryFn: () => fetchData(api),
+            staleTime: 0,
+          }),
+        ),
+      ),
+    listEdits: () => phone.session.mutationQueue.listMutations(),
     getVisibleState() {
       const { cache, mutationQueue } = phone.session;
-      const updates = mutationQueue
-        .listMutations()
-        .flatMap(({ type, payload }) => EDIT_DEFINITIONS[type].getCacheUpdates(payload));
-      return applyCacheUpdates(STATE_KEY, cache.queryClient.getQueryData(STATE_KEY), updates);
+      const updates = mutationQueue.listCacheUpdates();
+      const getData = (queryKey) =>
+        applyCacheUpdates(queryKey, cache.queryClient.getQueryData(queryKey), updates);
+      return Object.fromEntries(queries.map(({ name, queryKey }) => [name, getData(queryKey)]));
     },
   };
   await startApp(true);
+  await phone.refetchState(server.createOnlineClient(role));
+  await phone.waitUntilIdle();
   return phone;
 }

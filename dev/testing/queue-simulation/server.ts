@@ -1,61 +1,63 @@
-import { applyEdit, EMPTY_STATE } from './edits';
+import createClient from 'openapi-fetch';
+import { createFakeApi } from '../../fakes/api/fake-api';
+import { createAuthResult } from '../../fakes/api/resources/auth';
+import { updatePortfolio } from '../../fakes/api/resources/portfolio';
+import {
+  createTestCourse,
+  createTestEnrollment,
+  createTestStaff,
+  createTestStudent,
+} from '../factories';
+import { createTestProject } from '../project-factories';
 
-const createResponse = (body, status = 200) => ({ status, body: JSON.stringify(body) });
+export const COURSE_ID = 'course';
+export const PDF = {
+  uri: 'file:///toile',
+  purpose: 'work',
+  name: 'toile.pdf',
+  mime: 'application/pdf',
+};
+
+const createResponse = (body, status) => ({ status, body: JSON.stringify(body) });
 export const createError = (status, code) => createResponse({ code, message: code }, status);
 
-/** Lists in `violations` each request that a correct queue never sends. */
+/** The fake API with a tutor, a course, and a student with a project. Every server has the same ids. */
 export function createServer() {
-  const fileKeys = new Set();
-  const latestVersions = new Map();
-  let accessGeneration = 0;
-  let refreshGeneration = 0;
+  const api = createFakeApi('');
+  const { database } = api;
+  const storeFile = (fileKey) =>
+    database.files.insertRow({ id: fileKey, metadata: { fileKey, mime: PDF.mime } });
 
-  function findViolation({ type, id, projectId, fileKey, version }) {
-    const hasRecord = (recordId) => server.state.records.some((record) => record.id === recordId);
-    if (version < latestVersions.get(id)) return 'arrived after a later edit of its record';
-    if (fileKey && !fileKeys.has(fileKey)) return 'arrived before its file';
-    if (type === 'create' && projectId && !hasRecord(projectId)) return 'has no parent';
-    return type === 'update' && !hasRecord(id) ? 'has no record' : null;
-  }
+  createTestStaff(api, { id: 'staff' });
+  const student = createTestStudent(api, { id: 'student' });
+  const modules = [{ id: 'module', materials: [{ id: 'lesson' }] }];
+  const course = createTestCourse(api, { id: COURSE_ID, modules });
+  createTestEnrollment(api, { id: 'enrollment', student, course });
+  createTestProject(api, { id: 'project', owner: student });
+  const item = { id: 'item', projectId: 'project', ownerId: student.id, caption: null, order: 0 };
+  database.workItems.insertRow({ ...item, fileKey: storeFile('file').id });
+  updatePortfolio(database, student.id, { itemIds: [item.id] });
+  api.failRequests(`DELETE /courses/${COURSE_ID}`, { code: 'course_has_enrollments' });
 
-  function handleEdit(edit) {
-    const violation = findViolation(edit);
-    if (violation) server.violations.push(`${JSON.stringify(edit)} ${violation}`);
-    const previousState = server.state;
-    latestVersions.set(edit.id, edit.version);
-    server.state = applyEdit(previousState, edit);
+  const signInUser = (userId) => createAuthResult(database, database.users.getRow(userId));
 
-    const isMissing =
-      edit.type === 'delete' && previousState.records.length === server.state.records.length;
-    return isMissing ? createError(404, 'not_found') : createResponse({});
-  }
-
-  const server = {
-    state: EMPTY_STATE,
-    violations: [],
-    issueTokens: () => ({
-      accessToken: `access-${accessGeneration}`,
-      refreshToken: `refresh-${refreshGeneration}`,
-      expiresIn: 900,
-    }),
-    expireAccessToken: () => (accessGeneration += 1),
-    revokeSession() {
-      accessGeneration += 1;
-      refreshGeneration += 1;
-    },
-    handleRequest({ url, headers, body }) {
-      const tokens = server.issueTokens();
-      if (url.endsWith('/auth/refresh')) {
-        const isValid = JSON.parse(body).refreshToken === tokens.refreshToken;
-        return isValid ? createResponse(tokens) : createError(401, 'invalid_refresh_token');
-      }
-      if (headers.Authorization !== `Bearer ${tokens.accessToken}`)
-        return createError(401, 'unauthenticated');
-      if (url.endsWith('/state')) return createResponse(server.state);
-      if (url.endsWith('/edits')) return handleEdit(JSON.parse(body));
-      fileKeys.add(url.split('fileKey=')[1]);
-      return createResponse({}, 201);
+  return {
+    api,
+    storeFile,
+    signInUser,
+    /** A client without a queue or faults. It resolves to `{ error }` for a refusal. */
+    createOnlineClient: (userId) =>
+      createClient({
+        baseUrl: api.url,
+        fetch: api.fetch,
+        headers: { Authorization: `Bearer ${signInUser(userId).accessToken}` },
+      }),
+    listRows: () => Object.values(database).flatMap((table) => table.listRows?.() ?? []),
+    async handleRequest({ url, method, headers, body }) {
+      const [, fileKey] = url.split('&fileKey=');
+      if (fileKey) return createResponse(storeFile(fileKey).metadata, 201);
+      const response = await api.fetch(url, { method, headers, body });
+      return { status: response.status, body: await response.text() };
     },
   };
-  return server;
 }

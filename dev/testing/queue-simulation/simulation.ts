@@ -1,87 +1,84 @@
-import { applyEdit, EMPTY_STATE, enqueueEdit } from './edits';
-import { createNetwork } from './network';
-import { createPhone } from './phone';
+import { isTransientErrorCode } from '@/lib/app-error';
+import { findSendableMutation } from '@/offline/mutations/mutation-order';
+import { mutationDefinitions } from '@/providers/mutation-definitions';
+import { createClient } from './client';
 import { createServer } from './server';
-import { planEdit } from './steps';
 
-const PHOTO = { uri: 'file:///photo', purpose: 'work', name: 'toile.jpg', mime: 'image/jpeg' };
 const MAX_DRAIN_STEP_COUNT = 500;
 
-/** Runs steps on a phone and a server. `expectedState` is the user's edits applied in order. */
-export async function createSimulation() {
+const ACTIONS = {
+  makeEdit: ({ makeEdit }, step) => makeEdit(step),
+  settleRequest: ({ network }, { index, outcome }) => network.settleRequest(index, outcome),
+  setNetwork({ phone, network }, { isOnline }) {
+    phone.session.device.connectivity.setState({ isOnline });
+    if (!isOnline) network.closeConnections();
+  },
+  advanceTime: (_client, { delayMs }) => jest.advanceTimersByTime(delayMs),
+  refetchState: ({ phone }) => void phone.refetchState(),
+  expireAccessTokens: ({ server }) => server.api.expireAccessTokens(),
+  revokeSessions: ({ server }) => server.api.revokeSessions(),
+  killApp: ({ phone }, { writeCount }) => phone.appProcess.killAfterWrites(writeCount),
+  retryEdit: ({ phone }, { edit }) => phone.session.mutationQueue.retryMutation(edit),
+  discardEdit: ({ discardEdit }, { edit }) => discardEdit(edit),
+};
+
+/** The user retries what a fault interrupted, and discards a deletion that the server forbids. */
+function planDrainStep({ phone, network }) {
+  if (!phone.session.device.connectivity.getState().isOnline)
+    return { name: 'setNetwork', isOnline: true };
+  if (network.connections.size > 0) return { name: 'settleRequest', index: 0, outcome: 'success' };
+  const edits = phone.listEdits();
+  for (const edit of edits) {
+    if (isTransientErrorCode(edit.errorCode)) return { name: 'retryEdit', edit };
+    if (edit.errorCode === 'course_has_enrollments') return { name: 'discardEdit', edit };
+  }
+  const isWaiting = findSendableMutation(edits) || edits.some((edit) => edit.isUploading);
+  return isWaiting ? { name: 'advanceTime', delayMs: 60_000 } : null;
+}
+
+/** Runs steps on one server, and on one client for each of `roles`. */
+export async function createSimulation(roles) {
+  jest.clearAllTimers();
   const server = createServer();
-  const network = createNetwork(server);
-  const phone = await createPhone(server, network);
-  let version = 0;
+  const clients = await Promise.all(roles.map((role, index) => createClient(server, role, index)));
 
-  async function enqueuePlannedEdit(edit, hasFile) {
-    const { session } = phone;
-    if (hasFile) edit.fileKey = await session.uploadQueue.enqueueUpload(PHOTO);
-    await enqueueEdit(session, edit);
+  async function runStep(step, client = clients[step.clientIndex % clients.length]) {
+    await ACTIONS[step.name]({ ...client, server }, step);
+    for (const { phone } of clients) await phone.waitUntilIdle();
   }
 
-  const actions = {
-    async makeEdit(step) {
-      version += 1;
-      const { hasFile, ...values } = planEdit(simulation.expectedState, step, version);
-      const edit = { version, ...values };
-      let isConfirmed = false;
-      void enqueuePlannedEdit(edit, hasFile).then(() => (isConfirmed = true));
-      await phone.waitUntilIdle();
-      // An edit during which the app was killed counts exactly when it reached the disk.
-      if (isConfirmed || simulation.hasWritten(`"version":${version},"type"`)) {
-        simulation.expectedState = applyEdit(simulation.expectedState, edit);
-      }
-    },
-    settleRequest: ({ index, outcome }) => network.settleRequest(index, outcome),
-    setNetwork({ isOnline }) {
-      phone.session.device.connectivity.setState({ isOnline });
-      if (!isOnline) network.closeConnections();
-    },
-    advanceTime: ({ delayMs }) => jest.advanceTimersByTime(delayMs),
-    refetchState: phone.refetchState,
-    expireAccessToken: server.expireAccessToken,
-    revokeSession: server.revokeSession,
-    killApp: ({ writeCount }) => phone.appProcess.killAfterWrites(writeCount),
-    retryEdit: ({ edit }) => phone.session.mutationQueue.retryMutation(edit),
-  };
-
-  async function runStep(step) {
-    await actions[step.name](step);
-    await phone.waitUntilIdle();
-  }
-
-  function planDrainStep() {
-    if (network.connections.size > 0)
-      return { name: 'settleRequest', index: 0, outcome: 'success' };
-    const edits = phone.session.mutationQueue.listMutations();
-    const failedEdit = edits.find((edit) => edit.errorCode);
-    if (failedEdit) return { name: 'retryEdit', edit: failedEdit };
-    return edits.length > 0 ? { name: 'advanceTime', delayMs: 60_000 } : null;
-  }
-
-  /** Ends every fault, and presses Retry on each failed edit, until nothing is left to send. */
-  async function drainQueues() {
-    await runStep({ name: 'killApp', writeCount: Infinity });
-    if (!phone.session.device.connectivity.getState().isOnline)
-      await runStep({ name: 'setNetwork', isOnline: true });
+  async function drainQueue(client) {
+    await runStep({ name: 'killApp', writeCount: Infinity }, client);
     for (let stepCount = 0; stepCount < MAX_DRAIN_STEP_COUNT; stepCount += 1) {
-      const step = planDrainStep();
+      const step = planDrainStep(client);
       if (!step) return;
-      await runStep(step);
+      await runStep(step, client);
     }
-    throw new Error(`the queue is not empty after ${MAX_DRAIN_STEP_COUNT} steps without a fault`);
+    throw new Error(
+      `the queue is still sending after ${MAX_DRAIN_STEP_COUNT} steps without a fault`,
+    );
   }
 
-  const simulation = {
-    expectedState: EMPTY_STATE,
+  return {
     server,
-    phone,
+    clients,
     runStep,
-    drainQueues,
-    hasWritten: (text) => phone.disk.writtenValues.some((value) => value.includes(text)),
+    /** Ends every fault, and runs until no edit can be sent. */
+    async drainQueues() {
+      for (const client of clients) await drainQueue(client);
+    },
   };
-  await runStep({ name: 'refetchState' });
-  await drainQueues();
-  return simulation;
+}
+
+/** Returns a new server that received the client's edits one by one, without a queue. */
+export async function replayEditsOnline({ role, edits }) {
+  const server = createServer();
+  const api = server.createOnlineClient(role);
+  for (const { type, payload, fileKeys = [] } of edits) {
+    fileKeys.forEach(server.storeFile);
+    await mutationDefinitions
+      .find((definition) => definition.type === type)
+      .sendRequest(api, payload);
+  }
+  return server;
 }

@@ -27,7 +27,7 @@ function getDraftId(noteId: string): string {
 
 function EditNoteForm({ note, onClose }: { note: Note; onClose(): void }): ReactElement {
   const { t } = useTranslation();
-  const { id, materialTitle } = note;
+  const { id, courseId, materialTitle } = note;
   const enqueueMutation = useEnqueueMutation();
   // `note` is the list's copy from when the menu opened.
   const savedNote = useNotes().data?.find((candidate) => candidate.id === id) ?? note;
@@ -36,7 +36,8 @@ function EditNoteForm({ note, onClose }: { note: Note; onClose(): void }): React
   async function saveBody(body: string): Promise<boolean> {
     const expectedValues = { body: draft.getBaseValues().body.trim() };
     if (body === expectedValues.body) return true;
-    return enqueueMutation(updateNote, { id, materialTitle, changes: { body }, expectedValues });
+    const edit = { id, courseId, materialTitle, updatedAt: new Date().toISOString() };
+    return enqueueMutation(updateNote, { ...edit, changes: { body }, expectedValues });
   }
 
   return (
@@ -58,9 +59,11 @@ export function NoteMenu({ state, onChange }: NoteMenuProps): ReactElement {
   const closeMenu = (): void => onChange(null);
   const openStep = (step: NoteMenuStep): void => onChange(state && { ...state, step });
 
-  async function confirmDeletion({ id, materialTitle, body }: Note): Promise<void> {
+  async function confirmDeletion({ id, courseId, materialTitle, body }: Note): Promise<void> {
     closeMenu();
-    if (await enqueueMutation(deleteNote, { id, materialTitle, expectedValues: { body } }))
+    if (
+      await enqueueMutation(deleteNote, { id, courseId, materialTitle, expectedValues: { body } })
+    )
       await drafts.removeRecords([getDraftId(id)]);
   }
 

@@ -9,8 +9,10 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { useIsNarrowWindow } from '@/hooks/use-window-size';
 import { describeErrorCode } from '@/lib/error-messages';
 import { joinDetails } from '@/lib/join-details';
+import { hasConflict } from '@/offline/conflicts/handle-conflict';
 import type { UnsentMutation } from '@/offline/mutations/mutation';
 import { useSession } from '@/session/session-context';
+import { ReviewConflictButton } from '../conflicts/ReviewConflictButton';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -18,15 +20,17 @@ import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { DiscardConfirmation } from './DiscardConfirmation';
+import { EditCourseTitle } from './EditCourseTitle';
 import { SaveCopyButton } from './SaveCopyButton';
 import { UploadProgress } from './UploadProgress';
 
 interface UnsentEditCardProps {
   edit: UnsentMutation;
-  hasRefusedFile: boolean;
+  /** False when sending the same edit and files again cannot succeed. */
+  isRetryable: boolean;
 }
 
-export function UnsentEditCard({ edit, hasRefusedFile }: UnsentEditCardProps): ReactElement {
+export function UnsentEditCard({ edit, isRetryable }: UnsentEditCardProps): ReactElement {
   const { t } = useTranslation();
   const { mutationQueue, uploadQueue } = useSession();
   const isNarrowWindow = useIsNarrowWindow();
@@ -38,10 +42,14 @@ export function UnsentEditCard({ edit, hasRefusedFile }: UnsentEditCardProps): R
   );
   const [isConfirming, setIsConfirming] = useState(false);
   const { title, text } = mutationQueue.getDefinition(edit).describeEdit(edit.payload);
+  const { courseId } = edit.payload as { courseId?: string | null };
   const hasFailed = edit.errorCode !== null;
-  const canRetry = hasFailed ? !hasRefusedFile : isOnline && queueErrorCode !== null;
+  const canRetry = hasFailed ? isRetryable : isOnline && queueErrorCode !== null;
+  const hasActions = canRetry || hasConflict(edit) || (hasFailed && edit.fileKeys.length > 0);
 
   function describeStatus(): string {
+    if (edit.errorCode === 'not_found')
+      return t(edit.operation === 'create' ? 'sync.parentDeleted' : 'sync.recordDeleted');
     if (edit.errorCode) return describeErrorCode(edit.errorCode);
     if (!isOnline) return t('sync.upload.offline');
     if (isSending) return t('sync.sending');
@@ -72,6 +80,7 @@ export function UnsentEditCard({ edit, hasRefusedFile }: UnsentEditCardProps): R
             />
           }
         >
+          {hasFailed && courseId ? <EditCourseTitle courseId={courseId} /> : null}
           {fileNames ? (
             <Text variant="caption" numberOfLines={2}>
               {fileNames}
@@ -99,10 +108,11 @@ export function UnsentEditCard({ edit, hasRefusedFile }: UnsentEditCardProps): R
           onDiscard={() => mutationQueue.discardMutation(edit)}
         />
       )}
-      {!isConfirming && (hasFailed || canRetry) && (
+      {!isConfirming && hasActions && (
         <View className="flex-row flex-wrap gap-2">
           {hasFailed &&
             edit.fileKeys.map((fileKey) => <SaveCopyButton key={fileKey} fileKey={fileKey} />)}
+          {hasConflict(edit) && <ReviewConflictButton edit={edit} />}
           {canRetry && (
             <Button
               className="grow"

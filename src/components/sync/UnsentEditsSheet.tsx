@@ -2,7 +2,9 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { hasConflict } from '@/offline/conflicts/handle-conflict';
 import type { UnsentMutation } from '@/offline/mutations/mutation';
+import { isPermanentlyRefused } from '@/offline/mutations/refused-mutation';
 import { isRefusedUpload } from '@/offline/uploads/upload';
 import { useUnsentEdits } from '@/queries/core/use-mutation-queue';
 import { useSession } from '@/session/session-context';
@@ -16,9 +18,11 @@ export function UnsentEditsSheet(props: Pick<SheetProps, 'isOpen' | 'onClose'>):
   const { mutationQueue, uploadQueue } = useSession();
   const edits = useUnsentEdits();
   const uploads = useStore(uploadQueue.store);
-  const hasRefusedFile = ({ fileKeys }: UnsentMutation): boolean =>
-    fileKeys.some((fileKey) => isRefusedUpload(uploads[fileKey]));
-  const retryableEdits = edits.filter((edit) => edit.errorCode && !hasRefusedFile(edit));
+  const isRetryable = (edit: UnsentMutation): boolean =>
+    !isPermanentlyRefused(edit) &&
+    !hasConflict(edit) &&
+    !edit.fileKeys.some((fileKey) => isRefusedUpload(uploads[fileKey]));
+  const retryableEdits = edits.filter((edit) => edit.errorCode && isRetryable(edit));
 
   async function retryFailedEdits(): Promise<void> {
     for (const edit of retryableEdits) await mutationQueue.retryMutation(edit);
@@ -33,7 +37,7 @@ export function UnsentEditsSheet(props: Pick<SheetProps, 'isOpen' | 'onClose'>):
         <Button size="small" label={t('sync.retryAll')} onPress={retryFailedEdits} />
       )}
       {edits.map((edit) => (
-        <UnsentEditCard key={edit.id} edit={edit} hasRefusedFile={hasRefusedFile(edit)} />
+        <UnsentEditCard key={edit.id} edit={edit} isRetryable={isRetryable(edit)} />
       ))}
     </Sheet>
   );

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FormDateField } from '@/components/date-picker/FormDateField';
 import { DraftNotice } from '@/components/forms/DraftNotice';
 import { useEditorForm } from '@/components/forms/use-editor-form';
-import { useEnqueueMutation, useUnsentEdits } from '@/queries/core/use-mutation-queue';
+import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import { useCourseContent } from '@/queries/courses/course-content';
 import type { CourseContent } from '@/services/generated/api';
 import { COURSE_LIMITS } from '@server/features/courses/courses.rules';
@@ -24,19 +24,12 @@ function DuplicateForm({ content }: { content: CourseContent }): ReactElement {
   const navigation = useNavigation();
   const enqueueMutation = useEnqueueMutation();
   const [id] = useState(randomUUID);
-  const unsentIds = useUnsentEdits()
-    .filter(({ parentIds }) => parentIds.includes(source.id))
-    .map(({ recordId }) => recordId);
   const { form, restoredDraft, submission } = useEditorForm({
     draftId: `course/${source.id}/copy`,
     savedValues: { title: source.title, intakeDate: '' },
     parseValues: (values) => ({ ...values, title: normalizeLine(values.title) }),
     enqueueEdit: (_edit, fields) =>
-      enqueueMutation(duplicateCourse, {
-        source,
-        unsentIds,
-        fields: { ...fields, id },
-      }),
+      enqueueMutation(duplicateCourse, { source, fields: { ...fields, id } }),
     onSaved: () => navigation.dispatch(StackActions.popTo('CourseEditor', { courseId: id })),
   });
   const intakeDate = useWatch({ control: form.control, name: 'intakeDate' });

@@ -35,7 +35,7 @@ function DetailsEditor({ portfolio }: { portfolio: Portfolio }): ReactElement {
       title: validateTitle(title) ? baseValues.title : normalizeLine(title),
       bio: bio.trim(),
     }),
-    enqueueEdit: ({ changes }) => enqueueMutation(updatePortfolioDetails, changes),
+    enqueueEdit: (edit) => enqueueMutation(updatePortfolioDetails, edit),
   });
 
   return (

@@ -20,7 +20,7 @@ import { NoWorkState } from './components/NoWorkState';
 import { PickerTile } from './components/PickerTile';
 import { PortfolioLoader } from './components/PortfolioLoader';
 import { PortfolioSkeleton } from './components/PortfolioSkeleton';
-import { setPortfolioItems } from './queries/portfolio.mutations';
+import { addPortfolioItem, removePortfolioItem } from './queries/portfolio-items.mutations';
 
 const COLUMN_COUNT = 3;
 const MAX_ITEM_COUNT = PORTFOLIO_LIMITS.itemCount.max;
@@ -49,7 +49,8 @@ function WorkPicker({ initialIds }: { initialIds: string[] }): ReactElement {
   const [selectedIds, setSelectedIds] = useState(initialIds);
 
   async function toggleItem(itemId: string): Promise<void> {
-    const itemIds = selectedIds.includes(itemId)
+    const isSelected = selectedIds.includes(itemId);
+    const itemIds = isSelected
       ? selectedIds.filter((id) => id !== itemId)
       : [...selectedIds, itemId];
     if (itemIds.length > MAX_ITEM_COUNT) {
@@ -57,7 +58,9 @@ function WorkPicker({ initialIds }: { initialIds: string[] }): ReactElement {
       return;
     }
     setSelectedIds(itemIds);
-    const isQueued = await enqueueMutation(setPortfolioItems, { itemIds });
+    const isQueued = await enqueueMutation(isSelected ? removePortfolioItem : addPortfolioItem, {
+      itemId,
+    });
     if (!isQueued) setSelectedIds(selectedIds);
   }
 

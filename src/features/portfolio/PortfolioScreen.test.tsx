@@ -74,7 +74,10 @@ describe('title and bio', () => {
     await userEvent.paste(screen.getByLabelText('Bio (optional)'), 'Natural fibres.');
 
     await expectServerPortfolio({ bio: 'Natural fibres.' });
-    expect(api.listRequests('PATCH /portfolio')[0].body).toEqual({ bio: 'Natural fibres.' });
+    expect(api.listRequests('PATCH /portfolio')[0].body).toEqual({
+      bio: 'Natural fibres.',
+      expectedValues: { bio: '' },
+    });
   });
 
   it('shows a hint when the bio reaches its limit', async () => {

@@ -76,6 +76,9 @@ export const portfolio = {
   edits: {
     details: 'Portfolio title and bio',
     items: 'Selected work in your portfolio',
+    addItem: 'Add a piece to your portfolio',
+    removeItem: 'Remove a piece from your portfolio',
+    reorder: 'Reorder your portfolio',
     institute: 'Share your portfolio',
     private: 'Stop sharing your portfolio',
   },

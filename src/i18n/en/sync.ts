@@ -15,6 +15,8 @@ export const sync = {
   allSynced: 'Everything is synced',
   sending: 'Sending…',
   waitingForEarlierEdit: 'Waiting for an earlier change',
+  recordDeleted: 'It has been deleted, so this change can’t be saved.',
+  parentDeleted: 'What it belongs to has been deleted, so it can’t be saved.',
   unknownEdit: 'A change from another version of Croquis',
   uploadingFile: 'Uploading {{name}}',
   sentSize: '{{sent}} of {{total}}',

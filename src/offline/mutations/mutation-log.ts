@@ -9,11 +9,12 @@ import type { UploadQueue } from '../uploads/upload-queue';
 import type { MutationDefinition, QueuedMutation, UnsentMutation } from './mutation';
 import {
   findMergeTarget,
-  findOwnedMutations,
   findSendableMutation,
   findSupersededMutations,
   listUnsentMutations,
 } from './mutation-order';
+import { findOwnedMutations } from './mutation-relations';
+import { omitRefusedChange } from './refused-mutation';
 
 /** The persisted entries of the mutation queue. An upload lives as long as an entry attaches it. */
 export interface MutationLog {
@@ -21,9 +22,14 @@ export interface MutationLog {
   claimStore: StoreApi<string | null>;
   listMutations(): UnsentMutation[];
   appendMutation<Payload>(definition: MutationDefinition<Payload>, payload: Payload): Promise<void>;
+  replaceCreation<Payload>(
+    definition: MutationDefinition<Payload>,
+    payload: Payload,
+  ): Promise<void>;
   claimNextMutation(): Promise<QueuedMutation | undefined>;
   releaseClaim(): void;
   patchMutation: PersistedCollection<QueuedMutation>['patchRecord'];
+  /** Removes a sent entry, and with a deletion the earlier edits inside its record. */
   removeMutation(mutation: QueuedMutation): Promise<void>;
   /** Removes an entry, and with a creation every edit that needs its record. Returns them. */
   discardMutation(id: string): Promise<QueuedMutation[]>;
@@ -90,15 +96,35 @@ export function createMutationLog(
       sequence: getNextSequence(queue),
     });
     const target = findMergeTarget(queue, entry);
+    const mergedPayload =
+      target && definition.mergePayloads?.(omitRefusedChange(target) as Payload, payload);
 
-    if (definition.mergePayloads && target && target.id !== claimStore.getState()) {
-      const mergedPayload = definition.mergePayloads(target.payload as Payload, payload);
+    if (target && mergedPayload && target.id !== claimStore.getState()) {
       await entries.putRecord(buildEntry(definition, mergedPayload, target));
       await releaseUploads(target.fileKeys);
     } else {
       await entries.putRecord(entry);
       await removeEntries(findSupersededMutations(listMutations()));
     }
+  }
+
+  async function replaceEntry<Payload>(
+    definition: MutationDefinition<Payload>,
+    payload: Payload,
+  ): Promise<void> {
+    const { recordId } = definition.getTargets(payload);
+    const [creation, ...laterEdits] = findOwnedMutations(listMutations(), recordId);
+    if (creation?.type !== definition.type || creation.id === claimStore.getState())
+      throw new Error(`record ${recordId} has no unsent creation of type ${definition.type}`);
+    await entries.putRecord(buildEntry(definition, payload, creation));
+    await removeEntries(laterEdits);
+    await releaseUploads(creation.fileKeys);
+  }
+
+  function removeSentEntry(mutation: QueuedMutation): Promise<void> {
+    if (mutation.operation !== 'delete') return removeEntries([mutation]);
+    const earlierEdits = listMutations().filter(({ sequence }) => sequence < mutation.sequence);
+    return removeEntries([...findOwnedMutations(earlierEdits, mutation.recordId), mutation]);
   }
 
   async function claimNextEntry(): Promise<QueuedMutation | undefined> {
@@ -126,10 +152,12 @@ export function createMutationLog(
     listMutations,
     appendMutation: (definition, payload) =>
       mutex.runExclusive(() => appendEntry(definition, payload)),
+    replaceCreation: (definition, payload) =>
+      mutex.runExclusive(() => replaceEntry(definition, payload)),
     claimNextMutation: () => mutex.runExclusive(claimNextEntry),
     releaseClaim: () => claimStore.setState(null),
     patchMutation: (id, changes) => mutex.runExclusive(() => entries.patchRecord(id, changes)),
-    removeMutation: (mutation) => mutex.runExclusive(() => removeEntries([mutation])),
+    removeMutation: (mutation) => mutex.runExclusive(() => removeSentEntry(mutation)),
     discardMutation: (id) => mutex.runExclusive(() => discardEntry(id)),
   };
 }

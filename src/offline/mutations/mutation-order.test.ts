@@ -67,3 +67,36 @@ it.each([
 
   expect(listSentEdits()).toEqual(expectedEdits);
 });
+
+it('sends a creation before the deletion of a record that it refers to', async () => {
+  const { api, session, listSentEdits } = await openQueueSession();
+  const finishUpload = api.delayResponses(UPLOAD_ROUTE);
+  const fileKey = await enqueuePhoto(session);
+  await enqueueEdit(session, { type: 'create', id: 'sleeve', projectId: 'linen', fileKey });
+  await enqueueEdit(session, {
+    type: 'create',
+    id: 'copy',
+    itemIds: ['sleeve', 'collar'],
+    fileKey,
+  });
+  await enqueueEdit(session, { type: 'delete', id: 'sleeve', projectId: 'linen' });
+  await enqueueEdit(session, { type: 'delete', id: 'collar', projectId: 'linen' });
+  await runQueues();
+
+  finishUpload();
+  await runQueues();
+
+  expect(listSentEdits()).toEqual(['create copy', 'delete sleeve', 'delete collar']);
+});
+
+it('drops the unsent edits inside a record once its deletion is accepted', async () => {
+  const { api, session } = await openQueueSession();
+  api.delayResponses(UPLOAD_ROUTE);
+  await addItem(session, 'sleeve');
+
+  await enqueueEdit(session, { type: 'delete', id: 'linen' });
+  await runQueues();
+
+  expect(session.mutationQueue.listMutations()).toEqual([]);
+  expect(session.uploadQueue.store.getState()).toEqual({});
+});

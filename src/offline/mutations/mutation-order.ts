@@ -2,6 +2,7 @@ import type { RecordsById } from '@/stores/persisted-collection';
 import { sortBySequence } from '../sequence';
 import { isRefusedUpload, type Upload } from '../uploads/upload';
 import type { QueuedMutation, UnsentMutation } from './mutation';
+import { dependsOn, findOwnedMutations, isCopiedBy } from './mutation-relations';
 
 /** Returns the edits in the order that they were made: the `queue` of the functions below. */
 export function listUnsentMutations(
@@ -24,24 +25,28 @@ export function listUnsentMutations(
   });
 }
 
-export function refersToRecord(mutation: QueuedMutation, recordId: string): boolean {
-  return (
-    mutation.recordId === recordId ||
-    mutation.parentIds.includes(recordId) ||
-    mutation.referencedIds.includes(recordId)
-  );
+/** The exceptions to the rule that an edit waits for the earlier edits that it depends on. */
+function canOvertake(mutation: QueuedMutation, earlier: QueuedMutation): boolean {
+  if (earlier.operation === 'create') return false;
+  const hasFailed = earlier.errorCode !== null;
+  // The record of a failed update or deletion exists, and an edit of its child may resolve the refusal.
+  if (mutation.parentIds.includes(earlier.recordId)) return hasFailed;
+  if (mutation.recordId !== earlier.recordId) return false;
+  if (mutation.operation === 'update') return hasFailed && earlier.operation === 'delete';
+  return mutation.operation === 'delete';
 }
 
-function isBlockedBy(mutation: UnsentMutation, earlier: UnsentMutation): boolean {
-  // The record of a failed update exists, and an edit of its child may resolve the refusal.
-  const isFailedUpdate = earlier.operation === 'update' && earlier.errorCode !== null;
-  if (isFailedUpdate && mutation.parentIds.includes(earlier.recordId)) return false;
-  if (refersToRecord(mutation, earlier.recordId)) return true;
-  // The server appends a new record to its list, so creates keep their order whatever their file size.
+function isBlockedBy(mutation: QueuedMutation, earlier: QueuedMutation): boolean {
+  if (dependsOn(mutation, earlier)) return !canOvertake(mutation, earlier);
+  if (earlier.operation !== 'create') return false;
+  // A creation must find the records that it refers to as they were when the user made it.
+  if (isCopiedBy(mutation, earlier)) return true;
+  if (mutation.operation === 'delete') return earlier.referencedIds.includes(mutation.recordId);
+  // The server appends a new record to its list, so creations keep their order whatever they wait for.
   return (
-    earlier.isUploading &&
-    earlier.operation === 'create' &&
+    earlier.errorCode === null &&
     earlier.type === mutation.type &&
+    earlier.parentIds.length > 0 &&
     earlier.parentIds.join() === mutation.parentIds.join()
   );
 }
@@ -65,41 +70,41 @@ export function findMergeTarget(
   mutation: QueuedMutation,
 ): QueuedMutation | undefined {
   const relatedEdits = queue.filter(
-    (earlier) =>
-      refersToRecord(earlier, mutation.recordId) || refersToRecord(mutation, earlier.recordId),
+    (earlier) => dependsOn(earlier, mutation) || dependsOn(mutation, earlier),
   );
   const lastEdit = relatedEdits.findLast((earlier) => earlier.recordId === mutation.recordId);
   if (lastEdit?.type !== mutation.type || lastEdit.isUnconfirmed) return undefined;
 
   const laterEdits = relatedEdits.slice(relatedEdits.indexOf(lastEdit) + 1);
-  if (laterEdits.some((later) => refersToRecord(mutation, later.recordId))) return undefined;
+  if (laterEdits.some((later) => dependsOn(mutation, later))) return undefined;
   return laterEdits.length === 0 || lastEdit.errorCode ? lastEdit : undefined;
 }
 
-/** Returns the edits of `recordId` and of every record that it owns, directly or not. */
-export function findOwnedMutations(queue: QueuedMutation[], recordId: string): QueuedMutation[] {
-  const ownedIds = new Set([recordId]);
-  for (const mutation of queue) {
-    if (mutation.parentIds.some((id) => ownedIds.has(id))) ownedIds.add(mutation.recordId);
-  }
-  return queue.filter((mutation) => ownedIds.has(mutation.recordId));
+function findCancelledEdits(earlierEdits: QueuedMutation[], deletedId: string): QueuedMutation[] {
+  const ownedEdits = findOwnedMutations(earlierEdits, deletedId);
+  const creation = ownedEdits.find(
+    ({ recordId, operation }) => recordId === deletedId && operation === 'create',
+  );
+  if (
+    !creation ||
+    earlierEdits.some((edit) => edit.sequence > creation.sequence && isCopiedBy(creation, edit))
+  )
+    return [];
+
+  // The server refuses an edit that names a record which never existed, such as a milestone's module.
+  const isReferenced = earlierEdits.some(
+    (edit) => edit.referencedIds.includes(deletedId) && !ownedEdits.includes(edit),
+  );
+  const isSendable = creation.errorCode === null && creation.fileKeys.length === 0;
+  return isReferenced && isSendable ? ownedEdits.filter((edit) => edit !== creation) : ownedEdits;
 }
 
-/** Returns the edits that a later deletion makes unnecessary. */
+/**
+ * Returns the edits of each record that was deleted before its creation was sent. The edits of any
+ * other record stay until the server accepts its deletion, which it may refuse.
+ */
 export function findSupersededMutations(queue: UnsentMutation[]): QueuedMutation[] {
-  return queue.flatMap(({ operation, recordId }, index) => {
-    if (operation !== 'delete') return [];
-    const earlierEdits = queue.slice(0, index);
-    const ownedEdits = findOwnedMutations(earlierEdits, recordId);
-    // The server refuses an edit that names a record which never existed, such as a milestone's module.
-    const isReferenced = earlierEdits.some(
-      (edit) => edit.referencedIds.includes(recordId) && !ownedEdits.includes(edit),
-    );
-    const isSendableCreation = (edit: QueuedMutation): boolean =>
-      edit.recordId === recordId &&
-      edit.operation === 'create' &&
-      edit.errorCode === null &&
-      edit.fileKeys.length === 0;
-    return ownedEdits.filter((edit) => !(isReferenced && isSendableCreation(edit)));
-  });
+  return queue.flatMap(({ operation, recordId }, index) =>
+    operation === 'delete' ? findCancelledEdits(queue.slice(0, index), recordId) : [],
+  );
 }

@@ -13,6 +13,7 @@ import { sortBySequence } from '../sequence';
 import type { UploadQueue } from '../uploads/upload-queue';
 import type { MutationDefinition, QueuedMutation, UnsentMutation } from './mutation';
 import { createMutationLog } from './mutation-log';
+import { omitRefusedChange } from './refused-mutation';
 import { createRetryLoop } from './retry-loop';
 import { sendMutation } from './send-mutation';
 import { unknownMutation } from './unknown-mutation';
@@ -30,6 +31,11 @@ export interface MutationQueue {
   getDefinition(mutation: QueuedMutation): MutationDefinition<unknown>;
   /** Resolves when the edit is persisted and visible. It is sent in the background. */
   enqueueMutation<Payload>(
+    definition: MutationDefinition<Payload>,
+    payload: Payload,
+  ): Promise<void>;
+  /** Replaces a record's unsent creation and its later edits, at the creation's index in the queue. */
+  replaceCreation<Payload>(
     definition: MutationDefinition<Payload>,
     payload: Payload,
   ): Promise<void>;
@@ -64,12 +70,17 @@ export async function openMutationQueue(options: MutationQueueOptions): Promise<
     return definitionsByType.get(type) ?? unknownMutation;
   }
 
+  function isReverted(mutation: QueuedMutation): boolean {
+    const { isRevertedOnFailure = mutation.operation === 'delete' } = getDefinition(mutation);
+    return isRevertedOnFailure && mutation.errorCode !== null;
+  }
+
   const getCacheUpdates = memoizeByReference((mutation: QueuedMutation) =>
-    getDefinition(mutation).getCacheUpdates(mutation.payload),
+    getDefinition(mutation).getCacheUpdates(omitRefusedChange(mutation)),
   );
   const collectCacheUpdates = memoizeByReference((mutations: RecordsById<QueuedMutation>) =>
     sortBySequence(Object.values(mutations))
-      .filter((mutation) => !(mutation.errorCode && getDefinition(mutation).isRevertedOnFailure))
+      .filter((mutation) => !isReverted(mutation))
       .flatMap(getCacheUpdates),
   );
 
@@ -117,6 +128,10 @@ export async function openMutationQueue(options: MutationQueueOptions): Promise<
         definition,
         includeOwnEdits(definition, payload, log.listMutations()),
       );
+      retryLoop.requestRun();
+    },
+    async replaceCreation(definition, payload) {
+      await log.replaceCreation(definition, payload);
       retryLoop.requestRun();
     },
     async retryMutation({ id, fileKeys }) {

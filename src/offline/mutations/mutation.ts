@@ -34,8 +34,11 @@ export interface MutationDefinition<Payload> {
   describeEdit(payload: Payload): { title: string; text?: string };
   /** What the conflict sheet calls the record, for a payload with expected values or children. */
   describeRecord?(payload: Payload): { type: keyof typeof conflicts.subjects; name?: string };
-  /** Combines two consecutive updates of one record. Not for a creation: its repeat is ignored. */
-  mergePayloads?(earlier: Payload, later: Payload): Payload;
+  /**
+   * Combines two consecutive edits of one record, or returns null if both must be sent. It cannot
+   * change a creation, whose repeat is ignored.
+   */
+  mergePayloads?(earlier: Payload, later: Payload): Payload | null;
 }
 
 export interface QueuedMutation extends Required<MutationTargets> {

@@ -14,12 +14,12 @@ type EnqueueMutation = <Payload>(
 ) => Promise<boolean>;
 
 /** The returned function resolves to false, and shows a toast, when the edit could not be stored. */
-export function useEnqueueMutation(): EnqueueMutation {
+function useQueueWrite(method: 'enqueueMutation' | 'replaceCreation'): EnqueueMutation {
   const { mutationQueue, toastStore } = useSession();
   return useCallback(
     async (definition, payload) => {
       try {
-        await mutationQueue.enqueueMutation(definition, payload);
+        await mutationQueue[method](definition, payload);
         return true;
       } catch (error) {
         logFailure('enqueue a mutation', error);
@@ -27,8 +27,16 @@ export function useEnqueueMutation(): EnqueueMutation {
         return false;
       }
     },
-    [mutationQueue, toastStore],
+    [method, mutationQueue, toastStore],
   );
+}
+
+export function useEnqueueMutation(): EnqueueMutation {
+  return useQueueWrite('enqueueMutation');
+}
+
+export function useReplaceCreation(): EnqueueMutation {
+  return useQueueWrite('replaceCreation');
 }
 
 /** The effects of queued edits on the queries under `queryKey`. Other edits cause no render. */

@@ -1,14 +1,14 @@
 import { AppError } from '@/lib/app-error';
 import type { UnsentMutation } from '@/offline/mutations/mutation';
-import { refersToRecord } from '@/offline/mutations/mutation-order';
+import { dependsOn, isCopiedBy, isWithinRecord } from '@/offline/mutations/mutation-relations';
 import type { Session } from '@/session/session';
 
 /** The edits of `recordIds` and of the records that they own, and every edit that those wait for. */
 function findRequiredMutations(queue: UnsentMutation[], recordIds: string[]): UnsentMutation[] {
   const requiredEdits: UnsentMutation[] = [];
   for (const edit of [...queue].reverse()) {
-    const isOwned = [edit.recordId, ...edit.parentIds].some((id) => recordIds.includes(id));
-    if (isOwned || requiredEdits.some((later) => refersToRecord(later, edit.recordId)))
+    const isOwned = recordIds.some((id) => isWithinRecord(edit, id));
+    if (isOwned || requiredEdits.some((later) => dependsOn(later, edit) || isCopiedBy(later, edit)))
       requiredEdits.push(edit);
   }
   return requiredEdits;

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { useStore } from 'zustand';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { describeErrorCode } from '@/lib/error-messages';
+import { isPermanentlyRefused } from '@/offline/mutations/refused-mutation';
 import { isRefusedUpload, type Upload } from '@/offline/uploads/upload';
 import { useSession } from '@/session/session-context';
 
@@ -45,8 +46,9 @@ export function useUpload(fileKey: string | null | undefined): UploadState | nul
   if (!upload) return null;
 
   const errorCode = upload.errorCode ?? edit?.errorCode;
+  const failureStatus = edit && isPermanentlyRefused(edit) ? 'refused' : 'failed';
   const status = edit?.errorCode
-    ? 'failed'
+    ? failureStatus
     : getUploadStatus(upload, isOnline, progress !== undefined);
   const sentFraction = upload.status === 'uploaded' ? 1 : (progress ?? 0);
 

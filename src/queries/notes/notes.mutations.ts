@@ -8,11 +8,14 @@ import { mergeChanges } from '../core/merge-changes';
 import { appendRecord, patchRecord, removeRecord } from '../core/record-lists';
 import { NOTES_KEY } from './notes';
 
+/** An edit in stored format version 1 has no `courseId` or `updatedAt`. */
+type NoteEdit = Pick<Note, 'id' | 'materialTitle'> & Partial<Pick<Note, 'courseId' | 'updatedAt'>>;
+
 export const createNote: MutationDefinition<Note> = {
   type: 'createNote',
   operation: 'create',
   getTargets: ({ id }) => ({ recordId: id }),
-  sendRequest: (api, { courseId, createdAt, updatedAt, ...body }) =>
+  sendRequest: (api, { courseId, updatedAt, ...body }) =>
     api.POST('/courses/{id}/notes', { params: { path: { id: courseId } }, body }),
   getCacheUpdates: (note) => [
     createCacheSeed(NOTES_KEY, []),
@@ -24,14 +27,15 @@ export const createNote: MutationDefinition<Note> = {
   }),
 };
 
-export const updateNote: MutationDefinition<
-  Pick<Note, 'id' | 'materialTitle'> & FieldEdit<Pick<Note, 'body'>>
-> = {
+export const updateNote: MutationDefinition<NoteEdit & FieldEdit<Pick<Note, 'body'>>> = {
   type: 'updateNote',
   operation: 'update',
   getTargets: ({ id }) => ({ recordId: id }),
-  sendRequest: (api, { id, ...edit }) =>
-    api.PATCH('/notes/{id}', { params: { path: { id } }, body: buildPatchBody(edit) }),
+  sendRequest: (api, { id, updatedAt, ...edit }) =>
+    api.PATCH('/notes/{id}', {
+      params: { path: { id } },
+      body: { ...buildPatchBody(edit), updatedAt },
+    }),
   getCacheUpdates: ({ id, changes }) => [
     createCacheUpdate(NOTES_KEY, (notes) => patchRecord(notes, id, changes)),
   ],
@@ -43,7 +47,7 @@ export const updateNote: MutationDefinition<
   mergePayloads: mergeChanges,
 };
 
-export const deleteNote: MutationDefinition<Pick<Note, 'id' | 'materialTitle'> & ConfirmedState> = {
+export const deleteNote: MutationDefinition<NoteEdit & ConfirmedState> = {
   type: 'deleteNote',
   operation: 'delete',
   getTargets: ({ id }) => ({ recordId: id }),

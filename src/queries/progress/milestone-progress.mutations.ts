@@ -3,7 +3,11 @@ import { createCacheUpdate } from '@/offline/cache/cache-update';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
 import { getCourseContentKey } from '../courses/course-content';
 import { DASHBOARD_KEY } from '../dashboard/dashboard';
-import { applyMilestoneCompletion, type MilestoneCompletion } from './progress-updates';
+import {
+  applyMilestoneCompletion,
+  mergeCompletions,
+  type MilestoneCompletion,
+} from './progress-updates';
 
 /** Completes a milestone that has no module, or undoes that. */
 export const setMilestoneCompletion: MutationDefinition<MilestoneCompletion & { title: string }> = {
@@ -14,7 +18,7 @@ export const setMilestoneCompletion: MutationDefinition<MilestoneCompletion & { 
   sendRequest(api, { milestoneId, completedAt }) {
     const options = { params: { path: { id: milestoneId } } };
     return completedAt
-      ? api.POST('/milestones/{id}/complete', options)
+      ? api.POST('/milestones/{id}/complete', { ...options, body: { completedAt } })
       : api.DELETE('/milestones/{id}/complete', options);
   },
   getCacheUpdates: (completion) => [
@@ -26,7 +30,7 @@ export const setMilestoneCompletion: MutationDefinition<MilestoneCompletion & { 
   describeEdit: ({ title, completedAt }) => ({
     title: t(completedAt ? 'learning.completionEdit' : 'learning.undoCompletionEdit', { title }),
   }),
-  mergePayloads: (_earlier, later) => later,
+  mergePayloads: mergeCompletions,
 };
 
 export const milestoneProgressMutations: MutationDefinition<unknown>[] = [setMilestoneCompletion];

@@ -25,6 +25,11 @@ export interface MilestoneCompletion extends Completion {
   milestoneId: string;
 }
 
+/** The later edit replaces the earlier, except an undo that lets a new completion set its own time. */
+export function mergeCompletions<Edit extends Completion>(earlier: Edit, later: Edit): Edit | null {
+  return !earlier.completedAt && later.completedAt ? null : later;
+}
+
 /** Keeps the `completedAt` of a record that is already complete, as the server does. */
 function setCompletedAt<Item extends { completedAt: string | null }>(
   item: Item,

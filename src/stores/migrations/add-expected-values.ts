@@ -13,9 +13,12 @@ const CONVERTERS_BY_TYPE: Record<string, (payload: Payload) => Payload> = {
   renameMaterial: (payload) => ({ ...payload, changes: { title: payload.title } }),
   replaceMaterialSource: ({ source, ...payload }) => ({ ...payload, changes: source }),
   setCourseCover: ({ coverKey, ...payload }) => ({ ...payload, changes: { coverKey } }),
+  setPortfolioItems: (changes) => ({ changes }),
+  setPortfolioVisibility: (changes) => ({ changes }),
   setProfilePhoto: (changes) => ({ changes }),
   setWorkItemCaption: ({ caption, ...payload }) => ({ ...payload, changes: { caption } }),
   updateNote: ({ body, ...payload }) => ({ ...payload, changes: { body } }),
+  updatePortfolioDetails: (changes) => ({ changes }),
   updateProfile: (changes) => ({ changes }),
 };
 

@@ -1,5 +1,6 @@
 import { addExpectedValues } from './add-expected-values';
 import { addStaffWithdrawal } from './add-staff-withdrawal';
+import { declareCopiedCourse } from './declare-copied-course';
 import { declareDraftFileKeys, declarePreferenceFileKeys } from './declare-file-keys';
 import type { Migration } from './migration';
 
@@ -9,6 +10,7 @@ export const VERSION_1_MIGRATIONS: Migration[] = [
   addStaffWithdrawal,
   // Drafts, preferences and queues
   ...addExpectedValues,
+  declareCopiedCourse,
   declareDraftFileKeys,
   declarePreferenceFileKeys,
 ];

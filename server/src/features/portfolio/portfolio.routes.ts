@@ -5,7 +5,11 @@ import { binarySchema } from '../files/files.schemas.ts';
 import { reorderSchema } from '../ordering/ordering.schemas.ts';
 import { findUnprintableTexts } from './export/export-content.ts';
 import { getExportContent, sendPortfolioPdf } from './export/export.service.ts';
-import { addPortfolioItems, removePortfolioItem, reorderPortfolioItems } from './portfolio-items.service.ts';
+import {
+  addPortfolioItems,
+  removePortfolioItem,
+  reorderPortfolioItems,
+} from './portfolio-items.service.ts';
 import {
   addPortfolioItemsSchema,
   ownerParamsSchema,
@@ -47,7 +51,8 @@ export const portfolioRoutes = [
     access: 'student',
     body: addPortfolioItemsSchema,
     responder: respondWithJson(portfolioSchema),
-    handler: (dependencies, { user, body }) => addPortfolioItems(dependencies, user.id, body.itemIds),
+    handler: (dependencies, { user, body }) =>
+      addPortfolioItems(dependencies, user.id, body.itemIds),
   }),
   defineRoute({
     operationId: 'removePortfolioItem',
@@ -57,7 +62,8 @@ export const portfolioRoutes = [
     access: 'student',
     params: idParamsSchema,
     responder: respondWithNoContent(),
-    handler: (dependencies, { user, params }) => removePortfolioItem(dependencies, user.id, params.id),
+    handler: (dependencies, { user, params }) =>
+      removePortfolioItem(dependencies, user.id, params.id),
   }),
   defineRoute({
     operationId: 'reorderPortfolioItems',
@@ -67,7 +73,8 @@ export const portfolioRoutes = [
     access: 'student',
     body: reorderSchema,
     responder: respondWithJson(portfolioSchema),
-    handler: (dependencies, { user, body }) => reorderPortfolioItems(dependencies, user.id, body.ids),
+    handler: (dependencies, { user, body }) =>
+      reorderPortfolioItems(dependencies, user.id, body.ids),
   }),
   defineRoute({
     operationId: 'exportPortfolio',

@@ -44,7 +44,8 @@ export const updatePortfolioSchema = z
 export const addPortfolioItemsSchema = z
   .object({
     itemIds: createIdListSchema(PORTFOLIO_LIMITS.itemCount.max).meta({
-      description: "An id that is already listed, or is not of the student's work items, is ignored.",
+      description:
+        "An id that is already listed, or is not of the student's work items, is ignored.",
     }),
   })
   .meta({ id: 'AddPortfolioItemsRequest' });

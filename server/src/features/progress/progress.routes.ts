@@ -16,7 +16,8 @@ export const progressRoutes = [
     params: idParamsSchema,
     body: completionSchema,
     responder: respondWithJson(enrollmentSchema),
-    handler: (dependencies, { user, params, body }) => completeModule(dependencies, user.id, params.id, body),
+    handler: (dependencies, { user, params, body }) =>
+      completeModule(dependencies, user.id, params.id, body),
   }),
   defineRoute({
     operationId: 'undoModuleCompletion',

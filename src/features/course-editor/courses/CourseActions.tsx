@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { getSubtreeId } from '@/offline/mutations/mutation-relations';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import type { Course, CourseContent } from '@/services/generated/api';
 import { DeleteSheet } from '../components/DeleteSheet';
@@ -18,7 +19,7 @@ function useDeletionRefusal(course: Course): string | undefined {
   const { t } = useTranslation();
   const hasEnrollments = useHasEnrollments(course);
   const isBeingCopied = useQueuedCopies().some(({ referencedIds }) =>
-    referencedIds.includes(course.id),
+    referencedIds.includes(getSubtreeId(course.id)),
   );
   if (hasEnrollments) return t('errors.course_has_enrollments');
   return isBeingCopied ? t('staff.course.deleteWhileCopying') : undefined;

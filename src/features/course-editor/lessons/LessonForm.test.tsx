@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { renderCourseEditor } from '@dev/testing/render-course-editor';
 import { fillField, pressButton } from '@dev/testing/user-actions';
 
@@ -77,4 +77,27 @@ it('sends a queued lesson once its refused image is removed', async () => {
     title: 'Darts',
     body: 'Pin the dart.\n\n',
   });
+});
+
+it('keeps a queued lesson before a later material when its image is removed', async () => {
+  const { api, device } = await renderCourseEditor();
+  await act(async () => device.setNetwork('offline'));
+  await writeLessonWithImage(device);
+  await pressButton('Save');
+  await pressButton('Add text');
+  await fillField('Title', 'Pleats');
+  await fillField('Lesson', 'Press each fold.');
+  await pressButton('Save');
+
+  await pressButton(/^Darts/);
+  await pressButton('Cancel upload of toile.jpg');
+  await pressButton('Save');
+  await act(async () => device.setNetwork('wifi'));
+
+  await waitFor(() =>
+    expect(api.listRequests('POST /modules/{id}/materials').map(({ body }) => body.title)).toEqual([
+      'Darts',
+      'Pleats',
+    ]),
+  );
 });

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useEditorForm, type EditorForm } from '@/components/forms/use-editor-form';
-import type { QueuedMutation } from '@/offline/mutations/mutation';
-import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
+import { isCopiedBy } from '@/offline/mutations/mutation-relations';
+import { useEnqueueMutation, useReplaceCreation } from '@/queries/core/use-mutation-queue';
 import type { Course, Material, MaterialType, Module } from '@/services/generated/api';
 import type { Session } from '@/session/session';
 import { useSession } from '@/session/session-context';
@@ -45,19 +45,22 @@ function getSource({ url, body }: Partial<MaterialValues>): Partial<MaterialSour
   return body ? { body } : null;
 }
 
-/** The queued creation of material `id`, if it waits for an upload that `source` does not use. */
-function findObsoleteCreation(
+/** True if the creation of material `id` waits for an upload that neither `source` nor a copy uses. */
+function hasObsoleteCreation(
   { mutationQueue, uploadQueue }: Session,
   id: string,
   source: Partial<MaterialSource>,
-): QueuedMutation | undefined {
+): boolean {
   const uploads = uploadQueue.store.getState();
   const usedKeys = getSourceFileKeys(source);
   const isObsolete = (fileKey: string): boolean =>
     !usedKeys.includes(fileKey) && fileKey in uploads && uploads[fileKey]?.status !== 'uploaded';
-  return mutationQueue
-    .listMutations()
-    .find(({ recordId, fileKeys }) => recordId === id && fileKeys.some(isObsolete));
+  const edits = mutationQueue.listMutations();
+  const creation = edits.find(
+    ({ recordId, fileKeys }) => recordId === id && fileKeys.some(isObsolete),
+  );
+  if (!creation) return false;
+  return creation.errorCode !== null || !edits.some((edit) => isCopiedBy(creation, edit));
 }
 
 export function useMaterialForm({
@@ -68,6 +71,7 @@ export function useMaterialForm({
   const navigation = useNavigation();
   const session = useSession();
   const enqueueMutation = useEnqueueMutation();
+  const replaceCreation = useReplaceCreation();
   const [id] = useState(() => material?.id ?? randomUUID());
 
   return useEditorForm({
@@ -82,13 +86,8 @@ export function useMaterialForm({
       const edit = { id, courseId: module.courseId, moduleId: module.id, title };
       const source = getSource(changes);
       if (source && !material) return enqueueMutation(createMaterial, { ...edit, type, source });
-      const creation = source && findObsoleteCreation(session, id, source);
-      if (creation) {
-        const replacement = { ...edit, id: randomUUID(), type, source };
-        const isQueued = await enqueueMutation(createMaterial, replacement);
-        if (isQueued) await session.mutationQueue.discardMutation(creation);
-        return isQueued;
-      }
+      if (source && hasObsoleteCreation(session, id, source))
+        return replaceCreation(createMaterial, { ...edit, type, source });
       const renaming = { ...edit, changes: { title }, expectedValues };
       if (changes.title && !(await enqueueMutation(renameMaterial, renaming))) return false;
       return (

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useEditorForm, type EditorForm } from '@/components/forms/use-editor-form';
-import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
+import { useEnqueueMutation, useReplaceCreation } from '@/queries/core/use-mutation-queue';
 import type { Course, Milestone } from '@/services/generated/api';
-import { useSession } from '@/session/session-context';
 import { calculateDueDate } from '@server/features/milestones/milestones.rules';
 import { normalizeLine, parseInteger } from '@server/http/validation.rules';
 import { getMilestoneDraftId } from '../draft-ids';
@@ -20,8 +19,8 @@ export function useMilestoneForm(
   milestone?: Milestone,
 ): EditorForm<MilestoneValues> {
   const navigation = useNavigation();
-  const { mutationQueue } = useSession();
   const enqueueMutation = useEnqueueMutation();
+  const replaceCreation = useReplaceCreation();
   const [id] = useState(() => milestone?.id ?? randomUUID());
   const creation = useQueuedCreation(id);
 
@@ -40,12 +39,8 @@ export function useMilestoneForm(
     async enqueueEdit(edit, fields) {
       const dueDate = calculateDueDate(intakeDate, fields.dueWeek);
       // An update would wait forever behind the refused creation, so a new creation replaces it.
-      if (creation?.errorCode) {
-        const replacement = { id: randomUUID(), courseId, dueDate, ...fields };
-        const isQueued = await enqueueMutation(createMilestone, replacement);
-        if (isQueued) await mutationQueue.discardMutation(creation);
-        return isQueued;
-      }
+      if (creation?.errorCode)
+        return replaceCreation(createMilestone, { id, courseId, dueDate, ...fields });
       return milestone
         ? enqueueMutation(updateMilestone, { id, courseId, title: fields.title, ...edit })
         : enqueueMutation(createMilestone, { id, courseId, dueDate, ...fields });

@@ -3,6 +3,7 @@ import { createCacheSeed, createCacheUpdate } from '@/offline/cache/cache-update
 import type { ConfirmedState } from '@/offline/conflicts/deletion-conflicts';
 import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
+import { getSubtreeId } from '@/offline/mutations/mutation-relations';
 import { mergeChanges } from '@/queries/core/merge-changes';
 import { removeRecord } from '@/queries/core/record-lists';
 import { getCourseContentKey } from '@/queries/courses/course-content';
@@ -21,8 +22,6 @@ interface CourseEdit {
 
 interface CourseCopy {
   source: Course;
-  /** The source's records that have queued edits, which the copy must include. */
-  unsentIds: string[];
   fields: Pick<Course, 'id' | 'title' | 'intakeDate'>;
 }
 
@@ -68,9 +67,9 @@ export const createCourse: MutationDefinition<CourseFields & { id: string }> = {
 export const duplicateCourse: MutationDefinition<CourseCopy> = {
   type: 'duplicateCourse',
   operation: 'create',
-  getTargets: ({ source, unsentIds, fields }) => ({
+  getTargets: ({ source, fields }) => ({
     recordId: fields.id,
-    referencedIds: [source.id, ...unsentIds],
+    referencedIds: [getSubtreeId(source.id)],
   }),
   sendRequest: (api, { source, fields: body }) =>
     api.POST('/courses/{id}/duplicate', { params: { path: { id: source.id } }, body }),

@@ -6,6 +6,7 @@ import { DASHBOARD_KEY } from '@/queries/dashboard/dashboard';
 import {
   applyCompletionToContent,
   applyCompletionToDashboard,
+  mergeCompletions,
   type ModuleCompletion,
 } from '@/queries/progress/progress-updates';
 
@@ -18,7 +19,7 @@ export const setModuleCompletion: MutationDefinition<ModuleCompletion & { module
   sendRequest(api, { moduleId, completedAt }) {
     const options = { params: { path: { id: moduleId } } };
     return completedAt
-      ? api.POST('/modules/{id}/complete', options)
+      ? api.POST('/modules/{id}/complete', { ...options, body: { completedAt } })
       : api.DELETE('/modules/{id}/complete', options);
   },
   getCacheUpdates: (completion) => [
@@ -32,7 +33,7 @@ export const setModuleCompletion: MutationDefinition<ModuleCompletion & { module
   describeEdit: ({ moduleTitle: title, completedAt }) => ({
     title: t(completedAt ? 'learning.completionEdit' : 'learning.undoCompletionEdit', { title }),
   }),
-  mergePayloads: (_earlier, later) => later,
+  mergePayloads: mergeCompletions,
 };
 
 export const progressMutations: MutationDefinition<unknown>[] = [setModuleCompletion];

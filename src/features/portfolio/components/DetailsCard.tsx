@@ -43,7 +43,10 @@ function SharingRow({ visibility }: Pick<Portfolio, 'visibility'>): ReactElement
           label={t('portfolio.sharing.label')}
           value={isShared}
           onChange={(isOn) =>
-            enqueueMutation(setPortfolioVisibility, { visibility: isOn ? 'institute' : 'private' })
+            enqueueMutation(setPortfolioVisibility, {
+              changes: { visibility: isOn ? 'institute' : 'private' },
+              expectedValues: { visibility },
+            })
           }
         />
       }

@@ -11,7 +11,12 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useToast } from '@/hooks/use-toast';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import type { WorkItem } from '@/services/generated/api';
-import { setPortfolioItems } from '../queries/portfolio.mutations';
+import { applyOrder } from '@server/features/ordering/ordering.rules';
+import {
+  addPortfolioItem,
+  removePortfolioItem,
+  reorderPortfolioItems,
+} from '../queries/portfolio-items.mutations';
 
 interface ItemActionsProps {
   item: WorkItem;
@@ -26,22 +31,25 @@ export function ItemActions({ item, itemIds }: ItemActionsProps): ReactElement {
   const enqueueMutation = useEnqueueMutation();
   const [isOpen, setIsOpen] = useState(false);
   const index = itemIds.indexOf(item.id);
-  const otherIds = itemIds.filter((id) => id !== item.id);
 
-  const saveItems = (ids: string[]): Promise<boolean> =>
-    enqueueMutation(setPortfolioItems, { itemIds: ids });
+  const saveOrder = (ids: string[]): Promise<boolean> =>
+    enqueueMutation(reorderPortfolioItems, { itemIds: ids });
+
+  async function restoreItem(): Promise<void> {
+    if (await enqueueMutation(addPortfolioItem, { itemId: item.id })) await saveOrder(itemIds);
+  }
 
   async function removeItem(): Promise<void> {
     navigation.goBack();
-    const isQueued = await saveItems(otherIds);
-    const action = { label: t('portfolio.item.undo'), onPress: () => saveItems(itemIds) };
+    const isQueued = await enqueueMutation(removePortfolioItem, { itemId: item.id });
+    const action = { label: t('portfolio.item.undo'), onPress: restoreItem };
     if (isQueued) showToast({ message: t('portfolio.item.removed'), action });
   }
 
   const moveAction: SheetAction = {
     icon: ArrowUpToLine,
     label: t('portfolio.item.moveToStart'),
-    onPress: () => saveItems([item.id, ...otherIds]),
+    onPress: () => saveOrder(applyOrder(itemIds, [item.id])),
   };
   const otherActions: SheetAction[] = [
     {

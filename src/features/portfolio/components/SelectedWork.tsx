@@ -17,7 +17,8 @@ import type { Portfolio } from '@/services/generated/api';
 import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { PORTFOLIO_LIMITS } from '@server/features/portfolio/portfolio.rules';
 import { usePortfolioExport } from '../hooks/use-portfolio-export';
-import { ITEMS_RECORD_ID, setPortfolioItems } from '../queries/portfolio.mutations';
+import { reorderPortfolioItems } from '../queries/portfolio-items.mutations';
+import { ITEMS_RECORD_ID } from '../queries/portfolio.mutations';
 import { ExportSheet } from './ExportSheet';
 import { PositionBadge } from './PositionBadge';
 
@@ -77,7 +78,7 @@ export function SelectedWork({ portfolio, scrollRef }: SelectedWorkProps): React
         onPressItem={({ id }) =>
           navigation.navigate('PortfolioItem', { itemId: id, isEditable: true })
         }
-        onReorder={(itemIds) => enqueueMutation(setPortfolioItems, { itemIds })}
+        onReorder={(itemIds) => enqueueMutation(reorderPortfolioItems, { itemIds })}
       />
       <Button
         variant="outline"

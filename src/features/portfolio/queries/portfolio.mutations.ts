@@ -1,6 +1,9 @@
 import { t } from 'i18next';
 import { createCacheUpdate } from '@/offline/cache/cache-update';
-import type { MutationDefinition, MutationTargets } from '@/offline/mutations/mutation';
+import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
+import type { MutationDefinition } from '@/offline/mutations/mutation';
+import { getSubtreeId } from '@/offline/mutations/mutation-relations';
+import { mergeChanges } from '@/queries/core/merge-changes';
 import { PORTFOLIO_KEY } from '@/queries/portfolio/portfolio';
 import type { Portfolio, UpdatePortfolioRequest } from '@/services/generated/api';
 
@@ -12,48 +15,54 @@ export const DETAILS_RECORD_ID = 'portfolio/details';
 export const ITEMS_RECORD_ID = 'portfolio/items';
 export const VISIBILITY_RECORD_ID = 'portfolio/visibility';
 
-function buildTargets(recordId: string, referencedIds: string[] = []): MutationTargets {
-  return { recordId, parentIds: [PORTFOLIO_RECORD_ID], referencedIds };
-}
+const parentIds = [PORTFOLIO_RECORD_ID];
 
 function definePortfolioUpdate<Changes extends UpdatePortfolioRequest>(
-  definition: Pick<MutationDefinition<Changes>, 'type' | 'getTargets' | 'describeEdit'>,
-): MutationDefinition<Changes> {
+  definition: Pick<MutationDefinition<FieldEdit<Changes>>, 'type' | 'getTargets' | 'describeEdit'>,
+): MutationDefinition<FieldEdit<Changes>> {
   return {
     ...definition,
     operation: 'update',
-    sendRequest: (api, body: UpdatePortfolioRequest) => api.PATCH('/portfolio', { body }),
-    getCacheUpdates: (changes) => [
+    sendRequest: (api, edit) =>
+      api.PATCH('/portfolio', { body: buildPatchBody<UpdatePortfolioRequest>(edit) }),
+    getCacheUpdates: ({ changes }) => [
       createCacheUpdate(PORTFOLIO_KEY, (portfolio) => ({ ...portfolio, ...changes })),
     ],
-    mergePayloads: (earlier, later) => ({ ...earlier, ...later }),
+    describeRecord: () => ({ type: 'portfolio' }),
+    mergePayloads: mergeChanges,
   };
 }
 
 export const updatePortfolioDetails = definePortfolioUpdate<{ title?: string; bio?: string }>({
   type: 'updatePortfolioDetails',
-  getTargets: () => buildTargets(DETAILS_RECORD_ID),
-  describeEdit: ({ title, bio }) => ({
+  getTargets: () => ({ recordId: DETAILS_RECORD_ID, parentIds }),
+  describeEdit: ({ changes: { title, bio } }) => ({
     title: t('portfolio.edits.details'),
     text: [title, bio].filter(Boolean).join('\n'),
   }),
 });
 
-export const setPortfolioItems = definePortfolioUpdate<Pick<Portfolio, 'itemIds'>>({
+/** Only stored format version 1 holds this edit. Its list does not say what was added or removed. */
+const setPortfolioItems = definePortfolioUpdate<Pick<Portfolio, 'itemIds'>>({
   type: 'setPortfolioItems',
-  getTargets: ({ itemIds }) => buildTargets(ITEMS_RECORD_ID, itemIds),
+  getTargets: ({ changes }) => ({
+    recordId: ITEMS_RECORD_ID,
+    parentIds,
+    referencedIds: changes.itemIds,
+  }),
   describeEdit: () => ({ title: t('portfolio.edits.items') }),
 });
 
 export const setPortfolioVisibility = definePortfolioUpdate<Pick<Portfolio, 'visibility'>>({
   type: 'setPortfolioVisibility',
-  // Sharing waits for earlier edits, or staff would see work that the student has already removed.
-  getTargets: ({ visibility }) =>
-    buildTargets(
-      VISIBILITY_RECORD_ID,
-      visibility === 'institute' ? [DETAILS_RECORD_ID, ITEMS_RECORD_ID] : [],
-    ),
-  describeEdit: ({ visibility }) => ({ title: t(`portfolio.edits.${visibility}`) }),
+  getTargets: ({ changes: { visibility } }) => ({
+    recordId: VISIBILITY_RECORD_ID,
+    parentIds,
+    // Sharing waits for earlier edits, or staff would see work that the student has already removed.
+    referencedIds:
+      visibility === 'institute' ? [DETAILS_RECORD_ID, getSubtreeId(ITEMS_RECORD_ID)] : [],
+  }),
+  describeEdit: ({ changes }) => ({ title: t(`portfolio.edits.${changes.visibility}`) }),
 });
 
 export const portfolioMutations: MutationDefinition<unknown>[] = [

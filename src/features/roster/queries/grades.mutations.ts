@@ -51,10 +51,10 @@ export const createGrade: MutationDefinition<GradeEdit> = {
   type: 'createGrade',
   operation: 'create',
   getTargets,
-  sendRequest: (api, { record: { id, enrollmentId, label, grade, remarks } }) =>
+  sendRequest: (api, { record: { id, enrollmentId, label, grade, remarks, recordedAt } }) =>
     api.POST('/enrollments/{id}/grades', {
       params: { path: { id: enrollmentId } },
-      body: { id, label, grade, remarks },
+      body: { id, label, grade, remarks, recordedAt },
     }),
   getCacheUpdates: (edit) => [
     createGradesUpdate(edit, (grades) => prependRecord(grades, edit.record)),

@@ -1,0 +1,85 @@
+import { STAFF_COURSES_KEY } from '@/features/course-editor/queries/staff-courses';
+import { getCourseContentKey } from '@/queries/courses/course-content';
+import { getRosterKey } from '@/queries/enrollments/roster';
+import { NOTES_KEY } from '@/queries/notes/notes';
+import { PORTFOLIO_KEY } from '@/queries/portfolio/portfolio';
+import { PROJECTS_KEY } from '@/queries/projects/projects';
+import { readData } from '@/services/api-client';
+import { selectItems } from '@server/features/portfolio/portfolio.rules';
+import { COURSE_ID } from './server';
+
+const COMPARED_FIELDS = [
+  ...['title', 'description', 'summary', 'body', 'url', 'fileKey', 'coverKey', 'caption', 'bio'],
+  ...['label', 'remarks', 'seatLimit', 'visibility', 'completedAt'],
+];
+
+function defineQuery(name, queryKey, path, convertData = (data) => data) {
+  return { name, queryKey, fetchData: async (api) => convertData(await readData(api.GET(path))) };
+}
+
+const getItems = ({ items }) => items;
+const defineContentQuery = (courseId) =>
+  defineQuery('content', getCourseContentKey(courseId), `/courses/${courseId}/content`);
+
+/** A user's state is an object with the data of each of their queries under its `name`. */
+export const QUERIES_BY_ROLE = {
+  staff: [
+    defineContentQuery(COURSE_ID),
+    defineQuery('courses', STAFF_COURSES_KEY, '/courses?visibility=all', getItems),
+    defineQuery('roster', getRosterKey(COURSE_ID), `/courses/${COURSE_ID}/roster`, (page) => ({
+      pages: [page],
+    })),
+  ],
+  student: [
+    defineContentQuery(COURSE_ID),
+    defineQuery('notes', NOTES_KEY, '/notes', getItems),
+    defineQuery('projects', PROJECTS_KEY, '/projects', getItems),
+    defineQuery('portfolio', PORTFOLIO_KEY, '/portfolio'),
+  ],
+};
+
+export async function fetchState(client, role) {
+  const state = {};
+  for (const { name, fetchData } of QUERIES_BY_ROLE[role]) state[name] = await fetchData(client);
+  return state;
+}
+
+export const listWorkItems = ({ projects }) => projects.flatMap(getItems);
+export const listPortfolioItems = (state) =>
+  selectItems(listWorkItems(state), state.portfolio.itemIds);
+export const listGrades = ({ roster }) => roster.pages[0].items[0].grades;
+
+const describeRecord = (record) => JSON.stringify(record, COMPARED_FIELDS);
+const sortById = (records) => records.toSorted((first, second) => (first.id < second.id ? -1 : 1));
+
+function listContentRecords({ course, modules, milestones }) {
+  const findModule = (moduleId) => modules.find(({ id }) => id === moduleId) ?? [];
+  return [
+    course,
+    ...modules.flatMap((module) => [module, ...module.materials]),
+    ...milestones.flatMap((milestone) => [milestone, findModule(milestone.moduleId)]),
+  ];
+}
+
+/** Returns one line for each record, in the order of its list if the user can choose that order. */
+export function describeState(state) {
+  const records = state.portfolio
+    ? [
+        ...sortById(state.notes),
+        ...sortById(state.projects).flatMap((project) => [project, ...project.items]),
+        state.portfolio,
+        ...listPortfolioItems(state),
+      ]
+    : sortById(listGrades(state));
+  return [...listContentRecords(state.content), ...records].map(describeRecord);
+}
+
+/** Describes the content of the course's copies, which only the server has. */
+export async function describeCopies(server) {
+  const client = server.createOnlineClient('staff');
+  const copies = sortById(server.api.database.courses.listRows({ published: false }));
+  const contents = await Promise.all(
+    copies.map(({ id }) => defineContentQuery(id).fetchData(client)),
+  );
+  return contents.flatMap(listContentRecords).map(describeRecord);
+}

@@ -1,0 +1,78 @@
+import { getNextOrder } from '@server/features/projects/projects.rules';
+import { buildFieldEdit, definePlanner, listIds } from './planned-edit';
+import { COURSE_ID as courseId } from './server';
+import { listPortfolioItems, listWorkItems } from './state';
+
+const listPortfolio = ({ portfolio }) => [portfolio];
+const listProjects = ({ projects }) => projects;
+const listNotes = ({ notes }) => notes;
+const listModules = ({ content }) => content.modules;
+const listUnselectedItems = (state) =>
+  listWorkItems(state).filter(({ id }) => !state.portfolio.itemIds.includes(id));
+
+export const STUDENT_PLANNERS = {
+  setModuleCompletion: definePlanner(listModules, ({ id, completedAt }) => ({
+    courseId,
+    moduleId: id,
+    completedAt: completedAt ? null : new Date().toISOString(),
+  })),
+
+  createNote: definePlanner(listModules, ({ materials: [material] }, { id, text }) => ({
+    id,
+    courseId,
+    materialId: material.id,
+    materialTitle: material.title,
+    body: text,
+  })),
+  updateNote: definePlanner(listNotes, (note, { text }) => ({
+    id: note.id,
+    ...buildFieldEdit(note, { body: text }),
+  })),
+  deleteNote: definePlanner(listNotes, ({ id, body }) => ({ id, expectedValues: { body } })),
+
+  createProject: definePlanner(listPortfolio, (_portfolio, { id, text }) => ({
+    id,
+    title: text,
+    discipline: 'fashion',
+    description: null,
+  })),
+  updateProject: definePlanner(listProjects, (project, { text, index }) => ({
+    id: project.id,
+    ...buildFieldEdit(project, index % 2 ? { title: text } : { description: text }),
+  })),
+  deleteProject: definePlanner(listProjects, ({ id, items }) => ({
+    id,
+    expectedChildIds: listIds(items),
+  })),
+
+  createWorkItem: definePlanner(listProjects, async (project, { id, enqueueFile }) => {
+    const order = getNextOrder(project.items);
+    return {
+      item: { id, projectId: project.id, fileKey: await enqueueFile(), caption: null, order },
+    };
+  }),
+  setWorkItemCaption: definePlanner(listWorkItems, (item, { text }) => ({
+    id: item.id,
+    projectId: item.projectId,
+    ...buildFieldEdit(item, { caption: text }),
+  })),
+  reorderWorkItems: definePlanner(listProjects, ({ id, items }) => ({
+    projectId: id,
+    itemIds: listIds(items).reverse(),
+  })),
+  deleteWorkItem: definePlanner(listWorkItems, ({ id, projectId }) => ({ id, projectId })),
+
+  addPortfolioItem: definePlanner(listUnselectedItems, ({ id }) => ({ itemId: id })),
+  removePortfolioItem: definePlanner(listPortfolioItems, ({ id }) => ({ itemId: id })),
+  reorderPortfolioItems: definePlanner(listPortfolio, (_portfolio, { state }) => ({
+    itemIds: listIds(listPortfolioItems(state)).reverse(),
+  })),
+  updatePortfolioDetails: definePlanner(listPortfolio, (portfolio, { text, index }) =>
+    buildFieldEdit(portfolio, index % 2 ? { title: text } : { bio: text }),
+  ),
+  setPortfolioVisibility: definePlanner(listPortfolio, (portfolio) =>
+    buildFieldEdit(portfolio, {
+      visibility: portfolio.visibility === 'private' ? 'institute' : 'private',
+    }),
+  ),
+};

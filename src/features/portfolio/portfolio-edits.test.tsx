@@ -1,0 +1,35 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { updatePortfolio } from '@dev/fakes/api/resources/portfolio';
+import { addWork } from '@dev/testing/project-screens';
+import { renderPortfolio } from '@dev/testing/render-portfolio';
+import { pressButtons } from '@dev/testing/user-actions';
+
+it('changes only the order when another phone has added and removed items', async () => {
+  const { api, project, expectServerPortfolio } = await renderPortfolio({
+    captions: ['Dress', 'Jacket', 'Skirt', 'Coat'],
+    selectedCaptions: ['Dress', 'Jacket', 'Skirt'],
+  });
+  const [dress, jacket, , coat] = project.items;
+  updatePortfolio(api.database, project.ownerId, { itemIds: [dress.id, jacket.id, coat.id] });
+
+  fireEvent(screen.getByRole('button', { name: 'Dress' }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveDown' },
+  });
+
+  await expectServerPortfolio({ itemIds: [jacket.id, dress.id, coat.id] });
+});
+
+it('removes an item although the upload of another selected item fails', async () => {
+  const { api, device, project, openScreen, expectServerPortfolio } = await renderPortfolio({
+    visibility: 'institute',
+  });
+  api.failRequests('POST /files', { code: 'storage_full' });
+  await openScreen('Project', { projectId: project.id });
+  await addWork(device, [{}]);
+  await pressButtons('Back', 'Pick work');
+  await userEvent.press(await screen.findByRole('checkbox', { name: /^Photo 4/ }));
+
+  await pressButtons('Done', 'Dress', 'More options', 'Remove from portfolio');
+
+  await expectServerPortfolio({ itemIds: [project.items[1].id] });
+});

@@ -1,0 +1,68 @@
+import { t } from 'i18next';
+import { createCacheUpdate, type CacheUpdate } from '@/offline/cache/cache-update';
+import type { MutationDefinition } from '@/offline/mutations/mutation';
+import { PORTFOLIO_KEY } from '@/queries/portfolio/portfolio';
+import { applyOrder } from '@server/features/ordering/ordering.rules';
+import { ITEMS_RECORD_ID, PORTFOLIO_RECORD_ID } from './portfolio.mutations';
+
+const parentIds = [PORTFOLIO_RECORD_ID, ITEMS_RECORD_ID];
+
+/** Each entry of the list is a record of its own, so that its removal waits for no other entry. */
+function getEntryId(itemId: string): string {
+  return `${ITEMS_RECORD_ID}/${itemId}`;
+}
+
+function createListUpdates(updateIds: (itemIds: string[]) => string[]): CacheUpdate[] {
+  return [
+    createCacheUpdate(PORTFOLIO_KEY, (portfolio) => ({
+      ...portfolio,
+      itemIds: updateIds(portfolio.itemIds),
+    })),
+  ];
+}
+
+export const addPortfolioItem: MutationDefinition<{ itemId: string }> = {
+  type: 'addPortfolioItem',
+  operation: 'create',
+  isRevertedOnFailure: true,
+  getTargets: ({ itemId }) => ({
+    recordId: getEntryId(itemId),
+    parentIds,
+    referencedIds: [itemId],
+  }),
+  sendRequest: (api, { itemId }) => api.POST('/portfolio/items', { body: { itemIds: [itemId] } }),
+  getCacheUpdates: ({ itemId }) => createListUpdates((ids) => [...new Set([...ids, itemId])]),
+  describeEdit: () => ({ title: t('portfolio.edits.addItem') }),
+  // Selecting an item again replaces its refused addition.
+  mergePayloads: (_earlier, later) => later,
+};
+
+export const removePortfolioItem: MutationDefinition<{ itemId: string }> = {
+  type: 'removePortfolioItem',
+  operation: 'delete',
+  getTargets: ({ itemId }) => ({ recordId: getEntryId(itemId), parentIds }),
+  sendRequest: (api, { itemId: id }) =>
+    api.DELETE('/portfolio/items/{id}', { params: { path: { id } } }),
+  getCacheUpdates: ({ itemId }) => createListUpdates((ids) => ids.filter((id) => id !== itemId)),
+  describeEdit: () => ({ title: t('portfolio.edits.removeItem') }),
+};
+
+export const reorderPortfolioItems: MutationDefinition<{ itemIds: string[] }> = {
+  type: 'reorderPortfolioItems',
+  operation: 'update',
+  getTargets: ({ itemIds }) => ({
+    recordId: `${ITEMS_RECORD_ID}/order`,
+    parentIds,
+    referencedIds: itemIds.map(getEntryId),
+  }),
+  sendRequest: (api, { itemIds: ids }) => api.PUT('/portfolio/items/order', { body: { ids } }),
+  getCacheUpdates: ({ itemIds }) => createListUpdates((ids) => applyOrder(ids, itemIds)),
+  describeEdit: () => ({ title: t('portfolio.edits.reorder') }),
+  mergePayloads: (_earlier, later) => later,
+};
+
+export const portfolioItemMutations: MutationDefinition<unknown>[] = [
+  addPortfolioItem,
+  removePortfolioItem,
+  reorderPortfolioItems,
+];
