@@ -76,7 +76,7 @@ it('keeps the new application of a student whom staff withdraw', async () => {
   setStatus('active');
   const route = {
     name: 'GradeEntry',
-    params: { courseId: course.id, enrollmentId: enrollment.id },
+    params: { courseId: course.id, enrollmentId: enrollment.id, searchText: '' },
   };
   await renderApp({ api, user: createTestStaff(api), route });
   await pressButton('Withdraw from course');
