@@ -87,7 +87,10 @@ it('replaces a file', async () => {
   await pressButton('Replace file');
 
   const body = await waitForRequest('PATCH /materials/{id}');
-  expect(body).toEqual({ fileKey: api.listRequests('POST /files')[0].query.fileKey });
+  expect(body).toEqual({
+    fileKey: api.listRequests('POST /files')[0].query.fileKey,
+    expectedValues: { fileKey: api.database.files.listRows()[0].id },
+  });
 });
 
 it('keeps the current file when its replacement is cancelled', async () => {

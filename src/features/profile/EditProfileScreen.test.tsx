@@ -31,7 +31,12 @@ describe('details', () => {
     await screen.findByText('Interior student');
     await waitFor(() =>
       expect(api.listRequests('PATCH /me').map(({ body }) => body)).toEqual([
-        { phone: null, bio: 'Knitwear', programmeInterest: 'interior' },
+        {
+          phone: null,
+          bio: 'Knitwear',
+          programmeInterest: 'interior',
+          expectedValues: { phone: '020 7946 0958', bio: null, programmeInterest: 'fashion' },
+        },
       ]),
     );
   });

@@ -9,7 +9,11 @@ it('sends only the status when it changes', async () => {
 
   await userEvent.press(screen.getByRole('radio', { name: 'In progress' }));
 
-  await waitFor(() => expect(listSentChanges(api)).toEqual([{ status: 'in_progress' }]));
+  await waitFor(() =>
+    expect(listSentChanges(api)).toEqual([
+      { status: 'in_progress', expectedValues: { status: 'idea' } },
+    ]),
+  );
 });
 
 it('saves the description when typing pauses', async () => {
@@ -18,7 +22,11 @@ it('saves the description when typing pauses', async () => {
 
   await fillField('Description (optional)', 'Six pieces');
 
-  await waitFor(() => expect(listSentChanges(api)).toEqual([{ description: 'Six pieces' }]));
+  await waitFor(() =>
+    expect(listSentChanges(api)).toEqual([
+      { description: 'Six pieces', expectedValues: { description: null } },
+    ]),
+  );
 });
 
 it('saves the title when the student goes back at once', async () => {

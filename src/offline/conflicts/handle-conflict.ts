@@ -33,7 +33,6 @@ export async function handleConflict(
     await log.patchMutation(id, {
       errorCode: 'edit_conflict',
       currentRecord,
-      isUnconfirmed: false,
     });
     return 'failed';
   }

@@ -1,4 +1,5 @@
 import { openLessonSession } from '@dev/testing/conflict-fixtures';
+import { listFieldConflicts, resolveField } from './update-conflicts';
 
 it('merges an edit with a change that another author made to a different line', async () => {
   const { editBody, getSavedBody, sendEdits, setSavedBody } = await openLessonSession('a\nb');
@@ -71,4 +72,20 @@ it('keeps the saved value when the user has undone their own edit', async () => 
 
   expect(getSavedBody()).toBe('saved');
   expect(mutationQueue.listMutations()).toEqual([]);
+});
+
+it('keeps a resolved text when the next edit is based on the earlier one', async () => {
+  const { device, editBody, getSavedBody, mutationQueue, sendEdits } =
+    await openLessonSession('saved\n\nB');
+  await editBody('a\n\nb', 'own\n\nb');
+  await sendEdits();
+  device.setNetwork('offline');
+  const [edit] = mutationQueue.listMutations();
+  const [conflict] = listFieldConflicts(edit.payload, edit.currentRecord);
+  await mutationQueue.resolveConflict(edit, resolveField(edit.payload, conflict, 'own\n\nB'));
+  await editBody('own\n\nb', 'next\n\nb');
+
+  await sendEdits();
+
+  expect(getSavedBody()).toBe('next\n\nB');
 });

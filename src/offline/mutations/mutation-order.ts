@@ -73,7 +73,7 @@ export function findMergeTarget(
     (earlier) => dependsOn(earlier, mutation) || dependsOn(mutation, earlier),
   );
   const lastEdit = relatedEdits.findLast((earlier) => earlier.recordId === mutation.recordId);
-  if (lastEdit?.type !== mutation.type || lastEdit.isUnconfirmed) return undefined;
+  if (lastEdit?.type !== mutation.type || lastEdit.wasSent) return undefined;
 
   const laterEdits = relatedEdits.slice(relatedEdits.indexOf(lastEdit) + 1);
   if (laterEdits.some((later) => dependsOn(mutation, later))) return undefined;

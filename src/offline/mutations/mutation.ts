@@ -50,8 +50,11 @@ export interface QueuedMutation extends Required<MutationTargets> {
   /** Set when the edit has failed and waits for Retry or Discard. */
   errorCode: AppErrorCode | null;
   serverErrorCount: number;
-  /** The server may have applied this conditional update, so no later one is merged into it. */
-  isUnconfirmed?: boolean;
+  /**
+   * No later update is merged into this conditional one: the server may have applied it, or a
+   * conflict may have added another author's changes to it.
+   */
+  wasSent?: boolean;
   /** The server's record at the last `edit_conflict`. */
   currentRecord?: FieldValues;
 }

@@ -43,7 +43,7 @@ async function handleFailure(
     throw error;
   }
   if (definition.isBackground) await log.removeMutation(mutation);
-  else await log.patchMutation(mutation.id, { errorCode, isUnconfirmed: false });
+  else await log.patchMutation(mutation.id, { errorCode, wasSent: false });
   return 'failed';
 }
 
@@ -53,8 +53,8 @@ export async function sendMutation(
   context: SendContext,
 ): Promise<SendResult> {
   const { api, cache, log, definition, closeSignal } = context;
-  if (isConditionalUpdate(mutation) && !mutation.isUnconfirmed)
-    await log.patchMutation(mutation.id, { isUnconfirmed: true });
+  if (isConditionalUpdate(mutation) && !mutation.wasSent)
+    await log.patchMutation(mutation.id, { wasSent: true });
   try {
     await definition.sendRequest(api, mutation.payload);
   } catch (error) {

@@ -180,7 +180,10 @@ describe('with a recorded grade', () => {
     await pressButton('Save correction');
 
     await expectServerGrades([{ grade: 'A' }]);
-    expect(api.listRequests('PATCH /grades/{id}')[0].body).toEqual({ grade: 'A' });
+    expect(api.listRequests('PATCH /grades/{id}')[0].body).toEqual({
+      grade: 'A',
+      expectedValues: { grade: 'C' },
+    });
   });
 
   it('keeps the remarks of a dismissed correction, but not its grade', async () => {
