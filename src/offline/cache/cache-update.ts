@@ -5,6 +5,8 @@ import type { TypedKey } from './query-key';
 export interface CacheUpdate {
   queryKey: QueryKey;
   updateData(data: unknown): unknown;
+  /** The server derives nothing else from the edit, so its acknowledgement causes no refetch. */
+  isExact?: boolean;
 }
 
 /** `updateData` must be idempotent: a refetch can return data that already holds the edit. */

@@ -63,7 +63,7 @@ export async function openMutationQueue(options: MutationQueueOptions): Promise<
   const entries = await openPersistedCollection<QueuedMutation>(device.keyValueStorage, scope);
   const log = createMutationLog(entries, uploadQueue);
   const retryLoop = createRetryLoop(device.connectivity, sendMutations);
-  const settledMutations: QueuedMutation[] = [];
+  const updatesToRefetch: CacheUpdate[] = [];
   const definitionsByType = new Map(definitions.map((definition) => [definition.type, definition]));
 
   function getDefinition({ type }: QueuedMutation): MutationDefinition<unknown> {
@@ -84,8 +84,7 @@ export async function openMutationQueue(options: MutationQueueOptions): Promise<
       .flatMap(getCacheUpdates),
   );
 
-  function invalidateQueries(mutations: QueuedMutation[]): void {
-    const updates = mutations.flatMap(getCacheUpdates);
+  function invalidateQueries(updates: CacheUpdate[]): void {
     void cache.queryClient.invalidateQueries({
       predicate: (query) =>
         updates.some(({ queryKey }) => partialMatchKey(query.queryKey, queryKey)),
@@ -101,14 +100,16 @@ export async function openMutationQueue(options: MutationQueueOptions): Promise<
       const result = await sendMutation(mutation, context).finally(log.releaseClaim);
       retryLoop.resetBackoff();
 
-      if ((result === 'acknowledged' || result === 'failed') && !definition.isBackground)
-        settledMutations.push(mutation);
+      if ((result === 'acknowledged' || result === 'failed') && !definition.isBackground) {
+        const updates = getCacheUpdates(mutation);
+        updatesToRefetch.push(...updates.filter(({ isExact }) => result === 'failed' || !isExact));
+      }
       // Not left to `retryLoop`, whose delay ends at each new edit: typing would exhaust the attempts.
       if (result === 'serverError')
         await waitForDelay(calculateRetryDelayMs(mutation.serverErrorCount), closeSignal);
     }
     // One refetch for the whole batch replaces the phone's figures with the server's.
-    invalidateQueries(settledMutations.splice(0));
+    invalidateQueries(updatesToRefetch.splice(0));
   }
 
   uploadQueue.store.subscribe(retryLoop.requestRun);
@@ -147,7 +148,7 @@ export async function openMutationQueue(options: MutationQueueOptions): Promise<
     },
     async discardMutation({ id }) {
       // A request whose response was lost may have changed the server's data.
-      invalidateQueries(await log.discardMutation(id));
+      invalidateQueries((await log.discardMutation(id)).flatMap(getCacheUpdates));
       retryLoop.requestRun();
     },
     flushMutations() {

@@ -56,7 +56,8 @@ export function useLessonPrefetch(): void {
       });
     });
 
-    const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    const unsubscribeFromApi = session.api.subscribeToSuccess(retryLoop.resetBackoff);
+    const unsubscribeFromCache = queryClient.getQueryCache().subscribe((event) => {
       const { queryKey } = event.query;
       if (event.type !== 'updated' || !partialMatchKey(queryKey, COURSE_CONTENT_KEY)) return;
       const { action } = event;
@@ -70,7 +71,8 @@ export function useLessonPrefetch(): void {
       }
     });
     return () => {
-      unsubscribe();
+      unsubscribeFromApi();
+      unsubscribeFromCache();
       retryLoop.close();
     };
   }, [session]);

@@ -8,7 +8,7 @@ import { mergeChanges } from '@/queries/core/merge-changes';
 import { createPageUpdate } from '@/queries/core/page-updates';
 import { patchRecord, prependRecord, removeRecord } from '@/queries/core/record-lists';
 import { getRosterKey } from '@/queries/enrollments/roster';
-import type { AcademicRecord, UpdateGradeRequest } from '@/services/generated/api';
+import type { AcademicRecord, RosterPage, UpdateGradeRequest } from '@/services/generated/api';
 
 export interface GradeEdit {
   courseId: string;
@@ -28,11 +28,18 @@ function describeRecord({ studentName, record }: GradeEdit): { type: 'grade'; na
   return { type: 'grade', name: joinDetails([record.label, studentName]) };
 }
 
+function createRosterUpdate(
+  courseId: string,
+  updatePage: (page: RosterPage) => RosterPage,
+): CacheUpdate {
+  return { ...createPageUpdate(getRosterKey(courseId), updatePage), isExact: true };
+}
+
 function createGradesUpdate(
   { courseId, record }: GradeEdit,
   updateGrades: (grades: AcademicRecord[]) => AcademicRecord[],
 ): CacheUpdate {
-  return createPageUpdate(getRosterKey(courseId), (page) => ({
+  return createRosterUpdate(courseId, (page) => ({
     ...page,
     items: page.items.map((entry) =>
       entry.id === record.enrollmentId ? { ...entry, grades: updateGrades(entry.grades) } : entry,
@@ -41,7 +48,7 @@ function createGradesUpdate(
 }
 
 function createLabelUpdate({ courseId, record }: GradeEdit): CacheUpdate {
-  return createPageUpdate(getRosterKey(courseId), (page) => ({
+  return createRosterUpdate(courseId, (page) => ({
     ...page,
     gradeLabels: [...new Set([record.label, ...page.gradeLabels])],
   }));
