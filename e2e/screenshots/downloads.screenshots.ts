@@ -39,6 +39,7 @@ test('course downloads', async ({ page, phone, demoStudent }) => {
   await captureScreen(page, 'download-sheet');
   await pressButton(page, /^Download \d/);
   await expect(page.getByText('Course downloaded')).toBeVisible();
+  await captureScreen(page, 'course-downloaded');
 
   await stallLargeDownloads(page);
   await phone.setNetwork('cellular');
@@ -48,6 +49,7 @@ test('course downloads', async ({ page, phone, demoStudent }) => {
   await captureScreen(page, 'download-sheet-mobile-data');
   await pressButton(page, 'Download when on Wi-Fi');
   await expect(page.getByText('Waiting for Wi-Fi').first()).toBeVisible();
+  await captureScreen(page, 'course-waiting-for-wifi');
 
   await openDownloads(phone);
   await captureScreen(page, 'downloads-waiting-for-wifi');
@@ -70,6 +72,11 @@ test('material downloads', async ({ page, phone, demoStudent }) => {
   await stallLargeDownloads(page);
   await pressButton(page, 'Download Draping a cowl neck');
   await captureScreen(page, 'module-downloading');
+
+  await phone.setNetwork('cellular');
+  await expect(getButton(page, 'Waiting for Wi-Fi: Draping a cowl neck')).toBeVisible();
+  await captureScreen(page, 'module-waiting-for-wifi');
+  await phone.setNetwork('wifi');
 
   await pressButton(page, 'Pause Draping a cowl neck');
   await pressButton(page, 'Paused: Draping a cowl neck');

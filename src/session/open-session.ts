@@ -49,7 +49,7 @@ export async function openSession({
     openUploadQueue(dependencies, api, scopes.uploads, (upload, signal) =>
       saveUploadThumbnail({ api, cache, device, scopes }, upload, signal),
     ),
-    openDownloadQueue({ device, api, devicePreferences, scope: scopes.downloads }),
+    openDownloadQueue({ api, cache, device, scopes }, devicePreferences),
     openPersistedCollection<Draft>(device.keyValueStorage, scopes.drafts),
     openPersistedCollection<PreferenceRecord>(device.keyValueStorage, scopes.preferences),
     device.fileSystem.deleteDirectory(scopes.temporary),

@@ -8,7 +8,7 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DownloadState } from '@/offline/downloads/download-state';
-import { createCourseTarget } from '@/offline/downloads/download-target';
+import { createCourseTarget, hasFiles } from '@/offline/downloads/download-target';
 import type { CourseContent } from '@/services/generated/api';
 import { Notice } from '../ui/Notice';
 import { DownloadSheet } from './DownloadSheet';
@@ -32,7 +32,7 @@ export function CourseDownloadBar({ content }: { content: CourseContent }): Reac
   const target = createCourseTarget(content);
   const { state, sizeText } = useDownloadSummary(target);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (target.sources.length === 0) return null;
+  if (!hasFiles(target)) return null;
 
   const courseMessages: Partial<Record<DownloadState, string>> = {
     notDownloaded: t('downloads.downloadCourse'),

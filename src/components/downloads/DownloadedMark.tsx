@@ -1,4 +1,5 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import Check from 'lucide-react-native/icons/check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,13 +7,16 @@ import { Icon } from '../ui/Icon';
 
 export function DownloadedMark(): ReactElement {
   return (
-    <View className="h-6 w-6 items-center justify-center rounded-full bg-primary">
-      <Icon icon={ArrowDown} size={15} color="primary-foreground" />
+    <View className="items-center justify-center">
+      <Icon icon={Smartphone} size={26} color="primary" />
+      <View className="absolute pb-0.5">
+        <Icon icon={Check} size={11} color="primary" />
+      </View>
     </View>
   );
 }
 
-/** Replaces a download button for content that is saved with the course. */
+/** Replaces a download button for a saved lesson, which stays as long as its course. */
 export function AvailableOfflineMark(): ReactElement {
   const { t } = useTranslation();
   return (

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { createMaterialTarget } from '@/offline/downloads/download-target';
+import { useDownloadState } from '@/queries/downloads/downloads';
 import type { MaterialDownloadProps } from './download-props';
 import { DownloadButton } from './DownloadButton';
 import { AvailableOfflineMark } from './DownloadedMark';
@@ -10,6 +11,7 @@ export function MaterialDownloadButton({
   material,
 }: MaterialDownloadProps): ReactElement | null {
   const target = createMaterialTarget(courseId, material);
-  if (target.sources.length > 0) return <DownloadButton target={target} />;
-  return material.type === 'text' ? <AvailableOfflineMark /> : null;
+  const isSavedLesson = useDownloadState(target) === 'downloaded' && material.type === 'text';
+  if (target.sources.length === 0) return null;
+  return isSavedLesson ? <AvailableOfflineMark /> : <DownloadButton target={target} />;
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { joinDetails } from '@/lib/join-details';
-import { createMaterialTarget } from '@/offline/downloads/download-target';
+import { createMaterialTarget, hasFiles } from '@/offline/downloads/download-target';
 import { Text } from '../ui/Text';
 import type { MaterialDownloadProps } from './download-props';
 import { DownloadStateText } from './DownloadStateText';
@@ -14,10 +14,11 @@ export function MaterialDownloadCaption({
 }: MaterialDownloadProps & { prefix?: string }): ReactElement {
   const target = createMaterialTarget(courseId, material);
   const summary = useDownloadSummary(target);
+  const isSavedLesson = material.type === 'text' && summary.state === 'downloaded';
   return (
     <>
       <Text variant="caption" color="muted-foreground">
-        {target.sources.length > 0 ? joinDetails([prefix, summary.sizeText]) : prefix}
+        {hasFiles(target) && !isSavedLesson ? joinDetails([prefix, summary.sizeText]) : prefix}
       </Text>
       <DownloadStateText summary={summary} />
     </>

@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createModuleTarget } from '@/offline/downloads/download-target';
+import type { DownloadState } from '@/offline/downloads/download-state';
+import { createModuleTarget, hasFiles } from '@/offline/downloads/download-target';
 import { useDownloadState } from '@/queries/downloads/downloads';
 import { SectionHeader } from '../ui/SectionHeader';
 import type { ModuleDownloadProps } from './download-props';
+import { describePartialModule } from './download-text';
 import { DownloadSheet } from './DownloadSheet';
 
 /** The heading of a module's materials, with the action that downloads all of them. */
@@ -16,10 +18,13 @@ export function ModuleDownloadHeader({
   const target = createModuleTarget(courseId, module);
   const state = useDownloadState(target);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (target.sources.length === 0) return <SectionHeader title={title} />;
+  if (!hasFiles(target)) return <SectionHeader title={title} />;
 
-  const label =
-    state === 'notDownloaded' ? t('downloads.action.downloadAll') : t(`downloads.state.${state}`);
+  const labels: Partial<Record<DownloadState, string>> = {
+    notDownloaded: t('downloads.action.downloadAll'),
+    downloaded: describePartialModule(target, module),
+  };
+  const label = labels[state] ?? t(`downloads.state.${state}`);
   return (
     <>
       <SectionHeader title={title} action={{ label, onPress: () => setIsSheetOpen(true) }} />

@@ -3,7 +3,9 @@ import { describeErrorCode } from '@/lib/error-messages';
 import { formatBytes } from '@/lib/format-bytes';
 import { joinDetails } from '@/lib/join-details';
 import type { Download } from '@/offline/downloads/download';
+import type { DownloadTarget } from '@/offline/downloads/download-target';
 import type { DownloadProgress } from '@/queries/downloads/downloads';
+import type { ContentModule } from '@/services/generated/api';
 
 /** "61 of 96 MB", or "640 KB of 96 MB" when the units differ. */
 export function formatByteProgress({ receivedBytes, totalBytes }: DownloadProgress): string {
@@ -15,7 +17,16 @@ export function formatByteProgress({ receivedBytes, totalBytes }: DownloadProgre
 }
 
 export function formatFileTotal(count: number, sizeBytes: number): string {
-  return joinDetails([t('downloads.fileCount', { count }), formatBytes(sizeBytes)]);
+  return joinDetails([count > 0 && t('downloads.fileCount', { count }), formatBytes(sizeBytes)]);
+}
+
+/** "2 on this phone" for a downloaded module with materials that need a connection. */
+export function describePartialModule(
+  { sources }: DownloadTarget,
+  { materials }: ContentModule,
+): string | undefined {
+  if (sources.length === materials.length) return undefined;
+  return t('downloads.partlyOnPhone', { savedCount: sources.length });
 }
 
 export function describeShortfall(shortfallBytes: number): string {

@@ -69,7 +69,7 @@ describe('a file that staff replace during its download', () => {
   });
 
   it('is followed by the new file on Retry when the course could not be refreshed', async () => {
-    fixture.api.dropRequests('GET /courses/{id}/content', { count: 1 });
+    fixture.api.dropRequests('GET /courses/{id}/outline', { count: 1 });
     releaseResponses();
     await runTransfers();
 

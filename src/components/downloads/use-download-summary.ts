@@ -1,12 +1,14 @@
 import { useStore } from 'zustand';
 import { describeErrorCode } from '@/lib/error-messages';
 import { formatBytes } from '@/lib/format-bytes';
+import { countOriginals } from '@/offline/downloads/asset';
 import { getFileName, hasCurrentCopy } from '@/offline/downloads/download';
 import { hasTransfer, isRunning, type DownloadState } from '@/offline/downloads/download-state';
 import type { DownloadTarget } from '@/offline/downloads/download-target';
 import {
   useDownloadProgress,
   useDownloadState,
+  useMissingAssets,
   useTargetDownloads,
 } from '@/queries/downloads/downloads';
 import { useSession } from '@/session/session-context';
@@ -28,6 +30,7 @@ export function useDownloadSummary(target: DownloadTarget): DownloadSummary {
   const { kind, sources } = target;
   const state = useDownloadState(target);
   const downloads = useTargetDownloads(target);
+  const missingAssets = useMissingAssets(target);
   const progress = useDownloadProgress(target);
   const remainingBytes = progress.totalBytes - progress.receivedBytes;
   const retryErrorCode = useStore(useSession().downloadQueue.progressStore, (transfers) =>
@@ -37,9 +40,13 @@ export function useDownloadSummary(target: DownloadTarget): DownloadSummary {
   function describeSize(): string {
     if (hasTransfer(state)) return formatByteProgress(progress);
     if (kind === 'material') return formatBytes(progress.totalBytes);
-    if (state === 'downloaded') return formatFileTotal(sources.length, progress.totalBytes);
+    const files = sources.flatMap(({ file }) => file ?? []);
+    if (state === 'downloaded') {
+      const imageCount = countOriginals(sources.flatMap(({ assets = [] }) => assets));
+      return formatFileTotal(files.length + imageCount, progress.totalBytes);
+    }
     const missing = sources.filter((source, index) => !hasCurrentCopy(downloads[index], source));
-    return formatFileTotal(missing.length, remainingBytes);
+    return formatFileTotal(missing.length + countOriginals(missingAssets), remainingBytes);
   }
 
   return {

@@ -24,7 +24,9 @@ export function DownloadsScreen(): ReactElement {
   const queryClient = useQueryClient();
   const coursesTab = useIsStudent() ? 'Home' : 'Courses';
   const downloads = sortBySequence(useDownloads());
-  const transfers = downloads.filter((download) => !hasCurrentCopy(download, download));
+  const transfers = downloads.filter(
+    (download) => download.status !== 'idle' || !hasCurrentCopy(download, download),
+  );
   const courseIds = new Set(
     downloads.filter(({ savedFile }) => savedFile).map(({ courseId }) => courseId),
   );

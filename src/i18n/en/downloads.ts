@@ -9,6 +9,8 @@ export const downloads = {
   unknownCourse: 'Course',
   inProgress: 'In progress',
   onThisPhone: 'On this phone',
+  whollyOnPhone: 'on this phone',
+  partlyOnPhone: '{{savedCount}} on this phone',
   keepOpen: 'Downloads pause when you leave Croquis. The screen stays on until they finish.',
   wifiOnly: 'Download on Wi-Fi only',
   freeSpace: '{{size}} free on this phone',

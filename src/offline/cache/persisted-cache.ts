@@ -36,6 +36,8 @@ export interface PersistedCache {
   removeQueries(queryKey: QueryKey): Promise<void>;
   listSavedKeys(queryKey: QueryKey): QueryKey[];
   writeFile(path: string, content: string | Uint8Array): Promise<void>;
+  /** Calls `listener` after each `writeFile`. Returns `unsubscribe`. */
+  subscribeToFileWrites(listener: (path: string) => void): () => void;
   waitForWrites(): Promise<void>;
   /** Once this resolves, a response that was still in flight writes nothing to storage. */
   close(): Promise<void>;
@@ -44,6 +46,7 @@ export interface PersistedCache {
 export async function openPersistedCache(device: Device, scope: string): Promise<PersistedCache> {
   const storage = createIncrementalStorage(await openQueryStorage(device, scope));
   const writeMutex = new Mutex();
+  const fileListeners = new Set<(path: string) => void>();
   let isClosed = false;
 
   const queryCache = new QueryCache({
@@ -132,7 +135,14 @@ export async function openPersistedCache(device: Device, scope: string): Promise
       await runWrite(() => Promise.all(listSavedKeys(queryKey).map(storage.removeQuery)));
     },
     writeFile: (path, content) =>
-      runWrite(() => writeFileAtomically(device.fileSystem, path, content)),
+      runWrite(async () => {
+        await writeFileAtomically(device.fileSystem, path, content);
+        fileListeners.forEach((listener) => listener(path));
+      }),
+    subscribeToFileWrites(listener) {
+      fileListeners.add(listener);
+      return () => void fileListeners.delete(listener);
+    },
     waitForWrites: () => writeMutex.waitForUnlock(),
     async close() {
       isClosed = true;

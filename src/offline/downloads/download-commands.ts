@@ -1,6 +1,7 @@
 import { removeMatchingRecords, type PersistedCollection } from '@/stores/persisted-collection';
 import { getNextSequence } from '../sequence';
-import { hasCurrentCopy, type Download, type DownloadSource } from './download';
+import type { AssetIndex } from './asset-index';
+import { getTransferId, hasCurrentCopy, type Download, type DownloadSource } from './download';
 import type { DownloadSubscriptions } from './download-subscriptions';
 import type { DownloadTarget } from './download-target';
 
@@ -12,7 +13,7 @@ interface EnqueueOptions {
 }
 
 export interface DownloadCommands {
-  /** Starts, resumes or retries each file of `target` that has no current copy. */
+  /** Starts, resumes or retries each material of `target` that is not wholly saved. */
   enqueueDownloads(target: DownloadTarget, options?: EnqueueOptions): Promise<void>;
   pauseDownloads(materialIds: string[]): Promise<void>;
   /** Resumes paused and failed transfers with their order and Wi-Fi rule unchanged. */
@@ -40,6 +41,7 @@ const PENDING_FIELDS = { status: 'pending', errorCode: null, shortfallBytes: 0 }
 export function createDownloadCommands(
   downloads: PersistedCollection<Download>,
   subscriptions: DownloadSubscriptions,
+  assetIndex: AssetIndex,
   defineCommand: DefineCommand,
 ): DownloadCommands {
   const { getRecord, listRecords, patchRecord } = downloads;
@@ -49,7 +51,8 @@ export function createDownloadCommands(
     { allowsCellular = false, isUrgent }: EnqueueOptions = {},
   ): Promise<void> {
     const download = getRecord(source.id);
-    if (hasCurrentCopy(download, source)) return;
+    if (hasCurrentCopy(download, source) && assetIndex.listMissingAssets(source).length === 0)
+      return;
     const transfer = download?.status === 'idle' ? undefined : download;
     const fields = {
       ...source,
@@ -65,17 +68,20 @@ export function createDownloadCommands(
 
   async function reconcileSource(source: DownloadSource): Promise<void> {
     const download = getRecord(source.id);
-    const isReplaced = download?.file.fileKey !== source.file.fileKey;
+    const isReplaced = download && getTransferId(download) !== getTransferId(source);
     if (download && (isReplaced || download.title !== source.title)) {
       const hasObsoleteFailure = isReplaced && download.status === 'failed';
       await patchRecord(source.id, { ...source, ...(hasObsoleteFailure && PENDING_FIELDS) });
     }
     const isIdle = !download || download.status === 'idle';
-    if (isIdle && subscriptions.isSubscribed(source)) await enqueueSource(source);
+    // A saved file can lack its assets, which signing out deletes.
+    const isSaved = download && hasCurrentCopy(download, source);
+    if (isIdle && (isSaved || subscriptions.isSubscribed(source))) await enqueueSource(source);
   }
 
   return {
     enqueueDownloads: defineCommand(async (target, options) => {
+      await assetIndex.scanCourse(target.courseId);
       await subscriptions.includeTarget(target);
       for (const source of target.sources) await enqueueSource(source, options);
     }),
@@ -111,6 +117,7 @@ export function createDownloadCommands(
       await subscriptions.excludeTarget(target);
     }),
     reconcileCourse: defineCommand(async (course) => {
+      await assetIndex.scanCourse(course.id);
       const ids = new Set(course.sources.map(({ id }) => id));
       await removeMatchingRecords(
         downloads,

@@ -4,7 +4,15 @@ import { AppError, getErrorCode, isTransientErrorCode, type AppErrorCode } from 
 import type { ApiClient } from '@/services/api-client';
 import type { TransferContext } from '../transfer-scheduler';
 import { isVerifiedInChunks } from './chunk-digest';
-import { getFileName, getPartialFileName, getSavedFileName, type Download } from './download';
+import {
+  getFileName,
+  getPartialFileName,
+  getSavedFileName,
+  hasCurrentCopy,
+  sumBytes,
+  type Download,
+  type RemoteFile,
+} from './download';
 import { fetchChunks } from './fetch-chunks';
 import { calculateShortfallBytes } from './free-space';
 
@@ -26,7 +34,13 @@ interface DownloadFiles {
   /** The downloads whose `savedFile` is not on disk, as after a partial restore from a backup. */
   listMissingCopies(downloads: Download[]): Promise<Download[]>;
   /** Resolves when the verified file is stored under `getFileName(download)`. */
-  transferFile(download: Download, context: TransferContext): Promise<void>;
+  transferFile(download: Download, file: RemoteFile, context: TransferContext): Promise<void>;
+  /** Shows `download` as active during `runTransfer`, and afterwards the cause of a retry. */
+  trackTransfer(
+    download: Download,
+    context: TransferContext,
+    runTransfer: (context: TransferContext) => Promise<void>,
+  ): Promise<void>;
   getShortfallBytes(download: Download): Promise<number>;
   deleteUnreferencedFiles(listDownloads: () => Download[]): Promise<void>;
 }
@@ -57,11 +71,11 @@ export function createDownloadFiles(
     }));
   }
 
-  async function verifyPartialFile(download: Download): Promise<void> {
-    const { fileKey, sizeBytes, md5 } = download.file;
+  async function verifyPartialFile(download: Download, file: RemoteFile): Promise<void> {
+    const { fileKey, sizeBytes, md5 } = file;
     const path = getPartialPath(download);
     const hasExpectedSize = (await getPartialBytes(download)) === sizeBytes;
-    if (hasExpectedSize && isVerifiedInChunks(download.file)) return;
+    if (hasExpectedSize && isVerifiedInChunks(file)) return;
     if (hasExpectedSize && (await fileSystem.calculateMd5(path)) === md5) return;
 
     await fileSystem.deleteFile(path);
@@ -87,8 +101,7 @@ export function createDownloadFiles(
       });
     },
 
-    async transferFile(download, { signal, resetRetryCount }) {
-      const { file } = download;
+    async transferFile(download, file, { signal, resetRetryCount }) {
       const path = `${directory}/${getFileName(download)}`;
       // The app can be killed between the rename and the update of the record.
       if ((await fileSystem.getFileSize(path)) === file.sizeBytes) return;
@@ -96,26 +109,36 @@ export function createDownloadFiles(
       const partialPath = getPartialPath(download);
       const onChunk = (receivedBytes: number): void => {
         resetRetryCount();
-        setProgress(download, { receivedBytes, retryErrorCode: undefined });
+        setProgress(download, { receivedBytes });
       };
+      await fetchChunks({ api, fileSystem, file, partialPath, signal, onChunk });
+      await verifyPartialFile(download, file);
+      await fileSystem.moveFile(partialPath, path);
+    },
+
+    async trackTransfer(download, { signal, resetRetryCount }, runTransfer) {
+      function reportProgress(): void {
+        resetRetryCount();
+        setProgress(download, { retryErrorCode: undefined });
+      }
+
       setProgress(download, { isActive: true });
       try {
-        await fetchChunks({ api, fileSystem, file, partialPath, signal, onChunk });
-        await verifyPartialFile(download);
-        await fileSystem.moveFile(partialPath, path);
+        await runTransfer({ signal, resetRetryCount: reportProgress });
       } catch (error) {
         const errorCode = getErrorCode(error);
         const isRetried = !signal.aborted && isTransientErrorCode(errorCode);
-        setProgress(download, {
-          isActive: false,
-          retryErrorCode: isRetried ? errorCode : undefined,
-        });
+        setProgress(download, { retryErrorCode: isRetried ? errorCode : undefined });
         throw error;
+      } finally {
+        setProgress(download, { isActive: false });
       }
     },
 
     async getShortfallBytes(download) {
-      const remainingBytes = download.file.sizeBytes - (await getPartialBytes(download));
+      const { file, assets = [] } = download;
+      const parts = file && !hasCurrentCopy(download, download) ? [file, ...assets] : assets;
+      const remainingBytes = sumBytes(parts) - (await getPartialBytes(download));
       return calculateShortfallBytes(remainingBytes, await fileSystem.getFreeBytes());
     },
 

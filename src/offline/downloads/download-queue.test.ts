@@ -18,7 +18,10 @@ async function downloadTarget(target, options) {
 }
 
 function listRequestedKeys() {
-  return fixture.api.listRequests(FILE_ROUTE).map(({ path }) => path.replace('/files/', ''));
+  return fixture.api
+    .listRequests(FILE_ROUTE)
+    .filter(({ headers }) => headers.range)
+    .map(({ path }) => path.replace('/files/', ''));
 }
 
 describe('storing', () => {

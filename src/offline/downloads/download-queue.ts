@@ -1,15 +1,20 @@
 import { Mutex } from 'async-mutex';
 import type { StoreApi } from 'zustand/vanilla';
-import type { Device } from '@/device/device';
 import { createFailureLogger } from '@/lib/logger';
-import type { ApiClient } from '@/services/api-client';
-import { openPersistedCollection, type RecordsById } from '@/stores/persisted-collection';
-import { selectPreference, type PreferenceStore } from '@/stores/preferences.store';
-import { sortBySequence } from '../sequence';
-import { createTransferScheduler } from '../transfer-scheduler';
 import {
-  getFileName,
+  openPersistedCollection,
+  removeMatchingRecords,
+  type RecordsById,
+} from '@/stores/persisted-collection';
+import { selectPreference, type PreferenceStore } from '@/stores/preferences.store';
+import type { LessonContext } from '../lessons/lesson-files';
+import { sortBySequence } from '../sequence';
+import { createTransferScheduler, type TransferContext } from '../transfer-scheduler';
+import { openAssetIndex, type AssetIndex } from './asset-index';
+import {
   getSavedFileName,
+  getTransferId,
+  hasCurrentCopy,
   isCellularRestricted,
   isRunnable,
   wifiOnlyPreference,
@@ -22,31 +27,28 @@ import {
 } from './download-commands';
 import { createDownloadFiles, type ProgressByFileName } from './download-files';
 import { openDownloadSubscriptions, type DownloadSubscriptions } from './download-subscriptions';
+import { saveAsset } from './save-asset';
 
 export interface DownloadQueue extends DownloadCommands {
   /** By material id. */
   store: StoreApi<RecordsById<Download>>;
   progressStore: StoreApi<ProgressByFileName>;
   subscriptionStore: DownloadSubscriptions['store'];
+  assetIndex: AssetIndex;
   close(): Promise<void>;
 }
 
-interface DownloadQueueOptions {
-  device: Pick<Device, 'connectivity' | 'fileSystem' | 'keyValueStorage'>;
-  api: ApiClient;
-  scope: string;
-  devicePreferences: PreferenceStore;
-}
-
-export async function openDownloadQueue({
-  device: { connectivity, fileSystem, keyValueStorage },
-  api,
-  scope,
-  devicePreferences,
-}: DownloadQueueOptions): Promise<DownloadQueue> {
-  const [downloads, subscriptions] = await Promise.all([
+export async function openDownloadQueue(
+  context: LessonContext,
+  devicePreferences: PreferenceStore,
+): Promise<DownloadQueue> {
+  const { api } = context;
+  const { connectivity, fileSystem, keyValueStorage } = context.device;
+  const scope = context.scopes.downloads;
+  const [downloads, subscriptions, assetIndex] = await Promise.all([
     openPersistedCollection<Download>(keyValueStorage, `${scope}/materials`),
     openDownloadSubscriptions(keyValueStorage, `${scope}/subscriptions`),
+    openAssetIndex(context),
   ]);
   const files = createDownloadFiles(api, fileSystem, scope);
   for (const { id, status } of await files.listMissingCopies(downloads.listRecords())) {
@@ -56,9 +58,35 @@ export async function openDownloadQueue({
   const transfers = downloads.listRecords().filter(({ status }) => status !== 'idle');
   await Promise.all(transfers.map(files.restoreProgress));
 
-  // A transfer's id is its file name, so that replacing a material's file aborts the old transfer.
-  const findDownload = (fileName: string): Download | undefined =>
-    downloads.listRecords().find((download) => getFileName(download) === fileName);
+  const findDownload = (transferId: string): Download | undefined =>
+    downloads.listRecords().find((download) => getTransferId(download) === transferId);
+
+  /** The file comes first, so that a viewer does not wait for the assets. */
+  async function saveMaterial(download: Download, transfer: TransferContext): Promise<void> {
+    const { id, file, assets = [] } = download;
+    const isCurrent = (): boolean => findDownload(getTransferId(download)) !== undefined;
+    if (file && !hasCurrentCopy(download, download)) {
+      await files.transferFile(download, file, transfer);
+      if (!isCurrent()) return;
+      await downloads.patchRecord(id, { savedFile: file });
+      const outdatedName = getSavedFileName(download);
+      if (outdatedName) await fileSystem.deleteFile(`${scope}/${outdatedName}`);
+    }
+    for (const asset of assets) {
+      await saveAsset(context, asset, { ...transfer, materialId: id });
+      assetIndex.addAsset(asset);
+    }
+    if (!isCurrent()) return;
+    await (file ? downloads.patchRecord(id, { status: 'idle' }) : downloads.removeRecords([id]));
+  }
+
+  /** A prefetch or a viewer can save a lesson while its transfer waits. */
+  function removeSavedLessons(): void {
+    removeMatchingRecords(
+      downloads,
+      (download) => !download.file && assetIndex.listMissingAssets(download).length === 0,
+    ).catch(createFailureLogger('remove the transfers of saved lessons'));
+  }
 
   const scheduler = createTransferScheduler({
     api,
@@ -68,21 +96,15 @@ export async function openDownloadQueue({
       const isRestricted = isCellularRestricted(connectivity.getState(), isWifiOnly);
       return sortBySequence(downloads.listRecords())
         .filter((download) => isRunnable(download, isRestricted))
-        .map(getFileName);
+        .map(getTransferId);
     },
-    async runTransfer(fileName, context) {
-      const download = findDownload(fileName);
+    async runTransfer(transferId, transfer) {
+      const download = findDownload(transferId);
       if (!download) return;
-      await files.transferFile(download, context);
-      if (!findDownload(fileName)) return;
-      await downloads.patchRecord(download.id, { status: 'idle', savedFile: download.file });
-      const outdatedName = getSavedFileName(download);
-      if (outdatedName && outdatedName !== fileName) {
-        await fileSystem.deleteFile(`${scope}/${outdatedName}`);
-      }
+      await files.trackTransfer(download, transfer, (tracked) => saveMaterial(download, tracked));
     },
-    async markFailed(fileName, errorCode) {
-      const download = findDownload(fileName);
+    async markFailed(transferId, errorCode) {
+      const download = findDownload(transferId);
       if (download?.status !== 'pending') return;
       const shortfallBytes = await files.getShortfallBytes(download);
       await downloads.patchRecord(download.id, { status: 'failed', errorCode, shortfallBytes });
@@ -107,8 +129,9 @@ export async function openDownloadQueue({
         }
       });
     };
-  const commands = createDownloadCommands(downloads, subscriptions, defineCommand);
+  const commands = createDownloadCommands(downloads, subscriptions, assetIndex, defineCommand);
 
+  assetIndex.store.subscribe(removeSavedLessons);
   const unsubscribeFromPreferences = devicePreferences.store.subscribe(scheduler.scheduleTransfers);
   await files
     .deleteUnreferencedFiles(downloads.listRecords)
@@ -120,9 +143,11 @@ export async function openDownloadQueue({
     store: downloads.store,
     progressStore: files.progressStore,
     subscriptionStore: subscriptions.store,
+    assetIndex,
     async close() {
       isClosed = true;
       unsubscribeFromPreferences();
+      assetIndex.close();
       await Promise.all([scheduler.close(), commandMutex.waitForUnlock()]);
     },
   };

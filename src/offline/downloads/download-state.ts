@@ -16,6 +16,7 @@ const DOWNLOAD_STATES = [
 export type DownloadState = (typeof DOWNLOAD_STATES)[number];
 
 interface TransferConditions {
+  hasAssets: boolean;
   isActive: boolean;
   isOnline: boolean;
   isCellularRestricted: boolean;
@@ -24,11 +25,12 @@ interface TransferConditions {
 export function getDownloadState(
   source: DownloadSource,
   download: Download | undefined,
-  { isActive, isOnline, isCellularRestricted }: TransferConditions,
+  { hasAssets, isActive, isOnline, isCellularRestricted }: TransferConditions,
 ): DownloadState {
+  const hasFile = hasCurrentCopy(download, source);
+  if (hasFile && hasAssets) return 'downloaded';
   if (!download) return 'notDownloaded';
-  if (hasCurrentCopy(download, source)) return 'downloaded';
-  if (download.status === 'idle') return 'outdated';
+  if (download.status === 'idle') return hasFile ? 'notDownloaded' : 'outdated';
   if (download.status !== 'pending') return download.status;
   if (!isOnline) return 'waitingForConnection';
   if (isCellularRestricted && !download.allowsCellular) return 'waitingForWifi';

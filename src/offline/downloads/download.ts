@@ -3,10 +3,11 @@ import type { AppErrorCode } from '@/lib/app-error';
 import type { MaterialType, StoredFile } from '@/services/generated/api';
 import type { Preference } from '@/stores/preferences.store';
 import { getFileExtension } from '@server/features/files/files.rules';
+import type { Asset } from './asset';
 
 export type RemoteFile = Pick<StoredFile, 'fileKey' | 'sizeBytes' | 'md5' | 'mime'>;
 
-/** A material that has a file. */
+/** A material that can be used offline. */
 export interface DownloadSource {
   /** The material's id. */
   id: string;
@@ -14,14 +15,17 @@ export interface DownloadSource {
   moduleId: string;
   title: string;
   type: MaterialType;
-  /** The newest version that the server has reported. */
-  file: RemoteFile;
+  /** The newest version that the server has reported. Null for a lesson. */
+  file: RemoteFile | null;
+  /** Absent from a record that release 1.1.0 stored, until its course is refreshed. */
+  assets?: Asset[];
 }
 
+/** A material without a `file` has a record only during its transfer. */
 export interface Download extends DownloadSource {
   /** The verified copy on the phone. It is outdated when it differs from `file`. */
   savedFile: RemoteFile | null;
-  /** The status of the transfer of `file`; `idle` when there is no transfer. */
+  /** The status of the transfer of `file` and `assets`; `idle` when there is no transfer. */
   status: 'idle' | 'pending' | 'paused' | 'failed';
   sequence: number;
   /** Exempts this transfer from the Wi-Fi only preference. */
@@ -39,7 +43,12 @@ export const wifiOnlyPreference: Preference<boolean> = {
 
 /** Includes the material's id, because the materials of a duplicated course can share a file key. */
 export function getFileName({ id, file }: Pick<DownloadSource, 'id' | 'file'>): string {
-  return `${file.fileKey}_${id}.${getFileExtension(file.mime)}`;
+  return file ? `${file.fileKey}_${id}.${getFileExtension(file.mime)}` : id;
+}
+
+/** Changes with the material's content, which aborts a transfer of the old content. */
+export function getTransferId({ id, file, assets }: DownloadSource): string {
+  return JSON.stringify([id, file?.fileKey, assets]);
 }
 
 export function getPartialFileName(source: DownloadSource): string {
@@ -50,8 +59,9 @@ export function getSavedFileName({ id, savedFile }: Download): string | null {
   return savedFile && getFileName({ id, file: savedFile });
 }
 
+/** True also for a source without a file. */
 export function hasCurrentCopy(download: Download | undefined, { file }: DownloadSource): boolean {
-  return download?.savedFile?.fileKey === file.fileKey;
+  return download?.savedFile?.fileKey === file?.fileKey;
 }
 
 export function isCellularRestricted(network: ConnectivityState, isWifiOnly: boolean): boolean {
@@ -60,4 +70,8 @@ export function isCellularRestricted(network: ConnectivityState, isWifiOnly: boo
 
 export function isRunnable({ status, allowsCellular }: Download, isRestricted: boolean): boolean {
   return status === 'pending' && (allowsCellular || !isRestricted);
+}
+
+export function sumBytes(parts: ({ sizeBytes: number } | null)[]): number {
+  return parts.reduce((sum, part) => sum + (part?.sizeBytes ?? 0), 0);
 }

@@ -18,9 +18,10 @@ export async function fetchLessons(
   { api }: LessonContext,
   courseId: string,
   materialIds: string[],
+  signal?: AbortSignal,
 ): Promise<Lesson[]> {
   const params = { path: { id: courseId }, query: { ids: materialIds.join() } };
-  const request = api.GET('/courses/{id}/lessons', { params, headers: NO_STORE_HEADERS });
+  const request = api.GET('/courses/{id}/lessons', { params, headers: NO_STORE_HEADERS, signal });
   return (await readData(request)).items;
 }
 

@@ -9,22 +9,24 @@ export type LessonContext = FileContext & { cache: PersistedCache };
 /** Names one body of the text material `id`. */
 export type LessonVersion = Pick<Lesson, 'id' | 'bodyHash'>;
 
-const getDirectory = ({ scopes }: LessonContext, courseId: string): string =>
+export const getLessonDirectory = ({ scopes }: LessonContext, courseId: string): string =>
   `${scopes.lessons}/${courseId}`;
 
-function getPath(
+export function getLessonPath(
   context: LessonContext,
   courseId: string,
   { id, bodyHash }: LessonVersion,
 ): string {
-  return `${getDirectory(context, courseId)}/${id}.${bodyHash}${FILE_EXTENSION}`;
+  return `${getLessonDirectory(context, courseId)}/${id}.${bodyHash}${FILE_EXTENSION}`;
 }
 
 export async function listSavedLessons(
   context: LessonContext,
   courseId: string,
 ): Promise<LessonVersion[]> {
-  const fileNames = await context.device.fileSystem.listFileNames(getDirectory(context, courseId));
+  const fileNames = await context.device.fileSystem.listFileNames(
+    getLessonDirectory(context, courseId),
+  );
   return fileNames
     .filter((fileName) => fileName.endsWith(FILE_EXTENSION))
     .map((fileName) => fileName.split('.'))
@@ -37,7 +39,7 @@ export function readLessonBody(
   courseId: string,
   version: LessonVersion,
 ): Promise<string | null> {
-  return context.device.fileSystem.readText(getPath(context, courseId, version));
+  return context.device.fileSystem.readText(getLessonPath(context, courseId, version));
 }
 
 export async function deleteLessons(
@@ -46,7 +48,7 @@ export async function deleteLessons(
   shouldDelete: (version: LessonVersion) => boolean = () => true,
 ): Promise<void> {
   for (const version of (await listSavedLessons(context, courseId)).filter(shouldDelete)) {
-    await context.device.fileSystem.deleteFile(getPath(context, courseId, version));
+    await context.device.fileSystem.deleteFile(getLessonPath(context, courseId, version));
   }
 }
 
@@ -58,7 +60,7 @@ export async function saveLessons(
 ): Promise<void> {
   if (lessons.length === 0) return;
   for (const lesson of lessons) {
-    await context.cache.writeFile(getPath(context, courseId, lesson), lesson.body);
+    await context.cache.writeFile(getLessonPath(context, courseId, lesson), lesson.body);
   }
   await deleteLessons(context, courseId, ({ id, bodyHash }) =>
     lessons.some((lesson) => lesson.id === id && lesson.bodyHash !== bodyHash),

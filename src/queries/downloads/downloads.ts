@@ -1,12 +1,16 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useIsOnline } from '@/hooks/use-is-online';
+import type { Asset } from '@/offline/downloads/asset';
 import {
   getFileName,
   getSavedFileName,
   hasCurrentCopy,
+  sumBytes,
   type Download,
+  type DownloadSource,
 } from '@/offline/downloads/download';
 import {
   combineDownloadStates,
@@ -35,8 +39,10 @@ export interface MaterialFile {
   startDownload(): void;
 }
 
-function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
+interface SourceStatus {
+  source: DownloadSource;
+  download: Download | undefined;
+  hasAssets: boolean;
 }
 
 export function useDownloads(): Download[] {
@@ -54,45 +60,63 @@ export function useTargetDownloads({ sources }: DownloadTarget): (Download | und
   );
 }
 
-/** While a requested course or module transfers, its cancelled and removed materials do not count. */
-function useRequestedTarget(target: DownloadTarget): DownloadTarget {
-  const downloads = useTargetDownloads(target);
-  const isRequested = useStore(useSession().downloadQueue.subscriptionStore, (subscriptions) =>
-    selectIsRequested(subscriptions, target),
+/** The assets of the target's sources that are not on the phone. */
+export function useMissingAssets({ sources }: DownloadTarget): Asset[] {
+  const { store, listMissingAssets } = useSession().downloadQueue.assetIndex;
+  return useStore(
+    store,
+    useShallow(() => sources.flatMap(listMissingAssets)),
   );
-  const isTransferring = downloads.some((download) => download && download.status !== 'idle');
-  if (!isRequested || !isTransferring) return target;
-  return { ...target, sources: target.sources.filter((_, index) => downloads[index]) };
 }
 
-export function useDownloadState(wholeTarget: DownloadTarget): DownloadState {
-  const target = useRequestedTarget(wholeTarget);
+/** While a requested course or module transfers, its cancelled and removed materials are left out. */
+function useRequestedSources(target: DownloadTarget): SourceStatus[] {
+  const { assetIndex, subscriptionStore } = useSession().downloadQueue;
   const downloads = useTargetDownloads(target);
+  const missingCounts = useStore(
+    assetIndex.store,
+    useShallow(() => target.sources.map((source) => assetIndex.listMissingAssets(source).length)),
+  );
+  const isRequested = useStore(subscriptionStore, (records) => selectIsRequested(records, target));
+  const statuses = target.sources.map((source, index) => ({
+    source,
+    download: downloads[index],
+    hasAssets: missingCounts[index] === 0,
+  }));
+  const isTransferring = downloads.some((download) => download && download.status !== 'idle');
+  if (!isRequested || !isTransferring) return statuses;
+  return statuses.filter(
+    ({ source, download, hasAssets }) => download || (!source.file && hasAssets),
+  );
+}
+
+export function useDownloadState(target: DownloadTarget): DownloadState {
+  const statuses = useRequestedSources(target);
   const network = { isOnline: useIsOnline(), isCellularRestricted: useIsCellularRestricted() };
   return useStore(useSession().downloadQueue.progressStore, (progress) =>
     combineDownloadStates(
-      target.sources.map((source, index) => {
+      statuses.map(({ source, download, hasAssets }) => {
         const isActive = progress[getFileName(source)]?.isActive ?? false;
-        return getDownloadState(source, downloads[index], { ...network, isActive });
+        return getDownloadState(source, download, { ...network, hasAssets, isActive });
       }),
     ),
   );
 }
 
-/** Re-renders its component for each chunk of `wholeTarget`, and for no other. */
-export function useDownloadProgress(wholeTarget: DownloadTarget): DownloadProgress {
-  const target = useRequestedTarget(wholeTarget);
-  const downloads = useTargetDownloads(target);
-  const receivedBytes = useStore(useSession().downloadQueue.progressStore, (progress) =>
-    sumValues(
-      target.sources.map((source, index) =>
-        hasCurrentCopy(downloads[index], source)
-          ? source.file.sizeBytes
-          : (progress[getFileName(source)]?.receivedBytes ?? 0),
-      ),
+/** Re-renders its component for each chunk and asset of `target`, and for no other. */
+export function useDownloadProgress(target: DownloadTarget): DownloadProgress {
+  const statuses = useRequestedSources(target);
+  const sources = statuses.map(({ source }) => source);
+  const missingAssetBytes = sumBytes(useMissingAssets({ ...target, sources }));
+  const missingFileBytes = useStore(useSession().downloadQueue.progressStore, (progress) =>
+    sumBy(statuses, ({ source, download }) =>
+      source.file && !hasCurrentCopy(download, source)
+        ? source.file.sizeBytes - (progress[getFileName(source)]?.receivedBytes ?? 0)
+        : 0,
     ),
   );
-  const totalBytes = sumValues(target.sources.map(({ file }) => file.sizeBytes));
+  const totalBytes = sumBytes(sources.flatMap(({ file, assets = [] }) => [file, ...assets]));
+  const receivedBytes = totalBytes - missingFileBytes - missingAssetBytes;
   return { receivedBytes, totalBytes, percent: totalBytes && (receivedBytes * 100) / totalBytes };
 }
 
@@ -101,9 +125,9 @@ export function useDownloadedBytes(isMatch: (download: Download) => boolean = ()
   const downloads = useDownloads().filter(isMatch);
   const transfers = downloads.filter((download) => !hasCurrentCopy(download, download));
   const partialBytes = useStore(useSession().downloadQueue.progressStore, (progress) =>
-    sumValues(transfers.map((download) => progress[getFileName(download)]?.receivedBytes ?? 0)),
+    sumBy(transfers, (download) => progress[getFileName(download)]?.receivedBytes ?? 0),
   );
-  return partialBytes + sumValues(downloads.map(({ savedFile }) => savedFile?.sizeBytes ?? 0));
+  return partialBytes + sumBytes(downloads.map(({ savedFile }) => savedFile));
 }
 
 export function useMaterialFile(courseId: string, material: Material): MaterialFile {
@@ -120,5 +144,6 @@ export function useMaterialFile(courseId: string, material: Material): MaterialF
     runCommand((queue) => queue.enqueueDownloads(target, { isUrgent: true, allowsCellular }));
   }, [runCommand, target, allowsCellular]);
 
-  return { state, path, isOutdated: path !== undefined && state !== 'downloaded', startDownload };
+  const isOutdated = path !== undefined && download?.savedFile?.fileKey !== material.fileKey;
+  return { state, path, isOutdated, startDownload };
 }

@@ -4,7 +4,7 @@ import { joinDetails } from '@/lib/join-details';
 import { hasCurrentCopy, type Download } from '@/offline/downloads/download';
 import { createCourseTarget, type DownloadTarget } from '@/offline/downloads/download-target';
 import { useCourseContent } from '@/queries/courses/course-content';
-import { useDownloadedBytes, useDownloads } from '@/queries/downloads/downloads';
+import { useDownloadedBytes, useDownloads, useMissingAssets } from '@/queries/downloads/downloads';
 import type { CourseContent } from '@/services/generated/api';
 
 interface CourseDownloads {
@@ -16,7 +16,7 @@ interface CourseDownloads {
   savedDownloads: Download[];
   /** "3 of 4 files · 251 MB". */
   usageText: string;
-  /** True when the phone has the current version of each of the course's files. */
+  /** True when the phone has the current version of each of the course's files and assets. */
   isComplete: boolean;
 }
 
@@ -24,8 +24,11 @@ export function useCourseDownloads(courseId: string): CourseDownloads {
   const { t } = useTranslation();
   const content = useCourseContent(courseId).data;
   const sources = useDownloads().filter((download) => download.courseId === courseId);
-  const materialIds = content ? createCourseTarget(content).sources.map(({ id }) => id) : [];
   const title = content?.course.title ?? t('downloads.unknownCourse');
+  const target: DownloadTarget = { kind: 'course', id: courseId, courseId, title, sources };
+  const wholeCourse = content ? createCourseTarget(content) : target;
+  const materialIds = wholeCourse.sources.filter(({ file }) => file).map(({ id }) => id);
+  const hasAssets = useMissingAssets(wholeCourse).length === 0;
   const usedBytes = useDownloadedBytes((download) => download.courseId === courseId);
   const savedDownloads = sources
     .filter(({ savedFile }) => savedFile)
@@ -34,17 +37,18 @@ export function useCourseDownloads(courseId: string): CourseDownloads {
   function formatFileCount(): string {
     const savedCount = savedDownloads.length;
     if (!content) return t('downloads.fileCount', { count: savedCount });
-    if (savedCount >= materialIds.length) return t('downloads.wholeCourse');
+    if (hasAssets && savedCount >= materialIds.length) return t('downloads.wholeCourse');
     return t('downloads.partialFileCount', { savedCount, count: materialIds.length });
   }
 
   return {
     content,
-    target: { kind: 'course', id: courseId, courseId, title, sources },
+    target,
     savedDownloads,
     isComplete:
+      hasAssets &&
       savedDownloads.filter((download) => hasCurrentCopy(download, download)).length >=
-      materialIds.length,
+        materialIds.length,
     usageText: joinDetails([formatFileCount(), formatBytes(usedBytes)]),
   };
 }

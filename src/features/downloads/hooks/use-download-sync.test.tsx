@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { wifiOnlyPreference } from '@/offline/downloads/download';
 import { createModuleTarget } from '@/offline/downloads/download-target';
 import { BackgroundSync } from '@/providers/BackgroundSync';
 import { DASHBOARD_KEY } from '@/queries/dashboard/dashboard';
@@ -10,21 +11,21 @@ let fixture;
 beforeEach(async () => {
   fixture = await openTestDownloadQueue();
   await renderComponent(<BackgroundSync />, fixture.session);
-  await runAllTimers();
+  await runTransfers();
 });
 
-function runAllTimers() {
-  return act(() => jest.runAllTimersAsync());
+function runTransfers() {
+  return act(() => jest.advanceTimersByTimeAsync(20_000));
 }
 
 async function downloadTarget(target) {
   await fixture.queue.enqueueDownloads(target);
-  await runAllTimers();
+  await runTransfers();
 }
 
 async function syncWithServer() {
   await fixture.session.cache.queryClient.refetchQueries();
-  await runAllTimers();
+  await runTransfers();
 }
 
 function addPdf(moduleIndex) {
@@ -33,6 +34,20 @@ function addPdf(moduleIndex) {
     type: 'pdf',
   });
 }
+
+it('adds the text of a PDF that release 1.1.0 downloaded', async () => {
+  const { device, session, queue, replaceFile, getTarget } = fixture;
+  await act(async () => device.setNetwork('cellular'));
+  const pdf = replaceFile(fixture.pdf);
+  const target = getTarget(pdf);
+  delete target.sources[0].assets;
+  await session.devicePreferences.putRecord({ id: wifiOnlyPreference.id, value: false });
+  await downloadTarget(target);
+
+  await syncWithServer();
+
+  expect(queue.assetIndex.listMissingAssets(getTarget(pdf).sources[0])).toEqual([]);
+});
 
 describe('a downloaded course', () => {
   beforeEach(() => downloadTarget(fixture.courseTarget));
@@ -106,7 +121,7 @@ describe('a downloaded course', () => {
       ...dashboard,
       enrollments: [],
     }));
-    await runAllTimers();
+    await runTransfers();
 
     expect(await fixture.listStoredNames()).toHaveLength(3);
   });

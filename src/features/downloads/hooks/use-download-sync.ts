@@ -45,6 +45,8 @@ async function applyCacheEvent(session: Session, event: QueryCacheNotifyEvent): 
   // `manual` marks restored or locally edited data, which must never delete a download.
   if (action.type === 'success' && !action.manual) {
     await applyResponse(session, query.queryKey, action.data);
+  } else if (action.type === 'success' && partialMatchKey(query.queryKey, COURSE_CONTENT_KEY)) {
+    await session.downloadQueue.assetIndex.scanCourse((action.data as CourseContent).course.id);
   } else if (action.type === 'error' && getErrorCode(action.error) === 'not_found') {
     await applyNotFound(session, query.queryKey);
   }

@@ -2,6 +2,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ModuleDownloadButton } from '@/components/downloads/ModuleDownloadButton';
+import { useModuleAvailability } from '@/components/downloads/use-module-availability';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -15,12 +16,14 @@ import { ModuleMarker } from './ModuleMarker';
 function ModuleRow({ content, module }: ModuleProps): ReactElement {
   const { t } = useTranslation();
   const openModule = useOpenModule(module.courseId);
+  const availability = useModuleAvailability(module);
   const milestone = listModuleMilestones(content, module).find(({ completedAt }) => !completedAt);
   return (
     <ListRow
       title={module.title}
       subtitle={joinDetails([
         t('learning.materialCount', { count: module.materials.length }),
+        availability,
         milestone && t('learning.milestoneOn', { date: formatDate(milestone.dueDate) }),
       ])}
       leading={<ModuleMarker content={content} module={module} />}
