@@ -45,6 +45,12 @@ export function createAppProcess(disk, network, isOnline) {
       getFileSize: async (path) => disk.files.get(path)?.length ?? null,
       listFileNames: async (directory) =>
         listPaths(directory).map((path) => path.slice(directory.length + 1)),
+      readText: async (path) => disk.files.get(path) ?? null,
+      writeFile: defineWrite((path, content) => disk.files.set(path, content)),
+      moveFile: defineWrite((sourcePath, path) => {
+        disk.files.set(path, disk.files.get(sourcePath));
+        disk.files.delete(sourcePath);
+      }),
       importFile: defineWrite((uri, path) => disk.files.set(path, uri)),
       deleteFile: defineWrite((path) => disk.files.delete(path)),
       deleteDirectory: defineWrite((directory) =>

@@ -3,7 +3,7 @@ import { applyCacheUpdates } from '@/offline/cache/cache-update';
 import { openSession } from '@/session/open-session';
 import { openAppStores } from '@/stores/app-stores';
 import { createAppProcess, createDisk } from './app-process';
-import { QUERIES_BY_ROLE } from './state';
+import { fetchInitialState, QUERIES_BY_ROLE } from './state';
 
 /** A real `Session`, and a user who starts the app again and signs in again when necessary. */
 export async function createPhone({ server, network, role, definitions }) {
@@ -29,6 +29,13 @@ export async function createPhone({ server, network, role, definitions }) {
     await setImmediate();
   }
 
+  function fetchQueries(getData) {
+    for (const query of queries) {
+      const options = { queryKey: query.queryKey, queryFn: () => getData(query), staleTime: 0 };
+      void phone.session.cache.queryClient.prefetchQuery(options);
+    }
+  }
+
   const phone = {
     disk: createDisk(),
     /** Lets the app run until it waits for the network or a timer. */
@@ -41,16 +48,7 @@ export async function createPhone({ server, network, role, definitions }) {
       }
       if (phone.appProcess.isKilled()) await startApp(device.connectivity.getState().isOnline);
     },
-    refetchState: (api = phone.session.api) =>
-      Promise.all(
-        queries.map(({ queryKey, fetchData }) =>
-          phone.session.cache.queryClient.prefetchQuery({
-            queryKey,
-            queryFn: () => fetchData(api),
-            staleTime: 0,
-          }),
-        ),
-      ),
+    refetchState: () => fetchQueries(({ fetchData }) => fetchData(phone.session.api)),
     listEdits: () => phone.session.mutationQueue.listMutations(),
     getVisibleState() {
       const { cache, mutationQueue } = phone.session;
@@ -61,7 +59,8 @@ export async function createPhone({ server, network, role, definitions }) {
     },
   };
   await startApp(true);
-  await phone.refetchState(server.createOnlineClient(role));
+  const initialState = await fetchInitialState(role);
+  fetchQueries(({ name }) => initialState[name]);
   await phone.waitUntilIdle();
   return phone;
 }

@@ -1,6 +1,7 @@
 import createClient from 'openapi-fetch';
 import { createFakeApi } from '../../fakes/api/fake-api';
 import { createAuthResult } from '../../fakes/api/resources/auth';
+import { listMaterials } from '../../fakes/api/resources/materials';
 import { updatePortfolio } from '../../fakes/api/resources/portfolio';
 import {
   createTestCourse,
@@ -38,6 +39,14 @@ export function createServer() {
   database.workItems.insertRow({ ...item, fileKey: storeFile('file').id });
   updatePortfolio(database, student.id, { itemIds: [item.id] });
   api.failRequests(`DELETE /courses/${COURSE_ID}`, { code: 'course_has_enrollments' });
+  // The outline includes each lesson's body, which the editor would load with another request.
+  api.interceptRequests('GET /courses/{id}/outline', async (_request, runRoute) => {
+    const response = await runRoute();
+    if (!response.ok) return response;
+    const outline = await response.json();
+    for (const module of outline.modules) module.materials = listMaterials(database, module.id);
+    return Response.json(outline);
+  });
 
   const signInUser = (userId) => createAuthResult(database, database.users.getRow(userId));
 

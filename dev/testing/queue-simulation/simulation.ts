@@ -14,7 +14,7 @@ const ACTIONS = {
     if (!isOnline) network.closeConnections();
   },
   advanceTime: (_client, { delayMs }) => jest.advanceTimersByTime(delayMs),
-  refetchState: ({ phone }) => void phone.refetchState(),
+  refetchState: ({ phone }) => phone.refetchState(),
   expireAccessTokens: ({ server }) => server.api.expireAccessTokens(),
   revokeSessions: ({ server }) => server.api.revokeSessions(),
   killApp: ({ phone }, { writeCount }) => phone.appProcess.killAfterWrites(writeCount),

@@ -80,7 +80,7 @@ export const STAFF_PLANNERS = {
     id: step.id,
     courseId,
     title: step.text,
-    dueWeek: 2,
+    dueWeek: (listMilestones(step.state).at(-1)?.dueWeek ?? 0) + 1,
     moduleId: selectModuleId(step),
   })),
   updateMilestone: definePlanner(listMilestones, (milestone, step) => ({

@@ -1,12 +1,14 @@
+import { memoize } from 'es-toolkit/function/memoize';
 import { STAFF_COURSES_KEY } from '@/features/course-editor/queries/staff-courses';
 import { getCourseContentKey } from '@/queries/courses/course-content';
+import { fetchCourseContent } from '@/queries/courses/fetch-course-content';
 import { getRosterKey } from '@/queries/enrollments/roster';
 import { NOTES_KEY } from '@/queries/notes/notes';
 import { PORTFOLIO_KEY } from '@/queries/portfolio/portfolio';
 import { PROJECTS_KEY } from '@/queries/projects/projects';
 import { readData } from '@/services/api-client';
 import { selectItems } from '@server/features/portfolio/portfolio.rules';
-import { COURSE_ID } from './server';
+import { COURSE_ID, createServer } from './server';
 
 const COMPARED_FIELDS = [
   ...['title', 'description', 'summary', 'body', 'url', 'fileKey', 'coverKey', 'caption', 'bio'],
@@ -18,8 +20,11 @@ function defineQuery(name, queryKey, path, convertData = (data) => data) {
 }
 
 const getItems = ({ items }) => items;
-const defineContentQuery = (courseId) =>
-  defineQuery('content', getCourseContentKey(courseId), `/courses/${courseId}/content`);
+const defineContentQuery = (courseId) => ({
+  name: 'content',
+  queryKey: getCourseContentKey(courseId),
+  fetchData: (api) => fetchCourseContent(api, courseId),
+});
 
 /** A user's state is an object with the data of each of their queries under its `name`. */
 export const QUERIES_BY_ROLE = {
@@ -43,6 +48,10 @@ export async function fetchState(client, role) {
   for (const { name, fetchData } of QUERIES_BY_ROLE[role]) state[name] = await fetchData(client);
   return state;
 }
+
+export const fetchInitialState = memoize((role) =>
+  fetchState(createServer().createOnlineClient(role), role),
+);
 
 export const listWorkItems = ({ projects }) => projects.flatMap(getItems);
 export const listPortfolioItems = (state) =>
