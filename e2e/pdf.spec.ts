@@ -64,7 +64,7 @@ test.describe('with the server stopped', () => {
   test('a downloaded PDF opens after a restart', async ({ page, phone, server, openPdf }) => {
     await openPdf(createNumberedPages(3));
     await page.getByRole('button', { name: 'Back' }).click();
-    await expect(page.getByRole('button', { name: /page 1 of 3/ })).toBeVisible();
+    await expect(page.getByRole('button', { name: /PDF · 3 pages/ })).toBeVisible();
     await server.killProcess();
 
     await phone.launchApp();

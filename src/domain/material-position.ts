@@ -7,6 +7,10 @@ export type MaterialLength = Pick<Material, 'type' | 'pageCount' | 'durationSeco
 /** A video's closing seconds need not be watched. The smaller of the two margins applies. */
 const VIDEO_END_MARGIN = { seconds: 10, fraction: 0.05 };
 
+export function findMaterial({ modules }: CourseContent, materialId: string): Material | undefined {
+  return modules.flatMap(({ materials }) => materials).find(({ id }) => id === materialId);
+}
+
 export function findPosition(
   { positions }: CourseContent,
   materialId: string,
@@ -36,7 +40,7 @@ export function isPartlyViewed(
   material: MaterialLength,
   { position, isFinished }: MaterialPosition,
 ): boolean {
-  return !isEndPosition(material, position) && !(isFinished && position === 0);
+  return !isFinished || (position > 0 && !isEndPosition(material, position));
 }
 
 /** Undefined means the start: a video or a text that was left at its end opens there. */

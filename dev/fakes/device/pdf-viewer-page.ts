@@ -63,7 +63,7 @@ export function createFakeViewerPage(): FakeViewerPage {
       matchCount,
       pageNumber: matchingPage,
     } as const;
-    return [goToPage(matchingPage), { type: 'findUpdated', query, result }];
+    return [{ type: 'findUpdated', query, result }, goToPage(matchingPage)];
   }
 
   return {

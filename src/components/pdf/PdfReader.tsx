@@ -41,6 +41,8 @@ interface PdfReaderProps {
   /** Opens find with this text, which search has found on the start page. */
   startQuery?: string;
   onPageChange?(pageNumber: number): void;
+  /** Precedes the `onPageChange` with which find shows a match. */
+  onMatch?(pageNumber: number): void;
   /** Shown between the header and the pages. */
   notice?: ReactNode;
   /** Icon buttons at the end of the page scrubber. */
@@ -56,6 +58,7 @@ export function PdfReader({
   startPageNumber = 1,
   startQuery,
   onPageChange,
+  onMatch,
   notice,
   barControls,
 }: PdfReaderProps): ReactElement {
@@ -79,6 +82,7 @@ export function PdfReader({
     backgroundColor: colors.muted,
     bottomInset: insets.bottom + (isLandscape ? 0 : FLOATING_BAR_HEIGHT + 24),
     onPageChange,
+    onMatch,
   });
   const { document, pageNumber } = viewer;
   const isFinding = findText !== null && document.status !== 'failed';

@@ -1,4 +1,4 @@
-import { useEffect, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { PdfHostHandle } from '@/device/pdf-host';
 import type { FindResult, MatchDirection, PdfEvent, PdfFailureReason } from '@/device/pdf-protocol';
 import { useOpenUrl } from '@/hooks/use-open-url';
@@ -25,6 +25,7 @@ interface PdfViewerOptions {
   backgroundColor: string;
   bottomInset: number;
   onPageChange?(pageNumber: number): void;
+  onMatch?(pageNumber: number): void;
 }
 
 interface PdfViewer {
@@ -49,6 +50,7 @@ export function usePdfViewer(
   const [documentPath, setDocumentPath] = useState(path);
   const [pageNumber, setPageNumber] = useState(options.startPageNumber);
   const [findUpdate, setFindUpdate] = useState<{ query: string; result: FindResult } | null>(null);
+  const matchPageNumberRef = useRef<number>(null);
   const { status } = document;
 
   if (documentPath !== path) {
@@ -71,6 +73,7 @@ export function usePdfViewer(
   }, [hostRef, status, backgroundColor, bottomInset]);
 
   useEffect(() => {
+    matchPageNumberRef.current = null;
     if (status === 'open') hostRef.current?.sendCommand({ type: 'find', query, staysOnPage });
   }, [hostRef, status, query, staysOnPage]);
 
@@ -80,6 +83,13 @@ export function usePdfViewer(
     if (!sizeBytes) throw new Error(`file ${path} is missing or empty`);
     const file = { uri: await fileSystem.getUri(path), sizeBytes };
     hostRef.current?.sendCommand({ type: 'open', file, pageNumber });
+  }
+
+  /** Skips the updates that only raise `matchCount`, with which the page does not change. */
+  function reportMatch(result: FindResult): void {
+    if (result.status !== 'found' || result.pageNumber === matchPageNumberRef.current) return;
+    matchPageNumberRef.current = result.pageNumber;
+    options.onMatch?.(result.pageNumber);
   }
 
   function handleEvent(event: PdfEvent): void {
@@ -99,6 +109,7 @@ export function usePdfViewer(
         break;
       case 'findUpdated':
         setFindUpdate(event);
+        reportMatch(event.result);
         break;
       case 'linkPressed':
         if (ALLOWED_LINK.test(event.url)) openUrl(event.url);

@@ -13,10 +13,13 @@ const enrollments = [
   createEnrollment('textiles', '2027-01-06T09:00:00Z', 'Indigo'),
 ];
 
-function selectTargetAfter(values) {
+function selectTargetAfter(values, studentEnrollments = enrollments) {
   const pdf = { courseId: 'draping', moduleId: 'draping-2', type: 'pdf', pageCount: 117 };
   const lastMaterialPosition = { ...pdf, position: 94, isFinished: false, ...values };
-  const { module, material } = selectContinueTarget({ enrollments, lastMaterialPosition });
+  const { module, material } = selectContinueTarget({
+    enrollments: studentEnrollments,
+    lastMaterialPosition,
+  });
   return { moduleTitle: module.title, position: material?.position };
 }
 
@@ -41,12 +44,23 @@ it('selects the last position of a second reading', () => {
 });
 
 it('selects the module of a material that was left at its end', () => {
-  expect(selectTargetAfter({ position: 117 })).toEqual({ moduleTitle: 'Bodice' });
+  expect(selectTargetAfter({ position: 117, isFinished: true })).toEqual({ moduleTitle: 'Bodice' });
 });
 
 it('selects the next incomplete module once the position’s module is complete', () => {
-  expect(selectTargetAfter({ moduleId: 'draping-1' })).toEqual({ moduleTitle: 'Bodice' });
+  const position = { moduleId: 'draping-1', viewedAt: '2027-01-03T09:00:00Z' };
+
+  expect(selectTargetAfter(position)).toEqual({ moduleTitle: 'Bodice' });
 });
+
+it.each(['active', 'completed'])(
+  'selects a position viewed after its module’s completion, in an enrollment that is %s',
+  (status) => {
+    const position = { moduleId: 'draping-1', viewedAt: '2027-01-05T09:00:00Z' };
+
+    expect(selectTargetAfter(position, [{ ...enrollments[0], status }])).toEqual({ position: 94 });
+  },
+);
 
 it('ignores a position in a course without an active enrollment', () => {
   expect(selectTargetAfter({ courseId: 'lighting' })).toEqual({ moduleTitle: 'Indigo' });

@@ -1,5 +1,8 @@
-import { isPartlyViewed } from '@/domain/material-position';
-import { findIncompleteModule } from '@/domain/module-progress';
+import {
+  canResumeMaterial,
+  findContinueModule,
+  findIncompleteModule,
+} from '@/domain/module-progress';
 import type {
   Dashboard,
   DashboardEnrollment,
@@ -7,6 +10,7 @@ import type {
   EnrollmentStatus,
   LastMaterialPosition,
 } from '@/services/generated/api';
+import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
 
 interface ContinueTarget {
   enrollment: DashboardEnrollment;
@@ -54,11 +58,10 @@ function selectNextModule({ enrollments }: Dashboard): ContinueTarget | undefine
 export function selectContinueTarget(dashboard: Dashboard): ContinueTarget | undefined {
   const material = dashboard.lastMaterialPosition;
   const enrollment = material && findEnrollment(dashboard, material.courseId);
-  if (!material || enrollment?.status !== 'active') return selectNextModule(dashboard);
+  if (!enrollment || !hasCourseAccess(enrollment.status)) return selectNextModule(dashboard);
 
-  const viewedIndex = enrollment.modules.findIndex(({ id }) => id === material.moduleId);
-  const module = findIncompleteModule(enrollment.modules, Math.max(viewedIndex, 0));
+  const module = findContinueModule(enrollment.modules, material);
   if (!module) return selectNextModule(dashboard);
-  const canResume = module.id === material.moduleId && isPartlyViewed(material, material);
+  const canResume = canResumeMaterial(module, material);
   return canResume ? { enrollment, module, material } : { enrollment, module };
 }

@@ -1,5 +1,7 @@
+import { maxBy } from 'es-toolkit/array/maxBy';
 import { getMilestoneStatus, type MilestoneStatus } from '@/components/milestones/milestone-status';
-import { findIncompleteModule } from '@/domain/module-progress';
+import { findMaterial } from '@/domain/material-position';
+import { findContinueModule } from '@/domain/module-progress';
 import type { ContentModule, CourseContent, StudentMilestone } from '@/services/generated/api';
 
 export interface ContentProps {
@@ -12,11 +14,11 @@ export interface ModuleProps extends ContentProps {
 }
 
 /** The module to continue with. Staff have none. */
-export function findCurrentModule({
-  enrollment,
-  modules,
-}: CourseContent): ContentModule | undefined {
-  return enrollment ? findIncompleteModule(modules) : undefined;
+export function findCurrentModule(content: CourseContent): ContentModule | undefined {
+  if (!content.enrollment) return undefined;
+  const position = maxBy(content.positions, ({ viewedAt }) => Date.parse(viewedAt));
+  const material = position && findMaterial(content, position.materialId);
+  return findContinueModule(content.modules, material && { ...material, ...position });
 }
 
 export function getModuleNumber({ modules }: CourseContent, module: ContentModule): number {

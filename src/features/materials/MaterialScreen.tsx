@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { findPosition } from '@/domain/material-position';
+import { findMaterial } from '@/domain/material-position';
 import { useCourseContent } from '@/queries/courses/course-content';
 import { useMaterialWithBody } from '@/queries/courses/use-material-with-body';
 import { MaterialFallback } from './components/MaterialFallback';
@@ -9,7 +9,7 @@ import { MaterialViewer } from './MaterialViewer';
 type MaterialScreenProps = StaticScreenProps<{
   courseId: string;
   materialId: string;
-  /** Where the material opens, instead of where the student left it. */
+  /** A note's or a search result's position, which opens instead of the saved one. */
   position?: number;
   /** Opens a PDF's find with this text. */
   query?: string;
@@ -19,9 +19,7 @@ export function MaterialScreen({ route }: MaterialScreenProps): ReactElement {
   const { courseId, materialId, position, query } = route.params;
   const contentQuery = useCourseContent(courseId);
   const content = contentQuery.data;
-  const material = content?.modules
-    .flatMap(({ materials }) => materials)
-    .find(({ id }) => id === materialId);
+  const material = content && findMaterial(content, materialId);
   const module = content?.modules.find(({ id }) => id === material?.moduleId);
   const materialQuery = useMaterialWithBody(courseId, material);
 
@@ -36,7 +34,6 @@ export function MaterialScreen({ route }: MaterialScreenProps): ReactElement {
       key={material.id}
       module={module}
       material={materialQuery.data}
-      savedPosition={findPosition(content, materialId)}
       requestedPosition={position}
       startQuery={query}
     />

@@ -11,7 +11,7 @@ import {
 } from 'react';
 import { getResumePosition } from '@/domain/material-position';
 import { useIsStudent } from '@/hooks/use-role';
-import type { MaterialPosition, MaterialType } from '@/services/generated/api';
+import type { MaterialType } from '@/services/generated/api';
 import { LinkMaterial } from './link/LinkMaterial';
 import {
   findNextMaterial,
@@ -20,8 +20,11 @@ import {
   type NoteTarget,
 } from './material-view';
 import { PdfMaterial } from './pdf/PdfMaterial';
+import { PositionOfferSheet } from './positions/PositionOfferSheet';
+import { usePositionTracker } from './positions/use-position-tracker';
+import { useSavedPosition } from './positions/use-saved-position';
+import { startVisit } from './positions/viewing-state';
 import { TextMaterial } from './text/TextMaterial';
-import { usePositionTracker } from './use-position-tracker';
 import { VideoMaterial } from './video/VideoMaterial';
 
 // Each saved position changes the course content, which must not render the open view again.
@@ -36,7 +39,6 @@ interface MaterialViewerProps extends Pick<
   MaterialViewProps,
   'module' | 'material' | 'startQuery'
 > {
-  savedPosition: MaterialPosition | undefined;
   requestedPosition: number | undefined;
 }
 
@@ -44,7 +46,6 @@ interface MaterialViewerProps extends Pick<
 export function MaterialViewer({
   module,
   material,
-  savedPosition,
   requestedPosition,
   startQuery,
 }: MaterialViewerProps): ReactElement {
@@ -52,8 +53,12 @@ export function MaterialViewer({
   const navigation = useNavigation();
   const isStudent = useIsStudent();
   const viewRef = useRef<MaterialViewHandle>(null);
+  const savedPosition = useSavedPosition(courseId, material.id);
   const [startPosition] = useState(requestedPosition ?? getResumePosition(material, savedPosition));
-  const tracker = usePositionTracker({ courseId, material, savedPosition, startPosition });
+  const visitKind = requestedPosition === undefined ? 'opening' : 'lookup';
+  const initialState = startVisit(material, startPosition, visitKind);
+  const tracker = usePositionTracker({ courseId, material, savedPosition, initialState });
+  const { reportVisit } = tracker;
   const nextMaterialId = findNextMaterial(module, material)?.id;
 
   // The route is restored after an expired sign-in, and must then open at the saved position.
@@ -70,9 +75,12 @@ export function MaterialViewer({
       courseId,
       material,
       positionStore: tracker.store,
-      seekTo: (position) => viewRef.current?.seekTo(position),
+      seekTo(position) {
+        reportVisit(position);
+        viewRef.current?.seekTo(position);
+      },
     }),
-    [courseId, material, tracker.store],
+    [courseId, material, tracker.store, reportVisit],
   );
   const openNextScreen = useCallback(() => {
     // `popTo` replaces this screen with the module when the material was opened from elsewhere.
@@ -83,18 +91,33 @@ export function MaterialViewer({
     );
   }, [navigation, courseId, moduleId, nextMaterialId]);
 
+  function acceptOffer(position: number): void {
+    reportVisit(position, 'opening');
+    viewRef.current?.seekTo(position);
+    tracker.dismissOffer();
+  }
+
   const MaterialView = MATERIAL_VIEWS[material.type];
   return (
-    <MaterialView
-      ref={viewRef}
-      module={module}
-      material={material}
-      startPosition={startPosition}
-      startQuery={startQuery}
-      noteTarget={isStudent ? noteTarget : null}
-      onPositionChange={tracker.reportPosition}
-      onEnd={tracker.reportEnd}
-      onNext={openNextScreen}
-    />
+    <>
+      <MaterialView
+        ref={viewRef}
+        module={module}
+        material={material}
+        startPosition={startPosition}
+        startQuery={startQuery}
+        noteTarget={isStudent ? noteTarget : null}
+        onPositionChange={tracker.reportPosition}
+        onLookup={reportVisit}
+        onEnd={tracker.reportEnd}
+        onNext={openNextScreen}
+      />
+      <PositionOfferSheet
+        type={material.type}
+        position={tracker.offeredPosition}
+        onAccept={acceptOffer}
+        onClose={tracker.dismissOffer}
+      />
+    </>
   );
 }

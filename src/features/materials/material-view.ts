@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 import type { ContentModule, Material } from '@/services/generated/api';
-import type { PositionStore } from './use-position-tracker';
+import type { PositionStore } from './positions/use-position-tracker';
 
 export interface MaterialViewHandle {
   seekTo(position: number): void;
@@ -25,6 +25,8 @@ export interface MaterialViewProps {
   /** Null for staff, who take no notes. */
   noteTarget: NoteTarget | null;
   onPositionChange(position: number): void;
+  /** Call before seeking to a search result, so that `position` is not saved. */
+  onLookup(position: number): void;
   /** Finishes a material whose length is unknown: a YouTube video or a link. */
   onEnd(): void;
   /** Opens the module's next material, or returns to the module after the last one. */

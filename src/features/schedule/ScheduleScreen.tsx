@@ -7,6 +7,7 @@ import { QueryState } from '@/components/layout/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
+import { useToday } from '@/hooks/use-today';
 import { ExportButton } from './components/ExportButton';
 import { ScheduleHeader } from './components/ScheduleHeader';
 import { ScheduleList } from './components/ScheduleList';
@@ -20,6 +21,8 @@ export function ScheduleScreen({ route }: ScheduleScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useSchedule();
+  // The week strip, the sections and each row's status depend on the date.
+  useToday();
   const doneCount = query.data?.filter((entry) => entry.completedAt).length;
   const selectedDate = route.params?.date;
   const selectDate = (date?: string): void =>

@@ -9,6 +9,13 @@ export const materials = {
   backToModule: 'Back to the module',
   moduleMaterials: 'In this module',
   currentMaterial: 'You’re here',
+  positionOffer: {
+    title: 'Continue where you stopped?',
+    description: 'You got to {{position}} on another phone.',
+    page: 'page {{pageNumber}}',
+    accept: 'Go to {{position}}',
+    decline: 'Stay here',
+  },
   link: {
     openInBrowser: 'Open in browser',
     openFailed: 'No app on this phone can open that link.',

@@ -1,9 +1,15 @@
-import type { CreateMaterialRequest, Material, MaterialImage } from '@/services/generated/api';
+import type {
+  CreateMaterialRequest,
+  Material,
+  MaterialImage,
+  UpdateMaterialRequest,
+} from '@/services/generated/api';
 import { extractImageKeys } from '@server/features/materials/markdown.rules';
 import {
   EMPTY_FILE_PROPERTIES,
   mergeMaterialSource,
 } from '@server/features/materials/materials.rules';
+import { getPositionSource } from '@server/features/positions/positions.rules';
 import { getNextOrder, sortItems } from '@server/features/projects/projects.rules';
 import { createRowOnce } from '../create-once';
 import type { FakeDatabase, MaterialRow } from '../database';
@@ -38,6 +44,18 @@ export function buildMaterialRow(
   return { fileKey: null, url: null, body: null, ...values, moduleId, order };
 }
 
+export function updateMaterialRow(
+  { materials, positions }: FakeDatabase,
+  id: string,
+  request: UpdateMaterialRequest,
+): MaterialRow {
+  const previousRow = materials.getRow(id);
+  const row = materials.updateRow(id, { ...request, ...mergeMaterialSource(previousRow, request) });
+  if (getPositionSource(row) !== getPositionSource(previousRow))
+    positions.deleteRows({ materialId: id });
+  return row;
+}
+
 export const materialRoutes = [
   defineRoute('POST /modules/{id}/materials', (database, { params, body }) =>
     createRowOnce(database.materials, buildMaterialRow(database, params.id, body), (row) =>
@@ -49,10 +67,9 @@ export const materialRoutes = [
     reorderRows(materials, { moduleId: params.id }, body.ids),
   ),
 
-  defineRoute('PATCH /materials/{id}', (database, { params: { id }, body }) => {
-    const source = mergeMaterialSource(database.materials.getRow(id), body);
-    return formatMaterial(database, database.materials.updateRow(id, { ...body, ...source }));
-  }),
+  defineRoute('PATCH /materials/{id}', (database, { params, body }) =>
+    formatMaterial(database, updateMaterialRow(database, params.id, body)),
+  ),
 
   defineRoute('DELETE /materials/{id}', ({ materials }, { params, body }) =>
     materials.deleteRow(params.id, body),

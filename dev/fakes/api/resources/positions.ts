@@ -3,7 +3,8 @@ import type {
   MaterialPosition,
   SavePositionRequest,
 } from '@/services/generated/api';
-import { mergePositions } from '@server/features/positions/positions.rules';
+import { isReplacedSource, mergePositions } from '@server/features/positions/positions.rules';
+import { ApiError } from '@server/http/api-error';
 import type { FakeDatabase, PositionRow } from '../database';
 import { defineRoute } from '../define-route';
 import { formatMaterial } from './materials';
@@ -47,10 +48,13 @@ export function upsertPosition(
   database: FakeDatabase,
   userId: string,
   materialId: string,
-  { position, isFinished = false, viewedAt }: SavePositionRequest,
+  { position, isFinished = false, viewedAt, source }: SavePositionRequest,
 ): PositionRow {
   const { materials, modules, positions } = database;
-  const { courseId } = modules.getRow(materials.getRow(materialId).moduleId);
+  const material = materials.getRow(materialId);
+  if (isReplacedSource(material, source))
+    throw new ApiError('not_found', `source ${source} was replaced`);
+  const { courseId } = modules.getRow(material.moduleId);
   const id = `${userId}/${materialId}`;
   const row = { id, userId, courseId, materialId, position, isFinished, viewedAt };
   return positions.insertRow(mergePositions(positions.findRow({ id }), row));

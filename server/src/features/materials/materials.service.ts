@@ -3,7 +3,7 @@ import { createRecordOnce } from '../../db/create-record-once.ts';
 import type { Transaction } from '../../db/database.ts';
 import { materials } from '../../db/schema/courses.ts';
 import { files } from '../../db/schema/files.ts';
-import { notes } from '../../db/schema/study.ts';
+import { materialPositions, notes } from '../../db/schema/study.ts';
 import { buildNextOrder } from '../../db/values.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
@@ -13,6 +13,7 @@ import type { CreateResult } from '../../http/responders.ts';
 import { lockFiles, releaseFiles } from '../files/file-references.service.ts';
 import { lockModule } from '../modules/modules.service.ts';
 import { reorderSiblings } from '../ordering/reorder-siblings.ts';
+import { getPositionSource } from '../positions/positions.rules.ts';
 import { attachMaterialFiles, replaceMaterialImages } from './material-files.service.ts';
 import { materialColumns } from './materials.columns.ts';
 import {
@@ -60,6 +61,16 @@ async function updateNoteMaterialTitles(
   materialTitle: string,
 ): Promise<void> {
   await transaction.update(notes).set({ materialTitle }).where(eq(notes.materialId, materialId));
+}
+
+async function deleteMaterialPositions(transaction: Transaction, id: string): Promise<void> {
+  // Waits for the `savePosition` transactions that have read the previous source.
+  await transaction
+    .select({ id: materials.id })
+    .from(materials)
+    .where(eq(materials.id, id))
+    .for('update');
+  await transaction.delete(materialPositions).where(eq(materialPositions.materialId, id));
 }
 
 export function createMaterial(
@@ -112,6 +123,9 @@ export function updateMaterial(
     if (title) await updateNoteMaterialTitles(transaction, id, title);
     if (source.body !== material.body) {
       await replaceMaterialImages(transaction, id, source.body ?? '');
+    }
+    if (getPositionSource(source) !== getPositionSource(material)) {
+      await deleteMaterialPositions(transaction, id);
     }
     await releaseFiles(transaction, oldFileKeys);
     return getMaterial(transaction, id);

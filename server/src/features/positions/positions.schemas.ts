@@ -21,6 +21,10 @@ export const savePositionSchema = z
     position: positionSchema,
     isFinished: z.boolean().default(false),
     viewedAt: editTimeSchema,
+    source: z.string().nullish().meta({
+      description:
+        "The material's `fileKey` or `url` when it was viewed. 404 if it was replaced since",
+    }),
   })
   .meta({ id: 'SavePositionRequest' });
 

@@ -3,10 +3,11 @@ import { getOnlyRow } from '../../db/rows.ts';
 import { materials, modules } from '../../db/schema/courses.ts';
 import { materialPositions } from '../../db/schema/study.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { requireRecord } from '../../http/api-error.ts';
+import { ApiError, requireRecord } from '../../http/api-error.ts';
 import { resolveEditTime } from '../../http/edit-time.ts';
 import { assertCourseAccess } from '../course-access/course-access.ts';
 import { positionColumns } from './positions.columns.ts';
+import { isReplacedSource } from './positions.rules.ts';
 import type { MaterialPosition, SavePositionRequest } from './positions.schemas.ts';
 
 const { position, isFinished, viewedAt } = materialPositions;
@@ -22,18 +23,21 @@ export function savePosition(
   { database, clock }: Dependencies,
   userId: string,
   materialId: string,
-  request: SavePositionRequest,
+  { source, ...request }: SavePositionRequest,
 ): Promise<MaterialPosition> {
   const viewingTime = resolveEditTime(clock, request.viewedAt);
   return database.transaction(async (transaction) => {
-    const [material] = await transaction
-      .select({ courseId: modules.courseId })
+    const [row] = await transaction
+      .select({ courseId: modules.courseId, fileKey: materials.fileKey, url: materials.url })
       .from(materials)
       .innerJoin(modules, eq(modules.id, materials.moduleId))
       .where(eq(materials.id, materialId))
       .for('key share', { of: materials });
-    const { courseId } = requireRecord(material, 'material', materialId);
-    await assertCourseAccess(transaction, userId, courseId);
+    const material = requireRecord(row, 'material', materialId);
+    await assertCourseAccess(transaction, userId, material.courseId);
+    if (isReplacedSource(material, source)) {
+      throw new ApiError('not_found', `source ${source} of material ${materialId} was replaced`);
+    }
     const rows = await transaction
       .insert(materialPositions)
       .values({ ...request, userId, materialId, viewedAt: viewingTime })

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describePosition } from '@/domain/describe-material';
-import { getResumePosition } from '@/domain/material-position';
 import { countCompletedModules } from '@/domain/module-progress';
 import { joinDetails } from '@/lib/join-details';
 import type { Dashboard } from '@/services/generated/api';
@@ -19,7 +18,6 @@ export function ContinueCard({ dashboard }: { dashboard: Dashboard }): ReactElem
   const { course, courseId, modules } = target.enrollment;
   if (material) {
     const { materialId } = material;
-    const position = getResumePosition(material, material);
     return (
       <HeroCard
         course={course}
@@ -29,7 +27,7 @@ export function ContinueCard({ dashboard }: { dashboard: Dashboard }): ReactElem
           t(`learning.materialKind.${material.type}`),
           describePosition(material, material.position),
         ])}
-        onPress={() => navigation.navigate('Material', { courseId, materialId, position })}
+        onPress={() => navigation.navigate('Material', { courseId, materialId })}
       />
     );
   }

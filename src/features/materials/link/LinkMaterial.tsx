@@ -14,12 +14,16 @@ import { useSession } from '@/session/session-context';
 import { NextBar } from '../components/NextBar';
 import type { MaterialViewProps } from '../material-view';
 import { NotesButton } from '../notes/NotesButton';
+import { useLoadTimeout } from '../use-load-timeout';
 import { useOnlineLoad } from '../use-online-load';
 import { BrowserOnlyLink } from './BrowserOnlyLink';
 import { LinkFailure } from './LinkFailure';
 
 /** Shows that loading has begun before the host reports any progress. */
 const INITIAL_PROGRESS = 0.1;
+/** A WebView reports about 0.1 before the site has answered. */
+const MIN_RESPONSE_PROGRESS = 0.2;
+const RESPONSE_TIMEOUT_MS = 20_000;
 
 export function LinkMaterial({
   module,
@@ -65,6 +69,13 @@ export function LinkMaterial({
     reportError();
   }
 
+  const isHostMounted = !failure && !isBrowserOnly;
+  useLoadTimeout(
+    isHostMounted && progress < MIN_RESPONSE_PROGRESS,
+    RESPONSE_TIMEOUT_MS,
+    handleError,
+  );
+
   return (
     <Screen>
       <ScreenHeader
@@ -81,7 +92,7 @@ export function LinkMaterial({
       />
       {failure && <LinkFailure failure={failure} onRetry={retryLoad} />}
       {!failure && isBrowserOnly && <BrowserOnlyLink />}
-      {!failure && !isBrowserOnly && (
+      {isHostMounted && (
         <View className="flex-1 border-t border-border">
           <LinkHost
             ref={hostRef}

@@ -21,6 +21,7 @@ export function PdfMaterial({
   startQuery,
   noteTarget,
   onPositionChange,
+  onLookup,
   onNext,
 }: MaterialViewProps): ReactElement {
   const { t } = useTranslation();
@@ -49,6 +50,7 @@ export function PdfMaterial({
       startPageNumber={startPosition}
       startQuery={startQuery}
       onPageChange={onPositionChange}
+      onMatch={onLookup}
       notice={file.isOutdated && <OutdatedCopyNotice file={file} />}
       barControls={
         <>

@@ -1,3 +1,4 @@
+import { findMaterial } from '@/domain/material-position';
 import { createCacheUpdate } from '@/offline/cache/cache-update';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
 import { getCourseContentKey } from '@/queries/courses/course-content';
@@ -6,15 +7,19 @@ import type {
   CourseContent,
   Dashboard,
   LastMaterialPosition,
-  MaterialPosition,
+  SavePositionRequest,
 } from '@/services/generated/api';
-import { mergePositions } from '@server/features/positions/positions.rules';
+import { isReplacedSource, mergePositions } from '@server/features/positions/positions.rules';
+
+export type PositionEdit = LastMaterialPosition & Pick<SavePositionRequest, 'source'>;
 
 /** Keeps the identity of `modules`, so that an open viewer receives the same props. */
 function applyPositionToContent(
   content: CourseContent,
-  { materialId, position, isFinished, viewedAt }: MaterialPosition,
+  { materialId, position, isFinished, viewedAt, source }: PositionEdit,
 ): CourseContent {
+  const material = findMaterial(content, materialId);
+  if (!material || isReplacedSource(material, source)) return content;
   const saved = content.positions.find((candidate) => candidate.materialId === materialId);
   const merged = mergePositions(saved, { materialId, position, isFinished, viewedAt });
   return {
@@ -23,7 +28,10 @@ function applyPositionToContent(
   };
 }
 
-function applyPositionToDashboard(dashboard: Dashboard, incoming: LastMaterialPosition): Dashboard {
+function applyPositionToDashboard(
+  dashboard: Dashboard,
+  { source, ...incoming }: PositionEdit,
+): Dashboard {
   const saved = dashboard.lastMaterialPosition;
   if (saved?.materialId === incoming.materialId)
     return { ...dashboard, lastMaterialPosition: mergePositions(saved, incoming) };
@@ -31,15 +39,21 @@ function applyPositionToDashboard(dashboard: Dashboard, incoming: LastMaterialPo
   return isOlder ? dashboard : { ...dashboard, lastMaterialPosition: incoming };
 }
 
-export const savePosition: MutationDefinition<LastMaterialPosition> = {
+/** The order of the arguments decides, because the phone's clock can change between two edits. */
+export function mergePositionEdits(earlier: PositionEdit, later: PositionEdit): PositionEdit {
+  const hasSameSource = earlier.source === undefined || earlier.source === later.source;
+  return { ...later, isFinished: later.isFinished || (hasSameSource && earlier.isFinished) };
+}
+
+export const savePosition: MutationDefinition<PositionEdit> = {
   type: 'savePosition',
   operation: 'update',
   isBackground: true,
   getTargets: ({ materialId }) => ({ recordId: materialId }),
-  sendRequest: (api, { materialId, position, isFinished, viewedAt }) =>
+  sendRequest: (api, { materialId, position, isFinished, viewedAt, source }) =>
     api.PUT('/materials/{id}/position', {
       params: { path: { id: materialId } },
-      body: { position, isFinished, viewedAt },
+      body: { position, isFinished, viewedAt, source },
     }),
   getCacheUpdates: (position) => [
     createCacheUpdate(DASHBOARD_KEY, (dashboard) => applyPositionToDashboard(dashboard, position)),
@@ -48,11 +62,7 @@ export const savePosition: MutationDefinition<LastMaterialPosition> = {
     ),
   ],
   describeEdit: ({ title }) => ({ title }),
-  // The queue's order is the viewing order, even if the phone's clock was changed in between.
-  mergePayloads: (earlier, later) => ({
-    ...later,
-    isFinished: earlier.isFinished || later.isFinished,
-  }),
+  mergePayloads: mergePositionEdits,
 };
 
 export const positionMutations: MutationDefinition<unknown>[] = [savePosition];

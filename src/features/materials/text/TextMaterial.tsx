@@ -41,6 +41,12 @@ function calculateScrollPercent({
   return scrollRange > 0 ? clamp(Math.floor((contentOffset.y * 100) / scrollRange), 0, 100) : 100;
 }
 
+/** The block above the target can remain in view, and the last blocks cannot scroll to the top. */
+function isShowingTarget(targetIndex: number, topIndex: number, scrollPercent: number): boolean {
+  if (scrollPercent === 100) return topIndex < targetIndex;
+  return targetIndex > 0 && (topIndex === targetIndex || topIndex === targetIndex - 1);
+}
+
 export function TextMaterial({
   ref,
   module,
@@ -60,10 +66,14 @@ export function TextMaterial({
   const [isWritingNote, setIsWritingNote] = useState(false);
   const listRef = useRef<FlashListRef<Block>>(null);
   const topIndexRef = useRef(0);
+  // The block that the list was sent to, or 0 once the student has scrolled away from it.
+  const targetIndexRef = useRef(startIndex);
 
   useImperativeHandle(ref, () => ({
-    seekTo: (position) =>
-      void listRef.current?.scrollToIndex({ index: findBlockIndex(blocks, position) }),
+    seekTo(position) {
+      targetIndexRef.current = findBlockIndex(blocks, position);
+      void listRef.current?.scrollToIndex({ index: targetIndexRef.current });
+    },
   }));
 
   // A new text size changes the height of every block above the one that the student is reading.
@@ -77,6 +87,8 @@ export function TextMaterial({
     // A block's position, unlike a scroll offset, is the same at any text size and on any phone.
     const topBlock = blocks[topIndexRef.current];
     setPercent(scrollPercent);
+    if (isShowingTarget(targetIndexRef.current, topIndexRef.current, scrollPercent)) return;
+    targetIndexRef.current = 0;
     onPositionChange(scrollPercent === 100 ? 1 : (topBlock?.position ?? 0));
   }
 
@@ -103,7 +115,6 @@ export function TextMaterial({
         images={material.images}
         textScale={textScale}
         initialScrollIndex={startIndex || undefined}
-        onLoad={() => onPositionChange(startPosition)}
         onScroll={({ nativeEvent }) => reportProgress(calculateScrollPercent(nativeEvent))}
         // A lesson that fits the screen sends no scroll event.
         onEndReached={() => reportProgress(100)}

@@ -1,10 +1,11 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Spinner } from '@/components/ui/Spinner';
 import type { YouTubeHostProps } from '@/device/youtube-host';
 import { useSession } from '@/session/session-context';
 import type { YouTubeVideo } from '@server/features/materials/links.rules';
+import { useLoadTimeout } from '../use-load-timeout';
 import { useOnlineLoad } from '../use-online-load';
 import type { PlayerProps } from './player-props';
 import { PlayerMessage } from './PlayerMessage';
@@ -18,14 +19,10 @@ function YouTubeEmbed(hostProps: YouTubeEmbedProps): ReactElement {
   const { YouTubeHost } = useSession().device;
   const [stageSize, setStageSize] = useState({ width: 0, height: 0 });
   const [isLoaded, setIsLoaded] = useState(false);
-  const reportTimeout = useEffectEvent(hostProps.onError);
   const width = Math.min(stageSize.width, stageSize.height * WIDESCREEN_ASPECT_RATIO);
 
   // The player's page reports nothing when YouTube's script does not arrive.
-  useEffect(() => {
-    const timer = isLoaded ? undefined : setTimeout(() => reportTimeout(), LOAD_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [isLoaded]);
+  useLoadTimeout(!isLoaded, LOAD_TIMEOUT_MS, hostProps.onError);
 
   return (
     <View
