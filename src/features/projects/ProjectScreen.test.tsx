@@ -63,8 +63,11 @@ describe.each([
     expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
   });
 
-  it('saves the previous title', async () => {
-    await waitFor(() => expect(listSentChanges(api)).toEqual([{ title: 'Linen capsule' }]));
+  it('keeps the previous title when another field is saved', async () => {
+    await fillField('Description (optional)', 'Six pieces');
+
+    await waitFor(() => expect(getStoredProject(api).description).toBe('Six pieces'));
+    expect(getStoredProject(api).title).toBe('Linen capsule');
   });
 });
 
