@@ -100,3 +100,16 @@ it('drops the unsent edits inside a record once its deletion is accepted', async
   expect(session.mutationQueue.listMutations()).toEqual([]);
   expect(session.uploadQueue.store.getState()).toEqual({});
 });
+
+it('keeps the first deletion of a record that is created and deleted again', async () => {
+  const { device, session } = await openQueueSession();
+  device.setNetwork('offline');
+
+  for (const type of ['delete', 'create', 'delete'])
+    await enqueueEdit(session, { type, id: 'linen' });
+
+  expect(session.mutationQueue.listMutations().map(({ type }) => type)).toEqual([
+    'delete',
+    'delete',
+  ]);
+});

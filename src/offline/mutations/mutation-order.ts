@@ -96,7 +96,8 @@ function findCancelledEdits(earlierEdits: QueuedMutation[], deletedId: string): 
     (edit) => edit.referencedIds.includes(deletedId) && !ownedEdits.includes(edit),
   );
   const isSendable = creation.errorCode === null && creation.fileKeys.length === 0;
-  return isReferenced && isSendable ? ownedEdits.filter((edit) => edit !== creation) : ownedEdits;
+  const laterEdits = ownedEdits.filter(({ sequence }) => sequence > creation.sequence);
+  return isReferenced && isSendable ? laterEdits : [creation, ...laterEdits];
 }
 
 /**
