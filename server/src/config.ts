@@ -9,6 +9,8 @@ const commaSeparatedSchema = z.string().transform((value) =>
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 
+const gigabytesSchema = z.coerce.number().positive().max(1_000_000);
+
 const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(10),
@@ -25,6 +27,8 @@ const environmentSchema = z.object({
   PRIVACY_POLICY_URL: httpUrlSchema.optional(),
   APP_STORE_URL: httpUrlSchema.optional(),
   PLAY_STORE_URL: httpUrlSchema.optional(),
+  STORAGE_LIMIT_GB: gigabytesSchema.default(10),
+  UNENROLLED_STORAGE_LIMIT_GB: gigabytesSchema.default(1),
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
   IDLE_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(3600).default(120),
   SHUTDOWN_TIMEOUT_SECONDS: z.coerce.number().int().min(0).max(3600).default(25),

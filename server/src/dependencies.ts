@@ -9,6 +9,7 @@ import { createLogger } from './logger.ts';
 import { createSmtpMailer, type Mailer } from './mail/mailer.ts';
 import { createDiskFileStorage, type FileStorage } from './media/file-storage.ts';
 import { createMediaProcessor, type MediaProcessor } from './media/media-processor.ts';
+import { createPartialFiles, type PartialFiles } from './media/partial-files.ts';
 
 interface Clock {
   now(): Date;
@@ -21,6 +22,7 @@ export interface Dependencies {
   database: Database;
   mailer: Mailer;
   fileStorage: FileStorage;
+  partialFiles: PartialFiles;
   mediaProcessor: MediaProcessor;
   portfolioExporter: PortfolioExporter;
 }
@@ -34,6 +36,7 @@ export function createDependencies(config: Config): Dependencies {
     database: createDatabase(config.DATABASE_URL, { logger, poolSize: config.DATABASE_POOL_SIZE }),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     fileStorage: createDiskFileStorage(config.MEDIA_DIRECTORY),
+    partialFiles: createPartialFiles(config.MEDIA_DIRECTORY),
     mediaProcessor: createMediaProcessor(),
     portfolioExporter: createPortfolioExporter(),
   };

@@ -7,6 +7,7 @@ import { dashboardRoutes } from './features/dashboard/dashboard.routes.ts';
 import { enrollmentRoutes } from './features/enrollments/enrollments.routes.ts';
 import { fileRoutes } from './features/files/files.routes.ts';
 import { streamRoutes } from './features/files/streams.routes.ts';
+import { uploadRoutes } from './features/files/uploads.routes.ts';
 import { gradeRoutes } from './features/grades/grades.routes.ts';
 import { healthRoutes } from './features/health/health.routes.ts';
 import { materialRoutes } from './features/materials/materials.routes.ts';
@@ -29,6 +30,7 @@ export const routes: Route[] = [
   ...userRoutes,
   ...fileRoutes,
   ...streamRoutes,
+  ...uploadRoutes,
   ...catalogueRoutes,
   ...courseContentRoutes,
   ...courseRoutes,

@@ -37,6 +37,8 @@ const SIGNED_IN_ROUTES = [
   'DELETE /me',
   'POST /me/password',
   'GET /me/export',
+  'POST /uploads',
+  'PATCH /uploads/{id}',
   'POST /files',
   // A visitor gets 401 for every key except the cover of a published course.
   'GET /files/{key}',
@@ -52,6 +54,7 @@ const SIGNED_IN_ROUTES = [
 ];
 
 const STUDENT_ROUTES = [
+  'GET /me/storage',
   'POST /enrollments',
   'POST /modules/{id}/complete',
   'DELETE /modules/{id}/complete',

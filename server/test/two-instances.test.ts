@@ -5,6 +5,7 @@ import { createTestCourse } from './support/course-factories.ts';
 import { downloadTestFile, uploadTestFile } from './support/file-factories.ts';
 import { createTestPdf } from './support/media-fixtures.ts';
 import { listOrphanPaths, waitForEmptyJobQueue } from './support/deployment-state.ts';
+import { createTestUpload } from './support/resumable-uploads.ts';
 import { startTestDeployment } from './support/test-deployment.ts';
 import { createTestStaff, createTestStudent } from './support/user-factories.ts';
 
@@ -28,6 +29,16 @@ async function approveConcurrently({ seatLimit, applicationCount }) {
   );
   return { course, applications, responses };
 }
+
+it('resumes an upload that the other instance started', async () => {
+  const upload = createTestUpload(pdf);
+  await upload.sendBytes(getNextClient(staff), 500);
+
+  await upload.startProcessing(getNextClient(staff));
+  await waitForEmptyJobQueue(deployment);
+
+  expect(await downloadTestFile(getNextClient(staff), upload.fileKey)).toEqual(pdf);
+});
 
 it('exchanges an authorization code that the other instance issued', async () => {
   const { email } = await createTestStudent(deployment, { password });

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { Connectivity, ConnectivityState } from '@/device/connectivity';
-import type { Uploader } from '@/device/uploader';
+import type { Uploader, UploadRequest, UploadResponse } from '@/device/uploader';
 import { previewSettingsStore } from '../preview-settings.store';
 import { readBlob } from './file-system';
 
@@ -29,24 +29,34 @@ export async function fetchOverSimulatedNetwork(url: string, init: RequestInit):
   return fetch(url, { ...init, cache: 'no-store' });
 }
 
-export const browserUploader: Uploader = {
-  async uploadFile({ url, path, headers, signal, onProgress }) {
-    const form = new FormData();
-    form.set('file', await readBlob(path));
-    onProgress(0);
-    await simulateNetwork();
-    signal.throwIfAborted();
+async function sendBody(
+  method: string,
+  body: FormData | Blob,
+  { url, path, headers, signal, onProgress }: UploadRequest,
+): Promise<UploadResponse> {
+  onProgress(0);
+  await simulateNetwork();
+  signal.throwIfAborted();
 
-    // `fetch` reports no upload progress.
-    return new Promise((resolve, reject) => {
-      const request = new XMLHttpRequest();
-      request.open('POST', url);
-      Object.entries(headers).forEach(([name, value]) => request.setRequestHeader(name, value));
-      request.upload.onprogress = ({ loaded, total }) => onProgress(loaded / total);
-      request.onload = () => resolve({ status: request.status, body: request.responseText });
-      request.onerror = request.onabort = () => reject(new TypeError(`upload of ${path} failed`));
-      signal.addEventListener('abort', () => request.abort());
-      request.send(form);
-    });
+  // `fetch` reports no upload progress.
+  return new Promise((resolve, reject) => {
+    const request = new XMLHttpRequest();
+    request.open(method, url);
+    Object.entries(headers).forEach(([name, value]) => request.setRequestHeader(name, value));
+    request.upload.onprogress = ({ loaded, total }) => onProgress(loaded / total);
+    request.onload = () => resolve({ status: request.status, body: request.responseText });
+    request.onerror = request.onabort = () => reject(new TypeError(`upload of ${path} failed`));
+    signal.addEventListener('abort', () => request.abort());
+    request.send(body);
+  });
+}
+
+export const browserUploader: Uploader = {
+  async uploadFile(request) {
+    const form = new FormData();
+    form.set('file', await readBlob(request.path));
+    return sendBody('POST', form, request);
   },
+  uploadChunk: async ({ offset, length, ...request }) =>
+    sendBody('PATCH', (await readBlob(request.path)).slice(offset, offset + length), request),
 };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'drizzle-orm';
 import { ApiError } from '../http/api-error.ts';
 import type { CreateResult } from '../http/responders.ts';
+import { acquireAdvisoryLock } from './advisory-lock.ts';
 import type { Database, Transaction } from './database.ts';
 
 interface CreateOperation<Row> {
@@ -22,7 +22,7 @@ export function createRecordOnce<Row>(
   return database.transaction(async (transaction) => {
     if (id) {
       // No row exists to lock yet, so concurrent repeats queue on the id itself.
-      await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${id}, 0))`);
+      await acquireAdvisoryLock(transaction, id);
       const record = await findRecord(transaction, id);
       if (record && matchesRequest(record)) return { record, isCreated: false };
       if (record) {

@@ -22,8 +22,8 @@ async function applyInitialMigration(databaseUrl) {
 }
 
 it('keeps the rows of a version 1.0.0 database', async () => {
-  const { url, drop } = await createScratchDatabase();
-  onTestFinished(drop);
+  const { url, dropDatabase } = await createScratchDatabase();
+  onTestFinished(dropDatabase);
   await applyInitialMigration(url);
   await executeStatement(
     url,
@@ -40,7 +40,7 @@ it('keeps the rows of a version 1.0.0 database', async () => {
 
   const { rows } = await executeStatement(
     url,
-    `select full_name, title, status, decided_at, progress_pct, withdrawn_by_staff_at
+    `select full_name, title, status, decided_at, progress_pct, withdrawn_by_staff_at, was_approved
      from enrollments join users on users.id = student_id join courses on courses.id = course_id`,
   );
   expect(rows).toEqual([
@@ -51,6 +51,7 @@ it('keeps the rows of a version 1.0.0 database', async () => {
       decided_at: new Date('2027-01-04T09:00Z'),
       progress_pct: 50,
       withdrawn_by_staff_at: null,
+      was_approved: true,
     },
   ]);
 });

@@ -32,6 +32,9 @@ export const STATUS_BY_ERROR_CODE = {
   enrollment_not_approved: 409,
   milestone_has_module: 409,
   file_in_use: 409,
+  upload_offset_mismatch: 409,
+  note_limit_reached: 409,
+  project_limit_reached: 409,
   project_full: 409,
   portfolio_empty: 409,
   portfolio_full: 409,
@@ -41,6 +44,7 @@ export const STATUS_BY_ERROR_CODE = {
   body_too_large: 413,
   file_too_large: 413,
   image_too_large: 413,
+  storage_limit_reached: 413,
 
   file_type_unsupported: 415,
   file_corrupt: 415,

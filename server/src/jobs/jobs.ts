@@ -1,7 +1,9 @@
 import { deleteExpiredAuthRowsJob } from '../features/auth/delete-expired-auth-rows.job.ts';
 import { sendDecisionMailJob } from '../features/enrollments/send-decision-mail.job.ts';
 import { cleanUpFilesJob } from '../features/files/clean-up-files.job.ts';
+import { deletePartialFilesJob } from '../features/files/delete-partial-files.job.ts';
 import { deleteStorageEntriesJob } from '../features/files/delete-storage-entries.job.ts';
+import { processUploadJob } from '../features/files/process-upload.job.ts';
 import { sendResetMailJob } from '../features/recovery/send-reset-mail.job.ts';
 import type { Job } from './job.ts';
 import { unlockAbandonedJobsJob } from './unlock-abandoned-jobs.job.ts';
@@ -9,7 +11,9 @@ import { unlockAbandonedJobsJob } from './unlock-abandoned-jobs.job.ts';
 export const jobs: Job<unknown>[] = [
   cleanUpFilesJob,
   deleteExpiredAuthRowsJob,
+  deletePartialFilesJob,
   deleteStorageEntriesJob,
+  processUploadJob,
   sendDecisionMailJob,
   sendResetMailJob,
   unlockAbandonedJobsJob,

@@ -15,6 +15,7 @@ function getValidValue({ location, name, schema }, operation, { ids, credentials
     updateEnrollment: { action: 'withdraw' },
     getCoursePage: { id: ids.courses },
     deleteCourse: { id: ids.emptyCourse },
+    openUpload: { fileKey: randomUUID() },
     createWorkItem: { fileKey: ids.files },
     removePortfolioItem: { id: ids.items },
   };

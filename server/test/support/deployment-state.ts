@@ -21,11 +21,16 @@ export async function runFileCleanUp(deployment) {
   await waitForEmptyJobQueue(deployment);
 }
 
-/** The paths under MEDIA_DIRECTORY that are not a variant of a `files` row. */
+/** The paths under MEDIA_DIRECTORY that belong to no row of `files` or `uploads`. */
 export async function listOrphanPaths({ config, database }) {
   const entryPaths = (await database.query.files.findMany()).flatMap(({ storageId }) =>
     ['', 'original', 'thumbnail', 'text'].map((name) => join('files', storageId, name)),
   );
+  const partialPaths = (await database.query.uploads.findMany()).flatMap(({ id }) =>
+    [id, `${id}.json`].map((name) => join('partial', name)),
+  );
   const paths = await readdir(config.MEDIA_DIRECTORY, { recursive: true });
-  return paths.filter((path) => !['files', 'pending', ...entryPaths].includes(path));
+  return paths.filter(
+    (path) => !['files', 'partial', 'pending', ...entryPaths, ...partialPaths].includes(path),
+  );
 }

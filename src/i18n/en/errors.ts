@@ -38,6 +38,9 @@ export const errors = {
   enrollment_not_approved: 'This student isn’t enrolled in the course.',
   milestone_has_module: 'This milestone is done when you complete its module.',
   file_in_use: 'This file is still in use.',
+  upload_offset_mismatch: 'The upload was interrupted. Try again.',
+  note_limit_reached: 'You can keep up to 20,000 notes. Delete some, then try again.',
+  project_limit_reached: 'You can keep up to 500 projects. Delete one, then try again.',
   project_full: 'A project holds at most 60 items.',
   portfolio_empty: 'Add work to your portfolio first.',
   portfolio_full: 'A portfolio holds at most 40 pieces. Remove one first.',
@@ -47,6 +50,8 @@ export const errors = {
   body_too_large: 'This is too large to send.',
   file_too_large: 'This file is too large.',
   image_too_large: 'This image is larger than 120 megapixels.',
+  storage_limit_reached:
+    'There isn’t enough room in your storage for this file. Delete work you no longer need, then try again.',
   file_type_unsupported: 'This type of file isn’t supported here.',
   file_corrupt: 'This file is damaged and can’t be opened.',
   pdf_password_protected: 'This PDF has a password. Save a copy without one and add that.',

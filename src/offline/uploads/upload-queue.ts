@@ -38,17 +38,23 @@ export async function openUploadQueue(
   const { connectivity, fileSystem, keyValueStorage } = dependencies.device;
   const uploads = await openPersistedCollection<Upload>(keyValueStorage, scope);
   const progressStore = createStore<RecordsById<number | undefined>>(() => ({}));
+  const offsetsById = new Map<string, number>();
   const listUploads = (): Upload[] => sortBySequence(uploads.listRecords());
 
-  async function runTransfer(id: string, { signal }: TransferContext): Promise<void> {
+  async function runTransfer(
+    id: string,
+    { signal, resetRetryCount }: TransferContext,
+  ): Promise<void> {
     const upload = uploads.getRecord(id);
     if (!upload) return;
     const onProgress = (sentFraction: number): void =>
       progressStore.setState({ [id]: sentFraction });
+    function onOffset(offset: number): void {
+      if (offset > (offsetsById.get(id) ?? 0)) resetRetryCount();
+      offsetsById.set(id, offset);
+    }
     try {
-      await api.runAuthorized((headers) =>
-        sendUpload(dependencies, upload, { headers, signal, onProgress }),
-      );
+      await sendUpload({ ...dependencies, api, signal, onProgress, onOffset }, upload);
       await onUploaded(upload, signal);
       await uploads.patchRecord(id, { status: 'uploaded' });
     } finally {

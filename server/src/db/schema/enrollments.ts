@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   check,
   index,
   integer,
@@ -32,6 +33,8 @@ export const enrollments = pgTable(
     appliedAt: createTimestampColumn().notNull().defaultNow(),
     decidedAt: createTimestampColumn(),
     withdrawnByStaffAt: createTimestampColumn(),
+    /** An approval has ended. Unlike `decidedAt`, it remains when the student applies again. */
+    wasApproved: boolean().notNull().default(false),
     progressPct: integer().notNull().default(0),
     /** Applying again reuses the row, so the id of that request is kept to recognise a repeat. */
     reapplicationId: uuid().unique('enrollments_reapplication_id_unique'),

@@ -10,6 +10,7 @@ import {
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import { FILE_PURPOSES } from '../../features/files/files.rules.ts';
+import type { ErrorCode } from '../../http/error.rules.ts';
 import { createTimestampColumn } from '../columns.ts';
 import { users } from './users.ts';
 
@@ -40,3 +41,33 @@ export const files = pgTable(
 );
 
 export type FileRow = typeof files.$inferSelect;
+
+/** `multipart` is an open `POST /files`. The others are the states of a resumable upload. */
+export const uploadStatusEnum = pgEnum('upload_status', [
+  'multipart',
+  'receiving',
+  'processing',
+  'failed',
+  'refused',
+]);
+
+/** A file that is not stored yet. Unless refused, it reserves `sizeBytes` of the storage limit. */
+export const uploads = pgTable(
+  'uploads',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    uploaderId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    /** The `key` that its row in `files` will have. */
+    fileKey: uuid().notNull(),
+    purpose: filePurposeEnum().notNull(),
+    sizeBytes: integer().notNull(),
+    status: uploadStatusEnum().notNull(),
+    errorCode: text().$type<ErrorCode>(),
+    activeAt: createTimestampColumn().notNull(),
+  },
+  (table) => [index().on(table.uploaderId, table.fileKey)],
+);
+
+export type UploadRow = typeof uploads.$inferSelect;

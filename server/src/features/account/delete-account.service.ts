@@ -3,7 +3,7 @@ import type { Transaction } from '../../db/database.ts';
 import { authSessions, deletedAccountTokens, refreshTokens } from '../../db/schema/auth.ts';
 import { courses } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
-import { files } from '../../db/schema/files.ts';
+import { files, uploads } from '../../db/schema/files.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
@@ -11,6 +11,7 @@ import { lockCourse } from '../courses/course-locks.ts';
 import { calculateSeatChange } from '../enrollments/enrollments.rules.ts';
 import { lockEnrollments } from '../enrollments/lock-enrollments.ts';
 import { releaseFiles } from '../files/file-references.service.ts';
+import { deleteUploads } from '../files/upload-reservations.ts';
 import { resetAccountRateLimits } from '../recovery/recovery.service.ts';
 import { ENROLLMENT_TABLES } from './personal-tables.ts';
 
@@ -72,12 +73,13 @@ export async function deleteAccount({ database }: Dependencies, userId: string):
     const user = await lockAccount(transaction, userId);
     await withdrawEnrollments(transaction, userId);
     await recordDeletedTokens(transaction, userId);
-    const uploads = await transaction
+    await deleteUploads(transaction, eq(uploads.uploaderId, userId));
+    const ownFiles = await transaction
       .select({ key: files.key })
       .from(files)
       .where(eq(files.uploaderId, userId));
     await transaction.delete(users).where(eq(users.id, userId));
-    await releaseFiles(transaction, [user.photoKey, ...uploads.map(({ key }) => key)]);
+    await releaseFiles(transaction, [user.photoKey, ...ownFiles.map(({ key }) => key)]);
     return user;
   });
   await resetAccountRateLimits(database, email);

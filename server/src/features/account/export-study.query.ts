@@ -8,7 +8,7 @@ async function readEnrollments(transaction: Transaction, userId: string): Promis
   const rows = await transaction.query.enrollments.findMany({
     where: eq(enrollments.studentId, userId),
     orderBy: enrollments.appliedAt,
-    columns: { studentId: false, reapplicationId: false },
+    columns: { studentId: false, reapplicationId: false, wasApproved: false },
     with: {
       course: { ...titleQuery, with: { modules: titleQuery, milestones: titleQuery } },
       moduleProgress: true,

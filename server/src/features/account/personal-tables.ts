@@ -17,7 +17,7 @@ import {
   milestoneProgress,
   moduleProgress,
 } from '../../db/schema/enrollments.ts';
-import { files } from '../../db/schema/files.ts';
+import { files, uploads } from '../../db/schema/files.ts';
 import { portfolioItems, portfolios } from '../../db/schema/portfolios.ts';
 import { projects, workItems } from '../../db/schema/projects.ts';
 import { materialPositions, notes } from '../../db/schema/study.ts';
@@ -25,7 +25,7 @@ import { materialPositions, notes } from '../../db/schema/study.ts';
 interface PersonalTable {
   /** The foreign key to the user, or to the user's record, that a row belongs to. */
   ownerColumn: PgColumn;
-  /** The path of the first row in the export's data.json. Null for credentials. */
+  /** The path of the first row in the export's data.json. Null for credentials and uploads in progress. */
   exportPath: string | null;
 }
 
@@ -36,6 +36,7 @@ export const CASCADING_TABLES: PersonalTable[] = [
   { ownerColumn: refreshTokens.sessionId, exportPath: null },
   { ownerColumn: authorizationCodes.userId, exportPath: null },
   { ownerColumn: passwordResetTokens.userId, exportPath: null },
+  { ownerColumn: uploads.uploaderId, exportPath: null },
   { ownerColumn: notes.ownerId, exportPath: 'notes[0]' },
   { ownerColumn: materialPositions.userId, exportPath: 'readingPositions[0]' },
   { ownerColumn: projects.ownerId, exportPath: 'projects[0]' },

@@ -17,7 +17,7 @@ export async function listEnrollments(
 ): Promise<Page<StaffEnrollment>> {
   const sortKey = parseCursor(cursor, enrollmentSortKeySchema);
   const rows = await database.query.enrollments.findMany({
-    columns: { reapplicationId: false },
+    columns: { reapplicationId: false, wasApproved: false },
     with: {
       student: USER_SELECTION,
       course: {

@@ -1,7 +1,7 @@
 import { getTableColumns } from 'drizzle-orm';
 import { enrollments } from '../../db/schema/enrollments.ts';
 
-const { reapplicationId, ...publicColumns } = getTableColumns(enrollments);
+const { reapplicationId, wasApproved, ...publicColumns } = getTableColumns(enrollments);
 
 /** The columns of `enrollmentSchema`, for `select` and `returning`. */
 export const enrollmentColumns = publicColumns;

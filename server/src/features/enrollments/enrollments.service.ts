@@ -17,6 +17,7 @@ import {
   findActionRefusal,
   findApplicationRefusal,
   getStatusAfterAction,
+  hasCourseAccess,
 } from './enrollments.rules.ts';
 import type {
   CreateEnrollmentRequest,
@@ -28,7 +29,7 @@ import { sendDecisionMailJob } from './send-decision-mail.job.ts';
 
 function findApplication(transaction: Transaction, id: string): Promise<Enrollment | undefined> {
   return transaction.query.enrollments.findFirst({
-    columns: { reapplicationId: false },
+    columns: { reapplicationId: false, wasApproved: false },
     where: or(eq(enrollments.id, id), eq(enrollments.reapplicationId, id)),
   });
 }
@@ -111,6 +112,7 @@ export function updateEnrollment(
         status: newStatus,
         decidedAt: action === 'withdraw' ? decidedAt : clock.now(),
         withdrawnByStaffAt: action === 'withdraw' && role === 'staff' ? clock.now() : null,
+        ...(hasCourseAccess(status) && { wasApproved: true }),
       })
       .where(eq(enrollments.id, id))
       .returning(enrollmentColumns);

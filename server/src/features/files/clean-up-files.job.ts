@@ -1,12 +1,15 @@
 import { subDays } from 'date-fns';
 import { and, eq, lt, not } from 'drizzle-orm';
-import { files } from '../../db/schema/files.ts';
+import { files, uploads } from '../../db/schema/files.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Job } from '../../jobs/job.ts';
+import { deletePartialFilesJob } from './delete-partial-files.job.ts';
 import { releaseFiles } from './file-references.service.ts';
 import { isFileAttached } from './file-references.ts';
 
 const UNATTACHED_FILE_LIFETIME_DAYS = 7;
+/** Counted from the last request that started or resumed the upload. */
+const UPLOAD_LIFETIME_DAYS = 3;
 /** Longer than any upload, which may be in progress on another instance. */
 const PENDING_ENTRY_LIFETIME_DAYS = 1;
 
@@ -19,6 +22,12 @@ async function deleteExpiredFiles({ database, clock }: Dependencies): Promise<vo
   for (const { key } of expiredFiles) {
     await database.transaction((transaction) => releaseFiles(transaction, [key]));
   }
+}
+
+async function deleteExpiredUploads(dependencies: Dependencies): Promise<void> {
+  const activeBefore = subDays(dependencies.clock.now(), UPLOAD_LIFETIME_DAYS);
+  await dependencies.database.delete(uploads).where(lt(uploads.activeAt, activeBefore));
+  await deletePartialFilesJob.runJob(dependencies, {});
 }
 
 /** An entry stays pending when the process or its database connection ends during an upload. */
@@ -39,6 +48,7 @@ export const cleanUpFilesJob: Job<unknown> = {
   schedule: '41 * * * *',
   async runJob(dependencies) {
     await deleteExpiredFiles(dependencies);
+    await deleteExpiredUploads(dependencies);
     await resolvePendingEntries(dependencies);
   },
 };

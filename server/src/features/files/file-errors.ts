@@ -1,5 +1,12 @@
 import { ApiError } from '../../http/api-error.ts';
-import { BYTES_PER_MEGABYTE, getAcceptedMimeTypes, type FilePurpose } from './files.rules.ts';
+import {
+  BYTES_PER_MEGABYTE,
+  getAcceptedMimeTypes,
+  getFileKind,
+  getMaxFileBytes,
+  type FileKind,
+  type FilePurpose,
+} from './files.rules.ts';
 
 export function createFileNotFoundError(fileKey: string): ApiError {
   return new ApiError('file_not_found', `file ${fileKey} does not exist`);
@@ -18,4 +25,15 @@ export function createFileTooLargeError(maxBytes: number): ApiError {
     'file_too_large',
     `file exceeds the limit of ${maxBytes / BYTES_PER_MEGABYTE} MB`,
   );
+}
+
+/** Returns the kind and size limit of `mime`, or throws when `purpose` does not accept it. */
+export function requireAcceptedType(
+  purpose: FilePurpose,
+  mime = 'unknown',
+): { kind: FileKind; maxBytes: number } {
+  const kind = getFileKind(mime);
+  const maxBytes = getMaxFileBytes(purpose, mime);
+  if (!kind || !maxBytes) throw createFileTypeError(purpose, mime);
+  return { kind, maxBytes };
 }

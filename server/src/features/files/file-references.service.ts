@@ -14,6 +14,7 @@ import {
 } from './file-errors.ts';
 import { isFileAttached, isFileReferencedBy } from './file-references.ts';
 import { getFileKind, getMaxFileBytes, type FilePurpose } from './files.rules.ts';
+import { buildUploadCondition, deleteUploads } from './upload-reservations.ts';
 
 const COURSE_FILE_COLUMNS = [courses.coverKey, materials.fileKey, materialImages.fileKey];
 
@@ -97,13 +98,16 @@ export async function releaseFiles(
   await enqueueJob(transaction, deleteStorageEntriesJob, { storageIds });
 }
 
+/** Also cancels an upload of `fileKey` that is in progress. */
 export function deleteUnattachedFile(
   { database }: Dependencies,
   userId: string,
   fileKey: string,
 ): Promise<void> {
   return database.transaction(async (transaction) => {
+    const uploadIds = await deleteUploads(transaction, buildUploadCondition(userId, fileKey));
     const file = await lockFile(transaction, fileKey);
+    if (uploadIds.length > 0 && !file) return;
     if (file?.uploaderId !== userId) throw createFileNotFoundError(fileKey);
     if ((await transaction.$count(files, and(eq(files.key, fileKey), isFileAttached()))) > 0) {
       throw new ApiError('file_in_use', `a record refers to file ${fileKey}`);

@@ -1,4 +1,4 @@
-import { and, eq, exists, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, exists, inArray, not, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { courses, materialImages, materials, modules } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
@@ -14,6 +14,8 @@ interface FileReference {
   column: PgColumn;
   /** A condition on the row of `column`: the requesting user may read its file. */
   isReadable: SQL;
+  /** A file that has only such references does not count towards its uploader's storage limit. */
+  isExemptFromLimit?: boolean;
 }
 
 /** Null for a visitor. */
@@ -52,7 +54,7 @@ const isWorkItemShared = exists(
     .where(and(eq(portfolioItems.itemId, workItems.id), eq(portfolios.visibility, 'institute'))),
 );
 
-/** File access and file clean-up both follow from this list. A test compares it with the schema. */
+/** File access, clean-up and storage usage follow from this list. A test compares it with the schema. */
 export const FILE_REFERENCES: FileReference[] = [
   { column: materials.fileKey, isReadable: isMaterialReadable },
   { column: materialImages.fileKey, isReadable: isMaterialImageReadable },
@@ -88,6 +90,13 @@ export function isFileReferencedBy(columns: PgColumn[]): SQL {
 /** A condition on `files`: some record refers to the row. */
 export function isFileAttached(): SQL {
   return isFileReferencedBy(FILE_REFERENCES.map(({ column }) => column));
+}
+
+/** A condition on `files`: the row counts towards its uploader's storage limit. */
+export function isFileCounted(): SQL {
+  const references = FILE_REFERENCES.filter(({ isExemptFromLimit }) => !isExemptFromLimit);
+  const columns = references.map(({ column }) => column);
+  return buildDisjunction([isFileReferencedBy(columns), not(isFileAttached())]);
 }
 
 /** A condition on `files`, with the placeholders `readerId` and `isStaff`. */

@@ -17,7 +17,7 @@ import {
   uploadHeadersSchema,
   uploadQuerySchema,
 } from './files.schemas.ts';
-import { receiveUpload } from './receive-upload.ts';
+import { getDeclaredBytes, receiveUpload } from './receive-upload.ts';
 import { sendFileVariant } from './send-file-variant.ts';
 import { uploadFile } from './uploads.service.ts';
 
@@ -48,6 +48,7 @@ export const fileRoutes = [
       return uploadFile(dependencies, user, {
         ...query,
         idempotencyKey,
+        sizeBytes: getDeclaredBytes(request, query.purpose),
         receiveContent: (path) => receiveUpload(request, response, query.purpose, path),
       });
     },
@@ -79,7 +80,7 @@ export const fileRoutes = [
 
   defineRoute({
     operationId: 'deleteFile',
-    summary: 'Delete an own file that no record refers to',
+    summary: 'Delete an own file that no record refers to, or cancel its upload',
     method: 'delete',
     path: '/files/:key',
     access: 'user',

@@ -11,6 +11,12 @@ export const MAX_IMAGE_BYTES = 20 * BYTES_PER_MEGABYTE;
 export const MAX_IMAGE_EDGE_PIXELS = 2560;
 export const MAX_IMAGE_PIXEL_COUNT = 120_000_000;
 
+/** With `Upload-Offset`, the headers of a chunk of a resumable upload. */
+export const CHUNK_HEADERS = {
+  'Content-Type': 'application/offset+octet-stream',
+  'Tus-Resumable': '1.0.0',
+} as const;
+
 const FILE_TYPES: { mime: string; kind: FileKind; extension: string }[] = [
   { mime: 'image/jpeg', kind: 'image', extension: 'jpg' },
   { mime: 'image/png', kind: 'image', extension: 'png' },

@@ -2,14 +2,8 @@ import { writeFile } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import type { Request, Response } from 'express';
 import { fileTypeFromBuffer } from 'file-type';
-import { createFileTooLargeError, createFileTypeError } from './file-errors.ts';
-import {
-  getFileKind,
-  getMaxFileBytes,
-  getMaxUploadBytes,
-  type FileKind,
-  type FilePurpose,
-} from './files.rules.ts';
+import { createFileTooLargeError, requireAcceptedType } from './file-errors.ts';
+import { getMaxUploadBytes, type FileKind, type FilePurpose } from './files.rules.ts';
 import { readFileField } from './multipart.ts';
 
 const TYPE_DETECTION_BYTES = 4100;
@@ -20,6 +14,13 @@ function assertContentLength(request: Request, maxBytes: number): void {
   if (Number(request.get('Content-Length')) > maxBytes + MAX_FORM_OVERHEAD_BYTES) {
     throw createFileTooLargeError(maxBytes);
   }
+}
+
+/** An upper bound of the file's size, from the headers. A chunked request can have any size. */
+export function getDeclaredBytes(request: Request, purpose: FilePurpose): number {
+  const maxBytes = getMaxUploadBytes(purpose);
+  assertContentLength(request, maxBytes);
+  return Number(request.get('Content-Length') ?? maxBytes);
 }
 
 async function readFileHeader(stream: Readable): Promise<Buffer> {
@@ -52,14 +53,10 @@ export async function receiveUpload(
   purpose: FilePurpose,
   path: string,
 ): Promise<FileKind> {
-  assertContentLength(request, getMaxUploadBytes(purpose));
-
   const receivedKind = await readFileField(request, response, async (stream) => {
     const header = await readFileHeader(stream);
-    const mime = (await fileTypeFromBuffer(header))?.mime ?? 'unknown';
-    const kind = getFileKind(mime);
-    const maxBytes = getMaxFileBytes(purpose, mime);
-    if (!kind || !maxBytes) throw createFileTypeError(purpose, mime);
+    const mime = (await fileTypeFromBuffer(header))?.mime;
+    const { kind, maxBytes } = requireAcceptedType(purpose, mime);
     assertContentLength(request, maxBytes);
 
     await writeFile(path, limitContentSize(header, stream, maxBytes));

@@ -1,20 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import { isConnectionError } from '../../db/database-errors.ts';
-import { files, type FileRow } from '../../db/schema/files.ts';
+import type { QueryExecutor } from '../../db/database.ts';
+import { files, uploads, type FileRow } from '../../db/schema/files.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
 import type { CreateResult } from '../../http/responders.ts';
-import type { ProcessedMedia } from '../../media/media-task.ts';
-import { convertDiskFullError } from '../../system-errors.ts';
 import { isStaffPurpose, type FileKind, type FilePurpose } from './files.rules.ts';
 import type { StoredFile } from './files.schemas.ts';
+import { storeFile } from './store-file.ts';
+import { deleteUploads, lockUploads, reserveUpload } from './upload-reservations.ts';
 
 interface Upload {
   purpose: FilePurpose;
   fileKey?: string;
   idempotencyKey?: string;
+  /** An upper bound, which is reserved before the content is read. */
+  sizeBytes: number;
   /** Writes the bytes to `path`. It is not called for a repeat of a stored upload. */
   receiveContent(path: string): Promise<FileKind>;
 }
@@ -34,67 +37,45 @@ function formatFile(file: FileRow): StoredFile {
   };
 }
 
-async function findRepeatedUpload(
-  { database }: Dependencies,
+export async function findRepeatedUpload(
+  executor: QueryExecutor,
   uploaderId: string,
-  { fileKey, idempotencyKey }: Upload,
+  { fileKey, idempotencyKey }: Pick<Upload, 'fileKey' | 'idempotencyKey'>,
 ): Promise<FileRow | undefined> {
   if (fileKey) {
-    const file = await database.query.files.findFirst({ where: eq(files.key, fileKey) });
+    const file = await executor.query.files.findFirst({ where: eq(files.key, fileKey) });
     if (!file || file.uploaderId === uploaderId) return file;
     throw new ApiError('id_taken', `fileKey ${fileKey} belongs to another user's file`);
   }
   if (!idempotencyKey) return undefined;
-  return database.query.files.findFirst({
+  return executor.query.files.findFirst({
     where: and(eq(files.uploaderId, uploaderId), eq(files.idempotencyKey, idempotencyKey)),
   });
 }
 
-async function writeStorageEntry(
-  { fileStorage, mediaProcessor }: Dependencies,
-  storageId: string,
-  { purpose, receiveContent }: Upload,
-): Promise<ProcessedMedia> {
-  await fileStorage.createEntry(storageId);
-  const paths = fileStorage.getPaths(storageId);
-  const kind = await receiveContent(paths.upload);
-  const media = await mediaProcessor.processMedia({ kind, purpose, paths });
-  await fileStorage.flushEntry(storageId);
-  return media;
+export function assertPurposeAllowed({ role }: AuthenticatedUser, purpose: FilePurpose): void {
+  if (isStaffPurpose(purpose) && role !== 'staff') {
+    throw new ApiError('forbidden', `purpose ${purpose} requires role staff`);
+  }
 }
 
-/** Returns undefined when another upload has taken `fileKey` or `idempotencyKey`. */
-async function storeFile(
+async function reserveAndStoreFile(
   dependencies: Dependencies,
   uploaderId: string,
-  upload: Upload,
+  { fileKey = randomUUID(), purpose, sizeBytes, ...content }: Upload,
 ): Promise<FileRow | undefined> {
-  const { database, fileStorage, clock } = dependencies;
-  const { fileKey: key, idempotencyKey, purpose } = upload;
-  const storageId = randomUUID();
-  let file: FileRow | undefined;
+  const { database } = dependencies;
+  const values = { uploaderId, fileKey, purpose, sizeBytes, status: 'multipart' } as const;
+  const upload = await database.transaction(async (transaction) => {
+    await lockUploads(transaction, uploaderId);
+    return reserveUpload(transaction, dependencies, values);
+  });
   try {
-    const media = await writeStorageEntry(dependencies, storageId, upload);
-    [file] = await database
-      .insert(files)
-      .values({
-        ...media,
-        key,
-        idempotencyKey,
-        purpose,
-        storageId,
-        uploaderId,
-        createdAt: clock.now(),
-      })
-      .onConflictDoNothing()
-      .returning();
+    return await storeFile(dependencies, { ...upload, ...content });
   } catch (error) {
-    // After a lost connection the row may be committed, so `cleanUpFilesJob` resolves it.
-    if (!isConnectionError(error)) await fileStorage.deleteEntry(storageId);
-    throw convertDiskFullError(error);
+    if (!isConnectionError(error)) await deleteUploads(database, eq(uploads.id, upload.id));
+    throw error;
   }
-  await (file ? fileStorage.commitEntry(storageId) : fileStorage.deleteEntry(storageId));
-  return file;
 }
 
 export async function uploadFile(
@@ -102,14 +83,13 @@ export async function uploadFile(
   user: AuthenticatedUser,
   upload: Upload,
 ): Promise<CreateResult<StoredFile>> {
-  if (isStaffPurpose(upload.purpose) && user.role !== 'staff') {
-    throw new ApiError('forbidden', `purpose ${upload.purpose} requires role staff`);
-  }
-  const existingFile = await findRepeatedUpload(dependencies, user.id, upload);
+  const { database } = dependencies;
+  assertPurposeAllowed(user, upload.purpose);
+  const existingFile = await findRepeatedUpload(database, user.id, upload);
   if (existingFile) return { record: formatFile(existingFile), isCreated: false };
 
-  const createdFile = await storeFile(dependencies, user.id, upload);
-  const file = createdFile ?? (await findRepeatedUpload(dependencies, user.id, upload));
+  const createdFile = await reserveAndStoreFile(dependencies, user.id, upload);
+  const file = createdFile ?? (await findRepeatedUpload(database, user.id, upload));
   if (!file) throw new ApiError('id_taken', 'Idempotency-Key was used with another fileKey');
   return { record: formatFile(file), isCreated: file === createdFile };
 }

@@ -2,6 +2,8 @@ import { countCharacters, isBlank } from '../../http/validation.rules.ts';
 
 export const NOTE_LIMITS = { body: { min: 1, max: 5000 } } as const;
 
+export const MAX_NOTE_COUNT = 20_000;
+
 /** Larger than other lists' pages, because a phone keeps every note and refreshes them together. */
 export const MAX_NOTE_PAGE_SIZE = 1000;
 

@@ -1,6 +1,7 @@
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { createRecordOnce } from '../../db/create-record-once.ts';
 import { definePreparedQuery, type Transaction } from '../../db/database.ts';
+import { assertBelowRecordLimit } from '../../db/record-limit.ts';
 import { getOnlyRow } from '../../db/rows.ts';
 import { materials, modules } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
@@ -13,6 +14,7 @@ import { resolveEditTime } from '../../http/edit-time.ts';
 import { buildPage, parseCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { assertCourseAccess, buildAccessCondition } from '../course-access/course-access.ts';
+import { MAX_NOTE_COUNT } from './notes.rules.ts';
 import {
   noteSortKeySchema,
   updateNoteSchema,
@@ -91,6 +93,12 @@ export async function createNote(
     matchesRequest: (note) => note.ownerId === ownerId && note.courseId === courseId,
     async insertRecord(transaction, noteId) {
       await assertCourseAccess(transaction, ownerId, courseId);
+      await assertBelowRecordLimit(transaction, {
+        ownerColumn: notes.ownerId,
+        ownerId,
+        maxCount: MAX_NOTE_COUNT,
+        errorCode: 'note_limit_reached',
+      });
       // A note that was queued offline can arrive after its material has been deleted.
       const material = materialId
         ? await lockCourseMaterial(transaction, courseId, materialId)

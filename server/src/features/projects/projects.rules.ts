@@ -2,6 +2,8 @@ import { reorderRecords } from '../ordering/ordering.rules.ts';
 
 export const PROJECT_STATUSES = ['idea', 'in_progress', 'review', 'done'] as const;
 
+export const MAX_PROJECT_COUNT = 500;
+
 export const PROJECT_LIMITS = {
   title: { min: 1, max: 80 },
   description: { max: 2000 },

@@ -1,6 +1,7 @@
 import { and, eq, exists, or } from 'drizzle-orm';
 import { createRecordOnce } from '../../db/create-record-once.ts';
 import type { QueryExecutor, Transaction } from '../../db/database.ts';
+import { assertBelowRecordLimit } from '../../db/record-limit.ts';
 import { getOnlyRow } from '../../db/rows.ts';
 import { courses } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
@@ -21,6 +22,7 @@ import type { CreateResult } from '../../http/responders.ts';
 import { releaseFiles } from '../files/file-references.service.ts';
 import { listReferringPortfolios } from './list-referring-portfolios.ts';
 import { findProject, getProjectListQuery } from './projects.query.ts';
+import { MAX_PROJECT_COUNT } from './projects.rules.ts';
 import {
   projectSortKeySchema,
   updateProjectSchema,
@@ -102,6 +104,12 @@ export function createProject(
     findRecord: findProject,
     matchesRequest: (project) => project.ownerId === ownerId,
     async insertRecord(transaction, projectId) {
+      await assertBelowRecordLimit(transaction, {
+        ownerColumn: projects.ownerId,
+        ownerId,
+        maxCount: MAX_PROJECT_COUNT,
+        errorCode: 'project_limit_reached',
+      });
       if (fields.courseId) await lockLinkableCourse(transaction, ownerId, fields.courseId);
       const rows = await transaction
         .insert(projects)
