@@ -2,6 +2,7 @@ import type { Device } from '@/device/device';
 import { createScopedStorage } from '@/stores/scoped-storage';
 
 const SCOPE_NAMES = [
+  'discardedFiles',
   'downloads',
   'drafts',
   'files',

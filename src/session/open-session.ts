@@ -2,7 +2,7 @@ import type { Dependencies } from '@/device/device';
 import { createFailureLogger } from '@/lib/logger';
 import { openPersistedCache } from '@/offline/cache/persisted-cache';
 import { openDownloadQueue } from '@/offline/downloads/download-queue';
-import { saveUploadThumbnail } from '@/offline/files/saved-files';
+import { saveUploadedFile } from '@/offline/files/saved-files';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
 import { openMutationQueue } from '@/offline/mutations/mutation-queue';
 import { removeUnusedUploads } from '@/offline/uploads/remove-unused-uploads';
@@ -46,8 +46,8 @@ export async function openSession({
     : createApiClient(dependencies, undefined, cache.responseStorage);
 
   const [uploadQueue, downloadQueue, drafts, userPreferences] = await Promise.all([
-    openUploadQueue(dependencies, api, scopes.uploads, (upload, signal) =>
-      saveUploadThumbnail({ api, cache, device, scopes }, upload, signal),
+    openUploadQueue(dependencies, api, scopes, (upload, signal) =>
+      saveUploadedFile({ api, cache, device, scopes }, upload, signal),
     ),
     openDownloadQueue({ api, cache, device, scopes }, devicePreferences),
     openPersistedCollection<Draft>(device.keyValueStorage, scopes.drafts),

@@ -4,13 +4,14 @@ export interface ReceivedRequest {
   query: Record<string, string>;
   /** Names are in lower case. */
   headers: Record<string, string>;
-  /** Parsed JSON, or the fields of a form. */
+  /** Parsed JSON, the fields of a form, or the bytes of a chunk. */
   body: unknown;
 }
 
 async function parseBody(request: Request): Promise<unknown> {
   const contentType = request.headers.get('Content-Type') ?? '';
   if (contentType.includes('json')) return request.json();
+  if (contentType.includes('octet-stream')) return request.blob();
   if (!contentType.includes('form')) return undefined;
   return Object.fromEntries((await request.formData()) as unknown as Iterable<[string, unknown]>);
 }

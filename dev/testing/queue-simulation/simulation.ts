@@ -33,7 +33,10 @@ function planDrainStep({ phone, network }) {
     if (edit.errorCode === 'course_has_enrollments') return { name: 'discardEdit', edit };
   }
   const isWaiting = findSendableMutation(edits) || edits.some((edit) => edit.isUploading);
-  return isWaiting ? { name: 'advanceTime', delayMs: 60_000 } : null;
+  const hasDiscardedFile = [...phone.disk.rows.keys()].some((key) =>
+    key.includes('/discardedFiles/'),
+  );
+  return isWaiting || hasDiscardedFile ? { name: 'advanceTime', delayMs: 60_000 } : null;
 }
 
 /** Runs steps on one server, and on one client for each of `roles`. */

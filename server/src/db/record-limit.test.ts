@@ -22,7 +22,7 @@ async function prepareNotes(student) {
   await server.database.execute(sql`
     insert into notes (owner_id, course_id, material_title, body)
     select ${student.id}, ${course.id}, 'Darts', 'Pin first' from generate_series(1, 19999)`);
-  const note = { materialTitle: 'Darts', body: 'Press flat' };
+  const note = { materialId: null, materialTitle: 'Darts', body: 'Press flat' };
   return (id) => student.client.post(`/courses/${course.id}/notes`).send({ ...note, id });
 }
 

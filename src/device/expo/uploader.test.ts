@@ -1,4 +1,5 @@
 import { File, UploadTask, UploadType } from 'expo-file-system';
+import { expoFileSystem } from './file-system';
 import { expoUploader } from './uploader';
 
 // These run the library's JavaScript on the native module that it ships for Jest.
@@ -59,4 +60,37 @@ it('cancels the task when the signal aborts', async () => {
   await result;
 
   expect(cancelTask).toHaveBeenCalledTimes(1);
+});
+
+describe('uploadChunk', () => {
+  async function uploadChunk() {
+    const path = 'users/2/uploads/a.mp4';
+    await expoFileSystem.writeFile(path, '0123456789');
+    return expoUploader.uploadChunk({
+      url: 'https://learn.example.edu',
+      path,
+      offset: 4,
+      length: 3,
+    });
+  }
+
+  it('sends the range as the binary body of a PATCH', async () => {
+    jest.spyOn(File.prototype, 'upload').mockImplementation(async function (_url, options) {
+      return { ...options, content: await this.text() };
+    });
+
+    expect(await uploadChunk()).toMatchObject({
+      content: '456',
+      httpMethod: 'PATCH',
+      uploadType: UploadType.BINARY_CONTENT,
+    });
+  });
+
+  it('deletes its temporary file after a failure', async () => {
+    jest.spyOn(File.prototype, 'upload').mockRejectedValue(new Error('connection lost'));
+
+    await expect(uploadChunk()).rejects.toThrow('connection lost');
+
+    expect(await expoFileSystem.listFileNames('users/2/uploads')).toEqual(['a.mp4']);
+  });
 });

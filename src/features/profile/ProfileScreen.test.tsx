@@ -33,6 +33,15 @@ it('shows a student’s summary', async () => {
   expect(screen.getByText('2 done')).toBeOnTheScreen();
 });
 
+it('shows the storage usage, with a warning near the limit', async () => {
+  api.stubResponses('GET /me/storage', { usedBytes: 950_000_000, limitBytes: 1_000_000_000 });
+
+  await renderApp({ api, user: student, route });
+
+  expect(await screen.findByText('950 MB of 1 GB used')).toBeOnTheScreen();
+  expect(screen.getByText(/running out of room/)).toBeOnTheScreen();
+});
+
 it('shows the staff role', async () => {
   await renderApp({ api, user: createTestStaff(api), route });
 

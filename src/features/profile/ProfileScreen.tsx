@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -22,13 +22,17 @@ import { ExportRow } from './components/ExportRow';
 import { ProfileSummary } from './components/ProfileSummary';
 import { SettingsRow } from './components/SettingsRow';
 import { SignOutRow } from './components/SignOutRow';
+import { StorageUsageRow } from './components/StorageUsageRow';
 import { StudyStats } from './components/StudyStats';
+import { useStorageUsage } from './queries/storage-usage';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isStudent = useIsStudent();
+  const isFocused = useIsFocused();
   const profile = useProfile();
+  const storageUsage = useStorageUsage(isStudent && isFocused);
   const openPrivacyPolicy = useOpenPrivacyPolicy();
 
   return (
@@ -47,7 +51,9 @@ export function ProfileScreen(): ReactElement {
           )
         }
       />
-      <ScreenScrollView onRefresh={profile.refetch}>
+      <ScreenScrollView
+        onRefresh={() => Promise.all([profile.refetch(), isStudent && storageUsage.refetch()])}
+      >
         <QueryState
           query={profile}
           skeleton={<SkeletonRows rowCount={1} />}
@@ -57,6 +63,7 @@ export function ProfileScreen(): ReactElement {
         </QueryState>
         {isStudent && <StudyStats />}
         <ListGroup>
+          {storageUsage.data && <StorageUsageRow {...storageUsage.data} />}
           <DownloadsRow />
           {isStudent && <RemindersRow />}
           <AppearanceRow />

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakePdf } from '@dev/fakes/device/pdf-viewer-page';
-import { getStoredProject, renderProject } from '@dev/testing/project-screens';
+import { addWork, getStoredProject, renderProject } from '@dev/testing/project-screens';
 import { fillField, pressButtons } from '@dev/testing/user-actions';
 
 const ITEMS = [{ caption: 'Suit' }, { caption: 'Dress' }, { caption: 'Shirt' }];
@@ -100,4 +100,16 @@ it('opens a PDF in the reader', async () => {
   await pressButtons('PDF 1', 'Open PDF');
 
   expect(await screen.findByText('Spring lookbook')).toBeOnTheScreen();
+});
+
+it('opens an uploaded PDF offline', async () => {
+  const { api, device } = await renderProject();
+  await addWork(device, [{ mime: 'application/pdf' }], 'Choose from files');
+  await waitFor(() => expect(getStoredProject(api).items).toHaveLength(1));
+  await waitFor(() => expect(device.fileSystem.listAllPaths().join()).not.toContain('/uploads/'));
+  await act(async () => device.setNetwork('offline'));
+
+  await pressButtons('PDF 1', 'Open PDF');
+
+  expect(await screen.findByText('Text of page 1')).toBeOnTheScreen();
 });

@@ -30,6 +30,11 @@ export const profile = {
   },
   downloads: 'Downloads',
   noDownloads: 'None yet',
+  storage: {
+    title: 'Storage for your work',
+    usage: '{{used}} of {{limit}} used',
+    warning: 'You’re running out of room. Delete work you no longer need.',
+  },
   appearance: {
     title: 'Appearance',
     hint: 'System follows your phone’s light or dark setting.',

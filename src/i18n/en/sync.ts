@@ -2,7 +2,7 @@ export const sync = {
   offline: 'Offline — showing saved data.',
   refreshFailed: 'Couldn’t refresh this saved copy.',
   notSavedTitle: 'Not saved on this phone yet',
-  notSavedDescription: 'You’re offline. Connect once and it will be here next time.',
+  notSavedDescription: 'You’re offline. Open this again when you have a connection.',
   toSync: '{{count}} to sync',
   failedEdits_one: '1 change wasn’t saved.',
   failedEdits_other: '{{count}} changes weren’t saved.',
@@ -31,5 +31,6 @@ export const sync = {
     uploaded: 'Uploaded',
     failed: 'Upload failed',
     refused: 'Not accepted',
+    storageFull: 'Your storage is full',
   },
 } as const;

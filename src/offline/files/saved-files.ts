@@ -79,18 +79,34 @@ async function copyFile(
  * Saves the thumbnail of an uploaded image before the upload queue deletes its copy. If the
  * connection has dropped, that copy becomes the thumbnail, so the image stays visible.
  */
-export async function saveUploadThumbnail(
+async function saveUploadThumbnail(
   context: SavedFileContext,
   upload: Upload,
   signal: AbortSignal,
 ): Promise<void> {
-  // The queue holds another image type only when the phone cannot decode it.
-  if (upload.mime !== 'image/jpeg' && upload.mime !== 'image/png') return;
   const reference: FileReference = { fileKey: upload.id, variant: 'thumbnail' };
-  await saveFile(context, reference, signal)
-    .catch(() => copyFile(context, upload.path, getSavedPath(context, reference)))
+  await saveFile(context, reference, signal).catch(() =>
+    copyFile(context, upload.path, getSavedPath(context, reference)),
+  );
+}
+
+/** Saves what an uploaded file needs to be shown offline: a work PDF whole, an image's thumbnail. */
+export async function saveUploadedFile(
+  context: SavedFileContext,
+  upload: Upload,
+  signal: AbortSignal,
+): Promise<void> {
+  const { id: fileKey, mime, path, purpose } = upload;
+  try {
+    if (mime === 'application/pdf' && purpose === 'work') {
+      await copyFile(context, path, getSavedPath(context, { fileKey, variant: 'original' }));
+    } else if (mime === 'image/jpeg' || mime === 'image/png') {
+      // The queue holds another image type only when the phone cannot decode it.
+      await saveUploadThumbnail(context, upload, signal);
+    }
+  } catch {
     // The disk is full or the upload was cancelled. Neither may fail a file that the server has.
-    .catch(() => undefined);
+  }
 }
 
 export async function deleteSavedVariants(

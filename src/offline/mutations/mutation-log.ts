@@ -74,10 +74,13 @@ export function createMutationLog(
     return buildList(entries.store.getState())(uploadQueue.store.getState());
   }
 
-  async function releaseUploads(fileKeys: string[]): Promise<void> {
+  async function releaseUploads(
+    fileKeys: string[],
+    endUploads = uploadQueue.discardUploads,
+  ): Promise<void> {
     if (fileKeys.length === 0) return;
     const attachedKeys = new Set(entries.listRecords().flatMap((entry) => entry.fileKeys));
-    await uploadQueue.removeUploads(fileKeys.filter((fileKey) => !attachedKeys.has(fileKey)));
+    await endUploads(fileKeys.filter((fileKey) => !attachedKeys.has(fileKey)));
   }
 
   async function removeEntries(mutations: QueuedMutation[]): Promise<void> {
@@ -121,8 +124,11 @@ export function createMutationLog(
     await releaseUploads(creation.fileKeys);
   }
 
-  function removeSentEntry(mutation: QueuedMutation): Promise<void> {
-    if (mutation.operation !== 'delete') return removeEntries([mutation]);
+  async function removeSentEntry(mutation: QueuedMutation): Promise<void> {
+    if (mutation.operation !== 'delete') {
+      await entries.removeRecords([mutation.id]);
+      return releaseUploads(mutation.fileKeys, uploadQueue.removeUploads);
+    }
     const earlierEdits = listMutations().filter(({ sequence }) => sequence < mutation.sequence);
     return removeEntries([...findOwnedMutations(earlierEdits, mutation.recordId), mutation]);
   }

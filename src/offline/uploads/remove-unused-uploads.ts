@@ -18,7 +18,7 @@ export async function removeUnusedUploads(
 ): Promise<void> {
   const usedKeys = new Set(records.flatMap(({ fileKeys = [] }) => fileKeys));
   const fileKeys = Object.keys(uploadQueue.store.getState());
-  await uploadQueue.removeUploads(fileKeys.filter((fileKey) => !usedKeys.has(fileKey)));
+  await uploadQueue.discardUploads(fileKeys.filter((fileKey) => !usedKeys.has(fileKey)));
 
   const usedPaths = new Set(Object.values(uploadQueue.store.getState()).map(({ path }) => path));
   for (const fileName of await fileSystem.listFileNames(scope)) {

@@ -6,7 +6,7 @@ import { BYTES_PER_MEGABYTE, CHUNK_HEADERS } from '@server/features/files/files.
 import { sendUploadRequest, type UploadControls } from './send-upload-request';
 import type { Upload } from './upload';
 
-export const CHUNK_BYTES = 2 * BYTES_PER_MEGABYTE;
+const CHUNK_BYTES = 2 * BYTES_PER_MEGABYTE;
 const PROCESSING_DELAY_MS = 2000;
 
 type UploadSource = Pick<Upload, 'id' | 'purpose' | 'path' | 'sizeBytes'>;

@@ -7,6 +7,8 @@ import { openPersistedCollection, type RecordsById } from '@/stores/persisted-co
 import { getFileExtension } from '@server/features/files/files.rules';
 import { getNextSequence, sortBySequence } from '../sequence';
 import { createTransferScheduler, type TransferContext } from '../transfer-scheduler';
+import type { UserScopes } from '../user-scopes';
+import { openDiscardedFiles } from './discarded-files';
 import { sendUpload } from './send-upload';
 import type { Upload } from './upload';
 
@@ -23,20 +25,23 @@ export interface UploadQueue {
   enqueueUpload(source: UploadSource): Promise<string>;
   /** Sends a failed or uploaded file again, after the files that are waiting. */
   retryUpload(fileKey: string): Promise<void>;
-  /** Cancels the uploads and deletes their copies. */
+  /** Deletes the records and copies of uploads that the server has attached. */
   removeUploads(fileKeys: string[]): Promise<void>;
+  /** Cancels the uploads, and deletes their files on the phone and, unless attached, on the server. */
+  discardUploads(fileKeys: string[]): Promise<void>;
   close(): Promise<void>;
 }
 
 export async function openUploadQueue(
   dependencies: Dependencies,
   api: ApiClient,
-  scope: string,
+  scopes: UserScopes,
   /** Runs when the server has a file, while the queue still has its copy. */
   onUploaded: (upload: Upload, signal: AbortSignal) => Promise<void>,
 ): Promise<UploadQueue> {
   const { connectivity, fileSystem, keyValueStorage } = dependencies.device;
-  const uploads = await openPersistedCollection<Upload>(keyValueStorage, scope);
+  const uploads = await openPersistedCollection<Upload>(keyValueStorage, scopes.uploads);
+  const discardedFiles = await openDiscardedFiles(dependencies.device, api, scopes.discardedFiles);
   const progressStore = createStore<RecordsById<number | undefined>>(() => ({}));
   const offsetsById = new Map<string, number>();
   const listUploads = (): Upload[] => sortBySequence(uploads.listRecords());
@@ -71,6 +76,15 @@ export async function openUploadQueue(
     await uploads.patchRecord(fileKey, getPendingFields());
   }
 
+  async function removeUploads(fileKeys: string[]): Promise<void> {
+    const removedUploads = fileKeys.flatMap((fileKey) => uploads.getRecord(fileKey) ?? []);
+    if (removedUploads.length === 0) return;
+    await uploads.removeRecords(removedUploads.map(({ id }) => id));
+    // A copy that cannot be deleted now is deleted at the next start.
+    for (const { path } of removedUploads)
+      await fileSystem.deleteFile(path).catch(createFailureLogger('delete an upload copy'));
+  }
+
   const scheduler = createTransferScheduler({
     api,
     connectivity,
@@ -89,7 +103,7 @@ export async function openUploadQueue(
     progressStore,
     async enqueueUpload({ uri, purpose, name, mime }) {
       const id = randomUUID();
-      const path = `${scope}/${id}.${getFileExtension(mime)}`;
+      const path = `${scopes.uploads}/${id}.${getFileExtension(mime)}`;
       try {
         await fileSystem.importFile(uri, path);
         const sizeBytes = (await fileSystem.getFileSize(path)) ?? 0;
@@ -109,14 +123,17 @@ export async function openUploadQueue(
       return id;
     },
     retryUpload,
-    async removeUploads(fileKeys) {
-      const removedUploads = fileKeys.flatMap((fileKey) => uploads.getRecord(fileKey) ?? []);
-      if (removedUploads.length === 0) return;
-      await uploads.removeRecords(removedUploads.map(({ id }) => id));
-      // A copy that cannot be deleted now is deleted at the next start.
-      for (const { path } of removedUploads)
-        await fileSystem.deleteFile(path).catch(createFailureLogger('delete an upload copy'));
+    removeUploads,
+    async discardUploads(fileKeys) {
+      const queuedKeys = fileKeys.filter((fileKey) => uploads.getRecord(fileKey));
+      // The requests are aborted first, so that none recreates the file after its deletion.
+      await removeUploads(queuedKeys);
+      for (const fileKey of queuedKeys)
+        await discardedFiles.enqueueDeletion(fileKey).catch(createFailureLogger('discard a file'));
     },
-    close: scheduler.close,
+    close() {
+      discardedFiles.close();
+      return scheduler.close();
+    },
   };
 }

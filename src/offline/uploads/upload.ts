@@ -15,9 +15,12 @@ export interface Upload {
   errorCode: AppErrorCode | null;
 }
 
+/** Not retried automatically, but Retry can help. */
+const RECOVERABLE_CODES: AppErrorCode[] = ['storage_limit_reached', 'unknown'];
+
 /** The server will not accept this file, however often it is sent. */
 export function isRefusedUpload(upload: Upload | undefined): boolean {
   return upload?.errorCode
-    ? !isTransientErrorCode(upload.errorCode) && upload.errorCode !== 'unknown'
+    ? !isTransientErrorCode(upload.errorCode) && !RECOVERABLE_CODES.includes(upload.errorCode)
     : false;
 }

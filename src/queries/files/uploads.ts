@@ -56,12 +56,12 @@ export function useUpload(fileKey: string | null | undefined): UploadState | nul
     name: upload.name,
     sizeBytes: upload.sizeBytes,
     status,
-    label: t(`sync.upload.${status}`),
+    label: t(`sync.upload.${errorCode === 'storage_limit_reached' ? 'storageFull' : status}`),
     errorMessage: errorCode ? describeErrorCode(errorCode) : null,
     percent: Math.floor(sentFraction * 100),
     sentBytes: Math.round(sentFraction * upload.sizeBytes),
     retryUpload: () => (edit ? mutationQueue.retryMutation(edit) : uploadQueue.retryUpload(id)),
     cancelUpload: () =>
-      edit ? mutationQueue.discardMutation(edit) : uploadQueue.removeUploads([id]),
+      edit ? mutationQueue.discardMutation(edit) : uploadQueue.discardUploads([id]),
   };
 }

@@ -4,8 +4,11 @@ import { authenticateRequest } from '../auth-sessions';
 import { Created, definePublicRoute, defineRoute } from '../define-route';
 import { createFileResponse } from './file-response';
 import { storeFile } from './file-storage';
+import { uploadRoutes } from './uploads';
 
 export const fileRoutes = [
+  ...uploadRoutes,
+
   defineRoute('POST /files', async (database, { query: { fileKey }, body }) => {
     const bytes = new Uint8Array(await new Blob([body.file]).arrayBuffer());
     const storedFile = database.files.findRow({ id: fileKey })?.metadata;

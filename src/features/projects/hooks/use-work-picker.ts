@@ -17,7 +17,7 @@ export function useWorkPicker({ id: projectId, ownerId, items }: Project): FileP
   async function addFile({ name, durationSeconds, ...file }: QueuedFile): Promise<unknown> {
     // An import outlasts the screen, whose copy of the project is then out of date.
     const project = findCurrentProject(session, projectId);
-    if (!project) return session.uploadQueue.removeUploads([file.fileKey]);
+    if (!project) return session.uploadQueue.discardUploads([file.fileKey]);
 
     const item = {
       ...file,

@@ -10,7 +10,7 @@ import { useSession } from '@/session/session-context';
 
 /**
  * A student can stop sharing at any time, so a staff member's phone saves none of this data. The
- * code `offline` is replaced because its error state promises a saved copy next time.
+ * code `offline` is replaced because its error state implies that a copy will be saved.
  */
 function readUnsavedData<Data>(request: Promise<{ data?: Data }>): Promise<Data> {
   return readData(request).catch((error: Error) => {
