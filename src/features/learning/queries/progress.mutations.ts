@@ -23,9 +23,12 @@ export const setModuleCompletion: MutationDefinition<ModuleCompletion & { module
       : api.DELETE('/modules/{id}/complete', options);
   },
   getCacheUpdates: (completion) => [
-    createCacheUpdate(DASHBOARD_KEY, (dashboard) =>
-      applyCompletionToDashboard(dashboard, completion),
-    ),
+    {
+      ...createCacheUpdate(DASHBOARD_KEY, (dashboard) =>
+        applyCompletionToDashboard(dashboard, completion),
+      ),
+      isExact: true,
+    },
     createCacheUpdate(getCourseContentKey(completion.courseId), (content) =>
       applyCompletionToContent(content, completion),
     ),
