@@ -1,6 +1,8 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { AppState } from 'react-native';
+import { useAccountNameSync } from '@/features/auth/hooks/use-account-name-sync';
+import { useSessionRevocation } from '@/features/auth/hooks/use-session-revocation';
 import { useSignInRecovery } from '@/features/auth/hooks/use-sign-in-recovery';
 import { useDownloadSync } from '@/features/downloads/hooks/use-download-sync';
 import { useCoursePrefetch } from '@/features/learning/hooks/use-course-prefetch';
@@ -33,6 +35,8 @@ export function BackgroundSync(): ReactElement {
   useDownloadSync();
   useLessonPrefetch();
   useSignInRecovery();
+  useSessionRevocation();
+  useAccountNameSync();
   useEffect(() => onlineManager.setOnline(isOnline), [isOnline]);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {

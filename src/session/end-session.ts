@@ -1,14 +1,16 @@
 import { createFailureLogger } from '@/lib/logger';
 import { deleteScope } from '@/offline/user-scopes';
-import { createApiClient } from '@/services/api-client';
+import { revokeSignedOutSessions } from './revoke-sessions';
 import type { Session } from './session';
 
-/** Revokes the tokens without delaying sign-out. Offline, they are only erased from the phone. */
-async function revokeTokens(session: Session, refreshToken: string): Promise<void> {
-  const { data: tokens } = await createApiClient(session).POST('/auth/refresh', {
-    body: { refreshToken },
-  });
-  if (tokens) await createApiClient(session, async () => tokens.accessToken).POST('/auth/logout');
+/** Deletes `scopes`, the reminders and the stored sign-in. No open session may use `scopes`. */
+export async function removeAccountData({ auth, device }: Session, scopes: string[]): Promise<void> {
+  for (const scope of scopes) {
+    // One file that cannot be deleted must not keep the other data, or the tokens, on the phone.
+    await deleteScope(device, scope).catch(createFailureLogger('delete a storage scope'));
+  }
+  await device.notifications.clearNotifications().catch(createFailureLogger('clear notifications'));
+  await auth.clearSignIn();
 }
 
 /** Signs the user out and deletes their data and reminders from the phone. */
@@ -16,15 +18,10 @@ export async function endSession(
   session: Session,
   { keepsDownloads }: { keepsDownloads: boolean },
 ): Promise<void> {
-  const { auth, device, scopes } = session;
+  const keptScope = keepsDownloads ? session.scopes.downloads : null;
+  const scopes = Object.values(session.scopes).filter((scope) => scope !== keptScope);
   await session.close();
-  for (const scope of Object.values(scopes)) {
-    if (keepsDownloads && scope === scopes.downloads) continue;
-    // One file that cannot be deleted must not keep the other data, or the tokens, on the phone.
-    await deleteScope(device, scope).catch(createFailureLogger('delete a storage scope'));
-  }
-  await device.notifications.clearNotifications().catch(createFailureLogger('clear notifications'));
-  const { tokens } = auth.store.getState();
-  await auth.clearSignIn();
-  if (tokens) revokeTokens(session, tokens.refreshToken).catch(() => undefined);
+  await removeAccountData(session, scopes);
+  // Sign-out does not wait for the server. `useSessionRevocation` repeats a failed attempt.
+  revokeSignedOutSessions(session).catch(() => undefined);
 }

@@ -18,6 +18,8 @@ export interface StoredTokens {
 interface AuthState {
   account: Account | null;
   tokens: StoredTokens | null;
+  /** The refresh tokens of sign-outs that the server has not acknowledged. */
+  unrevokedTokens?: string[];
 }
 
 export interface AuthStore {
@@ -25,7 +27,10 @@ export interface AuthStore {
   saveSignIn(result: AuthResult): Promise<void>;
   /** Stores the result of refreshing `refreshToken`: new tokens, or null when it was rejected. */
   saveRefreshResult(refreshToken: string, tokens: Tokens | null): Promise<void>;
+  renameAccount(id: string, fullName: string): Promise<void>;
+  /** Moves the refresh token to `unrevokedTokens`. */
   clearSignIn(): Promise<void>;
+  removeUnrevokedToken(refreshToken: string): Promise<void>;
 }
 
 const SIGNED_OUT_STATE: AuthState = { account: null, tokens: null };
@@ -63,7 +68,8 @@ export async function openAuthStore(tokenStorage: TokenStorage): Promise<AuthSto
   return {
     store,
     saveSignIn: ({ user: { id, role, email, fullName }, ...tokens }) =>
-      updateState(() => ({
+      updateState((state) => ({
+ ...state,
         account: { id, role, email, fullName },
         tokens: convertToStoredTokens(tokens),
       })),
@@ -73,6 +79,17 @@ export async function openAuthStore(tokenStorage: TokenStorage): Promise<AuthSto
         if (state.tokens?.refreshToken !== refreshToken) return state;
         return { ...state, tokens: tokens && convertToStoredTokens(tokens) };
       }),
-    clearSignIn: () => updateState(() => SIGNED_OUT_STATE),
+    renameAccount: (id, fullName) =>
+      updateState((state) => state.account?.id === id ? { ...state, account: { ...state.account, fullName } } : state),
+    clearSignIn: () =>
+      updateState(({ tokens, unrevokedTokens = [] }) => ({
+        ...SIGNED_OUT_STATE,
+        unrevokedTokens: tokens ? [...unrevokedTokens, tokens.refreshToken] : unrevokedTokens,
+      })),
+    removeUnrevokedToken: (refreshToken) =>
+      updateState((state) => ({
+        ...state,
+        unrevokedTokens: state.unrevokedTokens?.filter((token) => token !== refreshToken),
+      })),
   };
 }

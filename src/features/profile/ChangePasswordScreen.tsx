@@ -13,20 +13,29 @@ import { useFormSubmit } from '@/components/forms/use-form-submit';
 import { FormScrollView } from '@/components/layout/FormScrollView';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { useCredentialCheck } from '@/hooks/use-credential-check';
 import { useToast } from '@/hooks/use-toast';
+import { createFailureLogger } from '@/lib/logger';
 import type { ChangePasswordRequest } from '@/services/generated/api';
+import { revokeTokens } from '@/session/revoke-sessions';
 import { useSession } from '@/session/session-context';
 import { validatePassword } from '@server/features/users/users.rules';
 
 export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { api, account } = useSession();
+  const session = useSession();
+  const { api, account } = session;
+  const checkCredentials = useCredentialCheck();
   const showToast = useToast();
   const form = useForm({ defaultValues: { currentPassword: '', newPassword: '' } });
 
   async function changePassword(body: ChangePasswordRequest): Promise<void> {
-    await api.POST('/me/password', { body });
+    await api.POST('/me/password', { body }).catch(async (error: unknown) => {
+      const credentials = { email: account?.email, password: body.newPassword };
+      const tokens = await checkCredentials(error, credentials);
+      revokeTokens(session, tokens).catch(createFailureLogger('revoke the unused sign-in'));
+    });
     showToast({ message: t('auth.reset.saved') });
     if (navigation.isFocused()) navigation.goBack();
   }

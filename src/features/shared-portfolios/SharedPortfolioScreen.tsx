@@ -1,6 +1,6 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { Screen } from '@/components/layout/Screen';
@@ -17,11 +17,18 @@ export function SharedPortfolioScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useSharedPortfolio(ownerId);
+  const isPrivate = getErrorCode(query.error) === 'not_found';
+
+  // Closes the portfolio's item viewer and PDF reader.
+  useEffect(() => {
+    if (isPrivate && !navigation.isFocused())
+      navigation.dispatch(StackActions.popTo('SharedPortfolio', { ownerId }));
+  }, [navigation, isPrivate, ownerId]);
 
   return (
     <Screen>
       <ScreenHeader />
-      {getErrorCode(query.error) === 'not_found' ? (
+      {isPrivate ? (
         <ScreenScrollView onRefresh={query.refetch}>
           <EmptyState
             icon={Lock}

@@ -106,3 +106,27 @@ it('has no search field while no portfolio is shared', async () => {
   await screen.findByText('No shared portfolios yet');
   expect(screen.queryByLabelText('Search by name or email')).toBeNull();
 });
+
+describe('after a portfolio has become private', () => {
+  it('removes its card from the list', async () => {
+    await renderList();
+    stopSharing();
+
+    await pressButtons(/Asha Verma/);
+    await screen.findByText('This portfolio is private');
+    await pressButtons('Back');
+
+    expect(await screen.findByText('No shared portfolios yet')).toBeOnTheScreen();
+  });
+
+  it('closes its viewer', async () => {
+    await renderList();
+    await pressButtons(/Asha Verma/);
+    await screen.findByText('Jacket');
+    stopSharing();
+
+    await pressButtons('Jacket');
+
+    expect(await screen.findByText('This portfolio is private')).toBeOnTheScreen();
+  });
+});

@@ -68,6 +68,12 @@ export const auth = {
   expiredTitle: 'Please sign in again',
   expiredDescription: 'Your sign-in has expired.',
   workIsKept: 'Your work is kept on this phone: drafts, unsent changes and downloads.',
+  removeAccount: {
+    label: 'Remove from this phone',
+    title: 'Remove this account from the phone?',
+    description: 'Its name, drafts, unsent changes and downloads are deleted from this phone. Nothing is deleted at the institute.',
+    confirm: 'Remove account',
+  },
   useAnotherAccount: 'Use another account',
 
   forgotPassword: 'Forgot password',

@@ -4,6 +4,7 @@ import {
   QueryClient,
   type Query,
   type QueryKey,
+  type QueryObserverOptions,
 } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
 import type { Device } from '@/device/device';
@@ -43,6 +44,11 @@ export interface PersistedCache {
   close(): Promise<void>;
 }
 
+/** False for files and tokens, which never become stale, and for a failed query. */
+function hasMutableData({ state, options }: Query): boolean {
+  return state.status === 'success' && Number.isFinite((options as QueryObserverOptions).staleTime);
+}
+
 export async function openPersistedCache(device: Device, scope: string): Promise<PersistedCache> {
   const storage = createIncrementalStorage(await openQueryStorage(device, scope));
   const writeMutex = new Mutex();
@@ -53,8 +59,11 @@ export async function openPersistedCache(device: Device, scope: string): Promise
     onSuccess: (_data, query) => void saveQuery(query as Query),
     onError(error, query) {
       if (!isAccessErrorCode(getErrorCode(error))) return;
+      const isNewError = query.state.data !== undefined || query.state.errorUpdateCount === 1;
       query.setState({ data: undefined });
       void saveQuery(query as Query);
+      // Any list can hold the record that the user may no longer see.
+      if (isNewError) void queryClient.invalidateQueries({ predicate: hasMutableData }, { cancelRefetch: false });
     },
   });
   const queryClient = new QueryClient({

@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Message } from '@/components/ui/Message';
 import { Notice } from '@/components/ui/Notice';
 import type { Account } from '@/stores/auth.store';
+import { RemoveAccountButton } from './RemoveAccountButton';
 
 export function ExpiredAccount({ account }: { account: Account }): ReactElement {
   const { t } = useTranslation();
@@ -20,6 +21,7 @@ export function ExpiredAccount({ account }: { account: Account }): ReactElement 
         </ListRow>
       </ListGroup>
       <Notice tone="primary" icon={ShieldCheck} message={t('auth.workIsKept')} />
+      <RemoveAccountButton account={account} />
     </>
   );
 }

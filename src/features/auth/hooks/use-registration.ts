@@ -2,6 +2,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormSubmit } from '@/components/forms/use-form-submit';
 import type { AsyncAction } from '@/hooks/use-async-action';
+import { useCredentialCheck } from '@/hooks/use-credential-check';
 import { useDraftForm, type RestoredDraft } from '@/hooks/use-draft-form';
 import { useOnLeave } from '@/hooks/use-on-leave';
 import { createFailureLogger } from '@/lib/logger';
@@ -24,6 +25,7 @@ interface Registration {
 export function useRegistration(programmeInterest: ProgrammeInterest): Registration {
   const { t } = useTranslation();
   const session = useSession();
+  const checkCredentials = useCredentialCheck();
   const { form, restoredDraft } = useDraftForm<RegistrationValues>('registration', {
     fullName: '',
     email: '',
@@ -40,7 +42,8 @@ export function useRegistration(programmeInterest: ProgrammeInterest): Registrat
   });
 
   async function registerStudent(body: RegistrationValues): Promise<void> {
-    await startSession(session, await readData(session.api.POST('/auth/register', { body })));
+    const result = await readData(session.api.POST('/auth/register', { body })).catch((error: unknown) => checkCredentials(error, body));
+    await startSession(session, result);
   }
 
   const messages = t('auth.fieldErrors', { returnObjects: true });

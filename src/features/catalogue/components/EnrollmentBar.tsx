@@ -2,7 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomBar } from '@/components/layout/BottomBar';
+import { ErrorNotice } from '@/components/layout/ErrorNotice';
 import { Button } from '@/components/ui/Button';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useIsStudent } from '@/hooks/use-role';
+import { useDashboard } from '@/queries/dashboard/dashboard';
 import type { Course, DashboardEnrollment } from '@/services/generated/api';
 import { ApplyAction } from './ApplyAction';
 import { StatusRow } from './StatusRow';
@@ -17,6 +22,9 @@ interface EnrollmentBarProps {
 function EnrollmentAction({ course, enrollment, hasAccess }: EnrollmentBarProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isStudent = useIsStudent();
+  const isOnline = useIsOnline();
+  const dashboard = useDashboard();
 
   if (hasAccess) {
     return (
@@ -37,6 +45,10 @@ function EnrollmentAction({ course, enrollment, hasAccess }: EnrollmentBarProps)
       </StatusRow>
     );
   }
+  // Only the dashboard shows that a student has no enrollment. Offline, Apply is disabled.
+  if (dashboard.error && (isOnline || !dashboard.data))
+    return <ErrorNotice error={dashboard.error} onRetry={dashboard.refetch} />;
+  if (isStudent && !dashboard.data) return <Skeleton className="h-[52px] rounded-full" />;
   return <ApplyAction course={course} enrollmentStatus={enrollment?.status} />;
 }
 

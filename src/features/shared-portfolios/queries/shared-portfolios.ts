@@ -44,6 +44,8 @@ export function useSharedPortfolio(ownerId: string): SavedQuery<SharedPortfolio>
           headers: NO_STORE_HEADERS,
         }),
       ),
+    // Opening or closing an item checks that the portfolio is still shared.
+    staleTime: 0,
     gcTime: 0,
     meta: { isMemoryOnly: true },
   });
