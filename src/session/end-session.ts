@@ -4,7 +4,10 @@ import { revokeSignedOutSessions } from './revoke-sessions';
 import type { Session } from './session';
 
 /** Deletes `scopes`, the reminders and the stored sign-in. No open session may use `scopes`. */
-export async function removeAccountData({ auth, device }: Session, scopes: string[]): Promise<void> {
+export async function removeAccountData(
+  { auth, device }: Session,
+  scopes: string[],
+): Promise<void> {
   for (const scope of scopes) {
     // One file that cannot be deleted must not keep the other data, or the tokens, on the phone.
     await deleteScope(device, scope).catch(createFailureLogger('delete a storage scope'));

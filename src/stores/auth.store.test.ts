@@ -37,7 +37,11 @@ it('ignores a refresh that finishes after sign-out', async () => {
 
   await auth.saveRefreshResult('refresh-1', SECOND_TOKENS);
 
-  expect(await readStateAfterRestart()).toEqual({ account: null, tokens: null, unrevokedTokens: ['refresh-1'] });
+  expect(await readStateAfterRestart()).toEqual({
+    account: null,
+    tokens: null,
+    unrevokedTokens: ['refresh-1'],
+  });
 });
 
 it('ignores the rejection of an earlier sign-in’s token', async () => {

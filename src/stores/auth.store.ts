@@ -69,7 +69,7 @@ export async function openAuthStore(tokenStorage: TokenStorage): Promise<AuthSto
     store,
     saveSignIn: ({ user: { id, role, email, fullName }, ...tokens }) =>
       updateState((state) => ({
- ...state,
+        ...state,
         account: { id, role, email, fullName },
         tokens: convertToStoredTokens(tokens),
       })),
@@ -80,7 +80,9 @@ export async function openAuthStore(tokenStorage: TokenStorage): Promise<AuthSto
         return { ...state, tokens: tokens && convertToStoredTokens(tokens) };
       }),
     renameAccount: (id, fullName) =>
-      updateState((state) => state.account?.id === id ? { ...state, account: { ...state.account, fullName } } : state),
+      updateState((state) =>
+        state.account?.id === id ? { ...state, account: { ...state.account, fullName } } : state,
+      ),
     clearSignIn: () =>
       updateState(({ tokens, unrevokedTokens = [] }) => ({
         ...SIGNED_OUT_STATE,

@@ -32,7 +32,11 @@ it('removes an expired account’s name and files from the phone', async () => {
 
   await pressButtons('Remove from this phone', 'Remove account');
 
-  await waitFor(() => expect(screen.queryByText('Your sign-in has expired.', { includeHiddenElements: true })).not.toBeOnTheScreen());
+  await waitFor(() =>
+    expect(
+      screen.queryByText('Your sign-in has expired.', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen(),
+  );
   expect(await readStoredText(device)).not.toContain('Asha');
   expect(await device.tokenStorage.readValue()).not.toContain('Asha');
 });

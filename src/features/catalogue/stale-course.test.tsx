@@ -11,7 +11,11 @@ it('offers Retry instead of Apply when the student’s enrollments did not load'
   createTestEnrollment(api, { student, course });
   api.failRequests('GET /dashboard', { code: 'internal_error' });
 
-  await renderApp({ api, user: student, route: { name: 'CourseDetail', params: { courseId: course.id } } });
+  await renderApp({
+    api,
+    user: student,
+    route: { name: 'CourseDetail', params: { courseId: course.id } },
+  });
 
   expect(await screen.findByRole('button', { name: /Retry/ })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Apply/ })).toBeNull();

@@ -71,7 +71,8 @@ export const auth = {
   removeAccount: {
     label: 'Remove from this phone',
     title: 'Remove this account from the phone?',
-    description: 'Its name, drafts, unsent changes and downloads are deleted from this phone. Nothing is deleted at the institute.',
+    description:
+      'Its name, drafts, unsent changes and downloads are deleted from this phone. Nothing is deleted at the institute.',
     confirm: 'Remove account',
   },
   useAnotherAccount: 'Use another account',

@@ -63,7 +63,8 @@ export async function openPersistedCache(device: Device, scope: string): Promise
       query.setState({ data: undefined });
       void saveQuery(query as Query);
       // Any list can hold the record that the user may no longer see.
-      if (isNewError) void queryClient.invalidateQueries({ predicate: hasMutableData }, { cancelRefetch: false });
+      if (isNewError)
+        void queryClient.invalidateQueries({ predicate: hasMutableData }, { cancelRefetch: false });
     },
   });
   const queryClient = new QueryClient({

@@ -23,7 +23,11 @@ export function RemoveAccountButton({ account }: { account: Account }): ReactEle
 
   return (
     <>
-      <TextButton label={t('auth.removeAccount.label')} onPress={() => setIsSheetOpen(true)} className="self-center" />
+      <TextButton
+        label={t('auth.removeAccount.label')}
+        onPress={() => setIsSheetOpen(true)}
+        className="self-center"
+      />
       <ConfirmSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}

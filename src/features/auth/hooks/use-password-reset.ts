@@ -40,11 +40,13 @@ export function usePasswordReset(token: string): PasswordReset {
 
   async function resetPassword({ password }: { password: string }): Promise<void> {
     const body = { token, password };
-    const { id, email } = await readData(visitorApi.POST('/auth/reset', { body })).catch(async (error: unknown) => {
-      const result = await checkCredentials(error, { email: linkCheck.data?.email, password });
-      revokeTokens(session, result).catch(createFailureLogger('revoke the unused sign-in'));
-      return result.user;
-    });
+    const { id, email } = await readData(visitorApi.POST('/auth/reset', { body })).catch(
+      async (error: unknown) => {
+        const result = await checkCredentials(error, { email: linkCheck.data?.email, password });
+        revokeTokens(session, result).catch(createFailureLogger('revoke the unused sign-in'));
+        return result.user;
+      },
+    );
     if (id === session.account?.id) {
       // The reset has revoked this phone's session too. Without a new one, Sign in opens next.
       await readData(visitorApi.POST('/auth/login', { body: { email, password } }))

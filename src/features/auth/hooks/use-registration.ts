@@ -42,7 +42,9 @@ export function useRegistration(programmeInterest: ProgrammeInterest): Registrat
   });
 
   async function registerStudent(body: RegistrationValues): Promise<void> {
-    const result = await readData(session.api.POST('/auth/register', { body })).catch((error: unknown) => checkCredentials(error, body));
+    const result = await readData(session.api.POST('/auth/register', { body })).catch(
+      (error: unknown) => checkCredentials(error, body),
+    );
     await startSession(session, result);
   }
 
