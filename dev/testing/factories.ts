@@ -1,6 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { subSeconds } from 'date-fns/subSeconds';
 import { getToday } from '@/lib/dates';
+import { getPhoneTimeZone } from '@/lib/time-zone';
+import { MILESTONE_DEFAULTS } from '@server/features/milestones/milestones.rules';
 import { formatCourse } from '../fakes/api/resources/courses';
 import { storeFile } from '../fakes/api/resources/file-storage';
 import { buildMaterialRow, formatMaterial } from '../fakes/api/resources/materials';
@@ -70,7 +72,12 @@ export function createTestModule(api, { course, materials = [], ...values }) {
 }
 
 export function createTestMilestone({ database }, { course, ...values }) {
-  const defaults = { courseId: course.id, moduleId: null, title: 'First toile review', dueWeek: 2 };
+  const defaults = {
+    ...MILESTONE_DEFAULTS,
+    courseId: course.id,
+    title: 'First toile review',
+    dueWeek: 2,
+  };
   return formatMilestone(database, database.milestones.insertRow({ ...defaults, ...values }));
 }
 
@@ -84,6 +91,7 @@ export function createTestCourse(api, { modules = [], ...values } = {}) {
     durationWeeks: 12,
     coverKey: null,
     intakeDate: getToday(),
+    timeZone: getPhoneTimeZone(),
     seatLimit: 16,
     published: true,
     createdBy: null,

@@ -1,6 +1,7 @@
 import { accountRoutes } from './features/account/account.routes.ts';
 import { authRoutes } from './features/auth/auth.routes.ts';
 import { catalogueRoutes } from './features/catalogue/catalogue.routes.ts';
+import { commentRoutes } from './features/comments/comments.routes.ts';
 import { courseContentRoutes } from './features/course-content/course-content.routes.ts';
 import { courseRoutes } from './features/courses/courses.routes.ts';
 import { dashboardRoutes } from './features/dashboard/dashboard.routes.ts';
@@ -21,6 +22,8 @@ import { progressRoutes } from './features/progress/progress.routes.ts';
 import { projectRoutes } from './features/projects/projects.routes.ts';
 import { recoveryRoutes } from './features/recovery/recovery.routes.ts';
 import { rosterRoutes } from './features/roster/roster.routes.ts';
+import { milestoneRosterRoutes } from './features/submissions/milestone-roster.routes.ts';
+import { submissionRoutes } from './features/submissions/submissions.routes.ts';
 import { userRoutes } from './features/users/users.routes.ts';
 import type { Route } from './http/define-route.ts';
 
@@ -49,4 +52,7 @@ export const routes: Route[] = [
   ...rosterRoutes,
   ...projectRoutes,
   ...portfolioRoutes,
+  ...submissionRoutes,
+  ...milestoneRosterRoutes,
+  ...commentRoutes,
 ];

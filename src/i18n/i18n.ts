@@ -3,6 +3,7 @@ import { initReactI18next } from 'react-i18next';
 import { account } from './en/account';
 import { auth } from './en/auth';
 import { catalogue } from './en/catalogue';
+import { comments } from './en/comments';
 import { common } from './en/common';
 import { conflicts } from './en/conflicts';
 import { dashboard } from './en/dashboard';
@@ -27,6 +28,7 @@ const en = {
     account,
     auth,
     catalogue,
+    comments,
     common,
     conflicts,
     dashboard,

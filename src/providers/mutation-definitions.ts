@@ -13,9 +13,11 @@ import { profileMutations } from '@/queries/profile/profile.mutations';
 import { milestoneProgressMutations } from '@/queries/progress/milestone-progress.mutations';
 import { projectMutations } from '@/queries/projects/projects.mutations';
 import { workItemMutations } from '@/queries/projects/work-items.mutations';
+import { commentMutations } from '@/queries/submissions/comments.mutations';
 
 /** Every type of queueable edit. The queue finds a stored entry's definition here by its `type`. */
 export const mutationDefinitions: MutationDefinition<unknown>[] = [
+  ...commentMutations,
   ...courseMutations,
   ...gradeMutations,
   ...materialMutations,

@@ -1,5 +1,6 @@
 import type {
   AcademicRecord,
+  Comment,
   Course,
   Enrollment,
   Material,
@@ -10,6 +11,7 @@ import type {
   Portfolio,
   Project,
   StoredFile,
+  Submission,
   User,
   WorkItem,
 } from '@/services/generated/api';
@@ -22,7 +24,17 @@ export type MaterialRow = Pick<
   Material,
   'id' | 'moduleId' | 'order' | 'type' | 'title' | 'fileKey' | 'url' | 'body'
 >;
-export type MilestoneRow = Omit<Milestone, 'dueDate'>;
+export type MilestoneRow = Omit<Milestone, 'dueDate' | 'deadline' | 'images'>;
+export type SubmissionRow = Omit<
+  Submission,
+  | 'courseId'
+  | 'milestoneTitle'
+  | 'studentName'
+  | 'firstSubmittedAt'
+  | 'deadline'
+  | 'isLate'
+  | 'comments'
+>;
 export type EnrollmentRow = Omit<Enrollment, 'progressPct'>;
 export type NoteRow = Note & { ownerId: string };
 export type PositionRow = MaterialPosition & { id: string; userId: string; courseId: string };
@@ -43,6 +55,7 @@ export class FakeDatabase {
 
   accessTokens = new Table<{ id: string; sessionId: string; expiresAt: number }>();
   authSessions = new Table<{ id: string; userId: string }>();
+  comments = new Table<Comment>();
   completions = new Table<CompletionRow>();
   courses = new Table<CourseRow>();
   enrollments = new Table<EnrollmentRow>();
@@ -55,6 +68,7 @@ export class FakeDatabase {
   portfolios = new Table<PortfolioRow>();
   positions = new Table<PositionRow>();
   projects = new Table<ProjectRow>();
+  submissions = new Table<SubmissionRow>();
   users = new Table<UserRow>();
   workItems = new Table<WorkItemRow>();
 }

@@ -1,6 +1,7 @@
 import type { Route } from './define-route';
 import { accountRoutes } from './resources/account';
 import { authRoutes } from './resources/auth';
+import { commentRoutes } from './resources/comments';
 import { courseContentRoutes } from './resources/course-content';
 import { courseCopyRoutes } from './resources/course-copies';
 import { courseRoutes } from './resources/courses';
@@ -9,6 +10,7 @@ import { enrollmentRoutes } from './resources/enrollments';
 import { fileRoutes } from './resources/files';
 import { gradeRoutes } from './resources/grades';
 import { materialRoutes } from './resources/materials';
+import { milestoneRosterRoutes } from './resources/milestone-roster';
 import { milestoneRoutes } from './resources/milestones';
 import { moduleRoutes } from './resources/modules';
 import { noteRoutes } from './resources/notes';
@@ -17,12 +19,14 @@ import { positionRoutes } from './resources/positions';
 import { progressRoutes } from './resources/progress';
 import { projectRoutes } from './resources/projects';
 import { rosterRoutes } from './resources/roster';
+import { submissionRoutes } from './resources/submissions';
 import { userRoutes } from './resources/users';
 import { workItemRoutes } from './resources/work-items';
 
 export const ROUTES: Route[] = [
   ...accountRoutes,
   ...authRoutes,
+  ...commentRoutes,
   ...courseContentRoutes,
   ...courseCopyRoutes,
   ...courseRoutes,
@@ -31,6 +35,7 @@ export const ROUTES: Route[] = [
   ...fileRoutes,
   ...gradeRoutes,
   ...materialRoutes,
+  ...milestoneRosterRoutes,
   ...milestoneRoutes,
   ...moduleRoutes,
   ...noteRoutes,
@@ -39,6 +44,7 @@ export const ROUTES: Route[] = [
   ...progressRoutes,
   ...projectRoutes,
   ...rosterRoutes,
+  ...submissionRoutes,
   ...userRoutes,
   ...workItemRoutes,
 ];

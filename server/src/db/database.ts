@@ -4,6 +4,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { runTransaction } from './run-transaction.ts';
 import * as auth from './schema/auth.ts';
+import * as comments from './schema/comments.ts';
 import * as courses from './schema/courses.ts';
 import * as enrollments from './schema/enrollments.ts';
 import * as files from './schema/files.ts';
@@ -11,6 +12,7 @@ import * as portfolios from './schema/portfolios.ts';
 import * as projects from './schema/projects.ts';
 import * as relations from './schema/relations.ts';
 import * as study from './schema/study.ts';
+import * as submissions from './schema/submissions.ts';
 import * as users from './schema/users.ts';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -25,6 +27,7 @@ const PLANNER_SETTINGS = 'set random_page_cost = 1.1; set jit = off';
 
 const schema = {
   ...auth,
+  ...comments,
   ...courses,
   ...enrollments,
   ...files,
@@ -32,6 +35,7 @@ const schema = {
   ...projects,
   ...relations,
   ...study,
+  ...submissions,
   ...users,
 };
 

@@ -49,9 +49,16 @@ export const errorSchema = z
   .meta({ id: 'ErrorResponse' });
 
 /** Zod checks each element before the length, so an oversized list is truncated first. */
-export function createIdListSchema(maxLength: number): z.ZodType<string[]> {
+export function createListSchema<Item>(
+  itemSchema: z.ZodType<Item>,
+  { min = 0, max }: { min?: number; max: number },
+): z.ZodType<Item[], Item[]> {
   return z.preprocess(
-    (value) => (Array.isArray(value) ? value.slice(0, maxLength + 1) : value),
-    z.array(idSchema).max(maxLength),
+    (value: Item[]) => (Array.isArray(value) ? value.slice(0, max + 1) : value),
+    z.array(itemSchema).min(min).max(max),
   );
+}
+
+export function createIdListSchema(maxLength: number): z.ZodType<string[]> {
+  return createListSchema(idSchema, { max: maxLength });
 }

@@ -4,7 +4,15 @@ import { formatDate } from '@/lib/dates';
 import type { Level, ProgrammeInterest, ProjectStatus } from '@/services/generated/api';
 
 const SINGLE_LINE_FIELDS = ['title', 'label', 'fullName', 'phone', 'url'];
-const MULTILINE_FIELDS = ['body', 'description', 'summary', 'bio', 'caption', 'remarks'];
+const MULTILINE_FIELDS = [
+  'body',
+  'description',
+  'summary',
+  'bio',
+  'caption',
+  'remarks',
+  'instructions',
+];
 
 /** For the fields whose stored value is not what the user reads. */
 const FORMATTERS_BY_FIELD: Record<string, (value: never) => string> = {

@@ -1,7 +1,8 @@
 import { t } from 'i18next';
-import { countDaysUntil } from '@/lib/dates';
+import { countDaysUntil, getToday } from '@/lib/dates';
 import type { StudentMilestone } from '@/services/generated/api';
 import type { Tone } from '@/theme/tones';
+import { isPastDue } from '@server/features/submissions/submissions.rules';
 
 /** Includes today, as the schedule's row of days does. */
 const DUE_SOON_DAYS = 7;
@@ -15,11 +16,10 @@ export const MILESTONE_TONES: Record<MilestoneStatus, Tone> = {
   done: 'primary',
 };
 
-export function getMilestoneStatus({ dueDate, completedAt }: StudentMilestone): MilestoneStatus {
-  if (completedAt) return 'done';
-  const dayCount = countDaysUntil(dueDate);
-  if (dayCount < 0) return 'overdue';
-  return dayCount < DUE_SOON_DAYS ? 'soon' : 'later';
+export function getMilestoneStatus(milestone: StudentMilestone): MilestoneStatus {
+  if (milestone.completedAt) return 'done';
+  if (isPastDue(milestone, getToday())) return 'overdue';
+  return countDaysUntil(milestone.dueDate) < DUE_SOON_DAYS ? 'soon' : 'later';
 }
 
 /** Describes `dueDate` from today: "tomorrow", "in 6 days", "3 days ago". */

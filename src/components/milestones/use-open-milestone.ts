@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Milestone } from '@/services/generated/api';
+import type { StudentMilestone } from '@/services/generated/api';
 
 /** Opens the screen on which a milestone is completed: its module, or else its day in the schedule. */
-export function useOpenMilestone(): (milestone: Milestone) => void {
+export function useOpenMilestone(): (milestone: StudentMilestone) => void {
   const navigation = useNavigation();
   return ({ courseId, moduleId, dueDate }) => {
     if (moduleId) navigation.navigate('Module', { courseId, moduleId });

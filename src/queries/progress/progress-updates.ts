@@ -47,12 +47,14 @@ function updateModules<Module extends DashboardModule>(
   );
 }
 
-function updateMilestones(
-  milestones: StudentMilestone[],
+function updateMilestones<Milestone extends StudentMilestone>(
+  milestones: Milestone[],
   completion: ModuleCompletion,
-): StudentMilestone[] {
+): Milestone[] {
   return milestones.map((milestone) =>
-    milestone.moduleId === completion.moduleId ? setCompletedAt(milestone, completion) : milestone,
+    milestone.moduleId === completion.moduleId && !milestone.requiresSubmission
+      ? setCompletedAt(milestone, completion)
+      : milestone,
   );
 }
 

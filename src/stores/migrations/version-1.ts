@@ -1,4 +1,5 @@
 import { addExpectedValues } from './add-expected-values';
+import { addMilestoneDefaults } from './add-milestone-defaults';
 import { addStaffWithdrawal } from './add-staff-withdrawal';
 import { declareCopiedCourse } from './declare-copied-course';
 import { declareDraftFileKeys, declarePreferenceFileKeys } from './declare-file-keys';
@@ -8,6 +9,7 @@ import type { Migration } from './migration';
 export const VERSION_1_MIGRATIONS: Migration[] = [
   // Saved responses
   addStaffWithdrawal,
+  ...addMilestoneDefaults,
   // Drafts, preferences and queues
   ...addExpectedValues,
   declareCopiedCourse,

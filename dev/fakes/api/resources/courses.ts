@@ -41,7 +41,13 @@ export const courseRoutes = [
   })),
 
   defineRoute('POST /courses', (database, { user, body }) => {
-    const defaults = { description: '', coverKey: null, published: false, createdBy: user.id };
+    const defaults = {
+      description: '',
+      coverKey: null,
+      timeZone: null,
+      published: false,
+      createdBy: user.id,
+    };
     return createRowOnce(database.courses, { ...defaults, ...body }, (row) =>
       formatCourse(database, row),
     );

@@ -3,7 +3,13 @@ import { defineRoute } from '../define-route';
 
 export const gradeRoutes = [
   defineRoute('POST /enrollments/{id}/grades', ({ grades }, { user, params, body }) => {
-    const defaults = { remarks: null, recordedBy: user.id, recordedAt: new Date().toISOString() };
+    const defaults = {
+      remarks: null,
+      milestoneId: null,
+      recordedBy: user.id,
+      recordedByName: user.fullName,
+      recordedAt: new Date().toISOString(),
+    };
     return createRowOnce(grades, { ...defaults, ...body, enrollmentId: params.id });
   }),
 

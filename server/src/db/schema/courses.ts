@@ -34,6 +34,8 @@ export const courses = pgTable(
     durationWeeks: integer().notNull(),
     coverKey: uuid().references(() => files.key),
     intakeDate: date().notNull(),
+    /** An IANA name. */
+    timeZone: text(),
     seatLimit: integer().notNull(),
     seatsTaken: integer().notNull().default(0),
     seatsLeft: integer()
@@ -131,11 +133,37 @@ export const milestones = pgTable(
       .references(() => courses.id, { onDelete: 'cascade' }),
     title: text().notNull(),
     dueWeek: integer().notNull(),
+    dueDay: integer().notNull().default(7),
+    /** `HH:mm` in the course's `timeZone`. */
+    dueTime: text(),
+    /** Written by `updateDeadlines`. */
+    deadline: createTimestampColumn(),
     moduleId: uuid().references(() => modules.id, { onDelete: 'set null' }),
+    instructions: text(),
+    requiresSubmission: boolean().notNull().default(false),
+    creationOrder: integer().generatedByDefaultAsIdentity(),
   },
   (table) => [
     index().on(table.courseId),
     index().on(table.moduleId),
     check('milestones_due_week_range', sql`${table.dueWeek} between 1 and 156`),
+    check('milestones_due_day_range', sql`${table.dueDay} between 1 and 7`),
+  ],
+);
+
+/** The stored images that a milestone's `instructions` refer to as `/files/<fileKey>`. */
+export const milestoneImages = pgTable(
+  'milestone_images',
+  {
+    milestoneId: uuid()
+      .notNull()
+      .references(() => milestones.id, { onDelete: 'cascade' }),
+    fileKey: uuid()
+      .notNull()
+      .references(() => files.key),
+  },
+  (table) => [
+    primaryKey({ columns: [table.milestoneId, table.fileKey] }),
+    index().on(table.fileKey),
   ],
 );

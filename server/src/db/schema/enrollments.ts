@@ -100,11 +100,16 @@ export const academicRecords = pgTable(
     enrollmentId: uuid()
       .notNull()
       .references(() => enrollments.id, { onDelete: 'cascade' }),
+    milestoneId: uuid().references(() => milestones.id, { onDelete: 'set null' }),
     label: text().notNull(),
     grade: gradeEnum().notNull(),
     remarks: text(),
     recordedBy: uuid().references(() => users.id, { onDelete: 'set null' }),
     recordedAt: createTimestampColumn().notNull().defaultNow(),
   },
-  (table) => [index().on(table.enrollmentId), index().on(table.recordedBy)],
+  (table) => [
+    index().on(table.enrollmentId),
+    index().on(table.recordedBy),
+    index().on(table.milestoneId),
+  ],
 );

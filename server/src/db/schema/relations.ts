@@ -1,5 +1,12 @@
 import { relations } from 'drizzle-orm';
-import { courses, materialImages, materials, milestones, modules } from './courses.ts';
+import {
+  courses,
+  materialImages,
+  materials,
+  milestoneImages,
+  milestones,
+  modules,
+} from './courses.ts';
 import { academicRecords, enrollments, milestoneProgress, moduleProgress } from './enrollments.ts';
 import { materialPositions } from './study.ts';
 import { users } from './users.ts';
@@ -27,8 +34,16 @@ export const materialImageRelations = relations(materialImages, ({ one }) => ({
   material: one(materials, { fields: [materialImages.materialId], references: [materials.id] }),
 }));
 
-export const milestoneRelations = relations(milestones, ({ one }) => ({
+export const milestoneRelations = relations(milestones, ({ one, many }) => ({
   course: one(courses, { fields: [milestones.courseId], references: [courses.id] }),
+  images: many(milestoneImages),
+}));
+
+export const milestoneImageRelations = relations(milestoneImages, ({ one }) => ({
+  milestone: one(milestones, {
+    fields: [milestoneImages.milestoneId],
+    references: [milestones.id],
+  }),
 }));
 
 export const enrollmentRelations = relations(enrollments, ({ one, many }) => ({

@@ -3,20 +3,12 @@ import type { Transaction } from '../../db/database.ts';
 import { files } from '../../db/schema/files.ts';
 import { portfolioItems, portfolios } from '../../db/schema/portfolios.ts';
 import { projects, workItems } from '../../db/schema/projects.ts';
-import { createExportedFile, type ExportedFile } from './exported-file.ts';
-
-/** A directory name holds 255 bytes, and a character takes up to 4. */
-const MAX_DIRECTORY_TITLE_LENGTH = 60;
-
-function formatOrdinal(index: number): string {
-  return String(index + 1).padStart(2, '0');
-}
-
-/** Letters and digits are valid on every file system, and the ordinal makes the name unique. */
-function createDirectoryName(index: number, title: string): string {
-  const characters = Array.from(title.replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ').trim());
-  return `${formatOrdinal(index)} ${characters.slice(0, MAX_DIRECTORY_TITLE_LENGTH).join('')}`.trim();
-}
+import {
+  createDirectoryName,
+  createExportedFile,
+  formatOrdinal,
+  type ExportedFile,
+} from './exported-file.ts';
 
 export async function readProjects(
   transaction: Transaction,

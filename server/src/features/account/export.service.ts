@@ -6,6 +6,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { requireRecord } from '../../http/api-error.ts';
 import { userColumns } from '../users/users.columns.ts';
 import { readStudyRecords } from './export-study.query.ts';
+import { readSubmissions } from './export-submissions.query.ts';
 import { readPortfolio, readProjects } from './export-work.query.ts';
 import { createExportedFile, type ExportedFile } from './exported-file.ts';
 
@@ -22,14 +23,17 @@ async function readAccount(transaction: Transaction, userId: string): Promise<Ac
     .where(eq(users.id, userId));
   const { profile, photo } = requireRecord(account, 'user', userId);
   const work = await readProjects(transaction, userId);
+  const submissions = await readSubmissions(transaction, userId);
+  const photoFiles = photo ? [createExportedFile(photo, 'profile-photo')] : [];
   return {
     records: {
       profile,
       ...(await readStudyRecords(transaction, userId)),
       projects: work.records,
+      submissions: submissions.records,
       portfolio: await readPortfolio(transaction, userId),
     },
-    files: photo ? [createExportedFile(photo, 'profile-photo'), ...work.files] : work.files,
+    files: [...photoFiles, ...work.files, ...submissions.files],
   };
 }
 

@@ -21,6 +21,8 @@ import { files, uploads } from '../../db/schema/files.ts';
 import { portfolioItems, portfolios } from '../../db/schema/portfolios.ts';
 import { projects, workItems } from '../../db/schema/projects.ts';
 import { materialPositions, notes } from '../../db/schema/study.ts';
+import { comments } from '../../db/schema/comments.ts';
+import { submissionItems, submissions } from '../../db/schema/submissions.ts';
 
 interface PersonalTable {
   /** The foreign key to the user, or to the user's record, that a row belongs to. */
@@ -43,10 +45,13 @@ export const CASCADING_TABLES: PersonalTable[] = [
   { ownerColumn: workItems.ownerId, exportPath: 'projects[0].items[0]' },
   { ownerColumn: portfolios.ownerId, exportPath: 'portfolio.id' },
   { ownerColumn: portfolioItems.portfolioId, exportPath: 'portfolio.itemIds[0]' },
+  { ownerColumn: submissionItems.submissionId, exportPath: 'submissions[0].items[0]' },
+  { ownerColumn: comments.submissionId, exportPath: 'submissions[0].comments[0]' },
 ];
 
 /** An enrollment remains after its student is deleted, so `deleteAccount` deletes these rows. */
 export const ENROLLMENT_TABLES: PersonalTable[] = [
+  { ownerColumn: submissions.enrollmentId, exportPath: 'submissions[0]' },
   { ownerColumn: academicRecords.enrollmentId, exportPath: 'enrollments[0].grades[0]' },
   { ownerColumn: moduleProgress.enrollmentId, exportPath: 'enrollments[0].completedModules[0]' },
   {
@@ -58,7 +63,9 @@ export const ENROLLMENT_TABLES: PersonalTable[] = [
 /** Foreign keys to `users` that become null, because the institute keeps their rows. */
 export const ANONYMIZED_COLUMNS: PgColumn[] = [
   academicRecords.recordedBy,
+  comments.authorId,
   courses.createdBy,
   enrollments.studentId,
   files.uploaderId,
+  submissions.reviewerId,
 ];

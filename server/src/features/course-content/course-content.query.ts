@@ -16,7 +16,11 @@ import { courseColumns } from '../courses/courses.columns.ts';
 import { enrollmentColumns } from '../enrollments/enrollments.columns.ts';
 import type { Enrollment } from '../enrollments/enrollments.schemas.ts';
 import { materialColumns, outlineMaterialColumns } from '../materials/materials.columns.ts';
-import { milestoneColumns, studentMilestoneColumns } from '../milestones/milestones.columns.ts';
+import {
+  milestoneColumns,
+  milestoneOrder,
+  studentMilestoneColumns,
+} from '../milestones/milestones.columns.ts';
 import { positionColumns } from '../positions/positions.columns.ts';
 import { milestoneCompletedAt, moduleCompletedAt } from '../progress/progress.columns.ts';
 import { defineCourseQuery } from './define-course-query.ts';
@@ -53,7 +57,7 @@ function buildMilestoneArray<Fields extends Columns>(
     selectJsonObjects(columns)
       .from(milestones)
       .where(and(eq(milestones.courseId, courses.id), filter))
-      .orderBy(milestones.dueWeek, milestones.id),
+      .orderBy(milestoneOrder),
   );
 }
 
@@ -96,7 +100,7 @@ export const getCourseContentQuery = defineCourseQuery(
       completedAt,
       materials: buildMaterialArray(materialColumns),
     }),
-    milestones: buildMilestoneArray(studentMilestoneColumns),
+    milestones: buildMilestoneArray({ ...milestoneColumns, ...studentMilestoneColumns }),
     positions: buildJsonArray(studentPositions),
   }),
 );

@@ -3,7 +3,7 @@ import { idSchema, timestampSchema } from '../../http/common.schemas.ts';
 import { courseSchema } from '../courses/courses.schemas.ts';
 import { enrollmentSchema } from '../enrollments/enrollments.schemas.ts';
 import { materialSchema } from '../materials/materials.schemas.ts';
-import { milestoneSchema, studentMilestoneSchema } from '../milestones/milestones.schemas.ts';
+import { contentMilestoneSchema, milestoneSchema } from '../milestones/milestones.schemas.ts';
 import { moduleSchema } from '../modules/modules.schemas.ts';
 import { materialPositionSchema } from '../positions/positions.schemas.ts';
 import { MAX_LESSON_BATCH_SIZE } from './course-content.rules.ts';
@@ -17,7 +17,7 @@ export const courseContentSchema = z
     course: courseSchema,
     enrollment: enrollmentSchema.nullable().meta({ description: 'Null for staff' }),
     modules: z.array(contentModuleSchema),
-    milestones: z.array(studentMilestoneSchema),
+    milestones: z.array(contentMilestoneSchema),
     positions: z
       .array(materialPositionSchema)
       .meta({ description: 'Of the materials that the user has opened' }),

@@ -4,17 +4,18 @@ import { ApiError } from '../../http/api-error.ts';
 import { attachFile } from '../files/file-references.service.ts';
 
 interface CourseFileReference {
-  field: 'coverKey' | 'fileKey' | 'body';
+  field: 'coverKey' | 'fileKey' | 'body' | 'instructions';
   fileKey: string;
   userId: string;
 }
 
-/** Attaches a cover or a material's file. A refusal names the request `field` that held its key. */
+/** Attaches a file to a course's record. A refusal names the request `field` that held its key. */
 export async function attachCourseFile(
   transaction: Transaction,
   { field, fileKey, userId }: CourseFileReference,
 ): Promise<FileRow> {
-  const purpose = field === 'coverKey' ? 'cover' : 'material';
+  // The purpose `cover` accepts only images.
+  const purpose = field === 'coverKey' || field === 'instructions' ? 'cover' : 'material';
   try {
     return await attachFile(transaction, { fileKey, userId, purpose });
   } catch (error) {

@@ -7,6 +7,18 @@ import { COURSE_LIMITS, DISCIPLINES, LEVELS } from './courses.rules.ts';
 export const disciplineSchema = z.enum(DISCIPLINES).meta({ id: 'Discipline' });
 const levelSchema = z.enum(LEVELS).meta({ id: 'Level' });
 
+function isTimeZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+export const timeZoneSchema = createTextSchema({ max: 64 })
+  .refine(isTimeZone, 'expected an IANA time zone')
+  .meta({ description: 'An IANA name, such as `Europe/Lisbon`' });
+
 export const courseSchema = z
   .object({
     id: idSchema,
@@ -18,6 +30,7 @@ export const courseSchema = z
     coverKey: idSchema.nullable(),
     coverThumbhash: z.string().nullable(),
     intakeDate: dateSchema,
+    timeZone: z.string().nullish(),
     seatLimit: z.int(),
     seatsTaken: z.int(),
     seatsLeft: z.int(),
@@ -35,6 +48,7 @@ const courseFieldsSchema = z.object({
   durationWeeks: z.int().min(COURSE_LIMITS.durationWeeks.min).max(COURSE_LIMITS.durationWeeks.max),
   coverKey: idSchema.nullish(),
   intakeDate: dateSchema,
+  timeZone: timeZoneSchema.nullish(),
   seatLimit: z.int().min(COURSE_LIMITS.seatLimit.min).max(COURSE_LIMITS.seatLimit.max),
   published: z.boolean(),
 });

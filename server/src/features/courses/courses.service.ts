@@ -1,6 +1,6 @@
 import { and, desc, eq, gt } from 'drizzle-orm';
 import { createRecordOnce } from '../../db/create-record-once.ts';
-import type { Transaction } from '../../db/database.ts';
+import type { QueryExecutor, Transaction } from '../../db/database.ts';
 import { courses, milestones, modules } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -21,17 +21,16 @@ import {
 } from './courses.schemas.ts';
 import { listCourseChildren } from './list-course-children.ts';
 import { listMaterialFileKeys } from './list-material-file-keys.ts';
+import { listMilestoneImageKeys } from './list-milestone-image-keys.ts';
+import { updateDeadlines } from './update-deadlines.ts';
 
-export async function findCourse(
-  transaction: Transaction,
-  id: string,
-): Promise<Course | undefined> {
-  const [course] = await transaction.select(courseColumns).from(courses).where(eq(courses.id, id));
+export async function findCourse(executor: QueryExecutor, id: string): Promise<Course | undefined> {
+  const [course] = await executor.select(courseColumns).from(courses).where(eq(courses.id, id));
   return course;
 }
 
-async function getCourse(transaction: Transaction, id: string): Promise<Course> {
-  return requireRecord(await findCourse(transaction, id), 'course', id);
+export async function getCourse(executor: QueryExecutor, id: string): Promise<Course> {
+  return requireRecord(await findCourse(executor, id), 'course', id);
 }
 
 export function createCourse(
@@ -112,6 +111,7 @@ export function updateCourse(
       .update(courses)
       .set({ ...changes, searchText: normalizeSearchText(title) })
       .where(eq(courses.id, courseId));
+    await updateDeadlines(transaction, eq(milestones.courseId, courseId));
     if (isCoverChanged) await releaseFiles(transaction, [course.coverKey]);
     return getCourse(transaction, courseId);
   });
@@ -133,7 +133,8 @@ export function deleteCourse(
     const children = await listCourseChildren(transaction, courseId);
     assertExpectedChildren(await getCourse(transaction, courseId), children, request);
     const fileKeys = await listMaterialFileKeys(transaction, eq(modules.courseId, courseId));
+    const imageKeys = await listMilestoneImageKeys(transaction, courseId);
     await transaction.delete(courses).where(eq(courses.id, courseId));
-    await releaseFiles(transaction, [coverKey, ...fileKeys]);
+    await releaseFiles(transaction, [coverKey, ...fileKeys, ...imageKeys]);
   });
 }

@@ -6,6 +6,7 @@ import {
   courses,
   materialImages,
   materials,
+  milestoneImages,
   milestones,
   modules,
 } from '../../db/schema/courses.ts';
@@ -16,6 +17,7 @@ import { normalizeSearchText } from '../search/search.rules.ts';
 import { lockCourse } from './course-locks.ts';
 import type { Course, DuplicateCourseRequest } from './courses.schemas.ts';
 import { findCourse } from './courses.service.ts';
+import { updateDeadlines } from './update-deadlines.ts';
 
 /** The copies refer to the same files, whose deletion the lock on the source course prevents. */
 async function copyContent(
@@ -29,6 +31,7 @@ async function copyContent(
   });
   const sourceMilestones = await transaction.query.milestones.findMany({
     where: eq(milestones.courseId, sourceId),
+    with: { images: true },
   });
   const moduleIdBySourceId = new Map<string | null, string>();
 
@@ -44,12 +47,18 @@ async function copyContent(
     if (imageRows.length > 0) await transaction.insert(materialImages).values(imageRows);
   }
 
-  const milestoneRows = sourceMilestones.map(({ id, moduleId, ...milestone }) => ({
+  const milestoneRows = sourceMilestones.map(({ moduleId, ...milestone }) => ({
     ...milestone,
+    id: randomUUID(),
     courseId,
     moduleId: moduleIdBySourceId.get(moduleId),
   }));
+  const imageRows = milestoneRows.flatMap(({ id, images }) =>
+    images.map(({ fileKey }) => ({ milestoneId: id, fileKey })),
+  );
   if (milestoneRows.length > 0) await transaction.insert(milestones).values(milestoneRows);
+  if (imageRows.length > 0) await transaction.insert(milestoneImages).values(imageRows);
+  await updateDeadlines(transaction, eq(milestones.courseId, courseId));
 }
 
 export function duplicateCourse(

@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, isNotNull, or, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, or, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../db/database.ts';
 import {
   buildJsonArray,
@@ -15,7 +15,8 @@ import { users } from '../../db/schema/users.ts';
 import { buildAccessCondition } from '../course-access/course-access.ts';
 import { courseColumns } from '../courses/courses.columns.ts';
 import { enrollmentColumns } from '../enrollments/enrollments.columns.ts';
-import { studentMilestoneColumns } from '../milestones/milestones.columns.ts';
+import { gradeColumns } from '../grades/grades.columns.ts';
+import { milestoneOrder, studentMilestoneColumns } from '../milestones/milestones.columns.ts';
 import { positionColumns } from '../positions/positions.columns.ts';
 import { moduleCompletedAt } from '../progress/progress.columns.ts';
 import { userColumns } from '../users/users.columns.ts';
@@ -66,10 +67,10 @@ const studentMilestones = selectJsonObjects(studentMilestoneColumns)
   .innerJoin(courses, eq(courses.id, enrollments.courseId))
   .innerJoin(milestones, eq(milestones.courseId, courses.id))
   .where(hasAccess)
-  .orderBy(studentMilestoneColumns.dueDate, milestones.id);
+  .orderBy(milestoneOrder);
 
 const studentGrades = selectJsonObjects({
-  ...getTableColumns(academicRecords),
+  ...gradeColumns,
   courseId: enrollments.courseId,
 })
   .from(enrollments)

@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../db/database.ts';
-import { materialImages, materials } from '../../db/schema/courses.ts';
+import { materialImages, materials, milestoneImages } from '../../db/schema/courses.ts';
 import { files, type FileRow } from '../../db/schema/files.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
@@ -15,7 +15,11 @@ import {
 
 export type ReadableFile = Pick<FileRow, 'key' | 'storageId' | 'mime' | 'md5'>;
 
-const isMaterialFile = isFileReferencedBy([materials.fileKey, materialImages.fileKey]);
+const isContentFile = isFileReferencedBy([
+  materials.fileKey,
+  materialImages.fileKey,
+  milestoneImages.fileKey,
+]);
 
 const getFileAccessQuery = definePreparedQuery((database) =>
   database
@@ -27,7 +31,7 @@ const getFileAccessQuery = definePreparedQuery((database) =>
       access: sql<'readable' | 'not_enrolled' | null>`case
         when ${hasReadableReference()} then 'readable'
         when ${eq(files.uploaderId, readerId)} and not ${isFileAttached()} then 'readable'
-        when ${isMaterialFile} then 'not_enrolled'
+        when ${isContentFile} then 'not_enrolled'
       end`,
     })
     .from(files)

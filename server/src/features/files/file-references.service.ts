@@ -1,6 +1,6 @@
 import { and, eq, exists, inArray, not } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
-import { courses, materialImages, materials } from '../../db/schema/courses.ts';
+import { courses, materialImages, materials, milestoneImages } from '../../db/schema/courses.ts';
 import { files, type FileRow } from '../../db/schema/files.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -16,7 +16,12 @@ import { isFileAttached, isFileReferencedBy } from './file-references.ts';
 import { getFileKind, getMaxFileBytes, type FilePurpose } from './files.rules.ts';
 import { buildUploadCondition, deleteUploads } from './upload-reservations.ts';
 
-const COURSE_FILE_COLUMNS = [courses.coverKey, materials.fileKey, materialImages.fileKey];
+const COURSE_FILE_COLUMNS = [
+  courses.coverKey,
+  materials.fileKey,
+  materialImages.fileKey,
+  milestoneImages.fileKey,
+];
 
 async function lockFile(transaction: Transaction, fileKey: string): Promise<FileRow | undefined> {
   const [file] = await transaction.select().from(files).where(eq(files.key, fileKey)).for('update');

@@ -1,10 +1,18 @@
 import { and, eq, exists, inArray, not, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import { courses, materialImages, materials, modules } from '../../db/schema/courses.ts';
+import {
+  courses,
+  materialImages,
+  materials,
+  milestoneImages,
+  milestones,
+  modules,
+} from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import { files } from '../../db/schema/files.ts';
 import { portfolioItems, portfolios } from '../../db/schema/portfolios.ts';
 import { workItems } from '../../db/schema/projects.ts';
+import { submissionItems, submissions } from '../../db/schema/submissions.ts';
 import { users } from '../../db/schema/users.ts';
 import { subquery } from '../../db/subquery.ts';
 import { buildAccessCondition } from '../course-access/course-access.ts';
@@ -46,6 +54,28 @@ const isMaterialImageReadable = exists(
     .where(and(eq(materials.id, materialImages.materialId), isMaterialReadable)),
 );
 
+const isMilestoneImageReadable = exists(
+  subquery
+    .select({ id: milestones.id })
+    .from(milestones)
+    .where(
+      and(
+        eq(milestones.id, milestoneImages.milestoneId),
+        or(isStaff, inArray(milestones.courseId, enrolledCourseIds)),
+      ),
+    ),
+);
+
+const isOwnSubmissionItem = exists(
+  subquery
+    .select({ id: submissions.id })
+    .from(submissions)
+    .innerJoin(enrollments, eq(enrollments.id, submissions.enrollmentId))
+    .where(
+      and(eq(submissions.id, submissionItems.submissionId), eq(enrollments.studentId, readerId)),
+    ),
+);
+
 const isWorkItemShared = exists(
   subquery
     .select({ itemId: portfolioItems.itemId })
@@ -65,6 +95,12 @@ export const FILE_REFERENCES: FileReference[] = [
   {
     column: workItems.fileKey,
     isReadable: sql`${eq(workItems.ownerId, readerId)} or (${isStaff} and ${isWorkItemShared})`,
+  },
+  { column: milestoneImages.fileKey, isReadable: isMilestoneImageReadable },
+  {
+    column: submissionItems.fileKey,
+    isReadable: sql`${isStaff} or ${isOwnSubmissionItem}`,
+    isExemptFromLimit: true,
   },
   { column: users.photoKey, isReadable: sql`${eq(users.id, readerId)} or ${isStaff}` },
 ];

@@ -5,16 +5,18 @@ import { editTimeSchema } from '../../http/edit-time.ts';
 import { createLineSchema } from '../../http/line.schemas.ts';
 import { GRADE_LIMITS, GRADES } from './grades.rules.ts';
 
-const gradeSchema = z.enum(GRADES).meta({ id: 'Grade' });
+export const gradeSchema = z.enum(GRADES).meta({ id: 'Grade' });
 
 export const academicRecordSchema = z
   .object({
     id: idSchema,
     enrollmentId: idSchema,
+    milestoneId: idSchema.nullish(),
     label: z.string(),
     grade: gradeSchema,
     remarks: z.string().nullable(),
     recordedBy: idSchema.nullable(),
+    recordedByName: z.string().nullish(),
     recordedAt: timestampSchema,
   })
   .meta({ id: 'AcademicRecord' });
@@ -23,6 +25,7 @@ const gradeFieldsSchema = z.object({
   label: createLineSchema(GRADE_LIMITS.label),
   grade: gradeSchema,
   remarks: createOptionalTextSchema(GRADE_LIMITS.remarks),
+  milestoneId: idSchema.nullish(),
 });
 
 export const createGradeSchema = gradeFieldsSchema

@@ -1,8 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { createRecordOnce } from '../../db/create-record-once.ts';
 import type { Transaction } from '../../db/database.ts';
-import { getOnlyRow } from '../../db/rows.ts';
+import { milestones } from '../../db/schema/courses.ts';
 import { academicRecords, enrollments } from '../../db/schema/enrollments.ts';
+import { submissions } from '../../db/schema/submissions.ts';
 import { buildUpdateValues } from '../../db/values.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
@@ -12,6 +13,7 @@ import { resolveEditTime } from '../../http/edit-time.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { hasCourseAccess } from '../enrollments/enrollments.rules.ts';
 import { lockEnrollments } from '../enrollments/lock-enrollments.ts';
+import { gradeColumns } from './grades.columns.ts';
 import {
   updateGradeSchema,
   type AcademicRecord,
@@ -19,8 +21,46 @@ import {
   type UpdateGradeRequest,
 } from './grades.schemas.ts';
 
-function findGrade(transaction: Transaction, id: string): Promise<AcademicRecord | undefined> {
-  return transaction.query.academicRecords.findFirst({ where: eq(academicRecords.id, id) });
+async function findGrade(
+  transaction: Transaction,
+  id: string,
+): Promise<AcademicRecord | undefined> {
+  const [record] = await transaction
+    .select(gradeColumns)
+    .from(academicRecords)
+    .where(eq(academicRecords.id, id));
+  return record;
+}
+
+async function getGrade(transaction: Transaction, id: string): Promise<AcademicRecord> {
+  return requireRecord(await findGrade(transaction, id), 'grade', id);
+}
+
+export async function lockApprovedEnrollment(transaction: Transaction, id: string): Promise<void> {
+  const [enrollment] = await lockEnrollments(transaction, eq(enrollments.id, id));
+  const { status } = requireRecord(enrollment, 'enrollment', id);
+  if (hasCourseAccess(status)) return;
+  throw new ApiError(
+    'enrollment_not_approved',
+    `enrollment ${id} has status ${status}, expected active or completed`,
+  );
+}
+
+async function assertCourseMilestone(
+  transaction: Transaction,
+  enrollmentId: string,
+  { milestoneId }: UpdateGradeRequest,
+): Promise<void> {
+  if (!milestoneId) return;
+  const [milestone] = await transaction
+    .select({ id: milestones.id })
+    .from(milestones)
+    .innerJoin(enrollments, eq(enrollments.courseId, milestones.courseId))
+    .where(and(eq(milestones.id, milestoneId), eq(enrollments.id, enrollmentId)))
+    .for('key share', { of: milestones });
+  if (milestone) return;
+  const message = `milestoneId ${milestoneId} is not in the course of enrollment ${enrollmentId}`;
+  throw new ApiError('invalid_input', message, { fieldErrors: { milestoneId: 'invalid' } });
 }
 
 export function createGrade(
@@ -34,36 +74,33 @@ export function createGrade(
     findRecord: findGrade,
     matchesRequest: (record) => record.enrollmentId === enrollmentId,
     async insertRecord(transaction, gradeId) {
-      const [enrollment] = await lockEnrollments(transaction, eq(enrollments.id, enrollmentId));
-      const { status } = requireRecord(enrollment, 'enrollment', enrollmentId);
-      if (!hasCourseAccess(status)) {
-        throw new ApiError(
-          'enrollment_not_approved',
-          `enrollment ${enrollmentId} has status ${status}, expected active or completed`,
-        );
-      }
-      const rows = await transaction
-        .insert(academicRecords)
-        .values({
-          ...fields,
-          id: gradeId,
-          enrollmentId,
-          recordedBy: userId,
-          recordedAt: resolveEditTime(clock, fields.recordedAt),
-        })
-        .returning();
-      return getOnlyRow(rows);
+      await lockApprovedEnrollment(transaction, enrollmentId);
+      await assertCourseMilestone(transaction, enrollmentId, fields);
+      await transaction.insert(academicRecords).values({
+        ...fields,
+        id: gradeId,
+        enrollmentId,
+        recordedBy: userId,
+        recordedAt: resolveEditTime(clock, fields.recordedAt),
+      });
+      return getGrade(transaction, gradeId);
     },
   });
 }
 
+/** The lock is the enrollment's, which also covers the submission that has this grade. */
 async function lockGrade(transaction: Transaction, id: string): Promise<AcademicRecord> {
-  const [record] = await transaction
-    .select()
-    .from(academicRecords)
-    .where(eq(academicRecords.id, id))
-    .for('no key update');
-  return requireRecord(record, 'grade', id);
+  const { enrollmentId } = await getGrade(transaction, id);
+  await lockEnrollments(transaction, eq(enrollments.id, enrollmentId));
+  return getGrade(transaction, id);
+}
+
+async function updateSubmissionGrade(
+  transaction: Transaction,
+  id: string,
+  grade: AcademicRecord['grade'] | null,
+): Promise<void> {
+  await transaction.update(submissions).set({ grade }).where(eq(submissions.academicRecordId, id));
 }
 
 export function updateGrade(
@@ -74,12 +111,13 @@ export function updateGrade(
   return database.transaction(async (transaction) => {
     const record = await lockGrade(transaction, id);
     const changes = checkExpectedValues(record, request, updateGradeSchema);
-    const rows = await transaction
+    await assertCourseMilestone(transaction, record.enrollmentId, changes);
+    await transaction
       .update(academicRecords)
       .set(buildUpdateValues(id, changes))
-      .where(eq(academicRecords.id, id))
-      .returning();
-    return getOnlyRow(rows);
+      .where(eq(academicRecords.id, id));
+    if (changes.grade) await updateSubmissionGrade(transaction, id, changes.grade);
+    return getGrade(transaction, id);
   });
 }
 
@@ -90,6 +128,7 @@ export function deleteGrade(
 ): Promise<void> {
   return database.transaction(async (transaction) => {
     checkExpectedValues(await lockGrade(transaction, id), request, updateGradeSchema);
+    await updateSubmissionGrade(transaction, id, null);
     await transaction.delete(academicRecords).where(eq(academicRecords.id, id));
   });
 }

@@ -6,7 +6,10 @@ import { files } from '../../db/schema/files.ts';
 const { sizeBytes, md5, mime, width, height, pageCount, durationSeconds, thumbhash } = files;
 const fileColumns = { sizeBytes, md5, mime, width, height };
 
-const images = selectJsonObjects({ fileKey: files.key, ...fileColumns, thumbhash })
+/** The fields of a `MaterialImage`. */
+export const imageColumns = { fileKey: files.key, ...fileColumns, thumbhash };
+
+const images = selectJsonObjects(imageColumns)
   .from(materialImages)
   .innerJoin(files, eq(files.key, materialImages.fileKey))
   .where(eq(materialImages.materialId, materials.id))

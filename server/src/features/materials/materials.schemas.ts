@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createTextSchema, idSchema } from '../../http/common.schemas.ts';
 import { expectedValuesShape } from '../../http/conflict.schemas.ts';
 import { createLineSchema } from '../../http/line.schemas.ts';
-import { isBlank } from '../../http/validation.rules.ts';
+import { isBlank, type Limits } from '../../http/validation.rules.ts';
 import { orderSchema } from '../modules/modules.schemas.ts';
 import { normalizeLinkUrl } from './links.rules.ts';
 import { normalizeMarkdown } from './markdown.rules.ts';
@@ -10,7 +10,7 @@ import { MATERIAL_LIMITS, MATERIAL_TYPES } from './materials.rules.ts';
 
 const materialTypeSchema = z.enum(MATERIAL_TYPES).meta({ id: 'MaterialType' });
 
-const materialImageSchema = z
+export const materialImageSchema = z
   .object({
     fileKey: idSchema,
     width: z.int().nullable(),
@@ -51,19 +51,21 @@ const linkUrlSchema = createTextSchema(MATERIAL_LIMITS.url)
   .refine((url) => normalizeLinkUrl(url) !== null, 'expected one http or https URL without spaces')
   .overwrite((url) => normalizeLinkUrl(url) ?? url);
 
-const markdownSchema = z
-  .string()
-  .overwrite((body) => (isBlank(body) ? '' : normalizeMarkdown(body)))
-  .min(MATERIAL_LIMITS.body.min)
-  .max(MATERIAL_LIMITS.body.max)
-  .refine((body) => !body.includes('\0'), 'must not contain a NUL character');
+export function createMarkdownSchema({ min = 0, max }: Limits): z.ZodString {
+  return z
+    .string()
+    .overwrite((body) => (isBlank(body) ? '' : normalizeMarkdown(body)))
+    .min(min)
+    .max(max)
+    .refine((body) => !body.includes('\0'), 'must not contain a NUL character');
+}
 
 const materialFieldsSchema = z.object({
   type: materialTypeSchema,
   title: createLineSchema(MATERIAL_LIMITS.title),
   fileKey: idSchema.nullish(),
   url: linkUrlSchema.nullish(),
-  body: markdownSchema.nullish(),
+  body: createMarkdownSchema(MATERIAL_LIMITS.body).nullish(),
 });
 
 export const createMaterialSchema = materialFieldsSchema

@@ -23,7 +23,8 @@ export const milestoneRoutes = [
     params: idParamsSchema,
     body: createMilestoneSchema,
     responder: respondWithCreated(milestoneSchema),
-    handler: (dependencies, { params, body }) => createMilestone(dependencies, params.id, body),
+    handler: (dependencies, { user, params, body }) =>
+      createMilestone(dependencies, user.id, params.id, body),
   }),
   defineRoute({
     operationId: 'updateMilestone',
@@ -34,7 +35,8 @@ export const milestoneRoutes = [
     params: idParamsSchema,
     body: updateMilestoneSchema,
     responder: respondWithJson(milestoneSchema),
-    handler: (dependencies, { params, body }) => updateMilestone(dependencies, params.id, body),
+    handler: (dependencies, { user, params, body }) =>
+      updateMilestone(dependencies, user.id, params.id, body),
   }),
   defineRoute({
     operationId: 'deleteMilestone',

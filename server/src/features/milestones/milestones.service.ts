@@ -1,7 +1,8 @@
 import { eq } from 'drizzle-orm';
 import { createRecordOnce } from '../../db/create-record-once.ts';
-import type { Transaction } from '../../db/database.ts';
+import type { QueryExecutor, Transaction } from '../../db/database.ts';
 import { courses, milestones } from '../../db/schema/courses.ts';
+import { submissions } from '../../db/schema/submissions.ts';
 import { buildUpdateValues } from '../../db/values.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
@@ -9,6 +10,8 @@ import type { DeleteRequest } from '../../http/conflict.schemas.ts';
 import { checkExpectedValues } from '../../http/conflicts.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { lockCourse, lockParentCourse, type CourseRow } from '../courses/course-locks.ts';
+import { updateDeadlines } from '../courses/update-deadlines.ts';
+import { releaseFiles } from '../files/file-references.service.ts';
 import { findModule } from '../modules/modules.service.ts';
 import { milestoneColumns } from './milestones.columns.ts';
 import {
@@ -17,9 +20,10 @@ import {
   type Milestone,
   type UpdateMilestoneRequest,
 } from './milestones.schemas.ts';
+import { replaceMilestoneImages } from './replace-milestone-images.ts';
 
-async function findMilestone(transaction: Transaction, id: string): Promise<Milestone | undefined> {
-  const [milestone] = await transaction
+async function findMilestone(executor: QueryExecutor, id: string): Promise<Milestone | undefined> {
+  const [milestone] = await executor
     .select(milestoneColumns)
     .from(milestones)
     .innerJoin(courses, eq(courses.id, milestones.courseId))
@@ -27,8 +31,8 @@ async function findMilestone(transaction: Transaction, id: string): Promise<Mile
   return milestone;
 }
 
-async function getMilestone(transaction: Transaction, id: string): Promise<Milestone> {
-  return requireRecord(await findMilestone(transaction, id), 'milestone', id);
+export async function getMilestone(executor: QueryExecutor, id: string): Promise<Milestone> {
+  return requireRecord(await findMilestone(executor, id), 'milestone', id);
 }
 
 async function assertValidMilestone(
@@ -50,10 +54,27 @@ async function assertValidMilestone(
   }
 }
 
+async function applyFallbackTimeZone(
+  transaction: Transaction,
+  course: CourseRow,
+  timeZone: string | undefined,
+): Promise<void> {
+  if (course.timeZone || !timeZone) return;
+  await transaction.update(courses).set({ timeZone }).where(eq(courses.id, course.id));
+}
+
+async function assertNoSubmissions(transaction: Transaction, id: string): Promise<void> {
+  // The lock waits for a submission that is being created.
+  await transaction.select().from(milestones).where(eq(milestones.id, id)).for('update');
+  if ((await transaction.$count(submissions, eq(submissions.milestoneId, id))) === 0) return;
+  throw new ApiError('milestone_has_submissions', `milestone ${id} has submissions`);
+}
+
 export function createMilestone(
   { database }: Dependencies,
+  userId: string,
   courseId: string,
-  { id, ...fields }: CreateMilestoneRequest,
+  { id, fallbackTimeZone, ...fields }: CreateMilestoneRequest,
 ): Promise<CreateResult<Milestone>> {
   return createRecordOnce(database, {
     id,
@@ -62,7 +83,12 @@ export function createMilestone(
     async insertRecord(transaction, milestoneId) {
       const course = await lockCourse(transaction, courseId);
       await assertValidMilestone(transaction, course, fields);
+      await applyFallbackTimeZone(transaction, course, fallbackTimeZone);
       await transaction.insert(milestones).values({ ...fields, id: milestoneId, courseId });
+      await updateDeadlines(transaction, eq(milestones.id, milestoneId));
+      if (fields.instructions) {
+        await replaceMilestoneImages(transaction, { milestoneId, userId }, fields.instructions);
+      }
       return getMilestone(transaction, milestoneId);
     },
   });
@@ -70,18 +96,25 @@ export function createMilestone(
 
 export function updateMilestone(
   { database }: Dependencies,
+  userId: string,
   id: string,
-  request: UpdateMilestoneRequest,
+  { fallbackTimeZone, ...request }: UpdateMilestoneRequest,
 ): Promise<Milestone> {
   return database.transaction(async (transaction) => {
     const course = await lockParentCourse(transaction, 'milestone', id);
     const milestone = await getMilestone(transaction, id);
     const changes = checkExpectedValues(milestone, request, updateMilestoneSchema);
     await assertValidMilestone(transaction, course, changes);
+    if (changes.requiresSubmission === false) await assertNoSubmissions(transaction, id);
+    await applyFallbackTimeZone(transaction, course, fallbackTimeZone);
     await transaction
       .update(milestones)
       .set(buildUpdateValues(id, changes))
       .where(eq(milestones.id, id));
+    await updateDeadlines(transaction, eq(milestones.id, id));
+    if (changes.instructions !== undefined) {
+      await replaceMilestoneImages(transaction, { milestoneId: id, userId }, changes.instructions);
+    }
     return getMilestone(transaction, id);
   });
 }
@@ -93,7 +126,11 @@ export function deleteMilestone(
 ): Promise<void> {
   return database.transaction(async (transaction) => {
     await lockParentCourse(transaction, 'milestone', id);
-    checkExpectedValues(await getMilestone(transaction, id), request, updateMilestoneSchema);
+    const milestone = await getMilestone(transaction, id);
+    await assertNoSubmissions(transaction, id);
+    checkExpectedValues(milestone, request, updateMilestoneSchema);
     await transaction.delete(milestones).where(eq(milestones.id, id));
+    const imageKeys = milestone.images.map(({ fileKey }) => fileKey);
+    await releaseFiles(transaction, imageKeys);
   });
 }

@@ -19,6 +19,7 @@ async function lockUnlinkedMilestone(
     .select({
       courseId: milestones.courseId,
       moduleId: milestones.moduleId,
+      requiresSubmission: milestones.requiresSubmission,
       enrollment: { id: enrollments.id, status: enrollments.status },
     })
     .from(milestones)
@@ -28,10 +29,20 @@ async function lockUnlinkedMilestone(
     )
     .where(eq(milestones.id, milestoneId))
     .for('key share', { of: milestones });
-  const { courseId, moduleId, enrollment } = requireRecord(row, 'milestone', milestoneId);
+  const { courseId, moduleId, requiresSubmission, enrollment } = requireRecord(
+    row,
+    'milestone',
+    milestoneId,
+  );
 
   if (!enrollment || !hasCourseAccess(enrollment.status)) {
     throw createNotEnrolledError(courseId);
+  }
+  if (requiresSubmission) {
+    throw new ApiError(
+      'milestone_requires_submission',
+      `milestone ${milestoneId} is completed by a submission`,
+    );
   }
   if (moduleId) {
     throw new ApiError(

@@ -4,6 +4,11 @@ import type { RosterEntry } from './roster.schemas.ts';
 const STUDENT_COLUMNS = ['Name', 'Email', 'Phone', 'Status', 'Progress (%)', 'Overdue milestones'];
 const nameCollator = new Intl.Collator('en');
 
+export interface CsvColumn {
+  header: string;
+  formatCell(enrollmentId: string): string;
+}
+
 /** In the order of first use. */
 function listGradeLabels(entries: RosterEntry[]): string[] {
   const labels = entries
@@ -23,7 +28,7 @@ function formatGrades({ grades }: RosterEntry, label: string): string {
 }
 
 /** One row for each student, in name order, and one column for each grade label. */
-export function formatRosterCsv(entries: RosterEntry[]): string {
+export function formatRosterCsv(entries: RosterEntry[], extraColumns: CsvColumn[] = []): string {
   const labels = listGradeLabels(entries);
   const rows = entries
     .toSorted((first, second) =>
@@ -37,7 +42,9 @@ export function formatRosterCsv(entries: RosterEntry[]): string {
       entry.progressPct,
       entry.overdueMilestoneTitles.length,
       ...labels.map((label) => formatGrades(entry, label)),
+      ...extraColumns.map((column) => column.formatCell(entry.id)),
     ]);
 
-  return formatCsv([[...STUDENT_COLUMNS, ...labels], ...rows]);
+  const extraHeaders = extraColumns.map(({ header }) => header);
+  return formatCsv([[...STUDENT_COLUMNS, ...labels, ...extraHeaders], ...rows]);
 }

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, inArray, like, max, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, like, lt, max, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/rows.ts';
 import { courses, milestones } from '../../db/schema/courses.ts';
@@ -7,7 +7,7 @@ import { portfolios } from '../../db/schema/portfolios.ts';
 import { users } from '../../db/schema/users.ts';
 import { enrollmentColumns } from '../enrollments/enrollments.columns.ts';
 import { APPROVED_STATUSES } from '../enrollments/enrollments.rules.ts';
-import { milestoneColumns } from '../milestones/milestones.columns.ts';
+import { milestoneColumns, milestoneOrder } from '../milestones/milestones.columns.ts';
 import { milestoneCompletedAt } from '../progress/progress.columns.ts';
 import { buildSearchPatterns } from '../search/search-patterns.ts';
 import { userColumns } from '../users/users.columns.ts';
@@ -18,6 +18,7 @@ const MAX_GRADE_LABEL_COUNT = 30;
 export interface RosterScope {
   courseId: string;
   today: string;
+  now: Date;
 }
 
 export type RosterRow = Omit<RosterEntry, 'grades'> & { sortKey: RosterSortKey };
@@ -27,23 +28,23 @@ function buildRosterCondition(courseId: string): SQL | undefined {
 }
 
 /** A correlated subquery for a select that joins `enrollments` and `courses`. */
-function buildOverdueTitles(today: string): SQL<string[]> {
+function buildOverdueTitles({ today, now }: RosterScope): SQL<string[]> {
   return sql`array(
     select ${milestones.title} from ${milestones}
     where ${milestones.courseId} = ${courses.id}
-      and ${milestoneColumns.dueDate} < ${today}
+      and coalesce(${lt(milestones.deadline, now)}, ${milestoneColumns.dueDate} < ${today})
       and ${milestoneCompletedAt} is null
-    order by ${milestones.dueWeek}, ${milestones.id}
+    order by ${milestoneOrder}
   )`;
 }
 
 /** Orders by most overdue milestones, then least progress, then name. */
 export function selectRosterRows(
   database: Database,
-  { courseId, today }: RosterScope,
+  scope: RosterScope,
   { q = '', afterKey, limit }: { q?: string; afterKey?: RosterSortKey; limit: number },
 ): Promise<RosterRow[]> {
-  const overdueTitles = buildOverdueTitles(today);
+  const overdueTitles = buildOverdueTitles(scope);
   // The name is truncated so that a cursor stays short.
   const sortColumns = sql`-cardinality(${overdueTitles}), ${enrollments.progressPct},
     left(${users.searchText}, 60), ${enrollments.id}`;
@@ -62,7 +63,7 @@ export function selectRosterRows(
     .leftJoin(portfolios, eq(portfolios.ownerId, users.id))
     .where(
       and(
-        buildRosterCondition(courseId),
+        buildRosterCondition(scope.courseId),
         ...buildSearchPatterns(q).map((pattern) => like(users.searchText, pattern)),
         afterKey && sql`(${sortColumns}) > ${afterKey}`,
       ),
@@ -73,9 +74,9 @@ export function selectRosterRows(
 
 export async function selectRosterSummary(
   database: Database,
-  { courseId, today }: RosterScope,
+  scope: RosterScope,
 ): Promise<RosterSummary> {
-  const isBehind = sql`cardinality(${buildOverdueTitles(today)}) > 0`;
+  const isBehind = sql`cardinality(${buildOverdueTitles(scope)}) > 0`;
   const rows = await database
     .select({
       studentCount: count(),
@@ -84,7 +85,7 @@ export async function selectRosterSummary(
     })
     .from(enrollments)
     .innerJoin(courses, eq(courses.id, enrollments.courseId))
-    .where(buildRosterCondition(courseId));
+    .where(buildRosterCondition(scope.courseId));
   return getOnlyRow(rows);
 }
 

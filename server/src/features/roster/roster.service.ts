@@ -6,8 +6,10 @@ import type { Dependencies } from '../../dependencies.ts';
 import { requireRecord } from '../../http/api-error.ts';
 import { buildPage, parseCursor } from '../../http/pagination.ts';
 import { COURSE_LIMITS } from '../courses/courses.rules.ts';
+import { gradeColumns } from '../grades/grades.columns.ts';
 import type { AcademicRecord } from '../grades/grades.schemas.ts';
 import { formatRosterCsv } from './format-roster-csv.ts';
+import { listSubmissionColumns } from './list-submission-columns.ts';
 import {
   selectGradeLabels,
   selectRosterRows,
@@ -33,10 +35,11 @@ async function assertCourseExists(database: Database, id: string): Promise<void>
 async function attachGrades(database: Database, rows: RosterRow[]): Promise<RosterEntry[]> {
   const enrollmentIds = rows.map((row) => row.id);
   // One array parameter: `inArray` binds one for each id, and a statement takes at most 65,535.
-  const grades = await database.query.academicRecords.findMany({
-    where: sql`${academicRecords.enrollmentId} = any(${sql.param(enrollmentIds)})`,
-    orderBy: [desc(academicRecords.recordedAt), academicRecords.id],
-  });
+  const grades = await database
+    .select(gradeColumns)
+    .from(academicRecords)
+    .where(sql`${academicRecords.enrollmentId} = any(${sql.param(enrollmentIds)})`)
+    .orderBy(desc(academicRecords.recordedAt), academicRecords.id);
 
   const gradesByEnrollmentId = new Map<string, AcademicRecord[]>(
     enrollmentIds.map((id) => [id, []]),
@@ -49,14 +52,15 @@ async function attachGrades(database: Database, rows: RosterRow[]): Promise<Rost
 }
 
 export async function listRoster(
-  { database }: Dependencies,
+  { database, clock }: Dependencies,
   courseId: string,
   { today, q, cursor, limit }: RosterQuery,
 ): Promise<RosterPage> {
   const afterKey = parseCursor(cursor, rosterSortKeySchema);
+  const scope = { courseId, today, now: clock.now() };
   const [rows, summary, gradeLabels] = await Promise.all([
-    selectRosterRows(database, { courseId, today }, { q, afterKey, limit: limit + 1 }),
-    selectRosterSummary(database, { courseId, today }),
+    selectRosterRows(database, scope, { q, afterKey, limit: limit + 1 }),
+    selectRosterSummary(database, scope),
     selectGradeLabels(database, courseId),
     assertCourseExists(database, courseId),
   ]);
@@ -65,10 +69,12 @@ export async function listRoster(
 }
 
 export async function exportRoster(
-  { database }: Dependencies,
-  scope: RosterScope,
+  { database, clock }: Dependencies,
+  request: Omit<RosterScope, 'now'>,
 ): Promise<string> {
+  const scope = { ...request, now: clock.now() };
   await assertCourseExists(database, scope.courseId);
   const rows = await selectRosterRows(database, scope, { limit: COURSE_LIMITS.seatLimit.max });
-  return formatRosterCsv(await attachGrades(database, rows));
+  const submissionColumns = await listSubmissionColumns(database, scope.courseId);
+  return formatRosterCsv(await attachGrades(database, rows), submissionColumns);
 }

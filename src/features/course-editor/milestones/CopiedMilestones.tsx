@@ -25,8 +25,8 @@ export function CopiedMilestones({
   return (
     <Field label={t('staff.duplicate.milestoneDates')}>
       <ListGroup>
-        {milestones.map(({ id, title, dueWeek }) => {
-          const dueDate = calculateDueDate(intakeDate, dueWeek);
+        {milestones.map(({ id, title, dueWeek, dueDay }) => {
+          const dueDate = calculateDueDate(intakeDate, dueWeek, dueDay);
           return (
             <ListRow
               key={id}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useEditorForm, type EditorForm } from '@/components/forms/use-editor-form';
 import { useEnqueueMutation, useReplaceCreation } from '@/queries/core/use-mutation-queue';
 import type { Course, Milestone } from '@/services/generated/api';
-import { calculateDueDate } from '@server/features/milestones/milestones.rules';
+import { calculateDueDate, MILESTONE_DEFAULTS } from '@server/features/milestones/milestones.rules';
 import { normalizeLine, parseInteger } from '@server/http/validation.rules';
 import { getMilestoneDraftId } from '../draft-ids';
 import { useQueuedCreation } from '../hooks/use-queued-creation';
@@ -38,12 +38,12 @@ export function useMilestoneForm(
     }),
     async enqueueEdit(edit, fields) {
       const dueDate = calculateDueDate(intakeDate, fields.dueWeek);
+      const newMilestone = { ...MILESTONE_DEFAULTS, id, courseId, dueDate, ...fields };
       // An update would wait forever behind the refused creation, so a new creation replaces it.
-      if (creation?.errorCode)
-        return replaceCreation(createMilestone, { id, courseId, dueDate, ...fields });
+      if (creation?.errorCode) return replaceCreation(createMilestone, newMilestone);
       return milestone
         ? enqueueMutation(updateMilestone, { id, courseId, title: fields.title, ...edit })
-        : enqueueMutation(createMilestone, { id, courseId, dueDate, ...fields });
+        : enqueueMutation(createMilestone, newMilestone);
     },
     onSaved: navigation.goBack,
   });

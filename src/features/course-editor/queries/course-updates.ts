@@ -1,3 +1,4 @@
+import { getPhoneTimeZone } from '@/lib/time-zone';
 import { createCacheUpdate, type CacheUpdate } from '@/offline/cache/cache-update';
 import { createPageUpdate } from '@/queries/core/page-updates';
 import { appendRecord } from '@/queries/core/record-lists';
@@ -5,7 +6,10 @@ import { CATALOGUE_KEY } from '@/queries/courses/catalogue';
 import { getCourseContentKey } from '@/queries/courses/course-content';
 import { getCourseDetailKey } from '@/queries/courses/courses';
 import type { Course, CourseContent } from '@/services/generated/api';
-import { calculateDueDate, compareMilestones } from '@server/features/milestones/milestones.rules';
+import {
+  calculateMilestoneDates,
+  compareMilestones,
+} from '@server/features/milestones/milestones.rules';
 import { normalizeSearchText } from '@server/features/search/search.rules';
 import { STAFF_COURSES_KEY } from './staff-courses';
 
@@ -17,10 +21,11 @@ export function createContentUpdate(
   return createCacheUpdate(getCourseContentKey(courseId), (savedContent) => {
     const content = { ...savedContent, ...getChanges(savedContent) };
     const course = { ...content.course, moduleCount: content.modules.length };
+    const timeZone = course.timeZone ?? getPhoneTimeZone();
     const milestones = content.milestones
       .map((milestone) => ({
         ...milestone,
-        dueDate: calculateDueDate(course.intakeDate, milestone.dueWeek),
+        ...calculateMilestoneDates({ ...course, timeZone }, milestone),
       }))
       .sort(compareMilestones);
     return { ...content, course, milestones };

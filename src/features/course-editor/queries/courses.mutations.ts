@@ -12,7 +12,7 @@ import { createCourseInsertion, createCourseUpdates } from './course-updates';
 import { STAFF_COURSES_KEY } from './staff-courses';
 
 export type CourseFields = Required<
-  Omit<UpdateCourseRequest, 'coverKey' | 'published' | 'expectedValues'>
+  Omit<UpdateCourseRequest, 'coverKey' | 'published' | 'timeZone' | 'expectedValues'>
 >;
 
 interface CourseEdit {

@@ -1,10 +1,12 @@
 import { t } from 'i18next';
+import { getPhoneTimeZone } from '@/lib/time-zone';
 import type { ConfirmedState } from '@/offline/conflicts/deletion-conflicts';
 import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
 import type { MutationDefinition, MutationTargets } from '@/offline/mutations/mutation';
 import { mergeChanges } from '@/queries/core/merge-changes';
 import { appendRecord, patchRecord, removeRecord } from '@/queries/core/record-lists';
 import type { Milestone, UpdateMilestoneRequest } from '@/services/generated/api';
+import { needsDeadline } from '@server/features/submissions/submissions.rules';
 import { createContentUpdate } from './course-updates';
 
 type MilestoneEdit = Pick<Milestone, 'id' | 'courseId' | 'title'>;
@@ -17,12 +19,20 @@ function getTargets({
   return { recordId: id, parentIds: [courseId], referencedIds: moduleId ? [moduleId] : [] };
 }
 
+/** A course without a `timeZone` takes the phone's with its first deadline. */
+function getFallbackTimeZone(fields: UpdateMilestoneRequest): string | undefined {
+  return needsDeadline(fields) ? getPhoneTimeZone() : undefined;
+}
+
 export const createMilestone: MutationDefinition<Milestone> = {
   type: 'createMilestone',
   operation: 'create',
   getTargets,
-  sendRequest: (api, { courseId, dueDate, ...body }) =>
-    api.POST('/courses/{id}/milestones', { params: { path: { id: courseId } }, body }),
+  sendRequest: (api, { courseId, dueDate, deadline, images, ...fields }) =>
+    api.POST('/courses/{id}/milestones', {
+      params: { path: { id: courseId } },
+      body: { ...fields, fallbackTimeZone: getFallbackTimeZone(fields) },
+    }),
   getCacheUpdates: (milestone) => [
     createContentUpdate(milestone.courseId, ({ milestones }) => ({
       milestones: appendRecord(milestones, { ...milestone, completedAt: null }),
@@ -38,7 +48,10 @@ export const updateMilestone: MutationDefinition<
   operation: 'update',
   getTargets: ({ changes, ...edit }) => getTargets({ ...edit, ...changes }),
   sendRequest: (api, { id, ...edit }) =>
-    api.PATCH('/milestones/{id}', { params: { path: { id } }, body: buildPatchBody(edit) }),
+    api.PATCH('/milestones/{id}', {
+      params: { path: { id } },
+      body: { ...buildPatchBody(edit), fallbackTimeZone: getFallbackTimeZone(edit.changes) },
+    }),
   getCacheUpdates: ({ id, courseId, changes }) => [
     createContentUpdate(courseId, ({ milestones }) => ({
       milestones: patchRecord(milestones, id, changes),

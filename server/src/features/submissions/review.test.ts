@@ -1,0 +1,138 @@
+import { expect, it } from 'vitest';
+import { createReviewFixture } from '../../../test/support/submission-factories.ts';
+import { startTestServer } from '../../../test/support/test-server.ts';
+import { createTestStaff } from '../../../test/support/user-factories.ts';
+
+const server = await startTestServer();
+
+async function returnWithGrade(staff, { id }, grade) {
+  await staff.client.patch(`/submissions/${id}`).send({ grade }).expect(200);
+  await staff.client.post(`/submissions/${id}/return`).expect(200);
+}
+
+async function listGrades(student) {
+  return (await student.client.get('/dashboard')).body.grades;
+}
+
+it('records the grade with its milestone and the name of who graded', async () => {
+  const { student, staff, milestone, path } = await createReviewFixture(server);
+  const colleague = await createTestStaff(server, { fullName: 'Omar Haddad' });
+  await staff.client.patch(path).send({ grade: 'B' });
+
+  await colleague.client.post(`${path}/return`).expect(200);
+
+  expect(await listGrades(student)).toMatchObject([
+    { milestoneId: milestone.id, label: 'First toile', grade: 'B', recordedByName: 'Ines Duarte' },
+  ]);
+});
+
+it('records no grade for a return that only requests another version', async () => {
+  const { student, staff, path } = await createReviewFixture(server);
+  await staff.client.patch(path).send({ isRevisionRequested: true });
+
+  await staff.client.post(`${path}/return`).expect(200);
+
+  expect((await student.client.get(path)).body.isRevisionRequested).toBe(true);
+  expect(await listGrades(student)).toEqual([]);
+});
+
+it('records one grade for concurrent returns', async () => {
+  const { student, staff, path } = await createReviewFixture(server);
+  await staff.client.patch(path).send({ grade: 'B' });
+
+  await Promise.all([1, 2, 3].map(() => staff.client.post(`${path}/return`).expect(200)));
+
+  expect(await listGrades(student)).toHaveLength(1);
+});
+
+it('keeps the comments of two concurrent reviews, and refuses one of their grades', async () => {
+  const { staff, path } = await createReviewFixture(server);
+  async function sendReview({ client }, grade) {
+    await client.post(`${path}/comments`).send({ body: grade }).expect(201);
+    return (await client.patch(path).send({ grade, expectedValues: { grade: null } })).status;
+  }
+  const colleague = await createTestStaff(server);
+
+  const statuses = await Promise.all([sendReview(staff, 'A'), sendReview(colleague, 'C')]);
+
+  expect(statuses.sort()).toEqual([200, 409]);
+  expect((await staff.client.get(path)).body.comments).toHaveLength(2);
+});
+
+it("corrects the record with a newer version's grade, and keeps the older review", async () => {
+  const { student, staff, submission, path, submitWork } = await createReviewFixture(server);
+  await returnWithGrade(staff, submission, 'C');
+
+  await returnWithGrade(staff, (await submitWork()).body, 'A');
+
+  expect(await listGrades(student)).toMatchObject([{ grade: 'A' }]);
+  expect((await student.client.get(path)).body.grade).toBe('C');
+});
+
+it("does not replace a newer version's grade with an older one", async () => {
+  const { student, staff, submission, submitWork } = await createReviewFixture(server);
+  await returnWithGrade(staff, (await submitWork()).body, 'A');
+
+  await returnWithGrade(staff, submission, 'C');
+
+  expect(await listGrades(student)).toMatchObject([{ grade: 'A' }]);
+});
+
+it('corrects a record that grade entry created for the milestone', async () => {
+  const { student, staff, enrollment, milestone, submission } = await createReviewFixture(server);
+  const record = { label: 'Toile', remarks: 'Seen in class', milestoneId: milestone.id };
+  await staff.client.post(`/enrollments/${enrollment.id}/grades`).send({ ...record, grade: 'D' });
+
+  await returnWithGrade(staff, submission, 'B');
+
+  expect(await listGrades(student)).toMatchObject([{ ...record, grade: 'B' }]);
+});
+
+it("refuses a record for another course's milestone", async () => {
+  const { staff, enrollment } = await createReviewFixture(server);
+  const { milestone } = await createReviewFixture(server);
+
+  const { body } = await staff.client
+    .post(`/enrollments/${enrollment.id}/grades`)
+    .send({ label: 'Toile', grade: 'D', milestoneId: milestone.id });
+
+  expect(body.fieldErrors).toEqual({ milestoneId: 'invalid' });
+});
+
+it('corrects the record when a returned grade changes', async () => {
+  const { student, staff, submission, path } = await createReviewFixture(server);
+  await returnWithGrade(staff, submission, 'C');
+
+  await staff.client.patch(path).send({ grade: 'B' }).expect(200);
+
+  expect(await listGrades(student)).toMatchObject([{ grade: 'B' }]);
+});
+
+it.each([
+  ['patch', 'A'],
+  ['delete', null],
+])('applies a %s of the record to the returned submission', async (method, expectedGrade) => {
+  const { student, staff, submission, path } = await createReviewFixture(server);
+  await returnWithGrade(staff, submission, 'C');
+  const [record] = await listGrades(student);
+
+  await staff.client[method](`/grades/${record.id}`).send({ grade: 'A' });
+
+  expect((await student.client.get(path)).body.grade).toBe(expectedGrade);
+});
+
+it('refuses to clear a returned grade', async () => {
+  const { staff, submission, path } = await createReviewFixture(server);
+  await returnWithGrade(staff, submission, 'C');
+
+  const { body } = await staff.client.patch(path).send({ grade: null });
+
+  expect(body.code).toBe('grade_already_returned');
+});
+
+it('refuses a return to a withdrawn student', async () => {
+  const { student, staff, enrollment, path } = await createReviewFixture(server);
+  await student.client.patch(`/enrollments/${enrollment.id}`).send({ action: 'withdraw' });
+
+  expect((await staff.client.post(`${path}/return`)).body.code).toBe('enrollment_not_approved');
+});

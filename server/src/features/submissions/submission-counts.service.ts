@@ -1,0 +1,46 @@
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { milestones } from '../../db/schema/courses.ts';
+import { enrollments } from '../../db/schema/enrollments.ts';
+import { submissions } from '../../db/schema/submissions.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { getCourse } from '../courses/courses.service.ts';
+import { APPROVED_STATUSES } from '../enrollments/enrollments.rules.ts';
+import type { SubmissionCounts } from './milestone-roster.schemas.ts';
+import { isLatestVersion, submissionStatus } from './submissions.columns.ts';
+import type { SubmissionStatus } from './submissions.rules.ts';
+
+function countStudents(status: SubmissionStatus | 'missing'): SQL<number> {
+  return sql`count(${enrollments.id}) filter (where ${eq(submissionStatus, status)})::int`;
+}
+
+export async function listSubmissionCounts(
+  { database }: Dependencies,
+  courseId: string,
+): Promise<{ items: SubmissionCounts[] }> {
+  await getCourse(database, courseId);
+  const items = await database
+    .select({
+      milestoneId: milestones.id,
+      toReviewCount: countStudents('to_review'),
+      readyCount: countStudents('ready'),
+      returnedCount: countStudents('returned'),
+      missingCount: countStudents('missing'),
+    })
+    .from(milestones)
+    .leftJoin(
+      enrollments,
+      and(eq(enrollments.courseId, courseId), inArray(enrollments.status, APPROVED_STATUSES)),
+    )
+    .leftJoin(
+      submissions,
+      and(
+        eq(submissions.milestoneId, milestones.id),
+        eq(submissions.enrollmentId, enrollments.id),
+        isLatestVersion,
+      ),
+    )
+    .where(and(eq(milestones.courseId, courseId), milestones.requiresSubmission))
+    .groupBy(milestones.id)
+    .orderBy(milestones.creationOrder);
+  return { items };
+}
