@@ -113,3 +113,19 @@ it('keeps the first deletion of a record that is created and deleted again', asy
     'delete',
   ]);
 });
+
+it('keeps the edits of a deleted record whose creation may have reached the server', async () => {
+  const { api, session } = await openQueueSession();
+  api.dropRequests(EDIT_ROUTE);
+  await enqueueEdit(session, { type: 'create', id: 'linen' });
+  await runQueues();
+
+  await enqueueEdit(session, { type: 'update', id: 'linen' });
+  await enqueueEdit(session, { type: 'delete', id: 'linen' });
+
+  expect(session.mutationQueue.listMutations().map(({ type }) => type)).toEqual([
+    'create',
+    'update',
+    'delete',
+  ]);
+});

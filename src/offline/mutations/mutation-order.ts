@@ -87,6 +87,7 @@ function findCancelledEdits(earlierEdits: QueuedMutation[], deletedId: string): 
   );
   if (
     !creation ||
+    creation.wasSent ||
     earlierEdits.some((edit) => edit.sequence > creation.sequence && isCopiedBy(creation, edit))
   )
     return [];

@@ -52,7 +52,7 @@ export interface QueuedMutation extends Required<MutationTargets> {
   serverErrorCount: number;
   /**
    * No later update is merged into this conditional one: the server may have applied it, or a
-   * conflict may have added another author's changes to it.
+   * conflict may have added another author's changes to it. No deletion cancels a sent creation.
    */
   wasSent?: boolean;
   /** The server's record at the last `edit_conflict`. */

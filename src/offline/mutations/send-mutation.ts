@@ -53,7 +53,7 @@ export async function sendMutation(
   context: SendContext,
 ): Promise<SendResult> {
   const { api, cache, log, definition, closeSignal } = context;
-  if (isConditionalUpdate(mutation) && !mutation.wasSent)
+  if ((mutation.operation === 'create' || isConditionalUpdate(mutation)) && !mutation.wasSent)
     await log.patchMutation(mutation.id, { wasSent: true });
   try {
     await definition.sendRequest(api, mutation.payload);
