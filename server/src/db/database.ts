@@ -5,9 +5,11 @@ import type { Logger } from 'pino';
 import { runTransaction } from './run-transaction.ts';
 import * as auth from './schema/auth.ts';
 import * as comments from './schema/comments.ts';
+import * as courseTutors from './schema/course-tutors.ts';
 import * as courses from './schema/courses.ts';
 import * as enrollments from './schema/enrollments.ts';
 import * as files from './schema/files.ts';
+import * as notifications from './schema/notifications.ts';
 import * as portfolios from './schema/portfolios.ts';
 import * as projects from './schema/projects.ts';
 import * as relations from './schema/relations.ts';
@@ -29,8 +31,10 @@ const schema = {
   ...auth,
   ...comments,
   ...courses,
+  ...courseTutors,
   ...enrollments,
   ...files,
+  ...notifications,
   ...portfolios,
   ...projects,
   ...relations,

@@ -55,3 +55,27 @@ it('keeps the rows of a version 1.0.0 database', async () => {
     },
   ]);
 });
+
+it('makes the creator of each existing course its tutor', async () => {
+  const { url, dropDatabase } = await createScratchDatabase();
+  onTestFinished(dropDatabase);
+  await applyInitialMigration(url);
+  await executeStatement(
+    url,
+    `insert into users (email, password_hash, full_name, role, search_text)
+       values ('ines@example.com', 'hash', 'Ines Duarte', 'staff', 'ines duarte');
+     insert into courses (title, search_text, discipline, level, description, duration_weeks,
+         intake_date, seat_limit, created_by)
+       values ('Draping', '', 'fashion', 'diploma', '', 12, '2027-03-01', 16, (select id from users)),
+         ('Without a creator', '', 'fashion', 'diploma', '', 12, '2027-03-01', 16, null)`,
+  );
+
+  await migrateDatabase(url);
+
+  const { rows } = await executeStatement(
+    url,
+    `select full_name, title
+     from course_tutors join users on users.id = user_id join courses on courses.id = course_id`,
+  );
+  expect(rows).toEqual([{ full_name: 'Ines Duarte', title: 'Draping' }]);
+});

@@ -1,4 +1,5 @@
 import { milestoneProgress } from '../../src/db/schema/enrollments.ts';
+import { notifications } from '../../src/db/schema/notifications.ts';
 import { portfolioItems, portfolios } from '../../src/db/schema/portfolios.ts';
 import { materialPositions, notes } from '../../src/db/schema/study.ts';
 import {
@@ -17,7 +18,14 @@ async function insertStudyRecords(server, { course, modules: [module], student, 
   await server.database
     .insert(milestoneProgress)
     .values({ enrollmentId: enrollment.id, milestoneId: milestone.id });
-  await createTestGrade(server, { enrollment, remarks: 'Well fitted, Zoë' });
+  const grade = await createTestGrade(server, { enrollment, remarks: 'Well fitted, Zoë' });
+  await server.database.insert(notifications).values({
+    userId: student.id,
+    type: 'grade_recorded',
+    subjectId: grade.id,
+    courseId: course.id,
+    createdAt: grade.recordedAt,
+  });
   await server.database.insert(notes).values({
     ownerId: student.id,
     courseId: course.id,

@@ -1,5 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { check, index, pgEnum, pgTable, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  index,
+  pgEnum,
+  pgTable,
+  text,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
 import { PROGRAMME_INTERESTS } from '../../features/users/users.rules.ts';
 import { createTimestampColumn } from '../columns.ts';
 import { files } from './files.ts';
@@ -19,6 +28,9 @@ export const users = pgTable(
     programmeInterest: programmeInterestEnum(),
     photoKey: uuid().references((): AnyPgColumn => files.key),
     bio: text(),
+    isNotificationMailEnabled: boolean().notNull().default(true),
+    /** Identifies the user in a mail's unsubscribe link, and grants nothing else. */
+    unsubscribeToken: uuid().notNull().defaultRandom().unique('users_unsubscribe_token_unique'),
     /** `fullName` and `email` after `normalizeSearchText`. */
     searchText: text().notNull(),
     createdAt: createTimestampColumn().notNull().defaultNow(),

@@ -5,6 +5,7 @@ import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireRecord } from '../../http/api-error.ts';
 import { userColumns } from '../users/users.columns.ts';
+import { readNotificationRecords } from './export-notifications.query.ts';
 import { readStudyRecords } from './export-study.query.ts';
 import { readSubmissions } from './export-submissions.query.ts';
 import { readPortfolio, readProjects } from './export-work.query.ts';
@@ -29,6 +30,7 @@ async function readAccount(transaction: Transaction, userId: string): Promise<Ac
     records: {
       profile,
       ...(await readStudyRecords(transaction, userId)),
+      ...(await readNotificationRecords(transaction, userId)),
       projects: work.records,
       submissions: submissions.records,
       portfolio: await readPortfolio(transaction, userId),

@@ -10,6 +10,7 @@ import {
   passwordResetTokens,
   refreshTokens,
 } from '../../db/schema/auth.ts';
+import { courseTutors } from '../../db/schema/course-tutors.ts';
 import { courses } from '../../db/schema/courses.ts';
 import {
   academicRecords,
@@ -18,6 +19,7 @@ import {
   moduleProgress,
 } from '../../db/schema/enrollments.ts';
 import { files, uploads } from '../../db/schema/files.ts';
+import { notifications } from '../../db/schema/notifications.ts';
 import { portfolioItems, portfolios } from '../../db/schema/portfolios.ts';
 import { projects, workItems } from '../../db/schema/projects.ts';
 import { materialPositions, notes } from '../../db/schema/study.ts';
@@ -41,6 +43,8 @@ export const CASCADING_TABLES: PersonalTable[] = [
   { ownerColumn: uploads.uploaderId, exportPath: null },
   { ownerColumn: notes.ownerId, exportPath: 'notes[0]' },
   { ownerColumn: materialPositions.userId, exportPath: 'readingPositions[0]' },
+  { ownerColumn: notifications.userId, exportPath: 'notifications[0]' },
+  { ownerColumn: courseTutors.userId, exportPath: 'tutoredCourses' },
   { ownerColumn: projects.ownerId, exportPath: 'projects[0]' },
   { ownerColumn: workItems.ownerId, exportPath: 'projects[0].items[0]' },
   { ownerColumn: portfolios.ownerId, exportPath: 'portfolio.id' },
@@ -67,5 +71,6 @@ export const ANONYMIZED_COLUMNS: PgColumn[] = [
   courses.createdBy,
   enrollments.studentId,
   files.uploaderId,
+  notifications.actorId,
   submissions.reviewerId,
 ];

@@ -1,6 +1,7 @@
 import { and, desc, eq, gt } from 'drizzle-orm';
 import { createRecordOnce } from '../../db/create-record-once.ts';
 import type { QueryExecutor, Transaction } from '../../db/database.ts';
+import { courseTutors } from '../../db/schema/course-tutors.ts';
 import { courses, milestones, modules } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -57,6 +58,7 @@ export function createCourse(
         createdBy: userId,
         createdAt: clock.now(),
       });
+      await transaction.insert(courseTutors).values({ courseId, userId });
       return getCourse(transaction, courseId);
     },
   });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { createRecordOnce } from '../../db/create-record-once.ts';
 import type { Transaction } from '../../db/database.ts';
+import { courseTutors } from '../../db/schema/course-tutors.ts';
 import {
   courses,
   materialImages,
@@ -61,6 +62,19 @@ async function copyContent(
   await updateDeadlines(transaction, eq(milestones.courseId, courseId));
 }
 
+/** `userId` tutors the copy of a course that has no tutors. */
+async function copyTutors(
+  transaction: Transaction,
+  sourceId: string,
+  { courseId, userId }: typeof courseTutors.$inferInsert,
+): Promise<void> {
+  const sourceTutors = await transaction.query.courseTutors.findMany({
+    where: eq(courseTutors.courseId, sourceId),
+  });
+  const tutors = sourceTutors.length > 0 ? sourceTutors : [{ userId }];
+  await transaction.insert(courseTutors).values(tutors.map((tutor) => ({ ...tutor, courseId })));
+}
+
 export function duplicateCourse(
   { database, clock }: Dependencies,
   userId: string,
@@ -86,6 +100,7 @@ export function duplicateCourse(
         createdAt: clock.now(),
       });
       await copyContent(transaction, sourceId, courseId);
+      await copyTutors(transaction, sourceId, { courseId, userId });
       return requireRecord(await findCourse(transaction, courseId), 'course', courseId);
     },
   });
