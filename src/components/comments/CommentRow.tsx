@@ -1,0 +1,56 @@
+import { t } from 'i18next';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { countDaysUntil, formatDate, formatDateAs } from '@/lib/dates';
+import { joinDetails } from '@/lib/join-details';
+import type { Comment } from '@/services/generated/api';
+import { useSession } from '@/session/session-context';
+import { Avatar } from '../Avatar';
+import { SyncMark } from '../sync/SyncMark';
+import { Text } from '../ui/Text';
+import { CommentMenu } from './CommentMenu';
+import type { CommentActions } from './use-comment-actions';
+
+interface CommentRowProps {
+  comment: Comment;
+  /** Lets the user edit and delete a comment of their own. */
+  actions?: CommentActions;
+}
+
+function formatCommentTime(createdAt: string): string {
+  const dayOffset = countDaysUntil(createdAt);
+  if (dayOffset === 0) return formatDateAs(createdAt, 'HH:mm');
+  return dayOffset === -1 ? t('comments.yesterday') : formatDate(createdAt);
+}
+
+export function CommentRow({ comment, actions }: CommentRowProps): ReactElement {
+  const { id, authorId, authorRole, body, createdAt, editedAt } = comment;
+  const { account } = useSession();
+  const authorName = comment.authorName ?? t(`comments.unnamedAuthor.${authorRole}`);
+  const details = joinDetails([formatCommentTime(createdAt), editedAt && t('comments.edited')]);
+
+  return (
+    <View className="flex-row items-start gap-3">
+      <View className="pt-0.5">
+        <Avatar person={{ fullName: authorName }} size={34} />
+      </View>
+      <View accessible className="flex-1 gap-0.5">
+        <Text variant="caption" color="muted-foreground">
+          <Text variant="caption" className="font-bold">
+            {authorId === account?.id ? t('comments.you') : authorName}
+          </Text>
+          {` · ${details}`}
+        </Text>
+        <Text color={body ? 'foreground' : 'muted-foreground'}>
+          {body || t('comments.drawingOnly')}
+        </Text>
+        <SyncMark recordId={id} className="mt-1" />
+      </View>
+      {actions && (
+        <View className="-mx-2.5 -mt-1">
+          <CommentMenu comment={comment} actions={actions} />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDraftForm } from '@/hooks/use-draft-form';
+import { isBlank } from '@server/http/validation.rules';
+import { useFormSubmit } from '../forms/use-form-submit';
+import { BottomBar } from '../layout/BottomBar';
+import { createBodyRules } from './comment-body-rules';
+import { CommentInput } from './CommentInput';
+
+interface ReplyBarProps {
+  /** Unsent text is stored under this id. If it can change, pass it as `key` too. */
+  draftId: string;
+  /** Defaults to "Write a reply". */
+  label?: string;
+  /** Resolves to false when `body` could not be queued, which keeps it in the field. */
+  onSend(body: string): Promise<boolean>;
+  /** Shown above the field. */
+  children?: ReactNode;
+}
+
+/** A screen's `BottomBar`, for writing a reply. */
+export function ReplyBar({ draftId, label, onSend, children }: ReplyBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { form } = useDraftForm(draftId, { body: '' });
+  const { field, fieldState } = useController({
+    control: form.control,
+    name: 'body',
+    rules: createBodyRules(true),
+  });
+  const sendAction = useFormSubmit(form, async ({ body }) => {
+    if (await onSend(body.trim())) form.setValue('body', '');
+  });
+
+  return (
+    <BottomBar>
+      {children}
+      <CommentInput
+        label={label ?? t('comments.reply')}
+        value={field.value}
+        onChangeText={field.onChange}
+        error={fieldState.error?.message}
+        canSend={!isBlank(field.value)}
+        onSend={sendAction.run}
+      />
+    </BottomBar>
+  );
+}
