@@ -56,7 +56,7 @@ async function waitForQueuedJobs(): Promise<void> {
 async function seedDatabase(apiUrl: string): Promise<void> {
   console.log(`Seeding ${database.name}…`);
   await createStaffUser(database.url, STAFF_LOGIN);
-  if (!options.empty) await seedDemoData(apiUrl);
+  if (!options.empty) await seedDemoData(apiUrl, database.url);
   await waitForQueuedJobs();
   await writeFile(seedMarkerPath, '');
 }

@@ -11,10 +11,12 @@ import { DEMO_PASSWORD, STAFF_LOGIN } from './logins';
 import { seedCourse } from './seed-course';
 import { seedEnrollment } from './seed-enrollment';
 import { seedPortfolio } from './seed-portfolio';
-import { seedProjects } from './seed-projects';
+import { createArtworkUploader, seedProjects } from './seed-projects';
 import { seedStudy } from './seed-study';
+import { backdateSubmissions, seedSubmissions } from './seed-submissions';
 import { DEMO_STUDENT } from './students/demo-student';
 import { OTHER_STUDENTS } from './students/other-students';
+import { SUBMISSIONS_BY_EMAIL } from './submissions/submissions-by-email';
 import { uploadAssets } from './upload-assets';
 
 const COURSES = [
@@ -30,7 +32,7 @@ const COURSES = [
 const STUDENTS = [DEMO_STUDENT, ...OTHER_STUDENTS];
 
 /** Creates the demo content through the API. The staff login must exist. */
-export async function seedDemoData(apiUrl: string): Promise<void> {
+export async function seedDemoData(apiUrl: string, databaseUrl: string): Promise<void> {
   const staff = await signInUser(apiUrl, STAFF_LOGIN);
   const assetKeys = await uploadAssets(staff);
   const courses = await Promise.all(COURSES.map((course) => seedCourse(staff, assetKeys, course)));
@@ -39,9 +41,13 @@ export async function seedDemoData(apiUrl: string): Promise<void> {
       const student = await registerUser(apiUrl, { ...profile, password: DEMO_PASSWORD });
       for (const enrollment of enrollments)
         await seedEnrollment({ staff, student, courses }, enrollment);
-      await seedProjects(student, projects, courses);
+      const uploadArtwork = createArtworkUploader(student);
+      await seedProjects(student, projects, courses, uploadArtwork);
+      const submissions = SUBMISSIONS_BY_EMAIL[profile.email];
+      if (submissions) await seedSubmissions({ staff, student, uploadArtwork }, submissions);
       await seedPortfolio(student);
       if (profile.email === DEMO_STUDENT.email) await seedStudy(student, courses);
     }),
   );
+  await backdateSubmissions(databaseUrl);
 }

@@ -9,8 +9,10 @@ export function getArtworkPath(artwork: string): string {
   return path.join(__dirname, 'work', `${artwork}.jpg`);
 }
 
-/** Returns a function that uploads each artwork once and resolves to its file key. */
-function createArtworkUploader(student: ApiUser): (artwork: string) => Promise<string> {
+/** Uploads each artwork once, and resolves to its file key. */
+export type ArtworkUploader = (artwork: string) => Promise<string>;
+
+export function createArtworkUploader(student: ApiUser): ArtworkUploader {
   const fileKeys = new Map<string, string>();
   return async (artwork) => {
     const fileKey =
@@ -25,8 +27,8 @@ export async function seedProjects(
   student: ApiUser,
   projects: ProjectSeed[],
   courses: CourseDetail[] = [],
+  uploadArtwork: ArtworkUploader = createArtworkUploader(student),
 ): Promise<void> {
-  const uploadArtwork = createArtworkUploader(student);
   // The list shows the most recently changed project first.
   for (const { course, items = [], ...fields } of [...projects].reverse()) {
     const courseId = courses.find(({ title }) => title === course?.title)?.id;

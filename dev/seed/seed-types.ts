@@ -1,8 +1,11 @@
 import type {
+  CreateCommentRequest,
   CreateCourseRequest,
   CreateGradeRequest,
+  CreateMilestoneRequest,
   CreateProjectRequest,
   ProgrammeInterest,
+  UpdateSubmissionRequest,
 } from '@/services/generated/api';
 
 /** `file` is relative to lessons/ for a text material, and otherwise to assets/. */
@@ -10,9 +13,9 @@ export type MaterialSeed =
   | { type: 'text' | 'pdf' | 'video'; title: string; file: string }
   | { type: 'link'; title: string; url: string };
 
-interface MilestoneSeed {
-  title: string;
-  dueWeek: number;
+export interface MilestoneSeed extends CreateMilestoneRequest {
+  /** Relative to lessons/. */
+  instructionsFile?: string;
 }
 
 export interface ModuleSeed {
@@ -40,10 +43,38 @@ export interface EnrollmentSeed {
   grades?: CreateGradeRequest[];
 }
 
+interface ItemSeed {
+  /** Names a JPEG in work/, without its extension. */
+  artwork: string;
+  caption?: string;
+}
+
 export interface ProjectSeed extends CreateProjectRequest {
   course?: CourseSeed;
-  /** `artwork` names a JPEG in work/, without its extension. */
-  items?: { artwork: string; caption?: string }[];
+  items?: ItemSeed[];
+}
+
+interface CommentSeed extends CreateCommentRequest {
+  itemIndex?: number;
+  /** By the student and by staff in turn. */
+  replies?: string[];
+}
+
+export interface ReviewSeed extends UpdateSubmissionRequest {
+  offsetDays: number;
+  /** Defaults to true. */
+  isReturned?: boolean;
+  comments: CommentSeed[];
+}
+
+export interface SubmissionSeed {
+  milestoneTitle: string;
+  /** Days from today to `submittedAt`. */
+  offsetDays: number;
+  time?: string;
+  note?: string;
+  items: ItemSeed[];
+  review?: ReviewSeed;
 }
 
 export interface StudentSeed {

@@ -22,7 +22,7 @@ export const test = baseTest.extend({
 
   demoData: [
     async ({ server }, provide) => {
-      await seedDemoData(server.url);
+      await seedDemoData(server.url, server.databaseUrl);
       await provide({ seededAt: new Date().toISOString() });
     },
     { scope: 'worker' },

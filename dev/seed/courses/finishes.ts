@@ -29,7 +29,7 @@ export const FINISHES: CourseSeed = {
           file: 'finishes/testing-a-stone-sample.md',
         },
       ],
-      milestone: { title: 'Stain test results', dueWeek: 4 },
+      milestone: { title: 'Stain test results', dueWeek: 4, requiresSubmission: true, instructionsFile: 'milestones/stain-test-results.md' },
     },
     {
       title: 'Tile and glass',

@@ -124,5 +124,5 @@ export const RESIDENTIAL: CourseSeed = {
       milestone: { title: 'Client presentation', dueWeek: 24 },
     },
   ],
-  milestones: [{ title: 'Showroom visit', dueWeek: 10 }],
+  milestones: [{ title: 'Showroom visit', dueWeek: 10, dueDay: 4, dueTime: '10:00', instructions: 'Meet at reception. Bring a sketchbook and a tape measure.' }],
 };

@@ -25,17 +25,7 @@ export const DEMO_STUDENT: StudentSeed = {
         },
       ],
     },
-    {
-      course: DRAPING,
-      completedModuleCount: 3,
-      grades: [
-        {
-          label: 'Bodice block',
-          grade: 'B',
-          remarks: 'Good balance. End the waist dart 2 cm short of the bust point.',
-        },
-      ],
-    },
+    { course: DRAPING, completedModuleCount: 3 },
     {
       course: TEXTILES,
       completedModuleCount: 5,

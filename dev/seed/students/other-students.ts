@@ -42,7 +42,6 @@ export const OTHER_STUDENTS: StudentSeed[] = [
         completedModuleCount: 4,
         grades: [
           { label: 'Grain samples', grade: 'A' },
-          { label: 'Bodice block', grade: 'B', remarks: 'The back armhole needs more ease.' },
         ],
       },
       {
@@ -64,8 +63,7 @@ export const OTHER_STUDENTS: StudentSeed[] = [
         course: DRAPING,
         completedModuleCount: 5,
         grades: [
-          { label: 'Bodice block', grade: 'A' },
-          { label: 'First toile fitting', grade: 'B', remarks: 'Let the hem drop for longer.' },
+{ label: 'Grain samples', grade: 'A' },
         ],
       },
       { course: RESIDENTIAL, completedModuleCount: 1 },
@@ -82,8 +80,6 @@ export const OTHER_STUDENTS: StudentSeed[] = [
         completedModuleCount: 6,
         grades: [
           { label: 'Grain samples', grade: 'B' },
-          { label: 'Bodice block', grade: 'B' },
-          { label: 'First toile fitting', grade: 'A', remarks: 'The cowl falls cleanly.' },
         ],
       },
     ],
@@ -97,8 +93,7 @@ export const OTHER_STUDENTS: StudentSeed[] = [
         course: DRAPING,
         completedModuleCount: 8,
         grades: [
-          { label: 'Bodice block', grade: 'A' },
-          { label: 'Final garment', grade: 'A', remarks: 'As well finished inside as out.' },
+{ label: 'Grain samples', grade: 'A', remarks: 'Every sample is true to the thread.' },
         ],
       },
       { course: RESIDENTIAL },
@@ -147,11 +142,7 @@ export const OTHER_STUDENTS: StudentSeed[] = [
         completedModuleCount: 1,
         grades: [{ label: 'Entry portfolio', grade: 'Pass', remarks: 'Confident freehand plans.' }],
       },
-      {
-        course: FINISHES,
-        completedModuleCount: 2,
-        grades: [{ label: 'Stain test results', grade: 'A' }],
-      },
+      { course: FINISHES, completedModuleCount: 2 },
       { course: LIGHTING },
     ],
   },
