@@ -50,7 +50,9 @@ export async function seedCourse(
   const coverKey = getAssetKey(assetKeys, coverFile);
   const intakeDate = formatCalendarDate(addDays(new Date(), intakeOffsetDays));
   const course = await readData(
-    staff.api.POST('/courses', { body: { ...fields, coverKey, intakeDate, timeZone: getPhoneTimeZone() } }),
+    staff.api.POST('/courses', {
+      body: { ...fields, coverKey, intakeDate, timeZone: getPhoneTimeZone() },
+    }),
   );
 
   const modules: Module[] = [];

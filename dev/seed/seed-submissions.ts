@@ -51,7 +51,10 @@ export async function seedSubmissions(
     if (!milestone) throw new Error(`student has no milestone with title "${milestoneTitle}"`);
 
     const items = await Promise.all(
-      itemSeeds.map(async ({ artwork, caption }) => ({ fileKey: await uploadArtwork(artwork), caption })),
+      itemSeeds.map(async ({ artwork, caption }) => ({
+        fileKey: await uploadArtwork(artwork),
+        caption,
+      })),
     );
     const submission = await readData(
       student.api.POST('/milestones/{id}/submissions', {

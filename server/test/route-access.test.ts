@@ -51,6 +51,12 @@ const SIGNED_IN_ROUTES = [
   'GET /courses/{id}/lessons',
   'PATCH /enrollments/{id}',
   'GET /dashboard',
+  'GET /submissions',
+  'GET /submissions/{id}',
+  'GET /milestones/{id}/submissions',
+  'POST /submissions/{id}/comments',
+  'PATCH /comments/{id}',
+  'DELETE /comments/{id}',
 ];
 
 const STUDENT_ROUTES = [
@@ -60,6 +66,7 @@ const STUDENT_ROUTES = [
   'DELETE /modules/{id}/complete',
   'POST /milestones/{id}/complete',
   'DELETE /milestones/{id}/complete',
+  'POST /milestones/{id}/submissions',
   'GET /notes',
   'POST /courses/{id}/notes',
   'PATCH /notes/{id}',

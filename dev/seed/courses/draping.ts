@@ -46,7 +46,13 @@ export const DRAPING: CourseSeed = {
         },
         { type: 'text', title: 'Marking and truing', file: 'draping/marking-and-truing.md' },
       ],
-      milestone: { title: 'Bodice block', dueWeek: 4, dueTime: '17:00', requiresSubmission: true, instructionsFile: 'milestones/bodice-block.md' },
+      milestone: {
+        title: 'Bodice block',
+        dueWeek: 4,
+        dueTime: '17:00',
+        requiresSubmission: true,
+        instructionsFile: 'milestones/bodice-block.md',
+      },
     },
     {
       title: 'Working on the bias',
@@ -70,7 +76,13 @@ export const DRAPING: CourseSeed = {
           url: 'https://www.vam.ac.uk/collections/fashion',
         },
       ],
-      milestone: { title: 'First toile fitting', dueWeek: 6, dueTime: '17:00', requiresSubmission: true, instructionsFile: 'milestones/first-toile-fitting.md' },
+      milestone: {
+        title: 'First toile fitting',
+        dueWeek: 6,
+        dueTime: '17:00',
+        requiresSubmission: true,
+        instructionsFile: 'milestones/first-toile-fitting.md',
+      },
     },
     {
       title: 'Skirts and flare',
@@ -119,7 +131,13 @@ export const DRAPING: CourseSeed = {
         { type: 'text', title: 'Running a fitting', file: 'draping/running-a-fitting.md' },
         { type: 'text', title: 'Final garment brief', file: 'draping/final-garment-brief.md' },
       ],
-      milestone: { title: 'Final garment', dueWeek: 12, dueTime: '17:00', requiresSubmission: true, instructionsFile: 'milestones/final-garment.md' },
+      milestone: {
+        title: 'Final garment',
+        dueWeek: 12,
+        dueTime: '17:00',
+        requiresSubmission: true,
+        instructionsFile: 'milestones/final-garment.md',
+      },
     },
   ],
 };

@@ -29,7 +29,12 @@ export const FINISHES: CourseSeed = {
           file: 'finishes/testing-a-stone-sample.md',
         },
       ],
-      milestone: { title: 'Stain test results', dueWeek: 4, requiresSubmission: true, instructionsFile: 'milestones/stain-test-results.md' },
+      milestone: {
+        title: 'Stain test results',
+        dueWeek: 4,
+        requiresSubmission: true,
+        instructionsFile: 'milestones/stain-test-results.md',
+      },
     },
     {
       title: 'Tile and glass',

@@ -124,5 +124,13 @@ export const RESIDENTIAL: CourseSeed = {
       milestone: { title: 'Client presentation', dueWeek: 24 },
     },
   ],
-  milestones: [{ title: 'Showroom visit', dueWeek: 10, dueDay: 4, dueTime: '10:00', instructions: 'Meet at reception. Bring a sketchbook and a tape measure.' }],
+  milestones: [
+    {
+      title: 'Showroom visit',
+      dueWeek: 10,
+      dueDay: 4,
+      dueTime: '10:00',
+      instructions: 'Meet at reception. Bring a sketchbook and a tape measure.',
+    },
+  ],
 };

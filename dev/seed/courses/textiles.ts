@@ -66,5 +66,13 @@ export const TEXTILES: CourseSeed = {
       milestone: { title: 'Repeat print sample', dueWeek: 9 },
     },
   ],
-  milestones: [{ title: 'Colourways', dueWeek: 10, requiresSubmission: true, instructionsFile: 'milestones/colourways.md' }, { title: 'Surface design review', dueWeek: 12 }],
+  milestones: [
+    {
+      title: 'Colourways',
+      dueWeek: 10,
+      requiresSubmission: true,
+      instructionsFile: 'milestones/colourways.md',
+    },
+    { title: 'Surface design review', dueWeek: 12 },
+  ],
 };

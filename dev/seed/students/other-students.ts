@@ -40,9 +40,7 @@ export const OTHER_STUDENTS: StudentSeed[] = [
       {
         course: DRAPING,
         completedModuleCount: 4,
-        grades: [
-          { label: 'Grain samples', grade: 'A' },
-        ],
+        grades: [{ label: 'Grain samples', grade: 'A' }],
       },
       {
         course: TEXTILES,
@@ -62,9 +60,7 @@ export const OTHER_STUDENTS: StudentSeed[] = [
       {
         course: DRAPING,
         completedModuleCount: 5,
-        grades: [
-{ label: 'Grain samples', grade: 'A' },
-        ],
+        grades: [{ label: 'Grain samples', grade: 'A' }],
       },
       { course: RESIDENTIAL, completedModuleCount: 1 },
     ],
@@ -78,9 +74,7 @@ export const OTHER_STUDENTS: StudentSeed[] = [
       {
         course: DRAPING,
         completedModuleCount: 6,
-        grades: [
-          { label: 'Grain samples', grade: 'B' },
-        ],
+        grades: [{ label: 'Grain samples', grade: 'B' }],
       },
     ],
   },
@@ -93,7 +87,7 @@ export const OTHER_STUDENTS: StudentSeed[] = [
         course: DRAPING,
         completedModuleCount: 8,
         grades: [
-{ label: 'Grain samples', grade: 'A', remarks: 'Every sample is true to the thread.' },
+          { label: 'Grain samples', grade: 'A', remarks: 'Every sample is true to the thread.' },
         ],
       },
       { course: RESIDENTIAL },

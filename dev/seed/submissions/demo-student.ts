@@ -20,7 +20,12 @@ export const DEMO_STUDENT_SUBMISSIONS: SubmissionSeed[] = [
       isRevisionRequested: true,
       comments: [
         { body: 'The sleeves hide the fit. Try a design that shows the bodice.' },
-        { body: 'This fullness covers the armhole.', itemIndex: 0, xFraction: 0.36, yFraction: 0.26 },
+        {
+          body: 'This fullness covers the armhole.',
+          itemIndex: 0,
+          xFraction: 0.36,
+          yFraction: 0.26,
+        },
       ],
     },
   },

@@ -21,7 +21,9 @@ export const SUBMISSIONS_BY_EMAIL: Record<string, SubmissionSeed[]> = {
       review: {
         offsetDays: -12,
         isRevisionRequested: true,
-        comments: [{ body: 'A jacket has too much ease to test the block. Draw something fitted.' }],
+        comments: [
+          { body: 'A jacket has too much ease to test the block. Draw something fitted.' },
+        ],
       },
     },
     {
@@ -40,7 +42,9 @@ export const SUBMISSIONS_BY_EMAIL: Record<string, SubmissionSeed[]> = {
         offsetDays: -2,
         grade: 'A',
         isReturned: false,
-        comments: [{ body: 'A clean shoulder line.', itemIndex: 0, xFraction: 0.55, yFraction: 0.23 }],
+        comments: [
+          { body: 'A clean shoulder line.', itemIndex: 0, xFraction: 0.55, yFraction: 0.23 },
+        ],
       },
     },
   ],
@@ -64,7 +68,12 @@ export const SUBMISSIONS_BY_EMAIL: Record<string, SubmissionSeed[]> = {
     },
   ],
   'tomas@example.com': [
-    { milestoneTitle: 'Bodice block', offsetDays: -8, time: '16:58', items: [{ artwork: 'wrap-dress' }] },
+    {
+      milestoneTitle: 'Bodice block',
+      offsetDays: -8,
+      time: '16:58',
+      items: [{ artwork: 'wrap-dress' }],
+    },
     {
       milestoneTitle: 'First toile fitting',
       offsetDays: -4,

@@ -21,6 +21,10 @@ async function applyInitialMigration(databaseUrl) {
   await database.$client.end();
 }
 
+const INSERT_COURSE = `insert into courses
+  (title, search_text, discipline, level, description, duration_weeks, intake_date, seat_limit)
+  values ('Draping', 'draping', 'fashion', 'diploma', '', 12, '2027-03-01', 16)`;
+
 it('keeps the rows of a version 1.0.0 database', async () => {
   const { url, dropDatabase } = await createScratchDatabase();
   onTestFinished(dropDatabase);
@@ -29,9 +33,7 @@ it('keeps the rows of a version 1.0.0 database', async () => {
     url,
     `insert into users (email, password_hash, full_name, role, search_text)
        values ('asha@example.com', 'hash', 'Asha Verma', 'student', 'asha verma');
-     insert into courses
-       (title, search_text, discipline, level, description, duration_weeks, intake_date, seat_limit)
-       values ('Draping', 'draping', 'fashion', 'diploma', '', 12, '2027-03-01', 16);
+     ${INSERT_COURSE};
      insert into enrollments (course_id, student_id, status, decided_at, progress_pct)
        select courses.id, users.id, 'withdrawn', '2027-01-04T09:00Z', 50 from courses, users`,
   );
@@ -78,4 +80,27 @@ it('makes the creator of each existing course its tutor', async () => {
      from course_tutors join users on users.id = user_id join courses on courses.id = course_id`,
   );
   expect(rows).toEqual([{ full_name: 'Ines Duarte', title: 'Draping' }]);
+});
+
+it('keeps the milestones of version 1.0.0 on the last day of their week, in order', async () => {
+  const { url, dropDatabase } = await createScratchDatabase();
+  onTestFinished(dropDatabase);
+  await applyInitialMigration(url);
+  await executeStatement(
+    url,
+    `${INSERT_COURSE};
+     insert into milestones (course_id, title, due_week)
+       select id, unnest(array['Toile', 'Fitting']), 2 from courses`,
+  );
+
+  await migrateDatabase(url);
+
+  const { rows } = await executeStatement(
+    url,
+    'select title, due_day, requires_submission from milestones order by creation_order',
+  );
+  expect(rows).toEqual([
+    { title: 'Toile', due_day: 7, requires_submission: false },
+    { title: 'Fitting', due_day: 7, requires_submission: false },
+  ]);
 });

@@ -16,6 +16,7 @@ import {
 } from '../support/course-factories.ts';
 import { createTestFile } from '../support/file-factories.ts';
 import { createTestProject, createTestWorkItem } from '../support/project-factories.ts';
+import { createReturnedSubmission } from '../support/submission-factories.ts';
 import { createTestStaff, createTestStudent } from '../support/user-factories.ts';
 
 const PASSWORD = 'design2024';
@@ -52,7 +53,7 @@ export async function createRecords(server) {
   const [staff, student, course, emptyCourse] = await Promise.all([
     createTestStaff(server),
     createTestStudent(server, { passwordHash }),
-    createTestCourse(server),
+    createTestCourse(server, { timeZone: 'Europe/Lisbon' }),
     createTestCourse(server),
   ]);
   const [module, enrollment, project, milestone, studentFile, staffFile] = await Promise.all([
@@ -65,11 +66,12 @@ export async function createRecords(server) {
   ]);
   const note = { id: randomUUID(), courseId: course.id, materialTitle: 'Darts', body: 'Pin first' };
   const portfolio = { title: 'First year', visibility: 'institute' };
-  const [material, grade, item, credentials] = await Promise.all([
+  const [material, grade, item, credentials, submission] = await Promise.all([
     createTestMaterial(server, { module }),
     createTestGrade(server, { enrollment }),
     createTestWorkItem(server, { project }),
     createCredentials(server, student),
+    createReturnedSubmission(server, { course, enrollment, student }),
     server.database.insert(notes).values({ ...note, ownerId: student.id }),
     server.database.insert(portfolios).values({ ...portfolio, ownerId: student.id }),
   ]);
@@ -80,6 +82,8 @@ export async function createRecords(server) {
     milestones: milestone.id,
     enrollments: enrollment.id,
     grades: grade.id,
+    submissions: submission.id,
+    comments: submission.comments[0].id,
     notes: note.id,
     projects: project.id,
     items: item.id,
@@ -87,6 +91,8 @@ export async function createRecords(server) {
     files: studentFile.key,
     staffFile: staffFile.key,
     emptyCourse: emptyCourse.id,
+    submissionMilestone: submission.milestoneId,
+    submissionItem: submission.items[0].id,
   };
   return { staff, student, credentials, ids };
 }

@@ -10,6 +10,7 @@ import {
 } from './course-factories.ts';
 import { createTestFile } from './file-factories.ts';
 import { createTestProject, createTestWorkItem } from './project-factories.ts';
+import { createReturnedSubmission } from './submission-factories.ts';
 
 async function insertStudyRecords(server, { course, modules: [module], student, enrollment }) {
   const { id: materialId, title: materialTitle } = await createTestMaterial(server, { module });
@@ -66,5 +67,6 @@ export async function createStudentWithRecords(server) {
     .send({ fullName: 'Zoë Marchetti', phone: '020 7946 0958', photoKey: photo.key })
     .expect(200);
   await insertStudyRecords(server, enrolledCourse);
+  await createReturnedSubmission(server, enrolledCourse);
   return { ...enrolledCourse, photo, item: await insertWork(server, student) };
 }

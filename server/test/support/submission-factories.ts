@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { comments } from '../../src/db/schema/comments.ts';
 import { submissionItems, submissions } from '../../src/db/schema/submissions.ts';
-import { createEnrolledCourse } from './course-factories.ts';
+import { createEnrolledCourse, createTestMilestone } from './course-factories.ts';
 import { createTestFile } from './file-factories.ts';
 import { createTestStaff } from './user-factories.ts';
 
@@ -60,4 +60,17 @@ export async function createReviewFixture(server) {
   const fixture = await createSubmissionFixture(server);
   const { body: submission } = await fixture.submitWork().expect(201);
   return { ...fixture, submission, path: `/submissions/${submission.id}` };
+}
+
+/** Inserts a milestone and a returned submission, on which `student` has commented. */
+export async function createReturnedSubmission(server, { course, enrollment, student }) {
+  const milestone = await createTestMilestone(server, { course, requiresSubmission: true });
+  const submission = await createTestSubmission(server, {
+    milestone,
+    enrollment,
+    content: 'submitted bytes',
+    returnedAt: new Date(),
+  });
+  const comment = await createTestComment(server, { submission, author: student });
+  return { ...submission, comments: [comment] };
 }

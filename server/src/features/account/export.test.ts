@@ -13,11 +13,12 @@ beforeEach(async () => {
 });
 
 describe('GET /me/export', () => {
-  it('contains the photo and the work files', async () => {
+  it('contains the photo, the work files and the submitted files', async () => {
     expect(await downloadExport(student)).toEqual({
       'data.json': expect.any(String),
       'profile-photo.jpg': 'photo bytes',
       'projects/01 Linen capsule/01.jpg': 'work bytes',
+      'submissions/01 First toile/01.jpg': 'submitted bytes',
     });
   });
 
@@ -55,6 +56,7 @@ describe('GET /me/export', () => {
       notes: [],
       readingPositions: [],
       projects: [],
+      submissions: [],
       portfolio: null,
     });
   });
