@@ -50,4 +50,8 @@ test('expired sign-in', async ({ page, phone, server, registerStudent }) => {
   await phone.launchAppAs(student);
   await expect(page.getByText('Please sign in again')).toBeVisible();
   await captureScreen(page, 'sign-in-expired');
+
+  await page.getByRole('button', { name: 'Remove from this phone' }).click();
+  await expect(page.getByRole('button', { name: 'Remove account' })).toBeVisible();
+  await captureScreen(page, 'sign-in-remove-account');
 });

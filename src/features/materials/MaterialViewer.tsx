@@ -54,7 +54,9 @@ export function MaterialViewer({
   const isStudent = useIsStudent();
   const viewRef = useRef<MaterialViewHandle>(null);
   const savedPosition = useSavedPosition(courseId, material.id);
-  const [startPosition] = useState(requestedPosition ?? getResumePosition(material, savedPosition));
+  const [startPosition, setStartPosition] = useState(
+    requestedPosition ?? getResumePosition(material, savedPosition),
+  );
   const visitKind = requestedPosition === undefined ? 'opening' : 'lookup';
   const initialState = startVisit(material, startPosition, visitKind);
   const tracker = usePositionTracker({ courseId, material, savedPosition, initialState });
@@ -93,6 +95,8 @@ export function MaterialViewer({
 
   function acceptOffer(position: number): void {
     reportVisit(position, 'opening');
+    // A PDF that is still downloading has no view to seek in yet.
+    setStartPosition(position);
     viewRef.current?.seekTo(position);
     tracker.dismissOffer();
   }
