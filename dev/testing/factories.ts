@@ -115,6 +115,7 @@ export function createTestEnrollment(
     appliedAt,
     decidedAt: status === 'applied' ? null : appliedAt,
     withdrawnByStaffAt: null,
+    rejectionMessage: null,
     ...values,
   });
   listModules(database, course.id)

@@ -27,7 +27,13 @@ await runCommand(async () => {
 
   const database = createDatabase(databaseUrl, { logger: createLogger('error'), poolSize: 1 });
   try {
-    await createUser(database, { email, fullName, passwordHash, role: 'staff' });
+    await createUser(database, {
+      email,
+      fullName,
+      passwordHash,
+      role: 'staff',
+      canManageStaff: true,
+    });
   } finally {
     await database.$client.end();
   }

@@ -1,5 +1,6 @@
 import { addExpectedValues } from './add-expected-values';
 import { addMilestoneDefaults } from './add-milestone-defaults';
+import { addPeopleDefaults } from './add-people-defaults';
 import { addStaffWithdrawal } from './add-staff-withdrawal';
 import { declareCopiedCourse } from './declare-copied-course';
 import { declareDraftFileKeys, declarePreferenceFileKeys } from './declare-file-keys';
@@ -9,6 +10,7 @@ import type { Migration } from './migration';
 export const VERSION_1_MIGRATIONS: Migration[] = [
   // Saved responses
   addStaffWithdrawal,
+  ...addPeopleDefaults,
   ...addMilestoneDefaults,
   // Drafts, preferences and queues
   ...addExpectedValues,

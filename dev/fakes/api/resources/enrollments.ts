@@ -40,6 +40,7 @@ export const enrollmentRoutes = [
       appliedAt: new Date().toISOString(),
       decidedAt: null,
       withdrawnByStaffAt: null,
+      rejectionMessage: null,
     });
     return new Created(formatEnrollment(database, row));
   }),

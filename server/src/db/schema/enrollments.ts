@@ -33,6 +33,7 @@ export const enrollments = pgTable(
     appliedAt: createTimestampColumn().notNull().defaultNow(),
     decidedAt: createTimestampColumn(),
     withdrawnByStaffAt: createTimestampColumn(),
+    rejectionMessage: text(),
     /** An approval has ended. Unlike `decidedAt`, it remains when the student applies again. */
     wasApproved: boolean().notNull().default(false),
     progressPct: integer().notNull().default(0),

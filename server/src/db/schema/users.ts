@@ -25,6 +25,9 @@ export const users = pgTable(
     fullName: text().notNull(),
     phone: text(),
     role: roleEnum().notNull(),
+    canManageStaff: boolean().notNull().default(false),
+    /** False after a staff manager has deactivated the account. */
+    isActive: boolean().notNull().default(true),
     programmeInterest: programmeInterestEnum(),
     photoKey: uuid().references((): AnyPgColumn => files.key),
     bio: text(),
@@ -38,5 +41,9 @@ export const users = pgTable(
   (table) => [
     index().on(table.photoKey),
     check('users_email_lowercase', sql`${table.email} = lower(${table.email})`),
+    check(
+      'users_manager_is_active_staff',
+      sql`not ${table.canManageStaff} or (${table.role} = 'staff' and ${table.isActive})`,
+    ),
   ],
 );

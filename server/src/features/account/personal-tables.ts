@@ -19,6 +19,7 @@ import {
   moduleProgress,
 } from '../../db/schema/enrollments.ts';
 import { files, uploads } from '../../db/schema/files.ts';
+import { invitations } from '../../db/schema/invitations.ts';
 import { notifications } from '../../db/schema/notifications.ts';
 import { portfolioItems, portfolios } from '../../db/schema/portfolios.ts';
 import { projects, workItems } from '../../db/schema/projects.ts';
@@ -71,6 +72,7 @@ export const ANONYMIZED_COLUMNS: PgColumn[] = [
   courses.createdBy,
   enrollments.studentId,
   files.uploaderId,
+  invitations.invitedBy,
   notifications.actorId,
   submissions.reviewerId,
 ];

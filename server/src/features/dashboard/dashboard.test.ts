@@ -74,6 +74,7 @@ it('returns an enrollment with its course and modules', async () => {
       appliedAt: enrollment.appliedAt.toISOString(),
       decidedAt: null,
       withdrawnByStaffAt: null,
+      rejectionMessage: null,
       progressPct: 50,
       course: {
         id: course.id,

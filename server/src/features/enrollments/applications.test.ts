@@ -29,6 +29,7 @@ it('accepts an application to a full course', async () => {
     appliedAt: expect.any(String),
     decidedAt: null,
     withdrawnByStaffAt: null,
+    rejectionMessage: null,
     progressPct: 0,
   });
 });

@@ -19,6 +19,7 @@ export const enrollmentSchema = z
     withdrawnByStaffAt: timestampSchema
       .nullable()
       .meta({ description: 'Null unless staff set the current status, `withdrawn`' }),
+    rejectionMessage: z.string().nullable(),
     progressPct: z.int(),
   })
   .meta({ id: 'Enrollment' });
