@@ -46,9 +46,13 @@ export async function createTestMaterial(server, { module, type = 'text', ...val
   return material;
 }
 
-export function createTestMilestone(server, { course, ...values }) {
+export async function createTestMilestone(server, { course, ...values }) {
   const defaults = { courseId: course.id, title: 'First toile', dueWeek: 4 };
-  return insertRow(server, milestones, { ...defaults, ...values });
+  const { creationOrder, ...milestone } = await insertRow(server, milestones, {
+    ...defaults,
+    ...values,
+  });
+  return milestone;
 }
 
 /** Inserts an enrollment, by default an active one of a new student, and counts its seat. */

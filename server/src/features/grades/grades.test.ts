@@ -73,6 +73,7 @@ it.each([{}, { grade: 'A' }, { remarks: null }])(
 
     expect(response.body).toEqual({
       ...grade,
+      recordedByName: null,
       recordedAt: grade.recordedAt.toISOString(),
       ...changes,
     });

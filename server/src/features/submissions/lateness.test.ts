@@ -65,7 +65,7 @@ it('stores no submittedAt after receivedAt', async () => {
 });
 
 it.each([
-  ['16:00:00', '16:30:00', 'On time'],
+  ['16:00:00', '16:30:00', '"On time"'],
   ['16:59:00', '17:06:00', '"Handed in 14 Mar 2027, 16:59. Received 14 Mar 2027, 17:06"'],
   ['17:05:00', '17:06:00', '"Late. Handed in 14 Mar 2027, 17:05. Received 14 Mar 2027, 17:06"'],
 ])('exports work submitted at %s and received at %s', async (time, serverTime, expectedCell) => {
@@ -74,7 +74,7 @@ it.each([
 
   const { text } = await staff.client.get(`/courses/${course.id}/roster/export?today=2027-03-14`);
 
-  expect(text).toContain(',First toile: hand-in\r\n');
+  expect(text).toContain(',"First toile: hand-in"\r\n');
   expect(text).toContain(`,${expectedCell}`);
 });
 
