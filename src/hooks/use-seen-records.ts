@@ -2,14 +2,14 @@ import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { countDaysUntil } from '@/lib/dates';
 import { createFailureLogger } from '@/lib/logger';
-import type { AcademicRecord, Enrollment } from '@/services/generated/api';
+import type { AcademicRecord, Enrollment, Submission } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
 
 /** A new sign-in has no history, and must not mark the results of past terms as new. */
 const MAX_UNSEEN_AGE_DAYS = 30;
 
-/** A grade, or an enrollment that represents its decision. */
-type TrackedRecord = AcademicRecord | Enrollment;
+/** A grade, an enrollment that represents its decision, or a submission that represents its review. */
+type TrackedRecord = AcademicRecord | Enrollment | Submission;
 
 interface SeenRecords {
   isUnseen(record: TrackedRecord): boolean;
@@ -21,11 +21,21 @@ const getPreferenceId = ({ id }: TrackedRecord): string => `seen/${id}`;
 const getDecisionTime = ({ withdrawnByStaffAt, decidedAt }: Enrollment): string | null =>
   withdrawnByStaffAt ?? decidedAt;
 
-/** A corrected grade, or a later decision on an enrollment, is a new revision. */
-const getRevision = (record: TrackedRecord): string | null =>
-  'grade' in record ? record.grade : getDecisionTime(record);
+function getFeedbackTime({ returnedAt, comments }: Submission): string | null {
+  const commentTime = comments.findLast(({ authorRole }) => authorRole === 'staff')?.createdAt;
+  return returnedAt && commentTime && commentTime > returnedAt ? commentTime : returnedAt;
+}
 
-/** Tracks which grades and enrollment decisions the student has seen on this phone. */
+function getEventTime(record: TrackedRecord): string | null {
+  if ('returnedAt' in record) return getFeedbackTime(record);
+  return 'recordedAt' in record ? record.recordedAt : getDecisionTime(record);
+}
+
+/** A corrected grade, a later decision on an enrollment, or a tutor's reply is a new revision. */
+const getRevision = (record: TrackedRecord): string | null =>
+  'recordedAt' in record ? record.grade : getEventTime(record);
+
+/** Tracks which grades, reviews and enrollment decisions the student has seen on this phone. */
 export function useSeenRecords(): SeenRecords {
   const { userPreferences } = useSession();
   const preferences = useStore(userPreferences.store);
@@ -40,7 +50,7 @@ export function useSeenRecords(): SeenRecords {
   );
 
   function isUnseen(record: TrackedRecord): boolean {
-    const date = 'grade' in record ? record.recordedAt : getDecisionTime(record);
+    const date = getEventTime(record);
     if (!date) return false;
     const seenRevision = preferences[getPreferenceId(record)]?.value;
     if (seenRevision) return seenRevision !== getRevision(record);

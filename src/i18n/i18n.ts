@@ -21,6 +21,7 @@ import { roster } from './en/roster';
 import { schedule } from './en/schedule';
 import { search } from './en/search';
 import { staff } from './en/staff';
+import { submissions } from './en/submissions';
 import { sync } from './en/sync';
 
 const en = {
@@ -46,6 +47,7 @@ const en = {
     schedule,
     search,
     staff,
+    submissions,
     sync,
   },
 };

@@ -10,6 +10,7 @@ import { usePortfolioPrefetch } from '@/features/portfolio/hooks/use-portfolio-p
 import { useProjectSync } from '@/features/projects/hooks/use-project-sync';
 import { useReminderSync } from '@/features/schedule/hooks/use-reminder-sync';
 import { useSearchPrefetch } from '@/features/search/hooks/use-search-prefetch';
+import { useSubmissionPrefetch } from '@/features/submissions/use-submission-prefetch';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLessonPrefetch } from '@/queries/courses/use-lesson-prefetch';
 import { useSavedFileCleanup } from '@/queries/files/use-saved-file-cleanup';
@@ -22,6 +23,7 @@ function StudentSync(): null {
   useReminderSync();
   useProjectSync();
   usePortfolioPrefetch();
+  useSubmissionPrefetch();
   useSearchPrefetch();
   useSavedFileCleanup(fileHolders);
   return null;

@@ -14,6 +14,7 @@ import { milestoneProgressMutations } from '@/queries/progress/milestone-progres
 import { projectMutations } from '@/queries/projects/projects.mutations';
 import { workItemMutations } from '@/queries/projects/work-items.mutations';
 import { commentMutations } from '@/queries/submissions/comments.mutations';
+import { submissionCreationMutations } from '@/queries/submissions/create-submission.mutations';
 
 /** Every type of queueable edit. The queue finds a stored entry's definition here by its `type`. */
 export const mutationDefinitions: MutationDefinition<unknown>[] = [
@@ -31,5 +32,6 @@ export const mutationDefinitions: MutationDefinition<unknown>[] = [
   ...profileMutations,
   ...progressMutations,
   ...projectMutations,
+  ...submissionCreationMutations,
   ...workItemMutations,
 ];

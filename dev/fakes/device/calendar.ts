@@ -1,7 +1,7 @@
-import type { AllDayEvent, Calendar } from '@/device/calendar';
+import type { CalendarEvent, Calendar } from '@/device/calendar';
 
 export interface FakeCalendar extends Calendar {
-  events: AllDayEvent[];
+  events: CalendarEvent[];
   isPermissionGranted: boolean;
 }
 

@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useIsStudent } from '@/hooks/use-role';
+import { joinDetails } from '@/lib/join-details';
 import type { StudentMilestone } from '@/services/generated/api';
 import { SyncMark } from '../sync/SyncMark';
 import { ListRow } from '../ui/ListRow';
 import { DateTile } from './DateTile';
+import { describeDueTime, getLocalDueDate } from './deadline';
 import { MILESTONE_TONES, type MilestoneStatus } from './milestone-status';
 import { MilestoneCheckbox } from './MilestoneCheckbox';
 import { useOpenMilestone } from './use-open-milestone';
@@ -16,7 +18,7 @@ interface MilestoneRowProps {
   children?: ReactNode;
 }
 
-/** A milestone with a module opens it. One without has a checkbox for the student. */
+/** Has a checkbox for the student, unless a module or a submission completes the milestone. */
 export function MilestoneRow({
   milestone,
   status,
@@ -25,19 +27,20 @@ export function MilestoneRow({
 }: MilestoneRowProps): ReactElement {
   const isStudent = useIsStudent();
   const openMilestone = useOpenMilestone();
-  const { id, title, dueDate, moduleId } = milestone;
+  const { id, title, moduleId, requiresSubmission } = milestone;
+  const hasCheckbox = isStudent && !moduleId && !requiresSubmission;
 
   return (
     <ListRow
       title={title}
-      subtitle={subtitle}
-      leading={<DateTile date={dueDate} tone={MILESTONE_TONES[status]} />}
-      hasChevron={moduleId !== null}
-      onPress={moduleId ? () => openMilestone(milestone) : undefined}
-      control={!moduleId && isStudent && <MilestoneCheckbox milestone={milestone} />}
+      subtitle={joinDetails([subtitle, describeDueTime(milestone)])}
+      leading={<DateTile date={getLocalDueDate(milestone)} tone={MILESTONE_TONES[status]} />}
+      hasChevron={!hasCheckbox}
+      onPress={() => openMilestone(milestone)}
+      control={hasCheckbox && <MilestoneCheckbox milestone={milestone} />}
     >
       {children}
-      <SyncMark recordId={moduleId ?? id} className="mt-1" />
+      <SyncMark recordId={requiresSubmission ? id : (moduleId ?? id)} className="mt-1" />
     </ListRow>
   );
 }

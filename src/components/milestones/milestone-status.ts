@@ -3,6 +3,7 @@ import { countDaysUntil, getToday } from '@/lib/dates';
 import type { StudentMilestone } from '@/services/generated/api';
 import type { Tone } from '@/theme/tones';
 import { isPastDue } from '@server/features/submissions/submissions.rules';
+import { getLocalDueDate } from './deadline';
 
 /** Includes today, as the schedule's row of days does. */
 const DUE_SOON_DAYS = 7;
@@ -19,7 +20,7 @@ export const MILESTONE_TONES: Record<MilestoneStatus, Tone> = {
 export function getMilestoneStatus(milestone: StudentMilestone): MilestoneStatus {
   if (milestone.completedAt) return 'done';
   if (isPastDue(milestone, getToday())) return 'overdue';
-  return countDaysUntil(milestone.dueDate) < DUE_SOON_DAYS ? 'soon' : 'later';
+  return countDaysUntil(getLocalDueDate(milestone)) < DUE_SOON_DAYS ? 'soon' : 'later';
 }
 
 /** Describes `dueDate` from today: "tomorrow", "in 6 days", "3 days ago". */

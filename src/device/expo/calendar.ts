@@ -28,7 +28,7 @@ function findIosSourceId(calendars: ExpoCalendar[]): string | undefined {
 }
 
 /** iOS takes the first and last local day. Android takes UTC midnights, with an exclusive end. */
-function getEventDates(date: string): { startDate: Date; endDate: Date; timeZone?: string } {
+function getAllDayDates(date: string): { startDate: Date; endDate: Date; timeZone?: string } {
   if (Platform.OS === 'ios') return { startDate: parseISO(date), endDate: parseISO(date) };
   const startDate = new Date(`${date}T00:00:00Z`);
   return { startDate, endDate: addHours(startDate, 24), timeZone: 'UTC' };
@@ -66,13 +66,13 @@ export const expoCalendar: Calendar = {
     !isRunningInExpoGo() && (await requestCalendarPermissions()).granted,
   async replaceEvents(events) {
     const calendar = await recreateCalendar();
-    for (const { title, notes, date } of events) {
+    for (const { title, notes, date, startsAt } of events) {
       await calendar.createEvent({
         title,
         notes,
-        allDay: true,
+        allDay: !startsAt,
         availability: Availability.FREE,
-        ...getEventDates(date),
+        ...(startsAt ? { startDate: startsAt, endDate: startsAt } : getAllDayDates(date)),
       });
     }
   },

@@ -4,6 +4,7 @@ import { QueryState } from '@/components/layout/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { useDashboard } from '@/queries/dashboard/dashboard';
+import { useOwnSubmissions } from '@/queries/submissions/submissions';
 import { ContinueCard } from './components/ContinueCard';
 import { DashboardHeader } from './components/DashboardHeader';
 import { DashboardSkeleton } from './components/DashboardSkeleton';
@@ -11,16 +12,18 @@ import { EnrollmentList } from './components/EnrollmentList';
 import { IntendedCourse } from './components/IntendedCourse';
 import { NextMilestoneCard } from './components/NextMilestoneCard';
 import { RecentGrades } from './components/RecentGrades';
+import { RecentSubmissions } from './components/RecentSubmissions';
 import { WithdrawalNotice } from './components/WithdrawalNotice';
 
 export function DashboardScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useDashboard();
+  const submissionsQuery = useOwnSubmissions();
 
   return (
     <Screen>
       <DashboardHeader profile={query.data?.profile} />
-      <ScreenScrollView onRefresh={query.refetch}>
+      <ScreenScrollView onRefresh={() => Promise.all([query.refetch(), submissionsQuery.refetch()])}>
         <QueryState
           query={query}
           skeleton={<DashboardSkeleton />}
@@ -34,6 +37,7 @@ export function DashboardScreen(): ReactElement {
               <IntendedCourse />
               <ContinueCard dashboard={dashboard} />
               <NextMilestoneCard dashboard={dashboard} />
+              <RecentSubmissions dashboard={dashboard} />
               <EnrollmentList dashboard={dashboard} />
               <RecentGrades dashboard={dashboard} />
             </>

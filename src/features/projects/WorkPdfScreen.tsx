@@ -16,12 +16,13 @@ import { useSession } from '@/session/session-context';
 type WorkPdfScreenProps = StaticScreenProps<{
   fileKey: string;
   title: string;
+  startPageNumber?: number;
   isTemporary?: boolean;
 }>;
 
 /** Reads a PDF item from the upload queue's copy, or else from the server's. */
 export function WorkPdfScreen({ route }: WorkPdfScreenProps): ReactElement {
-  const { title, ...reference } = route.params;
+  const { title, startPageNumber, ...reference } = route.params;
   const { t } = useTranslation();
   const uploadPath = useStore(
     useSession().uploadQueue.store,
@@ -29,7 +30,7 @@ export function WorkPdfScreen({ route }: WorkPdfScreenProps): ReactElement {
   );
   const savedFile = useSavedFile({ ...reference, variant: 'original' }, !uploadPath);
   const path = uploadPath ?? savedFile.data?.path;
-  if (path) return <PdfReader path={path} title={title} />;
+  if (path) return <PdfReader path={path} title={title} startPageNumber={startPageNumber} />;
 
   return (
     <Screen>

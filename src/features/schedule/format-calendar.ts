@@ -1,6 +1,7 @@
 import ICAL from 'ical.js';
+import type { CalendarEvent } from '@/device/calendar';
 import { addCalendarDays } from './calendar-days';
-import { describeEntry, type ScheduleEntry } from './schedule-entries';
+import { createCalendarEvent, type ScheduleEntry } from './schedule-entries';
 
 const MINUTE_MS = 60_000;
 
@@ -12,23 +13,36 @@ function sanitizeText(text: string): string {
   return text.replace(/\r\n?/g, '\n').replace(/(?!\n)\p{Cc}/gu, ' ');
 }
 
+function createTimeProperty(name: string, time: Date): unknown[] {
+  return [name, {}, 'date-time', ICAL.Time.fromJSDate(time, true).toString()];
+}
+
+/** RFC 5545, 3.6.1. An event with a start time and no end takes no time. */
+function createDateProperties({ date, startsAt }: CalendarEvent): unknown[][] {
+  if (startsAt) return [createTimeProperty('dtstart', startsAt)];
+  return [
+    ['dtstart', {}, 'date', date],
+    ['dtend', {}, 'date', addCalendarDays(date, 1)],
+  ];
+}
+
 /** Returns a jCal component (RFC 7265). */
 function createEventComponent(entry: ScheduleEntry, now: Date): unknown[] {
+  const event = createCalendarEvent(entry);
   const properties = [
     ['uid', {}, 'text', entry.id],
-    ['dtstamp', {}, 'date-time', ICAL.Time.fromJSDate(now, true).toString()],
+    createTimeProperty('dtstamp', now),
     // An event replaces an imported one with the same UID only if its SEQUENCE is higher.
     ['sequence', {}, 'integer', Math.floor(now.getTime() / MINUTE_MS)],
-    ['dtstart', {}, 'date', entry.dueDate],
-    ['dtend', {}, 'date', addCalendarDays(entry.dueDate, 1)],
-    ['summary', {}, 'text', sanitizeText(entry.title)],
-    ['description', {}, 'text', sanitizeText(describeEntry(entry))],
+...createDateProperties(event),
+    ['summary', {}, 'text', sanitizeText(event.title)],
+    ['description', {}, 'text', sanitizeText(event.notes)],
     ['transp', {}, 'text', 'TRANSPARENT'],
   ];
   return ['vevent', properties, []];
 }
 
-/** Formats `entries` as an iCalendar file of all-day events. */
+/** Formats `entries` as an iCalendar file. */
 export function formatCalendar(entries: ScheduleEntry[], now: Date): string {
   const properties = [
     ['version', {}, 'text', '2.0'],

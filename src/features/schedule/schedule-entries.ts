@@ -1,5 +1,7 @@
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { t } from 'i18next';
-import type { AllDayEvent } from '@/device/calendar';
+import { describeDueTime, getLocalDueDate, getLocalDueTime } from '@/components/milestones/deadline';
+import type { CalendarEvent } from '@/device/calendar';
 import { joinDetails } from '@/lib/join-details';
 import type { Dashboard, StudentMilestone } from '@/services/generated/api';
 
@@ -7,20 +9,24 @@ export interface ScheduleEntry extends StudentMilestone {
   courseTitle: string;
 }
 
-/** The student's milestones by `dueDate`, each with the title of its course. */
+/** The student's milestones in order, with the course's title and `dueDate` in the phone's time zone. */
 export function selectScheduleEntries({ enrollments, milestones }: Dashboard): ScheduleEntry[] {
   const titleByCourseId = new Map(enrollments.map(({ course }) => [course.id, course.title]));
   return milestones.map((milestone) => ({
     ...milestone,
+    dueDate: getLocalDueDate(milestone),
     courseTitle: titleByCourseId.get(milestone.courseId) ?? '',
   }));
 }
 
-/** Describes a milestone's course and week, for display outside the app: "Pattern Cutting · Week 6". */
-export function describeEntry({ courseTitle, dueWeek }: ScheduleEntry): string {
-  return joinDetails([courseTitle, t('learning.milestone.week', { week: dueWeek })]);
+/** Describes a milestone outside the app: "Pattern Cutting · Week 6 · by 17:00". */
+export function describeEntry(entry: ScheduleEntry): string {
+  const week = t('learning.milestone.week', { week: entry.dueWeek });
+  return joinDetails([entry.courseTitle, week, describeDueTime(entry)]);
 }
 
-export function createCalendarEvent(entry: ScheduleEntry): AllDayEvent {
-  return { title: entry.title, notes: describeEntry(entry), date: entry.dueDate };
+export function createCalendarEvent(entry: ScheduleEntry): CalendarEvent {
+  const { title, dueDate: date, deadline } = entry;
+  const startsAt = deadline && getLocalDueTime(entry) ? startOfMinute(deadline) : undefined;
+  return { title, notes: describeEntry(entry), date, startsAt };
 }

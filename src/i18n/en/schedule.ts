@@ -16,6 +16,7 @@ export const schedule = {
   dayLabel_one: '{{date}}, 1 milestone due',
   dayLabel_other: '{{date}}, {{count}} milestones due',
   nothingDue: 'Nothing is due on this day.',
+  byTime: 'by\u00a0{{time}}',
   showAll: 'Show all',
 
   ticked: '“{{title}}” is done.',

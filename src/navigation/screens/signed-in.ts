@@ -7,6 +7,7 @@ import { ChangePasswordScreen } from '@/features/profile/ChangePasswordScreen';
 import { DeleteAccountScreen } from '@/features/profile/DeleteAccountScreen';
 import { EditProfileScreen } from '@/features/profile/EditProfileScreen';
 import { WorkPdfScreen } from '@/features/projects/WorkPdfScreen';
+import { MilestoneScreen } from '@/features/submissions/MilestoneScreen';
 import { Tabs } from '../tabs';
 import { VIEWER_OPTIONS } from './screen-options';
 
@@ -14,6 +15,7 @@ export const signedInScreens = {
   Tabs,
   CourseOutline: CourseOutlineScreen,
   Module: ModuleScreen,
+  Milestone: MilestoneScreen,
   Material: { screen: MaterialScreen, options: VIEWER_OPTIONS },
   Downloads: DownloadsScreen,
   CourseDownloads: CourseDownloadsScreen,

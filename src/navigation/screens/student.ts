@@ -9,6 +9,8 @@ import { ProjectScreen } from '@/features/projects/ProjectScreen';
 import { WorkItemScreen } from '@/features/projects/WorkItemScreen';
 import { ScheduleScreen } from '@/features/schedule/ScheduleScreen';
 import { SearchScreen } from '@/features/search/SearchScreen';
+import { FeedbackScreen } from '@/features/submissions/FeedbackScreen';
+import { NewSubmissionScreen } from '@/features/submissions/NewSubmissionScreen';
 import { VIEWER_OPTIONS } from './screen-options';
 
 export const studentScreens = {
@@ -21,6 +23,8 @@ export const studentScreens = {
   PortfolioPicker: PortfolioPickerScreen,
   PortfolioPreview: PortfolioPreviewScreen,
   Schedule: ScheduleScreen,
+  NewSubmission: NewSubmissionScreen,
+  Feedback: { screen: FeedbackScreen, options: { ...VIEWER_OPTIONS, orientation: 'portrait_up' } },
   Grades: GradesScreen,
   Search: SearchScreen,
 } as const;

@@ -24,14 +24,8 @@ export function useProject(projectId: string): SavedQuery<Project | null> {
   return { ...query, data: query.data && (query.data.find(({ id }) => id === projectId) ?? null) };
 }
 
-/** The data of `useProject`, for code that runs outside a render. */
-export function findCurrentProject(
-  { cache, mutationQueue }: Session,
-  projectId: string,
-): Project | undefined {
+/** The data of `useProjects`, for code that runs outside a render. */
+export function listCurrentProjects({ cache, mutationQueue }: Session): Project[] {
   const savedProjects = cache.queryClient.getQueryData(PROJECTS_KEY);
-  const updates = mutationQueue.listCacheUpdates();
-  return applyCacheUpdates(PROJECTS_KEY, savedProjects, updates)?.find(
-    ({ id }) => id === projectId,
-  );
+  return applyCacheUpdates(PROJECTS_KEY, savedProjects, mutationQueue.listCacheUpdates()) ?? [];
 }

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { isLongTitle } from '@/components/layout/is-long-title';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { countCompletedModules, findIncompleteModule } from '@/domain/module-progress';
-import { isLongTitle } from '@/components/layout/is-long-title';
 import { getModuleNumber, listModuleMilestones, type ModuleProps } from '../content-selectors';
 import { useOpenModule } from '../hooks/use-open-module';
 import { CourseProgressRing } from './CourseProgressRing';
@@ -27,7 +27,7 @@ function describeCompletion({ content, module }: ModuleProps): string {
           completedCount: countCompletedModules(modules),
           moduleCount: modules.length,
         });
-  const milestones = listModuleMilestones(content, module);
+  const milestones = listModuleMilestones(content, module).filter(({ requiresSubmission }) => !requiresSubmission);
   if (!milestones[0]) return progressText;
   const { title } = milestones[0];
   return `${progressText} ${t('learning.milestonesTicked', { title, count: milestones.length })}`;

@@ -35,7 +35,7 @@ export function MilestoneList({ content }: ContentProps): ReactElement {
               module?.title,
             ])}
           >
-            <MilestoneBadge status={status} dueDate={milestone.dueDate} />
+            <MilestoneBadge milestone={milestone} status={status} />
           </MilestoneRow>
         );
       })}

@@ -3,13 +3,15 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isLongTitle } from '@/components/layout/is-long-title';
+import { getLocalDueDate } from '@/components/milestones/deadline';
 import { MILESTONE_TONES } from '@/components/milestones/milestone-status';
+import { useOpenMilestone } from '@/components/milestones/use-open-milestone';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { Badge } from '@/components/ui/Badge';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { formatDate, formatDateAs } from '@/lib/dates';
-import { isLongTitle } from '@/components/layout/is-long-title';
 import {
   getModuleNumber,
   getViewerMilestoneStatus,
@@ -26,6 +28,7 @@ const MILESTONE_DETAIL_KEYS = {
 
 export function ModuleSummary({ content, module }: ModuleProps): ReactElement {
   const { t } = useTranslation();
+  const openMilestone = useOpenMilestone();
   const { id, title, summary, completedAt } = module;
   return (
     <>
@@ -53,7 +56,7 @@ export function ModuleSummary({ content, module }: ModuleProps): ReactElement {
       </View>
       {listModuleMilestones(content, module).map((milestone) => {
         const status = getViewerMilestoneStatus(content, milestone);
-        const date = formatDateAs(milestone.dueDate, 'EEE d MMM');
+        const date = formatDateAs(getLocalDueDate(milestone), 'EEE d MMM');
         return (
           <Notice
             key={milestone.id}
@@ -61,6 +64,7 @@ export function ModuleSummary({ content, module }: ModuleProps): ReactElement {
             icon={Flag}
             message={milestone.title}
             detail={t(`learning.milestone.${MILESTONE_DETAIL_KEYS[status]}`, { date })}
+ onPress={() => openMilestone(milestone)}
           />
         );
       })}

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
+import { PositionBadge } from '@/components/projects/PositionBadge';
 import { SortableWorkGrid } from '@/components/projects/SortableWorkGrid';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -20,7 +21,6 @@ import { usePortfolioExport } from '../hooks/use-portfolio-export';
 import { reorderPortfolioItems } from '../queries/portfolio-items.mutations';
 import { ITEMS_RECORD_ID } from '../queries/portfolio.mutations';
 import { ExportSheet } from './ExportSheet';
-import { PositionBadge } from './PositionBadge';
 
 interface SelectedWorkProps {
   portfolio: Portfolio;

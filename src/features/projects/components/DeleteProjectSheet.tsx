@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SubmittedCopyNotice } from '@/components/submissions/SubmittedCopyNotice';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -45,6 +46,7 @@ export function DeleteProjectSheet({
           message={t('projects.portfolioWarning', { count: portfolioCount })}
         />
       )}
+      <SubmittedCopyNotice items={items} />
     </ConfirmSheet>
   );
 }

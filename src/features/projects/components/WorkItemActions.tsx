@@ -6,6 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getWorkLabel } from '@/components/projects/displayed-work';
+import { SubmittedCopyNotice } from '@/components/submissions/SubmittedCopyNotice';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
@@ -86,7 +87,8 @@ export function WorkItemActions({
         {portfolioIds.length > 0 && (
           <Notice tone="warning" icon={BookOpen} message={t('projects.work.portfolioWarning')} />
         )}
-      </ConfirmSheet>
+      <SubmittedCopyNotice items={[item]} />
+    </ConfirmSheet>
     </>
   );
 }

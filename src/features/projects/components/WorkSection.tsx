@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import type { FilePicker } from '@/components/picker/use-file-picker';
+import { PreparingTile } from '@/components/projects/PreparingTile';
 import { SortableWorkGrid } from '@/components/projects/SortableWorkGrid';
 import { Badge } from '@/components/ui/Badge';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -13,7 +14,6 @@ import { reorderWorkItems } from '@/queries/projects/work-items.mutations';
 import type { Project } from '@/services/generated/api';
 import { PROJECT_LIMITS } from '@server/features/projects/projects.rules';
 import { FirstWorkPrompt } from './FirstWorkPrompt';
-import { PreparingTile } from './PreparingTile';
 
 const MAX_ITEM_COUNT = PROJECT_LIMITS.itemCount.max;
 

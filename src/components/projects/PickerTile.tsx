@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { WorkThumbnail } from '@/components/projects/WorkThumbnail';
-import { SpringPressable } from '@/components/ui/SpringPressable';
 import type { WorkItem } from '@/services/generated/api';
+import { SpringPressable } from '../ui/SpringPressable';
 import { PositionBadge } from './PositionBadge';
+import { WorkThumbnail } from './WorkThumbnail';
 
 interface PickerTileProps {
   item: WorkItem;

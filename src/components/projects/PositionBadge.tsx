@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from '@/components/ui/Text';
 import { mergeClasses } from '@/lib/class-names';
 import { MAX_FONT_SCALES } from '@/theme/font-scaling';
+import { Text } from '../ui/Text';
 
 interface PositionBadgeProps {
   index: number;

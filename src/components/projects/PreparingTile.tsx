@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Spinner } from '@/components/ui/Spinner';
 import type { PickedFile } from '@/device/pickers';
+import { Spinner } from '../ui/Spinner';
 
 /** Shows a picked file while it waits for its conversion. */
 export function PreparingTile({ file }: { file: PickedFile }): ReactElement {

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { groupThreads } from '@/components/comments/comment-threads';
+import { ReplyBar } from '@/components/comments/ReplyBar';
+import { useCommentActions } from '@/components/comments/use-comment-actions';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { IconButton } from '@/components/ui/IconButton';
+import { useSeenRecords } from '@/hooks/use-seen-records';
+import { formatDate } from '@/lib/dates';
+import type { SavedQuery } from '@/queries/core/use-saved-query';
+import { findSummaryThread } from './feedback-rows';
+import { FeedbackList } from './FeedbackList';
+import { ItemViewer } from './ItemViewer';
+import { useFeedbackSelection, type FeedbackSource } from './use-feedback-selection';
+import { VersionTabs } from './VersionTabs';
+
+/** The work stays in view above its comments, so that a marker and its thread are seen together. */
+export function FeedbackViewer({ query, ...source }: FeedbackSource & { query: SavedQuery<unknown> }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { markSeen } = useSeenRecords();
+  const selection = useFeedbackSelection(source);
+  const { version, thread, threadVersion } = selection;
+  const { courseId, milestoneId, milestoneTitle, returnedAt } = version;
+  const { addComment } = useCommentActions(threadVersion);
+  const replyThread = thread ?? findSummaryThread(groupThreads(threadVersion.comments));
+
+  useEffect(() => markSeen(version), [markSeen, version]);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={milestoneTitle}
+        subtitle={
+          returnedAt
+            ? t('submissions.feedback.returnedOn', { date: formatDate(returnedAt) })
+            : t('submissions.itemCount', { count: version.items.length })
+        }
+        actions={
+          <IconButton
+            icon={Flag}
+            label={t('submissions.feedback.openMilestone')}
+            onPress={() => navigation.navigate('Milestone', { courseId, milestoneId }, { pop: true })}
+          />
+        }
+      />
+      <VersionTabs versions={source.versions} selection={selection} />
+      <ItemViewer selection={selection} />
+      <FeedbackList query={query} selection={selection} latestId={source.versions[0]?.id} />
+      {threadVersion.returnedAt && (
+        <ReplyBar
+          key={threadVersion.id}
+          draftId={`submission/${threadVersion.id}/reply`}
+          label={thread?.number ? t('submissions.feedback.replyTo', { number: thread.number }) : undefined}
+          onSend={(body) => addComment({ body, parentId: replyThread?.root.id ?? null })}
+        />
+      )}
+    </Screen>
+  );
+}
