@@ -14,15 +14,18 @@ import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { listCalendarWeeks } from './calendar-weeks';
 import { CalendarDay } from './CalendarDay';
 
-interface CalendarProps {
+export interface CalendarProps {
   /** YYYY-MM-DD, or empty when no date is selected. */
   value: string;
+  /** The first and last dates that can be selected. */
+  range?: { min: string; max: string };
   onChange(date: string): void;
 }
 
-export function Calendar({ value, onChange }: CalendarProps): ReactElement {
+export function Calendar({ value, range, onChange }: CalendarProps): ReactElement {
   const { t } = useTranslation();
-  const [month, setMonth] = useState(() => parseISO(value || getToday()));
+  const isSelectable = (date: string): boolean => !range || (date >= range.min && date <= range.max);
+  const [month, setMonth] = useState(() => parseISO(value || (range && !isSelectable(getToday()) ? range.min : getToday())));
   const monthName = format(month, 'MMMM yyyy');
 
   return (
@@ -67,7 +70,7 @@ export function Calendar({ value, onChange }: CalendarProps): ReactElement {
               <CalendarDay
                 key={date}
                 date={date}
-                isSelected={date === value}
+                isSelected={date === value} isDisabled={!isSelectable(date)}
                 isInMonth={isSameMonth(parseISO(date), month)}
                 onPress={() => onChange(date)}
               />

@@ -8,6 +8,7 @@ import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 interface CalendarDayProps {
   date: string;
   isSelected: boolean;
+  isDisabled: boolean;
   isInMonth: boolean;
   onPress(): void;
 }
@@ -15,6 +16,7 @@ interface CalendarDayProps {
 export function CalendarDay({
   date,
   isSelected,
+  isDisabled,
   isInMonth,
   onPress,
 }: CalendarDayProps): ReactElement {
@@ -24,6 +26,7 @@ export function CalendarDay({
       role="radio"
       aria-label={formatDateAs(date, 'EEEE d MMMM yyyy')}
       aria-checked={isSelected}
+      disabled={isDisabled}
       onPress={onPress}
       className="h-11 flex-1 items-center justify-center active:opacity-60"
     >
@@ -32,6 +35,7 @@ export function CalendarDay({
           'h-10 w-10 items-center justify-center rounded-full bg-card',
           date === getToday() && 'bg-primary-subtle',
           isSelected && 'bg-primary',
+ isDisabled && 'opacity-30',
         )}
       >
         <Text

@@ -211,7 +211,7 @@ describe('milestones', () => {
 
     await fillField('Due in week', '2');
 
-    expect(await screen.findByText('Due Sunday 14 March 2027')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Due date: Sun 14 March 2027')).toBeOnTheScreen();
   });
 
   it('saves a changed week', async () => {

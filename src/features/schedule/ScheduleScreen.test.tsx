@@ -53,10 +53,11 @@ it('mounts only the first rows of a long schedule', async () => {
   expect((await screen.findAllByText('Fitting')).length).toBeLessThan(20);
 });
 
-it('opens the module of a linked milestone', async () => {
+it('opens a linked milestone, and its module from there', async () => {
   await renderSchedule();
 
   await pressButton(/Review 4/);
+  await pressButton('Open module');
 
   expect(await screen.findByText('Module 3 of 3')).toBeOnTheScreen();
 });

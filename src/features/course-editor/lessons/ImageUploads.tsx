@@ -11,7 +11,7 @@ import { useSession } from '@/session/session-context';
 import { extractImageKeys, removeImage } from '@server/features/materials/markdown.rules';
 import { UploadButtons } from '../components/UploadButtons';
 import { UploadCaption } from '../components/UploadCaption';
-import type { MaterialValues } from '../materials/use-material-form';
+import type { MarkdownValues } from './use-markdown-editor';
 
 interface ImageUploadRowProps {
   fileKey: string;
@@ -48,7 +48,7 @@ function ImageUploadRow({ fileKey, onCancel }: ImageUploadRowProps): ReactElemen
 export function ImageUploads({
   form,
 }: {
-  form: UseFormReturn<MaterialValues>;
+  form: UseFormReturn<MarkdownValues>;
 }): ReactElement | null {
   const uploads = useStore(useSession().uploadQueue.store);
   const body = useWatch({ control: form.control, name: 'body' });

@@ -7,10 +7,10 @@ import { MarkdownList } from '@/components/markdown/MarkdownList';
 import { parseLesson } from '@/components/markdown/parse-lesson';
 import { Text } from '@/components/ui/Text';
 import { normalizeLine } from '@server/http/validation.rules';
-import type { MaterialValues } from '../materials/use-material-form';
+import type { MarkdownValues } from './use-markdown-editor';
 
 interface LessonPreviewProps {
-  values: MaterialValues;
+  values: MarkdownValues;
   images: ImageMetadata[];
 }
 

@@ -1,8 +1,12 @@
 import { useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
-import type { MaterialValues } from '../materials/use-material-form';
 import type { EditorState, TextSelection } from './markdown-editing';
+
+export interface MarkdownValues {
+  title: string;
+  body: string;
+}
 
 interface MarkdownEditor {
   inputProps: Pick<TextInputProps, 'selection' | 'onSelectionChange'>;
@@ -10,7 +14,7 @@ interface MarkdownEditor {
 }
 
 /** Tracks the selection in the form's `body`, and applies the toolbar's edits there. */
-export function useMarkdownEditor(form: UseFormReturn<MaterialValues>): MarkdownEditor {
+export function useMarkdownEditor(form: UseFormReturn<MarkdownValues>): MarkdownEditor {
   const selectionRef = useRef<TextSelection>(null);
   // Controlled only after an edit: a controlled selection makes Android's cursor jump while typing.
   const [selection, setSelection] = useState<TextSelection>();

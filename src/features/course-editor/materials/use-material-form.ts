@@ -12,6 +12,7 @@ import { normalizeMarkdown } from '@server/features/materials/markdown.rules';
 import { getSourceFileKeys, type MaterialSource } from '@server/features/materials/materials.rules';
 import { normalizeLine } from '@server/http/validation.rules';
 import { getMaterialDraftId } from '../draft-ids';
+import { listBodyUploadKeys } from '../lessons/body-uploads';
 import {
   createMaterial,
   renameMaterial,
@@ -96,8 +97,6 @@ export function useMaterialForm({
       );
     },
     onSaved: navigation.goBack,
-    // Includes an image whose Markdown is incomplete because it is being edited.
-    listFileKeys: ({ body }) =>
-      Object.keys(session.uploadQueue.store.getState()).filter((key) => body.includes(key)),
+    listFileKeys: ({ body }) => listBodyUploadKeys(session, body),
   });
 }

@@ -1,7 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Field } from '@/components/ui/Field';
@@ -16,15 +16,16 @@ interface CompletionFieldProps {
   modules: Module[];
 }
 
-/** Chooses the module that completes a milestone, or none. */
+/** Chooses a milestone's module, which completes it unless it `requiresSubmission`. */
 export function CompletionField({ control, modules }: CompletionFieldProps): ReactElement {
   const { t } = useTranslation();
-  const label = t('staff.milestone.doneWhen');
+  const requiresSubmission = useWatch({ control, name: 'requiresSubmission' });
+  const label = t(requiresSubmission ? 'staff.milestone.module' : 'staff.milestone.doneWhen');
   const options = [
-    { id: null, text: t('staff.milestone.tickedOff') },
+    { id: null, text: t(requiresSubmission ? 'staff.milestone.noModule' : 'staff.milestone.tickedOff') },
     ...modules.map(({ id, title }) => ({
       id,
-      text: t('staff.milestone.moduleCompleted', { title }),
+      text: requiresSubmission ? title : t('staff.milestone.moduleCompleted', { title }),
     })),
   ];
   const { field, fieldState } = useController({

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DraftNotice } from '@/components/forms/DraftNotice';
-import { getNextFieldProps } from '@/components/forms/next-field-props';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import type { CourseContent, Milestone } from '@/services/generated/api';
 import { MILESTONE_LIMITS } from '@server/features/milestones/milestones.rules';
 import { DeleteButton } from '../components/DeleteButton';
-import { FormScreen } from '../components/FormScreen';
 import { TitleField } from '../components/TitleField';
+import { MarkdownEditorScreen } from '../lessons/MarkdownEditorScreen';
 import { deleteMilestone } from '../queries/milestones.mutations';
 import { CompletionField } from './CompletionField';
-import { DueWeekField } from './DueWeekField';
+import { DeadlineFields } from './DeadlineFields';
+import { SubmissionSwitch } from './SubmissionSwitch';
 import { useMilestoneForm } from './use-milestone-form';
 
 export function MilestoneForm({
@@ -22,14 +22,13 @@ export function MilestoneForm({
 }): ReactElement {
   const { t } = useTranslation();
   const enqueueMutation = useEnqueueMutation();
-  const { form, restoredDraft, submission } = useMilestoneForm(course, milestone);
+  const editorForm = useMilestoneForm(course, milestone);
+  const { form } = editorForm;
 
   return (
-    <FormScreen
+    <MarkdownEditorScreen header={<ScreenHeader
       title={t(milestone ? 'staff.milestone.edit' : 'staff.milestone.newTitle')}
       subtitle={course.title}
-      submitLabel={t('common.save')}
-      submission={submission}
       actions={
         milestone && (
           <DeleteButton
@@ -47,17 +46,21 @@ export function MilestoneForm({
           />
         )
       }
-    >
-      <DraftNotice draft={restoredDraft} />
+    />}
+editorForm={editorForm}
+bodyOptions={{ label: t('staff.milestone.instructions'), placeholder: t('staff.milestone.instructionsPlaceholder'), limits: MILESTONE_LIMITS.instructions, isOptional: true }}
+images={milestone?.images ?? []}
+pickerTarget={`milestone/${milestone?.id ?? course.id}/image`}
+details={<>
       <TitleField
         control={form.control}
         limits={MILESTONE_LIMITS.title}
         placeholder={t('staff.milestone.titlePlaceholder')}
         autoFocus={!milestone}
-        {...getNextFieldProps(form, 'dueWeek')}
       />
-      <DueWeekField form={form} course={course} />
+      <SubmissionSwitch control={form.control} />
+<DeadlineFields form={form} course={course} />
       <CompletionField control={form.control} modules={modules} />
-    </FormScreen>
+    </>} />
   );
 }

@@ -6,6 +6,7 @@ import type { MutationDefinition, MutationTargets } from '@/offline/mutations/mu
 import { mergeChanges } from '@/queries/core/merge-changes';
 import { appendRecord, patchRecord, removeRecord } from '@/queries/core/record-lists';
 import type { Milestone, UpdateMilestoneRequest } from '@/services/generated/api';
+import { extractImageKeys } from '@server/features/materials/markdown.rules';
 import { needsDeadline } from '@server/features/submissions/submissions.rules';
 import { createContentUpdate } from './course-updates';
 
@@ -15,8 +16,9 @@ function getTargets({
   id,
   courseId,
   moduleId,
+  instructions,
 }: MilestoneEdit & UpdateMilestoneRequest): MutationTargets {
-  return { recordId: id, parentIds: [courseId], referencedIds: moduleId ? [moduleId] : [] };
+  return { recordId: id, parentIds: [courseId], referencedIds: moduleId ? [moduleId] : [], fileKeys: extractImageKeys(instructions ?? '') };
 }
 
 /** A course without a `timeZone` takes the phone's with its first deadline. */
@@ -38,7 +40,7 @@ export const createMilestone: MutationDefinition<Milestone> = {
       milestones: appendRecord(milestones, { ...milestone, completedAt: null }),
     })),
   ],
-  describeEdit: ({ title }) => ({ title: t('staff.edits.create', { title }) }),
+  describeEdit: ({ title, instructions }) => ({ title: t('staff.edits.create', { title }), text: instructions ?? undefined }),
 };
 
 export const updateMilestone: MutationDefinition<
@@ -58,7 +60,7 @@ export const updateMilestone: MutationDefinition<
     })),
   ],
   describeRecord: ({ title }) => ({ type: 'milestone', name: title }),
-  describeEdit: ({ title }) => ({ title: t('staff.edits.update', { title }) }),
+  describeEdit: ({ title, changes }) => ({ title: t('staff.edits.update', { title }), text: changes.instructions ?? undefined }),
   mergePayloads: mergeChanges,
 };
 

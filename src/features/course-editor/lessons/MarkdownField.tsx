@@ -1,27 +1,28 @@
+import type { UseFormReturn } from 'react-hook-form';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
-import { DraftNotice } from '@/components/forms/DraftNotice';
 import { FormTextField } from '@/components/forms/FormTextField';
-import { getNextFieldProps } from '@/components/forms/next-field-props';
-import type { EditorForm } from '@/components/forms/use-editor-form';
-import { FormScrollView } from '@/components/layout/FormScrollView';
 import { MONOSPACE_FONT } from '@/components/markdown/MarkdownSpans';
 import { describeErrorCode } from '@/lib/error-messages';
 import { isRefusedUpload } from '@/offline/uploads/upload';
 import { useSession } from '@/session/session-context';
 import { extractImageKeys, validateMarkdown } from '@server/features/materials/markdown.rules';
-import { MATERIAL_LIMITS } from '@server/features/materials/materials.rules';
-import { TitleField } from '../components/TitleField';
+import { isBlank, type Limits } from '@server/http/validation.rules';
 import { createTextRules } from '../field-rules';
-import type { MaterialValues } from '../materials/use-material-form';
 import { ImageUploads } from './ImageUploads';
+import type { MarkdownValues } from './use-markdown-editor';
 
-interface LessonFieldsProps extends Pick<EditorForm<MaterialValues>, 'form' | 'restoredDraft'> {
-  bodyProps: TextInputProps;
+export interface MarkdownFieldOptions {
+  label: string;
+  placeholder: string;
+  limits: Limits;
+  isOptional?: boolean;
 }
 
-export function LessonFields({ form, restoredDraft, bodyProps }: LessonFieldsProps): ReactElement {
+type MarkdownFieldProps = MarkdownFieldOptions & TextInputProps & { form: UseFormReturn<MarkdownValues> };
+
+export function MarkdownField({ form, limits, isOptional, ...bodyProps }: MarkdownFieldProps): ReactElement {
   const { t } = useTranslation();
   const { uploadQueue } = useSession();
 
@@ -39,24 +40,13 @@ export function LessonFields({ form, restoredDraft, bodyProps }: LessonFieldsPro
   }
 
   return (
-    <FormScrollView>
-      <DraftNotice draft={restoredDraft} />
-      <TitleField
-        control={form.control}
-        limits={MATERIAL_LIMITS.title}
-        placeholder={t('staff.material.titlePlaceholder')}
-        {...getNextFieldProps(form, 'body')}
-      />
+    <>
       <FormTextField
         control={form.control}
         name="body"
         rules={{
-          validate: (body) =>
-            createTextRules(MATERIAL_LIMITS.body, validateMarkdown).validate(body) ??
-            validateImages(body),
+          validate: (body) => isOptional && isBlank(body) ? undefined : (createTextRules(limits, validateMarkdown).validate(body) ?? validateImages(body)),
         }}
-        label={t('staff.lesson.body')}
-        placeholder={t('staff.lesson.bodyPlaceholder')}
         multiline
         scrollEnabled={false}
         className="min-h-[280px] px-3.5 text-caption leading-[1.25rem]"
@@ -65,6 +55,6 @@ export function LessonFields({ form, restoredDraft, bodyProps }: LessonFieldsPro
         {...bodyProps}
       />
       <ImageUploads form={form} />
-    </FormScrollView>
+    </>
   );
 }
