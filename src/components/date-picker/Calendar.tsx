@@ -24,8 +24,11 @@ export interface CalendarProps {
 
 export function Calendar({ value, range, onChange }: CalendarProps): ReactElement {
   const { t } = useTranslation();
-  const isSelectable = (date: string): boolean => !range || (date >= range.min && date <= range.max);
-  const [month, setMonth] = useState(() => parseISO(value || (range && !isSelectable(getToday()) ? range.min : getToday())));
+  const isSelectable = (date: string): boolean =>
+    !range || (date >= range.min && date <= range.max);
+  const [month, setMonth] = useState(() =>
+    parseISO(value || (range && !isSelectable(getToday()) ? range.min : getToday())),
+  );
   const monthName = format(month, 'MMMM yyyy');
 
   return (
@@ -70,7 +73,8 @@ export function Calendar({ value, range, onChange }: CalendarProps): ReactElemen
               <CalendarDay
                 key={date}
                 date={date}
-                isSelected={date === value} isDisabled={!isSelectable(date)}
+                isSelected={date === value}
+                isDisabled={!isSelectable(date)}
                 isInMonth={isSameMonth(parseISO(date), month)}
                 onPress={() => onChange(date)}
               />

@@ -35,7 +35,7 @@ export function CalendarDay({
           'h-10 w-10 items-center justify-center rounded-full bg-card',
           date === getToday() && 'bg-primary-subtle',
           isSelected && 'bg-primary',
- isDisabled && 'opacity-30',
+          isDisabled && 'opacity-30',
         )}
       >
         <Text

@@ -11,7 +11,14 @@ import { formatDateAs } from '@/lib/dates';
 import { Calendar, type CalendarProps } from './Calendar';
 
 /** A calendar date, YYYY-MM-DD, that is chosen in a sheet. */
-export function DateField({ label, hint, error, value, range, onChange }: FieldProps & CalendarProps): ReactElement {
+export function DateField({
+  label,
+  hint,
+  error,
+  value,
+  range,
+  onChange,
+}: FieldProps & CalendarProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const dateText = value ? formatDateAs(value, 'EEE d MMMM yyyy') : t('staff.calendar.placeholder');

@@ -1,5 +1,10 @@
 import { type ReactElement } from 'react';
-import { useController, type FieldPath, type FieldValues, type UseControllerProps } from 'react-hook-form';
+import {
+  useController,
+  type FieldPath,
+  type FieldValues,
+  type UseControllerProps,
+} from 'react-hook-form';
 import { DateField } from './DateField';
 
 interface FormDateFieldProps<
@@ -17,5 +22,13 @@ export function FormDateField<Values extends FieldValues, Name extends FieldPath
   ...controllerProps
 }: FormDateFieldProps<Values, Name>): ReactElement {
   const { field, fieldState } = useController(controllerProps);
-  return <DateField label={label} hint={hint} error={fieldState.error?.message} value={field.value} onChange={field.onChange} />;
+  return (
+    <DateField
+      label={label}
+      hint={hint}
+      error={fieldState.error?.message}
+      value={field.value}
+      onChange={field.onChange}
+    />
+  );
 }

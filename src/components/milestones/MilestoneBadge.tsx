@@ -17,9 +17,16 @@ export function MilestoneBadge({ milestone, status }: MilestoneBadgeProps): Reac
   const labels = {
     soon: t('learning.milestone.due', { date: describeDueDate(getLocalDueDate(milestone)) }),
     overdue: t('learning.milestone.overdue'),
-    done: t(milestone.requiresSubmission ? 'submissions.status.submitted' : 'learning.milestone.done'),
+    done: t(
+      milestone.requiresSubmission ? 'submissions.status.submitted' : 'learning.milestone.done',
+    ),
   };
   return (
-    <Badge tone={MILESTONE_TONES[status]} icon={status === 'done' ? Check : undefined} label={labels[status]} className="mt-1" />
+    <Badge
+      tone={MILESTONE_TONES[status]}
+      icon={status === 'done' ? Check : undefined}
+      label={labels[status]}
+      className="mt-1"
+    />
   );
 }

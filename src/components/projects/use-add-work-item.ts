@@ -8,7 +8,10 @@ import { getNextOrder } from '@server/features/projects/projects.rules';
 import type { QueuedFile } from '../picker/enqueue-picked-file';
 
 /** The returned function appends `file` to a project, and resolves to null if it could not. */
-export function useAddWorkItem(): (projectId: string, file: QueuedFile) => Promise<WorkItem | null> {
+export function useAddWorkItem(): (
+  projectId: string,
+  file: QueuedFile,
+) => Promise<WorkItem | null> {
   const session = useSession();
   const enqueueMutation = useEnqueueMutation();
 

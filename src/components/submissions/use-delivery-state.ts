@@ -18,7 +18,9 @@ export function useDeliveryState(edit: UnsentSubmission): DeliveryState {
   const isOnline = useIsOnline();
   const isSending = useStore(mutationQueue.sendingIdStore, (id) => id === edit.id);
   const uploads = useStore(uploadQueue.store);
-  const unsentKeys = edit.fileKeys.filter((key) => uploads[key] && uploads[key].status !== 'uploaded');
+  const unsentKeys = edit.fileKeys.filter(
+    (key) => uploads[key] && uploads[key].status !== 'uploaded',
+  );
   const activeFraction = useStore(uploadQueue.progressStore, (fractions) =>
     unsentKeys.reduce((sum, key) => sum + (fractions[key] ?? 0), 0),
   );

@@ -23,7 +23,9 @@ export function DashboardScreen(): ReactElement {
   return (
     <Screen>
       <DashboardHeader profile={query.data?.profile} />
-      <ScreenScrollView onRefresh={() => Promise.all([query.refetch(), submissionsQuery.refetch()])}>
+      <ScreenScrollView
+        onRefresh={() => Promise.all([query.refetch(), submissionsQuery.refetch()])}
+      >
         <QueryState
           query={query}
           skeleton={<DashboardSkeleton />}

@@ -34,7 +34,7 @@ function createEventComponent(entry: ScheduleEntry, now: Date): unknown[] {
     createTimeProperty('dtstamp', now),
     // An event replaces an imported one with the same UID only if its SEQUENCE is higher.
     ['sequence', {}, 'integer', Math.floor(now.getTime() / MINUTE_MS)],
-...createDateProperties(event),
+    ...createDateProperties(event),
     ['summary', {}, 'text', sanitizeText(event.title)],
     ['description', {}, 'text', sanitizeText(event.notes)],
     ['transp', {}, 'text', 'TRANSPARENT'],

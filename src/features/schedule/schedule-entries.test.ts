@@ -11,7 +11,16 @@ function createEntries(localTime) {
   const deadline = new Date(`${localTime}:59.999`).toISOString();
   return selectScheduleEntries({
     enrollments: [{ course: { id: 'draping', title: 'Draping' } }],
-    milestones: [{ id: 'toile', courseId: 'draping', title: 'Toile', dueWeek: 6, dueDate: '2027-03-01', deadline }],
+    milestones: [
+      {
+        id: 'toile',
+        courseId: 'draping',
+        title: 'Toile',
+        dueWeek: 6,
+        dueDate: '2027-03-01',
+        deadline,
+      },
+    ],
   });
 }
 
@@ -22,7 +31,9 @@ it('plans a reminder for the day before the local deadline, with its time', () =
 });
 
 it('exports a deadline with a time as an event at that time', () => {
-  const calendar = ICAL.Component.fromString(formatCalendar(createEntries('2027-03-01T17:00'), NOW));
+  const calendar = ICAL.Component.fromString(
+    formatCalendar(createEntries('2027-03-01T17:00'), NOW),
+  );
 
   const event = new ICAL.Event(calendar.getFirstSubcomponent('vevent'));
 
@@ -32,5 +43,9 @@ it('exports a deadline with a time as an event at that time', () => {
 it('creates an all-day event for a deadline at the end of the day', () => {
   const [entry] = createEntries('2027-03-01T23:59');
 
-  expect(createCalendarEvent(entry)).toEqual({ title: 'Toile', notes: 'Draping · Week 6', date: '2027-03-01' });
+  expect(createCalendarEvent(entry)).toEqual({
+    title: 'Toile',
+    notes: 'Draping · Week 6',
+    date: '2027-03-01',
+  });
 });

@@ -1,6 +1,10 @@
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { t } from 'i18next';
-import { describeDueTime, getLocalDueDate, getLocalDueTime } from '@/components/milestones/deadline';
+import {
+  describeDueTime,
+  getLocalDueDate,
+  getLocalDueTime,
+} from '@/components/milestones/deadline';
 import type { CalendarEvent } from '@/device/calendar';
 import { joinDetails } from '@/lib/join-details';
 import type { Dashboard, StudentMilestone } from '@/services/generated/api';

@@ -12,7 +12,11 @@ beforeEach(() => {
   submission = createTestSubmission(api, {
     milestone,
     student: user,
-    items: [{ caption: 'Front view' }, { caption: 'Side view' }, { caption: 'Pattern', kind: 'pdf' }],
+    items: [
+      { caption: 'Front view' },
+      { caption: 'Side view' },
+      { caption: 'Pattern', kind: 'pdf' },
+    ],
     grade: 'B',
     reviewerName: 'Ines Duarte',
     returnedAt: new Date().toISOString(),

@@ -21,7 +21,11 @@ interface MilestoneLoaderProps {
 }
 
 /** Renders `children` with the milestone, or a whole screen that says why there is none. */
-export function MilestoneLoader({ courseId, milestoneId, children }: MilestoneLoaderProps): ReactElement {
+export function MilestoneLoader({
+  courseId,
+  milestoneId,
+  children,
+}: MilestoneLoaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useCourseContent(courseId);
@@ -58,7 +62,11 @@ export function MilestoneLoader({ courseId, milestoneId, children }: MilestoneLo
           action={{
             label: t('submissions.milestone.seeAll'),
             onPress: () =>
-              navigation.navigate('CourseOutline', { courseId, section: 'milestones' }, { pop: true }),
+              navigation.navigate(
+                'CourseOutline',
+                { courseId, section: 'milestones' },
+                { pop: true },
+              ),
           }}
         />
       )}

@@ -5,10 +5,16 @@ import { createSubmittingStudent } from '@dev/testing/submitting-student';
 import { pressButtons } from '@dev/testing/user-actions';
 
 it('opens from its module, with its instructions', async () => {
-  const { api, user, course, milestone } = createSubmittingStudent({ instructions: 'Drape a **bias** dress.' });
+  const { api, user, course, milestone } = createSubmittingStudent({
+    instructions: 'Drape a **bias** dress.',
+  });
   const moduleId = course.modules[0].id;
   api.database.milestones.updateRow(milestone.id, { moduleId });
-  await renderApp({ api, user, route: { name: 'Module', params: { courseId: course.id, moduleId } } });
+  await renderApp({
+    api,
+    user,
+    route: { name: 'Module', params: { courseId: course.id, moduleId } },
+  });
 
   await pressButtons(/First toile/);
 

@@ -37,7 +37,11 @@ it('submits three existing photos with six taps from Home', async () => {
 });
 
 it('starts from a project and combines items of two projects', async () => {
-  const { id } = createTestProject(api, { owner: user, title: 'Sketches', items: [{ caption: 'Cowl' }] });
+  const { id } = createTestProject(api, {
+    owner: user,
+    title: 'Sketches',
+    items: [{ caption: 'Cowl' }],
+  });
   await renderApp({ api, user, route: { name: 'Project', params: { projectId: id } } });
 
   await pressButtons('More options', 'Hand in work', /First toile/);
@@ -55,7 +59,9 @@ it('creates one project for the course when files are added in the form', async 
   const { device } = await renderForm();
 
   await addWork(device, [{}, {}]);
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Hand in 2 pieces' })).toBeEnabled());
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Hand in 2 pieces' })).toBeEnabled(),
+  );
 
   await waitFor(() => expect(api.database.workItems.listRows()).toHaveLength(5));
   expect(api.database.projects.listRows({ courseId: route.params.courseId })).toMatchObject([
@@ -102,7 +108,9 @@ describe('offline, with a new photo', () => {
     await app.setNetwork('offline');
     await selectItems('Front');
     await addWork(app.device, [{}]);
-    await waitFor(() => expect(screen.getByRole('button', { name: 'Hand in 2 pieces' })).toBeEnabled());
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: 'Hand in 2 pieces' })).toBeEnabled(),
+    );
     await pressButtons('Hand in 2 pieces');
     await screen.findByText('Waiting for connection');
     return app;
@@ -119,7 +127,7 @@ describe('offline, with a new photo', () => {
 
   it('counts the file that is being sent', async () => {
     const { setNetwork } = await submitOffline();
-    api.holdRequests('POST /files');
+    api.delayResponses('POST /files');
 
     await setNetwork('wifi');
 

@@ -1,5 +1,8 @@
 import { useOwnSubmissions } from '@/queries/submissions/submissions';
-import { useUnsentSubmissions, type UnsentSubmission } from '@/queries/submissions/unsent-submissions';
+import {
+  useUnsentSubmissions,
+  type UnsentSubmission,
+} from '@/queries/submissions/unsent-submissions';
 import type { Submission } from '@/services/generated/api';
 
 /** Each list is newest first. */

@@ -23,7 +23,11 @@ export function LessonForm(props: MaterialFormProps): ReactElement {
         />
       }
       editorForm={editorForm}
-      bodyOptions={{ label: t('staff.lesson.body'), placeholder: t('staff.lesson.bodyPlaceholder'), limits: MATERIAL_LIMITS.body }}
+      bodyOptions={{
+        label: t('staff.lesson.body'),
+        placeholder: t('staff.lesson.bodyPlaceholder'),
+        limits: MATERIAL_LIMITS.body,
+      }}
       images={material?.images ?? []}
       pickerTarget={`lesson/${material?.id ?? module.id}/image`}
     >

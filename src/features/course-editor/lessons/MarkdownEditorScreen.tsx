@@ -84,7 +84,8 @@ export function MarkdownEditorScreen<Values extends MarkdownValues>({
         label={t('staff.lesson.modeLabel')}
         options={modes.map((value) => ({
           value,
-          label: details && value === 'write' ? bodyOptions.label : t(`staff.lesson.modes.${value}`),
+          label:
+            details && value === 'write' ? bodyOptions.label : t(`staff.lesson.modes.${value}`),
         }))}
         value={mode}
         onChange={(value) => {
@@ -103,7 +104,10 @@ export function MarkdownEditorScreen<Values extends MarkdownValues>({
       {mode === 'preview' && <LessonPreview values={form.getValues()} images={images} />}
       <BottomBar>
         {mode === 'write' && (
-          <MarkdownToolbar imagePicker={imagePicker} onFormat={(format) => applyEdit(MARKDOWN_FORMATS[format])} />
+          <MarkdownToolbar
+            imagePicker={imagePicker}
+            onFormat={(format) => applyEdit(MARKDOWN_FORMATS[format])}
+          />
         )}
         <ErrorNotice error={submission.error} />
         <Button label={t('common.save')} onPress={saveForm} />

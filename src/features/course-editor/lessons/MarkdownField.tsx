@@ -20,9 +20,15 @@ export interface MarkdownFieldOptions {
   isOptional?: boolean;
 }
 
-type MarkdownFieldProps = MarkdownFieldOptions & TextInputProps & { form: UseFormReturn<MarkdownValues> };
+type MarkdownFieldProps = MarkdownFieldOptions &
+  TextInputProps & { form: UseFormReturn<MarkdownValues> };
 
-export function MarkdownField({ form, limits, isOptional, ...bodyProps }: MarkdownFieldProps): ReactElement {
+export function MarkdownField({
+  form,
+  limits,
+  isOptional,
+  ...bodyProps
+}: MarkdownFieldProps): ReactElement {
   const { t } = useTranslation();
   const { uploadQueue } = useSession();
 
@@ -45,7 +51,10 @@ export function MarkdownField({ form, limits, isOptional, ...bodyProps }: Markdo
         control={form.control}
         name="body"
         rules={{
-          validate: (body) => isOptional && isBlank(body) ? undefined : (createTextRules(limits, validateMarkdown).validate(body) ?? validateImages(body)),
+          validate: (body) =>
+            isOptional && isBlank(body)
+              ? undefined
+              : (createTextRules(limits, validateMarkdown).validate(body) ?? validateImages(body)),
         }}
         multiline
         scrollEnabled={false}

@@ -22,7 +22,10 @@ export function CompletionField({ control, modules }: CompletionFieldProps): Rea
   const requiresSubmission = useWatch({ control, name: 'requiresSubmission' });
   const label = t(requiresSubmission ? 'staff.milestone.module' : 'staff.milestone.doneWhen');
   const options = [
-    { id: null, text: t(requiresSubmission ? 'staff.milestone.noModule' : 'staff.milestone.tickedOff') },
+    {
+      id: null,
+      text: t(requiresSubmission ? 'staff.milestone.noModule' : 'staff.milestone.tickedOff'),
+    },
     ...modules.map(({ id, title }) => ({
       id,
       text: requiresSubmission ? title : t('staff.milestone.moduleCompleted', { title }),

@@ -28,7 +28,10 @@ function formatTimeZone(timeZone: string): string {
 export function DeadlineFields({ form, course }: DeadlineFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { intakeDate, durationWeeks, timeZone } = course;
-  const [weekText, dueDay, timeText] = useWatch({ control: form.control, name: ['dueWeek', 'dueDay', 'dueTime'] });
+  const [weekText, dueDay, timeText] = useWatch({
+    control: form.control,
+    name: ['dueWeek', 'dueDay', 'dueTime'],
+  });
   const dueWeek = parseInteger(weekText);
   const isWeekValid = dueWeek >= 1 && dueWeek <= durationWeeks;
 
@@ -50,7 +53,10 @@ export function DeadlineFields({ form, course }: DeadlineFieldsProps): ReactElem
       <FormTextField
         control={form.control}
         name="dueTime"
-        rules={{ validate: (text) => isBlank(text) || parseDueTime(text) !== null || t('staff.milestone.invalidTime') }}
+        rules={{
+          validate: (text) =>
+            isBlank(text) || parseDueTime(text) !== null || t('staff.milestone.invalidTime'),
+        }}
         label={t('staff.milestone.dueTime')}
         placeholder={t('staff.milestone.dueTimePlaceholder')}
         hint={t('staff.milestone.dueTimeHint', {

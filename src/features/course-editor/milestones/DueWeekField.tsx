@@ -27,32 +27,32 @@ export function DueWeekField({ form, course }: DueWeekFieldProps): ReactElement 
     form.setValue('dueWeek', String(Math.min(week, max)), { shouldValidate: true });
 
   return (
-      <FormTextField
-        control={form.control}
-        name="dueWeek"
-        rules={createIntegerRules({ min, max })}
-        label={t('staff.milestone.dueWeek')}
-        placeholder={t('staff.milestone.weekRange', { max })}
-        inputMode="numeric"
-        enterKeyHint="done"
-        trailing={
-          <View className="flex-row">
-            <IconButton
-              variant="plain"
-              icon={Minus}
-              label={t('staff.milestone.previousWeek')}
-              isDisabled={dueWeek <= min}
-              onPress={() => setDueWeek(dueWeek - 1)}
-            />
-            <IconButton
-              variant="plain"
-              icon={Plus}
-              label={t('staff.milestone.nextWeek')}
-              isDisabled={dueWeek >= max}
-              onPress={() => setDueWeek(dueWeek + 1)}
-            />
-          </View>
-        }
-      />
+    <FormTextField
+      control={form.control}
+      name="dueWeek"
+      rules={createIntegerRules({ min, max })}
+      label={t('staff.milestone.dueWeek')}
+      placeholder={t('staff.milestone.weekRange', { max })}
+      inputMode="numeric"
+      enterKeyHint="done"
+      trailing={
+        <View className="flex-row">
+          <IconButton
+            variant="plain"
+            icon={Minus}
+            label={t('staff.milestone.previousWeek')}
+            isDisabled={dueWeek <= min}
+            onPress={() => setDueWeek(dueWeek - 1)}
+          />
+          <IconButton
+            variant="plain"
+            icon={Plus}
+            label={t('staff.milestone.nextWeek')}
+            isDisabled={dueWeek >= max}
+            onPress={() => setDueWeek(dueWeek + 1)}
+          />
+        </View>
+      }
+    />
   );
 }

@@ -26,41 +26,52 @@ export function MilestoneForm({
   const { form } = editorForm;
 
   return (
-    <MarkdownEditorScreen header={<ScreenHeader
-      title={t(milestone ? 'staff.milestone.edit' : 'staff.milestone.newTitle')}
-      subtitle={course.title}
-      actions={
-        milestone && (
-          <DeleteButton
-            label={t('staff.milestone.delete')}
-            recordTitle={milestone.title}
-            description={t('staff.milestone.deleteDescription', { count: course.seatsTaken })}
-            onDelete={() =>
-              enqueueMutation(deleteMilestone, {
-                id: milestone.id,
-                courseId: course.id,
-                title: milestone.title,
-                expectedValues: { title: milestone.title, dueWeek: milestone.dueWeek },
-              })
-            }
-          />
-        )
+    <MarkdownEditorScreen
+      header={
+        <ScreenHeader
+          title={t(milestone ? 'staff.milestone.edit' : 'staff.milestone.newTitle')}
+          subtitle={course.title}
+          actions={
+            milestone && (
+              <DeleteButton
+                label={t('staff.milestone.delete')}
+                recordTitle={milestone.title}
+                description={t('staff.milestone.deleteDescription', { count: course.seatsTaken })}
+                onDelete={() =>
+                  enqueueMutation(deleteMilestone, {
+                    id: milestone.id,
+                    courseId: course.id,
+                    title: milestone.title,
+                    expectedValues: { title: milestone.title, dueWeek: milestone.dueWeek },
+                  })
+                }
+              />
+            )
+          }
+        />
       }
-    />}
-editorForm={editorForm}
-bodyOptions={{ label: t('staff.milestone.instructions'), placeholder: t('staff.milestone.instructionsPlaceholder'), limits: MILESTONE_LIMITS.instructions, isOptional: true }}
-images={milestone?.images ?? []}
-pickerTarget={`milestone/${milestone?.id ?? course.id}/image`}
-details={<>
-      <TitleField
-        control={form.control}
-        limits={MILESTONE_LIMITS.title}
-        placeholder={t('staff.milestone.titlePlaceholder')}
-        autoFocus={!milestone}
-      />
-      <SubmissionSwitch control={form.control} />
-<DeadlineFields form={form} course={course} />
-      <CompletionField control={form.control} modules={modules} />
-    </>} />
+      editorForm={editorForm}
+      bodyOptions={{
+        label: t('staff.milestone.instructions'),
+        placeholder: t('staff.milestone.instructionsPlaceholder'),
+        limits: MILESTONE_LIMITS.instructions,
+        isOptional: true,
+      }}
+      images={milestone?.images ?? []}
+      pickerTarget={`milestone/${milestone?.id ?? course.id}/image`}
+      details={
+        <>
+          <TitleField
+            control={form.control}
+            limits={MILESTONE_LIMITS.title}
+            placeholder={t('staff.milestone.titlePlaceholder')}
+            autoFocus={!milestone}
+          />
+          <SubmissionSwitch control={form.control} />
+          <DeadlineFields form={form} course={course} />
+          <CompletionField control={form.control} modules={modules} />
+        </>
+      }
+    />
   );
 }

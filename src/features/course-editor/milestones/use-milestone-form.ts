@@ -14,7 +14,10 @@ import { listBodyUploadKeys } from '../lessons/body-uploads';
 import { createMilestone, updateMilestone } from '../queries/milestones.mutations';
 import { parseDueTime } from './due-time';
 
-export interface MilestoneValues extends Pick<Milestone, 'title' | 'dueDay' | 'moduleId' | 'requiresSubmission'> {
+export interface MilestoneValues extends Pick<
+  Milestone,
+  'title' | 'dueDay' | 'moduleId' | 'requiresSubmission'
+> {
   dueWeek: string;
   dueTime: string;
   /** The milestone's `instructions`. */
@@ -44,7 +47,7 @@ export function useMilestoneForm(
       body: milestone?.instructions ?? '',
     },
     parseValues: ({ title, dueWeek, dueTime, body, ...values }) => ({
-...values,
+      ...values,
       title: normalizeLine(title),
       dueWeek: parseInteger(dueWeek),
       dueTime: parseDueTime(dueTime),

@@ -18,7 +18,12 @@ function getTargets({
   moduleId,
   instructions,
 }: MilestoneEdit & UpdateMilestoneRequest): MutationTargets {
-  return { recordId: id, parentIds: [courseId], referencedIds: moduleId ? [moduleId] : [], fileKeys: extractImageKeys(instructions ?? '') };
+  return {
+    recordId: id,
+    parentIds: [courseId],
+    referencedIds: moduleId ? [moduleId] : [],
+    fileKeys: extractImageKeys(instructions ?? ''),
+  };
 }
 
 /** A course without a `timeZone` takes the phone's with its first deadline. */
@@ -40,7 +45,10 @@ export const createMilestone: MutationDefinition<Milestone> = {
       milestones: appendRecord(milestones, { ...milestone, completedAt: null }),
     })),
   ],
-  describeEdit: ({ title, instructions }) => ({ title: t('staff.edits.create', { title }), text: instructions ?? undefined }),
+  describeEdit: ({ title, instructions }) => ({
+    title: t('staff.edits.create', { title }),
+    text: instructions ?? undefined,
+  }),
 };
 
 export const updateMilestone: MutationDefinition<
@@ -60,7 +68,10 @@ export const updateMilestone: MutationDefinition<
     })),
   ],
   describeRecord: ({ title }) => ({ type: 'milestone', name: title }),
-  describeEdit: ({ title, changes }) => ({ title: t('staff.edits.update', { title }), text: changes.instructions ?? undefined }),
+  describeEdit: ({ title, changes }) => ({
+    title: t('staff.edits.update', { title }),
+    text: changes.instructions ?? undefined,
+  }),
   mergePayloads: mergeChanges,
 };
 

@@ -23,7 +23,10 @@ export function NextMilestoneRow({ milestone, courseTitle }: NextMilestoneRowPro
   return (
     <StatusRow
       leading={<DateTile date={dueDate} tone={tone} />}
-      status={joinDetails([t(isOverdue ? 'learning.milestone.overdue' : 'dashboard.nextMilestone'), describeDueDate(dueDate)])}
+      status={joinDetails([
+        t(isOverdue ? 'learning.milestone.overdue' : 'dashboard.nextMilestone'),
+        describeDueDate(dueDate),
+      ])}
       tone={tone}
       title={milestone.title}
       detail={joinDetails([courseTitle, describeDueTime(milestone)])}

@@ -10,13 +10,20 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { useSeenRecords } from '@/hooks/use-seen-records';
 import { describeErrorCode } from '@/lib/error-messages';
 import { useOwnSubmissions } from '@/queries/submissions/submissions';
-import { useUnsentSubmissions, type UnsentSubmission } from '@/queries/submissions/unsent-submissions';
+import {
+  useUnsentSubmissions,
+  type UnsentSubmission,
+} from '@/queries/submissions/unsent-submissions';
 import type { Dashboard, Submission, SubmissionItem } from '@/services/generated/api';
 import { StatusRow } from './StatusRow';
 
 /** Unsent submissions and unseen feedback are not limited. */
 const MAX_OPEN_COUNT = 2;
-const STATUS_TONES = { unseen: 'primary', revisionRequested: 'interior', submitted: 'neutral' } as const;
+const STATUS_TONES = {
+  unseen: 'primary',
+  revisionRequested: 'interior',
+  submitted: 'neutral',
+} as const;
 
 function SubmissionCover({ items: [item] }: { items: SubmissionItem[] }): ReactElement {
   return (
@@ -30,20 +37,33 @@ function UnsentRow({ edit }: { edit: UnsentSubmission }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { label } = useDeliveryState(edit);
-  const { errorCode, payload: { courseId, milestoneId, milestoneTitle, items } } = edit;
+  const {
+    errorCode,
+    payload: { courseId, milestoneId, milestoneTitle, items },
+  } = edit;
   return (
     <StatusRow
       leading={<SubmissionCover items={items} />}
       status={label}
       tone={errorCode ? 'danger' : 'warning'}
       title={milestoneTitle}
-      detail={errorCode ? describeErrorCode(errorCode) : t('submissions.itemCount', { count: items.length })}
+      detail={
+        errorCode
+          ? describeErrorCode(errorCode)
+          : t('submissions.itemCount', { count: items.length })
+      }
       onPress={() => navigation.navigate('Milestone', { courseId, milestoneId })}
     />
   );
 }
 
-function ReceivedRow({ submission, isUnseen }: { submission: Submission; isUnseen: boolean }): ReactElement {
+function ReceivedRow({
+  submission,
+  isUnseen,
+}: {
+  submission: Submission;
+  isUnseen: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const seenStatus = submission.isRevisionRequested ? 'revisionRequested' : 'submitted';
@@ -73,7 +93,9 @@ export function RecentSubmissions({ dashboard }: { dashboard: Dashboard }): Reac
     .filter(({ id }) => !unsentEdits.some(({ recordId }) => recordId === id))
     .slice(0, MAX_OPEN_COUNT);
   const returnedSubmissions = data.filter(({ returnedAt }) => returnedAt);
-  const unseenSubmissions = uniqBy(returnedSubmissions, ({ milestoneId }) => milestoneId).filter(isUnseen);
+  const unseenSubmissions = uniqBy(returnedSubmissions, ({ milestoneId }) => milestoneId).filter(
+    isUnseen,
+  );
   const submissions = [...new Set([...unseenSubmissions, ...openSubmissions])];
   if (unsentEdits.length + submissions.length === 0) return null;
 

@@ -15,9 +15,20 @@ interface StatusRowProps {
 }
 
 /** A milestone or a submission, under a line that gives its state. */
-export function StatusRow({ leading, status, tone, title, detail, onPress }: StatusRowProps): ReactElement {
+export function StatusRow({
+  leading,
+  status,
+  tone,
+  title,
+  detail,
+  onPress,
+}: StatusRowProps): ReactElement {
   return (
-    <Pressable role="button" onPress={onPress} className="flex-row items-center gap-3 py-3 pl-3 pr-4 active:opacity-60">
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="flex-row items-center gap-3 py-3 pl-3 pr-4 active:opacity-60"
+    >
       {leading}
       <View className="flex-1">
         <Text variant="overline" color={TONES[tone].color}>

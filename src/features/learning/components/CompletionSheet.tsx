@@ -27,7 +27,9 @@ function describeCompletion({ content, module }: ModuleProps): string {
           completedCount: countCompletedModules(modules),
           moduleCount: modules.length,
         });
-  const milestones = listModuleMilestones(content, module).filter(({ requiresSubmission }) => !requiresSubmission);
+  const milestones = listModuleMilestones(content, module).filter(
+    ({ requiresSubmission }) => !requiresSubmission,
+  );
   if (!milestones[0]) return progressText;
   const { title } = milestones[0];
   return `${progressText} ${t('learning.milestonesTicked', { title, count: milestones.length })}`;

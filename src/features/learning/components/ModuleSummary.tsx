@@ -64,7 +64,7 @@ export function ModuleSummary({ content, module }: ModuleProps): ReactElement {
             icon={Flag}
             message={milestone.title}
             detail={t(`learning.milestone.${MILESTONE_DETAIL_KEYS[status]}`, { date })}
- onPress={() => openMilestone(milestone)}
+            onPress={() => openMilestone(milestone)}
           />
         );
       })}

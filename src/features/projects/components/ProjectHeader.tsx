@@ -22,7 +22,11 @@ export function ProjectHeader({ project }: { project: Project }): ReactElement {
   const closeSheet = (): void => setSheet(null);
   const editDetails = (): void => navigation.navigate('ProjectDetails', { projectId: project.id });
   const milestoneActions = useSubmissionActions(project);
-  const submitAction: SheetAction = { icon: Send, label: t('submissions.start'), onPress: () => setSheet('milestones') };
+  const submitAction: SheetAction = {
+    icon: Send,
+    label: t('submissions.start'),
+    onPress: () => setSheet('milestones'),
+  };
 
   return (
     <>
@@ -46,7 +50,7 @@ export function ProjectHeader({ project }: { project: Project }): ReactElement {
         title={project.title}
         actions={[
           { icon: Pencil, label: t('projects.editDetails'), onPress: editDetails },
-...(milestoneActions.length > 0 ? [submitAction] : []),
+          ...(milestoneActions.length > 0 ? [submitAction] : []),
           {
             icon: Trash,
             label: t('projects.delete'),
@@ -55,7 +59,12 @@ export function ProjectHeader({ project }: { project: Project }): ReactElement {
           },
         ]}
       />
-      <ActionSheet isOpen={sheet === 'milestones'} onClose={closeSheet} title={t('submissions.chooseMilestone')} actions={milestoneActions} />
+      <ActionSheet
+        isOpen={sheet === 'milestones'}
+        onClose={closeSheet}
+        title={t('submissions.chooseMilestone')}
+        actions={milestoneActions}
+      />
       <DeleteProjectSheet project={project} isOpen={sheet === 'delete'} onClose={closeSheet} />
     </>
   );

@@ -87,8 +87,8 @@ export function WorkItemActions({
         {portfolioIds.length > 0 && (
           <Notice tone="warning" icon={BookOpen} message={t('projects.work.portfolioWarning')} />
         )}
-      <SubmittedCopyNotice items={[item]} />
-    </ConfirmSheet>
+        <SubmittedCopyNotice items={[item]} />
+      </ConfirmSheet>
     </>
   );
 }

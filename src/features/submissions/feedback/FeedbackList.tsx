@@ -23,7 +23,14 @@ function RowContent({ row, selection, latestId }: RowContext & { row: FeedbackRo
   const actions = useCommentActions(submission);
   if (row.type === 'note') return <SubmissionNote note={submission.note} />;
   if (row.type === 'summary') {
-    return <ReviewSummary submission={submission} thread={row.thread} actions={actions} isLatest={submission.id === latestId} />;
+    return (
+      <ReviewSummary
+        submission={submission}
+        thread={row.thread}
+        actions={actions}
+        isLatest={submission.id === latestId}
+      />
+    );
   }
   return (
     <ThreadCard
@@ -37,7 +44,10 @@ function RowContent({ row, selection, latestId }: RowContext & { row: FeedbackRo
 }
 
 /** The review and the threads of each visible version. Scrolls to the selected thread. */
-export function FeedbackList({ query, ...context }: RowContext & { query: SavedQuery<unknown> }): ReactElement {
+export function FeedbackList({
+  query,
+  ...context
+}: RowContext & { query: SavedQuery<unknown> }): ReactElement {
   const { visibleVersions, thread } = context.selection;
   const scrollProps = useScrollProps(query.refetch);
   const listRef = useRef<FlashListRef<FeedbackRow>>(null);

@@ -18,7 +18,10 @@ import { useFeedbackSelection, type FeedbackSource } from './use-feedback-select
 import { VersionTabs } from './VersionTabs';
 
 /** The work stays in view above its comments, so that a marker and its thread are seen together. */
-export function FeedbackViewer({ query, ...source }: FeedbackSource & { query: SavedQuery<unknown> }): ReactElement {
+export function FeedbackViewer({
+  query,
+  ...source
+}: FeedbackSource & { query: SavedQuery<unknown> }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { markSeen } = useSeenRecords();
@@ -43,7 +46,9 @@ export function FeedbackViewer({ query, ...source }: FeedbackSource & { query: S
           <IconButton
             icon={Flag}
             label={t('submissions.feedback.openMilestone')}
-            onPress={() => navigation.navigate('Milestone', { courseId, milestoneId }, { pop: true })}
+            onPress={() =>
+              navigation.navigate('Milestone', { courseId, milestoneId }, { pop: true })
+            }
           />
         }
       />
@@ -54,7 +59,11 @@ export function FeedbackViewer({ query, ...source }: FeedbackSource & { query: S
         <ReplyBar
           key={threadVersion.id}
           draftId={`submission/${threadVersion.id}/reply`}
-          label={thread?.number ? t('submissions.feedback.replyTo', { number: thread.number }) : undefined}
+          label={
+            thread?.number
+              ? t('submissions.feedback.replyTo', { number: thread.number })
+              : undefined
+          }
           onSend={(body) => addComment({ body, parentId: replyThread?.root.id ?? null })}
         />
       )}

@@ -42,7 +42,10 @@ export function ItemSelector({
             <Pressable
               key={item.id}
               role="radio"
-              aria-label={joinDetails([getWorkLabel(item, index), count > 0 && t('submissions.commentCount', { count })])}
+              aria-label={joinDetails([
+                getWorkLabel(item, index),
+                count > 0 && t('submissions.commentCount', { count }),
+              ])}
               aria-checked={index === selectedIndex}
               onPress={() => onSelect(index)}
               className={mergeClasses(

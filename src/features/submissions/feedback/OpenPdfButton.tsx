@@ -18,7 +18,9 @@ export function OpenPdfButton(params: OpenPdfButtonProps): ReactElement {
     <Button
       size="small"
       icon={FileText}
-      label={pageNumber ? t('submissions.feedback.openPage', { pageNumber }) : t('projects.work.openPdf')}
+      label={
+        pageNumber ? t('submissions.feedback.openPage', { pageNumber }) : t('projects.work.openPdf')
+      }
       onPress={() => navigation.navigate('WorkPdf', { ...params })}
       className="absolute bottom-4 self-center"
     />

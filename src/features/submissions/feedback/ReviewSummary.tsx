@@ -29,25 +29,40 @@ interface ReviewSummaryProps {
 }
 
 /** Names the comment's author too, when another tutor gave the grade. */
-function describeAuthors({ grade, reviewerName: name, version }: Submission, thread?: Thread): string {
+function describeAuthors(
+  { grade, reviewerName: name, version }: Submission,
+  thread?: Thread,
+): string {
   return joinDetails([
     thread?.root.authorName !== name && thread?.root.authorName,
-    name && t(grade ? 'submissions.feedback.gradedBy' : 'submissions.feedback.returnedBy', { name }),
+    name &&
+      t(grade ? 'submissions.feedback.gradedBy' : 'submissions.feedback.returnedBy', { name }),
     t('submissions.version', { version }),
   ]);
 }
 
-export function ReviewSummary({ submission, thread, actions, isLatest }: ReviewSummaryProps): ReactElement {
+export function ReviewSummary({
+  submission,
+  thread,
+  actions,
+  isLatest,
+}: ReviewSummaryProps): ReactElement {
   const navigation = useNavigation();
   const { id, courseId, milestoneId, grade, returnedAt, isRevisionRequested } = submission;
   const unsentEdit = useUnsentSubmissions().find(({ recordId }) => recordId === id);
   if (unsentEdit) return <DeliveryCard edit={unsentEdit} />;
 
-  const statusText = t(returnedAt ? 'submissions.status.returned' : 'submissions.delivery.awaitingReview');
+  const statusText = t(
+    returnedAt ? 'submissions.status.returned' : 'submissions.delivery.awaitingReview',
+  );
   return (
     <Card className="gap-3.5">
       <View className="flex-row gap-3">
-        {grade ? <GradeTile grade={grade} /> : <IconTile icon={returnedAt ? MessageCircle : Check} />}
+        {grade ? (
+          <GradeTile grade={grade} />
+        ) : (
+          <IconTile icon={returnedAt ? MessageCircle : Check} />
+        )}
         <View className="flex-1 justify-center gap-0.5">
           <Text selectable variant="label">
             {thread?.root.body ?? statusText}
@@ -56,11 +71,17 @@ export function ReviewSummary({ submission, thread, actions, isLatest }: ReviewS
             {returnedAt ? describeAuthors(submission, thread) : describeReceipt(submission)}
           </Text>
           {isRevisionRequested && (
-            <Badge tone="interior" label={t('submissions.status.revisionRequested')} className="mt-1" />
+            <Badge
+              tone="interior"
+              label={t('submissions.status.revisionRequested')}
+              className="mt-1"
+            />
           )}
         </View>
       </View>
-      {thread && thread.replies.length > 0 && <CommentThread comments={thread.replies} actions={actions} />}
+      {thread && thread.replies.length > 0 && (
+        <CommentThread comments={thread.replies} actions={actions} />
+      )}
       {isRevisionRequested && isLatest && (
         <Button
           size="small"

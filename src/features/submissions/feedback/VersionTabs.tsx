@@ -19,10 +19,14 @@ export function VersionTabs({ versions, selection }: VersionTabsProps): ReactEle
   const { t } = useTranslation();
   const { version: current, comparedVersion, compareWith, selectVersion } = selection;
   const otherVersions = versions.filter(({ id }) => id !== current.id);
-  const adjacentVersion = otherVersions.find(({ version }) => version < current.version) ?? otherVersions.at(-1);
+  const adjacentVersion =
+    otherVersions.find(({ version }) => version < current.version) ?? otherVersions.at(-1);
   if (!adjacentVersion) return null;
 
-  const options = versions.map(({ id, version }) => ({ value: id, label: t('submissions.version', { version }) }));
+  const options = versions.map(({ id, version }) => ({
+    value: id,
+    label: t('submissions.version', { version }),
+  }));
   const comparisonOption = { value: COMPARISON_VALUE, label: t('submissions.feedback.compare') };
   const choiceProps = {
     label: t('submissions.feedback.versions'),
@@ -33,7 +37,11 @@ export function VersionTabs({ versions, selection }: VersionTabsProps): ReactEle
   return (
     <View className="gap-2 px-5 pb-3">
       {versions.length === 2 ? (
-        <SegmentedControl role="tab" {...choiceProps} options={[...[...options].reverse(), comparisonOption]} />
+        <SegmentedControl
+          role="tab"
+          {...choiceProps}
+          options={[...[...options].reverse(), comparisonOption]}
+        />
       ) : (
         <ChipGroup {...choiceProps} options={[comparisonOption, ...options]} />
       )}

@@ -32,7 +32,11 @@ interface SelectionState {
   itemIndex: number;
 }
 
-export function useFeedbackSelection({ versions, initialVersion, initialCommentId }: FeedbackSource): FeedbackSelection {
+export function useFeedbackSelection({
+  versions,
+  initialVersion,
+  initialCommentId,
+}: FeedbackSource): FeedbackSelection {
   const [state, setState] = useState<SelectionState>({
     versionId: initialVersion.id,
     commentId: initialCommentId,
@@ -40,10 +44,13 @@ export function useFeedbackSelection({ versions, initialVersion, initialCommentI
   });
   const version = versions.find(({ id }) => id === state.versionId) ?? initialVersion;
   const comparedVersion = versions.find(({ id }) => id === state.comparedId);
-  const visibleVersions = versions.filter((other) => other === version || other === comparedVersion);
+  const visibleVersions = versions.filter(
+    (other) => other === version || other === comparedVersion,
+  );
 
   const isSelected = ({ id }: { id: string }): boolean => id === state.commentId;
-  const threadVersion = visibleVersions.find(({ comments }) => comments.some(isSelected)) ?? version;
+  const threadVersion =
+    visibleVersions.find(({ comments }) => comments.some(isSelected)) ?? version;
   const thread = groupThreads(threadVersion.comments).find(({ root, replies }) =>
     [root, ...replies].some(isSelected),
   );
@@ -59,7 +66,11 @@ export function useFeedbackSelection({ versions, initialVersion, initialCommentI
     itemIndex,
     selectVersion: (versionId) => setState({ versionId, itemIndex: 0 }),
     compareWith: (comparedId) =>
-      setState({ versionId: version.id, comparedId, itemIndex: Math.min(itemIndex, version.items.length - 1) }),
+      setState({
+        versionId: version.id,
+        comparedId,
+        itemIndex: Math.min(itemIndex, version.items.length - 1),
+      }),
     toggleThread: (id) =>
       setState({ ...state, itemIndex, commentId: id === thread?.root.id ? undefined : id }),
     selectItem(index) {

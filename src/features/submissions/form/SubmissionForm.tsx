@@ -61,21 +61,35 @@ export function SubmissionForm({
   return (
     <Screen>
       <ScreenHeader
-        title={t(version > 1 ? 'submissions.form.versionTitle' : 'submissions.form.title', { version })}
+        title={t(version > 1 ? 'submissions.form.versionTitle' : 'submissions.form.title', {
+          version,
+        })}
         subtitle={milestone.title}
       />
       <FormScrollView>
-        {!isOnline && <Notice tone="warning" icon={CloudOff} message={t('submissions.form.offline')} />}
+        {!isOnline && (
+          <Notice tone="warning" icon={CloudOff} message={t('submissions.form.offline')} />
+        )}
         {getMilestoneStatus(milestone) === 'overdue' && (
           <Notice tone="warning" icon={Clock} message={t('submissions.form.late')} />
         )}
         {isOnline && <ErrorNotice error={projectsQuery.error} onRetry={projectsQuery.refetch} />}
         <DraftNotice draft={restoredDraft} />
         {project && (
-          <ProjectChooser projects={projects} project={project} selectedItems={selectedItems} onChange={setProjectId} />
+          <ProjectChooser
+            projects={projects}
+            project={project}
+            selectedItems={selectedItems}
+            onChange={setProjectId}
+          />
         )}
         {projectsQuery.data || projectsQuery.error ? (
-          <WorkChooser items={project?.items ?? []} selectedItems={selectedItems} picker={picker} onToggle={toggleItem} />
+          <WorkChooser
+            items={project?.items ?? []}
+            selectedItems={selectedItems}
+            picker={picker}
+            onToggle={toggleItem}
+          />
         ) : (
           <SkeletonGroup>
             <Skeleton className="h-11 w-1/2" />

@@ -20,7 +20,12 @@ interface WorkChooserProps {
 }
 
 /** A grid of one project's items, after a tile that adds more. */
-export function WorkChooser({ items, selectedItems, picker, onToggle }: WorkChooserProps): ReactElement {
+export function WorkChooser({
+  items,
+  selectedItems,
+  picker,
+  onToggle,
+}: WorkChooserProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="-m-1 flex-row flex-wrap">
@@ -31,7 +36,12 @@ export function WorkChooser({ items, selectedItems, picker, onToggle }: WorkChoo
         surfaceClassName="aspect-[4/5] items-center justify-center gap-1.5 rounded-thumbnail bg-primary-subtle"
       >
         <Icon icon={Camera} size={24} color="primary" />
-        <Text variant="control" color="primary" maxFontSizeMultiplier={MAX_FONT_SCALES.tight} className="text-center">
+        <Text
+          variant="control"
+          color="primary"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.tight}
+          className="text-center"
+        >
           {t('projects.work.add')}
         </Text>
       </SpringPressable>

@@ -4,16 +4,33 @@ import type { SubmissionCreation } from '@/queries/submissions/create-submission
 import type { StudentMilestone, WorkItem } from '@/services/generated/api';
 import { getTimeliness } from '@server/features/submissions/submissions.rules';
 
-const COPIED_FIELDS = ['fileKey', 'caption', 'mime', 'sizeBytes', 'width', 'height', 'pageCount', 'thumbhash'] as const;
+const COPIED_FIELDS = [
+  'fileKey',
+  'caption',
+  'mime',
+  'sizeBytes',
+  'width',
+  'height',
+  'pageCount',
+  'thumbhash',
+] as const;
 
-interface SubmissionSource extends Pick<SubmissionCreation, 'version' | 'enrollmentId' | 'studentId' | 'studentName'> {
+interface SubmissionSource extends Pick<
+  SubmissionCreation,
+  'version' | 'enrollmentId' | 'studentId' | 'studentName'
+> {
   milestone: StudentMilestone;
   items: WorkItem[];
   note: string;
 }
 
 /** Copies `items` as they are now, and takes `submittedAt` from the phone's clock. */
-export function buildSubmission({ milestone, items, note, ...fields }: SubmissionSource): SubmissionCreation {
+export function buildSubmission({
+  milestone,
+  items,
+  note,
+  ...fields
+}: SubmissionSource): SubmissionCreation {
   const { courseId, deadline } = milestone;
   const submittedAt = new Date().toISOString();
   const firstSubmittedAt = milestone.completedAt ?? submittedAt;

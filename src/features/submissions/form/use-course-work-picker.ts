@@ -33,7 +33,8 @@ export function useCourseWorkPicker({
 
   async function resolveProjectId(): Promise<string> {
     const candidates = listCurrentProjects(session).filter(
-      ({ courseId, items }) => courseId === course.id && items.length < PROJECT_LIMITS.itemCount.max,
+      ({ courseId, items }) =>
+        courseId === course.id && items.length < PROJECT_LIMITS.itemCount.max,
     );
     const project = candidates.find(({ id }) => id === preferredProjectId) ?? candidates[0];
     if (project) return project.id;

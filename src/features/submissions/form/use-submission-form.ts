@@ -68,7 +68,15 @@ export function useSubmissionForm(
 
   const submitAction = useFormSubmit(form, async ({ itemIds, note }) => {
     if (!account || !enrollment) return;
-    const submission = buildSubmission({ milestone, enrollmentId: enrollment.id, studentId: account.id, studentName, version, note, items: findItems(itemIds) });
+    const submission = buildSubmission({
+      milestone,
+      enrollmentId: enrollment.id,
+      studentId: account.id,
+      studentName,
+      version,
+      note,
+      items: findItems(itemIds),
+    });
     if (!(await enqueueMutation(createSubmission, submission))) return;
     await draftForm.clearDraft();
     const params = { courseId: milestone.courseId, milestoneId: milestone.id };

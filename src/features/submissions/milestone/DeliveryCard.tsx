@@ -48,7 +48,9 @@ export function DeliveryCard({ edit }: { edit: UnsentSubmission }): ReactElement
           <Text variant="caption" color="muted-foreground">
             {errorCode
               ? t('submissions.delivery.kept')
-              : t('submissions.delivery.timeRecorded', { time: formatTimestamp(payload.submittedAt) })}
+              : t('submissions.delivery.timeRecorded', {
+                  time: formatTimestamp(payload.submittedAt),
+                })}
           </Text>
         </View>
       </View>
@@ -56,7 +58,12 @@ export function DeliveryCard({ edit }: { edit: UnsentSubmission }): ReactElement
       <ItemStrip items={payload.items} />
       <SubmissionNote note={payload.note} />
       {errorCode && (
-        <Button variant="tinted" size="small" label={t('submissions.delivery.resolve')} onPress={() => setIsSheetOpen(true)} />
+        <Button
+          variant="tinted"
+          size="small"
+          label={t('submissions.delivery.resolve')}
+          onPress={() => setIsSheetOpen(true)}
+        />
       )}
       <UnsentEditsSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </Card>

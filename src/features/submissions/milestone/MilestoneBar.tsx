@@ -46,7 +46,11 @@ export function MilestoneBar({
       };
     }
     return completedAt
-      ? { variant: 'outline', label: t('submissions.milestone.markNotDone'), onPress: toggleCompletion }
+      ? {
+          variant: 'outline',
+          label: t('submissions.milestone.markNotDone'),
+          onPress: toggleCompletion,
+        }
       : { icon: Check, label: t('submissions.milestone.markDone'), onPress: toggleCompletion };
   }
 

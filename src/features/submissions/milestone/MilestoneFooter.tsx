@@ -12,7 +12,10 @@ import { joinDetails } from '@/lib/join-details';
 import type { MilestoneProps } from '../MilestoneLoader';
 
 /** The milestone's module, after the course's cover where there are no `instructions`. */
-export function MilestoneFooter({ content: { course, modules }, milestone }: MilestoneProps): ReactElement {
+export function MilestoneFooter({
+  content: { course, modules },
+  milestone,
+}: MilestoneProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const module = modules.find(({ id }) => id === milestone.moduleId);
@@ -34,7 +37,13 @@ export function MilestoneFooter({ content: { course, modules }, milestone }: Mil
             ])}
             leading={<IconTile icon={BookOpen} />}
             hasChevron
-            onPress={() => navigation.navigate('Module', { courseId: course.id, moduleId: module.id }, { pop: true })}
+            onPress={() =>
+              navigation.navigate(
+                'Module',
+                { courseId: course.id, moduleId: module.id },
+                { pop: true },
+              )
+            }
           />
         </ListGroup>
       )}

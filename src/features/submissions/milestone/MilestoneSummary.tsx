@@ -52,7 +52,11 @@ export function MilestoneSummary({
           {title}
         </Text>
         <View className="flex-row flex-wrap gap-1.5">
-          <Badge tone={MILESTONE_TONES[dueStatus]} icon={Clock} label={describeDeadline(milestone)} />
+          <Badge
+            tone={MILESTONE_TONES[dueStatus]}
+            icon={Clock}
+            label={describeDeadline(milestone)}
+          />
           {requiresSubmission && enrollment && (
             <Badge tone={STATUS_TONES[status]} label={t(`submissions.status.${status}`)} />
           )}

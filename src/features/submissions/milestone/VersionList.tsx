@@ -14,7 +14,13 @@ import { joinDetails } from '@/lib/join-details';
 import type { Submission } from '@/services/generated/api';
 import { ItemStrip } from './ItemStrip';
 
-function VersionRow({ submission, isLatest }: { submission: Submission; isLatest: boolean }): ReactElement {
+function VersionRow({
+  submission,
+  isLatest,
+}: {
+  submission: Submission;
+  isLatest: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, version, items, grade, returnedAt } = submission;
@@ -27,7 +33,13 @@ function VersionRow({ submission, isLatest }: { submission: Submission; isLatest
           t('submissions.itemCount', { count: items.length }),
         ])}
         subtitle={describeReceipt(submission)}
-        leading={grade ? <GradeTile grade={grade} /> : <IconTile icon={returnedAt ? MessageCircle : Check} />}
+        leading={
+          grade ? (
+            <GradeTile grade={grade} />
+          ) : (
+            <IconTile icon={returnedAt ? MessageCircle : Check} />
+          )
+        }
         hasChevron
         onPress={openFeedback}
       >
@@ -38,7 +50,12 @@ function VersionRow({ submission, isLatest }: { submission: Submission; isLatest
         )}
       </ListRow>
       {isLatest && (
-        <Pressable accessible={false} tabIndex={-1} onPress={openFeedback} className="px-4 pb-4 active:opacity-60">
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={openFeedback}
+          className="px-4 pb-4 active:opacity-60"
+        >
           <ItemStrip items={items} />
         </Pressable>
       )}
