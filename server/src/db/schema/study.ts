@@ -1,15 +1,20 @@
+import { sql } from 'drizzle-orm';
 import {
   boolean,
+  check,
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
+import type { PdfHighlight } from '../../features/notes/notes.rules.ts';
 import { createTimestampColumn } from '../columns.ts';
-import { courses, materials } from './courses.ts';
+import { courses, materials, milestones } from './courses.ts';
 import { users } from './users.ts';
 
 export const materialPositions = pgTable(
@@ -50,9 +55,36 @@ export const notes = pgTable(
     pageNumber: integer(),
     timeSeconds: integer(),
     textFraction: doublePrecision(),
+    quotation: text(),
+    highlight: jsonb().$type<PdfHighlight>(),
     body: text().notNull(),
     createdAt: createTimestampColumn().notNull().defaultNow(),
     updatedAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [index().on(table.ownerId, table.courseId), index().on(table.materialId)],
+);
+
+export const checkboxStates = pgTable(
+  'checkbox_states',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    materialId: uuid().references(() => materials.id, { onDelete: 'cascade' }),
+    milestoneId: uuid().references(() => milestones.id, { onDelete: 'cascade' }),
+    /** The app derives it from the item's text, so that it does not depend on the item's index. */
+    itemKey: text().notNull(),
+    isChecked: boolean().notNull(),
+    updatedAt: createTimestampColumn().notNull(),
+  },
+  (table) => [
+    uniqueIndex().on(table.materialId, table.userId, table.itemKey),
+    uniqueIndex().on(table.milestoneId, table.userId, table.itemKey),
+    index().on(table.userId, table.id),
+    check(
+      'checkbox_states_one_document',
+      sql`num_nonnulls(${table.materialId}, ${table.milestoneId}) = 1`,
+    ),
+  ],
 );

@@ -7,6 +7,21 @@ export const MAX_NOTE_COUNT = 20_000;
 /** Larger than other lists' pages, because a phone keeps every note and refreshes them together. */
 export const MAX_NOTE_PAGE_SIZE = 1000;
 
+export interface HighlightRectangle {
+  pageNumber: number;
+  /** The edges are in PDF user space, which depends on neither zoom nor rotation. */
+  left: number;
+  bottom: number;
+  right: number;
+  top: number;
+}
+
+export interface PdfHighlight {
+  /** The file in which `rectangles` were measured. They are drawn in no other. */
+  fileKey: string;
+  rectangles: HighlightRectangle[];
+}
+
 export function validateNoteBody(body: string): 'required' | 'too_big' | undefined {
   if (isBlank(body)) return 'required';
   return countCharacters(body.trim()) > NOTE_LIMITS.body.max ? 'too_big' : undefined;
