@@ -17,6 +17,7 @@ import { picker } from './en/picker';
 import { portfolio } from './en/portfolio';
 import { profile } from './en/profile';
 import { projects } from './en/projects';
+import { review } from './en/review';
 import { roster } from './en/roster';
 import { schedule } from './en/schedule';
 import { search } from './en/search';
@@ -43,6 +44,7 @@ const en = {
     portfolio,
     profile,
     projects,
+    review,
     roster,
     schedule,
     search,

@@ -6,6 +6,7 @@ import { progressMutations } from '@/features/learning/queries/progress.mutation
 import { positionMutations } from '@/features/materials/queries/positions.mutations';
 import { portfolioItemMutations } from '@/features/portfolio/queries/portfolio-items.mutations';
 import { portfolioMutations } from '@/features/portfolio/queries/portfolio.mutations';
+import { reviewMutations } from '@/features/review/queries/review.mutations';
 import { gradeMutations } from '@/features/roster/queries/grades.mutations';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
 import { noteMutations } from '@/queries/notes/notes.mutations';
@@ -32,6 +33,7 @@ export const mutationDefinitions: MutationDefinition<unknown>[] = [
   ...profileMutations,
   ...progressMutations,
   ...projectMutations,
+  ...reviewMutations,
   ...submissionCreationMutations,
   ...workItemMutations,
 ];

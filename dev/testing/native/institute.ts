@@ -10,6 +10,7 @@ import {
 } from '../factories';
 import { createTestApi } from '../fakes';
 import { createTestProject } from '../project-factories';
+import { createTestComment, createTestSubmission } from '../submission-factories';
 
 const LESSON_BODY = [
   '## Grain',
@@ -27,10 +28,22 @@ const MATERIALS = [
   { type: 'link' },
 ];
 
+/** The second of two versions, returned with an annotation. */
+function createReviewedSubmission(api, { course, student, staff }) {
+  const milestone = createTestMilestone(api, { course, requiresSubmission: true });
+  createTestSubmission(api, { milestone, student, items: [{ kind: 'pdf' }] });
+  const review = { grade: 'B', returnedAt: new Date().toISOString() };
+  const submission = createTestSubmission(api, { milestone, student, ...review });
+  const strokes = [[0.2, 0.8].map((x) => ({ x, y: 0.5 }))];
+  createTestComment(api, { submission, author: staff, itemId: submission.items[0].id, strokes });
+  return submission;
+}
+
 /** A fake API with a record of every kind that a screen shows. */
 export function createTestInstitute() {
   const api = createTestApi();
   const student = createTestStudent(api);
+  const staff = createTestStaff(api);
   const course = createTestCourse(api, { modules: [{ materials: MATERIALS }] });
   const [module] = course.modules;
   const [lesson, pdf, video, youTubeVideo, link] = module.materials;
@@ -60,12 +73,13 @@ export function createTestInstitute() {
 
   return {
     api,
-    users: { visitor: undefined, student, staff: createTestStaff(api) },
+    users: { visitor: undefined, student, staff },
     courseId: course.id,
     moduleId: module.id,
     milestoneId: createTestMilestone(api, { course }).id,
     enrollmentId: enrollment.id,
     materials: { lesson, pdf, video, youTubeVideo, link },
     project,
+    submission: createReviewedSubmission(api, { course, student, staff }),
   };
 }

@@ -50,6 +50,7 @@ function listStudentRoutes({ courseId, moduleId, materials, project }) {
 function listStaffRoutes(institute) {
   const { users, courseId, moduleId, milestoneId, enrollmentId, materials, project } = institute;
   const ownerId = users.student.id;
+  const { submission } = institute;
   return [
     ...listTabRoutes(['Console']),
     ['NewCourse'],
@@ -64,6 +65,9 @@ function listStaffRoutes(institute) {
       { courseId, moduleId, type, materialId: id },
     ]),
     ['MilestoneEditor', { courseId, milestoneId }],
+    ['Submissions', { courseId, milestoneId: submission.milestoneId }],
+    ['Review', { submissionId: submission.id }],
+    ['ReviewComparison', submission],
     ['GradeEntry', { courseId, courseTitle: 'Draping', enrollmentId, searchText: '' }],
     ['SharedPortfolio', { ownerId }],
     ['SharedItem', { ownerId, itemId: project.items[0].id }],

@@ -3,6 +3,9 @@ import { MaterialEditorScreen } from '@/features/course-editor/MaterialEditorScr
 import { MilestoneEditorScreen } from '@/features/course-editor/MilestoneEditorScreen';
 import { ModuleEditorScreen } from '@/features/course-editor/ModuleEditorScreen';
 import { NewCourseScreen } from '@/features/course-editor/NewCourseScreen';
+import { ReviewComparisonScreen } from '@/features/review/ReviewComparisonScreen';
+import { ReviewScreen } from '@/features/review/ReviewScreen';
+import { SubmissionsScreen } from '@/features/review/SubmissionsScreen';
 import { GradeEntryScreen } from '@/features/roster/grades/GradeEntryScreen';
 import { SharedItemScreen } from '@/features/shared-portfolios/SharedItemScreen';
 import { SharedPortfolioScreen } from '@/features/shared-portfolios/SharedPortfolioScreen';
@@ -16,6 +19,9 @@ export const staffScreens = {
   ModuleEditor: ModuleEditorScreen,
   MaterialEditor: MaterialEditorScreen,
   MilestoneEditor: MilestoneEditorScreen,
+  Submissions: SubmissionsScreen,
+  Review: { screen: ReviewScreen, options: VIEWER_OPTIONS },
+  ReviewComparison: ReviewComparisonScreen,
   GradeEntry: GradeEntryScreen,
   SharedItem: { screen: SharedItemScreen, options: VIEWER_OPTIONS },
   SharedPortfolio: SharedPortfolioScreen,

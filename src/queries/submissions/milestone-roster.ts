@@ -14,10 +14,14 @@ export function getSubmissionCountsKey(courseId: string): TypedKey<SubmissionCou
 }
 
 /** For staff: every enrolled student by name, with a summary of their latest version or null. */
-export function useMilestoneRoster(id: string): SavedQuery<MilestoneRosterEntry[]> {
+export function useMilestoneRoster(
+  id: string,
+  isEnabled = true,
+): SavedQuery<MilestoneRosterEntry[]> {
   const { api } = useSession();
   return useSavedQuery({
     queryKey: getMilestoneRosterKey(id),
+    enabled: isEnabled,
     queryFn: () =>
       fetchAllPages((query) =>
         api.GET('/milestones/{id}/roster', { params: { path: { id }, query } }),

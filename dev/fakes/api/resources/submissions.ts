@@ -89,6 +89,10 @@ export const submissionRoutes = [
     return createRowOnce(database.submissions, values, (row) => formatSubmission(database, row));
   }),
 
+  defineRoute('GET /submissions/{id}', (database, { params }) =>
+    formatSubmission(database, database.submissions.getRow(params.id)),
+  ),
+
   defineRoute('PATCH /submissions/{id}', (database, { params, body }) =>
     formatSubmission(database, database.submissions.updateRow(params.id, body)),
   ),

@@ -3,6 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
@@ -14,6 +15,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { getToday } from '@/lib/dates';
 import { joinDetails } from '@/lib/join-details';
 import type { SectionProps } from '../editor-sections';
+import { SubmissionCountsRow } from './SubmissionCountsRow';
 
 interface MilestonesSectionProps extends SectionProps {
   onRefresh(): Promise<unknown>;
@@ -41,22 +43,26 @@ export function MilestonesSection({
           />
         ) : (
           <ListGroup>
-            {milestones.map(({ id, title, dueWeek, dueDate, moduleId }) => (
-              <ListRow
-                key={id}
-                title={title}
-                subtitle={joinDetails([
-                  t('learning.milestone.week', { week: dueWeek }),
-                  modules.find((module) => module.id === moduleId)?.title,
-                ])}
-                leading={
-                  <DateTile date={dueDate} tone={dueDate < getToday() ? 'neutral' : 'primary'} />
-                }
-                hasChevron
-                onPress={() => openEditor(id)}
-              >
-                <SyncMark recordId={id} />
-              </ListRow>
+            {milestones.map(({ id, title, dueWeek, dueDate, moduleId, requiresSubmission }) => (
+              <View key={id}>
+                <ListRow
+                  title={title}
+                  subtitle={joinDetails([
+                    t('learning.milestone.week', { week: dueWeek }),
+                    modules.find((module) => module.id === moduleId)?.title,
+                  ])}
+                  leading={
+                    <DateTile date={dueDate} tone={dueDate < getToday() ? 'neutral' : 'primary'} />
+                  }
+                  hasChevron
+                  onPress={() => openEditor(id)}
+                >
+                  <SyncMark recordId={id} />
+                </ListRow>
+                {requiresSubmission && (
+                  <SubmissionCountsRow courseId={course.id} milestoneId={id} title={title} />
+                )}
+              </View>
             ))}
           </ListGroup>
         )}

@@ -1,0 +1,80 @@
+import { expect } from '@playwright/test';
+import { fillField, pressButton } from '../support/controls';
+import { drawStroke, openMilestonesTab, openSubmissions, tapImage } from '../support/review';
+import { captureScreen, test } from '../support/screenshot-test';
+
+const COURSE_TITLE = 'Draping and Silhouette';
+const MILESTONE_TITLE = 'Bodice block';
+
+const chooseOption = (page, name) => page.getByRole('radio', { name, exact: true }).click();
+
+test.beforeEach(({ phone, staff }) => phone.launchAppAs(staff));
+
+test('submissions of a milestone', async ({ page }) => {
+  await openMilestonesTab(page, COURSE_TITLE);
+  await captureScreen(page, 'submissions-counts');
+
+  await pressButton(page, /^Submissions for Bodice block/);
+  await pressButton(page, 'Download for offline review');
+  await expect(page.getByText(/on this phone for review offline/)).toBeVisible();
+  await captureScreen(page, 'submissions');
+
+  await chooseOption(page, /^Missing/);
+  await captureScreen(page, 'submissions-missing');
+
+  await chooseOption(page, /^Ready/);
+  await pressButton(page, 'Return 2');
+  await captureScreen(page, 'submissions-return');
+});
+
+test('submissions while loading and after an error', async ({ page }) => {
+  const pendingRoutes = [];
+  await page.route(/\/milestones\/.+\/roster/, (route) => pendingRoutes.push(route));
+  await openSubmissions(page, COURSE_TITLE, MILESTONE_TITLE);
+  await captureScreen(page, 'submissions-loading');
+
+  await pendingRoutes[0].abort();
+  await expect(page.getByText('Submissions didn’t load')).toBeVisible();
+  await captureScreen(page, 'submissions-error');
+});
+
+test('writing a review', async ({ page, phone }) => {
+  await openSubmissions(page, COURSE_TITLE, MILESTONE_TITLE);
+  await pressButton(page, /^Linh/);
+  await captureScreen(page, 'review-new');
+
+  // The edits stay in the phone's queue, so the demo data does not change.
+  await phone.setNetwork('offline');
+  await tapImage(page, 'Front view', [0.47, 0.36]);
+  await fillField(page, 'Write a comment', 'The darts end cleanly now.');
+  await pressButton(page, 'Save comment');
+  await chooseOption(page, 'Draw a line');
+  await drawStroke(page, 'Front view', [
+    [0.22, 0.72],
+    [0.35, 0.745],
+    [0.48, 0.752],
+    [0.61, 0.745],
+    [0.72, 0.72],
+  ]);
+  await captureScreen(page, 'review-drawing');
+
+  await fillField(page, 'Add words (optional)', 'Level the hem along my line.');
+  await pressButton(page, 'Save comment');
+  await chooseOption(page, 'B');
+  await captureScreen(page, 'review-offline');
+});
+
+test('a returned review', async ({ page }) => {
+  await openSubmissions(page, COURSE_TITLE, MILESTONE_TITLE);
+  await chooseOption(page, /^Returned/);
+  await pressButton(page, /^Asha Verma/);
+  await pressButton(page, /^Line 2/);
+  await captureScreen(page, 'review-replies');
+
+  await pressButton(page, 'Compare versions');
+  await captureScreen(page, 'review-comparison');
+
+  await pressButton(page, 'Back');
+  await page.setViewportSize({ width: 844, height: 390 });
+  await captureScreen(page, 'review-landscape');
+});
