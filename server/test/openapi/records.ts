@@ -5,7 +5,7 @@ import { portfolios } from '../../src/db/schema/portfolios.ts';
 import { notes } from '../../src/db/schema/study.ts';
 import { issueAuthorizationCode } from '../../src/features/auth/oauth.service.ts';
 import { hashPassword } from '../../src/features/auth/passwords.ts';
-import { hashToken } from '../../src/features/auth/tokens.ts';
+import { hashToken } from '../../src/tokens.ts';
 import {
   createTestCourse,
   createTestEnrollment,

@@ -4,7 +4,7 @@ import { accessTokens, authSessions } from '../../db/schema/auth.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
-import { hashToken } from './tokens.ts';
+import { hashToken } from '../../tokens.ts';
 
 const getAccessTokenQuery = definePreparedQuery((database) =>
   database

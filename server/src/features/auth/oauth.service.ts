@@ -8,7 +8,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { AuthorizationRequest, TokenRequest, TokenResponse } from './oauth.schemas.ts';
 import { createSession } from './sessions.service.ts';
-import { generateToken, hashToken } from './tokens.ts';
+import { generateToken, hashToken } from '../../tokens.ts';
 
 const CODE_LIFETIME_MINUTES = 5;
 

@@ -11,7 +11,7 @@ import {
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { Tokens } from './auth.schemas.ts';
-import { generateToken, hashToken } from './tokens.ts';
+import { generateToken, hashToken } from '../../tokens.ts';
 
 const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
 const SESSION_LIFETIME_DAYS = 60;

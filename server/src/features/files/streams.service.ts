@@ -6,7 +6,7 @@ import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
-import { generateToken, hashToken } from '../auth/tokens.ts';
+import { generateToken, hashToken } from '../../tokens.ts';
 import { getReadableFile, type ReadableFile } from './file-access.service.ts';
 import type { StreamToken } from './streams.schemas.ts';
 

@@ -9,7 +9,7 @@ import { createSignInLimiter } from '../auth/auth.service.ts';
 import { hashPassword } from '../auth/passwords.ts';
 import { createRateLimiter, type RateLimit, type RateLimiter } from '../auth/rate-limiter.ts';
 import { replacePassword } from '../auth/replace-password.ts';
-import { hashToken } from '../auth/tokens.ts';
+import { hashToken } from '../../tokens.ts';
 import { findAccountByEmail, getRateLimitSubject } from '../users/email-lookup.ts';
 import { sendResetMailJob } from './send-reset-mail.job.ts';
 import type { ResetAccount, ResetPasswordRequest } from './recovery.schemas.ts';

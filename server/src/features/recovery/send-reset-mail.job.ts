@@ -4,7 +4,7 @@ import { passwordResetTokens } from '../../db/schema/auth.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Job } from '../../jobs/job.ts';
 import { renderMail, type MailContent } from '../../mail/render-mail.ts';
-import { generateToken, hashToken } from '../auth/tokens.ts';
+import { generateToken, hashToken } from '../../tokens.ts';
 import { RESET_LINK_LIFETIME_MINUTES } from './recovery.rules.ts';
 
 function buildResetMail(url: string): MailContent {
