@@ -7,6 +7,7 @@ export function buildComment(
 ): Comment {
   return {
     submissionId: null,
+    questionId: null,
     parentId: null,
     authorId: author.id,
     authorName: author.fullName,

@@ -45,7 +45,8 @@ export const createComment: MutationDefinition<{
     referencedIds: parentId ? [parentId] : [],
   }),
   sendRequest(api, { submission: { id }, comment }) {
-    const { submissionId, authorId, authorName, authorRole, editedAt, ...body } = comment;
+    const { submissionId, questionId, authorId, authorName, authorRole, editedAt, ...body } =
+      comment;
     return api.POST('/submissions/{id}/comments', { params: { path: { id } }, body });
   },
   getCacheUpdates: ({ submission, comment }) =>

@@ -11,6 +11,7 @@ import {
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import { createTimestampColumn } from '../columns.ts';
+import { questions } from './questions.ts';
 import { submissionItems, submissions } from './submissions.ts';
 import { roleEnum, users } from './users.ts';
 
@@ -21,6 +22,7 @@ export const comments = pgTable(
     /** `createdAt` follows a phone's clock, which could put a reply before its parent. */
     creationOrder: integer().generatedAlwaysAsIdentity(),
     submissionId: uuid().references(() => submissions.id, { onDelete: 'cascade' }),
+    questionId: uuid().references(() => questions.id, { onDelete: 'cascade' }),
     /** Deleting a comment does not delete what other users replied. */
     parentId: uuid().references((): AnyPgColumn => comments.id, { onDelete: 'set null' }),
     authorId: uuid().references(() => users.id, { onDelete: 'set null' }),
@@ -36,9 +38,10 @@ export const comments = pgTable(
   },
   (table) => [
     index().on(table.submissionId),
+    index().on(table.questionId),
     index().on(table.parentId),
     index().on(table.authorId),
     index().on(table.itemId),
-    check('comments_one_thread', sql`num_nonnulls(${table.submissionId}) = 1`),
+    check('comments_one_thread', sql`num_nonnulls(${table.submissionId}, ${table.questionId}) = 1`),
   ],
 );

@@ -22,6 +22,7 @@ export const commentSchema = z
   .object({
     id: idSchema,
     submissionId: idSchema.nullable(),
+    questionId: idSchema.nullable(),
     parentId: idSchema.nullable().meta({ description: 'The comment that this one replies to' }),
     authorId: idSchema.nullable(),
     authorName: z.string().nullable().meta({ description: 'Null after account deletion' }),
