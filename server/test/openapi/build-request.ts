@@ -39,6 +39,7 @@ function getValidValue({ location, name, schema }, operation, { ids, credentials
     enrollmentId: ids.enrollments,
     items: [{ fileKey: ids.files }],
     strokes: [Array(2).fill({ x: 0.5, y: 0.5 })],
+    dueDay: 4,
     dueTime: '17:00',
     timeZone: 'Europe/Lisbon',
     fallbackTimeZone: 'Europe/Lisbon',
