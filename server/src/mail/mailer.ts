@@ -1,4 +1,4 @@
-import { createTransport } from 'nodemailer';
+import { createTransport, type SendMailOptions } from 'nodemailer';
 
 /** A mail job has to end before `unlockAbandonedJobsJob` would run it a second time. */
 const SMTP_TIMEOUTS = { connectionTimeout: 30_000, socketTimeout: 60_000 };
@@ -8,6 +8,7 @@ export interface MailMessage {
   subject: string;
   text: string;
   html: string;
+  headers?: SendMailOptions['headers'];
 }
 
 export interface Mailer {

@@ -7,6 +7,7 @@ export const NOTIFICATION_TYPES = [
   'enrollment_rejected',
   'enrollment_withdrawn',
   'feedback',
+  'feedback_changed',
   'grade_corrected',
   'grade_recorded',
   'question',
@@ -23,3 +24,22 @@ export const ACCESS_EXEMPT_TYPES: readonly NotificationType[] = [
   'enrollment_rejected',
   'enrollment_withdrawn',
 ];
+
+/** These types are mailed if they are still unread after `MAIL_DELAY_MS`. */
+export const MAILED_TYPES: readonly NotificationType[] = [
+  'announcement',
+  'deadlines_moved',
+  'feedback',
+  'feedback_changed',
+  'grade_corrected',
+  'grade_recorded',
+  'question_reply',
+  'remarks_changed',
+  'submission_reply',
+];
+
+export const MAIL_DELAY_MS = 5 * 60_000;
+export const MAX_READ_ID_COUNT = 1000;
+export const UNSUBSCRIBE_PAGE_PATH = '/pages/unsubscribe';
+
+export const MATERIAL_CHANGE_TYPES = ['added', 'replaced', 'removed'] as const;

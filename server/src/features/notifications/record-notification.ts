@@ -1,8 +1,9 @@
-import { and, eq, inArray, ne, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import { notifications, type ValuesById } from '../../db/schema/notifications.ts';
 import { users } from '../../db/schema/users.ts';
-import { ACCESS_EXEMPT_TYPES, type NotificationType } from './notifications.rules.ts';
+import { enqueueNotificationMails } from './enqueue-notification-mails.ts';
+import { ACCESS_EXEMPT_TYPES, MAIL_DELAY_MS, MAILED_TYPES, type NotificationType } from './notifications.rules.ts';
 import { buildRecipientAccessCondition } from './recipients.ts';
 
 /** Who made a change, in which course and when. */
@@ -12,7 +13,7 @@ export interface NotificationSource {
   createdAt: Date;
 }
 
-interface NewNotification extends NotificationSource {
+export interface NewNotification extends NotificationSource {
   type: NotificationType;
   subjectId: string;
   /** User ids, or a subquery from `recipients.ts`. */
@@ -38,7 +39,8 @@ export async function recordNotification(
     ACCESS_EXEMPT_TYPES.includes(type) ? undefined : buildRecipientAccessCondition(courseId),
   );
   // `for key share` skips a recipient whose account is deleted concurrently.
-  await transaction.execute(sql`
+  // `old_values` keeps what the user last knew: the earliest values, or those that a mail reported.
+  const { rows } = await transaction.execute<{ userId: string }>(sql`
     insert into ${notifications}
       (user_id, type, subject_id, course_id, actor_id, created_at, old_values, new_values)
     select ${users.id}, ${type}, ${subjectId}, ${courseId}, ${actorId}, ${createdAt},
@@ -49,20 +51,36 @@ export async function recordNotification(
       actor_id = excluded.actor_id,
       created_at = excluded.created_at,
       mailed_at = null,
-      old_values = excluded.old_values || ${notifications.oldValues},
+      old_values = case when ${notifications.mailedAt} is null
+        then excluded.old_values || ${notifications.oldValues}
+        else ${notifications.oldValues} || excluded.old_values
+      end,
       new_values = ${notifications.newValues} || excluded.new_values,
       opened_ids = array(
         select id from unnest(${notifications.openedIds}) as id
         where not excluded.new_values ? id::text
-      )`);
+      )
+    returning user_id as "userId"`);
+  if (!MAILED_TYPES.includes(type)) return;
+  const userIds = rows.map(({ userId }) => userId);
+  await enqueueNotificationMails(transaction, userIds, MAIL_DELAY_MS);
 }
 
-/** Deletes every user's notifications of one `type` and `subjectId`, read or not. */
-export async function deleteNotifications(
-  transaction: Transaction,
-  { type, subjectId }: Pick<NewNotification, 'type' | 'subjectId'>,
-): Promise<void> {
+type NotificationSubject = Pick<NewNotification, 'type' | 'subjectId'>;
+
+function buildSubjectCondition({ type, subjectId }: NotificationSubject): SQL | undefined {
+  return and(eq(notifications.subjectId, subjectId), eq(notifications.type, type));
+}
+
+/** Deletes every user's notifications of `subject`, read or not. */
+export async function deleteNotifications(transaction: Transaction, subject: NotificationSubject): Promise<void> {
+  await transaction.delete(notifications).where(buildSubjectCondition(subject));
+}
+
+/** Marks every user's notifications of `subject` as read, because it needs no further action. */
+export async function resolveNotifications(transaction: Transaction, subject: NotificationSubject, readAt: Date): Promise<void> {
   await transaction
-    .delete(notifications)
-    .where(and(eq(notifications.subjectId, subjectId), eq(notifications.type, type)));
+    .update(notifications)
+    .set({ readAt })
+    .where(and(buildSubjectCondition(subject), isNull(notifications.readAt)));
 }

@@ -1,0 +1,68 @@
+import { and, count, eq, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { selectJsonObjects, type JsonElements } from '../../db/json.ts';
+import { comments } from '../../db/schema/comments.ts';
+import { milestones } from '../../db/schema/courses.ts';
+import { academicRecords, enrollments } from '../../db/schema/enrollments.ts';
+import { notifications } from '../../db/schema/notifications.ts';
+import { submissionItems, submissions } from '../../db/schema/submissions.ts';
+import { subquery } from '../../db/subquery.ts';
+import type { NotificationType } from './notifications.rules.ts';
+
+/** Clients choose ids, so records of two tables can share one: `types` selects the table. */
+function selectSubject<Subject>(types: NotificationType[], query: JsonElements<Subject>): SQL<Subject | null> {
+  return sql`case when ${inArray(notifications.type, types)} then ${query} end`;
+}
+
+const isReturned = isNotNull(submissions.returnedAt);
+
+const feedbackCommentCount = subquery
+  .select({ count: count() })
+  .from(comments)
+  .where(and(eq(comments.submissionId, submissions.id), eq(comments.authorRole, 'staff'), isNull(comments.parentId), isReturned));
+
+const submission = selectJsonObjects({
+  milestoneId: submissions.milestoneId,
+  milestoneTitle: milestones.title,
+  enrollmentId: submissions.enrollmentId,
+  version: submissions.version,
+  coverKey: submissionItems.fileKey,
+  grade: sql<typeof submissions.$inferSelect.grade>`case when ${isReturned} then ${submissions.grade} end`,
+  commentCount: sql<number>`${feedbackCommentCount}`,
+})
+  .from(submissions)
+  .innerJoin(milestones, eq(milestones.id, submissions.milestoneId))
+  .innerJoin(submissionItems, eq(submissionItems.submissionId, submissions.id))
+  .where(and(eq(submissions.id, notifications.subjectId), eq(submissionItems.order, 0)));
+
+const feedbackRecordId = subquery
+  .select({ id: submissions.academicRecordId })
+  .from(submissions)
+  .where(eq(submissions.id, notifications.subjectId));
+
+const FEEDBACK_TYPES: NotificationType[] = ['feedback', 'feedback_changed'];
+
+const academicRecordId = sql`case when ${inArray(notifications.type, FEEDBACK_TYPES)}
+  then ${feedbackRecordId} else ${notifications.subjectId} end`;
+
+const academicRecord = selectJsonObjects({
+  id: academicRecords.id,
+  label: academicRecords.label,
+  grade: academicRecords.grade,
+  remarks: academicRecords.remarks,
+})
+  .from(academicRecords)
+  .where(eq(academicRecords.id, academicRecordId));
+
+const enrollment = selectJsonObjects({ status: enrollments.status })
+  .from(enrollments)
+  .where(eq(enrollments.id, notifications.subjectId));
+
+/**
+ * The current state of each kind of subject, with `notifications` and its recipient's row of `users`
+ * in scope. A notification stores no copy, so a correction or a deletion reaches it.
+ */
+export const subjectColumns = {
+  academicRecord: selectSubject(['grade_recorded', 'grade_corrected', 'remarks_changed', ...FEEDBACK_TYPES], academicRecord),
+  enrollment: selectSubject(['application'], enrollment),
+  submission: selectSubject(['submission', 'submission_reply', ...FEEDBACK_TYPES], submission),
+};
