@@ -5,6 +5,8 @@ import helmet from 'helmet';
 import type { Dependencies } from './dependencies.ts';
 import { createSignInErrorSender } from './features/auth/sign-in-errors.ts';
 import { sendTokenError } from './features/auth/token-errors.ts';
+import { UNSUBSCRIBE_PAGE_PATH } from './features/notifications/notifications.rules.ts';
+import { createUnsubscribePageErrorSender } from './features/notifications/unsubscribe-page.ts';
 import { createCoursePageErrorSender } from './features/pages/course-page.ts';
 import { createDeletionPageErrorSender } from './features/pages/deletion-page.ts';
 import { COURSE_PAGES_PATH, DELETION_PAGE_PATH } from './features/pages/pages.rules.ts';
@@ -65,6 +67,10 @@ export function createApp(dependencies: Dependencies): Express {
   app.use('/auth/token', createErrorHandler(logger, sendTokenError));
   app.use(COURSE_PAGES_PATH, createErrorHandler(logger, createCoursePageErrorSender(config)));
   app.use(DELETION_PAGE_PATH, createErrorHandler(logger, createDeletionPageErrorSender(config)));
+  app.use(
+    UNSUBSCRIBE_PAGE_PATH,
+    createErrorHandler(logger, createUnsubscribePageErrorSender(config)),
+  );
   app.use(createErrorHandler(logger));
   return app;
 }

@@ -15,6 +15,7 @@ import { materialRoutes } from './features/materials/materials.routes.ts';
 import { milestoneRoutes } from './features/milestones/milestones.routes.ts';
 import { moduleRoutes } from './features/modules/modules.routes.ts';
 import { noteRoutes } from './features/notes/notes.routes.ts';
+import { notificationRoutes } from './features/notifications/notifications.routes.ts';
 import { pageRoutes } from './features/pages/pages.routes.ts';
 import { portfolioRoutes } from './features/portfolio/portfolio.routes.ts';
 import { positionRoutes } from './features/positions/positions.routes.ts';
@@ -55,4 +56,5 @@ export const routes: Route[] = [
   ...submissionRoutes,
   ...milestoneRosterRoutes,
   ...commentRoutes,
+  ...notificationRoutes,
 ];

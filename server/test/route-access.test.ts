@@ -28,6 +28,8 @@ const VISITOR_ROUTES = [
   'GET /pages/privacy',
   'GET /pages/delete-account',
   'POST /pages/delete-account',
+  'GET /pages/unsubscribe',
+  'POST /pages/unsubscribe',
 ];
 
 const SIGNED_IN_ROUTES = [
@@ -51,6 +53,8 @@ const SIGNED_IN_ROUTES = [
   'GET /courses/{id}/lessons',
   'PATCH /enrollments/{id}',
   'GET /dashboard',
+  'GET /notifications',
+  'POST /notifications/read',
   'GET /submissions',
   'GET /submissions/{id}',
   'GET /milestones/{id}/submissions',
@@ -72,6 +76,7 @@ const STUDENT_ROUTES = [
   'PATCH /notes/{id}',
   'DELETE /notes/{id}',
   'PUT /materials/{id}/position',
+  'POST /notifications/opened-materials',
   'GET /projects',
   'POST /projects',
   'GET /projects/{id}',

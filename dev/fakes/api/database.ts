@@ -8,6 +8,7 @@ import type {
   Milestone,
   Module,
   Note,
+  Notification,
   Portfolio,
   Project,
   StoredFile,
@@ -37,6 +38,7 @@ export type SubmissionRow = Omit<
 >;
 export type EnrollmentRow = Omit<Enrollment, 'progressPct'>;
 export type NoteRow = Note & { ownerId: string };
+export type NotificationRow = Notification & { userId: string };
 export type PositionRow = MaterialPosition & { id: string; userId: string; courseId: string };
 export type ProjectRow = Omit<Project, 'items'>;
 export type WorkItemRow = Pick<
@@ -65,6 +67,7 @@ export class FakeDatabase {
   milestones = new Table<MilestoneRow>();
   modules = new Table<Module>();
   notes = new Table<NoteRow>();
+  notifications = new Table<NotificationRow>();
   portfolios = new Table<PortfolioRow>();
   positions = new Table<PositionRow>();
   projects = new Table<ProjectRow>();

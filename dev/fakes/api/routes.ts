@@ -14,6 +14,7 @@ import { milestoneRosterRoutes } from './resources/milestone-roster';
 import { milestoneRoutes } from './resources/milestones';
 import { moduleRoutes } from './resources/modules';
 import { noteRoutes } from './resources/notes';
+import { notificationRoutes } from './resources/notifications';
 import { portfolioRoutes } from './resources/portfolio';
 import { positionRoutes } from './resources/positions';
 import { progressRoutes } from './resources/progress';
@@ -39,6 +40,7 @@ export const ROUTES: Route[] = [
   ...milestoneRoutes,
   ...moduleRoutes,
   ...noteRoutes,
+  ...notificationRoutes,
   ...portfolioRoutes,
   ...positionRoutes,
   ...progressRoutes,

@@ -4,6 +4,8 @@ import { cleanUpFilesJob } from '../features/files/clean-up-files.job.ts';
 import { deletePartialFilesJob } from '../features/files/delete-partial-files.job.ts';
 import { deleteStorageEntriesJob } from '../features/files/delete-storage-entries.job.ts';
 import { processUploadJob } from '../features/files/process-upload.job.ts';
+import { deleteOldNotificationsJob } from '../features/notifications/delete-old-notifications.job.ts';
+import { sendNotificationMailJob } from '../features/notifications/send-notification-mail.job.ts';
 import { sendResetMailJob } from '../features/recovery/send-reset-mail.job.ts';
 import type { Job } from './job.ts';
 import { unlockAbandonedJobsJob } from './unlock-abandoned-jobs.job.ts';
@@ -11,10 +13,12 @@ import { unlockAbandonedJobsJob } from './unlock-abandoned-jobs.job.ts';
 export const jobs: Job<unknown>[] = [
   cleanUpFilesJob,
   deleteExpiredAuthRowsJob,
+  deleteOldNotificationsJob,
   deletePartialFilesJob,
   deleteStorageEntriesJob,
   processUploadJob,
   sendDecisionMailJob,
+  sendNotificationMailJob,
   sendResetMailJob,
   unlockAbandonedJobsJob,
 ];

@@ -4,9 +4,10 @@ import { expect } from 'vitest';
 import { cleanUpFilesJob } from '../../src/features/files/clean-up-files.job.ts';
 import { enqueueJob } from '../../src/jobs/job.ts';
 
-/** Ignores scheduled jobs, whose presence depends on the time of day. */
+/** Ignores scheduled jobs, whose presence depends on the time of day, and delayed mails. */
 export function waitForEmptyJobQueue({ database }) {
-  const statement = "select from graphile_worker._private_jobs where payload -> '_cron' is null";
+  const statement = `select from graphile_worker._private_jobs
+    where payload -> '_cron' is null and (attempts > 0 or run_at <= now())`;
   const countJobs = async () => (await database.execute(statement)).rowCount;
   return expect.poll(countJobs).toBe(0);
 }

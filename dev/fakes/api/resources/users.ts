@@ -10,7 +10,13 @@ export function insertUser(
   { users }: FakeDatabase,
   values: Pick<UserRow, 'email' | 'fullName' | 'password' | 'role'> & UpdateProfileRequest,
 ): UserRow {
-  const defaults = { phone: null, programmeInterest: null, photoKey: null, bio: null };
+  const defaults = {
+    phone: null,
+    programmeInterest: null,
+    photoKey: null,
+    bio: null,
+    isNotificationMailEnabled: true,
+  };
   return users.insertRow({ createdAt: new Date().toISOString(), ...defaults, ...values });
 }
 

@@ -5,8 +5,8 @@ import { createTimestampColumn } from '../columns.ts';
 import { courses } from './courses.ts';
 import { users } from './users.ts';
 
-/** Values of materials or milestones. Null means that the record does not exist. */
-export type ValuesById<Values = object> = Record<string, Values | null>;
+/** Values of materials or milestones. */
+export type ValuesById<Values = object> = Record<string, Values>;
 
 export const notifications = pgTable(
   'notifications',

@@ -10,6 +10,7 @@ import type { CascadingDeleteRequest } from '../../http/conflict.schemas.ts';
 import { assertExpectedChildren, checkExpectedValues } from '../../http/conflicts.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { lockFiles, releaseFiles } from '../files/file-references.service.ts';
+import { readDeadlines, recordDeadlineChanges } from '../notifications/deadline-changes.ts';
 import { normalizeSearchText } from '../search/search.rules.ts';
 import { attachCourseFile } from './attach-course-file.ts';
 import { lockCourse, type CourseRow } from './course-locks.ts';
@@ -91,7 +92,7 @@ async function assertValidDuration(
 }
 
 export function updateCourse(
-  { database }: Dependencies,
+  { database, clock }: Dependencies,
   userId: string,
   courseId: string,
   request: UpdateCourseRequest,
@@ -109,11 +110,14 @@ export function updateCourse(
       await lockFiles(transaction, [course.coverKey, coverKey]);
       await attachCourseFile(transaction, { field: 'coverKey', fileKey: coverKey, userId });
     }
+    const oldDeadlines = await readDeadlines(transaction, courseId);
     await transaction
       .update(courses)
       .set({ ...changes, searchText: normalizeSearchText(title) })
       .where(eq(courses.id, courseId));
     await updateDeadlines(transaction, eq(milestones.courseId, courseId));
+    const context = { actorId: userId, courseId, createdAt: clock.now() };
+    await recordDeadlineChanges(transaction, context, oldDeadlines);
     if (isCoverChanged) await releaseFiles(transaction, [course.coverKey]);
     return getCourse(transaction, courseId);
   });

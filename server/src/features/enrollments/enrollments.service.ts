@@ -11,6 +11,9 @@ import { checkExpectedValues } from '../../http/conflicts.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import { lockCourse, lockParentCourse } from '../courses/course-locks.ts';
+import { notifyStudent } from '../notifications/notify-student.ts';
+import { selectTutorIds } from '../notifications/recipients.ts';
+import { recordNotification, resolveNotifications } from '../notifications/record-notification.ts';
 import { enrollmentColumns } from './enrollments.columns.ts';
 import {
   calculateSeatChange,
@@ -26,6 +29,12 @@ import type {
 } from './enrollments.schemas.ts';
 import { lockEnrollments } from './lock-enrollments.ts';
 import { sendDecisionMailJob } from './send-decision-mail.job.ts';
+
+const NOTIFICATION_TYPE_BY_ACTION = {
+  approve: 'enrollment_approved',
+  reject: 'enrollment_rejected',
+  withdraw: 'enrollment_withdrawn',
+} as const;
 
 function findApplication(transaction: Transaction, id: string): Promise<Enrollment | undefined> {
   return transaction.query.enrollments.findFirst({
@@ -73,6 +82,14 @@ export function applyToCourse(
           set: { ...application, reapplicationId: applicationId },
         })
         .returning(enrollmentColumns);
+      await recordNotification(transaction, {
+        type: 'application',
+        subjectId: getOnlyRow(rows).id,
+        courseId,
+        actorId: studentId,
+        recipientIds: selectTutorIds(courseId),
+        createdAt: application.appliedAt,
+      });
       return getOnlyRow(rows);
     },
   });
@@ -116,6 +133,13 @@ export function updateEnrollment(
       })
       .where(eq(enrollments.id, id))
       .returning(enrollmentColumns);
+    await resolveNotifications(transaction, { type: 'application', subjectId: id }, clock.now());
+    await notifyStudent(transaction, id, {
+      type: NOTIFICATION_TYPE_BY_ACTION[action],
+      subjectId: id,
+      actorId: userId,
+      createdAt: clock.now(),
+    });
     if (action !== 'withdraw') {
       await enqueueJob(transaction, sendDecisionMailJob, { enrollmentId: id, decision: action });
     }

@@ -31,7 +31,8 @@ export const gradeRoutes = [
     params: idParamsSchema,
     body: updateGradeSchema,
     responder: respondWithJson(academicRecordSchema),
-    handler: (dependencies, { params, body }) => updateGrade(dependencies, params.id, body),
+    handler: (dependencies, { user, params, body }) =>
+      updateGrade(dependencies, user.id, params.id, body),
   }),
   defineRoute({
     operationId: 'deleteGrade',

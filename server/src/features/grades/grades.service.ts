@@ -13,6 +13,8 @@ import { resolveEditTime } from '../../http/edit-time.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { hasCourseAccess } from '../enrollments/enrollments.rules.ts';
 import { lockEnrollments } from '../enrollments/lock-enrollments.ts';
+import type { NotificationType } from '../notifications/notifications.rules.ts';
+import { notifyStudent } from '../notifications/notify-student.ts';
 import { gradeColumns } from './grades.columns.ts';
 import {
   updateGradeSchema,
@@ -83,6 +85,12 @@ export function createGrade(
         recordedBy: userId,
         recordedAt: resolveEditTime(clock, fields.recordedAt),
       });
+      await notifyStudent(transaction, enrollmentId, {
+        type: 'grade_recorded',
+        subjectId: gradeId,
+        actorId: userId,
+        createdAt: clock.now(),
+      });
       return getGrade(transaction, gradeId);
     },
   });
@@ -103,8 +111,17 @@ async function updateSubmissionGrade(
   await transaction.update(submissions).set({ grade }).where(eq(submissions.academicRecordId, id));
 }
 
+function getNotificationType(
+  oldRecord: AcademicRecord,
+  { grade, remarks }: AcademicRecord,
+): NotificationType | null {
+  if (grade !== oldRecord.grade) return 'grade_corrected';
+  return remarks && remarks !== oldRecord.remarks ? 'remarks_changed' : null;
+}
+
 export function updateGrade(
-  { database }: Dependencies,
+  { database, clock }: Dependencies,
+  userId: string,
   id: string,
   request: UpdateGradeRequest,
 ): Promise<AcademicRecord> {
@@ -117,7 +134,11 @@ export function updateGrade(
       .set(buildUpdateValues(id, changes))
       .where(eq(academicRecords.id, id));
     if (changes.grade) await updateSubmissionGrade(transaction, id, changes.grade);
-    return getGrade(transaction, id);
+    const updatedRecord = await getGrade(transaction, id);
+    const type = getNotificationType(record, updatedRecord);
+    const notification = { subjectId: id, actorId: userId, createdAt: clock.now() };
+    if (type) await notifyStudent(transaction, record.enrollmentId, { ...notification, type });
+    return updatedRecord;
   });
 }
 

@@ -61,6 +61,7 @@ export const materialRoutes = [
     params: idParamsSchema,
     body: deleteRequestSchema,
     responder: respondWithNoContent(),
-    handler: (dependencies, { params, body }) => deleteMaterial(dependencies, params.id, body),
+    handler: (dependencies, { user, params, body }) =>
+      deleteMaterial(dependencies, user.id, params.id, body),
   }),
 ];

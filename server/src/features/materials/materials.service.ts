@@ -12,6 +12,7 @@ import { checkExpectedValues } from '../../http/conflicts.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { lockFiles, releaseFiles } from '../files/file-references.service.ts';
 import { lockModule } from '../modules/modules.service.ts';
+import { recordMaterialChanges } from '../notifications/material-changes.ts';
 import { reorderSiblings } from '../ordering/reorder-siblings.ts';
 import { getPositionSource } from '../positions/positions.rules.ts';
 import { attachMaterialFiles, replaceMaterialImages } from './material-files.service.ts';
@@ -42,11 +43,14 @@ async function getMaterial(transaction: Transaction, id: string): Promise<Materi
   return requireRecord(await findMaterial(transaction, id), 'material', id);
 }
 
-async function lockMaterial(transaction: Transaction, id: string): Promise<Material> {
+async function lockMaterial(
+  transaction: Transaction,
+  id: string,
+): Promise<{ material: Material; courseId: string }> {
   const { moduleId } = await getMaterial(transaction, id);
-  await lockModule(transaction, moduleId);
+  const { courseId } = await lockModule(transaction, moduleId);
   // The material can change during the lock wait.
-  return getMaterial(transaction, id);
+  return { material: await getMaterial(transaction, id), courseId };
 }
 
 function assertValidSource(type: Material['type'], source: Partial<MaterialSource>): void {
@@ -74,7 +78,7 @@ async function deleteMaterialPositions(transaction: Transaction, id: string): Pr
 }
 
 export function createMaterial(
-  { database }: Dependencies,
+  { database, clock }: Dependencies,
   userId: string,
   moduleId: string,
   { id, type, title, ...source }: CreateMaterialRequest,
@@ -85,26 +89,29 @@ export function createMaterial(
     findRecord: findMaterial,
     matchesRequest: (material) => material.moduleId === moduleId,
     async insertRecord(transaction, materialId) {
-      await lockModule(transaction, moduleId);
+      const { courseId } = await lockModule(transaction, moduleId);
       await attachMaterialFiles(transaction, { userId, type, fileKeys: getSourceFileKeys(source) });
       const order = buildNextOrder(materials.order, eq(materials.moduleId, moduleId));
       await transaction
         .insert(materials)
         .values({ ...source, id: materialId, moduleId, order, type, title });
       if (source.body) await replaceMaterialImages(transaction, materialId, source.body);
-      return getMaterial(transaction, materialId);
+      const material = await getMaterial(transaction, materialId);
+      const context = { actorId: userId, courseId, createdAt: clock.now() };
+      await recordMaterialChanges(transaction, context, { newMaterials: [material] });
+      return material;
     },
   });
 }
 
 export function updateMaterial(
-  { database }: Dependencies,
+  { database, clock }: Dependencies,
   userId: string,
   id: string,
   request: UpdateMaterialRequest,
 ): Promise<Material> {
   return database.transaction(async (transaction) => {
-    const material = await lockMaterial(transaction, id);
+    const { material, courseId } = await lockMaterial(transaction, id);
     const changes = checkExpectedValues(material, request, updateMaterialSchema);
     const { type = material.type, title } = changes;
     const source = mergeMaterialSource(material, changes);
@@ -128,20 +135,30 @@ export function updateMaterial(
       await deleteMaterialPositions(transaction, id);
     }
     await releaseFiles(transaction, oldFileKeys);
-    return getMaterial(transaction, id);
+
+    const updatedMaterial = await getMaterial(transaction, id);
+    const context = { actorId: userId, courseId, createdAt: clock.now() };
+    await recordMaterialChanges(transaction, context, {
+      oldMaterials: [material],
+      newMaterials: [updatedMaterial],
+    });
+    return updatedMaterial;
   });
 }
 
 export function deleteMaterial(
-  { database }: Dependencies,
+  { database, clock }: Dependencies,
+  userId: string,
   id: string,
   request: DeleteRequest,
 ): Promise<void> {
   return database.transaction(async (transaction) => {
-    const material = await lockMaterial(transaction, id);
+    const { material, courseId } = await lockMaterial(transaction, id);
     checkExpectedValues(material, request, updateMaterialSchema);
     await transaction.delete(materials).where(eq(materials.id, id));
     await releaseFiles(transaction, getSourceFileKeys(material));
+    const context = { actorId: userId, courseId, createdAt: clock.now() };
+    await recordMaterialChanges(transaction, context, { oldMaterials: [material] });
   });
 }
 

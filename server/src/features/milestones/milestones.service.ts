@@ -13,6 +13,7 @@ import { lockCourse, lockParentCourse, type CourseRow } from '../courses/course-
 import { updateDeadlines } from '../courses/update-deadlines.ts';
 import { releaseFiles } from '../files/file-references.service.ts';
 import { findModule } from '../modules/modules.service.ts';
+import { readDeadlines, recordDeadlineChanges } from '../notifications/deadline-changes.ts';
 import { milestoneColumns } from './milestones.columns.ts';
 import {
   updateMilestoneSchema,
@@ -95,7 +96,7 @@ export function createMilestone(
 }
 
 export function updateMilestone(
-  { database }: Dependencies,
+  { database, clock }: Dependencies,
   userId: string,
   id: string,
   { fallbackTimeZone, ...request }: UpdateMilestoneRequest,
@@ -107,11 +108,14 @@ export function updateMilestone(
     await assertValidMilestone(transaction, course, changes);
     if (changes.requiresSubmission === false) await assertNoSubmissions(transaction, id);
     await applyFallbackTimeZone(transaction, course, fallbackTimeZone);
+    const oldDeadlines = await readDeadlines(transaction, course.id);
     await transaction
       .update(milestones)
       .set(buildUpdateValues(id, changes))
       .where(eq(milestones.id, id));
     await updateDeadlines(transaction, eq(milestones.id, id));
+    const context = { actorId: userId, courseId: course.id, createdAt: clock.now() };
+    await recordDeadlineChanges(transaction, context, oldDeadlines);
     if (changes.instructions !== undefined) {
       await replaceMilestoneImages(transaction, { milestoneId: id, userId }, changes.instructions);
     }

@@ -53,6 +53,7 @@ export const moduleRoutes = [
     params: idParamsSchema,
     body: cascadingDeleteSchema,
     responder: respondWithNoContent(),
-    handler: (dependencies, { params, body }) => deleteModule(dependencies, params.id, body),
+    handler: (dependencies, { user, params, body }) =>
+      deleteModule(dependencies, user.id, params.id, body),
   }),
 ];

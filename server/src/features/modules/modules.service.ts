@@ -14,6 +14,7 @@ import { lockCourse, lockParentCourse } from '../courses/course-locks.ts';
 import { listMaterialFileKeys } from '../courses/list-material-file-keys.ts';
 import { lockEnrollments } from '../enrollments/lock-enrollments.ts';
 import { releaseFiles } from '../files/file-references.service.ts';
+import { recordMaterialChanges } from '../notifications/material-changes.ts';
 import { reorderSiblings } from '../ordering/reorder-siblings.ts';
 import { recalculateProgress } from '../progress/recalculate-progress.ts';
 import {
@@ -75,17 +76,19 @@ export function updateModule(
 }
 
 export function deleteModule(
-  { database }: Dependencies,
+  { database, clock }: Dependencies,
+  userId: string,
   id: string,
   request: CascadingDeleteRequest,
 ): Promise<void> {
   return database.transaction(async (transaction) => {
     const module = await lockModule(transaction, id);
-    const children = await transaction
-      .select({ id: materials.id, title: materials.title })
-      .from(materials)
-      .where(eq(materials.moduleId, id))
-      .orderBy(materials.order);
+    const oldMaterials = await transaction.query.materials.findMany({
+      columns: { body: false },
+      where: eq(materials.moduleId, id),
+      orderBy: materials.order,
+    });
+    const children = oldMaterials.map((material) => ({ id: material.id, title: material.title }));
     assertExpectedChildren(module, children, request);
 
     const { courseId } = module;
@@ -95,6 +98,8 @@ export function deleteModule(
     await transaction.delete(modules).where(eq(modules.id, id));
     await recalculateProgress(transaction, courseId, isInCourse);
     await releaseFiles(transaction, fileKeys);
+    const context = { actorId: userId, courseId, createdAt: clock.now() };
+    await recordMaterialChanges(transaction, context, { oldMaterials });
   });
 }
 

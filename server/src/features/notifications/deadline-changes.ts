@@ -5,12 +5,15 @@ import { courses, milestones } from '../../db/schema/courses.ts';
 import { calculateDueDate } from '../milestones/milestones.rules.ts';
 import type { DeadlineChange, DueDateTime } from './notifications.schemas.ts';
 import { recordCourseChanges, type CourseChanges } from './record-course-changes.ts';
-import type { NotificationSource } from './record-notification.ts';
+import type { NotificationContext } from './record-notification.ts';
 
 export type MilestoneDeadlines = CourseChanges<DueDateTime>;
 type DeadlinesById = MilestoneDeadlines['newValues'];
 
-export async function readDeadlines(transaction: Transaction, courseId: string): Promise<DeadlinesById> {
+export async function readDeadlines(
+  transaction: Transaction,
+  courseId: string,
+): Promise<DeadlinesById> {
   const { id, title, dueWeek, dueDay, dueTime } = milestones;
   const { intakeDate, timeZone } = courses;
   const rows = await transaction
@@ -34,16 +37,19 @@ export async function readDeadlines(transaction: Transaction, courseId: string):
 /** `oldDeadlines` is the result of `readDeadlines` before the change, under the course's lock. */
 export async function recordDeadlineChanges(
   transaction: Transaction,
-  source: NotificationSource,
+  context: NotificationContext,
   oldDeadlines: DeadlinesById,
 ): Promise<void> {
-  const newDeadlines = await readDeadlines(transaction, source.courseId);
+  const newDeadlines = await readDeadlines(transaction, context.courseId);
   const changes: MilestoneDeadlines = { oldValues: {}, newValues: {} };
-  for (const { milestoneId, title, oldValue, newValue } of listDeadlineChanges({ oldValues: oldDeadlines, newValues: newDeadlines })) {
+  for (const { milestoneId, title, oldValue, newValue } of listDeadlineChanges({
+    oldValues: oldDeadlines,
+    newValues: newDeadlines,
+  })) {
     changes.oldValues[milestoneId] = oldValue;
     changes.newValues[milestoneId] = { ...newValue, title };
   }
-  await recordCourseChanges(transaction, source, 'deadlines_moved', changes);
+  await recordCourseChanges(transaction, context, 'deadlines_moved', changes);
 }
 
 function pickDueDateTime({ dueDate, dueTime, timeZone }: DueDateTime): DueDateTime {
@@ -51,7 +57,10 @@ function pickDueDateTime({ dueDate, dueTime, timeZone }: DueDateTime): DueDateTi
 }
 
 /** The milestones whose values differ, by their new date. */
-export function listDeadlineChanges({ oldValues, newValues }: MilestoneDeadlines): DeadlineChange[] {
+export function listDeadlineChanges({
+  oldValues,
+  newValues,
+}: MilestoneDeadlines): DeadlineChange[] {
   return Object.entries(newValues)
     .map(([milestoneId, deadline]) => ({
       milestoneId,

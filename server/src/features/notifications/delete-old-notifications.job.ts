@@ -7,6 +7,8 @@ export const deleteOldNotificationsJob: Job<unknown> = {
   name: 'delete_old_notifications',
   schedule: '45 3 * * *',
   async runJob({ database, clock }) {
-    await database.delete(notifications).where(lt(notifications.createdAt, subYears(clock.now(), 1)));
+    await database
+      .delete(notifications)
+      .where(lt(notifications.createdAt, subYears(clock.now(), 1)));
   },
 };

@@ -2,9 +2,12 @@ import type { Transaction } from '../../db/database.ts';
 import type { materials } from '../../db/schema/courses.ts';
 import type { MaterialChange } from './notifications.schemas.ts';
 import { recordCourseChanges, type CourseChanges } from './record-course-changes.ts';
-import type { NotificationSource } from './record-notification.ts';
+import type { NotificationContext } from './record-notification.ts';
 
-type VersionedMaterial = Pick<typeof materials.$inferSelect, 'id' | 'title' | 'fileKey' | 'url' | 'bodyHash'>;
+type VersionedMaterial = Pick<
+  typeof materials.$inferSelect,
+  'id' | 'title' | 'fileKey' | 'url' | 'bodyHash'
+>;
 
 /** `version` is null while the material does not exist. */
 export type MaterialVersions = CourseChanges<{ version: string | null }>;
@@ -17,8 +20,11 @@ function findVersion(candidates: VersionedMaterial[], id: string): string | null
 /** Notifies the students of the differences between the two lists. A new title alone is none. */
 export async function recordMaterialChanges(
   transaction: Transaction,
-  source: NotificationSource,
-  { oldMaterials = [], newMaterials = [] }: { oldMaterials?: VersionedMaterial[]; newMaterials?: VersionedMaterial[] },
+  context: NotificationContext,
+  {
+    oldMaterials = [],
+    newMaterials = [],
+  }: { oldMaterials?: VersionedMaterial[]; newMaterials?: VersionedMaterial[] },
 ): Promise<void> {
   const changes: MaterialVersions = { oldValues: {}, newValues: {} };
   for (const { id, title } of [...oldMaterials, ...newMaterials]) {
@@ -27,7 +33,7 @@ export async function recordMaterialChanges(
     changes.oldValues[id] = { version: oldVersion };
     changes.newValues[id] = { version, title };
   }
-  await recordCourseChanges(transaction, source, 'content_changed', changes);
+  await recordCourseChanges(transaction, context, 'content_changed', changes);
 }
 
 function getChangeType(oldVersion: string | null, version: string | null): MaterialChange['type'] {
@@ -35,7 +41,10 @@ function getChangeType(oldVersion: string | null, version: string | null): Mater
   return version ? 'replaced' : 'removed';
 }
 
-export function listMaterialChanges({ oldValues, newValues }: MaterialVersions, openedIds: string[]): MaterialChange[] {
+export function listMaterialChanges(
+  { oldValues, newValues }: MaterialVersions,
+  openedIds: string[],
+): MaterialChange[] {
   return Object.entries(newValues)
     .flatMap(([materialId, { title, version }]) => {
       const oldVersion = oldValues[materialId]?.version ?? null;

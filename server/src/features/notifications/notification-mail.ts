@@ -20,14 +20,21 @@ function formatDeadlineChange({ title, oldValue, newValue }: DeadlineChange): st
 
 const ENTRY_BUILDERS: Partial<Record<NotificationType, EntryBuilder>> = {
   deadlines_moved: ({ deadlineChanges }) => ({
-    title: deadlineChanges.length === 1 ? 'A deadline moved' : `${deadlineChanges.length} deadlines moved`,
+    title:
+      deadlineChanges.length === 1
+        ? 'A deadline moved'
+        : `${deadlineChanges.length} deadlines moved`,
     paragraphs: deadlineChanges.map(formatDeadlineChange),
   }),
   feedback: ({ submission }) => submission && { title: `Feedback on ${submission.milestoneTitle}` },
-  feedback_changed: ({ submission }) => submission && { title: `Your feedback on ${submission.milestoneTitle} changed` },
-  grade_corrected: ({ academicRecord }) => academicRecord && { title: `Your grade for ${academicRecord.label} was corrected` },
-  grade_recorded: ({ academicRecord }) => academicRecord && { title: `Your grade for ${academicRecord.label} is in` },
-  remarks_changed: ({ academicRecord }) => academicRecord && { title: `New remarks on ${academicRecord.label}` },
+  feedback_changed: ({ submission }) =>
+    submission && { title: `Your feedback on ${submission.milestoneTitle} changed` },
+  grade_corrected: ({ academicRecord }) =>
+    academicRecord && { title: `Your grade for ${academicRecord.label} was corrected` },
+  grade_recorded: ({ academicRecord }) =>
+    academicRecord && { title: `Your grade for ${academicRecord.label} is in` },
+  remarks_changed: ({ academicRecord }) =>
+    academicRecord && { title: `New remarks on ${academicRecord.label}` },
   submission_reply: ({ submission, actorName }) =>
     submission && { title: `${actorName ?? 'A tutor'} replied on ${submission.milestoneTitle}` },
 };
@@ -40,14 +47,19 @@ function buildEntries(notifications: Notification[]): MailEntry[] {
 }
 
 /** Returns null if none of `notifications` has anything to report. */
-export function buildNotificationMail(notifications: Notification[], unsubscribeUrl: string): MailContent | null {
+export function buildNotificationMail(
+  notifications: Notification[],
+  unsubscribeUrl: string,
+): MailContent | null {
   const entries = buildEntries(notifications);
   const [firstEntry, ...otherEntries] = entries;
   if (!firstEntry) return null;
 
   const isSingle = otherEntries.length === 0;
   return {
-    subject: isSingle ? `${firstEntry.caption}: ${firstEntry.title}` : `${firstEntry.title}, and ${otherEntries.length} more`,
+    subject: isSingle
+      ? `${firstEntry.caption}: ${firstEntry.title}`
+      : `${firstEntry.title}, and ${otherEntries.length} more`,
     heading: isSingle ? 'You have an update' : `You have ${entries.length} updates`,
     paragraphs: [`Tap the bell in the Croquis app to open ${isSingle ? 'it' : 'them all'}.`],
     entries: entries.slice(0, MAX_ENTRY_COUNT),

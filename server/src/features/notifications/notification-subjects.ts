@@ -9,7 +9,10 @@ import { subquery } from '../../db/subquery.ts';
 import type { NotificationType } from './notifications.rules.ts';
 
 /** Clients choose ids, so records of two tables can share one: `types` selects the table. */
-function selectSubject<Subject>(types: NotificationType[], query: JsonElements<Subject>): SQL<Subject | null> {
+function selectSubject<Subject>(
+  types: NotificationType[],
+  query: JsonElements<Subject>,
+): SQL<Subject | null> {
   return sql`case when ${inArray(notifications.type, types)} then ${query} end`;
 }
 
@@ -18,7 +21,14 @@ const isReturned = isNotNull(submissions.returnedAt);
 const feedbackCommentCount = subquery
   .select({ count: count() })
   .from(comments)
-  .where(and(eq(comments.submissionId, submissions.id), eq(comments.authorRole, 'staff'), isNull(comments.parentId), isReturned));
+  .where(
+    and(
+      eq(comments.submissionId, submissions.id),
+      eq(comments.authorRole, 'staff'),
+      isNull(comments.parentId),
+      isReturned,
+    ),
+  );
 
 const submission = selectJsonObjects({
   milestoneId: submissions.milestoneId,
@@ -26,7 +36,9 @@ const submission = selectJsonObjects({
   enrollmentId: submissions.enrollmentId,
   version: submissions.version,
   coverKey: submissionItems.fileKey,
-  grade: sql<typeof submissions.$inferSelect.grade>`case when ${isReturned} then ${submissions.grade} end`,
+  grade: sql<
+    typeof submissions.$inferSelect.grade
+  >`case when ${isReturned} then ${submissions.grade} end`,
   commentCount: sql<number>`${feedbackCommentCount}`,
 })
   .from(submissions)
@@ -62,7 +74,10 @@ const enrollment = selectJsonObjects({ status: enrollments.status })
  * in scope. A notification stores no copy, so a correction or a deletion reaches it.
  */
 export const subjectColumns = {
-  academicRecord: selectSubject(['grade_recorded', 'grade_corrected', 'remarks_changed', ...FEEDBACK_TYPES], academicRecord),
+  academicRecord: selectSubject(
+    ['grade_recorded', 'grade_corrected', 'remarks_changed', ...FEEDBACK_TYPES],
+    academicRecord,
+  ),
   enrollment: selectSubject(['application'], enrollment),
   submission: selectSubject(['submission', 'submission_reply', ...FEEDBACK_TYPES], submission),
 };

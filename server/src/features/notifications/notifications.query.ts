@@ -41,7 +41,11 @@ export async function selectNotifications(
   const rows = await (limit ? query.limit(limit) : query);
   return rows.map(({ changes, openedIds, ...row }) => ({
     ...row,
-    materialChanges: row.type === 'content_changed' ? listMaterialChanges(changes as MaterialVersions, openedIds) : [],
-    deadlineChanges: row.type === 'deadlines_moved' ? listDeadlineChanges(changes as MilestoneDeadlines) : [],
+    materialChanges:
+      row.type === 'content_changed'
+        ? listMaterialChanges(changes as MaterialVersions, openedIds)
+        : [],
+    deadlineChanges:
+      row.type === 'deadlines_moved' ? listDeadlineChanges(changes as MilestoneDeadlines) : [],
   }));
 }

@@ -1,8 +1,16 @@
 import { defineRoute } from '../../http/define-route.ts';
 import { pageQuerySchema } from '../../http/pagination.ts';
 import { respondWithJson, respondWithNoContent } from '../../http/responders.ts';
-import { markMaterialOpenedSchema, markNotificationsReadSchema, notificationPageSchema } from './notifications.schemas.ts';
-import { listNotifications, markMaterialOpened, markNotificationsRead } from './notifications.service.ts';
+import {
+  markMaterialOpenedSchema,
+  markNotificationsReadSchema,
+  notificationPageSchema,
+} from './notifications.schemas.ts';
+import {
+  listNotifications,
+  markMaterialOpened,
+  markNotificationsRead,
+} from './notifications.service.ts';
 import { unsubscribeRoutes } from './unsubscribe.routes.ts';
 
 export const notificationRoutes = [

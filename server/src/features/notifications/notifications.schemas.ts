@@ -1,9 +1,19 @@
 import { z } from 'zod';
-import { createIdListSchema, createTextSchema, dateSchema, idSchema, timestampSchema } from '../../http/common.schemas.ts';
+import {
+  createIdListSchema,
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  timestampSchema,
+} from '../../http/common.schemas.ts';
 import { cursorTimestampSchema } from '../../http/pagination.ts';
 import { ENROLLMENT_STATUSES } from '../enrollments/enrollments.rules.ts';
 import { GRADES } from '../grades/grades.rules.ts';
-import { MATERIAL_CHANGE_TYPES, MAX_READ_ID_COUNT, NOTIFICATION_TYPES } from './notifications.rules.ts';
+import {
+  MATERIAL_CHANGE_TYPES,
+  MAX_READ_ID_COUNT,
+  NOTIFICATION_TYPES,
+} from './notifications.rules.ts';
 
 /** Above the length of any material's URL. */
 const MAX_VERSION_LENGTH = 10_000;
@@ -84,7 +94,9 @@ export const markNotificationsReadSchema = z
     ids: createIdListSchema(MAX_READ_ID_COUNT),
     maxCreatedAt: cursorTimestampSchema
       .optional()
-      .meta({ description: 'Also marks every notification with this `createdAt` or an earlier one' }),
+      .meta({
+        description: 'Also marks every notification with this `createdAt` or an earlier one',
+      }),
   })
   .meta({ id: 'MarkNotificationsReadRequest' });
 

@@ -3,9 +3,18 @@ import { z } from 'zod';
 import { notifications } from '../../db/schema/notifications.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { idSchema } from '../../http/common.schemas.ts';
-import { buildPage, cursorTimestampSchema, parseCursor, type PageQuery } from '../../http/pagination.ts';
+import {
+  buildPage,
+  cursorTimestampSchema,
+  parseCursor,
+  type PageQuery,
+} from '../../http/pagination.ts';
 import { selectNotifications } from './notifications.query.ts';
-import type { MarkMaterialOpenedRequest, MarkNotificationsReadRequest, NotificationPage } from './notifications.schemas.ts';
+import type {
+  MarkMaterialOpenedRequest,
+  MarkNotificationsReadRequest,
+  NotificationPage,
+} from './notifications.schemas.ts';
 
 const sortKeySchema = z.tuple([cursorTimestampSchema, idSchema]);
 const isUnread = isNull(notifications.readAt);
@@ -16,11 +25,15 @@ export async function listNotifications(
   { cursor, limit }: PageQuery,
 ): Promise<NotificationPage> {
   const afterKey = parseCursor(cursor, sortKeySchema);
-  const condition = afterKey && sql`(${notifications.createdAt}, ${notifications.id}) < ${afterKey}`;
+  const condition =
+    afterKey && sql`(${notifications.createdAt}, ${notifications.id}) < ${afterKey}`;
   const rows = await selectNotifications(database, userId, { condition, limit: limit + 1 });
   return {
     ...buildPage(rows, limit, ({ createdAt, id }) => [createdAt, id]),
-    unreadCount: await database.$count(notifications, and(eq(notifications.userId, userId), isUnread)),
+    unreadCount: await database.$count(
+      notifications,
+      and(eq(notifications.userId, userId), isUnread),
+    ),
   };
 }
 

@@ -3,17 +3,22 @@ import type { Transaction } from '../../db/database.ts';
 import { notifications, type ValuesById } from '../../db/schema/notifications.ts';
 import { users } from '../../db/schema/users.ts';
 import { enqueueNotificationMails } from './enqueue-notification-mails.ts';
-import { ACCESS_EXEMPT_TYPES, MAIL_DELAY_MS, MAILED_TYPES, type NotificationType } from './notifications.rules.ts';
+import {
+  ACCESS_EXEMPT_TYPES,
+  MAIL_DELAY_MS,
+  MAILED_TYPES,
+  type NotificationType,
+} from './notifications.rules.ts';
 import { buildRecipientAccessCondition } from './recipients.ts';
 
 /** Who made a change, in which course and when. */
-export interface NotificationSource {
+export interface NotificationContext {
   actorId: string;
   courseId: string;
   createdAt: Date;
 }
 
-export interface NewNotification extends NotificationSource {
+export interface NewNotification extends NotificationContext {
   type: NotificationType;
   subjectId: string;
   /** User ids, or a subquery from `recipients.ts`. */
@@ -73,12 +78,19 @@ function buildSubjectCondition({ type, subjectId }: NotificationSubject): SQL | 
 }
 
 /** Deletes every user's notifications of `subject`, read or not. */
-export async function deleteNotifications(transaction: Transaction, subject: NotificationSubject): Promise<void> {
+export async function deleteNotifications(
+  transaction: Transaction,
+  subject: NotificationSubject,
+): Promise<void> {
   await transaction.delete(notifications).where(buildSubjectCondition(subject));
 }
 
 /** Marks every user's notifications of `subject` as read, because it needs no further action. */
-export async function resolveNotifications(transaction: Transaction, subject: NotificationSubject, readAt: Date): Promise<void> {
+export async function resolveNotifications(
+  transaction: Transaction,
+  subject: NotificationSubject,
+  readAt: Date,
+): Promise<void> {
   await transaction
     .update(notifications)
     .set({ readAt })

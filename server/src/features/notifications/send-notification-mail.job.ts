@@ -3,7 +3,10 @@ import { notifications } from '../../db/schema/notifications.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Job } from '../../jobs/job.ts';
 import { renderMail } from '../../mail/render-mail.ts';
-import { enqueueNotificationMails, NOTIFICATION_MAIL_JOB_NAME } from './enqueue-notification-mails.ts';
+import {
+  enqueueNotificationMails,
+  NOTIFICATION_MAIL_JOB_NAME,
+} from './enqueue-notification-mails.ts';
 import { buildNotificationMail } from './notification-mail.ts';
 import { selectNotifications } from './notifications.query.ts';
 import { MAIL_DELAY_MS, MAILED_TYPES, UNSUBSCRIBE_PAGE_PATH } from './notifications.rules.ts';
@@ -36,6 +39,9 @@ export const sendNotificationMailJob: Job<{ userId: string }> = {
     await mailer.sendMail(renderMail(config, user, content));
 
     const ids = items.map(({ id }) => id);
-    await database.update(notifications).set({ mailedAt: clock.now() }).where(inArray(notifications.id, ids));
+    await database
+      .update(notifications)
+      .set({ mailedAt: clock.now() })
+      .where(inArray(notifications.id, ids));
   },
 };

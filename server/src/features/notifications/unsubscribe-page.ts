@@ -5,7 +5,11 @@ import type { ErrorSender } from '../../http/error-handler.ts';
 import { renderPage } from '../../http/render-page.ts';
 import { readMailSetting } from './unsubscribe.service.ts';
 
-export async function renderUnsubscribePage(dependencies: Dependencies, response: Response, token: string): Promise<void> {
+export async function renderUnsubscribePage(
+  dependencies: Dependencies,
+  response: Response,
+  token: string,
+): Promise<void> {
   const isMailEnabled = await readMailSetting(dependencies, token);
   renderPage(dependencies.config, response, 'unsubscribe', { isMailEnabled });
 }

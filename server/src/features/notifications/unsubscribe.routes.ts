@@ -11,13 +11,15 @@ const tokenQuerySchema = z.object({ token: idSchema });
 export const unsubscribeRoutes = [
   defineRoute({
     operationId: 'getUnsubscribePage',
-    summary: 'Show the hosted unsubscribe page. It changes nothing, because mail scanners open links',
+    summary:
+      'Show the hosted unsubscribe page. It changes nothing, because mail scanners open links',
     method: 'get',
     path: UNSUBSCRIBE_PAGE_PATH,
     access: 'public',
     query: tokenQuerySchema,
     responder: respondWithPage('The page that offers to turn notification mails off'),
-    handler: (dependencies, { query, response }) => renderUnsubscribePage(dependencies, response, query.token),
+    handler: (dependencies, { query, response }) =>
+      renderUnsubscribePage(dependencies, response, query.token),
   }),
   defineRoute({
     operationId: 'submitUnsubscribePage',

@@ -12,7 +12,10 @@ export async function readMailSetting({ database }: Dependencies, token: string)
   return user.isNotificationMailEnabled;
 }
 
-export async function disableNotificationMail({ database }: Dependencies, token: string): Promise<void> {
+export async function disableNotificationMail(
+  { database }: Dependencies,
+  token: string,
+): Promise<void> {
   await database
     .update(users)
     .set({ isNotificationMailEnabled: false })

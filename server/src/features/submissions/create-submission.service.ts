@@ -12,6 +12,8 @@ import type { CreateResult } from '../../http/responders.ts';
 import { buildAccessCondition, createNotEnrolledError } from '../course-access/course-access.ts';
 import { lockEnrollments } from '../enrollments/lock-enrollments.ts';
 import { attachFile, lockFiles } from '../files/file-references.service.ts';
+import { selectTutorIds } from '../notifications/recipients.ts';
+import { recordNotification } from '../notifications/record-notification.ts';
 import { findSubmission, getSubmission, type Reader } from './submissions.query.ts';
 import { SUBMISSION_LIMITS } from './submissions.rules.ts';
 import type { CreateSubmissionRequest, Submission } from './submissions.schemas.ts';
@@ -112,7 +114,16 @@ export function createSubmission(
         receivedAt: clock.now(),
       });
       await insertItems(transaction, { submissionId, userId: student.id }, items);
-      return getSubmission(transaction, student, submissionId);
+      const submission = await getSubmission(transaction, student, submissionId);
+      await recordNotification(transaction, {
+        type: 'submission',
+        subjectId: submissionId,
+        courseId: submission.courseId,
+        actorId: student.id,
+        recipientIds: selectTutorIds(submission.courseId),
+        createdAt: submission.receivedAt,
+      });
+      return submission;
     },
   });
 }

@@ -4,6 +4,8 @@ import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { checkExpectedValues } from '../../http/conflicts.ts';
 import { lockApprovedEnrollment } from '../grades/grades.service.ts';
+import { notifyStudent } from '../notifications/notify-student.ts';
+import { resolveNotifications } from '../notifications/record-notification.ts';
 import { lockSubmission } from './lock-submission.ts';
 import { recordSubmissionGrade } from './record-submission-grade.ts';
 import { getSubmission, type Reader } from './submissions.query.ts';
@@ -23,7 +25,8 @@ export function updateSubmission(
   return database.transaction(async (transaction) => {
     const submission = await lockSubmission(transaction, staff, id);
     const changes = checkExpectedValues(submission, request, updateSubmissionSchema);
-    const { grade = submission.grade, isRevisionRequested } = changes;
+    const { grade = submission.grade, isRevisionRequested = submission.isRevisionRequested } =
+      changes;
     const isGradeChanged = grade !== submission.grade;
     if (isGradeChanged && !grade && submission.returnedAt) {
       throw new ApiError('grade_already_returned', `grade of returned submission ${id} is null`);
@@ -33,6 +36,15 @@ export function updateSubmission(
       .set({ grade, isRevisionRequested, ...(isGradeChanged && { reviewerId: grade && staff.id }) })
       .where(eq(submissions.id, id));
     if (isGradeChanged) await recordSubmissionGrade(transaction, submission, clock.now());
+    const isChanged = isGradeChanged || isRevisionRequested !== submission.isRevisionRequested;
+    if (isChanged && submission.returnedAt) {
+      await notifyStudent(transaction, submission.enrollmentId, {
+        type: 'feedback_changed',
+        subjectId: id,
+        actorId: staff.id,
+        createdAt: clock.now(),
+      });
+    }
     return getSubmission(transaction, staff, id);
   });
 }
@@ -54,6 +66,13 @@ export function returnSubmission(
       .set({ returnedAt, reviewerId: sql`coalesce(${submissions.reviewerId}, ${staff.id})` })
       .where(eq(submissions.id, id));
     await recordSubmissionGrade(transaction, submission, returnedAt);
+    await resolveNotifications(transaction, { type: 'submission', subjectId: id }, returnedAt);
+    await notifyStudent(transaction, submission.enrollmentId, {
+      type: 'feedback',
+      subjectId: id,
+      actorId: staff.id,
+      createdAt: returnedAt,
+    });
     return getSubmission(transaction, staff, id);
   });
 }

@@ -5,6 +5,8 @@ import type { CreateResult } from '../../http/responders.ts';
 import type { Comment, CreateCommentRequest } from '../comments/comments.schemas.ts';
 import { createComment, type CommentThread } from '../comments/comments.service.ts';
 import { assertCourseAccess } from '../course-access/course-access.ts';
+import { selectTutorIds } from '../notifications/recipients.ts';
+import { recordNotification } from '../notifications/record-notification.ts';
 import { lockSubmission } from './lock-submission.ts';
 import type { Submission } from './submissions.schemas.ts';
 
@@ -51,6 +53,17 @@ export function createSubmissionComment(
         }
       }
       assertValidAnchor(submission, request);
+      // Until the return, a comment is a draft that only staff can read.
+      if (!submission.returnedAt) return;
+      const { courseId, studentId } = submission;
+      await recordNotification(transaction, {
+        type: 'submission_reply',
+        subjectId: id,
+        courseId,
+        actorId: user.id,
+        recipientIds: user.role === 'staff' ? [studentId] : selectTutorIds(courseId),
+        createdAt: dependencies.clock.now(),
+      });
     },
   };
   return createComment(dependencies, user, thread, request);

@@ -10,6 +10,7 @@ export const userColumns = {
   programmeInterest: users.programmeInterest,
   photoKey: users.photoKey,
   bio: users.bio,
+  isNotificationMailEnabled: users.isNotificationMailEnabled,
   createdAt: users.createdAt,
 };
 

@@ -81,6 +81,7 @@ export const userSchema = z
     programmeInterest: programmeInterestSchema.nullable(),
     photoKey: idSchema.nullable(),
     bio: z.string().nullable(),
+    isNotificationMailEnabled: z.boolean(),
     createdAt: timestampSchema,
   })
   .meta({ id: 'User' });
@@ -92,6 +93,7 @@ export const updateProfileSchema = z
     bio: createOptionalTextSchema({ max: BIO_MAX_LENGTH }),
     programmeInterest: programmeInterestSchema.optional(),
     photoKey: idSchema.nullable().optional(),
+    isNotificationMailEnabled: z.boolean().optional(),
   })
   .extend(expectedValuesShape)
   .meta({ id: 'UpdateProfileRequest' });
