@@ -31,6 +31,7 @@ it('returns 201 with tokens and the student', async () => {
       phone: null,
       photoKey: null,
       bio: null,
+      isNotificationMailEnabled: true,
       createdAt: expect.any(String),
     },
   });

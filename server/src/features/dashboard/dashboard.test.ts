@@ -40,6 +40,7 @@ it("returns the student's profile", async () => {
     programmeInterest: 'fashion',
     photoKey: null,
     bio: null,
+    isNotificationMailEnabled: true,
     createdAt: student.createdAt.toISOString(),
   });
 });

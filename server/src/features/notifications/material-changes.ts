@@ -1,20 +1,22 @@
 import type { Transaction } from '../../db/database.ts';
-import type { materials } from '../../db/schema/courses.ts';
 import type { MaterialChange } from './notifications.schemas.ts';
 import { recordCourseChanges, type CourseChanges } from './record-course-changes.ts';
 import type { NotificationContext } from './record-notification.ts';
 
-type VersionedMaterial = Pick<
-  typeof materials.$inferSelect,
-  'id' | 'title' | 'fileKey' | 'url' | 'bodyHash'
->;
+interface VersionedMaterial {
+  id: string;
+  title: string;
+  fileKey: string | null;
+  url: string | null;
+  bodyHash?: string | null;
+}
 
 /** `version` is null while the material does not exist. */
 export type MaterialVersions = CourseChanges<{ version: string | null }>;
 
 function findVersion(candidates: VersionedMaterial[], id: string): string | null {
   const material = candidates.find((candidate) => candidate.id === id);
-  return material ? (material.fileKey ?? material.url ?? material.bodyHash) : null;
+  return material?.fileKey ?? material?.url ?? material?.bodyHash ?? null;
 }
 
 /** Notifies the students of the differences between the two lists. A new title alone is none. */

@@ -92,11 +92,9 @@ export const notificationPageSchema = z
 export const markNotificationsReadSchema = z
   .object({
     ids: createIdListSchema(MAX_READ_ID_COUNT),
-    maxCreatedAt: cursorTimestampSchema
-      .optional()
-      .meta({
-        description: 'Also marks every notification with this `createdAt` or an earlier one',
-      }),
+    maxCreatedAt: cursorTimestampSchema.optional().meta({
+      description: 'Also marks every notification with this `createdAt` or an earlier one',
+    }),
   })
   .meta({ id: 'MarkNotificationsReadRequest' });
 
