@@ -34,9 +34,9 @@ it('writes a column for each grade label, in the order of first use', () => {
   ]);
 
   expect(csv.slice(1).split('\r\n')).toEqual([
-    '"Name","Email","Phone","Status","Progress (%)","Overdue milestones","Toile","Sleeve"',
-    '"Asha Verma","a@example.com","","Active",37,0,"","B"',
-    '"Zoë Müller","a@example.com","","Active",37,0,"Pass",""',
+    '"Name","Email","Phone","Status","Progress (%)","Overdue milestones","Toile","Sleeve","Toile: remarks","Sleeve: remarks"',
+    '"Asha Verma","a@example.com","","Active",37,0,"","B","",""',
+    '"Zoë Müller","a@example.com","","Active",37,0,"Pass","","",""',
     '',
   ]);
 });
@@ -44,7 +44,19 @@ it('writes a column for each grade label, in the order of first use', () => {
 it('lists the grades of a repeated assessment from oldest to newest', () => {
   const grades = [createGrade('Toile', 'Pass', '2027-03-09'), createGrade('Toile', 'Fail')];
 
-  expect(formatRosterCsv([createEntry({ grades })])).toContain(',0,"Fail, Pass"\r\n');
+  expect(formatRosterCsv([createEntry({ grades })])).toContain(',0,"Fail, Pass",""\r\n');
+});
+
+it('writes labels that differ in letter case in one column', () => {
+  const grades = [createGrade('First Toile', 'A', '2027-03-09'), createGrade('First toile', 'C')];
+
+  expect(formatRosterCsv([createEntry({ grades })])).toContain(',0,"C, A",""\r\n');
+});
+
+it('writes remarks as text', () => {
+  const grades = [{ ...createGrade('Toile', 'B'), remarks: '-2 cm at the "waist"' }];
+
+  expect(formatRosterCsv([createEntry({ grades })])).toContain(`"B","'-2 cm at the ""waist"""\r\n`);
 });
 
 it.each([
@@ -70,5 +82,5 @@ it.each([
 it.each(['=A1', '1/2', '3-4'])('writes the grade label %s in the header as text', (label) => {
   const csv = formatRosterCsv([createEntry({ grades: [createGrade(label, 'A')] })]);
 
-  expect(csv).toContain(`"Overdue milestones","'${label}"\r\n`);
+  expect(csv).toContain(`"Overdue milestones","'${label}",`);
 });

@@ -1,3 +1,5 @@
+import { createKeyResolver, listAssessments, type AssessedMilestone } from '../grades/assessments.rules.ts';
+import type { AcademicRecord } from '../grades/grades.schemas.ts';
 import { formatCsv } from './format-csv.ts';
 import type { RosterEntry } from './roster.schemas.ts';
 
@@ -6,30 +8,37 @@ const nameCollator = new Intl.Collator('en');
 
 export interface CsvColumn {
   header: string;
-  formatCell(enrollmentId: string): string;
+  formatCell(entry: RosterEntry): string;
 }
 
-/** In the order of first use. */
-function listGradeLabels(entries: RosterEntry[]): string[] {
-  const labels = entries
-    .flatMap((entry) => entry.grades)
-    .sort((first, second) => first.recordedAt.getTime() - second.recordedAt.getTime())
-    .map((record) => record.label);
-  return [...new Set(labels)];
+/** A repeated assessment lists its grades and remarks from oldest to newest. */
+function listGradeColumns(entries: RosterEntry[], milestones: AssessedMilestone[]): CsvColumn[] {
+  const resolveKey = createKeyResolver(milestones);
+  const assessments = listAssessments(
+    milestones,
+    entries.flatMap((entry) => entry.grades),
+  );
+  const listRecords = ({ grades }: RosterEntry, key: string): AcademicRecord[] =>
+    grades.filter((record) => resolveKey(record) === key).reverse();
+
+  const gradeColumns = assessments.map<CsvColumn>(({ key, title }) => ({
+    header: title,
+    formatCell: (entry) => listRecords(entry, key).map(({ grade }) => grade).join(', '),
+  }));
+  const remarkColumns = assessments.map<CsvColumn>(({ key, title }) => ({
+    header: `${title}: remarks`,
+    formatCell: (entry) => listRecords(entry, key).flatMap(({ remarks }) => remarks ?? []).join('\n'),
+  }));
+  return [...gradeColumns, ...remarkColumns];
 }
 
-/** A repeated assessment lists its grades from oldest to newest. */
-function formatGrades({ grades }: RosterEntry, label: string): string {
-  return grades
-    .filter((record) => record.label === label)
-    .map((record) => record.grade)
-    .reverse()
-    .join(', ');
-}
-
-/** One row for each student, in name order, and one column for each grade label. */
-export function formatRosterCsv(entries: RosterEntry[], extraColumns: CsvColumn[] = []): string {
-  const labels = listGradeLabels(entries);
+/** One row for each student, in name order. */
+export function formatRosterCsv(
+  entries: RosterEntry[],
+  milestones: AssessedMilestone[] = [],
+  extraColumns: CsvColumn[] = [],
+): string {
+  const columns = [...listGradeColumns(entries, milestones), ...extraColumns];
   const rows = entries
     .toSorted((first, second) =>
       nameCollator.compare(first.student.fullName, second.student.fullName),
@@ -41,10 +50,8 @@ export function formatRosterCsv(entries: RosterEntry[], extraColumns: CsvColumn[
       entry.status === 'completed' ? 'Completed' : 'Active',
       entry.progressPct,
       entry.overdueMilestoneTitles.length,
-      ...labels.map((label) => formatGrades(entry, label)),
-      ...extraColumns.map((column) => column.formatCell(entry.id)),
+      ...columns.map((column) => column.formatCell(entry)),
     ]);
 
-  const extraHeaders = extraColumns.map(({ header }) => header);
-  return formatCsv([[...STUDENT_COLUMNS, ...labels, ...extraHeaders], ...rows]);
+  return formatCsv([[...STUDENT_COLUMNS, ...columns.map(({ header }) => header)], ...rows]);
 }

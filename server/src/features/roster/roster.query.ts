@@ -1,53 +1,75 @@
-import { and, count, desc, eq, inArray, like, lt, max, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, like, max, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
+import { buildJsonArray, selectJsonObjects } from '../../db/json.ts';
 import { getOnlyRow } from '../../db/rows.ts';
 import { courses, milestones } from '../../db/schema/courses.ts';
 import { academicRecords, enrollments } from '../../db/schema/enrollments.ts';
 import { portfolios } from '../../db/schema/portfolios.ts';
 import { users } from '../../db/schema/users.ts';
+import { requireRecord } from '../../http/api-error.ts';
+import type { Course } from '../courses/courses.schemas.ts';
 import { enrollmentColumns } from '../enrollments/enrollments.columns.ts';
-import { APPROVED_STATUSES } from '../enrollments/enrollments.rules.ts';
-import { milestoneColumns, milestoneOrder } from '../milestones/milestones.columns.ts';
-import { milestoneCompletedAt } from '../progress/progress.columns.ts';
+import type { AssessedMilestone } from '../grades/assessments.rules.ts';
+import { milestoneOrder } from '../milestones/milestones.columns.ts';
 import { buildSearchPatterns } from '../search/search-patterns.ts';
+import { sortName } from '../users/sort-name.ts';
 import { userColumns } from '../users/users.columns.ts';
+import {
+  buildBehindCondition,
+  buildOverdueList,
+  buildRosterCondition,
+  countMatchingRows,
+  type ReportTime,
+} from './roster.columns.ts';
 import type { RosterEntry, RosterSortKey, RosterSummary } from './roster.schemas.ts';
 
 const MAX_GRADE_LABEL_COUNT = 30;
 
-export interface RosterScope {
+export interface RosterScope extends ReportTime {
   courseId: string;
-  today: string;
-  now: Date;
+}
+
+export interface RosterCourse extends Pick<Course, 'id' | 'title' | 'intakeDate' | 'timeZone'> {
+  milestones: AssessedMilestone[];
+}
+
+interface RosterFilter {
+  q?: string;
+  enrollmentId?: string;
+  afterKey?: RosterSortKey;
+  limit: number;
 }
 
 export type RosterRow = Omit<RosterEntry, 'grades'> & { sortKey: RosterSortKey };
 
-function buildRosterCondition(courseId: string): SQL | undefined {
-  return and(eq(enrollments.courseId, courseId), inArray(enrollments.status, APPROVED_STATUSES));
-}
-
-/** A correlated subquery for a select that joins `enrollments` and `courses`. */
-function buildOverdueTitles({ today, now }: RosterScope): SQL<string[]> {
-  return sql`array(
-    select ${milestones.title} from ${milestones}
-    where ${milestones.courseId} = ${courses.id}
-      and coalesce(${lt(milestones.deadline, now)}, ${milestoneColumns.dueDate} < ${today})
-      and ${milestoneCompletedAt} is null
-    order by ${milestoneOrder}
-  )`;
+export async function getRosterCourse(database: Database, courseId: string): Promise<RosterCourse> {
+  const { id, title, requiresSubmission } = milestones;
+  const courseMilestones = selectJsonObjects({ id, title, requiresSubmission })
+    .from(milestones)
+    .where(eq(milestones.courseId, courses.id))
+    .orderBy(milestoneOrder);
+  const [course] = await database
+    .select({
+      id: courses.id,
+      title: courses.title,
+      intakeDate: courses.intakeDate,
+      timeZone: courses.timeZone,
+      milestones: buildJsonArray(courseMilestones),
+    })
+    .from(courses)
+    .where(eq(courses.id, courseId));
+  return requireRecord(course, 'course', courseId);
 }
 
 /** Orders by most overdue milestones, then least progress, then name. */
 export function selectRosterRows(
   database: Database,
   scope: RosterScope,
-  { q = '', afterKey, limit }: { q?: string; afterKey?: RosterSortKey; limit: number },
+  { q = '', enrollmentId, afterKey, limit }: RosterFilter,
 ): Promise<RosterRow[]> {
-  const overdueTitles = buildOverdueTitles(scope);
-  // The name is truncated so that a cursor stays short.
+  const overdueTitles = buildOverdueList(milestones.title, scope);
   const sortColumns = sql`-cardinality(${overdueTitles}), ${enrollments.progressPct},
-    left(${users.searchText}, 60), ${enrollments.id}`;
+    ${sortName}, ${enrollments.id}`;
 
   return database
     .select({
@@ -65,6 +87,7 @@ export function selectRosterRows(
       and(
         buildRosterCondition(scope.courseId),
         ...buildSearchPatterns(q).map((pattern) => like(users.searchText, pattern)),
+        enrollmentId ? eq(enrollments.id, enrollmentId) : undefined,
         afterKey && sql`(${sortColumns}) > ${afterKey}`,
       ),
     )
@@ -76,12 +99,11 @@ export async function selectRosterSummary(
   database: Database,
   scope: RosterScope,
 ): Promise<RosterSummary> {
-  const isBehind = sql`cardinality(${buildOverdueTitles(scope)}) > 0`;
   const rows = await database
     .select({
       studentCount: count(),
       averageProgressPct: sql<number>`coalesce(floor(avg(${enrollments.progressPct})), 0)::int`,
-      behindCount: sql<number>`count(*) filter (where ${isBehind})::int`,
+      behindCount: countMatchingRows(buildBehindCondition(scope)),
     })
     .from(enrollments)
     .innerJoin(courses, eq(courses.id, enrollments.courseId))

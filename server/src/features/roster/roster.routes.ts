@@ -2,12 +2,14 @@ import { z } from 'zod';
 import { idParamsSchema } from '../../http/common.schemas.ts';
 import { defineRoute } from '../../http/define-route.ts';
 import { respondWithJson, type Responder } from '../../http/responders.ts';
-import { rosterExportQuerySchema, rosterPageSchema, rosterQuerySchema } from './roster.schemas.ts';
-import { exportRoster, listRoster } from './roster.service.ts';
+import { reportQuerySchema, rosterPageSchema, rosterQuerySchema } from './roster.schemas.ts';
+import { exportRoster, listRoster, type RosterExport } from './roster.service.ts';
+import { studentReportSchema } from './student-report.schemas.ts';
+import { getStudentReport } from './student-report.service.ts';
 
-const csvResponder: Responder<string> = {
+const csvResponder: Responder<RosterExport> = {
   responses: { 200: { description: 'OK', content: { 'text/csv': { schema: z.string() } } } },
-  sendResult: (response, csv) => void response.attachment('roster.csv').send(csv),
+  sendResult: (response, { fileName, csv }) => void response.attachment(fileName).send(csv),
 };
 
 export const rosterRoutes = [
@@ -24,14 +26,26 @@ export const rosterRoutes = [
   }),
   defineRoute({
     operationId: 'exportRoster',
-    summary: 'Export the roster of a course as CSV, with one column for each grade label',
+    summary: 'Export the roster of a course as CSV, with each assessment’s grades and remarks',
     method: 'get',
     path: '/courses/:id/roster/export',
     access: 'staff',
     params: idParamsSchema,
-    query: rosterExportQuerySchema,
+    query: reportQuerySchema,
     responder: csvResponder,
     handler: (dependencies, { params, query }) =>
       exportRoster(dependencies, { courseId: params.id, today: query.today }),
+  }),
+  defineRoute({
+    operationId: 'getStudentReport',
+    summary: 'Get an enrolled student’s progress, submissions, grades and grade history',
+    method: 'get',
+    path: '/enrollments/:id/report',
+    access: 'staff',
+    params: idParamsSchema,
+    query: reportQuerySchema,
+    responder: respondWithJson(studentReportSchema),
+    handler: (dependencies, { params, query }) =>
+      getStudentReport(dependencies, params.id, query.today),
   }),
 ];

@@ -4,9 +4,10 @@ import { pageQuerySchema } from '../../http/pagination.ts';
 import { enrollmentSchema } from '../enrollments/enrollments.schemas.ts';
 import { academicRecordSchema } from '../grades/grades.schemas.ts';
 import { searchQuerySchema } from '../search/search.schemas.ts';
+import { sortNameSchema } from '../users/sort-name.ts';
 import { userSchema } from '../users/users.schemas.ts';
 
-const rosterEntrySchema = enrollmentSchema
+export const rosterEntrySchema = enrollmentSchema
   .extend({
     student: userSchema,
     overdueMilestoneTitles: z.array(z.string()),
@@ -32,20 +33,20 @@ export const rosterPageSchema = z
   })
   .meta({ id: 'RosterPage' });
 
-export const rosterExportQuerySchema = z.object({
+export const reportQuerySchema = z.object({
   today: dateSchema.meta({ description: 'The client’s date. A milestone due earlier is overdue.' }),
 });
 
 export const rosterQuerySchema = pageQuerySchema.extend({
-  ...rosterExportQuerySchema.shape,
+  ...reportQuerySchema.shape,
   q: searchQuerySchema,
 });
 
-/** The negated overdue count, `progressPct`, a prefix of the user's `searchText`, and `id`. */
+/** The negated overdue count, `progressPct`, `sortName` and `id`. */
 export const rosterSortKeySchema = z.tuple([
   z.int32(),
   z.int32(),
-  z.string().refine((sortName) => !sortName.includes('\0')),
+  sortNameSchema,
   idSchema,
 ]);
 

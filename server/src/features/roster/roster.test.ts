@@ -144,5 +144,13 @@ it('exports the roster as UTF-8 CSV', async () => {
   const response = await staff.client.get(`/courses/${course.id}/roster/export?today=2027-06-01`);
 
   expect(response.headers['content-type']).toBe('text/csv; charset=utf-8');
-  expect(response.text).toContain(`"Asha Verma","${student.email}","","Active",0,1,"B"\r\n`);
+  expect(response.text).toContain(`"Asha Verma","${student.email}","","Active",0,1,"B",""\r\n`);
+});
+
+it('names the CSV after the course and its intake', async () => {
+  const response = await staff.client.get(`/courses/${course.id}/roster/export?today=2027-06-01`);
+
+  expect(response.headers['content-disposition']).toBe(
+    'attachment; filename="Pattern Cutting 2027-03-01 grades.csv"',
+  );
 });

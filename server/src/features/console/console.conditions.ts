@@ -1,0 +1,34 @@
+/** Each count of the overview shares its condition with the list that it leads to. */
+import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { courseTutors } from '../../db/schema/course-tutors.ts';
+import { courses } from '../../db/schema/courses.ts';
+import { submissions } from '../../db/schema/submissions.ts';
+import { subquery } from '../../db/subquery.ts';
+import { buildBehindCondition, isApproved, type ReportTime } from '../roster/roster.columns.ts';
+import { isLatestVersion } from '../submissions/submissions.columns.ts';
+
+function buildTutorCondition(userId: string): SQL {
+  const courseIds = subquery
+    .select({ courseId: courseTutors.courseId })
+    .from(courseTutors)
+    .where(eq(courseTutors.userId, userId));
+  return inArray(courses.id, courseIds);
+}
+
+/** The user's courses for which `hasCourseEnded` is false. */
+export function buildCurrentCourseCondition(userId: string, today: string): SQL | undefined {
+  const isCurrent = sql`${courses.intakeDate} + 7 * ${courses.durationWeeks} > ${today}`;
+  return and(buildTutorCondition(userId), isCurrent);
+}
+
+/** With `submissions`, `enrollments` and `courses` in scope. */
+export function buildUnreturnedCondition(userId: string): SQL | undefined {
+  const isUnreturned = isNull(submissions.returnedAt);
+  return and(buildTutorCondition(userId), isApproved, isUnreturned, isLatestVersion);
+}
+
+/** With `enrollments` and `courses` in scope. */
+export function buildOverdueStudentCondition(userId: string, time: ReportTime): SQL | undefined {
+  const isCurrent = buildCurrentCourseCondition(userId, time.today);
+  return and(isCurrent, isApproved, buildBehindCondition(time));
+}
