@@ -2,6 +2,7 @@ import { accountRoutes } from './features/account/account.routes.ts';
 import { authRoutes } from './features/auth/auth.routes.ts';
 import { catalogueRoutes } from './features/catalogue/catalogue.routes.ts';
 import { commentRoutes } from './features/comments/comments.routes.ts';
+import { consoleRoutes } from './features/console/console.routes.ts';
 import { courseContentRoutes } from './features/course-content/course-content.routes.ts';
 import { courseRoutes } from './features/courses/courses.routes.ts';
 import { dashboardRoutes } from './features/dashboard/dashboard.routes.ts';
@@ -9,6 +10,7 @@ import { enrollmentRoutes } from './features/enrollments/enrollments.routes.ts';
 import { fileRoutes } from './features/files/files.routes.ts';
 import { streamRoutes } from './features/files/streams.routes.ts';
 import { uploadRoutes } from './features/files/uploads.routes.ts';
+import { gradebookRoutes } from './features/gradebook/gradebook.routes.ts';
 import { gradeRoutes } from './features/grades/grades.routes.ts';
 import { healthRoutes } from './features/health/health.routes.ts';
 import { materialRoutes } from './features/materials/materials.routes.ts';
@@ -51,6 +53,8 @@ export const routes: Route[] = [
   ...noteRoutes,
   ...positionRoutes,
   ...rosterRoutes,
+  ...gradebookRoutes,
+  ...consoleRoutes,
   ...projectRoutes,
   ...portfolioRoutes,
   ...submissionRoutes,

@@ -1,4 +1,5 @@
 import { milestoneProgress } from '../../src/db/schema/enrollments.ts';
+import { gradeRevisions } from '../../src/db/schema/grade-revisions.ts';
 import { notifications } from '../../src/db/schema/notifications.ts';
 import { portfolioItems, portfolios } from '../../src/db/schema/portfolios.ts';
 import { materialPositions, notes } from '../../src/db/schema/study.ts';
@@ -20,6 +21,9 @@ async function insertStudyRecords(server, { course, modules: [module], student, 
     .insert(milestoneProgress)
     .values({ enrollmentId: enrollment.id, milestoneId: milestone.id });
   const grade = await createTestGrade(server, { enrollment, remarks: 'Well fitted, Zoë' });
+  await server.database
+    .insert(gradeRevisions)
+    .values({ ...grade, gradeId: grade.id, grade: 'C', replacedAt: grade.recordedAt });
   await server.database.insert(notifications).values({
     userId: student.id,
     type: 'grade_recorded',

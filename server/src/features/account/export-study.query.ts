@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
+import { gradeRevisions } from '../../db/schema/grade-revisions.ts';
 import { materialPositions, notes } from '../../db/schema/study.ts';
 
 async function readEnrollments(transaction: Transaction, userId: string): Promise<object[]> {
@@ -30,10 +31,21 @@ async function readEnrollments(transaction: Transaction, userId: string): Promis
   }));
 }
 
+function readGradeRevisions(transaction: Transaction, userId: string): Promise<object[]> {
+  const { enrollmentId, label, grade, remarks, recordedAt, replacedAt } = gradeRevisions;
+  return transaction
+    .select({ enrollmentId, label, grade, remarks, recordedAt, replacedAt })
+    .from(gradeRevisions)
+    .innerJoin(enrollments, eq(enrollments.id, enrollmentId))
+    .where(eq(enrollments.studentId, userId))
+    .orderBy(gradeRevisions.sequenceNumber);
+}
+
 /** A user's enrollments with their progress and grades, notes and reading positions. */
 export async function readStudyRecords(transaction: Transaction, userId: string): Promise<object> {
   return {
     enrollments: await readEnrollments(transaction, userId),
+    earlierGrades: await readGradeRevisions(transaction, userId),
     notes: await transaction.query.notes.findMany({
       where: eq(notes.ownerId, userId),
       orderBy: notes.createdAt,

@@ -19,6 +19,7 @@ import {
   moduleProgress,
 } from '../../db/schema/enrollments.ts';
 import { files, uploads } from '../../db/schema/files.ts';
+import { gradeRevisions } from '../../db/schema/grade-revisions.ts';
 import { invitations } from '../../db/schema/invitations.ts';
 import { notifications } from '../../db/schema/notifications.ts';
 import { portfolioItems, portfolios } from '../../db/schema/portfolios.ts';
@@ -58,6 +59,7 @@ export const CASCADING_TABLES: PersonalTable[] = [
 export const ENROLLMENT_TABLES: PersonalTable[] = [
   { ownerColumn: submissions.enrollmentId, exportPath: 'submissions[0]' },
   { ownerColumn: academicRecords.enrollmentId, exportPath: 'enrollments[0].grades[0]' },
+  { ownerColumn: gradeRevisions.enrollmentId, exportPath: 'earlierGrades[0]' },
   { ownerColumn: moduleProgress.enrollmentId, exportPath: 'enrollments[0].completedModules[0]' },
   {
     ownerColumn: milestoneProgress.enrollmentId,
@@ -72,6 +74,8 @@ export const ANONYMIZED_COLUMNS: PgColumn[] = [
   courses.createdBy,
   enrollments.studentId,
   files.uploaderId,
+  gradeRevisions.recordedBy,
+  gradeRevisions.replacedBy,
   invitations.invitedBy,
   notifications.actorId,
   submissions.reviewerId,

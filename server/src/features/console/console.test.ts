@@ -86,7 +86,12 @@ describe('with returned, replaced and unreturned submissions', () => {
   beforeEach(async () => {
     const [first, second] = [await createClass(staff), await createClass(staff)];
     const submitWork = ({ milestone, enrollment }, date, values) =>
-      createTestSubmission(server, { milestone, enrollment, receivedAt: new Date(date), ...values });
+      createTestSubmission(server, {
+        milestone,
+        enrollment,
+        receivedAt: new Date(date),
+        ...values,
+      });
     await submitWork(first, '2027-03-01', { returnedAt: new Date() });
     await submitWork(first, '2027-03-09', { version: 2 });
     await submitWork(second, '2027-03-02');

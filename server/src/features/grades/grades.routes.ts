@@ -43,6 +43,7 @@ export const gradeRoutes = [
     params: idParamsSchema,
     body: deleteRequestSchema,
     responder: respondWithNoContent(),
-    handler: (dependencies, { params, body }) => deleteGrade(dependencies, params.id, body),
+    handler: (dependencies, { user, params, body }) =>
+      deleteGrade(dependencies, user.id, params.id, body),
   }),
 ];

@@ -21,6 +21,26 @@ export const academicRecordSchema = z
   })
   .meta({ id: 'AcademicRecord' });
 
+export const gradeRevisionSchema = academicRecordSchema
+  .pick({
+    id: true,
+    label: true,
+    grade: true,
+    remarks: true,
+    recordedByName: true,
+    recordedAt: true,
+  })
+  .extend({
+    gradeId: idSchema,
+    replacedByName: z.string().nullable(),
+    replacedAt: timestampSchema,
+    isDeletion: z.boolean(),
+  })
+  .meta({
+    id: 'GradeRevision',
+    description: 'The values that a grade had before a correction or its deletion',
+  });
+
 const gradeFieldsSchema = z.object({
   label: createLineSchema(GRADE_LIMITS.label),
   grade: gradeSchema,
@@ -38,5 +58,6 @@ export const updateGradeSchema = gradeFieldsSchema
   .meta({ id: 'UpdateGradeRequest' });
 
 export type AcademicRecord = z.infer<typeof academicRecordSchema>;
+export type GradeRevision = z.infer<typeof gradeRevisionSchema>;
 export type CreateGradeRequest = z.infer<typeof createGradeSchema>;
 export type UpdateGradeRequest = z.infer<typeof updateGradeSchema>;

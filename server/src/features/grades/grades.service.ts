@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { and, eq } from 'drizzle-orm';
 import { createRecordOnce } from '../../db/create-record-once.ts';
 import type { Transaction } from '../../db/database.ts';
@@ -15,6 +16,7 @@ import { hasCourseAccess } from '../enrollments/enrollments.rules.ts';
 import { lockEnrollments } from '../enrollments/lock-enrollments.ts';
 import type { NotificationType } from '../notifications/notifications.rules.ts';
 import { notifyStudent } from '../notifications/notify-student.ts';
+import { createGradeRevision } from './grade-revisions.service.ts';
 import { gradeColumns } from './grades.columns.ts';
 import {
   updateGradeSchema,
@@ -106,9 +108,9 @@ async function lockGrade(transaction: Transaction, id: string): Promise<Academic
 async function updateSubmissionGrade(
   transaction: Transaction,
   id: string,
-  grade: AcademicRecord['grade'] | null,
+  values: { grade?: AcademicRecord['grade'] | null; reviewerId?: string },
 ): Promise<void> {
-  await transaction.update(submissions).set({ grade }).where(eq(submissions.academicRecordId, id));
+  await transaction.update(submissions).set(values).where(eq(submissions.academicRecordId, id));
 }
 
 function getNotificationType(
@@ -129,12 +131,18 @@ export function updateGrade(
     const record = await lockGrade(transaction, id);
     const changes = checkExpectedValues(record, request, updateGradeSchema);
     await assertCourseMilestone(transaction, record.enrollmentId, changes);
+    const isGradeChanged = changes.grade !== undefined && changes.grade !== record.grade;
     await transaction
       .update(academicRecords)
-      .set(buildUpdateValues(id, changes))
+      .set(buildUpdateValues(id, { ...changes, ...(isGradeChanged && { recordedBy: userId }) }))
       .where(eq(academicRecords.id, id));
-    if (changes.grade) await updateSubmissionGrade(transaction, id, changes.grade);
+    if (isGradeChanged) {
+      await updateSubmissionGrade(transaction, id, { grade: changes.grade, reviewerId: userId });
+    }
     const updatedRecord = await getGrade(transaction, id);
+    if (isDeepStrictEqual(updatedRecord, record)) return record;
+
+    await createGradeRevision(transaction, record, { replacedBy: userId, replacedAt: clock.now() });
     const type = getNotificationType(record, updatedRecord);
     const notification = { subjectId: id, actorId: userId, createdAt: clock.now() };
     if (type) await notifyStudent(transaction, record.enrollmentId, { ...notification, type });
@@ -143,13 +151,17 @@ export function updateGrade(
 }
 
 export function deleteGrade(
-  { database }: Dependencies,
+  { database, clock }: Dependencies,
+  userId: string,
   id: string,
   request: DeleteRequest,
 ): Promise<void> {
   return database.transaction(async (transaction) => {
-    checkExpectedValues(await lockGrade(transaction, id), request, updateGradeSchema);
-    await updateSubmissionGrade(transaction, id, null);
+    const record = await lockGrade(transaction, id);
+    checkExpectedValues(record, request, updateGradeSchema);
+    const deletion = { replacedBy: userId, replacedAt: clock.now(), isDeletion: true };
+    await createGradeRevision(transaction, record, deletion);
+    await updateSubmissionGrade(transaction, id, { grade: null });
     await transaction.delete(academicRecords).where(eq(academicRecords.id, id));
   });
 }

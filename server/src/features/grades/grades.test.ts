@@ -67,13 +67,14 @@ it.each([{}, { grade: 'A' }, { remarks: null }])(
   'changes only the fields of %j',
   async (changes) => {
     const { enrollment } = await createEnrolledCourse(server);
-    const grade = await createTestGrade(server, { enrollment, remarks: 'Clean seams.' });
+    const values = { enrollment, remarks: 'Clean seams.', recordedBy: staff.id };
+    const grade = await createTestGrade(server, values);
 
     const response = await staff.client.patch(`/grades/${grade.id}`).send(changes);
 
     expect(response.body).toEqual({
       ...grade,
-      recordedByName: null,
+      recordedByName: staff.fullName,
       recordedAt: grade.recordedAt.toISOString(),
       ...changes,
     });

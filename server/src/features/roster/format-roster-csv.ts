@@ -1,4 +1,8 @@
-import { createKeyResolver, listAssessments, type AssessedMilestone } from '../grades/assessments.rules.ts';
+import {
+  createKeyResolver,
+  listAssessments,
+  type AssessedMilestone,
+} from '../grades/assessments.rules.ts';
 import type { AcademicRecord } from '../grades/grades.schemas.ts';
 import { formatCsv } from './format-csv.ts';
 import type { RosterEntry } from './roster.schemas.ts';
@@ -23,11 +27,17 @@ function listGradeColumns(entries: RosterEntry[], milestones: AssessedMilestone[
 
   const gradeColumns = assessments.map<CsvColumn>(({ key, title }) => ({
     header: title,
-    formatCell: (entry) => listRecords(entry, key).map(({ grade }) => grade).join(', '),
+    formatCell: (entry) =>
+      listRecords(entry, key)
+        .map(({ grade }) => grade)
+        .join(', '),
   }));
   const remarkColumns = assessments.map<CsvColumn>(({ key, title }) => ({
     header: `${title}: remarks`,
-    formatCell: (entry) => listRecords(entry, key).flatMap(({ remarks }) => remarks ?? []).join('\n'),
+    formatCell: (entry) =>
+      listRecords(entry, key)
+        .flatMap(({ remarks }) => remarks ?? [])
+        .join('\n'),
   }));
   return [...gradeColumns, ...remarkColumns];
 }

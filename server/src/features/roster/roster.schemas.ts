@@ -43,12 +43,7 @@ export const rosterQuerySchema = pageQuerySchema.extend({
 });
 
 /** The negated overdue count, `progressPct`, `sortName` and `id`. */
-export const rosterSortKeySchema = z.tuple([
-  z.int32(),
-  z.int32(),
-  sortNameSchema,
-  idSchema,
-]);
+export const rosterSortKeySchema = z.tuple([z.int32(), z.int32(), sortNameSchema, idSchema]);
 
 export type RosterEntry = z.infer<typeof rosterEntrySchema>;
 export type RosterSummary = z.infer<typeof rosterSummarySchema>;

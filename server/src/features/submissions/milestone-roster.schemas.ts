@@ -3,7 +3,7 @@ import { idSchema } from '../../http/common.schemas.ts';
 import { createPageSchema } from '../../http/pagination.ts';
 import { submissionItemSchema, submissionSchema } from './submissions.schemas.ts';
 
-const submissionSummarySchema = submissionSchema
+export const submissionSummarySchema = submissionSchema
   .pick({
     id: true,
     version: true,

@@ -1,34 +1,20 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
-import { selectJsonObjects } from '../../db/json.ts';
 import { milestones } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
-import { files } from '../../db/schema/files.ts';
-import { submissionItems, submissions } from '../../db/schema/submissions.ts';
+import { submissions } from '../../db/schema/submissions.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { idSchema } from '../../http/common.schemas.ts';
 import { buildPage, parseCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import { APPROVED_STATUSES } from '../enrollments/enrollments.rules.ts';
 import { getMilestone } from '../milestones/milestones.service.ts';
+import { sortName, sortNameSchema } from '../users/sort-name.ts';
 import type { MilestoneRosterEntry, SubmissionSummary } from './milestone-roster.schemas.ts';
-import {
-  isLatestVersion,
-  submissionItemColumns,
-  submissionStateColumns,
-} from './submissions.columns.ts';
-import type { SubmissionItem } from './submissions.schemas.ts';
+import { isLatestVersion, submissionSummaryColumns } from './submissions.columns.ts';
 
-/** Truncated, so that a cursor stays short. */
-const sortName = sql<string>`left(${users.searchText}, 60)`;
-const sortKeySchema = z.tuple([z.string().refine((name) => !name.includes('\0')), idSchema]);
-
-const isSubmissionItem = eq(submissionItems.submissionId, submissions.id);
-const cover = selectJsonObjects(submissionItemColumns)
-  .from(submissionItems)
-  .innerJoin(files, eq(files.key, submissionItems.fileKey))
-  .where(and(isSubmissionItem, eq(submissionItems.order, 0)));
+const sortKeySchema = z.tuple([sortNameSchema, idSchema]);
 
 async function selectSummariesByEnrollmentId(
   database: Database,
@@ -36,12 +22,7 @@ async function selectSummariesByEnrollmentId(
   enrollmentIds: string[],
 ): Promise<Map<string, SubmissionSummary>> {
   const rows = await database
-    .select({
-      ...submissionStateColumns,
-      enrollmentId: submissions.enrollmentId,
-      cover: sql<SubmissionItem>`${cover}`,
-      itemCount: database.$count(submissionItems, isSubmissionItem),
-    })
+    .select({ ...submissionSummaryColumns, enrollmentId: submissions.enrollmentId })
     .from(submissions)
     .innerJoin(milestones, eq(milestones.id, submissions.milestoneId))
     .where(

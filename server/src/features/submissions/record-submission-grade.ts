@@ -3,6 +3,7 @@ import type { Transaction } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/rows.ts';
 import { academicRecords } from '../../db/schema/enrollments.ts';
 import { submissions } from '../../db/schema/submissions.ts';
+import { createGradeRevision } from '../grades/grade-revisions.service.ts';
 import type { Submission } from './submissions.schemas.ts';
 
 /**
@@ -31,6 +32,10 @@ export async function recordSubmissionGrade(
     ),
     orderBy: [desc(academicRecords.recordedAt), academicRecords.id],
   });
+  if (latestRecord) {
+    const replacement = { replacedBy: gradedVersion.reviewerId, replacedAt: recordedAt };
+    await createGradeRevision(transaction, latestRecord, replacement);
+  }
   const changes = { grade: gradedVersion.grade, recordedBy: gradedVersion.reviewerId, recordedAt };
   const records = await transaction
     .insert(academicRecords)

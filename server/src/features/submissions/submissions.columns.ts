@@ -1,10 +1,12 @@
-import { and, eq, gt, notExists, sql } from 'drizzle-orm';
+import { and, count, eq, gt, notExists, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { selectJsonObjects } from '../../db/json.ts';
 import { milestones } from '../../db/schema/courses.ts';
 import { files } from '../../db/schema/files.ts';
 import { submissionItems, submissions } from '../../db/schema/submissions.ts';
 import { subquery } from '../../db/subquery.ts';
 import type { SubmissionStatus } from './submissions.rules.ts';
+import type { SubmissionItem } from './submissions.schemas.ts';
 
 const versions = alias(submissions, 'versions');
 const isVersionOfSubmission = and(
@@ -57,4 +59,21 @@ export const submissionItemColumns = {
   height: files.height,
   pageCount: files.pageCount,
   thumbhash: files.thumbhash,
+};
+
+const isSubmissionItem = eq(submissionItems.submissionId, submissions.id);
+const itemCount = subquery
+  .select({ itemCount: count() })
+  .from(submissionItems)
+  .where(isSubmissionItem);
+const cover = selectJsonObjects(submissionItemColumns)
+  .from(submissionItems)
+  .innerJoin(files, eq(files.key, submissionItems.fileKey))
+  .where(and(isSubmissionItem, eq(submissionItems.order, 0)));
+
+/** The fields of a `SubmissionSummary`, with `milestones` in scope. */
+export const submissionSummaryColumns = {
+  ...submissionStateColumns,
+  cover: sql<SubmissionItem>`${cover}`,
+  itemCount: sql`${itemCount}`.mapWith(Number),
 };
