@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { fillField, pressButton } from '../support/controls';
 import { drawStroke, openMilestonesTab, openSubmissions, tapImage } from '../support/review';
+import { createSubmission } from '../support/review-factories';
 import { captureScreen, test } from '../support/screenshot-test';
 
 const COURSE_TITLE = 'Draping and Silhouette';
@@ -64,12 +65,26 @@ test('writing a review', async ({ page, phone }) => {
   await captureScreen(page, 'review-offline');
 });
 
+test('a submitted PDF', async ({ page, staff, registerStudent }) => {
+  const files = ['assets/symbols-and-scales.pdf', 'work/material-board.jpg'];
+  const { course, milestone } = await createSubmission(staff, await registerStudent(), files);
+  await page.reload();
+  await openSubmissions(page, course.title, milestone.title);
+  await pressButton(page, 'Review next');
+  await pressButton(page, 'Comment on page 1');
+  await fillField(page, 'Write a comment', 'Add the scale to the title block.');
+  await pressButton(page, 'Save comment');
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await captureScreen(page, 'review-pdf');
+});
+
 test('a returned review', async ({ page }) => {
   await openSubmissions(page, COURSE_TITLE, MILESTONE_TITLE);
   await chooseOption(page, /^Returned/);
   await pressButton(page, /^Asha Verma/);
   await pressButton(page, /^Line 2/);
   await captureScreen(page, 'review-replies');
+  await expect(page.getByText('Both, or the hem will swing.')).toBeVisible();
 
   await pressButton(page, 'Compare versions');
   await captureScreen(page, 'review-comparison');

@@ -6,7 +6,6 @@ import { formatDate } from '@/lib/dates';
 import { joinDetails } from '@/lib/join-details';
 import type { Submission, SubmissionItem } from '@/services/generated/api';
 import { getWorkLabel } from '../projects/displayed-work';
-import { Badge } from '../ui/Badge';
 import { Text } from '../ui/Text';
 import { AnnotatedImage } from './AnnotatedImage';
 import type { AnnotationProps } from './AnnotationLayer';
@@ -49,17 +48,22 @@ export function VersionComparison({
         annotations={listAnnotations(comments, item.id)}
         onPress={onPressItem && (() => onPressItem(submission, item))}
         {...selectionProps}
-      >
-        <Badge
-          label={joinDetails([versionName, formatDate(submittedAt)])}
-          className="pointer-events-none absolute bottom-2.5 left-2.5 max-w-[88%]"
-        />
-      </AnnotatedImage>
+      />
     );
   }
 
   return (
     <View className="gap-2">
+      <View className="flex-row gap-2">
+        {versions.map(({ id, version, submittedAt }) => (
+          <View key={id} accessible className="flex-1 px-2">
+            <Text variant="control">{t('comments.version', { version })}</Text>
+            <Text variant="caption" color="muted-foreground">
+              {formatDate(submittedAt)}
+            </Text>
+          </View>
+        ))}
+      </View>
       {range(rowCount).map((index) => (
         <View key={index} className="flex-row gap-2">
           {versions.map((submission) => (

@@ -1,15 +1,11 @@
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
+import { mergeClasses } from '@/lib/class-names';
 import type { StrokePoint } from '@/services/generated/api';
 import type { DisplayedWork } from '../projects/displayed-work';
 import { WorkImage } from '../projects/WorkImage';
-import {
-  convertToFractions,
-  convertToPosition,
-  MARKER_TARGET_SIZE,
-  type Position,
-} from './annotation-geometry';
+import { convertToFractions, type Position } from './annotation-geometry';
 import { AnnotationLayer, type AnnotationProps } from './AnnotationLayer';
 import type { Stroke } from './annotations';
 import { DrawingLayer } from './DrawingLayer';
@@ -31,6 +27,7 @@ interface ZoomableAnnotatedImageProps extends AnnotationProps {
   onSwipe?(step: 1 | -1): void;
   /** While set, one finger only draws, and two fingers zoom and pan. */
   onDraw?(stroke: Stroke): void;
+  className?: string;
 }
 
 /** Fills its parent, and zooms by pinch or double tap. Give each item its own `key`. */
@@ -40,21 +37,30 @@ export function ZoomableAnnotatedImage({
   onTap,
   onSwipe,
   onDraw,
-  ...annotationProps
+  annotations,
+  selectedId,
+  onSelect,
+  className,
 }: ZoomableAnnotatedImageProps): ReactElement {
-  const { annotations, selectedId } = annotationProps;
   const { imageSize, onLayout } = useImageSize(item);
   const zoomRef = useRef<ResumableZoomRefType>(null);
+  const isMarkerPressedRef = useRef(false);
   const selectedPoint = annotations.find(({ id }) => id === selectedId)?.point;
   const { onUpdate, getScale, markerStyle } = useAnnotationZoom(zoomRef, selectedPoint);
 
+  function handleTouchStart(): false {
+    isMarkerPressedRef.current = false;
+    return false;
+  }
+
+  function handleMarkerPress(id: string): void {
+    isMarkerPressedRef.current = true;
+    onSelect?.(id);
+  }
+
+  /** Runs once a double tap is ruled out, also for a touch that has pressed a marker by then. */
   function handleTap(position: Position): void {
-    // The tap gesture also reports a touch that a marker's Pressable has handled.
-    const radius = MARKER_TARGET_SIZE / 2 / getScale();
-    const isOnMarker = annotations
-      .map(({ point }) => convertToPosition(point, imageSize))
-      .some(({ x, y }) => Math.abs(x - position.x) <= radius && Math.abs(y - position.y) <= radius);
-    if (!isOnMarker) onTap?.(convertToFractions(position, imageSize));
+    if (!isMarkerPressedRef.current) onTap?.(convertToFractions(position, imageSize));
   }
 
   function handlePanEnd(pan: { translationX: number; translationY: number }): void {
@@ -64,7 +70,10 @@ export function ZoomableAnnotatedImage({
   }
 
   return (
-    <View className="flex-1 overflow-hidden bg-muted" onLayout={onLayout}>
+    <View
+      className={mergeClasses('flex-1 overflow-hidden bg-muted', className)}
+      onLayout={onLayout}
+    >
       <ResumableZoom
         ref={zoomRef}
         maxScale={MAX_SCALE}
@@ -77,11 +86,17 @@ export function ZoomableAnnotatedImage({
         onTap={handleTap}
         onPanEnd={handlePanEnd}
       >
-        <View style={imageSize}>
+        <View style={imageSize} onStartShouldSetResponderCapture={handleTouchStart}>
           <View accessible role="img" aria-label={label} className="flex-1">
             <WorkImage item={item} variant="original" contentFit="contain" isZoomable />
           </View>
-          <AnnotationLayer imageSize={imageSize} markerStyle={markerStyle} {...annotationProps} />
+          <AnnotationLayer
+            imageSize={imageSize}
+            markerStyle={markerStyle}
+            annotations={annotations}
+            selectedId={selectedId}
+            onSelect={onSelect && handleMarkerPress}
+          />
           {onDraw && <DrawingLayer imageSize={imageSize} onDraw={onDraw} />}
         </View>
       </ResumableZoom>

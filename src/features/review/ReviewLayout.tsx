@@ -42,7 +42,7 @@ export function ReviewLayout({
         style={isLandscape && { marginBottom: Math.max(keyboardHeight, bottom) }}
       >
         {!(isLandscape && keyboardHeight > 0) && header}
-        <View className="flex-1 bg-muted">{canvas}</View>
+        {canvas}
       </View>
       <View style={isLandscape ? { width: LANDSCAPE_PANEL_WIDTH } : { height: panelHeight }}>
         {panel}

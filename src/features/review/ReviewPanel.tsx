@@ -1,7 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isPdfItem } from '@/components/projects/displayed-work';
 import { Text } from '@/components/ui/Text';
 import type { Submission } from '@/services/generated/api';
 import { CommentComposer } from './comments/CommentComposer';
@@ -26,8 +24,7 @@ export function ReviewPanel({
   notices,
   ...barProps
 }: ReviewPanelProps): ReactElement {
-  const { t } = useTranslation();
-  const { item, tool, draft } = state;
+  const { item, draft } = state;
 
   return (
     <>
@@ -37,11 +34,6 @@ export function ReviewPanel({
           {item.caption ? <Text variant="label">{item.caption}</Text> : null}
           <SubmissionDetails submission={submission} />
         </View>
-        {submission.comments.length === 0 && !draft.isOpen && (
-          <Text variant="caption" color="muted-foreground" className="py-1.5">
-            {t(`review.comments.hint.${isPdfItem(item) ? 'pdf' : tool}`)}
-          </Text>
-        )}
       </CommentList>
       {draft.isOpen ? (
         <CommentComposer submission={submission} draft={draft} />

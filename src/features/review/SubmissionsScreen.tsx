@@ -66,8 +66,7 @@ export function SubmissionsScreen({ route }: SubmissionsScreenProps): ReactEleme
             label={t('review.list.filter')}
             options={ROSTER_STATUSES.map((status) => ({
               value: status,
-              label: t(`review.list.filters.${status}`),
-              detail: String(countEntries(status)),
+              label: t(`review.list.filters.${status}`, { count: countEntries(status) }),
             }))}
             value={visibleStatus}
             onChange={setChosenStatus}

@@ -5,7 +5,12 @@ export const review = {
     submitted: '{{submittedCount}} of {{studentCount}} handed in',
     errorTitle: 'Submissions didn’t load',
     filter: 'Show',
-    filters: { to_review: 'To review', ready: 'Ready', returned: 'Returned', missing: 'Missing' },
+    filters: {
+      to_review: 'To review {{count}}',
+      ready: 'Ready {{count}}',
+      returned: 'Returned {{count}}',
+      missing: 'Missing {{count}}',
+    },
     counts: {
       to_review: '{{count}} to review',
       ready: '{{count}} ready',
@@ -62,20 +67,14 @@ export const review = {
   compareWith: 'Compare with',
   versionFeedback: 'Feedback on version {{version}}',
   tools: {
-    label: 'Tool',
+    hints: { marker: 'Tap the work to pin a comment', pen: 'One finger draws, two zoom' },
     marker: 'Pin a comment',
     pen: 'Draw a line',
     undo: 'Undo',
     strokeLimit: 'A comment holds {{count}} lines. Save it, then draw on.',
   },
-  previousItem: 'Previous piece',
-  nextItem: 'Next piece',
+  items: 'Pieces',
   comments: {
-    hint: {
-      marker: 'Tap the work to pin a comment. Pinch to zoom.',
-      pen: 'Draw with one finger. Zoom and move with two.',
-      pdf: 'Scroll to a page, then comment on it.',
-    },
     note: 'Note from {{name}}',
     addOverall: 'Add an overall comment',
     addOnPage: 'Comment on page {{pageNumber}}',

@@ -9,16 +9,11 @@ import {
 import { ZoomableAnnotatedImage } from '@/components/annotations/ZoomableAnnotatedImage';
 import { getWorkLabel } from '@/components/projects/displayed-work';
 import { WorkNotice } from '@/components/projects/WorkNotice';
-import type { Comment, Submission } from '@/services/generated/api';
+import type { Comment } from '@/services/generated/api';
 import type { CommentAnchor } from '../comments/comment-anchor';
-import type { ReviewState } from '../use-review-state';
-import { CanvasBar } from './CanvasBar';
+import { CanvasFrame, type CanvasProps } from './CanvasFrame';
 import { Toolbar } from './Toolbar';
-
-export interface CanvasProps {
-  submission: Submission;
-  state: ReviewState;
-}
+import { ToolHint } from './ToolHint';
 
 function buildDraftAnnotation(anchor: CommentAnchor, comments: Comment[]): Annotation | undefined {
   const point = getMarkerPoint(anchor);
@@ -26,7 +21,8 @@ function buildDraftAnnotation(anchor: CommentAnchor, comments: Comment[]): Annot
   return point && { id: 'draft', number, body: '', point, strokes: anchor.strokes ?? [] };
 }
 
-export function ImageCanvas({ submission: { comments, items }, state }: CanvasProps): ReactElement {
+export function ImageCanvas({ submission, state }: CanvasProps): ReactElement {
+  const { comments } = submission;
   const navigation = useNavigation();
   const { item, itemIndex, draft } = state;
   const annotations = listAnnotations(comments, item.id);
@@ -42,7 +38,7 @@ export function ImageCanvas({ submission: { comments, items }, state }: CanvasPr
   }, [navigation, isDrawing]);
 
   return (
-    <>
+    <CanvasFrame submission={submission} state={state} tools={<Toolbar state={state} />}>
       <ZoomableAnnotatedImage
         key={item.id}
         item={item}
@@ -55,13 +51,12 @@ export function ImageCanvas({ submission: { comments, items }, state }: CanvasPr
           if (canAnnotate) draft.updateAnchor({ itemId: item.id, xFraction: x, yFraction: y });
         }}
         onDraw={isDrawing ? (stroke) => draft.addStroke(item.id, stroke) : undefined}
+        className="overflow-visible bg-transparent"
       />
-      <View className="absolute left-5 right-5 top-2">
+      <View className="absolute left-2 right-2 top-2">
         <WorkNotice item={item} />
       </View>
-      <CanvasBar state={state} itemCount={items.length}>
-        <Toolbar state={state} />
-      </CanvasBar>
-    </>
+      {comments.length === 0 && !draft.isOpen && <ToolHint tool={state.tool} />}
+    </CanvasFrame>
   );
 }

@@ -7,16 +7,15 @@ import { ScrollView, View } from 'react-native';
 import { ErrorState } from '@/components/layout/ErrorState';
 import { PageSkeleton } from '@/components/pdf/PageSkeleton';
 import { getWorkLabel } from '@/components/projects/displayed-work';
-import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
 import { getErrorCode } from '@/lib/app-error';
 import { useSavedFile } from '@/queries/files/files';
-import { CanvasBar } from './CanvasBar';
-import type { CanvasProps } from './ImageCanvas';
+import { CanvasFrame, type CanvasProps } from './CanvasFrame';
 import { PdfPages } from './PdfPages';
 
 /** Give each item its own `key`. */
-export function PdfCanvas({ submission: { comments, items }, state }: CanvasProps): ReactElement {
+export function PdfCanvas({ submission, state }: CanvasProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { item, itemIndex, selectedId, draft } = state;
@@ -31,7 +30,7 @@ export function PdfCanvas({ submission: { comments, items }, state }: CanvasProp
         <PdfPages
           path={file.data.path}
           title={title}
-          selectedComment={comments.find(({ id }) => id === selectedId)}
+          selectedComment={submission.comments.find(({ id }) => id === selectedId)}
           onPageChange={setPageNumber}
         />
       );
@@ -48,27 +47,31 @@ export function PdfCanvas({ submission: { comments, items }, state }: CanvasProp
     );
   }
 
-  return (
+  const tools = (
     <>
-      <View className="flex-1 overflow-hidden">{renderDocument()}</View>
-      <CanvasBar state={state} itemCount={items.length}>
-        <Button
-          size="small"
-          icon={MessageCirclePlus}
-          label={t('comments.page', { pageNumber })}
-          accessibilityLabel={t('review.comments.addOnPage', { pageNumber })}
-          isDisabled={draft.isOpen}
-          // The server accepts no page number for a PDF whose pages it could not count.
-          onPress={() => draft.updateAnchor({ itemId, pageNumber: pageCount ? pageNumber : null })}
-          className="shrink"
-        />
-        <IconButton
-          variant="plain"
-          icon={Maximize2}
-          label={t('projects.work.openPdf')}
-          onPress={() => navigation.navigate('WorkPdf', { fileKey, title })}
-        />
-      </CanvasBar>
+      <IconButton
+        variant="primary"
+        icon={MessageCirclePlus}
+        label={t('review.comments.addOnPage', { pageNumber })}
+        isDisabled={draft.isOpen}
+        // The server accepts no page number for a PDF whose pages it could not count.
+        onPress={() => draft.updateAnchor({ itemId, pageNumber: pageCount ? pageNumber : null })}
+      />
+      <Text variant="badge" allowFontScaling={false} className="w-11 py-1.5 text-center">
+        {pageCount ? t('pdf.shortPagePosition', { pageNumber, pageCount }) : pageNumber}
+      </Text>
+      <IconButton
+        variant="plain"
+        icon={Maximize2}
+        label={t('projects.work.openPdf')}
+        onPress={() => navigation.navigate('WorkPdf', { fileKey, title })}
+      />
     </>
+  );
+
+  return (
+    <CanvasFrame submission={submission} state={state} tools={tools}>
+      {renderDocument()}
+    </CanvasFrame>
   );
 }

@@ -3,7 +3,6 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { PrimaryGradient } from '@/components/ui/PrimaryGradient';
@@ -19,23 +18,21 @@ export function Toolbar({ state: { tool, setTool, draft } }: { state: ReviewStat
   const { t } = useTranslation();
 
   return (
-    <View className="flex-row">
-      <View role="radiogroup" aria-label={t('review.tools.label')} className="flex-row">
-        {TOOLS.map(({ name, icon }) => (
-          <SpringPressable
-            key={name}
-            isRepeatable
-            role="radio"
-            aria-label={t(`review.tools.${name}`)}
-            aria-checked={name === tool}
-            onPress={() => setTool(name)}
-            surfaceClassName="h-11 w-11 items-center justify-center rounded-full"
-          >
-            {name === tool && <PrimaryGradient />}
-            <Icon icon={icon} color={name === tool ? 'primary-foreground' : 'foreground'} />
-          </SpringPressable>
-        ))}
-      </View>
+    <>
+      {TOOLS.map(({ name, icon }) => (
+        <SpringPressable
+          key={name}
+          isRepeatable
+          role="radio"
+          aria-label={t(`review.tools.${name}`)}
+          aria-checked={name === tool}
+          onPress={() => setTool(name)}
+          surfaceClassName="h-11 w-11 items-center justify-center rounded-full"
+        >
+          {name === tool && <PrimaryGradient />}
+          <Icon icon={icon} color={name === tool ? 'primary-foreground' : 'foreground'} />
+        </SpringPressable>
+      ))}
       <IconButton
         variant="plain"
         icon={Undo2}
@@ -43,6 +40,6 @@ export function Toolbar({ state: { tool, setTool, draft } }: { state: ReviewStat
         isDisabled={!draft.anchor?.itemId}
         onPress={draft.undoAnnotation}
       />
-    </View>
+    </>
   );
 }
