@@ -1,4 +1,5 @@
 import { accountRoutes } from './features/account/account.routes.ts';
+import { announcementRoutes } from './features/announcements/announcements.routes.ts';
 import { authRoutes } from './features/auth/auth.routes.ts';
 import { catalogueRoutes } from './features/catalogue/catalogue.routes.ts';
 import { commentRoutes } from './features/comments/comments.routes.ts';
@@ -23,6 +24,7 @@ import { portfolioRoutes } from './features/portfolio/portfolio.routes.ts';
 import { positionRoutes } from './features/positions/positions.routes.ts';
 import { progressRoutes } from './features/progress/progress.routes.ts';
 import { projectRoutes } from './features/projects/projects.routes.ts';
+import { questionRoutes } from './features/questions/questions.routes.ts';
 import { recoveryRoutes } from './features/recovery/recovery.routes.ts';
 import { rosterRoutes } from './features/roster/roster.routes.ts';
 import { milestoneRosterRoutes } from './features/submissions/milestone-roster.routes.ts';
@@ -60,5 +62,7 @@ export const routes: Route[] = [
   ...submissionRoutes,
   ...milestoneRosterRoutes,
   ...commentRoutes,
+  ...questionRoutes,
+  ...announcementRoutes,
   ...notificationRoutes,
 ];

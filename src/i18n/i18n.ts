@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { account } from './en/account';
+import { announcements } from './en/announcements';
 import { auth } from './en/auth';
 import { catalogue } from './en/catalogue';
 import { comments } from './en/comments';
@@ -17,6 +18,7 @@ import { picker } from './en/picker';
 import { portfolio } from './en/portfolio';
 import { profile } from './en/profile';
 import { projects } from './en/projects';
+import { questions } from './en/questions';
 import { review } from './en/review';
 import { roster } from './en/roster';
 import { schedule } from './en/schedule';
@@ -28,6 +30,7 @@ import { sync } from './en/sync';
 const en = {
   translation: {
     account,
+    announcements,
     auth,
     catalogue,
     comments,
@@ -44,6 +47,7 @@ const en = {
     portfolio,
     profile,
     projects,
+    questions,
     review,
     roster,
     schedule,

@@ -17,6 +17,7 @@ import { useSavedFileCleanup } from '@/queries/files/use-saved-file-cleanup';
 import { useSession } from '@/session/session-context';
 import { fileHolders } from './file-holders';
 import { TransferKeepAwake } from './TransferKeepAwake';
+import { useMessagePrefetch } from './use-message-prefetch';
 
 function StudentSync(): null {
   useCoursePrefetch();
@@ -36,6 +37,7 @@ export function BackgroundSync(): ReactElement {
 
   useDownloadSync();
   useLessonPrefetch();
+  useMessagePrefetch();
   useSignInRecovery();
   useSessionRevocation();
   useAccountNameSync();

@@ -9,16 +9,20 @@ import { portfolioMutations } from '@/features/portfolio/queries/portfolio.mutat
 import { reviewMutations } from '@/features/review/queries/review.mutations';
 import { gradeMutations } from '@/features/roster/queries/grades.mutations';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
+import { announcementMutations } from '@/queries/announcements/announcements.mutations';
 import { noteMutations } from '@/queries/notes/notes.mutations';
 import { profileMutations } from '@/queries/profile/profile.mutations';
 import { milestoneProgressMutations } from '@/queries/progress/milestone-progress.mutations';
 import { projectMutations } from '@/queries/projects/projects.mutations';
 import { workItemMutations } from '@/queries/projects/work-items.mutations';
+import { questionMutations } from '@/queries/questions/questions.mutations';
+import { replyMutations } from '@/queries/questions/replies.mutations';
 import { commentMutations } from '@/queries/submissions/comments.mutations';
 import { submissionCreationMutations } from '@/queries/submissions/create-submission.mutations';
 
 /** Every type of queueable edit. The queue finds a stored entry's definition here by its `type`. */
 export const mutationDefinitions: MutationDefinition<unknown>[] = [
+  ...announcementMutations,
   ...commentMutations,
   ...courseMutations,
   ...gradeMutations,
@@ -33,6 +37,8 @@ export const mutationDefinitions: MutationDefinition<unknown>[] = [
   ...profileMutations,
   ...progressMutations,
   ...projectMutations,
+  ...questionMutations,
+  ...replyMutations,
   ...reviewMutations,
   ...submissionCreationMutations,
   ...workItemMutations,

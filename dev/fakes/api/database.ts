@@ -1,5 +1,6 @@
 import type {
   AcademicRecord,
+  Announcement,
   Comment,
   Course,
   Enrollment,
@@ -11,6 +12,7 @@ import type {
   Notification,
   Portfolio,
   Project,
+  Question,
   StoredFile,
   Submission,
   User,
@@ -41,6 +43,7 @@ export type NoteRow = Note & { ownerId: string };
 export type NotificationRow = Notification & { userId: string };
 export type PositionRow = MaterialPosition & { id: string; userId: string; courseId: string };
 export type ProjectRow = Omit<Project, 'items'>;
+export type QuestionRow = Omit<Question, 'courseTitle' | 'materialType' | 'comments'>;
 export type WorkItemRow = Pick<
   WorkItem,
   'id' | 'projectId' | 'ownerId' | 'fileKey' | 'caption' | 'order'
@@ -56,6 +59,7 @@ export class FakeDatabase {
   constructor(readonly mediaDirectory: string) {}
 
   accessTokens = new Table<{ id: string; sessionId: string; expiresAt: number }>();
+  announcements = new Table<Announcement>();
   authSessions = new Table<{ id: string; userId: string }>();
   comments = new Table<Comment>();
   completions = new Table<CompletionRow>();
@@ -71,6 +75,7 @@ export class FakeDatabase {
   portfolios = new Table<PortfolioRow>();
   positions = new Table<PositionRow>();
   projects = new Table<ProjectRow>();
+  questions = new Table<QuestionRow>();
   submissions = new Table<SubmissionRow>();
   users = new Table<UserRow>();
   workItems = new Table<WorkItemRow>();

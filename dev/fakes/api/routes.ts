@@ -1,5 +1,6 @@
 import type { Route } from './define-route';
 import { accountRoutes } from './resources/account';
+import { announcementRoutes } from './resources/announcements';
 import { authRoutes } from './resources/auth';
 import { commentRoutes } from './resources/comments';
 import { courseContentRoutes } from './resources/course-content';
@@ -19,6 +20,7 @@ import { portfolioRoutes } from './resources/portfolio';
 import { positionRoutes } from './resources/positions';
 import { progressRoutes } from './resources/progress';
 import { projectRoutes } from './resources/projects';
+import { questionRoutes } from './resources/questions';
 import { rosterRoutes } from './resources/roster';
 import { submissionRoutes } from './resources/submissions';
 import { userRoutes } from './resources/users';
@@ -26,6 +28,7 @@ import { workItemRoutes } from './resources/work-items';
 
 export const ROUTES: Route[] = [
   ...accountRoutes,
+  ...announcementRoutes,
   ...authRoutes,
   ...commentRoutes,
   ...courseContentRoutes,
@@ -45,6 +48,7 @@ export const ROUTES: Route[] = [
   ...positionRoutes,
   ...progressRoutes,
   ...projectRoutes,
+  ...questionRoutes,
   ...rosterRoutes,
   ...submissionRoutes,
   ...userRoutes,

@@ -49,6 +49,7 @@ export const STATUS_BY_ERROR_CODE = {
   grade_already_returned: 409,
   file_in_use: 409,
   upload_offset_mismatch: 409,
+  question_limit_reached: 409,
   note_limit_reached: 409,
   project_limit_reached: 409,
   project_full: 409,

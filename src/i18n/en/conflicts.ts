@@ -37,6 +37,8 @@ export const conflicts = {
     grade: 'This grade',
     submission: 'This review',
     comment: 'This comment',
+    announcement: 'This announcement',
+    question: 'This question',
     note: 'This note',
     project: 'This project',
     workItem: 'This piece',

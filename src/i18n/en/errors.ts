@@ -57,6 +57,7 @@ export const errors = {
   grade_already_returned: 'This grade has been returned, so it can only be changed to another one.',
   file_in_use: 'This file is still in use.',
   upload_offset_mismatch: 'The upload was interrupted. Try again.',
+  question_limit_reached: 'You can keep up to 2,000 questions. Delete some, then try again.',
   note_limit_reached: 'You can keep up to 20,000 notes. Delete some, then try again.',
   project_limit_reached: 'You can keep up to 500 projects. Delete one, then try again.',
   project_full: 'A project holds at most 60 items.',

@@ -1,3 +1,5 @@
+import { AnnouncementScreen } from '@/features/announcements/AnnouncementScreen';
+import { AnnouncementsScreen } from '@/features/announcements/AnnouncementsScreen';
 import { CourseDownloadsScreen } from '@/features/downloads/CourseDownloadsScreen';
 import { DownloadsScreen } from '@/features/downloads/DownloadsScreen';
 import { CourseOutlineScreen } from '@/features/learning/CourseOutlineScreen';
@@ -7,6 +9,8 @@ import { ChangePasswordScreen } from '@/features/profile/ChangePasswordScreen';
 import { DeleteAccountScreen } from '@/features/profile/DeleteAccountScreen';
 import { EditProfileScreen } from '@/features/profile/EditProfileScreen';
 import { WorkPdfScreen } from '@/features/projects/WorkPdfScreen';
+import { QuestionScreen } from '@/features/questions/QuestionScreen';
+import { QuestionsScreen } from '@/features/questions/QuestionsScreen';
 import { MilestoneScreen } from '@/features/submissions/MilestoneScreen';
 import { Tabs } from '../tabs';
 import { VIEWER_OPTIONS } from './screen-options';
@@ -17,6 +21,10 @@ export const signedInScreens = {
   Module: ModuleScreen,
   Milestone: MilestoneScreen,
   Material: { screen: MaterialScreen, options: VIEWER_OPTIONS },
+  Announcements: AnnouncementsScreen,
+  Announcement: AnnouncementScreen,
+  Questions: QuestionsScreen,
+  Question: QuestionScreen,
   Downloads: DownloadsScreen,
   CourseDownloads: CourseDownloadsScreen,
   EditProfile: EditProfileScreen,

@@ -1,3 +1,4 @@
+import { NewAnnouncementScreen } from '@/features/announcements/NewAnnouncementScreen';
 import { DuplicateCourseScreen } from '@/features/course-editor/DuplicateCourseScreen';
 import { MaterialEditorScreen } from '@/features/course-editor/MaterialEditorScreen';
 import { MilestoneEditorScreen } from '@/features/course-editor/MilestoneEditorScreen';
@@ -23,6 +24,7 @@ export const staffScreens = {
   Review: { screen: ReviewScreen, options: VIEWER_OPTIONS },
   ReviewComparison: ReviewComparisonScreen,
   GradeEntry: GradeEntryScreen,
+  NewAnnouncement: NewAnnouncementScreen,
   SharedItem: { screen: SharedItemScreen, options: VIEWER_OPTIONS },
   SharedPortfolio: SharedPortfolioScreen,
 } as const;

@@ -21,7 +21,7 @@ import {
 
 /** The record that comments belong to. */
 export interface CommentThread {
-  foreignKey: 'submissionId';
+  foreignKey: 'submissionId' | 'questionId';
   id: string;
   /** Locks the record against deletion, and throws unless the user may add this comment. */
   lockThread(transaction: Transaction): Promise<void>;

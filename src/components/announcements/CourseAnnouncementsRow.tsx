@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsStaff } from '@/hooks/use-role';
+import { useCourseAnnouncements } from '@/queries/announcements/announcements';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
+import { IconTile } from '../ui/IconTile';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+
+/** Opens a course's announcements. Hidden from a student who has none. */
+export function CourseAnnouncementsRow({ courseId }: { courseId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isStaff = useIsStaff();
+  const latest = useCourseAnnouncements(courseId).data?.[0];
+  if (!latest && !isStaff) return null;
+
+  return (
+    <ListGroup>
+      <ListRow
+        title={t('announcements.title')}
+        leading={<IconTile icon={Megaphone} />}
+        hasChevron
+        onPress={() => navigation.navigate('Announcements', { courseId })}
+      >
+        <Text
+          variant="caption"
+          color="muted-foreground"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.row}
+        >
+          {latest?.body ?? t('announcements.rowHint')}
+        </Text>
+      </ListRow>
+    </ListGroup>
+  );
+}

@@ -1,0 +1,80 @@
+import { t } from 'i18next';
+import type { ConfirmedState } from '@/offline/conflicts/deletion-conflicts';
+import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
+import type { MutationDefinition, MutationTargets } from '@/offline/mutations/mutation';
+import type { Comment } from '@/services/generated/api';
+import { mergeChanges } from '../core/merge-changes';
+import { appendRecord, patchRecord, removeRecord } from '../core/record-lists';
+import { createQuestionUpdate } from './questions';
+import type { QuestionReference } from './questions.mutations';
+
+type ReplyEdit = QuestionReference & { id: string };
+
+function getTargets({ id, questionId }: Pick<ReplyEdit, 'id' | 'questionId'>): MutationTargets {
+  return { recordId: id, parentIds: [questionId] };
+}
+
+export const createReply: MutationDefinition<QuestionReference & { comment: Comment }> = {
+  type: 'createQuestionReply',
+  operation: 'create',
+  getTargets: ({ questionId, comment: { id } }) => getTargets({ id, questionId }),
+  sendRequest: (api, { questionId, comment: { id, body, createdAt } }) =>
+    api.POST('/questions/{id}/comments', {
+      params: { path: { id: questionId } },
+      body: { id, body, createdAt },
+    }),
+  getCacheUpdates: ({ questionId, comment }) => [
+    createQuestionUpdate(questionId, ({ comments }) => ({
+      comments: appendRecord(comments, comment),
+    })),
+  ],
+  describeEdit: ({ materialTitle: title, comment }) => ({
+    title: t('questions.edits.createReply', { title }),
+    text: comment.body,
+  }),
+};
+
+export const updateReply: MutationDefinition<
+  ReplyEdit & { editedAt: string } & FieldEdit<Pick<Comment, 'body'>>
+> = {
+  type: 'updateQuestionReply',
+  operation: 'update',
+  getTargets,
+  sendRequest: (api, { id, editedAt, ...edit }) =>
+    api.PATCH('/comments/{id}', {
+      params: { path: { id } },
+      body: { ...buildPatchBody(edit), editedAt },
+    }),
+  getCacheUpdates: ({ id, questionId, changes, editedAt }) => [
+    createQuestionUpdate(questionId, ({ comments }) => ({
+      comments: patchRecord(comments, id, { ...changes, editedAt }),
+    })),
+  ],
+  describeRecord: () => ({ type: 'comment' }),
+  describeEdit: ({ materialTitle: title, changes }) => ({
+    title: t('questions.edits.updateReply', { title }),
+    text: changes.body,
+  }),
+  mergePayloads: mergeChanges,
+};
+
+export const deleteReply: MutationDefinition<ReplyEdit & ConfirmedState> = {
+  type: 'deleteQuestionReply',
+  operation: 'delete',
+  getTargets,
+  sendRequest: (api, { id, expectedValues }) =>
+    api.DELETE('/comments/{id}', { params: { path: { id } }, body: { expectedValues } }),
+  getCacheUpdates: ({ id, questionId }) => [
+    createQuestionUpdate(questionId, ({ comments }) => ({ comments: removeRecord(comments, id) })),
+  ],
+  describeRecord: () => ({ type: 'comment' }),
+  describeEdit: ({ materialTitle: title }) => ({
+    title: t('questions.edits.deleteReply', { title }),
+  }),
+};
+
+export const replyMutations: MutationDefinition<unknown>[] = [
+  createReply,
+  updateReply,
+  deleteReply,
+];
