@@ -3,44 +3,21 @@ import { ScrollView, View } from 'react-native';
 import { Text } from '../ui/Text';
 import type { BlockContent } from './markdown-blocks';
 import { MarkdownImage, type ImageMetadata } from './MarkdownImage';
-import { MarkdownSpans, MONOSPACE_FONT } from './MarkdownSpans';
+import { MONOSPACE_FONT } from './MarkdownSpans';
 import { MarkdownTable } from './MarkdownTable';
-import { getTextMetrics, type TextRole } from './text-metrics';
+import { MarkdownText, type MarkdownTextProps } from './MarkdownText';
+import { getTextMetrics } from './text-metrics';
 
-const HEADING_ROLES: Record<number, TextRole> = { 1: 'heading1', 2: 'heading2' };
-
-interface MarkdownContentProps {
+interface MarkdownContentProps extends Omit<MarkdownTextProps, 'content'> {
   content: BlockContent;
   images: ImageMetadata[];
-  textScale: number;
-  isQuoted: boolean;
 }
 
-export function MarkdownContent({
-  content,
-  images,
-  textScale,
-  isQuoted,
-}: MarkdownContentProps): ReactElement {
+export function MarkdownContent({ content, images, ...textProps }: MarkdownContentProps): ReactElement {
+  const { textScale } = textProps;
   switch (content.type) {
     case 'text':
-      return content.headingLevel ? (
-        <Text
-          role="heading"
-          variant="heading"
-          style={getTextMetrics(HEADING_ROLES[content.headingLevel] ?? 'heading3', textScale)}
-        >
-          <MarkdownSpans spans={content.spans} isParentBold />
-        </Text>
-      ) : (
-        <Text
-          selectable
-          color={isQuoted ? 'muted-foreground' : 'foreground'}
-          style={getTextMetrics('paragraph', textScale)}
-        >
-          <MarkdownSpans spans={content.spans} />
-        </Text>
-      );
+      return <MarkdownText content={content} {...textProps} />;
     case 'image':
       return (
         <MarkdownImage

@@ -5,9 +5,11 @@ import { Text } from '../ui/Text';
 import { isBullet, type BlockContainer } from './markdown-blocks';
 import { CHECKBOX_WIDTH_EM, MarkdownCheckbox } from './MarkdownCheckbox';
 import { getTextMetrics } from './text-metrics';
+import type { Checklist } from './use-checklist';
 
 interface MarkdownIndentProps {
   container: BlockContainer;
+  checklist?: Checklist;
   /** The block's text, which names its checkbox. */
   label: string;
   spaceAbove: number;
@@ -22,6 +24,7 @@ function estimateWidthEm(marker: string): number {
 /** A quote's bar, which continues through the space between its blocks, or a list item's marker. */
 export function MarkdownIndent({
   container: { marker, checkbox, isStart },
+  checklist,
   label,
   spaceAbove,
   textScale,
@@ -46,7 +49,7 @@ export function MarkdownIndent({
         </Text>
       )}
       {isStart && checkbox && (
-        <MarkdownCheckbox checkbox={checkbox} label={label} textScale={textScale} />
+        <MarkdownCheckbox checkbox={checkbox} checklist={checklist} label={label} textScale={textScale} />
       )}
     </View>
   );

@@ -77,3 +77,8 @@ export function getTypedMarkers({ containers }: Block): string[] {
 export function joinSpans(spans: Span[]): string {
   return spans.map((span) => span.text).join('');
 }
+
+/** Empty for an image, a table, code or a rule. */
+export function getBlockText({ content }: Block): string {
+  return content.type === 'text' ? joinSpans(content.spans) : '';
+}

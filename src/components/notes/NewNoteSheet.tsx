@@ -3,11 +3,12 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createNoteAnchor } from '@/domain/note-anchor';
+import { buildNote, type NoteSource } from '@/domain/note-passage';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import { createNote } from '@/queries/notes/notes.mutations';
 import { Sheet } from '../ui/Sheet';
-import { NoteForm, type NoteSource, type NoteValues } from './NoteForm';
+import { NoteForm, type NoteValues } from './NoteForm';
 
 interface NewNoteFormProps {
   /** Only an open material has a `positionStore`. */
@@ -28,23 +29,22 @@ function NewNoteForm({ target, onClose }: NewNoteFormProps): ReactElement {
     { body: '', position: null, source: null },
     { transientFields: ['position'] },
   );
-  const { control, setValue } = draft.form;
+  const { control, getValues, setValue } = draft.form;
+  const [passage] = useState(() => target.passage ?? getValues('source')?.passage);
   const [typedBody, draftPosition] = useWatch({ control, name: ['body', 'position'] });
   const hasText = typedBody !== '';
-  const position = draftPosition ?? openingPosition;
+  const position = passage?.position ?? draftPosition ?? openingPosition;
   const anchor = createNoteAnchor(type, position);
 
   // A draft keeps its source and the position at which it was begun, for as long as it has text.
   useEffect(() => {
-    const source = { courseId, material: { id: materialId, title, type }, position };
+    const source = { courseId, material: { id: materialId, title, type }, position, passage };
     setValue('position', hasText ? position : null);
     setValue('source', hasText ? source : null);
-  }, [setValue, hasText, position, courseId, materialId, title, type]);
+  }, [setValue, hasText, position, passage, courseId, materialId, title, type]);
 
   function saveNote(body: string): Promise<boolean> {
-    const createdAt = new Date().toISOString();
-    const source = { courseId, materialId, materialTitle: title };
-    const note = { id, ...source, ...anchor, body, createdAt, updatedAt: createdAt };
+    const note = buildNote(id, { courseId, material, position, passage }, body);
     return enqueueMutation(createNote, note);
   }
 
@@ -52,6 +52,7 @@ function NewNoteForm({ target, onClose }: NewNoteFormProps): ReactElement {
     <NoteForm
       title={t('notes.newTitle')}
       anchor={anchor}
+      quotation={passage?.quotation}
       draft={draft}
       onSave={saveNote}
       onClose={onClose}

@@ -11,6 +11,7 @@ import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { NoteAnchorBadge } from './NoteAnchorBadge';
+import { Quotation } from './Quotation';
 
 /** With less space beside the badge, the caption moves below it. */
 const MIN_CAPTION_WIDTH = 112;
@@ -49,7 +50,8 @@ export function NoteCard({
           </Text>
         ) : null}
       </View>
-      <Text>{note.body}</Text>
+      {note.quotation ? <Quotation text={note.quotation} /> : null}
+      {note.body ? <Text>{note.body}</Text> : null}
       <SyncMark recordId={note.id} />
     </>
   );

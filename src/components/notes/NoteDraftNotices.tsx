@@ -2,10 +2,11 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import type { NoteSource } from '@/domain/note-passage';
 import { useSession } from '@/session/session-context';
 import { Notice } from '../ui/Notice';
 import { NewNoteSheet } from './NewNoteSheet';
-import type { NoteSource, NoteValues } from './NoteForm';
+import type { NoteValues } from './NoteForm';
 
 interface NoteDraftNoticesProps {
   isIncluded(source: NoteSource): boolean;

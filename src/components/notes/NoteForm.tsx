@@ -3,8 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { NoteAnchor } from '@/domain/note-anchor';
+import type { NoteSource } from '@/domain/note-passage';
 import type { DraftForm } from '@/hooks/use-draft-form';
-import type { Material } from '@/services/generated/api';
 import { NOTE_LIMITS, validateNoteBody } from '@server/features/notes/notes.rules';
 import { DraftNotice } from '../forms/DraftNotice';
 import { createFieldRules } from '../forms/field-errors';
@@ -13,14 +13,7 @@ import { useFormSubmit } from '../forms/use-form-submit';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { NoteAnchorBadge } from './NoteAnchorBadge';
-
-/** The material of a new note. A draft stores it, because staff can delete the material. */
-export interface NoteSource {
-  courseId: string;
-  material: Pick<Material, 'id' | 'title' | 'type'>;
-  /** Where the note was begun, for finishing it while the material is closed. */
-  position?: number;
-}
+import { Quotation } from './Quotation';
 
 export interface NoteValues {
   body: string;
@@ -32,13 +25,14 @@ export interface NoteValues {
 interface NoteFormProps {
   title: string;
   anchor: NoteAnchor;
+  quotation?: string | null;
   draft: DraftForm<NoteValues>;
   /** Resolves to false when `body` could not be stored. */
   onSave(body: string): Promise<boolean>;
   onClose(): void;
 }
 
-export function NoteForm({ title, anchor, draft, onSave, onClose }: NoteFormProps): ReactElement {
+export function NoteForm({ title, anchor, quotation, draft, onSave, onClose }: NoteFormProps): ReactElement {
   const { t } = useTranslation();
   const { form, restoredDraft, getBaseValues, clearDraft } = draft;
   const isChanged = useWatch({
@@ -63,11 +57,12 @@ export function NoteForm({ title, anchor, draft, onSave, onClose }: NoteFormProp
         </Text>
         <NoteAnchorBadge anchor={anchor} />
       </View>
+      {quotation ? <Quotation text={quotation} numberOfLines={3} /> : null}
       <DraftNotice draft={restoredDraft} onDiscarded={onClose} />
       <FormTextField
         control={form.control}
         name="body"
-        rules={createFieldRules(validateNoteBody, {
+        rules={createFieldRules((body: string) => validateNoteBody(body, quotation), {
           required: t('notes.required'),
           too_big: t('notes.tooLong', { maxLength: NOTE_LIMITS.body.max }),
         })}

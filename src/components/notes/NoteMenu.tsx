@@ -1,28 +1,22 @@
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import { useNotes } from '@/queries/notes/notes';
-import { deleteNote, updateNote } from '@/queries/notes/notes.mutations';
+import { updateNote } from '@/queries/notes/notes.mutations';
 import type { Note } from '@/services/generated/api';
-import { useSession } from '@/session/session-context';
 import { ActionSheet } from '../ui/ActionSheet';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Sheet } from '../ui/Sheet';
 import { NoteForm, type NoteValues } from './NoteForm';
+import { getNoteDraftId, useDeleteNote } from './use-delete-note';
+import { useNoteActions } from './use-note-actions';
 
-type NoteMenuStep = 'actions' | 'edit' | 'delete';
-export type NoteMenuState = { note: Note; step: NoteMenuStep } | null;
+export type NoteMenuState = { note: Note; step: 'actions' | 'edit' | 'delete' } | null;
 
 interface NoteMenuProps {
   state: NoteMenuState;
   onChange(state: NoteMenuState): void;
-}
-
-function getDraftId(noteId: string): string {
-  return `note-${noteId}`;
 }
 
 function EditNoteForm({ note, onClose }: { note: Note; onClose(): void }): ReactElement {
@@ -31,7 +25,7 @@ function EditNoteForm({ note, onClose }: { note: Note; onClose(): void }): React
   const enqueueMutation = useEnqueueMutation();
   // `note` is the list's copy from when the menu opened.
   const savedNote = useNotes().data?.find((candidate) => candidate.id === id) ?? note;
-  const draft = useDraftForm<NoteValues>(getDraftId(id), { body: savedNote.body });
+  const draft = useDraftForm<NoteValues>(getNoteDraftId(id), { body: savedNote.body });
 
   async function saveBody(body: string): Promise<boolean> {
     const expectedValues = { body: draft.getBaseValues().body.trim() };
@@ -44,6 +38,7 @@ function EditNoteForm({ note, onClose }: { note: Note; onClose(): void }): React
     <NoteForm
       title={t('notes.edit')}
       anchor={note}
+      quotation={note.quotation}
       draft={draft}
       onSave={saveBody}
       onClose={onClose}
@@ -54,17 +49,13 @@ function EditNoteForm({ note, onClose }: { note: Note; onClose(): void }): React
 /** The sheets that edit or delete the selected note of a list. */
 export function NoteMenu({ state, onChange }: NoteMenuProps): ReactElement {
   const { t } = useTranslation();
-  const { drafts } = useSession();
-  const enqueueMutation = useEnqueueMutation();
+  const actions = useNoteActions(state?.note, onChange);
+  const deleteNote = useDeleteNote();
   const closeMenu = (): void => onChange(null);
-  const openStep = (step: NoteMenuStep): void => onChange(state && { ...state, step });
 
-  async function confirmDeletion({ id, courseId, materialTitle, body }: Note): Promise<void> {
+  async function confirmDeletion(note: Note): Promise<void> {
     closeMenu();
-    if (
-      await enqueueMutation(deleteNote, { id, courseId, materialTitle, expectedValues: { body } })
-    )
-      await drafts.removeRecords([getDraftId(id)]);
+    await deleteNote(note);
   }
 
   return (
@@ -73,15 +64,7 @@ export function NoteMenu({ state, onChange }: NoteMenuProps): ReactElement {
         isOpen={state?.step === 'actions'}
         onClose={closeMenu}
         title={t('notes.options')}
-        actions={[
-          { label: t('notes.edit'), icon: Pencil, onPress: () => openStep('edit') },
-          {
-            label: t('notes.delete'),
-            icon: Trash,
-            isDestructive: true,
-            onPress: () => openStep('delete'),
-          },
-        ]}
+        actions={actions}
       />
       <Sheet
         isOpen={state?.step === 'edit'}

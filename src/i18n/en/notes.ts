@@ -10,6 +10,8 @@ export const notes = {
   edit: 'Edit note',
   delete: 'Delete note',
   options: 'Note options',
+  addToHighlight: 'Add a note to it',
+  removeHighlight: 'Remove highlight',
   deleteTitle: 'Delete this note?',
   deleteDescription: 'It will be removed from all your phones. You can’t undo this.',
   field: 'Your note',
@@ -33,6 +35,15 @@ export const notes = {
     text: 'A note remembers its passage, so one tap takes you back there.',
     link: 'Write down what you find here, and read it later without a connection.',
   },
+  passage: {
+    title: 'This paragraph',
+    highlight: 'Highlight',
+    note: 'Note',
+    ask: 'Ask',
+    copy: 'Copy',
+    copied: 'Copied',
+    tooLong: 'That passage is too long to quote. Choose a shorter one.',
+  },
   anchor: {
     page: 'Page {{pageNumber}}',
     start: 'At the start',
@@ -43,5 +54,6 @@ export const notes = {
     create: 'Add a note to “{{title}}”',
     update: 'Edit a note on “{{title}}”',
     delete: 'Delete a note on “{{title}}”',
+    checklist: 'Update your checklist in “{{title}}”',
   },
 } as const;

@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { getNoteText } from '@/domain/note-passage';
 import { createCacheSeed, createCacheUpdate } from '@/offline/cache/cache-update';
 import type { ConfirmedState } from '@/offline/conflicts/deletion-conflicts';
 import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
@@ -21,9 +22,9 @@ export const createNote: MutationDefinition<Note> = {
     createCacheSeed(NOTES_KEY, []),
     createCacheUpdate(NOTES_KEY, (notes) => appendRecord(notes, note)),
   ],
-  describeEdit: ({ materialTitle: title, body }) => ({
-    title: t('notes.edits.create', { title }),
-    text: body,
+  describeEdit: (note) => ({
+    title: t('notes.edits.create', { title: note.materialTitle }),
+    text: getNoteText(note),
   }),
 };
 

@@ -1,6 +1,10 @@
 import { countCharacters, isBlank } from '../../http/validation.rules.ts';
 
-export const NOTE_LIMITS = { body: { min: 1, max: 5000 } } as const;
+export const NOTE_LIMITS = {
+  body: { max: 5000 },
+  quotation: { max: 5000 },
+  rectangles: { min: 1, max: 300 },
+} as const;
 
 export const MAX_NOTE_COUNT = 20_000;
 
@@ -22,7 +26,8 @@ export interface PdfHighlight {
   rectangles: HighlightRectangle[];
 }
 
-export function validateNoteBody(body: string): 'required' | 'too_big' | undefined {
-  if (isBlank(body)) return 'required';
+/** A note with a `quotation` is a highlight, and needs no body. */
+export function validateNoteBody(body: string, quotation?: string | null): 'required' | 'too_big' | undefined {
+  if (!quotation && isBlank(body)) return 'required';
   return countCharacters(body.trim()) > NOTE_LIMITS.body.max ? 'too_big' : undefined;
 }

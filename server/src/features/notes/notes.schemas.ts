@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, timestampSchema } from '../../http/common.schemas.ts';
+import { createListSchema, createOptionalTextSchema, createTextSchema, idSchema, timestampSchema } from '../../http/common.schemas.ts';
 import { expectedValuesShape } from '../../http/conflict.schemas.ts';
 import { editTimeSchema } from '../../http/edit-time.ts';
 import { createLimitSchema, pageQuerySchema } from '../../http/pagination.ts';
@@ -13,6 +13,23 @@ const anchorSchema = z.object({
   textFraction: z.number().min(0).max(1).nullable(),
 });
 
+const rectangleSchema = z
+  .object({
+    pageNumber: z.int().min(1).max(MAX_POSITION),
+    left: z.number(),
+    bottom: z.number(),
+    right: z.number(),
+    top: z.number(),
+  })
+  .meta({ description: 'The edges are in PDF user space' });
+
+const highlightSchema = z
+  .object({
+    fileKey: idSchema.meta({ description: 'The file in which `rectangles` were measured' }),
+    rectangles: createListSchema(rectangleSchema, NOTE_LIMITS.rectangles),
+  })
+  .nullable();
+
 export const noteSchema = z
   .object({
     id: idSchema,
@@ -20,7 +37,9 @@ export const noteSchema = z
     materialId: idSchema.nullable().meta({ description: 'Null once the material is deleted' }),
     materialTitle: z.string(),
     ...anchorSchema.shape,
-    body: z.string(),
+    quotation: z.string().nullable(),
+    highlight: highlightSchema,
+    body: z.string().meta({ description: 'Can be empty when the note has a `quotation`' }),
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
   })
@@ -39,6 +58,8 @@ export const createNoteSchema = z
       description: 'Used only when the course has no material with `materialId`',
     }),
     ...anchorSchema.partial().shape,
+    quotation: createOptionalTextSchema(NOTE_LIMITS.quotation),
+    highlight: highlightSchema.optional(),
     body: updateNoteSchema.shape.body,
     createdAt: editTimeSchema.optional(),
   })

@@ -7,7 +7,7 @@ import { materials, modules } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import { notes } from '../../db/schema/study.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { requireRecord } from '../../http/api-error.ts';
+import { ApiError, requireRecord } from '../../http/api-error.ts';
 import type { DeleteRequest } from '../../http/conflict.schemas.ts';
 import { checkExpectedValues } from '../../http/conflicts.ts';
 import { resolveEditTime } from '../../http/edit-time.ts';
@@ -32,6 +32,13 @@ function omitOwnerId<Fields extends { ownerId: unknown }>({
 
 function buildOwnerCondition(ownerId: string, id: string): SQL | undefined {
   return and(eq(notes.id, id), eq(notes.ownerId, ownerId));
+}
+
+function assertHasText({ body, quotation }: Pick<CreateNoteRequest, 'body' | 'quotation'>): void {
+  if (body || quotation) return;
+  throw new ApiError('invalid_input', 'body must not be empty in a note without a quotation', {
+    fieldErrors: { body: 'required' },
+  });
 }
 
 const getNoteListQuery = definePreparedQuery((database) => {
@@ -86,6 +93,7 @@ export async function createNote(
   courseId: string,
   { id, materialId, ...fields }: CreateNoteRequest,
 ): Promise<CreateResult<Note>> {
+  assertHasText(fields);
   const { record, isCreated } = await createRecordOnce(database, {
     id,
     findRecord: (transaction, noteId) =>
@@ -140,6 +148,7 @@ export function updateNote(
   return database.transaction(async (transaction) => {
     const note = await lockNote(transaction, ownerId, id);
     const changes = checkExpectedValues(note, request, updateNoteSchema);
+    assertHasText({ ...note, body: changes.body });
     const rows = await transaction
       .update(notes)
       .set({ ...changes, updatedAt: resolveEditTime(clock, changes.updatedAt) })
