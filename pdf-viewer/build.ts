@@ -1,10 +1,13 @@
 import { createHash } from 'node:crypto';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { build, type BuildOptions } from 'esbuild';
 
 const OUTPUT_PATH = path.join(__dirname, '../assets/generated/pdf-viewer.html');
+const CMAP_DIRECTORY = path.join(path.dirname(require.resolve('pdfjs-dist/package.json')), 'cmaps');
+/** The PDF standard predefines no UTF-8 or UTF-32 map, and those are 0.5 of the 1.2 MB. */
+const BUNDLED_CMAP_NAME = /^(?!.*UTF(8|32)).*\.bcmap$/;
 
 async function bundleFile(entryPoint: string, options: BuildOptions = {}): Promise<string> {
   const { outputFiles } = await build({
@@ -35,6 +38,16 @@ function createContentSecurityPolicy(script: string): string {
   ].join('; ');
 }
 
+/** Data blocks, which the WebView neither compiles nor decodes until a document needs one. */
+async function createCMapElements(): Promise<string> {
+  const fileNames = (await readdir(CMAP_DIRECTORY)).filter((name) => BUNDLED_CMAP_NAME.test(name));
+  const elements = fileNames.map(async (fileName) => {
+    const base64 = await readFile(path.join(CMAP_DIRECTORY, fileName), 'base64');
+    return `<script type="text/plain" id="${fileName}">${base64}</script>`;
+  });
+  return (await Promise.all(elements)).join('');
+}
+
 async function buildViewerPage(): Promise<void> {
   const worker = await bundleFile('pdfjs-dist/legacy/build/pdf.worker.mjs');
   const workerUrl = `data:application/gzip;base64,${gzipSync(worker).toString('base64')}`;
@@ -53,6 +66,7 @@ async function buildViewerPage(): Promise<void> {
 </head>
 <body>
 <div id="container"><div class="pdfViewer"></div></div>
+${await createCMapElements()}
 <script type="module">${script}</script>
 </body>
 </html>

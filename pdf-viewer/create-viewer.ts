@@ -5,10 +5,11 @@ import {
   type PDFDocumentProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import noteIconUrl from 'pdfjs-dist/legacy/web/images/annotation-note.svg';
-import { EventBus, PDFLinkService, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
+import { EventBus, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 import { sendEvent } from './bridge';
 import { FindController } from './find-controller';
 import { FindLinkService } from './find-link-service';
+import { LinkService } from './link-service';
 import { releaseDistantCanvases } from './page-views';
 
 /** The largest canvas that iOS allows. */
@@ -19,7 +20,7 @@ interface ViewerComponents {
   findController: FindController;
 }
 
-/** The page never navigates: pdf.js handles links within the document, and the app all others. */
+/** The page never navigates: `LinkService` reports links within the document, and this all others. */
 function forwardLinkPress(event: MouseEvent): void {
   const link = (event.target as Element).closest('a');
   if (!link || event.defaultPrevented) return;
@@ -29,7 +30,7 @@ function forwardLinkPress(event: MouseEvent): void {
 
 export function createViewer(container: HTMLDivElement, pdf: PDFDocumentProxy): ViewerComponents {
   const eventBus = new EventBus();
-  const linkService = new PDFLinkService({ eventBus, ignoreDestinationZoom: true });
+  const linkService = new LinkService({ eventBus, ignoreDestinationZoom: true });
   const findLinkService = new FindLinkService({ eventBus });
   const findController = new FindController({ eventBus, linkService: findLinkService });
   const viewer = new PDFViewer({

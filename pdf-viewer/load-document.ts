@@ -27,6 +27,16 @@ class BundledFontDataFactory {
   }
 }
 
+/** Reads the CJK character maps that build.ts embeds, for fonts that a PDF does not embed. */
+class BundledCMapReaderFactory {
+  async fetch({ name }: { name: string }): Promise<{ cMapData: Uint8Array; isCompressed: true }> {
+    const base64 = document.getElementById(`${name}.bcmap`)?.textContent;
+    if (!base64) throw new Error(`character map ${name} is not bundled`);
+    const response = await fetch(`data:application/octet-stream;base64,${base64}`);
+    return { cMapData: new Uint8Array(await response.arrayBuffer()), isCompressed: true };
+  }
+}
+
 async function startWorker(): Promise<Worker> {
   const { body } = await fetch(COMPRESSED_WORKER_URL);
   const source = new Response(body?.pipeThrough(new DecompressionStream('gzip')), {
@@ -57,6 +67,7 @@ export async function loadDocument(
     disableAutoFetch: true,
     disableStream: true,
     isEvalSupported: false,
+    CMapReaderFactory: BundledCMapReaderFactory,
     StandardFontDataFactory: BundledFontDataFactory,
     verbosity: VerbosityLevel.ERRORS,
   }).promise;

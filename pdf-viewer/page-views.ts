@@ -5,6 +5,12 @@ export function getPageView(viewer: PDFViewer, pageNumber: number): PDFPageView 
   return viewer.getPageView(pageNumber - 1) as PDFPageView;
 }
 
+/** The page's rectangle without its border, which does not scale. */
+export function getPageContentRectangle(page: Element): DOMRect {
+  const { x, y } = page.getBoundingClientRect();
+  return new DOMRect(x + page.clientLeft, y + page.clientTop, page.clientWidth, page.clientHeight);
+}
+
 /** Scrolls the least distance that makes a page start at the top of the screen, or fill it. */
 export function clampScrollToPage(viewer: PDFViewer, pageNumber: number): void {
   const { container } = viewer;

@@ -34,3 +34,22 @@
   --highlight-bg-color: rgb(250 204 21 / 0.4);
   --highlight-selected-bg-color: rgb(16 185 129 / 0.4);
 }
+
+.textLayer ::selection {
+  background: rgb(59 130 246 / 0.3);
+}
+
+/* The layer blends as a whole, so overlapping marks are no darker than one. */
+.highlightLayer {
+  position: absolute;
+  inset: 0;
+  overflow: hidden;
+  mix-blend-mode: multiply;
+  pointer-events: none;
+}
+
+.highlightLayer mark {
+  position: absolute;
+  border-radius: 2px;
+  background: rgb(253 230 138);
+}

@@ -1,17 +1,12 @@
 import type { PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 import { clamp } from 'es-toolkit/math/clamp';
-import { applyZoom, getPreviewStyle, type Point, type ZoomChange } from './zoom';
+import { subscribeToTaps } from './taps';
+import { applyZoom, calculateDistance, getPreviewStyle, type Point, type ZoomChange } from './zoom';
 
 /** Zoom levels are multiples of the scale that fits the screen's width. */
 const MAX_ZOOM = 6;
 const DOUBLE_TAP_ZOOM = 2.5;
-const DOUBLE_TAP_TIMEOUT_MS = 300;
-const DOUBLE_TAP_MAX_DISTANCE = 40;
 const ZOOM_DURATION_MS = 180;
-
-function calculateDistance(first: Point, second: Point): number {
-  return Math.hypot(first.x - second.x, first.y - second.y);
-}
 
 function measurePinch({ touches }: TouchEvent): { center: Point; distance: number } | null {
   const [first, second] = Array.from(touches, ({ clientX: x, clientY: y }) => ({ x, y }));
@@ -55,8 +50,6 @@ export function enablePinchZoom(viewer: PDFViewer, getFitScale: () => number): v
 }
 
 export function enableDoubleTapZoom(viewer: PDFViewer, getFitScale: () => number): void {
-  let previousTap: PointerEvent | null = null;
-
   async function toggleZoom(point: Point): Promise<void> {
     const fitFactor = getFitScale() / viewer.currentScale;
     const isFitted = Math.abs(fitFactor - 1) < 0.05;
@@ -68,14 +61,5 @@ export function enableDoubleTapZoom(viewer: PDFViewer, getFitScale: () => number
     applyZoom(viewer, change);
   }
 
-  // A touch that scrolls ends in `pointercancel`, so `pointerup` marks a tap.
-  viewer.container.addEventListener('pointerup', (tap) => {
-    if (!tap.isPrimary) return;
-    const isDoubleTap =
-      previousTap !== null &&
-      tap.timeStamp - previousTap.timeStamp < DOUBLE_TAP_TIMEOUT_MS &&
-      calculateDistance(tap, previousTap) < DOUBLE_TAP_MAX_DISTANCE;
-    previousTap = isDoubleTap ? null : tap;
-    if (isDoubleTap) void toggleZoom(tap);
-  });
+  subscribeToTaps(viewer.container, { onDoubleTap: (tap) => void toggleZoom(tap) });
 }

@@ -1,6 +1,6 @@
 import { PixelsPerInch } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
-import { getPageView } from './page-views';
+import { getPageContentRectangle, getPageView } from './page-views';
 
 /** A position on the screen, in CSS pixels. */
 export interface Point {
@@ -13,6 +13,10 @@ export interface ZoomChange {
   factor: number;
   origin: Point;
   target: Point;
+}
+
+export function calculateDistance(first: Point, second: Point): number {
+  return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
 /** The container's width without the gap on either side of a page. */
@@ -34,12 +38,6 @@ export function getPreviewStyle(
     transform: `translate(${target.x - origin.x}px, ${target.y - origin.y}px) scale(${factor})`,
     transformOrigin: `${container.scrollLeft + origin.x}px ${container.scrollTop + origin.y}px`,
   };
-}
-
-/** The page's rectangle without its border, which does not scale. */
-function getPageContentRectangle(page: Element): DOMRect {
-  const { x, y } = page.getBoundingClientRect();
-  return new DOMRect(x + page.clientLeft, y + page.clientTop, page.clientWidth, page.clientHeight);
 }
 
 /** Lays the pages out and renders them again at the new scale. */

@@ -1,8 +1,39 @@
 // The messages between the app and the viewer page in pdf-viewer/. Each is serialized as JSON.
 
+import type { HighlightRectangle } from '@server/features/notes/notes.rules';
+
 export interface PdfFile {
   uri: string;
   sizeBytes: number;
+}
+
+export interface PdfLocation {
+  pageNumber: number;
+  /** The distance below the top of the displayed page, as a fraction of its height. */
+  offset: number;
+}
+
+/** A bookmark. `depth` is 0 at the top level. */
+export interface PdfSection {
+  title: string;
+  depth: number;
+  location: PdfLocation;
+}
+
+export interface PdfOutline {
+  sections: PdfSection[];
+  /** By page index. Empty when the PDF defines no labels. */
+  pageLabels: string[];
+}
+
+export interface PdfSelection {
+  text: string;
+  rectangles: HighlightRectangle[];
+}
+
+export interface DrawnHighlight {
+  id: string;
+  rectangles: HighlightRectangle[];
 }
 
 export type MatchDirection = 'previous' | 'next';
@@ -24,10 +55,15 @@ export type PdfCommand =
   | { type: 'open'; file: PdfFile; pageNumber: number }
   /** `bottomInset` is the height that the app's controls cover, in points. */
   | { type: 'setAppearance'; backgroundColor: string; bottomInset: number }
-  | { type: 'goToPage'; pageNumber: number }
+  | { type: 'goToPage'; pageNumber: number; offset?: number }
+  /** A `goToPage` that first reports its origin. */
+  | { type: 'jump'; location: PdfLocation }
   /** Searches from the current page on. An empty `query` removes the highlights. */
   | { type: 'find'; query: string; staysOnPage: boolean }
-  | { type: 'goToMatch'; direction: MatchDirection };
+  | { type: 'goToMatch'; direction: MatchDirection }
+  | { type: 'setHighlights'; highlights: DrawnHighlight[] }
+  | { type: 'clearSelection' }
+  | { type: 'requestThumbnail' | 'cancelThumbnail'; pageNumber: number };
 
 /** From the page to the app. */
 export type PdfEvent =
@@ -37,4 +73,14 @@ export type PdfEvent =
   | { type: 'failed'; reason: PdfFailureReason }
   | { type: 'pageChanged'; pageNumber: number }
   | { type: 'findUpdated'; query: string; result: FindResult }
-  | { type: 'linkPressed'; url: string };
+  | { type: 'linkPressed'; url: string }
+  | { type: 'internalLinkPressed'; location: PdfLocation }
+  | { type: 'jumped'; origin: PdfLocation; pageNumber: number }
+  /** Follows the first rendered page. */
+  | { type: 'outlineLoaded'; outline: PdfOutline }
+  /** `sectionIndex` is -1 before the first section. */
+  | { type: 'sectionChanged'; sectionIndex: number }
+  | { type: 'selectionChanged'; selection: PdfSelection | null }
+  | { type: 'highlightPressed'; id: string }
+  /** `uri` is a JPEG data URL. */
+  | { type: 'thumbnailRendered'; pageNumber: number; uri: string };

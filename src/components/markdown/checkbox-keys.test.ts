@@ -6,7 +6,7 @@ const listKeys = (...items) =>
   listCheckboxKeys(parseMarkdown(items.map((text) => `- [ ] ${text}`).join('\n')));
 
 it('derives the keys that saved states refer to', () => {
-  expect(listKeys('Sew', 'Press', 'Press')).toEqual(['sew\n1', 'sew\npress\n1', 'sew\npress\n2']);
+  expect(listKeys('Sew', 'Press', 'Press')).toEqual(['sew', 'press\nsew\n1', 'press\nsew\n2']);
 });
 
 it.each([

@@ -32,11 +32,12 @@ export function listCheckboxKeys(blocks: Block[]): string[] {
   let uniqueText = '';
   for (const { text, containers } of entries) {
     if (textCounts.get(text) === 1) uniqueText = text;
-    const baseKey = text === uniqueText ? text : `${uniqueText}\n${text}`;
-    for (const { checkbox, isStart } of containers) {
-      if (checkbox && isStart)
-        keys[checkbox.index] = `${baseKey}\n${incrementCount(keyCounts, baseKey)}`.trim();
-    }
+    const { checkbox, isStart } = containers.at(-1) ?? {};
+    if (!checkbox || !isStart) continue;
+    const scopedText = `${text}\n${uniqueText}`;
+    // The server trims a key, and an item can be empty.
+    keys[checkbox.index] =
+      textCounts.get(text) === 1 ? text : `${scopedText}\n${incrementCount(keyCounts, scopedText)}`.trim();
   }
   return keys;
 }

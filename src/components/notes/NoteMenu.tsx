@@ -8,7 +8,9 @@ import type { Note } from '@/services/generated/api';
 import { ActionSheet } from '../ui/ActionSheet';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
 import { NoteForm, type NoteValues } from './NoteForm';
+import { Quotation } from './Quotation';
 import { getNoteDraftId, useDeleteNote } from './use-delete-note';
 import { useNoteActions } from './use-note-actions';
 
@@ -65,7 +67,14 @@ export function NoteMenu({ state, onChange }: NoteMenuProps): ReactElement {
         onClose={closeMenu}
         title={t('notes.options')}
         actions={actions}
-      />
+      >
+        {state?.note.quotation ? (
+          <>
+            <Quotation text={state.note.quotation} numberOfLines={3} />
+            {state.note.body ? <Text>{state.note.body}</Text> : null}
+          </>
+        ) : null}
+      </ActionSheet>
       <Sheet
         isOpen={state?.step === 'edit'}
         onClose={closeMenu}

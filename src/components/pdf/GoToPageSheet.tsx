@@ -1,26 +1,28 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { parseInteger, validateInteger } from '@server/http/validation.rules';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { TextField } from '../ui/TextField';
+import { getPageLabel, parsePageNumber } from './page-labels';
 
 interface PageNumberFormProps {
   pageCount: number;
+  pageLabels: string[];
   onGoToPage(pageNumber: number): void;
   onClose(): void;
 }
 
-function PageNumberForm({ pageCount, onGoToPage, onClose }: PageNumberFormProps): ReactElement {
+function PageNumberForm({ pageCount, pageLabels, onGoToPage, onClose }: PageNumberFormProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const isValid = !validateInteger(text, { min: 1, max: pageCount });
+  const pageNumber = parsePageNumber(text, pageLabels, pageCount);
+  const range = { first: getPageLabel(pageLabels, 1), last: getPageLabel(pageLabels, pageCount) };
 
   function submitPageNumber(): void {
     setIsSubmitted(true);
-    if (!isValid) return;
-    onGoToPage(parseInteger(text));
+    if (!pageNumber) return;
+    onGoToPage(pageNumber);
     onClose();
   }
 
@@ -29,9 +31,11 @@ function PageNumberForm({ pageCount, onGoToPage, onClose }: PageNumberFormProps)
       <TextField
         autoFocus
         label={t('pdf.goToPage.label')}
-        placeholder={t('pdf.goToPage.placeholder', { pageCount })}
-        error={isSubmitted && !isValid ? t('pdf.goToPage.outOfRange', { pageCount }) : undefined}
-        inputMode="numeric"
+        placeholder={t('pdf.goToPage.placeholder', range)}
+        error={isSubmitted && !pageNumber ? t('pdf.goToPage.outOfRange', range) : undefined}
+        inputMode={pageLabels.some((label) => /\D/.test(label)) ? 'text' : 'numeric'}
+        autoCapitalize="none"
+        autoCorrect={false}
         value={text}
         onChangeText={setText}
         onSubmitEditing={submitPageNumber}

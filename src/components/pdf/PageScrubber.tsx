@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { Slider } from '../ui/Slider';
 import { Text, type TextProps } from '../ui/Text';
 import { GoToPageSheet } from './GoToPageSheet';
+import { getPageLabel } from './page-labels';
 
 const POSITION_TEXT_PROPS: TextProps = {
   variant: 'control',
@@ -14,6 +15,7 @@ const POSITION_TEXT_PROPS: TextProps = {
 interface PageScrubberProps {
   pageNumber: number;
   pageCount: number;
+  pageLabels: string[];
   onGoToPage(pageNumber: number): void;
 }
 
@@ -21,11 +23,15 @@ interface PageScrubberProps {
 export function PageScrubber({
   pageNumber,
   pageCount,
+  pageLabels,
   onGoToPage,
 }: PageScrubberProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const positionText = t('pdf.pagePosition', { pageNumber, pageCount });
+  const shortPositionText = t('pdf.shortPagePosition', { pageNumber, pageCount });
+  const pageLabel = getPageLabel(pageLabels, pageNumber);
+  const hasOwnLabel = pageLabel !== String(pageNumber);
 
   if (pageCount === 1) {
     return (
@@ -50,9 +56,16 @@ export function PageScrubber({
             pageCount,
           })}
         </Text>
-        <Text {...POSITION_TEXT_PROPS} className="absolute">
-          {t('pdf.shortPagePosition', { pageNumber, pageCount })}
-        </Text>
+        <View className="absolute inset-x-0 items-center">
+          <Text {...POSITION_TEXT_PROPS} numberOfLines={1}>
+            {hasOwnLabel ? t('pdf.shortPageLabel', { pageLabel }) : shortPositionText}
+          </Text>
+          {hasOwnLabel && (
+            <Text {...POSITION_TEXT_PROPS} variant="caption" color="muted-foreground">
+              {shortPositionText}
+            </Text>
+          )}
+        </View>
       </Pressable>
       <Slider
         className="flex-1"
@@ -68,6 +81,7 @@ export function PageScrubber({
       <GoToPageSheet
         isOpen={isSheetOpen}
         pageCount={pageCount}
+        pageLabels={pageLabels}
         onGoToPage={onGoToPage}
         onClose={() => setIsSheetOpen(false)}
       />

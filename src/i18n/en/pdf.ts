@@ -3,6 +3,16 @@ export const pdf = {
   page: 'Page',
   pagePosition: 'Page {{pageNumber}} of {{pageCount}}',
   shortPagePosition: '{{pageNumber}} / {{pageCount}}',
+  shortPageLabel: 'p. {{pageLabel}}',
+  returnToPage: 'Back to page {{pageLabel}}',
+  nextMaterial: 'Next material: {{title}}',
+  contents: {
+    title: 'Contents',
+    sections: 'Sections',
+    pages: 'Pages',
+    section: '{{title}}, page {{pageLabel}}',
+    page: 'Page {{pageLabel}}',
+  },
   savedOnPhone: 'Saved on this phone',
   outdated: {
     message: 'This copy is outdated',
@@ -14,8 +24,8 @@ export const pdf = {
   goToPage: {
     title: 'Go to page',
     label: 'Page number',
-    placeholder: '1 to {{pageCount}}',
-    outOfRange: 'Enter a number from 1 to {{pageCount}}.',
+    placeholder: '{{first}} to {{last}}',
+    outOfRange: 'Enter a number from {{first}} to {{last}}.',
     submit: 'Go',
   },
   find: {
@@ -25,7 +35,7 @@ export const pdf = {
     empty: 'Type a word or phrase',
     searching: 'Searching…',
     found: 'Match {{matchNumber}} of {{matchCount}}',
-    matchPage: 'On page {{pageNumber}}',
+    matchPage: 'On page {{pageLabel}}',
     notFound: 'No matches',
     notHighlighted: 'Your search result is on this page',
     notHighlightedDescription: 'This PDF’s lettering can’t be highlighted.',

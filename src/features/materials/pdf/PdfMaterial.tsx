@@ -1,4 +1,4 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import LogOut from 'lucide-react-native/icons/log-out';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -6,12 +6,15 @@ import { MaterialDownloadProgress } from '@/components/downloads/MaterialDownloa
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { PdfReader } from '@/components/pdf/PdfReader';
-import { IconButton } from '@/components/ui/IconButton';
 import { useMaterialFile } from '@/queries/downloads/downloads';
 import { NextBar } from '../components/NextBar';
-import type { MaterialViewProps } from '../material-view';
+import { findNextMaterial, type MaterialViewProps } from '../material-view';
 import { NotesButton } from '../notes/NotesButton';
+import { PassageSheets } from '../passages/PassageSheets';
+import { usePassageActions } from '../passages/use-passage-actions';
 import { OutdatedCopyNotice } from './OutdatedCopyNotice';
+import { SelectionBar } from './SelectionBar';
+import { usePdfHighlights } from './use-pdf-highlights';
 
 export function PdfMaterial({
   ref,
@@ -26,10 +29,13 @@ export function PdfMaterial({
 }: MaterialViewProps): ReactElement {
   const { t } = useTranslation();
   const file = useMaterialFile(module.courseId, material);
-  const { path, startDownload } = file;
+  const { path, fileKey, startDownload } = file;
+  const passageActions = usePassageActions(noteTarget);
+  const highlightProps = usePdfHighlights(material.id, fileKey, (note) => passageActions.setNoteMenu({ note, step: 'actions' }));
+  const nextMaterial = findNextMaterial(module, material);
   useEffect(startDownload, [startDownload]);
 
-  if (!path) {
+  if (!path || !fileKey) {
     return (
       <Screen>
         <ScreenHeader title={material.title} subtitle={module.title} />
@@ -42,6 +48,7 @@ export function PdfMaterial({
   }
 
   return (
+    <>
     <PdfReader
       ref={ref}
       path={path}
@@ -50,19 +57,22 @@ export function PdfMaterial({
       startPageNumber={startPosition}
       startQuery={startQuery}
       onPageChange={onPositionChange}
-      onMatch={onLookup}
+      onLookup={onLookup}
+      {...highlightProps}
       notice={file.isOutdated && <OutdatedCopyNotice file={file} />}
-      barControls={
-        <>
-          {noteTarget && <NotesButton target={noteTarget} />}
-          <IconButton
-            variant="primary"
-            icon={ChevronRight}
-            label={t('common.next')}
-            onPress={onNext}
-          />
-        </>
+      barControls={noteTarget && <NotesButton target={noteTarget} />}
+      exitAction={{
+        label: nextMaterial ? t('pdf.nextMaterial', { title: nextMaterial.title }) : t('materials.backToModule'),
+        icon: LogOut,
+        onPress: onNext,
+      }}
+      renderSelectionBar={(selection, clearSelection) =>
+        noteTarget && (
+          <SelectionBar selection={selection} fileKey={fileKey} actions={passageActions} onClearSelection={clearSelection} />
+        )
       }
     />
+    {noteTarget && <PassageSheets target={noteTarget} actions={passageActions} />}
+    </>
   );
 }

@@ -12,7 +12,6 @@ import { View, type NativeScrollEvent } from 'react-native';
 import { clamp } from 'es-toolkit/math/clamp';
 import { Screen } from '@/components/layout/Screen';
 import type { Block } from '@/components/markdown/markdown-blocks';
-import { MarkdownList } from '@/components/markdown/MarkdownList';
 import { parseLesson } from '@/components/markdown/parse-lesson';
 import { findBlockIndex } from '@/components/markdown/parse-markdown';
 import { NewNoteSheet } from '@/components/notes/NewNoteSheet';
@@ -26,6 +25,7 @@ import { NextBar } from '../components/NextBar';
 import type { MaterialViewProps } from '../material-view';
 import { AddNoteButton } from '../notes/AddNoteButton';
 import { NotesButton } from '../notes/NotesButton';
+import { LessonBody } from './LessonBody';
 import { textScalePreference } from './text-size';
 import { TextSizeButton } from './TextSizeButton';
 
@@ -109,10 +109,12 @@ export function TextMaterial({
         label={t('materials.text.readingProgress')}
         className="h-[3px] rounded-none"
       />
-      <MarkdownList
+      <LessonBody
         ref={listRef}
         blocks={blocks}
-        images={material.images}
+        module={module}
+        material={material}
+        noteTarget={noteTarget}
         textScale={textScale}
         initialScrollIndex={startIndex || undefined}
         onScroll={({ nativeEvent }) => reportProgress(calculateScrollPercent(nativeEvent))}

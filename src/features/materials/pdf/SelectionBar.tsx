@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { BottomBar } from '@/components/layout/BottomBar';
+import type { SheetAction } from '@/components/ui/ActionSheet';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import type { PdfSelection } from '@/device/pdf-protocol';
+import type { Passage } from '@/domain/note-passage';
+import { useFontScale } from '@/theme/font-scaling';
+import type { PassageActionName, PassageActions } from '../passages/use-passage-actions';
+
+/** On a narrower screen, the icon of Highlight would push Copy to a second row. */
+const MIN_ICON_WINDOW_WIDTH = 360;
+
+interface SelectionBarProps {
+  selection: PdfSelection;
+  /** The open copy, which can be older than the material's file. */
+  fileKey: string;
+  actions: PassageActions;
+  onClearSelection(): void;
+}
+
+export function SelectionBar({
+  selection: { text, rectangles },
+  fileKey,
+  actions,
+  onClearSelection,
+}: SelectionBarProps): ReactElement {
+  const hasIcon = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH * useFontScale();
+  const passage: Passage = {
+    position: rectangles[0]?.pageNumber ?? 1,
+    quotation: text,
+    highlight: { fileKey, rectangles },
+  };
+
+  function getButtonProps(name: PassageActionName): SheetAction {
+    const action = actions.createAction(name, passage);
+    return {
+      ...action,
+      onPress() {
+        onClearSelection();
+        action.onPress();
+      },
+    };
+  }
+
+  return (
+    <BottomBar className="flex-row flex-wrap gap-2 px-4">
+      {(['highlight', 'note'] as const).map((name) => {
+        const { icon, ...buttonProps } = getButtonProps(name);
+        const isPrimary = name === 'highlight';
+        return (
+          <Button
+            key={name}
+            {...buttonProps}
+            size="small"
+            variant={isPrimary ? 'primary' : 'tinted'}
+            icon={isPrimary && hasIcon ? icon : undefined}
+            className="grow"
+          />
+        );
+      })}
+      <IconButton {...getButtonProps('copy')} variant="tinted" />
+    </BottomBar>
+  );
+}
