@@ -2,6 +2,7 @@ import { accountRoutes } from './features/account/account.routes.ts';
 import { announcementRoutes } from './features/announcements/announcements.routes.ts';
 import { authRoutes } from './features/auth/auth.routes.ts';
 import { catalogueRoutes } from './features/catalogue/catalogue.routes.ts';
+import { checklistRoutes } from './features/checklists/checklists.routes.ts';
 import { commentRoutes } from './features/comments/comments.routes.ts';
 import { consoleRoutes } from './features/console/console.routes.ts';
 import { courseContentRoutes } from './features/course-content/course-content.routes.ts';
@@ -53,6 +54,7 @@ export const routes: Route[] = [
   ...recoveryRoutes,
   ...pageRoutes,
   ...noteRoutes,
+  ...checklistRoutes,
   ...positionRoutes,
   ...rosterRoutes,
   ...gradebookRoutes,

@@ -10,6 +10,7 @@ import { reviewMutations } from '@/features/review/queries/review.mutations';
 import { gradeMutations } from '@/features/roster/queries/grades.mutations';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
 import { announcementMutations } from '@/queries/announcements/announcements.mutations';
+import { checklistMutations } from '@/queries/checklists/checklists.mutations';
 import { noteMutations } from '@/queries/notes/notes.mutations';
 import { profileMutations } from '@/queries/profile/profile.mutations';
 import { milestoneProgressMutations } from '@/queries/progress/milestone-progress.mutations';
@@ -23,6 +24,7 @@ import { submissionCreationMutations } from '@/queries/submissions/create-submis
 /** Every type of queueable edit. The queue finds a stored entry's definition here by its `type`. */
 export const mutationDefinitions: MutationDefinition<unknown>[] = [
   ...announcementMutations,
+  ...checklistMutations,
   ...commentMutations,
   ...courseMutations,
   ...gradeMutations,

@@ -19,6 +19,8 @@ export const LIGHT_COLORS = {
   'warning-subtle': '#FDF1D6',
   danger: '#B91C1C',
   'danger-subtle': '#FDE9E9',
+  /** Behind text that a student has highlighted. */
+  highlight: '#FEF08A',
   /** A floating bar over content. */
   glass: '#FFFFFFF0',
   /** Dims what is behind a sheet, or a picture behind controls. */
@@ -60,5 +62,6 @@ export const DARK_COLORS: Colors = {
   'warning-subtle': '#33270E',
   danger: '#FCA5A5',
   'danger-subtle': '#3A1616',
+  highlight: '#3F3208',
   glass: '#1D1D21F2',
 };

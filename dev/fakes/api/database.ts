@@ -1,6 +1,7 @@
 import type {
   AcademicRecord,
   Announcement,
+  CheckboxState,
   Comment,
   Course,
   Enrollment,
@@ -61,6 +62,7 @@ export class FakeDatabase {
   accessTokens = new Table<{ id: string; sessionId: string; expiresAt: number }>();
   announcements = new Table<Announcement>();
   authSessions = new Table<{ id: string; userId: string }>();
+  checkboxStates = new Table<CheckboxState & { id: string; userId: string }>();
   comments = new Table<Comment>();
   completions = new Table<CompletionRow>();
   courses = new Table<CourseRow>();

@@ -2,6 +2,7 @@ import type { Route } from './define-route';
 import { accountRoutes } from './resources/account';
 import { announcementRoutes } from './resources/announcements';
 import { authRoutes } from './resources/auth';
+import { checklistRoutes } from './resources/checklists';
 import { commentRoutes } from './resources/comments';
 import { courseContentRoutes } from './resources/course-content';
 import { courseCopyRoutes } from './resources/course-copies';
@@ -30,6 +31,7 @@ export const ROUTES: Route[] = [
   ...accountRoutes,
   ...announcementRoutes,
   ...authRoutes,
+  ...checklistRoutes,
   ...commentRoutes,
   ...courseContentRoutes,
   ...courseCopyRoutes,

@@ -1,14 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { clamp } from 'es-toolkit/math/clamp';
-import type { PdfCommand, PdfEvent, PdfFailureReason } from '@/device/pdf-protocol';
+import type { PdfCommand, PdfEvent, PdfFailureReason, PdfOutline } from '@/device/pdf-protocol';
 
 const FAKE_PDF_PREFIX = '%FAKE-PDF ';
 const DEFAULT_DOCUMENT = {
   pageTexts: Array.from({ length: 12 }, (_, index) => `Text of page ${index + 1}`),
 };
 
-type FakePdf = { pageTexts: string[] } | { failureReason: PdfFailureReason };
+type FakePdf = ({ pageTexts: string[] } & Partial<PdfOutline>) | { failureReason: PdfFailureReason };
 
 /** The bytes of a file that the fake page opens as `document`. Any other file has 12 pages. */
 export function createFakePdf(document: FakePdf): Uint8Array {
@@ -41,7 +41,12 @@ export function createFakeViewerPage(): FakeViewerPage {
   function openDocument(document: FakePdf, startPageNumber: number): PdfEvent[] {
     if ('failureReason' in document) return [{ type: 'failed', reason: document.failureReason }];
     pageTexts = document.pageTexts;
-    return [goToPage(startPageNumber), { type: 'opened', pageCount: pageTexts.length }];
+    const { sections = [], pageLabels = [] } = document;
+    return [
+      goToPage(startPageNumber),
+      { type: 'opened', pageCount: pageTexts.length },
+      { type: 'outlineLoaded', outline: { sections, pageLabels } },
+    ];
   }
 
   /** `offset` counts from the first match on or after the current page. */
@@ -74,6 +79,11 @@ export function createFakeViewerPage(): FakeViewerPage {
           return openDocument(readFakePdf(command.file.uri), command.pageNumber);
         case 'goToPage':
           return [goToPage(command.pageNumber)];
+        case 'jump': {
+          const origin = { pageNumber, offset: 0 };
+          const pageChange = goToPage(command.location.pageNumber);
+          return [{ type: 'jumped', origin, pageNumber }, pageChange];
+        }
         case 'find':
           query = command.query;
           if (command.staysOnPage && !pageTexts[pageNumber - 1]?.includes(query)) {
@@ -82,7 +92,7 @@ export function createFakeViewerPage(): FakeViewerPage {
           return query ? goToMatch(0) : [];
         case 'goToMatch':
           return goToMatch(command.direction === 'next' ? 1 : -1);
-        case 'setAppearance':
+        default:
           return [];
       }
     },

@@ -17,4 +17,5 @@ export const browserSharing: Sharing = {
     );
   },
   shareText: async (text) => downloadBlob(new Blob([text]), 'shared-text.txt'),
+  copyText: (text) => navigator.clipboard.writeText(text),
 };

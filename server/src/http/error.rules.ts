@@ -51,6 +51,7 @@ export const STATUS_BY_ERROR_CODE = {
   upload_offset_mismatch: 409,
   question_limit_reached: 409,
   note_limit_reached: 409,
+  checkbox_limit_reached: 409,
   project_limit_reached: 409,
   project_full: 409,
   portfolio_empty: 409,

@@ -2,7 +2,7 @@ import { milestoneProgress } from '../../src/db/schema/enrollments.ts';
 import { gradeRevisions } from '../../src/db/schema/grade-revisions.ts';
 import { notifications } from '../../src/db/schema/notifications.ts';
 import { portfolioItems, portfolios } from '../../src/db/schema/portfolios.ts';
-import { materialPositions, notes } from '../../src/db/schema/study.ts';
+import { checkboxStates, materialPositions, notes } from '../../src/db/schema/study.ts';
 import {
   createEnrolledCourse,
   createTestGrade,
@@ -38,6 +38,7 @@ async function insertStudyRecords(server, { course, modules: [module], student, 
     materialTitle,
     body: 'Add ease',
   });
+  await server.database.insert(checkboxStates).values({ userId: student.id, materialId, itemKey: 'press', isChecked: true, updatedAt: new Date() });
   await server.database
     .insert(materialPositions)
     .values({ userId: student.id, materialId, position: 0.5, viewedAt: new Date() });

@@ -163,6 +163,7 @@ describe('other apps', () => {
   it('shares a copy that is named after the title', async () => {
     const { device } = await renderReader({ title: 'Week 1/2: 50% #3 é' });
 
+    await pressButton('More options');
     await pressButton('Open in another app');
 
     await waitFor(() =>

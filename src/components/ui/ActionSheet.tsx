@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { IconTile } from './IconTile';
 import { ListGroup } from './ListGroup';
 import { ListRow } from './ListRow';
@@ -18,12 +18,15 @@ interface ActionSheetProps {
   onClose(): void;
   title: string;
   actions: SheetAction[];
+  /** Shows what the actions apply to. */
+  children?: ReactNode;
 }
 
 /** A menu. It closes before it runs the chosen action. */
-export function ActionSheet({ isOpen, onClose, title, actions }: ActionSheetProps): ReactElement {
+export function ActionSheet({ isOpen, onClose, title, actions, children }: ActionSheetProps): ReactElement {
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={title}>
+      {children}
       <ListGroup>
         {actions.map(({ label, description, icon, isDestructive, onPress }) => (
           <ListRow

@@ -20,12 +20,18 @@ import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IsSheetClosingContext } from '@/hooks/use-on-leave';
 import { DoubleTapGuard } from './DoubleTapGuard';
+import { FullHeightSheetView } from './FullHeightSheetView';
 import { RegisterSheetContext } from './SheetProvider';
 import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 import { useBackButton } from './use-back-button';
 
 const CLOSE_DURATION_MS = 200;
+const FULL_HEIGHT_PROPS = {
+  snapPoints: ['100%'],
+  enableDynamicSizing: false,
+  enableContentPanningGesture: false,
+};
 
 export interface SheetProps {
   isOpen: boolean;
@@ -33,6 +39,8 @@ export interface SheetProps {
   /** Names the sheet for screen readers, and is its heading unless `isTitleHidden`. */
   title: string;
   isTitleHidden?: boolean;
+  /** For children that scroll by themselves, such as a virtualised list. */
+  isFullHeight?: boolean;
   children: ReactNode;
 }
 
@@ -66,9 +74,10 @@ const RetainedContent = memo(
   (_previousProps, nextProps) => !nextProps.isOpen,
 );
 
-function SheetPanel({ isOpen, onClose, title, isTitleHidden, children }: SheetProps): ReactElement {
+function SheetPanel({ isOpen, onClose, title, isTitleHidden, isFullHeight, children }: SheetProps): ReactElement {
   const sheetRef = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
+  const ContentView = isFullHeight ? FullHeightSheetView : SheetScrollView;
 
   useBackButton(isOpen, onClose);
   useEffect(() => {
@@ -96,8 +105,9 @@ function SheetPanel({ isOpen, onClose, title, isTitleHidden, children }: SheetPr
         backgroundComponent={Background}
         handleComponent={Handle}
         onClose={isOpen ? onClose : undefined}
+        {...(isFullHeight && FULL_HEIGHT_PROPS)}
       >
-        <SheetScrollView>
+        <ContentView>
           <IsSheetClosingContext value={!isOpen}>
             <RetainedContent isOpen={isOpen}>
               {!isTitleHidden && (
@@ -108,7 +118,7 @@ function SheetPanel({ isOpen, onClose, title, isTitleHidden, children }: SheetPr
               {children}
             </RetainedContent>
           </IsSheetClosingContext>
-        </SheetScrollView>
+        </ContentView>
       </BottomSheet>
       <DoubleTapGuard key={String(isOpen)} />
     </View>

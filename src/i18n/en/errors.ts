@@ -58,6 +58,7 @@ export const errors = {
   file_in_use: 'This file is still in use.',
   upload_offset_mismatch: 'The upload was interrupted. Try again.',
   question_limit_reached: 'You can keep up to 2,000 questions. Delete some, then try again.',
+  checkbox_limit_reached: 'You can keep up to 20,000 ticks in checklists.',
   note_limit_reached: 'You can keep up to 20,000 notes. Delete some, then try again.',
   project_limit_reached: 'You can keep up to 500 projects. Delete one, then try again.',
   project_full: 'A project holds at most 60 items.',

@@ -34,6 +34,8 @@ export interface MaterialFile {
   state: DownloadState;
   /** The verified copy in the app's storage, which may be outdated. */
   path: string | undefined;
+  /** The key of the file at `path`. */
+  fileKey: string | undefined;
   isOutdated: boolean;
   /** Downloads the current version first, on the current network. Does nothing when it is saved. */
   startDownload(): void;
@@ -144,6 +146,7 @@ export function useMaterialFile(courseId: string, material: Material): MaterialF
     runCommand((queue) => queue.enqueueDownloads(target, { isUrgent: true, allowsCellular }));
   }, [runCommand, target, allowsCellular]);
 
-  const isOutdated = path !== undefined && download?.savedFile?.fileKey !== material.fileKey;
-  return { state, path, isOutdated, startDownload };
+  const fileKey = download?.savedFile?.fileKey;
+  const isOutdated = path !== undefined && fileKey !== material.fileKey;
+  return { state, path, fileKey, isOutdated, startDownload };
 }

@@ -1,6 +1,7 @@
 import { addExpectedValues } from './add-expected-values';
 import { addMilestoneDefaults } from './add-milestone-defaults';
 import { addPeopleDefaults } from './add-people-defaults';
+import { addNoteQuotations } from './add-note-quotations';
 import { addStaffWithdrawal } from './add-staff-withdrawal';
 import { declareCopiedCourse } from './declare-copied-course';
 import { declareDraftFileKeys, declarePreferenceFileKeys } from './declare-file-keys';
@@ -12,6 +13,7 @@ export const VERSION_1_MIGRATIONS: Migration[] = [
   addStaffWithdrawal,
   ...addPeopleDefaults,
   ...addMilestoneDefaults,
+  ...addNoteQuotations,
   // Drafts, preferences and queues
   ...addExpectedValues,
   declareCopiedCourse,

@@ -24,8 +24,9 @@ export const noteRoutes = [
   defineRoute('POST /courses/{id}/notes', (database, { user, params, body }) => {
     const { createdAt = new Date().toISOString() } = body;
     const anchor = { pageNumber: null, timeSeconds: null, textFraction: null };
+    const defaults = { ...anchor, quotation: null, highlight: null };
     const values = { ownerId: user.id, courseId: params.id, createdAt, updatedAt: createdAt };
-    return createRowOnce(database.notes, { ...anchor, ...body, ...values }, (row) =>
+    return createRowOnce(database.notes, { ...defaults, ...body, ...values }, (row) =>
       formatNote(database, row),
     );
   }),

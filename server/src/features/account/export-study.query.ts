@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import { gradeRevisions } from '../../db/schema/grade-revisions.ts';
-import { materialPositions, notes } from '../../db/schema/study.ts';
+import { checkboxStates, materialPositions, notes } from '../../db/schema/study.ts';
 
 async function readEnrollments(transaction: Transaction, userId: string): Promise<object[]> {
   const titleQuery = { columns: { id: true, title: true } } as const;
@@ -41,7 +41,7 @@ function readGradeRevisions(transaction: Transaction, userId: string): Promise<o
     .orderBy(gradeRevisions.sequenceNumber);
 }
 
-/** A user's enrollments with their progress and grades, notes and reading positions. */
+/** A user's enrollments with their progress and grades, notes, checklists and reading positions. */
 export async function readStudyRecords(transaction: Transaction, userId: string): Promise<object> {
   return {
     enrollments: await readEnrollments(transaction, userId),
@@ -50,6 +50,11 @@ export async function readStudyRecords(transaction: Transaction, userId: string)
       where: eq(notes.ownerId, userId),
       orderBy: notes.createdAt,
       columns: { ownerId: false },
+    }),
+    checkboxStates: await transaction.query.checkboxStates.findMany({
+      where: eq(checkboxStates.userId, userId),
+      orderBy: checkboxStates.updatedAt,
+      columns: { id: false, userId: false },
     }),
     readingPositions: await transaction.query.materialPositions.findMany({
       where: eq(materialPositions.userId, userId),

@@ -24,7 +24,7 @@ import { invitations } from '../../db/schema/invitations.ts';
 import { notifications } from '../../db/schema/notifications.ts';
 import { portfolioItems, portfolios } from '../../db/schema/portfolios.ts';
 import { projects, workItems } from '../../db/schema/projects.ts';
-import { materialPositions, notes } from '../../db/schema/study.ts';
+import { checkboxStates, materialPositions, notes } from '../../db/schema/study.ts';
 import { comments } from '../../db/schema/comments.ts';
 import { submissionItems, submissions } from '../../db/schema/submissions.ts';
 
@@ -44,6 +44,7 @@ export const CASCADING_TABLES: PersonalTable[] = [
   { ownerColumn: passwordResetTokens.userId, exportPath: null },
   { ownerColumn: uploads.uploaderId, exportPath: null },
   { ownerColumn: notes.ownerId, exportPath: 'notes[0]' },
+  { ownerColumn: checkboxStates.userId, exportPath: 'checkboxStates[0]' },
   { ownerColumn: materialPositions.userId, exportPath: 'readingPositions[0]' },
   { ownerColumn: notifications.userId, exportPath: 'notifications[0]' },
   { ownerColumn: courseTutors.userId, exportPath: 'tutoredCourses' },

@@ -41,6 +41,8 @@ it("creates a note with its material's current title", async () => {
     pageNumber: 94,
     timeSeconds: null,
     textFraction: null,
+    quotation: null,
+    highlight: null,
     body: 'Pin first.',
     createdAt: expect.any(String),
     updatedAt: expect.any(String),

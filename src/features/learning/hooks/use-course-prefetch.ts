@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { createFailureLogger } from '@/lib/logger';
 import type { FileReference } from '@/offline/files/saved-files';
+import { getCheckboxStatesOptions } from '@/queries/checklists/checklists';
 import { getRecoveryDelayMs } from '@/queries/core/background-fetching';
 import { removeCourseContent, useEnrolledCourseContents } from '@/queries/courses/course-content';
 import { useDashboard } from '@/queries/dashboard/dashboard';
@@ -15,11 +16,9 @@ export function useCoursePrefetch(): void {
   const session = useSession();
   const enrollments = useDashboard().data?.enrollments;
   const contents = useEnrolledCourseContents();
-  useQuery({
-    ...getNotesOptions(session),
-    refetchInterval: getRecoveryDelayMs,
-    notifyOnChangeProps: [],
-  });
+  const prefetchOptions = { refetchInterval: getRecoveryDelayMs, notifyOnChangeProps: [] };
+  useQuery({ ...getNotesOptions(session), ...prefetchOptions });
+  useQuery({ ...getCheckboxStatesOptions(session), ...prefetchOptions });
 
   const covers = (enrollments ?? [])
     .flatMap(({ course }) => course.coverKey ?? [])

@@ -9,7 +9,7 @@ import { pressButton } from '@dev/testing/user-actions';
 function renderModule() {
   return renderModuleWithMaterials([
     { type: 'pdf', title: 'Bias cutting handbook', file: { sizeBytes: 2_000_000 } },
-    { type: 'text', body: 'Hang the toile overnight.' },
+    { type: 'text', title: 'Hanging', body: 'Hang the toile overnight.' },
   ]);
 }
 
@@ -102,12 +102,25 @@ it('keeps the page when the new file replaces an outdated copy', async () => {
   expect(await screen.findByText('Revised contents')).toBeVisible();
 });
 
-it('opens the next material from the scrubber', async () => {
+it('opens the next material from the menu', async () => {
   const { openMaterial } = await renderModule();
   await openMaterial();
   await screen.findByText('1 / 12');
 
-  await pressButton('Next');
+  await pressButton('More options');
+  await pressButton('Next material: Hanging');
 
   expect(await screen.findByText('Hang the toile overnight.')).toBeVisible();
+});
+
+it.each([
+  [11, 0],
+  [12, 1],
+])('shows the next material on page %i of 12 in %i buttons', async (position, expectedCount) => {
+  const { openMaterial } = await renderModule();
+
+  await openMaterial({ position });
+  await screen.findByText(`${position} / 12`);
+
+  expect(screen.queryAllByText('Next material: Hanging')).toHaveLength(expectedCount);
 });
