@@ -58,7 +58,8 @@ test('each material of a downloaded course opens after an offline restart', asyn
 
   await pressButton(page, /^Bias handbook/);
   await expect(page.frameLocator('iframe').locator('.page canvas').first()).toBeVisible();
-  await pressButton(page, 'Next');
+  await pressButton(page, 'More options');
+  await pressButton(page.getByRole('dialog'), /^Next material/);
   await expect
     .poll(() => page.locator('video').evaluate((video) => video.currentTime))
     .toBeGreaterThan(0);

@@ -7,7 +7,10 @@ type Coordinate = number | null | undefined;
 type ExplicitDestination = [page: PageReference | number, type: { name: string }, ...Coordinate[]];
 
 /** The point that a destination puts at the top left of the screen, in PDF user space. */
-function getTargetPoint([, type, ...values]: ExplicitDestination): { x?: Coordinate; y?: Coordinate } {
+function getTargetPoint([, type, ...values]: ExplicitDestination): {
+  x?: Coordinate;
+  y?: Coordinate;
+} {
   if (type.name === 'XYZ') return { x: values[0], y: values[1] };
   if (type.name === 'FitR') return { x: values[0], y: values[3] };
   return type.name.endsWith('H') ? { y: values[0] } : { x: values[0] };

@@ -45,12 +45,14 @@ function readSelection(viewer: PDFViewer): PdfSelection | null {
   const selection = document.getSelection();
   if (!selection || selection.isCollapsed) return null;
   const range = selection.getRangeAt(0);
-  const rectangles = Array.from(viewer.container.querySelectorAll('.textLayer')).flatMap((layer) => {
-    const pageNumber = Number(layer.parentElement?.dataset.pageNumber);
-    return mergeLineBoxes(listSelectedBoxes(range, layer)).map((box) =>
-      convertToPdfSpace(viewer, pageNumber, box),
-    );
-  });
+  const rectangles = Array.from(viewer.container.querySelectorAll('.textLayer')).flatMap(
+    (layer) => {
+      const pageNumber = Number(layer.parentElement?.dataset.pageNumber);
+      return mergeLineBoxes(listSelectedBoxes(range, layer)).map((box) =>
+        convertToPdfSpace(viewer, pageNumber, box),
+      );
+    },
+  );
   const text = normalizePdfText(selection.toString());
   return text && rectangles.length > 0 ? { text, rectangles } : null;
 }

@@ -25,9 +25,11 @@ export function FakePdfHost({ ref, onEvent }: PdfHostProps): ReactElement {
   }));
 
   return (
-<>
-<Text testID="pdf-host">{visibleText}</Text>
-{highlights.map(({ id }) => <View key={id} testID="pdf-highlight" />)}
-</>
-);
+    <>
+      <Text testID="pdf-host">{visibleText}</Text>
+      {highlights.map(({ id }) => (
+        <View key={id} testID="pdf-highlight" />
+      ))}
+    </>
+  );
 }

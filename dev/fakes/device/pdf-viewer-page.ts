@@ -8,7 +8,8 @@ const DEFAULT_DOCUMENT = {
   pageTexts: Array.from({ length: 12 }, (_, index) => `Text of page ${index + 1}`),
 };
 
-type FakePdf = ({ pageTexts: string[] } & Partial<PdfOutline>) | { failureReason: PdfFailureReason };
+type FakePdf =
+  ({ pageTexts: string[] } & Partial<PdfOutline>) | { failureReason: PdfFailureReason };
 
 /** The bytes of a file that the fake page opens as `document`. Any other file has 12 pages. */
 export function createFakePdf(document: FakePdf): Uint8Array {

@@ -63,6 +63,8 @@ export function createTestInstitute() {
     pageNumber: null,
     timeSeconds: 30,
     textFraction: null,
+    quotation: null,
+    highlight: null,
     createdAt: enrollment.appliedAt,
     updatedAt: enrollment.appliedAt,
   });

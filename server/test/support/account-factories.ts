@@ -38,7 +38,15 @@ async function insertStudyRecords(server, { course, modules: [module], student, 
     materialTitle,
     body: 'Add ease',
   });
-  await server.database.insert(checkboxStates).values({ userId: student.id, materialId, itemKey: 'press', isChecked: true, updatedAt: new Date() });
+  await server.database
+    .insert(checkboxStates)
+    .values({
+      userId: student.id,
+      materialId,
+      itemKey: 'press',
+      isChecked: true,
+      updatedAt: new Date(),
+    });
   await server.database
     .insert(materialPositions)
     .values({ userId: student.id, materialId, position: 0.5, viewedAt: new Date() });

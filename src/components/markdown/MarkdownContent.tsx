@@ -13,7 +13,11 @@ interface MarkdownContentProps extends Omit<MarkdownTextProps, 'content'> {
   images: ImageMetadata[];
 }
 
-export function MarkdownContent({ content, images, ...textProps }: MarkdownContentProps): ReactElement {
+export function MarkdownContent({
+  content,
+  images,
+  ...textProps
+}: MarkdownContentProps): ReactElement {
   const { textScale } = textProps;
   switch (content.type) {
     case 'text':

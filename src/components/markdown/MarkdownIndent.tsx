@@ -49,7 +49,12 @@ export function MarkdownIndent({
         </Text>
       )}
       {isStart && checkbox && (
-        <MarkdownCheckbox checkbox={checkbox} checklist={checklist} label={label} textScale={textScale} />
+        <MarkdownCheckbox
+          checkbox={checkbox}
+          checklist={checklist}
+          label={label}
+          textScale={textScale}
+        />
       )}
     </View>
   );

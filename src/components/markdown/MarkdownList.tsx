@@ -6,7 +6,10 @@ import type { Block } from './markdown-blocks';
 import { MarkdownBlock, type MarkdownBlockProps } from './MarkdownBlock';
 import type { ImageMetadata } from './MarkdownImage';
 
-interface MarkdownListProps extends Omit<FlashListProps<Block>, 'data' | 'renderItem'>, Pick<MarkdownBlockProps, 'checklist' | 'onSelectBlock'> {
+interface MarkdownListProps
+  extends
+    Omit<FlashListProps<Block>, 'data' | 'renderItem'>,
+    Pick<MarkdownBlockProps, 'checklist' | 'onSelectBlock'> {
   ref?: Ref<FlashListRef<Block>>;
   /** The result of `parseMarkdown`. */
   blocks: Block[];
@@ -33,7 +36,14 @@ export function MarkdownList({
   const scrollProps = useScrollProps();
   const renderBlock = useCallback(
     ({ item }: { item: Block }) => (
-      <MarkdownBlock block={item} images={images} textScale={textScale} checklist={checklist} isHighlighted={highlightedBlocks?.has(item)} onSelectBlock={onSelectBlock} />
+      <MarkdownBlock
+        block={item}
+        images={images}
+        textScale={textScale}
+        checklist={checklist}
+        isHighlighted={highlightedBlocks?.has(item)}
+        onSelectBlock={onSelectBlock}
+      />
     ),
     [images, textScale, checklist, highlightedBlocks, onSelectBlock],
   );

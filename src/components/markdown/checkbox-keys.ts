@@ -37,7 +37,9 @@ export function listCheckboxKeys(blocks: Block[]): string[] {
     const scopedText = `${text}\n${uniqueText}`;
     // The server trims a key, and an item can be empty.
     keys[checkbox.index] =
-      textCounts.get(text) === 1 ? text : `${scopedText}\n${incrementCount(keyCounts, scopedText)}`.trim();
+      textCounts.get(text) === 1
+        ? text
+        : `${scopedText}\n${incrementCount(keyCounts, scopedText)}`.trim();
   }
   return keys;
 }

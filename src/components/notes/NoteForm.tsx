@@ -32,7 +32,14 @@ interface NoteFormProps {
   onClose(): void;
 }
 
-export function NoteForm({ title, anchor, quotation, draft, onSave, onClose }: NoteFormProps): ReactElement {
+export function NoteForm({
+  title,
+  anchor,
+  quotation,
+  draft,
+  onSave,
+  onClose,
+}: NoteFormProps): ReactElement {
   const { t } = useTranslation();
   const { form, restoredDraft, getBaseValues, clearDraft } = draft;
   const isChanged = useWatch({

@@ -28,7 +28,9 @@ export function FindBar({ state, pageLabels, onGoToMatch }: FindBarProps): React
         </Text>
         {(hasMatches || state.status === 'noText' || state.status === 'notHighlighted') && (
           <Text variant="caption" color="muted-foreground">
-            {hasMatches ? t('pdf.find.matchPage', { pageLabel: getPageLabel(pageLabels, state.pageNumber) }) : t(`pdf.find.${state.status}Description`)}
+            {hasMatches
+              ? t('pdf.find.matchPage', { pageLabel: getPageLabel(pageLabels, state.pageNumber) })
+              : t(`pdf.find.${state.status}Description`)}
           </Text>
         )}
       </View>

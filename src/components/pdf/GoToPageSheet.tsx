@@ -12,7 +12,12 @@ interface PageNumberFormProps {
   onClose(): void;
 }
 
-function PageNumberForm({ pageCount, pageLabels, onGoToPage, onClose }: PageNumberFormProps): ReactElement {
+function PageNumberForm({
+  pageCount,
+  pageLabels,
+  onGoToPage,
+  onClose,
+}: PageNumberFormProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);

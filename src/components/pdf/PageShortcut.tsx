@@ -22,14 +22,20 @@ interface PageShortcutProps {
 }
 
 /** A button that floats over the pages: the way back from a jump, or else the way out at the end. */
-export function PageShortcut({ viewer, exitAction, bottom }: PageShortcutProps): ReactElement | null {
+export function PageShortcut({
+  viewer,
+  exitAction,
+  bottom,
+}: PageShortcutProps): ReactElement | null {
   const { t } = useTranslation();
   const { document, outline, pageNumber } = viewer;
   const origin = viewer.jumpOrigins.at(-1);
   const isLastPage = document.status === 'open' && pageNumber === document.pageCount;
   const returnAction = origin && {
     icon: Undo2,
-    label: t('pdf.returnToPage', { pageLabel: getPageLabel(outline.pageLabels, origin.pageNumber) }),
+    label: t('pdf.returnToPage', {
+      pageLabel: getPageLabel(outline.pageLabels, origin.pageNumber),
+    }),
     onPress: viewer.returnFromJump,
   };
   const action = returnAction ?? (isLastPage ? exitAction : undefined);

@@ -107,7 +107,9 @@ export function PdfReader({
           pageLabels={outline.pageLabels}
           onGoToPage={viewer.goToPage}
         />
-        {document.pageCount > 1 && <ContentsButton viewer={viewer} pageCount={document.pageCount} />}
+        {document.pageCount > 1 && (
+          <ContentsButton viewer={viewer} pageCount={document.pageCount} />
+        )}
         {barControls}
       </>
     ) : null;

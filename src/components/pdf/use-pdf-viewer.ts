@@ -80,7 +80,10 @@ export function usePdfViewer(
 
   useEffect(() => {
     if (status !== 'loading') return undefined;
-    const timer = setTimeout(() => dispatch({ type: 'failed', reason: 'unknown' }), OPEN_TIMEOUT_MS);
+    const timer = setTimeout(
+      () => dispatch({ type: 'failed', reason: 'unknown' }),
+      OPEN_TIMEOUT_MS,
+    );
     return () => clearTimeout(timer);
   }, [status]);
 

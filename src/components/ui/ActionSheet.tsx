@@ -23,7 +23,13 @@ interface ActionSheetProps {
 }
 
 /** A menu. It closes before it runs the chosen action. */
-export function ActionSheet({ isOpen, onClose, title, actions, children }: ActionSheetProps): ReactElement {
+export function ActionSheet({
+  isOpen,
+  onClose,
+  title,
+  actions,
+  children,
+}: ActionSheetProps): ReactElement {
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={title}>
       {children}

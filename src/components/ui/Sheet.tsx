@@ -74,7 +74,14 @@ const RetainedContent = memo(
   (_previousProps, nextProps) => !nextProps.isOpen,
 );
 
-function SheetPanel({ isOpen, onClose, title, isTitleHidden, isFullHeight, children }: SheetProps): ReactElement {
+function SheetPanel({
+  isOpen,
+  onClose,
+  title,
+  isTitleHidden,
+  isFullHeight,
+  children,
+}: SheetProps): ReactElement {
   const sheetRef = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const ContentView = isFullHeight ? FullHeightSheetView : SheetScrollView;

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import { compareNotes, describeNoteAnchor, selectMaterialNotes } from '@/domain/note-anchor';
+import { getNoteText } from '@/domain/note-passage';
 import { joinDetails } from '@/lib/join-details';
 import type { CourseContent, Note } from '@/services/generated/api';
 
@@ -39,7 +40,8 @@ export function formatNotesAsText(courseTitle: string, groups: NoteGroup[]): str
   const paragraphs = groups.flatMap(({ title, notes }) => [
     title.toUpperCase(),
     ...notes.map(
-      (note) => `${joinDetails([note.materialTitle, describeNoteAnchor(note)])}\n${note.body}`,
+      (note) =>
+        `${joinDetails([note.materialTitle, describeNoteAnchor(note)])}\n${getNoteText(note)}`,
     ),
   ]);
   return [t('notes.shareHeading', { title: courseTitle }), ...paragraphs].join('\n\n');

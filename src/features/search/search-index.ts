@@ -1,3 +1,4 @@
+import { getNoteText } from '@/domain/note-passage';
 import { foldText } from '@/domain/text-folding';
 import type { ContentModule, CourseContent, Material, Note } from '@/services/generated/api';
 import { extractLessonText } from './lesson-text';
@@ -79,7 +80,9 @@ export async function buildSearchIndex(
 
   for (const { course } of contents) {
     for (const note of notes.filter(({ courseId }) => courseId === course.id)) {
-      entries.push(createEntry('', note.body, { kind: 'note', note, courseTitle: course.title }));
+      entries.push(
+        createEntry('', getNoteText(note), { kind: 'note', note, courseTitle: course.title }),
+      );
     }
   }
   return entries;

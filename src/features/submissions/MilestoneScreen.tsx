@@ -7,6 +7,7 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useScrollProps } from '@/components/layout/use-scroll-props';
 import { MarkdownList } from '@/components/markdown/MarkdownList';
 import { parseLesson } from '@/components/markdown/parse-lesson';
+import { useChecklist } from '@/components/markdown/use-checklist';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import type { SavedQuery } from '@/queries/core/use-saved-query';
 import { useOwnSubmissions } from '@/queries/submissions/submissions';
@@ -21,11 +22,12 @@ function MilestoneDetails({
   ...props
 }: MilestoneProps & { query: SavedQuery<unknown> }): ReactElement {
   const { content, milestone } = props;
-  const { title, instructions } = milestone;
+  const { id, courseId, title, instructions } = milestone;
   const { t } = useTranslation();
   const submissionsQuery = useOwnSubmissions();
   const versions = useMilestoneVersions(milestone.id);
   const blocks = useMemo(() => parseLesson(title, instructions ?? ''), [title, instructions]);
+  const checklist = useChecklist({ resource: 'milestones', id, courseId, title }, blocks);
   const refetchQueries = (): Promise<unknown> =>
     Promise.all([query.refetch(), content.enrollment && submissionsQuery.refetch()]);
   const { refreshControl } = useScrollProps(refetchQueries);
@@ -40,6 +42,7 @@ function MilestoneDetails({
         key={versions.nextVersion}
         blocks={blocks}
         images={milestone.images}
+        checklist={checklist}
         refreshControl={refreshControl}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={

@@ -34,7 +34,8 @@ export const checklistRoutes = [
   }),
   defineRoute({
     operationId: 'saveMilestoneCheckboxState',
-    summary: "Check or uncheck an item of a milestone's instructions, unless a later change is saved",
+    summary:
+      "Check or uncheck an item of a milestone's instructions, unless a later change is saved",
     method: 'put',
     path: '/milestones/:id/checkbox-state',
     access: 'student',

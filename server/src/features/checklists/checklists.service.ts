@@ -6,7 +6,13 @@ import { checkboxStates } from '../../db/schema/study.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireRecord } from '../../http/api-error.ts';
 import { resolveEditTime } from '../../http/edit-time.ts';
-import { buildPage, NIL_ID, parseCursor, type Page, type PageQuery } from '../../http/pagination.ts';
+import {
+  buildPage,
+  NIL_ID,
+  parseCursor,
+  type Page,
+  type PageQuery,
+} from '../../http/pagination.ts';
 import { assertCourseAccess } from '../course-access/course-access.ts';
 import { MAX_CHECKBOX_STATE_COUNT } from './checklists.rules.ts';
 import {

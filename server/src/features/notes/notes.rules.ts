@@ -27,7 +27,10 @@ export interface PdfHighlight {
 }
 
 /** A note with a `quotation` is a highlight, and needs no body. */
-export function validateNoteBody(body: string, quotation?: string | null): 'required' | 'too_big' | undefined {
+export function validateNoteBody(
+  body: string,
+  quotation?: string | null,
+): 'required' | 'too_big' | undefined {
   if (!quotation && isBlank(body)) return 'required';
   return countCharacters(body.trim()) > NOTE_LIMITS.body.max ? 'too_big' : undefined;
 }

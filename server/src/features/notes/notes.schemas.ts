@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { createListSchema, createOptionalTextSchema, createTextSchema, idSchema, timestampSchema } from '../../http/common.schemas.ts';
+import {
+  createListSchema,
+  createOptionalTextSchema,
+  createTextSchema,
+  idSchema,
+  timestampSchema,
+} from '../../http/common.schemas.ts';
 import { expectedValuesShape } from '../../http/conflict.schemas.ts';
 import { editTimeSchema } from '../../http/edit-time.ts';
 import { createLimitSchema, pageQuerySchema } from '../../http/pagination.ts';

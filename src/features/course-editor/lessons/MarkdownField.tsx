@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 import { FormTextField } from '@/components/forms/FormTextField';
-import { MONOSPACE_FONT } from '@/components/markdown/MarkdownSpans';
 import { describeErrorCode } from '@/lib/error-messages';
 import { isRefusedUpload } from '@/offline/uploads/upload';
 import { useSession } from '@/session/session-context';
@@ -58,9 +57,7 @@ export function MarkdownField({
         }}
         multiline
         scrollEnabled={false}
-        className="min-h-[280px] px-3.5 text-caption leading-[1.25rem]"
-        // Keeps the columns of a Markdown table aligned.
-        style={{ fontFamily: MONOSPACE_FONT }}
+        className="min-h-[280px] leading-[1.625rem]"
         {...bodyProps}
       />
       <ImageUploads form={form} />

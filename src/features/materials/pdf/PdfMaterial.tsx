@@ -31,7 +31,9 @@ export function PdfMaterial({
   const file = useMaterialFile(module.courseId, material);
   const { path, fileKey, startDownload } = file;
   const passageActions = usePassageActions(noteTarget);
-  const highlightProps = usePdfHighlights(material.id, fileKey, (note) => passageActions.setNoteMenu({ note, step: 'actions' }));
+  const highlightProps = usePdfHighlights(material.id, fileKey, (note) =>
+    passageActions.setNoteMenu({ note, step: 'actions' }),
+  );
   const nextMaterial = findNextMaterial(module, material);
   useEffect(startDownload, [startDownload]);
 
@@ -49,30 +51,37 @@ export function PdfMaterial({
 
   return (
     <>
-    <PdfReader
-      ref={ref}
-      path={path}
-      title={material.title}
-      subtitle={t('pdf.savedOnPhone')}
-      startPageNumber={startPosition}
-      startQuery={startQuery}
-      onPageChange={onPositionChange}
-      onLookup={onLookup}
-      {...highlightProps}
-      notice={file.isOutdated && <OutdatedCopyNotice file={file} />}
-      barControls={noteTarget && <NotesButton target={noteTarget} />}
-      exitAction={{
-        label: nextMaterial ? t('pdf.nextMaterial', { title: nextMaterial.title }) : t('materials.backToModule'),
-        icon: LogOut,
-        onPress: onNext,
-      }}
-      renderSelectionBar={(selection, clearSelection) =>
-        noteTarget && (
-          <SelectionBar selection={selection} fileKey={fileKey} actions={passageActions} onClearSelection={clearSelection} />
-        )
-      }
-    />
-    {noteTarget && <PassageSheets target={noteTarget} actions={passageActions} />}
+      <PdfReader
+        ref={ref}
+        path={path}
+        title={material.title}
+        subtitle={t('pdf.savedOnPhone')}
+        startPageNumber={startPosition}
+        startQuery={startQuery}
+        onPageChange={onPositionChange}
+        onLookup={onLookup}
+        {...highlightProps}
+        notice={file.isOutdated && <OutdatedCopyNotice file={file} />}
+        barControls={noteTarget && <NotesButton target={noteTarget} />}
+        exitAction={{
+          label: nextMaterial
+            ? t('pdf.nextMaterial', { title: nextMaterial.title })
+            : t('materials.backToModule'),
+          icon: LogOut,
+          onPress: onNext,
+        }}
+        renderSelectionBar={(selection, clearSelection) =>
+          noteTarget && (
+            <SelectionBar
+              selection={selection}
+              fileKey={fileKey}
+              actions={passageActions}
+              onClearSelection={clearSelection}
+            />
+          )
+        }
+      />
+      {noteTarget && <PassageSheets target={noteTarget} actions={passageActions} />}
     </>
   );
 }

@@ -16,7 +16,12 @@ interface ParagraphMenuProps {
   onClose(): void;
 }
 
-export function ParagraphMenu({ passage, note, actions, onClose }: ParagraphMenuProps): ReactElement {
+export function ParagraphMenu({
+  passage,
+  note,
+  actions,
+  onClose,
+}: ParagraphMenuProps): ReactElement {
   const { t } = useTranslation();
   const noteActions = useNoteActions(note, actions.setNoteMenu);
   const names: PassageActionName[] = note ? ['copy'] : ['highlight', 'note', 'copy'];
