@@ -37,7 +37,7 @@ async function renderFeedback(params = {}) {
 it('shows the grade with its author', async () => {
   await renderFeedback();
 
-  expect(screen.getByLabelText('Grade B')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Grade: B')).toBeOnTheScreen();
   expect(screen.getByText('Graded by Ines Duarte · Version 1')).toBeOnTheScreen();
 });
 
