@@ -33,7 +33,11 @@ test('new submission', async ({ page, phone, server, demoStudent }) => {
   await pressButton(page, 'Hand in work');
   await page.getByRole('checkbox').nth(0).click();
   await page.getByRole('checkbox').nth(3).click();
-  await fillField(page, 'Note for your tutor (optional)', 'The hem dropped 3 cm on the left overnight.');
+  await fillField(
+    page,
+    'Note for your tutor (optional)',
+    'The hem dropped 3 cm on the left overnight.',
+  );
   await captureScreen(page, 'submission-form');
 
   await phone.setNetwork('offline');

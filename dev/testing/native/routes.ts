@@ -16,7 +16,7 @@ function listVisitorRoutes({ courseId }) {
   ];
 }
 
-function listStudentRoutes({ courseId, moduleId, materials, project }) {
+function listStudentRoutes({ courseId, moduleId, materials, project, submission }) {
   const projectId = project.id;
   const [photo, pdf] = project.items;
   return [
@@ -30,6 +30,9 @@ function listStudentRoutes({ courseId, moduleId, materials, project }) {
     ['Downloads'],
     ['CourseDownloads', { courseId }],
     ['Schedule'],
+    ['Milestone', { courseId, milestoneId: submission.milestoneId }],
+    ['NewSubmission', { courseId, milestoneId: submission.milestoneId }],
+    ['Feedback', { submissionId: submission.id }],
     ['Grades'],
     ['Search'],
     ['NewProject', {}],

@@ -1,14 +1,20 @@
 import { t } from 'i18next';
 import { useStore } from 'zustand';
 import { useIsOnline } from '@/hooks/use-is-online';
-import type { UnsentSubmission } from '@/queries/submissions/unsent-submissions';
+import { describeErrorCode } from '@/lib/error-messages';
+import {
+  isRefusedSubmission,
+  type UnsentSubmission,
+} from '@/queries/submissions/unsent-submissions';
 import { useSession } from '@/session/session-context';
 
-export type DeliveryStage = 'offline' | 'uploading' | 'sending' | 'delayed' | 'failed';
+type DeliveryStage = 'offline' | 'uploading' | 'sending' | 'delayed' | 'interrupted' | 'refused';
 
 interface DeliveryState {
   stage: DeliveryStage;
   label: string;
+  tone: 'warning' | 'danger';
+  errorMessage: string | null;
   /** The share of the submission's files that the server has. */
   percent: number;
 }
@@ -28,8 +34,9 @@ export function useDeliveryState(edit: UnsentSubmission): DeliveryState {
   const sentCount = itemCount - unsentKeys.length;
 
   function getStage(): DeliveryStage {
-    if (edit.errorCode) return 'failed';
+    if (isRefusedSubmission(edit)) return 'refused';
     if (!isOnline) return 'offline';
+    if (edit.errorCode) return 'interrupted';
     if (edit.isUploading) return 'uploading';
     return isSending ? 'sending' : 'delayed';
   }
@@ -38,6 +45,8 @@ export function useDeliveryState(edit: UnsentSubmission): DeliveryState {
   return {
     stage,
     label: t(`submissions.delivery.${stage}`, { position: sentCount + 1, itemCount }),
+    tone: stage === 'refused' ? 'danger' : 'warning',
+    errorMessage: edit.errorCode && stage !== 'offline' ? describeErrorCode(edit.errorCode) : null,
     percent: Math.floor(((sentCount + activeFraction) * 100) / itemCount),
   };
 }

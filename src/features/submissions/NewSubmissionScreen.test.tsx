@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestProject } from '@dev/testing/project-factories';
 import { addWork } from '@dev/testing/project-screens';
+import { refreshQueries } from '@dev/testing/refresh-queries';
 import { renderApp } from '@dev/testing/render-app';
 import { createSubmittingStudent, selectItems, submitItems } from '@dev/testing/submitting-student';
 import { doubleTapButton, fillField, pressButtons } from '@dev/testing/user-actions';
@@ -175,6 +176,15 @@ describe('after a refusal', () => {
   });
 
   it('still shows the note', () => {
+    expect(screen.getByText('The hem dropped.')).toBeOnTheScreen();
+  });
+
+  it('still shows the note once the milestone is gone', async () => {
+    api.database.milestones.deleteRow(route.params.milestoneId);
+
+    await refreshQueries();
+
+    await screen.findByText('This milestone has been removed');
     expect(screen.getByText('The hem dropped.')).toBeOnTheScreen();
   });
 

@@ -1,5 +1,6 @@
 import { useOwnSubmissions } from '@/queries/submissions/submissions';
 import {
+  isRefusedSubmission,
   useUnsentSubmissions,
   type UnsentSubmission,
 } from '@/queries/submissions/unsent-submissions';
@@ -19,6 +20,6 @@ export function useMilestoneVersions(milestoneId: string): MilestoneVersions {
   const receivedVersions = (useOwnSubmissions().data ?? [])
     .filter((submission) => submission.milestoneId === milestoneId)
     .filter(({ id }) => !unsentEdits.some(({ recordId }) => recordId === id));
-  const pendingCount = unsentEdits.filter(({ errorCode }) => !errorCode).length;
+  const pendingCount = unsentEdits.filter((edit) => !isRefusedSubmission(edit)).length;
   return { unsentEdits, receivedVersions, nextVersion: receivedVersions.length + pendingCount + 1 };
 }

@@ -1,9 +1,15 @@
+import { isTransientErrorCode } from '@/lib/app-error';
 import type { UnsentMutation } from '@/offline/mutations/mutation';
 import { useUnsentEdits } from '../core/use-mutation-queue';
 import { createSubmission, type SubmissionCreation } from './create-submission.mutations';
 
 export interface UnsentSubmission extends UnsentMutation {
   payload: SubmissionCreation;
+}
+
+/** False after a transient failure, when sending `edit` again keeps its `submittedAt`. */
+export function isRefusedSubmission({ errorCode }: UnsentSubmission): boolean {
+  return errorCode !== null && !isTransientErrorCode(errorCode);
 }
 
 /** The queued and the refused submissions, newest first. */

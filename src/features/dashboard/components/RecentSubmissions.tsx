@@ -8,7 +8,6 @@ import { describeReceipt, describeReview } from '@/components/submissions/submis
 import { useDeliveryState } from '@/components/submissions/use-delivery-state';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { useSeenRecords } from '@/hooks/use-seen-records';
-import { describeErrorCode } from '@/lib/error-messages';
 import { useOwnSubmissions } from '@/queries/submissions/submissions';
 import {
   useUnsentSubmissions,
@@ -36,22 +35,15 @@ function SubmissionCover({ items: [item] }: { items: SubmissionItem[] }): ReactE
 function UnsentRow({ edit }: { edit: UnsentSubmission }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { label } = useDeliveryState(edit);
-  const {
-    errorCode,
-    payload: { courseId, milestoneId, milestoneTitle, items },
-  } = edit;
+  const { label, tone, errorMessage } = useDeliveryState(edit);
+  const { courseId, milestoneId, milestoneTitle, items } = edit.payload;
   return (
     <StatusRow
       leading={<SubmissionCover items={items} />}
       status={label}
-      tone={errorCode ? 'danger' : 'warning'}
+      tone={tone}
       title={milestoneTitle}
-      detail={
-        errorCode
-          ? describeErrorCode(errorCode)
-          : t('submissions.itemCount', { count: items.length })
-      }
+      detail={errorMessage ?? t('submissions.itemCount', { count: items.length })}
       onPress={() => navigation.navigate('Milestone', { courseId, milestoneId })}
     />
   );

@@ -51,13 +51,19 @@ export function FeedbackList({
   const { visibleVersions, thread } = context.selection;
   const scrollProps = useScrollProps(query.refetch);
   const listRef = useRef<FlashListRef<FeedbackRow>>(null);
+  const scrolledIndexRef = useRef(-1);
   const [isLoaded, setIsLoaded] = useState(false);
   const rows = visibleVersions.flatMap(listFeedbackRows);
-  const index = thread ? rows.findIndex((row) => row.thread?.root.id === thread.root.id) : -1;
+  const index = rows.findIndex((row) => thread && row.thread?.root.id === thread.root.id);
+  const replyCount = thread?.replies.length;
 
   useEffect(() => {
-    if (isLoaded && index >= 0) void listRef.current?.scrollToIndex({ index, animated: true });
-  }, [isLoaded, index]);
+    if (!isLoaded) return;
+    // A newly selected thread shows its start, and one with a new reply its end.
+    const viewPosition = index === scrolledIndexRef.current ? 1 : 0;
+    scrolledIndexRef.current = index;
+    if (index >= 0) void listRef.current?.scrollToIndex({ index, animated: true, viewPosition });
+  }, [isLoaded, index, replyCount]);
 
   return (
     <FlashList

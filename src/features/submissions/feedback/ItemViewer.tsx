@@ -1,7 +1,6 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { View } from 'react-native';
 import { listAnnotations } from '@/components/annotations/annotations';
 import { VersionComparison } from '@/components/annotations/VersionComparison';
 import { ZoomableAnnotatedImage } from '@/components/annotations/ZoomableAnnotatedImage';
@@ -10,9 +9,7 @@ import type { Submission } from '@/services/generated/api';
 import { ItemSelector } from './ItemSelector';
 import { OpenPdfButton } from './OpenPdfButton';
 import type { FeedbackSelection } from './use-feedback-selection';
-
-/** Of the height that the keyboard leaves. */
-const IMAGE_HEIGHT_FRACTION = 0.37;
+import { useViewerHeight } from './use-viewer-height';
 
 function keepOnlyItem(submission: Submission, index: number): Submission {
   const item = submission.items[index];
@@ -22,8 +19,7 @@ function keepOnlyItem(submission: Submission, index: number): Submission {
 /** The selected item with its annotations: zoomable, or beside the compared version's. */
 export function ItemViewer({ selection }: { selection: FeedbackSelection }): ReactElement {
   const { version, visibleVersions, thread, itemIndex, toggleThread, selectItem } = selection;
-  const keyboardHeight = useKeyboardState((state) => state.height);
-  const height = (useWindowDimensions().height - keyboardHeight) * IMAGE_HEIGHT_FRACTION;
+  const height = useViewerHeight(version.items);
   const [newerVersion, olderVersion] = visibleVersions;
   const item = version.items[itemIndex];
   const markerProps = { selectedId: thread?.root.id, onSelect: toggleThread };

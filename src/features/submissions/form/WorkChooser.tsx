@@ -19,7 +19,7 @@ interface WorkChooserProps {
   onToggle(itemId: string): void;
 }
 
-/** A grid of one project's items, after a tile that adds more. */
+/** A grid of one project's items from last to first, so that an added item is beside the Add tile. */
 export function WorkChooser({
   items,
   selectedItems,
@@ -45,20 +45,22 @@ export function WorkChooser({
           {t('projects.work.add')}
         </Text>
       </SpringPressable>
-      {items.map((item, index) => (
-        <PickerTile
-          key={item.id}
-          item={item}
-          label={getWorkLabel(item, index)}
-          selectionIndex={selectedItems.indexOf(item)}
-          onToggle={() => onToggle(item.id)}
-        />
-      ))}
       {picker.preparingFiles.map((file) => (
         <View key={file.uri} className="w-1/3 p-1">
           <PreparingTile file={file} />
         </View>
       ))}
+      {items
+        .map((item, index) => (
+          <PickerTile
+            key={item.id}
+            item={item}
+            label={getWorkLabel(item, index)}
+            selectionIndex={selectedItems.indexOf(item)}
+            onToggle={() => onToggle(item.id)}
+          />
+        ))
+        .reverse()}
       {items.length + picker.preparingCount === 0 && (
         <Text color="muted-foreground" className="w-2/3 self-center px-3">
           {t('submissions.form.emptyHint')}

@@ -8,6 +8,7 @@ import { useToast } from '@/hooks/use-toast';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import { useDashboard } from '@/queries/dashboard/dashboard';
 import { createSubmission } from '@/queries/submissions/create-submission.mutations';
+import { isRefusedSubmission } from '@/queries/submissions/unsent-submissions';
 import type { Project, WorkItem } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
 import { SUBMISSION_LIMITS } from '@server/features/submissions/submissions.rules';
@@ -44,11 +45,11 @@ export function useSubmissionForm(
   const itemsById = new Map(projects.flatMap(({ items }) => items).map((item) => [item.id, item]));
   const findItems = (ids: string[]): WorkItem[] => ids.flatMap((id) => itemsById.get(id) ?? []);
 
-  const failedEdit = unsentEdits.find(({ errorCode }) => errorCode);
-  const failedItems = findItems(failedEdit?.payload.sourceIds ?? []);
+  const refusedEdit = unsentEdits.find(isRefusedSubmission);
+  const refusedItems = findItems(refusedEdit?.payload.sourceIds ?? []);
   const draftForm = useDraftForm<SubmissionValues>(`new-submission/${milestone.id}`, {
-    itemIds: failedItems.map(({ id }) => id),
-    note: failedEdit?.payload.note ?? '',
+    itemIds: refusedItems.map(({ id }) => id),
+    note: refusedEdit?.payload.note ?? '',
   });
   const { form } = draftForm;
   const selectedItems = findItems(useWatch({ control: form.control, name: 'itemIds' }));
@@ -82,8 +83,8 @@ export function useSubmissionForm(
     const params = { courseId: milestone.courseId, milestoneId: milestone.id };
     navigation.dispatch(StackActions.popTo('Milestone', params));
     // A refused submission stays while it holds the only copy of a deleted item.
-    if (failedEdit?.fileKeys.length === failedItems.length)
-      await mutationQueue.discardMutation(failedEdit);
+    if (refusedEdit?.fileKeys.length === refusedItems.length)
+      await mutationQueue.discardMutation(refusedEdit);
   });
 
   return { ...draftForm, version, selectedItems, toggleItem, appendItem, submitAction };

@@ -13,7 +13,6 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { describeErrorCode } from '@/lib/error-messages';
 import type { UnsentSubmission } from '@/queries/submissions/unsent-submissions';
 import { SubmissionNote } from '../SubmissionNote';
 import { ItemStrip } from './ItemStrip';
@@ -23,30 +22,32 @@ const STAGE_ICONS = {
   uploading: CloudUpload,
   sending: CloudUpload,
   delayed: Clock,
-  failed: CircleAlert,
+  interrupted: CircleAlert,
+  refused: CircleAlert,
 };
 
 /** A submission that the server does not have yet, or has refused. */
 export function DeliveryCard({ edit }: { edit: UnsentSubmission }): ReactElement {
   const { t } = useTranslation();
-  const { stage, label, percent } = useDeliveryState(edit);
+  const { stage, label, tone, errorMessage, percent } = useDeliveryState(edit);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { errorCode, payload } = edit;
+  const { payload } = edit;
+  const isRefused = stage === 'refused';
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        <IconTile icon={STAGE_ICONS[stage]} tone={errorCode ? 'danger' : 'warning'} />
+        <IconTile icon={STAGE_ICONS[stage]} tone={tone} />
         <View className="flex-1 gap-0.5">
           <Text variant="label" aria-live="polite">
             {label}
           </Text>
-          {errorCode && (
+          {errorMessage !== null && (
             <Text role="alert" variant="caption" color="danger">
-              {describeErrorCode(errorCode)}
+              {errorMessage}
             </Text>
           )}
           <Text variant="caption" color="muted-foreground">
-            {errorCode
+            {isRefused
               ? t('submissions.delivery.kept')
               : t('submissions.delivery.timeRecorded', {
                   time: formatTimestamp(payload.submittedAt),
@@ -57,7 +58,7 @@ export function DeliveryCard({ edit }: { edit: UnsentSubmission }): ReactElement
       {stage === 'uploading' && <ProgressBar percent={percent} label={label} />}
       <ItemStrip items={payload.items} />
       <SubmissionNote note={payload.note} />
-      {errorCode && (
+      {isRefused && (
         <Button
           variant="tinted"
           size="small"

@@ -9,7 +9,9 @@ import { useMilestoneToggle } from '@/components/milestones/use-milestone-toggle
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { describeErrorCode } from '@/lib/error-messages';
+import { isRefusedSubmission } from '@/queries/submissions/unsent-submissions';
 import type { StudentMilestone } from '@/services/generated/api';
+import { useSession } from '@/session/session-context';
 import { SUBMISSION_LIMITS } from '@server/features/submissions/submissions.rules';
 import type { MilestoneVersions } from '../use-milestone-versions';
 
@@ -25,10 +27,21 @@ export function MilestoneBar({
 }: MilestoneBarProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { mutationQueue } = useSession();
   const toggleCompletion = useMilestoneToggle(milestone);
   const { id: milestoneId, courseId, moduleId, completedAt, requiresSubmission } = milestone;
+  const interruptedEdit = unsentEdits.findLast(
+    (edit) => edit.errorCode && !isRefusedSubmission(edit),
+  );
 
   function getButtonProps(): ButtonProps {
+    if (interruptedEdit) {
+      return {
+        icon: Send,
+        label: t('submissions.delivery.resend'),
+        onPress: () => mutationQueue.retryMutation(interruptedEdit),
+      };
+    }
     if (requiresSubmission) {
       const isRevisionDue = unsentEdits.length === 0 && receivedVersions[0]?.isRevisionRequested;
       return {
@@ -56,7 +69,7 @@ export function MilestoneBar({
 
   return (
     <BottomBar>
-      {nextVersion > SUBMISSION_LIMITS.versionCount.max ? (
+      {!interruptedEdit && nextVersion > SUBMISSION_LIMITS.versionCount.max ? (
         <Notice tone="neutral" message={describeErrorCode('version_limit_reached')} />
       ) : (
         <Button {...getButtonProps()} />

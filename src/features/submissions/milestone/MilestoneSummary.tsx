@@ -10,6 +10,7 @@ import { SyncMark } from '@/components/sync/SyncMark';
 import { Badge } from '@/components/ui/Badge';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
+import { isRefusedSubmission } from '@/queries/submissions/unsent-submissions';
 import type { StudentMilestone } from '@/services/generated/api';
 import type { MilestoneProps } from '../MilestoneLoader';
 import type { MilestoneVersions } from '../use-milestone-versions';
@@ -29,8 +30,8 @@ function getStudentStatus(
   { completedAt }: StudentMilestone,
   { unsentEdits, receivedVersions: [latest] }: MilestoneVersions,
 ): keyof typeof STATUS_TONES {
-  if (unsentEdits.length > 0) return 'unsent';
-  if (!latest) return completedAt ? 'submitted' : 'missing';
+  if (!unsentEdits.every(isRefusedSubmission)) return 'unsent';
+  if (!latest) return completedAt && unsentEdits.length === 0 ? 'submitted' : 'missing';
   if (latest.returnedAt) return latest.isRevisionRequested ? 'revisionRequested' : 'returned';
   return latest.isLate ? 'late' : 'submitted';
 }

@@ -1,0 +1,22 @@
+import { useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { getAspectRatio } from '@/components/projects/displayed-work';
+import type { SubmissionItem } from '@/services/generated/api';
+
+const SCREEN_MARGINS_WIDTH = 40;
+const SELECTOR_WIDTH = 56;
+/** For the header, the version tabs, the first comments and the reply bar. */
+const RESERVED_HEIGHT = 476;
+const MIN_HEIGHT_FRACTION = 0.31;
+
+/** The height at which the tallest of `items` fills the viewer, as far as the screen has room. */
+export function useViewerHeight(items: SubmissionItem[]): number {
+  const { width, height } = useWindowDimensions();
+  const visibleHeight = height - useKeyboardState((keyboard) => keyboard.height);
+  const viewerWidth = width - SCREEN_MARGINS_WIDTH - (items.length > 1 ? SELECTOR_WIDTH : 0);
+  const fullHeight = viewerWidth / Math.min(...items.map(getAspectRatio));
+  return Math.max(
+    visibleHeight * MIN_HEIGHT_FRACTION,
+    Math.min(fullHeight, visibleHeight - RESERVED_HEIGHT),
+  );
+}
