@@ -64,7 +64,7 @@ test('enrollment queue with a long name and refused decisions', async ({ page, p
 
   await phone.setNetwork('offline');
   await page
-    .getByRole('button', { name: /^Approve/ })
+    .getByRole('button', { name: /^Approve (?!all)/ })
     .first()
     .click();
   await captureScreen(page, 'applications-offline');

@@ -7,6 +7,8 @@ import { createSignInErrorSender } from './features/auth/sign-in-errors.ts';
 import { sendTokenError } from './features/auth/token-errors.ts';
 import { UNSUBSCRIBE_PAGE_PATH } from './features/notifications/notifications.rules.ts';
 import { createUnsubscribePageErrorSender } from './features/notifications/unsubscribe-page.ts';
+import { createInvitationPageErrorSender } from './features/invitations/invitation-page.ts';
+import { INVITATION_PAGE_PATH } from './features/invitations/invitations.rules.ts';
 import { createCoursePageErrorSender } from './features/pages/course-page.ts';
 import { createDeletionPageErrorSender } from './features/pages/deletion-page.ts';
 import { COURSE_PAGES_PATH, DELETION_PAGE_PATH } from './features/pages/pages.rules.ts';
@@ -70,6 +72,10 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(
     UNSUBSCRIBE_PAGE_PATH,
     createErrorHandler(logger, createUnsubscribePageErrorSender(config)),
+  );
+  app.use(
+    INVITATION_PAGE_PATH,
+    createErrorHandler(logger, createInvitationPageErrorSender(config)),
   );
   app.use(createErrorHandler(logger));
   return app;

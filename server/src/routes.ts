@@ -15,6 +15,7 @@ import { uploadRoutes } from './features/files/uploads.routes.ts';
 import { gradebookRoutes } from './features/gradebook/gradebook.routes.ts';
 import { gradeRoutes } from './features/grades/grades.routes.ts';
 import { healthRoutes } from './features/health/health.routes.ts';
+import { invitationRoutes } from './features/invitations/invitations.routes.ts';
 import { materialRoutes } from './features/materials/materials.routes.ts';
 import { milestoneRoutes } from './features/milestones/milestones.routes.ts';
 import { moduleRoutes } from './features/modules/modules.routes.ts';
@@ -28,8 +29,10 @@ import { projectRoutes } from './features/projects/projects.routes.ts';
 import { questionRoutes } from './features/questions/questions.routes.ts';
 import { recoveryRoutes } from './features/recovery/recovery.routes.ts';
 import { rosterRoutes } from './features/roster/roster.routes.ts';
+import { staffRoutes } from './features/staff/staff.routes.ts';
 import { milestoneRosterRoutes } from './features/submissions/milestone-roster.routes.ts';
 import { submissionRoutes } from './features/submissions/submissions.routes.ts';
+import { tutorRoutes } from './features/tutors/tutors.routes.ts';
 import { userRoutes } from './features/users/users.routes.ts';
 import type { Route } from './http/define-route.ts';
 
@@ -47,6 +50,9 @@ export const routes: Route[] = [
   ...materialRoutes,
   ...milestoneRoutes,
   ...enrollmentRoutes,
+  ...invitationRoutes,
+  ...staffRoutes,
+  ...tutorRoutes,
   ...progressRoutes,
   ...gradeRoutes,
   ...dashboardRoutes,

@@ -1,4 +1,5 @@
 import { expect, it, vi } from 'vitest';
+import { createTestInvitation } from './support/invitation-factories.ts';
 import { startTestDeployment } from './support/test-deployment.ts';
 import { createTestStudent } from './support/user-factories.ts';
 
@@ -43,6 +44,17 @@ it('logs no reset link, also when the SMTP server quotes it in a refusal', async
   await client.post('/auth/reset').send({ token, password: PASSWORD }).expect(200);
 
   expect(await listLoggedValues([token, PASSWORD, student.email])).toEqual([]);
+});
+
+it('logs no invitation link', async () => {
+  const { token, email } = await createTestInvitation(deployment);
+  const form = { fullName: 'Marco Bellini', password: PASSWORD };
+
+  await client.get('/pages/invitation').query({ token }).expect(200);
+  await client.post('/pages/invitation').query({ token }).send(form).expect(200);
+  await client.post('/invitations/check').send({ token }).expect(400);
+
+  expect(await listLoggedValues([token, PASSWORD, email])).toEqual([]);
 });
 
 it('logs a database error without its parameters or row', async () => {

@@ -26,6 +26,10 @@ const VISITOR_ROUTES = [
   'GET /courses/{id}',
   'GET /pages/courses/{id}',
   'GET /pages/privacy',
+  'GET /pages/invitation',
+  'POST /pages/invitation',
+  'POST /invitations/check',
+  'POST /invitations/register',
   'GET /pages/delete-account',
   'POST /pages/delete-account',
   'GET /pages/unsubscribe',
@@ -66,6 +70,7 @@ const SIGNED_IN_ROUTES = [
 const STUDENT_ROUTES = [
   'GET /me/storage',
   'POST /enrollments',
+  'POST /invitations/accept',
   'POST /modules/{id}/complete',
   'DELETE /modules/{id}/complete',
   'POST /milestones/{id}/complete',

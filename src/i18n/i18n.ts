@@ -14,6 +14,7 @@ import { learning } from './en/learning';
 import { materials } from './en/materials';
 import { notes } from './en/notes';
 import { pdf } from './en/pdf';
+import { people } from './en/people';
 import { picker } from './en/picker';
 import { portfolio } from './en/portfolio';
 import { profile } from './en/profile';
@@ -43,6 +44,7 @@ const en = {
     materials,
     notes,
     pdf,
+    people,
     picker,
     portfolio,
     profile,

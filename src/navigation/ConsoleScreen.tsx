@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { SectionTabs } from '@/components/layout/SectionTabs';
 import { TabHeader } from '@/components/layout/TabHeader';
@@ -9,6 +10,7 @@ import { TabHeaderButton } from '@/components/layout/TabHeaderButton';
 import { ApplicationList } from '@/features/applications/ApplicationList';
 import { CourseList } from '@/features/course-editor/courses/CourseList';
 import { SharedPortfolioList } from '@/features/shared-portfolios/SharedPortfolioList';
+import { OpenStaffButton } from '@/features/staff/OpenStaffButton';
 import { joinDetails } from '@/lib/join-details';
 import { useApplicationCount } from '@/queries/enrollments/enrollments';
 
@@ -32,13 +34,16 @@ export function ConsoleScreen(): ReactElement {
       <TabHeader
         title={t('common.tabs.Console')}
         action={
-          section === 'courses' && (
-            <TabHeaderButton
-              icon={Plus}
-              label={t('staff.console.newCourse')}
-              onPress={() => navigation.navigate('NewCourse')}
-            />
-          )
+          <View className="flex-row items-center gap-2">
+            <OpenStaffButton />
+            {section === 'courses' && (
+              <TabHeaderButton
+                icon={Plus}
+                label={t('staff.console.newCourse')}
+                onPress={() => navigation.navigate('NewCourse')}
+              />
+            )}
+          </View>
         }
       />
       <SectionTabs

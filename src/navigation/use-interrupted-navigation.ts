@@ -7,6 +7,7 @@ import { createFailureLogger } from '@/lib/logger';
 import { useSession } from '@/session/session-context';
 import { selectExpiredAccount } from '@/stores/auth.store';
 import type { Preference } from '@/stores/preferences.store';
+import { INVITATION_LINK_PATH } from '@server/features/invitations/invitations.rules';
 import { RESET_LINK_PATH } from '@server/features/recovery/recovery.rules';
 
 const interruptedStatePreference: Preference<InitialState | null> = {
@@ -17,9 +18,15 @@ const interruptedStatePreference: Preference<InitialState | null> = {
 
 const SIGN_IN_STATE: InitialState = { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
 
-/** An initial state replaces the launch link, but a user with a reset link cannot sign in yet. */
+/** The paths of mailed links, by screen. They need no sign-in, and their tokens are never stored. */
+const TOKEN_LINK_PATHS = { Invitation: INVITATION_LINK_PATH, ResetPassword: RESET_LINK_PATH };
+
+/** An initial state replaces the launch link, but a user with a mailed link may be unable to sign in. */
 function getExpiredSignInState(): InitialState | null {
-  return getLinkingURL()?.includes(`/${RESET_LINK_PATH}?`) ? null : SIGN_IN_STATE;
+  const hasTokenLink = Object.values(TOKEN_LINK_PATHS).some((path) =>
+    getLinkingURL()?.includes(`/${path}?`),
+  );
+  return hasTokenLink ? null : SIGN_IN_STATE;
 }
 
 /**
@@ -41,8 +48,9 @@ export function useInterruptedNavigation(
     if (account && initialState) void saveInterruptedState(null);
     return auth.store.subscribe((state) => {
       const isInterrupted = account && selectExpiredAccount(state) && navigationRef.isReady();
-      // A reset needs no sign-in, so the visitor's navigator reopens its link.
-      if (isInterrupted && navigationRef.getCurrentRoute()?.name === 'ResetPassword') return;
+      const routeName = isInterrupted && navigationRef.getCurrentRoute()?.name;
+      // The visitor's navigator reopens the link.
+      if (routeName && routeName in TOKEN_LINK_PATHS) return;
       // Signing in or out mounts a new navigator, which would open the last deep link again.
       clearInitialURL();
       if (isInterrupted) void saveInterruptedState(navigationRef.getRootState() ?? null);

@@ -2,6 +2,7 @@ import { courseMutations } from '@/features/course-editor/queries/courses.mutati
 import { materialMutations } from '@/features/course-editor/queries/materials.mutations';
 import { milestoneMutations } from '@/features/course-editor/queries/milestones.mutations';
 import { moduleMutations } from '@/features/course-editor/queries/modules.mutations';
+import { tutorMutations } from '@/features/course-editor/queries/tutors.mutations';
 import { progressMutations } from '@/features/learning/queries/progress.mutations';
 import { positionMutations } from '@/features/materials/queries/positions.mutations';
 import { portfolioItemMutations } from '@/features/portfolio/queries/portfolio-items.mutations';
@@ -43,5 +44,6 @@ export const mutationDefinitions: MutationDefinition<unknown>[] = [
   ...replyMutations,
   ...reviewMutations,
   ...submissionCreationMutations,
+  ...tutorMutations,
   ...workItemMutations,
 ];

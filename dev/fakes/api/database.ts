@@ -5,6 +5,7 @@ import type {
   Comment,
   Course,
   Enrollment,
+  Invitation,
   Material,
   MaterialPosition,
   Milestone,
@@ -69,6 +70,7 @@ export class FakeDatabase {
   enrollments = new Table<EnrollmentRow>();
   files = new Table<FileRow>();
   grades = new Table<AcademicRecord>();
+  invitations = new Table<Invitation>();
   materials = new Table<MaterialRow>();
   milestones = new Table<MilestoneRow>();
   modules = new Table<Module>();
@@ -79,6 +81,7 @@ export class FakeDatabase {
   projects = new Table<ProjectRow>();
   questions = new Table<QuestionRow>();
   submissions = new Table<SubmissionRow>();
+  tutors = new Table<{ id: string; courseId: string; userId: string }>();
   users = new Table<UserRow>();
   workItems = new Table<WorkItemRow>();
 }

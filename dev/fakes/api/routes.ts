@@ -17,6 +17,7 @@ import { milestoneRoutes } from './resources/milestones';
 import { moduleRoutes } from './resources/modules';
 import { noteRoutes } from './resources/notes';
 import { notificationRoutes } from './resources/notifications';
+import { peopleRoutes } from './resources/people';
 import { portfolioRoutes } from './resources/portfolio';
 import { positionRoutes } from './resources/positions';
 import { progressRoutes } from './resources/progress';
@@ -46,6 +47,7 @@ export const ROUTES: Route[] = [
   ...moduleRoutes,
   ...noteRoutes,
   ...notificationRoutes,
+  ...peopleRoutes,
   ...portfolioRoutes,
   ...positionRoutes,
   ...progressRoutes,

@@ -12,6 +12,7 @@ function listVisitorRoutes({ courseId }) {
     ['Register'],
     ['SignIn'],
     ['ForgotPassword'],
+    ['Invitation', { token: 'unknown' }],
     ['ResetPassword', { token: 'unknown' }],
   ];
 }
@@ -61,6 +62,9 @@ function listStaffRoutes(institute) {
       'CourseEditor',
       { courseId, section },
     ]),
+    ['InviteStudents', { courseId }],
+    ['CourseInvitations', { courseId }],
+    ['StaffDirectory'],
     ['DuplicateCourse', { courseId }],
     ['ModuleEditor', { courseId, moduleId }],
     ...[materials.lesson, materials.pdf, materials.link].map(({ id, type }) => [

@@ -58,6 +58,23 @@ it('keeps the rows of a version 1.0.0 database', async () => {
   ]);
 });
 
+it('grants canManageStaff to existing staff only', async () => {
+  const { url, dropDatabase } = await createScratchDatabase();
+  onTestFinished(dropDatabase);
+  await applyInitialMigration(url);
+  await executeStatement(
+    url,
+    `insert into users (email, password_hash, full_name, role, search_text)
+       values ('ines@example.com', 'hash', 'Ines Duarte', 'staff', ''),
+         ('asha@example.com', 'hash', 'Asha Verma', 'student', '')`,
+  );
+
+  await migrateDatabase(url);
+
+  const { rows } = await executeStatement(url, 'select email from users where can_manage_staff');
+  expect(rows).toEqual([{ email: 'ines@example.com' }]);
+});
+
 it('makes the creator of each existing course its tutor', async () => {
   const { url, dropDatabase } = await createScratchDatabase();
   onTestFinished(dropDatabase);

@@ -55,6 +55,14 @@ export function respondWithCreated<Body>(schema: z.ZodType<Body>): Responder<Cre
   };
 }
 
+/** For a create that takes no client-generated id. */
+export function respondWithCreatedJson<Body>(schema: z.ZodType<Body>): Responder<Body> {
+  return {
+    responses: { 201: describeJson('Created', schema) },
+    sendResult: (response, body) => sendJson(response.status(201), body),
+  };
+}
+
 export function respondWithNoContent(): Responder<void> {
   return {
     responses: { 204: { description: 'No content' } },

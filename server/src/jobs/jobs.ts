@@ -6,6 +6,8 @@ import { deleteStorageEntriesJob } from '../features/files/delete-storage-entrie
 import { processUploadJob } from '../features/files/process-upload.job.ts';
 import { deleteOldNotificationsJob } from '../features/notifications/delete-old-notifications.job.ts';
 import { sendNotificationMailJob } from '../features/notifications/send-notification-mail.job.ts';
+import { deleteOldInvitationsJob } from '../features/invitations/delete-old-invitations.job.ts';
+import { sendInvitationMailJob } from '../features/invitations/send-invitation-mail.job.ts';
 import { sendResetMailJob } from '../features/recovery/send-reset-mail.job.ts';
 import type { Job } from './job.ts';
 import { unlockAbandonedJobsJob } from './unlock-abandoned-jobs.job.ts';
@@ -13,11 +15,13 @@ import { unlockAbandonedJobsJob } from './unlock-abandoned-jobs.job.ts';
 export const jobs: Job<unknown>[] = [
   cleanUpFilesJob,
   deleteExpiredAuthRowsJob,
+  deleteOldInvitationsJob,
   deleteOldNotificationsJob,
   deletePartialFilesJob,
   deleteStorageEntriesJob,
   processUploadJob,
   sendDecisionMailJob,
+  sendInvitationMailJob,
   sendNotificationMailJob,
   sendResetMailJob,
   unlockAbandonedJobsJob,

@@ -8,11 +8,25 @@ const DEPENDENT_VALUES = {
   fileKey: { type: 'pdf', body: null },
 };
 
-function getValidValue({ location, name, schema }, operation, { ids, credentials }) {
+function getValidValue(
+  { location, name, schema },
+  operation,
+  { ids, credentials, invitationTokens },
+) {
   const valuesByOperation = {
     registerStudent: { email: `${randomUUID()}@example.com` },
     createEnrollment: { courseId: ids.emptyCourse },
     updateEnrollment: { action: 'withdraw' },
+    listInvitations: { id: ids.emptyCourse },
+    createInvitations: { emails: ['nia@example.com'] },
+    checkInvitation: { token: invitationTokens.student },
+    acceptInvitation: { token: invitationTokens.student },
+    registerInvitee: { token: invitationTokens.staff },
+    getInvitationPage: { token: invitationTokens.staff },
+    submitInvitationPage: { token: invitationTokens.staff },
+    inviteStaff: { email: 'marco@example.com' },
+    revokeStaffInvitation: { id: ids.staffInvitation },
+    addTutor: { userId: ids.staff },
     getCoursePage: { id: ids.courses },
     deleteCourse: { id: ids.emptyCourse },
     openUpload: { fileKey: randomUUID() },

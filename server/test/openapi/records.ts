@@ -15,6 +15,7 @@ import {
   createTestModule,
 } from '../support/course-factories.ts';
 import { createTestFile } from '../support/file-factories.ts';
+import { createTestInvitation } from '../support/invitation-factories.ts';
 import { createTestProject, createTestWorkItem } from '../support/project-factories.ts';
 import { createReturnedSubmission } from '../support/submission-factories.ts';
 import { createTestStaff, createTestStudent } from '../support/user-factories.ts';
@@ -51,7 +52,7 @@ async function createCredentials(server, { id: userId, email, refreshToken }) {
 /** One record of each type. `ids` is keyed by the first path segment of the type's routes. */
 export async function createRecords(server) {
   const [staff, student, course, emptyCourse] = await Promise.all([
-    createTestStaff(server),
+    createTestStaff(server, { passwordHash, canManageStaff: true }),
     createTestStudent(server, { passwordHash }),
     createTestCourse(server, { timeZone: 'Europe/Lisbon' }),
     createTestCourse(server),
@@ -75,7 +76,15 @@ export async function createRecords(server) {
     server.database.insert(notes).values({ ...note, ownerId: student.id }),
     server.database.insert(portfolios).values({ ...portfolio, ownerId: student.id }),
   ]);
+  const [studentInvitation, staffInvitation] = await Promise.all([
+    createTestInvitation(server, { course: emptyCourse, email: student.email }),
+    createTestInvitation(server),
+  ]);
+  const invitationTokens = { student: studentInvitation.token, staff: staffInvitation.token };
   const ids = {
+    staff: staff.id,
+    invitations: studentInvitation.id,
+    staffInvitation: staffInvitation.id,
     courses: course.id,
     modules: module.id,
     materials: material.id,
@@ -94,5 +103,5 @@ export async function createRecords(server) {
     submissionMilestone: submission.milestoneId,
     submissionItem: submission.items[0].id,
   };
-  return { staff, student, credentials, ids };
+  return { staff, student, credentials, invitationTokens, ids };
 }

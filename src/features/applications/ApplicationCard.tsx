@@ -1,15 +1,14 @@
-import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ContactLinks } from '@/components/students/ContactLinks';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Decision } from '@server/features/enrollments/enrollments.rules';
 import { ApplicantSummary, type ApplicationProps } from './ApplicantSummary';
 import { DecisionNotice } from './DecisionNotice';
+import { RejectionForm } from './RejectionForm';
 import { SeatLimitForm } from './SeatLimitForm';
 import { useDecision } from './use-decision';
 
@@ -20,9 +19,9 @@ export function ApplicationCard({ application, student }: ApplicationProps): Rea
   const request = useDecision(application, name);
   const closeSheet = (): void => setOpenSheet(null);
 
-  function submitDecision(decision: Decision): void {
+  function submitDecision(decision: Decision, message?: string): void {
     closeSheet();
-    void request.submitDecision(decision);
+    void request.submitDecision({ action: decision, message });
   }
 
   return (
@@ -59,18 +58,17 @@ export function ApplicationCard({ application, student }: ApplicationProps): Rea
           </View>
         )}
       </View>
-      <ConfirmSheet
+      <Sheet
         isOpen={openSheet === 'reject'}
         onClose={closeSheet}
-        icon={UserRoundX}
         title={t('roster.applications.rejectTitle')}
-        description={t('roster.applications.rejectDescription', {
-          name,
-          title: application.course.title,
-        })}
-        confirmLabel={t('roster.applications.confirmReject')}
-        onConfirm={() => submitDecision('reject')}
-      />
+      >
+        <RejectionForm
+          application={application}
+          student={student}
+          onSubmit={(message) => submitDecision('reject', message)}
+        />
+      </Sheet>
       <Sheet isOpen={openSheet === 'seats'} onClose={closeSheet} title={t('roster.seats.edit')}>
         <SeatLimitForm course={application.course} onSaved={() => submitDecision('approve')} />
       </Sheet>

@@ -26,7 +26,7 @@ beforeEach(() => {
 const getStatus = () => api.database.enrollments.getRow(application.id).status;
 const listApproveLabels = () =>
   screen
-    .queryAllByRole('button', { name: /^Approve / })
+    .queryAllByRole('button', { name: /^Approve (?!all)/ })
     .map(({ props }) => props.accessibilityLabel);
 
 async function renderQueue() {
@@ -78,7 +78,7 @@ it('approves only one applicant on a double tap', async () => {
   createApplication({ fullName: 'Linh Tran' });
   await renderQueue();
   const pressFirstButton = () =>
-    fireEvent.press(screen.getAllByRole('button', { name: /^Approve / })[0]);
+    fireEvent.press(screen.getAllByRole('button', { name: /^Approve (?!all)/ })[0]);
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 
   pressFirstButton();

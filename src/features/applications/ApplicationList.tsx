@@ -9,6 +9,7 @@ import { QueryList } from '@/components/layout/QueryList';
 import { useApplicationCounts, useApplications } from '@/queries/enrollments/enrollments';
 import { ApplicationCard } from './ApplicationCard';
 import { ApplicationsSkeleton } from './ApplicationsSkeleton';
+import { BulkApproval } from './BulkApproval';
 import { CourseFilter } from './CourseFilter';
 
 export function ApplicationList(): ReactElement {
@@ -29,9 +30,12 @@ export function ApplicationList(): ReactElement {
       }}
       errorTitle={t('roster.applications.errorTitle')}
       header={
-        courses.length > 1 && (
-          <CourseFilter courses={courses} courseId={courseId} onChange={setSelectedId} />
-        )
+        <>
+          {courses.length > 1 && (
+            <CourseFilter courses={courses} courseId={courseId} onChange={setSelectedId} />
+          )}
+          <BulkApproval applications={applications.data ?? []} />
+        </>
       }
       skeleton={<ApplicationsSkeleton />}
       emptyState={

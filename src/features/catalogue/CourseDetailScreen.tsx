@@ -5,6 +5,7 @@ import { CoverScrollView } from '@/components/layout/CoverScrollView';
 import { QueryState } from '@/components/layout/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { SignInButton } from '@/components/SignInButton';
+import { TutorSummary } from '@/components/TutorSummary';
 import { getErrorCode } from '@/lib/app-error';
 import { useCachedCourse, useCourseDetail, useEnrollment } from '@/queries/courses/courses';
 import { useSession } from '@/session/session-context';
@@ -55,6 +56,7 @@ export function CourseDetailScreen({
             <>
               <CourseSummary course={loadedCourse} />
               {enrollment && <EnrollmentNotice enrollment={enrollment} />}
+              <TutorSummary tutors={detail.data?.tutors ?? []} />
               <Curriculum detail={detail} isLocked={!hasAccess} />
               {enrollment?.status === 'active' && (
                 <WithdrawButton

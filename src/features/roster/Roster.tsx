@@ -1,11 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InvitationLinks } from '@/components/invitations/InvitationLinks';
 import { getPagingProps } from '@/components/layout/paging-props';
 import { QueryList } from '@/components/layout/QueryList';
 import { ListGroupItem } from '@/components/ui/ListGroup';
 import { SearchField } from '@/components/ui/SearchField';
 import { useRoster } from '@/queries/enrollments/roster';
+import { useInvitations } from '@/queries/invitations/invitations';
 import type { Course } from '@/services/generated/api';
 import { RosterEmptyState } from './RosterEmptyState';
 import { RosterRow } from './RosterRow';
@@ -19,6 +21,8 @@ export function Roster({ course }: { course: Course }): ReactElement {
   const roster = useRoster(course.id, searchText);
   const summary = roster.firstPage?.summary;
   const hasStudents = summary !== undefined && summary.studentCount > 0;
+  const invitations = useInvitations(course.id);
+  useFocusEffect(invitations.refetchIfStale);
 
   function openStudent(enrollmentId: string): void {
     const { id: courseId, title: courseTitle } = course;
@@ -27,19 +31,20 @@ export function Roster({ course }: { course: Course }): ReactElement {
 
   return (
     <QueryList
-      query={roster}
+      query={{ ...roster, refetch: () => Promise.all([roster.refetch(), invitations.refetch()]) }}
       errorTitle={t('roster.students.errorTitle')}
       header={
-        hasStudents && (
-          <>
-            <RosterStats summary={summary} />
+        <>
+          {hasStudents && <RosterStats summary={summary} />}
+          <InvitationLinks courseId={course.id} invitations={invitations.data ?? []} />
+          {hasStudents && (
             <SearchField
               placeholder={t('roster.students.search')}
               value={searchText}
               onChangeText={setSearchText}
             />
-          </>
-        )
+          )}
+        </>
       }
       skeleton={<RosterSkeleton hasHeader={!hasStudents} />}
       emptyState={

@@ -38,8 +38,9 @@ export const roster = {
   students: {
     errorTitle: 'Students didn’t load',
     emptyTitle: 'No students yet',
-    emptyDescription: 'Students appear here once you approve their applications.',
-    emptyDraftDescription: 'Publish this course so that students can apply.',
+    emptyDescription:
+      'Students appear here once they accept an invitation, or you approve their applications.',
+    emptyDraftDescription: 'Invite your class, or publish this course so that students can apply.',
     noMatchTitle: 'No students match',
     noMatchDescription: 'Try another name or email address.',
     showAll: 'Show all students',

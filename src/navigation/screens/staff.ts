@@ -4,12 +4,15 @@ import { MaterialEditorScreen } from '@/features/course-editor/MaterialEditorScr
 import { MilestoneEditorScreen } from '@/features/course-editor/MilestoneEditorScreen';
 import { ModuleEditorScreen } from '@/features/course-editor/ModuleEditorScreen';
 import { NewCourseScreen } from '@/features/course-editor/NewCourseScreen';
+import { CourseInvitationsScreen } from '@/features/invitations/CourseInvitationsScreen';
+import { InviteStudentsScreen } from '@/features/invitations/InviteStudentsScreen';
 import { ReviewComparisonScreen } from '@/features/review/ReviewComparisonScreen';
 import { ReviewScreen } from '@/features/review/ReviewScreen';
 import { SubmissionsScreen } from '@/features/review/SubmissionsScreen';
 import { GradeEntryScreen } from '@/features/roster/grades/GradeEntryScreen';
 import { SharedItemScreen } from '@/features/shared-portfolios/SharedItemScreen';
 import { SharedPortfolioScreen } from '@/features/shared-portfolios/SharedPortfolioScreen';
+import { StaffScreen } from '@/features/staff/StaffScreen';
 import { CourseEditorRoute } from '../CourseEditorRoute';
 import { VIEWER_OPTIONS } from './screen-options';
 
@@ -25,6 +28,9 @@ export const staffScreens = {
   ReviewComparison: ReviewComparisonScreen,
   GradeEntry: GradeEntryScreen,
   NewAnnouncement: NewAnnouncementScreen,
+  InviteStudents: InviteStudentsScreen,
+  CourseInvitations: CourseInvitationsScreen,
+  StaffDirectory: StaffScreen,
   SharedItem: { screen: SharedItemScreen, options: VIEWER_OPTIONS },
   SharedPortfolio: SharedPortfolioScreen,
 } as const;

@@ -26,7 +26,10 @@ export function useCourseDetail(id: string): SavedQuery<CourseDetail> {
     queryFn: () => readData(api.GET('/courses/{id}', { params: { path: { id } } })),
   });
   if (query.data || !content) return query;
-  return { ...query, data: { ...content.course, modules: content.modules } };
+  return {
+    ...query,
+    data: { ...content.course, modules: content.modules, tutors: content.tutors },
+  };
 }
 
 /** A course from its loaded detail, or else from the catalogue. Sends no request. */

@@ -3,6 +3,7 @@ import { getCurrentRecord, getErrorCode } from '@/lib/app-error';
 import type { CacheUpdate } from '@/offline/cache/cache-update';
 import { readData } from '@/services/api-client';
 import type {
+  BulkApprovalResult,
   Enrollment,
   StaffEnrollment,
   UpdateEnrollmentRequest,
@@ -14,6 +15,11 @@ import { APPLICATIONS_KEY } from './enrollments';
 import { getRosterKey } from './roster';
 
 const DOUBLE_TAP_INTERVAL_MS = 500;
+
+export interface DecisionBody {
+  action: Decision;
+  message?: string;
+}
 
 function sendAction({ api }: Session, id: string, body: UpdateEnrollmentRequest): Promise<unknown> {
   return api.PATCH('/enrollments/{id}', { params: { path: { id } }, body });
@@ -53,11 +59,11 @@ export async function removeApplication(
 export async function decideApplication(
   session: Session,
   application: Enrollment,
-  decision: Decision,
+  decision: DecisionBody,
 ): Promise<void> {
   const doubleTapTimeout = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
   try {
-    await sendAction(session, application.id, { action: decision });
+    await sendAction(session, application.id, decision);
   } catch (error) {
     if (getErrorCode(error) === 'course_full') await refreshSeats(session, application.courseId);
     throw error;
@@ -65,6 +71,25 @@ export async function decideApplication(
   // The next card takes this one's position, where a second tap would approve it.
   await doubleTapTimeout;
   await removeApplication(session, application);
+}
+
+export async function approveApplications(
+  { api, cache }: Session,
+  applications: Enrollment[],
+): Promise<BulkApprovalResult> {
+  try {
+    const body = { ids: applications.map(({ id }) => id) };
+    const result = await readData(api.POST('/enrollments/approve', { body }));
+    await cache.commitUpdates([
+      createPageUpdate(APPLICATIONS_KEY, (page) => ({
+        ...page,
+        items: page.items.filter(({ id }) => !result.approvedIds.includes(id)),
+      })),
+    ]);
+    return result;
+  } finally {
+    void cache.queryClient.invalidateQueries();
+  }
 }
 
 /** Not queued, because the approval that follows needs the new limit on the server. */

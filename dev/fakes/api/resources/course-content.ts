@@ -5,6 +5,7 @@ import { formatCourse } from './courses';
 import { listMaterials } from './materials';
 import { listStudentMilestones } from './milestones';
 import { listModules } from './modules';
+import { listTutors } from './people';
 import { listPositions } from './positions';
 import { findCompletedAt, formatEnrollment } from './progress';
 
@@ -22,6 +23,7 @@ export const courseContentRoutes = [
       })),
     })),
     milestones: listStudentMilestones(database, params.id, undefined),
+    tutors: listTutors(database, params.id),
   })),
 
   defineRoute('GET /courses/{id}/lessons', ({ materials }, { query }) => ({

@@ -7,6 +7,7 @@ import type { CourseRow, FakeDatabase } from '../database';
 import { definePublicRoute, defineRoute } from '../define-route';
 import { paginateItems } from '../paginate';
 import { listModules } from './modules';
+import { listTutors } from './people';
 
 export function formatCourse(database: FakeDatabase, row: CourseRow): Course {
   const enrollments = database.enrollments.listRows({ courseId: row.id });
@@ -38,6 +39,7 @@ export const courseRoutes = [
   definePublicRoute('GET /courses/{id}', (database, { params }) => ({
     ...formatCourse(database, database.courses.getRow(params.id)),
     modules: listModules(database, params.id),
+    tutors: listTutors(database, params.id),
   })),
 
   defineRoute('POST /courses', (database, { user, body }) => {

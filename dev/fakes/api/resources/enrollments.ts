@@ -46,7 +46,7 @@ export const enrollmentRoutes = [
   }),
 
   defineRoute('PATCH /enrollments/{id}', (database, { user, params, body }) => {
-    const { action, expectedValues } = body;
+    const { action, message, expectedValues } = body;
     const enrollment = formatEnrollment(database, database.enrollments.getRow(params.id));
     const now = new Date().toISOString();
     const row = database.enrollments.updateRow(params.id, {
@@ -54,6 +54,7 @@ export const enrollmentRoutes = [
       status: getStatusAfterAction(action, enrollment.progressPct),
       decidedAt: action === 'withdraw' ? enrollment.decidedAt : now,
       withdrawnByStaffAt: action === 'withdraw' && user.role === 'staff' ? now : null,
+      rejectionMessage: message || null,
     });
     return formatEnrollment(database, row);
   }),

@@ -44,6 +44,6 @@ export const accountRoutes = [
     access: 'user',
     body: deleteAccountSchema,
     responder: respondWithNoContent(),
-    handler: (dependencies, { user }) => deleteAccount(dependencies, user.id),
+    handler: (dependencies, { user }) => deleteAccount(dependencies, user),
   }),
 ];

@@ -4,6 +4,7 @@ import { authSessions, deletedAccountTokens, refreshTokens } from '../../db/sche
 import { courses } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import { files, uploads } from '../../db/schema/files.ts';
+import { invitations } from '../../db/schema/invitations.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
@@ -13,6 +14,9 @@ import { lockEnrollments } from '../enrollments/lock-enrollments.ts';
 import { releaseFiles } from '../files/file-references.service.ts';
 import { deleteUploads } from '../files/upload-reservations.ts';
 import { resetAccountRateLimits } from '../recovery/recovery.service.ts';
+import { prepareManagerRemoval } from '../staff/staff-managers.ts';
+import { foldEmail } from '../users/users.rules.ts';
+import type { User } from '../users/users.schemas.ts';
 import { ENROLLMENT_TABLES } from './personal-tables.ts';
 
 /** Locks the courses, the enrollments and then the user, whose lock excludes new rows of theirs. */
@@ -68,9 +72,14 @@ async function recordDeletedTokens(transaction: Transaction, userId: string): Pr
 }
 
 /** `personal-tables.ts` lists the affected tables. Files that a course uses are not deleted. */
-export async function deleteAccount({ database }: Dependencies, userId: string): Promise<void> {
+export async function deleteAccount(
+  { database }: Dependencies,
+  { id: userId, role }: Pick<User, 'id' | 'role'>,
+): Promise<void> {
   const { email } = await database.transaction(async (transaction) => {
+    if (role === 'staff') await prepareManagerRemoval(transaction, userId);
     const user = await lockAccount(transaction, userId);
+    await transaction.delete(invitations).where(eq(invitations.email, foldEmail(user.email)));
     await withdrawEnrollments(transaction, userId);
     await recordDeletedTokens(transaction, userId);
     await deleteUploads(transaction, eq(uploads.uploaderId, userId));

@@ -1,10 +1,8 @@
 import { defineRoute } from '../../http/define-route.ts';
 import {
-  describeJson,
+  respondWithCreatedJson,
   respondWithJson,
   respondWithNoContent,
-  sendJson,
-  type Responder,
 } from '../../http/responders.ts';
 import {
   authResultSchema,
@@ -12,16 +10,10 @@ import {
   refreshSessionSchema,
   registerStudentSchema,
   tokensSchema,
-  type AuthResult,
 } from './auth.schemas.ts';
 import { logInUser, registerStudent } from './auth.service.ts';
 import { oauthRoutes } from './oauth.routes.ts';
 import { refreshSession, revokeSession } from './sessions.service.ts';
-
-const registrationResponder: Responder<AuthResult> = {
-  responses: { 201: describeJson('Created', authResultSchema) },
-  sendResult: (response, result) => sendJson(response.status(201), result),
-};
 
 export const authRoutes = [
   defineRoute({
@@ -31,7 +23,7 @@ export const authRoutes = [
     path: '/auth/register',
     access: 'public',
     body: registerStudentSchema,
-    responder: registrationResponder,
+    responder: respondWithCreatedJson(authResultSchema),
     handler: (dependencies, { body, request }) => registerStudent(dependencies, body, request.ip),
   }),
   defineRoute({

@@ -72,12 +72,13 @@ export async function verifyCredentials(
   // Concurrent attempts all pass the first check, and may have reached a limit since.
   await Promise.all(limiters.map((limiter) => limiter.assertBelowLimit()));
   await accountLimiter.resetAttempts();
+  if (!account.isActive) throw new ApiError('account_deactivated', 'account is deactivated');
   return account;
 }
 
 /**
- * Checks `credentials`, then runs `issueGrant` with the user's row locked. A password reset during
- * the check would otherwise miss the session or code that the old password is about to receive.
+ * Checks `credentials`, then runs `issueGrant` with the user's row locked. A password reset or a
+ * deactivation during the check would otherwise miss the session or code that is about to be issued.
  */
 export async function grantAccess<Grant>(
   dependencies: Dependencies,
@@ -90,7 +91,9 @@ export async function grantAccess<Grant>(
     const [unchangedUser] = await transaction
       .select({ id: users.id })
       .from(users)
-      .where(and(eq(users.id, user.id), eq(users.passwordHash, passwordHash)))
+      .where(
+        and(eq(users.id, user.id), eq(users.passwordHash, passwordHash), eq(users.isActive, true)),
+      )
       .for('share');
     if (!unchangedUser) throw createCredentialsError();
     return issueGrant(transaction, user);

@@ -1,8 +1,18 @@
 import type { Response } from 'express';
 import type { ApiError } from '../../http/api-error.ts';
+import { PASSWORD_MAX_LENGTH, PASSWORD_MIN_LENGTH } from '../users/users.rules.ts';
+
+export const NEW_PASSWORD_HINT = `At least ${PASSWORD_MIN_LENGTH} characters, with one digit.`;
+
+const PASSWORD_MESSAGES: Record<string, string> = {
+  required: 'Choose a password.',
+  too_small: 'This password is too short.',
+  too_big: `Use at most ${PASSWORD_MAX_LENGTH} characters.`,
+  invalid: 'This password needs a digit.',
+};
 
 /** What a hosted page shows above its form and beside each field. */
-export type FormErrors = Partial<Record<'form' | 'email' | 'password', string>>;
+export type FormErrors = Partial<Record<'form' | 'email' | 'fullName' | 'password', string>>;
 
 export function getSubmittedEmail(response: Response): string {
   const email: unknown = response.req.body?.email;
@@ -13,6 +23,11 @@ export function describeEmailError({ details }: ApiError): string | undefined {
   const errorCode = details.fieldErrors?.email;
   if (errorCode === 'required') return 'Enter your email address.';
   return errorCode && 'Enter an email address like name@example.com.';
+}
+
+export function describeNewPasswordError({ details }: ApiError): string | undefined {
+  const errorCode = details.fieldErrors?.password;
+  return errorCode && PASSWORD_MESSAGES[errorCode];
 }
 
 /** Describes an error that no field caused. */

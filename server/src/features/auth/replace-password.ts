@@ -1,7 +1,7 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
-import { authorizationCodes, authSessions, passwordResetTokens } from '../../db/schema/auth.ts';
 import { users } from '../../db/schema/users.ts';
+import { revokeCredentials } from './revoke-credentials.ts';
 
 interface PasswordReplacement {
   userId: string;
@@ -15,11 +15,5 @@ export async function replacePassword(
   { userId, passwordHash, exemptSessionId }: PasswordReplacement,
 ): Promise<void> {
   await transaction.update(users).set({ passwordHash }).where(eq(users.id, userId));
-  await transaction.delete(passwordResetTokens).where(eq(passwordResetTokens.userId, userId));
-  // Deleting codes first waits for a code exchange in progress, whose session is then visible.
-  await transaction.delete(authorizationCodes).where(eq(authorizationCodes.userId, userId));
-  const isOtherSession = exemptSessionId ? ne(authSessions.id, exemptSessionId) : undefined;
-  await transaction
-    .delete(authSessions)
-    .where(and(eq(authSessions.userId, userId), isOtherSession));
+  await revokeCredentials(transaction, userId, exemptSessionId);
 }

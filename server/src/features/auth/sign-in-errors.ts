@@ -11,9 +11,12 @@ import {
 import { authorizationRequestSchema } from './oauth.schemas.ts';
 
 const CREDENTIALS_MESSAGE = 'That email and password don’t match. Try again.';
+const DEACTIVATION_MESSAGE =
+  'This account has been deactivated. Ask the institute to reactivate it.';
 
 export function describeSignInError(error: ApiError): FormErrors {
   if (error.code === 'invalid_credentials') return { password: CREDENTIALS_MESSAGE };
+  if (error.code === 'account_deactivated') return { form: DEACTIVATION_MESSAGE };
   if (!error.details.fieldErrors) return { form: describeRequestError(error) };
   const { password } = error.details.fieldErrors;
   return {

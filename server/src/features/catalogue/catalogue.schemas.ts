@@ -6,11 +6,12 @@ import { COURSE_LIMITS } from '../courses/courses.rules.ts';
 import { courseSchema, disciplineSchema } from '../courses/courses.schemas.ts';
 import { moduleSchema } from '../modules/modules.schemas.ts';
 import { searchQuerySchema } from '../search/search.schemas.ts';
+import { tutorSchema } from '../tutors/tutors.schemas.ts';
 
 export const coursePageSchema = createPageSchema(courseSchema).meta({ id: 'CoursePage' });
 
 export const courseDetailSchema = courseSchema
-  .extend({ modules: z.array(moduleSchema) })
+  .extend({ modules: z.array(moduleSchema), tutors: z.array(tutorSchema) })
   .meta({ id: 'CourseDetail' });
 
 export const courseQuerySchema = pageQuerySchema.extend({

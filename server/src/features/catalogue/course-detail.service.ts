@@ -1,4 +1,4 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../db/database.ts';
 import type { JsonText } from '../../db/json-text.ts';
 import { buildJsonArray, buildJsonText, selectJsonObjects } from '../../db/json.ts';
@@ -12,6 +12,8 @@ import {
   visibilityColumns,
 } from '../course-access/course-visibility.ts';
 import { courseColumns } from '../courses/courses.columns.ts';
+import { APPROVED_STATUSES } from '../enrollments/enrollments.rules.ts';
+import { buildTutorArray } from '../tutors/tutors.columns.ts';
 import type { CourseDetail } from './catalogue.schemas.ts';
 
 const curriculum = selectJsonObjects(getTableColumns(modules))
@@ -19,11 +21,17 @@ const curriculum = selectJsonObjects(getTableColumns(modules))
   .where(eq(modules.courseId, courses.id))
   .orderBy(modules.order);
 
+const hasAccess = sql`${sql.placeholder('isStaff')}::boolean or ${inArray(enrollments.status, APPROVED_STATUSES)}`;
+
 const getCourseDetailQuery = definePreparedQuery((database) =>
   database
     .select({
       ...visibilityColumns,
-      detail: buildJsonText({ ...courseColumns, modules: buildJsonArray(curriculum) }),
+      detail: buildJsonText({
+        ...courseColumns,
+        modules: buildJsonArray(curriculum),
+        tutors: buildTutorArray(hasAccess),
+      }),
     })
     .from(courses)
     .leftJoin(enrollments, isUserEnrollment)
@@ -37,6 +45,7 @@ export async function getCourseDetail(
   courseId: string,
 ): Promise<JsonText<CourseDetail>> {
   const userId = user?.id ?? null;
-  const [row] = await getCourseDetailQuery(database).execute({ courseId, userId });
+  const isStaff = user?.role === 'staff';
+  const [row] = await getCourseDetailQuery(database).execute({ courseId, userId, isStaff });
   return requireVisibleCourse(row, user, courseId).detail;
 }

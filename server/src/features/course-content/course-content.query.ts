@@ -23,6 +23,7 @@ import {
 } from '../milestones/milestones.columns.ts';
 import { positionColumns } from '../positions/positions.columns.ts';
 import { milestoneCompletedAt, moduleCompletedAt } from '../progress/progress.columns.ts';
+import { buildTutorArray } from '../tutors/tutors.columns.ts';
 import { defineCourseQuery } from './define-course-query.ts';
 
 type JsonArray<Fields> = SQL<SelectResultFields<Fields>[]>;
@@ -101,6 +102,7 @@ export const getCourseContentQuery = defineCourseQuery(
       materials: buildMaterialArray(materialColumns),
     }),
     milestones: buildMilestoneArray({ ...milestoneColumns, ...studentMilestoneColumns }),
+    tutors: buildTutorArray(),
     positions: buildJsonArray(studentPositions),
   }),
 );
@@ -113,6 +115,7 @@ export const getCourseOutlineQuery = defineCourseQuery(
       materials: buildMaterialArray(outlineMaterialColumns),
     }),
     milestones: buildMilestoneArray(milestoneColumns),
+    tutors: buildTutorArray(),
   }),
 );
 

@@ -6,6 +6,7 @@ import { materialSchema } from '../materials/materials.schemas.ts';
 import { contentMilestoneSchema, milestoneSchema } from '../milestones/milestones.schemas.ts';
 import { moduleSchema } from '../modules/modules.schemas.ts';
 import { materialPositionSchema } from '../positions/positions.schemas.ts';
+import { tutorSchema } from '../tutors/tutors.schemas.ts';
 import { MAX_LESSON_BATCH_SIZE } from './course-content.rules.ts';
 
 export const contentModuleSchema = moduleSchema
@@ -18,6 +19,7 @@ export const courseContentSchema = z
     enrollment: enrollmentSchema.nullable().meta({ description: 'Null for staff' }),
     modules: z.array(contentModuleSchema),
     milestones: z.array(contentMilestoneSchema),
+    tutors: z.array(tutorSchema),
     positions: z
       .array(materialPositionSchema)
       .meta({ description: 'Of the materials that the user has opened' }),
@@ -28,13 +30,14 @@ export const courseOutlineSchema = z
   .object({
     modules: z.array(contentModuleSchema.omit({ completedAt: true })),
     milestones: z.array(milestoneSchema),
+    tutors: z.array(tutorSchema),
   })
   .meta({ id: 'CourseOutline' });
 
 const completionsSchema = z.array(contentModuleSchema.pick({ id: true, completedAt: true }));
 
 export const courseStateSchema = courseContentSchema
-  .omit({ modules: true, milestones: true })
+  .omit({ modules: true, milestones: true, tutors: true })
   .extend({ completedModules: completionsSchema, completedMilestones: completionsSchema })
   .meta({ id: 'CourseState' });
 

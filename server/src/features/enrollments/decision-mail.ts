@@ -6,6 +6,7 @@ import type { Decision } from './enrollments.rules.ts';
 export function buildDecisionMail(
   decision: Decision,
   { title, intakeDate }: { title: string; intakeDate: string },
+  rejectionMessage: string | null,
 ): MailContent {
   if (decision === 'reject') {
     return {
@@ -13,6 +14,7 @@ export function buildDecisionMail(
       heading: 'Your application wasn’t accepted',
       paragraphs: [
         `Thank you for applying for ${title}. We’re sorry that we can’t offer you a seat this time.`,
+        ...(rejectionMessage?.split(/\s*\n\s*/) ?? []),
         'You’re welcome to apply again, or to choose another course in the Croquis app.',
       ],
     };

@@ -1,9 +1,12 @@
 import { idParamsSchema } from '../../http/common.schemas.ts';
 import { defineRoute } from '../../http/define-route.ts';
 import { respondWithCreated, respondWithJson } from '../../http/responders.ts';
+import { approveApplications } from './bulk-approval.service.ts';
 import { countApplications, listEnrollments } from './enrollment-list.service.ts';
 import {
   applicationCountsSchema,
+  bulkApprovalResultSchema,
+  bulkApprovalSchema,
   createEnrollmentSchema,
   enrollmentPageSchema,
   enrollmentQuerySchema,
@@ -53,5 +56,15 @@ export const enrollmentRoutes = [
     responder: respondWithJson(enrollmentSchema),
     handler: (dependencies, { user, params, body }) =>
       updateEnrollment(dependencies, user, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'approveApplications',
+    summary: 'Approve the given applications, oldest first, while their courses have seats',
+    method: 'post',
+    path: '/enrollments/approve',
+    access: 'staff',
+    body: bulkApprovalSchema,
+    responder: respondWithJson(bulkApprovalResultSchema),
+    handler: (dependencies, { user, body }) => approveApplications(dependencies, user, body.ids),
   }),
 ];

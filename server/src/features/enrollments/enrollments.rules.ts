@@ -6,6 +6,8 @@ export const ENROLLMENT_STATUSES = [
   'completed',
 ] as const;
 export const ENROLLMENT_ACTIONS = ['approve', 'reject', 'withdraw'] as const;
+export const REJECTION_MESSAGE_LIMITS = { max: 1000 };
+export const MAX_BULK_APPROVAL_SIZE = 500;
 
 export type EnrollmentStatus = (typeof ENROLLMENT_STATUSES)[number];
 export type EnrollmentAction = (typeof ENROLLMENT_ACTIONS)[number];

@@ -1,10 +1,20 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from '../../http/common.schemas.ts';
+import {
+  createIdListSchema,
+  createOptionalTextSchema,
+  idSchema,
+  timestampSchema,
+} from '../../http/common.schemas.ts';
 import { expectedValuesShape } from '../../http/conflict.schemas.ts';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { courseSchema } from '../courses/courses.schemas.ts';
 import { userSchema } from '../users/users.schemas.ts';
-import { ENROLLMENT_ACTIONS, ENROLLMENT_STATUSES } from './enrollments.rules.ts';
+import {
+  ENROLLMENT_ACTIONS,
+  ENROLLMENT_STATUSES,
+  MAX_BULK_APPROVAL_SIZE,
+  REJECTION_MESSAGE_LIMITS,
+} from './enrollments.rules.ts';
 
 const enrollmentStatusSchema = z.enum(ENROLLMENT_STATUSES).meta({ id: 'EnrollmentStatus' });
 
@@ -65,10 +75,27 @@ export const createEnrollmentSchema = z
   .meta({ id: 'CreateEnrollmentRequest' });
 
 export const updateEnrollmentSchema = z
-  .object({ action: z.enum(ENROLLMENT_ACTIONS).meta({ id: 'EnrollmentAction' }) })
+  .object({
+    action: z.enum(ENROLLMENT_ACTIONS).meta({ id: 'EnrollmentAction' }),
+    message: createOptionalTextSchema(REJECTION_MESSAGE_LIMITS).meta({
+      description: 'Stored as `rejectionMessage` and mailed, if `action` is `reject`',
+    }),
+  })
   .extend(expectedValuesShape)
   .meta({ id: 'UpdateEnrollmentRequest' });
 
+export const bulkApprovalSchema = z.object({ ids: createIdListSchema(MAX_BULK_APPROVAL_SIZE) });
+
+export const bulkApprovalResultSchema = z
+  .object({
+    approvedIds: z.array(idSchema),
+    remainingIds: z
+      .array(idSchema)
+      .meta({ description: 'Applications for which no seat was left' }),
+  })
+  .meta({ id: 'BulkApprovalResult' });
+
+export type BulkApprovalResult = z.infer<typeof bulkApprovalResultSchema>;
 export type Enrollment = z.infer<typeof enrollmentSchema>;
 export type StaffEnrollment = z.infer<typeof staffEnrollmentSchema>;
 export type ApplicationCounts = z.infer<typeof applicationCountsSchema>;

@@ -2,25 +2,21 @@ import { and, eq, or } from 'drizzle-orm';
 import { createRecordOnce } from '../../db/create-record-once.ts';
 import type { Transaction } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/rows.ts';
-import { courses } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
 import { checkExpectedValues } from '../../http/conflicts.ts';
 import type { CreateResult } from '../../http/responders.ts';
-import { enqueueJob } from '../../jobs/job.ts';
 import { lockCourse, lockParentCourse } from '../courses/course-locks.ts';
-import { notifyStudent } from '../notifications/notify-student.ts';
 import { selectTutorIds } from '../notifications/recipients.ts';
-import { recordNotification, resolveNotifications } from '../notifications/record-notification.ts';
+import { recordNotification } from '../notifications/record-notification.ts';
+import { applyAction, createCourseFullError } from './apply-action.ts';
 import { enrollmentColumns } from './enrollments.columns.ts';
 import {
-  calculateSeatChange,
   findActionRefusal,
   findApplicationRefusal,
   getStatusAfterAction,
-  hasCourseAccess,
 } from './enrollments.rules.ts';
 import type {
   CreateEnrollmentRequest,
@@ -28,13 +24,6 @@ import type {
   UpdateEnrollmentRequest,
 } from './enrollments.schemas.ts';
 import { lockEnrollments } from './lock-enrollments.ts';
-import { sendDecisionMailJob } from './send-decision-mail.job.ts';
-
-const NOTIFICATION_TYPE_BY_ACTION = {
-  approve: 'enrollment_approved',
-  reject: 'enrollment_rejected',
-  withdraw: 'enrollment_withdrawn',
-} as const;
 
 function findApplication(transaction: Transaction, id: string): Promise<Enrollment | undefined> {
   return transaction.query.enrollments.findFirst({
@@ -73,6 +62,7 @@ export function applyToCourse(
         appliedAt: clock.now(),
         decidedAt: null,
         withdrawnByStaffAt: null,
+        rejectionMessage: null,
       } as const;
       const rows = await transaction
         .insert(enrollments)
@@ -97,21 +87,22 @@ export function applyToCourse(
 
 export function updateEnrollment(
   { database, clock }: Dependencies,
-  { id: userId, role }: AuthenticatedUser,
+  user: AuthenticatedUser,
   id: string,
-  { action, expectedValues }: UpdateEnrollmentRequest,
+  { action, message, expectedValues }: UpdateEnrollmentRequest,
 ): Promise<Enrollment> {
+  const { role } = user;
   return database.transaction(async (transaction) => {
     const course = await lockParentCourse(transaction, 'enrollment', id);
     const [row] = await lockEnrollments(transaction, eq(enrollments.id, id));
-    const isVisible = role === 'staff' || row?.studentId === userId;
+    const isVisible = role === 'staff' || row?.studentId === user.id;
     const enrollment = requireRecord(isVisible ? row : undefined, 'enrollment', id);
-    const { status, progressPct, decidedAt } = enrollment;
+    const { status, progressPct } = enrollment;
     const newStatus = getStatusAfterAction(action, progressPct);
     checkExpectedValues(enrollment, { status: newStatus, expectedValues });
 
     const refusal = findActionRefusal(action, { role, status, seatsLeft: course.seatsLeft });
-    if (refusal === 'course_full') throw new ApiError(refusal, 'Course is full.');
+    if (refusal === 'course_full') throw createCourseFullError();
     if (refusal) {
       throw new ApiError(
         refusal,
@@ -119,30 +110,6 @@ export function updateEnrollment(
       );
     }
 
-    await transaction
-      .update(courses)
-      .set({ seatsTaken: course.seatsTaken + calculateSeatChange(status, newStatus) })
-      .where(eq(courses.id, course.id));
-    const rows = await transaction
-      .update(enrollments)
-      .set({
-        status: newStatus,
-        decidedAt: action === 'withdraw' ? decidedAt : clock.now(),
-        withdrawnByStaffAt: action === 'withdraw' && role === 'staff' ? clock.now() : null,
-        ...(hasCourseAccess(status) && { wasApproved: true }),
-      })
-      .where(eq(enrollments.id, id))
-      .returning(enrollmentColumns);
-    await resolveNotifications(transaction, { type: 'application', subjectId: id }, clock.now());
-    await notifyStudent(transaction, id, {
-      type: NOTIFICATION_TYPE_BY_ACTION[action],
-      subjectId: id,
-      actorId: userId,
-      createdAt: clock.now(),
-    });
-    if (action !== 'withdraw') {
-      await enqueueJob(transaction, sendDecisionMailJob, { enrollmentId: id, decision: action });
-    }
-    return getOnlyRow(rows);
+    return applyAction(transaction, enrollment, { action, message, actor: user, now: clock.now() });
   });
 }

@@ -20,6 +20,7 @@ export const sendDecisionMailJob: Job<{ enrollmentId: string; decision: Decision
     const { student, course, status, progressPct } = enrollment;
     if (status !== getStatusAfterAction(decision, progressPct)) return;
 
-    await mailer.sendMail(renderMail(config, student, buildDecisionMail(decision, course)));
+    const content = buildDecisionMail(decision, course, enrollment.rejectionMessage);
+    await mailer.sendMail(renderMail(config, student, content));
   },
 };

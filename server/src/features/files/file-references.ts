@@ -1,5 +1,6 @@
 import { and, eq, exists, inArray, not, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { courseTutors } from '../../db/schema/course-tutors.ts';
 import {
   courses,
   materialImages,
@@ -84,6 +85,15 @@ const isWorkItemShared = exists(
     .where(and(eq(portfolioItems.itemId, workItems.id), eq(portfolios.visibility, 'institute'))),
 );
 
+const isReadersTutor = exists(
+  subquery
+    .select({ userId: courseTutors.userId })
+    .from(courseTutors)
+    .where(
+      and(eq(courseTutors.userId, users.id), inArray(courseTutors.courseId, enrolledCourseIds)),
+    ),
+);
+
 /** File access, clean-up and storage usage follow from this list. A test compares it with the schema. */
 export const FILE_REFERENCES: FileReference[] = [
   { column: materials.fileKey, isReadable: isMaterialReadable },
@@ -102,7 +112,10 @@ export const FILE_REFERENCES: FileReference[] = [
     isReadable: sql`${isStaff} or ${isOwnSubmissionItem}`,
     isExemptFromLimit: true,
   },
-  { column: users.photoKey, isReadable: sql`${eq(users.id, readerId)} or ${isStaff}` },
+  {
+    column: users.photoKey,
+    isReadable: sql`${eq(users.id, readerId)} or ${isStaff} or ${isReadersTutor}`,
+  },
 ];
 
 function hasReferringRow(column: PgColumn, rowCondition: SQL = sql`true`): SQL {

@@ -38,5 +38,5 @@ export function buildRecipientAccessCondition(courseId: string | SQLWrapper): SQ
         inArray(enrollments.status, APPROVED_STATUSES),
       ),
     );
-  return sql`(${eq(users.role, 'staff')} or ${exists(approvedEnrollment)})`;
+  return sql`(${users.isActive} and (${eq(users.role, 'staff')} or ${exists(approvedEnrollment)}))`;
 }

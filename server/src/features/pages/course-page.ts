@@ -35,6 +35,7 @@ export function renderCoursePage(
     intake: format(parseISO(course.intakeDate), 'd MMM yyyy'),
     duration: formatCount(course.durationWeeks, 'week'),
     seatsLeft: `${seatsLeft} of ${course.seatLimit}`,
+    tutors: new Intl.ListFormat('en-GB').format(course.tutors.map(({ fullName }) => fullName)),
     moduleCount: formatCount(course.modules.length, 'module'),
   };
 

@@ -7,6 +7,8 @@ import { getSubmittedEmail, type FormErrors } from '../auth/form-errors.ts';
 import { describeSignInError } from '../auth/sign-in-errors.ts';
 
 const CONFIRMATION_MESSAGE = `Type ${DELETION_CONFIRMATION} in capital letters.`;
+const LAST_MANAGER_MESSAGE =
+  'You’re the only one who can manage staff. In the app, let a colleague manage staff first.';
 
 export function renderDeletionPage(
   config: Config,
@@ -24,6 +26,7 @@ export function createDeletionPageErrorSender(config: Config): ErrorSender {
   return (response, error) =>
     renderDeletionPage(config, response, {
       ...describeSignInError(error),
+      ...(error.code === 'last_staff_manager' && { form: LAST_MANAGER_MESSAGE }),
       confirmation: error.details.fieldErrors?.confirmation && CONFIRMATION_MESSAGE,
     });
 }

@@ -62,7 +62,7 @@ export const pageRoutes = [
     responder: respondWithPage('The page that confirms the deletion'),
     async handler(dependencies, { body, request, response }) {
       const { user } = await verifyCredentials(dependencies, body, request.ip);
-      await deleteAccount(dependencies, user.id);
+      await deleteAccount(dependencies, user);
       renderPage(dependencies.config, response, 'account-deleted', {});
     },
   }),

@@ -4,19 +4,13 @@ import type { ErrorSender } from '../../http/error-handler.ts';
 import { renderPage } from '../../http/render-page.ts';
 import {
   describeEmailError,
+  describeNewPasswordError,
   describeRequestError,
   getSubmittedEmail,
+  NEW_PASSWORD_HINT,
   type FormErrors,
 } from '../auth/form-errors.ts';
-import { PASSWORD_MAX_LENGTH, PASSWORD_MIN_LENGTH } from '../users/users.rules.ts';
 import { RESET_LINK_LIFETIME_MINUTES, RESET_LINK_PATH } from './recovery.rules.ts';
-
-const PASSWORD_MESSAGES: Record<string, string> = {
-  required: 'Choose a password.',
-  too_small: 'This password is too short.',
-  too_big: `Use at most ${PASSWORD_MAX_LENGTH} characters.`,
-  invalid: 'This password needs a digit.',
-};
 
 export function renderResetPage(
   config: Config,
@@ -29,7 +23,7 @@ export function renderResetPage(
     // An address has no spaces, so the page lets it wrap between these segments.
     emailSegments: email.split(/(?=[.@_+])/),
     errors,
-    passwordHint: `At least ${PASSWORD_MIN_LENGTH} characters, with one digit.`,
+    passwordHint: NEW_PASSWORD_HINT,
     appLinkPath: RESET_LINK_PATH,
   });
 }
@@ -54,7 +48,7 @@ export function createResetPageErrorSender(config: Config): ErrorSender {
       return;
     }
     const errors = password
-      ? { password: PASSWORD_MESSAGES[password] }
+      ? { password: describeNewPasswordError(error) }
       : { form: describeRequestError(error) };
     renderResetPage(config, response, getSubmittedEmail(response), errors);
   };

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Database, QueryExecutor } from '../../db/database.ts';
 import { passwordResetTokens } from '../../db/schema/auth.ts';
 import { users } from '../../db/schema/users.ts';
@@ -68,7 +68,7 @@ export async function getResetAccount(
     })
     .from(passwordResetTokens)
     .innerJoin(users, eq(users.id, passwordResetTokens.userId))
-    .where(eq(passwordResetTokens.tokenHash, hashToken(token)));
+    .where(and(eq(passwordResetTokens.tokenHash, hashToken(token)), eq(users.isActive, true)));
   if (!link) throw new ApiError('reset_link_invalid', 'token is unknown or already used');
   if (link.expiresAt <= now) throw new ApiError('reset_link_expired', 'token has expired');
   return link.account;

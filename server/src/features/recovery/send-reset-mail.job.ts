@@ -25,7 +25,7 @@ export const sendResetMailJob: Job<{ userId: string | null }> = {
   name: 'send_reset_mail',
   async runJob({ config, database, clock, mailer }, { userId }) {
     const user = userId && (await database.query.users.findFirst({ where: eq(users.id, userId) }));
-    if (!user) return;
+    if (!user || !user.isActive) return;
 
     const token = generateToken();
     await database.insert(passwordResetTokens).values({

@@ -8,6 +8,12 @@ import type { User } from './users.schemas.ts';
 export interface Account {
   user: User;
   passwordHash: string;
+  isActive: boolean;
+}
+
+/** `foldEmail` for a stored address. */
+export function foldEmailColumn(column: Column): SQL<string> {
+  return sql`regexp_replace(${column}, ${CURLY_APOSTROPHE_PATTERN.source}, '''', 'g')`;
 }
 
 /** Matches every spelling of the normalized address `email` in `column`. */
@@ -15,8 +21,7 @@ export function buildEmailCondition(column: Column, email: string): SQL {
   const foldedEmail = foldEmail(email);
   // An address without an apostrophe has one spelling, so the comparison can use the column's index.
   if (!foldedEmail.includes("'")) return eq(column, foldedEmail);
-  const foldedColumn = sql`regexp_replace(${column}, ${CURLY_APOSTROPHE_PATTERN.source}, '''', 'g')`;
-  return eq(foldedColumn, foldedEmail);
+  return eq(foldEmailColumn(column), foldedEmail);
 }
 
 /** Two stored addresses can differ only in their apostrophes. Prefers an exact match, then the oldest. */
@@ -25,7 +30,7 @@ export async function findAccountByEmail(
   email: string,
 ): Promise<Account | undefined> {
   const [account] = await executor
-    .select({ user: userColumns, passwordHash: users.passwordHash })
+    .select({ user: userColumns, passwordHash: users.passwordHash, isActive: users.isActive })
     .from(users)
     .where(buildEmailCondition(users.email, email))
     .orderBy(desc(eq(users.email, email)), users.createdAt)

@@ -22,12 +22,16 @@ function createEmailTakenError(): ApiError {
   });
 }
 
+export async function assertEmailAvailable(executor: QueryExecutor, email: string): Promise<void> {
+  if (await findAccountByEmail(executor, email)) throw createEmailTakenError();
+}
+
 /** Stores `email` folded, so the unique index also refuses a concurrent insert of another spelling. */
 export async function createUser(
   executor: QueryExecutor,
   values: Omit<typeof users.$inferInsert, 'searchText'>,
 ): Promise<User> {
-  if (await findAccountByEmail(executor, values.email)) throw createEmailTakenError();
+  await assertEmailAvailable(executor, values.email);
   const [user] = await executor
     .insert(users)
     .values({ ...values, email: foldEmail(values.email), searchText: buildUserSearchText(values) })

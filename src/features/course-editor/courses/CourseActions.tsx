@@ -13,6 +13,7 @@ import { DeleteSheet } from '../components/DeleteSheet';
 import { useQueuedCopies } from '../hooks/use-queued-copies';
 import { deleteCourse } from '../queries/courses.mutations';
 import { useHasEnrollments } from '../queries/staff-courses';
+import { TutorsRow } from '../tutors/TutorsRow';
 
 /** Why `course` cannot be deleted, or undefined when it can. */
 function useDeletionRefusal(course: Course): string | undefined {
@@ -42,6 +43,7 @@ export function CourseActions({ content }: { content: CourseContent }): ReactEle
   return (
     <>
       <ListGroup>
+        <TutorsRow content={content} />
         <ListRow
           title={t('staff.duplicate.action')}
           leading={<IconTile icon={Copy} />}

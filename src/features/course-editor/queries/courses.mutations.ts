@@ -50,6 +50,7 @@ export const createCourse: MutationDefinition<CourseFields & { id: string }> = {
       enrollment: null,
       modules: [],
       milestones: [],
+      tutors: [],
       positions: [],
     };
     return [

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CourseProgressBar } from '@/components/CourseProgressBar';
 import { CourseDownloadBar } from '@/components/downloads/CourseDownloadBar';
+import { TutorSummary } from '@/components/TutorSummary';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { isLongTitle } from '@/components/layout/is-long-title';
@@ -32,6 +33,7 @@ export function CourseSummary({ content }: ContentProps): ReactElement {
         {enrollment && hasRing && <CourseProgressRing percent={enrollment.progressPct} size={66} />}
         {enrollment && !hasRing && <CourseProgressBar percent={enrollment.progressPct} />}
       </View>
+      <TutorSummary tutors={content.tutors} />
       {!enrollment && <Notice tone="neutral" icon={Eye} message={t('learning.staffPreview')} />}
       {enrollment?.status === 'completed' && (
         <Notice tone="primary" icon={Award} message={t('learning.courseCompleted')} />
