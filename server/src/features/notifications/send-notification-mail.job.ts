@@ -17,6 +17,7 @@ const isAwaitingMail = and(
   inArray(notifications.type, MAILED_TYPES),
   isNull(notifications.readAt),
   isNull(notifications.mailedAt),
+  eq(users.isActive, true),
   eq(users.isNotificationMailEnabled, true),
   buildRecipientAccessCondition(notifications.courseId),
 );
