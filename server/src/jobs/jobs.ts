@@ -22,7 +22,9 @@ export const jobs: Job<unknown>[] = [
   processUploadJob,
   sendDecisionMailJob,
   sendInvitationMailJob,
-  sendNotificationMailJob,
   sendResetMailJob,
   unlockAbandonedJobsJob,
 ];
+
+/** One change can enqueue thousands of these. They have their own worker, so `jobs` never wait. */
+export const bulkJobs: Job<unknown>[] = [sendNotificationMailJob];

@@ -26,11 +26,15 @@ export async function markAllRead(user) {
   await user.client.post('/notifications/read').send({ ids }).expect(204);
 }
 
-/** Advances the server's clock and the job queue's by `durationMs`, and runs the jobs that are due. */
-export async function runJobsAfter(server, durationMs = MAIL_DELAY_MS) {
+/** Advances the server's clock and the job queue's by `durationMs`. */
+export async function advanceJobTime(server, durationMs = MAIL_DELAY_MS) {
   server.clock.advanceTime(durationMs);
   await server.database.execute(
     `update graphile_worker._private_jobs set run_at = run_at - interval '${durationMs} ms'`,
   );
+}
+
+export async function runJobsAfter(server, durationMs = MAIL_DELAY_MS) {
+  await advanceJobTime(server, durationMs);
   await server.runPendingJobs();
 }

@@ -12,7 +12,7 @@ import { checkExpectedValues } from '../../http/conflicts.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { lockFiles, releaseFiles } from '../files/file-references.service.ts';
 import { lockModule } from '../modules/modules.service.ts';
-import { recordMaterialChanges } from '../notifications/material-changes.ts';
+import { readMaterialVersions, recordMaterialChanges } from '../notifications/material-changes.ts';
 import { reorderSiblings } from '../ordering/reorder-siblings.ts';
 import { getPositionSource } from '../positions/positions.rules.ts';
 import { attachMaterialFiles, replaceMaterialImages } from './material-files.service.ts';
@@ -96,10 +96,10 @@ export function createMaterial(
         .insert(materials)
         .values({ ...source, id: materialId, moduleId, order, type, title });
       if (source.body) await replaceMaterialImages(transaction, materialId, source.body);
-      const material = await getMaterial(transaction, materialId);
+      const newVersions = await readMaterialVersions(transaction, [materialId]);
       const context = { actorId: userId, courseId, createdAt: clock.now() };
-      await recordMaterialChanges(transaction, context, { newMaterials: [material] });
-      return material;
+      await recordMaterialChanges(transaction, context, { newVersions });
+      return getMaterial(transaction, materialId);
     },
   });
 }
@@ -123,6 +123,7 @@ export function updateMaterial(
     );
     await lockFiles(transaction, [...oldFileKeys, ...uncheckedFileKeys]);
     await attachMaterialFiles(transaction, { userId, type, fileKeys: uncheckedFileKeys });
+    const oldVersions = await readMaterialVersions(transaction, [id]);
     await transaction
       .update(materials)
       .set({ ...source, type, title })
@@ -136,13 +137,10 @@ export function updateMaterial(
     }
     await releaseFiles(transaction, oldFileKeys);
 
-    const updatedMaterial = await getMaterial(transaction, id);
+    const newVersions = await readMaterialVersions(transaction, [id]);
     const context = { actorId: userId, courseId, createdAt: clock.now() };
-    await recordMaterialChanges(transaction, context, {
-      oldMaterials: [material],
-      newMaterials: [updatedMaterial],
-    });
-    return updatedMaterial;
+    await recordMaterialChanges(transaction, context, { oldVersions, newVersions });
+    return getMaterial(transaction, id);
   });
 }
 
@@ -155,10 +153,11 @@ export function deleteMaterial(
   return database.transaction(async (transaction) => {
     const { material, courseId } = await lockMaterial(transaction, id);
     checkExpectedValues(material, request, updateMaterialSchema);
+    const oldVersions = await readMaterialVersions(transaction, [id]);
     await transaction.delete(materials).where(eq(materials.id, id));
     await releaseFiles(transaction, getSourceFileKeys(material));
     const context = { actorId: userId, courseId, createdAt: clock.now() };
-    await recordMaterialChanges(transaction, context, { oldMaterials: [material] });
+    await recordMaterialChanges(transaction, context, { oldVersions });
   });
 }
 

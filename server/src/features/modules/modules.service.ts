@@ -14,7 +14,7 @@ import { lockCourse, lockParentCourse } from '../courses/course-locks.ts';
 import { listMaterialFileKeys } from '../courses/list-material-file-keys.ts';
 import { lockEnrollments } from '../enrollments/lock-enrollments.ts';
 import { releaseFiles } from '../files/file-references.service.ts';
-import { recordMaterialChanges } from '../notifications/material-changes.ts';
+import { readMaterialVersions, recordMaterialChanges } from '../notifications/material-changes.ts';
 import { reorderSiblings } from '../ordering/reorder-siblings.ts';
 import { recalculateProgress } from '../progress/recalculate-progress.ts';
 import {
@@ -83,23 +83,24 @@ export function deleteModule(
 ): Promise<void> {
   return database.transaction(async (transaction) => {
     const module = await lockModule(transaction, id);
-    const oldMaterials = await transaction.query.materials.findMany({
-      columns: { body: false },
-      where: eq(materials.moduleId, id),
-      orderBy: materials.order,
-    });
-    const children = oldMaterials.map((material) => ({ id: material.id, title: material.title }));
+    const children = await transaction
+      .select({ id: materials.id, title: materials.title })
+      .from(materials)
+      .where(eq(materials.moduleId, id))
+      .orderBy(materials.order);
     assertExpectedChildren(module, children, request);
 
     const { courseId } = module;
     const isInCourse = eq(enrollments.courseId, courseId);
     await lockEnrollments(transaction, isInCourse);
     const fileKeys = await listMaterialFileKeys(transaction, eq(modules.id, id));
+    const materialIds = children.map((material) => material.id);
+    const oldVersions = await readMaterialVersions(transaction, materialIds);
     await transaction.delete(modules).where(eq(modules.id, id));
     await recalculateProgress(transaction, courseId, isInCourse);
     await releaseFiles(transaction, fileKeys);
     const context = { actorId: userId, courseId, createdAt: clock.now() };
-    await recordMaterialChanges(transaction, context, { oldMaterials });
+    await recordMaterialChanges(transaction, context, { oldVersions });
   });
 }
 

@@ -3,11 +3,6 @@ import type { QueryExecutor } from '../../db/database.ts';
 
 export const NOTIFICATION_MAIL_JOB_NAME = 'send_notification_mail';
 
-/** The jobs of a named queue run one at a time, so they never occupy every worker. */
-const QUEUE_NAME = 'notification_mail';
-/** Other jobs have priority 0, and a lower value runs first. */
-const PRIORITY = 10;
-
 /** Enqueues one job for each user. A user's pending job is kept, with its time. */
 export async function enqueueNotificationMails(
   executor: QueryExecutor,
@@ -21,9 +16,7 @@ export async function enqueueNotificationMails(
         select json_populate_record(null::graphile_worker.job_spec, json_build_object(
           'identifier', ${NOTIFICATION_MAIL_JOB_NAME}::text,
           'payload', json_build_object('userId', user_id),
-          'job_key', ${QUEUE_NAME}::text || '/' || user_id,
-          'queue_name', ${QUEUE_NAME}::text,
-          'priority', ${PRIORITY}::int,
+          'job_key', ${NOTIFICATION_MAIL_JOB_NAME}::text || '/' || user_id,
           'run_at', now() + ${delayMs} * interval '1 millisecond'
         ))
         from unnest(${sql.param(userIds)}::uuid[]) as user_id

@@ -1,36 +1,33 @@
+import { inArray } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
+import { materials } from '../../db/schema/courses.ts';
+import { getMaterialVersion } from './notifications.rules.ts';
 import type { MaterialChange } from './notifications.schemas.ts';
 import { recordCourseChanges, type CourseChanges } from './record-course-changes.ts';
 import type { NotificationContext } from './record-notification.ts';
 
-interface VersionedMaterial {
-  id: string;
-  title: string;
-  fileKey: string | null;
-  url: string | null;
-  bodyHash?: string | null;
-}
-
 /** `version` is null while the material does not exist. */
 export type MaterialVersions = CourseChanges<{ version: string | null }>;
+type VersionsById = MaterialVersions['newValues'];
 
-function findVersion(candidates: VersionedMaterial[], id: string): string | null {
-  const material = candidates.find((candidate) => candidate.id === id);
-  return material?.fileKey ?? material?.url ?? material?.bodyHash ?? null;
+export async function readMaterialVersions(transaction: Transaction, ids: string[]): Promise<VersionsById> {
+  const rows = await transaction.query.materials.findMany({
+    columns: { body: false },
+    where: inArray(materials.id, ids),
+  });
+  return Object.fromEntries(rows.map((row) => [row.id, { title: row.title, version: getMaterialVersion(row) }]));
 }
 
-/** Notifies the students of the differences between the two lists. A new title alone is none. */
+/** `oldVersions` and `newVersions` come from `readMaterialVersions`, before and after the change. */
 export async function recordMaterialChanges(
   transaction: Transaction,
   context: NotificationContext,
-  {
-    oldMaterials = [],
-    newMaterials = [],
-  }: { oldMaterials?: VersionedMaterial[]; newMaterials?: VersionedMaterial[] },
+  { oldVersions = {}, newVersions = {} }: { oldVersions?: VersionsById; newVersions?: VersionsById },
 ): Promise<void> {
   const changes: MaterialVersions = { oldValues: {}, newValues: {} };
-  for (const { id, title } of [...oldMaterials, ...newMaterials]) {
-    const [oldVersion, version] = [findVersion(oldMaterials, id), findVersion(newMaterials, id)];
+  for (const [id, { title }] of Object.entries({ ...oldVersions, ...newVersions })) {
+    const oldVersion = oldVersions[id]?.version ?? null;
+    const version = newVersions[id]?.version ?? null;
     if (version === oldVersion) continue;
     changes.oldValues[id] = { version: oldVersion };
     changes.newValues[id] = { version, title };

@@ -46,16 +46,6 @@ const submission = selectJsonObjects({
   .innerJoin(submissionItems, eq(submissionItems.submissionId, submissions.id))
   .where(and(eq(submissions.id, notifications.subjectId), eq(submissionItems.order, 0)));
 
-const feedbackRecordId = subquery
-  .select({ id: submissions.academicRecordId })
-  .from(submissions)
-  .where(eq(submissions.id, notifications.subjectId));
-
-const FEEDBACK_TYPES: NotificationType[] = ['feedback', 'feedback_changed'];
-
-const academicRecordId = sql`case when ${inArray(notifications.type, FEEDBACK_TYPES)}
-  then ${feedbackRecordId} else ${notifications.subjectId} end`;
-
 const academicRecord = selectJsonObjects({
   id: academicRecords.id,
   label: academicRecords.label,
@@ -63,7 +53,7 @@ const academicRecord = selectJsonObjects({
   remarks: academicRecords.remarks,
 })
   .from(academicRecords)
-  .where(eq(academicRecords.id, academicRecordId));
+  .where(eq(academicRecords.id, notifications.subjectId));
 
 const enrollment = selectJsonObjects({ status: enrollments.status })
   .from(enrollments)
@@ -75,9 +65,9 @@ const enrollment = selectJsonObjects({ status: enrollments.status })
  */
 export const subjectColumns = {
   academicRecord: selectSubject(
-    ['grade_recorded', 'grade_corrected', 'remarks_changed', ...FEEDBACK_TYPES],
+    ['grade_recorded', 'grade_corrected', 'remarks_changed'],
     academicRecord,
   ),
   enrollment: selectSubject(['application'], enrollment),
-  submission: selectSubject(['submission', 'submission_reply', ...FEEDBACK_TYPES], submission),
+  submission: selectSubject(['submission', 'submission_reply', 'feedback', 'feedback_changed'], submission),
 };

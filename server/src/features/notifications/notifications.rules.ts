@@ -43,3 +43,12 @@ export const MAX_READ_ID_COUNT = 1000;
 export const UNSUBSCRIBE_PAGE_PATH = '/pages/unsubscribe';
 
 export const MATERIAL_CHANGE_TYPES = ['added', 'replaced', 'removed'] as const;
+
+/** Identifies the content of a material. A new title alone leaves it unchanged. */
+export function getMaterialVersion(material: {
+  fileKey: string | null;
+  url: string | null;
+  bodyHash?: string | null;
+}): string | null {
+  return material.fileKey ?? material.url ?? material.bodyHash ?? null;
+}
