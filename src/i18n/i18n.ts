@@ -13,6 +13,7 @@ import { errors } from './en/errors';
 import { learning } from './en/learning';
 import { materials } from './en/materials';
 import { notes } from './en/notes';
+import { notifications } from './en/notifications';
 import { pdf } from './en/pdf';
 import { people } from './en/people';
 import { picker } from './en/picker';
@@ -43,6 +44,7 @@ const en = {
     learning,
     materials,
     notes,
+    notifications,
     pdf,
     people,
     picker,

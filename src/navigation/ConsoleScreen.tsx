@@ -1,12 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { SectionTabs } from '@/components/layout/SectionTabs';
 import { TabHeader } from '@/components/layout/TabHeader';
-import { TabHeaderButton } from '@/components/layout/TabHeaderButton';
+import { NotificationBell } from '@/components/notifications/NotificationBell';
+import { IconButton } from '@/components/ui/IconButton';
 import { ApplicationList } from '@/features/applications/ApplicationList';
 import { CourseList } from '@/features/course-editor/courses/CourseList';
 import { SharedPortfolioList } from '@/features/shared-portfolios/SharedPortfolioList';
@@ -16,11 +17,13 @@ import { useApplicationCount } from '@/queries/enrollments/enrollments';
 
 const SECTIONS = ['courses', 'applications', 'portfolios'] as const;
 
-export function ConsoleScreen(): ReactElement {
+type ConsoleScreenProps = StaticScreenProps<{ section?: (typeof SECTIONS)[number] } | undefined>;
+
+export function ConsoleScreen({ route }: ConsoleScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const applicationCount = useApplicationCount();
-  const [section, setSection] = useState<(typeof SECTIONS)[number]>('courses');
+  const section = route.params?.section ?? 'courses';
   const options = SECTIONS.map((value) => ({
     value,
     label: joinDetails([
@@ -36,8 +39,10 @@ export function ConsoleScreen(): ReactElement {
         action={
           <View className="flex-row items-center gap-2">
             <OpenStaffButton />
+            <NotificationBell />
             {section === 'courses' && (
-              <TabHeaderButton
+              <IconButton
+                variant="primary"
                 icon={Plus}
                 label={t('staff.console.newCourse')}
                 onPress={() => navigation.navigate('NewCourse')}
@@ -50,7 +55,7 @@ export function ConsoleScreen(): ReactElement {
         label={t('common.tabs.Console')}
         options={options}
         value={section}
-        onChange={setSection}
+        onChange={(value) => navigation.dispatch(CommonActions.setParams({ section: value }))}
       />
       {section === 'courses' && <CourseList />}
       {section === 'applications' && <ApplicationList />}

@@ -13,6 +13,7 @@ import type { MutationDefinition } from '@/offline/mutations/mutation';
 import { announcementMutations } from '@/queries/announcements/announcements.mutations';
 import { checklistMutations } from '@/queries/checklists/checklists.mutations';
 import { noteMutations } from '@/queries/notes/notes.mutations';
+import { notificationMutations } from '@/queries/notifications/notifications.mutations';
 import { profileMutations } from '@/queries/profile/profile.mutations';
 import { milestoneProgressMutations } from '@/queries/progress/milestone-progress.mutations';
 import { projectMutations } from '@/queries/projects/projects.mutations';
@@ -34,6 +35,7 @@ export const mutationDefinitions: MutationDefinition<unknown>[] = [
   ...milestoneProgressMutations,
   ...moduleMutations,
   ...noteMutations,
+  ...notificationMutations,
   ...portfolioItemMutations,
   ...portfolioMutations,
   ...positionMutations,

@@ -55,7 +55,11 @@ export function createRunnerOptions(
   };
 }
 
-function startJobRunner(dependencies: Dependencies, pool: pg.Pool, group: WorkerGroup): Promise<Runner> {
+function startJobRunner(
+  dependencies: Dependencies,
+  pool: pg.Pool,
+  group: WorkerGroup,
+): Promise<Runner> {
   const cronItems = group.jobs.flatMap(({ name, schedule }) =>
     schedule ? [{ task: name, match: schedule }] : [],
   );
@@ -95,6 +99,8 @@ export async function runJobsUntilAborted(
   const { config, logger } = dependencies;
   // A runner removes its own pool's 'error' listener on stopping, so a late error ends the process.
   const pool = createJobPool(config.DATABASE_URL, { logger, poolSize: POOL_SIZE });
-  await Promise.all(WORKER_GROUPS.map((group) => superviseRunner(dependencies, pool, group, signal)));
+  await Promise.all(
+    WORKER_GROUPS.map((group) => superviseRunner(dependencies, pool, group, signal)),
+  );
   await pool.end();
 }

@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
-import { useSeenRecords } from '@/hooks/use-seen-records';
+import { useState, type ReactElement } from 'react';
+import { useUnreadNotifications } from '@/queries/notifications/notifications';
+import { useMarkSubjectRead } from '@/queries/notifications/read-state';
 import type { AcademicRecord } from '@/services/generated/api';
 import { ListGroup } from '../ui/ListGroup';
 import { GradeRow } from './GradeRow';
@@ -10,22 +10,27 @@ interface GradeGroupProps {
   header?: ReactElement;
 }
 
-/** The student's grades with their full remarks. Showing them marks them as seen. */
+/** The student's grades with their full remarks. Showing them marks them as read. */
 export function GradeGroup({ records, header }: GradeGroupProps): ReactElement {
-  const isFocused = useIsFocused();
-  const { isUnseen, markSeen } = useSeenRecords();
-  // The first render's result keeps a new grade marked for the whole visit.
-  const [wasUnseen] = useState(() => isUnseen);
-
-  useEffect(() => {
-    if (isFocused) records.forEach(markSeen);
-  }, [isFocused, records, markSeen]);
+  // A saved grade can be older than its notification, which must then stay unread.
+  const unreadIds = useUnreadNotifications()
+    .flatMap(({ academicRecord }) => academicRecord ?? [])
+    .filter(({ id, grade, remarks }) =>
+      records.some(
+        (record) => record.id === id && record.grade === grade && record.remarks === remarks,
+      ),
+    )
+    .map(({ id }) => id);
+  useMarkSubjectRead(...unreadIds);
+  // A new grade stays marked for the whole visit.
+  const [newIds, setNewIds] = useState(unreadIds);
+  if (unreadIds.some((id) => !newIds.includes(id))) setNewIds([...newIds, ...unreadIds]);
 
   return (
     <ListGroup>
       {header}
       {records.map((record) => (
-        <GradeRow key={record.id} record={record} isNew={wasUnseen(record)} />
+        <GradeRow key={record.id} record={record} isNew={newIds.includes(record.id)} />
       ))}
     </ListGroup>
   );

@@ -23,10 +23,15 @@ export function describeDueTime(milestone: DatedMilestone): string | null {
   return time && t('schedule.byTime', { time });
 }
 
-/** "Due Thu 14 Jan, 17:00" */
-export function describeDeadline(milestone: DatedMilestone): string {
+/** "Thu 14 Jan, 17:00" */
+export function formatDeadline(milestone: DatedMilestone): string {
   const dueDate = getLocalDueDate(milestone);
   const day = `${formatDateAs(dueDate, 'EEE')} ${formatDate(dueDate)}`;
   const time = getLocalDueTime(milestone);
-  return t('learning.milestone.due', { date: time ? `${day}, ${time}` : day });
+  return time ? `${day}, ${time}` : day;
+}
+
+/** "Due Thu 14 Jan, 17:00" */
+export function describeDeadline(milestone: DatedMilestone): string {
+  return t('learning.milestone.due', { date: formatDeadline(milestone) });
 }

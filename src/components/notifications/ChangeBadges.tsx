@@ -9,7 +9,9 @@ export function MaterialChangeBadge({ material }: { material: Material }): React
   const { t } = useTranslation();
   const [change] = useUnopenedChanges([material]);
   if (!change) return null;
-  const label = t(change.type === 'added' ? 'notifications.badge.new' : 'notifications.badge.updated');
+  const label = t(
+    change.type === 'added' ? 'notifications.badge.new' : 'notifications.badge.updated',
+  );
   return <Badge tone="interior" label={label} className="mt-1" />;
 }
 

@@ -29,7 +29,11 @@ export function NotificationBell(): ReactElement {
           aria-hidden
           className="pointer-events-none absolute -right-1.5 -top-1 min-w-[22px] items-center rounded-full border-2 border-background bg-primary px-1 py-px"
         >
-          <Text variant="badge" color="primary-foreground" maxFontSizeMultiplier={MAX_COUNT_FONT_SCALE}>
+          <Text
+            variant="badge"
+            color="primary-foreground"
+            maxFontSizeMultiplier={MAX_COUNT_FONT_SCALE}
+          >
             {unreadCount > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : unreadCount}
           </Text>
         </View>

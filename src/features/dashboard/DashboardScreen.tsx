@@ -4,6 +4,7 @@ import { QueryState } from '@/components/layout/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { useDashboard } from '@/queries/dashboard/dashboard';
+import { useNotifications } from '@/queries/notifications/notifications';
 import { useOwnSubmissions } from '@/queries/submissions/submissions';
 import { ContinueCard } from './components/ContinueCard';
 import { DashboardHeader } from './components/DashboardHeader';
@@ -18,13 +19,16 @@ import { WithdrawalNotice } from './components/WithdrawalNotice';
 export function DashboardScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useDashboard();
+  const notificationsQuery = useNotifications();
   const submissionsQuery = useOwnSubmissions();
 
   return (
     <Screen>
       <DashboardHeader profile={query.data?.profile} />
       <ScreenScrollView
-        onRefresh={() => Promise.all([query.refetch(), submissionsQuery.refetch()])}
+        onRefresh={() =>
+          Promise.all([query.refetch(), notificationsQuery.refetch(), submissionsQuery.refetch()])
+        }
       >
         <QueryState
           query={query}

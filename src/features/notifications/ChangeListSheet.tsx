@@ -12,7 +12,11 @@ interface ChangeListSheetProps {
 }
 
 /** Lists the materials or milestones of one notification. */
-export function ChangeListSheet({ summary, onSelect, onClose }: ChangeListSheetProps): ReactElement {
+export function ChangeListSheet({
+  summary,
+  onSelect,
+  onClose,
+}: ChangeListSheetProps): ReactElement {
   return (
     <Sheet isOpen={summary !== null} onClose={onClose} title={summary?.title ?? ''}>
       <ListGroup>

@@ -14,12 +14,21 @@ import type { NotificationSummary } from './notification-summary';
 
 const TEXT_PROPS = { numberOfLines: 3, maxFontSizeMultiplier: MAX_FONT_SCALES.row };
 
-function formatCreationTime({ notification: { createdAt }, period }: DescribedNotification): string {
+function formatCreationTime({
+  notification: { createdAt },
+  period,
+}: DescribedNotification): string {
   if (period === 'earlier') return formatDate(createdAt);
   return formatDateAs(createdAt, period === 'today' ? 'HH:mm' : 'EEE');
 }
 
-function NotificationImage({ message, title, coverKey, icon, tone }: NotificationSummary): ReactElement {
+function NotificationImage({
+  message,
+  title,
+  coverKey,
+  icon,
+  tone,
+}: NotificationSummary): ReactElement {
   if (message) return <Avatar person={{ fullName: title }} />;
   if (!coverKey) return <IconTile icon={icon} tone={tone} />;
   return (
@@ -39,7 +48,9 @@ export function NotificationRow({ entry, onPress }: NotificationRowProps): React
   const onGuardedPress = useGuardedPress(onPress);
   const { courseTitle, readAt } = entry.notification;
   const { title, detail, message, unavailableReason } = entry.summary;
-  const description = unavailableReason ? t(`notifications.unavailable.${unavailableReason}`) : detail;
+  const description = unavailableReason
+    ? t(`notifications.unavailable.${unavailableReason}`)
+    : detail;
 
   return (
     <Pressable role="button" onPress={onGuardedPress} className="gap-2 px-4 py-3 active:opacity-60">
@@ -59,7 +70,12 @@ export function NotificationRow({ entry, onPress }: NotificationRowProps): React
           </Text>
         </View>
         {!readAt && (
-          <View accessible role="img" aria-label={t('notifications.unread')} className="h-2.5 w-2.5 rounded-full bg-progress" />
+          <View
+            accessible
+            role="img"
+            aria-label={t('notifications.unread')}
+            className="h-2.5 w-2.5 rounded-full bg-progress"
+          />
         )}
       </View>
       {message ? (

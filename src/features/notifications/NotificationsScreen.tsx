@@ -35,7 +35,11 @@ export function NotificationsScreen(): ReactElement {
         subtitle={maxCreatedAt && t('notifications.unreadCount', { count: unreadCount })}
         actions={
           unreadCount > 0 && (
-            <IconButton icon={CheckCheck} label={t('notifications.markAllRead')} onPress={() => markRead({ ids: [], maxCreatedAt })} />
+            <IconButton
+              icon={CheckCheck}
+              label={t('notifications.markAllRead')}
+              onPress={() => markRead({ ids: [], maxCreatedAt })}
+            />
           )
         }
       />
@@ -54,7 +58,12 @@ export function NotificationsScreen(): ReactElement {
         renderItem={({ item: { isPeriodStart, index, itemCount, ...entry } }) => (
           <View className={mergeClasses(index === itemCount - 1 && 'pb-4')}>
             {isPeriodStart && (
-              <Text role="heading" variant="overline" color="muted-foreground" className="px-1.5 pb-2">
+              <Text
+                role="heading"
+                variant="overline"
+                color="muted-foreground"
+                className="px-1.5 pb-2"
+              >
                 {t(`notifications.period.${entry.period}`)}
               </Text>
             )}

@@ -21,7 +21,10 @@ const MATERIAL_CHANGE_STYLES = {
 
 /** "2 materials added, 1 replaced" */
 function formatChangeCounts(changes: MaterialChange[]): string {
-  return MATERIAL_CHANGE_TYPES.map((type) => ({ type, count: changes.filter((change) => change.type === type).length }))
+  return MATERIAL_CHANGE_TYPES.map((type) => ({
+    type,
+    count: changes.filter((change) => change.type === type).length,
+  }))
     .filter(({ count }) => count > 0)
     .map(({ type, count }, index) => {
       const amount = index === 0 ? t('learning.materialCount', { count }) : String(count);
@@ -30,7 +33,10 @@ function formatChangeCounts(changes: MaterialChange[]): string {
     .join(', ');
 }
 
-export function describeMaterialChanges({ courseId, materialChanges }: Notification): NotificationSummary {
+export function describeMaterialChanges({
+  courseId,
+  materialChanges,
+}: Notification): NotificationSummary {
   const parts: SummaryParts = materialChanges.map(({ materialId, title, type }) => ({
     ...MATERIAL_CHANGE_STYLES[type],
     id: materialId,
@@ -54,7 +60,10 @@ function formatDueDateTime({ dueDate, dueTime, timeZone }: DueDateTime): string 
   return formatDeadline({ dueDate, deadline });
 }
 
-export function describeDeadlineChanges({ courseId, deadlineChanges }: Notification): NotificationSummary {
+export function describeDeadlineChanges({
+  courseId,
+  deadlineChanges,
+}: Notification): NotificationSummary {
   const parts: SummaryParts = deadlineChanges.map(({ milestoneId, title, oldValue, newValue }) => ({
     ...DEADLINE_STYLE,
     id: milestoneId,

@@ -14,11 +14,17 @@ function getActorName({ actorName }: Notification): string {
   return actorName ?? t('notifications.unknownActor');
 }
 
-function describeDeletedSubject(icon: NotificationSummary['icon'], title: string): NotificationSummary {
+function describeDeletedSubject(
+  icon: NotificationSummary['icon'],
+  title: string,
+): NotificationSummary {
   return { icon, tone: 'neutral', title, unavailableReason: 'deleted' };
 }
 
-function requireCourseAccess({ hasCourseAccess }: Notification, summary: NotificationSummary): NotificationSummary {
+function requireCourseAccess(
+  { hasCourseAccess }: Notification,
+  summary: NotificationSummary,
+): NotificationSummary {
   return hasCourseAccess ? summary : { ...summary, tone: 'neutral', unavailableReason: 'noAccess' };
 }
 
@@ -32,7 +38,11 @@ function describeApplication(notification: Notification): NotificationSummary {
     detail: status === 'applied' ? undefined : t(`notifications.application.status.${status}`),
     openSubject: (navigation) =>
       status === 'applied'
-        ? navigation.navigate('Tabs', { screen: 'Console', params: { section: 'applications' } }, { pop: true })
+        ? navigation.navigate(
+            'Tabs',
+            { screen: 'Console', params: { section: 'applications' } },
+            { pop: true },
+          )
         : navigation.navigate('CourseEditor', { courseId, section: 'students' }),
   };
 }
@@ -45,7 +55,8 @@ function describeDecision(
     icon: GraduationCap,
     tone: type === 'enrollment_approved' ? 'primary' : 'neutral',
     title: t(`notifications.enrollment.${type}`),
-    openSubject: (navigation) => navigation.navigate(hasCourseAccess ? 'CourseOutline' : 'CourseDetail', { courseId }),
+    openSubject: (navigation) =>
+      navigation.navigate(hasCourseAccess ? 'CourseOutline' : 'CourseDetail', { courseId }),
   };
 }
 
@@ -76,7 +87,8 @@ function describeSubmission(
     icon: MessageCircle,
     tone: 'interior',
     title: t(`notifications.submission.${type}`, { title, name: getActorName(notification) }),
-    openSubject: (navigation) => navigation.navigate(isStudent ? 'Feedback' : 'Review', { submissionId }),
+    openSubject: (navigation) =>
+      navigation.navigate(isStudent ? 'Feedback' : 'Review', { submissionId }),
   };
   if (type === 'submission_reply') return summary;
 
@@ -90,7 +102,10 @@ function describeSubmission(
   return { ...summary, coverKey, detail: joinDetails(details) };
 }
 
-export function describeNotification(notification: Notification, isStudent: boolean): NotificationSummary {
+export function describeNotification(
+  notification: Notification,
+  isStudent: boolean,
+): NotificationSummary {
   const { type, courseId } = notification;
   switch (type) {
     case 'application':

@@ -37,7 +37,10 @@ function groupIntoCards(entries: DescribedNotification[]): DescribedNotification
 }
 
 /** `notifications` are sorted newest first. */
-export function buildNotificationRows(notifications: Notification[], isStudent: boolean): NotificationRowData[] {
+export function buildNotificationRows(
+  notifications: Notification[],
+  isStudent: boolean,
+): NotificationRowData[] {
   const entries = notifications.map((notification) => ({
     notification,
     summary: describeNotification(notification, isStudent),

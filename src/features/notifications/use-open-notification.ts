@@ -30,7 +30,10 @@ export function useOpenNotification(): NotificationOpener {
     target?.openSubject?.(navigation);
   }
 
-  function openNotification({ notification: { id, readAt, createdAt }, summary }: DescribedNotification): void {
+  function openNotification({
+    notification: { id, readAt, createdAt },
+    summary,
+  }: DescribedNotification): void {
     if (!readAt) markRead({ ids: [id] });
     if (summary.unavailableReason) {
       showToast({ message: t(`notifications.unavailable.${summary.unavailableReason}`) });
@@ -38,7 +41,8 @@ export function useOpenNotification(): NotificationOpener {
     }
     // A response from just before the change is still within its `staleTime`.
     void queryClient.invalidateQueries({
-      predicate: (query) => isSavedQuery(query) && query.state.dataUpdatedAt < Date.parse(createdAt),
+      predicate: (query) =>
+        isSavedQuery(query) && query.state.dataUpdatedAt < Date.parse(createdAt),
       refetchType: 'none',
     });
     openSummary(summary);

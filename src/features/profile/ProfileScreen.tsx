@@ -19,6 +19,7 @@ import { useProfile } from '@/queries/profile/profile';
 import { AppearanceRow } from './components/AppearanceRow';
 import { DownloadsRow } from './components/DownloadsRow';
 import { ExportRow } from './components/ExportRow';
+import { NotificationMailRow } from './components/NotificationMailRow';
 import { ProfileSummary } from './components/ProfileSummary';
 import { SettingsRow } from './components/SettingsRow';
 import { SignOutRow } from './components/SignOutRow';
@@ -66,6 +67,7 @@ export function ProfileScreen(): ReactElement {
           {storageUsage.data && <StorageUsageRow {...storageUsage.data} />}
           <DownloadsRow />
           {isStudent && <RemindersRow />}
+          {profile.data && <NotificationMailRow user={profile.data} />}
           <AppearanceRow />
         </ListGroup>
         <ListGroup>

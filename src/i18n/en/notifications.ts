@@ -57,8 +57,16 @@ export const notifications = {
     change: '{{newDate}}, was {{oldDate}}',
   },
   material: {
-    title: { added: '{{amount}} added', replaced: '{{amount}} replaced', removed: '{{amount}} removed' },
-    change: { added: 'Added', replaced: 'Replaced with a new version', removed: 'Removed from the course' },
+    title: {
+      added: '{{amount}} added',
+      replaced: '{{amount}} replaced',
+      removed: '{{amount}} removed',
+    },
+    change: {
+      added: 'Added',
+      replaced: 'Replaced with a new version',
+      removed: 'Removed from the course',
+    },
   },
   mail: {
     title: 'Email updates',

@@ -5,6 +5,7 @@ import { DownloadsScreen } from '@/features/downloads/DownloadsScreen';
 import { CourseOutlineScreen } from '@/features/learning/CourseOutlineScreen';
 import { ModuleScreen } from '@/features/learning/ModuleScreen';
 import { MaterialScreen } from '@/features/materials/MaterialScreen';
+import { NotificationsScreen } from '@/features/notifications/NotificationsScreen';
 import { ChangePasswordScreen } from '@/features/profile/ChangePasswordScreen';
 import { DeleteAccountScreen } from '@/features/profile/DeleteAccountScreen';
 import { EditProfileScreen } from '@/features/profile/EditProfileScreen';
@@ -25,6 +26,7 @@ export const signedInScreens = {
   Announcement: AnnouncementScreen,
   Questions: QuestionsScreen,
   Question: QuestionScreen,
+  Notifications: NotificationsScreen,
   Downloads: DownloadsScreen,
   CourseDownloads: CourseDownloadsScreen,
   EditProfile: EditProfileScreen,

@@ -26,6 +26,7 @@ interface PagedQueryOptions<Result> {
   fetchPage(cursor: string | undefined): Promise<Result>;
   /** Not saved, and discarded when the key changes. Required when the key holds typed text. */
   isTemporary?: boolean;
+  refetchOnMount?: boolean;
 }
 
 /** A record whose sort key changes between two requests can be on two pages. */
@@ -39,6 +40,7 @@ export function usePagedQuery<Result extends RecordPage>({
   queryKey,
   fetchPage,
   isTemporary,
+  refetchOnMount = true,
 }: PagedQueryOptions<Result>): RecordPagesQuery<Result> {
   const isRestored = useIsRestored(queryKey);
   const result = useInfiniteQuery({
@@ -46,6 +48,7 @@ export function usePagedQuery<Result extends RecordPage>({
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     // A fetch counts the pages when it starts: before the restore, it would replace them with one.
     enabled: isRestored,
+    refetchOnMount,
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page: Result) => page.nextCursor,
     ...(isTemporary && { gcTime: 0, meta: { isMemoryOnly: true } }),

@@ -9,10 +9,14 @@ import { markMaterialOpened } from './notifications.mutations';
 /** The changes that produced the current versions of `materials`, until the student opens them. */
 export function useUnopenedChanges(materials: Material[]): MaterialChange[] {
   const { data: notifications = [] } = useNotifications();
-  const versionsById = new Map(materials.map((material) => [material.id, getMaterialVersion(material)]));
+  const versionsById = new Map(
+    materials.map((material) => [material.id, getMaterialVersion(material)]),
+  );
   return notifications
     .flatMap(({ materialChanges }) => materialChanges)
-    .filter(({ materialId, version, isOpened }) => !isOpened && versionsById.get(materialId) === version);
+    .filter(
+      ({ materialId, version, isOpened }) => !isOpened && versionsById.get(materialId) === version,
+    );
 }
 
 /** Removes the mark of a changed material, unless the viewer shows an outdated download. */

@@ -2,7 +2,12 @@ import { union } from 'es-toolkit/array/union';
 import { t } from 'i18next';
 import { createCacheUpdate, type CacheUpdate } from '@/offline/cache/cache-update';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
-import type { MarkMaterialOpenedRequest, MarkNotificationsReadRequest, Notification, NotificationPage } from '@/services/generated/api';
+import type {
+  MarkMaterialOpenedRequest,
+  MarkNotificationsReadRequest,
+  Notification,
+  NotificationPage,
+} from '@/services/generated/api';
 import { MAX_READ_ID_COUNT } from '@server/features/notifications/notifications.rules';
 import { createPageUpdate } from '../core/page-updates';
 import { NOTIFICATIONS_KEY } from './notifications';
@@ -13,7 +18,10 @@ function countUnread(pages: NotificationPage[]): number {
   return pages.flatMap(({ items }) => items).filter(({ readAt }) => !readAt).length;
 }
 
-function applyReadEdit(notification: Notification, { ids, maxCreatedAt = '', readAt }: ReadEdit): Notification {
+function applyReadEdit(
+  notification: Notification,
+  { ids, maxCreatedAt = '', readAt }: ReadEdit,
+): Notification {
   const isIncluded = ids.includes(notification.id) || notification.createdAt <= maxCreatedAt;
   return isIncluded && !notification.readAt ? { ...notification, readAt } : notification;
 }
@@ -37,7 +45,8 @@ export const markNotificationsRead: MutationDefinition<ReadEdit> = {
   operation: 'update',
   isBackground: true,
   getTargets: () => ({ recordId: 'notifications' }),
-  sendRequest: (api, { ids, maxCreatedAt }) => api.POST('/notifications/read', { body: { ids, maxCreatedAt } }),
+  sendRequest: (api, { ids, maxCreatedAt }) =>
+    api.POST('/notifications/read', { body: { ids, maxCreatedAt } }),
   getCacheUpdates: (edit) => [{ ...createReadUpdate(edit), isExact: true }],
   describeEdit: () => ({ title: t('notifications.title') }),
   mergePayloads(earlier, later) {
@@ -46,9 +55,14 @@ export const markNotificationsRead: MutationDefinition<ReadEdit> = {
   },
 };
 
-function applyOpening(notification: Notification, { materialId, version }: MarkMaterialOpenedRequest): Notification {
+function applyOpening(
+  notification: Notification,
+  { materialId, version }: MarkMaterialOpenedRequest,
+): Notification {
   const materialChanges = notification.materialChanges.map((change) =>
-    change.materialId === materialId && change.version === version ? { ...change, isOpened: true } : change,
+    change.materialId === materialId && change.version === version
+      ? { ...change, isOpened: true }
+      : change,
   );
   return { ...notification, materialChanges };
 }
@@ -69,4 +83,7 @@ export const markMaterialOpened: MutationDefinition<MarkMaterialOpenedRequest> =
   describeEdit: () => ({ title: t('notifications.title') }),
 };
 
-export const notificationMutations: MutationDefinition<unknown>[] = [markMaterialOpened, markNotificationsRead];
+export const notificationMutations: MutationDefinition<unknown>[] = [
+  markMaterialOpened,
+  markNotificationsRead,
+];

@@ -9,7 +9,8 @@ import { markNotificationsRead } from './notifications.mutations';
 export function useMarkNotificationsRead(): (request: MarkNotificationsReadRequest) => void {
   const enqueueMutation = useEnqueueMutation();
   return useCallback(
-    (request) => void enqueueMutation(markNotificationsRead, { ...request, readAt: new Date().toISOString() }),
+    (request) =>
+      void enqueueMutation(markNotificationsRead, { ...request, readAt: new Date().toISOString() }),
     [enqueueMutation],
   );
 }

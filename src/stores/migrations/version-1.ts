@@ -1,7 +1,8 @@
 import { addExpectedValues } from './add-expected-values';
 import { addMilestoneDefaults } from './add-milestone-defaults';
-import { addPeopleDefaults } from './add-people-defaults';
 import { addNoteQuotations } from './add-note-quotations';
+import { addNotificationMailSetting } from './add-notification-mail-setting';
+import { addPeopleDefaults } from './add-people-defaults';
 import { addStaffWithdrawal } from './add-staff-withdrawal';
 import { declareCopiedCourse } from './declare-copied-course';
 import { declareDraftFileKeys, declarePreferenceFileKeys } from './declare-file-keys';
@@ -13,6 +14,7 @@ export const VERSION_1_MIGRATIONS: Migration[] = [
   addStaffWithdrawal,
   ...addPeopleDefaults,
   ...addMilestoneDefaults,
+  ...addNotificationMailSetting,
   ...addNoteQuotations,
   // Drafts, preferences and queues
   ...addExpectedValues,

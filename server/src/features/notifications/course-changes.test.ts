@@ -1,21 +1,36 @@
 import { describe, expect, it } from 'vitest';
 import { createTestMaterial, createTestMilestone } from '../../../test/support/course-factories.ts';
-import { createTutoredCourse, listNotifications, markAllRead, runJobsAfter } from '../../../test/support/notification-fixtures.ts';
+import {
+  createTutoredCourse,
+  listNotifications,
+  markAllRead,
+  runJobsAfter,
+} from '../../../test/support/notification-fixtures.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 
 const server = await startTestServer();
 
 describe('content_changed', () => {
   async function createLessonFixture() {
-    const { staff, student, modules: [module] } = await createTutoredCourse(server);
+    const {
+      staff,
+      student,
+      modules: [module],
+    } = await createTutoredCourse(server);
     const lesson = await createTestMaterial(server, { module, title: 'Grain' });
     return {
       staff,
       student,
       module,
-      addLesson: () => staff.client.post(`/modules/${module.id}/materials`).send({ type: 'text', title: 'Bias', body: 'Cut at 45°' }).expect(201),
-      updateLesson: (changes, { id } = lesson) => staff.client.patch(`/materials/${id}`).send(changes).expect(200),
-      listChanges: async () => (await listNotifications(student)).map(({ materialChanges }) => materialChanges),
+      addLesson: () =>
+        staff.client
+          .post(`/modules/${module.id}/materials`)
+          .send({ type: 'text', title: 'Bias', body: 'Cut at 45°' })
+          .expect(201),
+      updateLesson: (changes, { id } = lesson) =>
+        staff.client.patch(`/materials/${id}`).send(changes).expect(200),
+      listChanges: async () =>
+        (await listNotifications(student)).map(({ materialChanges }) => materialChanges),
     };
   }
 
@@ -28,7 +43,11 @@ describe('content_changed', () => {
     await staff.client.delete(`/materials/${removedLesson.id}`).expect(204);
 
     expect(await listChanges()).toMatchObject([
-      [{ title: 'Bias', type: 'added' }, { title: 'Grain', type: 'replaced' }, { title: 'Hems', type: 'removed' }],
+      [
+        { title: 'Bias', type: 'added' },
+        { title: 'Grain', type: 'replaced' },
+        { title: 'Hems', type: 'removed' },
+      ],
     ]);
   });
 
@@ -80,7 +99,11 @@ describe('content_changed', () => {
     const { student, updateLesson, listChanges } = await createLessonFixture();
     await updateLesson({ body: 'Rewritten' });
     const [[{ materialId, version }]] = await listChanges();
-    const markOpened = () => student.client.post('/notifications/opened-materials').send({ materialId, version }).expect(204);
+    const markOpened = () =>
+      student.client
+        .post('/notifications/opened-materials')
+        .send({ materialId, version })
+        .expect(204);
 
     await markOpened();
     expect(await listChanges()).toMatchObject([[{ isOpened: true }]]);
@@ -97,10 +120,13 @@ describe('deadlines_moved', () => {
     const { staff, student, milestone } = fixture;
     return {
       ...fixture,
-      updateMilestone: (changes) => staff.client.patch(`/milestones/${milestone.id}`).send(changes).expect(200),
+      updateMilestone: (changes) =>
+        staff.client.patch(`/milestones/${milestone.id}`).send(changes).expect(200),
       listDates: async () =>
         (await listNotifications(student)).map(({ deadlineChanges }) =>
-          deadlineChanges.map(({ oldValue, newValue }) => `${oldValue.dueDate} to ${newValue.dueDate}`),
+          deadlineChanges.map(
+            ({ oldValue, newValue }) => `${oldValue.dueDate} to ${newValue.dueDate}`,
+          ),
         ),
     };
   }
@@ -118,7 +144,10 @@ describe('deadlines_moved', () => {
     const { course, staff, listDates } = await createDeadlineFixture();
     await createTestMilestone(server, { course, dueWeek: 4 });
 
-    await staff.client.patch(`/courses/${course.id}`).send({ intakeDate: '2027-03-02' }).expect(200);
+    await staff.client
+      .patch(`/courses/${course.id}`)
+      .send({ intakeDate: '2027-03-02' })
+      .expect(200);
 
     expect(await listDates()).toEqual([['2027-03-14 to 2027-03-15', '2027-03-28 to 2027-03-29']]);
   });

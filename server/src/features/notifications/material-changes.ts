@@ -10,19 +10,27 @@ import type { NotificationContext } from './record-notification.ts';
 export type MaterialVersions = CourseChanges<{ version: string | null }>;
 type VersionsById = MaterialVersions['newValues'];
 
-export async function readMaterialVersions(transaction: Transaction, ids: string[]): Promise<VersionsById> {
+export async function readMaterialVersions(
+  transaction: Transaction,
+  ids: string[],
+): Promise<VersionsById> {
   const rows = await transaction.query.materials.findMany({
     columns: { body: false },
     where: inArray(materials.id, ids),
   });
-  return Object.fromEntries(rows.map((row) => [row.id, { title: row.title, version: getMaterialVersion(row) }]));
+  return Object.fromEntries(
+    rows.map((row) => [row.id, { title: row.title, version: getMaterialVersion(row) }]),
+  );
 }
 
 /** `oldVersions` and `newVersions` come from `readMaterialVersions`, before and after the change. */
 export async function recordMaterialChanges(
   transaction: Transaction,
   context: NotificationContext,
-  { oldVersions = {}, newVersions = {} }: { oldVersions?: VersionsById; newVersions?: VersionsById },
+  {
+    oldVersions = {},
+    newVersions = {},
+  }: { oldVersions?: VersionsById; newVersions?: VersionsById },
 ): Promise<void> {
   const changes: MaterialVersions = { oldValues: {}, newValues: {} };
   for (const [id, { title }] of Object.entries({ ...oldVersions, ...newVersions })) {

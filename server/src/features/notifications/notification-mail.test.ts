@@ -1,6 +1,11 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { buildBulkEnrollmentStatement } from '../../../test/support/bulk-enrollments.ts';
-import { advanceJobTime, createTutoredCourse, markAllRead, runJobsAfter } from '../../../test/support/notification-fixtures.ts';
+import {
+  advanceJobTime,
+  createTutoredCourse,
+  markAllRead,
+  runJobsAfter,
+} from '../../../test/support/notification-fixtures.ts';
 import { startSmtpServer } from '../../../test/support/smtp-server.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { waitUntil } from '../../../test/support/wait-until.ts';
@@ -38,7 +43,9 @@ it('waits five minutes for a notification that follows a read one', async () => 
   expect(server.sentMail).toEqual([]);
 
   await runJobsAfter(server, 3 * MINUTE_MS);
-  expect(server.sentMail).toMatchObject([{ subject: 'Pattern Cutting: Your grade for Toile is in' }]);
+  expect(server.sentMail).toMatchObject([
+    { subject: 'Pattern Cutting: Your grade for Toile is in' },
+  ]);
 });
 
 it('mails a notification only once', async () => {
@@ -63,8 +70,15 @@ it('states neither the grade nor the remarks', async () => {
 
 it.each([
   ['has read it', ({ student }) => markAllRead(student)],
-  ['has turned mails off', ({ student }) => student.client.patch('/me').send({ isNotificationMailEnabled: false })],
-  ['is withdrawn', ({ staff, enrollment }) => staff.client.patch(`/enrollments/${enrollment.id}`).send({ action: 'withdraw' })],
+  [
+    'has turned mails off',
+    ({ student }) => student.client.patch('/me').send({ isNotificationMailEnabled: false }),
+  ],
+  [
+    'is withdrawn',
+    ({ staff, enrollment }) =>
+      staff.client.patch(`/enrollments/${enrollment.id}`).send({ action: 'withdraw' }),
+  ],
   ['has lost the grade', ({ staff }, { id }) => staff.client.delete(`/grades/${id}`)],
   ['is deleted', ({ student }) => student.client.delete('/me').send({ confirmation: 'DELETE' })],
 ])('sends no mail to a student who %s in the meantime', async (_name, applyChange) => {
@@ -91,7 +105,9 @@ it('retries a mail after an SMTP failure', async () => {
 
 it('sends a password reset mail while the notification mails are blocked', async () => {
   const { course, staff, milestone } = await createTutoredCourse(server);
-  await server.database.execute(buildBulkEnrollmentStatement({ course, status: 'active', studentCount: 10 }));
+  await server.database.execute(
+    buildBulkEnrollmentStatement({ course, status: 'active', studentCount: 10 }),
+  );
   await staff.client.patch(`/milestones/${milestone.id}`).send({ dueWeek: 3 });
   await advanceJobTime(server);
   await server.visitorClient.post('/auth/forgot').send({ email: staff.email });
@@ -136,9 +152,13 @@ describe('a delivered mail', () => {
   it('unsubscribes with the POST request of RFC 8058', async () => {
     const { mail, unsubscribePath, readSetting } = await deliverMail();
 
-    const response = await server.visitorClient.post(unsubscribePath).field('List-Unsubscribe', 'One-Click');
+    const response = await server.visitorClient
+      .post(unsubscribePath)
+      .field('List-Unsubscribe', 'One-Click');
 
-    expect(mail.headerLines.map(({ line }) => line)).toContain('List-Unsubscribe-Post: List-Unsubscribe=One-Click');
+    expect(mail.headerLines.map(({ line }) => line)).toContain(
+      'List-Unsubscribe-Post: List-Unsubscribe=One-Click',
+    );
     expect(response.text).toContain('Email updates are off');
     expect(await readSetting()).toBe(false);
   });

@@ -69,5 +69,8 @@ export const subjectColumns = {
     academicRecord,
   ),
   enrollment: selectSubject(['application'], enrollment),
-  submission: selectSubject(['submission', 'submission_reply', 'feedback', 'feedback_changed'], submission),
+  submission: selectSubject(
+    ['submission', 'submission_reply', 'feedback', 'feedback_changed'],
+    submission,
+  ),
 };

@@ -1,6 +1,9 @@
 import { addYears } from 'date-fns/addYears';
 import { expect, it } from 'vitest';
-import { createTutoredCourse, listNotifications } from '../../../test/support/notification-fixtures.ts';
+import {
+  createTutoredCourse,
+  listNotifications,
+} from '../../../test/support/notification-fixtures.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { deleteOldNotificationsJob } from './delete-old-notifications.job.ts';
 
@@ -43,13 +46,19 @@ it.each([
 
   await student.client.post('/notifications/read').send(buildBody(first)).expect(204);
 
-  expect(await listNotifications(student)).toMatchObject([{ readAt: null }, { readAt: expect.any(String) }]);
+  expect(await listNotifications(student)).toMatchObject([
+    { readAt: null },
+    { readAt: expect.any(String) },
+  ]);
 });
 
 it("does not mark another user's notifications as read", async () => {
   const { staff, student, second } = await createTwoNotifications();
 
-  await staff.client.post('/notifications/read').send({ ids: [second.id], maxCreatedAt: second.createdAt }).expect(204);
+  await staff.client
+    .post('/notifications/read')
+    .send({ ids: [second.id], maxCreatedAt: second.createdAt })
+    .expect(204);
 
   expect(await listNotifications(student)).toMatchObject([{ readAt: null }, { readAt: null }]);
 });

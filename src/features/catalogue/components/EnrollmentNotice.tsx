@@ -1,20 +1,19 @@
 import Info from 'lucide-react-native/icons/info';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useSeenRecords } from '@/hooks/use-seen-records';
 import { formatDate } from '@/lib/dates';
+import { useMarkSubjectRead } from '@/queries/notifications/read-state';
 import type { Enrollment } from '@/services/generated/api';
 
-/** Explains the enrollment's status. Showing it marks the decision as seen. */
+/** Explains the enrollment's status. Showing it marks the decision as read. */
 export function EnrollmentNotice({ enrollment }: { enrollment: Enrollment }): ReactElement | null {
   const { t } = useTranslation();
-  const { markSeen } = useSeenRecords();
   const { status, appliedAt, rejectionMessage } = enrollment;
 
-  useEffect(() => markSeen(enrollment), [enrollment, markSeen]);
+  useMarkSubjectRead(enrollment.id);
 
   if (status === 'active' || status === 'completed') return null;
   return (

@@ -3,13 +3,17 @@ import Download from 'lucide-react-native/icons/download';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
+import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import type { User } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
 import { MAX_FONT_SCALES } from '@/theme/font-scaling';
+
+/** In a narrower window, a third button leaves no space for the name. Profile also has Downloads. */
+const MIN_WIDTH_FOR_DOWNLOADS = 375;
 
 function getDayPeriod(): 'morning' | 'afternoon' | 'evening' {
   const hour = new Date().getHours();
@@ -23,6 +27,7 @@ export function DashboardHeader({ profile }: { profile: User | undefined }): Rea
   const navigation = useNavigation();
   const { account } = useSession();
   const person = profile ?? account;
+  const hasDownloadsButton = useWindowDimensions().width >= MIN_WIDTH_FOR_DOWNLOADS;
 
   return (
     <View className="flex-row items-center gap-2 pb-2 pl-4 pr-5 pt-0.5">
@@ -54,11 +59,14 @@ export function DashboardHeader({ profile }: { profile: User | undefined }): Rea
         label={t('dashboard.search')}
         onPress={() => navigation.navigate('Search')}
       />
-      <IconButton
-        icon={Download}
-        label={t('dashboard.downloads')}
-        onPress={() => navigation.navigate('Downloads')}
-      />
+      {hasDownloadsButton && (
+        <IconButton
+          icon={Download}
+          label={t('dashboard.downloads')}
+          onPress={() => navigation.navigate('Downloads')}
+        />
+      )}
+      <NotificationBell />
     </View>
   );
 }

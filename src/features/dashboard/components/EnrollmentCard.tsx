@@ -11,8 +11,8 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { countCompletedModules } from '@/domain/module-progress';
-import { useSeenRecords } from '@/hooks/use-seen-records';
 import { formatDate } from '@/lib/dates';
+import { useReadState } from '@/queries/notifications/read-state';
 import type { DashboardEnrollment } from '@/services/generated/api';
 import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
 
@@ -27,7 +27,7 @@ function describeEnrollment({ status, decidedAt, modules }: DashboardEnrollment)
   });
 }
 
-/** Such a student has already seen the approval, possibly on another phone. */
+/** Such a student has already learnt of the approval. */
 function hasStudiedSinceDecision({ decidedAt, modules }: DashboardEnrollment): boolean {
   return modules.some(({ completedAt }) => completedAt && decidedAt && completedAt >= decidedAt);
 }
@@ -36,11 +36,11 @@ export function EnrollmentCard({ enrollment }: { enrollment: DashboardEnrollment
   const navigation = useNavigation();
   const { course, courseId, status, progressPct } = enrollment;
   const hasAccess = hasCourseAccess(status);
-  const { isUnseen, markSeen } = useSeenRecords();
-  const hasNewDecision = isUnseen(enrollment) && !hasStudiedSinceDecision(enrollment);
+  const { isUnread, markRead } = useReadState(enrollment.id);
+  const hasNewDecision = isUnread && status !== 'applied' && !hasStudiedSinceDecision(enrollment);
 
   function openCourse(): void {
-    markSeen(enrollment);
+    markRead();
     navigation.navigate(hasAccess ? 'CourseOutline' : 'CourseDetail', { courseId });
   }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { GradeRow } from '@/components/grades/GradeRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { useSeenRecords } from '@/hooks/use-seen-records';
+import { useUnreadSubjectIds } from '@/queries/notifications/notifications';
 import type { Dashboard } from '@/services/generated/api';
 import { findEnrollment } from '../dashboard-selectors';
 
@@ -13,12 +13,12 @@ const RECENT_GRADE_COUNT = 3;
 export function RecentGrades({ dashboard }: { dashboard: Dashboard }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isUnseen } = useSeenRecords();
+  const unreadIds = useUnreadSubjectIds();
   const { grades } = dashboard;
   if (grades.length === 0) return null;
 
-  // A corrected grade keeps its date, so the unseen ones are not always the newest.
-  const records = [...new Set([...grades.filter(isUnseen), ...grades])];
+  // A corrected grade keeps its date, so the unread ones are not always the newest.
+  const records = [...new Set([...grades.filter(({ id }) => unreadIds.has(id)), ...grades])];
   return (
     <>
       <SectionHeader
@@ -35,7 +35,7 @@ export function RecentGrades({ dashboard }: { dashboard: Dashboard }): ReactElem
             key={record.id}
             record={record}
             courseTitle={findEnrollment(dashboard, record.courseId)?.course.title}
-            isNew={isUnseen(record)}
+            isNew={unreadIds.has(record.id)}
             onPress={() => navigation.navigate('Grades', { firstCourseId: record.courseId })}
           />
         ))}

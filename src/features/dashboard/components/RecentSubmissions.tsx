@@ -7,7 +7,7 @@ import { WorkImage } from '@/components/projects/WorkImage';
 import { describeReceipt, describeReview } from '@/components/submissions/submission-text';
 import { useDeliveryState } from '@/components/submissions/use-delivery-state';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { useSeenRecords } from '@/hooks/use-seen-records';
+import { useUnreadSubjectIds } from '@/queries/notifications/notifications';
 import { useOwnSubmissions } from '@/queries/submissions/submissions';
 import {
   useUnsentSubmissions,
@@ -76,7 +76,8 @@ function ReceivedRow({
 export function RecentSubmissions({ dashboard }: { dashboard: Dashboard }): ReactElement | null {
   const { data = [], refetchIfStale } = useOwnSubmissions();
   const unsentEdits = useUnsentSubmissions();
-  const { isUnseen } = useSeenRecords();
+  const unreadIds = useUnreadSubjectIds();
+  const isUnseen = ({ id }: Submission): boolean => unreadIds.has(id);
   useFocusEffect(refetchIfStale);
 
   const openSubmissions = uniqBy(data, ({ milestoneId }) => milestoneId)

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useSeenRecords } from '@/hooks/use-seen-records';
 import { formatDate } from '@/lib/dates';
+import { useReadState } from '@/queries/notifications/read-state';
 import type { DashboardEnrollment } from '@/services/generated/api';
 
 /** Explains why a course has left the dashboard, until the student dismisses it. */
@@ -16,9 +16,9 @@ export function WithdrawalNotice({
   enrollment: DashboardEnrollment;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const { isUnseen, markSeen } = useSeenRecords();
+  const { isUnread, markRead } = useReadState(enrollment.id);
   const { course, withdrawnByStaffAt } = enrollment;
-  if (!withdrawnByStaffAt || !isUnseen(enrollment)) return null;
+  if (!withdrawnByStaffAt || !isUnread) return null;
 
   return (
     <Card className="gap-1.5 border-0 bg-warning-subtle pl-5">
@@ -32,12 +32,7 @@ export function WithdrawalNotice({
           </Text>
         </View>
         <View className="-mr-2 -mt-2">
-          <IconButton
-            variant="plain"
-            icon={X}
-            label={t('common.dismiss')}
-            onPress={() => markSeen(enrollment)}
-          />
+          <IconButton variant="plain" icon={X} label={t('common.dismiss')} onPress={markRead} />
         </View>
       </View>
       <Text variant="caption">{t('dashboard.withdrawnByStaff')}</Text>

@@ -23,7 +23,9 @@ export function NotificationMailRow({ user }: { user: User }): ReactElement {
       title={title}
       subtitle={t(`notifications.mail.hint.${user.role}`)}
       leading={<Icon icon={Mail} />}
-      control={<Switch label={title} value={user.isNotificationMailEnabled} onChange={handleChange} />}
+      control={
+        <Switch label={title} value={user.isNotificationMailEnabled} onChange={handleChange} />
+      }
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { groupThreads } from '@/components/comments/comment-threads';
 import { ReplyBar } from '@/components/comments/ReplyBar';
@@ -8,9 +8,9 @@ import { useCommentActions } from '@/components/comments/use-comment-actions';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { IconButton } from '@/components/ui/IconButton';
-import { useSeenRecords } from '@/hooks/use-seen-records';
 import { formatDate } from '@/lib/dates';
 import type { SavedQuery } from '@/queries/core/use-saved-query';
+import { useMarkSubjectRead } from '@/queries/notifications/read-state';
 import { findSummaryThread } from './feedback-rows';
 import { FeedbackList } from './FeedbackList';
 import { ItemViewer } from './ItemViewer';
@@ -24,14 +24,13 @@ export function FeedbackViewer({
 }: FeedbackSource & { query: SavedQuery<unknown> }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { markSeen } = useSeenRecords();
   const selection = useFeedbackSelection(source);
   const { version, thread, threadVersion } = selection;
   const { courseId, milestoneId, milestoneTitle, returnedAt } = version;
   const { addComment } = useCommentActions(threadVersion);
   const replyThread = thread ?? findSummaryThread(groupThreads(threadVersion.comments));
 
-  useEffect(() => markSeen(version), [markSeen, version]);
+  useMarkSubjectRead(...(version.returnedAt ? [version.id] : []));
 
   return (
     <Screen>
