@@ -7,6 +7,11 @@ export const STAFF_LOGIN: Login = {
   email: 'ines@example.com',
   password: DEMO_PASSWORD,
 };
+export const TUTOR_LOGIN: Login = {
+  fullName: 'Marco Bellini',
+  email: 'marco@example.com',
+  password: DEMO_PASSWORD,
+};
 export const STUDENT_LOGIN: Login = {
   fullName: 'Asha Verma',
   email: 'asha@example.com',

@@ -10,6 +10,7 @@ import { TEXTILES } from './courses/textiles';
 import { DEMO_PASSWORD, STAFF_LOGIN } from './logins';
 import { seedCourse } from './seed-course';
 import { seedEnrollment } from './seed-enrollment';
+import { seedPeople } from './seed-people';
 import { seedPortfolio } from './seed-portfolio';
 import { createArtworkUploader, seedProjects } from './seed-projects';
 import { seedStudy } from './seed-study';
@@ -36,6 +37,7 @@ export async function seedDemoData(apiUrl: string, databaseUrl: string): Promise
   const staff = await signInUser(apiUrl, STAFF_LOGIN);
   const assetKeys = await uploadAssets(staff);
   const courses = await Promise.all(COURSES.map((course) => seedCourse(staff, assetKeys, course)));
+  await seedPeople({ apiUrl, databaseUrl }, staff, courses);
   await Promise.all(
     STUDENTS.map(async ({ enrollments, projects = [], ...profile }) => {
       const student = await registerUser(apiUrl, { ...profile, password: DEMO_PASSWORD });

@@ -14,6 +14,7 @@ export async function seedEnrollment(
   {
     course: { title },
     decision = 'approve',
+    rejectionMessage: message,
     completedModuleCount = 0,
     grades = [],
   }: EnrollmentSeed,
@@ -27,7 +28,7 @@ export async function seedEnrollment(
   if (decision === 'pending') return;
 
   const params = { path: { id } };
-  await staff.api.PATCH('/enrollments/{id}', { params, body: { action: decision } });
+  await staff.api.PATCH('/enrollments/{id}', { params, body: { action: decision, message } });
   for (const module of course.modules.slice(0, completedModuleCount))
     await student.api.POST('/modules/{id}/complete', { params: { path: { id: module.id } } });
   for (const body of grades) await staff.api.POST('/enrollments/{id}/grades', { params, body });

@@ -39,6 +39,7 @@ export interface EnrollmentSeed {
   course: CourseSeed;
   /** Defaults to `approve`. With `pending`, the enrollment stays `applied`. */
   decision?: 'approve' | 'reject' | 'pending';
+  rejectionMessage?: string;
   completedModuleCount?: number;
   grades?: CreateGradeRequest[];
 }

@@ -37,7 +37,12 @@ export const DEMO_STUDENT: StudentSeed = {
         },
       ],
     },
-    { course: LIGHTING, decision: 'reject' },
+    {
+      course: LIGHTING,
+      decision: 'reject',
+      rejectionMessage:
+        'This course assumes that you can draw plans and sections. Take an interiors studio first, and we’d be glad to see you in the next intake.',
+    },
     { course: PATTERN_CUTTING, decision: 'pending' },
   ],
 };

@@ -8,7 +8,7 @@ import {
 } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
 import { renderApp } from '@dev/testing/render-app';
-import { pressButton } from '@dev/testing/user-actions';
+import { fillField, pressButton } from '@dev/testing/user-actions';
 
 let api, course, application;
 
@@ -97,6 +97,23 @@ it('rejects an application after confirmation', async () => {
 
   expect(await screen.findByText('No applications waiting')).toBeOnTheScreen();
   expect(getStatus()).toBe('rejected');
+});
+
+it('sends the message of a rejection, which a failed request has kept', async () => {
+  api.dropRequests('PATCH /enrollments/{id}', { count: 1 });
+  await renderQueue();
+  await pressButton('Reject Meera Kapoor');
+  await fillField('Message (optional)', 'Take Foundations first.');
+  await pressButton('Reject application');
+  await screen.findByRole('button', { name: /Retry/ });
+
+  await pressButton('Reject Meera Kapoor');
+  await pressButton('Reject application');
+
+  await screen.findByText('No applications waiting');
+  expect(api.database.enrollments.getRow(application.id).rejectionMessage).toBe(
+    'Take Foundations first.',
+  );
 });
 
 it('refuses a seat limit that adds no seat', async () => {
