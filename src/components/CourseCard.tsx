@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getToday } from '@/lib/dates';
 import { joinDetails } from '@/lib/join-details';
 import type { Course, EnrollmentStatus } from '@/services/generated/api';
+import { hasCourseEnded } from '@server/features/courses/courses.rules';
 import { CourseCover } from './CourseCover';
 import { DisciplineBadge } from './DisciplineBadge';
 import { EnrollmentBadge } from './EnrollmentBadge';
@@ -23,6 +25,7 @@ export const CourseCard = memo(function CourseCard({
 }: CourseCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasEnded = hasCourseEnded(course, getToday());
 
   return (
     <Card
@@ -41,8 +44,8 @@ export const CourseCard = memo(function CourseCard({
               t('catalogue.weeks', { count: course.durationWeeks }),
             ])}
           </Text>
-          <Text variant="caption" color={getSeatsColor(course.seatsLeft)} className="font-semibold">
-            {t('catalogue.seatsLeft', { count: course.seatsLeft })}
+          <Text variant="caption" color={hasEnded ? 'muted-foreground' : getSeatsColor(course.seatsLeft)} className="font-semibold">
+            {hasEnded ? t('catalogue.detail.status.ended') : t('catalogue.seatsLeft', { count: course.seatsLeft })}
           </Text>
         </View>
       </View>

@@ -34,11 +34,12 @@ function CourseValue({ value }: FieldValueProps<string>): ReactElement {
   return <Text variant="label">{course?.title ?? t('conflicts.unknownRecord')}</Text>;
 }
 
-function ModuleValue({ value, payload }: FieldValueProps<string>): ReactElement {
+function CoursePartValue({ value, payload }: FieldValueProps<string>): ReactElement {
   const { t } = useTranslation();
   const content = useCourseContent((payload as { courseId: string }).courseId).data;
-  const module = content?.modules.find(({ id }) => id === value);
-  return <Text variant="label">{module?.title ?? t('conflicts.unknownRecord')}</Text>;
+  const parts = content ? [...content.modules, ...content.milestones] : [];
+  const part = parts.find(({ id }) => id === value);
+  return <Text variant="label">{part?.title ?? t('conflicts.unknownRecord')}</Text>;
 }
 
 const REFERENCE_COMPONENTS: Record<string, (props: FieldValueProps<string>) => ReactElement> = {
@@ -46,7 +47,8 @@ const REFERENCE_COMPONENTS: Record<string, (props: FieldValueProps<string>) => R
   photoKey: ImageValue,
   fileKey: FileValue,
   courseId: CourseValue,
-  moduleId: ModuleValue,
+  moduleId: CoursePartValue,
+  milestoneId: CoursePartValue,
 };
 
 /** Shows a field's value as the user knows it: an id as its record, and a key as its file. */

@@ -12,7 +12,7 @@ import { Text } from '../ui/Text';
 import { GradeTile } from './GradeTile';
 
 interface GradeRowProps {
-  record: AcademicRecord;
+  record: Pick<AcademicRecord, 'label' | 'grade' | 'remarks' | 'recordedAt' | 'recordedByName'>;
   courseTitle?: string;
   isNew?: boolean;
   /** Opens the full remarks. A row that has it shortens them. */
@@ -35,7 +35,7 @@ export function GradeRow({ record, courseTitle, isNew, onPress }: GradeRowProps)
             {isNew && <Badge tone="primary" icon={Sparkles} label={t('dashboard.unseen.grade')} />}
           </View>
           <Text variant="caption" color="muted-foreground" numberOfLines={maxLineCount}>
-            {joinDetails([formatDate(record.recordedAt), courseTitle])}
+            {joinDetails([formatDate(record.recordedAt), record.recordedByName, courseTitle])}
           </Text>
         </View>
         {onPress && <Icon icon={ChevronRight} size={18} color="muted-foreground" />}

@@ -6,7 +6,7 @@ import type { Grade } from '@/services/generated/api';
 import { TONES, type Tone } from '@/theme/tones';
 import { Text } from '../ui/Text';
 
-const GRADE_TONES: Record<Grade, Tone> = {
+export const GRADE_TONES: Record<Grade, Tone> = {
   A: 'primary',
   B: 'primary',
   C: 'interior',

@@ -52,7 +52,8 @@ function CourseEditor({
   const header = (
     <>
       <SyncBanner hasRefreshError={query.error !== null} onRetry={query.refetch} />
-      <PublishCard course={content.course} publishing={publishing} />
+      {(section === 'details' || !content.course.published) && (
+<PublishCard course={content.course} publishing={publishing} />)}
     </>
   );
 

@@ -8,6 +8,10 @@ export function getModuleDraftId(courseId: string, moduleId?: string): string {
   return moduleId ? `module/${moduleId}` : `course/${courseId}/new-module`;
 }
 
+export function getOutlineDraftId(courseId: string): string {
+  return `course/${courseId}/outline`;
+}
+
 export function getMilestoneDraftId(courseId: string, milestoneId?: string): string {
   return milestoneId ? `milestone/${milestoneId}` : `course/${courseId}/new-milestone`;
 }

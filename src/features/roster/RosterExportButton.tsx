@@ -10,12 +10,14 @@ import { shareResponse } from '@/offline/files/save-response';
 import { sendCourseEdits } from '@/queries/courses/send-course-edits';
 import type { Course } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
+import { formatExportName } from '@server/features/roster/roster.rules';
 
-export function RosterExportButton({ course: { id, title } }: { course: Course }): ReactElement {
+export function RosterExportButton({ course }: { course: Course }): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
   const showToast = useToast();
   const showError = useErrorToast();
+  const { id } = course;
 
   const exportAction = useAsyncAction(async () => {
     try {
@@ -25,7 +27,7 @@ export function RosterExportButton({ course: { id, title } }: { course: Course }
       }
       await shareResponse(session, {
         apiPath: `/courses/${id}/roster/export?today=${getToday()}`,
-        title: t('roster.students.exportTitle', { title }),
+        title: formatExportName(course),
         extension: 'csv',
       });
     } catch (error) {

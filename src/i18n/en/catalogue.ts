@@ -33,7 +33,7 @@ export const catalogue = {
     modules_other: '{{count}} modules',
     enrollment: 'Enrollment',
     ownStatus: 'Your status',
-    status: { open: 'Open', started: 'Started', full: 'Full', closed: 'Closed' },
+    status: { open: 'Open', started: 'Started', full: 'Full', ended: 'Ended', closed: 'Closed' },
     apply: 'Apply to enroll',
     applyAgain: 'Apply again',
     openCourse: 'Open course',
@@ -46,6 +46,7 @@ export const catalogue = {
     sent: 'Application sent.',
     offline: 'Applying needs a connection.',
     full: 'This course is full. You can still apply.',
+    ended: 'This course ended on {{date}}.',
     status: {
       applied: 'You applied on {{date}}. The institute’s decision will appear here and on Home.',
       rejected: 'The institute didn’t accept your application of {{date}}. You can apply again.',

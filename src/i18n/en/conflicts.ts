@@ -75,6 +75,7 @@ export const conflicts = {
     isRevisionRequested: 'request for another version',
     timeZone: 'time zone',
     moduleId: 'module',
+    milestoneId: 'milestone',
     courseId: 'course',
     coverKey: 'cover',
     photoKey: 'photo',

@@ -2,7 +2,8 @@ export const staff = {
   published: 'Published',
   draft: 'Draft',
   console: {
-    sections: { courses: 'Courses', applications: 'Applications', portfolios: 'Portfolios' },
+    groups: { running: 'Running', upcoming: 'Upcoming', draft: 'Drafts', ended: 'Ended' },
+    sections: { today: 'Today', courses: 'Courses', applications: 'Applications', portfolios: 'Portfolios' },
     newCourse: 'New course',
     search: 'Search courses',
     moduleCount_zero: 'No modules',
@@ -37,7 +38,25 @@ export const staff = {
     copyingDescription:
       'Its modules, materials and milestones appear here once your changes have synced.',
   },
+  outline: {
+    open: 'Paste list',
+    title: 'Paste a list of modules',
+    label: 'Course outline',
+    placeholder: '1. Fabric and grain\n2. The basic bodice\n3. Darts and fullness',
+    hint: 'One module on each line. Indented or bulleted lines below it become its summary.',
+    skipped: 'Left out as a heading: “{{text}}”',
+    submit_zero: 'Add modules',
+    submit_one: 'Add 1 module',
+    submit_other: 'Add {{count}} modules',
+    required: 'Paste or type at least one module.',
+    tooMany: 'This is {{moduleCount, number}} modules. Add at most {{max}} at a time.',
+    tooLong: {
+      title: 'Shorten the title of module {{number}} to {{max, number}} characters.',
+      summary: 'Shorten the summary of module {{number}} to {{max, number}} characters.',
+    },
+  },
   publishing: {
+    done: 'Published. You can hide it again in Details.',
     label: 'Publish',
     visible: 'Visible in the catalogue',
     hidden: 'Hidden from the catalogue',

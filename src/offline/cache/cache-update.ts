@@ -17,6 +17,11 @@ export function createCacheUpdate<Data>(
   return { queryKey, updateData: (data) => (data === undefined ? data : updateData(data as Data)) };
 }
 
+/** Changes nothing, but causes a refetch once the server has the edit. */
+export function createCacheInvalidation(queryKey: QueryKey): CacheUpdate {
+  return { queryKey, updateData: (data) => data };
+}
+
 /** Gives a query its first data, for a record that was created on the phone. */
 export function createCacheSeed<Data>(
   queryKey: TypedKey<Data>,

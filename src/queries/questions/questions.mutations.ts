@@ -1,9 +1,10 @@
 import { pick } from 'es-toolkit/object/pick';
 import { t } from 'i18next';
-import { createCacheSeed, createCacheUpdate } from '@/offline/cache/cache-update';
+import { createCacheInvalidation, createCacheSeed, createCacheUpdate } from '@/offline/cache/cache-update';
 import type { ConfirmedState } from '@/offline/conflicts/deletion-conflicts';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
 import type { Question } from '@/services/generated/api';
+import { CONSOLE_OVERVIEW_KEY } from '../console/console';
 import { appendRecord, removeRecord } from '../core/record-lists';
 import { createQuestionUpdate, QUESTION_LIST_KEY, QUESTIONS_KEY } from './questions';
 
@@ -73,6 +74,7 @@ export const resolveQuestion: MutationDefinition<
     api.PATCH('/questions/{id}', { params: { path: { id } }, body: { resolvedMessageId } }),
   getCacheUpdates: ({ questionId, resolvedMessageId }) => [
     createQuestionUpdate(questionId, () => ({ resolvedMessageId })),
+    createCacheInvalidation(CONSOLE_OVERVIEW_KEY),
   ],
   describeEdit: ({ materialTitle: title, resolvedMessageId }) => ({
     title: t(resolvedMessageId ? 'questions.edits.resolve' : 'questions.edits.reopen', { title }),

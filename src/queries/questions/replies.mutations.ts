@@ -1,8 +1,10 @@
 import { t } from 'i18next';
+import { createCacheInvalidation } from '@/offline/cache/cache-update';
 import type { ConfirmedState } from '@/offline/conflicts/deletion-conflicts';
 import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
 import type { MutationDefinition, MutationTargets } from '@/offline/mutations/mutation';
 import type { Comment } from '@/services/generated/api';
+import { CONSOLE_OVERVIEW_KEY } from '../console/console';
 import { mergeChanges } from '../core/merge-changes';
 import { appendRecord, patchRecord, removeRecord } from '../core/record-lists';
 import { createQuestionUpdate } from './questions';
@@ -27,6 +29,7 @@ export const createReply: MutationDefinition<QuestionReference & { comment: Comm
     createQuestionUpdate(questionId, ({ comments }) => ({
       comments: appendRecord(comments, comment),
     })),
+    createCacheInvalidation(CONSOLE_OVERVIEW_KEY),
   ],
   describeEdit: ({ materialTitle: title, comment }) => ({
     title: t('questions.edits.createReply', { title }),

@@ -1,30 +1,21 @@
 /** Each count of the overview shares its condition with the list that it leads to. */
-import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
-import { courseTutors } from '../../db/schema/course-tutors.ts';
+import { and, isNull, sql, type SQL } from 'drizzle-orm';
 import { courses } from '../../db/schema/courses.ts';
 import { submissions } from '../../db/schema/submissions.ts';
-import { subquery } from '../../db/subquery.ts';
+import { buildTutorCondition } from '../course-access/tutor-condition.ts';
 import { buildBehindCondition, isApproved, type ReportTime } from '../roster/roster.columns.ts';
 import { isLatestVersion } from '../submissions/submissions.columns.ts';
-
-function buildTutorCondition(userId: string): SQL {
-  const courseIds = subquery
-    .select({ courseId: courseTutors.courseId })
-    .from(courseTutors)
-    .where(eq(courseTutors.userId, userId));
-  return inArray(courses.id, courseIds);
-}
 
 /** The user's courses for which `hasCourseEnded` is false. */
 export function buildCurrentCourseCondition(userId: string, today: string): SQL | undefined {
   const isCurrent = sql`${courses.intakeDate} + 7 * ${courses.durationWeeks} > ${today}`;
-  return and(buildTutorCondition(userId), isCurrent);
+  return and(buildTutorCondition(courses.id, userId), isCurrent);
 }
 
 /** With `submissions`, `enrollments` and `courses` in scope. */
 export function buildUnreturnedCondition(userId: string): SQL | undefined {
   const isUnreturned = isNull(submissions.returnedAt);
-  return and(buildTutorCondition(userId), isApproved, isUnreturned, isLatestVersion);
+  return and(buildTutorCondition(courses.id, userId), isApproved, isUnreturned, isLatestVersion);
 }
 
 /** With `enrollments` and `courses` in scope. */

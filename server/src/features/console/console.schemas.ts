@@ -22,6 +22,7 @@ export const consoleOverviewSchema = z
   .object({
     isCatalogueEmpty: z.boolean().meta({ description: 'There is no course, not even a draft' }),
     unreturnedSubmissions: backlogSchema,
+    openQuestions: backlogSchema,
     applications: enrollmentCountsSchema,
     overdueStudents: enrollmentCountsSchema,
     courses: z

@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import {
   createEnrolledCourse,
   createTestEnrollment,
+  createTestMaterial,
   createTestMilestone,
 } from '../../../test/support/course-factories.ts';
 import { createTestSubmission } from '../../../test/support/submission-factories.ts';
@@ -47,6 +48,12 @@ it('counts only the applications of a colleague’s course', async () => {
     overdueStudents: { count: 0 },
     courses: [],
   });
+});
+
+it('treats a course without tutors as everybody’s', async () => {
+  const { course } = await createEnrolledCourse(server);
+
+  expect((await getBody('overview')).courses).toMatchObject([{ id: course.id }]);
 });
 
 it('gives a course the earliest milestone that is not past due', async () => {
@@ -113,5 +120,39 @@ describe('with returned, replaced and unreturned submissions', () => {
       { receivedAt: '2027-03-05T00:00:00.000Z', studentName: 'Asha Verma' },
       { receivedAt: '2027-03-09T00:00:00.000Z', milestoneTitle: 'First toile' },
     ]);
+  });
+});
+
+describe('with a question', () => {
+  let student, questionId;
+  const countOpenQuestions = async () => (await getBody('overview')).openQuestions.count;
+
+  beforeEach(async () => {
+    const fixture = await createClass(staff);
+    student = fixture.student;
+    const { id } = await createTestMaterial(server, { module: fixture.modules[0] });
+    const request = student.client.post(`/materials/${id}/questions`);
+    const body = { body: 'Which calico?', courseId: fixture.course.id };
+    questionId = (await request.send(body).expect(201)).body.id;
+  });
+
+  it.each([
+    [[], 1],
+    [['staff'], 0],
+    [['staff', 'student'], 1],
+  ])('after replies by %j, counts %i as open', async (roles, expectedCount) => {
+    for (const role of roles) {
+      const { client } = role === 'staff' ? staff : student;
+      await client.post(`/questions/${questionId}/comments`).send({ body: 'Medium.' }).expect(201);
+    }
+
+    expect(await countOpenQuestions()).toBe(expectedCount);
+  });
+
+  it('does not count it once it is resolved', async () => {
+    const request = staff.client.patch(`/questions/${questionId}`);
+    await request.send({ resolvedMessageId: questionId }).expect(200);
+
+    expect(await countOpenQuestions()).toBe(0);
   });
 });

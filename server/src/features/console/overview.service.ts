@@ -20,6 +20,7 @@ import type {
   EnrollmentCounts,
   TutoredCourse,
 } from './console.schemas.ts';
+import { countOpenQuestions } from './count-open-questions.ts';
 
 const MAX_COURSE_COUNT = 10;
 
@@ -73,6 +74,7 @@ export async function getOverview(
   return {
     isCatalogueEmpty: !(await database.query.courses.findFirst({ columns: { id: true } })),
     unreturnedSubmissions: await countUnreturnedSubmissions(database, userId),
+    openQuestions: await countOpenQuestions(database, userId),
     applications: await countEnrollments(database, eq(enrollments.status, 'applied')),
     overdueStudents: await countEnrollments(database, buildOverdueStudentCondition(userId, time)),
     courses: await listTutoredCourses(database, userId, time),

@@ -1,5 +1,4 @@
-import { and, eq, exists, inArray, notExists, or, type SQL } from 'drizzle-orm';
-import { courseTutors } from '../../db/schema/course-tutors.ts';
+import { and, eq, exists, inArray, type SQL } from 'drizzle-orm';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import { questions } from '../../db/schema/questions.ts';
 import { subquery } from '../../db/subquery.ts';
@@ -7,6 +6,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
 import { selectPageInCreationOrder } from '../../http/creation-order.ts';
 import type { Page, PageQuery } from '../../http/pagination.ts';
+import { buildTutorCondition } from '../course-access/tutor-condition.ts';
 import { APPROVED_STATUSES } from '../enrollments/enrollments.rules.ts';
 import { selectReadableQuestions } from './questions.query.ts';
 import type { Question } from './questions.schemas.ts';
@@ -22,17 +22,9 @@ const approvedEnrollment = subquery
     ),
   );
 
-/** Current students' questions in the user's courses. A course without tutors is everybody's. */
-function buildTutorCondition(userId: string): SQL | undefined {
-  const isCourseTutor = eq(courseTutors.courseId, questions.courseId);
-  const isUser = eq(courseTutors.userId, userId);
-  return and(
-    exists(approvedEnrollment),
-    or(
-      exists(subquery.select().from(courseTutors).where(and(isCourseTutor, isUser))),
-      notExists(subquery.select().from(courseTutors).where(isCourseTutor)),
-    ),
-  );
+/** Current students' questions in the user's courses. */
+export function buildStaffListCondition(userId: string): SQL | undefined {
+  return and(exists(approvedEnrollment), buildTutorCondition(questions.courseId, userId));
 }
 
 export function listQuestions(
@@ -41,7 +33,7 @@ export function listQuestions(
   query: PageQuery,
   materialId?: string,
 ): Promise<Page<Question>> {
-  const defaultScope = reader.role === 'staff' ? buildTutorCondition(reader.id) : undefined;
+  const defaultScope = reader.role === 'staff' ? buildStaffListCondition(reader.id) : undefined;
   const scope = materialId ? eq(questions.materialId, materialId) : defaultScope;
   return selectPageInCreationOrder(questions, query, (isAfterCursor, rowLimit) =>
     selectReadableQuestions(database, reader, and(scope, isAfterCursor), rowLimit),

@@ -12,6 +12,7 @@ const COURSE_STATUS_COLORS = {
   open: 'primary',
   started: 'warning',
   full: 'danger',
+  ended: 'muted-foreground',
   closed: 'muted-foreground',
 } as const;
 

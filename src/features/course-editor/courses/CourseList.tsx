@@ -1,21 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { EmptyCatalogueState } from '@/components/EmptyCatalogueState';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { QueryList } from '@/components/layout/QueryList';
-import { ArtworkFan } from '@/components/ui/ArtworkFan';
 import { SearchField } from '@/components/ui/SearchField';
 import { SkeletonRows } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { useToday } from '@/hooks/use-today';
 import { matchesSearchQuery } from '@server/features/search/search.rules';
 import { useStaffCourses } from '../queries/staff-courses';
+import { listCourseRows } from './course-groups';
 import { CourseRow } from './CourseRow';
 
 export function CourseList(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const today = useToday();
   const query = useStaffCourses();
   const [searchText, setSearchText] = useState('');
   const isCatalogueEmpty = query.data?.length === 0;
@@ -23,7 +24,7 @@ export function CourseList(): ReactElement {
 
   return (
     <QueryList
-      query={{ ...query, data: courses }}
+      query={{ ...query, data: courses && listCourseRows(courses, today) }}
       errorTitle={t('catalogue.errorTitle')}
       skeleton={<SkeletonRows rowCount={5} />}
       header={
@@ -37,16 +38,7 @@ export function CourseList(): ReactElement {
       }
       emptyState={
         isCatalogueEmpty ? (
-          <EmptyState
-            illustration={<ArtworkFan set="courses" />}
-            title={t('staff.console.emptyTitle')}
-            description={t('staff.console.emptyDescription')}
-            action={{
-              icon: Plus,
-              label: t('staff.console.createFirst'),
-              onPress: () => navigation.navigate('NewCourse'),
-            }}
-          />
+          <EmptyCatalogueState />
         ) : (
           <EmptyState
             icon={SearchX}
@@ -56,12 +48,19 @@ export function CourseList(): ReactElement {
           />
         )
       }
-      keyExtractor={(course) => course.id}
-      renderItem={({ item }) => (
-        <View className="pb-3">
-          <CourseRow course={item} />
-        </View>
-      )}
+      keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+      getItemType={(row) => typeof row}
+      renderItem={({ item: row }) =>
+        typeof row === 'string' ? (
+          <Text role="heading" variant="overline" color="muted-foreground" className="px-1 pb-2 pt-1">
+            {t(`staff.console.groups.${row}`)}
+          </Text>
+        ) : (
+          <View className="pb-3">
+            <CourseRow course={row} />
+          </View>
+        )
+      }
     />
   );
 }

@@ -4,10 +4,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { IconButton } from '@/components/ui/IconButton';
-import { countDaysUntil } from '@/lib/dates';
+import { useToday } from '@/hooks/use-today';
 import { joinDetails } from '@/lib/join-details';
 import { useSyncStatus } from '@/queries/core/use-mutation-queue';
 import type { Course } from '@/services/generated/api';
+import { calculateCourseWeek } from '@server/features/courses/courses.rules';
 
 interface EditorHeaderProps {
   course: Course;
@@ -23,7 +24,7 @@ export function EditorHeader({ course, hasDraft, action }: EditorHeaderProps): R
   const syncStatus = useSyncStatus(course.id);
   const saveStatus = hasDraft && syncStatus === 'synced' ? 'unsaved' : syncStatus;
   const { id: courseId, published, durationWeeks } = course;
-  const week = Math.floor(-countDaysUntil(course.intakeDate) / 7) + 1;
+  const week = calculateCourseWeek(course.intakeDate, useToday());
   const isRunning = week >= 1 && week <= durationWeeks;
 
   return (

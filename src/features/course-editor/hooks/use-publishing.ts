@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useAsyncAction, type AsyncAction } from '@/hooks/use-async-action';
+import { useToast } from '@/hooks/use-toast';
 import { useSyncStatus } from '@/queries/core/use-mutation-queue';
 import { sendCourseEdits } from '@/queries/courses/send-course-edits';
 import { useSession } from '@/session/session-context';
@@ -14,7 +16,9 @@ export interface Publishing extends AsyncAction<[published: boolean]> {
 
 /** Publishing waits for the course's queued edits, so that students never see it half-built. */
 export function usePublishing(id: string, unsavedTitle: string | undefined): Publishing {
+  const { t } = useTranslation();
   const session = useSession();
+  const showToast = useToast();
   const hasFailedEdit = useSyncStatus(id) === 'failed';
   const [wasBlocked, setWasBlocked] = useState(false);
 
@@ -25,6 +29,7 @@ export function usePublishing(id: string, unsavedTitle: string | undefined): Pub
     if (isBlocked) return;
 
     await setCoursePublished(session, id, published);
+    if (published) showToast({ message: t('staff.publishing.done') });
   });
 
   return {

@@ -1,10 +1,8 @@
-import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DraftNotice } from '@/components/forms/DraftNotice';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { getNextFieldProps } from '@/components/forms/next-field-props';
-import { Notice } from '@/components/ui/Notice';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import type { ContentModule, Course } from '@/services/generated/api';
 import { MODULE_LIMITS } from '@server/features/modules/modules.rules';
@@ -13,6 +11,7 @@ import { FormScreen } from '../components/FormScreen';
 import { TitleField } from '../components/TitleField';
 import { createTextRules } from '../field-rules';
 import { deleteModule } from '../queries/modules.mutations';
+import { ProgressImpactNotice } from './ProgressImpactNotice';
 import { useModuleForm } from './use-module-form';
 
 export function ModuleForm({
@@ -25,13 +24,6 @@ export function ModuleForm({
   const { t } = useTranslation();
   const enqueueMutation = useEnqueueMutation();
   const { form, restoredDraft, submission } = useModuleForm(course, module);
-  const progressNotice = course.seatsTaken > 0 && (
-    <Notice
-      tone="warning"
-      icon={Users}
-      message={t('staff.module.progressImpact', { count: course.seatsTaken })}
-    />
-  );
 
   return (
     <FormScreen
@@ -55,7 +47,7 @@ export function ModuleForm({
               })
             }
           >
-            {progressNotice}
+            <ProgressImpactNotice course={course} />
           </DeleteButton>
         )
       }
@@ -76,7 +68,7 @@ export function ModuleForm({
         hint={t('staff.module.summaryHint')}
         multiline
       />
-      {!module && progressNotice}
+      {!module && <ProgressImpactNotice course={course} />}
     </FormScreen>
   );
 }

@@ -80,8 +80,16 @@ export function ModulesSection({
           )}
         </View>
       </Animated.ScrollView>
-      <BottomBar>
+      <BottomBar className="flex-row flex-wrap gap-2">
         <Button
+          variant="tinted"
+          className="grow"
+          label={t('staff.outline.open')}
+          accessibilityLabel={t('staff.outline.title')}
+          onPress={() => navigation.navigate('OutlineImport', { courseId })}
+        />
+        <Button
+          className="shrink grow-[2]"
           icon={Plus}
           label={t('staff.module.add')}
           onPress={() => navigation.navigate('ModuleEditor', { courseId })}

@@ -1,5 +1,6 @@
 import { getPhoneTimeZone } from '@/lib/time-zone';
 import { createCacheUpdate, type CacheUpdate } from '@/offline/cache/cache-update';
+import { createTutoredCoursesUpdate } from '@/queries/console/console';
 import { createPageUpdate } from '@/queries/core/page-updates';
 import { appendRecord } from '@/queries/core/record-lists';
 import { CATALOGUE_KEY } from '@/queries/courses/catalogue';
@@ -43,6 +44,7 @@ export function createCourseUpdates(courseId: string, changes: Partial<Course>):
   return [
     createContentUpdate(courseId, ({ course }) => ({ course: applyChanges(course) })),
     createCacheUpdate(STAFF_COURSES_KEY, (courses) => courses.map(applyChanges)),
+    createTutoredCoursesUpdate((courses) => courses.map(applyChanges)),
     createCacheUpdate(getCourseDetailKey(courseId), applyChanges),
     createPageUpdate(CATALOGUE_KEY, (page) => ({
       ...page,

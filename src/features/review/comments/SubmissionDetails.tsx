@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { formatDateAs } from '@/lib/dates';
 import { joinDetails } from '@/lib/join-details';
 import type { Submission } from '@/services/generated/api';
-import { TimelinessBadge } from '../TimelinessBadge';
+import { TimelinessBadge } from '@/components/submissions/TimelinessBadge';
 
 /** When the work was submitted, and the student's note. */
 export function SubmissionDetails({ submission }: { submission: Submission }): ReactElement {

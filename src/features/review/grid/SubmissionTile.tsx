@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/lib/dates';
 import { joinDetails } from '@/lib/join-details';
 import type { SubmissionSummary } from '@/services/generated/api';
-import { TimelinessBadge } from '../TimelinessBadge';
+import { TimelinessBadge } from '@/components/submissions/TimelinessBadge';
 
 interface SubmissionTileProps {
   studentName: string;

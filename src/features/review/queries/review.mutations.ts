@@ -5,14 +5,13 @@ import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
 import { getSubtreeId } from '@/offline/mutations/mutation-relations';
 import { mergeChanges } from '@/queries/core/merge-changes';
-import { getRosterKey } from '@/queries/enrollments/roster';
 import {
   getMilestoneRosterKey,
-  getSubmissionCountsKey,
 } from '@/queries/submissions/milestone-roster';
 import type { SubmissionReference } from '@/queries/submissions/submission-reference';
 import { createSubmissionUpdate } from '@/queries/submissions/submissions';
 import type { Submission } from '@/services/generated/api';
+import { createReportUpdates } from './report-updates';
 
 export type ReviewChanges = Partial<Pick<Submission, 'grade' | 'isRevisionRequested'>>;
 
@@ -29,8 +28,7 @@ function createReviewUpdates(
           : entry,
       ),
     ),
-    // Changes nothing, but causes a refetch once the server has the edit.
-    createCacheUpdate(getSubmissionCountsKey(submission.courseId), (counts) => counts),
+    ...createReportUpdates(submission, changes),
   ];
 }
 
@@ -72,11 +70,7 @@ export const returnSubmission: MutationDefinition<{
   getTargets: ({ submission: { id } }) => ({ recordId: id, referencedIds: [getSubtreeId(id)] }),
   sendRequest: (api, { submission: { id } }) =>
     api.POST('/submissions/{id}/return', { params: { path: { id } } }),
-  getCacheUpdates: ({ submission, returnedAt }) => [
-    ...createReviewUpdates(submission, { returnedAt }),
-    // The server adds the grade to the course's roster.
-    createCacheUpdate(getRosterKey(submission.courseId), (pages) => pages),
-  ],
+  getCacheUpdates: ({ submission, returnedAt }) => createReviewUpdates(submission, { returnedAt }),
   describeEdit: ({ submission }) => ({ title: formatEditTitle('return', submission) }),
 };
 

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array/partition';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DraftNotice } from '@/components/forms/DraftNotice';
@@ -6,30 +7,38 @@ import { FormScrollView } from '@/components/layout/FormScrollView';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Button } from '@/components/ui/Button';
 import { TextButton } from '@/components/ui/TextButton';
-import type { RecordPagesQuery } from '@/queries/core/use-paged-query';
-import type { RosterEntry, RosterPage } from '@/services/generated/api';
+import type { SavedQuery } from '@/queries/core/use-saved-query';
+import { useCourseContent } from '@/queries/courses/course-content';
+import type { RosterEntry } from '@/services/generated/api';
 import { ExistingGradeNotice } from './ExistingGradeNotice';
 import { GradeFields } from './GradeFields';
 import { RecordedGrades } from './RecordedGrades';
-import { StudentDetails } from './StudentDetails';
 import { useNewGrade } from './use-new-grade';
 
 interface GradeEntryProps {
-  roster: RecordPagesQuery<RosterPage>;
+  query: SavedQuery<unknown>;
   entry: RosterEntry;
+  gradeLabels: string[];
   initialLabel: string;
+  /** Is chosen over other milestones with the same title. */
+  milestoneId?: string;
   /** Absent for the last student. */
   onNextStudent?(label: string): void;
 }
 
 export function GradeEntry({
-  roster,
+  query,
   entry,
+  gradeLabels,
   initialLabel,
+  milestoneId,
   onNextStudent,
 }: GradeEntryProps): ReactElement {
   const { t } = useTranslation();
-  const { form, restoredDraft, saveGrade } = useNewGrade(entry, initialLabel);
+  const courseMilestones = useCourseContent(entry.courseId).data?.milestones ?? [];
+  const milestones = partition(courseMilestones, ({ id }) => id === milestoneId).flat();
+  const suggestedLabels = [...gradeLabels, ...courseMilestones.map(({ title }) => title)];
+  const { form, restoredDraft, saveGrade } = useNewGrade(entry, initialLabel, milestones);
 
   /** Moves the typed label to the next student, so that it does not stay in this one's draft. */
   function skipStudent(): void {
@@ -41,16 +50,15 @@ export function GradeEntry({
   return (
     <>
       <FormScrollView>
-        <SyncBanner hasRefreshError={roster.error !== null} onRetry={roster.refetch} />
+        <SyncBanner hasRefreshError={query.error !== null} onRetry={query.refetch} />
         <DraftNotice draft={restoredDraft} />
-        <GradeFields form={form} earlierLabels={roster.firstPage?.gradeLabels}>
-          <ExistingGradeNotice control={form.control} grades={entry.grades} />
+        <GradeFields form={form} suggestedLabels={suggestedLabels}>
+          <ExistingGradeNotice control={form.control} grades={entry.grades} milestones={milestones} />
         </GradeFields>
         {onNextStudent && (
           <TextButton className="-my-2" label={t('roster.grades.skip')} onPress={skipStudent} />
         )}
         <RecordedGrades entry={entry} />
-        <StudentDetails entry={entry} />
       </FormScrollView>
       <BottomBar className="flex-row flex-wrap gap-2">
         <Button

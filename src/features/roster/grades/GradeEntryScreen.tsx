@@ -1,34 +1,30 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnsavedText } from '@/components/forms/UnsavedText';
-import { EmptyState } from '@/components/layout/EmptyState';
 import { QueryState } from '@/components/layout/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { joinDetails } from '@/lib/join-details';
+import { MissingStudentState } from '../MissingStudentState';
 import { getNewGradeDraftId } from './draft-ids';
 import { GradeEntry } from './GradeEntry';
 import { OpenPortfolioButton } from './OpenPortfolioButton';
-import { useRosterEntry } from './use-roster-entry';
+import { useRosterEntry, type RosterSelection } from './use-roster-entry';
 
-type GradeEntryScreenProps = StaticScreenProps<{
-  courseId: string;
-  courseTitle: string;
-  enrollmentId: string;
-  /** The roster's search, whose results determine the next student. */
-  searchText: string;
-  /** The label of the previous student's grade. */
+type GradeEntryScreenProps = StaticScreenProps<RosterSelection & {
+  /** The label of the previous student's grade, or the title of a gradebook column. */
   initialLabel?: string;
+  /** The milestone of that column. */
+  milestoneId?: string;
 }>;
 
 export function GradeEntryScreen({ route: { params } }: GradeEntryScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { roster, entry, nextEntry } = useRosterEntry(params);
+  const { query, entry, nextEnrollmentId, gradeLabels } = useRosterEntry(params);
   const progress = entry && t('common.percent', { percent: entry.progressPct });
 
   return (
@@ -41,33 +37,23 @@ export function GradeEntryScreen({ route: { params } }: GradeEntryScreenProps): 
       {entry ? (
         <GradeEntry
           key={entry.id}
-          roster={roster}
+          query={query} gradeLabels={gradeLabels} milestoneId={params.milestoneId}
           entry={entry}
           initialLabel={params.initialLabel ?? ''}
           onNextStudent={
-            nextEntry &&
-            ((initialLabel) =>
-              navigation.navigate('GradeEntry', {
-                ...params,
-                enrollmentId: nextEntry.id,
-                initialLabel,
-              }))
+            nextEnrollmentId ? (initialLabel) => navigation.navigate('GradeEntry', { ...params, enrollmentId: nextEnrollmentId, initialLabel }) : undefined
           }
         />
       ) : (
-        <ScreenScrollView onRefresh={roster.refetch}>
+        <ScreenScrollView onRefresh={query.refetch}>
           <QueryState
-            query={roster}
+            query={query}
             skeleton={<SkeletonRows rowCount={3} />}
             errorTitle={t('roster.students.errorTitle')}
           >
             {() => (
               <>
-                <EmptyState
-                  icon={UserRoundX}
-                  title={t('roster.student.missingTitle')}
-                  description={t('roster.student.missingDescription')}
-                />
+                <MissingStudentState />
                 <UnsavedText draftId={getNewGradeDraftId(params.enrollmentId)} />
               </>
             )}

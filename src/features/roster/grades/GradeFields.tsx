@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import type { ReactElement, ReactNode } from 'react';
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +7,9 @@ import { FormTextField } from '@/components/forms/FormTextField';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Field } from '@/components/ui/Field';
 import type { Grade } from '@/services/generated/api';
+import { foldLabel } from '@server/features/grades/assessments.rules';
 import { GRADE_LIMITS } from '@server/features/grades/grades.rules';
-import { normalizeLine, validateLine, validateText } from '@server/http/validation.rules';
+import { validateLine, validateText } from '@server/http/validation.rules';
 import { GradePicker } from './GradePicker';
 
 export interface GradeValues {
@@ -18,18 +20,19 @@ export interface GradeValues {
 
 interface GradeFieldsProps {
   form: UseFormReturn<GradeValues>;
-  earlierLabels?: string[];
+  suggestedLabels: string[];
   /** Shown between the label and the grade. */
   children?: ReactNode;
 }
 
 export function GradeFields({
   form: { control, setValue },
-  earlierLabels = [],
+  suggestedLabels,
   children,
 }: GradeFieldsProps): ReactElement {
   const { t } = useTranslation();
   const currentLabel = useWatch({ control, name: 'label' });
+  const labels = uniqBy(suggestedLabels, foldLabel);
   const grade = useController({
     control,
     name: 'grade',
@@ -49,11 +52,11 @@ export function GradeFields({
         placeholder={t('roster.grades.labelPlaceholder')}
         enterKeyHint="done"
       />
-      {earlierLabels.length > 0 && (
+      {labels.length > 0 && (
         <ChipGroup
-          label={t('roster.grades.earlierLabels')}
-          options={earlierLabels.map((label) => ({ value: label, label }))}
-          value={normalizeLine(currentLabel)}
+          label={t('roster.grades.suggestedLabels')}
+          options={labels.map((label) => ({ value: label, label }))}
+          value={labels.find((label) => foldLabel(label) === foldLabel(currentLabel)) ?? null}
           onChange={(label) => setValue('label', label, { shouldValidate: true })}
         />
       )}

@@ -7,6 +7,7 @@ import { useToast } from '@/hooks/use-toast';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import type { RosterEntry } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
+import { findMilestoneByLabel, type AssessedMilestone } from '@server/features/grades/assessments.rules';
 import { normalizeLine } from '@server/http/validation.rules';
 import { createGrade } from '../queries/grades.mutations';
 import { getNewGradeDraftId } from './draft-ids';
@@ -23,6 +24,7 @@ const EMPTY_VALUES: GradeValues = { label: '', grade: null, remarks: '' };
 export function useNewGrade(
   { id, courseId, student }: RosterEntry,
   initialLabel: string,
+  milestones: AssessedMilestone[],
 ): NewGrade {
   const { t } = useTranslation();
   const { account } = useSession();
@@ -39,13 +41,16 @@ export function useNewGrade(
     onSaved?: SaveCallback,
   ): Promise<void> {
     if (!grade) return;
+    const milestone = findMilestoneByLabel(milestones, label);
     const record = {
       id: randomUUID(),
       enrollmentId: id,
-      label: normalizeLine(label),
+      milestoneId: milestone?.id,
+      label: milestone?.title ?? normalizeLine(label),
       grade,
       remarks: remarks.trim() || null,
       recordedBy: account?.id ?? null,
+      recordedByName: account?.fullName,
       recordedAt: new Date().toISOString(),
     };
     const studentName = student.fullName;

@@ -1,14 +1,12 @@
 import { t } from 'i18next';
 import { joinDetails } from '@/lib/join-details';
-import type { CacheUpdate } from '@/offline/cache/cache-update';
 import type { ConfirmedState } from '@/offline/conflicts/deletion-conflicts';
 import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
 import type { MutationDefinition, MutationTargets } from '@/offline/mutations/mutation';
 import { mergeChanges } from '@/queries/core/merge-changes';
-import { createPageUpdate } from '@/queries/core/page-updates';
-import { patchRecord, prependRecord, removeRecord } from '@/queries/core/record-lists';
-import { getRosterKey } from '@/queries/enrollments/roster';
-import type { AcademicRecord, RosterPage, UpdateGradeRequest } from '@/services/generated/api';
+import { prependRecord, removeRecord } from '@/queries/core/record-lists';
+import type { AcademicRecord, UpdateGradeRequest } from '@/services/generated/api';
+import { createGradeUpdates, createLabelUpdates } from './grade-updates';
 
 export interface GradeEdit {
   courseId: string;
@@ -16,8 +14,24 @@ export interface GradeEdit {
   record: AcademicRecord;
 }
 
-function getTargets({ courseId, record }: GradeEdit): MutationTargets {
-  return { recordId: record.id, parentIds: [courseId, record.enrollmentId] };
+interface GradeCorrection extends GradeEdit, FieldEdit<UpdateGradeRequest> {
+  /** The user, whom the server makes the author when `grade` changes. */
+  author?: Pick<AcademicRecord, 'recordedBy' | 'recordedByName'>;
+}
+
+function getTargets({ courseId, record, changes }: GradeEdit & Partial<GradeCorrection>): MutationTargets {
+  const { id, enrollmentId, milestoneId } = { ...record, ...changes };
+  return {
+    recordId: id,
+    parentIds: [courseId, enrollmentId],
+    referencedIds: milestoneId ? [milestoneId] : [],
+  };
+}
+
+function applyCorrection(saved: AcademicRecord, { record, changes, author }: GradeCorrection): AcademicRecord {
+  if (saved.id !== record.id) return saved;
+  const corrected = { ...saved, ...changes };
+  return corrected.grade === saved.grade ? corrected : { ...corrected, ...author };
 }
 
 function describeGrade({ label, grade, remarks }: AcademicRecord): string {
@@ -28,44 +42,18 @@ function describeRecord({ studentName, record }: GradeEdit): { type: 'grade'; na
   return { type: 'grade', name: joinDetails([record.label, studentName]) };
 }
 
-function createRosterUpdate(
-  courseId: string,
-  updatePage: (page: RosterPage) => RosterPage,
-): CacheUpdate {
-  return { ...createPageUpdate(getRosterKey(courseId), updatePage), isExact: true };
-}
-
-function createGradesUpdate(
-  { courseId, record }: GradeEdit,
-  updateGrades: (grades: AcademicRecord[]) => AcademicRecord[],
-): CacheUpdate {
-  return createRosterUpdate(courseId, (page) => ({
-    ...page,
-    items: page.items.map((entry) =>
-      entry.id === record.enrollmentId ? { ...entry, grades: updateGrades(entry.grades) } : entry,
-    ),
-  }));
-}
-
-function createLabelUpdate({ courseId, record }: GradeEdit): CacheUpdate {
-  return createRosterUpdate(courseId, (page) => ({
-    ...page,
-    gradeLabels: [...new Set([record.label, ...page.gradeLabels])],
-  }));
-}
-
 export const createGrade: MutationDefinition<GradeEdit> = {
   type: 'createGrade',
   operation: 'create',
   getTargets,
-  sendRequest: (api, { record: { id, enrollmentId, label, grade, remarks, recordedAt } }) =>
+  sendRequest: (api, { record: { id, enrollmentId, milestoneId, label, grade, remarks, recordedAt } }) =>
     api.POST('/enrollments/{id}/grades', {
       params: { path: { id: enrollmentId } },
-      body: { id, label, grade, remarks, recordedAt },
+      body: { id, milestoneId, label, grade, remarks, recordedAt },
     }),
-  getCacheUpdates: (edit) => [
-    createGradesUpdate(edit, (grades) => prependRecord(grades, edit.record)),
-    createLabelUpdate(edit),
+  getCacheUpdates: ({ courseId, record }) => [
+    ...createGradeUpdates(courseId, record, (grades) => prependRecord(grades, record)),
+    ...createLabelUpdates(courseId, record),
   ],
   describeEdit: ({ studentName: name, record }) => ({
     title: t('roster.grades.createEdit', { name }),
@@ -73,15 +61,19 @@ export const createGrade: MutationDefinition<GradeEdit> = {
   }),
 };
 
-export const updateGrade: MutationDefinition<GradeEdit & FieldEdit<UpdateGradeRequest>> = {
+export const updateGrade: MutationDefinition<GradeCorrection> = {
   type: 'updateGrade',
   operation: 'update',
   getTargets,
   sendRequest: (api, { record: { id }, ...edit }) =>
     api.PATCH('/grades/{id}', { params: { path: { id } }, body: buildPatchBody(edit) }),
-  getCacheUpdates: (edit) => [
-    createGradesUpdate(edit, (grades) => patchRecord(grades, edit.record.id, edit.changes)),
-  ],
+  getCacheUpdates(edit) {
+    const { courseId, record, changes } = edit;
+    return [
+      ...createGradeUpdates(courseId, record, (grades) => grades.map((saved) => applyCorrection(saved, edit))),
+      ...(changes.label ? createLabelUpdates(courseId, { ...record, ...changes }) : []),
+    ];
+  },
   describeRecord,
   describeEdit: ({ studentName: name, record, changes }) => ({
     title: t('roster.grades.updateEdit', { name }),
@@ -96,9 +88,8 @@ export const deleteGrade: MutationDefinition<GradeEdit & ConfirmedState> = {
   getTargets,
   sendRequest: (api, { record: { id }, expectedValues }) =>
     api.DELETE('/grades/{id}', { params: { path: { id } }, body: { expectedValues } }),
-  getCacheUpdates: (edit) => [
-    createGradesUpdate(edit, (grades) => removeRecord(grades, edit.record.id)),
-  ],
+  getCacheUpdates: ({ courseId, record }) =>
+    createGradeUpdates(courseId, record, (grades) => removeRecord(grades, record.id)),
   describeRecord,
   describeEdit: ({ studentName: name, record }) => ({
     title: t('roster.grades.deleteEdit', { name }),

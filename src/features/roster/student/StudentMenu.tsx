@@ -1,32 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
-import Flag from 'lucide-react-native/icons/flag';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ErrorNotice } from '@/components/layout/ErrorNotice';
-import { ContactLinks } from '@/components/students/ContactLinks';
+import { ActionSheet } from '@/components/ui/ActionSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
-import { SectionHeader } from '@/components/ui/SectionHeader';
+import { IconButton } from '@/components/ui/IconButton';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useToast } from '@/hooks/use-toast';
 import { withdrawStudent } from '@/queries/enrollments/enrollments.commands';
 import type { RosterEntry } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
 
-export function StudentDetails({ entry }: { entry: RosterEntry }): ReactElement {
+export function StudentMenu({ entry }: { entry: RosterEntry }): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
   const navigation = useNavigation();
   const showToast = useToast();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'withdrawal' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
   const name = entry.student.fullName;
   const withdrawal = useAsyncAction(async () => {
     if (!(await withdrawStudent(session, entry))) {
-      setIsConfirming(false);
+      closeSheet();
       showToast({ message: t('errors.edit_conflict') });
       return;
     }
@@ -36,29 +33,27 @@ export function StudentDetails({ entry }: { entry: RosterEntry }): ReactElement 
 
   return (
     <>
-      <SectionHeader title={t('roster.student.title')} />
-      <ListGroup>
-        <View className="px-3 py-1.5">
-          <ContactLinks student={entry.student} />
-        </View>
-        {entry.overdueMilestoneTitles.map((title, index) => (
-          <ListRow
-            key={index}
-            title={title}
-            subtitle={t('roster.student.overdue')}
-            leading={<IconTile icon={Flag} tone="warning" />}
-          />
-        ))}
-        <ListRow
-          title={t('roster.student.withdraw')}
-          titleColor="danger"
-          leading={<IconTile icon={UserRoundX} tone="danger" />}
-          onPress={() => setIsConfirming(true)}
-        />
-      </ListGroup>
+      <IconButton
+        icon={Ellipsis}
+        label={t('roster.student.menu')}
+        onPress={() => setOpenSheet('menu')}
+      />
+      <ActionSheet
+        isOpen={openSheet === 'menu'}
+        onClose={closeSheet}
+        title={name}
+        actions={[
+          {
+            label: t('roster.student.withdraw'),
+            icon: UserRoundX,
+            isDestructive: true,
+            onPress: () => setOpenSheet('withdrawal'),
+          },
+        ]}
+      />
       <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
+        isOpen={openSheet === 'withdrawal'}
+        onClose={closeSheet}
         icon={UserRoundX}
         title={t('roster.student.withdrawTitle', { name })}
         description={t('roster.student.withdrawDescription')}

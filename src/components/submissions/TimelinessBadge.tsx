@@ -2,7 +2,7 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '@/components/ui/Badge';
+import { Badge } from '../ui/Badge';
 import { formatDateAs } from '@/lib/dates';
 import type { Submission } from '@/services/generated/api';
 import { getTimeliness } from '@server/features/submissions/submissions.rules';
