@@ -61,7 +61,7 @@ function listTutoredCourses(
     })
     .from(courses)
     .where(buildCurrentCourseCondition(userId, time.today))
-    .orderBy(desc(courses.published), courses.intakeDate, courses.id)
+    .orderBy(desc(courses.published), courses.intakeDate, courses.searchText, courses.id)
     .limit(MAX_COURSE_COUNT);
 }
 
