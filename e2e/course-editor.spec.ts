@@ -114,6 +114,7 @@ test('a student sees the grade that staff recorded in the app', async ({
   await pressButton(page, /Millinery/);
   await page.getByRole('tab', { name: 'Students' }).click();
   await pressButton(page, /Asha Verma/);
+  await pressButton(page, 'Add grade');
   await fillField(page, 'Assessment', 'Felt sample');
   await page.getByRole('radio', { name: 'A', exact: true }).click();
   await pressButton(page, 'Save grade');

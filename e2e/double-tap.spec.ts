@@ -55,6 +55,7 @@ test('a second tap on Save grade misses the emptied form', async ({
   await enrollStudent(staff, await registerStudent(), course);
   await openRoster(phone, staff, course.title);
   await pressButton(page, /Asha Verma/);
+  await pressButton(page, 'Add grade');
   await fillField(page, 'Assessment', 'Toile');
   await page.getByRole('radio', { name: 'B', exact: true }).click();
 

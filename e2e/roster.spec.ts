@@ -74,20 +74,23 @@ test('a grade recorded offline is in the exported CSV', async ({
   await page.getByRole('button', { name: 'Zoë Müller' }).click();
 
   await phone.setNetwork('offline');
+  await page.getByRole('button', { name: 'Add grade' }).click();
   await page.getByLabel('Assessment').fill('First toile');
   await page.getByRole('radio', { name: 'Pass' }).click();
   await page.getByRole('button', { name: 'Save grade' }).click();
   await expect(page.getByRole('button', { name: 'Correct First toile' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: 'Grade Pass for First toile' })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await phone.setNetwork('wifi');
   const downloadPromise = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Export as CSV' }).click();
 
   const download = await downloadPromise;
-  expect(download.suggestedFilename()).toBe('Draping and Silhouette students.csv');
+  expect(download.suggestedFilename()).toBe('Draping and Silhouette 2027-03-01 grades.csv');
   expect((await readFile(await download.path(), 'utf8')).split('\r\n')).toEqual([
-    '\ufeff"Name","Email","Phone","Status","Progress (%)","Overdue milestones","First toile"',
-    `"'=Zoë Müller","${student.user.email}","'+49 30 5550100","Active",0,0,"Pass"`,
+    '\ufeff"Name","Email","Phone","Status","Progress (%)","Overdue milestones","First toile","First toile: remarks"',
+    `"'=Zoë Müller","${student.user.email}","'+49 30 5550100","Active",0,0,"Pass",""`,
     '',
   ]);
 });

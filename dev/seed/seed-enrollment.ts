@@ -31,5 +31,10 @@ export async function seedEnrollment(
   await staff.api.PATCH('/enrollments/{id}', { params, body: { action: decision, message } });
   for (const module of course.modules.slice(0, completedModuleCount))
     await student.api.POST('/modules/{id}/complete', { params: { path: { id: module.id } } });
-  for (const body of grades) await staff.api.POST('/enrollments/{id}/grades', { params, body });
+  for (const { grade, earlierGrade, ...fields } of grades) {
+    const body = { ...fields, grade: earlierGrade ?? grade };
+    const record = await readData(staff.api.POST('/enrollments/{id}/grades', { params, body }));
+    if (earlierGrade)
+      await staff.api.PATCH('/grades/{id}', { params: { path: record }, body: { grade } });
+  }
 }

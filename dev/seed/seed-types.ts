@@ -41,7 +41,8 @@ export interface EnrollmentSeed {
   decision?: 'approve' | 'reject' | 'pending';
   rejectionMessage?: string;
   completedModuleCount?: number;
-  grades?: CreateGradeRequest[];
+  /** A grade is first recorded as its `earlierGrade`, and then corrected. */
+  grades?: (CreateGradeRequest & { earlierGrade?: CreateGradeRequest['grade'] })[];
 }
 
 interface ItemSeed {

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { chooseFile, fillField, pressButton } from '../support/controls';
 import { addCourse, chooseIntakeDate, submitForm } from '../support/course-editor';
 import { captureScreen, test } from '../support/screenshot-test';
+import { openCourseList } from '../support/staff-lists';
 
 const LONGEST_TITLE =
   'Tailoring, Interlining and Hand-Finishing Techniques for Structured Outerwear in Wool, Linen and Reclaimed Upholstery II';
@@ -9,7 +10,7 @@ const LONGEST_TITLE =
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 test('course list and editor', async ({ page, phone, staff }) => {
-  await phone.launchAppAs(staff);
+  await openCourseList(phone, staff);
   await expect(page.getByText('Draping and Silhouette')).toBeVisible();
   await captureScreen(page, 'staff-courses');
   await page.getByRole('searchbox').fill('ceramics');
@@ -54,7 +55,7 @@ test('course list and editor', async ({ page, phone, staff }) => {
 
 test('materials', async ({ page, phone, staff }) => {
   await page.route(/\/files\?purpose/, () => undefined);
-  await phone.launchAppAs(staff);
+  await openCourseList(phone, staff);
   await page.getByRole('searchbox').fill('space');
   await pressButton(page, /^Space Planning/);
   await pressButton(page, /^Symbols and scales/);
@@ -102,7 +103,7 @@ test('materials', async ({ page, phone, staff }) => {
 test('course list, loading and failed', async ({ page, phone, staff }) => {
   const pendingRoutes = [];
   await page.route(/\/courses\?/, (route) => pendingRoutes.push(route));
-  await phone.launchAppAs(staff);
+  await openCourseList(phone, staff);
   await captureScreen(page, 'staff-courses-loading');
 
   await pendingRoutes[0].abort();
@@ -114,7 +115,7 @@ test('first course, offline', async ({ page, phone, staff }) => {
   await page.route(/\/courses\?/, (route) =>
     route.fulfill({ json: { items: [], nextCursor: null } }),
   );
-  await phone.launchAppAs(staff);
+  await openCourseList(phone, staff);
   await expect(page.getByText('Start your catalogue')).toBeVisible();
   await captureScreen(page, 'staff-courses-empty');
 
@@ -134,5 +135,5 @@ test('first course, offline', async ({ page, phone, staff }) => {
   await page.getByRole('switch', { name: 'Publish' }).click();
   await captureScreen(page, 'editor-offline');
   await pressButton(page, 'Back');
-  await captureScreen(page, 'staff-courses-offline');
+  await captureScreen(page, 'today-offline');
 });

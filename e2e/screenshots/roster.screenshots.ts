@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { pressButton } from '../support/controls';
-import { captureScreen, test } from '../support/screenshot-test';
+import { captureListStates, captureScreen, test } from '../support/screenshot-test';
 import { openApplications, openRoster } from '../support/staff-lists';
 
 const COURSE_TITLE = 'Draping and Silhouette';
@@ -11,25 +11,6 @@ const LONG_STUDENT = {
   email: 'maria.de.los.angeles.fernandez.de.cordoba@students.example.com',
   phone: '+34 600 555 010',
 };
-
-/** Captures the loading, error and empty states of the list that `url` serves. */
-async function captureListStates(page, { name, url, emptyPage, openList }) {
-  const pendingRoutes = [];
-  await page.route(url, (route) => pendingRoutes.push(route));
-  await openList();
-  await captureScreen(page, `${name}-loading`);
-
-  await pendingRoutes[0].abort();
-  await expect(page.getByText(/didn’t load$/)).toBeVisible();
-  await captureScreen(page, `${name}-error`);
-
-  await page.route(url, (route) =>
-    route.fulfill({ json: { items: [], nextCursor: null, ...emptyPage } }),
-  );
-  await pressButton(page, 'Retry');
-  await expect(page.getByRole('heading', { name: /^No / })).toBeVisible();
-  await captureScreen(page, `${name}-empty`);
-}
 
 test('enrollment queue', async ({ page, phone, staff }) => {
   await openApplications(phone, staff);
@@ -89,11 +70,10 @@ test('roster', async ({ page, phone, staff }) => {
 
   await pressButton(page, 'Show all students');
   await pressButton(page, /Rohan Shah/);
-  const withdrawButton = page.getByRole('button', { name: 'Withdraw from course' });
-  await withdrawButton.scrollIntoViewIfNeeded();
   await captureScreen(page, 'roster-student');
 
-  await withdrawButton.click();
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Withdraw from course');
   await captureScreen(page, 'roster-withdraw');
 });
 
@@ -110,6 +90,7 @@ test('roster states', async ({ page, phone, staff }) => {
 test('grade entry', async ({ page, phone, staff }) => {
   await openRoster(phone, staff, COURSE_TITLE);
   await pressButton(page, /Asha Verma/);
+  await pressButton(page, 'Add grade');
   await pressButton(page, 'Save grade');
   await captureScreen(page, 'grade-entry-errors');
 

@@ -8,6 +8,7 @@ import { STUDENT_LOGIN } from '@dev/seed/logins';
 import { seedDemoData } from '@dev/seed/seed-demo-data';
 import { executeStatement } from '../../server/test/support/scratch-database';
 import { baseTest } from './base-test';
+import { pressButton } from './controls';
 import { waitForFileOperations } from './phone';
 
 const WIDTH = Number(process.env.SCREENSHOT_WIDTH ?? 390);
@@ -84,4 +85,23 @@ export async function captureScreen(page: Page, name: string) {
     });
     expect.soft(await findAccessibilityViolations(page), `${name} (${colorScheme})`).toEqual([]);
   }
+}
+
+/** Captures the loading, error and empty states of the list that `url` serves. */
+async function captureListStates(page, { name, url, emptyPage, emptyTitle = /^No /, openList }) {
+  const pendingRoutes = [];
+  await page.route(url, (route) => pendingRoutes.push(route));
+  await openList();
+  await captureScreen(page, `${name}-loading`);
+
+  await pendingRoutes[0].abort();
+  await expect(page.getByText(/didn’t load$/)).toBeVisible();
+  await captureScreen(page, `${name}-error`);
+
+  await page.route(url, (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null, ...emptyPage } }),
+  );
+  await pressButton(page, 'Retry');
+  await expect(page.getByRole('heading', { name: emptyTitle })).toBeVisible();
+  await captureScreen(page, `${name}-empty`);
 }

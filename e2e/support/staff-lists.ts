@@ -3,8 +3,18 @@ export async function openApplications({ page, launchAppAs }, staff) {
   await page.getByRole('tab', { name: /^Applications/ }).click();
 }
 
-export async function openRoster({ page, launchAppAs }, staff, courseTitle) {
+export async function openCourseList({ page, launchAppAs }, staff) {
   await launchAppAs(staff);
-  await page.getByRole('button', { name: courseTitle }).click();
-  await page.getByRole('tab', { name: 'Students' }).click();
+  await page.getByRole('tablist', { name: 'Console' }).getByText('Courses').click();
+}
+
+export async function openRoster(phone, staff, courseTitle) {
+  await openCourseList(phone, staff);
+  await phone.page.getByRole('button', { name: courseTitle }).click();
+  await phone.page.getByRole('tab', { name: 'Students' }).click();
+}
+
+export async function openGradebook(phone, staff, courseTitle) {
+  await openRoster(phone, staff, courseTitle);
+  await phone.page.getByRole('button', { name: 'Gradebook' }).click();
 }

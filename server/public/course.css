@@ -134,6 +134,7 @@ article {
   color: var(--primary);
 }
 
+.enrollment-bar .ended,
 .enrollment-bar .full {
   color: var(--warning);
 }

@@ -31,7 +31,9 @@ export function ApplicationNotice({
   }
   if (application.error) return <ErrorNotice error={application.error} onRetry={application.run} />;
   if (hasCourseEnded(course, today)) {
-    const message = t('catalogue.application.ended', { date: formatDate(calculateEndDate(course)) });
+    const message = t('catalogue.application.ended', {
+      date: formatDate(calculateEndDate(course)),
+    });
     return <Notice tone="warning" icon={CalendarX} message={message} />;
   }
   if (course.seatsLeft > 0) return null;

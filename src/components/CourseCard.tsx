@@ -44,8 +44,14 @@ export const CourseCard = memo(function CourseCard({
               t('catalogue.weeks', { count: course.durationWeeks }),
             ])}
           </Text>
-          <Text variant="caption" color={hasEnded ? 'muted-foreground' : getSeatsColor(course.seatsLeft)} className="font-semibold">
-            {hasEnded ? t('catalogue.detail.status.ended') : t('catalogue.seatsLeft', { count: course.seatsLeft })}
+          <Text
+            variant="caption"
+            color={hasEnded ? 'muted-foreground' : getSeatsColor(course.seatsLeft)}
+            className="font-semibold"
+          >
+            {hasEnded
+              ? t('catalogue.detail.status.ended')
+              : t('catalogue.seatsLeft', { count: course.seatsLeft })}
           </Text>
         </View>
       </View>

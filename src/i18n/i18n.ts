@@ -28,6 +28,7 @@ import { search } from './en/search';
 import { staff } from './en/staff';
 import { submissions } from './en/submissions';
 import { sync } from './en/sync';
+import { today } from './en/today';
 
 const en = {
   translation: {
@@ -59,6 +60,7 @@ const en = {
     staff,
     submissions,
     sync,
+    today,
   },
 };
 

@@ -9,13 +9,15 @@ import { TabHeader } from '@/components/layout/TabHeader';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { IconButton } from '@/components/ui/IconButton';
 import { ApplicationList } from '@/features/applications/ApplicationList';
+import { TodaySection } from '@/features/console/TodaySection';
 import { CourseList } from '@/features/course-editor/courses/CourseList';
 import { SharedPortfolioList } from '@/features/shared-portfolios/SharedPortfolioList';
 import { OpenStaffButton } from '@/features/staff/OpenStaffButton';
+import { useIsNarrowWindow } from '@/hooks/use-window-size';
 import { joinDetails } from '@/lib/join-details';
 import { useApplicationCount } from '@/queries/enrollments/enrollments';
 
-const SECTIONS = ['courses', 'applications', 'portfolios'] as const;
+const SECTIONS = ['today', 'courses', 'applications', 'portfolios'] as const;
 
 type ConsoleScreenProps = StaticScreenProps<{ section?: (typeof SECTIONS)[number] } | undefined>;
 
@@ -23,12 +25,15 @@ export function ConsoleScreen({ route }: ConsoleScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const applicationCount = useApplicationCount();
-  const section = route.params?.section ?? 'courses';
+  const hasCountLabel = !useIsNarrowWindow() && applicationCount > 0;
+  const section = route.params?.section ?? 'today';
+  const openSection = (value: (typeof SECTIONS)[number]): void =>
+    navigation.dispatch(CommonActions.setParams({ section: value }));
   const options = SECTIONS.map((value) => ({
     value,
     label: joinDetails([
       t(`staff.console.sections.${value}`),
-      value === 'applications' && applicationCount > 0 && String(applicationCount),
+      value === 'applications' && hasCountLabel && String(applicationCount),
     ]),
   }));
 
@@ -40,14 +45,12 @@ export function ConsoleScreen({ route }: ConsoleScreenProps): ReactElement {
           <View className="flex-row items-center gap-2">
             <OpenStaffButton />
             <NotificationBell />
-            {section === 'courses' && (
-              <IconButton
-                variant="primary"
-                icon={Plus}
-                label={t('staff.console.newCourse')}
-                onPress={() => navigation.navigate('NewCourse')}
-              />
-            )}
+            <IconButton
+              variant="primary"
+              icon={Plus}
+              label={t('staff.console.newCourse')}
+              onPress={() => navigation.navigate('NewCourse')}
+            />
           </View>
         }
       />
@@ -55,8 +58,9 @@ export function ConsoleScreen({ route }: ConsoleScreenProps): ReactElement {
         label={t('common.tabs.Console')}
         options={options}
         value={section}
-        onChange={(value) => navigation.dispatch(CommonActions.setParams({ section: value }))}
+        onChange={openSection}
       />
+      {section === 'today' && <TodaySection onOpenSection={openSection} />}
       {section === 'courses' && <CourseList />}
       {section === 'applications' && <ApplicationList />}
       {section === 'portfolios' && <SharedPortfolioList />}

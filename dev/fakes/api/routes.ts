@@ -4,6 +4,7 @@ import { announcementRoutes } from './resources/announcements';
 import { authRoutes } from './resources/auth';
 import { checklistRoutes } from './resources/checklists';
 import { commentRoutes } from './resources/comments';
+import { consoleRoutes } from './resources/console';
 import { courseContentRoutes } from './resources/course-content';
 import { courseCopyRoutes } from './resources/course-copies';
 import { courseRoutes } from './resources/courses';
@@ -34,6 +35,7 @@ export const ROUTES: Route[] = [
   ...authRoutes,
   ...checklistRoutes,
   ...commentRoutes,
+  ...consoleRoutes,
   ...courseContentRoutes,
   ...courseCopyRoutes,
   ...courseRoutes,

@@ -25,7 +25,12 @@ export const OTHER_STUDENTS: StudentSeed[] = [
         course: DRAPING,
         completedModuleCount: 2,
         grades: [
-          { label: 'Grain samples', grade: 'C', remarks: 'Block the calico before you cut.' },
+          {
+            label: 'Grain samples',
+            grade: 'C',
+            earlierGrade: 'D',
+            remarks: 'Block the calico before you cut.',
+          },
         ],
       },
       { course: TEXTILES, completedModuleCount: 4, grades: [{ label: 'Swatch book', grade: 'B' }] },

@@ -57,7 +57,10 @@ function listStaffRoutes(institute) {
   const { submission } = institute;
   return [
     ...listTabRoutes(['Console']),
+    ['UnreturnedSubmissions'],
+    ['OverdueStudents'],
     ['NewCourse'],
+    ['OutlineImport', { courseId }],
     ...['details', 'modules', 'milestones', 'students'].map((section) => [
       'CourseEditor',
       { courseId, section },
@@ -75,6 +78,8 @@ function listStaffRoutes(institute) {
     ['Submissions', { courseId, milestoneId: submission.milestoneId }],
     ['Review', { submissionId: submission.id }],
     ['ReviewComparison', submission],
+    ['Student', { courseId, courseTitle: 'Draping', enrollmentId }],
+    ['Gradebook', { courseId }],
     ['GradeEntry', { courseId, courseTitle: 'Draping', enrollmentId, searchText: '' }],
     ['SharedPortfolio', { ownerId }],
     ['SharedItem', { ownerId, itemId: project.items[0].id }],

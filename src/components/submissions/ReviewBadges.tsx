@@ -9,7 +9,11 @@ import { TimelinessBadge } from './TimelinessBadge';
 const STATUS_TONES = { to_review: 'interior', ready: 'primary', returned: 'neutral' } as const;
 
 /** For staff. Work that was on time and has been returned with a grade needs no badge. */
-export function ReviewBadges({ submission }: { submission: SubmissionSummary }): ReactElement | null {
+export function ReviewBadges({
+  submission,
+}: {
+  submission: SubmissionSummary;
+}): ReactElement | null {
   const { t } = useTranslation();
   const status = getSubmissionStatus(submission);
   const isComplete = status === 'returned' && submission.grade !== null;
@@ -18,7 +22,9 @@ export function ReviewBadges({ submission }: { submission: SubmissionSummary }):
 
   return (
     <View className="mt-1 flex-row flex-wrap gap-1.5">
-      {!isComplete && <Badge tone={STATUS_TONES[status]} label={t(`roster.reviewStatus.${status}`)} />}
+      {!isComplete && (
+        <Badge tone={STATUS_TONES[status]} label={t(`roster.reviewStatus.${status}`)} />
+      )}
       {!isOnTime && <TimelinessBadge submission={submission} />}
     </View>
   );

@@ -42,7 +42,10 @@ function StudentRow({ entry, courseEntries }: StudentRowProps): ReactElement {
             variant="tinted"
             size="small"
             courseId={courseId}
-            students={courseEntries.map((other) => ({ enrollmentId: other.id, fullName: other.student.fullName }))}
+            students={courseEntries.map((other) => ({
+              enrollmentId: other.id,
+              fullName: other.student.fullName,
+            }))}
           />
         </View>
       )}

@@ -28,7 +28,9 @@ it('leads to New course when the catalogue is empty', async () => {
 it('shows a course’s week and next deadline from one request', async () => {
   createTestCourse(api, { intakeDate: getDate(-7), durationWeeks: 12 });
   const nextMilestone = { title: 'Critique', dueDate: getDate(1) };
-  api.stubResponses(OVERVIEW_ROUTE, (overview) => merge(overview, { courses: [{ nextMilestone }] }));
+  api.stubResponses(OVERVIEW_ROUTE, (overview) =>
+    merge(overview, { courses: [{ nextMilestone }] }),
+  );
 
   await renderConsole();
 
@@ -36,17 +38,17 @@ it('shows a course’s week and next deadline from one request', async () => {
   expect(api.listRequests(OVERVIEW_ROUTE)).toHaveLength(1);
 });
 
-it.each(['Work to review', 'Open questions', 'Students behind'])('opens the list %s', async (title) => {
-  createTestCourse(api);
-  for (const path of ['unreturned-submissions', 'overdue-students']) {
-    api.stubResponses(`GET /console/${path}`, { items: [], nextCursor: null });
-  }
-  await renderConsole();
+it.each(['Work to review', 'Open questions', 'Students behind'])(
+  'opens the list %s',
+  async (title) => {
+    createTestCourse(api);
+    await renderConsole();
 
-  await pressButton(new RegExp(title));
+    await pressButton(new RegExp(title));
 
-  expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
-});
+    expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
+  },
+);
 
 it('opens the Applications tab from its row', async () => {
   createTestCourse(api);

@@ -36,7 +36,10 @@ export function TodaySection({ onOpenSection }: TodaySectionProps): ReactElement
             <EmptyCatalogueState />
           ) : (
             <>
-              <TaskRows overview={overview} onOpenApplications={() => onOpenSection('applications')} />
+              <TaskRows
+                overview={overview}
+                onOpenApplications={() => onOpenSection('applications')}
+              />
               <SectionHeader
                 title={t('today.courses.title')}
                 action={{

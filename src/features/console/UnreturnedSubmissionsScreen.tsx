@@ -33,7 +33,10 @@ export function UnreturnedSubmissionsScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title={t('today.submissions.title')} subtitle={t('today.submissions.subtitle')} />
+      <ScreenHeader
+        title={t('today.submissions.title')}
+        subtitle={t('today.submissions.subtitle')}
+      />
       <QueryList
         query={query}
         errorTitle={t('today.submissions.errorTitle')}

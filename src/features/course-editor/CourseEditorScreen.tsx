@@ -53,7 +53,8 @@ function CourseEditor({
     <>
       <SyncBanner hasRefreshError={query.error !== null} onRetry={query.refetch} />
       {(section === 'details' || !content.course.published) && (
-<PublishCard course={content.course} publishing={publishing} />)}
+        <PublishCard course={content.course} publishing={publishing} />
+      )}
     </>
   );
 

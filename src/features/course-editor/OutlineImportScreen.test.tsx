@@ -9,7 +9,11 @@ let api;
 beforeEach(async () => {
   api = createTestApi();
   const { id: courseId } = createTestCourse(api, { modules: [{ title: 'Tools' }] });
-  await renderApp({ api, user: createTestStaff(api), route: { name: 'CourseEditor', params: { courseId } } });
+  await renderApp({
+    api,
+    user: createTestStaff(api),
+    route: { name: 'CourseEditor', params: { courseId } },
+  });
   await pressButton('Paste a list of modules');
 });
 

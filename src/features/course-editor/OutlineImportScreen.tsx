@@ -5,7 +5,9 @@ import { EditorFallback } from './components/EditorFallback';
 import { getOutlineDraftId } from './draft-ids';
 import { OutlineForm } from './modules/OutlineForm';
 
-export function OutlineImportScreen({ route }: StaticScreenProps<{ courseId: string }>): ReactElement {
+export function OutlineImportScreen({
+  route,
+}: StaticScreenProps<{ courseId: string }>): ReactElement {
   const { courseId } = route.params;
   const query = useCourseContent(courseId);
   if (!query.data) return <EditorFallback query={query} draftId={getOutlineDraftId(courseId)} />;

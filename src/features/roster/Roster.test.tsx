@@ -77,6 +77,7 @@ it('withdraws a student after confirmation', async () => {
   await renderRoster();
   await pressButton(/Rohan Shah/);
 
+  await pressButton('More actions');
   await pressButton('Withdraw from course');
   await pressButton('Withdraw student');
 

@@ -9,6 +9,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { useRoster } from '@/queries/enrollments/roster';
 import { useInvitations } from '@/queries/invitations/invitations';
 import type { Course } from '@/services/generated/api';
+import { GradebookBar } from './gradebook/GradebookBar';
 import { RosterEmptyState } from './RosterEmptyState';
 import { RosterRow } from './RosterRow';
 import { RosterSkeleton } from './RosterSkeleton';
@@ -26,42 +27,45 @@ export function Roster({ course }: { course: Course }): ReactElement {
 
   function openStudent(enrollmentId: string): void {
     const { id: courseId, title: courseTitle } = course;
-    navigation.navigate('GradeEntry', { courseId, courseTitle, enrollmentId, searchText });
+    navigation.navigate('Student', { courseId, courseTitle, enrollmentId, searchText });
   }
 
   return (
-    <QueryList
-      query={{ ...roster, refetch: () => Promise.all([roster.refetch(), invitations.refetch()]) }}
-      errorTitle={t('roster.students.errorTitle')}
-      header={
-        <>
-          {hasStudents && <RosterStats summary={summary} />}
-          <InvitationLinks courseId={course.id} invitations={invitations.data ?? []} />
-          {hasStudents && (
-            <SearchField
-              placeholder={t('roster.students.search')}
-              value={searchText}
-              onChangeText={setSearchText}
-            />
-          )}
-        </>
-      }
-      skeleton={<RosterSkeleton hasHeader={!hasStudents} />}
-      emptyState={
-        <RosterEmptyState
-          hasStudents={hasStudents}
-          isPublished={course.published}
-          onClearSearch={() => setSearchText('')}
-        />
-      }
-      keyExtractor={(entry) => entry.id}
-      renderItem={({ item: entry, index }) => (
-        <ListGroupItem index={index} itemCount={roster.data?.length ?? 0}>
-          <RosterRow entry={entry} onPress={() => openStudent(entry.id)} />
-        </ListGroupItem>
-      )}
-      ListFooterComponentStyle={{ paddingTop: 16 }}
-      {...getPagingProps(roster)}
-    />
+    <>
+      <QueryList
+        query={{ ...roster, refetch: () => Promise.all([roster.refetch(), invitations.refetch()]) }}
+        errorTitle={t('roster.students.errorTitle')}
+        header={
+          <>
+            {hasStudents && <RosterStats summary={summary} />}
+            <InvitationLinks courseId={course.id} invitations={invitations.data ?? []} />
+            {hasStudents && (
+              <SearchField
+                placeholder={t('roster.students.search')}
+                value={searchText}
+                onChangeText={setSearchText}
+              />
+            )}
+          </>
+        }
+        skeleton={<RosterSkeleton hasHeader={!hasStudents} />}
+        emptyState={
+          <RosterEmptyState
+            hasStudents={hasStudents}
+            isPublished={course.published}
+            onClearSearch={() => setSearchText('')}
+          />
+        }
+        keyExtractor={(entry) => entry.id}
+        renderItem={({ item: entry, index }) => (
+          <ListGroupItem index={index} itemCount={roster.data?.length ?? 0}>
+            <RosterRow entry={entry} onPress={() => openStudent(entry.id)} />
+          </ListGroupItem>
+        )}
+        ListFooterComponentStyle={{ paddingTop: 16 }}
+        {...getPagingProps(roster)}
+      />
+      {hasStudents && <GradebookBar courseId={course.id} />}
+    </>
   );
 }

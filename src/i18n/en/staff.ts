@@ -3,7 +3,12 @@ export const staff = {
   draft: 'Draft',
   console: {
     groups: { running: 'Running', upcoming: 'Upcoming', draft: 'Drafts', ended: 'Ended' },
-    sections: { today: 'Today', courses: 'Courses', applications: 'Applications', portfolios: 'Portfolios' },
+    sections: {
+      today: 'Today',
+      courses: 'Courses',
+      applications: 'Applications',
+      portfolios: 'Portfolios',
+    },
     newCourse: 'New course',
     search: 'Search courses',
     moduleCount_zero: 'No modules',

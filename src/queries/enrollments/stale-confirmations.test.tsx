@@ -75,10 +75,11 @@ it('offers the seat limit that a colleague saved instead of overwriting it', asy
 it('keeps the new application of a student whom staff withdraw', async () => {
   setStatus('active');
   const route = {
-    name: 'GradeEntry',
+    name: 'Student',
     params: { courseId: course.id, enrollmentId: enrollment.id, searchText: '' },
   };
   await renderApp({ api, user: createTestStaff(api), route });
+  await pressButton('More actions');
   await pressButton('Withdraw from course');
   changeBeforeRequest('PATCH /enrollments/{id}', () => setStatus('applied'));
 

@@ -1,6 +1,10 @@
 import { pick } from 'es-toolkit/object/pick';
 import { t } from 'i18next';
-import { createCacheInvalidation, createCacheSeed, createCacheUpdate } from '@/offline/cache/cache-update';
+import {
+  createCacheInvalidation,
+  createCacheSeed,
+  createCacheUpdate,
+} from '@/offline/cache/cache-update';
 import type { ConfirmedState } from '@/offline/conflicts/deletion-conflicts';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
 import type { Question } from '@/services/generated/api';

@@ -16,4 +16,8 @@ export const consoleRoutes = [
       courses,
     };
   }),
+
+  defineRoute('GET /console/unreturned-submissions', () => ({ items: [], nextCursor: null })),
+
+  defineRoute('GET /console/overdue-students', () => ({ items: [], nextCursor: null })),
 ];

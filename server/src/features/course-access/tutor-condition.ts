@@ -6,7 +6,10 @@ import { subquery } from '../../db/subquery.ts';
 export function buildTutorCondition(courseId: Column, userId: string): SQL | undefined {
   const columns = { courseId: courseTutors.courseId };
   return or(
-    inArray(courseId, subquery.select(columns).from(courseTutors).where(eq(courseTutors.userId, userId))),
+    inArray(
+      courseId,
+      subquery.select(columns).from(courseTutors).where(eq(courseTutors.userId, userId)),
+    ),
     notInArray(courseId, subquery.select(columns).from(courseTutors)),
   );
 }

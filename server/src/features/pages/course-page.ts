@@ -4,7 +4,7 @@ import type { Config } from '../../config.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { ErrorSender } from '../../http/error-handler.ts';
 import { renderPage } from '../../http/render-page.ts';
-import { getCourseStatus } from '../courses/courses.rules.ts';
+import { calculateEndDate, getCourseStatus } from '../courses/courses.rules.ts';
 import type { PublishedCourse } from './course-page.service.ts';
 import { getCoursePagePath } from './pages.rules.ts';
 
@@ -14,6 +14,10 @@ const STATUS_LABELS = { open: 'Open', started: 'Started', full: 'Full', ended: '
 
 function getCoverPath({ coverKey, discipline }: PublishedCourse): string {
   return coverKey ? `/files/${coverKey}?variant=thumbnail` : `/assets/cover-${discipline}.webp`;
+}
+
+function formatDate(date: string): string {
+  return format(parseISO(date), 'd MMM yyyy');
 }
 
 function formatCount(count: number, noun: string): string {
@@ -32,7 +36,8 @@ export function renderCoursePage(
     discipline: DISCIPLINE_LABELS[course.discipline],
     level: LEVEL_LABELS[course.level],
     status: STATUS_LABELS[status],
-    intake: format(parseISO(course.intakeDate), 'd MMM yyyy'),
+    intake: formatDate(course.intakeDate),
+    endDate: status === 'ended' && formatDate(calculateEndDate(course)),
     duration: formatCount(course.durationWeeks, 'week'),
     seatsLeft: `${seatsLeft} of ${course.seatLimit}`,
     tutors: new Intl.ListFormat('en-GB').format(course.tutors.map(({ fullName }) => fullName)),

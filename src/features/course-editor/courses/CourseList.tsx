@@ -52,7 +52,12 @@ export function CourseList(): ReactElement {
       getItemType={(row) => typeof row}
       renderItem={({ item: row }) =>
         typeof row === 'string' ? (
-          <Text role="heading" variant="overline" color="muted-foreground" className="px-1 pb-2 pt-1">
+          <Text
+            role="heading"
+            variant="overline"
+            color="muted-foreground"
+            className="px-1 pb-2 pt-1"
+          >
             {t(`staff.console.groups.${row}`)}
           </Text>
         ) : (

@@ -50,7 +50,10 @@ function parseLine(line: string): OutlineLine {
 
 function parseLines(text: string): OutlineLine[] {
   return text
-    .replace(QUOTED_CELL, (_match, cell: string) => `\t${normalizeLine(cell).replaceAll('""', '"')}`)
+    .replace(
+      QUOTED_CELL,
+      (_match, cell: string) => `\t${normalizeLine(cell).replaceAll('""', '"')}`,
+    )
     .replace(BOLD_TEXT, '$1')
     .replace(/^\p{Cf}+/gmu, '')
     .split(/[\r\n\v\u2028\u2029]/)

@@ -53,10 +53,15 @@ export function createCourseUpdates(courseId: string, changes: Partial<Course>):
   ];
 }
 
-export function createCourseInsertion(course: Course): CacheUpdate {
-  return createCacheUpdate(STAFF_COURSES_KEY, (courses) =>
-    [...appendRecord(courses, course)].sort((first, second) =>
-      normalizeSearchText(first.title).localeCompare(normalizeSearchText(second.title)),
+export function createCourseInsertions(course: Course): CacheUpdate[] {
+  return [
+    createCacheUpdate(STAFF_COURSES_KEY, (courses) =>
+      [...appendRecord(courses, course)].sort((first, second) =>
+        normalizeSearchText(first.title).localeCompare(normalizeSearchText(second.title)),
+      ),
     ),
-  );
+    createTutoredCoursesUpdate((courses) =>
+      appendRecord(courses, { ...course, nextMilestone: null }),
+    ),
+  ];
 }

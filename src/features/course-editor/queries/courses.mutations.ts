@@ -4,11 +4,12 @@ import type { ConfirmedState } from '@/offline/conflicts/deletion-conflicts';
 import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
 import { getSubtreeId } from '@/offline/mutations/mutation-relations';
+import { createTutoredCoursesUpdate } from '@/queries/console/console';
 import { mergeChanges } from '@/queries/core/merge-changes';
 import { removeRecord } from '@/queries/core/record-lists';
 import { getCourseContentKey } from '@/queries/courses/course-content';
 import type { Course, CourseContent, UpdateCourseRequest } from '@/services/generated/api';
-import { createCourseInsertion, createCourseUpdates } from './course-updates';
+import { createCourseInsertions, createCourseUpdates } from './course-updates';
 import { STAFF_COURSES_KEY } from './staff-courses';
 
 export type CourseFields = Required<
@@ -55,7 +56,7 @@ export const createCourse: MutationDefinition<CourseFields & { id: string }> = {
     };
     return [
       createCacheSeed(getCourseContentKey(course.id), content),
-      createCourseInsertion(course),
+      ...createCourseInsertions(course),
     ];
   },
   describeEdit: ({ title, description }) => ({
@@ -74,9 +75,8 @@ export const duplicateCourse: MutationDefinition<CourseCopy> = {
   }),
   sendRequest: (api, { source, fields: body }) =>
     api.POST('/courses/{id}/duplicate', { params: { path: { id: source.id } }, body }),
-  getCacheUpdates: ({ source, fields }) => [
-    createCourseInsertion(buildDraftCourse({ ...source, ...fields })),
-  ],
+  getCacheUpdates: ({ source, fields }) =>
+    createCourseInsertions(buildDraftCourse({ ...source, ...fields })),
   describeEdit: ({ source: { title } }) => ({ title: t('staff.edits.duplicate', { title }) }),
 };
 
@@ -122,6 +122,7 @@ export const deleteCourse: MutationDefinition<CourseEdit & ConfirmedState> = {
     api.DELETE('/courses/{id}', { params: { path: { id } }, body: { expectedChildIds } }),
   getCacheUpdates: ({ courseId }) => [
     createCacheUpdate(STAFF_COURSES_KEY, (courses) => removeRecord(courses, courseId)),
+    createTutoredCoursesUpdate((courses) => removeRecord(courses, courseId)),
     ...createCourseUpdates(courseId, { published: false }),
   ],
   describeRecord: ({ title }) => ({ type: 'course', name: title }),

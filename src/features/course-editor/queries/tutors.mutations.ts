@@ -1,6 +1,7 @@
 import { t } from 'i18next';
-import { createCacheUpdate } from '@/offline/cache/cache-update';
+import { createCacheInvalidation, createCacheUpdate } from '@/offline/cache/cache-update';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
+import { CONSOLE_OVERVIEW_KEY } from '@/queries/console/console';
 import { appendRecord, removeRecord } from '@/queries/core/record-lists';
 import { getCourseContentKey } from '@/queries/courses/course-content';
 import { getCourseDetailKey } from '@/queries/courses/courses';
@@ -38,6 +39,7 @@ export const setCourseTutor: MutationDefinition<TutorAssignment> = {
       return { ...data, tutors };
     }
     return [
+      createCacheInvalidation(CONSOLE_OVERVIEW_KEY),
       createCacheUpdate(getCourseContentKey(courseId), applyAssignment),
       createCacheUpdate(getCourseDetailKey(courseId), applyAssignment),
     ];

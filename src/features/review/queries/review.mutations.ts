@@ -5,9 +5,7 @@ import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
 import { getSubtreeId } from '@/offline/mutations/mutation-relations';
 import { mergeChanges } from '@/queries/core/merge-changes';
-import {
-  getMilestoneRosterKey,
-} from '@/queries/submissions/milestone-roster';
+import { getMilestoneRosterKey } from '@/queries/submissions/milestone-roster';
 import type { SubmissionReference } from '@/queries/submissions/submission-reference';
 import { createSubmissionUpdate } from '@/queries/submissions/submissions';
 import type { Submission } from '@/services/generated/api';

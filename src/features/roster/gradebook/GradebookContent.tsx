@@ -46,7 +46,11 @@ export function GradebookContent({ course, gradebook }: GradebookContentProps): 
   const openCell = useLatestCallback((row: GradebookRow, { key, title, milestone }: Assessment) => {
     const cell = getCell(row, key, gradebook.resolveKey);
     if (cell.status === 'graded') {
-      setSelection({ enrollmentId: row.id, gradeId: cell.record.id, submissionId: cell.submissionId });
+      setSelection({
+        enrollmentId: row.id,
+        gradeId: cell.record.id,
+        submissionId: cell.submissionId,
+      });
       setOpenSheet('details');
     } else if ('submissionId' in cell) {
       navigation.navigate('Review', { submissionId: cell.submissionId });
@@ -55,7 +59,12 @@ export function GradebookContent({ course, gradebook }: GradebookContentProps): 
       const sequence = rows
         .filter((otherRow) => !('submissionId' in getCell(otherRow, key, gradebook.resolveKey)))
         .map(({ id }) => id);
-      const params = { enrollmentId: row.id, initialLabel: title, milestoneId: milestone?.id, sequence };
+      const params = {
+        enrollmentId: row.id,
+        initialLabel: title,
+        milestoneId: milestone?.id,
+        sequence,
+      };
       navigation.navigate('GradeEntry', { ...courseParams, ...params });
     }
   });
@@ -66,7 +75,11 @@ export function GradebookContent({ course, gradebook }: GradebookContentProps): 
       <ErrorNotice error={nextPageError} onRetry={fetchNextPage} />
       <View className="flex-row flex-wrap justify-center gap-2">
         {LEGEND_STATUSES.map((status) => (
-          <Badge key={status} {...CELL_SYMBOLS[status]} label={t(`roster.gradebook.cells.${status}`)} />
+          <Badge
+            key={status}
+            {...CELL_SYMBOLS[status]}
+            label={t(`roster.gradebook.cells.${status}`)}
+          />
         ))}
       </View>
       {selectedRow && record && (

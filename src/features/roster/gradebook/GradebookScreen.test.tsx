@@ -29,14 +29,19 @@ beforeEach(() => {
   api.stubResponses(`${PAGE_ROUTE}/summary`, (summary) => ({ ...summary, labels: [grade] }));
 });
 
-const stubFirstRow = (row) => api.stubResponses(PAGE_ROUTE, (page) => merge(page, { items: [row] }));
+const stubFirstRow = (row) =>
+  api.stubResponses(PAGE_ROUTE, (page) => merge(page, { items: [row] }));
 const findCell = (name) => screen.findByRole('button', { name });
 const selectOption = (name) => userEvent.press(screen.getByRole('radio', { name }));
 const listNames = () => screen.getAllByText(/^(Asha|Nia|Yuki) /).map(({ props }) => props.children);
 
 async function renderGradebook() {
   const user = createTestStaff(api, { fullName: 'Marc Oduya' });
-  const app = await renderApp({ api, user, route: { name: 'Gradebook', params: { courseId: course.id } } });
+  const app = await renderApp({
+    api,
+    user,
+    route: { name: 'Gradebook', params: { courseId: course.id } },
+  });
   await screen.findByText('Yuki Mori');
   return app;
 }
@@ -46,7 +51,9 @@ it('shows the latest grade of a milestone and of every spelling of its title', a
 
   await renderGradebook();
 
-  expect(screen.getByRole('button', { name: /^Nia Kamau, / })).toHaveAccessibleName('Nia Kamau, Toile: A');
+  expect(screen.getByRole('button', { name: /^Nia Kamau, / })).toHaveAccessibleName(
+    'Nia Kamau, Toile: A',
+  );
 });
 
 it.each([
@@ -68,7 +75,10 @@ it('opens the review of unreturned work', async () => {
 
   await pressButton('Asha Verma, Toile: To review');
 
-  expect(getNavigation().getCurrentRoute()).toMatchObject({ name: 'Review', params: { submissionId: id } });
+  expect(getNavigation().getCurrentRoute()).toMatchObject({
+    name: 'Review',
+    params: { submissionId: id },
+  });
 });
 
 describe('grading an empty cell with Save and next', () => {
@@ -82,7 +92,10 @@ describe('grading an empty cell with Save and next', () => {
   });
 
   it('links the grade to the column’s milestone', () => {
-    expect(api.database.grades.listRows().at(-1)).toMatchObject({ label: 'Toile', milestoneId: milestone.id });
+    expect(api.database.grades.listRows().at(-1)).toMatchObject({
+      label: 'Toile',
+      milestoneId: milestone.id,
+    });
   });
 
   it('skips the student who has a grade', async () => {
@@ -107,7 +120,9 @@ it('names the user as the author of a grade that they correct offline', async ()
 
   await pressButton('Nia Kamau, Toile: D');
 
-  expect(within(await screen.findByLabelText('Nia Kamau')).getByText(/Marc Oduya/)).toBeOnTheScreen();
+  expect(
+    within(await screen.findByLabelText('Nia Kamau')).getByText(/Marc Oduya/),
+  ).toBeOnTheScreen();
 });
 
 it('mounts only the columns near the horizontal scroll offset', async () => {
@@ -117,7 +132,9 @@ it('mounts only the columns near the horizontal scroll offset', async () => {
   await renderGradebook();
   expect(screen.queryByText('Sample 49')).toBeNull();
 
-  fireEvent.scroll(screen.getByText('Toile'), { nativeEvent: { contentOffset: { x: 3000, y: 0 } } });
+  fireEvent.scroll(screen.getByText('Toile'), {
+    nativeEvent: { contentOffset: { x: 3000, y: 0 } },
+  });
 
   expect(screen.getByText('Sample 49')).toBeOnTheScreen();
   expect(screen.queryByText('Toile')).toBeNull();

@@ -23,7 +23,11 @@ import { GradebookSkeleton } from './GradebookSkeleton';
 import { useGradebook } from './use-gradebook';
 
 const FILTERS = ['all', ...GRADEBOOK_FILTERS] as const;
-const COUNT_FIELDS = { all: 'studentCount', ungraded: 'ungradedCount', behind: 'behindCount' } as const;
+const COUNT_FIELDS = {
+  all: 'studentCount',
+  ungraded: 'ungradedCount',
+  behind: 'behindCount',
+} as const;
 
 function CourseGradebook({ content }: { content: CourseContent }): ReactElement {
   const { t } = useTranslation();
@@ -34,12 +38,20 @@ function CourseGradebook({ content }: { content: CourseContent }): ReactElement 
   const { course } = content;
   const sequence = gradebook.rows.data?.map(({ id }) => id) ?? [];
   const [enrollmentId] = sequence;
-  const addAction = enrollmentId === undefined ? undefined : {
-    icon: Plus,
-    label: t('roster.gradebook.add'),
-    onPress: () =>
-      navigation.navigate('GradeEntry', { courseId: course.id, courseTitle: course.title, enrollmentId, sequence }),
-  };
+  const addAction =
+    enrollmentId === undefined
+      ? undefined
+      : {
+          icon: Plus,
+          label: t('roster.gradebook.add'),
+          onPress: () =>
+            navigation.navigate('GradeEntry', {
+              courseId: course.id,
+              courseTitle: course.title,
+              enrollmentId,
+              sequence,
+            }),
+        };
 
   function renderRows(rows: GradebookRow[]): ReactElement {
     if (rows.length === 0) {

@@ -40,7 +40,8 @@ export const TableCell = memo(function TableCell({
       aria-label={t('roster.gradebook.cellLabel', {
         name: row.studentName,
         title: assessment.title,
-        value: cell.status === 'graded' ? cell.record.grade : t(`roster.gradebook.cells.${cell.status}`),
+        value:
+          cell.status === 'graded' ? cell.record.grade : t(`roster.gradebook.cells.${cell.status}`),
       })}
       onPress={() => onPress(row, assessment)}
       className="items-center justify-center active:opacity-60"

@@ -14,7 +14,10 @@ interface TableHeaderProps {
 
 export function TableHeader({ layout, isLoading }: TableHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const textProps = { color: 'muted-foreground', maxFontSizeMultiplier: MAX_TABLE_FONT_SCALE } as const;
+  const textProps = {
+    color: 'muted-foreground',
+    maxFontSizeMultiplier: MAX_TABLE_FONT_SCALE,
+  } as const;
 
   return (
     <View className="flex-row border-b border-border" style={{ height: layout.headerHeight }}>

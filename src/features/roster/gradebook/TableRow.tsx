@@ -49,13 +49,17 @@ export const TableRow = memo(function TableRow({
         >
           <Text
             variant="control"
-            numberOfLines={2} className="shrink"
+            numberOfLines={2}
+            className="shrink"
             maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
           >
             {row.studentName}
           </Text>
           {syncStatus !== 'synced' && (
-<View role="img" aria-label={t(`sync.${syncStatus}`)}><Icon size={16} {...SYNC_ICONS[syncStatus]} /></View>)}
+            <View role="img" aria-label={t(`sync.${syncStatus}`)}>
+              <Icon size={16} {...SYNC_ICONS[syncStatus]} />
+            </View>
+          )}
         </Pressable>
       </FixedColumn>
       {layout.mountedAssessments.map((assessment) => (

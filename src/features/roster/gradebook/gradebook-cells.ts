@@ -13,7 +13,8 @@ export function getCell(row: GradebookRow, assessmentKey: string, resolveKey: Ke
   const record = row.grades.find((grade) => resolveKey(grade) === assessmentKey);
   const submission = row.submissions.find(({ milestoneId }) => milestoneId === assessmentKey);
 
-  if (submission?.isReturned === false) return { status: 'unreturned', submissionId: submission.id };
+  if (submission?.isReturned === false)
+    return { status: 'unreturned', submissionId: submission.id };
   if (record) return { status: 'graded', record, submissionId: submission?.id };
   if (submission) return { status: 'returned', submissionId: submission.id };
   return { status: row.overdueMilestoneIds.includes(assessmentKey) ? 'overdue' : 'empty' };

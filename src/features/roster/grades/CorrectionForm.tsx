@@ -33,7 +33,8 @@ export function CorrectionForm({
       label: normalizeLine(values.label),
       grade: values.grade ?? undefined,
       remarks: values.remarks.trim() || null,
-      milestoneId: (isSameLabel ? milestoneId : findMilestoneByLabel(milestones, values.label)?.id) ?? null,
+      milestoneId:
+        (isSameLabel ? milestoneId : findMilestoneByLabel(milestones, values.label)?.id) ?? null,
     };
   }
 

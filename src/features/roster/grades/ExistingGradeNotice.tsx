@@ -3,7 +3,10 @@ import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import type { AcademicRecord } from '@/services/generated/api';
-import { createKeyResolver, type AssessedMilestone } from '@server/features/grades/assessments.rules';
+import {
+  createKeyResolver,
+  type AssessedMilestone,
+} from '@server/features/grades/assessments.rules';
 import type { GradeValues } from './GradeFields';
 
 interface ExistingGradeNoticeProps {

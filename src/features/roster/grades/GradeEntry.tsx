@@ -53,7 +53,11 @@ export function GradeEntry({
         <SyncBanner hasRefreshError={query.error !== null} onRetry={query.refetch} />
         <DraftNotice draft={restoredDraft} />
         <GradeFields form={form} suggestedLabels={suggestedLabels}>
-          <ExistingGradeNotice control={form.control} grades={entry.grades} milestones={milestones} />
+          <ExistingGradeNotice
+            control={form.control}
+            grades={entry.grades}
+            milestones={milestones}
+          />
         </GradeFields>
         {onNextStudent && (
           <TextButton className="-my-2" label={t('roster.grades.skip')} onPress={skipStudent} />

@@ -3,6 +3,7 @@ import {
   createTestCourse,
   createTestEnrollment,
   createTestGrade,
+  createTestMilestone,
   createTestStaff,
   createTestStudent,
 } from '@dev/testing/factories';
@@ -65,6 +66,17 @@ it('suggests a label that was used for another student', async () => {
   await userEvent.press(screen.getByRole('radio', { name: 'Bodice block' }));
 
   expect(screen.getByLabelText('Assessment')).toHaveDisplayValue('Bodice block');
+});
+
+it('links the grade to the milestone whose title is chosen', async () => {
+  const { id } = createTestMilestone(api, { course: { id: params.courseId }, title: 'Critique' });
+  await renderGradeEntry();
+  await userEvent.press(await screen.findByRole('radio', { name: 'Critique' }));
+  await userEvent.press(screen.getByRole('radio', { name: 'B' }));
+
+  await pressButton('Save grade');
+
+  await expectServerGrades([{ label: 'Critique', milestoneId: id }]);
 });
 
 it('saves the current student’s grade on Save and next', async () => {

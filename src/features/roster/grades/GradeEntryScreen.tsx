@@ -14,12 +14,14 @@ import { GradeEntry } from './GradeEntry';
 import { OpenPortfolioButton } from './OpenPortfolioButton';
 import { useRosterEntry, type RosterSelection } from './use-roster-entry';
 
-type GradeEntryScreenProps = StaticScreenProps<RosterSelection & {
-  /** The label of the previous student's grade, or the title of a gradebook column. */
-  initialLabel?: string;
-  /** The milestone of that column. */
-  milestoneId?: string;
-}>;
+type GradeEntryScreenProps = StaticScreenProps<
+  RosterSelection & {
+    /** The label of the previous student's grade, or the title of a gradebook column. */
+    initialLabel?: string;
+    /** The milestone of that column. */
+    milestoneId?: string;
+  }
+>;
 
 export function GradeEntryScreen({ route: { params } }: GradeEntryScreenProps): ReactElement {
   const { t } = useTranslation();
@@ -37,11 +39,20 @@ export function GradeEntryScreen({ route: { params } }: GradeEntryScreenProps): 
       {entry ? (
         <GradeEntry
           key={entry.id}
-          query={query} gradeLabels={gradeLabels} milestoneId={params.milestoneId}
+          query={query}
+          gradeLabels={gradeLabels}
+          milestoneId={params.milestoneId}
           entry={entry}
           initialLabel={params.initialLabel ?? ''}
           onNextStudent={
-            nextEnrollmentId ? (initialLabel) => navigation.navigate('GradeEntry', { ...params, enrollmentId: nextEnrollmentId, initialLabel }) : undefined
+            nextEnrollmentId
+              ? (initialLabel) =>
+                  navigation.navigate('GradeEntry', {
+                    ...params,
+                    enrollmentId: nextEnrollmentId,
+                    initialLabel,
+                  })
+              : undefined
           }
         />
       ) : (

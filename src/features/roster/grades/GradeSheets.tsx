@@ -22,7 +22,12 @@ interface GradeSheetsProps {
 }
 
 /** Shows a grade with its history, corrects it or deletes it. */
-export function GradeSheets({ edit, openSheet, onChange, children }: GradeSheetsProps): ReactElement {
+export function GradeSheets({
+  edit,
+  openSheet,
+  onChange,
+  children,
+}: GradeSheetsProps): ReactElement {
   const { t } = useTranslation();
   const enqueueMutation = useEnqueueMutation();
   const closeSheet = (): void => onChange(null);

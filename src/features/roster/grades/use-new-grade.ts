@@ -7,7 +7,10 @@ import { useToast } from '@/hooks/use-toast';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import type { RosterEntry } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
-import { findMilestoneByLabel, type AssessedMilestone } from '@server/features/grades/assessments.rules';
+import {
+  findMilestoneByLabel,
+  type AssessedMilestone,
+} from '@server/features/grades/assessments.rules';
 import { normalizeLine } from '@server/http/validation.rules';
 import { createGrade } from '../queries/grades.mutations';
 import { getNewGradeDraftId } from './draft-ids';

@@ -1,4 +1,8 @@
-import { createCacheInvalidation, createCacheUpdate, type CacheUpdate } from '@/offline/cache/cache-update';
+import {
+  createCacheInvalidation,
+  createCacheUpdate,
+  type CacheUpdate,
+} from '@/offline/cache/cache-update';
 import { createPageUpdate } from '@/queries/core/page-updates';
 import { getGradebookKey, getGradebookSummaryKey } from '@/queries/enrollments/gradebook';
 import { getRosterKey } from '@/queries/enrollments/roster';

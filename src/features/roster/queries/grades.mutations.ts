@@ -19,7 +19,11 @@ interface GradeCorrection extends GradeEdit, FieldEdit<UpdateGradeRequest> {
   author?: Pick<AcademicRecord, 'recordedBy' | 'recordedByName'>;
 }
 
-function getTargets({ courseId, record, changes }: GradeEdit & Partial<GradeCorrection>): MutationTargets {
+function getTargets({
+  courseId,
+  record,
+  changes,
+}: GradeEdit & Partial<GradeCorrection>): MutationTargets {
   const { id, enrollmentId, milestoneId } = { ...record, ...changes };
   return {
     recordId: id,
@@ -28,7 +32,10 @@ function getTargets({ courseId, record, changes }: GradeEdit & Partial<GradeCorr
   };
 }
 
-function applyCorrection(saved: AcademicRecord, { record, changes, author }: GradeCorrection): AcademicRecord {
+function applyCorrection(
+  saved: AcademicRecord,
+  { record, changes, author }: GradeCorrection,
+): AcademicRecord {
   if (saved.id !== record.id) return saved;
   const corrected = { ...saved, ...changes };
   return corrected.grade === saved.grade ? corrected : { ...corrected, ...author };
@@ -46,7 +53,10 @@ export const createGrade: MutationDefinition<GradeEdit> = {
   type: 'createGrade',
   operation: 'create',
   getTargets,
-  sendRequest: (api, { record: { id, enrollmentId, milestoneId, label, grade, remarks, recordedAt } }) =>
+  sendRequest: (
+    api,
+    { record: { id, enrollmentId, milestoneId, label, grade, remarks, recordedAt } },
+  ) =>
     api.POST('/enrollments/{id}/grades', {
       params: { path: { id: enrollmentId } },
       body: { id, milestoneId, label, grade, remarks, recordedAt },
@@ -70,7 +80,9 @@ export const updateGrade: MutationDefinition<GradeCorrection> = {
   getCacheUpdates(edit) {
     const { courseId, record, changes } = edit;
     return [
-      ...createGradeUpdates(courseId, record, (grades) => grades.map((saved) => applyCorrection(saved, edit))),
+      ...createGradeUpdates(courseId, record, (grades) =>
+        grades.map((saved) => applyCorrection(saved, edit)),
+      ),
       ...(changes.label ? createLabelUpdates(courseId, { ...record, ...changes }) : []),
     ];
   },

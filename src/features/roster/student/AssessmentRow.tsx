@@ -43,7 +43,11 @@ export function AssessmentRow({
           ])
         }
         leading={
-          submission ? <RowThumbnail item={submission.cover} /> : <IconTile icon={GraduationCap} tone="neutral" />
+          submission ? (
+            <RowThumbnail item={submission.cover} />
+          ) : (
+            <IconTile icon={GraduationCap} tone="neutral" />
+          )
         }
         hasChevron={!record}
         control={

@@ -25,7 +25,9 @@ export function OverdueWork({ entry, report }: StudentProps): ReactElement | nul
               <ListRow
                 key={milestoneId}
                 title={title}
-                subtitle={t(requiresSubmission ? 'review.list.notSubmitted' : 'roster.student.notDone')}
+                subtitle={t(
+                  requiresSubmission ? 'review.list.notSubmitted' : 'roster.student.notDone',
+                )}
                 leading={<DateTile date={dueDate} tone="danger" />}
                 hasChevron
                 onPress={() => navigation.navigate('Milestone', { courseId, milestoneId })}

@@ -47,7 +47,9 @@ it('lists overdue work and offers a reminder', async () => {
 
   await renderStudent();
 
-  expect(await screen.findByRole('button', { name: /Skirt toile/ })).toHaveTextContent(/Not handed in/);
+  expect(await screen.findByRole('button', { name: /Skirt toile/ })).toHaveTextContent(
+    /Not handed in/,
+  );
   expect(screen.getByRole('button', { name: 'Remind' })).toBeOnTheScreen();
 });
 

@@ -21,7 +21,9 @@ import { StudentMenu } from './StudentMenu';
 import { StudentSummary } from './StudentSummary';
 import { StudentWork } from './StudentWork';
 
-export function StudentScreen({ route: { params } }: StaticScreenProps<RosterSelection>): ReactElement {
+export function StudentScreen({
+  route: { params },
+}: StaticScreenProps<RosterSelection>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useStudentReport(params.enrollmentId);

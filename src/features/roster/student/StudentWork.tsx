@@ -35,7 +35,11 @@ export function StudentWork({ entry, report }: StudentProps): ReactElement {
             title={t('roster.student.portfolio')}
             subtitle={portfolio ? t('review.list.itemCount', { count: portfolio.itemCount }) : ''}
             leading={
-              portfolio?.cover ? <RowThumbnail item={portfolio.cover} /> : <IconTile icon={BookOpen} />
+              portfolio?.cover ? (
+                <RowThumbnail item={portfolio.cover} />
+              ) : (
+                <IconTile icon={BookOpen} />
+              )
             }
             hasChevron
             onPress={() => navigation.navigate('SharedPortfolio', { ownerId: entry.student.id })}

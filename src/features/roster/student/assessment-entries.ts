@@ -23,7 +23,9 @@ export function listAssessmentEntries(
 ): AssessmentEntry[] {
   const resolveKey = createKeyResolver(milestones);
   const submissionEntries = milestones.flatMap(({ id, title, submission }) =>
-    submission ? { id, title, submission, record: grades.find((grade) => resolveKey(grade) === id) } : [],
+    submission
+      ? { id, title, submission, record: grades.find((grade) => resolveKey(grade) === id) }
+      : [],
   );
   const gradeEntries = grades
     .filter((record) => !submissionEntries.some((entry) => entry.record === record))
