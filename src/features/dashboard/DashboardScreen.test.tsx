@@ -6,11 +6,16 @@ import {
   createTestStudent,
 } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
+import { createTestNotification } from '@dev/testing/notification-factories';
 import { renderApp } from '@dev/testing/render-app';
 import { createStudentInStartedCourse } from '@dev/testing/started-course';
 import { pressButton } from '@dev/testing/user-actions';
 
 const findButton = (name) => screen.findByRole('button', { name });
+
+function createDecision({ api, user, course, enrollment }, type) {
+  createTestNotification(api, { user, course, type, subjectId: enrollment.id });
+}
 
 it('opens the catalogue from the empty state', async () => {
   const api = createTestApi();
@@ -79,10 +84,12 @@ describe('enrollment card', () => {
   });
 
   it.each([
-    ['active', 'Just approved'],
-    ['rejected', 'New decision'],
-  ])('with status %s is marked "%s" until it is opened', async (status, mark) => {
-    await renderApp(createStudentInStartedCourse({ status }));
+    ['active', 'Just approved', 'enrollment_approved'],
+    ['rejected', 'New decision', 'enrollment_rejected'],
+  ])('with status %s is marked "%s" until it is opened', async (status, mark, type) => {
+    const fixture = createStudentInStartedCourse({ status });
+    createDecision(fixture, type);
+    await renderApp(fixture);
 
     await pressButton(mark);
     await pressButton('Back');
@@ -102,9 +109,12 @@ describe('withdrawal notice', () => {
 
   /** Withdraws a student who has already seen their approval. */
   async function renderWithdrawal(withdrawnByStaffAt) {
-    const { api, user, enrollment } = createStudentInStartedCourse();
+    const fixture = createStudentInStartedCourse();
+    const { api, user, enrollment } = fixture;
+    createDecision(fixture, 'enrollment_approved');
     const app = await renderApp({ api, user });
     await pressButton('Just approved');
+    if (withdrawnByStaffAt) createDecision(fixture, 'enrollment_withdrawn');
     api.database.enrollments.updateRow(enrollment.id, { status: 'withdrawn', withdrawnByStaffAt });
     await app.restartApp();
     await findButton('Browse courses');

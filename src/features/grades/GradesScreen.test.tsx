@@ -1,15 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { createTestCourse, createTestEnrollment, createTestGrade } from '@dev/testing/factories';
+import { createTestNotification } from '@dev/testing/notification-factories';
 import { renderApp } from '@dev/testing/render-app';
 import { createStudentInStartedCourse } from '@dev/testing/started-course';
 import { pressButton } from '@dev/testing/user-actions';
 
-let api, user, enrollment;
+let api, user, course, enrollment;
 
 const findButton = (name) => screen.findByRole('button', { name });
 
 beforeEach(() => {
-  ({ api, user, enrollment } = createStudentInStartedCourse());
+  ({ api, user, course, enrollment } = createStudentInStartedCourse());
 });
 
 it('shows the empty state without grades', async () => {
@@ -60,8 +61,19 @@ it('counts each grade, from the highest', async () => {
 });
 
 describe('the mark on an unseen grade', () => {
+  function notifyStudent(type, academicRecord) {
+    createTestNotification(api, {
+      user,
+      course,
+      type,
+      subjectId: academicRecord.id,
+      academicRecord,
+    });
+  }
+
   async function renderSeenGrade() {
     const grade = createTestGrade(api, { enrollment, grade: 'B' });
+    notifyStudent('grade_recorded', grade);
     const app = await renderApp({ api, user });
     await pressButton('New');
     return { app, grade };
@@ -83,15 +95,15 @@ describe('the mark on an unseen grade', () => {
 
   it('returns when staff correct the grade', async () => {
     const { app, grade } = await renderSeenGrade();
-    api.database.grades.updateRow(grade.id, { grade: 'A' });
+    notifyStudent('grade_corrected', api.database.grades.updateRow(grade.id, { grade: 'A' }));
 
     await app.restartApp();
 
     expect(await findButton('Grade: A')).toHaveTextContent(/New/);
   });
 
-  it('is absent from an old grade after a new sign-in', async () => {
-    createTestGrade(api, { enrollment, recordedAt: '2020-03-05T12:00:00Z' });
+  it('is absent from a grade without a notification, as from release 1.1.0', async () => {
+    createTestGrade(api, { enrollment });
 
     await renderApp({ api, user });
 

@@ -11,6 +11,7 @@ import {
 } from 'react';
 import { getResumePosition } from '@/domain/material-position';
 import { useIsStudent } from '@/hooks/use-role';
+import { useMarkMaterialOpened } from '@/queries/notifications/material-changes';
 import type { MaterialType } from '@/services/generated/api';
 import { LinkMaterial } from './link/LinkMaterial';
 import {
@@ -62,6 +63,7 @@ export function MaterialViewer({
   const tracker = usePositionTracker({ courseId, material, savedPosition, initialState });
   const { reportVisit } = tracker;
   const nextMaterialId = findNextMaterial(module, material)?.id;
+  useMarkMaterialOpened(courseId, material);
 
   // The route is restored after an expired sign-in, and must then open at the saved position.
   useEffect(() => {

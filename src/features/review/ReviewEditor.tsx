@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { isPdfItem } from '@/components/projects/displayed-work';
 import type { SavedQuery } from '@/queries/core/use-saved-query';
+import { useMarkSubjectRead } from '@/queries/notifications/read-state';
 import type { Submission } from '@/services/generated/api';
 import { ImageCanvas } from './canvas/ImageCanvas';
 import { PdfCanvas } from './canvas/PdfCanvas';
@@ -30,6 +31,7 @@ export function ReviewEditor({ versions, ...props }: ReviewEditorProps): ReactEl
   const nextTarget = sequence[sequence.indexOf(target) + 1];
   useReviewPrefetch(item, submission.items[itemIndex + 1], nextTarget ?? target);
   useFocusEffect(versions.refetchIfStale);
+  useMarkSubjectRead(submission.id);
 
   function openNextSubmission(): void {
     if (nextTarget) navigation.navigate('Review', { submissionId: nextTarget.id, sequence });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestStaff } from '@dev/testing/factories';
+import { createTestNotification } from '@dev/testing/notification-factories';
 import { renderApp } from '@dev/testing/render-app';
 import { createTestComment, createTestSubmission } from '@dev/testing/submission-factories';
 import { createSubmittingStudent } from '@dev/testing/submitting-student';
@@ -91,6 +92,11 @@ it('compares two versions side by side', async () => {
 });
 
 describe('on Home', () => {
+  beforeEach(() => {
+    const [course] = api.database.courses.listRows();
+    createTestNotification(api, { user, course, type: 'feedback', subjectId: submission.id });
+  });
+
   it('opens after an offline restart', async () => {
     const { device, restartApp } = await renderApp({ api, user });
     const lastFileRoute = `GET /files/${submission.items[2].fileKey}`;

@@ -7,6 +7,7 @@ import type { MaterialDownloadProps } from '@/components/downloads/download-prop
 import { MaterialDownloadButton } from '@/components/downloads/MaterialDownloadButton';
 import { MaterialDownloadCaption } from '@/components/downloads/MaterialDownloadCaption';
 import { MaterialIcon } from '@/components/MaterialIcon';
+import { MaterialChangeBadge } from '@/components/notifications/ChangeBadges';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -57,6 +58,7 @@ export function MaterialRow({ courseId, material, savedPosition }: MaterialRowPr
       onPress={() => navigation.navigate('Material', { courseId, materialId: material.id })}
     >
       <MaterialDownloadCaption courseId={courseId} material={material} prefix={description} />
+      <MaterialChangeBadge material={material} />
       {viewedFraction !== null && (
         <ProgressBar
           percent={viewedFraction * 100}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ModuleDownloadButton } from '@/components/downloads/ModuleDownloadButton';
 import { useModuleAvailability } from '@/components/downloads/use-module-availability';
 import { EmptyState } from '@/components/layout/EmptyState';
+import { ModuleChangeBadge } from '@/components/notifications/ChangeBadges';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -30,6 +31,7 @@ function ModuleRow({ content, module }: ModuleProps): ReactElement {
       control={<ModuleDownloadButton courseId={module.courseId} module={module} />}
       onPress={() => openModule(module.id)}
     >
+      <ModuleChangeBadge materials={module.materials} />
       <SyncMark recordId={module.id} className="mt-1" />
     </ListRow>
   );

@@ -5,8 +5,10 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { usePreference } from '@/hooks/use-preference';
+import { useMaterialFile } from '@/queries/downloads/downloads';
 import type { NoteTarget } from '../material-view';
 import { MaterialNoteList } from '../notes/MaterialNoteList';
+import { OutdatedCopyNotice } from '../pdf/OutdatedCopyNotice';
 import { PLAYBACK_RATES, playbackRatePreference } from './playback-rate';
 import { VideoTitle } from './VideoTitle';
 
@@ -23,8 +25,10 @@ export function VideoDetails({
 }: VideoDetailsProps): ReactElement {
   const { t } = useTranslation();
   const [playbackRate, savePlaybackRate] = usePreference(playbackRatePreference);
+  const file = useMaterialFile(courseId, material);
   return (
     <ScreenScrollView contentContainerStyle={{ paddingTop: 16 }}>
+      {file.isOutdated && <OutdatedCopyNotice file={file} />}
       <VideoTitle courseId={courseId} material={material} />
       <SegmentedControl
         label={t('materials.video.speed')}

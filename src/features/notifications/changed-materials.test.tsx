@@ -1,0 +1,59 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createTestFile } from '@dev/testing/factories';
+import { createTestNotification } from '@dev/testing/notification-factories';
+import { refreshQueries } from '@dev/testing/refresh-queries';
+import { renderModuleWithMaterials } from '@dev/testing/render-material';
+import { pressButton } from '@dev/testing/user-actions';
+
+const VIDEO = { type: 'video', title: 'Cowl neck' };
+
+async function replaceVideo({ api, student, module }) {
+  const { id: materialId, title } = module.materials[0];
+  const { fileKey } = createTestFile(api, { kind: 'video' });
+  api.database.materials.updateRow(materialId, { fileKey });
+  createTestNotification(api, {
+    user: student,
+    course: api.database.courses.getRow(module.courseId),
+    type: 'content_changed',
+    materialChanges: [{ materialId, title, type: 'replaced', version: fileKey, isOpened: false }],
+  });
+  await refreshQueries();
+  await screen.findByText('Updated');
+}
+
+it('marks a replaced material in its module until it is opened', async () => {
+  const app = await renderModuleWithMaterials([VIDEO]);
+  await replaceVideo(app);
+
+  await app.openMaterial();
+  await pressButton('Back');
+
+  await waitFor(() => expect(screen.queryByText('Updated')).toBeNull());
+  await waitFor(() =>
+    expect(app.api.listRequests('POST /notifications/opened-materials')).toHaveLength(1),
+  );
+});
+
+it('opens the only changed material from its entry', async () => {
+  const app = await renderModuleWithMaterials([VIDEO]);
+  await replaceVideo(app);
+  await app.openScreen('Notifications');
+
+  await pressButton(/1 material replaced/);
+
+  expect(app.getCurrentRoute().name).toBe('Material');
+});
+
+it('says in the player that a download is outdated, and keeps the mark', async () => {
+  const app = await renderModuleWithMaterials([VIDEO]);
+  await pressButton(/^Download Cowl neck/);
+  await screen.findAllByText(/on this phone/i);
+  app.api.delayResponses('GET /files/{key}');
+  await replaceVideo(app);
+
+  await app.openMaterial();
+  expect(await screen.findByText('This copy is outdated')).toBeOnTheScreen();
+
+  await pressButton('Back');
+  expect(screen.getByText('Updated')).toBeOnTheScreen();
+});
