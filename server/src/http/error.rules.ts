@@ -70,6 +70,9 @@ export const STATUS_BY_ERROR_CODE = {
   video_codec_unsupported: 415,
   video_edits_unsupported: 415,
   video_multiple_audio_tracks: 415,
+  captions_encoding_unsupported: 415,
+  captions_time_invalid: 415,
+  captions_empty: 415,
 
   rate_limited: 429,
   internal_error: 500,

@@ -8,6 +8,7 @@ const TIMEOUT_MS_BY_KIND: Record<FileKind, number> = {
   image: 60_000,
   pdf: 90_000,
   video: 300_000,
+  captions: 60_000,
 };
 /** sharp occupies one of libuv's 4 threads for each worker. Downloads and gzip need the others. */
 const MAX_WORKER_COUNT = 2;

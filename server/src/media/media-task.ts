@@ -10,8 +10,8 @@ export interface MediaTask {
 
 export interface MediaProperties {
   mime: string;
-  width: number;
-  height: number;
+  width?: number;
+  height?: number;
   pageCount?: number;
   durationSeconds?: number;
   thumbhash?: string;

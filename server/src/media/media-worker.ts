@@ -3,6 +3,7 @@ import { createReadStream } from 'node:fs';
 import { ApiError } from '../http/api-error.ts';
 import type { ErrorCode } from '../http/error.rules.ts';
 import type { MediaTask, ProcessedMedia } from './media-task.ts';
+import { processCaptions } from './process-captions.ts';
 import { processImage } from './process-image.ts';
 import { processPdf } from './process-pdf.ts';
 import { processVideo } from './process-video.ts';
@@ -12,7 +13,12 @@ import type { WorkerRequest } from './worker-pool.ts';
 /** A refusal is a value, because a thrown error loses its class and code between threads. */
 export type WorkerResponse = ProcessedMedia | { errorCode: ErrorCode; message: string };
 
-const PROCESSORS_BY_KIND = { image: processImage, pdf: processPdf, video: processVideo };
+const PROCESSORS_BY_KIND = {
+  image: processImage,
+  pdf: processPdf,
+  video: processVideo,
+  captions: processCaptions,
+};
 
 async function calculateChecksum(path: string): Promise<{ sizeBytes: number; md5: string }> {
   const hash = createHash('md5');

@@ -26,7 +26,7 @@ export function PermissionSheet({ picker }: { picker: FilePicker }): ReactElemen
   const { icon, alternativeSource, alternativeIcon } = VARIANTS[permission];
   const title = t(`picker.denied.${permission}.title`);
   const description = t(`picker.denied.${permission}.description`, {
-    usage: t(`picker.cameraUsage.${purpose}`),
+    usage: purpose === 'captions' ? '' : t(`picker.cameraUsage.${purpose}`),
   });
 
   function openSettings(): void {

@@ -8,7 +8,7 @@ import { createFailureLogger, logFailure } from '@/lib/logger';
 import { calculateShortfallBytes } from '@/offline/downloads/free-space';
 import { prepareFile, type PreparedFile } from '@/offline/uploads/prepare-file';
 import type { Session } from '@/session/session';
-import { BYTES_PER_MEGABYTE, getMaxFileBytes } from '@server/features/files/files.rules';
+import { BYTES_PER_MEGABYTE, getMaxFileBytes, SRT_MIME } from '@server/features/files/files.rules';
 import { listMimeTypes, type FileFilter } from './picker-sources';
 
 /** A file that the upload queue owns. An edit attaches it by naming `fileKey` in its `fileKeys`. */
@@ -57,7 +57,9 @@ export async function enqueuePickedFile(
   const name = pickedFile.name ?? t('picker.photoName');
   const temporaryUris = new Set([pickedFile.uri]);
   try {
-    const file = await prepareFile(device, pickedFile);
+    // A caption file's declared type is unreliable, and the server tells SRT from WebVTT.
+    const mime = filter.purpose === 'captions' ? SRT_MIME : pickedFile.mime;
+    const file = await prepareFile(device, { ...pickedFile, mime });
     const { uri, ...details } = file;
     temporaryUris.add(uri);
 

@@ -39,10 +39,14 @@ export function launchSource(
   { isMultiple, ...filter }: FileFilter & { isMultiple: boolean },
 ): Promise<PickedFile[]> {
   if (source === 'camera') return pickers.takePhoto();
+  // Phones have no reliable type for SRT, so a narrower filter would disable such files.
+  if (filter.purpose === 'captions')
+    return pickers.pickDocuments({ mimeTypes: ['*/*'], isMultiple });
   if (source === 'files') {
     const convertedTypes = filter.kinds.includes('image') ? CONVERTED_MIME_TYPES : [];
     const mimeTypes = [...listMimeTypes(filter), ...convertedTypes];
     return pickers.pickDocuments({ mimeTypes, isMultiple });
   }
-  return pickers.pickMedia({ kinds: filter.kinds.filter((kind) => kind !== 'pdf'), isMultiple });
+  const kinds = filter.kinds.filter((kind) => kind === 'image' || kind === 'video');
+  return pickers.pickMedia({ kinds, isMultiple });
 }

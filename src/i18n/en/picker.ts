@@ -32,7 +32,12 @@ export const picker = {
   failed: 'Nothing was added. Check that this phone has free space, and try again.',
   refusalTitle: 'Not added',
   refusalSummary: 'Not added: {{names}}. {{reason}}',
-  types: { image: 'a JPEG, PNG or HEIC image', pdf: 'a PDF', video: 'an MP4 or MOV video' },
+  types: {
+    image: 'a JPEG, PNG or HEIC image',
+    pdf: 'a PDF',
+    video: 'an MP4 or MOV video',
+    captions: 'a WebVTT or SRT file',
+  },
   typeSeparator: ', or ',
   unsupported: 'This type of file isn’t supported here. Choose {{types}}.',
   tooLarge: 'This file is {{size}}. The limit is {{limit}}.',

@@ -5,6 +5,7 @@ import {
   date,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   primaryKey,
@@ -12,6 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { DISCIPLINES, LEVELS } from '../../features/courses/courses.rules.ts';
+import type { Chapter } from '../../features/materials/chapters.rules.ts';
 import { MATERIAL_TYPES } from '../../features/materials/materials.rules.ts';
 import { createTimestampColumn } from '../columns.ts';
 import { files } from './files.ts';
@@ -87,10 +89,15 @@ export const materials = pgTable(
     wordCount: integer().generatedAlwaysAs(
       sql`cardinality(regexp_split_to_array(body, '[^[:space:][:punct:]][^[:space:]]*')) - 1`,
     ),
+    chapters: jsonb().$type<Chapter[]>(),
+    captionsKey: uuid().references(() => files.key),
+    posterKey: uuid().references(() => files.key),
   },
   (table) => [
     index().on(table.moduleId, table.order),
     index().on(table.fileKey),
+    index().on(table.captionsKey),
+    index().on(table.posterKey),
     check(
       'materials_one_source',
       sql`num_nonnulls(${table.fileKey}, ${table.url}, ${table.body}) = 1`,

@@ -3,8 +3,18 @@ import type { FileRow } from '../../db/schema/files.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { attachFile } from '../files/file-references.service.ts';
 
+/** The purpose `cover` accepts only images. */
+const PURPOSES_BY_FIELD = {
+  coverKey: 'cover',
+  instructions: 'cover',
+  posterKey: 'cover',
+  fileKey: 'material',
+  body: 'material',
+  captionsKey: 'captions',
+} as const;
+
 interface CourseFileReference {
-  field: 'coverKey' | 'fileKey' | 'body' | 'instructions';
+  field: keyof typeof PURPOSES_BY_FIELD;
   fileKey: string;
   userId: string;
 }
@@ -14,10 +24,8 @@ export async function attachCourseFile(
   transaction: Transaction,
   { field, fileKey, userId }: CourseFileReference,
 ): Promise<FileRow> {
-  // The purpose `cover` accepts only images.
-  const purpose = field === 'coverKey' || field === 'instructions' ? 'cover' : 'material';
   try {
-    return await attachFile(transaction, { fileKey, userId, purpose });
+    return await attachFile(transaction, { fileKey, userId, purpose: PURPOSES_BY_FIELD[field] });
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     throw new ApiError(error.code, error.message, { fieldErrors: { [field]: error.code } });

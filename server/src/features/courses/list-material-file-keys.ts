@@ -7,11 +7,12 @@ export async function listMaterialFileKeys(
   transaction: Transaction,
   condition: SQL,
 ): Promise<string[]> {
+  const { fileKey, captionsKey, posterKey } = materials;
   const rows = await transaction
-    .select({ fileKey: materials.fileKey, imageKey: materialImages.fileKey })
+    .select({ fileKey, captionsKey, posterKey, imageKey: materialImages.fileKey })
     .from(materials)
     .innerJoin(modules, eq(modules.id, materials.moduleId))
     .leftJoin(materialImages, eq(materialImages.materialId, materials.id))
     .where(condition);
-  return rows.flatMap(({ fileKey, imageKey }) => fileKey ?? imageKey ?? []);
+  return rows.flatMap((row) => Object.values(row)).filter((key) => key !== null);
 }

@@ -4,6 +4,7 @@ import {
   getAcceptedMimeTypes,
   getFileKind,
   getMaxFileBytes,
+  SRT_MIME,
   type FileKind,
   type FilePurpose,
 } from './files.rules.ts';
@@ -30,7 +31,8 @@ export function createFileTooLargeError(maxBytes: number): ApiError {
 /** Returns the kind and size limit of `mime`, or throws when `purpose` does not accept it. */
 export function requireAcceptedType(
   purpose: FilePurpose,
-  mime = 'unknown',
+  // An SRT file has no signature.
+  mime = purpose === 'captions' ? SRT_MIME : 'unknown',
 ): { kind: FileKind; maxBytes: number } {
   const kind = getFileKind(mime);
   const maxBytes = getMaxFileBytes(purpose, mime);

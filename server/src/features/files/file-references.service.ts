@@ -19,6 +19,8 @@ import { buildUploadCondition, deleteUploads } from './upload-reservations.ts';
 const COURSE_FILE_COLUMNS = [
   courses.coverKey,
   materials.fileKey,
+  materials.captionsKey,
+  materials.posterKey,
   materialImages.fileKey,
   milestoneImages.fileKey,
 ];

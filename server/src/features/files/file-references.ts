@@ -97,6 +97,8 @@ const isReadersTutor = exists(
 /** File access, clean-up and storage usage follow from this list. A test compares it with the schema. */
 export const FILE_REFERENCES: FileReference[] = [
   { column: materials.fileKey, isReadable: isMaterialReadable },
+  { column: materials.captionsKey, isReadable: isMaterialReadable },
+  { column: materials.posterKey, isReadable: isMaterialReadable },
   { column: materialImages.fileKey, isReadable: isMaterialImageReadable },
   {
     column: courses.coverKey,

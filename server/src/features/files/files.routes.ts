@@ -10,6 +10,7 @@ import { getReadableFile } from './file-access.service.ts';
 import { deleteUnattachedFile } from './file-references.service.ts';
 import {
   binarySchema,
+  captionTrackSchema,
   downloadQuerySchema,
   fileParamsSchema,
   pdfTextSchema,
@@ -26,7 +27,7 @@ const binaryContent = { 'application/octet-stream': { schema: binarySchema } };
 export const fileRoutes = [
   defineRoute({
     operationId: 'uploadFile',
-    summary: 'Upload a file; the purposes cover and material are for staff',
+    summary: 'Upload a file; the purposes cover, material and captions are for staff',
     method: 'post',
     path: '/files',
     access: 'user',
@@ -65,7 +66,10 @@ export const fileRoutes = [
     responder: respondInHandler({
       200: {
         description: 'The whole variant',
-        content: { ...binaryContent, 'application/json': { schema: pdfTextSchema } },
+        content: {
+          ...binaryContent,
+          'application/json': { schema: z.union([pdfTextSchema, captionTrackSchema]) },
+        },
       },
       206: { description: 'The requested range', content: binaryContent },
       304: { description: 'If-None-Match has the current ETag' },

@@ -1,10 +1,13 @@
-export const FILE_PURPOSES = ['work', 'photo', 'cover', 'material'] as const;
+export const FILE_PURPOSES = ['work', 'photo', 'cover', 'material', 'captions'] as const;
 export type FilePurpose = (typeof FILE_PURPOSES)[number];
 
 export const FILE_VARIANTS = ['original', 'thumbnail', 'text'] as const;
 export type FileVariant = (typeof FILE_VARIANTS)[number];
 
-export type FileKind = 'image' | 'pdf' | 'video';
+export type FileKind = 'image' | 'pdf' | 'video' | 'captions';
+
+export const WEBVTT_MIME = 'text/vtt';
+export const SRT_MIME = 'application/x-subrip';
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 export const MAX_IMAGE_BYTES = 20 * BYTES_PER_MEGABYTE;
@@ -26,6 +29,8 @@ const FILE_TYPES: { mime: string; kind: FileKind; extension: string }[] = [
   { mime: 'video/mp4', kind: 'video', extension: 'mp4' },
   { mime: 'video/x-m4v', kind: 'video', extension: 'm4v' },
   { mime: 'video/quicktime', kind: 'video', extension: 'mov' },
+  { mime: WEBVTT_MIME, kind: 'captions', extension: 'vtt' },
+  { mime: SRT_MIME, kind: 'captions', extension: 'srt' },
 ];
 
 const MAX_BYTES_BY_PURPOSE: Record<FilePurpose, Partial<Record<FileKind, number>>> = {
@@ -37,6 +42,7 @@ const MAX_BYTES_BY_PURPOSE: Record<FilePurpose, Partial<Record<FileKind, number>
     pdf: 100 * BYTES_PER_MEGABYTE,
     video: 1024 * BYTES_PER_MEGABYTE,
   },
+  captions: { captions: 5 * BYTES_PER_MEGABYTE },
 };
 
 export function getFileKind(mime: string): FileKind | undefined {
@@ -64,5 +70,5 @@ export function getAcceptedMimeTypes(purpose: FilePurpose): string[] {
 }
 
 export function isStaffPurpose(purpose: FilePurpose): boolean {
-  return purpose === 'cover' || purpose === 'material';
+  return purpose === 'cover' || purpose === 'material' || purpose === 'captions';
 }

@@ -20,6 +20,16 @@ export type StoredFile = z.infer<typeof storedFileSchema>;
 
 export const pdfTextSchema = z.object({ pages: z.array(z.string()) }).meta({ id: 'PdfText' });
 
+const cueSchema = z
+  .object({ startSeconds: z.number(), endSeconds: z.number(), text: z.string() })
+  .meta({ id: 'Cue' });
+
+export type Cue = z.infer<typeof cueSchema>;
+
+export const captionTrackSchema = z
+  .object({ cues: z.array(cueSchema).meta({ description: 'Ordered by `startSeconds`' }) })
+  .meta({ id: 'CaptionTrack' });
+
 export const binarySchema = z.string().meta({ format: 'binary' });
 
 export const fileParamsSchema = z.object({ key: idSchema });
@@ -35,6 +45,7 @@ export const uploadHeadersSchema = z.object({
 
 export const downloadQuerySchema = z.object({
   variant: z.enum(FILE_VARIANTS).default('original').meta({
-    description: 'An image or a PDF has a WebP `thumbnail`; a PDF has the `text` of each page',
+    description:
+      'An image or a PDF has a WebP `thumbnail`; a PDF has the `text` of each page, and a caption file that of each cue',
   }),
 });

@@ -4,6 +4,7 @@ import { expectedValuesShape } from '../../http/conflict.schemas.ts';
 import { createLineSchema } from '../../http/line.schemas.ts';
 import { isBlank, type Limits } from '../../http/validation.rules.ts';
 import { orderSchema } from '../modules/modules.schemas.ts';
+import { chapterSchema, chaptersRequestSchema } from './chapters.schemas.ts';
 import { normalizeLinkUrl } from './links.rules.ts';
 import { normalizeMarkdown } from './markdown.rules.ts';
 import { MATERIAL_LIMITS, MATERIAL_TYPES } from './materials.rules.ts';
@@ -41,6 +42,9 @@ export const materialSchema = z
     height: z.int().nullable(),
     pageCount: z.int().nullable(),
     durationSeconds: z.number().nullable(),
+    chapters: z.array(chapterSchema).nullish().meta({ description: 'Of a video, in order' }),
+    captionsKey: idSchema.nullish().meta({ description: 'Its `text` variant is a `CaptionTrack`' }),
+    posterKey: idSchema.nullish().meta({ description: 'An image that represents a video' }),
     images: z.array(materialImageSchema).meta({
       description: 'The stored images that `body` refers to as `![alt](/files/<fileKey>)`',
     }),
@@ -66,6 +70,9 @@ const materialFieldsSchema = z.object({
   fileKey: idSchema.nullish(),
   url: linkUrlSchema.nullish(),
   body: createMarkdownSchema(MATERIAL_LIMITS.body).nullish(),
+  chapters: chaptersRequestSchema.nullish(),
+  captionsKey: idSchema.nullish(),
+  posterKey: idSchema.nullish(),
 });
 
 export const createMaterialSchema = materialFieldsSchema

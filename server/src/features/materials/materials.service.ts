@@ -29,6 +29,7 @@ import {
   type Material,
   type UpdateMaterialRequest,
 } from './materials.schemas.ts';
+import { attachVideoFiles, getVideoFileKeys, mergeVideoFields } from './video-fields.ts';
 
 async function findMaterial(transaction: Transaction, id: string): Promise<Material | undefined> {
   const [material] = await transaction
@@ -81,20 +82,24 @@ export function createMaterial(
   { database, clock }: Dependencies,
   userId: string,
   moduleId: string,
-  { id, type, title, ...source }: CreateMaterialRequest,
+  { id, type, title, chapters, captionsKey, posterKey, ...source }: CreateMaterialRequest,
 ): Promise<CreateResult<Material>> {
   assertValidSource(type, source);
+  const videoFields = mergeVideoFields(type, {}, { chapters, captionsKey, posterKey });
   return createRecordOnce(database, {
     id,
     findRecord: findMaterial,
     matchesRequest: (material) => material.moduleId === moduleId,
     async insertRecord(transaction, materialId) {
       const { courseId } = await lockModule(transaction, moduleId);
-      await attachMaterialFiles(transaction, { userId, type, fileKeys: getSourceFileKeys(source) });
+      const fileKeys = getSourceFileKeys(source);
+      await lockFiles(transaction, [...fileKeys, ...getVideoFileKeys(videoFields)]);
+      await attachMaterialFiles(transaction, { userId, type, fileKeys });
+      await attachVideoFiles(transaction, userId, videoFields);
       const order = buildNextOrder(materials.order, eq(materials.moduleId, moduleId));
       await transaction
         .insert(materials)
-        .values({ ...source, id: materialId, moduleId, order, type, title });
+        .values({ ...source, ...videoFields, id: materialId, moduleId, order, type, title });
       if (source.body) await replaceMaterialImages(transaction, materialId, source.body);
       const newVersions = await readMaterialVersions(transaction, [materialId]);
       const context = { actorId: userId, courseId, createdAt: clock.now() };
@@ -116,26 +121,30 @@ export function updateMaterial(
     const { type = material.type, title } = changes;
     const source = mergeMaterialSource(material, changes);
     assertValidSource(type, source);
+    const isReplaced = getPositionSource(source) !== getPositionSource(material);
+    // A poster is a frame of the previous video. Chapters and captions are a tutor's work, and stay.
+    const posterKey = isReplaced ? null : material.posterKey;
+    const videoFields = mergeVideoFields(type, { ...material, posterKey }, changes);
 
     const oldFileKeys = getSourceFileKeys(material);
     const uncheckedFileKeys = getSourceFileKeys(source).filter(
       (fileKey) => type !== material.type || !oldFileKeys.includes(fileKey),
     );
-    await lockFiles(transaction, [...oldFileKeys, ...uncheckedFileKeys]);
+    const videoFileKeys = [material, videoFields].flatMap(getVideoFileKeys);
+    await lockFiles(transaction, [...oldFileKeys, ...uncheckedFileKeys, ...videoFileKeys]);
     await attachMaterialFiles(transaction, { userId, type, fileKeys: uncheckedFileKeys });
+    await attachVideoFiles(transaction, userId, changes);
     const oldVersions = await readMaterialVersions(transaction, [id]);
     await transaction
       .update(materials)
-      .set({ ...source, type, title })
+      .set({ ...source, ...videoFields, type, title })
       .where(eq(materials.id, id));
     if (title) await updateNoteMaterialTitles(transaction, id, title);
     if (source.body !== material.body) {
       await replaceMaterialImages(transaction, id, source.body ?? '');
     }
-    if (getPositionSource(source) !== getPositionSource(material)) {
-      await deleteMaterialPositions(transaction, id);
-    }
-    await releaseFiles(transaction, oldFileKeys);
+    if (isReplaced) await deleteMaterialPositions(transaction, id);
+    await releaseFiles(transaction, [...oldFileKeys, ...videoFileKeys]);
 
     const newVersions = await readMaterialVersions(transaction, [id]);
     const context = { actorId: userId, courseId, createdAt: clock.now() };
@@ -155,7 +164,10 @@ export function deleteMaterial(
     checkExpectedValues(material, request, updateMaterialSchema);
     const oldVersions = await readMaterialVersions(transaction, [id]);
     await transaction.delete(materials).where(eq(materials.id, id));
-    await releaseFiles(transaction, getSourceFileKeys(material));
+    await releaseFiles(transaction, [
+      ...getSourceFileKeys(material),
+      ...getVideoFileKeys(material),
+    ]);
     const context = { actorId: userId, courseId, createdAt: clock.now() };
     await recordMaterialChanges(transaction, context, { oldVersions });
   });

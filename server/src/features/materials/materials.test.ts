@@ -58,6 +58,9 @@ describe('POST /modules/:id/materials', () => {
       pageCount: null,
       durationSeconds: 4.5,
       images: [],
+      chapters: null,
+      captionsKey: null,
+      posterKey: null,
     });
   });
 
