@@ -14,6 +14,7 @@ export interface AnnotationProps {
 
 interface AnnotationLayerProps extends AnnotationProps {
   imageSize: Size;
+  scale?: number;
   markerStyle?: MarkerStyle;
 }
 
@@ -23,9 +24,10 @@ export function AnnotationLayer({
   selectedId,
   onSelect,
   imageSize,
+  scale,
   markerStyle,
 }: AnnotationLayerProps): ReactElement {
-  const { outlineProps, lineProps } = useStrokeProps();
+  const { outlineProps, lineProps } = useStrokeProps(scale);
   const hasSelection = annotations.some(({ id }) => id === selectedId);
 
   function renderStrokes({ id, strokes }: Annotation): ReactElement | null {

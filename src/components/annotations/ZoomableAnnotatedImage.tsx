@@ -1,5 +1,6 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 import { mergeClasses } from '@/lib/class-names';
 import type { StrokePoint } from '@/services/generated/api';
@@ -8,8 +9,9 @@ import { WorkImage } from '../projects/WorkImage';
 import { convertToFractions, type Position } from './annotation-geometry';
 import { AnnotationLayer, type AnnotationProps } from './AnnotationLayer';
 import type { Stroke } from './annotations';
-import { DrawingLayer } from './DrawingLayer';
+import { UnfinishedStroke } from './UnfinishedStroke';
 import { useAnnotationZoom } from './use-annotation-zoom';
+import { useDrawingGesture } from './use-drawing-gesture';
 import { useImageSize } from './use-image-size';
 
 const MAX_SCALE = 5;
@@ -46,7 +48,10 @@ export function ZoomableAnnotatedImage({
   const zoomRef = useRef<ResumableZoomRefType>(null);
   const isMarkerPressedRef = useRef(false);
   const selectedPoint = annotations.find(({ id }) => id === selectedId)?.point;
-  const { onUpdate, getScale, markerStyle } = useAnnotationZoom(zoomRef, selectedPoint);
+  const { onUpdate, zoomState, markerStyle } = useAnnotationZoom(zoomRef, selectedPoint);
+  const { gesture, positions } = useDrawingGesture(zoomState, imageSize, onDraw);
+  const [settledScale, setSettledScale] = useState(1);
+  const layerProps = { imageSize, scale: settledScale };
 
   function handleTouchStart(): false {
     isMarkerPressedRef.current = false;
@@ -65,13 +70,12 @@ export function ZoomableAnnotatedImage({
 
   function handlePanEnd(pan: { translationX: number; translationY: number }): void {
     const minDistance = Math.max(MIN_SWIPE_DISTANCE, Math.abs(pan.translationY));
-    if (getScale() > 1 || Math.abs(pan.translationX) < minDistance) return;
+    if (zoomState.scale.get() > 1 || Math.abs(pan.translationX) < minDistance) return;
     onSwipe?.(pan.translationX < 0 ? 1 : -1);
   }
 
   return (
-    <View
-      className={mergeClasses('flex-1 overflow-hidden bg-muted', className)}
+<GestureDetector gesture={gesture}><View collapsable={false} className={mergeClasses('flex-1 overflow-hidden bg-muted', className)}
       onLayout={onLayout}
     >
       <ResumableZoom
@@ -84,22 +88,20 @@ export function ZoomableAnnotatedImage({
         longPressDuration={LONG_PRESS_DURATION_MS}
         onUpdate={onUpdate}
         onTap={handleTap}
-        onPanEnd={handlePanEnd}
+        onPanEnd={handlePanEnd} onGestureEnd={() => setSettledScale(zoomState.scale.get())}
       >
         <View style={imageSize} onStartShouldSetResponderCapture={handleTouchStart}>
           <View accessible role="img" aria-label={label} className="flex-1">
             <WorkImage item={item} variant="original" contentFit="contain" isZoomable />
           </View>
           <AnnotationLayer
-            imageSize={imageSize}
-            markerStyle={markerStyle}
+            {...layerProps} markerStyle={markerStyle}
             annotations={annotations}
             selectedId={selectedId}
             onSelect={onSelect && handleMarkerPress}
           />
-          {onDraw && <DrawingLayer imageSize={imageSize} onDraw={onDraw} />}
+          {onDraw && <UnfinishedStroke {...layerProps} positions={positions} />}
         </View>
-      </ResumableZoom>
-    </View>
+      </ResumableZoom></View></GestureDetector>
   );
 }

@@ -1,5 +1,5 @@
 import { useEffect, type RefObject } from 'react';
-import { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
+import { useAnimatedReaction, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import {
   useTransformationState,
@@ -13,7 +13,7 @@ import type { MarkerStyle } from './AnnotationMarker';
 
 interface AnnotationZoom {
   onUpdate(state: CommonZoomState<number>): void;
-  getScale(): number;
+  zoomState: CommonZoomState<SharedValue<number>>;
   /** Cancels the zoom's scale, so that a marker keeps its size. */
   markerStyle: MarkerStyle;
 }
@@ -45,5 +45,5 @@ export function useAnnotationZoom(
     },
   );
 
-  return { onUpdate, getScale: () => scale.get(), markerStyle };
+  return { onUpdate, zoomState: state, markerStyle };
 }

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBarHeightContext } from '@/components/layout/Screen';
+import { useIsShortWindow } from '@/hooks/use-window-size';
 
 const LANDSCAPE_PANEL_WIDTH = 344;
 const MIN_PANEL_HEIGHT = 256;
@@ -28,6 +29,7 @@ export function ReviewLayout({
   const { bottom } = useSafeAreaInsets();
   const [barHeight] = use(BottomBarHeightContext);
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const isShortWindow = useIsShortWindow();
   const isLandscape = width > height;
   const panelFraction = PANEL_FRACTIONS[isPanelExpanded ? 'expanded' : 'regular'];
   const panelHeight = keyboardHeight
@@ -41,7 +43,7 @@ export function ReviewLayout({
         className="flex-1"
         style={isLandscape && { marginBottom: Math.max(keyboardHeight, bottom) }}
       >
-        {!(isLandscape && keyboardHeight > 0) && header}
+        {!(isShortWindow && keyboardHeight > 0) && header}
         {canvas}
       </View>
       <View style={isLandscape ? { width: LANDSCAPE_PANEL_WIDTH } : { height: panelHeight }}>

@@ -5,6 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { getAspectRatio, isPdfItem } from '@/components/projects/displayed-work';
 import type { Submission } from '@/services/generated/api';
 import { SHADOWS } from '@/theme/shadows';
+import { useTheme } from '@/theme/ThemeProvider';
 import type { ReviewState } from '../use-review-state';
 import { ItemStrip } from './ItemStrip';
 
@@ -40,6 +41,8 @@ export function CanvasFrame({
   children,
 }: CanvasFrameProps): ReactElement {
   const { item } = state;
+  const { isDark } = useTheme();
+  const thumbhash = isPdfItem(item) ? null : item.thumbhash;
   const { width, height } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const isPortraitImage = !isPdfItem(item) && getAspectRatio(item) < 1;
@@ -48,9 +51,9 @@ export function CanvasFrame({
 
   return (
     <View className="flex-1 overflow-hidden bg-muted">
-      <View aria-hidden className="absolute inset-0 opacity-40">
+      <View aria-hidden className="absolute inset-0" style={{ opacity: isDark ? 0.12 : 0.4 }}>
         <Image
-          placeholder={item.thumbhash ? { thumbhash: item.thumbhash } : undefined}
+          placeholder={thumbhash ? { thumbhash } : undefined}
           placeholderContentFit="fill"
           recyclingKey={item.id}
           style={StyleSheet.absoluteFill}

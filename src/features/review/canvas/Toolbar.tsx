@@ -3,11 +3,12 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { PrimaryGradient } from '@/components/ui/PrimaryGradient';
 import { SpringPressable } from '@/components/ui/SpringPressable';
-import type { ReviewState } from '../use-review-state';
+import type { ReviewState, Tool } from '../use-review-state';
 
 const TOOLS = [
   { name: 'marker', icon: MapPin },
@@ -16,6 +17,12 @@ const TOOLS = [
 
 export function Toolbar({ state: { tool, setTool, draft } }: { state: ReviewState }): ReactElement {
   const { t } = useTranslation();
+
+  function chooseTool(name: Tool): void {
+    // The keyboard takes the space that drawing needs.
+    if (name === 'pen') Keyboard.dismiss();
+    setTool(name);
+  }
 
   return (
     <>
@@ -26,7 +33,7 @@ export function Toolbar({ state: { tool, setTool, draft } }: { state: ReviewStat
           role="radio"
           aria-label={t(`review.tools.${name}`)}
           aria-checked={name === tool}
-          onPress={() => setTool(name)}
+          onPress={() => chooseTool(name)}
           surfaceClassName="h-11 w-11 items-center justify-center rounded-full"
         >
           {name === tool && <PrimaryGradient />}
