@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { formatDate } from '@/lib/dates';
 import { joinDetails } from '@/lib/join-details';
 import type { Submission, SubmissionItem } from '@/services/generated/api';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { getWorkLabel } from '../projects/displayed-work';
 import { Text } from '../ui/Text';
 import { AnnotatedImage } from './AnnotatedImage';
@@ -57,8 +58,14 @@ export function VersionComparison({
       <View className="flex-row gap-2">
         {versions.map(({ id, version, submittedAt }) => (
           <View key={id} accessible className="flex-1 px-2">
-            <Text variant="control">{t('comments.version', { version })}</Text>
-            <Text variant="caption" color="muted-foreground">
+            <Text variant="control" maxFontSizeMultiplier={MAX_FONT_SCALES.cell}>
+              {t('comments.version', { version })}
+            </Text>
+            <Text
+              variant="caption"
+              color="muted-foreground"
+              maxFontSizeMultiplier={MAX_FONT_SCALES.cell}
+            >
               {formatDate(submittedAt)}
             </Text>
           </View>

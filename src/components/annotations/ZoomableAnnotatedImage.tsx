@@ -75,33 +75,40 @@ export function ZoomableAnnotatedImage({
   }
 
   return (
-<GestureDetector gesture={gesture}><View collapsable={false} className={mergeClasses('flex-1 overflow-hidden bg-muted', className)}
-      onLayout={onLayout}
-    >
-      <ResumableZoom
-        ref={zoomRef}
-        maxScale={MAX_SCALE}
-        // In `bounce` mode, a transform that interrupts the bounce leaves pan and tap disabled.
-        scaleMode="clamp"
-        panEnabled={!onDraw}
-        tapsEnabled={!onDraw}
-        longPressDuration={LONG_PRESS_DURATION_MS}
-        onUpdate={onUpdate}
-        onTap={handleTap}
-        onPanEnd={handlePanEnd} onGestureEnd={() => setSettledScale(zoomState.scale.get())}
+    <GestureDetector gesture={gesture}>
+      <View
+        collapsable={false}
+        className={mergeClasses('flex-1 overflow-hidden bg-muted', className)}
+        onLayout={onLayout}
       >
-        <View style={imageSize} onStartShouldSetResponderCapture={handleTouchStart}>
-          <View accessible role="img" aria-label={label} className="flex-1">
-            <WorkImage item={item} variant="original" contentFit="contain" isZoomable />
+        <ResumableZoom
+          ref={zoomRef}
+          maxScale={MAX_SCALE}
+          // In `bounce` mode, a transform that interrupts the bounce leaves pan and tap disabled.
+          scaleMode="clamp"
+          panEnabled={!onDraw}
+          tapsEnabled={!onDraw}
+          longPressDuration={LONG_PRESS_DURATION_MS}
+          onUpdate={onUpdate}
+          onTap={handleTap}
+          onPanEnd={handlePanEnd}
+          onGestureEnd={() => setSettledScale(zoomState.scale.get())}
+        >
+          <View style={imageSize} onStartShouldSetResponderCapture={handleTouchStart}>
+            <View accessible role="img" aria-label={label} className="flex-1">
+              <WorkImage item={item} variant="original" contentFit="contain" isZoomable />
+            </View>
+            <AnnotationLayer
+              {...layerProps}
+              markerStyle={markerStyle}
+              annotations={annotations}
+              selectedId={selectedId}
+              onSelect={onSelect && handleMarkerPress}
+            />
+            {onDraw && <UnfinishedStroke {...layerProps} positions={positions} />}
           </View>
-          <AnnotationLayer
-            {...layerProps} markerStyle={markerStyle}
-            annotations={annotations}
-            selectedId={selectedId}
-            onSelect={onSelect && handleMarkerPress}
-          />
-          {onDraw && <UnfinishedStroke {...layerProps} positions={positions} />}
-        </View>
-      </ResumableZoom></View></GestureDetector>
+        </ResumableZoom>
+      </View>
+    </GestureDetector>
   );
 }

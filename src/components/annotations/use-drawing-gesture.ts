@@ -54,7 +54,8 @@ export function useDrawingGesture(
     })
     .onFinalize((event, isCompleted) => {
       isDrawing.set(false);
-      if (isCompleted) scheduleOnRN(commitStroke, [...positions.get(), convertToImagePosition(event)]);
+      if (isCompleted)
+        scheduleOnRN(commitStroke, [...positions.get(), convertToImagePosition(event)]);
       else positions.set([]);
     });
 

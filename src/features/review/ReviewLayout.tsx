@@ -6,7 +6,6 @@ import { BottomBarHeightContext } from '@/components/layout/Screen';
 import { useIsShortWindow } from '@/hooks/use-window-size';
 
 const LANDSCAPE_PANEL_WIDTH = 344;
-const MIN_PANEL_HEIGHT = 256;
 /** Of the window's height. */
 const PANEL_FRACTIONS = { regular: 0.41, expanded: 0.56 };
 
@@ -32,9 +31,9 @@ export function ReviewLayout({
   const isShortWindow = useIsShortWindow();
   const isLandscape = width > height;
   const panelFraction = PANEL_FRACTIONS[isPanelExpanded ? 'expanded' : 'regular'];
-  const panelHeight = keyboardHeight
-    ? keyboardHeight + barHeight
-    : Math.max(height * panelFraction, MIN_PANEL_HEIGHT);
+  const portraitStyle = keyboardHeight
+    ? { height: keyboardHeight + barHeight }
+    : { minHeight: height * panelFraction };
 
   // Both orientations have the same tree, so a rotation keeps the zoom and the focused field.
   return (
@@ -46,9 +45,7 @@ export function ReviewLayout({
         {!(isShortWindow && keyboardHeight > 0) && header}
         {canvas}
       </View>
-      <View style={isLandscape ? { width: LANDSCAPE_PANEL_WIDTH } : { height: panelHeight }}>
-        {panel}
-      </View>
+      <View style={isLandscape ? { width: LANDSCAPE_PANEL_WIDTH } : portraitStyle}>{panel}</View>
     </View>
   );
 }

@@ -32,7 +32,7 @@ export function CommentList({ submission, state, children }: CommentListProps): 
       ref={scrollViewRef}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      className="flex-1"
+      className="h-[88px] shrink grow"
       contentContainerClassName="px-5 pb-1 pt-3"
     >
       {children}

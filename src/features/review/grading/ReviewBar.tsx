@@ -4,6 +4,7 @@ import { BottomBar } from '@/components/layout/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import type { Submission } from '@/services/generated/api';
+import { useIsLargeText } from '@/theme/font-scaling';
 import { getSubmissionStatus } from '@server/features/submissions/submissions.rules';
 import { ReturnSheet } from './ReturnSheet';
 import { useReturnSubmissions } from './use-return-submissions';
@@ -19,6 +20,7 @@ export function ReviewBar({ submission, hasNext, onContinue }: ReviewBarProps): 
   const { t } = useTranslation();
   const returnSubmissions = useReturnSubmissions();
   const [isConfirming, setIsConfirming] = useState(false);
+  const nextLabelKey = useIsLargeText() ? 'common.next' : 'review.nextStudent';
   const status = getSubmissionStatus(submission);
   const returnAction = useAsyncAction(async () => {
     if (await returnSubmissions([submission])) onContinue();
@@ -36,7 +38,7 @@ export function ReviewBar({ submission, hasNext, onContinue }: ReviewBarProps): 
         />
       )}
       <Button
-        label={t(hasNext ? 'review.nextStudent' : 'common.done')}
+        label={t(hasNext ? nextLabelKey : 'common.done')}
         onPress={onContinue}
         className="flex-1"
       />
