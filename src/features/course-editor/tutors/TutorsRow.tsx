@@ -2,6 +2,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SyncMark } from '@/components/sync/SyncMark';
+import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -28,6 +29,7 @@ export function TutorsRow({ content }: { content: CourseContent }): ReactElement
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('people.tutors.title')}>
         <Text color="muted-foreground">{t('people.tutors.description')}</Text>
         <TutorPicker content={content} />
+        <Button label={t('common.done')} onPress={() => setIsOpen(false)} />
       </Sheet>
     </>
   );
