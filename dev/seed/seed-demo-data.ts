@@ -10,6 +10,7 @@ import { TEXTILES } from './courses/textiles';
 import { DEMO_PASSWORD, STAFF_LOGIN } from './logins';
 import { seedCourse } from './seed-course';
 import { seedEnrollment } from './seed-enrollment';
+import { seedMessages } from './seed-messages';
 import { seedPeople } from './seed-people';
 import { seedPortfolio } from './seed-portfolio';
 import { createArtworkUploader, seedProjects } from './seed-projects';
@@ -38,7 +39,7 @@ export async function seedDemoData(apiUrl: string, databaseUrl: string): Promise
   const assetKeys = await uploadAssets(staff);
   const courses = await Promise.all(COURSES.map((course) => seedCourse(staff, assetKeys, course)));
   await seedPeople({ apiUrl, databaseUrl }, staff, courses);
-  await Promise.all(
+  const students = await Promise.all(
     STUDENTS.map(async ({ enrollments, projects = [], ...profile }) => {
       const student = await registerUser(apiUrl, { ...profile, password: DEMO_PASSWORD });
       for (const enrollment of enrollments)
@@ -49,7 +50,9 @@ export async function seedDemoData(apiUrl: string, databaseUrl: string): Promise
       if (submissions) await seedSubmissions({ staff, student, uploadArtwork }, submissions);
       await seedPortfolio(student);
       if (profile.email === DEMO_STUDENT.email) await seedStudy(student, courses);
+      return student;
     }),
   );
+  await seedMessages(staff, students, courses);
   await backdateSubmissions(databaseUrl);
 }

@@ -10,6 +10,7 @@ import {
   createTestMilestone,
 } from './course-factories.ts';
 import { createTestFile } from './file-factories.ts';
+import { insertMessages } from './message-factories.ts';
 import { createTestProject, createTestWorkItem } from './project-factories.ts';
 import { createReturnedSubmission } from './submission-factories.ts';
 
@@ -38,15 +39,13 @@ async function insertStudyRecords(server, { course, modules: [module], student, 
     materialTitle,
     body: 'Add ease',
   });
-  await server.database
-    .insert(checkboxStates)
-    .values({
-      userId: student.id,
-      materialId,
-      itemKey: 'press',
-      isChecked: true,
-      updatedAt: new Date(),
-    });
+  await server.database.insert(checkboxStates).values({
+    userId: student.id,
+    materialId,
+    itemKey: 'press',
+    isChecked: true,
+    updatedAt: new Date(),
+  });
   await server.database
     .insert(materialPositions)
     .values({ userId: student.id, materialId, position: 0.5, viewedAt: new Date() });
@@ -80,6 +79,7 @@ export async function createStudentWithRecords(server) {
     .send({ fullName: 'Zoë Marchetti', phone: '020 7946 0958', photoKey: photo.key })
     .expect(200);
   await insertStudyRecords(server, enrolledCourse);
+  await insertMessages(server, enrolledCourse);
   await createReturnedSubmission(server, enrolledCourse);
   return { ...enrolledCourse, photo, item: await insertWork(server, student) };
 }

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { countDaysUntil, formatDate, formatDateAs } from '@/lib/dates';
+import { formatMessageTime } from '@/lib/format-message-time';
 import { joinDetails } from '@/lib/join-details';
 import type { Comment } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
@@ -17,17 +17,11 @@ interface CommentRowProps {
   actions?: CommentActions;
 }
 
-function formatCommentTime(createdAt: string): string {
-  const dayOffset = countDaysUntil(createdAt);
-  if (dayOffset === 0) return formatDateAs(createdAt, 'HH:mm');
-  return dayOffset === -1 ? t('comments.yesterday') : formatDate(createdAt);
-}
-
 export function CommentRow({ comment, actions }: CommentRowProps): ReactElement {
   const { id, authorId, authorRole, body, createdAt, editedAt } = comment;
   const { account } = useSession();
   const authorName = comment.authorName ?? t(`comments.unnamedAuthor.${authorRole}`);
-  const details = joinDetails([formatCommentTime(createdAt), editedAt && t('comments.edited')]);
+  const details = joinDetails([formatMessageTime(createdAt), editedAt && t('comments.edited')]);
 
   return (
     <View className="flex-row items-start gap-3">

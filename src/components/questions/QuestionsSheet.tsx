@@ -5,7 +5,7 @@ import { AskSheet, type QuestionSource, type QuestionTarget } from './AskSheet';
 import { QuestionList } from './QuestionList';
 import { useOpenQuestion } from './use-open-question';
 
-interface QuestionsSheetProps {
+export interface QuestionsSheetProps {
   source: QuestionSource;
   /** The position of a new question. */
   getPosition(): number;

@@ -1,6 +1,7 @@
 import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CourseAnnouncementsRow } from '@/components/announcements/CourseAnnouncementsRow';
 import { CoverScrollView } from '@/components/layout/CoverScrollView';
 import { QueryState } from '@/components/layout/QueryState';
 import { Screen } from '@/components/layout/Screen';
@@ -51,6 +52,7 @@ export function CourseOutlineScreen({ route }: CourseOutlineScreenProps): ReactE
           {(content) => (
             <>
               <CourseSummary content={content} />
+              <CourseAnnouncementsRow courseId={courseId} />
               <OutlineSections content={content} section={section} onSelect={selectSection} />
             </>
           )}

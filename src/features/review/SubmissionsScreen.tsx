@@ -2,6 +2,8 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RemindButton } from '@/components/announcements/RemindButton';
+import { BottomBar } from '@/components/layout/BottomBar';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ChipGroup } from '@/components/ui/ChipGroup';
@@ -43,6 +45,10 @@ export function SubmissionsScreen({ route }: SubmissionsScreenProps): ReactEleme
   const readySubmissions = filterRoster(entries, 'ready').flatMap(({ submission, ...student }) =>
     submission ? { ...student, id: submission.id, courseId, milestoneId, milestoneTitle } : [],
   );
+  const missingStudents = filterRoster(entries, 'missing').map(({ enrollmentId, studentName }) => ({
+    enrollmentId,
+    fullName: studentName,
+  }));
   const counts = { submittedCount: submissionIds.length, studentCount: entries.length };
 
   function openReview(submissionId: string, status: RosterStatus): void {
@@ -79,10 +85,23 @@ export function SubmissionsScreen({ route }: SubmissionsScreenProps): ReactEleme
         header={<DownloadNotice download={download} />}
         onOpen={(submissionId) => openReview(submissionId, visibleStatus)}
       />
-      <SubmissionsBar
-        readySubmissions={readySubmissions}
-        onReviewNext={nextSubmission ? () => openReview(nextSubmission.id, 'to_review') : undefined}
-      />
+      {visibleStatus === 'missing' && missingStudents.length > 0 ? (
+        <BottomBar>
+          <RemindButton
+            variant="primary"
+            courseId={courseId}
+            students={missingStudents}
+            milestoneTitles={milestone && [milestone.title]}
+          />
+        </BottomBar>
+      ) : (
+        <SubmissionsBar
+          readySubmissions={readySubmissions}
+          onReviewNext={
+            nextSubmission ? () => openReview(nextSubmission.id, 'to_review') : undefined
+          }
+        />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,12 @@
 import { getNoteText } from '@/domain/note-passage';
 import { foldText } from '@/domain/text-folding';
-import type { ContentModule, CourseContent, Material, Note } from '@/services/generated/api';
+import type {
+  ContentModule,
+  CourseContent,
+  Material,
+  Note,
+  Question,
+} from '@/services/generated/api';
 import { extractLessonText } from './lesson-text';
 import { visitInSlices } from './visit-in-slices';
 
@@ -15,10 +21,11 @@ export type SearchTarget = { courseTitle: string } & (
   | { kind: 'module'; module: ContentModule }
   | { kind: 'material'; module: ContentModule; material: Material; pageNumber?: number }
   | { kind: 'note'; note: Note }
+  | { kind: 'question'; question: Question }
 );
 
 export interface SearchEntry extends IndexedText {
-  /** Empty for a PDF's page and a note, which have no title of their own. */
+  /** Empty for a PDF's page, a note and a question, which have no title of their own. */
   foldedTitle: string;
   target: SearchTarget;
 }
@@ -26,6 +33,7 @@ export interface SearchEntry extends IndexedText {
 interface IndexSources {
   contents: CourseContent[];
   notes: Note[];
+  questions: Question[];
   loadPdfPages(fileKey: string): Promise<IndexedText[]>;
 }
 
@@ -34,7 +42,7 @@ function createEntry(title: string, text: string, target: SearchTarget): SearchE
 }
 
 export async function buildSearchIndex(
-  { contents, notes, loadPdfPages }: IndexSources,
+  { contents, notes, questions, loadPdfPages }: IndexSources,
   signal: AbortSignal,
 ): Promise<SearchEntry[]> {
   const entries = contents.flatMap(({ course, modules }) =>
@@ -84,6 +92,12 @@ export async function buildSearchIndex(
         createEntry('', getNoteText(note), { kind: 'note', note, courseTitle: course.title }),
       );
     }
+  }
+  for (const question of questions) {
+    const text = [question, ...question.comments].map(({ body }) => body).join('\n');
+    entries.push(
+      createEntry('', text, { kind: 'question', question, courseTitle: question.courseTitle }),
+    );
   }
   return entries;
 }

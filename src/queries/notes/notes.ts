@@ -1,13 +1,11 @@
-import { useMemo } from 'react';
 import { createQueryKey } from '@/offline/cache/query-key';
 import type { Note } from '@/services/generated/api';
 import type { Session } from '@/session/session';
 import { useSession } from '@/session/session-context';
-import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
 import { MAX_NOTE_PAGE_SIZE } from '@server/features/notes/notes.rules';
 import { fetchAllPages } from '../core/fetch-all-pages';
 import { useSavedQuery, type SavedQuery, type SavedQueryOptions } from '../core/use-saved-query';
-import { useDashboard } from '../dashboard/dashboard';
+import { useAccessibleRecords } from '../courses/use-accessible-records';
 
 export const NOTES_KEY = createQueryKey<Note[]>('notes');
 
@@ -24,14 +22,5 @@ export function getNotesOptions({ api, account }: Session): SavedQueryOptions<No
 
 /** The student's notes in the courses that they can open, unordered. Has no data for staff. */
 export function useNotes(): SavedQuery<Note[]> {
-  const enrollments = useDashboard().data?.enrollments;
-  const query = useSavedQuery(getNotesOptions(useSession()));
-  // The saved notes can be older than a withdrawal.
-  const data = useMemo(() => {
-    const closedCourseIds = (enrollments ?? [])
-      .filter(({ status }) => !hasCourseAccess(status))
-      .map(({ courseId }) => courseId);
-    return query.data?.filter(({ courseId }) => !closedCourseIds.includes(courseId));
-  }, [query.data, enrollments]);
-  return { ...query, data };
+  return useAccessibleRecords(useSavedQuery(getNotesOptions(useSession())));
 }

@@ -2,6 +2,8 @@
  * Every table that refers to a user, directly or through one of their records.
  * `personal-tables.test.ts` checks these lists against the schema, the export and account deletion.
  */
+import { announcementRecipients, announcements } from '../../db/schema/announcements.ts';
+import { questions } from '../../db/schema/questions.ts';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import {
   accessTokens,
@@ -48,6 +50,8 @@ export const CASCADING_TABLES: PersonalTable[] = [
   { ownerColumn: materialPositions.userId, exportPath: 'readingPositions[0]' },
   { ownerColumn: notifications.userId, exportPath: 'notifications[0]' },
   { ownerColumn: courseTutors.userId, exportPath: 'tutoredCourses' },
+  { ownerColumn: questions.studentId, exportPath: 'questions[0].comments[0]' },
+  { ownerColumn: announcementRecipients.studentId, exportPath: 'receivedAnnouncements[0]' },
   { ownerColumn: projects.ownerId, exportPath: 'projects[0]' },
   { ownerColumn: workItems.ownerId, exportPath: 'projects[0].items[0]' },
   { ownerColumn: portfolios.ownerId, exportPath: 'portfolio.id' },
@@ -71,6 +75,7 @@ export const ENROLLMENT_TABLES: PersonalTable[] = [
 /** Foreign keys to `users` that become null, because the institute keeps their rows. */
 export const ANONYMIZED_COLUMNS: PgColumn[] = [
   academicRecords.recordedBy,
+  announcements.authorId,
   comments.authorId,
   courses.createdBy,
   enrollments.studentId,

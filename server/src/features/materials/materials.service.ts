@@ -3,6 +3,7 @@ import { createRecordOnce } from '../../db/create-record-once.ts';
 import type { Transaction } from '../../db/database.ts';
 import { materials } from '../../db/schema/courses.ts';
 import { files } from '../../db/schema/files.ts';
+import { questions } from '../../db/schema/questions.ts';
 import { materialPositions, notes } from '../../db/schema/study.ts';
 import { buildNextOrder } from '../../db/values.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -59,13 +60,17 @@ function assertValidSource(type: Material['type'], source: Partial<MaterialSourc
   if (error) throw new ApiError('invalid_input', error.message, { fieldErrors: error.fieldErrors });
 }
 
-/** Updates the copy of a material's title that each of its notes holds. */
-async function updateNoteMaterialTitles(
+/** Updates the copy of a material's title that each of its notes and questions holds. */
+async function updateTitleCopies(
   transaction: Transaction,
   materialId: string,
   materialTitle: string,
 ): Promise<void> {
   await transaction.update(notes).set({ materialTitle }).where(eq(notes.materialId, materialId));
+  await transaction
+    .update(questions)
+    .set({ materialTitle })
+    .where(eq(questions.materialId, materialId));
 }
 
 async function deleteMaterialPositions(transaction: Transaction, id: string): Promise<void> {
@@ -139,7 +144,7 @@ export function updateMaterial(
       .update(materials)
       .set({ ...source, ...videoFields, type, title })
       .where(eq(materials.id, id));
-    if (title) await updateNoteMaterialTitles(transaction, id, title);
+    if (title) await updateTitleCopies(transaction, id, title);
     if (source.body !== material.body) {
       await replaceMaterialImages(transaction, id, source.body ?? '');
     }

@@ -19,6 +19,11 @@ function formatDeadlineChange({ title, oldValue, newValue }: DeadlineChange): st
 }
 
 const ENTRY_BUILDERS: Partial<Record<NotificationType, EntryBuilder>> = {
+  announcement: ({ announcement, actorName }) =>
+    announcement && {
+      title: `${announcement.version > 1 ? 'A correction' : 'A message'} from ${actorName ?? 'a tutor'}`,
+      paragraphs: announcement.body.split(/[\r\n]+/),
+    },
   deadlines_moved: ({ deadlineChanges }) => ({
     title:
       deadlineChanges.length === 1
@@ -33,6 +38,8 @@ const ENTRY_BUILDERS: Partial<Record<NotificationType, EntryBuilder>> = {
     academicRecord && { title: `Your grade for ${academicRecord.label} was corrected` },
   grade_recorded: ({ academicRecord }) =>
     academicRecord && { title: `Your grade for ${academicRecord.label} is in` },
+  question_reply: ({ question, actorName }) =>
+    question && { title: `${actorName ?? 'A tutor'} replied about ${question.materialTitle}` },
   remarks_changed: ({ academicRecord }) =>
     academicRecord && { title: `New remarks on ${academicRecord.label}` },
   submission_reply: ({ submission, actorName }) =>

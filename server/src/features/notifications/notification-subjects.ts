@@ -1,9 +1,11 @@
 import { and, count, eq, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { selectJsonObjects, type JsonElements } from '../../db/json.ts';
+import { announcements } from '../../db/schema/announcements.ts';
 import { comments } from '../../db/schema/comments.ts';
 import { milestones } from '../../db/schema/courses.ts';
 import { academicRecords, enrollments } from '../../db/schema/enrollments.ts';
 import { notifications } from '../../db/schema/notifications.ts';
+import { questions } from '../../db/schema/questions.ts';
 import { submissionItems, submissions } from '../../db/schema/submissions.ts';
 import { subquery } from '../../db/subquery.ts';
 import type { NotificationType } from './notifications.rules.ts';
@@ -59,6 +61,18 @@ const enrollment = selectJsonObjects({ status: enrollments.status })
   .from(enrollments)
   .where(eq(enrollments.id, notifications.subjectId));
 
+const announcement = selectJsonObjects({ body: announcements.body, version: announcements.version })
+  .from(announcements)
+  .where(eq(announcements.id, notifications.subjectId));
+
+const question = selectJsonObjects({
+  materialTitle: questions.materialTitle,
+  pageNumber: questions.pageNumber,
+  timeSeconds: questions.timeSeconds,
+})
+  .from(questions)
+  .where(eq(questions.id, notifications.subjectId));
+
 /**
  * The current state of each kind of subject, with `notifications` and its recipient's row of `users`
  * in scope. A notification stores no copy, so a correction or a deletion reaches it.
@@ -68,7 +82,9 @@ export const subjectColumns = {
     ['grade_recorded', 'grade_corrected', 'remarks_changed'],
     academicRecord,
   ),
+  announcement: selectSubject(['announcement'], announcement),
   enrollment: selectSubject(['application'], enrollment),
+  question: selectSubject(['question', 'question_reply'], question),
   submission: selectSubject(
     ['submission', 'submission_reply', 'feedback', 'feedback_changed'],
     submission,

@@ -59,6 +59,14 @@ const submissionSubjectSchema = z.object({
   commentCount: z.int().meta({ description: 'Without replies. 0 until it is returned' }),
 });
 
+const announcementSubjectSchema = z.object({ body: z.string(), version: z.int() });
+
+const questionSubjectSchema = z.object({
+  materialTitle: z.string(),
+  pageNumber: z.int().nullable(),
+  timeSeconds: z.int().nullable(),
+});
+
 export const notificationSchema = z
   .object({
     id: idSchema,
@@ -73,7 +81,9 @@ export const notificationSchema = z
     materialChanges: z.array(materialChangeSchema),
     deadlineChanges: z.array(deadlineChangeSchema),
     academicRecord: academicRecordSubjectSchema.nullable(),
+    announcement: announcementSubjectSchema.nullable(),
     enrollment: enrollmentSubjectSchema.nullable(),
+    question: questionSubjectSchema.nullable(),
     submission: submissionSubjectSchema.nullable(),
   })
   .meta({

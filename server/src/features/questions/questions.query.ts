@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, or, type SQL } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/database.ts';
 import { comments } from '../../db/schema/comments.ts';
 import { courses, materials } from '../../db/schema/courses.ts';
@@ -15,7 +15,6 @@ import type { Question } from './questions.schemas.ts';
 const questionColumns = {
   ...getTableColumns(questions),
   courseTitle: courses.title,
-  materialTitle: sql<string>`coalesce(${materials.title}, ${questions.materialTitle})`,
   materialType: materials.type,
   studentName: selectUserName(questions.studentId),
 };

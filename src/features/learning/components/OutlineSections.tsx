@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkedProjects } from '@/components/projects/LinkedProjects';
+import { CourseQuestionsRow } from '@/components/questions/CourseQuestionsRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { ContentProps } from '../content-selectors';
 import { CourseNotesHeader } from './CourseNotesHeader';
@@ -36,6 +37,7 @@ export function OutlineSections({
         onChange={onSelect}
       />
       {section === 'modules' && <ModuleList content={content} />}
+      {section === 'modules' && <CourseQuestionsRow courseId={content.course.id} />}
       {section === 'modules' && <LinkedProjects courseId={content.course.id} />}
       {section === 'milestones' && <MilestoneList content={content} />}
       {section === 'grades' && <GradeList courseId={content.course.id} />}

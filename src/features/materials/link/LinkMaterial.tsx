@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { QuestionsButton } from '@/components/questions/QuestionsButton';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -86,6 +87,10 @@ export function LinkMaterial({
             {canGoBack && (
               <IconButton icon={Undo2} label={t('materials.link.previousPage')} onPress={goBack} />
             )}
+            <QuestionsButton
+              source={{ courseId: module.courseId, material }}
+              getPosition={() => 0}
+            />
             {noteTarget && <NotesButton target={noteTarget} />}
           </>
         }

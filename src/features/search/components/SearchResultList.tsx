@@ -14,7 +14,7 @@ import { SearchResultRow } from './SearchResultRow';
 const ROWS_PER_SCREEN = 5;
 const MOUNTED_SCREEN_COUNT = 3;
 
-export type SearchFilter = 'all' | SearchTarget['kind'];
+export type SearchFilter = 'all' | Exclude<SearchTarget['kind'], 'question'>;
 
 interface SearchResultListProps {
   results: SearchResults;

@@ -1,3 +1,4 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { t } from 'i18next';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -39,6 +40,12 @@ function describeTarget(target: SearchTarget): {
         leading: <MaterialIcon type={material.type} />,
       };
     }
+    case 'question':
+      return {
+        title: t(target.question.studentId ? 'questions.ownQuestion' : 'questions.sharedQuestion'),
+        subtitle: joinDetails([describeNoteAnchor(target.question), target.question.materialTitle]),
+        leading: <IconTile icon={MessageCircle} tone="interior" />,
+      };
     case 'note':
       return {
         title: t('search.note'),

@@ -23,6 +23,8 @@ export function useOpenResult(): (entry: SearchEntry, query: string) => void {
         position: material.body ? findLessonPosition(material.body, words) : pageNumber,
         query: pageNumber ? findBestMatch(foldedText, words).text : undefined,
       });
+    } else if (target.kind === 'question') {
+      navigation.navigate('Question', { questionId: target.question.id });
     } else if (target.note.materialId) {
       const { courseId, materialId } = target.note;
       navigation.navigate('Material', {

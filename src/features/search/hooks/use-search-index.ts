@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useEnrolledCourseContents } from '@/queries/courses/course-content';
 import { useNotes } from '@/queries/notes/notes';
+import { useQuestions } from '@/queries/questions/questions';
 import { useSession } from '@/session/session-context';
 import { createPdfPageLoader } from '../pdf-page-loader';
 import { buildSearchIndex, type IndexedText, type SearchEntry } from '../search-index';
@@ -22,6 +23,7 @@ export function useSearchIndex(): { index: SearchIndex | undefined; pdfTexts: Pd
   const contents = useEnrolledCourseContents();
   const courses = useContentsWithBodies(contents);
   const notes = useNotes().data;
+  const questions = useQuestions().data;
   const pdfTexts = usePdfTexts(contents);
   const { savedFileKeys, isLoading } = pdfTexts;
   const [loadPages] = useState(() => createPdfPageLoader(session));
@@ -35,13 +37,18 @@ export function useSearchIndex(): { index: SearchIndex | undefined; pdfTexts: Pd
         async function loadPdfPages(fileKey: string): Promise<IndexedText[]> {
           return fileKeys.includes(fileKey) ? loadPages(fileKey) : [];
         }
-        const sources = { contents: courses.contents, notes: notes ?? [], loadPdfPages };
+        const sources = {
+          contents: courses.contents,
+          notes: notes ?? [],
+          questions: questions ?? [],
+          loadPdfPages,
+        };
         const entries = await buildSearchIndex(sources, signal);
         const hasMorePdfs = savedFileKeys.length > pdfLimit;
         if (hasMorePdfs && !signal.aborted) setPdfLimit(pdfLimit * 2);
         return { entries, isComplete: courses.isComplete && !isLoading && !hasMorePdfs };
       },
-      [courses, notes, savedFileKeys, pdfLimit, isLoading, loadPages],
+      [courses, notes, questions, savedFileKeys, pdfLimit, isLoading, loadPages],
     ),
   );
   return { index, pdfTexts };
