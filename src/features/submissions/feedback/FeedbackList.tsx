@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ThreadCard } from '@/components/comments/ThreadCard';
 import { useCommentActions } from '@/components/comments/use-comment-actions';
@@ -43,11 +43,12 @@ function RowContent({ row, selection, latestId }: RowContext & { row: FeedbackRo
   );
 }
 
-/** The review and the threads of each visible version. Scrolls to the selected thread. */
+/** `children`, then the review and threads of each visible version. Scrolls to the selected thread. */
 export function FeedbackList({
   query,
+  children,
   ...context
-}: RowContext & { query: SavedQuery<unknown> }): ReactElement {
+}: RowContext & { query: SavedQuery<unknown>; children: ReactNode }): ReactElement {
   const { visibleVersions, thread } = context.selection;
   const scrollProps = useScrollProps(query.refetch);
   const listRef = useRef<FlashListRef<FeedbackRow>>(null);
@@ -79,6 +80,7 @@ export function FeedbackList({
       CellRendererComponent={ListCell}
       ListHeaderComponent={
         <View className="gap-2">
+          {children}
           <SyncBanner hasRefreshError={query.error !== null} onRetry={query.refetch} />
         </View>
       }

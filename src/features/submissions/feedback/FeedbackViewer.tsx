@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
@@ -16,6 +17,7 @@ import { FeedbackList } from './FeedbackList';
 import { ItemViewer } from './ItemViewer';
 import { useFeedbackSelection, type FeedbackSource } from './use-feedback-selection';
 import { VersionTabs } from './VersionTabs';
+import { useIsViewerFixed } from './viewer-layout';
 
 /** The work stays in view above its comments, so that a marker and its thread are seen together. */
 export function FeedbackViewer({
@@ -27,6 +29,7 @@ export function FeedbackViewer({
   const selection = useFeedbackSelection(source);
   const { version, thread, threadVersion } = selection;
   const { courseId, milestoneId, milestoneTitle, returnedAt } = version;
+  const isViewerFixed = useIsViewerFixed(selection.comparedVersion !== undefined);
   const { addComment } = useCommentActions(threadVersion);
   const replyThread = thread ?? findSummaryThread(groupThreads(threadVersion.comments));
 
@@ -52,8 +55,14 @@ export function FeedbackViewer({
         }
       />
       <VersionTabs versions={source.versions} selection={selection} />
-      <ItemViewer selection={selection} />
-      <FeedbackList query={query} selection={selection} latestId={source.versions[0]?.id} />
+      {isViewerFixed && <ItemViewer selection={selection} />}
+      <FeedbackList query={query} selection={selection} latestId={source.versions[0]?.id}>
+        {!isViewerFixed && (
+          <View className="-mx-5">
+            <ItemViewer selection={selection} />
+          </View>
+        )}
+      </FeedbackList>
       {threadVersion.returnedAt && (
         <ReplyBar
           key={threadVersion.id}

@@ -9,7 +9,7 @@ import type { Submission } from '@/services/generated/api';
 import { ItemSelector } from './ItemSelector';
 import { OpenPdfButton } from './OpenPdfButton';
 import type { FeedbackSelection } from './use-feedback-selection';
-import { useViewerHeight } from './use-viewer-height';
+import { useViewerHeight } from './viewer-layout';
 
 function keepOnlyItem(submission: Submission, index: number): Submission {
   const item = submission.items[index];

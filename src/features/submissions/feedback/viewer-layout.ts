@@ -2,12 +2,21 @@ import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { getAspectRatio } from '@/components/projects/displayed-work';
 import type { SubmissionItem } from '@/services/generated/api';
+import { useFontScale } from '@/theme/font-scaling';
 
 const SCREEN_MARGINS_WIDTH = 40;
 const SELECTOR_WIDTH = 56;
 /** For the header, the version tabs, the first comments and the reply bar. */
 const RESERVED_HEIGHT = 476;
 const MIN_HEIGHT_FRACTION = 0.31;
+/** Window heights, at the default text size, that leave room for comments below the viewer. */
+const MIN_FIXED_HEIGHTS = { single: 600, comparison: 760 };
+
+/** False when the viewer must scroll with the comments, on a short screen or with large text. */
+export function useIsViewerFixed(isComparison: boolean): boolean {
+  const scaledHeight = useWindowDimensions().height / useFontScale();
+  return scaledHeight >= MIN_FIXED_HEIGHTS[isComparison ? 'comparison' : 'single'];
+}
 
 /** The height at which the tallest of `items` fills the viewer, as far as the screen has room. */
 export function useViewerHeight(items: SubmissionItem[]): number {
