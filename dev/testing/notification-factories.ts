@@ -12,6 +12,8 @@ export function createTestNotification({ database }, { user, course, ...values }
     materialChanges: [],
     deadlineChanges: [],
     academicRecord: null,
+    announcement: null,
+    question: null,
     enrollment: null,
     submission: null,
     ...values,

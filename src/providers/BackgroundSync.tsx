@@ -16,8 +16,8 @@ import { useLessonPrefetch } from '@/queries/courses/use-lesson-prefetch';
 import { useSavedFileCleanup } from '@/queries/files/use-saved-file-cleanup';
 import { useSession } from '@/session/session-context';
 import { fileHolders } from './file-holders';
+import { MessageSync } from './MessageSync';
 import { TransferKeepAwake } from './TransferKeepAwake';
-import { useMessagePrefetch } from './use-message-prefetch';
 
 function StudentSync(): null {
   useCoursePrefetch();
@@ -37,7 +37,6 @@ export function BackgroundSync(): ReactElement {
 
   useDownloadSync();
   useLessonPrefetch();
-  useMessagePrefetch();
   useSignInRecovery();
   useSessionRevocation();
   useAccountNameSync();
@@ -53,6 +52,7 @@ export function BackgroundSync(): ReactElement {
   return (
     <>
       <TransferKeepAwake />
+      {account && <MessageSync />}
       {account?.role === 'student' && <StudentSync />}
     </>
   );

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestMilestone } from '@dev/testing/factories';
 import { createTestAnnouncement, createTestClass } from '@dev/testing/message-factories';
+import { createTestNotification } from '@dev/testing/notification-factories';
 import { renderApp } from '@dev/testing/render-app';
 import { fillField, pressButton, pressButtons } from '@dev/testing/user-actions';
 
@@ -22,6 +23,24 @@ describe('a student', () => {
     await screen.findByRole('tab', { name: 'Modules' });
 
     expect(screen.queryByText(/announcement|question/i)).not.toBeOnTheScreen();
+  });
+
+  it('opens the unread announcement on Home, which marks its notification as read', async () => {
+    const fixture = createTestClass();
+    const { api, course, student: user } = fixture;
+    const announcement = createTestAnnouncement(fixture);
+    const { id } = createTestNotification(api, {
+      user,
+      course,
+      type: 'announcement',
+      subjectId: announcement.id,
+      announcement,
+    });
+    await renderApp({ api, user });
+
+    await pressButton(/We meet in Studio 4A/);
+
+    await waitFor(() => expect(api.database.notifications.getRow(id).readAt).not.toBeNull());
   });
 
   it('reads an announcement offline, and is counted on reconnection', async () => {

@@ -4,6 +4,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { AnnouncementCard } from '@/components/announcements/AnnouncementCard';
 import { markAnnouncementSeen } from '@/queries/announcements/announcements.mutations';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
+import { useMarkSubjectRead } from '@/queries/notifications/read-state';
 import type { Announcement } from '@/services/generated/api';
 
 /** Shows a student the whole text, and records that they have seen it. */
@@ -17,6 +18,7 @@ export function ReceivedAnnouncement({
   const enqueueMutation = useEnqueueMutation();
   const isFocused = useIsFocused();
   const [wasUnread] = useState(seenCount === 0);
+  useMarkSubjectRead(id);
 
   // A refusal resets `seenCount`, which must not send the request again.
   const markSeen = useEffectEvent(() => {

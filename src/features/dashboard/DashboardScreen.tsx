@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UnreadAnnouncement } from '@/components/announcements/UnreadAnnouncement';
 import { QueryState } from '@/components/layout/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
@@ -42,6 +43,7 @@ export function DashboardScreen(): ReactElement {
               ))}
               <IntendedCourse />
               <ContinueCard dashboard={dashboard} />
+              <UnreadAnnouncement />
               <NextMilestoneCard dashboard={dashboard} />
               <RecentSubmissions dashboard={dashboard} />
               <EnrollmentList dashboard={dashboard} />

@@ -8,6 +8,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { joinDetails } from '@/lib/join-details';
 import type { Notification } from '@/services/generated/api';
 import { describeDeadlineChanges, describeMaterialChanges } from './describe-course-changes';
+import { describeAnnouncement, describeQuestion } from './describe-messages';
 import type { NotificationSummary } from './notification-summary';
 
 function getActorName({ actorName }: Notification): string {
@@ -108,6 +109,11 @@ export function describeNotification(
 ): NotificationSummary {
   const { type, courseId } = notification;
   switch (type) {
+    case 'announcement':
+      return requireCourseAccess(notification, describeAnnouncement(notification));
+    case 'question':
+    case 'question_reply':
+      return requireCourseAccess(notification, describeQuestion(notification, isStudent));
     case 'application':
       return describeApplication(notification);
     case 'content_changed':

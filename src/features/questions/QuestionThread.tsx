@@ -5,6 +5,7 @@ import { CommentRow } from '@/components/comments/CommentRow';
 import { CommentThread } from '@/components/comments/CommentThread';
 import { Notice } from '@/components/ui/Notice';
 import { useIsStaff } from '@/hooks/use-role';
+import { useMarkSubjectRead } from '@/queries/notifications/read-state';
 import { buildComment } from '@/queries/submissions/build-comment';
 import type { Question } from '@/services/generated/api';
 import { isQuestionOpen } from '@server/features/questions/questions.rules';
@@ -18,6 +19,7 @@ export function QuestionThread({ question }: { question: Question }): ReactEleme
   const isStaff = useIsStaff();
   const actions = useReplyActions(question);
   const { id, studentId, studentName, body, createdAt, comments } = question;
+  useMarkSubjectRead(id);
   const firstComment = buildComment(
     { id: studentId ?? id, fullName: studentName ?? t('questions.classmate'), role: 'student' },
     { id, body, createdAt },

@@ -1,6 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CourseAnnouncementsRow } from '@/components/announcements/CourseAnnouncementsRow';
 import { InvitationLinks } from '@/components/invitations/InvitationLinks';
 import { getPagingProps } from '@/components/layout/paging-props';
 import { QueryList } from '@/components/layout/QueryList';
@@ -38,6 +39,7 @@ export function Roster({ course }: { course: Course }): ReactElement {
         header={
           <>
             {hasStudents && <RosterStats summary={summary} />}
+            {hasStudents && <CourseAnnouncementsRow courseId={course.id} />}
             <InvitationLinks courseId={course.id} invitations={invitations.data ?? []} />
             {hasStudents && (
               <SearchField

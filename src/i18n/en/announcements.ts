@@ -5,6 +5,7 @@ export const announcements = {
   rowHint: 'Write to the class or to some students',
   unread: 'Unread',
   corrected: 'corrected',
+  correction: 'Correction',
   toReader: 'To you',
   toCourse: 'Whole course',
   toChosen: 'Chosen students',

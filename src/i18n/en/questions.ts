@@ -44,6 +44,11 @@ export const questions = {
   delete: 'Delete question',
   deleteTitle: 'Delete this question?',
   deleteDescription: 'It’s removed for everyone, with its replies. You can’t undo this.',
+  notification: {
+    asked: '{{name}} asked a question',
+    replied: '{{name}} replied',
+    answered: 'Your question was answered',
+  },
   list: {
     filter: 'Questions to show',
     filters: { open: 'Open', answered: 'Answered' },

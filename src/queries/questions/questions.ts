@@ -15,11 +15,10 @@ import { useAccessibleRecords } from '../courses/use-accessible-records';
 export const QUESTIONS_KEY = createQueryKey<Question[]>('questions');
 export const QUESTION_LIST_KEY = createQueryKey<Question[]>(...QUESTIONS_KEY, 'list');
 
-export function getQuestionsOptions({ api, account }: Session): SavedQueryOptions<Question[]> {
+export function getQuestionsOptions({ api }: Session): SavedQueryOptions<Question[]> {
   return {
     queryKey: QUESTION_LIST_KEY,
     queryFn: () => fetchAllPages((query) => api.GET('/questions', { params: { query } })),
-    enabled: account !== null,
   };
 }
 

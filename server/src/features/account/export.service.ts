@@ -6,6 +6,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { requireRecord } from '../../http/api-error.ts';
 import { userColumns } from '../users/users.columns.ts';
 import { readAcceptedInvitations } from './export-invitations.query.ts';
+import { readMessageRecords } from './export-messages.query.ts';
 import { readNotificationRecords } from './export-notifications.query.ts';
 import { readStudyRecords } from './export-study.query.ts';
 import { readSubmissions } from './export-submissions.query.ts';
@@ -31,6 +32,7 @@ async function readAccount(transaction: Transaction, userId: string): Promise<Ac
     records: {
       profile,
       ...(await readStudyRecords(transaction, userId)),
+      ...(await readMessageRecords(transaction, userId)),
       ...(await readNotificationRecords(transaction, userId)),
       invitations: await readAcceptedInvitations(transaction, profile.email),
       projects: work.records,

@@ -6,6 +6,7 @@ import {
   createTestEnrollment,
 } from '../../../test/support/course-factories.ts';
 import { createClassFixture, listItems } from '../../../test/support/message-factories.ts';
+import { runJobsAfter } from '../../../test/support/notification-fixtures.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { createTestStudent } from '../../../test/support/user-factories.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
@@ -33,6 +34,22 @@ describe('an announcement to a course', () => {
 
     expect(await listItems(classmate, '/notifications')).toMatchObject([
       { type: 'announcement', actorName: 'Ines Duarte', announcement: { body: 'Studio 4A.' } },
+    ]);
+  });
+
+  it('is mailed as text to the students who are still enrolled', async () => {
+    const { classmate, sendAnnouncement, withdrawStudent } = await createFixture();
+    await sendAnnouncement({ body: 'Bring <b>calico</b>.' });
+    await withdrawStudent();
+
+    await runJobsAfter(server);
+
+    expect(server.sentMail).toMatchObject([
+      {
+        to: classmate.email,
+        subject: 'Pattern Cutting: A message from Ines Duarte',
+        html: expect.stringContaining('Bring &lt;b&gt;calico&lt;/b&gt;.'),
+      },
     ]);
   });
 

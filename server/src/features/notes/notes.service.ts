@@ -3,7 +3,6 @@ import { createRecordOnce } from '../../db/create-record-once.ts';
 import { definePreparedQuery, type Transaction } from '../../db/database.ts';
 import { assertBelowRecordLimit } from '../../db/record-limit.ts';
 import { getOnlyRow } from '../../db/rows.ts';
-import { materials, modules } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import { notes } from '../../db/schema/study.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -14,6 +13,7 @@ import { resolveEditTime } from '../../http/edit-time.ts';
 import { buildPage, parseCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { assertCourseAccess, buildAccessCondition } from '../course-access/course-access.ts';
+import { lockCourseMaterial } from '../materials/lock-course-material.ts';
 import { MAX_NOTE_COUNT } from './notes.rules.ts';
 import {
   noteSortKeySchema,
@@ -70,21 +70,6 @@ export async function listNotes(
   const [cursorId] = parseCursor(cursor, noteSortKeySchema) ?? [];
   const rows = await getNoteListQuery(database).execute({ ownerId, cursorId, rowLimit: limit + 1 });
   return buildPage(rows, limit, (note) => [note.id]);
-}
-
-/** Takes a share lock, which blocks an update or delete of the material until the commit. */
-async function lockCourseMaterial(
-  transaction: Transaction,
-  courseId: string,
-  materialId: string,
-): Promise<Pick<Note, 'materialId' | 'materialTitle'> | undefined> {
-  const [material] = await transaction
-    .select({ materialId: materials.id, materialTitle: materials.title })
-    .from(materials)
-    .innerJoin(modules, eq(modules.id, materials.moduleId))
-    .where(and(eq(materials.id, materialId), eq(modules.courseId, courseId)))
-    .for('share', { of: materials });
-  return material;
 }
 
 export async function createNote(

@@ -15,7 +15,11 @@ import { createComment, type CommentThread } from '../comments/comments.service.
 import { assertCourseAccess } from '../course-access/course-access.ts';
 import { lockCourseMaterial } from '../materials/lock-course-material.ts';
 import { selectTutorIds } from '../notifications/recipients.ts';
-import { deleteNotifications, recordNotification } from '../notifications/record-notification.ts';
+import {
+  deleteNotifications,
+  recordNotification,
+  resolveNotifications,
+} from '../notifications/record-notification.ts';
 import { getQuestion, selectQuestions } from './questions.query.ts';
 import { QUESTION_LIMITS } from './questions.rules.ts';
 import type {
@@ -94,12 +98,15 @@ export function createReply(
     id,
     async lockThread(transaction) {
       const { courseId, studentId } = await lockQuestion(transaction, user, id);
+      const now = dependencies.clock.now();
+      if (user.role === 'staff')
+        await resolveNotifications(transaction, { type: 'question', subjectId: id }, now);
       await recordNotification(transaction, {
         type: 'question_reply',
         subjectId: id,
         courseId,
         actorId: user.id,
-        createdAt: dependencies.clock.now(),
+        createdAt: now,
         recipientIds: user.role === 'staff' && studentId ? [studentId] : selectTutorIds(courseId),
       });
     },

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { createQuestionFixture, listItems } from '../../../test/support/message-factories.ts';
+import { runJobsAfter } from '../../../test/support/notification-fixtures.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { createTestStaff } from '../../../test/support/user-factories.ts';
 import { courseTutors } from '../../db/schema/course-tutors.ts';
@@ -55,6 +56,20 @@ it('notifies the tutor of a question and the student of a reply', async () => {
   expect(await listItems(staff, '/notifications')).toMatchObject([{ type: 'question', question }]);
   expect(await listItems(student, '/notifications')).toMatchObject([
     { type: 'question_reply', question },
+  ]);
+});
+
+it('mails the student about an unread reply', async () => {
+  const { staff, student, sendReply } = await createQuestionFixture(server);
+  await sendReply(staff, 'Give it two.');
+
+  await runJobsAfter(server);
+
+  expect(server.sentMail).toMatchObject([
+    {
+      to: student.email,
+      subject: 'Pattern Cutting: Ines Duarte replied about Taking measurements',
+    },
   ]);
 });
 
