@@ -84,7 +84,7 @@ it('grades and returns 25 submissions in at most 55 taps', async () => {
   for (const position of range(1, 26)) {
     await screen.findByText(`${position} of 25 · not returned`);
     await tapText('B');
-    await tapText(position < 25 ? 'Next student' : 'Done');
+    await tapText(position < 25 ? /^Next/ : 'Done');
   }
   await tapText('Return 25');
   await tapText('Return to 25 students');

@@ -39,6 +39,7 @@ export function ReviewBar({ submission, hasNext, onContinue }: ReviewBarProps): 
       )}
       <Button
         label={t(hasNext ? nextLabelKey : 'common.done')}
+        accessibilityLabel={hasNext ? t('review.nextStudent') : undefined}
         onPress={onContinue}
         className="flex-1"
       />
