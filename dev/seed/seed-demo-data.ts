@@ -7,10 +7,11 @@ import { PATTERN_CUTTING } from './courses/pattern-cutting';
 import { RESIDENTIAL } from './courses/residential';
 import { SPACE_PLANNING } from './courses/space-planning';
 import { TEXTILES } from './courses/textiles';
-import { DEMO_PASSWORD, STAFF_LOGIN } from './logins';
+import { DEMO_PASSWORD, STAFF_LOGIN, STUDENT_LOGIN } from './logins';
 import { seedCourse } from './seed-course';
 import { seedEnrollment } from './seed-enrollment';
 import { seedMessages } from './seed-messages';
+import { backdateNotifications, seedNotifications } from './seed-notifications';
 import { seedPeople } from './seed-people';
 import { seedPortfolio } from './seed-portfolio';
 import { createArtworkUploader, seedProjects } from './seed-projects';
@@ -54,5 +55,7 @@ export async function seedDemoData(apiUrl: string, databaseUrl: string): Promise
     }),
   );
   await seedMessages(staff, students, courses);
+  await seedNotifications({ staff, student: await signInUser(apiUrl, STUDENT_LOGIN), courses });
   await backdateSubmissions(databaseUrl);
+  await backdateNotifications(databaseUrl);
 }

@@ -47,7 +47,7 @@ it('opens the only changed material from its entry', async () => {
 it('says in the player that a download is outdated, and keeps the mark', async () => {
   const app = await renderModuleWithMaterials([VIDEO]);
   await pressButton(/^Download Cowl neck/);
-  await screen.findAllByText(/on this phone/i);
+  await screen.findAllByText(/Downloaded|on this phone/);
   app.api.delayResponses('GET /files/{key}');
   await replaceVideo(app);
 
