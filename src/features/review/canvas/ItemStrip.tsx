@@ -1,9 +1,10 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { getWorkLabel } from '@/components/projects/displayed-work';
 import { WorkImage } from '@/components/projects/WorkImage';
 import { mergeClasses } from '@/lib/class-names';
+import { useSavedFile } from '@/queries/files/files';
 import type { SubmissionItem } from '@/services/generated/api';
 import type { ReviewState } from '../use-review-state';
 
@@ -19,6 +20,9 @@ interface ItemStripProps {
 export function ItemStrip({ items, state, isVertical }: ItemStripProps): ReactElement {
   const { t } = useTranslation();
   const { itemIndex, showItem, draft } = state;
+  // On a slow connection, 20 thumbnails would delay the item that opens first.
+  const [fileKey] = useState(state.item.fileKey);
+  const { isPending } = useSavedFile({ fileKey, variant: 'original' });
   const scrollViewRef = useRef<ScrollView>(null);
 
   useEffect(() => {
@@ -53,8 +57,8 @@ export function ItemStrip({ items, state, isVertical }: ItemStripProps): ReactEl
               index !== itemIndex && draft.isOpen && 'opacity-40',
             )}
           >
-            <View className="flex-1 overflow-hidden rounded-[12px] border-2 border-card">
-              <WorkImage item={item} />
+            <View className="flex-1 overflow-hidden rounded-[12px] border-2 border-card bg-muted">
+              {!isPending && <WorkImage item={item} />}
             </View>
           </Pressable>
         ))}
