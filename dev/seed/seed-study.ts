@@ -1,6 +1,7 @@
 import { createNoteAnchor } from '@/domain/note-anchor';
 import { readData } from '@/services/api-client';
 import type { CourseDetail } from '@/services/generated/api';
+import type { HighlightRectangle } from '@server/features/notes/notes.rules';
 import type { ApiUser } from '../api-user';
 import { DRAPING } from './courses/draping';
 
@@ -8,7 +9,8 @@ interface StudySeed {
   materialTitle: string;
   position: number;
   isFinished?: boolean;
-  notes?: { position: number; body: string }[];
+  notes?: { position: number; body: string; quotation?: string; rectangles?: HighlightRectangle[] }[];
+  checkedItemKeys?: string[];
 }
 
 const HOUR_MS = 3_600_000;
@@ -24,12 +26,17 @@ const STUDIED_MATERIALS: StudySeed[] = [
   },
   { materialTitle: 'Reading a woven cloth', position: 1, isFinished: true },
   { materialTitle: 'Draping the bodice', position: 1, isFinished: true },
-  { materialTitle: 'Why bias garments grow', position: 1, isFinished: true },
+  {
+    materialTitle: 'Why bias garments grow', position: 1, isFinished: true,
+    notes: [{ position: 0.96, quotation: 'Afterwards, store the garment flat. On a hanger it will go on growing.', body: '' }],
+    checkedItemKeys: ['cut the side seams with a 3 cm allowance', 'tack them by hand, and leave the thread ends loose'],
+  },
   {
     materialTitle: 'Bias cutting handbook',
     position: 3,
     notes: [
       { position: 3, body: 'Chalk the bias line before lifting the cloth.' },
+      { position: 4, quotation: 'Leave the toile on the form overnight, then level the hem from the floor.', rectangles: [{ pageNumber: 4, left: 66, bottom: 181.5, right: 372.5, top: 193.2 }], body: '' },
       { position: 5, body: 'Ask in class how wide the seams should be for silk crêpe.' },
     ],
   },
@@ -43,7 +50,7 @@ const STUDIED_MATERIALS: StudySeed[] = [
   },
 ];
 
-/** Gives a student of the draping course positions and notes in it. */
+/** Gives a student of the draping course positions, notes and checked items in it. */
 export async function seedStudy({ api }: ApiUser, courses: CourseDetail[]): Promise<void> {
   const course = courses.find(({ title }) => title === DRAPING.title);
   if (!course) throw new Error(`courses has no course with title "${DRAPING.title}"`);
@@ -51,7 +58,8 @@ export async function seedStudy({ api }: ApiUser, courses: CourseDetail[]): Prom
   const { modules } = await readData(api.GET('/courses/{id}/content', { params }));
   const materials = modules.flatMap((module) => module.materials);
 
-  for (const [index, { materialTitle, notes = [], ...view }] of STUDIED_MATERIALS.entries()) {
+  for (const [index, seed] of STUDIED_MATERIALS.entries()) {
+    const { materialTitle, notes = [], checkedItemKeys = [], ...view } = seed;
     const material = materials.find(({ title }) => title === materialTitle);
     if (!material) throw new Error(`course has no material with title "${materialTitle}"`);
     const viewedAt = new Date(Date.now() - (STUDIED_MATERIALS.length - index) * HOUR_MS);
@@ -59,12 +67,17 @@ export async function seedStudy({ api }: ApiUser, courses: CourseDetail[]): Prom
       params: { path: { id: material.id } },
       body: { ...view, viewedAt: viewedAt.toISOString() },
     });
-    for (const { position, body } of notes) {
+    for (const { position, rectangles, ...texts } of notes) {
+      const { fileKey } = material;
+      const highlight = fileKey && rectangles ? { fileKey, rectangles } : null;
       const anchor = createNoteAnchor(material.type, position);
       await api.POST('/courses/{id}/notes', {
         params,
-        body: { materialId: material.id, materialTitle, ...anchor, body },
+        body: { materialId: material.id, materialTitle, ...anchor, ...texts, highlight },
       });
+    }
+    for (const itemKey of checkedItemKeys) {
+      await api.PUT('/materials/{id}/checkbox-state', { params: { path: { id: material.id } }, body: { itemKey, isChecked: true } });
     }
   }
 }

@@ -1,12 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+/** Waits for the open PDF, and sends `event` as its viewer page. */
+export async function sendPdfEvent(event) {
+  await screen.findByText(/^Text of page/);
+  await act(async () => fireEvent(screen.getByTestId('pdf-host'), 'event', event));
+}
+
 /** Reports each of `pageNumbers` in turn as the open PDF's current page. */
 export async function sendPageChanges(...pageNumbers) {
-  await screen.findByText(/^Text of page/);
-  for (const pageNumber of pageNumbers) {
-    const event = { type: 'pageChanged', pageNumber };
-    await act(async () => fireEvent(screen.getByTestId('pdf-host'), 'event', event));
-  }
+  for (const pageNumber of pageNumbers) await sendPdfEvent({ type: 'pageChanged', pageNumber });
 }
 
 /** Loads the open video with a duration of 300 seconds, and reports `seconds` as its time. */

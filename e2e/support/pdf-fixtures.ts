@@ -7,12 +7,18 @@ import { createEnrolledModule } from './course-factories';
 const PDFDocument = createRequire(path.join(SERVER_DIRECTORY, 'package.json'))('pdfkit');
 const PDF_TITLE = 'Bias cutting handbook';
 
-/** Each of `pages` is `{ text?, link?, size? }`, and has an sRGB (194, 96, 60) square at its center. */
+/**
+ * Each of `pages` has an sRGB (194, 96, 60) square at its center. Its `text` links to the URL
+ * `link`, or to the page whose `destination` equals `goTo`.
+ */
 export function createPdf(pages) {
   const document = new PDFDocument({ autoFirstPage: false });
-  for (const { text, link, size = 'A4' } of pages) {
-    const { width, height } = document.addPage({ size }).page;
-    if (text) document.fontSize(24).text(text, { link });
+  for (const { text, link, goTo, destination, bookmark, rotation = 0, size = 'A4' } of pages) {
+    const { width, height, dictionary } = document.addPage({ size }).page;
+    dictionary.data.Rotate = rotation;
+    if (text) document.fontSize(24).text(text, { link, goTo });
+    if (destination) document.addNamedDestination(destination);
+    if (bookmark) document.outline.addItem(bookmark);
     document.rect(width / 2 - 50, height / 2 - 50, 100, 100).fill([194, 96, 60]);
   }
   document.end();

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { clamp } from 'es-toolkit/math/clamp';
-import type { PdfCommand, PdfEvent, PdfFailureReason, PdfOutline } from '@/device/pdf-protocol';
+import type { PdfCommand, PdfEvent, PdfFailureReason } from '@/device/pdf-protocol';
 
 const FAKE_PDF_PREFIX = '%FAKE-PDF ';
 const DEFAULT_DOCUMENT = {
@@ -9,7 +9,7 @@ const DEFAULT_DOCUMENT = {
 };
 
 type FakePdf =
-  ({ pageTexts: string[] } & Partial<PdfOutline>) | { failureReason: PdfFailureReason };
+  { pageTexts: string[] } | { failureReason: PdfFailureReason };
 
 /** The bytes of a file that the fake page opens as `document`. Any other file has 12 pages. */
 export function createFakePdf(document: FakePdf): Uint8Array {
@@ -42,11 +42,9 @@ export function createFakeViewerPage(): FakeViewerPage {
   function openDocument(document: FakePdf, startPageNumber: number): PdfEvent[] {
     if ('failureReason' in document) return [{ type: 'failed', reason: document.failureReason }];
     pageTexts = document.pageTexts;
-    const { sections = [], pageLabels = [] } = document;
     return [
       goToPage(startPageNumber),
       { type: 'opened', pageCount: pageTexts.length },
-      { type: 'outlineLoaded', outline: { sections, pageLabels } },
     ];
   }
 

@@ -6,12 +6,12 @@ import { getNotePosition } from '@/domain/note-anchor';
 import { formatDate } from '@/lib/dates';
 import type { Note } from '@/services/generated/api';
 import { useFontScale } from '@/theme/font-scaling';
+import { Quotation } from '../questions/Quotation';
 import { SyncMark } from '../sync/SyncMark';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { NoteAnchorBadge } from './NoteAnchorBadge';
-import { Quotation } from './Quotation';
 
 /** With less space beside the badge, the caption moves below it. */
 const MIN_CAPTION_WIDTH = 112;

@@ -10,10 +10,10 @@ import { DraftNotice } from '../forms/DraftNotice';
 import { createFieldRules } from '../forms/field-errors';
 import { FormTextField } from '../forms/FormTextField';
 import { useFormSubmit } from '../forms/use-form-submit';
+import { Quotation } from '../questions/Quotation';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { NoteAnchorBadge } from './NoteAnchorBadge';
-import { Quotation } from './Quotation';
 
 export interface NoteValues {
   body: string;

@@ -5,12 +5,12 @@ import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import { useNotes } from '@/queries/notes/notes';
 import { updateNote } from '@/queries/notes/notes.mutations';
 import type { Note } from '@/services/generated/api';
+import { Quotation } from '../questions/Quotation';
 import { ActionSheet } from '../ui/ActionSheet';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { NoteForm, type NoteValues } from './NoteForm';
-import { Quotation } from './Quotation';
 import { getNoteDraftId, useDeleteNote } from './use-delete-note';
 import { useNoteActions } from './use-note-actions';
 

@@ -47,6 +47,7 @@ interface PdfReaderProps extends PdfDocumentOptions {
   notice?: ReactNode;
   /** Icon buttons at the end of the page scrubber. */
   barControls?: ReactNode;
+  menuActions?: SheetAction[];
   /** Leaves the PDF. It is in the menu, and on the last page. */
   exitAction?: SheetAction;
   /** Replaces the bottom controls while text is selected. */
@@ -61,6 +62,7 @@ export function PdfReader({
   startQuery,
   notice,
   barControls,
+  menuActions = [],
   exitAction,
   renderSelectionBar,
   ...documentOptions
@@ -190,6 +192,7 @@ export function PdfReader({
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
         actions={[
+          ...menuActions,
           { label: t('pdf.openInAnotherApp'), icon: Share2, onPress: shareAction.run },
           ...(exitAction ? [exitAction] : []),
         ]}

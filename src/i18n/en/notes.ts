@@ -23,6 +23,7 @@ export const notes = {
   discardDraft: 'Discard',
   unsavedDraft: 'Your note on “{{title}}” isn’t saved yet.',
   openDraft: 'Finish it',
+  showMore: 'Show more notes',
   share: 'Share as text',
   shareHeading: '{{title}}: my notes',
   moduleHeading: 'Module {{number}} · {{title}}',

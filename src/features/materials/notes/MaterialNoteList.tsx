@@ -10,9 +10,13 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
 import { getNotePosition } from '@/domain/note-anchor';
 import type { Material } from '@/services/generated/api';
 import { useMaterialNotes } from './use-material-notes';
+
+/** The list is not virtualised, and a long PDF can have hundreds of highlights. */
+const PAGE_SIZE = 40;
 
 interface MaterialNoteListProps {
   material: Material;
@@ -28,6 +32,7 @@ export function MaterialNoteList({
   const { t } = useTranslation();
   const { data: notes, error, refetch } = useMaterialNotes(material.id);
   const [menuState, setMenuState] = useState<NoteMenuState>(null);
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const isEditing = menuState?.step === 'edit';
 
   useEffect(() => {
@@ -52,7 +57,7 @@ export function MaterialNoteList({
           </ListRow>
         </ListGroup>
       )}
-      {notes.map((note) => {
+      {notes.slice(0, visibleCount).map((note) => {
         const position = getNotePosition(note);
         return (
           <NoteCard
@@ -63,6 +68,7 @@ export function MaterialNoteList({
           />
         );
       })}
+      {notes.length > visibleCount && (<TextButton label={t('notes.showMore')} onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />)}
       <NoteMenu state={menuState} onChange={setMenuState} />
     </View>
   );

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import Copy from 'lucide-react-native/icons/copy';
 import Highlighter from 'lucide-react-native/icons/highlighter';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,10 +16,10 @@ import { NOTE_LIMITS } from '@server/features/notes/notes.rules';
 import { countCharacters } from '@server/http/validation.rules';
 import type { NoteTarget } from '../material-view';
 
-const ICONS = { highlight: Highlighter, note: NotebookPen, copy: Copy };
+const ICONS = { highlight: Highlighter, note: NotebookPen, ask: MessageCircle, copy: Copy };
 
 export type PassageActionName = keyof typeof ICONS;
-type PassageForm = { name: 'note'; passage: Passage } | null;
+type PassageForm = { name: 'note' | 'ask'; passage: Passage } | null;
 
 export interface PassageActions {
   createAction(name: PassageActionName, passage: Passage): SheetAction;

@@ -1,11 +1,13 @@
 import LogOut from 'lucide-react-native/icons/log-out';
-import { useEffect, type ReactElement } from 'react';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { MaterialDownloadProgress } from '@/components/downloads/MaterialDownloadProgress';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { PdfReader } from '@/components/pdf/PdfReader';
+import { QuestionsSheet } from '@/components/questions/QuestionsSheet';
 import { useMaterialFile } from '@/queries/downloads/downloads';
 import { NextBar } from '../components/NextBar';
 import { findNextMaterial, type MaterialViewProps } from '../material-view';
@@ -34,6 +36,7 @@ export function PdfMaterial({
   const highlightProps = usePdfHighlights(material.id, fileKey, (note) =>
     passageActions.setNoteMenu({ note, step: 'actions' }),
   );
+  const [isQuestionListOpen, setIsQuestionListOpen] = useState(false);
   const nextMaterial = findNextMaterial(module, material);
   useEffect(startDownload, [startDownload]);
 
@@ -63,6 +66,7 @@ export function PdfMaterial({
         {...highlightProps}
         notice={file.isOutdated && <OutdatedCopyNotice file={file} />}
         barControls={noteTarget && <NotesButton target={noteTarget} />}
+        menuActions={[{ label: t('questions.title'), icon: MessageCircle, onPress: () => setIsQuestionListOpen(true) }]}
         exitAction={{
           label: nextMaterial
             ? t('pdf.nextMaterial', { title: nextMaterial.title })
@@ -81,6 +85,7 @@ export function PdfMaterial({
           )
         }
       />
+      <QuestionsSheet source={{ courseId: module.courseId, material }} getPosition={() => noteTarget?.positionStore.getState().position ?? 1} isOpen={isQuestionListOpen} onClose={() => setIsQuestionListOpen(false)} />
       {noteTarget && <PassageSheets target={noteTarget} actions={passageActions} />}
     </>
   );

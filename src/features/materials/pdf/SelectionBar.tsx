@@ -46,7 +46,7 @@ export function SelectionBar({
 
   return (
     <BottomBar className="flex-row flex-wrap gap-2 px-4">
-      {(['highlight', 'note'] as const).map((name) => {
+      {(['highlight', 'note', 'ask'] as const).map((name) => {
         const { icon, ...buttonProps } = getButtonProps(name);
         const isPrimary = name === 'highlight';
         return (

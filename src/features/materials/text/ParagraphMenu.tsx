@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNoteActions } from '@/components/notes/use-note-actions';
-import { Quotation } from '@/components/notes/Quotation';
+import { Quotation } from '@/components/questions/Quotation';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import type { Passage } from '@/domain/note-passage';
 import type { Note } from '@/services/generated/api';
@@ -24,7 +24,7 @@ export function ParagraphMenu({
 }: ParagraphMenuProps): ReactElement {
   const { t } = useTranslation();
   const noteActions = useNoteActions(note, actions.setNoteMenu);
-  const names: PassageActionName[] = note ? ['copy'] : ['highlight', 'note', 'copy'];
+  const names: PassageActionName[] = note ? ['ask', 'copy'] : ['highlight', 'note', 'ask', 'copy'];
   const passageActions = passage ? names.map((name) => actions.createAction(name, passage)) : [];
   return (
     <ActionSheet
