@@ -21,3 +21,9 @@ it('returns one box for each horizontal line', () => {
 it('returns one box for each vertical line', () => {
   expect(mergeLineBoxes(WORDS.map(transposeBox))).toEqual(LINES.map(transposeBox));
 });
+
+it('does not join two columns', () => {
+  const cells = [WORDS[0], { left: 200, top: 0, right: 240, bottom: 10 }];
+
+  expect(mergeLineBoxes(cells)).toEqual(cells);
+});

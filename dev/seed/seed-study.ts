@@ -9,7 +9,12 @@ interface StudySeed {
   materialTitle: string;
   position: number;
   isFinished?: boolean;
-  notes?: { position: number; body: string; quotation?: string; rectangles?: HighlightRectangle[] }[];
+  notes?: {
+    position: number;
+    body: string;
+    quotation?: string;
+    rectangles?: HighlightRectangle[];
+  }[];
   checkedItemKeys?: string[];
 }
 
@@ -27,16 +32,32 @@ const STUDIED_MATERIALS: StudySeed[] = [
   { materialTitle: 'Reading a woven cloth', position: 1, isFinished: true },
   { materialTitle: 'Draping the bodice', position: 1, isFinished: true },
   {
-    materialTitle: 'Why bias garments grow', position: 1, isFinished: true,
-    notes: [{ position: 0.96, quotation: 'Afterwards, store the garment flat. On a hanger it will go on growing.', body: '' }],
-    checkedItemKeys: ['cut the side seams with a 3 cm allowance', 'tack them by hand, and leave the thread ends loose'],
+    materialTitle: 'Why bias garments grow',
+    position: 1,
+    isFinished: true,
+    notes: [
+      {
+        position: 0.96,
+        quotation: 'Afterwards, store the garment flat. On a hanger it will go on growing.',
+        body: '',
+      },
+    ],
+    checkedItemKeys: [
+      'cut the side seams with a 3 cm allowance',
+      'tack them by hand, and leave the thread ends loose',
+    ],
   },
   {
     materialTitle: 'Bias cutting handbook',
     position: 3,
     notes: [
       { position: 3, body: 'Chalk the bias line before lifting the cloth.' },
-      { position: 4, quotation: 'Leave the toile on the form overnight, then level the hem from the floor.', rectangles: [{ pageNumber: 4, left: 66, bottom: 181.5, right: 372.5, top: 193.2 }], body: '' },
+      {
+        position: 4,
+        quotation: 'Leave the toile on the form overnight, then level the hem from the floor.',
+        rectangles: [{ pageNumber: 4, left: 66, bottom: 181.5, right: 372.5, top: 193.2 }],
+        body: '',
+      },
       { position: 5, body: 'Ask in class how wide the seams should be for silk crêpe.' },
     ],
   },
@@ -77,7 +98,10 @@ export async function seedStudy({ api }: ApiUser, courses: CourseDetail[]): Prom
       });
     }
     for (const itemKey of checkedItemKeys) {
-      await api.PUT('/materials/{id}/checkbox-state', { params: { path: { id: material.id } }, body: { itemKey, isChecked: true } });
+      await api.PUT('/materials/{id}/checkbox-state', {
+        params: { path: { id: material.id } },
+        body: { itemKey, isChecked: true },
+      });
     }
   }
 }

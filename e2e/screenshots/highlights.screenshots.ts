@@ -62,7 +62,10 @@ test('lesson highlights and checklist', async ({ page }) => {
   await fillField(page, 'Your note', 'Test a strip first.');
   await pressButton(page, 'Discard');
 
-  await page.getByText(/^On the bias no thread/).first().hover();
+  await page
+    .getByText(/^On the bias no thread/)
+    .first()
+    .hover();
   await expect(async () => {
     await page.mouse.wheel(0, 2000);
     await expect(page.getByText(/^Afterwards, store/)).toBeInViewport({ timeout: 500 });

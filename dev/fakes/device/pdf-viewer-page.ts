@@ -8,8 +8,7 @@ const DEFAULT_DOCUMENT = {
   pageTexts: Array.from({ length: 12 }, (_, index) => `Text of page ${index + 1}`),
 };
 
-type FakePdf =
-  { pageTexts: string[] } | { failureReason: PdfFailureReason };
+type FakePdf = { pageTexts: string[] } | { failureReason: PdfFailureReason };
 
 /** The bytes of a file that the fake page opens as `document`. Any other file has 12 pages. */
 export function createFakePdf(document: FakePdf): Uint8Array {
@@ -42,10 +41,7 @@ export function createFakeViewerPage(): FakeViewerPage {
   function openDocument(document: FakePdf, startPageNumber: number): PdfEvent[] {
     if ('failureReason' in document) return [{ type: 'failed', reason: document.failureReason }];
     pageTexts = document.pageTexts;
-    return [
-      goToPage(startPageNumber),
-      { type: 'opened', pageCount: pageTexts.length },
-    ];
+    return [goToPage(startPageNumber), { type: 'opened', pageCount: pageTexts.length }];
   }
 
   /** `offset` counts from the first match on or after the current page. */

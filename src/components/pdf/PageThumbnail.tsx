@@ -43,7 +43,7 @@ export function PageThumbnail({
         {/* A recycled cell still holds the thumbnail of its previous page. */}
         {thumbnail?.pageNumber === pageNumber && (
           <Image
-            alt=""
+            accessibilityLabel=""
             source={{ uri: thumbnail.uri }}
             cachePolicy="none"
             contentFit="contain"

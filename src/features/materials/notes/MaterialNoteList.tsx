@@ -68,7 +68,12 @@ export function MaterialNoteList({
           />
         );
       })}
-      {notes.length > visibleCount && (<TextButton label={t('notes.showMore')} onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />)}
+      {notes.length > visibleCount && (
+        <TextButton
+          label={t('notes.showMore')}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
       <NoteMenu state={menuState} onChange={setMenuState} />
     </View>
   );

@@ -18,7 +18,10 @@ export function PassageSheets({ target, actions }: PassageSheetsProps): ReactEle
         target={form?.name === 'note' ? { ...target, passage: form.passage } : null}
         onClose={closeForm}
       />
-      <AskSheet target={form?.name === 'ask' ? { ...target, ...form.passage } : null} onClose={closeForm} />
+      <AskSheet
+        target={form?.name === 'ask' ? { ...target, ...form.passage } : null}
+        onClose={closeForm}
+      />
       <NoteMenu state={noteMenu} onChange={setNoteMenu} />
     </>
   );

@@ -66,7 +66,13 @@ export function PdfMaterial({
         {...highlightProps}
         notice={file.isOutdated && <OutdatedCopyNotice file={file} />}
         barControls={noteTarget && <NotesButton target={noteTarget} />}
-        menuActions={[{ label: t('questions.title'), icon: MessageCircle, onPress: () => setIsQuestionListOpen(true) }]}
+        menuActions={[
+          {
+            label: t('questions.title'),
+            icon: MessageCircle,
+            onPress: () => setIsQuestionListOpen(true),
+          },
+        ]}
         exitAction={{
           label: nextMaterial
             ? t('pdf.nextMaterial', { title: nextMaterial.title })
@@ -85,7 +91,12 @@ export function PdfMaterial({
           )
         }
       />
-      <QuestionsSheet source={{ courseId: module.courseId, material }} getPosition={() => noteTarget?.positionStore.getState().position ?? 1} isOpen={isQuestionListOpen} onClose={() => setIsQuestionListOpen(false)} />
+      <QuestionsSheet
+        source={{ courseId: module.courseId, material }}
+        getPosition={() => noteTarget?.positionStore.getState().position ?? 1}
+        isOpen={isQuestionListOpen}
+        onClose={() => setIsQuestionListOpen(false)}
+      />
       {noteTarget && <PassageSheets target={noteTarget} actions={passageActions} />}
     </>
   );

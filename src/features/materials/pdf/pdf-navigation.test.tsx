@@ -19,10 +19,16 @@ const JUMPS = {
   },
 };
 
+async function goToPageLabel(label) {
+  await pressButton('Go to page');
+  await fillField('Page number', label);
+  await pressButton('Go');
+}
+
 async function renderSecondPage() {
   const app = await renderMaterial({ type: 'pdf' });
   await sendPdfEvent({ type: 'outlineLoaded', outline: OUTLINE });
-  await sendPageChanges(2);
+  await goToPageLabel('ii');
   await waitFor(() => expect(listSentPositions(app.api)).toEqual([2]));
   return app;
 }
@@ -52,7 +58,7 @@ it('offers no return once the student has read on', async () => {
 
   await sendPageChanges(7, 8, 9, 10);
 
-  expect(screen.queryByText('Back to page ii')).toBeNull();
+  expect(screen.queryByText(/^Back to page/)).toBeNull();
 });
 
 it('shows the current section in the header', async () => {
@@ -66,9 +72,7 @@ it('shows the current section in the header', async () => {
 it('goes to a page by its label', async () => {
   await renderSecondPage();
 
-  await pressButton('Go to page');
-  await fillField('Page number', '3');
-  await pressButton('Go');
+  await goToPageLabel('3');
 
   expect(await screen.findByText('Text of page 5')).toBeOnTheScreen();
 });

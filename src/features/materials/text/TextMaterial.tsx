@@ -15,6 +15,7 @@ import type { Block } from '@/components/markdown/markdown-blocks';
 import { parseLesson } from '@/components/markdown/parse-lesson';
 import { findBlockIndex } from '@/components/markdown/parse-markdown';
 import { NewNoteSheet } from '@/components/notes/NewNoteSheet';
+import { QuestionsButton } from '@/components/questions/QuestionsButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { estimateReadingMinutes } from '@/domain/reading-time';
@@ -92,6 +93,13 @@ export function TextMaterial({
     onPositionChange(scrollPercent === 100 ? 1 : (topBlock?.position ?? 0));
   }
 
+  const questionsButton = (
+    <QuestionsButton
+      source={{ courseId: module.courseId, material }}
+      getPosition={() => noteTarget?.positionStore.getState().position ?? 0}
+    />
+  );
+
   return (
     <Screen>
       <MaterialHeader
@@ -99,7 +107,7 @@ export function TextMaterial({
         material={material}
         actions={
           <>
-            {noteTarget && <NotesButton target={noteTarget} />}
+            {noteTarget ? <NotesButton target={noteTarget} /> : questionsButton}
             <TextSizeButton />
           </>
         }
@@ -133,7 +141,14 @@ export function TextMaterial({
         }
       />
       <NextBar module={module} material={material} onNext={onNext}>
-        {noteTarget && <AddNoteButton target={noteTarget} onPress={() => setIsWritingNote(true)} />}
+        {noteTarget && (
+          <View className="flex-row items-center gap-3">
+            {questionsButton}
+            <View className="shrink grow">
+              <AddNoteButton target={noteTarget} onPress={() => setIsWritingNote(true)} />
+            </View>
+          </View>
+        )}
       </NextBar>
       <NewNoteSheet
         target={isWritingNote ? noteTarget : null}
