@@ -123,6 +123,12 @@ export async function backdateNotifications(databaseUrl: string): Promise<void> 
   await executeStatement(
     databaseUrl,
     `update notifications set created_at = least(created_at, case type
+       when 'announcement' then (select created_at from announcements where id = subject_id)
+       when 'question' then (select created_at from questions where id = subject_id)
+       when 'question_reply'
+         then (select max(comments.created_at) from comments where question_id = subject_id)
+       when 'application' then read_at - interval '21 days'
+       when 'enrollment_rejected' then created_at - interval '2 days'
        when 'submission' then (select received_at from submissions where id = subject_id)
        when 'feedback' then (select returned_at from submissions where id = subject_id)
        when 'submission_reply'

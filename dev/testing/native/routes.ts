@@ -35,6 +35,7 @@ function listStudentRoutes({ courseId, moduleId, materials, project, submission 
     ['NewSubmission', { courseId, milestoneId: submission.milestoneId }],
     ['Feedback', { submissionId: submission.id }],
     ['Grades'],
+    ['Notifications'],
     ['Search'],
     ['NewProject', {}],
     ['Project', { projectId }],

@@ -25,7 +25,7 @@ it('sends the unread notifications in one mail after five minutes', async () => 
   await runJobsAfter(server, 2 * MINUTE_MS);
 
   expect(server.sentMail).toMatchObject([
-    { to: { address: student.email }, subject: 'Your grade for Swatch book is in, and 1 more' },
+    { to: { address: student.email }, subject: 'New grade for Swatch book, and 1 more' },
   ]);
   expect(server.sentMail[0].text).toContain(
     'First toile is now due on Sunday 21 March 2027 at 17:00 (Asia/Kolkata). It was Sunday 14 March',
@@ -43,9 +43,7 @@ it('waits five minutes for a notification that follows a read one', async () => 
   expect(server.sentMail).toEqual([]);
 
   await runJobsAfter(server, 3 * MINUTE_MS);
-  expect(server.sentMail).toMatchObject([
-    { subject: 'Pattern Cutting: Your grade for Toile is in' },
-  ]);
+  expect(server.sentMail).toMatchObject([{ subject: 'Pattern Cutting: New grade for Toile' }]);
 });
 
 it('mails a notification only once', async () => {

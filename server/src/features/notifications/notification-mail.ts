@@ -37,7 +37,7 @@ const ENTRY_BUILDERS: Partial<Record<NotificationType, EntryBuilder>> = {
   grade_corrected: ({ academicRecord }) =>
     academicRecord && { title: `Your grade for ${academicRecord.label} was corrected` },
   grade_recorded: ({ academicRecord }) =>
-    academicRecord && { title: `Your grade for ${academicRecord.label} is in` },
+    academicRecord && { title: `New grade for ${academicRecord.label}` },
   question_reply: ({ question, actorName }) =>
     question && { title: `${actorName ?? 'A tutor'} replied about ${question.materialTitle}` },
   remarks_changed: ({ academicRecord }) =>

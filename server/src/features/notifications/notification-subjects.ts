@@ -1,4 +1,4 @@
-import { and, count, eq, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { selectJsonObjects, type JsonElements } from '../../db/json.ts';
 import { announcements } from '../../db/schema/announcements.ts';
 import { comments } from '../../db/schema/comments.ts';
@@ -9,6 +9,7 @@ import { questions } from '../../db/schema/questions.ts';
 import { submissionItems, submissions } from '../../db/schema/submissions.ts';
 import { subquery } from '../../db/subquery.ts';
 import type { NotificationType } from './notifications.rules.ts';
+import { buildRecipientAccessCondition } from './recipients.ts';
 
 /** Clients choose ids, so records of two tables can share one: `types` selects the table. */
 function selectSubject<Subject>(
@@ -24,12 +25,7 @@ const feedbackCommentCount = subquery
   .select({ count: count() })
   .from(comments)
   .where(
-    and(
-      eq(comments.submissionId, submissions.id),
-      eq(comments.authorRole, 'staff'),
-      isNull(comments.parentId),
-      isReturned,
-    ),
+    and(eq(comments.submissionId, submissions.id), eq(comments.authorRole, 'staff'), isReturned),
   );
 
 const submission = selectJsonObjects({
@@ -61,9 +57,15 @@ const enrollment = selectJsonObjects({ status: enrollments.status })
   .from(enrollments)
   .where(eq(enrollments.id, notifications.subjectId));
 
+// Without the access condition, a later correction would reach a withdrawn student.
 const announcement = selectJsonObjects({ body: announcements.body, version: announcements.version })
   .from(announcements)
-  .where(eq(announcements.id, notifications.subjectId));
+  .where(
+    and(
+      eq(announcements.id, notifications.subjectId),
+      buildRecipientAccessCondition(notifications.courseId),
+    ),
+  );
 
 const question = selectJsonObjects({
   materialTitle: questions.materialTitle,

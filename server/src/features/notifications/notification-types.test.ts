@@ -59,6 +59,18 @@ describe('an enrollment', () => {
     ]);
   });
 
+  it('hides the text of an announcement from a withdrawn student', async () => {
+    const { staff, student, enrollment, course } = await createTutoredCourse(server);
+    await staff.client.post(`/courses/${course.id}/announcements`).send({ body: 'Studio 4A' });
+
+    await staff.client.patch(`/enrollments/${enrollment.id}`).send({ action: 'withdraw' });
+
+    expect((await listNotifications(student))[1]).toMatchObject({
+      type: 'announcement',
+      announcement: null,
+    });
+  });
+
   it('does not notify a student of their own withdrawal', async () => {
     const { student, enrollment } = await createTutoredCourse(server);
 

@@ -56,7 +56,7 @@ const submissionSubjectSchema = z.object({
   version: z.int(),
   coverKey: idSchema,
   grade: z.enum(GRADES).nullable().meta({ description: 'Null until the submission is returned' }),
-  commentCount: z.int().meta({ description: 'Without replies. 0 until it is returned' }),
+  commentCount: z.int().meta({ description: 'Comments by staff. 0 until it is returned' }),
 });
 
 const announcementSubjectSchema = z.object({ body: z.string(), version: z.int() });
