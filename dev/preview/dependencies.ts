@@ -20,6 +20,7 @@ import { browserPermissions } from './device/permissions';
 import { browserPickers } from './device/pickers';
 import { browserSharing } from './device/sharing';
 import { trackFileOperations } from './device/track-file-operations';
+import { browserVideoFrames } from './device/video-frames';
 import { PREVIEW_TOKENS_KEY } from './preview-settings';
 import { previewSettingsStore } from './preview-settings.store';
 
@@ -44,6 +45,7 @@ export function createPreviewDependencies(): Dependencies {
         writeValue: async (value) => localStorage.setItem(PREVIEW_TOKENS_KEY, value),
       },
       uploader: browserUploader,
+      videoFrames: browserVideoFrames,
       LinkHost: BrowserLinkHost,
       PdfHost: BrowserPdfHost,
       SafeAreaProvider: BrowserSafeAreaProvider,

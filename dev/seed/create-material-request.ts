@@ -10,6 +10,16 @@ export async function createMaterialRequest(
   if (seed.type === 'link') return seed;
 
   const { type, title, file } = seed;
-  if (type !== 'text') return { type, title, fileKey: getAssetKey(assetKeys, file) };
+  if (seed.type === 'video') {
+    return {
+      type,
+      title,
+      fileKey: getAssetKey(assetKeys, file),
+      captionsKey: getAssetKey(assetKeys, seed.captionsFile),
+      posterKey: getAssetKey(assetKeys, seed.posterFile),
+      chapters: seed.chapters,
+    };
+  }
+  if (type === 'pdf') return { type, title, fileKey: getAssetKey(assetKeys, file) };
   return { type, title, body: await readMarkdown(assetKeys, file) };
 }

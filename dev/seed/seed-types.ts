@@ -1,4 +1,5 @@
 import type {
+  Chapter,
   CreateCommentRequest,
   CreateCourseRequest,
   CreateGradeRequest,
@@ -10,7 +11,15 @@ import type {
 
 /** `file` is relative to lessons/ for a text material, and otherwise to assets/. */
 export type MaterialSeed =
-  | { type: 'text' | 'pdf' | 'video'; title: string; file: string }
+  | { type: 'text' | 'pdf'; title: string; file: string }
+  | {
+      type: 'video';
+      title: string;
+      file: string;
+      captionsFile: string;
+      posterFile: string;
+      chapters: Chapter[];
+    }
   | { type: 'link'; title: string; url: string };
 
 export interface MilestoneSeed extends CreateMilestoneRequest {

@@ -33,7 +33,8 @@ test('course outline', async ({ page, phone, demoStudent }) => {
   await expect(getButton(page, 'Continue module 4')).toBeVisible();
   await captureScreen(page, 'outline');
 
-  await page.getByText('From toile to garment').scrollIntoViewIfNeeded();
+  await page.getByText('From toile to garment').evaluate((row) => row.scrollIntoView());
+  await expect(page.getByRole('tab', { name: 'Modules' })).toBeInViewport();
   await captureScreen(page, 'outline-scrolled');
 
   await page.getByRole('tab', { name: 'Milestones' }).click();

@@ -12,6 +12,7 @@ test('notes on a video', async ({ page, phone, demoStudent }) => {
   await openBiasModule(phone, demoStudent);
   await openRow(page, 'Draping a cowl neck');
   await expect(page.locator('video')).toHaveJSProperty('paused', false);
+  await page.getByRole('tab', { name: 'Notes' }).click();
   await pressButton(page, /^Note at/);
   await phone.setNetwork('offline');
   await pressButton(page, 'Save note');

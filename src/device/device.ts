@@ -14,6 +14,7 @@ import type { Pickers } from './pickers';
 import type { Sharing } from './sharing';
 import type { TokenStorage } from './token-storage';
 import type { Uploader } from './uploader';
+import type { VideoFrames } from './video-frames';
 import type { VideoHostProps } from './video-host';
 import type { YouTubeHostProps } from './youtube-host';
 
@@ -32,6 +33,7 @@ export interface Device {
   sharing: Sharing;
   tokenStorage: TokenStorage;
   uploader: Uploader;
+  videoFrames: VideoFrames;
   LinkHost: ComponentType<LinkHostProps>;
   PdfHost: ComponentType<PdfHostProps>;
   SafeAreaProvider: ComponentType<PropsWithChildren>;

@@ -15,6 +15,7 @@ export interface VideoHostProps {
   /** A new object loads the video again from its start. */
   source: VideoSource;
   isPlaying: boolean;
+  isMirrored: boolean;
   playbackRate: number;
   /** `source` can now play and seek. */
   onLoad(durationSeconds: number): void;

@@ -13,6 +13,8 @@ export interface YouTubeHostProps {
   isPlaying: boolean;
   playbackRate: number;
   onLoad(): void;
+  /** The player knows the duration only once it has started. */
+  onDurationChange(seconds: number): void;
   onTimeUpdate(seconds: number): void;
   onEnd(): void;
   onError(): void;

@@ -29,6 +29,7 @@ import { staff } from './en/staff';
 import { submissions } from './en/submissions';
 import { sync } from './en/sync';
 import { today } from './en/today';
+import { video } from './en/video';
 
 const en = {
   translation: {
@@ -61,6 +62,7 @@ const en = {
     submissions,
     sync,
     today,
+    video,
   },
 };
 

@@ -1,15 +1,10 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { KeepAwake } from '@/components/KeepAwake';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { isRunnable } from '@/offline/downloads/download';
 import { useIsCellularRestricted } from '@/queries/downloads/use-is-cellular-restricted';
 import { useSession } from '@/session/session-context';
-
-function KeepAwake(): null {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
-}
 
 /** The system suspends the app, and with it the transfers, when the display turns off. */
 export function TransferKeepAwake(): ReactElement | null {

@@ -8,7 +8,10 @@ export const fileHolders: FileHolder[] = [
   defineFileHolder('courses', COURSE_CONTENT_KEY, ({ modules, milestones }) => {
     const materials = modules.flatMap((module) => module.materials);
     const images = [...materials, ...milestones].flatMap((record) => record.images);
-    return [...materials, ...images].flatMap(({ fileKey }) => fileKey ?? []);
+    return [
+      ...[...materials, ...images].map(({ fileKey }) => fileKey),
+      ...materials.flatMap(({ captionsKey, posterKey }) => [captionsKey, posterKey]),
+    ].flatMap((fileKey) => fileKey ?? []);
   }),
   defineFileHolder('projects', PROJECTS_KEY, (projects) =>
     projects.flatMap(({ items }) => items.map(({ fileKey }) => fileKey)),

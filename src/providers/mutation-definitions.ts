@@ -12,6 +12,7 @@ import { gradeMutations } from '@/features/roster/queries/grades.mutations';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
 import { announcementMutations } from '@/queries/announcements/announcements.mutations';
 import { checklistMutations } from '@/queries/checklists/checklists.mutations';
+import { videoMutations } from '@/queries/courses/videos.mutations';
 import { noteMutations } from '@/queries/notes/notes.mutations';
 import { notificationMutations } from '@/queries/notifications/notifications.mutations';
 import { profileMutations } from '@/queries/profile/profile.mutations';
@@ -47,5 +48,6 @@ export const mutationDefinitions: MutationDefinition<unknown>[] = [
   ...reviewMutations,
   ...submissionCreationMutations,
   ...tutorMutations,
+  ...videoMutations,
   ...workItemMutations,
 ];

@@ -18,6 +18,7 @@ import { createFakePickers, type FakePickers } from './pickers';
 import { createFakeSharing, type FakeSharing } from './sharing';
 import { createFakeTokenStorage } from './token-storage';
 import { createFakeUploader } from './uploader';
+import { createFakeVideoFrames } from './video-frames';
 
 const NETWORK_STATES = {
   wifi: { isOnline: true, isWifi: true },
@@ -65,6 +66,7 @@ export function createFakeDevice(
     sharing: createFakeSharing(fileSystem),
     tokenStorage: createFakeTokenStorage(),
     uploader: createFakeUploader(fetch, fileSystem),
+    videoFrames: createFakeVideoFrames(storageDirectory),
     LinkHost: FakeLinkHost,
     PdfHost: FakePdfHost,
     SafeAreaProvider: FakeSafeAreaProvider,

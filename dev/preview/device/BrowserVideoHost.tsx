@@ -21,6 +21,7 @@ export function BrowserVideoHost({
   ref,
   source,
   isPlaying,
+  isMirrored,
   playbackRate,
   ...handlers
 }: VideoHostProps): ReactElement {
@@ -66,7 +67,12 @@ export function BrowserVideoHost({
       onCanPlay={() => handlers.onBufferingChange(false)}
       onEnded={handlers.onEnd}
       onError={handlers.onError}
-      style={{ position: 'absolute', width: '100%', height: '100%' }}
+      style={{
+        position: 'absolute',
+        width: '100%',
+        height: '100%',
+        transform: isMirrored ? 'scaleX(-1)' : undefined,
+      }}
     />
   );
 }

@@ -59,7 +59,19 @@ export const DRAPING: CourseSeed = {
       summary: 'How cloth behaves at 45 degrees, and how to cut, hang and finish it.',
       materials: [
         { type: 'pdf', title: 'Bias cutting handbook', file: 'bias-cutting-handbook.pdf' },
-        { type: 'video', title: 'Draping a cowl neck', file: 'video-fashion.mp4' },
+        {
+          type: 'video',
+          title: 'Draping a cowl neck',
+          file: 'video-fashion.mp4',
+          captionsFile: 'captions-fashion.vtt',
+          posterFile: 'poster-fashion.jpg',
+          chapters: [
+            { startSeconds: 0, title: 'Choose the cloth' },
+            { startSeconds: 10, title: 'Cut the pattern' },
+            { startSeconds: 20, title: 'Drape and fit' },
+            { startSeconds: 30, title: 'Edit the collection' },
+          ],
+        },
         {
           type: 'text',
           title: 'Why bias garments grow',

@@ -15,7 +15,19 @@ export const RESIDENTIAL: CourseSeed = {
       title: 'Surveying a room',
       summary: 'Measure, sketch and record',
       materials: [
-        { type: 'video', title: 'From plan to finished room', file: 'video-interior.mp4' },
+        {
+          type: 'video',
+          title: 'From plan to finished room',
+          file: 'video-interior.mp4',
+          captionsFile: 'captions-interior.vtt',
+          posterFile: 'poster-interior.jpg',
+          chapters: [
+            { startSeconds: 0, title: 'Draw the plan' },
+            { startSeconds: 10, title: 'Gather the materials' },
+            { startSeconds: 20, title: 'Layer the light' },
+            { startSeconds: 30, title: 'Furnish the room' },
+          ],
+        },
         { type: 'pdf', title: 'Site survey field guide', file: 'site-survey-field-guide.pdf' },
         {
           type: 'text',

@@ -75,6 +75,7 @@ function listStaffRoutes(institute) {
       'MaterialEditor',
       { courseId, moduleId, type, materialId: id },
     ]),
+    ['ChapterEditor', { courseId, materialId: materials.video.id }],
     ['MilestoneEditor', { courseId, milestoneId }],
     ['Submissions', { courseId, milestoneId: submission.milestoneId }],
     ['Review', { submissionId: submission.id }],

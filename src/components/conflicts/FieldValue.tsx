@@ -45,7 +45,9 @@ function CoursePartValue({ value, payload }: FieldValueProps<string>): ReactElem
 const REFERENCE_COMPONENTS: Record<string, (props: FieldValueProps<string>) => ReactElement> = {
   coverKey: ImageValue,
   photoKey: ImageValue,
+  posterKey: ImageValue,
   fileKey: FileValue,
+  captionsKey: FileValue,
   courseId: CourseValue,
   moduleId: CoursePartValue,
   milestoneId: CoursePartValue,

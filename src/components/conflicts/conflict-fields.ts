@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { formatChapterText } from '@/domain/chapter-text';
 import { conflicts } from '@/i18n/en/conflicts';
 import { formatDate } from '@/lib/dates';
 import type { Level, ProgrammeInterest, ProjectStatus } from '@/services/generated/api';
@@ -21,6 +22,7 @@ const FORMATTERS_BY_FIELD: Record<string, (value: never) => string> = {
   level: (value: Level) => t(`common.level.${value}`),
   status: (value: ProjectStatus) => t(`projects.status.${value}`),
   intakeDate: formatDate,
+  chapters: formatChapterText,
 };
 
 export function isMultilineField(field: string): boolean {

@@ -1,87 +1,117 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Course } from '@/services/generated/api';
-import { MAX_FONT_SCALES } from '@/theme/font-scaling';
-import { useTheme } from '@/theme/ThemeProvider';
 import { CourseCover } from '../CourseCover';
-import { Text } from '../ui/Text';
-import { BackButton } from './BackButton';
+import type { ChoiceProps } from '../ui/choice';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { COVER_HEADER_HEIGHT, CoverHeader } from './CoverHeader';
 import { ScreenList, type ScreenListProps } from './ScreenList';
 
 /** The cover's height below the status bar. */
 const COVER_HEIGHT = 184;
-/** The scroll offsets between which the header fades in. Content reaches it at the second. */
-const HEADER_FADE_OFFSETS = [40, 92];
 
-interface CoverScrollViewProps<Item> {
+interface CoverScrollViewProps<Item, Tab extends string> {
   /** Undefined until the course has loaded. */
   course: Pick<Course, 'title' | 'discipline' | 'coverKey' | 'coverThumbhash'> | undefined;
+  subtitle?: string;
   onRefresh(): Promise<unknown>;
   actions?: ReactNode;
+  /** Replaces `actions` once `summary` has scrolled away. */
+  collapsedActions?: ReactNode;
+  /** Between the cover and `tabs`. */
+  summary?: ReactNode;
+  /** They stay below the header once they reach it. */
+  tabs?: ChoiceProps<Tab>;
   children: ReactNode;
   /** Virtualised rows below `children`. */
   list?: Pick<ScreenListProps<Item>, 'data' | 'keyExtractor' | 'renderItem'>;
 }
 
 /** Scrolling content below a cover that extends under the status bar of an edge-to-edge `Screen`. */
-export function CoverScrollView<Item>({
+export function CoverScrollView<Item, Tab extends string>({
   course,
+  subtitle,
   onRefresh,
   actions,
+  collapsedActions,
+  summary,
+  tabs,
   children,
   list,
-}: CoverScrollViewProps<Item>): ReactElement {
+}: CoverScrollViewProps<Item, Tab>): ReactElement {
   const { top } = useSafeAreaInsets();
-  const { background } = useTheme().colors;
+  const listRef = useRef<FlashListRef<Item>>(null);
   const scrollOffset = useSharedValue(0);
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollOffset.get(), HEADER_FADE_OFFSETS, [0, 1], 'clamp'),
-  }));
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [summaryBottom, setSummaryBottom] = useState(Infinity);
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const collapseOffset = summaryBottom - top - COVER_HEADER_HEIGHT;
+
+  function trackScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { y } = nativeEvent.contentOffset;
+    scrollOffset.set(y);
+    // A scroll to `collapseOffset` is rounded to a pixel.
+    setIsCollapsed(tabs !== undefined && y > collapseOffset - 1);
+  }
+
+  function selectTab(tab: Tab): void {
+    if (isCollapsed) listRef.current?.scrollToOffset({ offset: collapseOffset, animated: false });
+    tabs?.onChange(tab);
+  }
+
+  const tabBar = tabs && (
+    <View className="px-5 py-2.5">
+      <SegmentedControl {...tabs} role="tab" onChange={selectTab} />
+    </View>
+  );
 
   return (
-    <View className="flex-1">
-      <View className="absolute inset-x-0 top-0 z-10" style={{ paddingTop: top }}>
-        {/* The status bar's text follows the theme, so this keeps it legible over any cover. */}
-        <LinearGradient
-          colors={[`${background}CC`, `${background}99`, `${background}00`]}
-          locations={[0, 0.35, 1]}
-          style={StyleSheet.absoluteFill}
-        />
-        <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
-          <View className="flex-1 border-b border-border bg-background" />
-        </Animated.View>
-        <View className="flex-row items-center gap-3 px-5 py-1.5">
-          <BackButton variant="glass" />
-          <Animated.View aria-hidden style={[{ flex: 1 }, fadeStyle]}>
-            <Text
-              variant="subheading"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
-            >
-              {course?.title}
-            </Text>
-          </Animated.View>
-          {actions}
-        </View>
-      </View>
+    <View
+      className="flex-1"
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+    >
+      <CoverHeader
+        scrollOffset={scrollOffset}
+        title={course?.title}
+        subtitle={subtitle}
+        actions={isCollapsed ? collapsedActions : actions}
+      >
+        {isCollapsed && tabBar}
+      </CoverHeader>
       <ScreenList
         {...list}
+        ref={listRef}
         onRefresh={onRefresh}
-        onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}
+        onScroll={trackScroll}
         scrollEventThrottle={16}
-        contentContainerStyle={{ paddingTop: 0 }}
+        // Without `minHeight`, a short section would pull the cover back into view.
+        contentContainerStyle={{
+          paddingTop: 0,
+          minHeight: isCollapsed && tabs ? viewportHeight + collapseOffset : 0,
+        }}
       >
-        <View className="-mx-5 -mb-5" style={{ height: top + COVER_HEIGHT }}>
-          {course ? (
-            <CourseCover course={course} className="flex-1" />
-          ) : (
-            <View className="flex-1 bg-muted" />
-          )}
-          <View className="absolute inset-x-0 -bottom-px h-7 rounded-t-card bg-background" />
+        <View
+          className="gap-4"
+          onLayout={({ nativeEvent }) => setSummaryBottom(nativeEvent.layout.height)}
+        >
+          <View className="-mx-5 -mb-5" style={{ height: top + COVER_HEIGHT }}>
+            {course ? (
+              <CourseCover course={course} className="flex-1" />
+            ) : (
+              <View className="flex-1 bg-muted" />
+            )}
+            <View className="absolute inset-x-0 -bottom-px h-7 rounded-t-card bg-background" />
+          </View>
+          {summary}
         </View>
+        {tabs && (
+          <View aria-hidden={isCollapsed} className="-mx-5 -mb-2.5 -mt-4">
+            {tabBar}
+          </View>
+        )}
         {children}
       </ScreenList>
     </View>

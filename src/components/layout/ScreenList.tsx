@@ -1,10 +1,11 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { ListCell } from './ListCell';
 import { DRAW_DISTANCE, useScrollProps } from './use-scroll-props';
 
 export interface ScreenListProps<Item> extends Omit<Partial<FlashListProps<Item>>, 'onRefresh'> {
+  ref?: Ref<FlashListRef<Item>>;
   onRefresh?(): Promise<unknown>;
   contentContainerStyle?: ViewStyle;
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'es-toolkit/math/clamp';
@@ -31,6 +31,8 @@ interface SliderProps {
   /** Called once, when a drag, a tap or a screen reader's adjustment ends. */
   onCommit(value: number): void;
   variant?: keyof typeof VARIANTS;
+  /** Replaces the plain track and its fill. */
+  track?: ReactNode;
   className?: string;
 }
 
@@ -45,6 +47,7 @@ export function Slider({
   onChange,
   onCommit,
   variant = 'regular',
+  track,
   className,
 }: SliderProps): ReactElement {
   const [width, setWidth] = useState(0);
@@ -100,11 +103,15 @@ export function Slider({
     >
       <GestureDetector gesture={gesture}>
         <View collapsable={false} className="h-11 justify-center px-2.5">
-          <View className={mergeClasses('h-[5px] rounded-full', trackClass)} />
-          <View
-            className="absolute left-2.5 h-[5px] rounded-full bg-progress"
-            style={{ width: offset }}
-          />
+          {track || (
+            <>
+              <View className={mergeClasses('h-[5px] rounded-full', trackClass)} />
+              <View
+                className="absolute left-2.5 h-[5px] rounded-full bg-progress"
+                style={{ width: offset }}
+              />
+            </>
+          )}
           <View className="absolute items-center" style={{ left: offset, width: THUMB_SIZE }}>
             <View
               className={mergeClasses('h-5 w-5 rounded-full', thumbClass)}

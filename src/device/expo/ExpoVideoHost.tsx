@@ -30,6 +30,7 @@ export function ExpoVideoHost({
   ref,
   source,
   isPlaying,
+  isMirrored,
   playbackRate,
   onLoad,
   onTimeUpdate,
@@ -71,7 +72,9 @@ export function ExpoVideoHost({
       player={player}
       nativeControls={false}
       allowsVideoFrameAnalysis={false}
-      style={StyleSheet.absoluteFill}
+      // Android's default SurfaceView draws outside the view tree, so a transform cannot flip it.
+      surfaceType="textureView"
+      style={[StyleSheet.absoluteFill, { transform: [{ scaleX: isMirrored ? -1 : 1 }] }]}
     />
   );
 }

@@ -18,7 +18,7 @@ import type { YouTubeHostProps } from '../youtube-host';
 // The library declares its component with `React.VFC`, which React 19 removed.
 const YoutubeIframe: ComponentType<YoutubeIframeProps> = UntypedYoutubeIframe;
 
-const TIME_UPDATE_INTERVAL_MS = 1000;
+const TIME_UPDATE_INTERVAL_MS = 250;
 
 /**
  * The local page listens for the library's commands on `window`, while Android dispatches them on
@@ -41,6 +41,7 @@ export function ExpoYouTubeHost({
   startSeconds,
   isPlaying,
   onLoad,
+  onDurationChange,
   onTimeUpdate,
   onEnd,
   onError,
@@ -65,6 +66,8 @@ export function ExpoYouTubeHost({
 
   function handleStateChange(state: PLAYER_STATES): void {
     setPlayerState(state);
+    if (state === PLAYER_STATES.PLAYING)
+      void playerRef.current?.getDuration().then(onDurationChange);
     if (state === PLAYER_STATES.ENDED) onEnd();
   }
 

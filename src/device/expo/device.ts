@@ -17,6 +17,7 @@ import { expoPickers } from './pickers';
 import { expoSharing } from './sharing';
 import { expoTokenStorage } from './token-storage';
 import { expoUploader } from './uploader';
+import { expoVideoFrames } from './video-frames';
 
 export function createExpoDevice(): Device {
   return {
@@ -33,6 +34,7 @@ export function createExpoDevice(): Device {
     sharing: expoSharing,
     tokenStorage: expoTokenStorage,
     uploader: expoUploader,
+    videoFrames: expoVideoFrames,
     LinkHost: ExpoLinkHost,
     PdfHost: ExpoPdfHost,
     SafeAreaProvider,

@@ -6,12 +6,19 @@ import { CoverScrollView } from '@/components/layout/CoverScrollView';
 import { QueryState } from '@/components/layout/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { NoteMenu, type NoteMenuState } from '@/components/notes/NoteMenu';
+import { useToday } from '@/hooks/use-today';
+import { joinDetails } from '@/lib/join-details';
 import { ContentSkeleton } from './components/ContentSkeleton';
 import { ContinueBar } from './components/ContinueBar';
 import { CourseNoteRow } from './components/CourseNoteRow';
 import { CourseSummary } from './components/CourseSummary';
-import { OutlineActions } from './components/OutlineActions';
-import { OutlineSections, type OutlineSection } from './components/OutlineSections';
+import { CollapsedOutlineActions, OutlineActions } from './components/OutlineActions';
+import {
+  listOutlineSections,
+  OutlineSections,
+  type OutlineSection,
+} from './components/OutlineSections';
+import { describeCourseWeek } from './course-week';
 import { useCourseOutline } from './hooks/use-course-outline';
 import { useNoteGroups } from './hooks/use-note-groups';
 
@@ -22,7 +29,10 @@ export function CourseOutlineScreen({ route }: CourseOutlineScreenProps): ReactE
   const { courseId, section = 'modules' } = route.params;
   const navigation = useNavigation();
   const query = useCourseOutline(courseId);
-  const noteGroups = useNoteGroups(section === 'notes' ? query.data : undefined).data;
+  const content = query.data;
+  const today = useToday();
+  const week = content && describeCourseWeek(content.course, today);
+  const noteGroups = useNoteGroups(section === 'notes' ? content : undefined).data;
   const [menuState, setMenuState] = useState<NoteMenuState>(null);
   const selectSection = (nextSection: OutlineSection): void =>
     navigation.dispatch(CommonActions.setParams({ section: nextSection }));
@@ -30,9 +40,31 @@ export function CourseOutlineScreen({ route }: CourseOutlineScreenProps): ReactE
   return (
     <Screen isEdgeToEdge>
       <CoverScrollView
-        course={query.data?.course}
+        course={content?.course}
+        subtitle={joinDetails([week, content?.tutors[0]?.fullName])}
         onRefresh={query.refetch}
-        actions={query.data?.enrollment && <OutlineActions courseId={courseId} />}
+        actions={content?.enrollment && <OutlineActions courseId={courseId} />}
+        collapsedActions={
+          content?.enrollment && (
+            <CollapsedOutlineActions percent={content.enrollment.progressPct} />
+          )
+        }
+        summary={
+          content && (
+            <>
+              <CourseSummary content={content} week={week} />
+              <CourseAnnouncementsRow courseId={courseId} />
+            </>
+          )
+        }
+        tabs={
+          content && {
+            label: t('learning.sections'),
+            options: listOutlineSections(content),
+            value: section,
+            onChange: selectSection,
+          }
+        }
         list={{
           data: noteGroups?.flatMap((group) => group.notes.map((note) => ({ group, note }))),
           keyExtractor: ({ note }) => note.id,
@@ -49,16 +81,10 @@ export function CourseOutlineScreen({ route }: CourseOutlineScreenProps): ReactE
           skeleton={<ContentSkeleton />}
           errorTitle={t('learning.courseErrorTitle')}
         >
-          {(content) => (
-            <>
-              <CourseSummary content={content} />
-              <CourseAnnouncementsRow courseId={courseId} />
-              <OutlineSections content={content} section={section} onSelect={selectSection} />
-            </>
-          )}
+          {(loadedContent) => <OutlineSections content={loadedContent} section={section} />}
         </QueryState>
       </CoverScrollView>
-      {query.data && <ContinueBar content={query.data} />}
+      {content && <ContinueBar content={content} />}
       <NoteMenu state={menuState} onChange={setMenuState} />
     </Screen>
   );

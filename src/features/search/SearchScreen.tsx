@@ -32,7 +32,7 @@ export function SearchScreen(): ReactElement {
   // A store, so that a keystroke renders only the field and the answer.
   const [queryStore] = useState(() => createStore(() => ''));
   const [filter, setFilter] = useState<SearchFilter>('all');
-  const { index, pdfTexts } = useSearchIndex();
+  const { index, fileTexts } = useSearchIndex();
 
   return (
     <Screen>
@@ -46,13 +46,16 @@ export function SearchScreen(): ReactElement {
           value={filter}
           onChange={setFilter}
         />
-        {pdfTexts.missingCount > 0 && (
+        {fileTexts.missingCount > 0 && (
           <Notice
             tone="warning"
             icon={CloudOff}
-            message={t('search.missingPdfs', { count: pdfTexts.missingCount })}
+            message={t(
+              fileTexts.hasMissingCaptions ? 'search.missingMaterials' : 'search.missingPdfs',
+              { count: fileTexts.missingCount },
+            )}
             detail={t('common.retry')}
-            onPress={pdfTexts.fetchMissingTexts}
+            onPress={fileTexts.fetchMissingTexts}
           />
         )}
       </View>

@@ -15,17 +15,29 @@ export interface IndexedText {
   text: string;
   /** `foldText(text)`, which a query is matched against. */
   foldedText: string;
+  /** From this offset, `foldedText` repeats the next entry, which owns a match that starts there. */
+  overlapOffset?: number;
+}
+
+export interface IndexedCue extends IndexedText {
+  startSeconds: number;
 }
 
 export type SearchTarget = { courseTitle: string } & (
   | { kind: 'module'; module: ContentModule }
-  | { kind: 'material'; module: ContentModule; material: Material; pageNumber?: number }
+  | {
+      kind: 'material';
+      module: ContentModule;
+      material: Material;
+      pageNumber?: number;
+      startSeconds?: number;
+    }
   | { kind: 'note'; note: Note }
   | { kind: 'question'; question: Question }
 );
 
 export interface SearchEntry extends IndexedText {
-  /** Empty for a PDF's page, a note and a question, which have no title of their own. */
+  /** Empty for a PDF's page, a cue, a note and a question, which have no title of their own. */
   foldedTitle: string;
   target: SearchTarget;
 }
@@ -35,6 +47,7 @@ interface IndexSources {
   notes: Note[];
   questions: Question[];
   loadPdfPages(fileKey: string): Promise<IndexedText[]>;
+  loadCues(fileKey: string): Promise<IndexedCue[]>;
 }
 
 function createEntry(title: string, text: string, target: SearchTarget): SearchEntry {
@@ -42,7 +55,7 @@ function createEntry(title: string, text: string, target: SearchTarget): SearchE
 }
 
 export async function buildSearchIndex(
-  { contents, notes, questions, loadPdfPages }: IndexSources,
+  { contents, notes, questions, loadPdfPages, loadCues }: IndexSources,
   signal: AbortSignal,
 ): Promise<SearchEntry[]> {
   const entries = contents.flatMap(({ course, modules }) =>
@@ -69,8 +82,11 @@ export async function buildSearchIndex(
     materialTargets,
     async (target) => {
       const { module, material, courseTitle } = target;
-      const { type, title, body, fileKey } = material;
+      const { type, title, body, fileKey, captionsKey } = material;
       entries.push(createEntry(title, body ? extractLessonText(body) : '', target));
+      for (const { startSeconds, ...cue } of captionsKey ? await loadCues(captionsKey) : []) {
+        entries.push({ ...cue, foldedTitle: '', target: { ...target, startSeconds } });
+      }
       if (type !== 'pdf' || !fileKey) return;
 
       const pages = await loadPdfPages(fileKey);
@@ -116,8 +132,9 @@ export async function searchEntries(
   await visitInSlices(
     entries,
     (entry) => {
-      const { foldedTitle, foldedText } = entry;
+      const { foldedTitle, foldedText, overlapOffset } = entry;
       if (!terms.every((term) => foldedText.includes(term) || foldedTitle.includes(term))) return;
+      if (overlapOffset && terms.every((term) => foldedText.indexOf(term) >= overlapOffset)) return;
       if (terms.every((term) => foldedTitle.includes(term))) titleMatches.push(entry);
       else if (terms.length === 1 || foldedText.includes(phrase)) phraseMatches.push(entry);
       else otherMatches.push(entry);

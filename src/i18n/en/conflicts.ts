@@ -80,5 +80,8 @@ export const conflicts = {
     coverKey: 'cover',
     photoKey: 'photo',
     fileKey: 'file',
+    chapters: 'steps',
+    captionsKey: 'captions',
+    posterKey: 'poster',
   },
 } as const;

@@ -82,7 +82,7 @@ export const errors = {
   video_multiple_audio_tracks:
     'This video has two or more sound tracks, and students would hear only one. Export it with the sound mixed into one track.',
   captions_encoding_unsupported:
-    'This caption file isn’t saved as UTF-8. Save it again with that encoding, and add that.',
+    'This file isn’t saved as UTF-8 text. Save the captions as WebVTT or SRT with that encoding, and add that.',
   captions_time_invalid:
     'A caption in this file has a mistyped time, or ends before it starts. Times look like 00:02:40,000 --> 00:02:43,500.',
   captions_empty: 'This file has no timed captions. Export them as WebVTT or SRT, and add that.',

@@ -2,6 +2,8 @@ export const learning = {
   courseErrorTitle: 'This course didn’t load',
   moduleErrorTitle: 'This module didn’t load',
   notEnrolledDescription: 'Any progress, notes and grades are kept, in case you apply again.',
+  currentWeek: 'Week {{week}} of {{durationWeeks}}',
+  startsOn: 'Starts {{date}}',
   courseProgress: 'Course progress',
   staffPreview: 'You’re seeing this course as a student does.',
   studentView: 'Student view',

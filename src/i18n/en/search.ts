@@ -14,6 +14,8 @@ export const search = {
   noMatchInFilter: 'Choose All to see the other results.',
   missingPdfs_one: '1 PDF isn’t searchable yet.',
   missingPdfs_other: '{{count}} PDFs aren’t searchable yet.',
+  missingMaterials_one: '1 material isn’t searchable yet.',
+  missingMaterials_other: '{{count}} materials aren’t searchable yet.',
   module: 'Module',
   note: 'My note',
   page: 'Page {{pageNumber}}',

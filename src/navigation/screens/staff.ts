@@ -9,6 +9,7 @@ import { NewCourseScreen } from '@/features/course-editor/NewCourseScreen';
 import { OutlineImportScreen } from '@/features/course-editor/OutlineImportScreen';
 import { CourseInvitationsScreen } from '@/features/invitations/CourseInvitationsScreen';
 import { InviteStudentsScreen } from '@/features/invitations/InviteStudentsScreen';
+import { ChapterEditorScreen } from '@/features/materials/ChapterEditorScreen';
 import { ReviewComparisonScreen } from '@/features/review/ReviewComparisonScreen';
 import { ReviewScreen } from '@/features/review/ReviewScreen';
 import { SubmissionsScreen } from '@/features/review/SubmissionsScreen';
@@ -30,6 +31,7 @@ export const staffScreens = {
   ModuleEditor: ModuleEditorScreen,
   OutlineImport: OutlineImportScreen,
   MaterialEditor: MaterialEditorScreen,
+  ChapterEditor: ChapterEditorScreen,
   MilestoneEditor: MilestoneEditorScreen,
   Submissions: SubmissionsScreen,
   Review: { screen: ReviewScreen, options: VIEWER_OPTIONS },

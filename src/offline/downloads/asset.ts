@@ -31,6 +31,17 @@ export function listAssets(courseId: string, material: Material): Asset[] {
   if (type === 'pdf' && material.fileKey) {
     assets.push({ kind: 'variant', fileKey: material.fileKey, variant: 'text', sizeBytes: 0 });
   }
+  if (material.captionsKey) {
+    assets.push({ kind: 'variant', fileKey: material.captionsKey, variant: 'text', sizeBytes: 0 });
+  }
+  if (material.posterKey) {
+    assets.push({
+      kind: 'variant',
+      fileKey: material.posterKey,
+      variant: 'thumbnail',
+      sizeBytes: 0,
+    });
+  }
   return assets;
 }
 

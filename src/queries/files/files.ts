@@ -29,7 +29,7 @@ interface LocalFile {
 }
 
 /** The result never changes, so only a failed query runs again on reconnection. */
-const IMMUTABLE_OPTIONS = {
+export const IMMUTABLE_OPTIONS = {
   staleTime: Infinity,
   refetchOnReconnect: true,
   meta: { isMemoryOnly: true },

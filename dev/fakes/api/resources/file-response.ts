@@ -1,4 +1,5 @@
 import type { PdfText } from '@/services/generated/api';
+import { getFileKind } from '@server/features/files/files.rules';
 import type { FakeDatabase, FileRow } from '../database';
 import type { ReceivedRequest } from '../received-request';
 import { readStoredFile } from './file-storage';
@@ -31,13 +32,18 @@ function createRangeResponse(
   });
 }
 
-/** A thumbnail has the bytes of its original. */
+/** A thumbnail, and the text of a caption file, have the bytes of their original. */
 export function createFileResponse(
   database: FakeDatabase,
   { id, metadata, pageTexts = [] }: FileRow,
   variant: string,
   requestHeaders: ReceivedRequest['headers'],
 ): Response {
+  if (variant === 'text' && getFileKind(metadata.mime) === 'captions') {
+    return new Response(readStoredFile(database, id), {
+      headers: { 'Content-Type': 'application/json' },
+    });
+  }
   if (variant === 'text') return Response.json({ pages: pageTexts } satisfies PdfText);
 
   const headers = {

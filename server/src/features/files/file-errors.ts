@@ -28,12 +28,13 @@ export function createFileTooLargeError(maxBytes: number): ApiError {
   );
 }
 
-/** Returns the kind and size limit of `mime`, or throws when `purpose` does not accept it. */
+/** Returns the kind and size limit of a file, or throws when `purpose` does not accept it. */
 export function requireAcceptedType(
   purpose: FilePurpose,
-  // An SRT file has no signature.
-  mime = purpose === 'captions' ? SRT_MIME : 'unknown',
+  detectedMime = 'unknown',
 ): { kind: FileKind; maxBytes: number } {
+  // SRT has no signature, and UTF-16 text is detected as MPEG audio, so the parser decides.
+  const mime = purpose === 'captions' ? SRT_MIME : detectedMime;
   const kind = getFileKind(mime);
   const maxBytes = getMaxFileBytes(purpose, mime);
   if (!kind || !maxBytes) throw createFileTypeError(purpose, mime);

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { getChaptersDraftId } from '@/queries/courses/videos.mutations';
 import type { CourseContent } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
 import {
@@ -18,10 +19,10 @@ function listForms(
     ...modules.map(({ id, title }) => ({ draftId: getModuleDraftId(course.id, id), title })),
     ...modules
       .flatMap(({ materials }) => materials)
-      .map(({ id, moduleId, type, title }) => ({
-        draftId: getMaterialDraftId(moduleId, type, id),
-        title,
-      })),
+      .flatMap(({ id, moduleId, type, title }) => [
+        { draftId: getMaterialDraftId(moduleId, type, id), title },
+        { draftId: getChaptersDraftId(id), title },
+      ]),
     ...milestones.map(({ id, title }) => ({ draftId: getMilestoneDraftId(course.id, id), title })),
   ];
 }

@@ -13,16 +13,19 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import { useUpload } from '@/queries/files/uploads';
+import { useSession } from '@/session/session-context';
 import { UploadButtons } from '../components/UploadButtons';
 import { UploadCaption } from '../components/UploadCaption';
 import { useQueuedCreation } from '../hooks/use-queued-creation';
 import { replaceMaterialSource } from '../queries/materials.mutations';
+import { createFileSource } from './create-file-source';
 import { FilePreview, type FileProps } from './FilePreview';
 
 /** A material's file. A replacement is queued as soon as it is chosen. */
 export function FileField({ courseId, material }: FileProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const session = useSession();
   const enqueueMutation = useEnqueueMutation();
   const { id, moduleId, title, type } = material;
   const isNew = useQueuedCreation(id) !== undefined;
@@ -31,13 +34,13 @@ export function FileField({ courseId, material }: FileProps): ReactElement {
     target: `material/${id}/file`,
     purpose: 'material',
     kinds: [type === 'video' ? type : 'pdf'],
-    onFile: ({ fileKey }) =>
+    onFile: async ({ fileKey }) =>
       enqueueMutation(replaceMaterialSource, {
         id,
         courseId,
         moduleId,
         title,
-        changes: { fileKey },
+        changes: await createFileSource(session, fileKey),
         expectedValues: { fileKey: material.fileKey },
       }),
   });

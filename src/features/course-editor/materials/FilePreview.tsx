@@ -17,10 +17,15 @@ export interface FileProps {
   material: Material;
 }
 
-function FileArtwork({ material: { type, fileKey } }: { material: Material }): ReactElement {
+function FileArtwork({
+  material: { type, fileKey, posterKey },
+}: {
+  material: Material;
+}): ReactElement {
   if (type === 'video') {
     return (
-      <View className="aspect-video items-center justify-center rounded-thumbnail bg-media-shade">
+      <View className="aspect-video items-center justify-center overflow-hidden rounded-thumbnail bg-media-shade">
+        {posterKey && <StoredImage fileKey={posterKey} variant="thumbnail" />}
         <View className="h-16 w-16 items-center justify-center rounded-full bg-on-media pl-0.5">
           <Icon icon={Play} size={26} color="media-shade" />
         </View>

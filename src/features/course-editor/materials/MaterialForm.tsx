@@ -9,6 +9,7 @@ import { DeleteMaterialButton } from './DeleteMaterialButton';
 import { FileField } from './FileField';
 import { UrlField } from './UrlField';
 import { useMaterialForm, type MaterialFormProps } from './use-material-form';
+import { VideoFields } from './VideoFields';
 
 /** Edits a material whose source is a file or an address. */
 export function MaterialForm(props: MaterialFormProps): ReactElement {
@@ -41,6 +42,7 @@ export function MaterialForm(props: MaterialFormProps): ReactElement {
           onSubmit={submission.run}
         />
       )}
+      {material?.type === 'video' && <VideoFields courseId={course.id} material={material} />}
     </FormScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { compact } from 'es-toolkit/array/compact';
 import type { CacheUpdate } from '@/offline/cache/cache-update';
 import type { ConfirmedState } from '@/offline/conflicts/deletion-conflicts';
 import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
@@ -14,15 +15,28 @@ import {
 import { reorderRecords } from '@server/features/ordering/ordering.rules';
 import { createContentUpdate } from './course-updates';
 
-const EMPTY_SOURCE = { fileKey: null, url: null, body: null, ...EMPTY_FILE_PROPERTIES };
+const EMPTY_SOURCE = {
+  fileKey: null,
+  url: null,
+  body: null,
+  posterKey: null,
+  ...EMPTY_FILE_PROPERTIES,
+};
 
 export interface MaterialParents {
   courseId: string;
   moduleId: string;
 }
 
+/** A video's poster is one of its frames, so it is attached and replaced with the file. */
+export type SourceFields = Partial<MaterialSource> & Pick<Material, 'posterKey'>;
+
 type MaterialEdit = MaterialParents & Pick<Material, 'id' | 'title'>;
-type SourceEdit = MaterialEdit & { source: Partial<MaterialSource> };
+type SourceEdit = MaterialEdit & { source: SourceFields };
+
+function listFileKeys(source: SourceFields): string[] {
+  return compact([...getSourceFileKeys(source), source.posterKey]);
+}
 
 function getTargets({ id, courseId, moduleId }: MaterialParents & { id: string }): MutationTargets {
   return { recordId: id, parentIds: [courseId, moduleId] };
@@ -46,7 +60,7 @@ function createMaterialUpdates(
 export const createMaterial: MutationDefinition<SourceEdit & Pick<Material, 'type'>> = {
   type: 'createMaterial',
   operation: 'create',
-  getTargets: (edit) => ({ ...getTargets(edit), fileKeys: getSourceFileKeys(edit.source) }),
+  getTargets: (edit) => ({ ...getTargets(edit), fileKeys: listFileKeys(edit.source) }),
   sendRequest: (api, { courseId, moduleId, source, ...fields }) =>
     api.POST('/modules/{id}/materials', {
       params: { path: { id: moduleId } },
@@ -80,15 +94,13 @@ export const renameMaterial: MutationDefinition<MaterialEdit & FieldEdit<Pick<Ma
   };
 
 /** Has its own `recordId`, so that cancelling the upload discards only the replacement. */
-export const replaceMaterialSource: MutationDefinition<
-  MaterialEdit & FieldEdit<Partial<MaterialSource>>
-> = {
+export const replaceMaterialSource: MutationDefinition<MaterialEdit & FieldEdit<SourceFields>> = {
   type: 'replaceMaterialSource',
   operation: 'update',
   getTargets: ({ id, courseId, moduleId, changes }) => ({
     recordId: `${id}/source`,
     parentIds: [courseId, moduleId, id],
-    fileKeys: getSourceFileKeys(changes),
+    fileKeys: listFileKeys(changes),
   }),
   sendRequest: (api, { id, ...edit }) =>
     api.PATCH('/materials/{id}', { params: { path: { id } }, body: buildPatchBody(edit) }),

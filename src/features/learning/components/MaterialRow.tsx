@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import type { MaterialDownloadProps } from '@/components/downloads/download-props';
 import { MaterialDownloadButton } from '@/components/downloads/MaterialDownloadButton';
 import { MaterialDownloadCaption } from '@/components/downloads/MaterialDownloadCaption';
-import { MaterialIcon } from '@/components/MaterialIcon';
 import { MaterialChangeBadge } from '@/components/notifications/ChangeBadges';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -16,6 +15,7 @@ import { calculateViewedFraction } from '@/domain/material-position';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { joinDetails } from '@/lib/join-details';
 import type { MaterialPosition } from '@/services/generated/api';
+import { MaterialThumbnail } from './MaterialThumbnail';
 
 interface MaterialRowProps extends MaterialDownloadProps {
   /** Undefined until the student opens the material. */
@@ -49,7 +49,7 @@ export function MaterialRow({ courseId, material, savedPosition }: MaterialRowPr
       title={material.title}
       leading={
         <View>
-          <MaterialIcon type={material.type} />
+          <MaterialThumbnail material={material} />
           {savedPosition?.isFinished && <FinishedMark />}
         </View>
       }

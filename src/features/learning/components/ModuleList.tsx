@@ -1,6 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ModuleDownloadButton } from '@/components/downloads/ModuleDownloadButton';
 import { useModuleAvailability } from '@/components/downloads/use-module-availability';
 import { EmptyState } from '@/components/layout/EmptyState';
@@ -10,7 +11,12 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatDate } from '@/lib/dates';
 import { joinDetails } from '@/lib/join-details';
-import { listModuleMilestones, type ContentProps, type ModuleProps } from '../content-selectors';
+import {
+  findCurrentModule,
+  listModuleMilestones,
+  type ContentProps,
+  type ModuleProps,
+} from '../content-selectors';
 import { useOpenModule } from '../hooks/use-open-module';
 import { ModuleMarker } from './ModuleMarker';
 
@@ -48,10 +54,16 @@ export function ModuleList({ content }: ContentProps): ReactElement {
       />
     );
   }
+  const currentModule = findCurrentModule(content);
   return (
     <ListGroup>
       {content.modules.map((module) => (
-        <ModuleRow key={module.id} content={content} module={module} />
+        <View
+          key={module.id}
+          className={module === currentModule ? 'bg-primary-subtle' : 'bg-card'}
+        >
+          <ModuleRow content={content} module={module} />
+        </View>
       ))}
     </ListGroup>
   );

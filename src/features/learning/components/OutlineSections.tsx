@@ -1,8 +1,9 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LinkedProjects } from '@/components/projects/LinkedProjects';
 import { CourseQuestionsRow } from '@/components/questions/CourseQuestionsRow';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import type { ChoiceOption } from '@/components/ui/choice';
+import type { CourseContent } from '@/services/generated/api';
 import type { ContentProps } from '../content-selectors';
 import { CourseNotesHeader } from './CourseNotesHeader';
 import { GradeList } from './GradeList';
@@ -14,28 +15,18 @@ const STUDENT_SECTIONS = [...STAFF_SECTIONS, 'grades', 'notes'] as const;
 
 export type OutlineSection = (typeof STUDENT_SECTIONS)[number];
 
-interface OutlineSectionsProps extends ContentProps {
-  section: OutlineSection;
-  onSelect(section: OutlineSection): void;
+export function listOutlineSections({ enrollment }: CourseContent): ChoiceOption<OutlineSection>[] {
+  const sections = enrollment ? STUDENT_SECTIONS : STAFF_SECTIONS;
+  return sections.map((value) => ({ value, label: t(`learning.${value}`) }));
 }
 
-export function OutlineSections({
-  content,
-  section,
-  onSelect,
-}: OutlineSectionsProps): ReactElement {
-  const { t } = useTranslation();
-  const sections = content.enrollment ? STUDENT_SECTIONS : STAFF_SECTIONS;
+interface OutlineSectionsProps extends ContentProps {
+  section: OutlineSection;
+}
 
+export function OutlineSections({ content, section }: OutlineSectionsProps): ReactElement {
   return (
     <>
-      <SegmentedControl
-        role="tab"
-        label={t('learning.sections')}
-        options={sections.map((value) => ({ value, label: t(`learning.${value}`) }))}
-        value={section}
-        onChange={onSelect}
-      />
       {section === 'modules' && <ModuleList content={content} />}
       {section === 'modules' && <CourseQuestionsRow courseId={content.course.id} />}
       {section === 'modules' && <LinkedProjects courseId={content.course.id} />}

@@ -1,10 +1,9 @@
-import { useImperativeHandle, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactElement } from 'react';
 import type { VideoHostHandle } from '@/device/video-host';
-import { describeErrorCode } from '@/lib/error-messages';
 import { useSession } from '@/session/session-context';
+import { FilePlayerFailure } from './FilePlayerFailure';
 import type { PlayerProps } from './player-props';
-import { PlayerMessage } from './PlayerMessage';
+import { PosterBackdrop } from './PosterBackdrop';
 import { usePlayback } from './use-playback';
 import { useVideoSource } from './use-video-source';
 import { VideoControls } from './VideoControls';
@@ -18,9 +17,13 @@ export function FilePlayer({
   canPlay,
   playbackRate,
   fullScreen,
+  chapters,
+  isMirrored = false,
+  overlay,
+  renderCaptions,
   onPositionChange,
+  onEnd,
 }: PlayerProps): ReactElement {
-  const { t } = useTranslation();
   const { VideoHost } = useSession().device;
   const hostRef = useRef<VideoHostHandle>(null);
   const { source, failure, reportError, retryLoad } = useVideoSource(module.courseId, material);
@@ -38,25 +41,19 @@ export function FilePlayer({
     },
   }));
 
-  if (failure === 'offline') {
-    return (
-      <PlayerMessage
-        title={t('materials.video.offlineTitle')}
-        description={t('materials.video.offlineDescription')}
-        fullScreen={fullScreen}
-      />
-    );
-  }
+  // After the render, so that a seek from `onEnd` changes `isPlaying` and restarts the host.
+  const reportEnd = useEffectEvent(() => onEnd?.());
+  useEffect(() => {
+    if (playback.status === 'ended') reportEnd();
+  }, [playback.status]);
+
+  const poster = material.posterKey ? <PosterBackdrop posterKey={material.posterKey} /> : null;
   if (failure) {
     return (
-      <PlayerMessage
-        title={t('materials.video.errorTitle')}
-        description={
-          failure === 'unplayable' ? t('materials.video.unplayable') : describeErrorCode(failure)
-        }
-        fullScreen={fullScreen}
-        onRetry={retryLoad}
-      />
+      <>
+        {poster}
+        <FilePlayerFailure failure={failure} fullScreen={fullScreen} onRetry={retryLoad} />
+      </>
     );
   }
   return (
@@ -67,10 +64,20 @@ export function FilePlayer({
           ref={hostRef}
           source={source}
           isPlaying={canPlay && playback.hostProps.isPlaying}
+          isMirrored={isMirrored}
           playbackRate={playbackRate}
         />
       )}
-      <VideoControls playback={playback} title={material.title} fullScreen={fullScreen} />
+      {!playback.isLoaded && poster}
+      {overlay ?? (
+        <VideoControls
+          playback={playback}
+          title={material.title}
+          chapters={chapters}
+          fullScreen={fullScreen}
+          renderCaptions={renderCaptions}
+        />
+      )}
     </>
   );
 }

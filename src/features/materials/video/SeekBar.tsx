@@ -7,7 +7,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Slider } from '@/components/ui/Slider';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { formatPlaybackTime } from '@/lib/format-playback-time';
+import type { Chapter } from '@/services/generated/api';
 import { MAX_FONT_SCALES } from '@/theme/font-scaling';
+import { ChapterTrack } from '../chapters/ChapterTrack';
 import { SKIP_SECONDS } from './TransportButtons';
 import type { FullScreen } from './use-full-screen';
 
@@ -22,6 +24,7 @@ const TIME_TEXT_PROPS: TextProps = {
 interface SeekBarProps {
   position: number;
   duration: number;
+  chapters: Chapter[];
   fullScreen: FullScreen;
   onScrub(seconds: number): void;
   onSeek(seconds: number): void;
@@ -30,6 +33,7 @@ interface SeekBarProps {
 export function SeekBar({
   position,
   duration,
+  chapters,
   fullScreen,
   onScrub,
   onSeek,
@@ -53,6 +57,12 @@ export function SeekBar({
         step={0.25}
         accessibilityStep={SKIP_SECONDS}
         valueText={t('materials.video.time', times)}
+        track={
+          chapters.length > 0 &&
+          duration > 0 && (
+            <ChapterTrack chapters={chapters} position={position} duration={duration} />
+          )
+        }
         onChange={onScrub}
         onCommit={onSeek}
         className="flex-1"

@@ -6,18 +6,20 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/ui/Text';
 import { DARK_COLORS } from '@/theme/colors';
+import type { PlayerProps } from './player-props';
 import { SeekBar } from './SeekBar';
 import { TransportButtons } from './TransportButtons';
 import { useControlsVisibility } from './use-controls-visibility';
-import type { FullScreen } from './use-full-screen';
 import type { Playback } from './use-playback';
 
 const SCRIM_HEIGHT = 96;
 
-interface VideoControlsProps {
+interface VideoControlsProps extends Pick<
+  PlayerProps,
+  'chapters' | 'fullScreen' | 'renderCaptions'
+> {
   playback: Playback;
   title: string;
-  fullScreen: FullScreen;
 }
 
 /** Hides the frame behind the seek bar, where a video often has captions of its own. */
@@ -38,7 +40,13 @@ function TapLayer({ label, onPress }: { label: string; onPress(): void }): React
   );
 }
 
-export function VideoControls({ playback, title, fullScreen }: VideoControlsProps): ReactElement {
+export function VideoControls({
+  playback,
+  title,
+  chapters,
+  fullScreen,
+  renderCaptions,
+}: VideoControlsProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [scrubPosition, setScrubPosition] = useState<number>();
@@ -64,6 +72,7 @@ export function VideoControls({ playback, title, fullScreen }: VideoControlsProp
         style={[StyleSheet.absoluteFill, fadeStyle, { pointerEvents: isVisible ? 'auto' : 'none' }]}
       >
         <Scrim bottomInset={fullScreen.isActive ? insets.bottom : 0} />
+        {isVisible && renderCaptions?.(true)}
         <View
           className="absolute inset-0 items-center justify-center"
           style={fullScreen.isActive && insets}
@@ -83,12 +92,14 @@ export function VideoControls({ playback, title, fullScreen }: VideoControlsProp
           <SeekBar
             position={scrubPosition ?? playback.position}
             duration={playback.duration}
+            chapters={chapters}
             fullScreen={fullScreen}
             onScrub={setScrubPosition}
             onSeek={seekTo}
           />
         </View>
       </Animated.View>
+      {!isVisible && renderCaptions?.(false)}
       {!isVisible && <TapLayer label={t('materials.video.showControls')} onPress={showControls} />}
     </>
   );

@@ -1,53 +1,109 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { compact } from 'es-toolkit/array/compact';
 import type { MaterialDownloadProps } from '@/components/downloads/download-props';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { MaterialQuestionList } from '@/components/questions/MaterialQuestionList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { usePreference } from '@/hooks/use-preference';
-import { useMaterialFile } from '@/queries/downloads/downloads';
+import { Transcript } from '../captions/Transcript';
+import { ChapterList } from '../chapters/ChapterList';
+import type { ChapterPlayback } from '../chapters/use-chapter-playback';
 import type { NoteTarget } from '../material-view';
 import { MaterialNoteList } from '../notes/MaterialNoteList';
-import { OutdatedCopyNotice } from '../pdf/OutdatedCopyNotice';
-import { PLAYBACK_RATES, playbackRatePreference } from './playback-rate';
+import { PlaybackModes, type Toggle } from './PlaybackModes';
+import { SpeedControl } from './SpeedControl';
+import { hasTimedContent } from './video-layout';
 import { VideoTitle } from './VideoTitle';
 
+const SECTION_LABEL_KEYS = {
+  chapters: 'video.chapters.title',
+  transcript: 'video.captions.transcript',
+  notes: 'notes.title',
+  questions: 'questions.title',
+} as const;
+
+/** In a shorter window, the modes would leave the transcript about two lines. */
+const MIN_HEIGHT_FOR_FIXED_MODES = 640;
+
+type VideoSection = keyof typeof SECTION_LABEL_KEYS;
+
 interface VideoDetailsProps extends MaterialDownloadProps {
+  playback: ChapterPlayback;
+  mirror: Toggle | null;
   noteTarget: NoteTarget | null;
   onNoteEditingChange(isEditing: boolean): void;
+  onAsk(): void;
 }
 
 export function VideoDetails({
   courseId,
   material,
+  playback,
+  mirror,
   noteTarget,
   onNoteEditingChange,
+  onAsk,
 }: VideoDetailsProps): ReactElement {
   const { t } = useTranslation();
-  const [playbackRate, savePlaybackRate] = usePreference(playbackRatePreference);
-  const file = useMaterialFile(courseId, material);
+  const { height } = useWindowDimensions();
+  const { captionsKey } = material;
+  const sections = compact<VideoSection | false>([
+    playback.chapters.length > 0 && 'chapters',
+    Boolean(captionsKey) && 'transcript',
+    noteTarget !== null && 'notes',
+    'questions',
+  ]);
+  const [selection, setSelection] = useState<VideoSection>();
+  const section = sections.find((value) => value === selection) ?? sections[0] ?? 'questions';
+
+  const modes = <PlaybackModes playback={playback} mirror={mirror} />;
+  const tabs = (
+    <SegmentedControl
+      role="tab"
+      label={t('video.sections')}
+      options={sections.map((value) => ({ value, label: t(SECTION_LABEL_KEYS[value]) }))}
+      value={section}
+      onChange={setSelection}
+    />
+  );
+
+  if (section === 'transcript' && captionsKey) {
+    return (
+      <>
+        <View className="gap-4 px-5 pb-2 pt-4">
+          {height >= MIN_HEIGHT_FOR_FIXED_MODES && modes}
+          {tabs}
+        </View>
+        <Transcript
+          captionsKey={captionsKey}
+          timeStore={playback.timeStore}
+          onSeek={playback.seekTo}
+        />
+      </>
+    );
+  }
   return (
     <ScreenScrollView contentContainerStyle={{ paddingTop: 16 }}>
-      {file.isOutdated && <OutdatedCopyNotice file={file} />}
-      <VideoTitle courseId={courseId} material={material} />
-      <SegmentedControl
-        label={t('materials.video.speed')}
-        options={PLAYBACK_RATES.map((rate) => ({
-          value: rate,
-          label: t('materials.video.rate', { rate }),
-        }))}
-        value={playbackRate}
-        onChange={savePlaybackRate}
-      />
-      {noteTarget && (
+      {!hasTimedContent(material) && (
         <>
-          <SectionHeader title={t('notes.title')} />
-          <MaterialNoteList
-            material={material}
-            onSeek={noteTarget.seekTo}
-            onEditingChange={onNoteEditingChange}
-          />
+          <VideoTitle courseId={courseId} material={material} />
+          <SpeedControl />
         </>
+      )}
+      {modes}
+      {sections.length > 1 ? tabs : <SectionHeader title={t(SECTION_LABEL_KEYS[section])} />}
+      {section === 'chapters' && <ChapterList playback={playback} />}
+      {section === 'notes' && noteTarget && (
+        <MaterialNoteList
+          material={material}
+          onSeek={noteTarget.seekTo}
+          onEditingChange={onNoteEditingChange}
+        />
+      )}
+      {section === 'questions' && (
+        <MaterialQuestionList material={material} onAsk={noteTarget ? onAsk : undefined} />
       )}
     </ScreenScrollView>
   );

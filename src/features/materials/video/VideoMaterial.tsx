@@ -1,72 +1,118 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import { KeepAwake } from '@/components/KeepAwake';
 import { Screen } from '@/components/layout/Screen';
 import { NewNoteSheet } from '@/components/notes/NewNoteSheet';
-import { usePreference } from '@/hooks/use-preference';
-import { parseYouTubeUrl } from '@server/features/materials/links.rules';
-import { MaterialHeader } from '../components/MaterialHeader';
-import { ModuleMaterialsButton } from '../components/ModuleMaterialsButton';
+import { AskSheet, type QuestionTarget } from '@/components/questions/AskSheet';
+import { CaptionOverlay } from '../captions/CaptionOverlay';
+import { ChapterBar } from '../chapters/ChapterBar';
+import { ChapterPrompt } from '../chapters/ChapterPrompt';
+import { useChapterPlayback } from '../chapters/use-chapter-playback';
 import { NextBar } from '../components/NextBar';
-import type { MaterialViewProps } from '../material-view';
+import type { MaterialViewHandle, MaterialViewProps } from '../material-view';
 import { AddNoteButton } from '../notes/AddNoteButton';
-import { FilePlayer } from './FilePlayer';
-import { playbackRatePreference } from './playback-rate';
 import { useFullScreen } from './use-full-screen';
 import { VideoDetails } from './VideoDetails';
-import { VideoStage, WIDESCREEN_ASPECT_RATIO } from './VideoStage';
-import { YouTubePlayer } from './YouTubePlayer';
+import { VideoHeader } from './VideoHeader';
+import { getAspectRatio, VideoPlayer } from './VideoPlayer';
 
 export function VideoMaterial({
+  ref,
+  module,
+  material,
+  startPosition,
   noteTarget,
+  onPositionChange,
+  onEnd,
   onNext,
-  ...viewProps
 }: MaterialViewProps): ReactElement {
-  const { module, material } = viewProps;
-  const { url, width, height } = material;
-  const youTubeVideo = url ? parseYouTubeUrl(url) : null;
-  const aspectRatio = width && height ? width / height : WIDESCREEN_ASPECT_RATIO;
-  const fullScreen = useFullScreen(aspectRatio < 1);
-  const [playbackRate] = usePreference(playbackRatePreference);
+  const { courseId } = module;
+  const { url, captionsKey, durationSeconds } = material;
+  const playerRef = useRef<MaterialViewHandle>(null);
+  const fullScreen = useFullScreen(getAspectRatio(material) < 1);
+  const playback = useChapterPlayback({
+    material,
+    startSeconds: startPosition ?? 0,
+    seekPlayer: (seconds) => playerRef.current?.seekTo(seconds),
+  });
+  const { timeStore, isWaiting } = playback;
+  const isFocused = useIsFocused();
+  const [isMirrored, setIsMirrored] = useState(false);
   const [isWritingNote, setIsWritingNote] = useState(false);
   const [isEditingNote, setIsEditingNote] = useState(false);
-  const canPlay = useIsFocused() && !isWritingNote && !isEditingNote;
-  const playerProps = { ...viewProps, playbackRate, fullScreen, canPlay };
+  const [questionTarget, setQuestionTarget] = useState<QuestionTarget | null>(null);
+  const isWriting = isWritingNote || isEditingNote || questionTarget !== null;
+  useImperativeHandle(ref, () => ({ seekTo: playback.seekTo }));
+
+  function reportPosition(seconds: number): void {
+    onPositionChange(seconds);
+    playback.reportTime(seconds);
+  }
+
+  function reportEnd(): void {
+    // An uploaded video is finished by its position.
+    if (url) onEnd();
+    playback.reportEnd();
+  }
 
   return (
     <Screen>
+      {isFocused && playback.endAction !== 'continue' && <KeepAwake />}
       {!fullScreen.isActive && (
-        <MaterialHeader
-          module={module}
-          material={material}
-          actions={<ModuleMaterialsButton module={module} material={material} />}
-        />
+        <VideoHeader module={module} material={material} playback={playback} />
       )}
-      <VideoStage aspectRatio={aspectRatio} isFullScreen={fullScreen.isActive}>
-        {youTubeVideo ? (
-          <YouTubePlayer {...playerProps} video={youTubeVideo} />
-        ) : (
-          <FilePlayer {...playerProps} />
-        )}
-      </VideoStage>
+      <VideoPlayer
+        ref={playerRef}
+        module={module}
+        material={material}
+        startPosition={startPosition}
+        chapters={playback.chapters}
+        canPlay={isFocused && !isWriting && !isWaiting}
+        isMirrored={isMirrored}
+        fullScreen={fullScreen}
+        overlay={
+          isWaiting ? <ChapterPrompt playback={playback} duration={durationSeconds} /> : undefined
+        }
+        renderCaptions={(isAboveSeekBar) =>
+          captionsKey && (
+            <CaptionOverlay
+              captionsKey={captionsKey}
+              timeStore={timeStore}
+              isFullScreen={fullScreen.isActive}
+              isAboveSeekBar={isAboveSeekBar}
+            />
+          )
+        }
+        onPositionChange={reportPosition}
+        onEnd={reportEnd}
+      />
       {!fullScreen.isActive && (
         <>
           <VideoDetails
-            courseId={module.courseId}
+            courseId={courseId}
             material={material}
+            playback={playback}
+            mirror={url ? null : { isOn: isMirrored, onChange: setIsMirrored }}
             noteTarget={noteTarget}
             onNoteEditingChange={setIsEditingNote}
+            onAsk={() => setQuestionTarget({ courseId, material, position: timeStore.getState() })}
           />
-          <NextBar module={module} material={material} onNext={onNext}>
-            {noteTarget && (
-              <AddNoteButton target={noteTarget} onPress={() => setIsWritingNote(true)} />
-            )}
-          </NextBar>
+          {isWaiting ? (
+            <ChapterBar playback={playback} />
+          ) : (
+            <NextBar module={module} material={material} onNext={onNext}>
+              {noteTarget && (
+                <AddNoteButton target={noteTarget} onPress={() => setIsWritingNote(true)} />
+              )}
+            </NextBar>
+          )}
         </>
       )}
       <NewNoteSheet
         target={isWritingNote ? noteTarget : null}
         onClose={() => setIsWritingNote(false)}
       />
+      <AskSheet target={questionTarget} onClose={() => setQuestionTarget(null)} />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import type { YouTubeHostProps } from '@/device/youtube-host';
 import { useSession } from '@/session/session-context';
 import type { YouTubeVideo } from '@server/features/materials/links.rules';
+import { ChapterTrack } from '../chapters/ChapterTrack';
 import { useLoadTimeout } from '../use-load-timeout';
 import { useOnlineLoad } from '../use-online-load';
 import type { PlayerProps } from './player-props';
@@ -51,6 +52,9 @@ export function YouTubePlayer({
   canPlay,
   playbackRate,
   fullScreen,
+  chapters,
+  overlay,
+  renderCaptions,
   onPositionChange,
   onEnd,
 }: PlayerProps & { video: YouTubeVideo }): ReactElement {
@@ -58,6 +62,7 @@ export function YouTubePlayer({
   const { failure, reportError, retryLoad } = useOnlineLoad();
   // A retry resumes from here.
   const [position, setPosition] = useState(startPosition);
+  const [duration, setDuration] = useState(0);
 
   function updatePosition(seconds: number): void {
     setPosition(seconds);
@@ -75,15 +80,25 @@ export function YouTubePlayer({
     );
   }
   return (
-    <YouTubeEmbed
-      ref={ref}
-      videoId={video.videoId}
-      startSeconds={position}
-      playbackRate={playbackRate}
-      isPlaying={canPlay}
-      onTimeUpdate={updatePosition}
-      onEnd={onEnd}
-      onError={reportError}
-    />
+    <>
+      <YouTubeEmbed
+        ref={ref}
+        videoId={video.videoId}
+        startSeconds={position}
+        playbackRate={playbackRate}
+        isPlaying={canPlay}
+        onTimeUpdate={updatePosition}
+        onDurationChange={setDuration}
+        onEnd={() => onEnd?.()}
+        onError={reportError}
+      />
+      {overlay ?? renderCaptions?.(true)}
+      {/* YouTube's own seek bar cannot be marked, so the chapters lie along the bottom edge. */}
+      {chapters.length > 0 && duration > 0 && (
+        <View className="absolute inset-x-0 bottom-0" style={{ pointerEvents: 'none' }}>
+          <ChapterTrack chapters={chapters} position={position} duration={duration} />
+        </View>
+      )}
+    </>
   );
 }

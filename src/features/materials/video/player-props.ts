@@ -1,10 +1,21 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { Chapter } from '@/services/generated/api';
 import type { MaterialViewProps } from '../material-view';
 import type { FullScreen } from './use-full-screen';
 
-/** The props of a player, which fills the stage of `VideoMaterial`. */
-export interface PlayerProps extends Omit<MaterialViewProps, 'noteTarget' | 'onNext'> {
-  /** False behind another screen, and while the student writes a note. */
+/** The props of a player, which fills the stage of `VideoPlayer`. */
+export interface PlayerProps extends Pick<
+  MaterialViewProps,
+  'ref' | 'module' | 'material' | 'startPosition' | 'onPositionChange'
+> {
+  /** False behind another screen, while the user writes, and at a chapter's end. */
   canPlay: boolean;
   playbackRate: number;
   fullScreen: FullScreen;
+  chapters: Chapter[];
+  isMirrored?: boolean;
+  /** Replaces the controls and the captions. */
+  overlay?: ReactElement;
+  renderCaptions?(isAboveSeekBar: boolean): ReactNode;
+  onEnd?(): void;
 }

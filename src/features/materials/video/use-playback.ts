@@ -12,12 +12,13 @@ interface PlaybackOptions {
 
 export interface Playback {
   status: 'playing' | 'paused' | 'ended';
+  isLoaded: boolean;
   isBuffering: boolean;
   position: number;
   duration: number;
   seekTo(seconds: number): void;
   togglePlayback(): void;
-  hostProps: Omit<VideoHostProps, 'ref' | 'source' | 'playbackRate'>;
+  hostProps: Omit<VideoHostProps, 'ref' | 'source' | 'playbackRate' | 'isMirrored'>;
 }
 
 /** Keeps the position and the play state across a new token, a finished download and a retry. */
@@ -78,5 +79,5 @@ export function usePlayback(
   };
 
   const isBuffering = !isLoaded || (isStalled && status === 'playing');
-  return { status, isBuffering, position, duration, seekTo, togglePlayback, hostProps };
+  return { status, isLoaded, isBuffering, position, duration, seekTo, togglePlayback, hostProps };
 }

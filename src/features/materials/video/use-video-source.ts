@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
+import { useStore } from 'zustand';
 import type { VideoSource } from '@/device/video-host';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useReconnection } from '@/hooks/use-reconnection';
@@ -14,7 +15,7 @@ import { useSession } from '@/session/session-context';
 const EXPIRY_MARGIN_MS = 60_000;
 
 /** `unplayable` means that the file is reachable, but the player failed. */
-type VideoFailure = AppErrorCode | 'unplayable';
+export type VideoFailure = AppErrorCode | 'unplayable';
 
 interface VideoSourceState {
   source: VideoSource | undefined;
@@ -24,15 +25,17 @@ interface VideoSourceState {
   retryLoad(): void;
 }
 
-/** The downloaded copy of a video, or its stream with a token that outlasts the access token. */
+/** The downloaded or uploading copy of a video, or its stream with a token that outlasts the access token. */
 export function useVideoSource(courseId: string, material: Material): VideoSourceState {
-  const { api, apiUrl } = useSession();
+  const { api, apiUrl, uploadQueue } = useSession();
   const isOnline = useIsOnline();
-  const { path } = useMaterialFile(courseId, material);
+  const key = material.fileKey ?? '';
+  const uploadPath = useStore(uploadQueue.store, (uploads) => uploads[key]?.path);
+  const download = useMaterialFile(courseId, material);
+  const path = uploadPath ?? download.path;
   const localUri = useFileUri(path);
   const localSource = useMemo(() => (localUri ? { uri: localUri } : undefined), [localUri]);
   const [lastError, setLastError] = useState<{ source?: VideoSource; failure: VideoFailure }>();
-  const key = material.fileKey ?? '';
 
   // A new token reloads the video, so only a failure replaces it.
   const stream = useQuery({

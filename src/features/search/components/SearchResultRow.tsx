@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { getMaterialKind } from '@/domain/describe-material';
 import { describeNoteAnchor } from '@/domain/note-anchor';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { formatPlaybackTime } from '@/lib/format-playback-time';
 import { joinDetails } from '@/lib/join-details';
 import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { buildPassage } from '../passage';
@@ -30,13 +31,14 @@ function describeTarget(target: SearchTarget): {
         leading: <IconTile icon={BookOpen} tone="neutral" />,
       };
     case 'material': {
-      const { module, material, pageNumber } = target;
+      const { module, material, pageNumber, startSeconds } = target;
+      const time = startSeconds !== undefined && formatPlaybackTime(startSeconds);
       const location = pageNumber
         ? t('search.page', { pageNumber })
         : t(`learning.materialKind.${getMaterialKind(material)}`);
       return {
         title: material.title,
-        subtitle: joinDetails([location, module.title]),
+        subtitle: joinDetails([location, time, module.title]),
         leading: <MaterialIcon type={material.type} />,
       };
     }

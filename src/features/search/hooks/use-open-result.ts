@@ -16,11 +16,13 @@ export function useOpenResult(): (entry: SearchEntry, query: string) => void {
         moduleId: target.module.id,
       });
     } else if (target.kind === 'material') {
-      const { module, material, pageNumber } = target;
+      const { module, material, pageNumber, startSeconds } = target;
       navigation.navigate('Material', {
         courseId: module.courseId,
         materialId: material.id,
-        position: material.body ? findLessonPosition(material.body, words) : pageNumber,
+        position: material.body
+          ? findLessonPosition(material.body, words)
+          : (pageNumber ?? startSeconds),
         query: pageNumber ? findBestMatch(foldedText, words).text : undefined,
       });
     } else if (target.kind === 'question') {

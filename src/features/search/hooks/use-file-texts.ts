@@ -3,19 +3,21 @@ import { useIsWifi } from '@/hooks/use-is-wifi';
 import { getLocalFileOptions, getSavedFileOptions } from '@/queries/files/files';
 import type { CourseContent } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
-import { listPdfTextReferences } from '../pdf-text-references';
+import { listTextReferences } from '../text-references';
 
-export interface PdfTexts {
+export interface FileTexts {
   savedFileKeys: string[];
-  /** PDFs whose text is not saved, and could not be fetched or waits for Wi-Fi. */
+  /** Files whose text is not saved, and could not be fetched or waits for Wi-Fi. */
   missingCount: number;
+  hasMissingCaptions: boolean;
   isLoading: boolean;
   fetchMissingTexts(): void;
 }
 
-export function usePdfTexts(contents: CourseContent[]): PdfTexts {
+export function useFileTexts(contents: CourseContent[]): FileTexts {
   const session = useSession();
-  const references = listPdfTextReferences(contents);
+  const pdfReferences = listTextReferences(contents, 'pdf');
+  const references = [...pdfReferences, ...listTextReferences(contents, 'video')];
   const isWifi = useIsWifi();
   const queries = references.map((reference) => getSavedFileOptions(session, reference));
   const state = useQueries({
@@ -27,6 +29,7 @@ export function usePdfTexts(contents: CourseContent[]): PdfTexts {
         .filter((_, index) => results[index]?.isSuccess)
         .map(({ fileKey }) => fileKey),
       missingCount: results.filter((result) => result.isError).length,
+      hasMissingCaptions: results.slice(pdfReferences.length).some((result) => result.isError),
       isLoading: results.some((result) => result.isPending),
     }),
   });
