@@ -2,9 +2,9 @@ import type { Logger } from 'pino';
 import type { Config } from './config.ts';
 import { createDatabase, type Database } from './db/database.ts';
 import {
-  createPortfolioExporter,
-  type PortfolioExporter,
-} from './features/portfolio/export/portfolio-exporter.ts';
+  createImageRenderer,
+  type ImageRenderer,
+} from './features/portfolio/export/image-renderer.ts';
 import { createLogger } from './logger.ts';
 import { createSmtpMailer, type Mailer } from './mail/mailer.ts';
 import { createDiskFileStorage, type FileStorage } from './media/file-storage.ts';
@@ -24,7 +24,7 @@ export interface Dependencies {
   fileStorage: FileStorage;
   partialFiles: PartialFiles;
   mediaProcessor: MediaProcessor;
-  portfolioExporter: PortfolioExporter;
+  imageRenderer: ImageRenderer;
 }
 
 export function createDependencies(config: Config): Dependencies {
@@ -38,14 +38,14 @@ export function createDependencies(config: Config): Dependencies {
     fileStorage: createDiskFileStorage(config.MEDIA_DIRECTORY),
     partialFiles: createPartialFiles(config.MEDIA_DIRECTORY),
     mediaProcessor: createMediaProcessor(),
-    portfolioExporter: createPortfolioExporter(),
+    imageRenderer: createImageRenderer(),
   };
 }
 
 export async function closeDependencies({
   database,
   mediaProcessor,
-  portfolioExporter,
+  imageRenderer,
 }: Dependencies): Promise<void> {
-  await Promise.all([database.$client.end(), mediaProcessor.close(), portfolioExporter.close()]);
+  await Promise.all([database.$client.end(), mediaProcessor.close(), imageRenderer.close()]);
 }

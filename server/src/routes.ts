@@ -22,7 +22,9 @@ import { moduleRoutes } from './features/modules/modules.routes.ts';
 import { noteRoutes } from './features/notes/notes.routes.ts';
 import { notificationRoutes } from './features/notifications/notifications.routes.ts';
 import { pageRoutes } from './features/pages/pages.routes.ts';
+import { portfolioExportRoutes } from './features/portfolio/export/export.routes.ts';
 import { portfolioRoutes } from './features/portfolio/portfolio.routes.ts';
+import { portfolioSectionRoutes } from './features/portfolio/sections.routes.ts';
 import { positionRoutes } from './features/positions/positions.routes.ts';
 import { progressRoutes } from './features/progress/progress.routes.ts';
 import { projectRoutes } from './features/projects/projects.routes.ts';
@@ -67,6 +69,8 @@ export const routes: Route[] = [
   ...consoleRoutes,
   ...projectRoutes,
   ...portfolioRoutes,
+  ...portfolioSectionRoutes,
+  ...portfolioExportRoutes,
   ...submissionRoutes,
   ...milestoneRosterRoutes,
   ...commentRoutes,

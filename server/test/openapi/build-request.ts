@@ -37,6 +37,17 @@ function getValidValue(
     createSubmissionComment: { itemId: ids.submissionItem, pageNumber: null, parentId: null },
     createWorkItem: { fileKey: ids.files },
     removePortfolioItem: { id: ids.items },
+    updatePortfolio: {
+      coverItemId: ids.items,
+      contactEmail: 'asha@example.com',
+      contactPhone: '+44 20 7946 0000',
+      contactUrl: 'example.com',
+    },
+    updatePortfolioItem: { id: ids.items, sectionId: ids.portfolioSection, pageNumbers: [1] },
+    updatePortfolioSection: { id: ids.portfolioSection },
+    deletePortfolioSection: { id: ids.portfolioSection },
+    getPagePreview: { key: ids.pdfFile, pageNumber: 1 },
+    exportPortfolio: { quality: 'email' },
   };
   const valuesByName = {
     ...credentials,

@@ -1,7 +1,7 @@
 import { hash, randomUUID } from 'node:crypto';
 import { addHours } from 'date-fns';
 import { passwordResetTokens } from '../../src/db/schema/auth.ts';
-import { portfolios } from '../../src/db/schema/portfolios.ts';
+import { portfolioItems, portfolios, portfolioSections } from '../../src/db/schema/portfolios.ts';
 import { notes } from '../../src/db/schema/study.ts';
 import { issueAuthorizationCode } from '../../src/features/auth/oauth.service.ts';
 import { hashPassword } from '../../src/features/auth/passwords.ts';
@@ -16,6 +16,7 @@ import {
 } from '../support/course-factories.ts';
 import { createTestFile } from '../support/file-factories.ts';
 import { createTestInvitation } from '../support/invitation-factories.ts';
+import { createTestPdf } from '../support/media-fixtures.ts';
 import { createTestProject, createTestWorkItem } from '../support/project-factories.ts';
 import { createReturnedSubmission } from '../support/submission-factories.ts';
 import { createTestStaff, createTestStudent } from '../support/user-factories.ts';
@@ -28,6 +29,7 @@ const AUTHORIZATION_REQUEST = {
 };
 
 const passwordHash = await hashPassword(PASSWORD);
+const pdf = { content: await createTestPdf(['Darts']), mime: 'application/pdf', pageCount: 1 };
 
 async function createCredentials(server, { id: userId, email, refreshToken }) {
   const token = randomUUID();
@@ -65,12 +67,14 @@ export async function createRecords(server) {
     createTestFile(server, { uploaderId: student.id }),
     createTestFile(server, { uploaderId: staff.id }),
   ]);
+  const pdfFile = await createTestFile(server, { ...pdf, uploaderId: student.id });
   const note = { id: randomUUID(), courseId: course.id, materialTitle: 'Darts', body: 'Pin first' };
-  const portfolio = { title: 'First year', visibility: 'institute' };
+  const portfolio = { id: randomUUID(), title: 'First year', visibility: 'institute' };
+  const section = { id: randomUUID(), portfolioId: portfolio.id, title: 'Linen', order: 0 };
   const [material, grade, item, credentials, submission] = await Promise.all([
     createTestMaterial(server, { module }),
     createTestGrade(server, { enrollment }),
-    createTestWorkItem(server, { project }),
+    createTestWorkItem(server, { project, fileKey: pdfFile.key }),
     createCredentials(server, student),
     createReturnedSubmission(server, { course, enrollment, student }),
     server.database.insert(notes).values({ ...note, ownerId: student.id }),
@@ -81,6 +85,12 @@ export async function createRecords(server) {
     createTestInvitation(server),
   ]);
   const invitationTokens = { student: studentInvitation.token, staff: staffInvitation.token };
+  await Promise.all([
+    server.database.insert(portfolioSections).values(section),
+    server.database
+      .insert(portfolioItems)
+      .values({ portfolioId: portfolio.id, itemId: item.id, order: 0 }),
+  ]);
   const ids = {
     staff: staff.id,
     invitations: studentInvitation.id,
@@ -100,6 +110,8 @@ export async function createRecords(server) {
     files: studentFile.key,
     staffFile: staffFile.key,
     emptyCourse: emptyCourse.id,
+    pdfFile: pdfFile.key,
+    portfolioSection: section.id,
     submissionMilestone: submission.milestoneId,
     submissionItem: submission.items[0].id,
   };

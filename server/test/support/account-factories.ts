@@ -1,7 +1,7 @@
 import { milestoneProgress } from '../../src/db/schema/enrollments.ts';
 import { gradeRevisions } from '../../src/db/schema/grade-revisions.ts';
 import { notifications } from '../../src/db/schema/notifications.ts';
-import { portfolioItems, portfolios } from '../../src/db/schema/portfolios.ts';
+import { portfolioItems, portfolios, portfolioSections } from '../../src/db/schema/portfolios.ts';
 import { checkboxStates, materialPositions, notes } from '../../src/db/schema/study.ts';
 import {
   createEnrolledCourse,
@@ -66,6 +66,9 @@ async function insertWork(server, owner) {
   await server.database
     .insert(portfolioItems)
     .values({ portfolioId: portfolio.id, itemId: item.id, order: 0 });
+  await server.database
+    .insert(portfolioSections)
+    .values({ portfolioId: portfolio.id, title: 'Summer', order: 0 });
   return item;
 }
 

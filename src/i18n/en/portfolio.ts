@@ -54,6 +54,8 @@ export const portfolio = {
       fullName: 'Your name: {{characters}}',
       title: 'Title: {{characters}}',
       bio: 'Bio: {{characters}}',
+      contact: 'Contact details: {{characters}}',
+      section: 'A section’s title or text: {{characters}}',
       caption: 'Caption of piece {{position}}: {{characters}}',
     },
     unprintableDescription:

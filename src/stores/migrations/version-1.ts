@@ -3,6 +3,7 @@ import { addMilestoneDefaults } from './add-milestone-defaults';
 import { addNoteQuotations } from './add-note-quotations';
 import { addNotificationMailSetting } from './add-notification-mail-setting';
 import { addPeopleDefaults } from './add-people-defaults';
+import { addPortfolioDesign } from './add-portfolio-design';
 import { addStaffWithdrawal } from './add-staff-withdrawal';
 import { declareCopiedCourse } from './declare-copied-course';
 import { declareDraftFileKeys, declarePreferenceFileKeys } from './declare-file-keys';
@@ -12,6 +13,7 @@ import type { Migration } from './migration';
 export const VERSION_1_MIGRATIONS: Migration[] = [
   // Saved responses
   addStaffWithdrawal,
+  addPortfolioDesign,
   ...addPeopleDefaults,
   ...addMilestoneDefaults,
   ...addNotificationMailSetting,

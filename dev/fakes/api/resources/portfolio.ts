@@ -20,7 +20,15 @@ function getOrCreatePortfolio({ portfolios }: FakeDatabase, ownerId: string): Po
       title: DEFAULT_PORTFOLIO_TITLE,
       bio: null,
       visibility: 'private',
+      theme: 'editorial',
+      orientation: 'landscape',
+      coverItemId: null,
+      contactEmail: null,
+      contactPhone: null,
+      contactUrl: null,
+      sections: [],
       itemIds: [],
+      itemSettings: [],
       updatedAt: new Date().toISOString(),
     })
   );

@@ -1,8 +1,9 @@
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import { files } from '../../db/schema/files.ts';
-import { portfolioItems, portfolios } from '../../db/schema/portfolios.ts';
+import { portfolios } from '../../db/schema/portfolios.ts';
 import { projects, workItems } from '../../db/schema/projects.ts';
+import { layoutColumns } from '../portfolio/portfolio.columns.ts';
 import {
   createDirectoryName,
   createExportedFile,
@@ -45,14 +46,7 @@ export async function readPortfolio(
   transaction: Transaction,
   userId: string,
 ): Promise<object | null> {
-  const portfolio = await transaction.query.portfolios.findFirst({
-    where: eq(portfolios.ownerId, userId),
-    columns: { ownerId: false },
-  });
-  if (!portfolio) return null;
-  const items = await transaction.query.portfolioItems.findMany({
-    where: eq(portfolioItems.portfolioId, portfolio.id),
-    orderBy: portfolioItems.order,
-  });
-  return { ...portfolio, itemIds: items.map(({ itemId }) => itemId) };
+  const { ownerId, ...columns } = layoutColumns;
+  const [portfolio] = await transaction.select(columns).from(portfolios).where(eq(ownerId, userId));
+  return portfolio ?? null;
 }

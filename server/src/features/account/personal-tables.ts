@@ -24,7 +24,7 @@ import { files, uploads } from '../../db/schema/files.ts';
 import { gradeRevisions } from '../../db/schema/grade-revisions.ts';
 import { invitations } from '../../db/schema/invitations.ts';
 import { notifications } from '../../db/schema/notifications.ts';
-import { portfolioItems, portfolios } from '../../db/schema/portfolios.ts';
+import { portfolioItems, portfolios, portfolioSections } from '../../db/schema/portfolios.ts';
 import { projects, workItems } from '../../db/schema/projects.ts';
 import { checkboxStates, materialPositions, notes } from '../../db/schema/study.ts';
 import { comments } from '../../db/schema/comments.ts';
@@ -56,6 +56,7 @@ export const CASCADING_TABLES: PersonalTable[] = [
   { ownerColumn: workItems.ownerId, exportPath: 'projects[0].items[0]' },
   { ownerColumn: portfolios.ownerId, exportPath: 'portfolio.id' },
   { ownerColumn: portfolioItems.portfolioId, exportPath: 'portfolio.itemIds[0]' },
+  { ownerColumn: portfolioSections.portfolioId, exportPath: 'portfolio.sections[0]' },
   { ownerColumn: submissionItems.submissionId, exportPath: 'submissions[0].items[0]' },
   { ownerColumn: comments.submissionId, exportPath: 'submissions[0].comments[0]' },
 ];

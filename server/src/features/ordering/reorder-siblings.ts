@@ -1,12 +1,13 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import type { materials, modules } from '../../db/schema/courses.ts';
+import type { portfolioSections } from '../../db/schema/portfolios.ts';
 import { applyOrder } from './ordering.rules.ts';
 
 /** Renumbers the rows that match `isSibling` from 0. The caller holds a lock on their parent. */
 export async function reorderSiblings(
   transaction: Transaction,
-  table: typeof modules | typeof materials,
+  table: typeof modules | typeof materials | typeof portfolioSections,
   isSibling: SQL,
   requestedIds: string[],
 ): Promise<void> {

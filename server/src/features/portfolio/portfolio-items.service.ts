@@ -1,7 +1,17 @@
+import { eq } from 'drizzle-orm';
+import { portfolioItems } from '../../db/schema/portfolios.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { ApiError, requireRecord } from '../../http/api-error.ts';
+import { checkExpectedValues } from '../../http/conflicts.ts';
 import { applyOrder } from '../ordering/ordering.rules.ts';
-import type { Portfolio } from './portfolio.schemas.ts';
-import { changePortfolio } from './portfolio.service.ts';
+import { getItemSettings, type ItemSettings } from './portfolio.rules.ts';
+import {
+  updateItemSettingsSchema,
+  type Portfolio,
+  type UpdatePortfolioItemRequest,
+} from './portfolio.schemas.ts';
+import { changePortfolio, lockPortfolio } from './portfolio.service.ts';
+import { requireSection } from './sections.service.ts';
 
 export function addPortfolioItems(
   dependencies: Dependencies,
@@ -31,4 +41,30 @@ export function reorderPortfolioItems(
   return changePortfolio(dependencies, ownerId, ({ itemIds }) => ({
     itemIds: applyOrder(itemIds, requestedIds),
   }));
+}
+
+export function updateItemSettings(
+  { database, clock }: Dependencies,
+  ownerId: string,
+  itemId: string,
+  request: UpdatePortfolioItemRequest,
+): Promise<ItemSettings> {
+  return database.transaction(async (transaction) => {
+    const portfolio = await lockPortfolio(transaction, ownerId, clock.now());
+    const item = portfolio.items.find(({ id }) => id === itemId);
+    const pageCount = requireRecord(item, 'portfolio item', itemId).pageCount ?? 1;
+    const storedSettings = getItemSettings(portfolio, itemId);
+    const changes = checkExpectedValues(storedSettings, request, updateItemSettingsSchema);
+    const { id, ...settings } = { ...storedSettings, ...changes };
+
+    if (settings.sectionId) requireSection(portfolio, settings.sectionId);
+    if (Math.max(...settings.pageNumbers) > pageCount) {
+      throw new ApiError('invalid_input', `pageNumbers exceed pageCount ${pageCount}`, {
+        fieldErrors: { pageNumbers: 'too_big' },
+      });
+    }
+
+    await transaction.update(portfolioItems).set(settings).where(eq(portfolioItems.itemId, id));
+    return { id, ...settings };
+  });
 }

@@ -1,8 +1,8 @@
 import { eq, getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
-import { buildJsonArray, buildJsonObject } from '../../db/json.ts';
+import { buildJsonArray, buildJsonObject, selectJsonObjects } from '../../db/json.ts';
 import { files } from '../../db/schema/files.ts';
-import { portfolioItems, portfolios } from '../../db/schema/portfolios.ts';
+import { portfolioItems, portfolios, portfolioSections } from '../../db/schema/portfolios.ts';
 import { workItems } from '../../db/schema/projects.ts';
 import { subquery } from '../../db/subquery.ts';
 import { PORTFOLIO_LIMITS } from './portfolio.rules.ts';
@@ -30,4 +30,29 @@ export function buildItemsColumn<Fields extends Record<string, Column>>(
 export const portfolioColumns = {
   ...getTableColumns(portfolios),
   itemIds: buildItemArray(sql<string>`${workItems.id}`, PORTFOLIO_LIMITS.itemCount.max),
+};
+
+export const sectionColumns = {
+  id: portfolioSections.id,
+  title: portfolioSections.title,
+  description: portfolioSections.description,
+};
+
+export const itemSettingsColumns = {
+  id: portfolioItems.itemId,
+  sectionId: portfolioItems.sectionId,
+  hasOwnPage: portfolioItems.hasOwnPage,
+  pageNumbers: portfolioItems.pageNumbers,
+};
+
+/** What the layout of the selected portfolio needs, besides its items. */
+export const layoutColumns = {
+  ...portfolioColumns,
+  itemSettings: buildItemsColumn(itemSettingsColumns),
+  sections: buildJsonArray(
+    selectJsonObjects(sectionColumns)
+      .from(portfolioSections)
+      .where(eq(portfolioSections.portfolioId, portfolios.id))
+      .orderBy(portfolioSections.order),
+  ),
 };

@@ -1,23 +1,22 @@
 import { idParamsSchema } from '../../http/common.schemas.ts';
 import { defineRoute } from '../../http/define-route.ts';
-import { respondInHandler, respondWithJson, respondWithNoContent } from '../../http/responders.ts';
-import { binarySchema } from '../files/files.schemas.ts';
+import { respondWithJson, respondWithNoContent } from '../../http/responders.ts';
 import { reorderSchema } from '../ordering/ordering.schemas.ts';
-import { findUnprintableTexts } from './export/export-content.ts';
-import { getExportContent, sendPortfolioPdf } from './export/export.service.ts';
 import {
   addPortfolioItems,
   removePortfolioItem,
   reorderPortfolioItems,
+  updateItemSettings,
 } from './portfolio-items.service.ts';
 import {
   addPortfolioItemsSchema,
+  itemSettingsSchema,
   ownerParamsSchema,
   portfolioPageSchema,
   portfolioQuerySchema,
   portfolioSchema,
   sharedPortfolioSchema,
-  unprintableTextListSchema,
+  updateItemSettingsSchema,
   updatePortfolioSchema,
 } from './portfolio.schemas.ts';
 import { getPortfolio, updatePortfolio } from './portfolio.service.ts';
@@ -77,30 +76,16 @@ export const portfolioRoutes = [
       reorderPortfolioItems(dependencies, user.id, body.ids),
   }),
   defineRoute({
-    operationId: 'exportPortfolio',
-    summary: "Download the student's portfolio as an A4 PDF",
-    method: 'get',
-    path: '/portfolio/export',
+    operationId: 'updatePortfolioItem',
+    summary: "Change an item's section, its pages, or whether it has a page of its own",
+    method: 'patch',
+    path: '/portfolio/items/:id',
     access: 'student',
-    responder: respondInHandler({
-      200: {
-        description: 'A cover, then one page for each image and each page of a PDF',
-        content: { 'application/pdf': { schema: binarySchema } },
-      },
-    }),
-    handler: (dependencies, { user, response }) =>
-      sendPortfolioPdf(dependencies, user.id, response),
-  }),
-  defineRoute({
-    operationId: 'listUnprintableTexts',
-    summary: 'List the texts for which the export returns text_unprintable',
-    method: 'get',
-    path: '/portfolio/unprintable-texts',
-    access: 'student',
-    responder: respondWithJson(unprintableTextListSchema),
-    handler: async (dependencies, { user }) => ({
-      items: findUnprintableTexts(await getExportContent(dependencies, user.id)),
-    }),
+    params: idParamsSchema,
+    body: updateItemSettingsSchema,
+    responder: respondWithJson(itemSettingsSchema),
+    handler: (dependencies, { user, params, body }) =>
+      updateItemSettings(dependencies, user.id, params.id, body),
   }),
   defineRoute({
     operationId: 'listSharedPortfolios',

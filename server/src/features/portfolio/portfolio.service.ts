@@ -7,15 +7,20 @@ import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { checkExpectedValues } from '../../http/conflicts.ts';
 import { workItemColumns } from '../projects/work-items.columns.ts';
-import { buildItemsColumn, portfolioColumns } from './portfolio.columns.ts';
-import { DEFAULT_PORTFOLIO_TITLE, PORTFOLIO_LIMITS, selectItems } from './portfolio.rules.ts';
+import { buildItemsColumn, layoutColumns } from './portfolio.columns.ts';
+import {
+  DEFAULT_PORTFOLIO_TITLE,
+  getItemSettings,
+  PORTFOLIO_LIMITS,
+  selectItems,
+} from './portfolio.rules.ts';
 import {
   updatePortfolioSchema,
   type Portfolio,
   type UpdatePortfolioRequest,
 } from './portfolio.schemas.ts';
 
-const ownerColumns = { ...portfolioColumns, items: buildItemsColumn(workItemColumns) };
+const ownerColumns = { ...layoutColumns, items: buildItemsColumn(workItemColumns) };
 
 const getPortfolioQuery = definePreparedQuery((database) =>
   database
@@ -39,15 +44,16 @@ export async function getPortfolio(
     .values({ ownerId, title: DEFAULT_PORTFOLIO_TITLE, updatedAt: clock.now() })
     .onConflictDoNothing()
     .returning();
-  if (createdRow) return { ...createdRow, itemIds: [], items: [] };
+  if (createdRow) return { ...createdRow, sections: [], itemIds: [], itemSettings: [], items: [] };
   return getOnlyRow(await query.execute({ ownerId }));
 }
 
 async function replaceItems(
   transaction: Transaction,
-  { id: portfolioId, ownerId }: Pick<Portfolio, 'id' | 'ownerId'>,
+  portfolio: Portfolio,
   itemIds: string[],
 ): Promise<void> {
+  const { id: portfolioId, ownerId } = portfolio;
   // Deleting an item locks its project first, so no item is deleted between here and the insert.
   await transaction
     .select({ id: projects.id })
@@ -58,11 +64,10 @@ async function replaceItems(
     .select({ id: workItems.id })
     .from(workItems)
     .where(and(eq(workItems.ownerId, ownerId), inArray(workItems.id, itemIds)));
-  const rows = selectItems(ownItems, itemIds).map(({ id }, order) => ({
-    portfolioId,
-    itemId: id,
-    order,
-  }));
+  const rows = selectItems(ownItems, itemIds).map((item, order) => {
+    const { id: itemId, ...settings } = getItemSettings(portfolio, item.id);
+    return { ...settings, portfolioId, itemId, order };
+  });
   const { max } = PORTFOLIO_LIMITS.itemCount;
   if (rows.length > max) {
     throw new ApiError('portfolio_full', `item count ${rows.length} exceeds the limit of ${max}`);
@@ -80,28 +85,34 @@ function omitPrivacyConditions(request: UpdatePortfolioRequest): UpdatePortfolio
   return { ...request, expectedValues: Object.fromEntries(entries) };
 }
 
+/** Locks the student's portfolio, which it creates if needed, and sets its `updatedAt`. */
+export async function lockPortfolio(
+  transaction: Transaction,
+  ownerId: string,
+  updatedAt: Date,
+): Promise<Portfolio> {
+  const isOwned = eq(portfolios.ownerId, ownerId);
+  await transaction
+    .insert(portfolios)
+    .values({ ownerId, title: DEFAULT_PORTFOLIO_TITLE, updatedAt })
+    .onConflictDoUpdate({ target: portfolios.ownerId, set: { ownerId } });
+  const rows = await transaction.select(ownerColumns).from(portfolios).where(isOwned);
+  await transaction.update(portfolios).set({ updatedAt }).where(isOwned);
+  return getOnlyRow(rows);
+}
+
 /** Calls `getChanges` with the locked portfolio, and stores its result. */
 export async function changePortfolio(
   dependencies: Dependencies,
   ownerId: string,
   getChanges: (portfolio: Portfolio) => Omit<UpdatePortfolioRequest, 'expectedValues'>,
 ): Promise<Portfolio> {
-  const updatedAt = dependencies.clock.now();
-  const isOwned = eq(portfolios.ownerId, ownerId);
   await dependencies.database.transaction(async (transaction) => {
-    // The upsert locks the portfolio.
-    await transaction
-      .insert(portfolios)
-      .values({ ownerId, title: DEFAULT_PORTFOLIO_TITLE, updatedAt })
-      .onConflictDoUpdate({ target: portfolios.ownerId, set: { ownerId } });
-    const portfolio = getOnlyRow(
-      await transaction.select(ownerColumns).from(portfolios).where(isOwned),
-    );
+    const portfolio = await lockPortfolio(transaction, ownerId, dependencies.clock.now());
     const { itemIds, ...fields } = getChanges(portfolio);
-    await transaction
-      .update(portfolios)
-      .set({ ...fields, updatedAt })
-      .where(isOwned);
+    if (Object.keys(fields).length > 0) {
+      await transaction.update(portfolios).set(fields).where(eq(portfolios.id, portfolio.id));
+    }
     if (itemIds) await replaceItems(transaction, portfolio, itemIds);
   });
   return getPortfolio(dependencies, ownerId);

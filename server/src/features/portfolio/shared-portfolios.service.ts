@@ -6,7 +6,7 @@ import { requireRecord } from '../../http/api-error.ts';
 import { buildPage, parseCursor, type Page } from '../../http/pagination.ts';
 import { workItemColumns } from '../projects/work-items.columns.ts';
 import { buildSearchPatterns } from '../search/search-patterns.ts';
-import { buildItemsColumn, portfolioColumns } from './portfolio.columns.ts';
+import { buildItemsColumn, layoutColumns, portfolioColumns } from './portfolio.columns.ts';
 import { PREVIEW_ITEM_COUNT } from './portfolio.rules.ts';
 import {
   portfolioSortKeySchema,
@@ -60,7 +60,7 @@ export async function getSharedPortfolio(
   ownerId: string,
 ): Promise<SharedPortfolio> {
   const [portfolio] = await database
-    .select({ ...sharedColumns, items: buildItemsColumn(sharedItemColumns) })
+    .select({ ...sharedColumns, ...layoutColumns, items: buildItemsColumn(sharedItemColumns) })
     .from(portfolios)
     .innerJoin(users, eq(users.id, portfolios.ownerId))
     .where(and(isShared, eq(portfolios.ownerId, ownerId)));

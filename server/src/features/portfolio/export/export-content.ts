@@ -1,52 +1,68 @@
+import { eq } from 'drizzle-orm';
+import { files } from '../../../db/schema/files.ts';
+import { portfolios } from '../../../db/schema/portfolios.ts';
+import { users } from '../../../db/schema/users.ts';
+import type { Dependencies } from '../../../dependencies.ts';
 import { ApiError } from '../../../http/api-error.ts';
-import type { User } from '../../users/users.schemas.ts';
+import { workItemColumns } from '../../projects/work-items.columns.ts';
+import type { WorkItem } from '../../projects/work-items.schemas.ts';
+import type { LayoutContent } from '../layout/layout.rules.ts';
+import { buildItemsColumn, layoutColumns } from '../portfolio.columns.ts';
 import { PORTFOLIO_LIMITS } from '../portfolio.rules.ts';
 import type { UnprintableText } from '../portfolio.schemas.ts';
 import { findUnprintableCharacters } from './printable-text.ts';
 
-export interface ExportItem {
-  path: string;
-  mime: string;
-  caption: string | null;
-  /** Null for an image. */
-  pageCount: number | null;
+export interface ExportContent extends LayoutContent {
+  items: (WorkItem & { storageId: string })[];
 }
 
-export interface ExportContent extends Pick<User, 'fullName' | 'programmeInterest'> {
-  title: string;
-  bio: string | null;
-  year: number;
-  items: ExportItem[];
+/** Undefined if the student has never opened their portfolio. */
+export async function getExportContent(
+  { database, clock }: Dependencies,
+  ownerId: string,
+): Promise<ExportContent | undefined> {
+  const [portfolio] = await database
+    .select({
+      ...layoutColumns,
+      fullName: users.fullName,
+      programmeInterest: users.programmeInterest,
+      items: buildItemsColumn({ ...workItemColumns, storageId: files.storageId }),
+    })
+    .from(portfolios)
+    .innerJoin(users, eq(users.id, portfolios.ownerId))
+    .where(eq(portfolios.ownerId, ownerId));
+  return portfolio && { ...portfolio, year: clock.now().getUTCFullYear() };
 }
 
-export interface ExportTask {
-  content: ExportContent;
-  outputPath: string;
+export function findUnprintableTexts(content: ExportContent | undefined): UnprintableText[] {
+  if (!content) return [];
+  const { fullName, title, bio, contactEmail, sections, items } = content;
+  const sectionTexts = sections.flatMap((section) => [section.title, section.description]);
+  const texts = [
+    { field: 'fullName', text: fullName },
+    { field: 'title', text: title },
+    { field: 'bio', text: bio },
+    { field: 'contact', text: contactEmail },
+    { field: 'section', text: sectionTexts.join(' ') },
+    ...items.map(
+      ({ caption }, itemIndex) => ({ field: 'caption', itemIndex, text: caption }) as const,
+    ),
+  ] as const;
+  return texts
+    .map(({ text, ...location }) => ({
+      ...location,
+      characters: findUnprintableCharacters(text ?? ''),
+    }))
+    .filter(({ characters }) => characters !== '');
 }
 
-export function countWorkPages(items: ExportItem[]): number {
-  return items.reduce((sum, item) => sum + (item.pageCount ?? 1), 0);
-}
+export function assertExportable(content: ExportContent | undefined): asserts content {
+  if (!content?.items.length) throw new ApiError('portfolio_empty', 'portfolio has no items');
 
-export function findUnprintableTexts(content: ExportContent): UnprintableText[] {
-  const coverTexts = (['fullName', 'title', 'bio'] as const).map((field) => ({
-    field,
-    characters: findUnprintableCharacters(content[field] ?? ''),
-  }));
-  const captions = content.items.map(({ caption }, itemIndex) => ({
-    field: 'caption' as const,
-    itemIndex,
-    characters: findUnprintableCharacters(caption ?? ''),
-  }));
-  return [...coverTexts, ...captions].filter(({ characters }) => characters !== '');
-}
-
-export function assertExportable(content: ExportContent): void {
-  const pageCount = countWorkPages(content.items);
-  const { max } = PORTFOLIO_LIMITS.exportPageCount;
-  if (pageCount === 0) throw new ApiError('portfolio_empty', 'portfolio has no items');
-  if (pageCount > max) {
-    throw new ApiError('portfolio_too_long', `pageCount ${pageCount} exceeds ${max}`);
+  const imageCount = content.itemSettings.flatMap(({ pageNumbers }) => pageNumbers).length;
+  const { max } = PORTFOLIO_LIMITS.exportImageCount;
+  if (imageCount > max) {
+    throw new ApiError('portfolio_too_long', `imageCount ${imageCount} exceeds ${max}`);
   }
 
   const descriptions = findUnprintableTexts(content).map(({ field, itemIndex, characters }) => {

@@ -1,79 +1,51 @@
-import { randomUUID } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
-import { pipeline } from 'node:stream/promises';
-import { eq } from 'drizzle-orm';
 import type { Response } from 'express';
-import { getOnlyRow } from '../../../db/rows.ts';
-import { files } from '../../../db/schema/files.ts';
-import { portfolios } from '../../../db/schema/portfolios.ts';
-import { workItems } from '../../../db/schema/projects.ts';
-import { users } from '../../../db/schema/users.ts';
+import PDFDocument from 'pdfkit';
 import type { Dependencies } from '../../../dependencies.ts';
-import { convertDiskFullError } from '../../../system-errors.ts';
-import { buildItemsColumn } from '../portfolio.columns.ts';
-import { DEFAULT_PORTFOLIO_TITLE } from '../portfolio.rules.ts';
-import { assertExportable, type ExportContent } from './export-content.ts';
+import { requireRecord } from '../../../http/api-error.ts';
+import { getBackdropTone } from '../../files/backdrop.rules.ts';
+import type { ImageElement } from '../layout/elements.rules.ts';
+import { layOutPortfolio } from '../layout/layout.rules.ts';
+import type { ExportQuality } from '../portfolio.rules.ts';
+import { drawPage } from './draw-page.ts';
+import { assertExportable, getExportContent } from './export-content.ts';
+import { getImageLimits } from './export-size.rules.ts';
 
-const itemsColumn = buildItemsColumn({
-  storageId: files.storageId,
-  mime: files.mime,
-  pageCount: files.pageCount,
-  caption: workItems.caption,
-});
+const BACKDROP_COLORS = { none: 'white', light: 'white', medium: '#BFBFC4', dark: '#8E8E93' };
 
-export async function getExportContent(
-  { database, fileStorage, clock }: Dependencies,
-  ownerId: string,
-): Promise<ExportContent> {
-  const rows = await database
-    .select({
-      fullName: users.fullName,
-      programmeInterest: users.programmeInterest,
-      title: portfolios.title,
-      bio: portfolios.bio,
-      items: itemsColumn,
-    })
-    .from(users)
-    .leftJoin(portfolios, eq(portfolios.ownerId, users.id))
-    .where(eq(users.id, ownerId));
-  const { title, items, ...fields } = getOnlyRow(rows);
-  return {
-    ...fields,
-    title: title ?? DEFAULT_PORTFOLIO_TITLE,
-    year: clock.now().getUTCFullYear(),
-    items: items.map(({ storageId, ...item }) => ({
-      ...item,
-      path: fileStorage.getPaths(storageId).original,
-    })),
-  };
-}
-
-/** The PDF goes through a file, so a slow client holds no worker and a failure has a status. */
+/** Sends each page as soon as it is drawn, so a client sees progress while exports queue. */
 export async function sendPortfolioPdf(
   dependencies: Dependencies,
   ownerId: string,
+  quality: ExportQuality,
   response: Response,
 ): Promise<void> {
-  const { fileStorage, portfolioExporter } = dependencies;
-  const disconnection = new AbortController();
-  response.once('close', () => disconnection.abort());
-
+  const { fileStorage, imageRenderer } = dependencies;
   const content = await getExportContent(dependencies, ownerId);
   assertExportable(content);
+  const layout = layOutPortfolio(content);
+  const itemsById = new Map(content.items.map((item) => [item.id, item]));
 
-  // The entry is never committed, so the clean-up job deletes it if the process ends first.
-  const storageId = randomUUID();
-  const outputPath = fileStorage.getPaths(storageId).original;
-  try {
-    await fileStorage.createEntry(storageId);
-    await portfolioExporter.writePdf({ content, outputPath }, disconnection.signal);
-    const { size } = await stat(outputPath);
-    response.attachment('portfolio.pdf').set('Content-Length', String(size));
-    await pipeline(createReadStream(outputPath), response);
-  } catch (error) {
-    if (!disconnection.signal.aborted) throw convertDiskFullError(error);
-  } finally {
-    await fileStorage.deleteEntry(storageId);
+  function renderImage({ itemId, pageNumber, frame }: ImageElement): Promise<Buffer> {
+    const { storageId, thumbhash } = requireRecord(itemsById.get(itemId), 'work item', itemId);
+    const path = fileStorage.getPaths(storageId).original;
+    const limits = getImageLimits(layout, quality, frame);
+    if (pageNumber !== null) return imageRenderer.renderPdfPage({ path, pageNumber, ...limits });
+    const backdropColor = BACKDROP_COLORS[thumbhash ? getBackdropTone(thumbhash) : 'none'];
+    return imageRenderer.renderPhoto(path, backdropColor, limits);
   }
+
+  const document = new PDFDocument({
+    autoFirstPage: false,
+    pdfVersion: '1.7',
+    // PDF/A embeds the sRGB profile, from which viewers and printers reproduce the colours.
+    subset: 'PDF/A-2b',
+    displayTitle: true,
+    info: { Title: content.title, Author: content.fullName, Creator: 'Croquis' },
+  });
+  document.pipe(response.attachment('portfolio.pdf'));
+  for (const page of layout.pages) {
+    if (response.destroyed) return;
+    await drawPage(document, page, layout.pageSize, renderImage);
+  }
+  document.end();
 }

@@ -1,7 +1,8 @@
 import { createRequire } from 'node:module';
 import { openSync, type Font } from 'fontkit';
+import type { FontName } from '../layout/elements.rules.ts';
 
-export type FontWeight = 'regular' | 'bold' | 'extraBold';
+type FontWeight = Exclude<FontName, 'serif'>;
 
 export interface Typeface {
   paths: Record<FontWeight, string>;
@@ -26,6 +27,10 @@ export const APP_TYPEFACE = loadTypeface(
   '@expo-google-fonts/be-vietnam-pro/800ExtraBold/BeVietnamPro_800ExtraBold.ttf',
 );
 
+const SERIF_TYPEFACE = loadTypeface(
+  '@expo-google-fonts/fraunces/400Regular/Fraunces_400Regular.ttf',
+);
+
 const NOTO_SANS_SUBSETS = [
   'latin',
   'latin-ext',
@@ -40,12 +45,20 @@ const NOTO_SANS_SUBSETS = [
 /** Each of these scripts has a Noto Sans family of its own. */
 const NOTO_SCRIPTS = [
   'arabic',
+  'armenian',
   'bengali',
+  'ethiopic',
+  'georgian',
   'gujarati',
   'gurmukhi',
   'hebrew',
   'kannada',
+  'khmer',
+  'lao',
   'malayalam',
+  'myanmar',
+  'oriya',
+  'sinhala',
   'tamil',
   'telugu',
   'thai',
@@ -59,13 +72,12 @@ const FALLBACK_FILES = [
     (script) =>
       `@fontsource/noto-sans-${script}/files/noto-sans-${script}-${script}-400-normal.woff`,
   ),
-  '@openfonts/noto-sans-sc_chinese-simplified/files/noto-sans-sc-chinese-simplified-400.woff',
-  '@openfonts/noto-sans-jp_japanese/files/noto-sans-jp-japanese-400.woff',
-  '@openfonts/noto-sans-kr_korean/files/noto-sans-kr-korean-400.woff',
 ];
 
-/** Used in one weight. */
-const SYMBOL_FILES = [
+/** Noto Sans SC also has the traditional and Japanese characters. */
+const SINGLE_WEIGHT_FILES = [
+  '@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf',
+  '@expo-google-fonts/noto-sans-kr/400Regular/NotoSansKR_400Regular.ttf',
   '@fontsource/noto-emoji/files/noto-emoji-emoji-400-normal.woff',
   '@fontsource/noto-sans-symbols/files/noto-sans-symbols-symbols-400-normal.woff',
   '@fontsource/noto-sans-symbols-2/files/noto-sans-symbols-2-symbols-400-normal.woff',
@@ -76,18 +88,24 @@ const SYMBOL_FILES = [
 const TYPEFACES = [
   APP_TYPEFACE,
   ...FALLBACK_FILES.map((file) => loadTypeface(file, file.replace('-400', '-700'))),
-  ...SYMBOL_FILES.map((file) => loadTypeface(file)),
+  ...SINGLE_WEIGHT_FILES.map((file) => loadTypeface(file)),
 ];
 
 /** Joiners, direction marks and variation selectors affect layout and need no glyph. */
 const IGNORABLE_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
 
+function hasGlyphs({ font }: Typeface, text: string): boolean {
+  return Array.from(text.replace(IGNORABLE_PATTERN, '')).every((character) =>
+    font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
+  );
+}
+
 export function findTypeface(grapheme: string): Typeface | undefined {
-  const codePoints = Array.from(
-    grapheme.replace(IGNORABLE_PATTERN, ''),
-    (character) => character.codePointAt(0) ?? 0,
-  );
-  return TYPEFACES.find(({ font }) =>
-    codePoints.every((codePoint) => font.hasGlyphForCodePoint(codePoint)),
-  );
+  return TYPEFACES.find((typeface) => hasGlyphs(typeface, grapheme));
+}
+
+/** Text that the serif font lacks is set in the regular weight of its own `typeface`. */
+export function getFontPath(typeface: Typeface, font: FontName, text: string): string {
+  if (font !== 'serif') return typeface.paths[font];
+  return (hasGlyphs(SERIF_TYPEFACE, text) ? SERIF_TYPEFACE : typeface).paths.regular;
 }

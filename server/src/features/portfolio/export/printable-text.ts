@@ -1,15 +1,19 @@
 import { findTypeface } from './fonts.ts';
 
+const LATIN_LIGATURE_PATTERN = /[\ufb00-\ufb06]/;
+
 const graphemeSegmenter = new Intl.Segmenter();
 
 export function splitGraphemes(text: string): Intl.SegmentData[] {
   return [...graphemeSegmenter.segment(text)];
 }
 
-/** Replaces a letter that no font has, such as the ligature "ﬁ", with its plain equivalent. */
+/** Replaces a ligature such as "ﬁ", or a letter that no font has, with its plain equivalent. */
 function replaceCompatibilityLetters(text: string): string {
   return text.replace(/\p{L}/gu, (letter) =>
-    findTypeface(letter) ? letter : letter.normalize('NFKC'),
+    findTypeface(letter) && !LATIN_LIGATURE_PATTERN.test(letter)
+      ? letter
+      : letter.normalize('NFKC'),
   );
 }
 
