@@ -51,6 +51,11 @@ test('gradebook and student', async ({ page, phone, staff }) => {
   await pressButton(page, 'Elena Novak');
   await expect(page.getByText('Handed in', { exact: true })).toBeVisible();
   await captureScreen(page, 'student');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Rohan Shah');
+  await expect(page.getByText('Not handed in')).toBeVisible();
+  await captureScreen(page, 'student-overdue');
 });
 
 test('gradebook states', async ({ page, phone, staff }) => {

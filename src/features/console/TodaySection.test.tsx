@@ -38,15 +38,13 @@ it('shows a course’s week and next deadline from one request', async () => {
   expect(api.listRequests(OVERVIEW_ROUTE)).toHaveLength(1);
 });
 
-it.each(['Work to review', 'Open questions', 'Students behind'])(
-  'opens the list %s',
-  async (title) => {
+it.each([['Work to review', 'Nothing to review'], ['Open questions', 'No open questions'], ['Students behind', 'Nobody is behind']])('opens the list %s', async (title, expectedText) => {
     createTestCourse(api);
     await renderConsole();
 
     await pressButton(new RegExp(title));
 
-    expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   },
 );
 

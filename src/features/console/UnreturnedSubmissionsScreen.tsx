@@ -52,13 +52,13 @@ export function UnreturnedSubmissionsScreen(): ReactElement {
         renderItem={({ item: submission, index }) => (
           <ListGroupItem index={index} itemCount={submissions.length}>
             <ListRow
-              title={submission.studentName}
-              subtitle={joinDetails([submission.milestoneTitle, submission.courseTitle])}
+              title={joinDetails([submission.studentName, submission.milestoneTitle])}
+              subtitle={submission.courseTitle}
               leading={<RowThumbnail item={submission.cover} />}
               hasChevron
               onPress={() => openReview(submission.id)}
             >
-              <ReviewBadges submission={submission} />
+              <ReviewBadges submission={submission} impliedStatus="to_review" />
               <SyncMark recordId={submission.id} className="mt-1" />
             </ListRow>
           </ListGroupItem>

@@ -32,7 +32,7 @@ beforeEach(() => {
 const stubFirstRow = (row) =>
   api.stubResponses(PAGE_ROUTE, (page) => merge(page, { items: [row] }));
 const findCell = (name) => screen.findByRole('button', { name });
-const selectOption = (name) => userEvent.press(screen.getByRole('radio', { name }));
+const selectOption = async (name) => userEvent.press(await screen.findByRole('radio', { name }));
 const listNames = () => screen.getAllByText(/^(Asha|Nia|Yuki) /).map(({ props }) => props.children);
 
 async function renderGradebook() {

@@ -67,7 +67,7 @@ export function AssessmentRow({
             : setOpenSheet('details')
         }
       >
-        {submission && <ReviewBadges submission={submission} />}
+        {submission && <ReviewBadges submission={submission} impliedStatus={record && 'returned'} />}
         {record && <SyncMark recordId={record.id} className="mt-1" />}
       </ListRow>
       {record && (
