@@ -88,7 +88,10 @@ export async function captureScreen(page: Page, name: string) {
 }
 
 /** Captures the loading, error and empty states of the list that `url` serves. */
-export async function captureListStates(page, { name, url, emptyPage, emptyTitle = /^No /, openList }) {
+export async function captureListStates(
+  page,
+  { name, url, emptyPage, emptyTitle = /^No /, openList },
+) {
   const pendingRoutes = [];
   await page.route(url, (route) => pendingRoutes.push(route));
   await openList();

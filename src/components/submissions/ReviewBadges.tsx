@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SubmissionSummary } from '@/services/generated/api';
-import { getSubmissionStatus, getTimeliness, type SubmissionStatus } from '@server/features/submissions/submissions.rules';
+import {
+  getSubmissionStatus,
+  getTimeliness,
+  type SubmissionStatus,
+} from '@server/features/submissions/submissions.rules';
 import { Badge } from '../ui/Badge';
 import { TimelinessBadge } from './TimelinessBadge';
 
@@ -15,7 +19,10 @@ interface ReviewBadgesProps {
 }
 
 /** For staff: the status of a review, and the timeliness of work that was not on time. */
-export function ReviewBadges({ submission, impliedStatus }: ReviewBadgesProps): ReactElement | null {
+export function ReviewBadges({
+  submission,
+  impliedStatus,
+}: ReviewBadgesProps): ReactElement | null {
   const { t } = useTranslation();
   const status = getSubmissionStatus(submission);
   const isOnTime = getTimeliness(submission) === 'on_time';

@@ -38,15 +38,18 @@ it('shows a course’s week and next deadline from one request', async () => {
   expect(api.listRequests(OVERVIEW_ROUTE)).toHaveLength(1);
 });
 
-it.each([['Work to review', 'Nothing to review'], ['Open questions', 'No open questions'], ['Students behind', 'Nobody is behind']])('opens the list %s', async (title, expectedText) => {
-    createTestCourse(api);
-    await renderConsole();
+it.each([
+  ['Work to review', 'Nothing to review'],
+  ['Open questions', 'No open questions'],
+  ['Students behind', 'Nobody is behind'],
+])('opens the list %s', async (title, expectedText) => {
+  createTestCourse(api);
+  await renderConsole();
 
-    await pressButton(new RegExp(title));
+  await pressButton(new RegExp(title));
 
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-  },
-);
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
 
 it('opens the Applications tab from its row', async () => {
   createTestCourse(api);

@@ -130,9 +130,11 @@ describe('with a question', () => {
   beforeEach(async () => {
     const fixture = await createClass(staff);
     student = fixture.student;
-    const { id } = await createTestMaterial(server, { module: fixture.modules[0] });
+    const { id, title: materialTitle } = await createTestMaterial(server, {
+      module: fixture.modules[0],
+    });
     const request = student.client.post(`/materials/${id}/questions`);
-    const body = { body: 'Which calico?', courseId: fixture.course.id };
+    const body = { body: 'Which calico?', courseId: fixture.course.id, materialTitle };
     questionId = (await request.send(body).expect(201)).body.id;
   });
 

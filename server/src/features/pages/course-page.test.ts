@@ -26,6 +26,12 @@ it('lists the modules in order', async () => {
   expect((await getPage(course)).text).toMatch(/2 modules.*Darts.*Pivot and slash.*Sleeves/s);
 });
 
+it('says when a past course ended', async () => {
+  const course = await createTestCourse(server, { intakeDate: '2020-03-02', durationWeeks: 1 });
+
+  expect((await getPage(course)).text).toContain('Ended on 8 Mar 2020');
+});
+
 it('omits the materials', async () => {
   const course = await createTestCourse(server);
   const module = await createTestModule(server, { course });

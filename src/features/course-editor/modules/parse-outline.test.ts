@@ -4,6 +4,7 @@ const listTitles = (text) => parseOutline(text).modules.map(({ title }) => title
 
 it.each([
   'Grain\nDarts',
+  'Grain\0\nDarts',
   '\ufeffGrain \r\n\r\n Darts\r\n',
   '1. Grain\n2) Darts',
   '1.\tGrain\n2.\tDarts',

@@ -35,6 +35,8 @@ const MARKER_PATTERNS = [
 const HEADER_CELL = /^(?:#|no\.?|week|module|title|topic|summary|description)$/i;
 /** A spreadsheet quotes a cell that holds a line break. */
 const QUOTED_CELL = /\t"((?:[^"]|"")*)"(?=[\t\r\n]|$)/g;
+/** Control characters other than white space, and a format character that would hide a marker. */
+const INVISIBLE_CHARACTERS = /(?!\s)\p{Cc}|^\p{Cf}+/gmu;
 const BOLD_TEXT = /\*\*(.+?)\*\*/g;
 
 function parseLine(line: string): OutlineLine {
@@ -55,7 +57,7 @@ function parseLines(text: string): OutlineLine[] {
       (_match, cell: string) => `\t${normalizeLine(cell).replaceAll('""', '"')}`,
     )
     .replace(BOLD_TEXT, '$1')
-    .replace(/^\p{Cf}+/gmu, '')
+    .replace(INVISIBLE_CHARACTERS, '')
     .split(/[\r\n\v\u2028\u2029]/)
     .filter((line) => /[\p{L}\p{N}]/u.test(line))
     .map(parseLine)

@@ -10,7 +10,11 @@ export interface FixedColumnProps {
  * A row's first cell. It offsets the horizontal scroll, and covers the cells that pass under it.
  * Its parent is memoised: a render during a scroll would apply JavaScript's older `scrollX`.
  */
-export function FixedColumn({ width, scrollX, children }: PropsWithChildren<FixedColumnProps>): ReactElement {
+export function FixedColumn({
+  width,
+  scrollX,
+  children,
+}: PropsWithChildren<FixedColumnProps>): ReactElement {
   return (
     <Animated.View style={{ zIndex: 1, width, transform: [{ translateX: scrollX }] }}>
       <View className="flex-1 bg-card">{children}</View>

@@ -21,7 +21,11 @@ interface NameCellProps extends FixedColumnProps {
   onPress(row: GradebookRow): void;
 }
 
-export const NameCell = memo(function NameCell({ row, onPress, ...columnProps }: NameCellProps): ReactElement {
+export const NameCell = memo(function NameCell({
+  row,
+  onPress,
+  ...columnProps
+}: NameCellProps): ReactElement {
   const { t } = useTranslation();
   const syncStatus = useSyncStatus(row.id);
   return (
@@ -31,7 +35,12 @@ export const NameCell = memo(function NameCell({ row, onPress, ...columnProps }:
         onPress={() => onPress(row)}
         className="flex-1 flex-row items-center gap-1 pl-3.5 pr-1 active:opacity-60"
       >
-        <Text variant="control" numberOfLines={2} maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE} className="shrink">
+        <Text
+          variant="control"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+          className="shrink"
+        >
           {row.studentName}
         </Text>
         {syncStatus !== 'synced' && (

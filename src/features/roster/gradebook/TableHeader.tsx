@@ -6,7 +6,10 @@ import { Text } from '@/components/ui/Text';
 import { FixedColumn, type FixedColumnProps } from './FixedColumn';
 import { MAX_TABLE_FONT_SCALE, type TableLayout } from './use-table-layout';
 
-const TEXT_PROPS = { color: 'muted-foreground', maxFontSizeMultiplier: MAX_TABLE_FONT_SCALE } as const;
+const TEXT_PROPS = {
+  color: 'muted-foreground',
+  maxFontSizeMultiplier: MAX_TABLE_FONT_SCALE,
+} as const;
 
 interface TableHeaderProps {
   layout: TableLayout;
@@ -14,12 +17,17 @@ interface TableHeaderProps {
   isLoading: boolean;
 }
 
-const CornerCell = memo(function CornerCell({ isLoading, ...columnProps }: FixedColumnProps & { isLoading: boolean }): ReactElement {
+const CornerCell = memo(function CornerCell({
+  isLoading,
+  ...columnProps
+}: FixedColumnProps & { isLoading: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
     <FixedColumn {...columnProps}>
       <View className="flex-1 flex-row items-center gap-2 pl-3.5">
-        <Text variant="overline" {...TEXT_PROPS}>{t('roster.student.title')}</Text>
+        <Text variant="overline" {...TEXT_PROPS}>
+          {t('roster.student.title')}
+        </Text>
         {isLoading && <Spinner />}
       </View>
     </FixedColumn>
@@ -30,7 +38,7 @@ export function TableHeader({ layout, isLoading }: TableHeaderProps): ReactEleme
   return (
     <View className="flex-row border-b border-border" style={{ height: layout.headerHeight }}>
       <CornerCell width={layout.nameWidth} scrollX={layout.scrollX} isLoading={isLoading} />
-<View style={{ width: layout.skippedWidth }} />
+      <View style={{ width: layout.skippedWidth }} />
       {layout.mountedAssessments.map(({ key, title }) => (
         <View key={key} className="justify-center" style={{ width: layout.columnWidth }}>
           <Text

@@ -27,8 +27,13 @@ export const TableRow = memo(function TableRow({
 }: TableRowProps): ReactElement {
   return (
     <View className="flex-row border-b border-border" style={{ height: layout.rowHeight }}>
-      <NameCell row={row} width={layout.nameWidth} scrollX={layout.scrollX} onPress={onOpenStudent} />
-<View style={{ width: layout.skippedWidth }} />
+      <NameCell
+        row={row}
+        width={layout.nameWidth}
+        scrollX={layout.scrollX}
+        onPress={onOpenStudent}
+      />
+      <View style={{ width: layout.skippedWidth }} />
       {layout.mountedAssessments.map((assessment) => (
         <TableCell
           key={assessment.key}

@@ -67,7 +67,9 @@ export function AssessmentRow({
             : setOpenSheet('details')
         }
       >
-        {submission && <ReviewBadges submission={submission} impliedStatus={record && 'returned'} />}
+        {submission && (
+          <ReviewBadges submission={submission} impliedStatus={record && 'returned'} />
+        )}
         {record && <SyncMark recordId={record.id} className="mt-1" />}
       </ListRow>
       {record && (
