@@ -46,7 +46,7 @@ describe('an announcement to a course', () => {
 
     expect(server.sentMail).toMatchObject([
       {
-        to: classmate.email,
+        to: { address: classmate.email },
         subject: 'Pattern Cutting: A message from Ines Duarte',
         html: expect.stringContaining('Bring &lt;b&gt;calico&lt;/b&gt;.'),
       },

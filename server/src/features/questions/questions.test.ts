@@ -67,7 +67,7 @@ it('mails the student about an unread reply', async () => {
 
   expect(server.sentMail).toMatchObject([
     {
-      to: student.email,
+      to: { address: student.email },
       subject: 'Pattern Cutting: Ines Duarte replied about Taking measurements',
     },
   ]);
