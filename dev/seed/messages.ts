@@ -64,7 +64,7 @@ export const ANNOUNCEMENTS: AnnouncementSeed[] = [
   },
   {
     body: 'A reminder about “Bodice block”. Please finish it as soon as you can, and tell me if you’re stuck.',
-    ageHours: 96,
+    ageHours: 48,
     recipientName: 'Rohan',
     readerNames: [],
   },

@@ -15,9 +15,10 @@ interface CommentRowProps {
   comment: Comment;
   /** Lets the user edit and delete a comment of their own. */
   actions?: CommentActions;
+  hasSyncMark?: boolean;
 }
 
-export function CommentRow({ comment, actions }: CommentRowProps): ReactElement {
+export function CommentRow({ comment, actions, hasSyncMark = true }: CommentRowProps): ReactElement {
   const { id, authorId, authorRole, body, createdAt, editedAt } = comment;
   const { account } = useSession();
   const authorName = comment.authorName ?? t(`comments.unnamedAuthor.${authorRole}`);
@@ -38,7 +39,7 @@ export function CommentRow({ comment, actions }: CommentRowProps): ReactElement 
         <Text color={body ? 'foreground' : 'muted-foreground'}>
           {body || t('comments.drawingOnly')}
         </Text>
-        <SyncMark recordId={id} className="mt-1" />
+        {hasSyncMark && <SyncMark recordId={id} className="mt-1" />}
       </View>
       {actions && (
         <View className="-mx-2.5 -mt-1">

@@ -33,10 +33,11 @@ interface QuestionCardProps {
   question: Question;
   /** Names the material, in a list that mixes materials. */
   heading?: string;
+  subheading?: string;
   onPress(): void;
 }
 
-export function QuestionCard({ question, heading, onPress }: QuestionCardProps): ReactElement {
+export function QuestionCard({ question, heading, subheading, onPress }: QuestionCardProps): ReactElement {
   const { t } = useTranslation();
   const { account } = useSession();
   const lastReply = question.comments.at(-1);
@@ -56,6 +57,7 @@ export function QuestionCard({ question, heading, onPress }: QuestionCardProps):
               {heading}
             </Text>
           ) : null}
+          {subheading ? <Text variant="caption" numberOfLines={1}>{subheading}</Text> : null}
           <Text variant="caption" color="muted-foreground">
             {joinDetails([studentName, formatMessageTime(question.createdAt)])}
           </Text>

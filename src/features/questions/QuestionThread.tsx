@@ -1,3 +1,4 @@
+import { useUnsentEdits } from '@/queries/core/use-mutation-queue';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +21,8 @@ export function QuestionThread({ question }: { question: Question }): ReactEleme
   const actions = useReplyActions(question);
   const { id, studentId, studentName, body, createdAt, comments } = question;
   useMarkSubjectRead(id);
+  // The question's sync status also covers its replies, which have their own marks.
+  const isUnsent = useUnsentEdits().some(({ recordId }) => recordId === id);
   const firstComment = buildComment(
     { id: studentId ?? id, fullName: studentName ?? t('questions.classmate'), role: 'student' },
     { id, body, createdAt },
@@ -28,7 +31,7 @@ export function QuestionThread({ question }: { question: Question }): ReactEleme
   return (
     <>
       <SourceCard question={question} />
-      <CommentRow comment={firstComment} />
+      <CommentRow comment={firstComment} hasSyncMark={isUnsent} />
       {comments.length > 0 && <CommentThread comments={comments} actions={actions} />}
       {isStaff && <SharingCard question={question} />}
       {isStaff && isQuestionOpen(question) && <ResolveButton question={question} />}

@@ -12,7 +12,6 @@ import { useOpenQuestion } from '@/components/questions/use-open-question';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useIsStaff } from '@/hooks/use-role';
-import { joinDetails } from '@/lib/join-details';
 import { useOpenQuestions, useQuestions } from '@/queries/questions/questions';
 import type { Question } from '@/services/generated/api';
 import { isQuestionOpen } from '@server/features/questions/questions.rules';
@@ -75,7 +74,7 @@ export function QuestionsScreen({
           <View className="pb-3">
             <QuestionCard
               question={item}
-              heading={joinDetails([item.materialTitle, courseId ? null : item.courseTitle])}
+              heading={item.materialTitle} subheading={courseId ? undefined : item.courseTitle}
               onPress={() => openQuestion(item.id)}
             />
           </View>

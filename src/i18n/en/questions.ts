@@ -1,13 +1,11 @@
 export const questions = {
   title: 'Questions',
-  titleWithCount: 'Questions ({{count}})',
   questionCount_one: '1 question',
   questionCount_other: '{{count}} questions',
   question: 'Question',
   ownQuestion: 'My question',
   sharedQuestion: 'Question from the class',
   classmate: 'A classmate',
-  ask: 'Ask',
   askQuestion: 'Ask a question',
   askTitle: 'Ask your tutor',
   field: 'Your question',

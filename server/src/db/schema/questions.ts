@@ -14,7 +14,7 @@ export const questions = pgTable(
       .notNull()
       .references(() => courses.id, { onDelete: 'cascade' }),
     materialId: uuid().references(() => materials.id, { onDelete: 'set null' }),
-    /** Shown after the material is deleted. */
+    /** A copy of `materials.title`, because a question outlives its material. */
     materialTitle: text().notNull(),
     pageNumber: integer(),
     timeSeconds: integer(),
