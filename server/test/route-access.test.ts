@@ -66,6 +66,12 @@ const SIGNED_IN_ROUTES = [
   'POST /submissions/{id}/comments',
   'PATCH /comments/{id}',
   'DELETE /comments/{id}',
+  'GET /announcements',
+  'GET /courses/{id}/announcements',
+  'GET /questions',
+  'GET /questions/{id}',
+  'GET /materials/{id}/questions',
+  'POST /questions/{id}/comments',
 ];
 
 const STUDENT_ROUTES = [
@@ -77,6 +83,9 @@ const STUDENT_ROUTES = [
   'POST /milestones/{id}/complete',
   'DELETE /milestones/{id}/complete',
   'POST /milestones/{id}/submissions',
+  'POST /announcements/{id}/seen',
+  'POST /materials/{id}/questions',
+  'DELETE /questions/{id}',
   'GET /notes',
   'POST /courses/{id}/notes',
   'PATCH /notes/{id}',

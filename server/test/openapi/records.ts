@@ -17,6 +17,7 @@ import {
 import { createTestFile } from '../support/file-factories.ts';
 import { createTestInvitation } from '../support/invitation-factories.ts';
 import { createTestPdf } from '../support/media-fixtures.ts';
+import { insertMessages } from '../support/message-factories.ts';
 import { createTestProject, createTestWorkItem } from '../support/project-factories.ts';
 import { createReturnedSubmission } from '../support/submission-factories.ts';
 import { createTestStaff, createTestStudent } from '../support/user-factories.ts';
@@ -91,6 +92,7 @@ export async function createRecords(server) {
       .insert(portfolioItems)
       .values({ portfolioId: portfolio.id, itemId: item.id, order: 0 }),
   ]);
+  const { question, announcement } = await insertMessages(server, { course, student });
   const ids = {
     staff: staff.id,
     invitations: studentInvitation.id,
@@ -104,6 +106,8 @@ export async function createRecords(server) {
     submissions: submission.id,
     comments: submission.comments[0].id,
     notes: note.id,
+    questions: question.id,
+    announcements: announcement.id,
     projects: project.id,
     items: item.id,
     portfolios: student.id,

@@ -1,4 +1,3 @@
-import { useUnsentEdits } from '@/queries/core/use-mutation-queue';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { CommentRow } from '@/components/comments/CommentRow';
 import { CommentThread } from '@/components/comments/CommentThread';
 import { Notice } from '@/components/ui/Notice';
 import { useIsStaff } from '@/hooks/use-role';
+import { useUnsentEdits } from '@/queries/core/use-mutation-queue';
 import { useMarkSubjectRead } from '@/queries/notifications/read-state';
 import { buildComment } from '@/queries/submissions/build-comment';
 import type { Question } from '@/services/generated/api';
