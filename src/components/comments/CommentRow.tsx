@@ -18,7 +18,11 @@ interface CommentRowProps {
   hasSyncMark?: boolean;
 }
 
-export function CommentRow({ comment, actions, hasSyncMark = true }: CommentRowProps): ReactElement {
+export function CommentRow({
+  comment,
+  actions,
+  hasSyncMark = true,
+}: CommentRowProps): ReactElement {
   const { id, authorId, authorRole, body, createdAt, editedAt } = comment;
   const { account } = useSession();
   const authorName = comment.authorName ?? t(`comments.unnamedAuthor.${authorRole}`);

@@ -37,7 +37,12 @@ interface QuestionCardProps {
   onPress(): void;
 }
 
-export function QuestionCard({ question, heading, subheading, onPress }: QuestionCardProps): ReactElement {
+export function QuestionCard({
+  question,
+  heading,
+  subheading,
+  onPress,
+}: QuestionCardProps): ReactElement {
   const { t } = useTranslation();
   const { account } = useSession();
   const lastReply = question.comments.at(-1);
@@ -57,7 +62,11 @@ export function QuestionCard({ question, heading, subheading, onPress }: Questio
               {heading}
             </Text>
           ) : null}
-          {subheading ? <Text variant="caption" numberOfLines={1}>{subheading}</Text> : null}
+          {subheading ? (
+            <Text variant="caption" numberOfLines={1}>
+              {subheading}
+            </Text>
+          ) : null}
           <Text variant="caption" color="muted-foreground">
             {joinDetails([studentName, formatMessageTime(question.createdAt)])}
           </Text>

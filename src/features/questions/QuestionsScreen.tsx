@@ -74,7 +74,8 @@ export function QuestionsScreen({
           <View className="pb-3">
             <QuestionCard
               question={item}
-              heading={item.materialTitle} subheading={courseId ? undefined : item.courseTitle}
+              heading={item.materialTitle}
+              subheading={courseId ? undefined : item.courseTitle}
               onPress={() => openQuestion(item.id)}
             />
           </View>
