@@ -19,9 +19,9 @@ import { browserNotifications } from './device/notifications';
 import { browserPermissions } from './device/permissions';
 import { browserPickers } from './device/pickers';
 import { browserSharing } from './device/sharing';
+import { browserTokenStorage } from './device/token-storage';
 import { trackFileOperations } from './device/track-file-operations';
 import { browserVideoFrames } from './device/video-frames';
-import { PREVIEW_TOKENS_KEY } from './preview-settings';
 import { previewSettingsStore } from './preview-settings.store';
 
 export function createPreviewDependencies(): Dependencies {
@@ -40,10 +40,7 @@ export function createPreviewDependencies(): Dependencies {
       permissions: browserPermissions,
       pickers: browserPickers,
       sharing: browserSharing,
-      tokenStorage: {
-        readValue: async () => localStorage.getItem(PREVIEW_TOKENS_KEY),
-        writeValue: async (value) => localStorage.setItem(PREVIEW_TOKENS_KEY, value),
-      },
+      tokenStorage: browserTokenStorage,
       uploader: browserUploader,
       videoFrames: browserVideoFrames,
       LinkHost: BrowserLinkHost,

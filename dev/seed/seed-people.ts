@@ -2,6 +2,7 @@ import type { CourseDetail } from '@/services/generated/api';
 import { signInUser, type ApiUser } from '../api-user';
 import { createStaffUser } from '../processes/api-server';
 import { DRAPING } from './courses/draping';
+import { PATTERN_CUTTING } from './courses/pattern-cutting';
 import { STAFF_LOGIN, TUTOR_LOGIN } from './logins';
 
 const INVITEE_NAMES = {
@@ -26,13 +27,12 @@ export async function seedPeople(
   await api.POST('/staff/invitations', { body: { email: 'hana@example.com', password } });
 
   for (const { id, title, discipline } of courses) {
-    const isDraping = title === DRAPING.title;
-    if (isDraping || discipline === 'interior') {
+    if (title === DRAPING.title || discipline === 'interior') {
       await api.PUT('/courses/{id}/tutors/{userId}', {
         params: { path: { id, userId: tutor.id } },
       });
     }
-    if (isDraping) {
+    if (title === PATTERN_CUTTING.title) {
       const body = { emails: Object.keys(INVITEE_NAMES), fullNames: INVITEE_NAMES };
       await api.POST('/courses/{id}/invitations', { params: { path: { id } }, body });
     }

@@ -37,8 +37,6 @@ test('class list and tutors', async ({ page, phone, staff }) => {
   await phone.launchAppAs(staff);
   await pressButton(page, /Draping and Silhouette/);
   await page.getByRole('tab', { name: 'Students' }).click();
-  await captureScreen(page, 'people-roster');
-
   await pressButton(page, /^Invite students/);
   await captureScreen(page, 'people-class-list-empty');
   await fillField(page, 'Class list', CLASS_LIST);
@@ -48,6 +46,7 @@ test('class list and tutors', async ({ page, phone, staff }) => {
   await captureScreen(page, 'people-class-list-sent');
 
   await pressButton(page, 'Done');
+  await captureScreen(page, 'people-roster');
   await pressButton(page, /haven’t answered/);
   await captureScreen(page, 'people-unanswered');
 

@@ -28,6 +28,7 @@ export function BulkApprovalForm({
 
   function describeSeats({ id, seatsLeft }: StaffEnrollment['course']): string {
     const count = applications.filter(({ courseId }) => courseId === id).length;
+    if (seatsLeft === 0) return t('people.bulkApproval.noneSeated', { count });
     return count > seatsLeft
       ? t('people.bulkApproval.someSeated', { seatsLeft, count })
       : t('people.bulkApproval.allSeated', { count });

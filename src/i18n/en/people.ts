@@ -136,7 +136,7 @@ export const people = {
     },
     invitation_accepted: {
       title: 'This invitation has already been used',
-      description: 'If that was you, there’s nothing more to do here.',
+      description: 'If that was you, your account is ready to use.',
     },
     invitation_revoked: {
       title: 'This invitation was cancelled',
@@ -148,7 +148,9 @@ export const people = {
     title: 'Approve {{count, number}} applicants?',
     description: 'Seats go to the earliest applications first. Each new student gets an email.',
     allSeated_one: '1 gets a seat',
-    allSeated_other: 'All {{count, number}} get a seat',
+    allSeated_other: '{{count, number}} get a seat',
+    noneSeated_one: 'Full, so 1 keeps waiting',
+    noneSeated_other: 'Full, so {{count, number}} keep waiting',
     someSeated: 'Seats for {{seatsLeft, number}} of {{count, number}}',
     confirm: 'Approve applicants',
     approved_zero: 'Nobody was enrolled.',

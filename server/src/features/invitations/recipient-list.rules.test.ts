@@ -3,7 +3,7 @@ import { parseRecipientList } from './recipient-list.rules.ts';
 
 it.each([
   ['a Gmail header', 'To: Asha Verma <asha@example.com>, Nia Kamau <NIA@example.com>,'],
-  ['an Outlook header', 'Verma, Asha <asha@example.com>; Kamau, Nia <nia@example.com>'],
+  ['an Outlook header', 'Cc: Verma, Asha <asha@example.com>; Kamau, Nia <nia@example.com>'],
   ['quoted names', '"Verma, Asha" <asha@example.com>, “Nia Kamau” <nia@example.com>'],
   [
     'mailto links',
@@ -19,7 +19,7 @@ it.each([
   ],
   [
     'quoted CSV',
-    '\ufeff"asha@example.com","Verma, Asha","Fashion"\n"nia@example.com","Kamau, Nia",""',
+    '\ufeff"asha@example.com","Verma, Asha","2027"\n"nia@example.com","Kamau, Nia",""',
   ],
   ['a numbered list', '1. Asha Verma (asha@example.com)\n2) Nia Kamau – nia@example.com.'],
   [
@@ -44,6 +44,20 @@ it.each([', ', ';', '\t', ' ', '\n'])('parses bare addresses separated by %j', (
     { email: 'asha@example.com', fullName: null },
     { email: "o'neil@example.com", fullName: null },
   ]);
+});
+
+it.each([
+  ['Course,Email,Name\nFashion,asha@example.com,Asha Verma', 'Asha Verma'],
+  ['Student\tEmail\tCourse\nVerma, Asha\tasha@example.com\tFashion', 'Asha Verma'],
+  ['Name,Email,Course\n赵文,wen@example.com,Fashion', '赵文'],
+  ['Name,Email,Course\n,asha@example.com,Fashion', null],
+  ['Fashion Design,Asha Verma,asha@example.com', null],
+])('takes no other column of %j as the name', (text, expectedName) => {
+  expect(parseRecipientList(text).recipients).toMatchObject([{ fullName: expectedName }]);
+});
+
+it('keeps a bare address that follows a bracketed one without a separator', () => {
+  expect(parseRecipientList('Asha <asha@example.com> nia@example.com').recipients).toHaveLength(2);
 });
 
 it('counts a repeated address, and keeps its name', () => {

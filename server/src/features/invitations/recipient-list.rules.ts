@@ -1,10 +1,5 @@
-import { isBlank, normalizeLine } from '../../http/validation.rules.ts';
-import {
-  foldEmail,
-  normalizeFullName,
-  validateEmail,
-  validateFullName,
-} from '../users/users.rules.ts';
+import { normalizeLine } from '../../http/validation.rules.ts';
+import { foldEmail, normalizeFullName, validateEmail, validateFullName } from '../users/users.rules.ts';
 
 export interface Recipient {
   email: string;
@@ -22,14 +17,16 @@ export interface RecipientList extends ParsedLine {
 }
 
 const LINE_BREAK = /[\r\n\v\u2028\u2029]+/;
-/** A separator inside double quotes belongs to its cell. */
-const CELL = /(?:["“][^"“”]*["”]|[^,;|\t，；、])+/g;
+/** A separator and the cell after it. A separator inside double quotes belongs to its cell. */
+const CELL = /[,;|\t，；、](?:["“][^"“”]*["”]|[^,;|\t，；、])*/g;
 const WORD = /[^\s<>()[\]"“”:,;]+/g;
 /** Outlook separates recipients with semicolons, and writes `Verma, Asha <address>` unquoted. */
 const UNQUOTED_DISPLAY_NAME = /(^|;)([^,;@"“<\t]+,[^,;@"“<\t]+)</g;
-const HEADER_CELL = /^(?:(?!no )\w+[ _])?(?:e-?mail|mail|name)(?:[ _-]?add?ress\w*)?$/i;
-/** A lower-case word before a bare address is part of that address, with a mistyped space. */
-const SPLIT_ADDRESS = /^[a-z\d._-]*[a-z]\.? [^\s<([@]+@[^@]+$/;
+const ENTRY_PREFIX = /^(?:(?:to|cc|bcc):|\d+\.?|[-–•])/i;
+const EMAIL_HEADER = /^(?:(?!no )\w+[ _])?(?:e-?)?mail(?:[ _-]?(?:add?ress\w*|id))?$/i;
+const NAME_HEADER = /^(?=.)(?:full|first|last|given|family|sur|fore|student)?[ _]?(?:name)?$/i;
+/** A space inside angle brackets, or after a lower-case word, is a typing error in the address. */
+const SPLIT_ADDRESS = /^[a-z\d._-]*[a-z]\.? [^\s<([@]+@[^@]+$|<[^\s<>]+ [^\s<>]+>$/;
 /** An address that has lost its `@`. */
 const DOMAIN_LIKE_CELL = /\w\.[a-z]{2,}$/;
 
@@ -37,67 +34,73 @@ function hasAtSign(text: string): boolean {
   return /[@＠]/.test(text);
 }
 
-function parseName(text: string): string | null {
-  const [lastName = '', ...otherNames] = text.replace(/["“”<>()[\]]|mailto:/gi, '').split(',');
-  const name = normalizeFullName([...otherNames, lastName].join(' '))
-    .replace(/^(?:(?:to|cc|bcc):|\d+\.?|[-–•*])\s*/i, '')
-    .replace(/^'|[\s'–:-]+$/g, '');
-  return validateFullName(name) || /\d/.test(name) || hasAtSign(name) ? null : name;
+function splitCells(line: string): string[] {
+  const cells = `,${line.replace(UNQUOTED_DISPLAY_NAME, '$1"$2" <')}`.match(CELL) ?? [];
+  return cells.map((cell) => normalizeLine(cell.slice(1)).replace(/^"([^"]*)"$/, '$1'));
 }
 
-/** A spreadsheet has one column for the full name, or two for its parts. */
-function parseNameCells(cells: string[]): string | null {
-  const [firstName, lastName = ''] = cells.flatMap((cell) => parseName(cell) ?? []);
-  if (!firstName) return null;
-  return firstName.includes(' ') ? firstName : parseName(`${firstName} ${lastName}`);
+/** A spreadsheet does not quote a comma in the tab-separated text that it copies. */
+function splitColumns(line: string): string[] {
+  return line.includes('\t') ? line.split('\t').map(normalizeLine) : splitCells(line);
+}
+
+function isHeader(line: string): boolean {
+  return !hasAtSign(line) && splitCells(line).some((cell) => EMAIL_HEADER.test(cell));
+}
+
+function parseName(text: string): string | null {
+  if (validateFullName(text)) return null;
+  const [lastName = '', ...otherNames] = text.replace(/["“”<>()[\]*]|mailto:/gi, '').replace(ENTRY_PREFIX, '').split(',');
+  const name = normalizeFullName([...otherNames, lastName].join(' '))
+    .replace(/^'|[\s'–:-]+$/g, '');
+  return /\d/.test(name) || hasAtSign(name) ? null : name || null;
+}
+
+/** Without a header, a row has a name only if its text is one cell, or two cells of one word each. */
+function inferName(cells: string[]): string | null {
+  const texts = cells.flatMap((cell) => parseName(cell) ?? []);
+  const isNamePair = texts.length === 2 && texts.every((text) => !text.includes(' '));
+  return texts.length === 1 || isNamePair ? parseName(texts.join(' ')) : null;
+}
+
+function readNameColumns(line: string, header: string): string | null {
+  const isNameColumn = splitCells(header).map((cell) => NAME_HEADER.test(cell));
+  return parseName(splitColumns(line).filter((_, index) => isNameColumn[index]).join(' '));
 }
 
 /** Returns no recipients unless every address in `cell` is valid. */
 function parseAddressCell(cell: string): Recipient[] {
-  // A display name can itself be an address, so the ones in angle brackets take precedence.
-  const bracketedText = cell
-    .match(/<[^<>]*>/g)
-    ?.filter(hasAtSign)
-    .join(' ');
-  if (bracketedText && /[^\s<>]\s+[^\s<>]/.test(bracketedText)) return [];
-  if (SPLIT_ADDRESS.test(cell)) return [];
-  const words = (bracketedText || cell).match(WORD)?.filter(hasAtSign) ?? [];
-  const emails = words.map((word) => foldEmail(word).replace(/^'|['.]$/g, ''));
-  if (emails.some(validateEmail)) return [];
+  const words = cell.match(WORD)?.filter(hasAtSign) ?? [];
+  const emails = [...new Set(words.map((word) => foldEmail(word).replace(/^'|['.]$/g, '')))];
+  if (emails.some(validateEmail) || SPLIT_ADDRESS.test(cell)) return [];
 
-  const uniqueEmails = [...new Set(emails)];
   const otherText = cell.replace(WORD, (word) => (hasAtSign(word) ? '' : word));
-  const fullName = uniqueEmails.length === 1 ? parseName(otherText) : null;
-  return uniqueEmails.map((email) => ({ email, fullName }));
+  const fullName = emails.length === 1 ? parseName(otherText) : null;
+  return emails.map((email) => ({ email, fullName }));
 }
 
-function parseLine(line: string): ParsedLine {
-  const cells = (line.replace(UNQUOTED_DISPLAY_NAME, '$1"$2" <').match(CELL) ?? [])
-    .map((cell) => normalizeLine(cell).replace(/^"([^"]*)"$/, '$1'))
-    .filter((cell) => !isBlank(cell));
+function parseLine(line: string, header: string | undefined): ParsedLine {
+  const cells = splitCells(line).filter(Boolean);
   const recipients = cells.flatMap(parseAddressCell);
-  const otherCells = cells.filter((cell) => parseAddressCell(cell).length === 0);
-  const malformedCells = otherCells.filter(
-    (cell) => hasAtSign(cell) || DOMAIN_LIKE_CELL.test(cell),
-  );
-
   const [recipient] = recipients;
-  if (!recipient) {
-    const isHeader = malformedCells.length === 0 && cells.some((cell) => HEADER_CELL.test(cell));
-    const isIgnored = isHeader || cells.length === 0;
-    return { recipients, invalidEntries: isIgnored ? [] : [normalizeLine(line)] };
-  }
+  if (!recipient) return { recipients, invalidEntries: cells.length > 0 ? [normalizeLine(line)] : [] };
+
   // A line with several addresses is a list. A line with one is a table row with other columns.
+  const otherCells = cells.filter((cell) => parseAddressCell(cell).length === 0);
   if (recipients.length > 1) return { recipients, invalidEntries: otherCells };
-  const nameCells = otherCells.filter((cell) => !malformedCells.includes(cell));
-  const fullName = recipient.fullName ?? parseNameCells(nameCells);
-  return { recipients: [{ ...recipient, fullName }], invalidEntries: malformedCells };
+  const invalidEntries = otherCells.filter((cell) => hasAtSign(cell) || DOMAIN_LIKE_CELL.test(cell));
+  const rowName = header
+    ? readNameColumns(line, header)
+    : inferName(otherCells.filter((cell) => !invalidEntries.includes(cell)));
+  return { recipients: [{ ...recipient, fullName: recipient.fullName ?? rowName }], invalidEntries };
 }
 
 /** Parses addresses that were copied from a mail client's header or from a spreadsheet. */
 export function parseRecipientList(text: string): RecipientList {
-  const lines = text.split(LINE_BREAK).map(parseLine);
-  const recipients = lines.flatMap((line) => line.recipients);
+  const lines = text.split(LINE_BREAK);
+  const header = lines.find(isHeader);
+  const parsedLines = lines.filter((line) => line !== header).map((line) => parseLine(line, header));
+  const recipients = parsedLines.flatMap((line) => line.recipients);
   const recipientsByEmail = new Map<string, Recipient>();
   for (const recipient of recipients) {
     const hasName = recipientsByEmail.get(recipient.email)?.fullName;
@@ -105,7 +108,7 @@ export function parseRecipientList(text: string): RecipientList {
   }
   return {
     recipients: [...recipientsByEmail.values()],
-    invalidEntries: [...new Set(lines.flatMap((line) => line.invalidEntries))],
+    invalidEntries: [...new Set(parsedLines.flatMap((line) => line.invalidEntries))],
     duplicateCount: recipients.length - recipientsByEmail.size,
   };
 }
