@@ -156,7 +156,10 @@ it('returns 403 to a student on every staff route', async () => {
 });
 
 it('returns 403 to staff on every student route', async () => {
-  const accessibleRoutes = await listAccessibleRoutes(() => createTestStaff(server), 403);
+  const accessibleRoutes = await listAccessibleRoutes(
+    () => createTestStaff(server, { canManageStaff: true }),
+    403,
+  );
 
   expect(accessibleRoutes).toEqual(
     routes.filter((route) => !STUDENT_ROUTES.includes(route)).sort(),

@@ -1,5 +1,10 @@
 import { normalizeLine } from '../../http/validation.rules.ts';
-import { foldEmail, normalizeFullName, validateEmail, validateFullName } from '../users/users.rules.ts';
+import {
+  foldEmail,
+  normalizeFullName,
+  validateEmail,
+  validateFullName,
+} from '../users/users.rules.ts';
 
 export interface Recipient {
   email: string;
@@ -50,9 +55,11 @@ function isHeader(line: string): boolean {
 
 function parseName(text: string): string | null {
   if (validateFullName(text)) return null;
-  const [lastName = '', ...otherNames] = text.replace(/["“”<>()[\]*]|mailto:/gi, '').replace(ENTRY_PREFIX, '').split(',');
-  const name = normalizeFullName([...otherNames, lastName].join(' '))
-    .replace(/^'|[\s'–:-]+$/g, '');
+  const [lastName = '', ...otherNames] = text
+    .replace(/["“”<>()[\]*]|mailto:/gi, '')
+    .replace(ENTRY_PREFIX, '')
+    .split(',');
+  const name = normalizeFullName([...otherNames, lastName].join(' ')).replace(/^'|[\s'–:-]+$/g, '');
   return /\d/.test(name) || hasAtSign(name) ? null : name || null;
 }
 
@@ -65,7 +72,11 @@ function inferName(cells: string[]): string | null {
 
 function readNameColumns(line: string, header: string): string | null {
   const isNameColumn = splitCells(header).map((cell) => NAME_HEADER.test(cell));
-  return parseName(splitColumns(line).filter((_, index) => isNameColumn[index]).join(' '));
+  return parseName(
+    splitColumns(line)
+      .filter((_, index) => isNameColumn[index])
+      .join(' '),
+  );
 }
 
 /** Returns no recipients unless every address in `cell` is valid. */
@@ -83,23 +94,31 @@ function parseLine(line: string, header: string | undefined): ParsedLine {
   const cells = splitCells(line).filter(Boolean);
   const recipients = cells.flatMap(parseAddressCell);
   const [recipient] = recipients;
-  if (!recipient) return { recipients, invalidEntries: cells.length > 0 ? [normalizeLine(line)] : [] };
+  if (!recipient)
+    return { recipients, invalidEntries: cells.length > 0 ? [normalizeLine(line)] : [] };
 
   // A line with several addresses is a list. A line with one is a table row with other columns.
   const otherCells = cells.filter((cell) => parseAddressCell(cell).length === 0);
   if (recipients.length > 1) return { recipients, invalidEntries: otherCells };
-  const invalidEntries = otherCells.filter((cell) => hasAtSign(cell) || DOMAIN_LIKE_CELL.test(cell));
+  const invalidEntries = otherCells.filter(
+    (cell) => hasAtSign(cell) || DOMAIN_LIKE_CELL.test(cell),
+  );
   const rowName = header
     ? readNameColumns(line, header)
     : inferName(otherCells.filter((cell) => !invalidEntries.includes(cell)));
-  return { recipients: [{ ...recipient, fullName: recipient.fullName ?? rowName }], invalidEntries };
+  return {
+    recipients: [{ ...recipient, fullName: recipient.fullName ?? rowName }],
+    invalidEntries,
+  };
 }
 
 /** Parses addresses that were copied from a mail client's header or from a spreadsheet. */
 export function parseRecipientList(text: string): RecipientList {
   const lines = text.split(LINE_BREAK);
   const header = lines.find(isHeader);
-  const parsedLines = lines.filter((line) => line !== header).map((line) => parseLine(line, header));
+  const parsedLines = lines
+    .filter((line) => line !== header)
+    .map((line) => parseLine(line, header));
   const recipients = parsedLines.flatMap((line) => line.recipients);
   const recipientsByEmail = new Map<string, Recipient>();
   for (const recipient of recipients) {
