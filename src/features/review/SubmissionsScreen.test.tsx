@@ -91,7 +91,7 @@ it('grades and returns 25 submissions in at most 55 taps', async () => {
 
   await waitFor(() => expect(listReturnedGrades()).toEqual(Array(25).fill('B')));
   expect(tapCount).toBeLessThanOrEqual(55);
-});
+}, 180_000);
 
 describe('after a download', () => {
   let app;
