@@ -27,7 +27,7 @@ test('video chapters and transcript', async ({ phone, page, demoStudent }) => {
 test('video chapter editor', async ({ phone, page, staff }) => {
   await openCourseList(phone, staff);
   await pressButton(page, /^Draping and Silhouette/);
-  await openRow(page, 'Working on the bias');
+  await pressButton(page, /^4 · Working on the bias/);
   await openRow(page, 'Draping a cowl neck');
   await chooseFiles(page, /^Replace captions/, {
     name: 'cowl-neck.srt',

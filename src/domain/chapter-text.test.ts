@@ -8,6 +8,7 @@ it.each([
   '2. [2:40]: Pin the shoulders',
   '2:40–6:15 Pin the shoulders',
   '2.40 Pin the shoulders',
+  '\u200e2:40 Pin the shoulders\0',
   '2m40s Pin the shoulders',
   '２：４０ Pin the shoulders',
   'Pin the shoulders – 2:40',

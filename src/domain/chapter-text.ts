@@ -23,10 +23,10 @@ export interface ChapterTextError {
   line: string;
 }
 
-/** Also converts full-width digits and colons, and removes direction marks. */
+/** Also converts full-width digits and colons, and removes direction marks and control characters. */
 function cleanLine(line: string): string {
   const text = line.replace(/[０-：]/g, (character) => character.normalize('NFKC'));
-  return normalizeLine(text.replace(/[\u200e\u200f]/g, ''));
+  return normalizeLine(text.replace(/[\u200e\u200f\p{Cc}]/gu, ' '));
 }
 
 function createChapter(time = '', title = ''): Chapter {

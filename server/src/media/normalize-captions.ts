@@ -3,6 +3,8 @@ import { ApiError } from '../http/api-error.ts';
 
 /** Also matches a mistyped time, and an arrow that autocorrect has changed. */
 const TIMING_PATTERN = /^(-?\w+:\w+[:.,][\w:.,;]*)\s*[-–—]+>\s*(\S*)/;
+/** Microsoft Teams writes times such as 0:0:3.540. */
+const UNPADDED_PATTERN = /(?<=^|:)\d(?!\d)/g;
 const CUE_NUMBER_PATTERN = /^\d+$/;
 
 export function isWebVtt(text: string): boolean {
@@ -11,7 +13,9 @@ export function isWebVtt(text: string): boolean {
 
 /** Returns the line with WebVTT's decimal points, and without cue settings or coordinates. */
 function normalizeTiming([line, ...times]: RegExpExecArray, lineNumber: number): string {
-  const [start = '', end = ''] = times.map((time) => time.replace(',', '.'));
+  const [start = '', end = ''] = times.map((time) =>
+    time.replace(',', '.').replace(UNPADDED_PATTERN, '0$&'),
+  );
   const startSeconds = parseVTTTimestamp(start);
   const endSeconds = parseVTTTimestamp(end);
   if (startSeconds === null || endSeconds === null || endSeconds < startSeconds) {
@@ -31,14 +35,21 @@ export function normalizeCaptions(text: string): string {
   // Only WebVTT has blocks that are not cues, such as NOTE, which an empty line starts.
   const keepsEmptyLines = isWebVtt(text);
   const lines: string[] = [];
+  const sourceLines = text.split(/\r{0,2}\n|\r/).map((line) => line.trim());
 
-  text.split(/\r{0,2}\n|\r/).forEach((sourceLine, index) => {
-    const line = sourceLine.trim();
+  sourceLines.forEach((line, index) => {
     const timing = TIMING_PATTERN.exec(line);
     const previousLine = lines.at(-1) ?? '';
+    const followsCueNumber =
+      !sourceLines[index - 2] && CUE_NUMBER_PATTERN.test(sourceLines[index - 1] ?? '');
     if (timing) {
       if (CUE_NUMBER_PATTERN.test(previousLine)) lines.pop();
       lines.push('', normalizeTiming(timing, index + 1));
+    } else if (line && followsCueNumber) {
+      throw new ApiError(
+        'captions_time_invalid',
+        `line ${index + 1} follows a cue number, but is no timing`,
+      );
     } else if (line || (keepsEmptyLines && !TIMING_PATTERN.test(previousLine))) {
       lines.push(line);
     }

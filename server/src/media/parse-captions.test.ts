@@ -17,6 +17,7 @@ it.each([
   ['no empty lines', SRT.replaceAll('\n\n', '\n')],
   ['doubled line breaks', SRT.replaceAll('\n', '\n\n')],
   ['autocorrected arrows', SRT.replaceAll(' --> ', '—>')],
+  ['times without leading zeros', SRT.replaceAll('00:00:0', '0:0:')],
   ['coordinates', SRT.replace('06,000', '06,000 X1:40 X2:600 Y1:20 Y2:50')],
   ['font and position tags', SRT.replace('Let it', '{\\an8}<font color="#ff0">Let</font> it')],
   ['cues out of order', SRT.split('\n\n').reverse().join('\n\n')],
@@ -34,6 +35,12 @@ it.each([
   const cues = await parseCaptions(SRT.replace('Pin the\nshoulders', text));
 
   expect(cues[0].text).toBe(expectedText);
+});
+
+it('refuses a numbered cue without a timing', async () => {
+  const text = SRT.replace('00:00:03,500 --> 00:00:06,000\n', '');
+
+  await expect(parseCaptions(text)).rejects.toMatchObject({ code: 'captions_time_invalid' });
 });
 
 it.each(['00:00:66,000', '00:00:06:12', '00:00:02,000'])(

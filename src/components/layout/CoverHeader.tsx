@@ -48,7 +48,7 @@ export function CoverHeader({
         <View className="flex-1 border-b border-border bg-background" />
       </Animated.View>
       <View className="flex-row items-center gap-3 px-5" style={{ height: COVER_HEADER_HEIGHT }}>
-        <BackButton variant="glass" />
+        <BackButton variant={children ? 'muted' : 'glass'} />
         <Animated.View aria-hidden style={[{ flex: 1 }, fadeStyle]}>
           <Text {...LINE_PROPS} variant="subheading">
             {title}

@@ -47,6 +47,7 @@ export function CoverScrollView<Item, Tab extends string>({
   const scrollOffset = useSharedValue(0);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [summaryBottom, setSummaryBottom] = useState(Infinity);
+  const [tabBarHeight, setTabBarHeight] = useState(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const collapseOffset = summaryBottom - top - COVER_HEADER_HEIGHT;
 
@@ -108,8 +109,12 @@ export function CoverScrollView<Item, Tab extends string>({
           {summary}
         </View>
         {tabs && (
-          <View aria-hidden={isCollapsed} className="-mx-5 -mb-2.5 -mt-4">
-            {tabBar}
+          <View
+            className="-mx-5 -mb-2.5 -mt-4"
+            style={isCollapsed && { height: tabBarHeight }}
+            onLayout={({ nativeEvent }) => setTabBarHeight(nativeEvent.layout.height)}
+          >
+            {!isCollapsed && tabBar}
           </View>
         )}
         {children}

@@ -2,6 +2,7 @@ export const video = {
   sections: 'Video sections',
   settings: 'Video settings',
   mirror: 'Mirror',
+  notes: 'Notes',
   chapters: {
     title: 'Steps',
     count_one: '{{count}} step',

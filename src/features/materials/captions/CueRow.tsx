@@ -16,7 +16,7 @@ export const CueRow = memo(function CueRow({ cue, isCurrent, onSeek }: CueRowPro
   return (
     <Pressable
       role="button"
-      aria-selected={isCurrent}
+      accessibilityState={{ selected: isCurrent }}
       onPress={() => onSeek(cue.startSeconds)}
       className={mergeClasses(
         'min-h-11 flex-row items-baseline gap-3 rounded-tile px-3 py-[11px] active:opacity-60',

@@ -5,6 +5,8 @@ import { findIndexAtTime } from '../video/timeline';
 const MAX_PLAYBACK_DELTA_SECONDS = 2.5;
 /** A seek to a chapter's start can land on a slightly earlier frame. */
 const SEEK_TOLERANCE_SECONDS = 1;
+/** A chapter ends one time update early, so that the paused frame still shows its result. */
+const END_MARGIN_SECONDS = 0.3;
 
 export interface ChapterPosition {
   /** -1 before the first chapter. */
@@ -12,7 +14,7 @@ export interface ChapterPosition {
   seconds: number;
 }
 
-/** Returns the chapter at `seconds`, and whether playback got there by ending the previous one. */
+/** Returns the chapter at `seconds`, and whether playback has reached the end of `previous`. */
 export function trackChapter(
   chapters: Chapter[],
   previous: ChapterPosition,
@@ -24,5 +26,6 @@ export function trackChapter(
     return { index: Math.min(nearIndex, previous.index), hasPreviousEnded: false };
   }
   const isSeek = seconds - previous.seconds > MAX_PLAYBACK_DELTA_SECONDS;
-  return { index, hasPreviousEnded: !isSeek && previous.index >= 0 && index > previous.index };
+  const isAtEnd = findIndexAtTime(chapters, seconds + END_MARGIN_SECONDS) > previous.index;
+  return { index, hasPreviousEnded: isAtEnd && !isSeek && previous.index >= 0 };
 }

@@ -20,7 +20,7 @@ import { VideoTitle } from './VideoTitle';
 const SECTION_LABEL_KEYS = {
   chapters: 'video.chapters.title',
   transcript: 'video.captions.transcript',
-  notes: 'notes.title',
+  notes: 'video.notes',
   questions: 'questions.title',
 } as const;
 
