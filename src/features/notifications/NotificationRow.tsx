@@ -61,7 +61,7 @@ export function NotificationRow({ entry, onPress }: NotificationRowProps): React
             {title}
           </Text>
           {description ? (
-            <Text variant="caption" {...TEXT_PROPS} numberOfLines={2}>
+            <Text variant="caption" {...TEXT_PROPS}>
               {description}
             </Text>
           ) : null}

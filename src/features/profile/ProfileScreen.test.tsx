@@ -71,7 +71,9 @@ it('enables reminders', async () => {
 
   await userEvent.press(await screen.findByRole('switch', { name: /reminders/i, checked: false }));
 
-  expect(await screen.findByRole('switch', { checked: true })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('switch', { name: /reminders/i, checked: true }),
+  ).toBeOnTheScreen();
 });
 
 it('opens Downloads', async () => {
