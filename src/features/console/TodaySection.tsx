@@ -7,6 +7,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Skeleton, SkeletonRows } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useConsoleOverview } from '@/queries/console/console';
+import { useNotifications } from '@/queries/notifications/notifications';
 import { TaskRows } from './TaskRows';
 import { TutoredCourseCard } from './TutoredCourseCard';
 
@@ -17,9 +18,12 @@ interface TodaySectionProps {
 export function TodaySection({ onOpenSection }: TodaySectionProps): ReactElement {
   const { t } = useTranslation();
   const query = useConsoleOverview();
+  const notificationsQuery = useNotifications();
 
   return (
-    <ScreenScrollView onRefresh={query.refetch}>
+    <ScreenScrollView
+      onRefresh={() => Promise.all([query.refetch(), notificationsQuery.refetch()])}
+    >
       <QueryState
         query={query}
         errorTitle={t('today.errorTitle')}
