@@ -58,9 +58,7 @@ test('lesson highlights and checklist', async ({ page }) => {
   await pressButton(page.getByRole('dialog'), /^Why bias garments grow/);
   await page.getByText(/^On the bias no thread/).click({ delay: LONG_PRESS_MS });
   await captureScreen(page, 'lesson-paragraph-menu');
-  await pressButton(page, 'Note');
-  await fillField(page, 'Your note', 'Test a strip first.');
-  await pressButton(page, 'Discard');
+  await page.getByRole('dialog').click({ position: { x: 10, y: 70 } });
 
   await page
     .getByText(/^On the bias no thread/)

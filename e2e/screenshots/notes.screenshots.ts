@@ -43,7 +43,7 @@ test('notes on a PDF', async ({ page, phone, demoStudent }) => {
   await expect(getViewerFrame(page).locator('.textLayer').first()).toBeVisible();
   await captureScreen(page, 'pdf-resumed');
 
-  await pressButton(page, 'My notes (2)');
+  await pressButton(page, 'My notes (3)');
   await captureScreen(page, 'notes-pdf');
 });
 

@@ -1,7 +1,9 @@
+import { setStringAsync } from 'expo-clipboard';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { expoSharing } from './sharing';
 
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 it('shares a file by its percent-encoded file:// URI', async () => {
@@ -19,4 +21,10 @@ it('shares text as a message', async () => {
   await expoSharing.shareText('Let it hang.');
 
   expect(share).toHaveBeenCalledWith({ message: 'Let it hang.' });
+});
+
+it('copies text to the clipboard', async () => {
+  await expoSharing.copyText('Let it hang.');
+
+  expect(setStringAsync).toHaveBeenCalledWith('Let it hang.');
 });

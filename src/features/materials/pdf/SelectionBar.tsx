@@ -45,7 +45,7 @@ export function SelectionBar({
   }
 
   return (
-    <BottomBar className="flex-row flex-wrap gap-2 px-4">
+    <BottomBar className="flex-row flex-wrap gap-1.5 px-3">
       {(['highlight', 'note', 'ask'] as const).map((name) => {
         const { icon, ...buttonProps } = getButtonProps(name);
         const isPrimary = name === 'highlight';
