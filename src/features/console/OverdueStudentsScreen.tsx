@@ -33,8 +33,8 @@ function StudentRow({ entry, courseEntries }: StudentRowProps): ReactElement {
   return (
     <View className={index === courseEntries.length - 1 ? 'pb-4' : undefined}>
       {index === 0 && (
-        <View className="flex-row items-center gap-3 pb-3">
-          <Text role="heading" variant="subheading" numberOfLines={3} className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-2 pb-3">
+          <Text role="heading" variant="subheading" numberOfLines={3} className="shrink">
             {courseTitle}
           </Text>
           <RemindButton

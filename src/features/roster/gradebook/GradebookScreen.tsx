@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Plus from 'lucide-react-native/icons/plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { useState, type ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +12,7 @@ import { QueryScreen } from '@/components/layout/QueryScreen';
 import { QueryState } from '@/components/layout/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { IconButton } from '@/components/ui/IconButton';
 import { useCourseContent } from '@/queries/courses/course-content';
@@ -29,15 +30,25 @@ const COUNT_FIELDS = {
   behind: 'behindCount',
 } as const;
 
+/** The table scrolls by itself, so it is not in a `ScreenScrollView`. */
+function TableContainer({ children }: PropsWithChildren): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View className="flex-1 gap-4 px-5 pt-1" style={{ paddingBottom: bottom + 12 }}>
+      {children}
+    </View>
+  );
+}
+
 function CourseGradebook({ content }: { content: CourseContent }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { bottom } = useSafeAreaInsets();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const gradebook = useGradebook(content, filter === 'all' ? undefined : filter);
   const { course } = content;
   const sequence = gradebook.rows.data?.map(({ id }) => id) ?? [];
   const [enrollmentId] = sequence;
+  const hasTable = sequence.length > 0 && gradebook.assessments.length > 0;
   const addAction =
     enrollmentId === undefined
       ? undefined
@@ -76,6 +87,8 @@ function CourseGradebook({ content }: { content: CourseContent }): ReactElement 
     return <GradebookContent key={filter} course={course} gradebook={gradebook} />;
   }
 
+  const body = (<QueryState query={gradebook.rows} errorTitle={t('roster.gradebook.errorTitle')} skeleton={<GradebookSkeleton />}>{renderRows}</QueryState>);
+
   return (
     <Screen>
       <ScreenHeader
@@ -84,13 +97,13 @@ function CourseGradebook({ content }: { content: CourseContent }): ReactElement 
         actions={
           <>
             <RosterExportButton course={course} />
-            {addAction && gradebook.assessments.length > 0 && (
+            {addAction && hasTable && (
               <IconButton variant="primary" {...addAction} />
             )}
           </>
         }
       />
-      <View className="flex-1 gap-4 px-5" style={{ paddingBottom: bottom + 12 }}>
+<View className="px-5 pb-3">
         <ChipGroup
           label={t('roster.gradebook.filter')}
           options={FILTERS.map((value) => ({
@@ -101,14 +114,8 @@ function CourseGradebook({ content }: { content: CourseContent }): ReactElement 
           value={filter}
           onChange={setFilter}
         />
-        <QueryState
-          query={gradebook.rows}
-          errorTitle={t('roster.gradebook.errorTitle')}
-          skeleton={<GradebookSkeleton />}
-        >
-          {renderRows}
-        </QueryState>
-      </View>
+</View>
+{hasTable ? <TableContainer>{body}</TableContainer> : <ScreenScrollView onRefresh={gradebook.rows.refetch}>{body}</ScreenScrollView>}
     </Screen>
   );
 }
