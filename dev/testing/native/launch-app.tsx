@@ -15,7 +15,8 @@ globalThis.fetch = fetchSpy;
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 jest.requireActual('../../../index');
-const [, getRootComponent] = registerComponent.mock.calls.find(([name]) => name === 'main');
+// Expo registers a placeholder under the same name when it loads.
+const [, getRootComponent] = registerComponent.mock.calls.findLast(([name]) => name === 'main');
 const RootComponent = getRootComponent();
 
 export function setInsets(insets) {

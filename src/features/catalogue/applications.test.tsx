@@ -52,6 +52,16 @@ describe('applying', () => {
     expect(await screen.findByText(/^This course is full/)).toBeOnTheScreen();
   });
 
+  it('first tells a visitor when a full course ended', async () => {
+    course = createTestCourse(api, { seatLimit: 1, intakeDate: '2020-03-02', durationWeeks: 1 });
+    createTestEnrollment(api, { student, course });
+
+    await renderCourse();
+
+    expect(await screen.findByText('This course ended on 8 Mar 2020.')).toBeOnTheScreen();
+    expect(screen.queryByText(/You can still apply/)).toBeNull();
+  });
+
   it('needs a connection', async () => {
     const { device } = await renderWithStatus();
     await findButton('Apply to enroll');

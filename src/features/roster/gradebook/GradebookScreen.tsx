@@ -87,7 +87,15 @@ function CourseGradebook({ content }: { content: CourseContent }): ReactElement 
     return <GradebookContent key={filter} course={course} gradebook={gradebook} />;
   }
 
-  const body = (<QueryState query={gradebook.rows} errorTitle={t('roster.gradebook.errorTitle')} skeleton={<GradebookSkeleton />}>{renderRows}</QueryState>);
+  const body = (
+    <QueryState
+      query={gradebook.rows}
+      errorTitle={t('roster.gradebook.errorTitle')}
+      skeleton={<GradebookSkeleton />}
+    >
+      {renderRows}
+    </QueryState>
+  );
 
   return (
     <Screen>
@@ -97,13 +105,11 @@ function CourseGradebook({ content }: { content: CourseContent }): ReactElement 
         actions={
           <>
             <RosterExportButton course={course} />
-            {addAction && hasTable && (
-              <IconButton variant="primary" {...addAction} />
-            )}
+            {addAction && hasTable && <IconButton variant="primary" {...addAction} />}
           </>
         }
       />
-<View className="px-5 pb-3">
+      <View className="px-5 pb-3">
         <ChipGroup
           label={t('roster.gradebook.filter')}
           options={FILTERS.map((value) => ({
@@ -114,8 +120,12 @@ function CourseGradebook({ content }: { content: CourseContent }): ReactElement 
           value={filter}
           onChange={setFilter}
         />
-</View>
-{hasTable ? <TableContainer>{body}</TableContainer> : <ScreenScrollView onRefresh={gradebook.rows.refetch}>{body}</ScreenScrollView>}
+      </View>
+      {hasTable ? (
+        <TableContainer>{body}</TableContainer>
+      ) : (
+        <ScreenScrollView onRefresh={gradebook.rows.refetch}>{body}</ScreenScrollView>
+      )}
     </Screen>
   );
 }
