@@ -35,6 +35,8 @@ function getValidValue(
     listMilestoneSubmissions: { id: ids.submissionMilestone, status: undefined },
     listSubmissions: { status: undefined },
     createSubmissionComment: { itemId: ids.submissionItem, pageNumber: null, parentId: null },
+    updateQuestion: { resolvedMessageId: ids.questions },
+    deleteQuestion: { expectedChildIds: undefined },
     createWorkItem: { fileKey: ids.files },
     removePortfolioItem: { id: ids.items },
     updatePortfolio: {

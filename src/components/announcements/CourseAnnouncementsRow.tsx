@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsStaff } from '@/hooks/use-role';
 import { useCourseAnnouncements } from '@/queries/announcements/announcements';
-import { MAX_FONT_SCALES } from '@/theme/font-scaling';
+import { MAX_FONT_SCALES, useIsLargeText } from '@/theme/font-scaling';
 import { IconTile } from '../ui/IconTile';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -15,6 +15,8 @@ export function CourseAnnouncementsRow({ courseId }: { courseId: string }): Reac
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isStaff = useIsStaff();
+  // With large text, the icon would break the one-word title.
+  const hasIcon = !useIsLargeText();
   const latest = useCourseAnnouncements(courseId).data?.[0];
   if (!latest && !isStaff) return null;
 
@@ -22,7 +24,7 @@ export function CourseAnnouncementsRow({ courseId }: { courseId: string }): Reac
     <ListGroup>
       <ListRow
         title={t('announcements.title')}
-        leading={<IconTile icon={Megaphone} />}
+        leading={hasIcon && <IconTile icon={Megaphone} />}
         hasChevron
         onPress={() => navigation.navigate('Announcements', { courseId })}
       >

@@ -8,6 +8,7 @@ import { joinDetails } from '@/lib/join-details';
 import { useSyncStatus } from '@/queries/core/use-mutation-queue';
 import type { Question } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
+import { useIsLargeText } from '@/theme/font-scaling';
 import { isQuestionOpen } from '@server/features/questions/questions.rules';
 import { NoteAnchorBadge } from '../notes/NoteAnchorBadge';
 import { SyncMark } from '../sync/SyncMark';
@@ -45,6 +46,7 @@ export function QuestionCard({
 }: QuestionCardProps): ReactElement {
   const { t } = useTranslation();
   const { account } = useSession();
+  const isLargeText = useIsLargeText();
   const lastReply = question.comments.at(-1);
   const formatName = (userId: string | null, name: string): string =>
     userId === account?.id ? t('comments.you') : name;
@@ -55,8 +57,8 @@ export function QuestionCard({
 
   return (
     <Card onPress={onPress} className="gap-2.5">
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-2">
+        <View className={isLargeText ? 'w-full' : 'flex-1'}>
           {heading ? (
             <Text variant="caption" numberOfLines={2} className="font-bold">
               {heading}

@@ -52,6 +52,15 @@ describe('a student', () => {
     expect(await screen.findByText('Clip pegs to the hem.')).toBeOnTheScreen();
   });
 
+  it('sees their question on its PDF', async () => {
+    await renderQuestion('student');
+
+    await pressButtons(/Bias handbook/, 'More options', 'Questions');
+
+    expect(await screen.findByText('Waiting for an answer')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Ask a question' })).toBeOnTheScreen();
+  });
+
   it('deletes their question', async () => {
     const { getServerQuestion } = await renderQuestion('student');
 
