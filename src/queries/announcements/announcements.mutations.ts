@@ -94,6 +94,7 @@ export const markAnnouncementSeen: MutationDefinition<Pick<Announcement, 'id' | 
     return [{ ...update, isExact: true }];
   },
   describeEdit: () => ({ title: t('announcements.edits.markSeen') }),
+  mergePayloads: (_earlier, later) => later,
 };
 
 export const announcementMutations: MutationDefinition<unknown>[] = [

@@ -64,7 +64,7 @@ export const shareQuestion: MutationDefinition<
   describeEdit: ({ materialTitle: title, isShared }) => ({
     title: t(isShared ? 'questions.edits.share' : 'questions.edits.unshare', { title }),
   }),
-  mergePayloads: (_earlier, later) => (later.isShared ? null : later),
+  mergePayloads: (_earlier, later) => later,
 };
 
 export const resolveQuestion: MutationDefinition<
@@ -83,6 +83,7 @@ export const resolveQuestion: MutationDefinition<
   describeEdit: ({ materialTitle: title, resolvedMessageId }) => ({
     title: t(resolvedMessageId ? 'questions.edits.resolve' : 'questions.edits.reopen', { title }),
   }),
+  mergePayloads: (_earlier, later) => later,
 };
 
 export const deleteQuestion: MutationDefinition<QuestionReference & ConfirmedState> = {
