@@ -12,12 +12,13 @@ export function createTestPortfolio(
     captions = ['Dress', 'Jacket', 'Skirt'],
     selectedCaptions = ['Dress', 'Jacket'],
     profile,
+    projectValues,
     ...fields
   } = {},
 ) {
   const owner = createTestStudent(api, profile);
   const items = captions.map((caption) => ({ caption }));
-  const project = createTestProject(api, { owner, items });
+  const project = createTestProject(api, { owner, items, ...projectValues });
   const itemIds = project.items
     .filter(({ caption }) => selectedCaptions.includes(caption))
     .map(({ id }) => id);

@@ -6,6 +6,7 @@ import { tutorMutations } from '@/features/course-editor/queries/tutors.mutation
 import { progressMutations } from '@/features/learning/queries/progress.mutations';
 import { positionMutations } from '@/features/materials/queries/positions.mutations';
 import { portfolioItemMutations } from '@/features/portfolio/queries/portfolio-items.mutations';
+import { portfolioSectionMutations } from '@/features/portfolio/queries/portfolio-sections.mutations';
 import { portfolioMutations } from '@/features/portfolio/queries/portfolio.mutations';
 import { reviewMutations } from '@/features/review/queries/review.mutations';
 import { gradeMutations } from '@/features/roster/queries/grades.mutations';
@@ -39,6 +40,7 @@ export const mutationDefinitions: MutationDefinition<unknown>[] = [
   ...notificationMutations,
   ...portfolioItemMutations,
   ...portfolioMutations,
+  ...portfolioSectionMutations,
   ...positionMutations,
   ...profileMutations,
   ...progressMutations,

@@ -20,6 +20,7 @@ import { noteRoutes } from './resources/notes';
 import { notificationRoutes } from './resources/notifications';
 import { peopleRoutes } from './resources/people';
 import { portfolioRoutes } from './resources/portfolio';
+import { portfolioSectionRoutes } from './resources/portfolio-sections';
 import { positionRoutes } from './resources/positions';
 import { progressRoutes } from './resources/progress';
 import { projectRoutes } from './resources/projects';
@@ -51,6 +52,7 @@ export const ROUTES: Route[] = [
   ...notificationRoutes,
   ...peopleRoutes,
   ...portfolioRoutes,
+  ...portfolioSectionRoutes,
   ...positionRoutes,
   ...progressRoutes,
   ...projectRoutes,

@@ -7,12 +7,16 @@ import { NOTES_KEY } from '@/queries/notes/notes';
 import { PORTFOLIO_KEY } from '@/queries/portfolio/portfolio';
 import { PROJECTS_KEY } from '@/queries/projects/projects';
 import { readData } from '@/services/api-client';
-import { selectItems } from '@server/features/portfolio/portfolio.rules';
+import {
+  getItemSettings,
+  groupItemsBySection,
+  selectItems,
+} from '@server/features/portfolio/portfolio.rules';
 import { COURSE_ID, createServer } from './server';
 
 const COMPARED_FIELDS = [
   ...['title', 'description', 'summary', 'body', 'url', 'fileKey', 'coverKey', 'caption', 'bio'],
-  ...['label', 'remarks', 'seatLimit', 'visibility', 'completedAt'],
+  ...['label', 'remarks', 'seatLimit', 'visibility', 'completedAt', 'theme', 'hasOwnPage'],
 ];
 
 function defineQuery(name, queryKey, path, convertData = (data) => data) {
@@ -70,6 +74,13 @@ function listContentRecords({ course, modules, milestones }) {
   ];
 }
 
+function listPortfolioRecords(portfolio) {
+  return groupItemsBySection(portfolio).flatMap(({ section, items }) => [
+    section,
+    ...items.map((item) => ({ ...item, ...getItemSettings(portfolio, item.id) })),
+  ]);
+}
+
 /** Returns one line for each record, in the order of its list if the user can choose that order. */
 export function describeState(state) {
   const records = state.portfolio
@@ -77,7 +88,7 @@ export function describeState(state) {
         ...sortById(state.notes),
         ...sortById(state.projects).flatMap((project) => [project, ...project.items]),
         state.portfolio,
-        ...listPortfolioItems(state),
+        ...listPortfolioRecords({ ...state.portfolio, items: listPortfolioItems(state) }),
       ]
     : sortById(listGrades(state));
   return [...listContentRecords(state.content), ...records].map(describeRecord);

@@ -1,9 +1,11 @@
+import { getItemSettings } from '@server/features/portfolio/portfolio.rules';
 import { getNextOrder } from '@server/features/projects/projects.rules';
 import { buildFieldEdit, definePlanner, listIds } from './planned-edit';
 import { COURSE_ID as courseId } from './server';
 import { listPortfolioItems, listWorkItems } from './state';
 
 const listPortfolio = ({ portfolio }) => [portfolio];
+const listSections = ({ portfolio }) => portfolio.sections;
 const listProjects = ({ projects }) => projects;
 const listNotes = ({ notes }) => notes;
 const listModules = ({ content }) => content.modules;
@@ -67,6 +69,29 @@ export const STUDENT_PLANNERS = {
   reorderPortfolioItems: definePlanner(listPortfolio, (_portfolio, { state }) => ({
     itemIds: listIds(listPortfolioItems(state)).reverse(),
   })),
+  updatePortfolioItem: definePlanner(listPortfolioItems, ({ id, projectId }, { state }) => {
+    const settings = getItemSettings(state.portfolio, id);
+    const sectionId = listSections(state).at(-1)?.id ?? null;
+    const edit = buildFieldEdit(settings, { sectionId, hasOwnPage: !settings.hasOwnPage });
+    return { itemId: id, projectId, ...edit };
+  }),
+  createPortfolioSection: definePlanner(listPortfolio, (_portfolio, { id, text }) => ({
+    id,
+    title: text,
+    description: null,
+  })),
+  updatePortfolioSection: definePlanner(listSections, (section, { text }) => ({
+    id: section.id,
+    title: text,
+    ...buildFieldEdit(section, { title: text }),
+  })),
+  deletePortfolioSection: definePlanner(listSections, ({ id, title }) => ({ id, title })),
+  reorderPortfolioSections: definePlanner(listPortfolio, ({ sections }) => ({
+    ids: listIds(sections).reverse(),
+  })),
+  updatePortfolioDesign: definePlanner(listPortfolio, (portfolio, { index }) =>
+    buildFieldEdit(portfolio, { theme: index % 2 ? 'studio' : 'gallery' }),
+  ),
   updatePortfolioDetails: definePlanner(listPortfolio, (portfolio, { text, index }) =>
     buildFieldEdit(portfolio, index % 2 ? { title: text } : { bio: text }),
   ),

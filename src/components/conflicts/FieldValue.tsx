@@ -7,6 +7,7 @@ import { useUpload } from '@/queries/files/uploads';
 import { StoredImage } from '../StoredImage';
 import { Text } from '../ui/Text';
 import { formatFieldValue, getFieldLabel } from './conflict-fields';
+import { PortfolioPartValue } from './PortfolioPartValue';
 
 interface FieldValueProps<Value = unknown> {
   field: string;
@@ -51,6 +52,8 @@ const REFERENCE_COMPONENTS: Record<string, (props: FieldValueProps<string>) => R
   courseId: CourseValue,
   moduleId: CoursePartValue,
   milestoneId: CoursePartValue,
+  sectionId: PortfolioPartValue,
+  coverItemId: PortfolioPartValue,
 };
 
 /** Shows a field's value as the user knows it: an id as its record, and a key as its file. */

@@ -2,9 +2,24 @@ import { t } from 'i18next';
 import { formatChapterText } from '@/domain/chapter-text';
 import { conflicts } from '@/i18n/en/conflicts';
 import { formatDate } from '@/lib/dates';
-import type { Level, ProgrammeInterest, ProjectStatus } from '@/services/generated/api';
+import type {
+  Level,
+  PortfolioOrientation,
+  PortfolioTheme,
+  ProgrammeInterest,
+  ProjectStatus,
+} from '@/services/generated/api';
 
-const SINGLE_LINE_FIELDS = ['title', 'label', 'fullName', 'phone', 'url'];
+const SINGLE_LINE_FIELDS = [
+  'title',
+  'label',
+  'fullName',
+  'phone',
+  'url',
+  'contactEmail',
+  'contactPhone',
+  'contactUrl',
+];
 const MULTILINE_FIELDS = [
   'body',
   'description',
@@ -23,6 +38,9 @@ const FORMATTERS_BY_FIELD: Record<string, (value: never) => string> = {
   status: (value: ProjectStatus) => t(`projects.status.${value}`),
   intakeDate: formatDate,
   chapters: formatChapterText,
+  theme: (value: PortfolioTheme) => t(`portfolio.themes.${value}`),
+  orientation: (value: PortfolioOrientation) => t(`portfolio.orientations.${value}`),
+  pageNumbers: (value: number[]) => value.join(', '),
 };
 
 export function isMultilineField(field: string): boolean {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import type { Control, FieldPath, FieldPathValue, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
@@ -35,7 +35,8 @@ export function FullNameField<Values extends FieldValues>(
 }
 
 export function EmailField<Values extends FieldValues>(
-  props: FieldBinding<Values> & TextInputProps,
+  props: FieldBinding<Values> &
+    Partial<ComponentProps<typeof FormTextField<Values, FieldPath<Values>>>>,
 ): ReactElement {
   const { t } = useTranslation();
   const messages = t('auth.fieldErrors.email', { returnObjects: true });

@@ -13,28 +13,18 @@ import { useAutosaveForm } from '@/hooks/use-autosave-form';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import type { Portfolio } from '@/services/generated/api';
 import { PORTFOLIO_LIMITS } from '@server/features/portfolio/portfolio.rules';
-import {
-  normalizeLine,
-  validateLine,
-  type ValidationErrorCode,
-} from '@server/http/validation.rules';
+import { ContactFields } from './components/ContactFields';
 import { PortfolioLoader } from './components/PortfolioLoader';
+import { getDetailsValues, parseDetailsValues, validateTitle } from './details-values';
 import { updatePortfolioDetails } from './queries/portfolio.mutations';
-
-function validateTitle(title: string): ValidationErrorCode | undefined {
-  return validateLine(title, PORTFOLIO_LIMITS.title);
-}
 
 function DetailsEditor({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const enqueueMutation = useEnqueueMutation();
   const form = useAutosaveForm({
-    savedValues: { title: portfolio.title, bio: portfolio.bio ?? '' },
-    parseValues: ({ title, bio }, baseValues) => ({
-      title: validateTitle(title) ? baseValues.title : normalizeLine(title),
-      bio: bio.trim(),
-    }),
+    savedValues: getDetailsValues(portfolio),
+    parseValues: parseDetailsValues,
     enqueueEdit: (edit) => enqueueMutation(updatePortfolioDetails, edit),
   });
 
@@ -65,6 +55,7 @@ function DetailsEditor({ portfolio }: { portfolio: Portfolio }): ReactElement {
           maxLength={PORTFOLIO_LIMITS.bio.max}
           multiline
         />
+        <ContactFields form={form} />
       </FormScrollView>
       <BottomBar>
         <Button label={t('common.done')} onPress={form.handleSubmit(navigation.goBack)} />

@@ -4,18 +4,16 @@ import { WorkViewer } from '@/components/projects/WorkViewer';
 import { ItemActions } from './components/ItemActions';
 import { PortfolioLoader } from './components/PortfolioLoader';
 
-type PortfolioItemScreenProps = StaticScreenProps<{ itemId: string; isEditable?: boolean }>;
-
-export function PortfolioItemScreen({ route }: PortfolioItemScreenProps): ReactElement {
-  const { itemId, isEditable } = route.params;
-
+export function PortfolioItemScreen({
+  route,
+}: StaticScreenProps<{ itemId: string }>): ReactElement {
   return (
     <PortfolioLoader>
-      {({ items, itemIds }) => (
+      {(portfolio) => (
         <WorkViewer
-          items={items}
-          initialItemId={itemId}
-          renderActions={(item) => isEditable && <ItemActions item={item} itemIds={itemIds} />}
+          items={portfolio.items}
+          initialItemId={route.params.itemId}
+          renderActions={(item) => <ItemActions portfolio={portfolio} item={item} />}
         />
       )}
     </PortfolioLoader>

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,13 +14,14 @@ import { useToast } from '@/hooks/use-toast';
 import { mergeClasses } from '@/lib/class-names';
 import { joinDetails } from '@/lib/join-details';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
-import { useProjects } from '@/queries/projects/projects';
-import type { Project } from '@/services/generated/api';
+import type { Portfolio, Project, WorkItem } from '@/services/generated/api';
 import { PORTFOLIO_LIMITS } from '@server/features/portfolio/portfolio.rules';
 import { NoWorkState } from './components/NoWorkState';
 import { PortfolioLoader } from './components/PortfolioLoader';
 import { PortfolioSkeleton } from './components/PortfolioSkeleton';
-import { addPortfolioItem, removePortfolioItem } from './queries/portfolio-items.mutations';
+import { usePortfolioEdits } from './hooks/use-portfolio-edits';
+import { useSelectableProjects } from './hooks/use-selectable-projects';
+import { removePortfolioItem } from './queries/portfolio-items.mutations';
 
 const COLUMN_COUNT = 3;
 const MAX_ITEM_COUNT = PORTFOLIO_LIMITS.itemCount.max;
@@ -31,6 +32,12 @@ interface PickerRow {
   startIndex: number;
 }
 
+interface WorkPickerProps {
+  portfolio: Portfolio;
+  /** The section that receives the selected items. */
+  sectionId: string | null;
+}
+
 function listRows(project: Project): PickerRow[] {
   const rowCount = Math.ceil(project.items.length / COLUMN_COUNT);
   return Array.from({ length: rowCount }, (_, index) => ({
@@ -39,16 +46,18 @@ function listRows(project: Project): PickerRow[] {
   }));
 }
 
-function WorkPicker({ initialIds }: { initialIds: string[] }): ReactElement {
+function WorkPicker({ portfolio, sectionId }: WorkPickerProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
   const enqueueMutation = useEnqueueMutation();
-  const projects = useProjects();
+  const { addItem } = usePortfolioEdits(portfolio);
+  const projects = useSelectableProjects();
   // Held here because a second tap can come before the queue has stored the first.
-  const [selectedIds, setSelectedIds] = useState(initialIds);
+  const [selectedIds, setSelectedIds] = useState(portfolio.items.map(({ id }) => id));
 
-  async function toggleItem(itemId: string): Promise<void> {
+  async function toggleItem(item: WorkItem): Promise<void> {
+    const itemId = item.id;
     const isSelected = selectedIds.includes(itemId);
     const itemIds = isSelected
       ? selectedIds.filter((id) => id !== itemId)
@@ -58,9 +67,9 @@ function WorkPicker({ initialIds }: { initialIds: string[] }): ReactElement {
       return;
     }
     setSelectedIds(itemIds);
-    const isQueued = await enqueueMutation(isSelected ? removePortfolioItem : addPortfolioItem, {
-      itemId,
-    });
+    const isQueued = isSelected
+      ? await enqueueMutation(removePortfolioItem, { itemId })
+      : await addItem(item, { sectionId });
     if (!isQueued) setSelectedIds(selectedIds);
   }
 
@@ -80,7 +89,7 @@ function WorkPicker({ initialIds }: { initialIds: string[] }): ReactElement {
               item={item}
               label={joinDetails([getWorkLabel(item, startIndex + columnIndex), title])}
               selectionIndex={selectedIds.indexOf(item.id)}
-              onToggle={() => toggleItem(item.id)}
+              onToggle={() => toggleItem(item)}
             />
           ))}
         </View>
@@ -109,6 +118,12 @@ function WorkPicker({ initialIds }: { initialIds: string[] }): ReactElement {
   );
 }
 
-export function PortfolioPickerScreen(): ReactElement {
-  return <PortfolioLoader>{({ itemIds }) => <WorkPicker initialIds={itemIds} />}</PortfolioLoader>;
+export function PortfolioPickerScreen({
+  route,
+}: StaticScreenProps<Pick<WorkPickerProps, 'sectionId'>>): ReactElement {
+  return (
+    <PortfolioLoader>
+      {(portfolio) => <WorkPicker portfolio={portfolio} sectionId={route.params.sectionId} />}
+    </PortfolioLoader>
+  );
 }

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { updatePortfolio } from '@dev/fakes/api/resources/portfolio';
 import { addWork, getStoredProject } from '@dev/testing/project-screens';
 import { renderPortfolio } from '@dev/testing/render-portfolio';
-import { pressButtons, pullToRefresh } from '@dev/testing/user-actions';
+import { fillFields, pressButtons, pullToRefresh } from '@dev/testing/user-actions';
 
 const toggleItem = async (name) => userEvent.press(await screen.findByRole('checkbox', { name }));
 const listTileLabels = () =>
@@ -31,6 +31,18 @@ describe('selection', () => {
 
     await expectTiles(['Skirt', 'Dress']);
     await expectServerPortfolio({ itemIds: [project.items[2].id, project.items[0].id] });
+  });
+
+  it('does not offer a file that the server refused', async () => {
+    const { api, device, project, openScreen } = await renderPortfolio();
+    api.failRequests('POST /files', { code: 'file_too_large' });
+    await openScreen('Project', { projectId: project.id });
+    await addWork(device, [{}]);
+    await waitFor(() => expect(api.listRequests('POST /files')).toHaveLength(1));
+
+    await pressButtons('Back', 'Pick work');
+
+    await waitFor(() => expect(screen.getAllByRole('checkbox')).toHaveLength(3));
   });
 
   it('refuses a 41st item', async () => {
@@ -118,6 +130,32 @@ describe('title and bio', () => {
   });
 });
 
+describe('contact details', () => {
+  it('sends them in their normal form', async () => {
+    const { expectServerPortfolio } = await renderPortfolio();
+    await pressButtons(/^Cloth and Climate/);
+
+    await fillFields({
+      'Email (optional)': ' Asha@Example.com\u200b',
+      'Website (optional)': 'example.com/asha ',
+    });
+
+    await expectServerPortfolio({
+      contactEmail: 'asha@example.com',
+      contactUrl: 'https://example.com/asha',
+    });
+  });
+
+  it('keeps the saved email address while the typed one is invalid', async () => {
+    const { expectServerPortfolio } = await renderPortfolio({ contactEmail: 'asha@example.com' });
+    await pressButtons(/^Cloth and Climate/);
+
+    await fillFields({ 'Email (optional)': 'asha@', 'Bio (optional)': 'Natural fibres.' });
+
+    await expectServerPortfolio({ contactEmail: 'asha@example.com', bio: 'Natural fibres.' });
+  });
+});
+
 describe('offline', () => {
   it('prefetches only the selected items at full size', async () => {
     const { api, project } = await renderPortfolio();
@@ -202,7 +240,7 @@ describe('while a selected item is uploading', () => {
   it('exports after the upload', async () => {
     const { api, device, finishUpload } = await renderWithUpload();
 
-    await pressButtons('Export as PDF');
+    await pressButtons('Export as PDF', /^Email/);
     await screen.findByText('Syncing your changes');
     expect(api.listRequests('GET /portfolio/export')).toEqual([]);
     await act(async () => finishUpload());

@@ -43,7 +43,7 @@ export function PortfolioScreen(): ReactElement {
           {(portfolio) => (
             <>
               <DetailsCard portfolio={portfolio} />
-              {hasItems ? (
+              {hasItems || portfolio.sections.length > 0 ? (
                 <SelectedWork portfolio={portfolio} scrollRef={scrollRef} />
               ) : (
                 <NoWorkState />

@@ -3,12 +3,46 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/layout/EmptyState';
+import { QueryState } from '@/components/layout/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
-import { PortfolioShowcase } from '@/components/portfolio/PortfolioShowcase';
+import { PagesSkeleton } from '@/components/portfolio/PagesSkeleton';
+import { PortfolioPages } from '@/components/portfolio/PortfolioPages';
+import { usePortfolioLayout } from '@/components/portfolio/use-portfolio-layout';
 import { getErrorCode } from '@/lib/app-error';
+import type { SavedQuery } from '@/queries/core/use-saved-query';
+import type { SharedPortfolio } from '@/services/generated/api';
 import { useSharedPortfolio } from './queries/shared-portfolios';
+
+interface SharedPagesProps {
+  query: SavedQuery<SharedPortfolio>;
+  portfolio: SharedPortfolio;
+}
+
+function SharedPages({ query, portfolio }: SharedPagesProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const layout = usePortfolioLayout(portfolio);
+  const { owner, ownerId } = portfolio;
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={owner.fullName}
+        subtitle={t('portfolio.pages.count', { count: layout.pages.length })}
+      />
+      <PortfolioPages
+        query={query}
+        layout={layout}
+        errorTitle={t('portfolio.shared.errorTitle')}
+        hasTranscripts
+        isTemporary
+        onPressImage={(itemId) => navigation.navigate('SharedItem', { ownerId, itemId })}
+      />
+    </Screen>
+  );
+}
 
 export function SharedPortfolioScreen({
   route,
@@ -25,27 +59,28 @@ export function SharedPortfolioScreen({
       navigation.dispatch(StackActions.popTo('SharedPortfolio', { ownerId }));
   }, [navigation, isPrivate, ownerId]);
 
+  if (query.data && !isPrivate) return <SharedPages query={query} portfolio={query.data} />;
   return (
     <Screen>
       <ScreenHeader />
-      {isPrivate ? (
-        <ScreenScrollView onRefresh={query.refetch}>
+      <ScreenScrollView onRefresh={query.refetch}>
+        {isPrivate ? (
           <EmptyState
             icon={Lock}
             tone="neutral"
             title={t('portfolio.shared.privateTitle')}
             description={t('portfolio.shared.privateDescription')}
           />
-        </ScreenScrollView>
-      ) : (
-        <PortfolioShowcase
-          query={query}
-          owner={query.data?.owner}
-          errorTitle={t('portfolio.shared.errorTitle')}
-          isTemporary
-          onPressItem={({ id }) => navigation.navigate('SharedItem', { ownerId, itemId: id })}
-        />
-      )}
+        ) : (
+          <QueryState
+            query={query}
+            skeleton={<PagesSkeleton />}
+            errorTitle={t('portfolio.shared.errorTitle')}
+          >
+            {() => null}
+          </QueryState>
+        )}
+      </ScreenScrollView>
     </Screen>
   );
 }

@@ -1,6 +1,8 @@
 import { GradesScreen } from '@/features/grades/GradesScreen';
+import { NewPortfolioSectionScreen } from '@/features/portfolio/NewPortfolioSectionScreen';
 import { PortfolioDetailsScreen } from '@/features/portfolio/PortfolioDetailsScreen';
 import { PortfolioItemScreen } from '@/features/portfolio/PortfolioItemScreen';
+import { PortfolioPdfPagesScreen } from '@/features/portfolio/PortfolioPdfPagesScreen';
 import { PortfolioPickerScreen } from '@/features/portfolio/PortfolioPickerScreen';
 import { PortfolioPreviewScreen } from '@/features/portfolio/PortfolioPreviewScreen';
 import { NewProjectScreen } from '@/features/projects/NewProjectScreen';
@@ -20,8 +22,10 @@ export const studentScreens = {
   WorkItem: { screen: WorkItemScreen, options: VIEWER_OPTIONS },
   PortfolioDetails: PortfolioDetailsScreen,
   PortfolioItem: { screen: PortfolioItemScreen, options: VIEWER_OPTIONS },
+  PortfolioPdfPages: PortfolioPdfPagesScreen,
   PortfolioPicker: PortfolioPickerScreen,
   PortfolioPreview: PortfolioPreviewScreen,
+  NewPortfolioSection: NewPortfolioSectionScreen,
   Schedule: ScheduleScreen,
   NewSubmission: NewSubmissionScreen,
   Feedback: { screen: FeedbackScreen, options: { ...VIEWER_OPTIONS, orientation: 'portrait_up' } },

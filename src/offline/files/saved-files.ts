@@ -17,6 +17,8 @@ const CONTENT_TYPE_PATTERNS: Record<FileVariant, RegExp> = {
 export interface FileReference {
   fileKey: string;
   variant: FileVariant;
+  /** With the variant `thumbnail`: the page of a work item's PDF that it shows. */
+  pageNumber?: number;
   /** Keeps the file only until the app restarts: for content whose owner can withdraw access. */
   isTemporary?: boolean;
 }
@@ -25,9 +27,15 @@ type SavedFileContext = FileContext & { cache: PersistedCache };
 
 export function getSavedPath(
   { scopes }: SavedFileContext,
-  { fileKey, variant, isTemporary }: FileReference,
+  { fileKey, variant, pageNumber, isTemporary }: FileReference,
 ): string {
-  return `${isTemporary ? scopes.temporary : scopes.files}/${fileKey}.${variant}`;
+  const suffix = pageNumber ? `pages/${pageNumber}.${variant}` : variant;
+  return `${isTemporary ? scopes.temporary : scopes.files}/${fileKey}.${suffix}`;
+}
+
+function getApiPath({ fileKey, variant, pageNumber }: FileReference): string {
+  if (pageNumber) return `/files/${fileKey}/pages/${pageNumber}`;
+  return variant === 'original' ? `/files/${fileKey}` : `/files/${fileKey}?variant=${variant}`;
 }
 
 /** Where search saves a PDF's text after `foldText`. */
@@ -49,10 +57,9 @@ export async function saveFile(
   const path = getSavedPath(context, reference);
   if ((await device.fileSystem.getFileSize(path)) !== null) return path;
 
-  const query = variant === 'original' ? '' : `?variant=${variant}`;
   const chunks: Uint8Array[] = [];
   const appendChunk = async (chunk: Uint8Array): Promise<void> => void chunks.push(chunk);
-  const contentType = await api.streamBytes(`/files/${fileKey}${query}`, appendChunk, {
+  const contentType = await api.streamBytes(getApiPath(reference), appendChunk, {
     timeoutMs: CHUNK_TIMEOUT_MS,
     signal,
   });
@@ -117,4 +124,5 @@ export async function deleteSavedVariants(
     await context.device.fileSystem.deleteFile(getSavedPath(context, { fileKey, variant }));
   }
   await context.device.fileSystem.deleteFile(getFoldedTextPath(context, fileKey));
+  await context.device.fileSystem.deleteDirectory(`${context.scopes.files}/${fileKey}.pages`);
 }

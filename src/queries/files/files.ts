@@ -41,7 +41,7 @@ export function getSavedFileOptions(
 ): UseQueryOptions<LocalFile> {
   return {
     ...IMMUTABLE_OPTIONS,
-    queryKey: ['saved-file', reference.fileKey, reference.variant],
+    queryKey: ['saved-file', reference.fileKey, reference.pageNumber ?? reference.variant],
     async queryFn() {
       const path = await saveFile(session, reference);
       return { path, uri: await session.device.fileSystem.getUri(path) };

@@ -1,13 +1,24 @@
 import { useCallback } from 'react';
 import { createQueryKey } from '@/offline/cache/query-key';
 import { readData } from '@/services/api-client';
-import type { Portfolio } from '@/services/generated/api';
+import type { Portfolio, SharedPortfolio } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
-import { selectItems } from '@server/features/portfolio/portfolio.rules';
+import { groupItemsBySection, selectItems } from '@server/features/portfolio/portfolio.rules';
 import { useSavedQuery, type SavedQuery } from '../core/use-saved-query';
 import { useProjects } from '../projects/projects';
 
 export const PORTFOLIO_KEY = createQueryKey<Portfolio>('portfolio');
+
+export function getCoverItemId({ items, coverItemId }: Portfolio): string | undefined {
+  return (items.find(({ id }) => id === coverItemId) ?? items[0])?.id;
+}
+
+/** Puts `items` in the order of the pages. `itemIds` keeps the stored order. */
+export function sortItemsBySection<Data extends Omit<SharedPortfolio, 'owner'>>(
+  portfolio: Data,
+): Data {
+  return { ...portfolio, items: groupItemsBySection(portfolio).flatMap(({ items }) => items) };
+}
 
 /**
  * The student's portfolio. Its `items` come from the projects, so an item that is still uploading,
@@ -25,7 +36,8 @@ export function usePortfolio(): SavedQuery<Portfolio> {
   const itemIds = items.map(({ id }) => id);
 
   return {
-    data: portfolio.data && projects.data && { ...portfolio.data, items, itemIds },
+    data:
+      portfolio.data && projects.data && sortItemsBySection({ ...portfolio.data, items, itemIds }),
     error: portfolio.error ?? projects.error,
     isFetching: portfolio.isFetching || projects.isFetching,
     refetch: () => Promise.all([portfolio.refetch(), projects.refetch()]),

@@ -2,6 +2,7 @@ import type { Portfolio, SharedPortfolio, UpdatePortfolioRequest } from '@/servi
 import { applyOrder } from '@server/features/ordering/ordering.rules';
 import {
   DEFAULT_PORTFOLIO_TITLE,
+  getItemSettings,
   PREVIEW_ITEM_COUNT,
   selectItems,
 } from '@server/features/portfolio/portfolio.rules';
@@ -12,7 +13,7 @@ import { defineRoute } from '../define-route';
 import { paginateItems } from '../paginate';
 import { formatWorkItem } from './work-items';
 
-function getOrCreatePortfolio({ portfolios }: FakeDatabase, ownerId: string): PortfolioRow {
+export function getOrCreatePortfolio({ portfolios }: FakeDatabase, ownerId: string): PortfolioRow {
   return (
     portfolios.findRow({ ownerId }) ??
     portfolios.insertRow({
@@ -56,7 +57,7 @@ function formatSharedPortfolio(database: FakeDatabase, row: PortfolioRow): Share
 export function updatePortfolio(
   database: FakeDatabase,
   ownerId: string,
-  changes: UpdatePortfolioRequest,
+  changes: UpdatePortfolioRequest & Partial<Pick<Portfolio, 'sections' | 'itemSettings'>>,
 ): Portfolio {
   const { id } = getOrCreatePortfolio(database, ownerId);
   const updatedAt = new Date().toISOString();
@@ -68,9 +69,11 @@ function changeItemIds(
   ownerId: string,
   getItemIds: (itemIds: string[]) => string[],
 ): Portfolio {
-  const itemIds = getItemIds(getOrCreatePortfolio(database, ownerId).itemIds);
+  const portfolio = getOrCreatePortfolio(database, ownerId);
+  const itemIds = getItemIds(portfolio.itemIds);
+  const itemSettings = selectItems(portfolio.itemSettings, itemIds);
   const items = selectItems(database.workItems.listRows({ ownerId }), itemIds);
-  return updatePortfolio(database, ownerId, { itemIds: items.map(({ id }) => id) });
+  return updatePortfolio(database, ownerId, { itemIds: items.map(({ id }) => id), itemSettings });
 }
 
 export const portfolioRoutes = [
@@ -84,6 +87,18 @@ export const portfolioRoutes = [
 
   defineRoute('POST /portfolio/items', (database, { user, body }) =>
     changeItemIds(database, user.id, (itemIds) => [...itemIds, ...body.itemIds]),
+  ),
+
+  defineRoute(
+    'PATCH /portfolio/items/{id}',
+    (database, { user, params: { id }, body: { expectedValues, ...changes } }) => {
+      const portfolio = formatPortfolio(database, getOrCreatePortfolio(database, user.id));
+      requireRecord(selectItems(portfolio.items, [id])[0], 'portfolio item', id);
+      const settings = { ...getItemSettings(portfolio, id), ...changes };
+      const otherSettings = portfolio.itemSettings.filter((entry) => entry.id !== id);
+      updatePortfolio(database, user.id, { itemSettings: [...otherSettings, settings] });
+      return settings;
+    },
   ),
 
   defineRoute('DELETE /portfolio/items/{id}', (database, { user, params }) => {
@@ -100,6 +115,12 @@ export const portfolioRoutes = [
     const lines = ['%PDF-1.7', title, ...items.map(({ caption }) => caption)];
     return new Response(lines.join('\n'), { headers: { 'Content-Type': 'application/pdf' } });
   }),
+
+  defineRoute(
+    'GET /files/{key}/pages/{pageNumber}',
+    (_database, { params }) =>
+      new Response(`page ${params.pageNumber}`, { headers: { 'Content-Type': 'image/jpeg' } }),
+  ),
 
   defineRoute('GET /portfolio/unprintable-texts', () => ({ items: [] })),
 

@@ -6,15 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { ArtworkFan } from '@/components/ui/ArtworkFan';
 import { useIsShortWindow } from '@/hooks/use-window-size';
-import { useProjects } from '@/queries/projects/projects';
 import { PORTFOLIO_LIMITS } from '@server/features/portfolio/portfolio.rules';
+import { useSelectableProjects } from '../hooks/use-selectable-projects';
+import { AddProjectButton } from './AddProjectButton';
 
 /** Leads to the picker, or to the projects when they hold nothing to pick. */
 export function NoWorkState(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isShortWindow = useIsShortWindow();
-  const hasWork = useProjects().data?.some(({ items }) => items.length > 0);
+  const hasWork = Boolean(useSelectableProjects().data?.length);
 
   const nextStep = hasWork
     ? {
@@ -22,7 +23,7 @@ export function NoWorkState(): ReactElement {
         action: {
           icon: Plus,
           label: t('portfolio.pickWork'),
-          onPress: () => navigation.navigate('PortfolioPicker'),
+          onPress: () => navigation.navigate('PortfolioPicker', { sectionId: null }),
         },
       }
     : {
@@ -35,10 +36,13 @@ export function NoWorkState(): ReactElement {
       };
 
   return (
-    <EmptyState
-      illustration={!isShortWindow && <ArtworkFan set="welcome" cardWidth={104} />}
-      title={t('portfolio.emptyTitle')}
-      {...nextStep}
-    />
+    <>
+      <EmptyState
+        illustration={!isShortWindow && <ArtworkFan set="welcome" cardWidth={104} />}
+        title={t('portfolio.emptyTitle')}
+        {...nextStep}
+      />
+      <AddProjectButton size="small" className="self-center" />
+    </>
   );
 }

@@ -1,9 +1,15 @@
 import { t } from 'i18next';
 import { createCacheUpdate, type CacheUpdate } from '@/offline/cache/cache-update';
+import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
+import { mergeChanges } from '@/queries/core/merge-changes';
+import { removeRecord } from '@/queries/core/record-lists';
 import { PORTFOLIO_KEY } from '@/queries/portfolio/portfolio';
 import { applyOrder } from '@server/features/ordering/ordering.rules';
+import { getItemSettings, type ItemSettings } from '@server/features/portfolio/portfolio.rules';
 import { ITEMS_RECORD_ID, PORTFOLIO_RECORD_ID } from './portfolio.mutations';
+
+export type ItemChanges = Partial<Omit<ItemSettings, 'id'>>;
 
 const parentIds = [PORTFOLIO_RECORD_ID, ITEMS_RECORD_ID];
 
@@ -14,10 +20,11 @@ function getEntryId(itemId: string): string {
 
 function createListUpdates(updateIds: (itemIds: string[]) => string[]): CacheUpdate[] {
   return [
-    createCacheUpdate(PORTFOLIO_KEY, (portfolio) => ({
-      ...portfolio,
-      itemIds: updateIds(portfolio.itemIds),
-    })),
+    createCacheUpdate(PORTFOLIO_KEY, (portfolio) => {
+      const itemIds = updateIds(portfolio.itemIds);
+      const itemSettings = portfolio.itemSettings.filter(({ id }) => itemIds.includes(id));
+      return { ...portfolio, itemIds, itemSettings };
+    }),
   ];
 }
 
@@ -47,6 +54,33 @@ export const removePortfolioItem: MutationDefinition<{ itemId: string }> = {
   describeEdit: () => ({ title: t('portfolio.edits.removeItem') }),
 };
 
+export const updatePortfolioItem: MutationDefinition<
+  { itemId: string; projectId: string } & FieldEdit<ItemChanges>
+> = {
+  type: 'updatePortfolioItem',
+  operation: 'update',
+  getTargets: ({ itemId, projectId, changes: { sectionId } }) => ({
+    recordId: getEntryId(itemId),
+    // Deleting the work item or its project drops this edit, which the server would refuse.
+    parentIds: [...parentIds, projectId, itemId],
+    referencedIds: sectionId ? [sectionId] : [],
+  }),
+  sendRequest: (api, { itemId: id, ...edit }) =>
+    api.PATCH('/portfolio/items/{id}', { params: { path: { id } }, body: buildPatchBody(edit) }),
+  getCacheUpdates: ({ itemId, changes }) => [
+    createCacheUpdate(PORTFOLIO_KEY, (portfolio) => ({
+      ...portfolio,
+      itemSettings: [
+        ...removeRecord(portfolio.itemSettings, itemId),
+        { ...getItemSettings(portfolio, itemId), ...changes },
+      ],
+    })),
+  ],
+  describeRecord: () => ({ type: 'workItem' }),
+  describeEdit: () => ({ title: t('portfolio.edits.updateItem') }),
+  mergePayloads: mergeChanges,
+};
+
 export const reorderPortfolioItems: MutationDefinition<{ itemIds: string[] }> = {
   type: 'reorderPortfolioItems',
   operation: 'update',
@@ -65,4 +99,5 @@ export const portfolioItemMutations: MutationDefinition<unknown>[] = [
   addPortfolioItem,
   removePortfolioItem,
   reorderPortfolioItems,
+  updatePortfolioItem,
 ];

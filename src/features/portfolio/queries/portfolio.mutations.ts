@@ -15,6 +15,11 @@ export const DETAILS_RECORD_ID = 'portfolio/details';
 export const ITEMS_RECORD_ID = 'portfolio/items';
 export const VISIBILITY_RECORD_ID = 'portfolio/visibility';
 
+export type DetailsChanges = { title?: string; bio?: string } & Partial<
+  Pick<Portfolio, 'contactEmail' | 'contactPhone' | 'contactUrl'>
+>;
+export type DesignChanges = Partial<Pick<Portfolio, 'theme' | 'orientation' | 'coverItemId'>>;
+
 const parentIds = [PORTFOLIO_RECORD_ID];
 
 function definePortfolioUpdate<Changes extends UpdatePortfolioRequest>(
@@ -33,13 +38,19 @@ function definePortfolioUpdate<Changes extends UpdatePortfolioRequest>(
   };
 }
 
-export const updatePortfolioDetails = definePortfolioUpdate<{ title?: string; bio?: string }>({
+export const updatePortfolioDetails = definePortfolioUpdate<DetailsChanges>({
   type: 'updatePortfolioDetails',
   getTargets: () => ({ recordId: DETAILS_RECORD_ID, parentIds }),
-  describeEdit: ({ changes: { title, bio } }) => ({
+  describeEdit: ({ changes }) => ({
     title: t('portfolio.edits.details'),
-    text: [title, bio].filter(Boolean).join('\n'),
+    text: Object.values(changes).filter(Boolean).join('\n'),
   }),
+});
+
+export const updatePortfolioDesign = definePortfolioUpdate<DesignChanges>({
+  type: 'updatePortfolioDesign',
+  getTargets: () => ({ recordId: 'portfolio/design', parentIds }),
+  describeEdit: () => ({ title: t('portfolio.edits.design') }),
 });
 
 /** Only stored format version 1 holds this edit. Its list does not say what was added or removed. */
@@ -67,6 +78,7 @@ export const setPortfolioVisibility = definePortfolioUpdate<Pick<Portfolio, 'vis
 
 export const portfolioMutations: MutationDefinition<unknown>[] = [
   updatePortfolioDetails,
+  updatePortfolioDesign,
   setPortfolioItems,
   setPortfolioVisibility,
 ];

@@ -1,0 +1,49 @@
+import { createEdit } from '@/lib/changed-values';
+import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
+import type { Portfolio, WorkItem } from '@/services/generated/api';
+import { applyOrder } from '@server/features/ordering/ordering.rules';
+import { DEFAULT_ITEM_SETTINGS, getItemSettings } from '@server/features/portfolio/portfolio.rules';
+import {
+  addPortfolioItem,
+  reorderPortfolioItems,
+  updatePortfolioItem,
+  type ItemChanges,
+} from '../queries/portfolio-items.mutations';
+import { updatePortfolioDesign, type DesignChanges } from '../queries/portfolio.mutations';
+
+/** Each function resolves to false when its edit could not be queued. */
+interface PortfolioEdits {
+  updateDesign(changes: DesignChanges): Promise<boolean>;
+  addItem(item: WorkItem, settings: ItemChanges): Promise<boolean>;
+  updateItem(item: WorkItem, changes: ItemChanges): Promise<boolean>;
+  /** Puts `itemIds` first in their section, in that order. */
+  reorderItems(itemIds: string[]): Promise<boolean>;
+}
+
+export function usePortfolioEdits(portfolio: Portfolio): PortfolioEdits {
+  const enqueueMutation = useEnqueueMutation();
+
+  async function enqueueSettings(
+    { id, projectId }: WorkItem,
+    baseSettings: ItemChanges,
+    changes: ItemChanges,
+  ): Promise<boolean> {
+    const edit = createEdit(baseSettings, { ...baseSettings, ...changes });
+    return !edit || enqueueMutation(updatePortfolioItem, { itemId: id, projectId, ...edit });
+  }
+
+  return {
+    async updateDesign(changes) {
+      const edit = createEdit<DesignChanges>(portfolio, { ...portfolio, ...changes });
+      return !edit || enqueueMutation(updatePortfolioDesign, edit);
+    },
+    addItem: async (item, settings) =>
+      (await enqueueMutation(addPortfolioItem, { itemId: item.id })) &&
+      enqueueSettings(item, DEFAULT_ITEM_SETTINGS, settings),
+    updateItem: (item, changes) =>
+      enqueueSettings(item, getItemSettings(portfolio, item.id), changes),
+    // The whole order is sent, because this edit replaces an earlier one of another section.
+    reorderItems: (itemIds) =>
+      enqueueMutation(reorderPortfolioItems, { itemIds: applyOrder(portfolio.itemIds, itemIds) }),
+  };
+}
