@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { getArtworkPath } from '@dev/seed/seed-projects';
-import { getCenter } from './support/controls';
+import { getCenter, pressButton } from './support/controls';
+import { dragCorner } from './support/drag-corner';
 import { dragItem } from './support/drag-item';
 import { runWithPausedClock } from './support/paused-clock';
 import { createNumberedPages, createPdf, getViewerFrame } from './support/pdf-fixtures';
@@ -153,6 +154,25 @@ test('reorders work by holding and dragging', async ({ page, phone, student }) =
     .poll(async () => (await fetchLatestProject(student)).items.map(({ caption }) => caption))
     .toEqual(['Shirt', 'Suit', 'Dress']);
   await expect(page.getByRole('button', { name: 'Add work' })).toBeVisible();
+});
+
+test('rotates a photo and crops it by dragging a corner', async ({ page, phone, student }) => {
+  await createProject(student, { items: [ITEMS[0]] });
+  const [original] = (await fetchLatestProject(student)).items;
+  await phone.launchAppAs(student);
+  await openProject(page);
+  await pressButton(page, 'Suit');
+  await pressButton(page, 'Crop and rotate');
+
+  await pressButton(page, 'Rotate');
+  await dragCorner(page, 'Top left corner', { x: 100, y: 0 });
+  await pressButton(page, 'Save');
+
+  await expect(async () => {
+    const [item] = (await fetchLatestProject(student)).items;
+    expect(item).toMatchObject({ id: original.id, caption: 'Suit', height: original.width });
+    expect(item.width).toBeLessThan(original.height * 0.8);
+  }).toPass();
 });
 
 test.describe('the gallery', () => {

@@ -40,6 +40,7 @@ function listStudentRoutes({ courseId, moduleId, materials, project, submission 
     ['NewProject', {}],
     ['Project', { projectId }],
     ['ProjectDetails', { projectId }],
+    ['CropPhoto', { projectId, itemId: photo.id }],
     ['WorkItem', { projectId, itemId: photo.id }],
     ['WorkPdf', { fileKey: pdf.fileKey, title: 'Lookbook' }],
     ['PortfolioDetails'],

@@ -7,15 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
-import { useUpload } from '@/queries/files/uploads';
-import { EmptyState } from '../layout/EmptyState';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { getWorkLabel, isPdfItem, type DisplayedWork } from './displayed-work';
-import { RefusedWork } from './RefusedWork';
+import { MissingWork } from './MissingWork';
 import { WorkGallery } from './WorkGallery';
 import { WorkNotice } from './WorkNotice';
 
@@ -27,7 +25,7 @@ interface WorkViewerProps<Item> {
   /** Header buttons for the visible item. */
   renderActions?(item: Item): ReactNode;
   /** Replaces the plain caption. */
-  renderCaption?(item: Item): ReactNode;
+  renderCaption?(item: Item, showNextItem: () => void): ReactNode;
 }
 
 /** Its maximum height ends inside a line, which shows that a long caption scrolls. */
@@ -63,17 +61,7 @@ export function WorkViewer<Item extends DisplayedWork>({
     ? itemIds.indexOf(selection.id)
     : Math.min(selection.index, items.length - 1);
   const item = items[index];
-  const upload = useUpload(item?.fileKey);
-  const isRefused = upload?.status === 'refused';
-
-  if (!item) {
-    return (
-      <Screen>
-        <ScreenHeader />
-        <EmptyState title={t('errors.not_found')} />
-      </Screen>
-    );
-  }
+  if (!item) return <MissingWork />;
 
   const openPdf = (): void =>
     navigation.navigate('WorkPdf', {
@@ -82,16 +70,20 @@ export function WorkViewer<Item extends DisplayedWork>({
       isTemporary,
     });
 
-  function removeRefusedItem(): void {
-    if (items.length === 1) navigation.goBack();
-    void upload?.cancelUpload();
+  const selectIndex = (newIndex: number): void =>
+    setSelection({ id: itemIds[newIndex] ?? '', index: newIndex });
+
+  function showItem(newIndex: number): void {
+    // The gallery reports its index asynchronously, and typing must not reach the previous caption.
+    selectIndex(newIndex);
+    galleryRef.current?.setIndex(newIndex);
   }
 
   return (
     <Screen>
       <ScreenHeader
         title={t('projects.work.position', { position: index + 1, total: items.length })}
-        actions={!isRefused && renderActions?.(item)}
+        actions={renderActions?.(item)}
       />
       <View className="flex-1">
         <WorkGallery
@@ -101,15 +93,13 @@ export function WorkViewer<Item extends DisplayedWork>({
           initialIndex={index}
           label={getWorkLabel(item, index)}
           isTemporary={isTemporary}
-          onIndexChange={(newIndex) =>
-            setSelection({ id: itemIds[newIndex] ?? '', index: newIndex })
-          }
+          onIndexChange={selectIndex}
           onTap={() => isPdfItem(item) && openPdf()}
         />
         <View className="absolute left-5 right-5 top-2">
           <WorkNotice item={item} isTemporary={isTemporary} />
         </View>
-        {isPdfItem(item) && !isRefused && (
+        {isPdfItem(item) && (
           <Button
             size="small"
             icon={FileText}
@@ -117,11 +107,6 @@ export function WorkViewer<Item extends DisplayedWork>({
             onPress={openPdf}
             className="absolute bottom-4 self-center"
           />
-        )}
-        {isRefused && (
-          <View className="absolute inset-0 bg-background">
-            <RefusedWork upload={upload} onRemove={removeRefusedItem} />
-          </View>
         )}
       </View>
       <View
@@ -132,17 +117,18 @@ export function WorkViewer<Item extends DisplayedWork>({
           icon={ChevronLeft}
           label={t('projects.work.previous')}
           isDisabled={index === 0}
-          onPress={() => galleryRef.current?.setIndex(index - 1)}
+          onPress={() => showItem(index - 1)}
         />
         <View className="flex-1">
-          {!isRefused &&
-            (renderCaption?.(item) ?? <PlainCaption key={item.id} caption={item.caption} />)}
+          {renderCaption?.(item, () => showItem(index + 1)) ?? (
+            <PlainCaption key={item.id} caption={item.caption} />
+          )}
         </View>
         <IconButton
           icon={ChevronRight}
           label={t('common.next')}
           isDisabled={index === items.length - 1}
-          onPress={() => galleryRef.current?.setIndex(index + 1)}
+          onPress={() => showItem(index + 1)}
         />
       </View>
     </Screen>

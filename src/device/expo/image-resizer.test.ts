@@ -13,9 +13,11 @@ function mockManipulator(width, height) {
   const saveAsync = jest.fn(async () => ({ uri: output.uri }));
   const release = jest.fn();
   const resize = jest.fn().mockReturnThis();
+  const rotate = jest.fn().mockReturnThis();
+  const crop = jest.fn().mockReturnThis();
   const renderAsync = async () => ({ width, height, saveAsync, release });
-  ImageManipulator.manipulate.mockReturnValue({ resize, renderAsync, release });
-  return { resize, saveAsync, release };
+  ImageManipulator.manipulate.mockReturnValue({ resize, rotate, crop, renderAsync, release });
+  return { resize, rotate, crop, saveAsync, release };
 }
 
 function resizeImage(mime = 'image/jpeg') {
@@ -57,4 +59,21 @@ it('releases both bitmaps and the context when saving fails', async () => {
   await expect(resizeImage()).rejects.toThrow('ENOSPC');
 
   expect(release).toHaveBeenCalledTimes(3);
+});
+
+it.each([
+  [1001, 801, { originX: 501, originY: 401, width: 500, height: 400 }],
+  [1, 1, { originX: 0, originY: 0, width: 1, height: 1 }],
+])('crops inside a rotated image of %i × %i', async (width, height, expectedRectangle) => {
+  const { rotate, crop } = mockManipulator(width, height);
+  const region = { left: 0.5, top: 0.5, right: 1, bottom: 1 };
+
+  await expoImageResizer.cropImage('file:///photo', {
+    rotationDegrees: 90,
+    region,
+    mime: 'image/jpeg',
+  });
+
+  expect(rotate).toHaveBeenCalledWith(90);
+  expect(crop).toHaveBeenCalledWith(expectedRectangle);
 });

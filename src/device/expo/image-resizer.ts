@@ -1,7 +1,23 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import { Image } from 'react-native';
-import { calculateFittedSize, JPEG_QUALITY, type ImageResizer } from '../image-resizer';
+import {
+  calculateCropRectangle,
+  calculateFittedSize,
+  JPEG_QUALITY,
+  type ImageFile,
+  type ImageResizer,
+  type OutputMime,
+} from '../image-resizer';
+
+async function saveImage(
+  image: ImageRef,
+  mime: OutputMime,
+): Promise<Pick<ImageFile, 'uri' | 'sizeBytes'>> {
+  const format = mime === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
+  const { uri } = await image.saveAsync({ format, compress: JPEG_QUALITY });
+  return { uri, sizeBytes: new File(uri).size };
+}
 
 export const expoImageResizer: ImageResizer = {
   measureImage: (uri) => Image.getSize(uri),
@@ -15,14 +31,27 @@ export const expoImageResizer: ImageResizer = {
       // Android scales bilinearly, which gives a weave moiré when one step more than halves it.
       if (uprightImage.width > width * 2) context.resize({ width: width * 2, height: height * 2 });
       resizedImage = await context.resize({ width, height }).renderAsync();
-
-      const format = mime === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
-      const result = await resizedImage.saveAsync({ format, compress: JPEG_QUALITY });
-      return { uri: result.uri, sizeBytes: new File(result.uri).size, width, height };
+      return { ...(await saveImage(resizedImage, mime)), width, height };
     } finally {
       // Otherwise each bitmap of a batch stays in memory until the next garbage collection.
       resizedImage?.release();
       uprightImage?.release();
+      context.release();
+    }
+  },
+  async cropImage(uri, { rotationDegrees, region, mime }) {
+    const context = ImageManipulator.manipulate(uri);
+    let rotatedImage: ImageRef | undefined;
+    let croppedImage: ImageRef | undefined;
+    try {
+      // iOS rounds the rotated size down, so the rectangle is based on the rendered image.
+      rotatedImage = await context.rotate(rotationDegrees).renderAsync();
+      const { originX, originY, ...size } = calculateCropRectangle(rotatedImage, region);
+      croppedImage = await context.crop({ originX, originY, ...size }).renderAsync();
+      return { ...(await saveImage(croppedImage, mime)), ...size };
+    } finally {
+      croppedImage?.release();
+      rotatedImage?.release();
       context.release();
     }
   },

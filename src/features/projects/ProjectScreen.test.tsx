@@ -133,3 +133,13 @@ it('loads a changed title on pull to refresh', async () => {
 
   expect(await screen.findByText('Silk capsule')).toBeOnTheScreen();
 });
+
+it('expands a long description', async () => {
+  const description = 'Linen, cut on the bias.'.repeat(20);
+  await renderProject({ description });
+  expect(screen.getByText(description)).toHaveProp('numberOfLines', 4);
+
+  await pressButtons('Show more');
+
+  expect(screen.getByText(description).props.numberOfLines).toBeUndefined();
+});

@@ -30,6 +30,19 @@ it('saves a caption when typing pauses', async () => {
   await waitFor(() => expect(listCaptions(api)).toEqual(['Linen suit']));
 });
 
+it('captions eight photos in 9 taps', async () => {
+  const { api } = await renderProject({ items: Array(8).fill({}) });
+  const expectedCaptions = ['Front', 'Back', 'Side', 'Hem', 'Cuff', 'Yoke', 'Dart', 'Seam'];
+
+  await pressButtons('Add captions');
+  for (const caption of expectedCaptions) {
+    await fillField('Caption', caption);
+    await pressButtons(caption === 'Seam' ? 'Done' : 'Save and next');
+  }
+
+  await waitFor(() => expect(listCaptions(api)).toEqual(expectedCaptions));
+});
+
 it('moves an item to the start when it becomes the cover', async () => {
   const { api } = await renderProject({ items: ITEMS });
 

@@ -6,20 +6,30 @@ import { CaptionButton } from './components/CaptionButton';
 import { ProjectFallback } from './components/ProjectFallback';
 import { WorkItemActions } from './components/WorkItemActions';
 
-export function WorkItemScreen({
-  route,
-}: StaticScreenProps<{ projectId: string; itemId: string }>): ReactElement {
-  const query = useProject(route.params.projectId);
+type WorkItemScreenProps = StaticScreenProps<{
+  projectId: string;
+  itemId: string;
+  isEditingCaption?: boolean;
+}>;
+
+export function WorkItemScreen({ route }: WorkItemScreenProps): ReactElement {
+  const { projectId, itemId, isEditingCaption = false } = route.params;
+  const query = useProject(projectId);
   const project = query.data;
   if (!project) return <ProjectFallback query={query} />;
 
   return (
     <WorkViewer
       items={project.items}
-      initialItemId={route.params.itemId}
+      initialItemId={itemId}
       renderActions={(item) => <WorkItemActions key={item.id} project={project} item={item} />}
-      renderCaption={(item) => (
-        <CaptionButton key={item.id} projectTitle={project.title} item={item} />
+      renderCaption={(item, showNextItem) => (
+        <CaptionButton
+          project={project}
+          item={item}
+          isInitiallyOpen={isEditingCaption}
+          onNextItem={showNextItem}
+        />
       )}
     />
   );

@@ -52,7 +52,7 @@ describe('a file that the server refuses', () => {
     expect(await screen.findByText('This file is too large.')).toBeOnTheScreen();
   });
 
-  it('shows its name in the viewer', async () => {
+  it('shows its name when pressed', async () => {
     await pressButtons(/Not accepted/);
 
     expect(await screen.findByText('“plans.pdf” wasn’t added')).toBeOnTheScreen();
@@ -72,7 +72,32 @@ describe('a file that the server refuses', () => {
   });
 });
 
-it('sends a new order that includes a refused file', async () => {
+describe('a refused photo before an accepted one', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await renderProject();
+    app.api.failRequests('POST /files', { code: 'file_too_large', count: 1 });
+    await addWork(app.device, [{}, {}]);
+    await waitForItemCount(app.api, 1);
+  });
+
+  it('is not counted', async () => {
+    expect(await screen.findByText('1 of 60')).toBeOnTheScreen();
+  });
+
+  it('is not the cover', async () => {
+    expect(await screen.findByRole('button', { name: 'Photo 1' })).toHaveTextContent('Cover');
+  });
+
+  it('is not offered for the portfolio', async () => {
+    await app.openScreen('PortfolioPicker');
+
+    expect(await screen.findAllByRole('checkbox')).toHaveLength(1);
+  });
+});
+
+it('sends a new order while a refused file is queued', async () => {
   const { api, device } = await renderProject({ items: [{}, { caption: 'Skirt' }] });
   api.failRequests('POST /files', { code: 'file_too_large' });
   await addWork(device, [{}]);

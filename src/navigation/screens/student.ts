@@ -5,6 +5,7 @@ import { PortfolioItemScreen } from '@/features/portfolio/PortfolioItemScreen';
 import { PortfolioPdfPagesScreen } from '@/features/portfolio/PortfolioPdfPagesScreen';
 import { PortfolioPickerScreen } from '@/features/portfolio/PortfolioPickerScreen';
 import { PortfolioPreviewScreen } from '@/features/portfolio/PortfolioPreviewScreen';
+import { CropPhotoScreen } from '@/features/projects/CropPhotoScreen';
 import { NewProjectScreen } from '@/features/projects/NewProjectScreen';
 import { ProjectDetailsScreen } from '@/features/projects/ProjectDetailsScreen';
 import { ProjectScreen } from '@/features/projects/ProjectScreen';
@@ -19,6 +20,7 @@ export const studentScreens = {
   NewProject: NewProjectScreen,
   Project: ProjectScreen,
   ProjectDetails: ProjectDetailsScreen,
+  CropPhoto: { screen: CropPhotoScreen, options: { gestureEnabled: false } },
   WorkItem: { screen: WorkItemScreen, options: VIEWER_OPTIONS },
   PortfolioDetails: PortfolioDetailsScreen,
   PortfolioItem: { screen: PortfolioItemScreen, options: VIEWER_OPTIONS },

@@ -89,6 +89,25 @@ it('sends a creation before the deletion of a record that it refers to', async (
   expect(listSentEdits()).toEqual(['create copy', 'delete sleeve', 'delete collar']);
 });
 
+it('sends a creation before a new file of a record that it refers to', async () => {
+  const { api, session, listSentEdits } = await openQueueSession();
+  const finishUpload = api.delayResponses(UPLOAD_ROUTE, { count: 1 });
+  const fileKey = await enqueuePhoto(session);
+  await enqueueEdit(session, { type: 'create', id: 'copy', itemIds: ['collar'], fileKey });
+  await runQueues();
+  await enqueueEdit(session, {
+    type: 'update',
+    id: 'collar',
+    fileKey: await enqueuePhoto(session),
+  });
+  await runQueues();
+
+  finishUpload();
+  await runQueues();
+
+  expect(listSentEdits()).toEqual(['create copy', 'update collar']);
+});
+
 it('drops the unsent edits inside a record once its deletion is accepted', async () => {
   const { api, session } = await openQueueSession();
   api.delayResponses(UPLOAD_ROUTE);

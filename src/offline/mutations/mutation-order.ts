@@ -36,12 +36,17 @@ function canOvertake(mutation: QueuedMutation, earlier: QueuedMutation): boolean
   return mutation.operation === 'delete';
 }
 
+/** An update that attaches a file makes the server delete the record's previous file. */
+function isDestructive({ operation, fileKeys }: QueuedMutation): boolean {
+  return operation === 'delete' || (operation === 'update' && fileKeys.length > 0);
+}
+
 function isBlockedBy(mutation: QueuedMutation, earlier: QueuedMutation): boolean {
   if (dependsOn(mutation, earlier)) return !canOvertake(mutation, earlier);
   if (earlier.operation !== 'create') return false;
   // A creation must find the records that it refers to as they were when the user made it.
   if (isCopiedBy(mutation, earlier)) return true;
-  if (mutation.operation === 'delete') return earlier.referencedIds.includes(mutation.recordId);
+  if (isDestructive(mutation)) return earlier.referencedIds.includes(mutation.recordId);
   // The server appends a new record to its list, so creations keep their order whatever they wait for.
   return (
     earlier.errorCode === null &&

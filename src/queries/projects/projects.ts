@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { applyCacheUpdates } from '@/offline/cache/cache-update';
 import { createQueryKey } from '@/offline/cache/query-key';
 import type { Project } from '@/services/generated/api';
@@ -5,17 +6,27 @@ import type { Session } from '@/session/session';
 import { useSession } from '@/session/session-context';
 import { fetchAllPages } from '../core/fetch-all-pages';
 import { useSavedQuery, type SavedQuery } from '../core/use-saved-query';
+import { listRefusedEdits, omitRefusedFiles, useRefusedEdits } from './refused-files';
 
 export const PROJECTS_KEY = createQueryKey<Project[]>('projects');
 
-/** Every project of the student with its items, most recently changed first. Staff get no data. */
+/**
+ * Every project of the student, most recently changed first, without the files that the server
+ * refused. Staff get no data.
+ */
 export function useProjects(): SavedQuery<Project[]> {
   const { api, account } = useSession();
-  return useSavedQuery({
+  const refusedEdits = useRefusedEdits();
+  const { data: projects, ...projectsQuery } = useSavedQuery({
     queryKey: PROJECTS_KEY,
     queryFn: () => fetchAllPages((query) => api.GET('/projects', { params: { query } })),
     enabled: account?.role === 'student',
   });
+  const data = useMemo(
+    () => projects && omitRefusedFiles(projects, refusedEdits),
+    [projects, refusedEdits],
+  );
+  return { ...projectsQuery, data };
 }
 
 /** The data is null when the project has been deleted. */
@@ -25,7 +36,9 @@ export function useProject(projectId: string): SavedQuery<Project | null> {
 }
 
 /** The data of `useProjects`, for code that runs outside a render. */
-export function listCurrentProjects({ cache, mutationQueue }: Session): Project[] {
-  const savedProjects = cache.queryClient.getQueryData(PROJECTS_KEY);
-  return applyCacheUpdates(PROJECTS_KEY, savedProjects, mutationQueue.listCacheUpdates()) ?? [];
+export function listCurrentProjects(session: Session): Project[] {
+  const savedProjects = session.cache.queryClient.getQueryData(PROJECTS_KEY);
+  const updates = session.mutationQueue.listCacheUpdates();
+  const projects = applyCacheUpdates(PROJECTS_KEY, savedProjects, updates) ?? [];
+  return omitRefusedFiles(projects, listRefusedEdits(session));
 }

@@ -17,11 +17,26 @@ interface WorkItemEdit extends ProjectEdit {
   id: string;
 }
 
+interface WorkItemCreation {
+  item: WorkItem;
+  projectTitle: string;
+}
+
+export const WORK_FILE_FIELDS = ['fileKey', 'mime', 'sizeBytes', 'width', 'height'] as const;
+
+type WorkFile = Pick<WorkItem, (typeof WORK_FILE_FIELDS)[number]>;
+
+interface FileReplacement extends WorkItemEdit {
+  file: WorkFile;
+  /** Shown again if the server refuses `file`. */
+  previousFile: WorkFile;
+}
+
 function getTargets({ id, projectId }: Pick<WorkItem, 'id' | 'projectId'>): MutationTargets {
   return { recordId: id, parentIds: [projectId] };
 }
 
-export const createWorkItem: MutationDefinition<{ item: WorkItem; projectTitle: string }> = {
+export const createWorkItem: MutationDefinition<WorkItemCreation> = {
   type: 'createWorkItem',
   operation: 'create',
   getTargets: ({ item }) => ({ ...getTargets(item), fileKeys: [item.fileKey] }),
@@ -59,6 +74,19 @@ export const setWorkItemCaption: MutationDefinition<
   mergePayloads: mergeChanges,
 };
 
+export const replaceWorkItemFile: MutationDefinition<FileReplacement> = {
+  type: 'replaceWorkItemFile',
+  operation: 'update',
+  getTargets: (edit) => ({ ...getTargets(edit), fileKeys: [edit.file.fileKey] }),
+  sendRequest: (api, { id, file: { fileKey } }) =>
+    api.PATCH('/items/{id}', { params: { path: { id } }, body: { fileKey } }),
+  getCacheUpdates: ({ id, projectId, file }) => [
+    createProjectUpdate(projectId, ({ items }) => ({ items: patchRecord(items, id, file) })),
+  ],
+  describeEdit: ({ projectTitle: title }) => ({ title: t('projects.edits.crop', { title }) }),
+  mergePayloads: ({ previousFile }, later) => ({ ...later, previousFile }),
+};
+
 export const deleteWorkItem: MutationDefinition<WorkItemEdit & ConfirmedState> = {
   type: 'deleteWorkItem',
   operation: 'delete',
@@ -93,6 +121,7 @@ export const reorderWorkItems: MutationDefinition<ProjectEdit & { itemIds: strin
 export const workItemMutations: MutationDefinition<unknown>[] = [
   createWorkItem,
   setWorkItemCaption,
+  replaceWorkItemFile,
   deleteWorkItem,
   reorderWorkItems,
 ];

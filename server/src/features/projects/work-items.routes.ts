@@ -47,7 +47,7 @@ export const workItemRoutes = [
   }),
   defineRoute({
     operationId: 'updateWorkItem',
-    summary: "Change a work item's caption",
+    summary: "Change a work item's caption or image",
     method: 'patch',
     path: '/items/:id',
     access: 'student',

@@ -33,7 +33,10 @@ export const createWorkItemSchema = z
   .meta({ id: 'CreateWorkItemRequest' });
 
 export const updateWorkItemSchema = z
-  .object({ caption: captionSchema })
+  .object({
+    caption: captionSchema,
+    fileKey: idSchema.optional().meta({ description: "An image that replaces the item's image." }),
+  })
   .extend(expectedValuesShape)
   .meta({ id: 'UpdateWorkItemRequest' });
 

@@ -9,7 +9,9 @@ import { ApiError, requireRecord } from '../../http/api-error.ts';
 import type { CascadingDeleteRequest } from '../../http/conflict.schemas.ts';
 import { assertExpectedChildren, checkExpectedValues } from '../../http/conflicts.ts';
 import type { CreateResult } from '../../http/responders.ts';
-import { attachFile, releaseFiles } from '../files/file-references.service.ts';
+import { createFileTypeError } from '../files/file-errors.ts';
+import { attachFile, lockFiles, releaseFiles } from '../files/file-references.service.ts';
+import { getFileKind } from '../files/files.rules.ts';
 import { listReferringPortfolios } from './list-referring-portfolios.ts';
 import { PROJECT_LIMITS, reorderItems } from './projects.rules.ts';
 import type { Project } from './projects.schemas.ts';
@@ -70,6 +72,18 @@ export function createWorkItem(
   });
 }
 
+/** Both files must be images, because a portfolio stores page numbers of a PDF item. */
+async function attachReplacementImage(
+  transaction: Transaction,
+  item: WorkItem,
+  fileKey: string,
+): Promise<void> {
+  await lockFiles(transaction, [item.fileKey, fileKey]);
+  const file = await attachFile(transaction, { fileKey, userId: item.ownerId, purpose: 'work' });
+  const invalidMime = [item.mime, file.mime].find((mime) => getFileKind(mime) !== 'image');
+  if (invalidMime) throw createFileTypeError('work', invalidMime);
+}
+
 export function updateWorkItem(
   { database, clock }: Dependencies,
   ownedId: OwnedId,
@@ -81,10 +95,12 @@ export function updateWorkItem(
     // The item can change during the lock wait.
     const item = await getWorkItem(transaction, ownedId);
     const changes = checkExpectedValues(item, request, updateWorkItemSchema);
+    if (changes.fileKey) await attachReplacementImage(transaction, item, changes.fileKey);
     await transaction
       .update(workItems)
       .set(buildUpdateValues(id, changes))
       .where(eq(workItems.id, id));
+    if (changes.fileKey) await releaseFiles(transaction, [item.fileKey]);
     return getWorkItem(transaction, ownedId);
   });
 }

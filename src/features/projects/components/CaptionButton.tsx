@@ -1,61 +1,24 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LimitedTextField } from '@/components/forms/LimitedTextField';
-import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { Sheet } from '@/components/ui/Sheet';
 import { SpringPressable } from '@/components/ui/SpringPressable';
 import { Text } from '@/components/ui/Text';
-import { useAutosaveForm } from '@/hooks/use-autosave-form';
-import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
-import { setWorkItemCaption } from '@/queries/projects/work-items.mutations';
-import type { WorkItem } from '@/services/generated/api';
 import { MAX_FONT_SCALES } from '@/theme/font-scaling';
-import { WORK_ITEM_LIMITS } from '@server/features/projects/projects.rules';
+import { CaptionSheet, type CaptionSheetProps } from './CaptionSheet';
 
-interface CaptionProps {
-  item: WorkItem;
-  projectTitle: string;
+interface CaptionButtonProps extends Omit<CaptionSheetProps, 'isOpen' | 'onClose'> {
+  isInitiallyOpen: boolean;
 }
 
-function CaptionField({ item, projectTitle }: CaptionProps): ReactElement {
+/** Shows an item's caption, and opens its sheet. The sheet stays open when `item` changes. */
+export function CaptionButton({
+  isInitiallyOpen,
+  ...sheetProps
+}: CaptionButtonProps): ReactElement {
   const { t } = useTranslation();
-  const enqueueMutation = useEnqueueMutation();
-  const { id, projectId } = item;
-  const form = useAutosaveForm({
-    savedValues: { caption: item.caption ?? '' },
-    parseValues: ({ caption }) => ({ caption: caption.trim() || null }),
-    enqueueEdit: ({ changes: { caption = null }, expectedValues }) =>
-      enqueueMutation(setWorkItemCaption, {
-        id,
-        projectId,
-        projectTitle,
-        changes: { caption },
-        expectedValues,
-      }),
-  });
-
-  return (
-    <LimitedTextField
-      control={form.control}
-      name="caption"
-      label={t('projects.work.caption')}
-      hint={t('projects.work.captionHint')}
-      placeholder={t('projects.work.captionPlaceholder')}
-      maxLength={WORK_ITEM_LIMITS.caption.max}
-      multiline
-      autoFocus
-    />
-  );
-}
-
-/** Shows an item's caption, and opens a sheet that saves it as the student types. */
-export function CaptionButton(props: CaptionProps): ReactElement {
-  const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const { caption } = props.item;
-  const closeSheet = (): void => setIsOpen(false);
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
+  const { caption } = sheetProps.item;
 
   return (
     <>
@@ -75,10 +38,7 @@ export function CaptionButton(props: CaptionProps): ReactElement {
         </Text>
         <Icon icon={Pencil} size={16} color="muted-foreground" />
       </SpringPressable>
-      <Sheet isOpen={isOpen} onClose={closeSheet} title={t('projects.work.editCaption')}>
-        <CaptionField {...props} />
-        <Button label={t('common.done')} onPress={closeSheet} />
-      </Sheet>
+      <CaptionSheet {...sheetProps} isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>
   );
 }

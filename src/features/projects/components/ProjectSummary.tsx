@@ -13,6 +13,7 @@ import { useDashboard } from '@/queries/dashboard/dashboard';
 import { updateProject } from '@/queries/projects/projects.mutations';
 import type { Project } from '@/services/generated/api';
 import { listStatusOptions } from '../status-options';
+import { ProjectDescription } from './ProjectDescription';
 import { SaveStatus } from './SaveStatus';
 
 export function ProjectSummary({ project }: { project: Project }): ReactElement {
@@ -30,11 +31,7 @@ export function ProjectSummary({ project }: { project: Project }): ReactElement 
         <Text role="heading" variant={isLongTitle(title) ? 'heading' : 'title'}>
           {title}
         </Text>
-        {description ? (
-          <Text color="muted-foreground" numberOfLines={5}>
-            {description}
-          </Text>
-        ) : null}
+        {description ? <ProjectDescription description={description} /> : null}
         <View className="flex-row flex-wrap gap-1.5">
           <DisciplineBadge discipline={discipline} />
           {enrollment && <Badge icon={GraduationCap} label={enrollment.course.title} />}

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Crop from 'lucide-react-native/icons/crop';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getWorkLabel } from '@/components/projects/displayed-work';
+import { getWorkLabel, isPdfItem } from '@/components/projects/displayed-work';
 import { SubmittedCopyNotice } from '@/components/submissions/SubmittedCopyNotice';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -35,6 +36,8 @@ export function WorkItemActions({
   const projectEdit = { projectId: project.id, projectTitle: project.title };
   const currentIds = project.items.map(({ id }) => id);
   const index = currentIds.indexOf(item.id);
+  // An image that the phone cannot decode has no size until the server has converted it.
+  const canCrop = !isPdfItem(item) && item.width !== null;
 
   async function setCover(): Promise<void> {
     const itemIds = applyOrder(currentIds, [item.id]);
@@ -65,6 +68,15 @@ export function WorkItemActions({
 
   return (
     <>
+      {canCrop && (
+        <IconButton
+          icon={Crop}
+          label={t('projects.crop.title')}
+          onPress={() =>
+            navigation.navigate('CropPhoto', { projectId: project.id, itemId: item.id })
+          }
+        />
+      )}
       <IconButton
         icon={Ellipsis}
         label={t('common.moreOptions')}

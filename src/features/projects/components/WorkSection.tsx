@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
@@ -7,13 +8,16 @@ import type { FilePicker } from '@/components/picker/use-file-picker';
 import { PreparingTile } from '@/components/projects/PreparingTile';
 import { SortableWorkGrid } from '@/components/projects/SortableWorkGrid';
 import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { joinDetails } from '@/lib/join-details';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
+import { useRefusedItems } from '@/queries/projects/refused-files';
 import { reorderWorkItems } from '@/queries/projects/work-items.mutations';
 import type { Project } from '@/services/generated/api';
 import { PROJECT_LIMITS } from '@server/features/projects/projects.rules';
 import { FirstWorkPrompt } from './FirstWorkPrompt';
+import { RefusedTile } from './RefusedTile';
 
 const MAX_ITEM_COUNT = PROJECT_LIMITS.itemCount.max;
 
@@ -33,8 +37,14 @@ export function WorkSection({
   const enqueueMutation = useEnqueueMutation();
   const { id: projectId, title: projectTitle, items } = project;
   const incomingFiles = preparingFiles.slice(0, Math.max(0, MAX_ITEM_COUNT - items.length));
+  const refusedItems = useRefusedItems(projectId);
+  const uncaptionedItem = items.find(({ caption }) => !caption);
+  const trailingTiles = [
+    ...incomingFiles.map((file) => <PreparingTile key={file.uri} file={file} />),
+    ...refusedItems.map((item) => <RefusedTile key={item.id} item={item} />),
+  ];
 
-  if (items.length + incomingFiles.length === 0) return <FirstWorkPrompt onPick={pickFromSource} />;
+  if (items.length + trailingTiles.length === 0) return <FirstWorkPrompt onPick={pickFromSource} />;
   return (
     <>
       <SectionHeader
@@ -50,14 +60,28 @@ export function WorkSection({
         renderBadge={(index) =>
           index === 0 && <Badge tone="primary" label={t('projects.work.cover')} />
         }
-        trailingTiles={incomingFiles.map((file) => (
-          <PreparingTile key={file.uri} file={file} />
-        ))}
+        trailingTiles={trailingTiles}
         onPressItem={({ id }) => navigation.navigate('WorkItem', { projectId, itemId: id })}
         onReorder={(itemIds) =>
           enqueueMutation(reorderWorkItems, { projectId, projectTitle, itemIds })
         }
       />
+      {uncaptionedItem && (
+        <Button
+          variant="tinted"
+          size="small"
+          icon={Pencil}
+          label={t('projects.work.addCaptions')}
+          onPress={() =>
+            navigation.navigate('WorkItem', {
+              projectId,
+              itemId: uncaptionedItem.id,
+              isEditingCaption: true,
+            })
+          }
+          className="self-center"
+        />
+      )}
     </>
   );
 }
