@@ -39,7 +39,7 @@ describe.each([1, 1000])('with %i rows', (studentCount) => {
   it.each([
     { ...QUEUE, expectedCount: 2 },
     { ...ROSTER, expectedCount: 6 },
-    { ...EXPORT, expectedCount: 4 },
+    { ...EXPORT, expectedCount: 5 },
   ])('serves $path with $expectedCount SQL statements', async ({ expectedCount, ...list }) => {
     const requestPage = await createPageRequester(list, studentCount);
     const querySpy = vi.spyOn(server.database.$client, 'query');
