@@ -98,14 +98,17 @@ it('replaces pool connections that drop at BEGIN', async () => {
   expect((await createProject(student)).status).toBe(201);
 });
 
-it('keeps the file of an upload whose INSERT response is lost', async () => {
+it.each([
+  ['INSERT', ['insert into "files"'], 201],
+  ['COMMIT', ['insert into "files"', 'commit\0'], 200],
+])('stores one file when the %s response is lost', async (_statement, patterns, expectedStatus) => {
   const pdf = await createTestPdf();
   const client = instance.createClient(staff);
   const fileKey = randomUUID();
-  databaseProxy.disconnectAfter('insert into "files"');
+  databaseProxy.disconnectAfter(...patterns);
 
   await uploadTestFile(client, pdf, { fileKey }).expect(503);
-  await uploadTestFile(client, pdf, { fileKey }).expect(200);
+  await uploadTestFile(client, pdf, { fileKey }).expect(expectedStatus);
   await runFileCleanUp(deployment);
 
   expect(await downloadTestFile(client, fileKey)).toEqual(pdf);

@@ -9,7 +9,10 @@ const TEXT_FIELDS = ['title', 'label', 'fullName', 'caption', 'body'];
 
 const deployment = await startTestDeployment();
 const instance = await deployment.startInstance();
-const patchOperations = operations.filter(({ method }) => method === 'PATCH');
+// The PATCH of the tus protocol has a binary body, and Upload-Offset is its precondition.
+const patchOperations = operations.filter(
+  ({ id, method }) => method === 'PATCH' && id !== 'appendUploadChunk',
+);
 
 function findTextField({ fields }) {
   return TEXT_FIELDS.find((textField) => fields.some(({ name }) => name === textField));

@@ -2,16 +2,17 @@
  * Every table that refers to a user, directly or through one of their records.
  * `personal-tables.test.ts` checks these lists against the schema, the export and account deletion.
  */
-import { announcementRecipients, announcements } from '../../db/schema/announcements.ts';
-import { questions } from '../../db/schema/questions.ts';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { announcementRecipients, announcements } from '../../db/schema/announcements.ts';
 import {
   accessTokens,
   authorizationCodes,
   authSessions,
   passwordResetTokens,
   refreshTokens,
+  streamTokens,
 } from '../../db/schema/auth.ts';
+import { comments } from '../../db/schema/comments.ts';
 import { courseTutors } from '../../db/schema/course-tutors.ts';
 import { courses } from '../../db/schema/courses.ts';
 import {
@@ -26,8 +27,8 @@ import { invitations } from '../../db/schema/invitations.ts';
 import { notifications } from '../../db/schema/notifications.ts';
 import { portfolioItems, portfolios, portfolioSections } from '../../db/schema/portfolios.ts';
 import { projects, workItems } from '../../db/schema/projects.ts';
+import { questions } from '../../db/schema/questions.ts';
 import { checkboxStates, materialPositions, notes } from '../../db/schema/study.ts';
-import { comments } from '../../db/schema/comments.ts';
 import { submissionItems, submissions } from '../../db/schema/submissions.ts';
 
 interface PersonalTable {
@@ -42,6 +43,7 @@ export const CASCADING_TABLES: PersonalTable[] = [
   { ownerColumn: authSessions.userId, exportPath: null },
   { ownerColumn: accessTokens.sessionId, exportPath: null },
   { ownerColumn: refreshTokens.sessionId, exportPath: null },
+  { ownerColumn: streamTokens.sessionId, exportPath: null },
   { ownerColumn: authorizationCodes.userId, exportPath: null },
   { ownerColumn: passwordResetTokens.userId, exportPath: null },
   { ownerColumn: uploads.uploaderId, exportPath: null },
