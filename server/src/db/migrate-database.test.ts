@@ -7,18 +7,36 @@ import { expect, it, onTestFinished } from 'vitest';
 import { createScratchDatabase, executeStatement } from '../../test/support/scratch-database.ts';
 import { migrateDatabase } from './migrate-database.ts';
 
-/** Applies only the first migration, which is the schema of version 1.0.0. */
-async function applyInitialMigration(databaseUrl) {
+const MIGRATION_COUNT_BY_VERSION = { '1.0.0': 1, '1.1.0': 2 };
+
+/** Returns the URL of a new database that has the schema of `version`. */
+async function createReleasedDatabase(version) {
+  const { url, dropDatabase } = await createScratchDatabase();
+  onTestFinished(dropDatabase);
   const directory = await mkdtemp(path.join(tmpdir(), 'croquis-migrations-'));
   onTestFinished(() => rm(directory, { recursive: true }));
   await cp(new URL('../../migrations', import.meta.url), directory, { recursive: true });
   const journalPath = path.join(directory, 'meta/_journal.json');
   const { entries } = JSON.parse(await readFile(journalPath, 'utf8'));
-  await writeFile(journalPath, JSON.stringify({ entries: entries.slice(0, 1) }));
+  await writeFile(journalPath, JSON.stringify({ entries: entries.slice(0, MIGRATION_COUNT_BY_VERSION[version]) }));
 
-  const database = drizzle(databaseUrl);
+  const database = drizzle(url);
   await migrate(database, { migrationsFolder: directory });
   await database.$client.end();
+  return url;
+}
+
+async function readRowsByTable(url) {
+  const { rows } = await executeStatement(
+    url,
+    "select tablename from pg_tables where schemaname = 'public'",
+  );
+  const rowsByTable = {};
+  for (const { tablename } of rows) {
+    const result = await executeStatement(url, `select * from ${tablename} order by 1, 2`);
+    rowsByTable[tablename] = result.rows;
+  }
+  return rowsByTable;
 }
 
 const INSERT_COURSE = `insert into courses
@@ -26,9 +44,7 @@ const INSERT_COURSE = `insert into courses
   values ('Draping', 'draping', 'fashion', 'diploma', '', 12, '2027-03-01', 16)`;
 
 it('keeps the rows of a version 1.0.0 database', async () => {
-  const { url, dropDatabase } = await createScratchDatabase();
-  onTestFinished(dropDatabase);
-  await applyInitialMigration(url);
+  const url = await createReleasedDatabase('1.0.0');
   await executeStatement(
     url,
     `insert into users (email, password_hash, full_name, role, search_text)
@@ -58,10 +74,20 @@ it('keeps the rows of a version 1.0.0 database', async () => {
   ]);
 });
 
+it('keeps every value of a version 1.1.0 database', async () => {
+  const url = await createReleasedDatabase('1.1.0');
+  const fixtureUrl = new URL('../../test/fixtures/rows-1.1.0.sql', import.meta.url);
+  await executeStatement(url, await readFile(fixtureUrl, 'utf8'));
+  const expectedRows = await readRowsByTable(url);
+
+  await migrateDatabase(url);
+
+  expect(expectedRows.portfolio_items).toHaveLength(2);
+  expect(await readRowsByTable(url)).toMatchObject(expectedRows);
+});
+
 it('grants canManageStaff to existing staff only', async () => {
-  const { url, dropDatabase } = await createScratchDatabase();
-  onTestFinished(dropDatabase);
-  await applyInitialMigration(url);
+  const url = await createReleasedDatabase('1.0.0');
   await executeStatement(
     url,
     `insert into users (email, password_hash, full_name, role, search_text)
@@ -76,9 +102,7 @@ it('grants canManageStaff to existing staff only', async () => {
 });
 
 it('makes the creator of each existing course its tutor', async () => {
-  const { url, dropDatabase } = await createScratchDatabase();
-  onTestFinished(dropDatabase);
-  await applyInitialMigration(url);
+  const url = await createReleasedDatabase('1.0.0');
   await executeStatement(
     url,
     `insert into users (email, password_hash, full_name, role, search_text)
@@ -100,9 +124,7 @@ it('makes the creator of each existing course its tutor', async () => {
 });
 
 it('keeps the milestones of version 1.0.0 on the last day of their week, in order', async () => {
-  const { url, dropDatabase } = await createScratchDatabase();
-  onTestFinished(dropDatabase);
-  await applyInitialMigration(url);
+  const url = await createReleasedDatabase('1.0.0');
   await executeStatement(
     url,
     `${INSERT_COURSE};
