@@ -105,10 +105,10 @@ async function lockGrade(transaction: Transaction, id: string): Promise<Academic
   return getGrade(transaction, id);
 }
 
-async function updateSubmissionGrade(
+async function updateLinkedSubmission(
   transaction: Transaction,
   id: string,
-  values: { grade?: AcademicRecord['grade'] | null; reviewerId?: string },
+  values: Partial<typeof submissions.$inferInsert>,
 ): Promise<void> {
   await transaction.update(submissions).set(values).where(eq(submissions.academicRecordId, id));
 }
@@ -136,12 +136,14 @@ export function updateGrade(
       .update(academicRecords)
       .set(buildUpdateValues(id, { ...changes, ...(isGradeChanged && { recordedBy: userId }) }))
       .where(eq(academicRecords.id, id));
-    if (isGradeChanged) {
-      await updateSubmissionGrade(transaction, id, { grade: changes.grade, reviewerId: userId });
-    }
     const updatedRecord = await getGrade(transaction, id);
     if (isDeepStrictEqual(updatedRecord, record)) return record;
 
+    if (updatedRecord.milestoneId !== record.milestoneId) {
+      await updateLinkedSubmission(transaction, id, { academicRecordId: null });
+    } else if (isGradeChanged) {
+      await updateLinkedSubmission(transaction, id, { grade: changes.grade, reviewerId: userId });
+    }
     await createGradeRevision(transaction, record, { replacedBy: userId, replacedAt: clock.now() });
     const type = getNotificationType(record, updatedRecord);
     const notification = { subjectId: id, actorId: userId, createdAt: clock.now() };
@@ -161,7 +163,7 @@ export function deleteGrade(
     checkExpectedValues(record, request, updateGradeSchema);
     const deletion = { replacedBy: userId, replacedAt: clock.now(), isDeletion: true };
     await createGradeRevision(transaction, record, deletion);
-    await updateSubmissionGrade(transaction, id, { grade: null });
+    await updateLinkedSubmission(transaction, id, { grade: null });
     await transaction.delete(academicRecords).where(eq(academicRecords.id, id));
   });
 }

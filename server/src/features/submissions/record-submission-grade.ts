@@ -7,8 +7,8 @@ import { createGradeRevision } from '../grades/grade-revisions.service.ts';
 import type { Submission } from './submissions.schemas.ts';
 
 /**
- * Records or corrects the milestone's latest academic record, if the submission is the newest
- * version that has been returned with a grade. The caller holds the submission's lock.
+ * Stores the grade of the newest version that has been returned with one: in that version's own
+ * academic record, else in the milestone's latest, else in a new one. The caller holds its lock.
  */
 export async function recordSubmissionGrade(
   transaction: Transaction,
@@ -25,21 +25,24 @@ export async function recordSubmissionGrade(
   });
   if (gradedVersion?.id !== id || !gradedVersion.grade) return;
 
-  const latestRecord = await transaction.query.academicRecords.findFirst({
+  const { grade, reviewerId, academicRecordId } = gradedVersion;
+  const oldRecord = await transaction.query.academicRecords.findFirst({
     where: and(
       eq(academicRecords.enrollmentId, enrollmentId),
       eq(academicRecords.milestoneId, milestoneId),
+      academicRecordId ? eq(academicRecords.id, academicRecordId) : undefined,
     ),
     orderBy: [desc(academicRecords.recordedAt), academicRecords.id],
   });
-  if (latestRecord) {
-    const replacement = { replacedBy: gradedVersion.reviewerId, replacedAt: recordedAt };
-    await createGradeRevision(transaction, latestRecord, replacement);
+  if (oldRecord) {
+    const replacement = { replacedBy: reviewerId, replacedAt: recordedAt };
+    await createGradeRevision(transaction, oldRecord, replacement);
   }
-  const changes = { grade: gradedVersion.grade, recordedBy: gradedVersion.reviewerId, recordedAt };
+  // A correction keeps `recordedAt`, so a later resit remains the latest record.
+  const changes = { grade, recordedBy: reviewerId, ...(!academicRecordId && { recordedAt }) };
   const records = await transaction
     .insert(academicRecords)
-    .values({ ...changes, id: latestRecord?.id, enrollmentId, milestoneId, label: milestoneTitle })
+    .values({ ...changes, id: oldRecord?.id, enrollmentId, milestoneId, label: milestoneTitle })
     .onConflictDoUpdate({ target: academicRecords.id, set: changes })
     .returning({ academicRecordId: academicRecords.id });
 

@@ -108,6 +108,30 @@ it('corrects the record when a returned grade changes', async () => {
   expect(await listGrades(student)).toMatchObject([{ grade: 'B' }]);
 });
 
+it('keeps a later resit, as the latest grade, when a returned grade changes', async () => {
+  const { student, staff, enrollment, milestone, submission, path } =
+    await createReviewFixture(server);
+  await returnWithGrade(staff, submission, 'F');
+  server.clock.advanceTime(1000);
+  const resit = { label: 'Resit', grade: 'B', milestoneId: milestone.id };
+  await staff.client.post(`/enrollments/${enrollment.id}/grades`).send(resit).expect(201);
+
+  await staff.client.patch(path).send({ grade: 'E' }).expect(200);
+
+  expect(await listGrades(student)).toMatchObject([resit, { label: 'First toile', grade: 'E' }]);
+});
+
+it('keeps a returned grade after its record has moved to another assessment', async () => {
+  const { student, staff, submission, path } = await createReviewFixture(server);
+  await returnWithGrade(staff, submission, 'C');
+  const [{ id }] = await listGrades(student);
+  await staff.client.patch(`/grades/${id}`).send({ label: 'Term', milestoneId: null }).expect(200);
+
+  await staff.client.patch(`/grades/${id}`).send({ grade: 'A' }).expect(200);
+
+  expect((await student.client.get(path)).body.grade).toBe('C');
+});
+
 it.each([
   ['patch', 'A'],
   ['delete', null],
