@@ -26,7 +26,7 @@ export const notifications = pgTable(
     oldValues: jsonb().$type<ValuesById>().notNull().default({}),
     /** The values after the last of the merged changes. */
     newValues: jsonb().$type<ValuesById>().notNull().default({}),
-    /** The materials in `newValues` that the user has opened since their change. */
+    /** The keys of `newValues` whose change the user knows, from the material or from a mail. */
     openedIds: uuid().array().notNull().default([]),
     createdAt: createTimestampColumn().notNull(),
     readAt: createTimestampColumn(),

@@ -170,4 +170,17 @@ describe('deadlines_moved', () => {
 
     expect(await listDates()).toEqual([['2027-03-21 to 2027-03-14']]);
   });
+
+  it('reports the reversal of each move that one mail listed', async () => {
+    const { course, staff, updateMilestone, listDates } = await createDeadlineFixture();
+    const { id } = await createTestMilestone(server, { course, dueWeek: 4 });
+    await updateMilestone({ dueWeek: 3 });
+    await staff.client.patch(`/milestones/${id}`).send({ dueWeek: 5 });
+    await runJobsAfter(server);
+
+    await updateMilestone({ dueWeek: 2 });
+    await staff.client.patch(`/milestones/${id}`).send({ dueWeek: 4 });
+
+    expect(await listDates()).toEqual([['2027-03-21 to 2027-03-14', '2027-04-04 to 2027-03-28']]);
+  });
 });

@@ -44,7 +44,7 @@ export async function recordNotification(
     ACCESS_EXEMPT_TYPES.includes(type) ? undefined : buildRecipientAccessCondition(courseId),
   );
   // `for key share` skips a recipient whose account is deleted concurrently.
-  // `old_values` keeps what the user last knew: the earliest values, or those that a mail reported.
+  // `old_values` keeps what the user last knew: the earliest values, except for `opened_ids`.
   const { rows } = await transaction.execute<{ userId: string }>(sql`
     insert into ${notifications}
       (user_id, type, subject_id, course_id, actor_id, created_at, old_values, new_values)
@@ -56,10 +56,8 @@ export async function recordNotification(
       actor_id = excluded.actor_id,
       created_at = excluded.created_at,
       mailed_at = null,
-      old_values = case when ${notifications.mailedAt} is null
-        then excluded.old_values || ${notifications.oldValues}
-        else ${notifications.oldValues} || excluded.old_values
-      end,
+      old_values = ${notifications.oldValues} || excluded.old_values
+        || (${notifications.oldValues} - ${notifications.openedIds}::text[]),
       new_values = ${notifications.newValues} || excluded.new_values,
       opened_ids = array(
         select id from unnest(${notifications.openedIds}) as id

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { notifications } from '../../db/schema/notifications.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Job } from '../../jobs/job.ts';
@@ -40,9 +40,10 @@ export const sendNotificationMailJob: Job<{ userId: string }> = {
     await mailer.sendMail(renderMail(config, user, content));
 
     const ids = items.map(({ id }) => id);
+    const openedIds = sql`array(select jsonb_object_keys(${notifications.newValues})::uuid)`;
     await database
       .update(notifications)
-      .set({ mailedAt: clock.now() })
+      .set({ mailedAt: clock.now(), openedIds })
       .where(inArray(notifications.id, ids));
   },
 };
