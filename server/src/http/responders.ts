@@ -31,7 +31,7 @@ export function describeJson(description: string, schema: z.ZodType): ZodOpenApi
   return { description, content: { 'application/json': { schema } } };
 }
 
-export function sendJson(response: Response, body: unknown): void {
+function sendJson(response: Response, body: unknown): void {
   for (const name of PAGE_ONLY_HEADERS) response.removeHeader(name);
   if (body instanceof JsonText) response.type('json').send(body.text);
   else response.json(body);

@@ -1,9 +1,9 @@
-import { and, eq, exists, inArray, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, exists, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import { announcementRecipients, announcements } from '../../db/schema/announcements.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import { notifications } from '../../db/schema/notifications.ts';
 import { subquery } from '../../db/subquery.ts';
-import { APPROVED_STATUSES } from '../enrollments/enrollments.rules.ts';
+import { buildRosterCondition } from '../course-access/course-access.ts';
 
 // These conditions need a row of `announcements` and a row of `enrollments` in scope.
 
@@ -30,8 +30,7 @@ const readNotification = subquery
   );
 
 export const isRecipient = and(
-  eq(enrollments.courseId, announcements.courseId),
-  inArray(enrollments.status, APPROVED_STATUSES),
+  buildRosterCondition(announcements.courseId),
   or(announcements.isCourseWide, buildRecipientRowCondition()),
 );
 

@@ -1,4 +1,4 @@
-import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../db/database.ts';
 import type { JsonText } from '../../db/json-text.ts';
 import { buildJsonArray, buildJsonText, selectJsonObjects } from '../../db/json.ts';
@@ -6,13 +6,13 @@ import { courses, modules } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
+import { isApproved } from '../course-access/course-access.ts';
 import {
   isUserEnrollment,
   requireVisibleCourse,
   visibilityColumns,
 } from '../course-access/course-visibility.ts';
 import { courseColumns } from '../courses/courses.columns.ts';
-import { APPROVED_STATUSES } from '../enrollments/enrollments.rules.ts';
 import { buildTutorArray } from '../tutors/tutors.columns.ts';
 import type { CourseDetail } from './catalogue.schemas.ts';
 
@@ -21,7 +21,7 @@ const curriculum = selectJsonObjects(getTableColumns(modules))
   .where(eq(modules.courseId, courses.id))
   .orderBy(modules.order);
 
-const hasAccess = sql`${sql.placeholder('isStaff')}::boolean or ${inArray(enrollments.status, APPROVED_STATUSES)}`;
+const hasAccess = sql`${sql.placeholder('isStaff')}::boolean or ${isApproved}`;
 
 const getCourseDetailQuery = definePreparedQuery((database) =>
   database

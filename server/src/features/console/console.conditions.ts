@@ -2,8 +2,9 @@
 import { and, isNull, sql, type SQL } from 'drizzle-orm';
 import { courses } from '../../db/schema/courses.ts';
 import { submissions } from '../../db/schema/submissions.ts';
+import { isApproved } from '../course-access/course-access.ts';
 import { buildTutorCondition } from '../course-access/tutor-condition.ts';
-import { buildBehindCondition, isApproved, type ReportTime } from '../roster/roster.columns.ts';
+import { buildBehindCondition, type ReportTime } from '../roster/roster.columns.ts';
 import { isLatestVersion } from '../submissions/submissions.columns.ts';
 
 /** The user's courses for which `hasCourseEnded` is false. */

@@ -1,12 +1,19 @@
-import { and, eq, inArray, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/database.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { APPROVED_STATUSES } from '../enrollments/enrollments.rules.ts';
 
+export const isApproved = inArray(enrollments.status, APPROVED_STATUSES);
+
+/** Selects the approved enrollments of a course. */
+export function buildRosterCondition(courseId: string | SQLWrapper): SQL | undefined {
+  return and(eq(enrollments.courseId, courseId), isApproved);
+}
+
 /** Selects the enrollments whose course `studentId` can open. */
 export function buildAccessCondition(studentId: string | Placeholder): SQL | undefined {
-  return and(eq(enrollments.studentId, studentId), inArray(enrollments.status, APPROVED_STATUSES));
+  return and(eq(enrollments.studentId, studentId), isApproved);
 }
 
 export function createNotEnrolledError(courseId: string): ApiError {

@@ -1,13 +1,13 @@
-import { and, eq, inArray, ne, or, sql, sum, type SQL } from 'drizzle-orm';
+import { and, eq, ne, or, sql, sum, type SQL } from 'drizzle-orm';
+import type { Config } from '../../config.ts';
 import type { QueryExecutor, Transaction } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/rows.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import { files, uploads } from '../../db/schema/files.ts';
 import { users } from '../../db/schema/users.ts';
-import type { Config } from '../../config.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { APPROVED_STATUSES } from '../enrollments/enrollments.rules.ts';
+import { isApproved } from '../course-access/course-access.ts';
 import { isFileCounted } from './file-references.ts';
 import type { StorageUsage } from './uploads.schemas.ts';
 
@@ -19,7 +19,7 @@ async function getLimitBytes(
   studentId: string,
 ): Promise<number> {
   const isEverApproved = or(
-    inArray(enrollments.status, APPROVED_STATUSES),
+    isApproved,
     enrollments.wasApproved,
   );
   const enrollmentCount = await executor.$count(

@@ -17,4 +17,3 @@ export const LINK_ERROR_CODES = [
 ] as const;
 
 export type SkipReason = (typeof SKIP_REASONS)[number];
-export type LinkErrorCode = (typeof LINK_ERROR_CODES)[number];

@@ -67,7 +67,7 @@ const questionSubjectSchema = z.object({
   timeSeconds: z.int().nullable(),
 });
 
-export const notificationSchema = z
+const notificationSchema = z
   .object({
     id: idSchema,
     type: z.enum(NOTIFICATION_TYPES).meta({ id: 'NotificationType' }),

@@ -3,7 +3,7 @@ import { courseTutors } from '../../db/schema/course-tutors.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import { users } from '../../db/schema/users.ts';
 import { subquery } from '../../db/subquery.ts';
-import { APPROVED_STATUSES } from '../enrollments/enrollments.rules.ts';
+import { buildRosterCondition } from '../course-access/course-access.ts';
 
 /** The approved students of a course: all of them, or those with one of `enrollmentIds`. */
 export function selectStudentIds(courseId: string, enrollmentIds?: string[]): SQLWrapper {
@@ -12,8 +12,7 @@ export function selectStudentIds(courseId: string, enrollmentIds?: string[]): SQ
     .from(enrollments)
     .where(
       and(
-        eq(enrollments.courseId, courseId),
-        inArray(enrollments.status, APPROVED_STATUSES),
+        buildRosterCondition(courseId),
         enrollmentIds && inArray(enrollments.id, enrollmentIds),
       ),
     );
@@ -34,8 +33,7 @@ export function buildRecipientAccessCondition(courseId: string | SQLWrapper): SQ
     .where(
       and(
         eq(enrollments.studentId, users.id),
-        eq(enrollments.courseId, courseId),
-        inArray(enrollments.status, APPROVED_STATUSES),
+        buildRosterCondition(courseId),
       ),
     );
   return sql`(${users.isActive} and (${eq(users.role, 'staff')} or ${exists(approvedEnrollment)}))`;

@@ -38,7 +38,7 @@ export const sectionColumns = {
   description: portfolioSections.description,
 };
 
-export const itemSettingsColumns = {
+const itemSettingsColumns = {
   id: portfolioItems.itemId,
   sectionId: portfolioItems.sectionId,
   hasOwnPage: portfolioItems.hasOwnPage,

@@ -1,4 +1,4 @@
-import { and, eq, exists, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, exists, type SQL } from 'drizzle-orm';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import { questions } from '../../db/schema/questions.ts';
 import { subquery } from '../../db/subquery.ts';
@@ -6,8 +6,8 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { AuthenticatedUser } from '../../http/authenticate.ts';
 import { selectPageInCreationOrder } from '../../http/creation-order.ts';
 import type { Page, PageQuery } from '../../http/pagination.ts';
+import { isApproved } from '../course-access/course-access.ts';
 import { buildTutorCondition } from '../course-access/tutor-condition.ts';
-import { APPROVED_STATUSES } from '../enrollments/enrollments.rules.ts';
 import { selectReadableQuestions } from './questions.query.ts';
 import type { Question } from './questions.schemas.ts';
 
@@ -18,7 +18,7 @@ const approvedEnrollment = subquery
     and(
       eq(enrollments.courseId, questions.courseId),
       eq(enrollments.studentId, questions.studentId),
-      inArray(enrollments.status, APPROVED_STATUSES),
+      isApproved,
     ),
   );
 

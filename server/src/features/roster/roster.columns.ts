@@ -1,7 +1,5 @@
-import { and, eq, inArray, lt, sql, type Column, type SQL } from 'drizzle-orm';
+import { lt, sql, type Column, type SQL } from 'drizzle-orm';
 import { courses, milestones } from '../../db/schema/courses.ts';
-import { enrollments } from '../../db/schema/enrollments.ts';
-import { APPROVED_STATUSES } from '../enrollments/enrollments.rules.ts';
 import { milestoneColumns, milestoneOrder } from '../milestones/milestones.columns.ts';
 import { milestoneCompletedAt } from '../progress/progress.columns.ts';
 
@@ -9,12 +7,6 @@ import { milestoneCompletedAt } from '../progress/progress.columns.ts';
 export interface ReportTime {
   today: string;
   now: Date;
-}
-
-export const isApproved = inArray(enrollments.status, APPROVED_STATUSES);
-
-export function buildRosterCondition(courseId: string): SQL | undefined {
-  return and(eq(enrollments.courseId, courseId), isApproved);
 }
 
 /** The SQL form of `isPastDue`, with `milestones` and `courses` in scope. */

@@ -7,6 +7,7 @@ import { academicRecords, enrollments } from '../../db/schema/enrollments.ts';
 import { portfolios } from '../../db/schema/portfolios.ts';
 import { users } from '../../db/schema/users.ts';
 import { requireRecord } from '../../http/api-error.ts';
+import { buildRosterCondition } from '../course-access/course-access.ts';
 import type { Course } from '../courses/courses.schemas.ts';
 import { enrollmentColumns } from '../enrollments/enrollments.columns.ts';
 import type { AssessedMilestone } from '../grades/assessments.rules.ts';
@@ -14,13 +15,7 @@ import { milestoneOrder } from '../milestones/milestones.columns.ts';
 import { buildSearchPatterns } from '../search/search-patterns.ts';
 import { sortName } from '../users/sort-name.ts';
 import { userColumns } from '../users/users.columns.ts';
-import {
-  buildBehindCondition,
-  buildOverdueList,
-  buildRosterCondition,
-  countMatchingRows,
-  type ReportTime,
-} from './roster.columns.ts';
+import { buildBehindCondition, buildOverdueList, countMatchingRows, type ReportTime } from './roster.columns.ts';
 import type { RosterEntry, RosterSortKey, RosterSummary } from './roster.schemas.ts';
 
 const MAX_GRADE_LABEL_COUNT = 30;

@@ -8,7 +8,7 @@ import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { idSchema } from '../../http/common.schemas.ts';
 import { buildPage, parseCursor, type Page, type PageQuery } from '../../http/pagination.ts';
-import { APPROVED_STATUSES } from '../enrollments/enrollments.rules.ts';
+import { buildRosterCondition } from '../course-access/course-access.ts';
 import { getMilestone } from '../milestones/milestones.service.ts';
 import { sortName, sortNameSchema } from '../users/sort-name.ts';
 import type { MilestoneRosterEntry, SubmissionSummary } from './milestone-roster.schemas.ts';
@@ -53,8 +53,7 @@ export async function listMilestoneRoster(
     .innerJoin(users, eq(users.id, enrollments.studentId))
     .where(
       and(
-        eq(enrollments.courseId, courseId),
-        inArray(enrollments.status, APPROVED_STATUSES),
+        buildRosterCondition(courseId),
         afterKey && sql`(${sortName}, ${enrollments.id}) > ${afterKey}`,
       ),
     )

@@ -1,10 +1,10 @@
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { milestones } from '../../db/schema/courses.ts';
 import { enrollments } from '../../db/schema/enrollments.ts';
 import { submissions } from '../../db/schema/submissions.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { buildRosterCondition } from '../course-access/course-access.ts';
 import { getCourse } from '../courses/courses.service.ts';
-import { APPROVED_STATUSES } from '../enrollments/enrollments.rules.ts';
 import type { SubmissionCounts } from './milestone-roster.schemas.ts';
 import { isLatestVersion, submissionStatus } from './submissions.columns.ts';
 import type { SubmissionStatus } from './submissions.rules.ts';
@@ -29,7 +29,7 @@ export async function listSubmissionCounts(
     .from(milestones)
     .leftJoin(
       enrollments,
-      and(eq(enrollments.courseId, courseId), inArray(enrollments.status, APPROVED_STATUSES)),
+      buildRosterCondition(courseId),
     )
     .leftJoin(
       submissions,

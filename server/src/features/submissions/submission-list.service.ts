@@ -1,13 +1,12 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { milestones } from '../../db/schema/courses.ts';
-import { enrollments } from '../../db/schema/enrollments.ts';
 import { submissions } from '../../db/schema/submissions.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { idSchema } from '../../http/common.schemas.ts';
 import { buildPage, cursorTimestampSchema, parseCursor, type Page } from '../../http/pagination.ts';
-import { APPROVED_STATUSES } from '../enrollments/enrollments.rules.ts';
+import { isApproved } from '../course-access/course-access.ts';
 import { getMilestone } from '../milestones/milestones.service.ts';
 import { isLatestVersion, submissionStatus } from './submissions.columns.ts';
 import { selectSubmissions, type Reader } from './submissions.query.ts';
@@ -15,7 +14,7 @@ import type { Submission, SubmissionQuery } from './submissions.schemas.ts';
 
 const sortKeySchema = z.tuple([cursorTimestampSchema, z.int32(), idSchema]);
 const sortColumns = sql`(${submissions.receivedAt}, ${submissions.version}, ${submissions.id})`;
-const isCurrent = and(isLatestVersion, inArray(enrollments.status, APPROVED_STATUSES));
+const isCurrent = and(isLatestVersion, isApproved);
 
 export async function listSubmissions(
   { database }: Dependencies,

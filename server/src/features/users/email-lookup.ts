@@ -17,7 +17,7 @@ export function foldEmailColumn(column: Column): SQL<string> {
 }
 
 /** Matches every spelling of the normalized address `email` in `column`. */
-export function buildEmailCondition(column: Column, email: string): SQL {
+function buildEmailCondition(column: Column, email: string): SQL {
   const foldedEmail = foldEmail(email);
   // An address without an apostrophe has one spelling, so the comparison can use the column's index.
   if (!foldedEmail.includes("'")) return eq(column, foldedEmail);
