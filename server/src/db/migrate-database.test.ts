@@ -18,7 +18,10 @@ async function createReleasedDatabase(version) {
   await cp(new URL('../../migrations', import.meta.url), directory, { recursive: true });
   const journalPath = path.join(directory, 'meta/_journal.json');
   const { entries } = JSON.parse(await readFile(journalPath, 'utf8'));
-  await writeFile(journalPath, JSON.stringify({ entries: entries.slice(0, MIGRATION_COUNT_BY_VERSION[version]) }));
+  await writeFile(
+    journalPath,
+    JSON.stringify({ entries: entries.slice(0, MIGRATION_COUNT_BY_VERSION[version]) }),
+  );
 
   const database = drizzle(url);
   await migrate(database, { migrationsFolder: directory });

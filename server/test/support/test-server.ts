@@ -21,10 +21,13 @@ function createFakeClock() {
   };
 }
 
-async function truncateTables(pool) {
+/** TRUNCATE would recreate the file of every table and index, which takes longer than most tests. */
+async function deleteAllRows(pool) {
   const { rows } = await pool.query("select tablename from pg_tables where schemaname = 'public'");
   const tableNames = [...rows.map((row) => row.tablename), 'graphile_worker._private_jobs'];
-  await pool.query(`truncate ${tableNames.join(', ')}`);
+  // In one statement, foreign keys are checked only after the last deletion.
+  const deletions = tableNames.map((name, index) => `deletion_${index} as (delete from ${name})`);
+  await pool.query(`lock table ${tableNames.join(', ')}; with ${deletions.join(', ')} select`);
 }
 
 async function emptySubdirectories(directory) {
@@ -62,7 +65,7 @@ export async function startTestServer(environment = {}) {
   beforeEach(async () => {
     dependencies.clock.resetTime();
     sentMail.length = 0;
-    await truncateTables(dependencies.database.$client);
+    await deleteAllRows(dependencies.database.$client);
     await emptySubdirectories(mediaDirectory);
   });
 

@@ -18,10 +18,7 @@ async function getLimitBytes(
   config: Config,
   studentId: string,
 ): Promise<number> {
-  const isEverApproved = or(
-    isApproved,
-    enrollments.wasApproved,
-  );
+  const isEverApproved = or(isApproved, enrollments.wasApproved);
   const enrollmentCount = await executor.$count(
     enrollments,
     and(eq(enrollments.studentId, studentId), isEverApproved),

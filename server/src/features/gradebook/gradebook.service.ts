@@ -12,7 +12,12 @@ import { idSchema } from '../../http/common.schemas.ts';
 import { buildPage, parseCursor, type Page } from '../../http/pagination.ts';
 import { buildRosterCondition } from '../course-access/course-access.ts';
 import { attachGrades } from '../grades/attach-grades.ts';
-import { buildBehindCondition, buildOverdueList, countMatchingRows, type ReportTime } from '../roster/roster.columns.ts';
+import {
+  buildBehindCondition,
+  buildOverdueList,
+  countMatchingRows,
+  type ReportTime,
+} from '../roster/roster.columns.ts';
 import { getRosterCourse, type RosterCourse } from '../roster/roster.query.ts';
 import { isLatestVersion } from '../submissions/submissions.columns.ts';
 import { sortName, sortNameSchema } from '../users/sort-name.ts';

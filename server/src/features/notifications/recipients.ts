@@ -11,10 +11,7 @@ export function selectStudentIds(courseId: string, enrollmentIds?: string[]): SQ
     .select({ id: enrollments.studentId })
     .from(enrollments)
     .where(
-      and(
-        buildRosterCondition(courseId),
-        enrollmentIds && inArray(enrollments.id, enrollmentIds),
-      ),
+      and(buildRosterCondition(courseId), enrollmentIds && inArray(enrollments.id, enrollmentIds)),
     );
 }
 
@@ -30,11 +27,6 @@ export function buildRecipientAccessCondition(courseId: string | SQLWrapper): SQ
   const approvedEnrollment = subquery
     .select({ id: enrollments.id })
     .from(enrollments)
-    .where(
-      and(
-        eq(enrollments.studentId, users.id),
-        buildRosterCondition(courseId),
-      ),
-    );
+    .where(and(eq(enrollments.studentId, users.id), buildRosterCondition(courseId)));
   return sql`(${users.isActive} and (${eq(users.role, 'staff')} or ${exists(approvedEnrollment)}))`;
 }

@@ -15,7 +15,12 @@ import { milestoneOrder } from '../milestones/milestones.columns.ts';
 import { buildSearchPatterns } from '../search/search-patterns.ts';
 import { sortName } from '../users/sort-name.ts';
 import { userColumns } from '../users/users.columns.ts';
-import { buildBehindCondition, buildOverdueList, countMatchingRows, type ReportTime } from './roster.columns.ts';
+import {
+  buildBehindCondition,
+  buildOverdueList,
+  countMatchingRows,
+  type ReportTime,
+} from './roster.columns.ts';
 import type { RosterEntry, RosterSortKey, RosterSummary } from './roster.schemas.ts';
 
 const MAX_GRADE_LABEL_COUNT = 30;

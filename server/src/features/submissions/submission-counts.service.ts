@@ -27,10 +27,7 @@ export async function listSubmissionCounts(
       missingCount: countStudents('missing'),
     })
     .from(milestones)
-    .leftJoin(
-      enrollments,
-      buildRosterCondition(courseId),
-    )
+    .leftJoin(enrollments, buildRosterCondition(courseId))
     .leftJoin(
       submissions,
       and(
