@@ -81,6 +81,7 @@ export const markMaterialOpened: MutationDefinition<MarkMaterialOpenedRequest> =
     return [{ ...update, isExact: true }];
   },
   describeEdit: () => ({ title: t('notifications.title') }),
+  mergePayloads: (_earlier, later) => later,
 };
 
 export const notificationMutations: MutationDefinition<unknown>[] = [

@@ -70,6 +70,7 @@ export const returnSubmission: MutationDefinition<{
     api.POST('/submissions/{id}/return', { params: { path: { id } } }),
   getCacheUpdates: ({ submission, returnedAt }) => createReviewUpdates(submission, { returnedAt }),
   describeEdit: ({ submission }) => ({ title: formatEditTitle('return', submission) }),
+  mergePayloads: (_earlier, later) => later,
 };
 
 export const reviewMutations: MutationDefinition<unknown>[] = [updateReview, returnSubmission];
