@@ -2,7 +2,7 @@ import type { RecordsById } from '@/stores/persisted-collection';
 import { sortBySequence } from '../sequence';
 import { isRefusedUpload, type Upload } from '../uploads/upload';
 import type { QueuedMutation, UnsentMutation } from './mutation';
-import { dependsOn, findOwnedMutations, isCopiedBy } from './mutation-relations';
+import { dependsOn, findOwnedMutations, hasReferenceTo, isCopiedBy } from './mutation-relations';
 
 /** Returns the edits in the order that they were made: the `queue` of the functions below. */
 export function listUnsentMutations(
@@ -46,7 +46,7 @@ function isBlockedBy(mutation: QueuedMutation, earlier: QueuedMutation): boolean
   if (earlier.operation !== 'create') return false;
   // A creation must find the records that it refers to as they were when the user made it.
   if (isCopiedBy(mutation, earlier)) return true;
-  if (isDestructive(mutation)) return earlier.referencedIds.includes(mutation.recordId);
+  if (isDestructive(mutation)) return hasReferenceTo(earlier, mutation.recordId);
   // The server appends a new record to its list, so creations keep their order whatever they wait for.
   return (
     earlier.errorCode === null &&

@@ -1,7 +1,7 @@
 import { partialMatchKey } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Device } from '@/device/device';
-import type { AppErrorCode } from '@/lib/app-error';
+import { isTransientErrorCode, type AppErrorCode } from '@/lib/app-error';
 import { calculateRetryDelayMs, waitForDelay } from '@/lib/backoff';
 import { memoizeByReference } from '@/lib/memoize-by-reference';
 import type { ApiClient } from '@/services/api-client';
@@ -9,7 +9,6 @@ import { openPersistedCollection, type RecordsById } from '@/stores/persisted-co
 import type { CacheUpdate } from '../cache/cache-update';
 import type { PersistedCache } from '../cache/persisted-cache';
 import { includeOwnEdits } from '../conflicts/deletion-conflicts';
-import { sortBySequence } from '../sequence';
 import type { UploadQueue } from '../uploads/upload-queue';
 import type { MutationDefinition, QueuedMutation, UnsentMutation } from './mutation';
 import { createMutationLog } from './mutation-log';
@@ -70,17 +69,21 @@ export async function openMutationQueue(options: MutationQueueOptions): Promise<
     return definitionsByType.get(type) ?? unknownMutation;
   }
 
-  function isReverted(mutation: QueuedMutation): boolean {
-    const { isRevertedOnFailure = mutation.operation === 'delete' } = getDefinition(mutation);
-    return isRevertedOnFailure && mutation.errorCode !== null;
+  function isReverted(mutation: UnsentMutation): boolean {
+    const { id, operation, errorCode } = mutation;
+    const { isRevertedOnFailure = operation === 'delete' } = getDefinition(mutation);
+    if (!isRevertedOnFailure || errorCode === null) return false;
+    // An upload resumes automatically after a transient error, but a failed request needs Retry.
+    return !isTransientErrorCode(errorCode) || Boolean(entries.getRecord(id)?.errorCode);
   }
 
   const getCacheUpdates = memoizeByReference((mutation: QueuedMutation) =>
     getDefinition(mutation).getCacheUpdates(omitRefusedChange(mutation)),
   );
-  const collectCacheUpdates = memoizeByReference((mutations: RecordsById<QueuedMutation>) =>
-    sortBySequence(Object.values(mutations))
+  const collectCacheUpdates = memoizeByReference((mutations: UnsentMutation[]) =>
+    mutations
       .filter((mutation) => !isReverted(mutation))
+      .flatMap(({ id }) => entries.getRecord(id) ?? [])
       .flatMap(getCacheUpdates),
   );
 
@@ -120,7 +123,7 @@ export async function openMutationQueue(options: MutationQueueOptions): Promise<
     sendingIdStore: log.claimStore,
     errorStore: retryLoop.errorStore,
     listMutations: log.listMutations,
-    listCacheUpdates: () => collectCacheUpdates(entries.store.getState()),
+    listCacheUpdates: () => collectCacheUpdates(log.listMutations()),
     getDefinition,
     async enqueueMutation(definition, payload) {
       if (!definitionsByType.has(definition.type))

@@ -8,6 +8,19 @@ export function getSubtreeId(recordId: string): string {
   return `${recordId}/*`;
 }
 
+/**
+ * An entry for the `referencedIds` of a creation that only reuses the files of `recordId`. It waits
+ * for no edit of that record, but precedes the later edits that remove those files.
+ */
+export function getFileSourceId(recordId: string): string {
+  return `${recordId}/files`;
+}
+
+/** True if `mutation` refers to `recordId` or to its files. */
+export function hasReferenceTo({ referencedIds }: QueuedMutation, recordId: string): boolean {
+  return referencedIds.includes(recordId) || referencedIds.includes(getFileSourceId(recordId));
+}
+
 /** True if `mutation` changes `recordId` or a record that it owns. */
 export function isWithinRecord(mutation: QueuedMutation, recordId: string): boolean {
   return mutation.recordId === recordId || mutation.parentIds.includes(recordId);

@@ -39,23 +39,22 @@ export function useReplaceCreation(): EnqueueMutation {
   return useQueueWrite('replaceCreation');
 }
 
-/** The effects of queued edits on the queries under `queryKey`. Other edits cause no render. */
-export function usePendingCacheUpdates(queryKey: QueryKey): CacheUpdate[] {
-  const { mutationQueue } = useSession();
-  const isRelevant = (update: CacheUpdate): boolean =>
-    partialMatchKey(queryKey, update.queryKey) || partialMatchKey(update.queryKey, queryKey);
-  return useStore(
-    mutationQueue.store,
-    useShallow(() => mutationQueue.listCacheUpdates().filter(isRelevant)),
-  );
-}
-
 /** Renders again only when the result of `selectValue` changes. */
 function useQueueSelector<Value>(selectValue: (mutations: UnsentMutation[]) => Value): Value {
   const { mutationQueue, uploadQueue } = useSession();
   const getValue = (): Value => selectValue(mutationQueue.listMutations());
   useStore(uploadQueue.store, getValue);
   return useStore(mutationQueue.store, getValue);
+}
+
+/** The effects of queued edits on the queries under `queryKey`. Other edits cause no render. */
+export function usePendingCacheUpdates(queryKey: QueryKey): CacheUpdate[] {
+  const { mutationQueue } = useSession();
+  const isRelevant = (update: CacheUpdate): boolean =>
+    partialMatchKey(queryKey, update.queryKey) || partialMatchKey(update.queryKey, queryKey);
+  return useQueueSelector(
+    useShallow(() => mutationQueue.listCacheUpdates().filter(isRelevant)),
+  );
 }
 
 /** The user's queued edits, in order. */

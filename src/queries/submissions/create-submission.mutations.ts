@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { createCacheSeed, createCacheUpdate } from '@/offline/cache/cache-update';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
+import { getFileSourceId } from '@/offline/mutations/mutation-relations';
 import type { Submission } from '@/services/generated/api';
 import { prependRecord } from '../core/record-lists';
 import { getCourseContentKey } from '../courses/course-content';
@@ -21,7 +22,7 @@ export const createSubmission: MutationDefinition<SubmissionCreation> = {
   getTargets: ({ id, milestoneId, items, sourceIds }) => ({
     recordId: id,
     parentIds: [milestoneId],
-    referencedIds: sourceIds,
+    referencedIds: sourceIds.map(getFileSourceId),
     fileKeys: items.map(({ fileKey }) => fileKey),
   }),
   sendRequest: (api, { id, milestoneId, items, note, submittedAt }) =>

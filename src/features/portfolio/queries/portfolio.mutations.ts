@@ -54,7 +54,7 @@ export const updatePortfolioDesign = definePortfolioUpdate<DesignChanges>({
 });
 
 /** Only stored format version 1 holds this edit. Its list does not say what was added or removed. */
-const setPortfolioItems = definePortfolioUpdate<Pick<Portfolio, 'itemIds'>>({
+export const setPortfolioItems = definePortfolioUpdate<Pick<Portfolio, 'itemIds'>>({
   type: 'setPortfolioItems',
   getTargets: ({ changes }) => ({
     recordId: ITEMS_RECORD_ID,
