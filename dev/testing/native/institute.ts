@@ -9,6 +9,8 @@ import {
   createTestStudent,
 } from '../factories';
 import { createTestApi } from '../fakes';
+import { createTestAnnouncement, createTestQuestion } from '../message-factories';
+import { createTestNotification } from '../notification-factories';
 import { createTestProject } from '../project-factories';
 import { createTestComment, createTestSubmission } from '../submission-factories';
 
@@ -37,6 +39,14 @@ function createReviewedSubmission(api, { course, student, staff }) {
   const strokes = [[0.2, 0.8].map((x) => ({ x, y: 0.5 }))];
   createTestComment(api, { submission, author: staff, itemId: submission.items[0].id, strokes });
   return submission;
+}
+
+/** Also inserts the student's notification. */
+function createUnreadAnnouncement({ api, course, student, staff }) {
+  const announcement = createTestAnnouncement({ api, course, staff });
+  const subject = { type: 'announcement', subjectId: announcement.id, announcement };
+  createTestNotification(api, { user: student, course, ...subject });
+  return announcement;
 }
 
 /** A fake API with a record of every kind that a screen shows. */
@@ -82,6 +92,8 @@ export function createTestInstitute() {
     enrollmentId: enrollment.id,
     materials: { lesson, pdf, video, youTubeVideo, link },
     project,
+    announcementId: createUnreadAnnouncement({ api, course, student, staff }).id,
+    questionId: createTestQuestion({ api, course, student, staff }, { reply: 'Yes.' }).id,
     submission: createReviewedSubmission(api, { course, student, staff }),
   };
 }

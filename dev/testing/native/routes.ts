@@ -17,7 +17,18 @@ function listVisitorRoutes({ courseId }) {
   ];
 }
 
-function listStudentRoutes({ courseId, moduleId, materials, project, submission }) {
+function listMessageRoutes({ courseId, announcementId, questionId }) {
+  return [
+    ['Notifications'],
+    ['Announcements', { courseId }],
+    ['Announcement', { courseId, announcementId }],
+    ['Questions', { courseId }],
+    ['Question', { questionId }],
+  ];
+}
+
+function listStudentRoutes(institute) {
+  const { courseId, moduleId, materials, project, submission } = institute;
   const projectId = project.id;
   const [photo, pdf] = project.items;
   return [
@@ -35,7 +46,7 @@ function listStudentRoutes({ courseId, moduleId, materials, project, submission 
     ['NewSubmission', { courseId, milestoneId: submission.milestoneId }],
     ['Feedback', { submissionId: submission.id }],
     ['Grades'],
-    ['Notifications'],
+    ...listMessageRoutes(institute),
     ['Search'],
     ['NewProject', {}],
     ['Project', { projectId }],
@@ -63,6 +74,8 @@ function listStaffRoutes(institute) {
     ...listTabRoutes(['Console']),
     ['UnreturnedSubmissions'],
     ['OverdueStudents'],
+    ...listMessageRoutes(institute),
+    ['NewAnnouncement', { courseId }],
     ['NewCourse'],
     ['OutlineImport', { courseId }],
     ...['details', 'modules', 'milestones', 'students'].map((section) => [
