@@ -4,9 +4,13 @@ import { createPhone } from './phone';
 import { PDF } from './server';
 import { STAFF_PLANNERS } from './staff-planners';
 import { STUDENT_PLANNERS } from './student-planners';
+import { REVIEW_PLANNERS, SUBMISSION_PLANNERS } from './submission-planners';
 import { createTracedDefinitions } from './traced-definitions';
 
-const PLANNERS_BY_ROLE = { staff: STAFF_PLANNERS, student: STUDENT_PLANNERS };
+const PLANNERS_BY_ROLE = {
+  staff: { ...STAFF_PLANNERS, ...REVIEW_PLANNERS },
+  student: { ...STUDENT_PLANNERS, ...SUBMISSION_PLANNERS },
+};
 
 const listTypedTexts = (value) => JSON.stringify(value).match(/text-\d+-\d+/g) ?? [];
 

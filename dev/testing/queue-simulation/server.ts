@@ -6,10 +6,12 @@ import { updatePortfolio } from '../../fakes/api/resources/portfolio';
 import {
   createTestCourse,
   createTestEnrollment,
+  createTestMilestone,
   createTestStaff,
   createTestStudent,
 } from '../factories';
 import { createTestProject } from '../project-factories';
+import { createTestSubmission } from '../submission-factories';
 
 export const COURSE_ID = 'course';
 export const PDF = {
@@ -22,7 +24,7 @@ export const PDF = {
 const createResponse = (body, status) => ({ status, body: JSON.stringify(body) });
 export const createError = (status, code) => createResponse({ code, message: code }, status);
 
-/** The fake API with a tutor, a course, and a student with a project. Every server has the same ids. */
+/** The fake API with a tutor, a course, and a student's submitted work. Each has the same ids. */
 export function createServer() {
   const api = createFakeApi('');
   const { database } = api;
@@ -38,6 +40,13 @@ export function createServer() {
   const item = { id: 'item', projectId: 'project', ownerId: student.id, caption: null, order: 0 };
   database.workItems.insertRow({ ...item, fileKey: storeFile('file').id });
   updatePortfolio(database, student.id, { itemIds: [item.id] });
+  createTestSubmission(api, {
+    id: 'submission',
+    milestone: createTestMilestone(api, { id: 'milestone', course, requiresSubmission: true }),
+    student,
+    items: [{ fileKey: 'file' }],
+    submittedAt: '2027-01-04T09:00:00.000Z',
+  });
   api.failRequests(`DELETE /courses/${COURSE_ID}`, { code: 'course_has_enrollments' });
   // The outline includes each lesson's body, which the editor would load with another request.
   api.interceptRequests('GET /courses/{id}/outline', async (_request, runRoute) => {

@@ -6,6 +6,8 @@ const listCourse = ({ content }) => [content.course];
 const listAllCourses = ({ courses }) => courses;
 const listModules = ({ content }) => content.modules;
 const listMilestones = ({ content }) => content.milestones;
+const listDeletableMilestones = (state) =>
+  listMilestones(state).filter(({ requiresSubmission }) => !requiresSubmission);
 const listMaterials = (state) => listModules(state).flatMap(({ materials }) => materials);
 
 const identifyRecord = ({ id, moduleId, title }) => ({ id, courseId, moduleId, title });
@@ -88,7 +90,7 @@ export const STAFF_PLANNERS = {
     courseId,
     ...buildFieldEdit(milestone, { moduleId: selectModuleId(step) }),
   })),
-  deleteMilestone: definePlanner(listMilestones, ({ id }) => ({ id, courseId })),
+  deleteMilestone: definePlanner(listDeletableMilestones, ({ id }) => ({ id, courseId })),
 
   createGrade: definePlanner(listCourse, (_course, { id, text }) => ({
     courseId,

@@ -6,6 +6,7 @@ import { getRosterKey } from '@/queries/enrollments/roster';
 import { NOTES_KEY } from '@/queries/notes/notes';
 import { PORTFOLIO_KEY } from '@/queries/portfolio/portfolio';
 import { PROJECTS_KEY } from '@/queries/projects/projects';
+import { getStudentSubmissionsKey } from '@/queries/submissions/submissions';
 import { readData } from '@/services/api-client';
 import {
   getItemSettings,
@@ -17,6 +18,7 @@ import { COURSE_ID, createServer } from './server';
 const COMPARED_FIELDS = [
   ...['title', 'description', 'summary', 'body', 'url', 'fileKey', 'coverKey', 'caption', 'bio'],
   ...['label', 'remarks', 'seatLimit', 'visibility', 'completedAt', 'theme', 'hasOwnPage'],
+  ...['note', 'grade', 'isReturned'],
 ];
 
 function defineQuery(name, queryKey, path, convertData = (data) => data) {
@@ -30,10 +32,18 @@ const defineContentQuery = (courseId) => ({
   fetchData: (api) => fetchCourseContent(api, courseId),
 });
 
+const SUBMISSIONS_QUERY = defineQuery(
+  'submissions',
+  getStudentSubmissionsKey('student'),
+  '/submissions',
+  getItems,
+);
+
 /** A user's state is an object with the data of each of their queries under its `name`. */
 export const QUERIES_BY_ROLE = {
   staff: [
     defineContentQuery(COURSE_ID),
+    SUBMISSIONS_QUERY,
     defineQuery('courses', STAFF_COURSES_KEY, '/courses?visibility=all', getItems),
     defineQuery('roster', getRosterKey(COURSE_ID), `/courses/${COURSE_ID}/roster`, (page) => ({
       pages: [page],
@@ -41,6 +51,7 @@ export const QUERIES_BY_ROLE = {
   ],
   student: [
     defineContentQuery(COURSE_ID),
+    SUBMISSIONS_QUERY,
     defineQuery('notes', NOTES_KEY, '/notes', getItems),
     defineQuery('projects', PROJECTS_KEY, '/projects', getItems),
     defineQuery('portfolio', PORTFOLIO_KEY, '/portfolio'),
@@ -81,6 +92,10 @@ function listPortfolioRecords(portfolio) {
   ]);
 }
 
+function listSubmissionRecords({ items, comments, returnedAt, ...submission }) {
+  return [{ ...submission, isReturned: returnedAt !== null }, ...items, ...comments];
+}
+
 /** Returns one line for each record, in the order of its list if the user can choose that order. */
 export function describeState(state) {
   const records = state.portfolio
@@ -91,7 +106,10 @@ export function describeState(state) {
         ...listPortfolioRecords({ ...state.portfolio, items: listPortfolioItems(state) }),
       ]
     : sortById(listGrades(state));
-  return [...listContentRecords(state.content), ...records].map(describeRecord);
+  const submissionRecords = state.submissions.flatMap(listSubmissionRecords);
+  return [...listContentRecords(state.content), ...records, ...submissionRecords].map(
+    describeRecord,
+  );
 }
 
 /** Describes the content of the course's copies, which only the server has. */

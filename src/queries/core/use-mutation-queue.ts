@@ -52,9 +52,7 @@ export function usePendingCacheUpdates(queryKey: QueryKey): CacheUpdate[] {
   const { mutationQueue } = useSession();
   const isRelevant = (update: CacheUpdate): boolean =>
     partialMatchKey(queryKey, update.queryKey) || partialMatchKey(update.queryKey, queryKey);
-  return useQueueSelector(
-    useShallow(() => mutationQueue.listCacheUpdates().filter(isRelevant)),
-  );
+  return useQueueSelector(useShallow(() => mutationQueue.listCacheUpdates().filter(isRelevant)));
 }
 
 /** The user's queued edits, in order. */
