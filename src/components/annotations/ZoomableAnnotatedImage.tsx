@@ -29,6 +29,8 @@ interface ZoomableAnnotatedImageProps extends AnnotationProps {
   onSwipe?(step: 1 | -1): void;
   /** While set, one finger only draws, and two fingers zoom and pan. */
   onDraw?(stroke: Stroke): void;
+  /** Leaves a drag on the unzoomed image to the scroll view, and so disables `onSwipe`. */
+  isInScrollView?: boolean;
   className?: string;
 }
 
@@ -42,6 +44,7 @@ export function ZoomableAnnotatedImage({
   annotations,
   selectedId,
   onSelect,
+  isInScrollView,
   className,
 }: ZoomableAnnotatedImageProps): ReactElement {
   const { imageSize, onLayout } = useImageSize(item);
@@ -86,7 +89,7 @@ export function ZoomableAnnotatedImage({
           maxScale={MAX_SCALE}
           // In `bounce` mode, a transform that interrupts the bounce leaves pan and tap disabled.
           scaleMode="clamp"
-          panEnabled={!onDraw}
+          panEnabled={!onDraw && (!isInScrollView || settledScale > 1)}
           tapsEnabled={!onDraw}
           longPressDuration={LONG_PRESS_DURATION_MS}
           onUpdate={onUpdate}

@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { isBlank } from '@server/http/validation.rules';
 import { useFormSubmit } from '../forms/use-form-submit';
 import { BottomBar } from '../layout/BottomBar';
+import { KeyboardSpacer } from '../layout/KeyboardSpacer';
 import { createBodyRules } from './comment-body-rules';
 import { CommentInput } from './CommentInput';
 
@@ -15,12 +16,10 @@ interface ReplyBarProps {
   label?: string;
   /** Resolves to false when `body` could not be queued, which keeps it in the field. */
   onSend(body: string): Promise<boolean>;
-  /** Shown above the field. */
-  children?: ReactNode;
 }
 
 /** A screen's `BottomBar`, for writing a reply. */
-export function ReplyBar({ draftId, label, onSend, children }: ReplyBarProps): ReactElement {
+export function ReplyBar({ draftId, label, onSend }: ReplyBarProps): ReactElement {
   const { t } = useTranslation();
   const { form } = useDraftForm(draftId, { body: '' });
   const { field, fieldState } = useController({
@@ -33,16 +32,18 @@ export function ReplyBar({ draftId, label, onSend, children }: ReplyBarProps): R
   });
 
   return (
-    <BottomBar>
-      {children}
-      <CommentInput
-        label={label ?? t('comments.reply')}
-        value={field.value}
-        onChangeText={field.onChange}
-        error={fieldState.error?.message}
-        canSend={!isBlank(field.value)}
-        onSend={sendAction.run}
-      />
-    </BottomBar>
+    <>
+      <KeyboardSpacer />
+      <BottomBar>
+        <CommentInput
+          label={label ?? t('comments.reply')}
+          value={field.value}
+          onChangeText={field.onChange}
+          error={fieldState.error?.message}
+          canSend={!isBlank(field.value)}
+          onSend={sendAction.run}
+        />
+      </BottomBar>
+    </>
   );
 }

@@ -10,6 +10,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { SkeletonRows } from '@/components/ui/Skeleton';
+import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
 import { useQuestion } from '@/queries/questions/questions';
 import type { Question } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
@@ -41,10 +42,12 @@ export function QuestionScreen({ route }: StaticScreenProps<{ questionId: string
   const query = useQuestion(route.params.questionId);
   const question = query.data;
   const scrollViewRef = useRef<ScrollView>(null);
+  const isKeyboardVisible = useKeyboardHeight() > 0;
+  const scrollToEnd = (): void => scrollViewRef.current?.scrollToEnd();
 
   function showLastReply(): void {
     Keyboard.dismiss();
-    requestAnimationFrame(() => scrollViewRef.current?.scrollToEnd());
+    requestAnimationFrame(scrollToEnd);
   }
 
   return (
@@ -57,7 +60,13 @@ export function QuestionScreen({ route }: StaticScreenProps<{ questionId: string
           question.studentId === account?.id && <DeleteQuestionButton question={question} />
         }
       />
-      <ScreenScrollView ref={scrollViewRef} onRefresh={query.refetch} keyboardDismissMode="on-drag">
+      <ScreenScrollView
+        ref={scrollViewRef}
+        onRefresh={query.refetch}
+        keyboardDismissMode="on-drag"
+        // The keyboard shortens the list, which would hide the message that is being answered.
+        onLayout={() => isKeyboardVisible && scrollToEnd()}
+      >
         <QueryState
           query={query}
           skeleton={<SkeletonRows rowCount={3} />}

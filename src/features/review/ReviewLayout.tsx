@@ -1,8 +1,8 @@
 import { use, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBarHeightContext } from '@/components/layout/Screen';
+import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
 import { useIsShortWindow } from '@/hooks/use-window-size';
 
 const LANDSCAPE_PANEL_WIDTH = 344;
@@ -27,7 +27,7 @@ export function ReviewLayout({
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const [barHeight] = use(BottomBarHeightContext);
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const isShortWindow = useIsShortWindow();
   const isLandscape = width > height;
   const panelFraction = PANEL_FRACTIONS[isPanelExpanded ? 'expanded' : 'regular'];

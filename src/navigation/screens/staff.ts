@@ -31,7 +31,7 @@ export const staffScreens = {
   ModuleEditor: ModuleEditorScreen,
   OutlineImport: OutlineImportScreen,
   MaterialEditor: MaterialEditorScreen,
-  ChapterEditor: ChapterEditorScreen,
+  ChapterEditor: { screen: ChapterEditorScreen, options: VIEWER_OPTIONS },
   MilestoneEditor: MilestoneEditorScreen,
   Submissions: SubmissionsScreen,
   Review: { screen: ReviewScreen, options: VIEWER_OPTIONS },

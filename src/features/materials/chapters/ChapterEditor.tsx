@@ -33,8 +33,9 @@ export function ChapterEditor({
   const isFocused = useIsFocused();
   const [currentSeconds, setCurrentSeconds] = useState(0);
   const [markedSeconds, setMarkedSeconds] = useState<number | null>(null);
+  const [isEditingText, setIsEditingText] = useState(false);
   // The player and the keyboard together would leave the field no space.
-  const isPlayerHidden = useKeyboardState(({ isVisible }) => isVisible) && markedSeconds === null;
+  const isPlayerHidden = useKeyboardState(({ isVisible }) => isVisible) && isEditingText;
 
   function addChapter(chapter: Chapter): void {
     setMarkedSeconds(null);
@@ -50,9 +51,12 @@ export function ChapterEditor({
         <ScreenHeader title={t('video.chapters.title')} subtitle={material.title} />
       )}
       <View
+        aria-hidden={isPlayerHidden}
+        // With `display: none`, iOS would destroy the player's native view and reload YouTube.
         className={mergeClasses(
+          'overflow-hidden',
           fullScreen.isActive && 'absolute inset-0',
-          isPlayerHidden && 'hidden',
+          isPlayerHidden && 'h-0',
         )}
       >
         <VideoPlayer
@@ -84,6 +88,8 @@ export function ChapterEditor({
               placeholder={t('video.editor.linesPlaceholder')}
               hint={t('video.editor.linesHint')}
               multiline
+              onFocus={() => setIsEditingText(true)}
+              onEndEditing={() => setIsEditingText(false)}
               className="min-h-44"
             />
           </FormScrollView>

@@ -59,7 +59,7 @@ export function FeedbackViewer({
       <FeedbackList query={query} selection={selection} latestId={source.versions[0]?.id}>
         {!isViewerFixed && (
           <View className="-mx-5">
-            <ItemViewer selection={selection} />
+            <ItemViewer selection={selection} isInScrollView />
           </View>
         )}
       </FeedbackList>

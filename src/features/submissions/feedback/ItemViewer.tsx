@@ -16,8 +16,13 @@ function keepOnlyItem(submission: Submission, index: number): Submission {
   return { ...submission, items: item ? [{ ...item, caption: getWorkLabel(item, index) }] : [] };
 }
 
+interface ItemViewerProps {
+  selection: FeedbackSelection;
+  isInScrollView?: boolean;
+}
+
 /** The selected item with its annotations: zoomable, or beside the compared version's. */
-export function ItemViewer({ selection }: { selection: FeedbackSelection }): ReactElement {
+export function ItemViewer({ selection, isInScrollView }: ItemViewerProps): ReactElement {
   const { version, visibleVersions, thread, itemIndex, toggleThread, selectItem } = selection;
   const height = useViewerHeight(version.items);
   const [newerVersion, olderVersion] = visibleVersions;
@@ -49,6 +54,7 @@ export function ItemViewer({ selection }: { selection: FeedbackSelection }): Rea
             item={item}
             label={getWorkLabel(item, itemIndex)}
             annotations={listAnnotations(version.comments, item.id)}
+            isInScrollView={isInScrollView}
             onSwipe={(step) => selectItem(itemIndex + step)}
             {...markerProps}
           />

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { getAspectRatio } from '@/components/projects/displayed-work';
+import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
 import type { SubmissionItem } from '@/services/generated/api';
 import { useFontScale } from '@/theme/font-scaling';
 
@@ -21,7 +21,7 @@ export function useIsViewerFixed(isComparison: boolean): boolean {
 /** The height at which the tallest of `items` fills the viewer, as far as the screen has room. */
 export function useViewerHeight(items: SubmissionItem[]): number {
   const { width, height } = useWindowDimensions();
-  const visibleHeight = height - useKeyboardState((keyboard) => keyboard.height);
+  const visibleHeight = height - useKeyboardHeight();
   const viewerWidth = width - SCREEN_MARGINS_WIDTH - (items.length > 1 ? SELECTOR_WIDTH : 0);
   const fullHeight = viewerWidth / Math.min(...items.map(getAspectRatio));
   return Math.max(
