@@ -1,9 +1,4 @@
-import { randomUUID } from 'expo-crypto';
-import { useToast } from '@/hooks/use-toast';
-import { describeErrorCode } from '@/lib/error-messages';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
-import { useProfile } from '@/queries/profile/profile';
-import { buildComment } from '@/queries/submissions/build-comment';
 import {
   createComment,
   deleteComment,
@@ -14,6 +9,7 @@ import {
   type SubmissionReference,
 } from '@/queries/submissions/submission-reference';
 import type { Comment } from '@/services/generated/api';
+import { useCommentBuilder, type CommentFields } from './use-comment-builder';
 
 /** Each resolves to false when its edit could not be queued. */
 export interface CommentActions {
@@ -22,23 +18,18 @@ export interface CommentActions {
 }
 
 interface SubmissionCommentActions extends CommentActions {
-  addComment(fields: Pick<Comment, 'body'> & Partial<Comment>): Promise<boolean>;
+  addComment(fields: CommentFields): Promise<boolean>;
 }
 
 export function useCommentActions(source: SubmissionReference): SubmissionCommentActions {
   const enqueueMutation = useEnqueueMutation();
-  const showToast = useToast();
-  const author = useProfile().data;
+  const buildOwnComment = useCommentBuilder();
   const submission = getSubmissionReference(source);
 
   return {
     async addComment(fields) {
-      if (!author) {
-        showToast({ message: describeErrorCode('offline') });
-        return false;
-      }
-      const comment = buildComment(author, { id: randomUUID(), ...fields });
-      return enqueueMutation(createComment, { submission, comment });
+      const comment = buildOwnComment(fields);
+      return comment !== null && enqueueMutation(createComment, { submission, comment });
     },
     editComment: (id, body, expectedBody) =>
       enqueueMutation(updateComment, {

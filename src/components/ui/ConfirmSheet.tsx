@@ -13,33 +13,37 @@ interface ConfirmSheetProps {
   title: string;
   description: string;
   confirmLabel: string;
+  cancelLabel?: string;
   /** The caller closes the sheet, so that it can stay open while a request runs or fails. */
   onConfirm(): void;
   icon?: LucideIcon;
+  tone?: 'danger' | 'primary';
   isLoading?: boolean;
   children?: ReactNode;
 }
 
-/** Confirms a destructive action. */
+/** Confirms an action, by default a destructive one. */
 export function ConfirmSheet({
   isOpen,
   onClose,
   title,
   description,
   confirmLabel,
+  cancelLabel,
   onConfirm,
   icon = Trash,
+  tone = 'danger',
   isLoading,
   children,
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={title} isTitleHidden>
-      <Message icon={icon} tone="danger" title={title} description={description} />
+      <Message icon={icon} tone={tone} title={title} description={description} />
       {children}
       <View className="gap-3">
-        <Button variant="danger" label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
-        <Button variant="outline" label={t('common.cancel')} onPress={onClose} />
+        <Button variant={tone} label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
+        <Button variant="outline" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
       </View>
     </Sheet>
   );

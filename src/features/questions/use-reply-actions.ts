@@ -1,12 +1,8 @@
-import { randomUUID } from 'expo-crypto';
 import type { CommentActions } from '@/components/comments/use-comment-actions';
-import { useToast } from '@/hooks/use-toast';
-import { describeErrorCode } from '@/lib/error-messages';
+import { useCommentBuilder } from '@/components/comments/use-comment-builder';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
-import { useProfile } from '@/queries/profile/profile';
 import { getQuestionReference } from '@/queries/questions/questions.mutations';
 import { createReply, deleteReply, updateReply } from '@/queries/questions/replies.mutations';
-import { buildComment } from '@/queries/submissions/build-comment';
 import type { Question } from '@/services/generated/api';
 
 interface ReplyActions extends CommentActions {
@@ -15,18 +11,13 @@ interface ReplyActions extends CommentActions {
 
 export function useReplyActions(question: Question): ReplyActions {
   const enqueueMutation = useEnqueueMutation();
-  const showToast = useToast();
-  const author = useProfile().data;
+  const buildOwnComment = useCommentBuilder();
   const reference = getQuestionReference(question);
 
   return {
     async addReply(body) {
-      if (!author) {
-        showToast({ message: describeErrorCode('offline') });
-        return false;
-      }
-      const comment = buildComment(author, { id: randomUUID(), questionId: question.id, body });
-      return enqueueMutation(createReply, { ...reference, comment });
+      const comment = buildOwnComment({ questionId: question.id, body });
+      return comment !== null && enqueueMutation(createReply, { ...reference, comment });
     },
     editComment: (id, body, expectedBody) =>
       enqueueMutation(updateReply, {

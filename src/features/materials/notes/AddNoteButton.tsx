@@ -1,15 +1,12 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { createNoteAnchor } from '@/domain/note-anchor';
+import { useIsNarrowWindow } from '@/hooks/use-window-size';
 import { formatPlaybackTime } from '@/lib/format-playback-time';
-import { useIsLargeText } from '@/theme/font-scaling';
 import type { NoteTarget } from '../material-view';
-
-const MIN_ICON_WINDOW_WIDTH = 360;
 
 interface AddNoteButtonProps extends Pick<ButtonProps, 'onPress'> {
   target: NoteTarget;
@@ -18,9 +15,8 @@ interface AddNoteButtonProps extends Pick<ButtonProps, 'onPress'> {
 /** Its label follows the current page or second. */
 export function AddNoteButton({ target, onPress }: AddNoteButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
   // With little space, the icon would push the button beside this one to a second row.
-  const hasIcon = !useIsLargeText() && width >= MIN_ICON_WINDOW_WIDTH;
+  const hasIcon = !useIsNarrowWindow();
   const label = useStore(target.positionStore, ({ position }): string => {
     const { pageNumber, timeSeconds } = createNoteAnchor(target.material.type, position);
     if (pageNumber !== null) return t('notes.addOnPage', { pageNumber });

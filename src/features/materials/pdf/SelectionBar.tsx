@@ -1,16 +1,12 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { BottomBar } from '@/components/layout/BottomBar';
 import type { SheetAction } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import type { PdfSelection } from '@/device/pdf-protocol';
 import type { Passage } from '@/domain/note-passage';
-import { useFontScale } from '@/theme/font-scaling';
+import { useIsNarrowWindow } from '@/hooks/use-window-size';
 import type { PassageActionName, PassageActions } from '../passages/use-passage-actions';
-
-/** On a narrower screen, the icon of Highlight would push Copy to a second row. */
-const MIN_ICON_WINDOW_WIDTH = 360;
 
 interface SelectionBarProps {
   selection: PdfSelection;
@@ -26,7 +22,8 @@ export function SelectionBar({
   actions,
   onClearSelection,
 }: SelectionBarProps): ReactElement {
-  const hasIcon = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH * useFontScale();
+  // In a narrow window, the icon of Highlight would push Copy to a second row.
+  const hasIcon = !useIsNarrowWindow();
   const passage: Passage = {
     position: rectangles[0]?.pageNumber ?? 1,
     quotation: text,

@@ -1,10 +1,7 @@
 import { t } from 'i18next';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { Message } from '@/components/ui/Message';
-import { Sheet } from '@/components/ui/Sheet';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { formatPlaybackTime } from '@/lib/format-playback-time';
 import type { MaterialType } from '@/services/generated/api';
 
@@ -28,23 +25,18 @@ export function PositionOfferSheet({
   onAccept,
   onClose,
 }: PositionOfferSheetProps): ReactElement {
-  const title = t('materials.positionOffer.title');
   const values = { position: formatPosition(type, position ?? 0) };
   return (
-    <Sheet isOpen={position !== null} onClose={onClose} title={title} isTitleHidden>
-      <Message
-        icon={Smartphone}
-        tone="primary"
-        title={title}
-        description={t('materials.positionOffer.description', values)}
-      />
-      <View className="gap-3">
-        <Button
-          label={t('materials.positionOffer.accept', values)}
-          onPress={() => onAccept(position ?? 0)}
-        />
-        <Button variant="outline" label={t('materials.positionOffer.decline')} onPress={onClose} />
-      </View>
-    </Sheet>
+    <ConfirmSheet
+      isOpen={position !== null}
+      onClose={onClose}
+      icon={Smartphone}
+      tone="primary"
+      title={t('materials.positionOffer.title')}
+      description={t('materials.positionOffer.description', values)}
+      confirmLabel={t('materials.positionOffer.accept', values)}
+      cancelLabel={t('materials.positionOffer.decline')}
+      onConfirm={() => onAccept(position ?? 0)}
+    />
   );
 }

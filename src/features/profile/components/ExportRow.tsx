@@ -1,8 +1,8 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import FileDown from 'lucide-react-native/icons/file-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { KeepAwake } from '@/components/KeepAwake';
 import { ErrorNotice } from '@/components/layout/ErrorNotice';
 import { Button } from '@/components/ui/Button';
 import { Message } from '@/components/ui/Message';
@@ -12,12 +12,6 @@ import { useUnsentEdits } from '@/queries/core/use-mutation-queue';
 import { useSession } from '@/session/session-context';
 import { useDataExport } from '../hooks/use-data-export';
 import { SettingsRow } from './SettingsRow';
-
-/** A locked phone suspends the app, and an export cannot be resumed. */
-function KeepAwake(): null {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
-}
 
 function ExportPanel({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
@@ -40,6 +34,7 @@ function ExportPanel({ onClose }: { onClose(): void }): ReactElement {
       ) : (
         <ErrorNotice error={error} />
       )}
+      {/* A locked phone suspends the app, and an export cannot be resumed. */}
       {isPending && <KeepAwake />}
       <View className="gap-3">
         <Button

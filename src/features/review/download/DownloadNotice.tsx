@@ -1,8 +1,8 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { KeepAwake } from '@/components/KeepAwake';
 import { Notice } from '@/components/ui/Notice';
 import { describeError } from '@/lib/error-messages';
 import type { SubmissionDownload } from './use-submission-download';
@@ -15,15 +15,17 @@ function ProgressNotice({ download }: DownloadNoticeProps): ReactElement {
   const { t } = useTranslation();
   const { savedCount, submissionCount } = download;
   const position = Math.min(savedCount + 1, submissionCount);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
-    <Notice
-      tone="primary"
-      icon={Download}
-      message={t('review.download.progress', { position, submissionCount })}
-      detail={t('review.download.stop')}
-      onPress={download.stopDownload}
-    />
+    <>
+      <KeepAwake />{' '}
+      <Notice
+        tone="primary"
+        icon={Download}
+        message={t('review.download.progress', { position, submissionCount })}
+        detail={t('review.download.stop')}
+        onPress={download.stopDownload}
+      />
+    </>
   );
 }
 

@@ -1,42 +1,13 @@
 import Send from 'lucide-react-native/icons/send';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { Message } from '@/components/ui/Message';
-import { Sheet } from '@/components/ui/Sheet';
-
-interface ReturnSheetProps {
-  isOpen: boolean;
-  onClose(): void;
-  title: string;
-  description: string;
-  confirmLabel: string;
-  onConfirm(): void;
-}
+import type { ComponentProps, ReactElement } from 'react';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 
 /** Confirms a return, which cannot be undone. It closes before it calls `onConfirm`. */
-export function ReturnSheet({
-  description,
-  confirmLabel,
-  onConfirm,
-  ...sheetProps
-}: ReturnSheetProps): ReactElement {
-  const { t } = useTranslation();
-  const { title, onClose } = sheetProps;
-  return (
-    <Sheet {...sheetProps} isTitleHidden>
-      <Message icon={Send} title={title} description={description} />
-      <View className="gap-3">
-        <Button
-          label={confirmLabel}
-          onPress={() => {
-            onClose();
-            onConfirm();
-          }}
-        />
-        <Button variant="outline" label={t('common.cancel')} onPress={onClose} />
-      </View>
-    </Sheet>
-  );
+export function ReturnSheet(props: ComponentProps<typeof ConfirmSheet>): ReactElement {
+  function confirmReturn(): void {
+    props.onClose();
+    props.onConfirm();
+  }
+
+  return <ConfirmSheet {...props} icon={Send} tone="primary" onConfirm={confirmReturn} />;
 }
