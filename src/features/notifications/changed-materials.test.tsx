@@ -44,16 +44,25 @@ it('opens the only changed material from its entry', async () => {
   expect(app.getCurrentRoute().name).toBe('Material');
 });
 
-it('says in the player that a download is outdated, and keeps the mark', async () => {
-  const app = await renderModuleWithMaterials([VIDEO]);
-  await pressButton(/^Download Cowl neck/);
-  await screen.findAllByText(/Downloaded|on this phone/);
-  app.api.delayResponses('GET /files/{key}');
-  await replaceVideo(app);
+describe('an opened download that is outdated', () => {
+  beforeEach(async () => {
+    const app = await renderModuleWithMaterials([VIDEO]);
+    await pressButton(/^Download Cowl neck/);
+    await screen.findAllByText(/Downloaded|on this phone/);
+    app.api.delayResponses('GET /files/{key}');
+    await replaceVideo(app);
+    await app.openMaterial();
+  });
 
-  await app.openMaterial();
-  expect(await screen.findByText('This copy is outdated')).toBeOnTheScreen();
+  it('has a notice in the player', async () => {
+    expect(await screen.findByText('This copy is outdated')).toBeOnTheScreen();
+  });
 
-  await pressButton('Back');
-  expect(screen.getByText('Updated')).toBeOnTheScreen();
+  it('stays marked as updated', async () => {
+    await screen.findByText('This copy is outdated');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Updated')).toBeOnTheScreen();
+  });
 });

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { mockOpenKeyboard } from '@dev/testing/keyboard';
 import { createReviewFixture, fireImageGesture } from '@dev/testing/review-fixtures';
 import { ReviewPanel } from './ReviewPanel';
 
 it('ends the image above the keyboard and the comment field', async () => {
-  useKeyboardState.mockImplementation((select) => select({ isVisible: true, height: 300 }));
+  mockOpenKeyboard(300);
   const { renderReview, submitWork } = createReviewFixture();
   await renderReview(submitWork());
   await fireImageGesture('tap', [{ x: 100, y: 290 }]);

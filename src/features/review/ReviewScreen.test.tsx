@@ -14,10 +14,16 @@ const expectServerReview = (expectedValues) =>
     expect(fixture.api.database.submissions.listRows()).toMatchObject([expectedValues]),
   );
 
-it('preselects no grade, and cannot return an empty review', async () => {
+it('cannot return an empty review', async () => {
   await fixture.renderReview(fixture.submitWork());
 
   expect(await screen.findByRole('button', { name: 'Return' })).toBeDisabled();
+});
+
+it('preselects no grade', async () => {
+  await fixture.renderReview(fixture.submitWork());
+  await screen.findByRole('radio', { name: 'A' });
+
   expect(screen.queryByRole('radio', { name: /^[A-F]$/, checked: true })).not.toBeOnTheScreen();
 });
 

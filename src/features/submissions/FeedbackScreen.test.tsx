@@ -1,5 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { ResumableZoom } from 'react-native-zoom-toolkit';
+import { KeyboardSpacer } from '@/components/layout/KeyboardSpacer';
+import { registerCleanup } from '@dev/testing/cleanup';
 import { createTestStaff } from '@dev/testing/factories';
+import { mockOpenKeyboard } from '@dev/testing/keyboard';
 import { createTestNotification } from '@dev/testing/notification-factories';
 import { renderApp } from '@dev/testing/render-app';
 import { createTestComment, createTestSubmission } from '@dev/testing/submission-factories';
@@ -40,6 +45,24 @@ it('shows the grade with its author', async () => {
 
   expect(screen.getByLabelText('Grade: B')).toBeOnTheScreen();
   expect(screen.getByText('Graded by Ines Duarte · Version 1')).toBeOnTheScreen();
+});
+
+it('ends the comments above the keyboard', async () => {
+  mockOpenKeyboard(300);
+
+  await renderFeedback();
+
+  expect(screen.UNSAFE_getByType(KeyboardSpacer).findByType('View')).toHaveStyle({ height: 300 });
+});
+
+it('leaves a drag on the image to the list on a short screen', async () => {
+  const window = Dimensions.get('window');
+  Dimensions.set({ window: { ...window, height: 568 } });
+  registerCleanup(() => act(async () => Dimensions.set({ window })));
+
+  await renderFeedback();
+
+  expect(screen.UNSAFE_getByType(ResumableZoom).props.panEnabled).toBe(false);
 });
 
 it('shows the marker of a pressed comment', async () => {

@@ -70,12 +70,23 @@ it('creates one project for the course when files are added in the form', async 
   ]);
 });
 
-it('creates one version for a double tap and a lost response', async () => {
+it('creates one version for a double tap', async () => {
+  await renderForm();
+  await selectItems('Front');
+
+  await doubleTapButton('Hand in 1 piece');
+
+  await waitForReceipt();
+  await screen.findByText('Handed in');
+  expect(listStoredCaptions()).toEqual([['Front']]);
+});
+
+it('creates one version when the response is lost', async () => {
   const { restartApp } = await renderForm();
   await selectItems('Front');
   api.dropResponses(CREATION_ROUTE, { count: 1 });
 
-  await doubleTapButton('Hand in 1 piece');
+  await pressButtons('Hand in 1 piece');
   await waitFor(() => expect(listStoredCaptions()).toHaveLength(1));
   await restartApp();
 
@@ -188,7 +199,7 @@ describe('after a refusal', () => {
     expect(screen.getByText('The hem dropped.')).toBeOnTheScreen();
   });
 
-  it('starts the next submission with the same items and note, and drops the refused one', async () => {
+  it('is replaced by a new submission with the same content', async () => {
     await pressButtons('Hand in work', 'Hand in 1 piece');
 
     await screen.findByText('Handed in');

@@ -1,6 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestCourse, createTestStaff } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
+import { mockOpenKeyboard } from '@dev/testing/keyboard';
 import { renderApp } from '@dev/testing/render-app';
 import { fillField, pressButton } from '@dev/testing/user-actions';
 import { playVideoTo } from '@dev/testing/viewer-events';
@@ -34,6 +35,26 @@ it('saves a chapter that is marked during playback', async () => {
     chapters: [{ startSeconds: 62, title: 'Pin the shoulders' }],
     expectedValues: { chapters: null },
   });
+});
+
+it('keeps the player in view while the keyboard of a sheet closes', async () => {
+  mockOpenKeyboard(300);
+  await renderVideoEditor();
+
+  await pressButton(/^Mark steps/);
+
+  expect(await screen.findByTestId('video-host')).toBeOnTheScreen();
+});
+
+it('hides the player while chapters are typed', async () => {
+  await renderVideoEditor();
+  await pressButton(/^Mark steps/);
+  await screen.findByTestId('video-host');
+
+  mockOpenKeyboard(300);
+  fireEvent(screen.getByLabelText('One step a line'), 'focus');
+
+  expect(screen.queryByTestId('video-host')).not.toBeOnTheScreen();
 });
 
 it('queues pasted chapters offline', async () => {

@@ -38,19 +38,25 @@ function renderStudent() {
   return renderApp({ api, user: createTestStaff(api), route: { name: 'Student', params } });
 }
 
-it('lists overdue work and offers a reminder', async () => {
-  const milestone = { id: 'toile', title: 'Skirt toile', dueDate: '2020-03-01' };
-  stubReport({
-    entry: { overdueMilestoneTitles: [milestone.title] },
-    milestones: [{ ...milestone, requiresSubmission: true, isOverdue: true, submission: null }],
+describe('overdue work', () => {
+  beforeEach(async () => {
+    const milestone = { id: 'toile', title: 'Skirt toile', dueDate: '2020-03-01' };
+    stubReport({
+      entry: { overdueMilestoneTitles: [milestone.title] },
+      milestones: [{ ...milestone, requiresSubmission: true, isOverdue: true, submission: null }],
+    });
+    await renderStudent();
   });
 
-  await renderStudent();
+  it('is listed', async () => {
+    expect(await screen.findByRole('button', { name: /Skirt toile/ })).toHaveTextContent(
+      /Not handed in/,
+    );
+  });
 
-  expect(await screen.findByRole('button', { name: /Skirt toile/ })).toHaveTextContent(
-    /Not handed in/,
-  );
-  expect(screen.getByRole('button', { name: 'Remind' })).toBeOnTheScreen();
+  it('offers a reminder', async () => {
+    expect(await screen.findByRole('button', { name: 'Remind' })).toBeOnTheScreen();
+  });
 });
 
 it('shows who changed a grade', async () => {
