@@ -91,7 +91,7 @@ describe('a refused photo before an accepted one', () => {
   });
 
   it('is not offered for the portfolio', async () => {
-    await app.openScreen('PortfolioPicker');
+    await app.openScreen('PortfolioPicker', {});
 
     expect(await screen.findAllByRole('checkbox')).toHaveLength(1);
   });
