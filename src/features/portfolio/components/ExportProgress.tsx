@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math/clamp';
 import FileDown from 'lucide-react-native/icons/file-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { estimateExportBytes } from '@server/features/portfolio/export/export-si
 import { useOwnLayout } from '../hooks/use-own-layout';
 import type { ExportState } from '../hooks/use-portfolio-export';
 
+const MIN_PERCENT = 3;
 /** The response has no Content-Length, and the PDF can be larger than its estimate. */
 const MAX_PERCENT = 95;
 
@@ -23,7 +25,7 @@ export function ExportProgress({
 }: ExportProgressProps): ReactElement {
   const { t } = useTranslation();
   const estimatedBytes = Math.max(1, estimateExportBytes(useOwnLayout(portfolio), quality));
-  const percent = Math.min(MAX_PERCENT, Math.ceil((receivedBytes * 100) / estimatedBytes));
+  const percent = clamp(Math.ceil((receivedBytes * 100) / estimatedBytes), MIN_PERCENT, MAX_PERCENT);
   const title = t(`portfolio.export.${stage}.title`);
 
   return (

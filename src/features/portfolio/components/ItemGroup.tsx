@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { getCoverItemId } from '@/queries/portfolio/portfolio';
 import type { Portfolio, PortfolioSection, WorkItem } from '@/services/generated/api';
 import { usePortfolioEdits } from '../hooks/use-portfolio-edits';
-import { PickWorkTile } from './PickWorkTile';
+import { PickWorkButton } from './PickWorkButton';
 import { SectionMenu } from './SectionMenu';
 
 interface ItemGroupProps {
@@ -26,6 +26,7 @@ export function ItemGroup({ portfolio, section, items, scrollRef }: ItemGroupPro
   const navigation = useNavigation();
   const { reorderItems } = usePortfolioEdits(portfolio);
   const startIndex = portfolio.items.findIndex((item) => item === items[0]);
+  const hasPickerTile = section === null || items.length === 0;
   const subtitle = items.length === 0 ? t('portfolio.section.empty') : section?.description;
 
   const renderBadge = (index: number): ReactElement =>
@@ -49,6 +50,7 @@ export function ItemGroup({ portfolio, section, items, scrollRef }: ItemGroupPro
               </Text>
             ) : null}
           </View>
+{!hasPickerTile && <PickWorkButton variant="icon" section={section} />}
           <SectionMenu section={section} sectionIds={portfolio.sections.map(({ id }) => id)} />
         </View>
       )}
@@ -57,7 +59,7 @@ export function ItemGroup({ portfolio, section, items, scrollRef }: ItemGroupPro
         items={items}
         scrollRef={scrollRef}
         renderBadge={renderBadge}
-        trailingTiles={[<PickWorkTile key="pick" section={section} />]}
+        trailingTiles={hasPickerTile ? [<PickWorkButton key="pick" variant="tile" section={section} />] : []}
         onPressItem={({ id }) => navigation.navigate('PortfolioItem', { itemId: id })}
         onReorder={reorderItems}
       />

@@ -50,7 +50,6 @@ export function SectionMenu({ section, sectionIds }: SectionMenuProps): ReactEle
   return (
     <>
       <IconButton
-        variant="plain"
         icon={Ellipsis}
         label={t('portfolio.section.options', { title })}
         onPress={() => setOpenSheet('menu')}
