@@ -69,11 +69,11 @@ export const STUDENT_PLANNERS = {
   reorderPortfolioItems: definePlanner(listPortfolio, (_portfolio, { state }) => ({
     itemIds: listIds(listPortfolioItems(state)).reverse(),
   })),
-  updatePortfolioItem: definePlanner(listPortfolioItems, ({ id, projectId }, { state }) => {
+  updatePortfolioItem: definePlanner(listPortfolioItems, ({ id }, { state }) => {
     const settings = getItemSettings(state.portfolio, id);
     const sectionId = listSections(state).at(-1)?.id ?? null;
     const edit = buildFieldEdit(settings, { sectionId, hasOwnPage: !settings.hasOwnPage });
-    return { itemId: id, projectId, ...edit };
+    return { itemId: id, ...edit };
   }),
   createPortfolioSection: definePlanner(listPortfolio, (_portfolio, { id, text }) => ({
     id,

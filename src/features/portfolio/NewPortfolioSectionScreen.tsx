@@ -22,7 +22,6 @@ import type { Portfolio, Project } from '@/services/generated/api';
 import {
   getItemSettings,
   PORTFOLIO_LIMITS,
-  selectItems,
 } from '@server/features/portfolio/portfolio.rules';
 import { PortfolioLoader } from './components/PortfolioLoader';
 import { parseSectionValues, SectionFields } from './components/SectionFields';
@@ -72,9 +71,9 @@ function SectionForm({ portfolio, project }: SectionFormProps): ReactElement {
   const submission = useFormSubmit(form, async (values) => {
     const section = { id: sectionId, ...parseSectionValues(values) };
     if (!(await enqueueMutation(createPortfolioSection, section))) return;
-    for (const item of selectItems(items, selectedIds)) {
-      const saveItem = portfolio.itemIds.includes(item.id) ? updateItem : addItem;
-      if (!(await saveItem(item, { sectionId }))) return;
+    for (const itemId of selectedIds) {
+      const saveItem = portfolio.itemIds.includes(itemId) ? updateItem : addItem;
+      if (!(await saveItem(itemId, { sectionId }))) return;
     }
     if (selectedIds.some((id) => portfolio.itemIds.includes(id))) await reorderItems(selectedIds);
     await clearDraft();

@@ -36,7 +36,7 @@ function PagePicker({ portfolio, item }: { portfolio: Portfolio; item: WorkItem 
   }
 
   async function savePages(): Promise<void> {
-    if (await updateItem(item, { pageNumbers })) navigation.goBack();
+    if (await updateItem(item.id, { pageNumbers })) navigation.goBack();
   }
 
   function renderTile(pageNumber: number): ReactElement {

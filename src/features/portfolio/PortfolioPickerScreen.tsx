@@ -14,7 +14,7 @@ import { useToast } from '@/hooks/use-toast';
 import { mergeClasses } from '@/lib/class-names';
 import { joinDetails } from '@/lib/join-details';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
-import type { Portfolio, Project, WorkItem } from '@/services/generated/api';
+import type { Portfolio, Project } from '@/services/generated/api';
 import { PORTFOLIO_LIMITS } from '@server/features/portfolio/portfolio.rules';
 import { NoWorkState } from './components/NoWorkState';
 import { PortfolioLoader } from './components/PortfolioLoader';
@@ -56,8 +56,7 @@ function WorkPicker({ portfolio, sectionId }: WorkPickerProps): ReactElement {
   // Held here because a second tap can come before the queue has stored the first.
   const [selectedIds, setSelectedIds] = useState(portfolio.items.map(({ id }) => id));
 
-  async function toggleItem(item: WorkItem): Promise<void> {
-    const itemId = item.id;
+  async function toggleItem(itemId: string): Promise<void> {
     const isSelected = selectedIds.includes(itemId);
     const itemIds = isSelected
       ? selectedIds.filter((id) => id !== itemId)
@@ -69,7 +68,7 @@ function WorkPicker({ portfolio, sectionId }: WorkPickerProps): ReactElement {
     setSelectedIds(itemIds);
     const isQueued = isSelected
       ? await enqueueMutation(removePortfolioItem, { itemId })
-      : await addItem(item, { sectionId });
+      : await addItem(itemId, { sectionId });
     if (!isQueued) setSelectedIds(selectedIds);
   }
 
@@ -89,7 +88,7 @@ function WorkPicker({ portfolio, sectionId }: WorkPickerProps): ReactElement {
               item={item}
               label={joinDetails([getWorkLabel(item, startIndex + columnIndex), title])}
               selectionIndex={selectedIds.indexOf(item.id)}
-              onToggle={() => toggleItem(item)}
+              onToggle={() => toggleItem(item.id)}
             />
           ))}
         </View>

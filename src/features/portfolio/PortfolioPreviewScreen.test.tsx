@@ -24,12 +24,24 @@ it('opens an item of a page in the viewer', async () => {
   expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
 });
 
-it('shows the text of the pages at the phone’s text size', async () => {
-  await renderPortfolio();
+// React Native's Jest preset has a font scale of 2.
+describe('with large text', () => {
+  it('shows a transcript below each page', async () => {
+    await renderPortfolio();
 
-  await pressButtons('Preview', 'Show larger pages and text');
+    await pressButtons('Preview');
 
-  expect(await screen.findByRole('heading', { name: 'Cloth and Climate' })).toBeOnTheScreen();
+    await screen.findByText('Pages');
+    expect(await screen.findByRole('heading', { name: 'Cloth and Climate' })).toBeOnTheScreen();
+  });
+
+  it('shows only the page’s own text in the overview', async () => {
+    await renderPortfolio();
+
+    await pressButtons('Preview', 'Show the overview');
+
+    expect(screen.getByText('Cloth and Climate')).toHaveStyle({ fontFamily: 'Fraunces_400Regular' });
+  });
 });
 
 it('sends the theme, orientation and cover', async () => {

@@ -61,6 +61,25 @@ describe('after the upload of a selected photo has failed', () => {
   });
 });
 
+it('exports without a section’s photo whose file was refused after its selection', async () => {
+  const sections = [{ id: 'tailoring', title: 'Tailoring', description: null }];
+  const { api, device, project, openScreen } = await renderPortfolio({ sections });
+  api.failRequests('POST /files', { code: 'file_too_large' });
+  await act(async () => device.setNetwork('offline'));
+  await openScreen('Project', { projectId: project.id });
+  await addWork(device, [{}]);
+  await pressButtons('Back', 'Pick work · Tailoring');
+  await userEvent.press(await screen.findByRole('checkbox', { name: /^Photo 4/ }));
+  await pressButtons('Done');
+  await screen.findByText(/^3 of 40 ·/);
+  await act(async () => device.setNetwork('wifi'));
+  await screen.findByText(/^2 of 40 ·/);
+
+  await pressButtons('Export as PDF', /^Email/);
+
+  expect(await waitForSharedFile(device)).toMatchObject({ mime: 'application/pdf' });
+});
+
 it('sends a queued deletion before exporting', async () => {
   const { api, device, project, openScreen } = await renderPortfolio();
   const endFault = api.dropRequests('DELETE /items/{id}');

@@ -93,10 +93,7 @@ export const portfolio = {
     size: 'about {{megabytes}}\u00a0MB',
     email: { title: 'Email', description: 'Sharp on a screen' },
     print: { title: 'Print', description: 'Full detail for paper' },
-    upload: {
-      failed: 'Piece {{position}}, “{{name}}”, didn’t upload. Retry, or take it out in Pick work.',
-      refused: 'Piece {{position}}, “{{name}}”, can’t be uploaded. Open it and remove it.',
-    },
+    uploadFailed: 'Piece {{position}}, “{{name}}”, didn’t upload. Retry, or take it out in Pick work.',
     syncing: {
       title: 'Syncing your changes',
       description: 'The PDF is made as soon as your latest work and edits have been sent.',

@@ -21,8 +21,8 @@ function FailedUploadNotice({
 }): ReactElement | null {
   const { t } = useTranslation();
   const upload = useUpload(item.fileKey);
-  if (upload?.status !== 'failed' && upload?.status !== 'refused') return null;
-  const message = t(`portfolio.export.upload.${upload.status}`, {
+  if (upload?.status !== 'failed') return null;
+  const message = t('portfolio.export.uploadFailed', {
     position: index + 1,
     name: item.caption ?? upload.name,
   });

@@ -45,7 +45,7 @@ export function ItemActions({ portfolio, item }: ItemActionsProps): ReactElement
   );
 
   async function restoreItem(): Promise<void> {
-    if (await addItem(item, omit(settings, ['id']))) await reorderItems(portfolio.itemIds);
+    if (await addItem(itemId, omit(settings, ['id']))) await reorderItems(portfolio.itemIds);
   }
 
   async function removeItem(): Promise<void> {
@@ -73,7 +73,7 @@ export function ItemActions({ portfolio, item }: ItemActionsProps): ReactElement
     {
       icon: settings.hasOwnPage ? LayoutGrid : Maximize,
       label: t(settings.hasOwnPage ? 'portfolio.item.sharePage' : 'portfolio.item.ownPage'),
-      onPress: () => updateItem(item, { hasOwnPage: !settings.hasOwnPage }),
+      onPress: () => updateItem(itemId, { hasOwnPage: !settings.hasOwnPage }),
     },
     portfolio.sections.length > 0 && {
       icon: FolderInput,
@@ -116,7 +116,7 @@ export function ItemActions({ portfolio, item }: ItemActionsProps): ReactElement
         onClose={closeSheet}
         sections={portfolio.sections}
         currentSectionId={settings.sectionId}
-        onMove={(sectionId) => updateItem(item, { sectionId })}
+        onMove={(sectionId) => updateItem(itemId, { sectionId })}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import { createEdit } from '@/lib/changed-values';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
-import type { Portfolio, WorkItem } from '@/services/generated/api';
+import type { Portfolio } from '@/services/generated/api';
 import { applyOrder } from '@server/features/ordering/ordering.rules';
 import { DEFAULT_ITEM_SETTINGS, getItemSettings } from '@server/features/portfolio/portfolio.rules';
 import {
@@ -14,8 +14,8 @@ import { updatePortfolioDesign, type DesignChanges } from '../queries/portfolio.
 /** Each function resolves to false when its edit could not be queued. */
 interface PortfolioEdits {
   updateDesign(changes: DesignChanges): Promise<boolean>;
-  addItem(item: WorkItem, settings: ItemChanges): Promise<boolean>;
-  updateItem(item: WorkItem, changes: ItemChanges): Promise<boolean>;
+  addItem(itemId: string, settings: ItemChanges): Promise<boolean>;
+  updateItem(itemId: string, changes: ItemChanges): Promise<boolean>;
   /** Puts `itemIds` first in their section, in that order. */
   reorderItems(itemIds: string[]): Promise<boolean>;
 }
@@ -24,12 +24,12 @@ export function usePortfolioEdits(portfolio: Portfolio): PortfolioEdits {
   const enqueueMutation = useEnqueueMutation();
 
   async function enqueueSettings(
-    { id, projectId }: WorkItem,
+    itemId: string,
     baseSettings: ItemChanges,
     changes: ItemChanges,
   ): Promise<boolean> {
     const edit = createEdit(baseSettings, { ...baseSettings, ...changes });
-    return !edit || enqueueMutation(updatePortfolioItem, { itemId: id, projectId, ...edit });
+    return !edit || enqueueMutation(updatePortfolioItem, { itemId, ...edit });
   }
 
   return {
@@ -37,11 +37,11 @@ export function usePortfolioEdits(portfolio: Portfolio): PortfolioEdits {
       const edit = createEdit<DesignChanges>(portfolio, { ...portfolio, ...changes });
       return !edit || enqueueMutation(updatePortfolioDesign, edit);
     },
-    addItem: async (item, settings) =>
-      (await enqueueMutation(addPortfolioItem, { itemId: item.id })) &&
-      enqueueSettings(item, DEFAULT_ITEM_SETTINGS, settings),
-    updateItem: (item, changes) =>
-      enqueueSettings(item, getItemSettings(portfolio, item.id), changes),
+    addItem: async (itemId, settings) =>
+      (await enqueueMutation(addPortfolioItem, { itemId })) &&
+      enqueueSettings(itemId, DEFAULT_ITEM_SETTINGS, settings),
+    updateItem: (itemId, changes) =>
+      enqueueSettings(itemId, getItemSettings(portfolio, itemId), changes),
     // The whole order is sent, because this edit replaces an earlier one of another section.
     reorderItems: (itemIds) =>
       enqueueMutation(reorderPortfolioItems, { itemIds: applyOrder(portfolio.itemIds, itemIds) }),

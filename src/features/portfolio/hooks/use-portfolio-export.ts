@@ -2,7 +2,6 @@ import { t } from 'i18next';
 import { useEffect, useRef, useState } from 'react';
 import { getErrorCode } from '@/lib/app-error';
 import { saveResponse } from '@/offline/files/save-response';
-import { isRefusedUpload } from '@/offline/uploads/upload';
 import { waitForMutations } from '@/queries/core/wait-for-mutations';
 import { useProfile } from '@/queries/profile/profile';
 import { PROFILE_RECORD_ID } from '@/queries/profile/profile.mutations';
@@ -41,7 +40,7 @@ function listRequiredRecordIds({ mutationQueue }: Session, portfolio: Portfolio)
 async function retryFailedUploads({ uploadQueue }: Session, { items }: Portfolio): Promise<void> {
   for (const { fileKey } of items) {
     const upload = uploadQueue.store.getState()[fileKey];
-    if (upload?.errorCode && !isRefusedUpload(upload)) await uploadQueue.retryUpload(fileKey);
+    if (upload?.errorCode) await uploadQueue.retryUpload(fileKey);
   }
 }
 

@@ -1,8 +1,8 @@
 import { t } from 'i18next';
+import { getErrorCode } from '@/lib/app-error';
 import { createCacheUpdate, type CacheUpdate } from '@/offline/cache/cache-update';
 import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
-import { mergeChanges } from '@/queries/core/merge-changes';
 import { removeRecord } from '@/queries/core/record-lists';
 import { PORTFOLIO_KEY } from '@/queries/portfolio/portfolio';
 import { applyOrder } from '@server/features/ordering/ordering.rules';
@@ -55,18 +55,20 @@ export const removePortfolioItem: MutationDefinition<{ itemId: string }> = {
 };
 
 export const updatePortfolioItem: MutationDefinition<
-  { itemId: string; projectId: string } & FieldEdit<ItemChanges>
+  { itemId: string } & FieldEdit<ItemChanges>
 > = {
   type: 'updatePortfolioItem',
   operation: 'update',
-  getTargets: ({ itemId, projectId, changes: { sectionId } }) => ({
+  getTargets: ({ itemId, changes: { sectionId } }) => ({
     recordId: getEntryId(itemId),
-    // Deleting the work item or its project drops this edit, which the server would refuse.
-    parentIds: [...parentIds, projectId, itemId],
+    parentIds,
     referencedIds: sectionId ? [sectionId] : [],
   }),
   sendRequest: (api, { itemId: id, ...edit }) =>
-    api.PATCH('/portfolio/items/{id}', { params: { path: { id } }, body: buildPatchBody(edit) }),
+    api.PATCH('/portfolio/items/{id}', { params: { path: { id } }, body: buildPatchBody(edit) }).catch((error: unknown) => {
+ // The edit is obsolete: its item or section was deleted, or the item's file was refused.
+ if (getErrorCode(error) !== 'not_found') throw error;
+}),
   getCacheUpdates: ({ itemId, changes }) => [
     createCacheUpdate(PORTFOLIO_KEY, (portfolio) => ({
       ...portfolio,
@@ -78,7 +80,6 @@ export const updatePortfolioItem: MutationDefinition<
   ],
   describeRecord: () => ({ type: 'workItem' }),
   describeEdit: () => ({ title: t('portfolio.edits.updateItem') }),
-  mergePayloads: mergeChanges,
 };
 
 export const reorderPortfolioItems: MutationDefinition<{ itemIds: string[] }> = {
