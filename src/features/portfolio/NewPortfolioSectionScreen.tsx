@@ -19,10 +19,7 @@ import { useToast } from '@/hooks/use-toast';
 import { limitTextEdit } from '@/lib/limit-text-edit';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import type { Portfolio, Project } from '@/services/generated/api';
-import {
-  getItemSettings,
-  PORTFOLIO_LIMITS,
-} from '@server/features/portfolio/portfolio.rules';
+import { getItemSettings, PORTFOLIO_LIMITS } from '@server/features/portfolio/portfolio.rules';
 import { PortfolioLoader } from './components/PortfolioLoader';
 import { parseSectionValues, SectionFields } from './components/SectionFields';
 import { usePortfolioEdits } from './hooks/use-portfolio-edits';

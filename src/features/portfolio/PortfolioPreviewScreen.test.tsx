@@ -40,7 +40,9 @@ describe('with large text', () => {
 
     await pressButtons('Preview', 'Show the overview');
 
-    expect(screen.getByText('Cloth and Climate')).toHaveStyle({ fontFamily: 'Fraunces_400Regular' });
+    expect(screen.getByText('Cloth and Climate')).toHaveStyle({
+      fontFamily: 'Fraunces_400Regular',
+    });
   });
 });
 

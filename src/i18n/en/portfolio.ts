@@ -93,7 +93,8 @@ export const portfolio = {
     size: 'about {{megabytes}}\u00a0MB',
     email: { title: 'Email', description: 'Sharp on a screen' },
     print: { title: 'Print', description: 'Full detail for paper' },
-    uploadFailed: 'Piece {{position}}, “{{name}}”, didn’t upload. Retry, or take it out in Pick work.',
+    uploadFailed:
+      'Piece {{position}}, “{{name}}”, didn’t upload. Retry, or take it out in Pick work.',
     syncing: {
       title: 'Syncing your changes',
       description: 'The PDF is made as soon as your latest work and edits have been sent.',

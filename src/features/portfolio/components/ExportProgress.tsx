@@ -25,7 +25,11 @@ export function ExportProgress({
 }: ExportProgressProps): ReactElement {
   const { t } = useTranslation();
   const estimatedBytes = Math.max(1, estimateExportBytes(useOwnLayout(portfolio), quality));
-  const percent = clamp(Math.ceil((receivedBytes * 100) / estimatedBytes), MIN_PERCENT, MAX_PERCENT);
+  const percent = clamp(
+    Math.ceil((receivedBytes * 100) / estimatedBytes),
+    MIN_PERCENT,
+    MAX_PERCENT,
+  );
   const title = t(`portfolio.export.${stage}.title`);
 
   return (

@@ -50,7 +50,7 @@ export function ItemGroup({ portfolio, section, items, scrollRef }: ItemGroupPro
               </Text>
             ) : null}
           </View>
-{!hasPickerTile && <PickWorkButton variant="icon" section={section} />}
+          {!hasPickerTile && <PickWorkButton variant="icon" section={section} />}
           <SectionMenu section={section} sectionIds={portfolio.sections.map(({ id }) => id)} />
         </View>
       )}
@@ -59,7 +59,9 @@ export function ItemGroup({ portfolio, section, items, scrollRef }: ItemGroupPro
         items={items}
         scrollRef={scrollRef}
         renderBadge={renderBadge}
-        trailingTiles={hasPickerTile ? [<PickWorkButton key="pick" variant="tile" section={section} />] : []}
+        trailingTiles={
+          hasPickerTile ? [<PickWorkButton key="pick" variant="tile" section={section} />] : []
+        }
         onPressItem={({ id }) => navigation.navigate('PortfolioItem', { itemId: id })}
         onReorder={reorderItems}
       />

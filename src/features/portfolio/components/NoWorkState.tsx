@@ -23,16 +23,28 @@ export function NoWorkState(): ReactElement {
     <Message
       illustration={!isShortWindow && <ArtworkFan set="welcome" cardWidth={104} />}
       title={t('portfolio.emptyTitle')}
-      description={hasWork ? t('portfolio.emptyDescription', { count: PORTFOLIO_LIMITS.itemCount.max }) : t('portfolio.noWorkDescription')}
+      description={
+        hasWork
+          ? t('portfolio.emptyDescription', { count: PORTFOLIO_LIMITS.itemCount.max })
+          : t('portfolio.noWorkDescription')
+      }
       className="grow justify-center px-3 py-4"
     >
       {hasWork ? (
         <View className="min-w-48 gap-3">
-          <Button icon={Plus} label={t('portfolio.pickWork')} onPress={() => navigation.navigate('PortfolioPicker', { sectionId: null })} />
+          <Button
+            icon={Plus}
+            label={t('portfolio.pickWork')}
+            onPress={() => navigation.navigate('PortfolioPicker', { sectionId: null })}
+          />
           <AddProjectButton />
         </View>
       ) : (
-        <Button icon={Palette} label={t('portfolio.openProjects')} onPress={() => navigation.navigate('Tabs', { screen: 'Projects' }, { pop: true })} />
+        <Button
+          icon={Palette}
+          label={t('portfolio.openProjects')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Projects' }, { pop: true })}
+        />
       )}
     </Message>
   );

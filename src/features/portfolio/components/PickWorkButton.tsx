@@ -20,9 +20,11 @@ export function PickWorkButton({ section, variant }: PickWorkButtonProps): React
   const { t } = useTranslation();
   const navigation = useNavigation();
   const label = joinDetails([t('portfolio.pickWork'), section?.title]);
-  const openPicker = (): void => navigation.navigate('PortfolioPicker', { sectionId: section?.id ?? null });
+  const openPicker = (): void =>
+    navigation.navigate('PortfolioPicker', { sectionId: section?.id ?? null });
 
-  if (variant === 'icon') return <IconButton variant="tinted" icon={Plus} label={label} onPress={openPicker} />;
+  if (variant === 'icon')
+    return <IconButton variant="tinted" icon={Plus} label={label} onPress={openPicker} />;
   return (
     <SpringPressable
       aria-label={label}

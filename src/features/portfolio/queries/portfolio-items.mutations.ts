@@ -3,6 +3,7 @@ import { getErrorCode } from '@/lib/app-error';
 import { createCacheUpdate, type CacheUpdate } from '@/offline/cache/cache-update';
 import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
+import { mergeChanges } from '@/queries/core/merge-changes';
 import { removeRecord } from '@/queries/core/record-lists';
 import { PORTFOLIO_KEY } from '@/queries/portfolio/portfolio';
 import { applyOrder } from '@server/features/ordering/ordering.rules';
@@ -54,33 +55,39 @@ export const removePortfolioItem: MutationDefinition<{ itemId: string }> = {
   describeEdit: () => ({ title: t('portfolio.edits.removeItem') }),
 };
 
-export const updatePortfolioItem: MutationDefinition<
-  { itemId: string } & FieldEdit<ItemChanges>
-> = {
-  type: 'updatePortfolioItem',
-  operation: 'update',
-  getTargets: ({ itemId, changes: { sectionId } }) => ({
-    recordId: getEntryId(itemId),
-    parentIds,
-    referencedIds: sectionId ? [sectionId] : [],
-  }),
-  sendRequest: (api, { itemId: id, ...edit }) =>
-    api.PATCH('/portfolio/items/{id}', { params: { path: { id } }, body: buildPatchBody(edit) }).catch((error: unknown) => {
- // The edit is obsolete: its item or section was deleted, or the item's file was refused.
- if (getErrorCode(error) !== 'not_found') throw error;
-}),
-  getCacheUpdates: ({ itemId, changes }) => [
-    createCacheUpdate(PORTFOLIO_KEY, (portfolio) => ({
-      ...portfolio,
-      itemSettings: [
-        ...removeRecord(portfolio.itemSettings, itemId),
-        { ...getItemSettings(portfolio, itemId), ...changes },
-      ],
-    })),
-  ],
-  describeRecord: () => ({ type: 'workItem' }),
-  describeEdit: () => ({ title: t('portfolio.edits.updateItem') }),
-};
+export const updatePortfolioItem: MutationDefinition<{ itemId: string } & FieldEdit<ItemChanges>> =
+  {
+    type: 'updatePortfolioItem',
+    operation: 'update',
+    getTargets: ({ itemId, changes: { sectionId } }) => ({
+      recordId: getEntryId(itemId),
+      parentIds,
+      referencedIds: sectionId ? [sectionId] : [],
+    }),
+    sendRequest: (api, { itemId: id, ...edit }) =>
+      api
+        .PATCH('/portfolio/items/{id}', { params: { path: { id } }, body: buildPatchBody(edit) })
+        .catch((error: unknown) => {
+          // The edit is obsolete: its item or section was deleted, or the item's file was refused.
+          if (getErrorCode(error) !== 'not_found') throw error;
+        }),
+    getCacheUpdates: ({ itemId, changes }) => [
+      createCacheUpdate(PORTFOLIO_KEY, (portfolio) => ({
+        ...portfolio,
+        itemSettings: [
+          ...removeRecord(portfolio.itemSettings, itemId),
+          { ...getItemSettings(portfolio, itemId), ...changes },
+        ],
+      })),
+    ],
+    describeRecord: () => ({ type: 'workItem' }),
+    describeEdit: () => ({ title: t('portfolio.edits.updateItem') }),
+    // A move to a deleted section is dropped, so no other setting is merged into a move.
+    mergePayloads: (earlier, later) =>
+      'sectionId' in earlier.changes === 'sectionId' in later.changes
+        ? mergeChanges(earlier, later)
+        : null,
+  };
 
 export const reorderPortfolioItems: MutationDefinition<{ itemIds: string[] }> = {
   type: 'reorderPortfolioItems',
