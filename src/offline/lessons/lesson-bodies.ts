@@ -25,7 +25,7 @@ export async function fetchLessons(
   return (await readData(request)).items;
 }
 
-/** Reads or else fetches `version`. If the request fails, an earlier saved body takes its place. */
+/** Reads or else fetches `version`. If the request fails, falls back to an earlier saved body. */
 export async function loadLessonBody(
   context: LessonContext,
   courseId: string,

@@ -46,6 +46,7 @@ function buildEntry<Payload>(
     sequence,
     type: definition.type,
     operation: definition.operation,
+    hasStrictOrder: definition.hasStrictOrder,
     payload,
     recordId: targets.recordId,
     parentIds: targets.parentIds ?? [],

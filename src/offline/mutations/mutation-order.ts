@@ -1,3 +1,4 @@
+import { isTransientErrorCode } from '@/lib/app-error';
 import type { RecordsById } from '@/stores/persisted-collection';
 import { sortBySequence } from '../sequence';
 import { isRefusedUpload, type Upload } from '../uploads/upload';
@@ -41,6 +42,10 @@ function isDestructive({ operation, fileKeys }: QueuedMutation): boolean {
   return operation === 'delete' || (operation === 'update' && fileKeys.length > 0);
 }
 
+function blocksLaterCreations({ errorCode, hasStrictOrder = false }: QueuedMutation): boolean {
+  return errorCode === null || (hasStrictOrder && isTransientErrorCode(errorCode));
+}
+
 function isBlockedBy(mutation: QueuedMutation, earlier: QueuedMutation): boolean {
   if (dependsOn(mutation, earlier)) return !canOvertake(mutation, earlier);
   if (earlier.operation !== 'create') return false;
@@ -49,7 +54,7 @@ function isBlockedBy(mutation: QueuedMutation, earlier: QueuedMutation): boolean
   if (isDestructive(mutation)) return hasReferenceTo(earlier, mutation.recordId);
   // The server appends a new record to its list, so creations keep their order whatever they wait for.
   return (
-    earlier.errorCode === null &&
+    blocksLaterCreations(earlier) &&
     earlier.type === mutation.type &&
     earlier.parentIds.length > 0 &&
     earlier.parentIds.join() === mutation.parentIds.join()

@@ -26,6 +26,8 @@ export interface MutationDefinition<Payload> {
   isBackground?: boolean;
   /** The edit holds no typed text, so once it has failed, screens show the server's data again. */
   isRevertedOnFailure?: boolean;
+  /** The server numbers these creations, so one also waits for an earlier one that was interrupted. */
+  hasStrictOrder?: boolean;
   getTargets(payload: Payload): MutationTargets;
   /** Must be idempotent: it runs again when a response is lost. */
   sendRequest(api: ApiClient, payload: Payload): Promise<unknown>;
@@ -46,6 +48,7 @@ export interface QueuedMutation extends Required<MutationTargets> {
   sequence: number;
   type: string;
   operation: MutationOperation;
+  hasStrictOrder?: boolean;
   payload: unknown;
   /** Set when the edit has failed and waits for Retry or Discard. */
   errorCode: AppErrorCode | null;

@@ -41,11 +41,6 @@ function getSentAnnouncementsOptions(
   };
 }
 
-/** A student's announcements in every course, oldest first. */
-export function useReceivedAnnouncements(): SavedQuery<Announcement[]> {
-  return useAccessibleRecords(useSavedQuery(getReceivedAnnouncementsOptions(useSession())));
-}
-
 /** Newest first, for a student or for staff. */
 export function useCourseAnnouncements(
   courseId: string,

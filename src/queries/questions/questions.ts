@@ -69,11 +69,11 @@ export function useQuestion(id: string): SavedQuery<Question | null> {
     enabled: !question && !listQuery.isFetching,
   });
   if (question) return { ...listQuery, data: question };
-  const isGone =
+  const isUnavailable =
     getErrorCode(unlistedQuery.error) === 'not_found' || unlistedQuery.data?.length === 0;
   return {
     ...unlistedQuery,
-    ...(isGone ? { data: null, error: null } : { data: unlistedQuery.data?.[0] }),
+    ...(isUnavailable ? { data: null, error: null } : { data: unlistedQuery.data?.[0] }),
   };
 }
 

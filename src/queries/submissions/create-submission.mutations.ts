@@ -19,6 +19,7 @@ export const createSubmission: MutationDefinition<SubmissionCreation> = {
   operation: 'create',
   // A refused submission must not complete its milestone. Screens read its note from the queue.
   isRevertedOnFailure: true,
+  hasStrictOrder: true,
   getTargets: ({ id, milestoneId, items, sourceIds }) => ({
     recordId: id,
     parentIds: [milestoneId],

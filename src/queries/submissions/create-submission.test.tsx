@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { buildSubmission } from '@/features/submissions/form/build-submission';
 import { openTestSession } from '@dev/testing/open-test-session';
-import { enqueuePhoto, UPLOAD_ROUTE } from '@dev/testing/queue-fixtures';
+import { enqueuePhoto, installQueueTimers, recordRequestSeconds, runQueues, UPLOAD_ROUTE } from '@dev/testing/queue-fixtures';
 import { renderComponent } from '@dev/testing/render-component';
 import { createSubmittingStudent } from '@dev/testing/submitting-student';
 import { useDashboard } from '../dashboard/dashboard';
@@ -65,6 +65,35 @@ it('does not wait for the upload of a photo that is not submitted', async () => 
   await enqueueSubmission([item]);
 
   await waitFor(() => expect(listSubmittedKeys()).toEqual([item.fileKey]));
+});
+
+describe('with two queued versions', () => {
+  /** Returns the file key of each version, after the first one's upload has failed with `code`. */
+  async function failFirstUpload(code) {
+    installQueueTimers();
+    api.failRequests(UPLOAD_ROUTE, { code, count: 4 });
+    session.device.setNetwork('offline');
+    const items = [await enqueueNewItem(), project.items[0]];
+    for (const item of items) await enqueueSubmission([item]);
+    session.device.setNetwork('wifi');
+    await recordRequestSeconds(api, UPLOAD_ROUTE, 15);
+    return items.map(({ fileKey }) => fileKey);
+  }
+
+  it('keeps their order when the first is interrupted', async () => {
+    const fileKeys = await failFirstUpload('service_unavailable');
+
+    session.device.setNetwork('cellular');
+    await runQueues();
+
+    expect(listSubmittedKeys()).toEqual(fileKeys);
+  });
+
+  it('sends the second when the first is refused', async () => {
+    const [, secondKey] = await failFirstUpload('file_corrupt');
+
+    expect(listSubmittedKeys()).toEqual([secondKey]);
+  });
 });
 
 it('shows the milestone as incomplete once the server refuses a submitted file', async () => {

@@ -27,13 +27,3 @@ export function definePayloadMigration<Payload>(
     entry.type === type ? { ...entry, payload: convertPayload(entry.payload) } : entry,
   );
 }
-
-/** Converts each draft whose id starts with `idPrefix`. A draft holds only the changed fields. */
-export function defineDraftMigration<Values>(
-  idPrefix: string,
-  convertValues: (values: Partial<Values>) => object,
-): Migration {
-  return defineRecordMigration<{ id: string; values: Partial<Values> }>('drafts', (draft) =>
-    draft.id.startsWith(idPrefix) ? { ...draft, values: convertValues(draft.values) } : draft,
-  );
-}
