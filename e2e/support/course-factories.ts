@@ -22,8 +22,8 @@ export async function createCourse(staff, { modules = [], ...values } = {}) {
       await staff.api.POST(`/modules/${module.id}/materials`, { body: material });
     }
   }
-  const content = await readData(staff.api.GET(`/courses/${course.id}/content`));
-  return { ...course, modules: content.modules };
+  const outline = await readData(staff.api.GET(`/courses/${course.id}/outline`));
+  return { ...course, modules: outline.modules };
 }
 
 export async function enrollStudent(staff, student, course) {

@@ -14,6 +14,8 @@ const PNG_BYTES = readFileSync(
   `${SERVER_DIRECTORY}/test/fixtures/terracotta-display-p3-16-bit.png`,
 );
 const PROJECT = { title: 'Reading corner', discipline: 'interior' };
+/** The real server's setup runs three processes in sequence, and each compiles TypeScript. */
+const SETUP_TIMEOUT_MS = 300_000;
 
 function startFakeServer() {
   const api = createFakeApi(createTemporaryDirectory());
@@ -57,7 +59,7 @@ describe.each([
       programmeInterest: 'fashion',
     });
     image = await student.uploadFile('work', PNG_BYTES);
-  });
+  }, SETUP_TIMEOUT_MS);
   afterAll(() => server?.close());
 
   it('exchanges an authorization code for the tokens of its user', async () => {

@@ -3,7 +3,13 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { buildSubmission } from '@/features/submissions/form/build-submission';
 import { openTestSession } from '@dev/testing/open-test-session';
-import { enqueuePhoto, installQueueTimers, recordRequestSeconds, runQueues, UPLOAD_ROUTE } from '@dev/testing/queue-fixtures';
+import {
+  enqueuePhoto,
+  installQueueTimers,
+  recordRequestSeconds,
+  runQueues,
+  UPLOAD_ROUTE,
+} from '@dev/testing/queue-fixtures';
 import { renderComponent } from '@dev/testing/render-component';
 import { createSubmittingStudent } from '@dev/testing/submitting-student';
 import { useDashboard } from '../dashboard/dashboard';
