@@ -1,5 +1,5 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { PermissionsAndroid, Platform } from 'react-native';
 import { webViewCommands } from '@dev/testing/web-view-mock';
 import { ExpoLinkHost } from './ExpoLinkHost';
 
@@ -59,7 +59,10 @@ it.each(['error', 'renderProcessGone', 'contentProcessDidTerminate'])(
 describe('on Android', () => {
   const UNSUPPORTED_URLS = ['http://example.com/', 'https://example.com/Guide.PDF?v=2#page=3'];
 
-  beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'android'));
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
+  });
   afterEach(() => jest.restoreAllMocks());
 
   it.each(UNSUPPORTED_URLS)('reports the first URL %s instead of loading it', (url) => {
@@ -77,6 +80,15 @@ describe('on Android', () => {
 
     expect(props.onShouldStartLoadWithRequest({ url })).toBe(false);
     expect(onUnsupportedUrl).toHaveBeenCalledWith(url);
+  });
+
+  it('leaves every page to the browser while the app may use the camera', async () => {
+    PermissionsAndroid.check.mockResolvedValue(true);
+    const onUnsupportedUrl = jest.fn();
+
+    renderWebView({ onUnsupportedUrl });
+
+    await waitFor(() => expect(onUnsupportedUrl).toHaveBeenCalledWith('https://example.com/'));
   });
 
   it('loads a page whose query names a PDF', () => {

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { PermissionsAndroid, Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
+import { createFailureLogger } from '@/lib/logger';
 import { isWebUrl } from '@/lib/web-url';
 import type { LinkHostProps } from '../link-host';
 
@@ -13,6 +14,11 @@ function isUnsupportedUrl(url: string): boolean {
   if (Platform.OS !== 'android') return false;
   const { protocol, pathname } = new URL(url);
   return protocol === 'http:' || DOCUMENT_PATH_PATTERN.test(pathname);
+}
+
+/** Android's WebView grants the app's camera permission to any page, without a prompt. */
+async function exposesCamera(): Promise<boolean> {
+  return Platform.OS === 'android' && PermissionsAndroid.check('android.permission.CAMERA');
 }
 
 export function ExpoLinkHost({
@@ -28,7 +34,10 @@ export function ExpoLinkHost({
 
   const reportUnsupportedUrl = useEffectEvent(onUnsupportedUrl);
   useEffect(() => {
-    if (isUnsupportedUrl(url)) reportUnsupportedUrl(url);
+    async function checkSupport(): Promise<void> {
+      if (isUnsupportedUrl(url) || (await exposesCamera())) reportUnsupportedUrl(url);
+    }
+    checkSupport().catch(createFailureLogger('check the camera permission'));
   }, [url]);
 
   function filterRequest(request: { url: string }): boolean {
