@@ -6,12 +6,14 @@ import { useSessionRevocation } from '@/features/auth/hooks/use-session-revocati
 import { useSignInRecovery } from '@/features/auth/hooks/use-sign-in-recovery';
 import { useDownloadSync } from '@/features/downloads/hooks/use-download-sync';
 import { useCoursePrefetch } from '@/features/learning/hooks/use-course-prefetch';
+import { useNotePrefetch } from '@/features/learning/hooks/use-note-prefetch';
 import { usePortfolioPrefetch } from '@/features/portfolio/hooks/use-portfolio-prefetch';
 import { useProjectSync } from '@/features/projects/hooks/use-project-sync';
 import { useReminderSync } from '@/features/schedule/hooks/use-reminder-sync';
 import { useSearchPrefetch } from '@/features/search/hooks/use-search-prefetch';
 import { useSubmissionPrefetch } from '@/features/submissions/use-submission-prefetch';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useIsLoadingCourses } from '@/queries/courses/course-content';
 import { useLessonPrefetch } from '@/queries/courses/use-lesson-prefetch';
 import { useSavedFileCleanup } from '@/queries/files/use-saved-file-cleanup';
 import { useSession } from '@/session/session-context';
@@ -19,15 +21,21 @@ import { fileHolders } from './file-holders';
 import { MessageSync } from './MessageSync';
 import { TransferKeepAwake } from './TransferKeepAwake';
 
-function StudentSync(): null {
-  useCoursePrefetch();
-  useReminderSync();
+function PersonalDataSync(): null {
+  useNotePrefetch();
   useProjectSync();
   usePortfolioPrefetch();
   useSubmissionPrefetch();
-  useSearchPrefetch();
   useSavedFileCleanup(fileHolders);
   return null;
+}
+
+function StudentSync(): ReactElement | null {
+  useCoursePrefetch();
+  useReminderSync();
+  useSearchPrefetch();
+  // On a slow connection, notes and projects would take most of an outline's bandwidth.
+  return useIsLoadingCourses() ? null : <PersonalDataSync />;
 }
 
 /** Refreshes data on reconnection and on return to the foreground, whichever screen is open. */

@@ -55,19 +55,30 @@ function findUnloadedIndex(results: UseQueryResult<CourseContent>[]): number {
   return results.findIndex((result) => !result.isFetched);
 }
 
-/** The content of each course that the student can open, as far as it has loaded. */
-export function useEnrolledCourseContents(): CourseContent[] {
+/** `loadingIndex` is that of the first course that has neither loaded nor failed, or -1. */
+function useEnrolledCourseQueries(): { queries: SavedQueryOptions<CourseContent>[]; loadingIndex: number } {
   const session = useSession();
-  const enrollments = useDashboard().data?.enrollments ?? [];
-  const updates = usePendingCacheUpdates(COURSE_CONTENT_KEY);
-  const queries = enrollments
+  const queries = (useDashboard().data?.enrollments ?? [])
     .filter((enrollment) => hasCourseAccess(enrollment.status))
     .map((enrollment) => getCourseContentOptions(session, enrollment.courseId));
-  // Unsaved courses load one at a time, which leaves bandwidth for the one that is opened.
   const loadingIndex = useQueries({
     queries: queries.map((query) => ({ ...query, enabled: false })),
     combine: findUnloadedIndex,
   });
+  return { queries, loadingIndex };
+}
+
+/** True until the dashboard and each course that the student can open has loaded or failed. */
+export function useIsLoadingCourses(): boolean {
+  const { data, error } = useDashboard();
+  return useEnrolledCourseQueries().loadingIndex !== -1 || (!data && !error);
+}
+
+/** The content of each course that the student can open, as far as it has loaded. */
+export function useEnrolledCourseContents(): CourseContent[] {
+  const updates = usePendingCacheUpdates(COURSE_CONTENT_KEY);
+  const { queries, loadingIndex } = useEnrolledCourseQueries();
+  // Unsaved courses load one at a time, which leaves bandwidth for the one that is opened.
   const contents = useQueries({
     queries: queries.map((query, index) => ({
       ...query,

@@ -1,24 +1,17 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { createFailureLogger } from '@/lib/logger';
 import type { FileReference } from '@/offline/files/saved-files';
-import { getCheckboxStatesOptions } from '@/queries/checklists/checklists';
-import { getRecoveryDelayMs } from '@/queries/core/background-fetching';
 import { removeCourseContent, useEnrolledCourseContents } from '@/queries/courses/course-content';
 import { useDashboard } from '@/queries/dashboard/dashboard';
 import { useFilePrefetch } from '@/queries/files/files';
-import { getNotesOptions } from '@/queries/notes/notes';
 import { useSession } from '@/session/session-context';
 import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
 
-/** Saves the content, images and notes of enrolled courses, and removes a course once access ends. */
+/** Saves the content and images of enrolled courses, and removes a course once access ends. */
 export function useCoursePrefetch(): void {
   const session = useSession();
   const enrollments = useDashboard().data?.enrollments;
   const contents = useEnrolledCourseContents();
-  const prefetchOptions = { refetchInterval: getRecoveryDelayMs, notifyOnChangeProps: [] };
-  useQuery({ ...getNotesOptions(session), ...prefetchOptions });
-  useQuery({ ...getCheckboxStatesOptions(session), ...prefetchOptions });
 
   const covers = (enrollments ?? [])
     .flatMap(({ course }) => course.coverKey ?? [])
