@@ -14,6 +14,7 @@ import type { ResponseStorage } from '@/services/revalidate-response';
 import { writeFileAtomically } from '../atomic-write';
 import type { CacheUpdate } from './cache-update';
 import { createIncrementalStorage } from './incremental-storage';
+import { createPagedStorage } from './paged-storage';
 import { openQueryStorage } from './query-storage';
 import { openResponseStorage } from './response-storage';
 
@@ -50,7 +51,9 @@ function hasMutableData({ state, options }: Query): boolean {
 }
 
 export async function openPersistedCache(device: Device, scope: string): Promise<PersistedCache> {
-  const storage = createIncrementalStorage(await openQueryStorage(device, scope));
+  const storage = createIncrementalStorage(
+    createPagedStorage(await openQueryStorage(device, scope)),
+  );
   const writeMutex = new Mutex();
   const fileListeners = new Set<(path: string) => void>();
   let isClosed = false;

@@ -56,7 +56,10 @@ function findUnloadedIndex(results: UseQueryResult<CourseContent>[]): number {
 }
 
 /** `loadingIndex` is that of the first course that has neither loaded nor failed, or -1. */
-function useEnrolledCourseQueries(): { queries: SavedQueryOptions<CourseContent>[]; loadingIndex: number } {
+function useEnrolledCourseQueries(): {
+  queries: SavedQueryOptions<CourseContent>[];
+  loadingIndex: number;
+} {
   const session = useSession();
   const queries = (useDashboard().data?.enrollments ?? [])
     .filter((enrollment) => hasCourseAccess(enrollment.status))
