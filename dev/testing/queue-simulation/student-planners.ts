@@ -58,6 +58,12 @@ export const STUDENT_PLANNERS = {
     projectId: item.projectId,
     ...buildFieldEdit(item, { caption: text }),
   })),
+  replaceWorkItemFile: definePlanner(listWorkItems, async (item, { enqueueFile }) => ({
+    id: item.id,
+    projectId: item.projectId,
+    file: { fileKey: await enqueueFile() },
+    previousFile: { fileKey: item.fileKey },
+  })),
   reorderWorkItems: definePlanner(listProjects, ({ id, items }) => ({
     projectId: id,
     itemIds: listIds(items).reverse(),
