@@ -52,7 +52,8 @@ it('ends the comments above the keyboard', async () => {
 
   await renderFeedback();
 
-  expect(screen.UNSAFE_getByType(KeyboardSpacer).findByType('View')).toHaveStyle({ height: 300 });
+  // The reply bar already ends above the inset of 34.
+  expect(screen.UNSAFE_getByType(KeyboardSpacer).findByType('View')).toHaveStyle({ height: 266 });
 });
 
 it('leaves a drag on the image to the list on a short screen', async () => {
