@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { registerCleanup } from '@dev/testing/cleanup';
 import { mockOpenKeyboard } from '@dev/testing/keyboard';
 import { createReviewFixture, fireImageGesture } from '@dev/testing/review-fixtures';
 import { ReviewPanel } from './ReviewPanel';
@@ -14,4 +16,18 @@ it('ends the image above the keyboard and the comment field', async () => {
   });
 
   expect(screen.UNSAFE_getByType(ReviewPanel).parent).toHaveStyle({ height: 410 });
+});
+
+it('leaves only the pen tool on Android’s back gesture', async () => {
+  const { renderReview, submitWork } = createReviewFixture();
+  await renderReview(submitWork());
+  const penButton = await screen.findByRole('radio', { name: 'Draw a line' });
+  registerCleanup(jest.replaceProperty(Platform, 'OS', 'android').restore);
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  fireEvent.press(penButton);
+
+  const [, handleBackPress] = addListener.mock.lastCall;
+  await act(async () => handleBackPress());
+
+  expect(penButton).not.toBeChecked();
 });

@@ -9,6 +9,7 @@ import {
 import { ZoomableAnnotatedImage } from '@/components/annotations/ZoomableAnnotatedImage';
 import { getWorkLabel } from '@/components/projects/displayed-work';
 import { WorkNotice } from '@/components/projects/WorkNotice';
+import { useBackButton } from '@/components/ui/use-back-button';
 import type { Comment } from '@/services/generated/api';
 import type { CommentAnchor } from '../comments/comment-anchor';
 import { CanvasFrame, type CanvasProps } from './CanvasFrame';
@@ -30,7 +31,8 @@ export function ImageCanvas({ submission, state }: CanvasProps): ReactElement {
   const canAnnotate = !draft.editedComment && !draft.anchor?.parentId;
   const isDrawing = canAnnotate && state.tool === 'pen';
 
-  // On iOS, a stroke that starts at the left edge would otherwise go back.
+  // A stroke from the screen's edge is also the back gesture, which only iOS can disable.
+  useBackButton(isDrawing, () => state.setTool('marker'));
   useEffect(() => {
     if (!isDrawing) return undefined;
     navigation.setOptions({ gestureEnabled: false });
