@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { getToday } from '@/lib/dates';
 import {
   createTestCourse,
   createTestEnrollment,
@@ -47,7 +48,8 @@ it('lists the curriculum in order for a visitor', async () => {
 
 it.each([
   ['Open', { intakeDate: '2099-03-01' }],
-  ['Started', { intakeDate: '2020-03-01' }],
+  ['Started', { intakeDate: getToday() }],
+  ['Ended', { intakeDate: '2020-03-01' }],
   ['Full', { seatLimit: 1 }],
 ])('shows the course status %s', async (expectedStatus, values) => {
   const course = createTestCourse(api, values);
