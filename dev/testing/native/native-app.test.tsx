@@ -18,6 +18,9 @@ jest.mock('react-native-reanimated', () => {
   return { __esModule: true, ...reanimated, useHandler: jest.fn(reanimated.useHandler) };
 });
 
+/** One test renders every screen of a role, which is dozens. */
+const ALL_SCREENS_TIMEOUT_MS = 300_000;
+
 /** Calls the last registered keyboard worklets, which only a phone's UI thread sends events to. */
 function showKeyboard(height) {
   const event = { height, progress: 1, duration: 250, target: 1 };
@@ -73,19 +76,23 @@ describe('screens', () => {
   it.each(['visitor', 'student', 'staff'])('renders each %s screen', async (role) => {
     const institute = createTestInstitute();
     await launchApp(institute.api, institute.users[role]);
+    const routes = listRoutesByRole(institute)[role];
+    const results = [];
 
-    for (const route of listRoutesByRole(institute)[role]) {
-      const [name, params] = route;
+    for (const [name, params] of routes) {
       await act(async () => getNavigation().resetRoot({ routes: [{ name, params }] }));
       await waitForQueries();
-
-      expect({
+      results.push({
         name: getNavigation().getCurrentRoute().name,
         errorCount: screen.UNSAFE_queryAllByType(ErrorState).length,
         browserOnlyProps: listBrowserOnlyProps(),
-      }).toEqual({ name: getScreenName(route), errorCount: 0, browserOnlyProps: [] });
+      });
     }
-  });
+
+    expect(results).toEqual(
+      routes.map((route) => ({ name: getScreenName(route), errorCount: 0, browserOnlyProps: [] })),
+    );
+  }, ALL_SCREENS_TIMEOUT_MS);
 
   it('shows the refresh indicator of a cover below the status bar', async () => {
     const { courseId } = await launchStudentApp();

@@ -28,7 +28,7 @@ export function CropHandle({ corner, region, imageSize, onDrag }: CropHandleProp
     <DragDetector imageSize={imageSize} onDrag={onDrag}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t(`projects.crop.corners.${name}`)}
         aria-valuemin={0}
         aria-valuemax={100}
