@@ -73,26 +73,34 @@ describe('screens', () => {
     );
   });
 
-  it.each(['visitor', 'student', 'staff'])('renders each %s screen', async (role) => {
-    const institute = createTestInstitute();
-    await launchApp(institute.api, institute.users[role]);
-    const routes = listRoutesByRole(institute)[role];
-    const results = [];
+  it.each(['visitor', 'student', 'staff'])(
+    'renders each %s screen',
+    async (role) => {
+      const institute = createTestInstitute();
+      await launchApp(institute.api, institute.users[role]);
+      const routes = listRoutesByRole(institute)[role];
+      const results = [];
 
-    for (const [name, params] of routes) {
-      await act(async () => getNavigation().resetRoot({ routes: [{ name, params }] }));
-      await waitForQueries();
-      results.push({
-        name: getNavigation().getCurrentRoute().name,
-        errorCount: screen.UNSAFE_queryAllByType(ErrorState).length,
-        browserOnlyProps: listBrowserOnlyProps(),
-      });
-    }
+      for (const [name, params] of routes) {
+        await act(async () => getNavigation().resetRoot({ routes: [{ name, params }] }));
+        await waitForQueries();
+        results.push({
+          name: getNavigation().getCurrentRoute().name,
+          errorCount: screen.UNSAFE_queryAllByType(ErrorState).length,
+          browserOnlyProps: listBrowserOnlyProps(),
+        });
+      }
 
-    expect(results).toEqual(
-      routes.map((route) => ({ name: getScreenName(route), errorCount: 0, browserOnlyProps: [] })),
-    );
-  }, ALL_SCREENS_TIMEOUT_MS);
+      expect(results).toEqual(
+        routes.map((route) => ({
+          name: getScreenName(route),
+          errorCount: 0,
+          browserOnlyProps: [],
+        })),
+      );
+    },
+    ALL_SCREENS_TIMEOUT_MS,
+  );
 
   it('shows the refresh indicator of a cover below the status bar', async () => {
     const { courseId } = await launchStudentApp();

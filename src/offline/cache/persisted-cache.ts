@@ -1,4 +1,5 @@
 import {
+  hashKey,
   partialMatchKey,
   QueryCache,
   QueryClient,
@@ -56,6 +57,8 @@ export async function openPersistedCache(device: Device, scope: string): Promise
   );
   const writeMutex = new Mutex();
   const fileListeners = new Set<(path: string) => void>();
+  // The saved copy of a forbidden query stays readable while its removal waits for other writes.
+  const pendingRemovalHashes = new Set<string>();
   let isClosed = false;
 
   const queryCache = new QueryCache({
@@ -64,7 +67,8 @@ export async function openPersistedCache(device: Device, scope: string): Promise
       if (!isAccessErrorCode(getErrorCode(error))) return;
       const isNewError = query.state.data !== undefined || query.state.errorUpdateCount === 1;
       query.setState({ data: undefined });
-      void saveQuery(query as Query);
+      pendingRemovalHashes.add(query.queryHash);
+      void saveQuery(query as Query).then(() => pendingRemovalHashes.delete(query.queryHash));
       // Any list can hold the record that the user may no longer see.
       if (isNewError)
         void queryClient.invalidateQueries({ predicate: hasMutableData }, { cancelRefetch: false });
@@ -102,6 +106,7 @@ export async function openPersistedCache(device: Device, scope: string): Promise
 
   async function restoreQuery(queryKey: QueryKey): Promise<void> {
     if (queryClient.getQueryData(queryKey) !== undefined) return;
+    if (pendingRemovalHashes.has(hashKey(queryKey))) return;
     const savedData = await storage
       .readQuery(queryKey)
       .catch(createFailureLogger('restore a query'));
