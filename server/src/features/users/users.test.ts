@@ -34,6 +34,7 @@ it('returns only the public fields', async () => {
     'email',
     'fullName',
     'id',
+    'isNotificationMailEnabled',
     'phone',
     'photoKey',
     'programmeInterest',
