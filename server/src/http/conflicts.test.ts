@@ -56,10 +56,11 @@ it('makes a portfolio private whatever the client expects', async () => {
 });
 
 it.each([
-  ['staff', 'modules', 'materials'],
-  ['student', 'projects', 'items'],
-])('lets %s delete %s only with all their %s expected', async (role, parentType, childType) => {
+  ['staff', 'modules', ['materials']],
+  ['student', 'projects', ['items', 'portfolioRecord']],
+])('lets %s delete %s only with all their children expected', async (role, parentType, idKeys) => {
   const { ids, ...clients } = await createClients();
+  const childIds = idKeys.map((key) => ids[key]);
   const sendDeletion = (expectedChildIds) =>
     clients[role].delete(`/${parentType}/${ids[parentType]}`).send({ expectedChildIds });
 
@@ -67,9 +68,9 @@ it.each([
 
   expect(body).toMatchObject({
     code: 'edit_conflict',
-    currentRecord: { children: [{ id: ids[childType] }] },
+    currentRecord: { children: childIds.map((id) => ({ id })) },
   });
-  expect((await sendDeletion([ids[childType], ids.notes])).status).toBe(204);
+  expect((await sendDeletion([...childIds, ids.notes])).status).toBe(204);
 });
 
 it('keeps a course whose expected module has gained a material', async () => {

@@ -2,10 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 const VALUES_BY_FORMAT = { date: '2027-03-01', 'date-time': '2027-03-01T09:00:00Z' };
 const VALUES_BY_TYPE = { string: 'Pattern 101', integer: 12, number: 0.5, boolean: true };
-/** A material has one source, so a mutated `url` or `fileKey` needs these values beside it. */
+const VIDEO_SOURCE = { type: 'video', url: 'https://youtu.be/aaaaaaaaaaa', body: null };
+/** A material's valid fields depend on its `type`, so a mutated field needs these values too. */
 const DEPENDENT_VALUES = {
   url: { type: 'link', body: null },
   fileKey: { type: 'pdf', body: null },
+  chapters: VIDEO_SOURCE,
+  captionsKey: VIDEO_SOURCE,
+  posterKey: VIDEO_SOURCE,
 };
 
 function getValidValue(
@@ -28,6 +32,7 @@ function getValidValue(
     revokeStaffInvitation: { id: ids.staffInvitation },
     addTutor: { userId: ids.staff },
     getCoursePage: { id: ids.courses },
+    listLessons: { ids: ids.materials },
     deleteCourse: { id: ids.emptyCourse },
     openUpload: { fileKey: randomUUID() },
     createSubmission: location === 'path' && { id: ids.submissionMilestone },
@@ -57,6 +62,9 @@ function getValidValue(
     cursor: undefined,
     fileKey: undefined,
     url: undefined,
+    chapters: undefined,
+    captionsKey: undefined,
+    posterKey: undefined,
     type: 'text',
     phone: '+44 20 7946 0000',
     confirmation: 'DELETE',
@@ -64,6 +72,7 @@ function getValidValue(
     moduleId: ids.modules,
     milestoneId: ids.milestones,
     enrollmentId: ids.enrollments,
+    expectedChildIds: [ids.modules, ids.materials, ids.items, ids.portfolioRecord],
     items: [{ fileKey: ids.files }],
     strokes: [Array(2).fill({ x: 0.5, y: 0.5 })],
     dueDay: 4,
@@ -89,7 +98,8 @@ function getValidValue(
 /** A valid request for `records`, in which each of `mutations` then replaces one value. */
 export function buildRequest(operation, records, mutations = []) {
   const { accessToken } = operation.access === 'staff' ? records.staff : records.student;
-  const header = { Authorization: `Bearer ${accessToken}` };
+  const token = operation.id === 'streamFile' ? records.streamToken : accessToken;
+  const header = { Authorization: `Bearer ${token}` };
   const request = { header, path: {}, query: {}, body: {}, raw: {} };
   for (const field of operation.fields) {
     request[field.location][field.name] = getValidValue(field, operation, records);

@@ -3,8 +3,10 @@ import { addHours } from 'date-fns';
 import { passwordResetTokens } from '../../src/db/schema/auth.ts';
 import { portfolioItems, portfolios, portfolioSections } from '../../src/db/schema/portfolios.ts';
 import { notes } from '../../src/db/schema/study.ts';
+import { findUserByAccessToken } from '../../src/features/auth/access-token.service.ts';
 import { issueAuthorizationCode } from '../../src/features/auth/oauth.service.ts';
 import { hashPassword } from '../../src/features/auth/passwords.ts';
+import { createStreamToken } from '../../src/features/files/streams.service.ts';
 import { hashToken } from '../../src/tokens.ts';
 import {
   createTestCourse,
@@ -93,6 +95,8 @@ export async function createRecords(server) {
       .values({ portfolioId: portfolio.id, itemId: item.id, order: 0 }),
   ]);
   const { question, announcement } = await insertMessages(server, { course, student });
+  const reader = await findUserByAccessToken(server, student.accessToken);
+  const { streamToken } = await createStreamToken(server, reader, studentFile.key);
   const ids = {
     staff: staff.id,
     invitations: studentInvitation.id,
@@ -115,9 +119,10 @@ export async function createRecords(server) {
     staffFile: staffFile.key,
     emptyCourse: emptyCourse.id,
     pdfFile: pdfFile.key,
+    portfolioRecord: portfolio.id,
     portfolioSection: section.id,
     submissionMilestone: submission.milestoneId,
     submissionItem: submission.items[0].id,
   };
-  return { staff, student, credentials, invitationTokens, ids };
+  return { staff, student, credentials, invitationTokens, streamToken, ids };
 }

@@ -117,16 +117,13 @@ it.runIf(existsSync('/dev/full')).each([
   expect(await listMediaFiles(server)).toEqual([]);
 });
 
-it.runIf(existsSync('/dev/full'))(
-  'exports a portfolio while the disk is full',
-  async () => {
-    const { client } = await createTestPortfolio(server, { items: [{ content: jpeg }] });
-    simulateFullDisk('original');
+it.runIf(existsSync('/dev/full'))('exports a portfolio while the disk is full', async () => {
+  const { client } = await createTestPortfolio(server, { items: [{ content: jpeg }] });
+  simulateFullDisk('original');
 
-    const response = await client.get('/portfolio/export');
+  const response = await client.get('/portfolio/export');
 
-    expect(response.status).toBe(200);
-    expect(response.body.toString('latin1')).toMatch(/%%EOF\n$/);
-    expect(await listMediaFiles(server)).toEqual(['original', 'thumbnail']);
-  },
-);
+  expect(response.status).toBe(200);
+  expect(response.body.toString('latin1')).toMatch(/%%EOF\n$/);
+  expect(await listMediaFiles(server)).toEqual(['original', 'thumbnail']);
+});
