@@ -10,11 +10,11 @@ import { PdfReader } from '@/components/pdf/PdfReader';
 import { QuestionsSheet } from '@/components/questions/QuestionsSheet';
 import { useMaterialFile } from '@/queries/downloads/downloads';
 import { NextBar } from '../components/NextBar';
+import { OutdatedCopyNotice } from '../components/OutdatedCopyNotice';
 import { findNextMaterial, type MaterialViewProps } from '../material-view';
 import { NotesButton } from '../notes/NotesButton';
 import { PassageSheets } from '../passages/PassageSheets';
 import { usePassageActions } from '../passages/use-passage-actions';
-import { OutdatedCopyNotice } from './OutdatedCopyNotice';
 import { SelectionBar } from './SelectionBar';
 import { usePdfHighlights } from './use-pdf-highlights';
 

@@ -7,9 +7,11 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { MaterialQuestionList } from '@/components/questions/MaterialQuestionList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useMaterialFile } from '@/queries/downloads/downloads';
 import { Transcript } from '../captions/Transcript';
 import { ChapterList } from '../chapters/ChapterList';
 import type { ChapterPlayback } from '../chapters/use-chapter-playback';
+import { OutdatedCopyNotice } from '../components/OutdatedCopyNotice';
 import type { NoteTarget } from '../material-view';
 import { MaterialNoteList } from '../notes/MaterialNoteList';
 import { PlaybackModes, type Toggle } from './PlaybackModes';
@@ -48,6 +50,7 @@ export function VideoDetails({
 }: VideoDetailsProps): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
+  const file = useMaterialFile(courseId, material);
   const { captionsKey } = material;
   const sections = compact<VideoSection | false>([
     playback.chapters.length > 0 && 'chapters',
@@ -58,6 +61,7 @@ export function VideoDetails({
   const [selection, setSelection] = useState<VideoSection>();
   const section = sections.find((value) => value === selection) ?? sections[0] ?? 'questions';
 
+  const notice = file.isOutdated && <OutdatedCopyNotice file={file} />;
   const modes = <PlaybackModes playback={playback} mirror={mirror} />;
   const tabs = (
     <SegmentedControl
@@ -73,6 +77,7 @@ export function VideoDetails({
     return (
       <>
         <View className="gap-4 px-5 pb-2 pt-4">
+          {notice}
           {height >= MIN_HEIGHT_FOR_FIXED_MODES && modes}
           {tabs}
         </View>
@@ -86,6 +91,7 @@ export function VideoDetails({
   }
   return (
     <ScreenScrollView contentContainerStyle={{ paddingTop: 16 }}>
+      {notice}
       {!hasTimedContent(material) && (
         <>
           <VideoTitle courseId={courseId} material={material} />
