@@ -6,8 +6,9 @@ export default defineConfig({
     globalSetup: './test/support/global-setup.ts',
     // Node, not Vite, loads the media worker threads, and they inherit this TypeScript loader.
     execArgv: ['--import', 'tsx'],
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
-    expect: { poll: { timeout: 20_000 } },
+    // These only end a test that hangs. On a busy CPU, a correct one can take over a minute.
+    testTimeout: 300_000,
+    hookTimeout: 300_000,
+    expect: { poll: { timeout: 120_000 } },
   },
 });

@@ -149,8 +149,7 @@ describe('seatsTaken, status and progressPct', () => {
     await assertStepsMatchModel(steps);
   });
 
-  // The duration of up to 480 requests depends only on the CPU, so this test has no timeout.
-  it.each(SEEDS)('equal a model after every command of seed %i', { timeout: 0 }, async (seed) => {
+  it.each(SEEDS)('equal a model after every command of seed %i', async (seed) => {
     const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 80, size: 'max' });
     const property = fc.asyncProperty(stepsArbitrary, assertStepsMatchModel);
 

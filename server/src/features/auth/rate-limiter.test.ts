@@ -96,8 +96,7 @@ it('limits an address after 1,000 registrations', async () => {
   expect((await registerStudent('second@example.com')).status).toBe(429);
 });
 
-// The duration of 400 Argon2 hashes depends only on the CPU, so this test has no timeout.
-it('lets 200 students at one address register and log in', { timeout: 0 }, async () => {
+it('lets 200 students at one address register and log in', async () => {
   const statuses = await collectStatuses(200, async (index) => {
     const email = `student${index}@example.com`;
     await registerStudent(email);
