@@ -1,5 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { useAccountNameSync } from '@/features/auth/hooks/use-account-name-sync';
 import { useSessionRevocation } from '@/features/auth/hooks/use-session-revocation';
@@ -34,8 +34,12 @@ function StudentSync(): ReactElement | null {
   useCoursePrefetch();
   useReminderSync();
   useSearchPrefetch();
+  const isLoadingCourses = useIsLoadingCourses();
+  // Never reset: mounting `PersonalDataSync` refetches a failed dashboard, which would unmount it.
+  const [hasLoadedCourses, setHasLoadedCourses] = useState(false);
+  if (!isLoadingCourses && !hasLoadedCourses) setHasLoadedCourses(true);
   // On a slow connection, notes and projects would take most of an outline's bandwidth.
-  return useIsLoadingCourses() ? null : <PersonalDataSync />;
+  return hasLoadedCourses ? <PersonalDataSync /> : null;
 }
 
 /** Refreshes data on reconnection and on return to the foreground, whichever screen is open. */
