@@ -29,7 +29,9 @@ it('removes a course from the catalogue when its page answers 404', async () => 
   await screen.findByText('Millinery');
   api.database.courses.deleteRow(id);
 
-  await pressButtons(/Millinery/, 'Back');
+  await pressButtons(/Millinery/);
+  await screen.findByText('This course isn’t available');
+  await pressButtons('Back');
 
   await screen.findByText('Tailoring');
   await waitFor(() => expect(screen.queryByText('Millinery')).not.toBeOnTheScreen());

@@ -1,4 +1,4 @@
-import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { createFailureLogger } from '@/lib/logger';
 import { applyCacheUpdates } from '@/offline/cache/cache-update';
@@ -12,7 +12,7 @@ import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules'
 import { getRecoveryDelayMs } from '../core/background-fetching';
 import { usePendingCacheUpdates } from '../core/use-mutation-queue';
 import { useSavedQuery, type SavedQuery, type SavedQueryOptions } from '../core/use-saved-query';
-import { useDashboard } from '../dashboard/dashboard';
+import { getDashboardOptions, useDashboard } from '../dashboard/dashboard';
 import { fetchCourseContent } from './fetch-course-content';
 
 export const COURSE_CONTENT_KEY = createQueryKey<CourseContent>('course-content');
@@ -73,8 +73,9 @@ function useEnrolledCourseQueries(): {
 
 /** True until the dashboard and each course that the student can open has loaded or failed. */
 export function useIsLoadingCourses(): boolean {
-  const { data, error } = useDashboard();
-  return useEnrolledCourseQueries().loadingIndex !== -1 || (!data && !error);
+  // Unlike `error`, `isFetched` stays set while a failed query is refetched.
+  const { isFetched } = useQuery(getDashboardOptions(useSession()));
+  return useEnrolledCourseQueries().loadingIndex !== -1 || !isFetched;
 }
 
 /** The content of each course that the student can open, as far as it has loaded. */
