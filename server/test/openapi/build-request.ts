@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-const VALUES_BY_FORMAT = { date: '2027-03-01', 'date-time': '2027-03-01T09:00:00Z' };
+const VALUES_BY_FORMAT = { date: '2027-03-01', 'date-time': '2027-03-01T09:00:00.000Z' };
 const VALUES_BY_TYPE = { string: 'Pattern 101', integer: 12, number: 0.5, boolean: true };
 const VIDEO_SOURCE = { type: 'video', url: 'https://youtu.be/aaaaaaaaaaa', body: null };
 /** A material's valid fields depend on its `type`, so a mutated field needs these values too. */
@@ -15,7 +15,7 @@ const DEPENDENT_VALUES = {
 function getValidValue(
   { location, name, schema },
   operation,
-  { ids, credentials, invitationTokens },
+  { ids, credentials, invitationTokens, student },
 ) {
   const valuesByOperation = {
     registerStudent: { email: `${randomUUID()}@example.com` },
@@ -28,6 +28,8 @@ function getValidValue(
     registerInvitee: { token: invitationTokens.staff },
     getInvitationPage: { token: invitationTokens.staff },
     submitInvitationPage: { token: invitationTokens.staff },
+    getUnsubscribePage: { token: student.unsubscribeToken },
+    submitUnsubscribePage: { token: student.unsubscribeToken },
     inviteStaff: { email: 'marco@example.com' },
     revokeStaffInvitation: { id: ids.staffInvitation },
     addTutor: { userId: ids.staff },
