@@ -39,6 +39,7 @@ jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet
 jest.requireActual('@shopify/flash-list/jestSetup');
 jest.dontMock('@shopify/flash-list');
 
+NativeModules.PermissionsAndroid = { checkPermission: async () => false };
 NativeModules.RNCWebViewModule = {};
 NativeModules.KeyboardController = {
   getConstants: () => ({ keyboardBorderRadius: 0 }),
