@@ -37,7 +37,7 @@ export function createReviewFixture() {
       renderRoute('CourseEditor', { courseId: course.id, section: 'milestones' }),
     renderGrid: () =>
       renderRoute('Submissions', { courseId: course.id, milestoneId: milestone.id }),
-    renderReview: ({ id }) => renderRoute('Review', { submissionId: id }),
+    renderReview: ({ id }, params = {}) => renderRoute('Review', { submissionId: id, ...params }),
   };
 }
 

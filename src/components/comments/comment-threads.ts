@@ -20,6 +20,13 @@ export function groupThreads(comments: Comment[]): Thread[] {
   }));
 }
 
+/** `commentId` is the id of the thread's root or of a reply. */
+export function findThread(comments: Comment[], commentId?: string): Thread | undefined {
+  return groupThreads(comments).find(({ root, replies }) =>
+    [root, ...replies].some(({ id }) => id === commentId),
+  );
+}
+
 /** What a comment is about: "Front view", "Page 3 · Pattern" or "Overall comment". */
 export function formatCommentSubject(
   { itemId, pageNumber }: Pick<Comment, 'itemId' | 'pageNumber'>,

@@ -68,7 +68,7 @@ describe('an entry', () => {
       user: recipient,
       type: 'submission_reply',
       subjectId: id,
-      submission: { milestoneTitle: milestone.title },
+      submission: { milestoneTitle: milestone.title, replyId: 'reply-1' },
     });
     const app = await renderApp({ api, user: recipient, route });
 
@@ -76,7 +76,7 @@ describe('an entry', () => {
 
     expect(app.getCurrentRoute()).toMatchObject({
       name: expectedRoute,
-      params: { submissionId: id },
+      params: { submissionId: id, commentId: 'reply-1' },
     });
   });
 

@@ -84,12 +84,13 @@ function describeSubmission(
   const { submission, subjectId: submissionId } = notification;
   if (!submission) return describeDeletedSubject(Images, t('notifications.submission.deleted'));
   const { milestoneTitle: title, version, coverKey, grade, commentCount } = submission;
+  const commentId = submission.replyId ?? undefined;
   const summary: NotificationSummary = {
     icon: MessageCircle,
     tone: 'interior',
     title: t(`notifications.submission.${type}`, { title, name: getActorName(notification) }),
     openSubject: (navigation) =>
-      navigation.navigate(isStudent ? 'Feedback' : 'Review', { submissionId }),
+      navigation.navigate(isStudent ? 'Feedback' : 'Review', { submissionId, commentId }),
   };
   if (type === 'submission_reply') return summary;
 

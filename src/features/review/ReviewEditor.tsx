@@ -21,12 +21,13 @@ interface ReviewEditorProps {
   /** The element of `sequence` that identifies `submission`. */
   target: ReviewTarget;
   sequence: ReviewTarget[];
+  commentId?: string;
 }
 
-export function ReviewEditor({ versions, ...props }: ReviewEditorProps): ReactElement {
+export function ReviewEditor({ versions, commentId, ...props }: ReviewEditorProps): ReactElement {
   const { submission, target, sequence } = props;
   const navigation = useNavigation();
-  const state = useReviewState(submission);
+  const state = useReviewState(submission, commentId);
   const { item, itemIndex, selectedId } = state;
   const nextTarget = sequence[sequence.indexOf(target) + 1];
   useReviewPrefetch(item, submission.items[itemIndex + 1], nextTarget ?? target);

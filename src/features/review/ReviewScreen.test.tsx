@@ -81,3 +81,17 @@ it('links an older version to the latest', async () => {
 
   expect(await screen.findByText('I recut the back.')).toBeOnTheScreen();
 });
+
+it('opens at the reply that the route names, with the item of its thread', async () => {
+  const { api, staff, enrollStudent, submitWork } = fixture;
+  const student = enrollStudent('Asha Verma');
+  const submission = submitWork({ student, items: [{}, {}], returnedAt: new Date().toISOString() });
+  const addComment = (values) => createTestComment(api, { submission, ...values });
+  const root = addComment({ author: staff, itemId: submission.items[1].id });
+  const reply = addComment({ author: student, parentId: root.id, body: 'On both sides?' });
+
+  await fixture.renderReview(submission, { commentId: reply.id });
+
+  expect(await screen.findByText('On both sides?')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: /^Photo 2/ })).toBeChecked();
+});

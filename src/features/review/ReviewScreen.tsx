@@ -10,6 +10,8 @@ import { ReviewEditor } from './ReviewEditor';
 
 type ReviewScreenProps = StaticScreenProps<{
   submissionId: string;
+  /** A comment or a reply, whose thread is selected at first. */
+  commentId?: string;
   /** The submissions that "Next student" steps through, `submissionId` among them. */
   sequence?: ReviewTarget[];
 }>;
@@ -37,22 +39,28 @@ function ReviewFallback({ query }: { query: SavedQuery<unknown> }): ReactElement
   );
 }
 
-function TargetReview(props: { target: ReviewTarget; sequence: ReviewTarget[] }): ReactElement {
+interface TargetReviewProps {
+  target: ReviewTarget;
+  sequence: ReviewTarget[];
+  commentId?: string;
+}
+
+function TargetReview(props: TargetReviewProps): ReactElement {
   const versions = useTargetVersions(props.target);
   const submission = versions.data?.find(({ id }) => id === props.target.id);
   if (!submission) return <ReviewFallback query={versions} />;
   return <ReviewEditor submission={submission} versions={versions} {...props} />;
 }
 
-function SingleReview({ submissionId }: { submissionId: string }): ReactElement {
+function SingleReview({ submissionId, commentId }: ReviewScreenProps['route']['params']): ReactElement {
   const query = useReviewTarget(submissionId);
   if (!query.data) return <ReviewFallback query={query} />;
-  return <TargetReview target={query.data} sequence={[query.data]} />;
+  return <TargetReview target={query.data} sequence={[query.data]} commentId={commentId} />;
 }
 
 export function ReviewScreen({ route }: ReviewScreenProps): ReactElement {
-  const { submissionId, sequence = [] } = route.params;
+  const { submissionId, commentId, sequence = [] } = route.params;
   const target = sequence.find(({ id }) => id === submissionId);
-  if (!target) return <SingleReview key={submissionId} submissionId={submissionId} />;
-  return <TargetReview key={submissionId} target={target} sequence={sequence} />;
+  if (!target) return <SingleReview key={submissionId} {...route.params} />;
+  return <TargetReview key={submissionId} target={target} sequence={sequence} commentId={commentId} />;
 }

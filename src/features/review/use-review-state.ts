@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { findThread } from '@/components/comments/comment-threads';
 import type { Submission, SubmissionItem } from '@/services/generated/api';
 import { useCommentDraft, type CommentDraft } from './comments/use-comment-draft';
 
@@ -12,20 +13,23 @@ export interface ReviewState {
   showItem(index: number): void;
   selectedId: string | null;
   /** Selecting a comment also shows its item. */
-  toggleSelection(commentId: string): void;
+  toggleSelection(rootId: string): void;
   tool: Tool;
   setTool(tool: Tool): void;
   draft: CommentDraft;
 }
 
 /** What the image and the comment list of one submission share. */
-export function useReviewState(submission: Submission): ReviewState {
+export function useReviewState(submission: Submission, initialCommentId?: string): ReviewState {
   const { items, comments } = submission;
   const draft = useCommentDraft(submission);
   const [itemId, setItemId] = useState((draft.editedComment ?? draft.anchor)?.itemId);
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [commentId, setCommentId] = useState(initialCommentId);
   const [tool, setTool] = useState<Tool>('marker');
-  const item = items.find(({ id }) => id === (draft.editedComment?.itemId ?? itemId)) ?? items[0];
+  const selectedComment = findThread(comments, commentId)?.root;
+  const selectedId = selectedComment?.id ?? null;
+  const visibleItemId = draft.editedComment?.itemId ?? itemId ?? selectedComment?.itemId;
+  const item = items.find(({ id }) => id === visibleItemId) ?? items[0];
   if (!item) throw new Error(`submission ${submission.id} has no items`);
 
   return {
@@ -33,12 +37,12 @@ export function useReviewState(submission: Submission): ReviewState {
     itemIndex: items.indexOf(item),
     showItem(index) {
       setItemId(items[index]?.id ?? item.id);
-      setSelectedId(null);
+      setCommentId(undefined);
     },
     selectedId: draft.editedComment?.id ?? (draft.anchor ? draft.anchor.parentId : selectedId),
-    toggleSelection(commentId) {
-      setSelectedId(commentId === selectedId ? null : commentId);
-      setItemId(comments.find(({ id }) => id === commentId)?.itemId ?? item.id);
+    toggleSelection(rootId) {
+      setCommentId(rootId === selectedId ? undefined : rootId);
+      setItemId(comments.find(({ id }) => id === rootId)?.itemId ?? item.id);
     },
     tool,
     setTool,

@@ -1,4 +1,4 @@
-import { and, count, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { selectJsonObjects, type JsonElements } from '../../db/json.ts';
 import { announcements } from '../../db/schema/announcements.ts';
 import { comments } from '../../db/schema/comments.ts';
@@ -28,6 +28,19 @@ const feedbackCommentCount = subquery
     and(eq(comments.submissionId, submissions.id), eq(comments.authorRole, 'staff'), isReturned),
   );
 
+const latestReplyId = subquery
+  .select({ id: comments.id })
+  .from(comments)
+  .where(
+    and(
+      eq(notifications.type, 'submission_reply'),
+      eq(comments.submissionId, submissions.id),
+      eq(comments.authorId, notifications.actorId),
+    ),
+  )
+  .orderBy(desc(comments.creationOrder))
+  .limit(1);
+
 const submission = selectJsonObjects({
   milestoneId: submissions.milestoneId,
   milestoneTitle: milestones.title,
@@ -38,6 +51,7 @@ const submission = selectJsonObjects({
     typeof submissions.$inferSelect.grade
   >`case when ${isReturned} then ${submissions.grade} end`,
   commentCount: sql<number>`${feedbackCommentCount}`,
+  replyId: sql<string | null>`${latestReplyId}`,
 })
   .from(submissions)
   .innerJoin(milestones, eq(milestones.id, submissions.milestoneId))

@@ -148,7 +148,7 @@ describe('a submission', () => {
     const { student } = await createReturnedSubmission();
 
     expect(await listNotifications(student)).toMatchObject([
-      { type: 'feedback', submission: { grade: 'B', commentCount: 1 } },
+      { type: 'feedback', submission: { grade: 'B', commentCount: 1, replyId: null } },
     ]);
   });
 
@@ -166,11 +166,14 @@ describe('a submission', () => {
   ])('notifies of a reply from the %s to the %s', async (author, recipient) => {
     const fixture = await createReturnedSubmission();
 
-    await fixture[author].client.post(`${fixture.path}/comments`).send({ body: 'How much?' });
+    const { body: reply } = await fixture[author].client
+      .post(`${fixture.path}/comments`)
+      .send({ body: 'How much?' });
 
     expect((await listNotifications(fixture[recipient]))[0]).toMatchObject({
       type: 'submission_reply',
       actorName: fixture[author].fullName,
+      submission: { replyId: reply.id },
     });
   });
 

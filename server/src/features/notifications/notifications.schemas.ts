@@ -57,6 +57,9 @@ const submissionSubjectSchema = z.object({
   coverKey: idSchema,
   grade: z.enum(GRADES).nullable().meta({ description: 'Null until the submission is returned' }),
   commentCount: z.int().meta({ description: 'Comments by staff. 0 until it is returned' }),
+  replyId: idSchema
+    .nullable()
+    .meta({ description: "The actor's latest comment. Null unless `type` is submission_reply" }),
 });
 
 const announcementSubjectSchema = z.object({ body: z.string(), version: z.int() });

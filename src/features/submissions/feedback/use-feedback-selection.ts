@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { groupThreads, type Thread } from '@/components/comments/comment-threads';
+import { findThread, type Thread } from '@/components/comments/comment-threads';
 import type { Submission } from '@/services/generated/api';
 
 export interface FeedbackSource {
@@ -51,9 +51,7 @@ export function useFeedbackSelection({
   const isSelected = ({ id }: { id: string }): boolean => id === state.commentId;
   const threadVersion =
     visibleVersions.find(({ comments }) => comments.some(isSelected)) ?? version;
-  const thread = groupThreads(threadVersion.comments).find(({ root, replies }) =>
-    [root, ...replies].some(isSelected),
-  );
+  const thread = findThread(threadVersion.comments, state.commentId);
   const threadItemIndex = threadVersion.items.findIndex(({ id }) => id === thread?.root.itemId);
   const itemIndex = threadItemIndex === -1 ? state.itemIndex : threadItemIndex;
 
