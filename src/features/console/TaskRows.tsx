@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import type { Backlog, ConsoleOverview } from '@/services/generated/api';
 import type { Tone } from '@/theme/tones';
 import { describeDay } from './describe-day';
+import { useReviewBacklog } from './use-review-backlog';
 
 interface TaskRowProps {
   title: string;
@@ -49,6 +50,7 @@ interface TaskRowsProps {
 export function TaskRows({ overview, onOpenApplications }: TaskRowsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const reviewBacklog = useReviewBacklog(overview.unreturnedSubmissions);
   const describeBacklog = ({ oldestAt }: Backlog): string | undefined =>
     oldestAt ? t('today.oldest', { day: describeDay(oldestAt) }) : undefined;
 
@@ -56,8 +58,8 @@ export function TaskRows({ overview, onOpenApplications }: TaskRowsProps): React
     <ListGroup>
       <TaskRow
         title={t('today.submissions.title')}
-        subtitle={describeBacklog(overview.unreturnedSubmissions)}
-        count={overview.unreturnedSubmissions.count}
+        subtitle={describeBacklog(reviewBacklog)}
+        count={reviewBacklog.count}
         icon={Images}
         tone="primary"
         onPress={() => navigation.navigate('UnreturnedSubmissions')}

@@ -8,9 +8,10 @@ import type {
   TutoredCourse,
   UnreturnedSubmission,
 } from '@/services/generated/api';
+import type { Session } from '@/session/session';
 import { useSession } from '@/session/session-context';
 import { fetchAllPages } from '../core/fetch-all-pages';
-import { useSavedQuery, type SavedQuery } from '../core/use-saved-query';
+import { useSavedQuery, type SavedQuery, type SavedQueryOptions } from '../core/use-saved-query';
 
 export const CONSOLE_OVERVIEW_KEY = createQueryKey<ConsoleOverview>('console-overview');
 export const UNRETURNED_SUBMISSIONS_KEY =
@@ -26,13 +27,18 @@ export function useConsoleOverview(): SavedQuery<ConsoleOverview> {
 }
 
 /** Oldest first. All pages are loaded, because a review steps through the whole list. */
-export function useUnreturnedSubmissions(): SavedQuery<UnreturnedSubmission[]> {
-  const { api } = useSession();
-  return useSavedQuery({
+export function getUnreturnedSubmissionsOptions({
+  api,
+}: Session): SavedQueryOptions<UnreturnedSubmission[]> {
+  return {
     queryKey: UNRETURNED_SUBMISSIONS_KEY,
     queryFn: () =>
       fetchAllPages((query) => api.GET('/console/unreturned-submissions', { params: { query } })),
-  });
+  };
+}
+
+export function useUnreturnedSubmissions(isEnabled = true): SavedQuery<UnreturnedSubmission[]> {
+  return useSavedQuery({ ...getUnreturnedSubmissionsOptions(useSession()), enabled: isEnabled });
 }
 
 /** All pages are loaded, because a reminder goes to every overdue student of a course. */

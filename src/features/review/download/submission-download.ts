@@ -1,7 +1,9 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { getErrorCode } from '@/lib/app-error';
 import { saveFile } from '@/offline/files/saved-files';
+import { getUnreturnedSubmissionsOptions } from '@/queries/console/console';
 import { removeSavedFile } from '@/queries/files/files';
+import { getMilestoneRosterKey } from '@/queries/submissions/milestone-roster';
 import { saveMilestoneSubmissions } from '@/queries/submissions/submissions';
 import type { Submission } from '@/services/generated/api';
 import type { Session } from '@/session/session';
@@ -28,6 +30,16 @@ async function saveThumbnails(
   }
 }
 
+/** Offline, a downloaded submission can be opened only from a list that already has it. */
+async function saveSubmissionLists(session: Session, milestoneId: string): Promise<void> {
+  const { queryClient } = session.cache;
+  const queryKey = getMilestoneRosterKey(milestoneId);
+  await Promise.all([
+    queryClient.refetchQueries({ queryKey }, { throwOnError: true }),
+    queryClient.fetchQuery({ ...getUnreturnedSubmissionsOptions(session), staleTime: 0 }),
+  ]);
+}
+
 /** Saves each student's latest version whole, and the thumbnails of the others for comparison. */
 export async function downloadSubmissions(
   session: Session,
@@ -37,7 +49,10 @@ export async function downloadSubmissions(
   const { userPreferences } = session;
   const preference = getDownloadPreference(milestoneId);
   const savedIds = new Set(selectPreference(userPreferences.store.getState(), preference));
-  const submissions = await saveMilestoneSubmissions(session, milestoneId);
+  const [submissions] = await Promise.all([
+    saveMilestoneSubmissions(session, milestoneId),
+    saveSubmissionLists(session, milestoneId),
+  ]);
 
   for (const latest of uniqBy(submissions, ({ studentId }) => studentId)) {
     for (const version of submissions.filter(({ studentId }) => studentId === latest.studentId))
