@@ -91,6 +91,19 @@ describe('with a saved result', () => {
     expect(getData()).toBeUndefined();
   });
 
+  it('does not restore it while its deletion waits for another write', async () => {
+    let finishWrite;
+    const slowWrite = new Promise((resolve) => (finishWrite = resolve));
+    jest.spyOn(device.fileSystem, 'moveFile').mockReturnValueOnce(slowWrite);
+    void cache.writeFile('photo', 'content');
+    await failQuery('not_enrolled');
+
+    await failQuery('offline');
+
+    expect(getData()).toBeUndefined();
+    finishWrite();
+  });
+
   it('removes it by a prefix of its key', async () => {
     await cache.removeQueries(['modules']);
 
