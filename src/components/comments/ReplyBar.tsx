@@ -6,6 +6,7 @@ import { isBlank } from '@server/http/validation.rules';
 import { useFormSubmit } from '../forms/use-form-submit';
 import { BottomBar } from '../layout/BottomBar';
 import { KeyboardSpacer } from '../layout/KeyboardSpacer';
+import { Text } from '../ui/Text';
 import { createBodyRules } from './comment-body-rules';
 import { CommentInput } from './CommentInput';
 
@@ -14,12 +15,14 @@ interface ReplyBarProps {
   draftId: string;
   /** Defaults to "Write a reply". */
   label?: string;
+  /** Says what the reply is for. Shown above the field once text hides `label`. */
+  caption?: string;
   /** Resolves to false when `body` could not be queued, which keeps it in the field. */
   onSend(body: string): Promise<boolean>;
 }
 
 /** A screen's `BottomBar`, for writing a reply. */
-export function ReplyBar({ draftId, label, onSend }: ReplyBarProps): ReactElement {
+export function ReplyBar({ draftId, label, caption, onSend }: ReplyBarProps): ReactElement {
   const { t } = useTranslation();
   const { form } = useDraftForm(draftId, { body: '' });
   const { field, fieldState } = useController({
@@ -35,6 +38,11 @@ export function ReplyBar({ draftId, label, onSend }: ReplyBarProps): ReactElemen
     <>
       <KeyboardSpacer />
       <BottomBar>
+        {caption && field.value ? (
+          <Text variant="control" numberOfLines={1}>
+            {caption}
+          </Text>
+        ) : null}
         <CommentInput
           label={label ?? t('comments.reply')}
           value={field.value}

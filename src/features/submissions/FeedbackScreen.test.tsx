@@ -96,6 +96,15 @@ it('replies to the comment that the route names', async () => {
   );
 });
 
+it('names the new target of a typed reply whose comment is deselected', async () => {
+  await renderFeedback({ commentId: markerComment.id });
+  await fillField('Reply to comment 1', 'On both sides?');
+
+  await pressButtons('1 · Side view');
+
+  expect(screen.getByText('Reply to the overall feedback')).toBeOnTheScreen();
+});
+
 it('opens a PDF at the page of a comment', async () => {
   const { id } = addComment({ itemId: submission.items[2].id, pageNumber: 3 });
   const { getCurrentRoute } = await renderFeedback({ commentId: id });

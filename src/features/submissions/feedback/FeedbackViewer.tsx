@@ -32,6 +32,9 @@ export function FeedbackViewer({
   const isViewerFixed = useIsViewerFixed(selection.comparedVersion !== undefined);
   const { addComment } = useCommentActions(threadVersion);
   const replyThread = thread ?? findSummaryThread(groupThreads(threadVersion.comments));
+  const replyLabel = thread?.number
+    ? t('submissions.feedback.replyTo', { number: thread.number })
+    : undefined;
 
   useMarkSubjectRead(...(version.returnedAt ? [version.id] : []));
 
@@ -67,11 +70,8 @@ export function FeedbackViewer({
         <ReplyBar
           key={threadVersion.id}
           draftId={`submission/${threadVersion.id}/reply`}
-          label={
-            thread?.number
-              ? t('submissions.feedback.replyTo', { number: thread.number })
-              : undefined
-          }
+          label={replyLabel}
+          caption={replyLabel ?? t('submissions.feedback.replyToOverall')}
           onSend={(body) => addComment({ body, parentId: replyThread?.root.id ?? null })}
         />
       )}
