@@ -52,7 +52,10 @@ function TargetReview(props: TargetReviewProps): ReactElement {
   return <ReviewEditor submission={submission} versions={versions} {...props} />;
 }
 
-function SingleReview({ submissionId, commentId }: ReviewScreenProps['route']['params']): ReactElement {
+function SingleReview({
+  submissionId,
+  commentId,
+}: ReviewScreenProps['route']['params']): ReactElement {
   const query = useReviewTarget(submissionId);
   if (!query.data) return <ReviewFallback query={query} />;
   return <TargetReview target={query.data} sequence={[query.data]} commentId={commentId} />;
@@ -62,5 +65,7 @@ export function ReviewScreen({ route }: ReviewScreenProps): ReactElement {
   const { submissionId, commentId, sequence = [] } = route.params;
   const target = sequence.find(({ id }) => id === submissionId);
   if (!target) return <SingleReview key={submissionId} {...route.params} />;
-  return <TargetReview key={submissionId} target={target} sequence={sequence} commentId={commentId} />;
+  return (
+    <TargetReview key={submissionId} target={target} sequence={sequence} commentId={commentId} />
+  );
 }
