@@ -59,8 +59,8 @@ test.describe('a PDF that was read offline to a note on page 94', () => {
   });
 });
 
-test.describe('a text that is scrolled to step 30', () => {
-  const getStep = (page, number) => page.getByText(`Step ${number}. `).first();
+test.describe('a text that is scrolled to paragraph 30', () => {
+  const getParagraph = (page, number) => page.getByText(`Step ${number}. `).first();
 
   test.beforeEach(async ({ page, phone, staff, registerStudent }) => {
     const body = Array.from(
@@ -73,36 +73,36 @@ test.describe('a text that is scrolled to step 30', () => {
       { type: 'text', title: 'Draping', body },
     ]);
     await openRow(page, 'Draping');
-    await getStep(page, 1).hover();
+    await getParagraph(page, 1).hover();
     await expect(async () => {
       await page.mouse.wheel(0, 500);
-      await expect(getStep(page, 30)).toBeAttached({ timeout: 200 });
+      await expect(getParagraph(page, 30)).toBeAttached({ timeout: 200 });
     }).toPass({ intervals: [0] });
-    await getStep(page, 30).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    await getParagraph(page, 30).evaluate((element) => element.scrollIntoView({ block: 'center' }));
     // Scroll events are throttled, so the app receives the position later.
     await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', /^3\d$/);
   });
 
-  test('reopens at that step', async ({ page }) => {
+  test('reopens at that paragraph', async ({ page }) => {
     await pressButton(page, 'Back');
 
     await pressButton(page, /Reading · 3\d% read/);
 
-    await expect(getStep(page, 30)).toBeInViewport();
+    await expect(getParagraph(page, 30)).toBeInViewport();
   });
 
-  test('returns to that step from its note', async ({ page }) => {
+  test('returns to that paragraph from its note', async ({ page }) => {
     await pressButton(page, 'Add note');
     await page.getByLabel('Your note').fill('Smooth downwards.');
     await pressButton(page, 'Save note');
     await expect(page.getByRole('dialog')).toHaveCount(0);
-    await getStep(page, 30).hover();
+    await getParagraph(page, 30).hover();
     await page.mouse.wheel(0, 2000);
-    await expect(getStep(page, 30)).not.toBeInViewport();
+    await expect(getParagraph(page, 30)).not.toBeInViewport();
 
     await pressButton(page, 'My notes (1)');
     await pressButton(page, /Smooth downwards/);
 
-    await expect(getStep(page, 30)).toBeInViewport();
+    await expect(getParagraph(page, 30)).toBeInViewport();
   });
 });

@@ -1,9 +1,15 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+export const findButton = (name) => screen.findByRole('button', { name });
+
+export async function pressControl(role, name) {
+  await userEvent.press(await screen.findByRole(role, { name }));
 }
+
+export const pressButton = (name) => pressControl('button', name);
+export const pressCheckbox = (name) => pressControl('checkbox', name);
+export const selectOption = (name) => pressControl('radio', name);
 
 /** Presses the last button named `name`, because an open sheet is rendered last. */
 export async function pressLastButton(name) {

@@ -1,10 +1,8 @@
-import { createRequire } from 'node:module';
-import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
-import { SERVER_DIRECTORY } from '@dev/paths';
+import { requireServerPackage } from '@dev/server-packages';
 import { createEnrolledModule } from './course-factories';
 
-const PDFDocument = createRequire(path.join(SERVER_DIRECTORY, 'package.json'))('pdfkit');
+const PDFDocument = requireServerPackage('pdfkit');
 const PDF_TITLE = 'Bias cutting handbook';
 
 /**

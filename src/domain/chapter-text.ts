@@ -16,7 +16,7 @@ const LIST_MARKER = '(?:[-–—*•] ?|\\d{1,3}[.)] )?';
 const LEADING_TIME_PATTERN = new RegExp(`^${LIST_MARKER}${TIME_LABEL}${SEPARATOR}*(.*)$`);
 const TRAILING_TIME_PATTERN = new RegExp(`^${LIST_MARKER}(.*?)${SEPARATOR}{1,5}${TIME_LABEL}$`);
 
-export interface ChapterTextError {
+interface ChapterTextError {
   code:
     'missingTime' | 'missingTitle' | 'titleTooLong' | 'duplicateTime' | 'timeTooLate' | 'tooMany';
   lineNumber: number;

@@ -16,7 +16,7 @@ const SPLIT_WORD_PATTERNS = [
 const ZERO_WIDTH_SPACE = '\u200b';
 const CHARACTER_WITH_MARKS = /.\p{M}*/gsu;
 
-export interface TextRange {
+interface TextRange {
   start: number;
   end: number;
 }

@@ -6,7 +6,7 @@ import type { paths } from './generated/api';
 import { readBodyChunks, readBodyText, sendHttpRequest, type HttpRequest } from './http';
 import { revalidateResponse, type ResponseStorage } from './revalidate-response';
 
-export type AuthHeaders = Record<string, string>;
+type AuthHeaders = Record<string, string>;
 
 /** Resolves to a usable access token. Passing `rejectedToken` forces its replacement. */
 export type AccessTokenProvider = (rejectedToken?: string) => Promise<string>;

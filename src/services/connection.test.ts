@@ -1,15 +1,15 @@
 import { openStudentSession } from '@dev/testing/open-test-session';
 import { createApiClient, readData } from './api-client';
 
-describe('a JSON body that arrives in pieces', () => {
-  async function requestPieces(pieces, intervalMs) {
+describe('a JSON body that arrives in chunks', () => {
+  async function requestChunks(chunks, intervalMs) {
     const { api, session } = await openStudentSession();
     jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
     const body = new ReadableStream({
       async pull(controller) {
-        if (pieces.length === 0) return controller.close();
+        if (chunks.length === 0) return controller.close();
         await new Promise((resolve) => setTimeout(resolve, intervalMs));
-        controller.enqueue(pieces.shift());
+        controller.enqueue(chunks.shift());
       },
     });
     api.interceptRequests('*', () => new Response(body));
@@ -20,11 +20,11 @@ describe('a JSON body that arrives in pieces', () => {
   const splitIntoBytes = (text) => [...Buffer.from(text)].map((byte) => Uint8Array.of(byte));
 
   it('is read to its end while bytes keep arriving', async () => {
-    expect(await requestPieces(splitIntoBytes('["Trần"]'), 14_000)).toEqual(['Trần']);
+    expect(await requestChunks(splitIntoBytes('["Trần"]'), 14_000)).toEqual(['Trần']);
   });
 
   it('times out after 15 seconds of silence', async () => {
-    expect(await requestPieces(splitIntoBytes('["Trần"]'), 16_000)).toBe('timeout');
+    expect(await requestChunks(splitIntoBytes('["Trần"]'), 16_000)).toBe('timeout');
   });
 });
 

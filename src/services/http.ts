@@ -52,7 +52,7 @@ export async function sendHttpRequest<Result>(
   }
 }
 
-/** Passes the body to `onChunk` piece by piece. Expo's `fetch` streams it, as a browser's does. */
+/** Passes each chunk of the body to `onChunk`. Expo's `fetch` streams it, as a browser's does. */
 export async function readBodyChunks(
   response: Response,
   onChunk: (bytes: Uint8Array) => Promise<void>,

@@ -42,7 +42,7 @@ export type SubmissionRow = Omit<
 >;
 export type EnrollmentRow = Omit<Enrollment, 'progressPct'>;
 export type NoteRow = Note & { ownerId: string };
-export type NotificationRow = Notification & { userId: string };
+type NotificationRow = Notification & { userId: string };
 export type PositionRow = MaterialPosition & { id: string; userId: string; courseId: string };
 export type ProjectRow = Omit<Project, 'items'>;
 export type QuestionRow = Omit<Question, 'courseTitle' | 'materialType' | 'comments'>;

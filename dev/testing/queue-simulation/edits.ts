@@ -17,7 +17,7 @@ function changeRecords(records, { type, id, projectId, fileKey, version }) {
   return isNew ? [...records, { id, projectId, fileKey, version }] : records;
 }
 
-export function applyEdit(state, edit) {
+function applyEdit(state, edit) {
   const records = changeRecords(state.records, edit);
   const portfolioIds = (edit.itemIds ?? state.portfolioIds).filter((id) =>
     records.some((record) => record.id === id),

@@ -1,15 +1,6 @@
 import { sql, type Column, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
-import { idSchema } from './common.schemas.ts';
-import {
-  buildPage,
-  cursorTimestampSchema,
-  parseCursor,
-  type Page,
-  type PageQuery,
-} from './pagination.ts';
+import { buildPage, parseCursor, timestampSortKeySchema, type Page, type PageQuery } from './pagination.ts';
 
-const sortKeySchema = z.tuple([cursorTimestampSchema, idSchema]);
 
 /**
  * Pages rows that `selectRows` orders by `createdAt` and `id`. The oldest come first, so that a new
@@ -20,7 +11,7 @@ export async function selectPageInCreationOrder<Row extends { createdAt: Date; i
   { cursor, limit }: PageQuery,
   selectRows: (isAfterCursor: SQL | undefined, rowLimit: number) => Promise<Row[]>,
 ): Promise<Page<Row>> {
-  const afterKey = parseCursor(cursor, sortKeySchema);
+  const afterKey = parseCursor(cursor, timestampSortKeySchema);
   const isAfterCursor = afterKey && sql`(${table.createdAt}, ${table.id}) > ${afterKey}`;
   const rows = await selectRows(isAfterCursor, limit + 1);
   return buildPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);

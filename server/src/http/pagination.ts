@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ApiError } from './api-error.ts';
+import { idSchema } from './common.schemas.ts';
 
 /** The id in a first page's sort key, so that it uses the same prepared statement as the rest. */
 export const NIL_ID = '00000000-0000-0000-0000-000000000000';
@@ -24,6 +25,8 @@ export type PageQuery = z.infer<typeof pageQuerySchema>;
 export const cursorTimestampSchema = z.iso
   .datetime({ precision: 3 })
   .refine((timestamp) => timestamp >= '0001');
+
+export const timestampSortKeySchema = z.tuple([cursorTimestampSchema, idSchema]);
 
 export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Page<Item>> {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });

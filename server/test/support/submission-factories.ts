@@ -26,7 +26,7 @@ export async function createTestSubmission(server, { milestone, enrollment, cont
   return { ...submission, items };
 }
 
-export async function createTestComment(server, { submission, author, ...values }) {
+async function createTestComment(server, { submission, author, ...values }) {
   const defaults = { authorId: author.id, authorRole: author.role, body: 'Let this seam out.' };
   const [comment] = await server.database
     .insert(comments)

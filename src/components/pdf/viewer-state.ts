@@ -26,7 +26,7 @@ export interface ViewerState {
   jumpPageNumber: number;
 }
 
-export type ViewerAction = PdfEvent | { type: 'reset' } | { type: 'returned' };
+type ViewerAction = PdfEvent | { type: 'reset' } | { type: 'returned' };
 
 /** Further than this from the end of a jump, the reader has read on and needs no way back. */
 const MAX_RETURN_PAGE_DISTANCE = 3;

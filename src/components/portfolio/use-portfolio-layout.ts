@@ -7,7 +7,7 @@ import {
 } from '@server/features/portfolio/layout/layout.rules';
 
 /** What the student's and the staff's copy of a portfolio have in common. It names no project. */
-export type DisplayedPortfolio = Omit<SharedPortfolio, 'owner'> & {
+type DisplayedPortfolio = Omit<SharedPortfolio, 'owner'> & {
   owner: Omit<PortfolioOwner, 'photoKey'>;
 };
 

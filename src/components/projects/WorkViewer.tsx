@@ -39,7 +39,7 @@ function PlainCaption({ caption }: Pick<DisplayedWork, 'caption'>): ReactElement
   );
 }
 
-/** A whole screen that shows one piece of work at a time. */
+/** A whole screen that shows one work item at a time. */
 export function WorkViewer<Item extends DisplayedWork>({
   items,
   initialItemId,

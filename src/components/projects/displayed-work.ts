@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import type { WorkItem } from '@/services/generated/api';
 import { getFileKind } from '@server/features/files/files.rules';
 
-/** What showing a piece of work needs. An item of a shared portfolio names no project. */
+/** What showing a work item needs. An item of a shared portfolio names no project. */
 export type DisplayedWork = Pick<
   WorkItem,
   'id' | 'fileKey' | 'mime' | 'caption' | 'width' | 'height' | 'thumbhash'

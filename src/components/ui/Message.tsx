@@ -13,7 +13,7 @@ export interface MessageProps {
   tone?: Tone;
   illustration?: ReactNode;
   className?: string;
-  /** The next step, such as a button. */
+  /** The next action, such as a button. */
   children?: ReactNode;
 }
 

@@ -11,7 +11,7 @@ interface DecisionNoticeProps {
   onEditSeats(): void;
 }
 
-/** Shows why a decision failed, with the step that resolves it. */
+/** Shows why a decision failed, with the action that resolves it. */
 export function DecisionNotice({
   request,
   seatsLeft,

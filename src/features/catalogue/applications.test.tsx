@@ -2,11 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createTestCourse, createTestEnrollment, createTestStudent } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
 import { renderApp } from '@dev/testing/render-app';
-import { doubleTapButton, pressButton, pullToRefresh } from '@dev/testing/user-actions';
+import { doubleTapButton, findButton, pressButton, pullToRefresh } from '@dev/testing/user-actions';
 
 let api, student, course;
 
-const findButton = (name) => screen.findByRole('button', { name });
 const getStoredStatus = () => api.database.enrollments.findRow({ studentId: student.id })?.status;
 const renderCourse = (user) =>
   renderApp({ api, user, route: { name: 'CourseDetail', params: { courseId: course.id } } });

@@ -9,9 +9,8 @@ import { createTestApi } from '@dev/testing/fakes';
 import { createTestNotification } from '@dev/testing/notification-factories';
 import { renderApp } from '@dev/testing/render-app';
 import { createStudentInStartedCourse } from '@dev/testing/started-course';
-import { pressButton } from '@dev/testing/user-actions';
+import { findButton, pressButton } from '@dev/testing/user-actions';
 
-const findButton = (name) => screen.findByRole('button', { name });
 
 function createDecision({ api, user, course, enrollment }, type) {
   createTestNotification(api, { user, course, type, subjectId: enrollment.id });

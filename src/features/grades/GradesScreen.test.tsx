@@ -3,11 +3,10 @@ import { createTestCourse, createTestEnrollment, createTestGrade } from '@dev/te
 import { createTestNotification } from '@dev/testing/notification-factories';
 import { renderApp } from '@dev/testing/render-app';
 import { createStudentInStartedCourse } from '@dev/testing/started-course';
-import { pressButton } from '@dev/testing/user-actions';
+import { findButton, pressButton } from '@dev/testing/user-actions';
 
 let api, user, course, enrollment;
 
-const findButton = (name) => screen.findByRole('button', { name });
 
 beforeEach(() => {
   ({ api, user, course, enrollment } = createStudentInStartedCourse());

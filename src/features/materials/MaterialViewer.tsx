@@ -43,7 +43,7 @@ interface MaterialViewerProps extends Pick<
   requestedPosition: number | undefined;
 }
 
-/** Connects the view of a material's type to the student's position, notes and next step. */
+/** Connects the view of a material's type to the student's position, notes and next action. */
 export function MaterialViewer({
   module,
   material,

@@ -2,9 +2,8 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { updatePortfolio } from '@dev/fakes/api/resources/portfolio';
 import { addWork, getStoredProject } from '@dev/testing/project-screens';
 import { renderPortfolio } from '@dev/testing/render-portfolio';
-import { fillFields, pressButtons, pullToRefresh } from '@dev/testing/user-actions';
+import { fillFields, pressButtons, pressCheckbox, pullToRefresh } from '@dev/testing/user-actions';
 
-const toggleItem = async (name) => userEvent.press(await screen.findByRole('checkbox', { name }));
 const listTileLabels = () =>
   screen
     .getAllByRole('button', { name: /^(Dress|Jacket|Skirt)$/ })
@@ -25,8 +24,8 @@ describe('selection', () => {
     const { project, expectServerPortfolio } = await renderPortfolio({ selectedCaptions: [] });
 
     await pressButtons('Pick work');
-    await toggleItem(/^Skirt/);
-    await toggleItem(/^Dress/);
+    await pressCheckbox(/^Skirt/);
+    await pressCheckbox(/^Dress/);
     await pressButtons('Done');
 
     await expectTiles(['Skirt', 'Dress']);
@@ -50,7 +49,7 @@ describe('selection', () => {
     await renderPortfolio({ captions, selectedCaptions: captions.slice(1) });
     await pressButtons('Pick work');
 
-    await toggleItem(/^Look 1 /);
+    await pressCheckbox(/^Look 1 /);
 
     expect(await screen.findByText(/holds at most 40 pieces/)).toBeOnTheScreen();
     expect(screen.getByText('40 of 40 selected')).toBeOnTheScreen();
@@ -201,7 +200,7 @@ describe('while a selected item is uploading', () => {
     await app.openScreen('Project', { projectId: app.project.id });
     await addWork(app.device, [{}]);
     await pressButtons('Back', 'Pick work');
-    await toggleItem(/^Photo 4/);
+    await pressCheckbox(/^Photo 4/);
     await pressButtons('Done');
     return { ...app, finishUpload };
   }

@@ -4,7 +4,7 @@ import { createTestApi } from '@dev/testing/fakes';
 import { createTestProject } from '@dev/testing/project-factories';
 import { getStoredProject } from '@dev/testing/project-screens';
 import { renderApp } from '@dev/testing/render-app';
-import { pressButtons, pullToRefresh } from '@dev/testing/user-actions';
+import { pressButtons, pullToRefresh, selectOption } from '@dev/testing/user-actions';
 
 let api, owner;
 
@@ -15,7 +15,6 @@ beforeEach(() => {
 
 const renderProjects = () =>
   renderApp({ api, user: owner, route: { name: 'Tabs', params: { screen: 'Projects' } } });
-const selectOption = async (name) => userEvent.press(await screen.findByRole('radio', { name }));
 
 it('shows an empty state to a student without projects', async () => {
   await renderProjects();

@@ -2,12 +2,10 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createTestMilestone } from '@dev/testing/factories';
 import { renderApp } from '@dev/testing/render-app';
 import { createStudentInStartedCourse } from '@dev/testing/started-course';
-import { pressButton } from '@dev/testing/user-actions';
+import { pressButton, pressCheckbox } from '@dev/testing/user-actions';
 
 const route = { name: 'Schedule' };
 
-const pressCheckbox = async (name) =>
-  userEvent.press(await screen.findByRole('checkbox', { name }));
 const listRowTitles = () =>
   screen
     .getAllByText(/^(Overdue|Next 7 days|Later|Next due|Done · \d|Review \d)$/)

@@ -1,14 +1,13 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createTestMilestone } from '@dev/testing/factories';
 import { createTestDevice } from '@dev/testing/fakes';
 import { renderApp } from '@dev/testing/render-app';
 import { createStudentInStartedCourse } from '@dev/testing/started-course';
-import { pressButton } from '@dev/testing/user-actions';
+import { pressButton, pressControl } from '@dev/testing/user-actions';
 
 let api, user, course, device, milestone;
 
-const pressControl = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 const renderSchedule = () => renderApp({ api, device, user, route: { name: 'Schedule' } });
 const waitForNotifications = (expectedNotifications) =>
   waitFor(() =>

@@ -1,9 +1,9 @@
 import { t } from 'i18next';
 import { createCacheInvalidation } from '@/offline/cache/cache-update';
 import type { ConfirmedState } from '@/offline/conflicts/deletion-conflicts';
-import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
 import type { MutationDefinition, MutationTargets } from '@/offline/mutations/mutation';
 import type { Comment } from '@/services/generated/api';
+import { deleteCommentRequest, updateCommentRequest, type CommentBodyEdit } from '../comments/comment-requests';
 import { CONSOLE_OVERVIEW_KEY } from '../console/console';
 import { mergeChanges } from '../core/merge-changes';
 import { appendRecord, patchRecord, removeRecord } from '../core/record-lists';
@@ -38,22 +38,16 @@ export const createReply: MutationDefinition<QuestionReference & { comment: Comm
 };
 
 export const updateReply: MutationDefinition<
-  ReplyEdit & { editedAt: string } & FieldEdit<Pick<Comment, 'body'>>
+  ReplyEdit & CommentBodyEdit
 > = {
+  ...updateCommentRequest,
   type: 'updateQuestionReply',
-  operation: 'update',
   getTargets,
-  sendRequest: (api, { id, editedAt, ...edit }) =>
-    api.PATCH('/comments/{id}', {
-      params: { path: { id } },
-      body: { ...buildPatchBody(edit), editedAt },
-    }),
   getCacheUpdates: ({ id, questionId, changes, editedAt }) => [
     createQuestionUpdate(questionId, ({ comments }) => ({
       comments: patchRecord(comments, id, { ...changes, editedAt }),
     })),
   ],
-  describeRecord: () => ({ type: 'comment' }),
   describeEdit: ({ materialTitle: title, changes }) => ({
     title: t('questions.edits.updateReply', { title }),
     text: changes.body,
@@ -62,15 +56,12 @@ export const updateReply: MutationDefinition<
 };
 
 export const deleteReply: MutationDefinition<ReplyEdit & ConfirmedState> = {
+  ...deleteCommentRequest,
   type: 'deleteQuestionReply',
-  operation: 'delete',
   getTargets,
-  sendRequest: (api, { id, expectedValues }) =>
-    api.DELETE('/comments/{id}', { params: { path: { id } }, body: { expectedValues } }),
   getCacheUpdates: ({ id, questionId }) => [
     createQuestionUpdate(questionId, ({ comments }) => ({ comments: removeRecord(comments, id) })),
   ],
-  describeRecord: () => ({ type: 'comment' }),
   describeEdit: ({ materialTitle: title }) => ({
     title: t('questions.edits.deleteReply', { title }),
   }),

@@ -1,9 +1,9 @@
 import { t } from 'i18next';
 import type { CacheUpdate } from '@/offline/cache/cache-update';
 import type { ConfirmedState } from '@/offline/conflicts/deletion-conflicts';
-import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
 import type { MutationDefinition, MutationTargets } from '@/offline/mutations/mutation';
 import type { Comment } from '@/services/generated/api';
+import { deleteCommentRequest, updateCommentRequest, type CommentBodyEdit } from '../comments/comment-requests';
 import { mergeChanges } from '../core/merge-changes';
 import { appendRecord, patchRecord, removeRecord } from '../core/record-lists';
 import type { SubmissionReference } from './submission-reference';
@@ -60,21 +60,15 @@ export const createComment: MutationDefinition<{
 };
 
 export const updateComment: MutationDefinition<
-  CommentEdit & { editedAt: string } & FieldEdit<Pick<Comment, 'body'>>
+  CommentEdit & CommentBodyEdit
 > = {
+  ...updateCommentRequest,
   type: 'updateComment',
-  operation: 'update',
   getTargets,
-  sendRequest: (api, { id, editedAt, ...edit }) =>
-    api.PATCH('/comments/{id}', {
-      params: { path: { id } },
-      body: { ...buildPatchBody(edit), editedAt },
-    }),
   getCacheUpdates: ({ id, submission, changes, editedAt }) =>
     createCommentUpdates(submission, (comments) =>
       patchRecord(comments, id, { ...changes, editedAt }),
     ),
-  describeRecord: () => ({ type: 'comment' }),
   describeEdit: ({ submission, changes }) => ({
     title: formatEditTitle('update', submission),
     text: changes.body,
@@ -83,18 +77,15 @@ export const updateComment: MutationDefinition<
 };
 
 export const deleteComment: MutationDefinition<CommentEdit & ConfirmedState> = {
+  ...deleteCommentRequest,
   type: 'deleteComment',
-  operation: 'delete',
   getTargets,
-  sendRequest: (api, { id, expectedValues }) =>
-    api.DELETE('/comments/{id}', { params: { path: { id } }, body: { expectedValues } }),
   getCacheUpdates: ({ id, submission }) =>
     createCommentUpdates(submission, (comments) =>
       removeRecord(comments, id).map((comment) =>
         comment.parentId === id ? { ...comment, parentId: null } : comment,
       ),
     ),
-  describeRecord: () => ({ type: 'comment' }),
   describeEdit: ({ submission }) => ({ title: formatEditTitle('delete', submission) }),
 };
 

@@ -11,7 +11,7 @@ export function listTutors({ tutors, users }: FakeDatabase, courseId: string): T
   });
 }
 
-export function insertInvitation(
+function insertInvitation(
   { invitations }: FakeDatabase,
   values: Pick<Invitation, 'courseId' | 'email' | 'fullName'>,
 ): Invitation {

@@ -6,13 +6,7 @@ import { submissions } from '../../db/schema/submissions.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { idSchema } from '../../http/common.schemas.ts';
-import {
-  buildPage,
-  cursorTimestampSchema,
-  parseCursor,
-  type Page,
-  type PageQuery,
-} from '../../http/pagination.ts';
+import { buildPage, parseCursor, timestampSortKeySchema, type Page, type PageQuery } from '../../http/pagination.ts';
 import { buildOverdueList } from '../roster/roster.columns.ts';
 import { submissionSummaryColumns } from '../submissions/submissions.columns.ts';
 import { sortName, sortNameSchema } from '../users/sort-name.ts';
@@ -23,7 +17,6 @@ import type {
   UnreturnedSubmission,
 } from './console.schemas.ts';
 
-const submissionSortKeySchema = z.tuple([cursorTimestampSchema, idSchema]);
 const studentSortKeySchema = z.tuple([idSchema, sortNameSchema, idSchema]);
 
 export async function listUnreturnedSubmissions(
@@ -31,7 +24,7 @@ export async function listUnreturnedSubmissions(
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<UnreturnedSubmission>> {
-  const afterKey = parseCursor(cursor, submissionSortKeySchema);
+  const afterKey = parseCursor(cursor, timestampSortKeySchema);
   const sortColumns = sql`${submissions.receivedAt}, ${submissions.id}`;
   const rows = await database
     .select({

@@ -54,5 +54,5 @@ export const dashboardSchema = z
   .meta({ id: 'Dashboard' });
 
 export type Dashboard = z.infer<typeof dashboardSchema>;
-export type DashboardEnrollment = z.infer<typeof dashboardEnrollmentSchema>;
+type DashboardEnrollment = z.infer<typeof dashboardEnrollmentSchema>;
 export type LastMaterialPosition = z.infer<typeof lastMaterialPositionSchema>;

@@ -10,7 +10,7 @@ export const REJECTION_MESSAGE_LIMITS = { max: 1000 };
 export const MAX_BULK_APPROVAL_SIZE = 500;
 
 export type EnrollmentStatus = (typeof ENROLLMENT_STATUSES)[number];
-export type EnrollmentAction = (typeof ENROLLMENT_ACTIONS)[number];
+type EnrollmentAction = (typeof ENROLLMENT_ACTIONS)[number];
 export type Decision = Exclude<EnrollmentAction, 'withdraw'>;
 type ApplicationRefusal = 'already_applied' | 'already_completed' | 'course_not_published';
 type ActionRefusal = 'forbidden' | 'already_decided' | 'enrollment_not_open' | 'course_full';

@@ -17,7 +17,7 @@ interface ParsedLine {
   invalidEntries: string[];
 }
 
-export interface RecipientList extends ParsedLine {
+interface RecipientList extends ParsedLine {
   duplicateCount: number;
 }
 

@@ -62,6 +62,6 @@ export const updateMilestoneSchema = milestoneFieldsSchema
   .meta({ id: 'UpdateMilestoneRequest' });
 
 export type Milestone = z.infer<typeof milestoneSchema>;
-export type StudentMilestone = z.infer<typeof studentMilestoneSchema>;
+type StudentMilestone = z.infer<typeof studentMilestoneSchema>;
 export type CreateMilestoneRequest = z.infer<typeof createMilestoneSchema>;
 export type UpdateMilestoneRequest = z.infer<typeof updateMilestoneSchema>;

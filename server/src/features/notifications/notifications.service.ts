@@ -1,14 +1,7 @@
 import { and, arrayContains, eq, inArray, isNull, lte, not, or, sql } from 'drizzle-orm';
-import { z } from 'zod';
 import { notifications } from '../../db/schema/notifications.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { idSchema } from '../../http/common.schemas.ts';
-import {
-  buildPage,
-  cursorTimestampSchema,
-  parseCursor,
-  type PageQuery,
-} from '../../http/pagination.ts';
+import { buildPage, parseCursor, timestampSortKeySchema, type PageQuery } from '../../http/pagination.ts';
 import { selectNotifications } from './notifications.query.ts';
 import type {
   MarkMaterialOpenedRequest,
@@ -16,7 +9,6 @@ import type {
   NotificationPage,
 } from './notifications.schemas.ts';
 
-const sortKeySchema = z.tuple([cursorTimestampSchema, idSchema]);
 const isUnread = isNull(notifications.readAt);
 
 export async function listNotifications(
@@ -24,7 +16,7 @@ export async function listNotifications(
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<NotificationPage> {
-  const afterKey = parseCursor(cursor, sortKeySchema);
+  const afterKey = parseCursor(cursor, timestampSortKeySchema);
   const condition =
     afterKey && sql`(${notifications.createdAt}, ${notifications.id}) < ${afterKey}`;
   const rows = await selectNotifications(database, userId, { condition, limit: limit + 1 });

@@ -9,7 +9,7 @@ import {
 } from '../../http/common.schemas.ts';
 import { expectedValuesShape } from '../../http/conflict.schemas.ts';
 import { createLineSchema } from '../../http/line.schemas.ts';
-import { createPageSchema, cursorTimestampSchema, pageQuerySchema } from '../../http/pagination.ts';
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { normalizeLinkUrl } from '../materials/links.rules.ts';
 import { workItemSchema } from '../projects/work-items.schemas.ts';
 import { searchQuerySchema } from '../search/search.schemas.ts';
@@ -135,7 +135,6 @@ export const portfolioQuerySchema = pageQuerySchema.extend({
   q: searchQuerySchema.meta({ description: "Words of the owner's name or email" }),
 });
 
-export const portfolioSortKeySchema = z.tuple([cursorTimestampSchema, idSchema]);
 
 export const ownerParamsSchema = z.object({ ownerId: idSchema });
 

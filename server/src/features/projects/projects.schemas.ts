@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createOptionalTextSchema, idSchema, timestampSchema } from '../../http/common.schemas.ts';
 import { expectedValuesShape } from '../../http/conflict.schemas.ts';
 import { createLineSchema } from '../../http/line.schemas.ts';
-import { createPageSchema, cursorTimestampSchema } from '../../http/pagination.ts';
+import { createPageSchema } from '../../http/pagination.ts';
 import { disciplineSchema } from '../courses/courses.schemas.ts';
 import { PROJECT_LIMITS, PROJECT_STATUSES } from './projects.rules.ts';
 import { workItemSchema } from './work-items.schemas.ts';
@@ -25,7 +25,6 @@ export const projectSchema = z
 
 export const projectPageSchema = createPageSchema(projectSchema).meta({ id: 'ProjectPage' });
 
-export const projectSortKeySchema = z.tuple([cursorTimestampSchema, idSchema]);
 
 const projectFieldsSchema = z.object({
   title: createLineSchema(PROJECT_LIMITS.title),

@@ -8,7 +8,7 @@ export const SUBMISSION_STATUSES = ['to_review', 'ready', 'returned'] as const;
 export type SubmissionStatus = (typeof SUBMISSION_STATUSES)[number];
 
 /** `received_late` was submitted in time by the phone's clock, but arrived after the deadline. */
-export type Timeliness = 'on_time' | 'received_late' | 'late';
+type Timeliness = 'on_time' | 'received_late' | 'late';
 
 export const DEFAULT_DUE_TIME = '23:59';
 

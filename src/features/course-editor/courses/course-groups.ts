@@ -3,7 +3,7 @@ import { hasCourseEnded } from '@server/features/courses/courses.rules';
 
 const COURSE_GROUPS = ['running', 'upcoming', 'draft', 'ended'] as const;
 
-export type CourseGroup = (typeof COURSE_GROUPS)[number];
+type CourseGroup = (typeof COURSE_GROUPS)[number];
 
 /** An unpublished course that has students is taught like any other, so it is not a draft. */
 function getCourseGroup(course: Course, today: string): CourseGroup {

@@ -1,11 +1,11 @@
 import { normalizeLine } from '@server/http/validation.rules';
 
-export interface OutlineModule {
+interface OutlineModule {
   title: string;
   summary: string;
 }
 
-export interface Outline {
+interface Outline {
   modules: OutlineModule[];
   /** The lines above the first module, such as the course's title or a table's header row. */
   skippedLines: string[];

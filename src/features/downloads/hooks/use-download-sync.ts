@@ -52,7 +52,7 @@ async function applyCacheEvent(session: Session, event: QueryCacheNotifyEvent): 
   }
 }
 
-/** Keeps downloads in step with the server. */
+/** Synchronizes downloads with the server. */
 export function useDownloadSync(): void {
   const session = useSession();
   const { downloadQueue } = session;

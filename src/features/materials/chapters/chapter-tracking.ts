@@ -8,7 +8,7 @@ const SEEK_TOLERANCE_SECONDS = 1;
 /** A chapter ends one time update early, so that the paused frame still shows its result. */
 const END_MARGIN_SECONDS = 0.3;
 
-export interface ChapterPosition {
+interface ChapterPosition {
   /** -1 before the first chapter. */
   index: number;
   seconds: number;

@@ -4,7 +4,7 @@ import type { Chapter, Material } from '@/services/generated/api';
 import { findIndexAtTime, type TimeStore } from '../video/timeline';
 import { trackChapter } from './chapter-tracking';
 
-export type ChapterEndAction = 'continue' | 'pause' | 'loop';
+type ChapterEndAction = 'continue' | 'pause' | 'loop';
 
 interface ChapterPlaybackOptions {
   material: Material;

@@ -5,12 +5,12 @@ import { getSubmissionReference } from '@/queries/submissions/submission-referen
 import type { Grade, Submission } from '@/services/generated/api';
 import { updateReview, type ReviewChanges } from '../queries/review.mutations';
 
-interface ReviewUpdates {
+interface ReviewActions {
   setGrade(grade: Grade | null): Promise<void>;
   toggleRevisionRequest(): Promise<unknown>;
 }
 
-export function useUpdateReview(submission: Submission): ReviewUpdates {
+export function useUpdateReview(submission: Submission): ReviewActions {
   const { t } = useTranslation();
   const enqueueMutation = useEnqueueMutation();
   const showToast = useToast();

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { merge } from 'es-toolkit/object';
 import {
   createTestCourse,
@@ -12,7 +12,7 @@ import { createTestApi } from '@dev/testing/fakes';
 import { getNavigation } from '@dev/testing/navigation';
 import { renderApp } from '@dev/testing/render-app';
 import { createTestSubmission } from '@dev/testing/submission-factories';
-import { pressButton } from '@dev/testing/user-actions';
+import { findButton, pressButton, selectOption } from '@dev/testing/user-actions';
 
 const PAGE_ROUTE = 'GET /courses/{id}/gradebook';
 let api, course, milestone, students, enrollments;
@@ -31,8 +31,6 @@ beforeEach(() => {
 
 const stubFirstRow = (row) =>
   api.stubResponses(PAGE_ROUTE, (page) => merge(page, { items: [row] }));
-const findCell = (name) => screen.findByRole('button', { name });
-const selectOption = async (name) => userEvent.press(await screen.findByRole('radio', { name }));
 const listNames = () => screen.getAllByText(/^(Asha|Nia|Yuki) /).map(({ props }) => props.children);
 
 async function renderGradebook() {
@@ -105,7 +103,7 @@ describe('grading an empty cell with Save and next', () => {
   it('updates the cell without requesting the page again', async () => {
     await pressButton('Back');
 
-    expect(await findCell('Asha Verma, Toile: C')).toBeOnTheScreen();
+    expect(await findButton('Asha Verma, Toile: C')).toBeOnTheScreen();
     expect(api.listRequests(PAGE_ROUTE)).toHaveLength(1);
   });
 });

@@ -3,7 +3,7 @@ import type { GradeLabel } from '@server/features/grades/assessments.rules';
 
 export type KeyResolver = (grade: GradeLabel) => string;
 
-export type Cell =
+type Cell =
   | { status: 'graded'; record: AcademicRecord; submissionId: string | undefined }
   | { status: 'unreturned' | 'returned'; submissionId: string }
   | { status: 'overdue' | 'empty' };

@@ -12,7 +12,7 @@ import { PORTFOLIO_LIMITS } from '../portfolio.rules.ts';
 import type { UnprintableText } from '../portfolio.schemas.ts';
 import { findUnprintableCharacters } from './printable-text.ts';
 
-export interface ExportContent extends LayoutContent {
+interface ExportContent extends LayoutContent {
   items: (WorkItem & { storageId: string })[];
 }
 

@@ -15,7 +15,7 @@ import {
 import { fitText } from './text.rules.ts';
 import type { Theme } from './themes.rules.ts';
 
-export interface CoverContent {
+interface CoverContent {
   overline: string;
   title: string;
   fullName: string;

@@ -23,7 +23,7 @@ export interface TextStyle {
   isAlignedRight?: boolean;
 }
 
-export interface PanelElement {
+interface PanelElement {
   type: 'panel';
   frame: Frame;
   color: string;

@@ -13,7 +13,7 @@ import {
 import { fitText } from './text.rules.ts';
 import type { Theme } from './themes.rules.ts';
 
-export interface Introduction {
+interface Introduction {
   overline: string;
   heading: string;
   body: string | null;
