@@ -1,8 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
-import { createContext, use, useEffect, useEffectEvent } from 'react';
-
-/** True for the content of a sheet during its closing animation. */
-export const IsSheetClosingContext = createContext(false);
+import { use, useEffect, useEffectEvent } from 'react';
+import { IsSheetClosingContext } from '@/components/ui/sheet-closing-context';
 
 /**
  * Calls `callback` when the user closes the component's sheet or screen. An unmount would not do,

@@ -1,6 +1,6 @@
 import { defineFileHolder, type FileHolder } from '@/offline/files/file-holder';
 import { COURSE_CONTENT_KEY } from '@/queries/courses/course-content';
-import { PROJECTS_KEY } from '@/queries/projects/projects';
+import { PROJECTS_KEY } from '@/queries/projects/projects-key';
 import { SUBMISSIONS_KEY } from '@/queries/submissions/submissions';
 
 /** Every query that refers to a student's saved files. A file is deleted with its last reference. */

@@ -5,7 +5,7 @@ import { fetchCourseContent } from '@/queries/courses/fetch-course-content';
 import { getRosterKey } from '@/queries/enrollments/roster';
 import { NOTES_KEY } from '@/queries/notes/notes';
 import { PORTFOLIO_KEY } from '@/queries/portfolio/portfolio';
-import { PROJECTS_KEY } from '@/queries/projects/projects';
+import { PROJECTS_KEY } from '@/queries/projects/projects-key';
 import { getStudentSubmissionsKey } from '@/queries/submissions/submissions';
 import { readData } from '@/services/api-client';
 import {

@@ -1,6 +1,11 @@
 import { sql, type Column, type SQL } from 'drizzle-orm';
-import { buildPage, parseCursor, timestampSortKeySchema, type Page, type PageQuery } from './pagination.ts';
-
+import {
+  buildPage,
+  parseCursor,
+  timestampSortKeySchema,
+  type Page,
+  type PageQuery,
+} from './pagination.ts';
 
 /**
  * Pages rows that `selectRows` orders by `createdAt` and `id`. The oldest come first, so that a new

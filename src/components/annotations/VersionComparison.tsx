@@ -28,7 +28,7 @@ export function VersionComparison({
   const rowCount = Math.max(...versions.map(({ items }) => items.length));
 
   function renderCell(submission: Submission, index: number): ReactElement {
-    const { version, items, comments, submittedAt } = submission;
+    const { version, items, comments } = submission;
     const item = items[index];
     if (!item) {
       return (

@@ -26,7 +26,7 @@ interface ZoomableAnnotatedImageProps extends AnnotationProps {
   /** A single tap on the image, outside every marker. */
   onTap?(point: StrokePoint): void;
   /** A sideways swipe on the unzoomed image: 1 for the next item, -1 for the previous one. */
-  onSwipe?(step: 1 | -1): void;
+  onSwipe?(direction: 1 | -1): void;
   /** While set, one finger only draws, and two fingers zoom and pan. */
   onDraw?(stroke: Stroke): void;
   /** Leaves a drag on the unzoomed image to the scroll view, and so disables `onSwipe`. */

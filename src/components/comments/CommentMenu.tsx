@@ -23,8 +23,8 @@ interface CommentMenuProps {
 export function CommentMenu({ comment, actions, onEdit }: CommentMenuProps): ReactElement | null {
   const { t } = useTranslation();
   const { account, drafts } = useSession();
-  const [step, setStep] = useState<'actions' | 'edit' | 'delete' | null>(null);
-  const closeMenu = (): void => setStep(null);
+  const [mode, setMode] = useState<'actions' | 'edit' | 'delete' | null>(null);
+  const closeMenu = (): void => setMode(null);
   if (comment.authorId !== account?.id) return null;
 
   async function confirmDeletion(): Promise<void> {
@@ -39,27 +39,27 @@ export function CommentMenu({ comment, actions, onEdit }: CommentMenuProps): Rea
         variant="plain"
         icon={Ellipsis}
         label={t('comments.options')}
-        onPress={() => setStep('actions')}
+        onPress={() => setMode('actions')}
       />
       <ActionSheet
-        isOpen={step === 'actions'}
+        isOpen={mode === 'actions'}
         onClose={closeMenu}
         title={t('comments.options')}
         actions={[
-          { label: t('comments.edit'), icon: Pencil, onPress: onEdit ?? (() => setStep('edit')) },
+          { label: t('comments.edit'), icon: Pencil, onPress: onEdit ?? (() => setMode('edit')) },
           {
             label: t('comments.delete'),
             icon: Trash,
             isDestructive: true,
-            onPress: () => setStep('delete'),
+            onPress: () => setMode('delete'),
           },
         ]}
       />
-      <Sheet isOpen={step === 'edit'} onClose={closeMenu} title={t('comments.edit')}>
+      <Sheet isOpen={mode === 'edit'} onClose={closeMenu} title={t('comments.edit')}>
         <EditCommentForm comment={comment} actions={actions} onSaved={closeMenu} />
       </Sheet>
       <ConfirmSheet
-        isOpen={step === 'delete'}
+        isOpen={mode === 'delete'}
         onClose={closeMenu}
         title={t('comments.deleteTitle')}
         description={t('comments.deleteDescription')}

@@ -10,10 +10,10 @@ import { useSession } from '@/session/session-context';
 import { ActionSheet } from '../ui/ActionSheet';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 
-/** `invitation` stays set at the `closed` step, so that a closing sheet keeps its text. */
+/** `invitation` stays set in the `closed` mode, so that a closing sheet keeps its text. */
 export interface InvitationMenuState {
   invitation: Invitation;
-  step: 'actions' | 'revoke' | 'closed';
+  mode: 'actions' | 'revoke' | 'closed';
 }
 
 interface InvitationMenuProps {
@@ -23,7 +23,7 @@ interface InvitationMenuProps {
 }
 
 export function InvitationMenu({
-  state: { invitation, step },
+  state: { invitation, mode },
   onChange,
   onResend,
 }: InvitationMenuProps): ReactElement {
@@ -31,7 +31,7 @@ export function InvitationMenu({
   const session = useSession();
   const showToast = useToast();
   const showErrorToast = useErrorToast();
-  const closeMenu = (): void => onChange({ invitation, step: 'closed' });
+  const closeMenu = (): void => onChange({ invitation, mode: 'closed' });
 
   function confirmRevocation(): void {
     closeMenu();
@@ -43,7 +43,7 @@ export function InvitationMenu({
   return (
     <>
       <ActionSheet
-        isOpen={step === 'actions'}
+        isOpen={mode === 'actions'}
         onClose={closeMenu}
         title={invitation.fullName ?? invitation.email}
         actions={[
@@ -57,12 +57,12 @@ export function InvitationMenu({
             label: t('people.invitations.revoke'),
             icon: MailX,
             isDestructive: true,
-            onPress: () => onChange({ invitation, step: 'revoke' }),
+            onPress: () => onChange({ invitation, mode: 'revoke' }),
           },
         ]}
       />
       <ConfirmSheet
-        isOpen={step === 'revoke'}
+        isOpen={mode === 'revoke'}
         onClose={closeMenu}
         icon={MailX}
         title={t('people.invitations.revokeTitle')}

@@ -14,7 +14,7 @@ import { NoteForm, type NoteValues } from './NoteForm';
 import { getNoteDraftId, useDeleteNote } from './use-delete-note';
 import { useNoteActions } from './use-note-actions';
 
-export type NoteMenuState = { note: Note; step: 'actions' | 'edit' | 'delete' } | null;
+export type NoteMenuState = { note: Note; mode: 'actions' | 'edit' | 'delete' } | null;
 
 interface NoteMenuProps {
   state: NoteMenuState;
@@ -63,7 +63,7 @@ export function NoteMenu({ state, onChange }: NoteMenuProps): ReactElement {
   return (
     <>
       <ActionSheet
-        isOpen={state?.step === 'actions'}
+        isOpen={state?.mode === 'actions'}
         onClose={closeMenu}
         title={t('notes.options')}
         actions={actions}
@@ -76,7 +76,7 @@ export function NoteMenu({ state, onChange }: NoteMenuProps): ReactElement {
         ) : null}
       </ActionSheet>
       <Sheet
-        isOpen={state?.step === 'edit'}
+        isOpen={state?.mode === 'edit'}
         onClose={closeMenu}
         title={t('notes.edit')}
         isTitleHidden
@@ -84,7 +84,7 @@ export function NoteMenu({ state, onChange }: NoteMenuProps): ReactElement {
         {state && <EditNoteForm note={state.note} onClose={closeMenu} />}
       </Sheet>
       <ConfirmSheet
-        isOpen={state?.step === 'delete'}
+        isOpen={state?.mode === 'delete'}
         onClose={closeMenu}
         title={t('notes.deleteTitle')}
         description={t('notes.deleteDescription')}

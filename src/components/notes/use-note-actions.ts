@@ -9,20 +9,20 @@ import { useDeleteNote } from './use-delete-note';
 /** A highlight without a body holds no typed text, so removing it needs no confirmation. */
 export function useNoteActions(
   note: Note | undefined,
-  onOpenMenu: (state: { note: Note; step: 'edit' | 'delete' }) => void,
+  onOpenMenu: (state: { note: Note; mode: 'edit' | 'delete' }) => void,
 ): SheetAction[] {
   const { t } = useTranslation();
   const deleteNote = useDeleteNote();
   if (!note) return [];
 
   const deleteAction = note.body
-    ? { label: t('notes.delete'), icon: Trash, onPress: () => onOpenMenu({ note, step: 'delete' }) }
+    ? { label: t('notes.delete'), icon: Trash, onPress: () => onOpenMenu({ note, mode: 'delete' }) }
     : { label: t('notes.removeHighlight'), icon: Eraser, onPress: () => deleteNote(note) };
   return [
     {
       label: t(note.body ? 'notes.edit' : 'notes.addToHighlight'),
       icon: Pencil,
-      onPress: () => onOpenMenu({ note, step: 'edit' }),
+      onPress: () => onOpenMenu({ note, mode: 'edit' }),
     },
     { ...deleteAction, isDestructive: true },
   ];

@@ -86,7 +86,7 @@ export function PortfolioPages({
       query={{ ...query, data: rows }}
       skeleton={<PagesSkeleton />}
       emptyState={
-        <EmptyState icon={Images} title={t('portfolio.shared.pieceCount', { count: 0 })} />
+        <EmptyState icon={Images} title={t('portfolio.shared.itemCount', { count: 0 })} />
       }
       renderItem={({ item: row, index }) => renderRow(row, hasTranscripts || index === 0)}
     />

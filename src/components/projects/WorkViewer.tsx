@@ -39,6 +39,19 @@ function PlainCaption({ caption }: Pick<DisplayedWork, 'caption'>): ReactElement
   );
 }
 
+interface CaptionProps<Item> extends Pick<WorkViewerProps<Item>, 'renderCaption'> {
+  item: Item;
+  onNext(): void;
+}
+
+function Caption<Item extends DisplayedWork>({
+  item,
+  renderCaption,
+  onNext,
+}: CaptionProps<Item>): ReactNode {
+  return renderCaption?.(item, onNext) ?? <PlainCaption key={item.id} caption={item.caption} />;
+}
+
 /** A whole screen that shows one work item at a time. */
 export function WorkViewer<Item extends DisplayedWork>({
   items,
@@ -120,9 +133,7 @@ export function WorkViewer<Item extends DisplayedWork>({
           onPress={() => showItem(index - 1)}
         />
         <View className="flex-1">
-          {renderCaption?.(item, () => showItem(index + 1)) ?? (
-            <PlainCaption key={item.id} caption={item.caption} />
-          )}
+          <Caption item={item} renderCaption={renderCaption} onNext={() => showItem(index + 1)} />
         </View>
         <IconButton
           icon={ChevronRight}

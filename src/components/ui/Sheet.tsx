@@ -18,9 +18,9 @@ import {
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IsSheetClosingContext } from '@/hooks/use-on-leave';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { FullHeightSheetView } from './FullHeightSheetView';
+import { IsSheetClosingContext } from './sheet-closing-context';
 import { RegisterSheetContext } from './SheetProvider';
 import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';

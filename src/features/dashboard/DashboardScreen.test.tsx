@@ -11,7 +11,6 @@ import { renderApp } from '@dev/testing/render-app';
 import { createStudentInStartedCourse } from '@dev/testing/started-course';
 import { findButton, pressButton } from '@dev/testing/user-actions';
 
-
 function createDecision({ api, user, course, enrollment }, type) {
   createTestNotification(api, { user, course, type, subjectId: enrollment.id });
 }

@@ -7,7 +7,6 @@ import { findButton, pressButton } from '@dev/testing/user-actions';
 
 let api, user, course, enrollment;
 
-
 beforeEach(() => {
   ({ api, user, course, enrollment } = createStudentInStartedCourse());
 });

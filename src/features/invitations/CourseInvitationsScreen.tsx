@@ -55,7 +55,7 @@ export function CourseInvitationsScreen({
           <ListGroupItem index={index} itemCount={invitations.data?.length ?? 0}>
             <InvitationRow
               invitation={invitation}
-              onPress={() => setMenuState({ invitation, step: 'actions' })}
+              onPress={() => setMenuState({ invitation, mode: 'actions' })}
             />
           </ListGroupItem>
         )}

@@ -71,7 +71,7 @@ export function CourseOutlineScreen({ route }: CourseOutlineScreenProps): ReactE
           renderItem: ({ item }) => (
             <CourseNoteRow
               {...item}
-              onOpenMenu={() => setMenuState({ note: item.note, step: 'actions' })}
+              onOpenMenu={() => setMenuState({ note: item.note, mode: 'actions' })}
             />
           ),
         }}

@@ -34,7 +34,7 @@ export function SharedPortfolioCard({ portfolio }: { portfolio: PortfolioSummary
             {owner.fullName}
           </Text>
           <Text variant="caption" color="muted-foreground" numberOfLines={3}>
-            {joinDetails([title, t('portfolio.shared.pieceCount', { count: itemIds.length })])}
+            {joinDetails([title, t('portfolio.shared.itemCount', { count: itemIds.length })])}
           </Text>
         </View>
         <Icon icon={ChevronRight} size={18} color="muted-foreground" />

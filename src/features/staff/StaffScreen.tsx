@@ -39,7 +39,7 @@ export function StaffScreen(): ReactElement {
             <StaffLists
               directory={directory}
               isManager={isManager}
-              onSelectInvitation={(invitation) => setMenuState({ invitation, step: 'actions' })}
+              onSelectInvitation={(invitation) => setMenuState({ invitation, mode: 'actions' })}
             />
           )}
         </QueryState>

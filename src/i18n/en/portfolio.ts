@@ -126,9 +126,9 @@ export const portfolio = {
     noMatchDescription: 'Check the spelling. Private portfolios aren’t listed.',
     privateTitle: 'This portfolio is private',
     privateDescription: 'The student is no longer sharing it with the institute.',
-    pieceCount_zero: 'No work selected yet',
-    pieceCount_one: '1 piece',
-    pieceCount_other: '{{count}} pieces',
+    itemCount_zero: 'No work selected yet',
+    itemCount_one: '1 piece',
+    itemCount_other: '{{count}} pieces',
   },
   edits: {
     details: 'Portfolio title, bio and contact details',

@@ -1,7 +1,7 @@
 import type { Device } from '@/device/device';
 import type { PickedFile } from '@/device/pickers';
 import { AppError } from '@/lib/app-error';
-import { canHaveAlpha, detectMime, MIME_HEADER_LENGTH } from '@/lib/detect-mime';
+import { canHaveAlpha, detectMime, MIME_HEADER_LENGTH } from './detect-mime';
 import {
   MAX_IMAGE_BYTES,
   MAX_IMAGE_EDGE_PIXELS,

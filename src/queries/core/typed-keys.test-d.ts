@@ -1,7 +1,7 @@
 // Checked by tsc and never run: each statement is a mistake that must not compile.
 import { createCacheSeed, createCacheUpdate } from '@/offline/cache/cache-update';
 import type { Dashboard } from '@/services/generated/api';
-import { PROJECTS_KEY } from '../projects/projects';
+import { PROJECTS_KEY } from '../projects/projects-key';
 import { createPageUpdate } from './page-updates';
 import { useSavedQuery } from './use-saved-query';
 

@@ -1,6 +1,6 @@
 import { createCacheUpdate, type CacheUpdate } from '@/offline/cache/cache-update';
 import type { Project } from '@/services/generated/api';
-import { PROJECTS_KEY } from './projects';
+import { PROJECTS_KEY } from './projects-key';
 
 export function createProjectUpdate(
   projectId: string,

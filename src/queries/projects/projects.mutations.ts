@@ -7,7 +7,7 @@ import type { Project, UpdateProjectRequest } from '@/services/generated/api';
 import { mergeChanges } from '../core/merge-changes';
 import { prependRecord, removeRecord } from '../core/record-lists';
 import { createProjectUpdate } from './project-updates';
-import { PROJECTS_KEY } from './projects';
+import { PROJECTS_KEY } from './projects-key';
 
 type ProjectName = Pick<Project, 'id' | 'title'>;
 

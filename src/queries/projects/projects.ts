@@ -1,14 +1,12 @@
 import { useMemo } from 'react';
 import { applyCacheUpdates } from '@/offline/cache/cache-update';
-import { createQueryKey } from '@/offline/cache/query-key';
 import type { Project } from '@/services/generated/api';
 import type { Session } from '@/session/session';
 import { useSession } from '@/session/session-context';
 import { fetchAllPages } from '../core/fetch-all-pages';
 import { useSavedQuery, type SavedQuery } from '../core/use-saved-query';
+import { PROJECTS_KEY } from './projects-key';
 import { listRefusedEdits, omitRefusedFiles, useRefusedEdits } from './refused-files';
-
-export const PROJECTS_KEY = createQueryKey<Project[]>('projects');
 
 /**
  * Every project of the student, most recently changed first, without the files that the server

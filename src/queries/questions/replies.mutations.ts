@@ -3,7 +3,11 @@ import { createCacheInvalidation } from '@/offline/cache/cache-update';
 import type { ConfirmedState } from '@/offline/conflicts/deletion-conflicts';
 import type { MutationDefinition, MutationTargets } from '@/offline/mutations/mutation';
 import type { Comment } from '@/services/generated/api';
-import { deleteCommentRequest, updateCommentRequest, type CommentBodyEdit } from '../comments/comment-requests';
+import {
+  deleteCommentRequest,
+  updateCommentRequest,
+  type CommentBodyEdit,
+} from '../comments/comment-requests';
 import { CONSOLE_OVERVIEW_KEY } from '../console/console';
 import { mergeChanges } from '../core/merge-changes';
 import { appendRecord, patchRecord, removeRecord } from '../core/record-lists';
@@ -37,9 +41,7 @@ export const createReply: MutationDefinition<QuestionReference & { comment: Comm
   }),
 };
 
-export const updateReply: MutationDefinition<
-  ReplyEdit & CommentBodyEdit
-> = {
+export const updateReply: MutationDefinition<ReplyEdit & CommentBodyEdit> = {
   ...updateCommentRequest,
   type: 'updateQuestionReply',
   getTargets,

@@ -3,7 +3,11 @@ import type { CacheUpdate } from '@/offline/cache/cache-update';
 import type { ConfirmedState } from '@/offline/conflicts/deletion-conflicts';
 import type { MutationDefinition, MutationTargets } from '@/offline/mutations/mutation';
 import type { Comment } from '@/services/generated/api';
-import { deleteCommentRequest, updateCommentRequest, type CommentBodyEdit } from '../comments/comment-requests';
+import {
+  deleteCommentRequest,
+  updateCommentRequest,
+  type CommentBodyEdit,
+} from '../comments/comment-requests';
 import { mergeChanges } from '../core/merge-changes';
 import { appendRecord, patchRecord, removeRecord } from '../core/record-lists';
 import type { SubmissionReference } from './submission-reference';
@@ -59,9 +63,7 @@ export const createComment: MutationDefinition<{
   }),
 };
 
-export const updateComment: MutationDefinition<
-  CommentEdit & CommentBodyEdit
-> = {
+export const updateComment: MutationDefinition<CommentEdit & CommentBodyEdit> = {
   ...updateCommentRequest,
   type: 'updateComment',
   getTargets,

@@ -1,7 +1,7 @@
 import { hash, randomUUID } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { detectMime } from '@/lib/detect-mime';
+import { detectMime } from '@/offline/uploads/detect-mime';
 import type { StoredFile } from '@/services/generated/api';
 import type { FakeDatabase, FileRow } from '../database';
 

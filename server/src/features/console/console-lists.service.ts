@@ -6,7 +6,13 @@ import { submissions } from '../../db/schema/submissions.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { idSchema } from '../../http/common.schemas.ts';
-import { buildPage, parseCursor, timestampSortKeySchema, type Page, type PageQuery } from '../../http/pagination.ts';
+import {
+  buildPage,
+  parseCursor,
+  timestampSortKeySchema,
+  type Page,
+  type PageQuery,
+} from '../../http/pagination.ts';
 import { buildOverdueList } from '../roster/roster.columns.ts';
 import { submissionSummaryColumns } from '../submissions/submissions.columns.ts';
 import { sortName, sortNameSchema } from '../users/sort-name.ts';

@@ -1,7 +1,12 @@
 import { and, arrayContains, eq, inArray, isNull, lte, not, or, sql } from 'drizzle-orm';
 import { notifications } from '../../db/schema/notifications.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { buildPage, parseCursor, timestampSortKeySchema, type PageQuery } from '../../http/pagination.ts';
+import {
+  buildPage,
+  parseCursor,
+  timestampSortKeySchema,
+  type PageQuery,
+} from '../../http/pagination.ts';
 import { selectNotifications } from './notifications.query.ts';
 import type {
   MarkMaterialOpenedRequest,

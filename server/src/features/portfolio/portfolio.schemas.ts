@@ -135,7 +135,6 @@ export const portfolioQuerySchema = pageQuerySchema.extend({
   q: searchQuerySchema.meta({ description: "Words of the owner's name or email" }),
 });
 
-
 export const ownerParamsSchema = z.object({ ownerId: idSchema });
 
 const unprintableTextSchema = z

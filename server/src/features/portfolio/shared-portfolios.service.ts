@@ -3,12 +3,21 @@ import { portfolios } from '../../db/schema/portfolios.ts';
 import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireRecord } from '../../http/api-error.ts';
-import { buildPage, parseCursor, timestampSortKeySchema, type Page } from '../../http/pagination.ts';
+import {
+  buildPage,
+  parseCursor,
+  timestampSortKeySchema,
+  type Page,
+} from '../../http/pagination.ts';
 import { workItemColumns } from '../projects/work-items.columns.ts';
 import { buildSearchPatterns } from '../search/search-patterns.ts';
 import { buildItemsColumn, layoutColumns, portfolioColumns } from './portfolio.columns.ts';
 import { PREVIEW_ITEM_COUNT } from './portfolio.rules.ts';
-import { type PortfolioQuery, type PortfolioSummary, type SharedPortfolio } from './portfolio.schemas.ts';
+import {
+  type PortfolioQuery,
+  type PortfolioSummary,
+  type SharedPortfolio,
+} from './portfolio.schemas.ts';
 
 // Projects are private, so staff get neither an item's project nor its position in it.
 const { projectId, order, ...sharedItemColumns } = workItemColumns;

@@ -25,7 +25,6 @@ export const projectSchema = z
 
 export const projectPageSchema = createPageSchema(projectSchema).meta({ id: 'ProjectPage' });
 
-
 const projectFieldsSchema = z.object({
   title: createLineSchema(PROJECT_LIMITS.title),
   description: createOptionalTextSchema(PROJECT_LIMITS.description),

@@ -11,13 +11,25 @@ import type { Dependencies } from '../../dependencies.ts';
 import { requireRecord } from '../../http/api-error.ts';
 import type { CascadingDeleteRequest } from '../../http/conflict.schemas.ts';
 import { assertExpectedChildren, checkExpectedValues } from '../../http/conflicts.ts';
-import { buildPage, NIL_ID, parseCursor, timestampSortKeySchema, type Page, type PageQuery } from '../../http/pagination.ts';
+import {
+  buildPage,
+  NIL_ID,
+  parseCursor,
+  timestampSortKeySchema,
+  type Page,
+  type PageQuery,
+} from '../../http/pagination.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { releaseFiles } from '../files/file-references.service.ts';
 import { listReferringPortfolios } from './list-referring-portfolios.ts';
 import { findProject, getProjectListQuery } from './projects.query.ts';
 import { MAX_PROJECT_COUNT } from './projects.rules.ts';
-import { updateProjectSchema, type CreateProjectRequest, type Project, type UpdateProjectRequest } from './projects.schemas.ts';
+import {
+  updateProjectSchema,
+  type CreateProjectRequest,
+  type Project,
+  type UpdateProjectRequest,
+} from './projects.schemas.ts';
 
 /** A record's id with the user who must own it. Another user's record is a 404. */
 export interface OwnedId {
@@ -72,7 +84,8 @@ export async function listProjects(
   ownerId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Project>> {
-  const [cursorTimestamp, cursorId] = parseCursor(cursor, timestampSortKeySchema) ?? INITIAL_SORT_KEY;
+  const [cursorTimestamp, cursorId] =
+    parseCursor(cursor, timestampSortKeySchema) ?? INITIAL_SORT_KEY;
   const rows = await getProjectListQuery(database).execute({
     ownerId,
     cursorTimestamp,

@@ -33,7 +33,7 @@ export function MaterialNoteList({
   const { data: notes, error, refetch } = useMaterialNotes(material.id);
   const [menuState, setMenuState] = useState<NoteMenuState>(null);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const isEditing = menuState?.step === 'edit';
+  const isEditing = menuState?.mode === 'edit';
 
   useEffect(() => {
     onEditingChange?.(isEditing);
@@ -64,7 +64,7 @@ export function MaterialNoteList({
             key={note.id}
             note={note}
             onPress={position === undefined ? undefined : () => onSeek(position)}
-            onOpenMenu={() => setMenuState({ note, step: 'actions' })}
+            onOpenMenu={() => setMenuState({ note, mode: 'actions' })}
           />
         );
       })}

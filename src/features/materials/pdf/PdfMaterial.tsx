@@ -34,7 +34,7 @@ export function PdfMaterial({
   const { path, fileKey, startDownload } = file;
   const passageActions = usePassageActions(noteTarget);
   const highlightProps = usePdfHighlights(material.id, fileKey, (note) =>
-    passageActions.setNoteMenu({ note, step: 'actions' }),
+    passageActions.setNoteMenu({ note, mode: 'actions' }),
   );
   const [isQuestionListOpen, setIsQuestionListOpen] = useState(false);
   const nextMaterial = findNextMaterial(module, material);

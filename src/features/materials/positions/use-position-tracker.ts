@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { pick } from 'es-toolkit/object/pick';
 import { getResumePosition } from '@/domain/material-position';
@@ -46,7 +47,8 @@ export function usePositionTracker({
   const isStudent = useIsStudent();
   const { isOutdated } = useMaterialFile(courseId, material);
   const [store] = useState<PositionStore>(() => createStore(() => initialState));
-  const [offeredPosition, setOfferedPosition] = useState<number | null>(null);
+  const [offerStore] = useState(() => createStore<number | null>(() => null));
+  const offeredPosition = useStore(offerStore);
   const savedAtMs = savedPosition ? Date.parse(savedPosition.viewedAt) : 0;
   const resumePosition = getResumePosition(material, savedPosition);
   const viewedAtMsRef = useRef(savedAtMs);
@@ -56,7 +58,7 @@ export function usePositionTracker({
     viewedAtMsRef.current = savedAtMs;
     const isResuming = store.getInitialState().visit?.kind === 'opening';
     if (isResuming && resumePosition !== store.getState().position)
-      setOfferedPosition(resumePosition ?? null);
+      offerStore.setState(resumePosition ?? null);
   }, [store, savedAtMs, resumePosition]);
 
   usePositionSaver(store, ({ position, visit, hasReachedEnd }) => {
@@ -87,7 +89,7 @@ export function usePositionTracker({
     () => store.setState({ position: 0, visit: null, hasReachedEnd: true }),
     [store],
   );
-  const dismissOffer = (): void => setOfferedPosition(null);
+  const dismissOffer = (): void => offerStore.setState(null);
 
   return { store, offeredPosition, dismissOffer, reportPosition, reportVisit, reportEnd };
 }

@@ -40,7 +40,7 @@ export function AddProjectButton(
             <ListRow
               key={id}
               title={title}
-              subtitle={t('portfolio.shared.pieceCount', { count: items.length })}
+              subtitle={t('portfolio.shared.itemCount', { count: items.length })}
               leading={
                 <View className="h-12 w-12 overflow-hidden rounded-tile">
                   {items[0] && <WorkImage item={items[0]} />}

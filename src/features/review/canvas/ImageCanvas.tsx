@@ -48,7 +48,7 @@ export function ImageCanvas({ submission, state }: CanvasProps): ReactElement {
         annotations={draftAnnotation ? [...annotations, draftAnnotation] : annotations}
         selectedId={draftAnnotation?.id ?? state.selectedId}
         onSelect={draft.isOpen ? undefined : state.toggleSelection}
-        onSwipe={draft.isOpen ? undefined : (step) => state.showItem(itemIndex + step)}
+        onSwipe={draft.isOpen ? undefined : (direction) => state.showItem(itemIndex + direction)}
         onTap={({ x, y }) => {
           if (canAnnotate) draft.updateAnchor({ itemId: item.id, xFraction: x, yFraction: y });
         }}

@@ -3,7 +3,7 @@ import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import MessageCirclePlus from 'lucide-react-native/icons/message-circle-plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { ErrorState } from '@/components/layout/ErrorState';
 import { PageSkeleton } from '@/components/pdf/PageSkeleton';
 import { getWorkLabel } from '@/components/projects/displayed-work';

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createReviewFixture, fireImageGesture } from '@dev/testing/review-fixtures';
 import { createTestComment } from '@dev/testing/submission-factories';
 import { fillField, pressButtons } from '@dev/testing/user-actions';

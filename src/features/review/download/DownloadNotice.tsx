@@ -17,7 +17,7 @@ function ProgressNotice({ download }: DownloadNoticeProps): ReactElement {
   const position = Math.min(savedCount + 1, submissionCount);
   return (
     <>
-      <KeepAwake />{' '}
+      <KeepAwake />
       <Notice
         tone="primary"
         icon={Download}

@@ -55,7 +55,7 @@ export function ItemViewer({ selection, isInScrollView }: ItemViewerProps): Reac
             label={getWorkLabel(item, itemIndex)}
             annotations={listAnnotations(version.comments, item.id)}
             isInScrollView={isInScrollView}
-            onSwipe={(step) => selectItem(itemIndex + step)}
+            onSwipe={(direction) => selectItem(itemIndex + direction)}
             {...markerProps}
           />
           {isPdfItem(item) && (

@@ -1,0 +1,4 @@
+import { createQueryKey } from '@/offline/cache/query-key';
+import type { Project } from '@/services/generated/api';
+
+export const PROJECTS_KEY = createQueryKey<Project[]>('projects');
