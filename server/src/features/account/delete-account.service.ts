@@ -13,6 +13,7 @@ import { calculateSeatChange } from '../enrollments/enrollments.rules.ts';
 import { lockEnrollments } from '../enrollments/lock-enrollments.ts';
 import { releaseFiles } from '../files/file-references.service.ts';
 import { deleteUploads } from '../files/upload-reservations.ts';
+import { cancelNotificationMail } from '../notifications/enqueue-notification-mails.ts';
 import { resetAccountRateLimits } from '../recovery/recovery.service.ts';
 import { prepareManagerRemoval } from '../staff/staff-managers.ts';
 import { foldEmail } from '../users/users.rules.ts';
@@ -82,6 +83,7 @@ export async function deleteAccount(
     await transaction.delete(invitations).where(eq(invitations.email, foldEmail(user.email)));
     await withdrawEnrollments(transaction, userId);
     await recordDeletedTokens(transaction, userId);
+    await cancelNotificationMail(transaction, userId);
     await deleteUploads(transaction, eq(uploads.uploaderId, userId));
     const ownFiles = await transaction
       .select({ key: files.key })

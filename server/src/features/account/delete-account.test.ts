@@ -9,6 +9,7 @@ import {
 import { waitForBlockedQueries } from '../../../test/support/database-locks.ts';
 import { dumpDatabase } from '../../../test/support/dump-database.ts';
 import { createTestFile, listMediaFiles } from '../../../test/support/file-factories.ts';
+import { createTutoredCourse } from '../../../test/support/notification-fixtures.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { createTestStaff, createTestStudent } from '../../../test/support/user-factories.ts';
 import { users } from '../../db/schema/users.ts';
@@ -47,6 +48,15 @@ describe('DELETE /me', () => {
     await deleteAccount(student).expect(204);
 
     expect(await findPersonalValues()).toEqual([]);
+  });
+
+  it('removes the pending notification mail job of the user', async () => {
+    const { student, recordGrade } = await createTutoredCourse(server);
+    await recordGrade();
+
+    await deleteAccount(student).expect(204);
+
+    expect(await dumpDatabase(server.config.DATABASE_URL)).not.toContain(student.id);
   });
 
   it('deletes the photo, work files and unattached uploads', async () => {
