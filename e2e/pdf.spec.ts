@@ -68,7 +68,8 @@ test.describe('with the server stopped', () => {
     await server.killProcess();
 
     await phone.launchApp();
-    await page.getByRole('button', { name: /Continue learning/ }).click();
+    await openCurrentModule(page);
+    await openPdfMaterial(page);
 
     await expect(getViewerFrame(page).getByText('Sheet 1')).toBeInViewport();
   });

@@ -14,6 +14,7 @@ test('restored draft on a screen', async ({ page, phone, demoStudent }) => {
 test('restored draft in a sheet', async ({ page, phone, staff }) => {
   await openRoster(phone, staff, 'Draping and Silhouette');
   await pressButton(page, /Asha Verma/);
+  await pressButton(page, 'Add grade');
   const correctButton = getButton(page, /^Correct/).first();
   await correctButton.click();
   await page.getByRole('dialog').getByLabel('Remarks').fill('Ease the left side seam.');

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { getButton, pressButton } from '../support/controls';
 import { createCourse, enrollStudent } from '../support/course-factories';
+import { openBiasModule } from '../support/material-viewers';
 import { captureScreen, test } from '../support/screenshot-test';
 
 const LONG_TITLE =
@@ -61,8 +62,7 @@ test('course as staff see it', async ({ page, phone, staff }) => {
 
 // The completions are made offline, so the demo data on the server stays as seeded.
 test('module and its completion', async ({ page, phone, demoStudent }) => {
-  await phone.launchAppAs(demoStudent);
-  await pressButton(page, /First toile fitting/);
+  await openBiasModule(phone, demoStudent);
   await expect(page.getByText('Module 4 of 8')).toBeVisible();
   await captureScreen(page, 'module');
 
@@ -77,6 +77,7 @@ test('module and its completion', async ({ page, phone, demoStudent }) => {
   await pressButton(page, 'Previous module');
   await captureScreen(page, 'module-completed-offline');
 
+  await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await captureScreen(page, 'dashboard-offline');
 

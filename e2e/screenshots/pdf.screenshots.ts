@@ -95,7 +95,8 @@ test('PDF that is outdated or does not open', async ({ page, phone, staff, mater
   await page.route(`**/files/${fileKey}*`, () => undefined);
   const pageRequest = new Promise((resolve) => void page.route(/pdf-viewer.*\.html/, resolve));
   await phone.launchApp();
-  await pressButton(page, /Continue learning/);
+  await openCurrentModule(page);
+  await openPdfMaterial(page);
   const route = await pageRequest;
   await captureScreen(page, 'pdf-loading');
 
