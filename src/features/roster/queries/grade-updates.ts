@@ -7,6 +7,8 @@ import { createPageUpdate } from '@/queries/core/page-updates';
 import { getGradebookKey, getGradebookSummaryKey } from '@/queries/enrollments/gradebook';
 import { getRosterKey } from '@/queries/enrollments/roster';
 import { getStudentReportKey } from '@/queries/enrollments/student-report';
+import { getMilestoneRosterKey } from '@/queries/submissions/milestone-roster';
+import { SUBMISSIONS_KEY } from '@/queries/submissions/submissions';
 import type { AcademicRecord } from '@/services/generated/api';
 
 /** A large class has many pages, which one grade must not refetch. */
@@ -42,6 +44,12 @@ export function createGradeUpdates(
     })),
     createCacheInvalidation(getGradebookSummaryKey(courseId)),
   ];
+}
+
+/** The server applies a record's correction or deletion to the submission that has its grade. */
+export function createSubmissionInvalidations({ milestoneId }: AcademicRecord): CacheUpdate[] {
+  if (!milestoneId) return [];
+  return [SUBMISSIONS_KEY, getMilestoneRosterKey(milestoneId)].map(createCacheInvalidation);
 }
 
 /** Makes a grade's label a suggestion in grade entry and a column of the gradebook. */

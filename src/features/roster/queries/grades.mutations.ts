@@ -6,7 +6,11 @@ import type { MutationDefinition, MutationTargets } from '@/offline/mutations/mu
 import { mergeChanges } from '@/queries/core/merge-changes';
 import { prependRecord, removeRecord } from '@/queries/core/record-lists';
 import type { AcademicRecord, UpdateGradeRequest } from '@/services/generated/api';
-import { createGradeUpdates, createLabelUpdates } from './grade-updates';
+import {
+  createGradeUpdates,
+  createLabelUpdates,
+  createSubmissionInvalidations,
+} from './grade-updates';
 
 export interface GradeEdit {
   courseId: string;
@@ -84,6 +88,7 @@ export const updateGrade: MutationDefinition<GradeCorrection> = {
         grades.map((saved) => applyCorrection(saved, edit)),
       ),
       ...(changes.label ? createLabelUpdates(courseId, { ...record, ...changes }) : []),
+      ...(changes.grade ? createSubmissionInvalidations(record) : []),
     ];
   },
   describeRecord,
@@ -100,8 +105,10 @@ export const deleteGrade: MutationDefinition<GradeEdit & ConfirmedState> = {
   getTargets,
   sendRequest: (api, { record: { id }, expectedValues }) =>
     api.DELETE('/grades/{id}', { params: { path: { id } }, body: { expectedValues } }),
-  getCacheUpdates: ({ courseId, record }) =>
-    createGradeUpdates(courseId, record, (grades) => removeRecord(grades, record.id)),
+  getCacheUpdates: ({ courseId, record }) => [
+    ...createGradeUpdates(courseId, record, (grades) => removeRecord(grades, record.id)),
+    ...createSubmissionInvalidations(record),
+  ],
   describeRecord,
   describeEdit: ({ studentName: name, record }) => ({
     title: t('roster.grades.deleteEdit', { name }),
