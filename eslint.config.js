@@ -75,7 +75,12 @@ module.exports = defineConfig(
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  { files: ['src/**'], rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] } },
+  {
+    files: ['src/**'],
+    // Nothing imports a test, so none is in a cycle. The rule would rebuild the module graph for each.
+    ignores: TEST_FILES,
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
   {
     // The preview and Jest have these APIs, so only a phone would report their use.
     files: ['index.ts', 'src/**'],

@@ -54,5 +54,4 @@ export const dashboardSchema = z
   .meta({ id: 'Dashboard' });
 
 export type Dashboard = z.infer<typeof dashboardSchema>;
-type DashboardEnrollment = z.infer<typeof dashboardEnrollmentSchema>;
 export type LastMaterialPosition = z.infer<typeof lastMaterialPositionSchema>;

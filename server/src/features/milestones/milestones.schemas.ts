@@ -62,6 +62,5 @@ export const updateMilestoneSchema = milestoneFieldsSchema
   .meta({ id: 'UpdateMilestoneRequest' });
 
 export type Milestone = z.infer<typeof milestoneSchema>;
-type StudentMilestone = z.infer<typeof studentMilestoneSchema>;
 export type CreateMilestoneRequest = z.infer<typeof createMilestoneSchema>;
 export type UpdateMilestoneRequest = z.infer<typeof updateMilestoneSchema>;
