@@ -59,7 +59,7 @@ export function usePositionTracker({
     const isResuming = store.getInitialState().visit?.kind === 'opening';
     if (isResuming && resumePosition !== store.getState().position)
       offerStore.setState(resumePosition ?? null);
-  }, [store, savedAtMs, resumePosition]);
+  }, [store, offerStore, savedAtMs, resumePosition]);
 
   usePositionSaver(store, ({ position, visit, hasReachedEnd }) => {
     if (!isStudent || visit || isOutdated || offeredPosition !== null) return null;
