@@ -196,7 +196,7 @@ describe('offline completion', () => {
 
     await app.restartApp();
 
-    expect(await screen.findByText('All milestones done')).toBeOnTheScreen();
+    expect(await screen.findByText('No milestones due')).toBeOnTheScreen();
   });
 
   it('is sent on reconnection', async () => {

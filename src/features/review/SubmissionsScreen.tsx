@@ -41,6 +41,10 @@ export function SubmissionsScreen({ route }: SubmissionsScreenProps): ReactEleme
 
   const countEntries = (status: RosterStatus): number => filterRoster(entries, status).length;
   const visibleStatus = chosenStatus ?? ROSTER_STATUSES.find(countEntries) ?? 'to_review';
+  // Four chips are wider than most phones.
+  const offeredStatuses = ROSTER_STATUSES.filter(
+    (status) => status === visibleStatus || countEntries(status) > 0,
+  );
   const nextSubmission = filterRoster(entries, 'to_review')[0]?.submission;
   const readySubmissions = filterRoster(entries, 'ready').flatMap(({ submission, ...student }) =>
     submission ? { ...student, id: submission.id, courseId, milestoneId, milestoneTitle } : [],
@@ -70,7 +74,7 @@ export function SubmissionsScreen({ route }: SubmissionsScreenProps): ReactEleme
         <View className="px-5 pb-3">
           <ChipGroup
             label={t('review.list.filter')}
-            options={ROSTER_STATUSES.map((status) => ({
+            options={offeredStatuses.map((status) => ({
               value: status,
               label: t(`review.list.filters.${status}`, { count: countEntries(status) }),
             }))}

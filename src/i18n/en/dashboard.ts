@@ -15,7 +15,7 @@ export const dashboard = {
   moduleNumber: 'Module {{number}}',
   nextMilestone: 'Next milestone',
   overdueCount: '{{count}} overdue',
-  upcomingCount_zero: 'All milestones done',
+  upcomingCount_zero: 'No milestones due',
   upcomingCount_one: '1 coming up',
   upcomingCount_other: '{{count}} coming up',
   myCourses: 'My courses',
