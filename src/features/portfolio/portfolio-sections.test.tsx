@@ -22,6 +22,16 @@ describe('Add project', () => {
     });
   });
 
+  it('keeps the project’s order when the portfolio already has some of its items', async () => {
+    const { project, expectServerPortfolio } = await renderPortfolio({
+      selectedCaptions: ['Skirt'],
+    });
+
+    await pressButtons('Add project', /^Linen capsule/, 'Add to portfolio');
+
+    await expectServerPortfolio({ itemIds: project.items.map(({ id }) => id) });
+  });
+
   it('selects only as many items as the portfolio’s limit allows', async () => {
     const captions = Array.from({ length: 41 }, (_, index) => `Look ${index + 1}`);
     await renderPortfolio({ captions, selectedCaptions: [] });

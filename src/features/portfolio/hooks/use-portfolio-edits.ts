@@ -1,7 +1,7 @@
+import { union } from 'es-toolkit/array/union';
 import { createEdit } from '@/lib/changed-values';
 import { useEnqueueMutation } from '@/queries/core/use-mutation-queue';
 import type { Portfolio } from '@/services/generated/api';
-import { applyOrder } from '@server/features/ordering/ordering.rules';
 import { DEFAULT_ITEM_SETTINGS, getItemSettings } from '@server/features/portfolio/portfolio.rules';
 import {
   addPortfolioItem,
@@ -16,7 +16,7 @@ interface PortfolioEdits {
   updateDesign(changes: DesignChanges): Promise<boolean>;
   addItem(itemId: string, settings: ItemChanges): Promise<boolean>;
   updateItem(itemId: string, changes: ItemChanges): Promise<boolean>;
-  /** Puts `itemIds` first in their section, in that order. */
+  /** Puts `itemIds` first in their section, in that order. They need not be in `portfolio` yet. */
   reorderItems(itemIds: string[]): Promise<boolean>;
 }
 
@@ -44,6 +44,6 @@ export function usePortfolioEdits(portfolio: Portfolio): PortfolioEdits {
       enqueueSettings(itemId, getItemSettings(portfolio, itemId), changes),
     // The whole order is sent, because this edit replaces an earlier one of another section.
     reorderItems: (itemIds) =>
-      enqueueMutation(reorderPortfolioItems, { itemIds: applyOrder(portfolio.itemIds, itemIds) }),
+      enqueueMutation(reorderPortfolioItems, { itemIds: union(itemIds, portfolio.itemIds) }),
   };
 }
