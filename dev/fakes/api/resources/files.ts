@@ -1,10 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@server/http/api-error';
 import { authenticateRequest } from '../auth-sessions';
+import type { FakeDatabase } from '../database';
 import { Created, definePublicRoute, defineRoute } from '../define-route';
+import { Table } from '../table';
 import { createFileResponse } from './file-response';
 import { storeFile } from './file-storage';
 import { uploadRoutes } from './uploads';
+
+function isFileAttached(database: FakeDatabase, fileKey: string): boolean {
+  return Object.values(database)
+    .filter((table) => table instanceof Table)
+    .some(
+      (table) => table !== database.files && JSON.stringify(table.listRows()).includes(fileKey),
+    );
+}
 
 export const fileRoutes = [
   ...uploadRoutes,
@@ -27,7 +37,9 @@ export const fileRoutes = [
     expiresIn: 43_200,
   })),
 
-  defineRoute('DELETE /files/{key}', ({ files }, { params }) =>
-    files.deleteRows({ id: params.key }),
-  ),
+  defineRoute('DELETE /files/{key}', (database, { params: { key } }) => {
+    if (isFileAttached(database, key))
+      throw new ApiError('file_in_use', `a record refers to file ${key}`);
+    database.files.deleteRows({ id: key });
+  }),
 ];
