@@ -73,6 +73,14 @@ export async function createSimulation(roles) {
   };
 }
 
+/**
+ * Online, a new work item is the last of its project. The `order` in `payload` can be too low for that,
+ * because it does not count the items that were deleted before their creation was sent.
+ */
+function buildOnlinePayload(type, payload) {
+  return type === 'createWorkItem' ? { item: { ...payload.item, order: undefined } } : payload;
+}
+
 /** Returns a new server that received the client's edits one by one, without a queue. */
 export async function replayEditsOnline({ role, edits }) {
   const server = createServer();
@@ -81,7 +89,7 @@ export async function replayEditsOnline({ role, edits }) {
     fileKeys.forEach(server.storeFile);
     await mutationDefinitions
       .find((definition) => definition.type === type)
-      .sendRequest(api, payload);
+      .sendRequest(api, buildOnlinePayload(type, payload));
   }
   return server;
 }
