@@ -73,6 +73,7 @@ test('a rejected refresh leads to Sign in and back to the same screen', async ({
   ).toBeVisible();
   await revokeSessions(server, student);
   await phone.setNetwork('wifi');
+  await expect(page.getByText('Please sign in again')).toBeVisible();
   const hostedPage = await openHostedPage(page);
   await expect(hostedPage.getByLabel('Email')).toHaveValue(student.user.email);
   await submitHostedPage(hostedPage, { ...STUDENT_LOGIN, email: student.user.email });
