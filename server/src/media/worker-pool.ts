@@ -33,6 +33,8 @@ export function createWorkerPool<Task, Result>(
 ): WorkerPool<Task, Result> {
   // One core for each operation. sharp also has to be loaded by the main thread before any worker.
   sharp.concurrency(1);
+  // No operation is repeated, so its cache would only retain images.
+  sharp.cache(false);
   const pool = new Piscina<WorkerRequest<Task>, Result>({
     filename: moduleUrl.href + extname(import.meta.url),
     minThreads: 0,
