@@ -3,8 +3,14 @@ import { fillField, getButton, pressButton } from '../support/controls';
 import { openBiasModule, openRow } from '../support/material-viewers';
 import { openMilestonesTab, openSubmissions } from '../support/review';
 import { captureScreen, test } from '../support/screenshot-test';
+import { openRoster } from '../support/staff-lists';
 
 const COURSE_TITLE = 'Draping and Silhouette';
+const ANNOUNCEMENTS_URL = '**/announcements?*';
+const QUESTIONS_URL = '**/questions?*';
+const EMPTY_PAGE = { items: [], nextCursor: null };
+
+const keepRequestPending = () => undefined;
 
 // The edits are made offline, so the demo messages on the server stay as seeded.
 test("a student's announcements and questions", async ({ page, phone, demoStudent }) => {
@@ -41,12 +47,12 @@ test('asking in a video', async ({ page, phone, demoStudent }) => {
 });
 
 test("a tutor's questions", async ({ page, phone, staff }) => {
-  await page.route('**/questions?*', (route) => route.fulfill({ status: 500 }));
+  await page.route(QUESTIONS_URL, (route) => route.fulfill({ status: 500 }));
   await phone.launchAppAs(staff);
   await pressButton(page, /^Open questions/);
   await captureScreen(page, 'questions-error');
 
-  await page.unroute('**/questions?*');
+  await page.unroute(QUESTIONS_URL);
   await pressButton(page, /Retry/);
   await captureScreen(page, 'questions-staff');
 
@@ -90,4 +96,52 @@ test('a reminder', async ({ page, phone, staff }) => {
   await page.getByRole('radio', { name: /^Missing/ }).click();
   await pressButton(page, /^Remind/);
   await captureScreen(page, 'announcement-reminder');
+});
+
+test('announcement states', async ({ page, phone, staff }) => {
+  await page.route(ANNOUNCEMENTS_URL, keepRequestPending);
+  await openRoster(phone, staff, COURSE_TITLE);
+  await pressButton(page, /^Announcements/);
+  await captureScreen(page, 'announcements-loading');
+
+  await page.unroute(ANNOUNCEMENTS_URL);
+  await openRoster(phone, staff, COURSE_TITLE);
+  await pressButton(page, /^Announcements/);
+  await pressButton(page, /Studio 4A/);
+  await pressButton(page, 'Correct announcement');
+  await captureScreen(page, 'announcement-correction');
+
+  await page.getByLabel('Dismiss').click({ position: { x: 20, y: 5 } });
+  await pressButton(page, 'Back');
+  await page.route(ANNOUNCEMENTS_URL, (route) => route.fulfill({ json: EMPTY_PAGE }));
+  await pressButton(page, /Studio 4A/);
+  await expect(page.getByText('This announcement is gone')).toBeVisible();
+  await captureScreen(page, 'announcement-deleted');
+
+  await pressButton(page, 'Back');
+  await expect(page.getByText('No announcements yet')).toBeVisible();
+  await captureScreen(page, 'announcements-empty');
+});
+
+test('question states', async ({ page, phone, staff }) => {
+  await page.route(QUESTIONS_URL, keepRequestPending);
+  await phone.launchAppAs(staff);
+  await pressButton(page, /^Open questions/);
+  await captureScreen(page, 'questions-loading');
+
+  await page.unroute(QUESTIONS_URL);
+  await phone.launchApp();
+  await pressButton(page, /^Open questions/);
+  await expect(getButton(page, /stay stitching/)).toBeVisible();
+  await page.route(QUESTIONS_URL, (route) => route.fulfill({ json: EMPTY_PAGE }));
+  await page.route('**/questions/*', (route) =>
+    route.fulfill({ status: 404, json: { code: 'not_found', message: '' } }),
+  );
+  await pressButton(page, /stay stitching/);
+  await expect(page.getByText('This question is gone')).toBeVisible();
+  await captureScreen(page, 'question-deleted');
+
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('heading', { name: 'No open questions' })).toBeVisible();
+  await captureScreen(page, 'questions-empty');
 });
