@@ -4,6 +4,7 @@ import { fillField, pressButton } from '../support/controls';
 import { createCourse } from '../support/course-factories';
 import { receiveInvitationUrl, submitInvitationForm } from '../support/invitations';
 import { captureScreen, test } from '../support/screenshot-test';
+import { openRoster } from '../support/staff-lists';
 
 const CLASS_LIST = `Name\tEmail
 Lucía Ferrer\tlucia@example.com
@@ -31,6 +32,39 @@ test('staff list', async ({ page, phone, staff }) => {
   await page.getByLabel('Your password').fill(DEMO_PASSWORD);
   await pressButton(page, 'Send invitation');
   await captureScreen(page, 'people-staff-invite-offline');
+});
+
+test('staff list states', async ({ page, phone, staff }) => {
+  const pendingRoutes = [];
+  await page.route('**/staff', (route) => pendingRoutes.push(route));
+  await phone.launchAppAs(staff);
+  await pressButton(page, 'Staff');
+  await captureScreen(page, 'people-staff-loading');
+
+  await pendingRoutes.at(-1).abort();
+  await expect(page.getByText('The staff list didn’t load')).toBeVisible();
+  await captureScreen(page, 'people-staff-error');
+
+  // Only the response changes, so the demo tutor stays active for the other screenshots.
+  const { data: directory } = await staff.api.GET('/staff');
+  directory.members.find(({ fullName }) => fullName === 'Marco Bellini').isActive = false;
+  await page.route('**/staff', (route) => route.fulfill({ json: directory }));
+  await pressButton(page, 'Retry');
+  await expect(page.getByText('Deactivated')).toBeVisible();
+  await captureScreen(page, 'people-staff-deactivated');
+});
+
+test('revoking the last invitation', async ({ page, phone, staff }) => {
+  const course = await createCourse(staff, { title: 'Millinery' });
+  const emails = ['noor@example.com'];
+  await staff.api.POST(`/courses/${course.id}/invitations`, { body: { emails } });
+  await openRoster(phone, staff, 'Millinery');
+  await pressButton(page, /hasn’t answered/);
+  await pressButton(page, /noor@example\.com/);
+  await pressButton(page, 'Revoke invitation');
+  await pressButton(page.getByRole('dialog', { name: 'Revoke this invitation?' }), /^Revoke/);
+  await expect(page.getByText('No invitations waiting')).toBeVisible();
+  await captureScreen(page, 'people-unanswered-empty');
 });
 
 test('class list and tutors', async ({ page, phone, staff }) => {
