@@ -86,7 +86,7 @@ test.describe('a text that is scrolled to paragraph 30', () => {
   test('reopens at that paragraph', async ({ page }) => {
     await pressButton(page, 'Back');
 
-    await pressButton(page, /Reading · 3\d% read/);
+    await pressButton(page, /Lesson · 3\d% read/);
 
     await expect(getParagraph(page, 30)).toBeInViewport();
   });

@@ -68,7 +68,7 @@ test('a student sees the materials and milestone that staff added in the app', a
   await expect(studentPage.getByText('First cloche')).toBeVisible();
   await pressButton(studentPage, /Start learning/);
   await expect(
-    studentPage.getByText(/^(PDF|Video|Link|Reading) · /).filter({ visible: true }),
+    studentPage.getByText(/^(PDF|Video|Link|Lesson) · /).filter({ visible: true }),
   ).toHaveCount(4);
   await pressButton(studentPage, /^Finding the grain/);
   await expect(studentPage.getByRole('img', { name: 'diagram-grain' }).first()).toBeVisible();

@@ -51,10 +51,10 @@ test('deleting one of 2 items from its project leaves 1 in the portfolio', async
   await openProject(page);
   await pressButton(page, 'Wrap dress');
   await pressButton(page, 'More options');
-  await pressButton(page, 'Delete item');
-  const confirmation = page.getByRole('dialog', { name: 'Delete this item?' });
+  await pressButton(page, 'Delete piece');
+  const confirmation = page.getByRole('dialog', { name: 'Delete this piece?' });
   await expect(confirmation).toContainText('This also removes it from your portfolio.');
-  await pressButton(confirmation, 'Delete item');
+  await pressButton(confirmation, 'Delete piece');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await openPortfolio(page);

@@ -83,7 +83,7 @@ test('materials', async ({ page, phone, staff }) => {
   await captureScreen(page, 'editor-youtube');
   await pressButton(page, 'Back');
 
-  await pressButton(page, 'Add text');
+  await pressButton(page, 'Add lesson');
   await fillField(page, 'Title', 'Finding the grain');
   await fillField(page, 'Lesson', 'Fold the cloth along its **selvedge**.');
   await pressButton(page, 'Insert image');

@@ -21,7 +21,7 @@ test('loading, failed and empty dashboard', async ({ page, phone, server, regist
 
   await page.route(dashboardUrl, (route) => route.abort());
   await (await heldRoute).abort();
-  await expect(page.getByText('Your dashboard didn’t load')).toBeVisible();
+  await expect(page.getByText('Home didn’t load')).toBeVisible();
   await captureScreen(page, 'dashboard-error');
 
   await page.unroute(dashboardUrl);

@@ -15,7 +15,7 @@ const LONGEST_TITLE =
 test('projects list', async ({ page, phone, demoStudent }) => {
   await phone.launchAppAs(demoStudent);
   await page.getByRole('tab', { name: 'Projects' }).click();
-  await expect(page.getByText('6 items')).toBeVisible();
+  await expect(page.getByText('6 pieces')).toBeVisible();
   await captureScreen(page, 'projects');
 
   await pressButton(page, 'New project');

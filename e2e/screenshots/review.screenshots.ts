@@ -15,7 +15,7 @@ test('submissions of a milestone', async ({ page }) => {
   await openMilestonesTab(page, COURSE_TITLE);
   await captureScreen(page, 'submissions-counts');
 
-  await pressButton(page, /^Submissions for Bodice block/);
+  await pressButton(page, /^Hand-ins for Bodice block/);
   await pressButton(page, 'Download for offline review');
   await expect(page.getByText(/on this phone for review offline/)).toBeVisible();
   await captureScreen(page, 'submissions');
@@ -35,7 +35,7 @@ test('submissions while loading and after an error', async ({ page }) => {
   await captureScreen(page, 'submissions-loading');
 
   await pendingRoutes[0].abort();
-  await expect(page.getByText('Submissions didn’t load')).toBeVisible();
+  await expect(page.getByText('Hand-ins didn’t load')).toBeVisible();
   await captureScreen(page, 'submissions-error');
 });
 

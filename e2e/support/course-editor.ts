@@ -23,7 +23,7 @@ export async function submitForm(page: Page, buttonName: string, fields: Record<
 }
 
 export async function addLessonWithImage(page: Page) {
-  await pressButton(page, 'Add text');
+  await pressButton(page, 'Add lesson');
   await fillField(page, 'Title', 'Finding the grain');
   await fillField(page, 'Lesson', 'Fold the cloth along its **selvedge**.');
   await pressButton(page, 'Insert image');

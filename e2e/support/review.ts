@@ -15,7 +15,7 @@ export async function openMilestonesTab(page: Page, courseTitle: string) {
 
 export async function openSubmissions(page: Page, courseTitle: string, milestoneTitle: string) {
   await openMilestonesTab(page, courseTitle);
-  await pressButton(page, new RegExp(`^Submissions for ${milestoneTitle}`));
+  await pressButton(page, new RegExp(`^Hand-ins for ${milestoneTitle}`));
 }
 
 /** The page coordinates of fractions of the image named `label`, at its current zoom. */

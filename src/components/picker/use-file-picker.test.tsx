@@ -13,7 +13,7 @@ const WORK_OPTIONS = {
   target: 'project/1',
   purpose: 'work',
   kinds: ['image', 'pdf'],
-  limit: { remainingCount: 3, message: 'A project holds at most 60 items.' },
+  limit: { remainingCount: 3, message: 'A project holds at most 60 pieces.' },
 };
 
 function AddButton({ options }) {

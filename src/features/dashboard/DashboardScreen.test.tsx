@@ -216,7 +216,7 @@ it('loads on Retry after a failed request', async () => {
   const { api, user } = createStudentInStartedCourse();
   const endFailure = api.failRequests('GET /dashboard');
   await renderApp({ api, user });
-  await screen.findByText('Your dashboard didn’t load');
+  await screen.findByText('Home didn’t load');
   endFailure();
 
   await pressButton('Retry');

@@ -38,14 +38,14 @@ async function renderModule({ moduleIndex = 0, completedModuleCount = 0, isStaff
 it('describes each material type', async () => {
   await renderModule();
 
-  const captions = screen.getAllByText(/^(PDF|Video|YouTube|Link|Reading)/);
+  const captions = screen.getAllByText(/^(PDF|Video|YouTube|Link|Lesson)/);
 
   expect(captions.map((caption) => caption.props.children)).toEqual([
     'PDF · 48 pages · 5\u00a0KB',
     'Video · 18 min · 9\u00a0KB',
     'YouTube',
     'Link · example.com',
-    'Reading · 1 min',
+    'Lesson · 1 min',
   ]);
 });
 

@@ -84,9 +84,9 @@ it('sends a queued deletion before exporting', async () => {
   const { api, device, project, openScreen } = await renderPortfolio();
   const endFault = api.dropRequests('DELETE /items/{id}');
   await openScreen('WorkItem', { projectId: project.id, itemId: project.items[0].id });
-  await pressButtons('More options', 'Delete item');
+  await pressButtons('More options', 'Delete piece');
   await screen.findByText('This also removes it from your portfolio.');
-  await pressButtons('Delete item', 'Back');
+  await pressButtons('Delete piece', 'Back');
   endFault();
 
   await pressButtons('Export as PDF', /^Email/);

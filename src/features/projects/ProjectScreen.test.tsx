@@ -89,7 +89,7 @@ it('counts the items in the deletion confirmation', async () => {
   await pressButtons('More options', 'Delete project');
 
   expect(
-    await screen.findByText('“Linen capsule” and its 2 items will be deleted for good.'),
+    await screen.findByText('“Linen capsule” and its 2 pieces will be deleted for good.'),
   ).toBeOnTheScreen();
 });
 

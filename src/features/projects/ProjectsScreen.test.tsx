@@ -28,7 +28,7 @@ it('shows a project’s status and item count', async () => {
   await renderProjects();
 
   expect(await screen.findByRole('button', { name: /Linen capsule/ })).toHaveTextContent(
-    'In progressLinen capsule2 items',
+    'In progressLinen capsule2 pieces',
   );
 });
 

@@ -8,9 +8,9 @@ const ITEMS = [{ caption: 'Suit' }, { caption: 'Dress' }, { caption: 'Shirt' }];
 const listCaptions = (api) => getStoredProject(api).items.map(({ caption }) => caption);
 
 async function deleteItem(label) {
-  await pressButtons(label, 'More options', 'Delete item');
-  await screen.findByText('Delete this item?');
-  await pressButtons('Delete item');
+  await pressButtons(label, 'More options', 'Delete piece');
+  await screen.findByText('Delete this piece?');
+  await pressButtons('Delete piece');
 }
 
 it('opens at the pressed item', async () => {

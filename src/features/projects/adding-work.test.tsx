@@ -129,7 +129,7 @@ it('reports the excess files after the student has left the project', async () =
   await act(async () => finishMeasuring({ width: 800, height: 600 }));
 
   expect(
-    await screen.findByText('Not added: The last 2 files. A project holds at most 60 items.'),
+    await screen.findByText('Not added: The last 2 files. A project holds at most 60 pieces.'),
   ).toBeOnTheScreen();
 });
 
@@ -147,7 +147,7 @@ describe('with more files than the 60-item limit allows', () => {
 
   it('reports the excess files', async () => {
     expect(await screen.findByText('The last 2 files')).toBeOnTheScreen();
-    expect(screen.getByText('A project holds at most 60 items.')).toBeOnTheScreen();
+    expect(screen.getByText('A project holds at most 60 pieces.')).toBeOnTheScreen();
   });
 });
 

@@ -102,7 +102,7 @@ it('names the new target of a typed reply whose comment is deselected', async ()
 
   await pressButtons('1 · Side view');
 
-  expect(screen.getByText('Reply to the overall feedback')).toBeOnTheScreen();
+  expect(screen.getByText('Reply to the overall comment')).toBeOnTheScreen();
 });
 
 it('opens a PDF at the page of a comment', async () => {

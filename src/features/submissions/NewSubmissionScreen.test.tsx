@@ -163,9 +163,9 @@ describe('offline, with a new photo', () => {
   it('delivers the unsent photo after it is deleted and the app restarts', async () => {
     const { openScreen, restartApp, setNetwork } = await submitOffline();
     await openScreen('Project', { projectId: project.id });
-    await pressButtons(/^Photo 4/, 'More options', 'Delete item');
+    await pressButtons(/^Photo 4/, 'More options', 'Delete piece');
     await screen.findByText('The copy you handed in stays with your tutor.');
-    await pressButtons('Delete item');
+    await pressButtons('Delete piece');
     await screen.findByText('3 of 3');
     await restartApp();
 

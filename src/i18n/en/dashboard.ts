@@ -3,7 +3,7 @@ export const dashboard = {
   openProfile: 'Opens your profile',
   search: 'Search',
   downloads: 'Downloads',
-  errorTitle: 'Your dashboard didn’t load',
+  errorTitle: 'Home didn’t load',
   emptyTitle: 'You have no enrollments yet. Browse courses.',
   emptyDescription: 'Your progress, milestones and grades will appear here.',
   browseCourses: 'Browse courses',

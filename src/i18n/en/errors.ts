@@ -30,7 +30,7 @@ export const errors = {
   invitation_invalid: 'This invitation link doesn’t work.',
   invitation_expired: 'This invitation has expired.',
   invitation_accepted: 'This invitation has already been used.',
-  invitation_revoked: 'This invitation was cancelled.',
+  invitation_revoked: 'This invitation was revoked.',
   invitation_email_mismatch: 'This invitation is for another account.',
   last_staff_manager:
     'You’re the only one who can manage staff. Let a colleague manage staff first.',
@@ -61,7 +61,7 @@ export const errors = {
   checkbox_limit_reached: 'You can keep up to 20,000 ticks in checklists.',
   note_limit_reached: 'You can keep up to 20,000 notes. Delete some, then try again.',
   project_limit_reached: 'You can keep up to 500 projects. Delete one, then try again.',
-  project_full: 'A project holds at most 60 items.',
+  project_full: 'A project holds at most 60 pieces.',
   portfolio_empty: 'Add work to your portfolio first.',
   portfolio_full: 'A portfolio holds at most 40 pieces. Remove one first.',
   portfolio_too_long:

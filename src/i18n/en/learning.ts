@@ -33,7 +33,7 @@ export const learning = {
   noGradesTitle: 'No grades yet',
   noGradesDescription: 'Your tutors’ grades and remarks will appear here.',
   noMaterialsTitle: 'No materials yet',
-  noMaterialsDescription: 'Readings, videos and handouts will appear here once they’re added.',
+  noMaterialsDescription: 'Lessons, videos and handouts will appear here once they’re added.',
 
   modulePosition: 'Module {{number}} of {{moduleCount}}',
   allModules: 'All modules',
@@ -43,7 +43,7 @@ export const learning = {
   missingModuleTitle: 'This module isn’t available',
   missingModuleDescription: 'It has been removed, or isn’t saved on this phone yet.',
   viewCourse: 'View course',
-  materialKind: { pdf: 'PDF', video: 'Video', youtube: 'YouTube', link: 'Link', text: 'Reading' },
+  materialKind: { pdf: 'PDF', video: 'Video', youtube: 'YouTube', link: 'Link', text: 'Lesson' },
   pageCount_one: '1 page',
   pageCount_other: '{{count}} pages',
   minutes: '{{count}} min',

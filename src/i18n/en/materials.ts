@@ -30,7 +30,7 @@ export const materials = {
     offlineDescription: 'It will open as soon as you’re back online.',
   },
   text: {
-    readingTime: 'Reading · {{minutes}} min',
+    readingTime: 'Lesson · {{minutes}} min',
     readingProgress: 'Reading progress',
     textSize: 'Text size',
     sizes: { small: 'Small', regular: 'Regular', large: 'Large', largest: 'Largest' },

@@ -139,7 +139,7 @@ export const people = {
       description: 'If that was you, your account is ready to use.',
     },
     invitation_revoked: {
-      title: 'This invitation was cancelled',
+      title: 'This invitation was revoked',
       description: 'If you think that’s a mistake, ask the person who invited you.',
     },
   },

@@ -22,7 +22,7 @@ export const questions = {
     student: 'Stuck on something? Ask, and your tutor’s answer appears here.',
     staff: 'Nobody has asked about this material yet.',
   },
-  errorTitle: 'Couldn’t load this question',
+  errorTitle: 'This question didn’t load',
   goneTitle: 'This question is gone',
   goneDescription: 'It was deleted, or is no longer shown to you.',
   removedMaterial: 'No longer in the course',
@@ -50,7 +50,7 @@ export const questions = {
   list: {
     filter: 'Questions to show',
     filters: { open: 'Open', answered: 'Answered' },
-    errorTitle: 'Couldn’t load the questions',
+    errorTitle: 'Questions didn’t load',
     emptyTitle: 'Nothing answered yet',
     emptyDescription: 'Students can ask from inside any material.',
     noOpenTitle: 'No open questions',

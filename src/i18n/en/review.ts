@@ -1,9 +1,9 @@
 export const review = {
   list: {
-    title: 'Submissions',
+    title: 'Hand-ins',
     due: 'Due {{date}}',
     submitted: '{{submittedCount}} of {{studentCount}} handed in',
-    errorTitle: 'Submissions didn’t load',
+    errorTitle: 'Hand-ins didn’t load',
     filter: 'Show',
     filters: {
       to_review: 'To review {{count}}',
@@ -17,7 +17,7 @@ export const review = {
       returned: '{{count}} returned',
       missing: '{{count}} missing',
     },
-    open: 'Submissions for {{title}}',
+    open: 'Hand-ins for {{title}}',
     emptyTitle: {
       to_review: 'Nothing to review',
       ready: 'Nothing is ready to return',
@@ -55,7 +55,7 @@ export const review = {
     removeDescription: 'Your comments and grades stay, and you can download the work again.',
   },
   title: 'Review',
-  errorTitle: 'This submission didn’t load',
+  errorTitle: 'This hand-in didn’t load',
   position: '{{position}} of {{total}}',
   version: 'version {{version}}',
   notReturned: 'not returned',

@@ -81,14 +81,14 @@ export const roster = {
   reviewStatus: { to_review: 'To review', ready: 'Ready to return', returned: 'Returned' },
   gradebook: {
     open: 'Gradebook',
-    title: 'Grades',
-    errorTitle: 'Grades didn’t load',
+    title: 'Gradebook',
+    errorTitle: 'The gradebook didn’t load',
     add: 'Grade an assessment',
     filter: 'Show',
     filters: { all: 'All', ungraded: 'Ungraded', behind: 'Behind' },
     cellLabel: '{{name}}, {{title}}: {{value}}',
     cells: { unreturned: 'To review', overdue: 'Missing', returned: 'Returned', empty: 'No grade' },
-    openSubmission: 'Open submission',
+    openSubmission: 'Open hand-in',
     emptyTitle: {
       all: 'No students yet',
       ungraded: 'Nobody is waiting for a grade',

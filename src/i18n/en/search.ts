@@ -4,7 +4,7 @@ export const search = {
   filter: { all: 'All', material: 'Materials', note: 'Notes', module: 'Modules' },
   startTitle: 'Find anything you’ve studied',
   startDescription:
-    'Search modules, readings, your notes and every page of every PDF. It works without a connection.',
+    'Search modules, lessons, your notes and every page of every PDF. It works without a connection.',
   resultCount_one: '1 result in your courses',
   resultCount_other: '{{count}} results in your courses',
   partialResultCount_one: '1 result so far…',

@@ -83,6 +83,6 @@ export const submissions = {
     openMilestone: 'Open the brief',
     note: 'Your note',
     replyTo: 'Reply to comment {{number}}',
-    replyToOverall: 'Reply to the overall feedback',
+    replyToOverall: 'Reply to the overall comment',
   },
 } as const;

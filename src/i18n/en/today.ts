@@ -8,7 +8,7 @@ export const today = {
   submissions: {
     title: 'Work to review',
     subtitle: 'Your courses, oldest first',
-    errorTitle: 'The work didn’t load',
+    errorTitle: 'Hand-ins didn’t load',
     emptyTitle: 'Nothing to review',
     emptyDescription: 'Work appears here as the students of your courses hand it in.',
   },
@@ -22,7 +22,7 @@ export const today = {
     title: 'Students behind',
     subtitle: 'Overdue in your courses',
     remind: 'Send a reminder',
-    errorTitle: 'The students didn’t load',
+    errorTitle: 'Students didn’t load',
     emptyTitle: 'Nobody is behind',
     emptyDescription: 'A student appears here when they miss a milestone in one of your courses.',
   },

@@ -50,7 +50,7 @@ it.each([
     'Not accepted: This file is too large.',
     ({ api }) => api.failRequests(UPLOAD_ROUTE, { code: 'file_too_large' }),
   ],
-  ['Upload failed: A project holds at most 60 items.', refuseEdit],
+  ['Upload failed: A project holds at most 60 pieces.', refuseEdit],
 ])('reports "%s"', async (expectedText, startFault) => {
   await renderRow(startFault);
 

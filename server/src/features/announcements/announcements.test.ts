@@ -47,7 +47,7 @@ describe('an announcement to a course', () => {
     expect(server.sentMail).toMatchObject([
       {
         to: { address: classmate.email },
-        subject: 'Pattern Cutting: A message from Ines Duarte',
+        subject: 'Pattern Cutting: An announcement from Ines Duarte',
         html: expect.stringContaining('Bring &lt;b&gt;calico&lt;/b&gt;.'),
       },
     ]);

@@ -21,7 +21,7 @@ export function buildInvitationMail(invitation: InvitationSubject, url: string):
       describeInvitation(invitation),
       `The link works once, for ${INVITATION_LIFETIME_DAYS} days, and only for this email address.`,
     ],
-    action: { label: course ? 'Accept the invitation' : 'Choose a password', url },
+    action: { label: course ? 'Accept invitation' : 'Choose a password', url },
     footnote: 'If you weren’t expecting this, ignore this email.',
   };
 }

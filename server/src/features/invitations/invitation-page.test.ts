@@ -66,7 +66,7 @@ it('keeps the link usable while the course is full', async () => {
 it.each([
   ['This invitation has expired', { expiresAt: new Date(0) }],
   ['This invitation has already been used', { status: 'accepted' }],
-  ['This invitation was cancelled', { status: 'revoked' }],
+  ['This invitation was revoked', { status: 'revoked' }],
   ['This link doesn’t work', { tokenHash: null }],
 ])('shows "%s" and creates no account', async (expectedHeading, values) => {
   const invitation = await createTestInvitation(server, values);

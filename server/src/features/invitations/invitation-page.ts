@@ -34,7 +34,7 @@ const UNUSABLE_LINK_TEXTS = {
     message: 'If that was you, open Croquis on your phone and sign in.',
   },
   invitation_revoked: {
-    heading: 'This invitation was cancelled',
+    heading: 'This invitation was revoked',
     message: 'If you think that’s a mistake, ask the person who invited you.',
   },
   email_taken: {

@@ -21,7 +21,7 @@ function formatDeadlineChange({ title, oldValue, newValue }: DeadlineChange): st
 const ENTRY_BUILDERS: Partial<Record<NotificationType, EntryBuilder>> = {
   announcement: ({ announcement, actorName }) =>
     announcement && {
-      title: `${announcement.version > 1 ? 'A correction' : 'A message'} from ${actorName ?? 'a tutor'}`,
+      title: `${announcement.version > 1 ? 'A correction' : 'An announcement'} from ${actorName ?? 'a tutor'}`,
       paragraphs: announcement.body.split(/[\r\n]+/),
     },
   deadlines_moved: ({ deadlineChanges }) => ({

@@ -10,7 +10,7 @@ async function insertImage(device) {
 }
 
 async function writeLessonWithImage(device) {
-  await pressButton('Add text');
+  await pressButton('Add lesson');
   await fillField('Title', 'Darts');
   await fillField('Lesson', 'Pin the dart.');
   await insertImage(device);
@@ -18,7 +18,7 @@ async function writeLessonWithImage(device) {
 
 it('previews a lesson without its Markdown syntax', async () => {
   await renderCourseEditor();
-  await pressButton('Add text');
+  await pressButton('Add lesson');
   await fillField('Lesson', 'Finding the grain');
 
   await pressButton('Heading');
@@ -84,7 +84,7 @@ it('keeps a queued lesson before a later material when its image is removed', as
   await act(async () => device.setNetwork('offline'));
   await writeLessonWithImage(device);
   await pressButton('Save');
-  await pressButton('Add text');
+  await pressButton('Add lesson');
   await fillField('Title', 'Pleats');
   await fillField('Lesson', 'Press each fold.');
   await pressButton('Save');
