@@ -1,5 +1,6 @@
 import { hashKey, type QueryKey } from '@tanstack/react-query';
 import type { QueryStorage } from './query-storage';
+import { attachPages, isPaged, PAGE_PREFIX, removePages, writePages } from './stored-pages';
 
 /** By query name, the field that changes every few seconds while a student reads. */
 const VOLATILE_FIELDS: Record<string, string> = {
@@ -22,36 +23,48 @@ function createPatch(queryKey: QueryKey, storedData: Fields, data: Fields): Fiel
   return isOnlyChange ? { [field]: data[field] } : undefined;
 }
 
+async function readData(storage: QueryStorage, queryKey: QueryKey): Promise<unknown> {
+  const [baseData, patch] = await Promise.all([
+    storage.readQuery(queryKey),
+    storage.readQuery(getPatchKey(queryKey)),
+  ]);
+  if (isPaged(baseData)) return attachPages(storage, queryKey, baseData);
+  return baseData && patch ? { ...baseData, ...patch } : baseData;
+}
+
+async function writeChanges(
+  storage: QueryStorage,
+  queryKey: QueryKey,
+  data: unknown,
+  storedData: unknown,
+): Promise<void> {
+  if (data === storedData) return;
+  if (isPaged(data)) return writePages(storage, queryKey, data, storedData);
+  const patch = storedData && createPatch(queryKey, storedData as Fields, data as Fields);
+  if (patch) return storage.writeQuery(getPatchKey(queryKey), patch);
+  await storage.writeQuery(queryKey, data);
+  await storage.removeQuery(getPatchKey(queryKey));
+}
+
 /**
- * Skips the write of unchanged data, and stores a change to a volatile field beside the rest. The
+ * Writes only what has changed: nothing, a volatile field, or the changed pages of a list. The
  * query client keeps the reference of each unchanged value, so references are compared.
  */
 export function createIncrementalStorage(storage: QueryStorage): QueryStorage {
   const storedDataByKey = new Map<string, unknown>();
 
   return {
-    listQueryKeys: () => storage.listQueryKeys().filter(([name]) => name !== PATCH_PREFIX),
+    listQueryKeys: () =>
+      storage.listQueryKeys().filter(([name]) => name !== PATCH_PREFIX && name !== PAGE_PREFIX),
 
     async readQuery(queryKey) {
-      const [baseData, patch] = await Promise.all([
-        storage.readQuery(queryKey),
-        storage.readQuery(getPatchKey(queryKey)),
-      ]);
-      const data = baseData && patch ? { ...baseData, ...patch } : baseData;
+      const data = await readData(storage, queryKey);
       if (!storedDataByKey.has(hashKey(queryKey))) storedDataByKey.set(hashKey(queryKey), data);
       return data;
     },
 
     async writeQuery(queryKey, data) {
-      const storedData = storedDataByKey.get(hashKey(queryKey));
-      if (data === storedData) return;
-      const patch = storedData && createPatch(queryKey, storedData as Fields, data as Fields);
-      if (patch) {
-        await storage.writeQuery(getPatchKey(queryKey), patch);
-      } else {
-        await storage.writeQuery(queryKey, data);
-        await storage.removeQuery(getPatchKey(queryKey));
-      }
+      await writeChanges(storage, queryKey, data, storedDataByKey.get(hashKey(queryKey)));
       storedDataByKey.set(hashKey(queryKey), data);
     },
 
@@ -59,6 +72,7 @@ export function createIncrementalStorage(storage: QueryStorage): QueryStorage {
       storedDataByKey.set(hashKey(queryKey), undefined);
       await storage.removeQuery(getPatchKey(queryKey));
       await storage.removeQuery(queryKey);
+      await removePages(storage, queryKey);
     },
   };
 }

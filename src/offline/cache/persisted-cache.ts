@@ -15,7 +15,6 @@ import type { ResponseStorage } from '@/services/revalidate-response';
 import { writeFileAtomically } from '../atomic-write';
 import type { CacheUpdate } from './cache-update';
 import { createIncrementalStorage } from './incremental-storage';
-import { createPagedStorage } from './paged-storage';
 import { openQueryStorage } from './query-storage';
 import { openResponseStorage } from './response-storage';
 
@@ -52,9 +51,7 @@ function hasMutableData({ state, options }: Query): boolean {
 }
 
 export async function openPersistedCache(device: Device, scope: string): Promise<PersistedCache> {
-  const storage = createIncrementalStorage(
-    createPagedStorage(await openQueryStorage(device, scope)),
-  );
+  const storage = createIncrementalStorage(await openQueryStorage(device, scope));
   const writeMutex = new Mutex();
   const fileListeners = new Set<(path: string) => void>();
   // The saved copy of a forbidden query stays readable while its removal waits for other writes.

@@ -10,7 +10,11 @@ export function defineRecordMigration<Value>(
   return (value, location) => (pattern.test(location) ? convertValue(value as Value) : value);
 }
 
-/** Converts each saved response, row or file, whose query key has `queryName` as its first part. */
+/**
+ * Converts each saved response, row or file, whose query key has `queryName` as its first part.
+ * Version 2 also stores parts of a response, under `page.<index>.<key>` and `patch.<key>`, which
+ * this does not match.
+ */
 export function defineQueryMigration<Data>(
   queryName: string,
   convertData: (data: Data) => unknown,

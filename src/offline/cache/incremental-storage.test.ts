@@ -1,5 +1,5 @@
 import { createTestDevice } from '@dev/testing/fakes';
-import { createPagedStorage } from './paged-storage';
+import { createIncrementalStorage } from './incremental-storage';
 import { openQueryStorage } from './query-storage';
 
 const QUERY_KEY = ['roster', 'course-1'];
@@ -11,12 +11,14 @@ const buildList = (pages) => ({ pages, pageParams: pages.map((_, index) => `curs
 
 beforeEach(async () => {
   queryStorage = await openQueryStorage(createTestDevice(), 'queries');
-  storage = createPagedStorage(queryStorage);
+  storage = createIncrementalStorage(queryStorage);
   await storage.writeQuery(QUERY_KEY, buildList(PAGES));
 });
 
 it('restores every page', async () => {
-  expect(await createPagedStorage(queryStorage).readQuery(QUERY_KEY)).toEqual(buildList(PAGES));
+  expect(await createIncrementalStorage(queryStorage).readQuery(QUERY_KEY)).toEqual(
+    buildList(PAGES),
+  );
 });
 
 it('restores a list that was stored whole', async () => {
@@ -31,6 +33,26 @@ it('does not write an unchanged page again', async () => {
   await storage.writeQuery(QUERY_KEY, buildList(PAGES.with(2, { items: ['Zoë'] })));
 
   expect(JSON.stringify(writeQuery.mock.calls)).not.toContain('Nia');
+});
+
+it('does not write an unchanged page again after a restart', async () => {
+  const nextStorage = createIncrementalStorage(queryStorage);
+  const { pages } = await nextStorage.readQuery(QUERY_KEY);
+  const writeQuery = jest.spyOn(queryStorage, 'writeQuery');
+
+  await nextStorage.writeQuery(QUERY_KEY, buildList(pages.with(2, { items: ['Zoë'] })));
+
+  expect(JSON.stringify(writeQuery.mock.calls)).not.toContain('Nia');
+});
+
+it('keeps the unchanged pages of an edited list that was stored whole', async () => {
+  await queryStorage.writeQuery(['catalogue'], buildList(PAGES));
+  const { pages } = await storage.readQuery(['catalogue']);
+  const editedList = buildList(pages.with(0, { items: ['Zoë'] }));
+
+  await storage.writeQuery(['catalogue'], editedList);
+
+  expect(await storage.readQuery(['catalogue'])).toEqual(editedList);
 });
 
 it('removes the pages that a shorter list no longer has', async () => {
