@@ -76,6 +76,15 @@ it('waits for 300 s of processing without sending a chunk', async () => {
   expect(getUpload(session).status).toBe('pending');
 });
 
+it('doubles the interval between its requests during processing', async () => {
+  const { api, session } = await openQueueSession();
+  api.stubResponses(OPEN_ROUTE, { status: 'processing' });
+
+  await enqueueLargePdf(session);
+
+  expect(await runUploads(api, 40)).toEqual([0, 2, 6, 14, 30]);
+});
+
 it.each([
   ['pdf_password_protected', true],
   ['storage_limit_reached', false],

@@ -1,13 +1,12 @@
 import type { Dependencies } from '@/device/device';
 import { getErrorCode } from '@/lib/app-error';
-import { waitForDelay } from '@/lib/backoff';
+import { calculateRetryDelayMs, waitForDelay } from '@/lib/backoff';
 import { readData, type ApiClient } from '@/services/api-client';
 import { BYTES_PER_MEGABYTE, CHUNK_HEADERS } from '@server/features/files/files.rules';
 import { sendUploadRequest, type UploadControls } from './send-upload-request';
 import type { Upload } from './upload';
 
 const CHUNK_BYTES = 2 * BYTES_PER_MEGABYTE;
-const PROCESSING_DELAY_MS = 2000;
 
 type UploadSource = Pick<Upload, 'id' | 'purpose' | 'path' | 'sizeBytes'>;
 
@@ -46,6 +45,7 @@ async function sendChunks(
 async function sendResumableFile(context: SendContext, upload: UploadSource): Promise<void> {
   const { api, signal, onProgress } = context;
   const body = { fileKey: upload.id, purpose: upload.purpose, sizeBytes: upload.sizeBytes };
+  let pollCount = 0;
   for (;;) {
     // Rejects after `signal` aborts, and with the error of a file that processing refused.
     const state = await readData(api.POST('/uploads', { body, signal }));
@@ -57,7 +57,8 @@ async function sendResumableFile(context: SendContext, upload: UploadSource): Pr
       });
     } else {
       onProgress(1);
-      await waitForDelay(PROCESSING_DELAY_MS, signal);
+      await waitForDelay(calculateRetryDelayMs(pollCount), signal);
+      pollCount += 1;
     }
   }
 }
