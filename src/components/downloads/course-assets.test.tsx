@@ -108,6 +108,20 @@ describe('a course downloaded on mobile data', () => {
     expect(screen.getByText('Course downloaded')).toBeOnTheScreen();
   });
 
+  it('waits for a connection after an offline restart without one of its images', async () => {
+    const { device, session } = fixture;
+    await screen.unmountAsync();
+    await session.close();
+    await device.fileSystem.deleteFile(
+      getSavedPath(session, { ...images[0], variant: 'original' }),
+    );
+    device.setNetwork('offline');
+
+    await openCourse();
+
+    expect(screen.getByText('Waiting for connection')).toBeOnTheScreen();
+  });
+
   it('marks a module as on this phone', () => {
     expect(screen.getByText('Working on the bias: on this phone')).toBeOnTheScreen();
   });

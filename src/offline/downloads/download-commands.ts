@@ -27,6 +27,8 @@ export interface DownloadCommands {
   removeDownloads(target: DownloadTarget): Promise<void>;
   /** Applies a course's new, replaced and deleted materials. `course` must be a server response. */
   reconcileCourse(course: DownloadTarget): Promise<void>;
+  /** Starts the transfers of what downloaded materials lack. Changes no saved file. */
+  enqueueMissingAssets(course: DownloadTarget): Promise<void>;
   /** Removes the downloads of each course for which the server reported `isInaccessible`. */
   removeCourses(isInaccessible: (courseId: string) => boolean): Promise<void>;
 }
@@ -66,6 +68,14 @@ export function createDownloadCommands(
     else await downloads.putRecord({ ...fields, savedFile: null });
   }
 
+  async function enqueueRequestedSource(source: DownloadSource): Promise<void> {
+    const download = getRecord(source.id);
+    const isIdle = !download || download.status === 'idle';
+    // A saved file can lack its assets: signing out deletes them, and release 1.1.0 had none.
+    const isSaved = download && hasCurrentCopy(download, source);
+    if (isIdle && (isSaved || subscriptions.isSubscribed(source))) await enqueueSource(source);
+  }
+
   async function reconcileSource(source: DownloadSource): Promise<void> {
     const download = getRecord(source.id);
     const isReplaced = download && getTransferId(download) !== getTransferId(source);
@@ -73,10 +83,7 @@ export function createDownloadCommands(
       const hasObsoleteFailure = isReplaced && download.status === 'failed';
       await patchRecord(source.id, { ...source, ...(hasObsoleteFailure && PENDING_FIELDS) });
     }
-    const isIdle = !download || download.status === 'idle';
-    // A saved file can lack its assets, which signing out deletes.
-    const isSaved = download && hasCurrentCopy(download, source);
-    if (isIdle && (isSaved || subscriptions.isSubscribed(source))) await enqueueSource(source);
+    await enqueueRequestedSource(source);
   }
 
   return {
@@ -124,6 +131,12 @@ export function createDownloadCommands(
         ({ id, courseId }) => courseId === course.id && !ids.has(id),
       );
       for (const source of course.sources) await reconcileSource(source);
+    }),
+    enqueueMissingAssets: defineCommand(async (course) => {
+      await assetIndex.scanCourse(course.id);
+      for (const source of course.sources) {
+        if (hasCurrentCopy(getRecord(source.id), source)) await enqueueRequestedSource(source);
+      }
     }),
     removeCourses: defineCommand(async (isInaccessible) => {
       await subscriptions.removeCourses(isInaccessible);

@@ -29,6 +29,15 @@ async function applyResponse(
   }
 }
 
+async function applyRestoredData(
+  { downloadQueue }: Session,
+  queryKey: QueryKey,
+  data: unknown,
+): Promise<void> {
+  if (!partialMatchKey(queryKey, COURSE_CONTENT_KEY)) return;
+  await downloadQueue.enqueueMissingAssets(createCourseTarget(data as CourseContent));
+}
+
 async function applyNotFound(
   { downloadQueue, mutationQueue }: Session,
   queryKey: QueryKey,
@@ -45,8 +54,9 @@ async function applyCacheEvent(session: Session, event: QueryCacheNotifyEvent): 
   // `manual` marks restored or locally edited data, which must never delete a download.
   if (action.type === 'success' && !action.manual) {
     await applyResponse(session, query.queryKey, action.data);
-  } else if (action.type === 'success' && partialMatchKey(query.queryKey, COURSE_CONTENT_KEY)) {
-    await session.downloadQueue.assetIndex.scanCourse((action.data as CourseContent).course.id);
+  } else if (action.type === 'success' && query.state.dataUpdateCount === 1) {
+    // A query's first manual update restores its saved copy.
+    await applyRestoredData(session, query.queryKey, action.data);
   } else if (action.type === 'error' && getErrorCode(action.error) === 'not_found') {
     await applyNotFound(session, query.queryKey);
   }
