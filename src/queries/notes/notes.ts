@@ -21,6 +21,7 @@ export function getNotesOptions({ api, account }: Session): SavedQueryOptions<No
 }
 
 /** The student's notes in the courses that they can open, unordered. Has no data for staff. */
-export function useNotes(): SavedQuery<Note[]> {
-  return useAccessibleRecords(useSavedQuery(getNotesOptions(useSession())));
+export function useNotes(isEnabled = true): SavedQuery<Note[]> {
+  const options = getNotesOptions(useSession());
+  return useAccessibleRecords(useSavedQuery({ ...options, enabled: isEnabled && options.enabled }));
 }

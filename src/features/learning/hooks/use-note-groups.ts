@@ -4,8 +4,9 @@ import { useNotes } from '@/queries/notes/notes';
 import type { CourseContent } from '@/services/generated/api';
 import { groupNotesByModule, type NoteGroup } from '../note-groups';
 
+/** Sends no request without `content`, so that the notes do not delay a course's outline. */
 export function useNoteGroups(content: CourseContent | undefined): SavedQuery<NoteGroup[]> {
-  const { data: notes, ...query } = useNotes();
+  const { data: notes, ...query } = useNotes(content !== undefined);
   const data = useMemo(
     () => content && notes && groupNotesByModule(content, notes),
     [content, notes],
