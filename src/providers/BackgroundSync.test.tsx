@@ -55,6 +55,24 @@ it('saves lessons on mobile data, also after dropped requests', async () => {
   expect(await screen.findByText(BODY)).toBeOnTheScreen();
 });
 
+it('saves projects and the portfolio after dropped requests', async () => {
+  api.dropRequests('GET /projects', { count: 1 });
+  api.dropRequests('GET /portfolio', { count: 1 });
+
+  await startApp();
+
+  await waitForPaths(/_(projects|portfolio)\..*response$/, 2);
+});
+
+it('requests no notes while an opened course is loading', async () => {
+  api.delayResponses('GET /courses/{id}/outline');
+
+  await startApp({ route: { name: 'CourseOutline', params } });
+  await waitForPaths(/state.*response$/, 1);
+
+  expect(api.listRequests('GET /notes')).toEqual([]);
+});
+
 it('leaves PDF text until Wi-Fi, also with Search open', async () => {
   await startApp({ route: { name: 'Search' } });
   await screen.findByText(/1 PDF isn’t searchable yet/);

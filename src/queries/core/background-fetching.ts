@@ -2,6 +2,8 @@ import type { Query, QueryClient } from '@tanstack/react-query';
 import { getErrorCode } from '@/lib/app-error';
 import { calculateRetryDelayMs } from '@/lib/backoff';
 
+const MAX_JITTER_FRACTION = 0.25;
+
 /** True for the data that screens show, as opposed to files and device state. */
 export function isSavedQuery(query: Query): boolean {
   return !query.meta?.isMemoryOnly;
@@ -30,8 +32,11 @@ export async function waitForQueries(
 export function getRecoveryDelayMs({
   state,
 }: {
-  state: Pick<Query['state'], 'error' | 'errorUpdateCount'>;
+  state: Pick<Query['state'], 'error' | 'errorUpdateCount' | 'errorUpdatedAt'>;
 }): number | false {
   const isDropped = ['timeout', 'unreachable'].includes(getErrorCode(state.error));
-  return isDropped && calculateRetryDelayMs(state.errorUpdateCount);
+  // Without jitter, every retry can fall into a periodic outage. It derives from the failure's time,
+  // because a random value would restart the interval at each render.
+  const jitterFraction = (MAX_JITTER_FRACTION * (state.errorUpdatedAt % 1000)) / 1000;
+  return isDropped && calculateRetryDelayMs(state.errorUpdateCount) * (1 - jitterFraction);
 }

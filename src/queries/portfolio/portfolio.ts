@@ -4,6 +4,7 @@ import { readData } from '@/services/api-client';
 import type { Portfolio, SharedPortfolio } from '@/services/generated/api';
 import { useSession } from '@/session/session-context';
 import { groupItemsBySection, selectItems } from '@server/features/portfolio/portfolio.rules';
+import { getRecoveryDelayMs } from '../core/background-fetching';
 import { useSavedQuery, type SavedQuery } from '../core/use-saved-query';
 import { useProjects } from '../projects/projects';
 
@@ -30,6 +31,7 @@ export function usePortfolio(): SavedQuery<Portfolio> {
   const { refetchIfStale: refetchStalePortfolio, ...portfolio } = useSavedQuery({
     queryKey: PORTFOLIO_KEY,
     queryFn: () => readData(api.GET('/portfolio')),
+    refetchInterval: getRecoveryDelayMs,
   });
   const projectItems = projects.data?.flatMap((project) => project.items) ?? [];
   const items = selectItems(projectItems, portfolio.data?.itemIds ?? []);

@@ -3,6 +3,7 @@ import { applyCacheUpdates } from '@/offline/cache/cache-update';
 import type { Project } from '@/services/generated/api';
 import type { Session } from '@/session/session';
 import { useSession } from '@/session/session-context';
+import { getRecoveryDelayMs } from '../core/background-fetching';
 import { fetchAllPages } from '../core/fetch-all-pages';
 import { useSavedQuery, type SavedQuery } from '../core/use-saved-query';
 import { PROJECTS_KEY } from './projects-key';
@@ -19,6 +20,7 @@ export function useProjects(): SavedQuery<Project[]> {
     queryKey: PROJECTS_KEY,
     queryFn: () => fetchAllPages((query) => api.GET('/projects', { params: { query } })),
     enabled: account?.role === 'student',
+    refetchInterval: getRecoveryDelayMs,
   });
   const data = useMemo(
     () => projects && omitRefusedFiles(projects, refusedEdits),
