@@ -1,5 +1,5 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import { webViewCommands } from '@dev/testing/web-view-mock';
 import { ExpoLinkHost } from './ExpoLinkHost';
 
@@ -59,41 +59,69 @@ it.each(['error', 'renderProcessGone', 'contentProcessDidTerminate'])(
 describe('on Android', () => {
   const UNSUPPORTED_URLS = ['http://example.com/', 'https://example.com/Guide.PDF?v=2#page=3'];
 
+  async function renderCheckedHost(url = 'https://example.com/') {
+    const onUnsupportedUrl = jest.fn();
+    render(<ExpoLinkHost url={url} onUnsupportedUrl={onUnsupportedUrl} />);
+    await act(async () => {});
+    return { onUnsupportedUrl };
+  }
+
   beforeEach(() => {
+    jest.spyOn(AppState, 'addEventListener').mockReturnValue({ remove() {} });
     jest.replaceProperty(Platform, 'OS', 'android');
     jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
   });
   afterEach(() => jest.restoreAllMocks());
 
-  it.each(UNSUPPORTED_URLS)('reports the first URL %s instead of loading it', (url) => {
-    const onUnsupportedUrl = jest.fn();
-
-    render(<ExpoLinkHost url={url} onUnsupportedUrl={onUnsupportedUrl} />);
+  it.each(UNSUPPORTED_URLS)('reports the first URL %s instead of loading it', async (url) => {
+    const { onUnsupportedUrl } = await renderCheckedHost(url);
 
     expect(screen.queryByTestId('web-view')).toBeNull();
     expect(onUnsupportedUrl).toHaveBeenCalledWith(url);
   });
 
-  it.each(UNSUPPORTED_URLS)('reports a link to %s instead of following it', (url) => {
-    const onUnsupportedUrl = jest.fn();
-    const { props } = renderWebView({ onUnsupportedUrl });
+  it.each(UNSUPPORTED_URLS)('reports a link to %s instead of following it', async (url) => {
+    const { onUnsupportedUrl } = await renderCheckedHost();
 
-    expect(props.onShouldStartLoadWithRequest({ url })).toBe(false);
+    expect(screen.getByTestId('web-view').props.onShouldStartLoadWithRequest({ url })).toBe(false);
     expect(onUnsupportedUrl).toHaveBeenCalledWith(url);
   });
 
-  it('leaves every page to the browser while the app may use the camera', async () => {
-    PermissionsAndroid.check.mockResolvedValue(true);
-    const onUnsupportedUrl = jest.fn();
+  it('mounts no WebView while the camera permission check is pending', async () => {
+    PermissionsAndroid.check.mockReturnValue(new Promise(() => {}));
 
-    renderWebView({ onUnsupportedUrl });
+    await renderCheckedHost();
 
-    await waitFor(() => expect(onUnsupportedUrl).toHaveBeenCalledWith('https://example.com/'));
+    expect(screen.queryByTestId('web-view')).toBeNull();
   });
 
-  it('loads a page whose query names a PDF', () => {
+  it.each([
+    ['is granted', () => Promise.resolve(true)],
+    ['check rejects', () => Promise.reject(new Error('no activity'))],
+  ])('leaves the page to the browser if the camera permission %s', async (_case, check) => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    PermissionsAndroid.check.mockImplementation(check);
+
+    const { onUnsupportedUrl } = await renderCheckedHost();
+
+    expect(screen.queryByTestId('web-view')).toBeNull();
+    expect(onUnsupportedUrl).toHaveBeenCalledWith('https://example.com/');
+  });
+
+  it('unmounts the WebView if the camera permission was granted in the background', async () => {
+    await renderCheckedHost();
+    PermissionsAndroid.check.mockResolvedValue(true);
+
+    await act(async () => AppState.addEventListener.mock.lastCall[1]('active'));
+
+    expect(screen.queryByTestId('web-view')).toBeNull();
+  });
+
+  it('loads a page whose query names a PDF', async () => {
     const url = 'https://example.com/view?file=guide.pdf';
 
-    expect(renderWebView().props.onShouldStartLoadWithRequest({ url })).toBe(true);
+    await renderCheckedHost();
+
+    expect(screen.getByTestId('web-view').props.onShouldStartLoadWithRequest({ url })).toBe(true);
   });
 });

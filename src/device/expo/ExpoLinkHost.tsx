@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactElement } from 'react';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { createFailureLogger } from '@/lib/logger';
 import { isWebUrl } from '@/lib/web-url';
 import type { LinkHostProps } from '../link-host';
+import { useCameraExposure } from './use-camera-exposure';
 
 /** Pages build their inline frames from these. */
 const EMPTY_FRAME_URLS = ['about:blank', 'about:srcdoc'];
@@ -14,11 +14,6 @@ function isUnsupportedUrl(url: string): boolean {
   if (Platform.OS !== 'android') return false;
   const { protocol, pathname } = new URL(url);
   return protocol === 'http:' || DOCUMENT_PATH_PATTERN.test(pathname);
-}
-
-/** Android's WebView grants the app's camera permission to any page, without a prompt. */
-async function exposesCamera(): Promise<boolean> {
-  return Platform.OS === 'android' && PermissionsAndroid.check('android.permission.CAMERA');
 }
 
 export function ExpoLinkHost({
@@ -32,13 +27,13 @@ export function ExpoLinkHost({
   const webViewRef = useRef<WebView>(null);
   useImperativeHandle(ref, () => ({ goBack: () => webViewRef.current?.goBack() }));
 
+  const cameraExposure = useCameraExposure();
+  // Android does not pass the first request to `filterRequest`.
+  const isUnsupported = isUnsupportedUrl(url) || cameraExposure === 'exposed';
   const reportUnsupportedUrl = useEffectEvent(onUnsupportedUrl);
   useEffect(() => {
-    async function checkSupport(): Promise<void> {
-      if (isUnsupportedUrl(url) || (await exposesCamera())) reportUnsupportedUrl(url);
-    }
-    checkSupport().catch(createFailureLogger('check the camera permission'));
-  }, [url]);
+    if (isUnsupported) reportUnsupportedUrl(url);
+  }, [isUnsupported, url]);
 
   function filterRequest(request: { url: string }): boolean {
     if (!isWebUrl(request.url)) return EMPTY_FRAME_URLS.includes(request.url);
@@ -47,8 +42,7 @@ export function ExpoLinkHost({
     return false;
   }
 
-  // Android does not pass the first request to `filterRequest`.
-  if (isUnsupportedUrl(url)) return null;
+  if (isUnsupported || cameraExposure === 'pending') return null;
   return (
     <WebView
       ref={webViewRef}
