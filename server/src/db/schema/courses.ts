@@ -92,6 +92,8 @@ export const materials = pgTable(
     chapters: jsonb().$type<Chapter[]>(),
     captionsKey: uuid().references(() => files.key),
     posterKey: uuid().references(() => files.key),
+    /** When `fileKey` or `url` last changed. */
+    sourceReplacedAt: createTimestampColumn(),
   },
   (table) => [
     index().on(table.moduleId, table.order),

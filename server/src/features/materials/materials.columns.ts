@@ -15,7 +15,7 @@ const images = selectJsonObjects(imageColumns)
   .where(eq(materialImages.materialId, materials.id))
   .orderBy(files.key);
 
-const { bodyHash, wordCount, ...tableColumns } = getTableColumns(materials);
+const { bodyHash, wordCount, sourceReplacedAt, ...tableColumns } = getTableColumns(materials);
 
 /** The fields of a `Material`, from `materials` left-joined with `files`. */
 export const materialColumns = {

@@ -73,13 +73,18 @@ async function updateTitleCopies(
     .where(eq(questions.materialId, materialId));
 }
 
-async function deleteMaterialPositions(transaction: Transaction, id: string): Promise<void> {
+async function resetMaterialPositions(
+  transaction: Transaction,
+  id: string,
+  sourceReplacedAt: Date,
+): Promise<void> {
   // Waits for the `savePosition` transactions that have read the previous source.
   await transaction
     .select({ id: materials.id })
     .from(materials)
     .where(eq(materials.id, id))
     .for('update');
+  await transaction.update(materials).set({ sourceReplacedAt }).where(eq(materials.id, id));
   await transaction.delete(materialPositions).where(eq(materialPositions.materialId, id));
 }
 
@@ -148,7 +153,7 @@ export function updateMaterial(
     if (source.body !== material.body) {
       await replaceMaterialImages(transaction, id, source.body ?? '');
     }
-    if (isReplaced) await deleteMaterialPositions(transaction, id);
+    if (isReplaced) await resetMaterialPositions(transaction, id, clock.now());
     await releaseFiles(transaction, [...oldFileKeys, ...videoFileKeys]);
 
     const newVersions = await readMaterialVersions(transaction, [id]);

@@ -28,15 +28,23 @@ export function savePosition(
   const viewingTime = resolveEditTime(clock, request.viewedAt);
   return database.transaction(async (transaction) => {
     const [row] = await transaction
-      .select({ courseId: modules.courseId, fileKey: materials.fileKey, url: materials.url })
+      .select({
+        courseId: modules.courseId,
+        fileKey: materials.fileKey,
+        url: materials.url,
+        replacedAt: materials.sourceReplacedAt,
+      })
       .from(materials)
       .innerJoin(modules, eq(modules.id, materials.moduleId))
       .where(eq(materials.id, materialId))
       .for('key share', { of: materials });
     const material = requireRecord(row, 'material', materialId);
     await assertCourseAccess(transaction, userId, material.courseId);
-    if (isReplacedSource(material, source)) {
-      throw new ApiError('not_found', `source ${source} of material ${materialId} was replaced`);
+    const { replacedAt } = material;
+    // `viewedAt` is from the phone's clock, so it decides only for a request without a `source`.
+    const isStale = source === undefined && replacedAt !== null && viewingTime < replacedAt;
+    if (isStale || isReplacedSource(material, source)) {
+      throw new ApiError('not_found', `the viewed source of material ${materialId} was replaced`);
     }
     const rows = await transaction
       .insert(materialPositions)

@@ -16,8 +16,8 @@ async function createPdfKey() {
   return (await createTestFile(server, values)).key;
 }
 
-function finishMaterial(source) {
-  const body = { position: 117, isFinished: true, viewedAt: '2025-03-05T10:00:00.000Z', source };
+function finishMaterial(source, viewedAt = '2025-03-05T10:00:00.000Z') {
+  const body = { position: 117, isFinished: true, viewedAt, source };
   return student.client.put(`/materials/${material.id}/position`).send(body);
 }
 
@@ -57,4 +57,27 @@ it('returns 404 for a position in the replaced file, and saves nothing', async (
 
   expect(response.status).toBe(404);
   expect(await listPositions()).toEqual([]);
+});
+
+it.each([
+  ['before', '2025-03-05T10:00:00.000Z', 404],
+  ['after', '2099-01-01T00:00:00.000Z', 200],
+])(
+  'answers a position without a source, viewed %s the replacement at %s, with %i',
+  async (_case, viewedAt, expectedStatus) => {
+    await updateMaterial({ fileKey: await createPdfKey() });
+
+    const response = await finishMaterial(undefined, viewedAt);
+
+    expect(response.status).toBe(expectedStatus);
+  },
+);
+
+it('saves a position in the new file from a phone whose clock is slow', async () => {
+  const fileKey = await createPdfKey();
+  await updateMaterial({ fileKey });
+
+  const response = await finishMaterial(fileKey, '2025-03-05T10:00:00.000Z');
+
+  expect(response.status).toBe(200);
 });

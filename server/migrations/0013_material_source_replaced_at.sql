@@ -1,0 +1,1 @@
+ALTER TABLE "materials" ADD COLUMN "source_replaced_at" timestamp (3) with time zone;
