@@ -7,16 +7,14 @@ import type { MatchDirection } from '@/device/pdf-protocol';
 import { BottomBar } from '../layout/BottomBar';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
-import { getPageLabel } from './page-labels';
 import type { FindState } from './use-pdf-viewer';
 
 interface FindBarProps {
   state: FindState;
-  pageLabels: string[];
   onGoToMatch(direction: MatchDirection): void;
 }
 
-export function FindBar({ state, pageLabels, onGoToMatch }: FindBarProps): ReactElement {
+export function FindBar({ state, onGoToMatch }: FindBarProps): ReactElement {
   const { t } = useTranslation();
   const hasMatches = state.status === 'found';
 
@@ -28,9 +26,7 @@ export function FindBar({ state, pageLabels, onGoToMatch }: FindBarProps): React
         </Text>
         {(hasMatches || state.status === 'noText' || state.status === 'notHighlighted') && (
           <Text variant="caption" color="muted-foreground">
-            {hasMatches
-              ? t('pdf.find.matchPage', { pageLabel: getPageLabel(pageLabels, state.pageNumber) })
-              : t(`pdf.find.${state.status}Description`)}
+            {hasMatches ? t('pdf.find.matchPage', state) : t(`pdf.find.${state.status}Description`)}
           </Text>
         )}
       </View>

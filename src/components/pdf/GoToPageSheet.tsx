@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { TextField } from '../ui/TextField';
-import { getPageLabel, parsePageNumber } from './page-labels';
+import { appendPageLabel, findPageNumbers } from './page-labels';
 
 interface PageNumberFormProps {
   pageCount: number;
@@ -21,10 +21,9 @@ function PageNumberForm({
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const pageNumber = parsePageNumber(text, pageLabels, pageCount);
-  const range = { first: getPageLabel(pageLabels, 1), last: getPageLabel(pageLabels, pageCount) };
+  const pageNumbers = findPageNumbers(text, pageLabels, pageCount);
 
-  function submitPageNumber(): void {
+  function submitPageNumber(pageNumber = pageNumbers[0]): void {
     setIsSubmitted(true);
     if (!pageNumber) return;
     onGoToPage(pageNumber);
@@ -36,16 +35,31 @@ function PageNumberForm({
       <TextField
         autoFocus
         label={t('pdf.goToPage.label')}
-        placeholder={t('pdf.goToPage.placeholder', range)}
-        error={isSubmitted && !pageNumber ? t('pdf.goToPage.outOfRange', range) : undefined}
+        placeholder={t('pdf.goToPage.placeholder', { pageCount })}
+        error={
+          isSubmitted && pageNumbers.length === 0
+            ? t('pdf.goToPage.outOfRange', { pageCount })
+            : undefined
+        }
         inputMode={pageLabels.some((label) => /\D/.test(label)) ? 'text' : 'numeric'}
         autoCapitalize="none"
         autoCorrect={false}
         value={text}
         onChangeText={setText}
-        onSubmitEditing={submitPageNumber}
+        onSubmitEditing={() => submitPageNumber()}
       />
-      <Button label={t('pdf.goToPage.submit')} onPress={submitPageNumber} />
+      {pageNumbers.length > 1 ? (
+        pageNumbers.map((pageNumber, index) => (
+          <Button
+            key={pageNumber}
+            variant={index === 0 ? 'primary' : 'tinted'}
+            label={appendPageLabel(t('pdf.pageName', { pageNumber }), pageLabels, pageNumber)}
+            onPress={() => submitPageNumber(pageNumber)}
+          />
+        ))
+      ) : (
+        <Button label={t('pdf.goToPage.submit')} onPress={() => submitPageNumber()} />
+      )}
     </>
   );
 }

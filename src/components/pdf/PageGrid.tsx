@@ -4,7 +4,6 @@ import { useMemo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { PdfLocation } from '@/device/pdf-protocol';
 import { ListCell } from '../layout/ListCell';
-import { getPageLabel } from './page-labels';
 import { PageThumbnail } from './PageThumbnail';
 import type { PdfViewer } from './use-pdf-viewer';
 
@@ -32,7 +31,7 @@ export function PageGrid({ viewer, pageCount, onSelect }: PageGridProps): ReactE
       renderItem={({ item: pageNumber }) => (
         <PageThumbnail
           pageNumber={pageNumber}
-          pageLabel={getPageLabel(viewer.outline.pageLabels, pageNumber)}
+          pageLabels={viewer.outline.pageLabels}
           isCurrent={pageNumber === viewer.pageNumber}
           requestThumbnail={viewer.requestThumbnail}
           onPress={() => onSelect({ pageNumber, offset: 0 })}

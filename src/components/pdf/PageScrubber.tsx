@@ -5,7 +5,7 @@ import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { Slider } from '../ui/Slider';
 import { Text, type TextProps } from '../ui/Text';
 import { GoToPageSheet } from './GoToPageSheet';
-import { getPageLabel } from './page-labels';
+import { describePageLabel } from './page-labels';
 
 const POSITION_TEXT_PROPS: TextProps = {
   variant: 'control',
@@ -30,8 +30,7 @@ export function PageScrubber({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const positionText = t('pdf.pagePosition', { pageNumber, pageCount });
   const shortPositionText = t('pdf.shortPagePosition', { pageNumber, pageCount });
-  const pageLabel = getPageLabel(pageLabels, pageNumber);
-  const hasOwnLabel = pageLabel !== String(pageNumber);
+  const pageLabel = describePageLabel(pageLabels, pageNumber);
 
   if (pageCount === 1) {
     return (
@@ -56,15 +55,20 @@ export function PageScrubber({
             pageCount,
           })}
         </Text>
-        <View className="absolute inset-x-0 items-center">
+        <View className="absolute -inset-x-2.5 items-center">
           <Text {...POSITION_TEXT_PROPS} numberOfLines={1}>
-            {hasOwnLabel ? t('pdf.shortPageLabel', { pageLabel }) : shortPositionText}
+            {shortPositionText}
           </Text>
-          {hasOwnLabel && (
-            <Text {...POSITION_TEXT_PROPS} variant="caption" color="muted-foreground">
-              {shortPositionText}
+          {pageLabel ? (
+            <Text
+              {...POSITION_TEXT_PROPS}
+              variant="caption"
+              color="muted-foreground"
+              numberOfLines={1}
+            >
+              {pageLabel}
             </Text>
-          )}
+          ) : null}
         </View>
       </Pressable>
       <Slider

@@ -8,7 +8,6 @@ import type { SheetAction } from '../ui/ActionSheet';
 import { Icon } from '../ui/Icon';
 import { SpringPressable } from '../ui/SpringPressable';
 import { Text } from '../ui/Text';
-import { getPageLabel } from './page-labels';
 import type { PdfViewer } from './use-pdf-viewer';
 
 /** The button and the gap below it. */
@@ -28,14 +27,12 @@ export function PageShortcut({
   bottom,
 }: PageShortcutProps): ReactElement | null {
   const { t } = useTranslation();
-  const { document, outline, pageNumber } = viewer;
+  const { document, pageNumber } = viewer;
   const origin = viewer.jumpOrigins.at(-1);
   const isLastPage = document.status === 'open' && pageNumber === document.pageCount;
   const returnAction = origin && {
     icon: Undo2,
-    label: t('pdf.returnToPage', {
-      pageLabel: getPageLabel(outline.pageLabels, origin.pageNumber),
-    }),
+    label: t('pdf.returnToPage', { pageNumber: origin.pageNumber }),
     onPress: viewer.returnFromJump,
   };
   const action = returnAction ?? (isLastPage ? exitAction : undefined);

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { mergeClasses } from '@/lib/class-names';
 import { Text } from '../ui/Text';
+import { appendPageLabel } from './page-labels';
 import type { RequestThumbnail, Thumbnail } from './use-thumbnail-source';
 
 interface PageThumbnailProps {
   pageNumber: number;
-  pageLabel: string;
+  pageLabels: string[];
   isCurrent: boolean;
   requestThumbnail: RequestThumbnail;
   onPress(): void;
@@ -16,7 +17,7 @@ interface PageThumbnailProps {
 
 export function PageThumbnail({
   pageNumber,
-  pageLabel,
+  pageLabels,
   isCurrent,
   requestThumbnail,
   onPress,
@@ -28,7 +29,7 @@ export function PageThumbnail({
   return (
     <Pressable
       role="button"
-      aria-label={t('pdf.contents.page', { pageLabel })}
+      aria-label={appendPageLabel(t('pdf.pageName', { pageNumber }), pageLabels, pageNumber)}
       accessibilityState={{ selected: isCurrent }}
       onPress={onPress}
       className="gap-1 px-1 pb-3 active:opacity-60"
@@ -54,10 +55,10 @@ export function PageThumbnail({
       <Text
         variant="caption"
         color={isCurrent ? 'primary' : 'muted-foreground'}
-        numberOfLines={1}
+        numberOfLines={2}
         className="text-center font-semibold"
       >
-        {pageLabel}
+        {appendPageLabel(String(pageNumber), pageLabels, pageNumber)}
       </Text>
     </Pressable>
   );

@@ -167,11 +167,7 @@ export function PdfReader({
         </View>
       )}
       {document.status === 'open' && isFinding && (
-        <FindBar
-          state={viewer.findState}
-          pageLabels={outline.pageLabels}
-          onGoToMatch={viewer.goToMatch}
-        />
+        <FindBar state={viewer.findState} onGoToMatch={viewer.goToMatch} />
       )}
       {hasFloatingControls && (
         <PageShortcut viewer={viewer} exitAction={exitAction} bottom={shortcutBottom} />

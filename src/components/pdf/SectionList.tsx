@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import type { PdfLocation, PdfOutline } from '@/device/pdf-protocol';
 import { mergeClasses } from '@/lib/class-names';
 import { ListCell } from '../layout/ListCell';
 import { Text } from '../ui/Text';
-import { getPageLabel } from './page-labels';
+import { appendPageLabel, describePageLabel } from './page-labels';
 
 const INDENT_WIDTH = 16;
 const MAX_INDENT_COUNT = 3;
@@ -21,19 +21,25 @@ interface SectionListProps {
 
 export function SectionList({ outline, currentIndex, onSelect }: SectionListProps): ReactElement {
   const { t } = useTranslation();
+  const { sections, pageLabels } = outline;
   return (
     <FlashList
       CellRendererComponent={ListCell}
-      data={outline.sections}
+      data={sections}
       initialScrollIndex={Math.max(currentIndex - LEADING_ROW_COUNT, 0)}
       showsVerticalScrollIndicator={false}
       renderItem={({ item: { title, depth, location }, index }) => {
         const isCurrent = index === currentIndex;
-        const pageLabel = getPageLabel(outline.pageLabels, location.pageNumber);
+        const { pageNumber } = location;
+        const pageLabel = describePageLabel(pageLabels, pageNumber);
         return (
           <Pressable
             role="button"
-            aria-label={t('pdf.contents.section', { title, pageLabel })}
+            aria-label={appendPageLabel(
+              t('pdf.contents.section', { title, pageNumber }),
+              pageLabels,
+              pageNumber,
+            )}
             accessibilityState={{ selected: isCurrent }}
             onPress={() => onSelect(location)}
             className={mergeClasses(
@@ -50,9 +56,20 @@ export function SectionList({ outline, currentIndex, onSelect }: SectionListProp
             >
               {title}
             </Text>
-            <Text variant="caption" color={isCurrent ? 'primary' : 'muted-foreground'}>
-              {pageLabel}
-            </Text>
+            <View className="max-w-[40%] items-end">
+              <Text
+                variant="caption"
+                color={isCurrent ? 'primary' : 'muted-foreground'}
+                className="font-semibold"
+              >
+                {pageNumber}
+              </Text>
+              {pageLabel ? (
+                <Text variant="caption" color="muted-foreground" numberOfLines={1}>
+                  {pageLabel}
+                </Text>
+              ) : null}
+            </View>
           </Pressable>
         );
       }}

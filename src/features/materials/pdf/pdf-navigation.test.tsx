@@ -10,25 +10,25 @@ const OUTLINE = {
 };
 
 const JUMPS = {
-  'a bookmark': () => pressButtons('Contents', 'Seams that move, page 4'),
+  'a bookmark': () => pressButtons('Contents', 'Seams that move, page 6, printed 4'),
   'a link': () => sendPdfEvent({ type: 'internalLinkPressed', location: LOCATION }),
   'a thumbnail': async () => {
     await pressButton('Contents');
     fireEvent.press(await screen.findByRole('tab', { name: 'Pages' }));
-    await pressButton('Page 4');
+    await pressButton('Page 6, printed 4');
   },
 };
 
-async function goToPageLabel(label) {
+async function goToPage(text, buttonName) {
   await pressButton('Go to page');
-  await fillField('Page number', label);
-  await pressButton('Go');
+  await fillField('Page number', text);
+  await pressButton(buttonName);
 }
 
 async function renderSecondPage() {
   const app = await renderMaterial({ type: 'pdf' });
   await sendPdfEvent({ type: 'outlineLoaded', outline: OUTLINE });
-  await goToPageLabel('ii');
+  await goToPage('ii', 'Go');
   await waitFor(() => expect(listSentPositions(app.api)).toEqual([2]));
   return app;
 }
@@ -47,7 +47,7 @@ it('returns to the origin of a jump', async () => {
   await renderSecondPage();
   await JUMPS['a link']();
 
-  await pressButton('Back to page ii');
+  await pressButton('Back to page 2');
 
   expect(await screen.findByText('Text of page 2')).toBeOnTheScreen();
 });
@@ -69,10 +69,13 @@ it('shows the current section in the header', async () => {
   expect(screen.getByText('Seams that move')).toBeOnTheScreen();
 });
 
-it('goes to a page by its label', async () => {
+it.each([
+  ['Page 3, printed 1', 3],
+  ['Page 5, printed 3', 5],
+])('offers "%s" for a number that is also a label', async (buttonName, expectedPageNumber) => {
   await renderSecondPage();
 
-  await goToPageLabel('3');
+  await goToPage('3', buttonName);
 
-  expect(await screen.findByText('Text of page 5')).toBeOnTheScreen();
+  expect(await screen.findByText(`Text of page ${expectedPageNumber}`)).toBeOnTheScreen();
 });
