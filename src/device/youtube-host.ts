@@ -16,6 +16,8 @@ export interface YouTubeHostProps {
   /** The player knows the duration only once it has started. */
   onDurationChange(seconds: number): void;
   onTimeUpdate(seconds: number): void;
+  /** Also after a tap on the player while `isPlaying` is false. */
+  onPlay(): void;
   onEnd(): void;
   onError(): void;
 }

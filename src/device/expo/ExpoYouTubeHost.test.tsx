@@ -68,3 +68,13 @@ it('reports the end of the video', async () => {
 
   expect(onEnd).toHaveBeenCalledTimes(1);
 });
+
+it('reports that playback has started', async () => {
+  const playingState = 1;
+  const onPlay = jest.fn();
+  renderWebView({ onPlay });
+
+  await sendPageEvent('playerStateChange', playingState);
+
+  expect(onPlay).toHaveBeenCalledTimes(1);
+});

@@ -43,6 +43,7 @@ export function ExpoYouTubeHost({
   onLoad,
   onDurationChange,
   onTimeUpdate,
+  onPlay,
   onEnd,
   onError,
   ...playerProps
@@ -66,8 +67,10 @@ export function ExpoYouTubeHost({
 
   function handleStateChange(state: PLAYER_STATES): void {
     setPlayerState(state);
-    if (state === PLAYER_STATES.PLAYING)
+    if (state === PLAYER_STATES.PLAYING) {
+      onPlay();
       void playerRef.current?.getDuration().then(onDurationChange);
+    }
     if (state === PLAYER_STATES.ENDED) onEnd();
   }
 

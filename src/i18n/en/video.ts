@@ -24,7 +24,7 @@ export const video = {
   },
   captions: {
     title: 'Captions',
-    description: 'Shown over the video',
+    description: 'Shown as the video plays',
     transcript: 'Transcript',
     follow: 'Follow the video',
   },

@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 import { Text } from '@/components/ui/Text';
-import { usePreference } from '@/hooks/use-preference';
-import { useCues } from '@/queries/files/captions';
-import type { Cue } from '@/services/generated/api';
 import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import type { TimeStore } from '../video/timeline';
-import { captionsPreference } from './captions-preference';
+import { useCaptionText } from './use-caption-text';
 
 const SEEK_BAR_HEIGHT = 38;
 const EDGE_MARGIN = 10;
@@ -20,14 +16,6 @@ interface CaptionOverlayProps {
   isAboveSeekBar: boolean;
 }
 
-/** Cues overlap when two people speak. */
-function getCaptionText(cues: Cue[], seconds: number): string {
-  return cues
-    .filter(({ startSeconds, endSeconds }) => startSeconds <= seconds && seconds < endSeconds)
-    .map(({ text }) => text)
-    .join('\n');
-}
-
 export function CaptionOverlay({
   captionsKey,
   timeStore,
@@ -35,11 +23,7 @@ export function CaptionOverlay({
   isAboveSeekBar,
 }: CaptionOverlayProps): ReactElement | null {
   const insets = useSafeAreaInsets();
-  const [isShown] = usePreference(captionsPreference);
-  const cues = useCues(captionsKey).data;
-  const text = useStore(timeStore, (seconds) =>
-    isShown && cues ? getCaptionText(cues, seconds) : '',
-  );
+  const text = useCaptionText(captionsKey, timeStore);
   if (!text) return null;
 
   const bottom =

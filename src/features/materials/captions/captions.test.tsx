@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { createTestFile } from '@dev/testing/factories';
 import { createTestApi } from '@dev/testing/fakes';
 import { renderModuleWithMaterials } from '@dev/testing/render-material';
@@ -11,11 +11,14 @@ const CUES = [
   { startSeconds: 65, endSeconds: 68, text: 'lies on the cross grain' },
 ];
 
-function renderModule() {
+function renderModule(values = {}) {
   const api = createTestApi();
   const bytes = Buffer.from(JSON.stringify({ cues: CUES }));
   const captionsKey = createTestFile(api, { bytes, mime: 'text/vtt' }).fileKey;
-  return renderModuleWithMaterials([{ type: 'video', title: 'Cowl neck', captionsKey }], api);
+  return renderModuleWithMaterials(
+    [{ type: 'video', title: 'Cowl neck', captionsKey, ...values }],
+    api,
+  );
 }
 
 async function renderVideoAt(seconds) {
@@ -29,6 +32,16 @@ it('shows the current cue over the video and in the transcript', async () => {
 
   expect(screen.getByTestId('caption')).toHaveTextContent('so that the selvedge');
   expect(screen.getByRole('button', { selected: true })).toHaveTextContent(/selvedge/);
+});
+
+it('shows the current cue below a YouTube player', async () => {
+  await (await renderModule({ url: 'https://youtu.be/abcdefghijk' })).openMaterial();
+  await screen.findByText('Fold the cloth');
+
+  fireEvent(screen.getByTestId('youtube-host'), 'timeUpdate', 63);
+
+  const footer = within(screen.getByTestId('player-footer'));
+  expect(footer.getByText('so that the selvedge')).toBeOnTheScreen();
 });
 
 it('shows no caption between cues', async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { KeepAwake } from '@/components/KeepAwake';
 import { renderMaterial } from '@dev/testing/render-material';
 import { pressButton } from '@dev/testing/user-actions';
@@ -95,14 +95,31 @@ describe('Work along', () => {
 
     expect(getHost()).toHaveProp('isPlaying', true);
   });
+});
 
-  it('pauses a YouTube video', async () => {
+describe('Work along on YouTube', () => {
+  beforeEach(async () => {
     await renderMaterial({ ...VIDEO, url: 'https://youtu.be/abcdefghijk' });
     toggleMode('Work along');
-
     sendTimeUpdates(59.9, 60.1);
+  });
 
+  it('pauses at the end of a chapter', () => {
     expect(getHost()).toHaveProp('isPlaying', false);
+  });
+
+  it('shows the prompt below the player', () => {
+    const footer = within(screen.getByTestId('player-footer'));
+
+    expect(footer.getByText('Your turn: Mark the bias')).toBeOnTheScreen();
+  });
+
+  it('continues at a tap on the player', () => {
+    fireEvent(getHost(), 'play');
+    sendTimeUpdates(59.95, 60.2);
+
+    expect(getHost()).toHaveProp('isPlaying', true);
+    expect(screen.getByText('Step 2 of 3')).toBeOnTheScreen();
   });
 });
 

@@ -24,6 +24,8 @@ export interface ChapterPlayback {
   seekTo(seconds: number): void;
   /** An `index` past the last chapter only ends the wait. */
   playChapter(index: number): void;
+  /** Ends the wait without a seek, because the player has already resumed. */
+  reportPlay(): void;
   reportTime(seconds: number): void;
   reportEnd(): void;
 }
@@ -86,6 +88,11 @@ export function useChapterPlayback({
     isWaiting,
     seekTo,
     playChapter,
+    reportPlay() {
+      const nextChapter = chapters[index + 1];
+      if (isWaiting && nextChapter) setPosition(index + 1, nextChapter.startSeconds);
+      setHasPaused(false);
+    },
     reportTime(seconds) {
       if (isWaiting) return;
       const previous = { index: indexRef.current, seconds: timeStore.getState() };

@@ -19,7 +19,7 @@ export function FilePlayer({
   fullScreen,
   chapters,
   isMirrored = false,
-  overlay,
+  prompt,
   renderCaptions,
   onPositionChange,
   onEnd,
@@ -69,7 +69,7 @@ export function FilePlayer({
         />
       )}
       {!playback.isLoaded && poster}
-      {overlay ?? (
+      {prompt ?? (
         <VideoControls
           playback={playback}
           title={material.title}

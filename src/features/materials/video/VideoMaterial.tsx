@@ -5,6 +5,7 @@ import { Screen } from '@/components/layout/Screen';
 import { NewNoteSheet } from '@/components/notes/NewNoteSheet';
 import { AskSheet, type QuestionTarget } from '@/components/questions/AskSheet';
 import { CaptionOverlay } from '../captions/CaptionOverlay';
+import { CaptionStrip } from '../captions/CaptionStrip';
 import { ChapterBar } from '../chapters/ChapterBar';
 import { ChapterPrompt } from '../chapters/ChapterPrompt';
 import { useChapterPlayback } from '../chapters/use-chapter-playback';
@@ -55,6 +56,19 @@ export function VideoMaterial({
     playback.reportEnd();
   }
 
+  function renderCaptions(isAboveSeekBar: boolean): ReactElement | null {
+    if (!captionsKey) return null;
+    if (url) return <CaptionStrip captionsKey={captionsKey} timeStore={timeStore} />;
+    return (
+      <CaptionOverlay
+        captionsKey={captionsKey}
+        timeStore={timeStore}
+        isFullScreen={fullScreen.isActive}
+        isAboveSeekBar={isAboveSeekBar}
+      />
+    );
+  }
+
   return (
     <Screen>
       {isFocused && playback.endAction !== 'continue' && <KeepAwake />}
@@ -70,19 +84,13 @@ export function VideoMaterial({
         canPlay={isFocused && !isWriting && !isWaiting}
         isMirrored={isMirrored}
         fullScreen={fullScreen}
-        overlay={
-          isWaiting ? <ChapterPrompt playback={playback} duration={durationSeconds} /> : undefined
+        prompt={
+          isWaiting ? (
+            <ChapterPrompt playback={playback} isStrip={url !== null} duration={durationSeconds} />
+          ) : undefined
         }
-        renderCaptions={(isAboveSeekBar) =>
-          captionsKey && (
-            <CaptionOverlay
-              captionsKey={captionsKey}
-              timeStore={timeStore}
-              isFullScreen={fullScreen.isActive}
-              isAboveSeekBar={isAboveSeekBar}
-            />
-          )
-        }
+        renderCaptions={renderCaptions}
+        onPlay={playback.reportPlay}
         onPositionChange={reportPosition}
         onEnd={reportEnd}
       />

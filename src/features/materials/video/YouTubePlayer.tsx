@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Spinner } from '@/components/ui/Spinner';
 import type { YouTubeHostProps } from '@/device/youtube-host';
+import { mergeClasses } from '@/lib/class-names';
 import { useSession } from '@/session/session-context';
 import type { YouTubeVideo } from '@server/features/materials/links.rules';
 import { ChapterTrack } from '../chapters/ChapterTrack';
@@ -14,9 +16,11 @@ import { WIDESCREEN_ASPECT_RATIO } from './VideoStage';
 
 const LOAD_TIMEOUT_MS = 30_000;
 
-type YouTubeEmbedProps = Omit<YouTubeHostProps, 'width' | 'height' | 'onLoad'>;
+interface YouTubeEmbedProps extends Omit<YouTubeHostProps, 'width' | 'height' | 'onLoad'> {
+  isFullScreen: boolean;
+}
 
-function YouTubeEmbed(hostProps: YouTubeEmbedProps): ReactElement {
+function YouTubeEmbed({ isFullScreen, ...hostProps }: YouTubeEmbedProps): ReactElement {
   const { YouTubeHost } = useSession().device;
   const [stageSize, setStageSize] = useState({ width: 0, height: 0 });
   const [isLoaded, setIsLoaded] = useState(false);
@@ -27,7 +31,10 @@ function YouTubeEmbed(hostProps: YouTubeEmbedProps): ReactElement {
 
   return (
     <View
-      className="absolute inset-0 items-center justify-center"
+      className={mergeClasses(
+        'items-center justify-center',
+        isFullScreen ? 'flex-1' : 'aspect-video w-full',
+      )}
       onLayout={({ nativeEvent }) => setStageSize(nativeEvent.layout)}
     >
       <YouTubeHost
@@ -53,12 +60,14 @@ export function YouTubePlayer({
   playbackRate,
   fullScreen,
   chapters,
-  overlay,
+  prompt,
   renderCaptions,
   onPositionChange,
+  onPlay,
   onEnd,
 }: PlayerProps & { video: YouTubeVideo }): ReactElement {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const { failure, reportError, retryLoad } = useOnlineLoad();
   // A retry resumes from here.
   const [position, setPosition] = useState(startPosition);
@@ -83,22 +92,26 @@ export function YouTubePlayer({
     <>
       <YouTubeEmbed
         ref={ref}
+        isFullScreen={fullScreen.isActive}
         videoId={video.videoId}
         startSeconds={position}
         playbackRate={playbackRate}
         isPlaying={canPlay}
         onTimeUpdate={updatePosition}
         onDurationChange={setDuration}
+        onPlay={() => onPlay?.()}
         onEnd={() => onEnd?.()}
         onError={reportError}
       />
-      {overlay ?? renderCaptions?.(true)}
-      {/* YouTube's own seek bar cannot be marked, so the chapters lie along the bottom edge. */}
-      {chapters.length > 0 && duration > 0 && (
-        <View className="absolute inset-x-0 bottom-0" style={{ pointerEvents: 'none' }}>
-          <ChapterTrack chapters={chapters} position={position} duration={duration} />
-        </View>
-      )}
+      {/* YouTube's developer policies forbid covering any part of its player. */}
+      <View testID="player-footer" style={fullScreen.isActive && { paddingBottom: insets.bottom }}>
+        {chapters.length > 0 && duration > 0 && (
+          <View className="px-5 py-2">
+            <ChapterTrack chapters={chapters} position={position} duration={duration} />
+          </View>
+        )}
+        {prompt ?? renderCaptions?.(false)}
+      </View>
     </>
   );
 }

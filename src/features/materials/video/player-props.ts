@@ -14,8 +14,10 @@ export interface PlayerProps extends Pick<
   fullScreen: FullScreen;
   chapters: Chapter[];
   isMirrored?: boolean;
-  /** Replaces the controls and the captions. */
-  overlay?: ReactElement;
+  /** Replaces the captions, and the controls of an uploaded video. */
+  prompt?: ReactElement;
   renderCaptions?(isAboveSeekBar: boolean): ReactNode;
+  /** The student has started YouTube's player, which `canPlay` cannot prevent. */
+  onPlay?(): void;
   onEnd?(): void;
 }
