@@ -12,6 +12,8 @@ import { ScreenList, type ScreenListProps } from './ScreenList';
 
 /** The cover's height below the status bar. */
 const COVER_HEIGHT = 184;
+/** The scroll offset at which `heading`, which overlaps the cover by 4, reaches the header. */
+const HEADING_OFFSET = COVER_HEIGHT - 4 - COVER_HEADER_HEIGHT;
 
 interface CoverScrollViewProps<Item, Tab extends string> {
   /** Undefined until the course has loaded. */
@@ -21,7 +23,9 @@ interface CoverScrollViewProps<Item, Tab extends string> {
   actions?: ReactNode;
   /** Replaces `actions` once `summary` has scrolled away. */
   collapsedActions?: ReactNode;
-  /** Between the cover and `tabs`. */
+  /** Holds the course's title. The header shows that title once this has scrolled away. */
+  heading: ReactNode;
+  /** Between `heading` and `tabs`. */
   summary?: ReactNode;
   /** They stay below the header once they reach it. */
   tabs?: ChoiceProps<Tab>;
@@ -37,6 +41,7 @@ export function CoverScrollView<Item, Tab extends string>({
   onRefresh,
   actions,
   collapsedActions,
+  heading,
   summary,
   tabs,
   children,
@@ -46,6 +51,8 @@ export function CoverScrollView<Item, Tab extends string>({
   const listRef = useRef<FlashListRef<Item>>(null);
   const scrollOffset = useSharedValue(0);
   const [viewportHeight, setViewportHeight] = useState(0);
+  const [headingHeight, setHeadingHeight] = useState(Infinity);
+  const [isHeadingHidden, setIsHeadingHidden] = useState(false);
   const [summaryBottom, setSummaryBottom] = useState(Infinity);
   const [tabBarHeight, setTabBarHeight] = useState(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
@@ -54,6 +61,7 @@ export function CoverScrollView<Item, Tab extends string>({
   function trackScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { y } = nativeEvent.contentOffset;
     scrollOffset.set(y);
+    setIsHeadingHidden(y > HEADING_OFFSET + headingHeight);
     // A scroll to `collapseOffset` is rounded to a pixel.
     setIsCollapsed(tabs !== undefined && y > collapseOffset - 1);
   }
@@ -76,7 +84,7 @@ export function CoverScrollView<Item, Tab extends string>({
     >
       <CoverHeader
         scrollOffset={scrollOffset}
-        title={course?.title}
+        title={isHeadingHidden || isCollapsed ? course?.title : undefined}
         subtitle={subtitle}
         actions={isCollapsed ? collapsedActions : actions}
       >
@@ -95,6 +103,7 @@ export function CoverScrollView<Item, Tab extends string>({
         }}
       >
         <View
+          testID="cover-summary"
           className="gap-4"
           onLayout={({ nativeEvent }) => setSummaryBottom(nativeEvent.layout.height)}
         >
@@ -106,6 +115,14 @@ export function CoverScrollView<Item, Tab extends string>({
             )}
             <View className="absolute inset-x-0 -bottom-px h-7 rounded-t-card bg-background" />
           </View>
+          {heading ? (
+            <View
+              testID="cover-heading"
+              onLayout={({ nativeEvent }) => setHeadingHeight(nativeEvent.layout.height)}
+            >
+              {heading}
+            </View>
+          ) : null}
           {summary}
         </View>
         {tabs && (

@@ -10,7 +10,7 @@ import { getErrorCode } from '@/lib/app-error';
 import { useCachedCourse, useCourseDetail, useEnrollment } from '@/queries/courses/courses';
 import { useSession } from '@/session/session-context';
 import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
-import { CourseSummary, CourseSummarySkeleton } from './components/CourseSummary';
+import { CourseHeading, CourseSummary, CourseSummarySkeleton } from './components/CourseSummary';
 import { CourseUnavailable } from './components/CourseUnavailable';
 import { Curriculum } from './components/Curriculum';
 import { EnrollmentBar } from './components/EnrollmentBar';
@@ -45,6 +45,7 @@ export function CourseDetailScreen({
             {course?.published && <ShareCourseButton course={course} />}
           </>
         }
+        heading={course && <CourseHeading course={course} />}
         onRefresh={detail.refetch}
       >
         <QueryState

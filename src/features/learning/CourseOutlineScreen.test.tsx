@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 import {
   createTestCourse,
   createTestEnrollment,
@@ -131,4 +131,40 @@ it('returns a withdrawn student to the dashboard', async () => {
   await pressButton('Back to Home');
 
   expect(getCurrentRoute().name).toBe('Home');
+});
+
+describe('scrolling', () => {
+  async function renderScrolledOutline(y) {
+    const outline = createOutline();
+    await renderApp(outline);
+    const heading = await screen.findByTestId('cover-heading');
+    fireEvent(heading, 'layout', { nativeEvent: { layout: { height: 70 } } });
+    fireEvent(screen.getByTestId('cover-summary'), 'layout', {
+      nativeEvent: { layout: { height: 500 } },
+    });
+    fireEvent.scroll(heading, { nativeEvent: { contentOffset: { x: 0, y } } });
+    return outline.course;
+  }
+
+  const getHeader = () => within(screen.getByTestId('cover-header'));
+  const queryHeaderText = (text) => getHeader().queryByText(text, { includeHiddenElements: true });
+
+  it('omits the title from the header while the heading is partly visible', async () => {
+    const course = await renderScrolledOutline(150);
+
+    expect(queryHeaderText(course.title)).toBeNull();
+  });
+
+  it('shows the title in the header once the heading has scrolled away', async () => {
+    const course = await renderScrolledOutline(220);
+
+    expect(queryHeaderText(course.title)).not.toBeNull();
+  });
+
+  it('moves the tabs into the header once they reach it', async () => {
+    await renderScrolledOutline(600);
+
+    expect(getHeader().getByRole('tab', { name: 'Modules' })).toBeOnTheScreen();
+    expect(screen.getAllByRole('tab', { name: 'Modules' })).toHaveLength(1);
+  });
 });

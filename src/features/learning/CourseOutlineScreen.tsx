@@ -10,6 +10,7 @@ import { useToday } from '@/hooks/use-today';
 import { joinDetails } from '@/lib/join-details';
 import { ContentSkeleton } from './components/ContentSkeleton';
 import { ContinueBar } from './components/ContinueBar';
+import { CourseHeading } from './components/CourseHeading';
 import { CourseNoteRow } from './components/CourseNoteRow';
 import { CourseSummary } from './components/CourseSummary';
 import { CollapsedOutlineActions, OutlineActions } from './components/OutlineActions';
@@ -49,10 +50,11 @@ export function CourseOutlineScreen({ route }: CourseOutlineScreenProps): ReactE
             <CollapsedOutlineActions percent={content.enrollment.progressPct} />
           )
         }
+        heading={content && <CourseHeading content={content} week={week} />}
         summary={
           content && (
             <>
-              <CourseSummary content={content} week={week} />
+              <CourseSummary content={content} />
               <CourseAnnouncementsRow courseId={courseId} />
             </>
           )

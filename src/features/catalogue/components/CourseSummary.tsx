@@ -11,6 +11,21 @@ import { formatDate } from '@/lib/dates';
 import { isLongTitle } from '@/components/layout/is-long-title';
 import type { Course } from '@/services/generated/api';
 
+export function CourseHeading({ course }: { course: Course }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-2">
+      <View className="flex-row flex-wrap gap-1.5">
+        <DisciplineBadge discipline={course.discipline} />
+        <Badge label={t(`common.level.${course.level}`)} />
+      </View>
+      <Text role="heading" variant={isLongTitle(course.title) ? 'heading' : 'title'}>
+        {course.title}
+      </Text>
+    </View>
+  );
+}
+
 export function CourseSummary({ course }: { course: Course }): ReactElement {
   const { t } = useTranslation();
   const { seatsLeft, seatLimit } = course;
@@ -29,16 +44,11 @@ export function CourseSummary({ course }: { course: Course }): ReactElement {
 
   return (
     <>
-      <View className="gap-2">
-        <View className="flex-row flex-wrap gap-1.5">
-          <DisciplineBadge discipline={course.discipline} />
-          <Badge label={t(`common.level.${course.level}`)} />
-        </View>
-        <Text role="heading" variant={isLongTitle(course.title) ? 'heading' : 'title'}>
-          {course.title}
+      {course.description ? (
+        <Text className="-mt-2" color="muted-foreground">
+          {course.description}
         </Text>
-        {course.description ? <Text color="muted-foreground">{course.description}</Text> : null}
-      </View>
+      ) : null}
       <StatTiles stats={stats} />
     </>
   );
