@@ -58,12 +58,11 @@ export const STUDENT_PLANNERS = {
     projectId: item.projectId,
     ...buildFieldEdit(item, { caption: text }),
   })),
-  replaceWorkItemFile: definePlanner(listWorkItems, async (item, { enqueueFile }) => ({
-    id: item.id,
-    projectId: item.projectId,
-    file: { fileKey: await enqueueFile() },
-    previousFile: { fileKey: item.fileKey },
-  })),
+  replaceWorkItemFile: definePlanner(listWorkItems, async (item, { enqueueFile }) => {
+    const file = { fileKey: await enqueueFile() };
+    const { id, projectId, fileKey } = item;
+    return { id, projectId, file, previousFile: { fileKey }, ...buildFieldEdit(item, file) };
+  }),
   reorderWorkItems: definePlanner(listProjects, ({ id, items }) => ({
     projectId: id,
     itemIds: listIds(items).reverse(),
@@ -91,7 +90,11 @@ export const STUDENT_PLANNERS = {
     title: text,
     ...buildFieldEdit(section, { title: text }),
   })),
-  deletePortfolioSection: definePlanner(listSections, ({ id, title }) => ({ id, title })),
+  deletePortfolioSection: definePlanner(listSections, ({ id, title }) => ({
+    id,
+    title,
+    expectedValues: { title },
+  })),
   reorderPortfolioSections: definePlanner(listPortfolio, ({ sections }) => ({
     ids: listIds(sections).reverse(),
   })),

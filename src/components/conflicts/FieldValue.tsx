@@ -24,9 +24,22 @@ function ImageValue({ field, value }: FieldValueProps<string>): ReactElement {
   );
 }
 
-function FileValue({ value }: FieldValueProps<string>): ReactElement {
+function FileValue({ field, value, payload }: FieldValueProps<string>): ReactElement {
   const { t } = useTranslation();
-  return <Text variant="label">{useUpload(value)?.name ?? t('conflicts.savedFile')}</Text>;
+  const name = useUpload(value)?.name ?? t('conflicts.savedFile');
+  const { projectId } = payload as { projectId?: string };
+  if (!projectId) return <Text variant="label">{name}</Text>;
+  // Two crops of a work item's photo can differ only at their edges.
+  return (
+    <View className="h-36">
+      <StoredImage
+        fileKey={value}
+        variant="thumbnail"
+        contentFit="contain"
+        label={getFieldLabel(field)}
+      />
+    </View>
+  );
 }
 
 function CourseValue({ value }: FieldValueProps<string>): ReactElement {

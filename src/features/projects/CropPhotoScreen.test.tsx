@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readStoredFile } from '@dev/fakes/api/resources/file-storage';
+import { createTestFile } from '@dev/testing/factories';
 import { addWork, getStoredProject, renderProject } from '@dev/testing/project-screens';
 import { UPLOAD_ROUTE } from '@dev/testing/queue-fixtures';
 import { renderApp } from '@dev/testing/render-app';
@@ -72,6 +73,32 @@ it('shows the previous photo when the server refuses the cropped one', async () 
 
   await screen.findByRole('button', { name: /wasn’t saved/ });
   expect(screen.getByRole('button', { name: 'Photo 1' })).toHaveTextContent('Cover');
+});
+
+describe('a photo that another phone has cropped meanwhile', () => {
+  let api, savedKey;
+  beforeEach(async () => {
+    const app = await renderProject({ items: [{ bytes }] });
+    api = app.api;
+    savedKey = createTestFile(api, { kind: 'image' }).fileKey;
+    await pressButtons('Photo 1', 'Crop and rotate', 'Rotate');
+    api.database.workItems.updateRow(app.project.items[0].id, { fileKey: savedKey });
+    await pressButtons('Save');
+    await screen.findByRole('heading', { name: 'This piece changed while you edited it' });
+  });
+
+  it('is replaced with Use mine', async () => {
+    await pressButtons('Use mine');
+
+    await waitFor(() => expect(readImage(api)).toMatchObject({ width: 1200, height: 1600 }));
+  });
+
+  it('is unchanged with Keep saved', async () => {
+    await pressButtons('Keep saved', 'Back');
+
+    await screen.findByText('Saved');
+    expect(getStoredProject(api).items[0].fileKey).toBe(savedKey);
+  });
 });
 
 it('cannot save offline when the original is not on the phone', async () => {

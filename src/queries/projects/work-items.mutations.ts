@@ -26,7 +26,8 @@ export const WORK_FILE_FIELDS = ['fileKey', 'mime', 'sizeBytes', 'width', 'heigh
 
 type WorkFile = Pick<WorkItem, (typeof WORK_FILE_FIELDS)[number]>;
 
-interface FileReplacement extends WorkItemEdit {
+/** An edit that release 1.2.0 queued has no `changes` or `expectedValues`, so it overwrites. */
+interface FileReplacement extends WorkItemEdit, Partial<FieldEdit<Pick<WorkItem, 'fileKey'>>> {
   file: WorkFile;
   /** Shown again if the server refuses `file`. */
   previousFile: WorkFile;
@@ -78,13 +79,21 @@ export const replaceWorkItemFile: MutationDefinition<FileReplacement> = {
   type: 'replaceWorkItemFile',
   operation: 'update',
   getTargets: (edit) => ({ ...getTargets(edit), fileKeys: [edit.file.fileKey] }),
-  sendRequest: (api, { id, file: { fileKey } }) =>
-    api.PATCH('/items/{id}', { params: { path: { id } }, body: { fileKey } }),
-  getCacheUpdates: ({ id, projectId, file }) => [
-    createProjectUpdate(projectId, ({ items }) => ({ items: patchRecord(items, id, file) })),
+  sendRequest: (api, { id, file, changes: { fileKey } = file, expectedValues }) =>
+    api.PATCH('/items/{id}', { params: { path: { id } }, body: { fileKey, expectedValues } }),
+  getCacheUpdates: ({ id, projectId, file, changes: { fileKey } = file }) => [
+    createProjectUpdate(projectId, ({ items }) => ({
+      // The keys differ after the user has resolved a conflict by keeping the saved file.
+      items: patchRecord(items, id, fileKey === file.fileKey ? file : { fileKey }),
+    })),
   ],
+  describeRecord: () => ({ type: 'workItem' }),
   describeEdit: ({ projectTitle: title }) => ({ title: t('projects.edits.crop', { title }) }),
-  mergePayloads: ({ previousFile }, later) => ({ ...later, previousFile }),
+  mergePayloads: ({ previousFile, expectedValues }, later) => ({
+    ...later,
+    previousFile,
+    expectedValues,
+  }),
 };
 
 export const deleteWorkItem: MutationDefinition<WorkItemEdit & ConfirmedState> = {

@@ -53,6 +53,8 @@ export function CropEditor({ item, projectTitle }: CropEditorProps): ReactElemen
       id,
       projectId,
       projectTitle,
+      changes: { fileKey: result.fileKey },
+      expectedValues: { fileKey },
       file: pick(result, WORK_FILE_FIELDS),
       previousFile: pick(item, WORK_FILE_FIELDS),
     });
