@@ -25,7 +25,9 @@ function PagePicker({ portfolio, item }: { portfolio: Portfolio; item: WorkItem 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
-  const { updateItem } = usePortfolioEdits(portfolio);
+  // The edit expects the pages that the user saw, not those of a later refresh.
+  const [initialPortfolio] = useState(portfolio);
+  const { updateItem } = usePortfolioEdits(initialPortfolio);
   const [pageNumbers, setPageNumbers] = useState(getItemSettings(portfolio, item.id).pageNumbers);
   const pageCount = item.pageCount ?? 1;
 

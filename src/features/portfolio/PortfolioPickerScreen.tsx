@@ -1,4 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { union } from 'es-toolkit/array/union';
+import { omit } from 'es-toolkit/object/omit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -53,23 +55,23 @@ function WorkPicker({ portfolio, sectionId }: WorkPickerProps): ReactElement {
   const enqueueMutation = useEnqueueMutation();
   const { addItem } = usePortfolioEdits(portfolio);
   const projects = useSelectableProjects();
-  // Held here because a second tap can come before the queue has stored the first.
-  const [selectedIds, setSelectedIds] = useState(portfolio.items.map(({ id }) => id));
+  // A second tap can come before the queue has stored the first.
+  const [pendingSelection, setPendingSelection] = useState<Record<string, boolean>>({});
+  const selectedIds = union(
+    portfolio.items.map(({ id }) => id),
+    Object.keys(pendingSelection),
+  ).filter((id) => pendingSelection[id] ?? true);
 
   async function toggleItem(itemId: string): Promise<void> {
     const isSelected = selectedIds.includes(itemId);
-    const itemIds = isSelected
-      ? selectedIds.filter((id) => id !== itemId)
-      : [...selectedIds, itemId];
-    if (itemIds.length > MAX_ITEM_COUNT) {
+    if (!isSelected && selectedIds.length >= MAX_ITEM_COUNT) {
       showToast({ message: t('portfolio.full', { count: MAX_ITEM_COUNT }) });
       return;
     }
-    setSelectedIds(itemIds);
-    const isQueued = isSelected
-      ? await enqueueMutation(removePortfolioItem, { itemId })
-      : await addItem(itemId, { sectionId });
-    if (!isQueued) setSelectedIds(selectedIds);
+    setPendingSelection((selection) => ({ ...selection, [itemId]: !isSelected }));
+    if (isSelected) await enqueueMutation(removePortfolioItem, { itemId });
+    else await addItem(itemId, { sectionId });
+    setPendingSelection((selection) => omit(selection, [itemId]));
   }
 
   function renderRow({ project: { title, items }, startIndex }: PickerRow): ReactElement {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { updatePortfolio } from '@dev/fakes/api/resources/portfolio';
 import { addWork } from '@dev/testing/project-screens';
 import { renderPortfolio } from '@dev/testing/render-portfolio';
@@ -32,4 +32,15 @@ it('removes an item although the upload of another selected item fails', async (
   await pressButtons('Done', 'Dress', 'More options', 'Remove from portfolio');
 
   await expectServerPortfolio({ itemIds: [project.items[1].id] });
+});
+
+it('shows the selection of another phone in the open picker', async () => {
+  const { api, device, project } = await renderPortfolio({ selectedCaptions: ['Dress'] });
+  await pressButtons('Pick work');
+  await act(async () => device.setNetwork('offline'));
+  updatePortfolio(api.database, project.ownerId, { itemIds: [project.items[2].id] });
+
+  await act(async () => device.setNetwork('wifi'));
+
+  expect(await screen.findByRole('checkbox', { name: /^Skirt/, checked: true })).toBeOnTheScreen();
 });

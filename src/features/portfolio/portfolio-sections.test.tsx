@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { updatePortfolio } from '@dev/fakes/api/resources/portfolio';
 import { renderPortfolio } from '@dev/testing/render-portfolio';
 import { fillField, pressButtons } from '@dev/testing/user-actions';
 
@@ -95,6 +96,29 @@ it('adds an item to the section whose picker was opened', async () => {
   await userEvent.press(await screen.findByRole('checkbox', { name: /^Skirt/ }));
 
   await expectServerPortfolio({ itemSettings: [{ id: project.items[2].id, sectionId: 'print' }] });
+});
+
+it('reports a move into a section that another phone has deleted', async () => {
+  const { api, project } = await renderPortfolio({ sections });
+  await pressButtons('Dress', 'More options', 'Move to a section');
+  updatePortfolio(api.database, project.ownerId, { sections: [TAILORING] });
+
+  await pressButtons('Print', 'Back', /wasn’t saved/);
+
+  expect(await screen.findByText('Move a piece to the section “Print”')).toBeOnTheScreen();
+});
+
+it('asks again before deleting a section whose text another phone has changed', async () => {
+  const { api, project, expectServerPortfolio } = await renderPortfolio({ sections: [PRINT] });
+  const savedSections = [{ ...PRINT, description: 'One carved flower.' }];
+  await pressButtons('Options for Print', 'Delete section');
+  await screen.findByText('Delete this section?');
+  updatePortfolio(api.database, project.ownerId, { sections: savedSections });
+
+  await pressButtons('Delete section');
+
+  await screen.findByRole('heading', { name: 'This section changed, so it wasn’t deleted' });
+  await expectServerPortfolio({ sections: savedSections });
 });
 
 describe('an item that was moved to a section', () => {

@@ -3,6 +3,7 @@ import { appendRecord, patchRecord, removeRecord } from '@/queries/core/record-l
 import type { Portfolio, PortfolioSection } from '@/services/generated/api';
 import { reorderRecords } from '@server/features/ordering/ordering.rules';
 import { requireRecord } from '@server/http/api-error';
+import { checkExpectedValues } from '@server/http/conflicts';
 import type { FakeDatabase } from '../database';
 import { Created, defineRoute } from '../define-route';
 import { getOrCreatePortfolio, updatePortfolio } from './portfolio';
@@ -39,7 +40,11 @@ export const portfolioSectionRoutes = [
     );
   }),
 
-  defineRoute('DELETE /portfolio/sections/{id}', (database, { user, params }) => {
+  defineRoute('DELETE /portfolio/sections/{id}', (database, { user, params, body }) => {
+    const section = getOrCreatePortfolio(database, user.id).sections.find(
+      ({ id }) => id === params.id,
+    );
+    checkExpectedValues(requireRecord(section, 'section', params.id), { ...body });
     changeSections(database, user.id, (sections) => removeRecord(sections, params.id));
   }),
 ];

@@ -7,7 +7,7 @@ import {
   selectItems,
 } from '@server/features/portfolio/portfolio.rules';
 import { matchesSearchQuery } from '@server/features/search/search.rules';
-import { requireRecord } from '@server/http/api-error';
+import { ApiError, requireRecord } from '@server/http/api-error';
 import type { FakeDatabase, PortfolioRow } from '../database';
 import { defineRoute } from '../define-route';
 import { paginateItems } from '../paginate';
@@ -94,6 +94,10 @@ export const portfolioRoutes = [
     (database, { user, params: { id }, body: { expectedValues, ...changes } }) => {
       const portfolio = formatPortfolio(database, getOrCreatePortfolio(database, user.id));
       requireRecord(selectItems(portfolio.items, [id])[0], 'portfolio item', id);
+      if (changes.sectionId && !portfolio.sections.some(({ id }) => id === changes.sectionId))
+        throw new ApiError('not_found', `section ${changes.sectionId} does not exist`, {
+          fieldErrors: { sectionId: 'not_found' },
+        });
       const settings = { ...getItemSettings(portfolio, id), ...changes };
       const otherSettings = portfolio.itemSettings.filter((entry) => entry.id !== id);
       updatePortfolio(database, user.id, { itemSettings: [...otherSettings, settings] });

@@ -11,7 +11,6 @@ import {
   type UpdatePortfolioItemRequest,
 } from './portfolio.schemas.ts';
 import { changePortfolio, lockPortfolio } from './portfolio.service.ts';
-import { requireSection } from './sections.service.ts';
 
 export function addPortfolioItems(
   dependencies: Dependencies,
@@ -57,7 +56,12 @@ export function updateItemSettings(
     const changes = checkExpectedValues(storedSettings, request, updateItemSettingsSchema);
     const { id, ...settings } = { ...storedSettings, ...changes };
 
-    if (settings.sectionId) requireSection(portfolio, settings.sectionId);
+    const { sectionId } = settings;
+    if (sectionId && !portfolio.sections.some((section) => section.id === sectionId)) {
+      throw new ApiError('not_found', `portfolio section ${sectionId} does not exist`, {
+        fieldErrors: { sectionId: 'not_found' },
+      });
+    }
     if (Math.max(...settings.pageNumbers) > pageCount) {
       throw new ApiError('invalid_input', `pageNumbers exceed pageCount ${pageCount}`, {
         fieldErrors: { pageNumbers: 'too_big' },

@@ -1,4 +1,5 @@
 import { idParamsSchema } from '../../http/common.schemas.ts';
+import { deleteRequestSchema } from '../../http/conflict.schemas.ts';
 import { defineRoute } from '../../http/define-route.ts';
 import {
   respondWithCreated,
@@ -55,7 +56,9 @@ export const portfolioSectionRoutes = [
     path: '/portfolio/sections/:id',
     access: 'student',
     params: idParamsSchema,
+    body: deleteRequestSchema,
     responder: respondWithNoContent(),
-    handler: (dependencies, { user, params }) => deleteSection(dependencies, user.id, params.id),
+    handler: (dependencies, { user, params, body }) =>
+      deleteSection(dependencies, user.id, params.id, body),
   }),
 ];

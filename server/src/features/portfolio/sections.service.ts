@@ -4,6 +4,7 @@ import { getOnlyRow } from '../../db/rows.ts';
 import { portfolios, portfolioSections } from '../../db/schema/portfolios.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, requireRecord } from '../../http/api-error.ts';
+import type { DeleteRequest } from '../../http/conflict.schemas.ts';
 import { checkExpectedValues } from '../../http/conflicts.ts';
 import type { CreateResult } from '../../http/responders.ts';
 import { reorderSiblings } from '../ordering/reorder-siblings.ts';
@@ -18,7 +19,7 @@ import {
   type UpdateSectionRequest,
 } from './sections.schemas.ts';
 
-export function requireSection({ sections }: Portfolio, sectionId: string): PortfolioSection {
+function requireSection({ sections }: Portfolio, sectionId: string): PortfolioSection {
   return requireRecord(
     sections.find(({ id }) => id === sectionId),
     'portfolio section',
@@ -91,9 +92,11 @@ export function deleteSection(
   { database, clock }: Dependencies,
   ownerId: string,
   sectionId: string,
+  request: DeleteRequest,
 ): Promise<void> {
   return database.transaction(async (transaction) => {
-    requireSection(await lockPortfolio(transaction, ownerId, clock.now()), sectionId);
+    const portfolio = await lockPortfolio(transaction, ownerId, clock.now());
+    checkExpectedValues(requireSection(portfolio, sectionId), request, updateSectionSchema);
     await transaction.delete(portfolioSections).where(eq(portfolioSections.id, sectionId));
   });
 }

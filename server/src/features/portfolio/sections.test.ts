@@ -51,6 +51,18 @@ describe('sections', () => {
     });
   });
 
+  it('returns 409 for deleting a section whose text has changed', async () => {
+    const { client } = await createTestPortfolio(server, {});
+    const { id } = await createSection(client);
+    await client.patch(`/portfolio/sections/${id}`).send({ description: 'Cut whole.' }).expect(200);
+
+    const response = await client
+      .delete(`/portfolio/sections/${id}`)
+      .send({ expectedValues: { description: null } });
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'edit_conflict' } });
+  });
+
   it.each(['patch', 'delete'])(
     "returns 404 for a %s of another student's section",
     async (method) => {
@@ -100,9 +112,12 @@ describe('item settings', () => {
     const { id: sectionId } = await createSection((await createTestPortfolio(server, {})).client);
     const { client, itemIds } = await createTestPortfolio(server, {});
 
-    expect((await client.patch(`/portfolio/items/${itemIds[0]}`).send({ sectionId })).status).toBe(
-      404,
-    );
+    const response = await client.patch(`/portfolio/items/${itemIds[0]}`).send({ sectionId });
+
+    expect(response).toMatchObject({
+      status: 404,
+      body: { fieldErrors: { sectionId: 'not_found' } },
+    });
   });
 
   it('keeps the settings when the items are reordered', async () => {

@@ -33,7 +33,7 @@ export function SectionMenu({ section, sectionIds }: SectionMenuProps): ReactEle
   const enqueueMutation = useEnqueueMutation();
   const [openSheet, setOpenSheet] = useState<'menu' | 'edit' | 'delete' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const { id, title } = section;
+  const { id, title, description } = section;
   const index = sectionIds.indexOf(id);
 
   function moveSection(targetIndex: number): void {
@@ -44,7 +44,11 @@ export function SectionMenu({ section, sectionIds }: SectionMenuProps): ReactEle
 
   function deleteSection(): void {
     closeSheet();
-    void enqueueMutation(deletePortfolioSection, { id, title });
+    void enqueueMutation(deletePortfolioSection, {
+      id,
+      title,
+      expectedValues: { title, description },
+    });
   }
 
   return (

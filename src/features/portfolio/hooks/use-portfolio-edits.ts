@@ -29,7 +29,11 @@ export function usePortfolioEdits(portfolio: Portfolio): PortfolioEdits {
     changes: ItemChanges,
   ): Promise<boolean> {
     const edit = createEdit(baseSettings, { ...baseSettings, ...changes });
-    return !edit || enqueueMutation(updatePortfolioItem, { itemId, ...edit });
+    const section = portfolio.sections.find(({ id }) => id === edit?.changes.sectionId);
+    return (
+      !edit ||
+      enqueueMutation(updatePortfolioItem, { itemId, sectionTitle: section?.title, ...edit })
+    );
   }
 
   return {

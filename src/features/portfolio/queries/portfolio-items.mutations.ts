@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { getErrorCode } from '@/lib/app-error';
+import { AppError } from '@/lib/app-error';
 import { createCacheUpdate, type CacheUpdate } from '@/offline/cache/cache-update';
 import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
@@ -11,6 +11,12 @@ import { getItemSettings, type ItemSettings } from '@server/features/portfolio/p
 import { ITEMS_RECORD_ID, PORTFOLIO_RECORD_ID } from './portfolio.mutations';
 
 export type ItemChanges = Partial<Omit<ItemSettings, 'id'>>;
+
+interface ItemEdit extends FieldEdit<ItemChanges> {
+  itemId: string;
+  /** The title of `changes.sectionId`. */
+  sectionTitle?: string;
+}
 
 const parentIds = [PORTFOLIO_RECORD_ID, ITEMS_RECORD_ID];
 
@@ -27,6 +33,11 @@ function createListUpdates(updateIds: (itemIds: string[]) => string[]): CacheUpd
       return { ...portfolio, itemIds, itemSettings };
     }),
   ];
+}
+
+/** True when the item has left the portfolio or its file was refused, but not for a deleted section. */
+function isItemMissing(error: unknown): boolean {
+  return error instanceof AppError && error.code === 'not_found' && !error.fieldErrors.sectionId;
 }
 
 export const addPortfolioItem: MutationDefinition<{ itemId: string }> = {
@@ -55,39 +66,40 @@ export const removePortfolioItem: MutationDefinition<{ itemId: string }> = {
   describeEdit: () => ({ title: t('portfolio.edits.removeItem') }),
 };
 
-export const updatePortfolioItem: MutationDefinition<{ itemId: string } & FieldEdit<ItemChanges>> =
-  {
-    type: 'updatePortfolioItem',
-    operation: 'update',
-    getTargets: ({ itemId, changes: { sectionId } }) => ({
-      recordId: getEntryId(itemId),
-      parentIds,
-      referencedIds: sectionId ? [sectionId] : [],
-    }),
-    sendRequest: (api, { itemId: id, ...edit }) =>
-      api
-        .PATCH('/portfolio/items/{id}', { params: { path: { id } }, body: buildPatchBody(edit) })
-        .catch((error: unknown) => {
-          // The edit is obsolete: its item or section was deleted, or the item's file was refused.
-          if (getErrorCode(error) !== 'not_found') throw error;
-        }),
-    getCacheUpdates: ({ itemId, changes }) => [
-      createCacheUpdate(PORTFOLIO_KEY, (portfolio) => ({
-        ...portfolio,
-        itemSettings: [
-          ...removeRecord(portfolio.itemSettings, itemId),
-          { ...getItemSettings(portfolio, itemId), ...changes },
-        ],
-      })),
-    ],
-    describeRecord: () => ({ type: 'workItem' }),
-    describeEdit: () => ({ title: t('portfolio.edits.updateItem') }),
-    // A move to a deleted section is dropped, so no other setting is merged into a move.
-    mergePayloads: (earlier, later) =>
-      'sectionId' in earlier.changes === 'sectionId' in later.changes
-        ? mergeChanges(earlier, later)
-        : null,
-  };
+export const updatePortfolioItem: MutationDefinition<ItemEdit> = {
+  type: 'updatePortfolioItem',
+  operation: 'update',
+  isRevertedOnFailure: true,
+  getTargets: ({ itemId, changes: { sectionId } }) => ({
+    recordId: getEntryId(itemId),
+    parentIds,
+    referencedIds: sectionId ? [sectionId] : [],
+  }),
+  sendRequest: (api, { itemId: id, ...edit }) =>
+    api
+      .PATCH('/portfolio/items/{id}', { params: { path: { id } }, body: buildPatchBody(edit) })
+      .catch((error: unknown) => {
+        if (!isItemMissing(error)) throw error;
+      }),
+  getCacheUpdates: ({ itemId, changes }) => [
+    createCacheUpdate(PORTFOLIO_KEY, (portfolio) => ({
+      ...portfolio,
+      itemSettings: [
+        ...removeRecord(portfolio.itemSettings, itemId),
+        { ...getItemSettings(portfolio, itemId), ...changes },
+      ],
+    })),
+  ],
+  describeRecord: () => ({ type: 'workItem' }),
+  describeEdit: ({ sectionTitle: title }) => ({
+    title: title ? t('portfolio.edits.moveItem', { title }) : t('portfolio.edits.updateItem'),
+  }),
+  // A move to a deleted section is refused, so no other setting is merged into a move.
+  mergePayloads: (earlier, later) =>
+    'sectionId' in earlier.changes === 'sectionId' in later.changes
+      ? mergeChanges(earlier, later)
+      : null,
+};
 
 export const reorderPortfolioItems: MutationDefinition<{ itemIds: string[] }> = {
   type: 'reorderPortfolioItems',

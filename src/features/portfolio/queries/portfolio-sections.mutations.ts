@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import { createCacheUpdate, type CacheUpdate } from '@/offline/cache/cache-update';
+import type { ConfirmedState } from '@/offline/conflicts/deletion-conflicts';
 import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
 import type { MutationDefinition } from '@/offline/mutations/mutation';
 import { getSubtreeId } from '@/offline/mutations/mutation-relations';
@@ -54,7 +55,7 @@ export const updatePortfolioSection: MutationDefinition<
   mergePayloads: mergeChanges,
 };
 
-export const deletePortfolioSection: MutationDefinition<SectionName> = {
+export const deletePortfolioSection: MutationDefinition<SectionName & ConfirmedState> = {
   type: 'deletePortfolioSection',
   operation: 'delete',
   getTargets: ({ id }) => ({
@@ -63,8 +64,8 @@ export const deletePortfolioSection: MutationDefinition<SectionName> = {
     // The server would refuse an earlier edit that moves an item into the deleted section.
     referencedIds: [getSubtreeId(ITEMS_RECORD_ID)],
   }),
-  sendRequest: (api, { id }) =>
-    api.DELETE('/portfolio/sections/{id}', { params: { path: { id } } }),
+  sendRequest: (api, { id, expectedValues }) =>
+    api.DELETE('/portfolio/sections/{id}', { params: { path: { id } }, body: { expectedValues } }),
   getCacheUpdates: ({ id }) => [
     createCacheUpdate(PORTFOLIO_KEY, (portfolio) => ({
       ...portfolio,
@@ -74,6 +75,7 @@ export const deletePortfolioSection: MutationDefinition<SectionName> = {
       ),
     })),
   ],
+  describeRecord: ({ title }) => ({ type: 'portfolioSection', name: title }),
   describeEdit: ({ title }) => ({ title: t('portfolio.edits.deleteSection', { title }) }),
 };
 
