@@ -32,9 +32,6 @@ export const LIGHT_COLORS = {
   'media-shade': '#022C22',
   /** A line drawn on a picture, and the selected marker. */
   annotation: '#2152E0',
-  /** Behind a transparent image. Both white and black lines show on it. */
-  'media-matte': '#8E8E93',
-  'media-matte-light': '#BFBFC4',
 };
 
 export type ColorName = keyof typeof LIGHT_COLORS;

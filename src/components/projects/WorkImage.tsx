@@ -3,11 +3,10 @@ import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { mergeClasses } from '@/lib/class-names';
+import { getBackdropColor } from '@server/features/files/backdrop.rules';
 import { StoredImage } from '../StoredImage';
 import { Icon } from '../ui/Icon';
 import { isPdfItem, type DisplayedWork } from './displayed-work';
-import { getBackdropClass } from './image-backdrop';
 
 interface WorkImageProps {
   item: DisplayedWork;
@@ -28,13 +27,12 @@ export function WorkImage({
 }: WorkImageProps): ReactElement {
   const isPdf = isPdfItem(item);
   const canBeTransparent = item.mime === 'image/png';
+  const backgroundColor = canBeTransparent && getBackdropColor(item.thumbhash);
 
   return (
     <View
-      className={mergeClasses(
-        'pointer-events-none absolute inset-0 items-center justify-center',
-        canBeTransparent ? getBackdropClass(item.thumbhash) : 'bg-muted',
-      )}
+      className="pointer-events-none absolute inset-0 items-center justify-center bg-muted"
+      style={backgroundColor ? { backgroundColor } : undefined}
     >
       {hasPlaceholderIcon && !canBeTransparent && (
         <Icon icon={isPdf ? FileText : ImageIcon} size={28} color="muted-foreground" />

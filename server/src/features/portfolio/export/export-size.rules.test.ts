@@ -5,7 +5,7 @@ import {
   listImages,
 } from '../../../../test/support/layout-factories.ts';
 import { layOutPortfolio } from '../layout/layout.rules.ts';
-import { getImageLimits } from './export-size.rules.ts';
+import { getImageLimits, sumImageAreas } from './export-size.rules.ts';
 
 it.each([
   ['email', 9_000_001],
@@ -15,7 +15,7 @@ it.each([
 
   const limits = layout.pages
     .flatMap(listImages)
-    .map(({ frame }) => getImageLimits(layout, quality, frame));
+    .map(({ frame }) => getImageLimits(sumImageAreas(layout), quality, frame));
 
   expect(limits.reduce((sum, { maxBytes }) => sum + maxBytes, 0)).toBeLessThan(expectedMaxBytes);
 });

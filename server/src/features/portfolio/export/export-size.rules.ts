@@ -16,35 +16,35 @@ const MAX_BYTES_PER_PIXEL = 0.4;
 const TYPICAL_BYTES_PER_PIXEL = 0.18;
 
 /** In square points. */
-function sumImageAreas({ pages }: PortfolioLayout): number {
+export function sumImageAreas({ pages }: PortfolioLayout): number {
   return pages
     .flatMap(({ elements }) => elements.filter(({ type }) => type === 'image'))
     .reduce((sum, { frame }) => sum + frame.width * frame.height, 0);
 }
 
 function calculateTotalBytes(
-  layout: PortfolioLayout,
+  totalArea: number,
   quality: ExportQuality,
   bytesPerPixel: number,
 ): number {
   const { pixelsPerPoint, maxTotalBytes } = QUALITY_SETTINGS[quality];
-  return Math.min(sumImageAreas(layout) * pixelsPerPoint ** 2 * bytesPerPixel, maxTotalBytes);
+  return Math.min(totalArea * pixelsPerPoint ** 2 * bytesPerPixel, maxTotalBytes);
 }
 
 /** The size of the PDF if its images are photographs. Drawings take less. */
 export function estimateExportBytes(layout: PortfolioLayout, quality: ExportQuality): number {
-  return calculateTotalBytes(layout, quality, TYPICAL_BYTES_PER_PIXEL);
+  return calculateTotalBytes(sumImageAreas(layout), quality, TYPICAL_BYTES_PER_PIXEL);
 }
 
-/** The images of `layout` share the size limit in proportion to their area. */
+/** The images share the size limit in proportion to their part of `totalArea`. */
 export function getImageLimits(
-  layout: PortfolioLayout,
+  totalArea: number,
   quality: ExportQuality,
   { width, height }: Frame,
 ): ImageLimits {
-  const areaFraction = (width * height) / sumImageAreas(layout);
+  const areaFraction = (width * height) / totalArea;
   return {
     longEdgePixels: Math.ceil(Math.max(width, height) * QUALITY_SETTINGS[quality].pixelsPerPoint),
-    maxBytes: calculateTotalBytes(layout, quality, MAX_BYTES_PER_PIXEL) * areaFraction,
+    maxBytes: calculateTotalBytes(totalArea, quality, MAX_BYTES_PER_PIXEL) * areaFraction,
   };
 }

@@ -2,15 +2,13 @@ import type { Response } from 'express';
 import PDFDocument from 'pdfkit';
 import type { Dependencies } from '../../../dependencies.ts';
 import { requireRecord } from '../../../http/api-error.ts';
-import { getBackdropTone } from '../../files/backdrop.rules.ts';
+import { getBackdropColor } from '../../files/backdrop.rules.ts';
 import type { ImageElement } from '../layout/elements.rules.ts';
 import { layOutPortfolio } from '../layout/layout.rules.ts';
 import type { ExportQuality } from '../portfolio.rules.ts';
 import { drawPage } from './draw-page.ts';
 import { assertExportable, getExportContent } from './export-content.ts';
-import { getImageLimits } from './export-size.rules.ts';
-
-const BACKDROP_COLORS = { none: 'white', light: 'white', medium: '#BFBFC4', dark: '#8E8E93' };
+import { getImageLimits, sumImageAreas } from './export-size.rules.ts';
 
 /** Sends each page as soon as it is drawn, so a client sees progress while exports queue. */
 export async function sendPortfolioPdf(
@@ -23,15 +21,15 @@ export async function sendPortfolioPdf(
   const content = await getExportContent(dependencies, ownerId);
   assertExportable(content);
   const layout = layOutPortfolio(content);
+  const totalArea = sumImageAreas(layout);
   const itemsById = new Map(content.items.map((item) => [item.id, item]));
 
   function renderImage({ itemId, pageNumber, frame }: ImageElement): Promise<Buffer> {
     const { storageId, thumbhash } = requireRecord(itemsById.get(itemId), 'work item', itemId);
     const path = fileStorage.getPaths(storageId).original;
-    const limits = getImageLimits(layout, quality, frame);
+    const limits = getImageLimits(totalArea, quality, frame);
     if (pageNumber !== null) return imageRenderer.renderPdfPage({ path, pageNumber, ...limits });
-    const backdropColor = BACKDROP_COLORS[thumbhash ? getBackdropTone(thumbhash) : 'none'];
-    return imageRenderer.renderPhoto(path, backdropColor, limits);
+    return imageRenderer.renderPhoto(path, getBackdropColor(thumbhash) ?? 'white', limits);
   }
 
   const document = new PDFDocument({

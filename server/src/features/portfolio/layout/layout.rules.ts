@@ -84,15 +84,31 @@ function listFigures(
   }));
 }
 
+function listFigureGroups(content: LayoutContent): FigureGroup[] {
+  return groupItemsBySection(content)
+    .filter(({ items }) => items.length > 0)
+    .map(({ section, items }) => ({
+      section,
+      figures: items.flatMap((item) => listFigures(item, content)),
+    }));
+}
+
 /** The cover's figure is not repeated on page 2, unless it is all that a section has. */
-function takeCoverFigure(groups: FigureGroup[], coverItemId: string | null): Figure | undefined {
+function splitCoverFigure(
+  groups: FigureGroup[],
+  coverItemId: string | null,
+): { figure: Figure; groups: FigureGroup[] } | undefined {
   const figures = groups.flatMap((group) => group.figures);
   const figure = figures.find(({ itemId }) => itemId === coverItemId) ?? figures[0];
-  const [firstGroup] = groups;
+  const [firstGroup, ...otherGroups] = groups;
   if (!figure || !firstGroup) return undefined;
   const isSectionsOnlyFigure = firstGroup.section !== null && firstGroup.figures.length === 1;
-  if (figure === figures[0] && !isSectionsOnlyFigure) return firstGroup.figures.shift();
-  return { ...figure, caption: '' };
+  if (figure !== figures[0] || isSectionsOnlyFigure)
+    return { figure: { ...figure, caption: '' }, groups };
+  return {
+    figure,
+    groups: [{ ...firstGroup, figures: firstGroup.figures.slice(1) }, ...otherGroups],
+  };
 }
 
 function createFooter(
@@ -131,15 +147,10 @@ export function layOutPortfolio(content: LayoutContent): PortfolioLayout {
   const pageSize = PAGE_SIZES[content.orientation];
   const bounds = getContentFrame(pageSize);
   const theme = getTheme(content.theme);
-  const groups = groupItemsBySection(content)
-    .filter(({ items }) => items.length > 0)
-    .map(({ section, items }) => ({
-      section,
-      figures: items.flatMap((item) => listFigures(item, content)),
-    }));
+  const split = splitCoverFigure(listFigureGroups(content), content.coverItemId);
+  if (!split) return { pageSize, pages: [] };
 
-  const figure = takeCoverFigure(groups, content.coverItemId);
-  if (!figure) return { pageSize, pages: [] };
+  const { figure, groups } = split;
   const overline = `${OVERLINES[programmeInterest ?? 'both']} · ${year}`;
   const pages = [createCoverPage({ overline, title, fullName, figure }, pageSize, theme)];
 
