@@ -3,14 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { FilePicker } from '@/components/picker/use-file-picker';
+import { ActionTile } from '@/components/projects/ActionTile';
 import { getWorkLabel } from '@/components/projects/displayed-work';
 import { PickerTile } from '@/components/projects/PickerTile';
 import { PreparingTile } from '@/components/projects/PreparingTile';
-import { Icon } from '@/components/ui/Icon';
-import { SpringPressable } from '@/components/ui/SpringPressable';
 import { Text } from '@/components/ui/Text';
 import type { WorkItem } from '@/services/generated/api';
-import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 
 interface WorkChooserProps {
   items: WorkItem[];
@@ -29,22 +27,12 @@ export function WorkChooser({
   const { t } = useTranslation();
   return (
     <View className="-m-1 flex-row flex-wrap">
-      <SpringPressable
-        aria-label={t('projects.work.add')}
+      <ActionTile
+        icon={Camera}
+        label={t('projects.work.add')}
         onPress={picker.openPicker}
         className="w-1/3 p-1"
-        surfaceClassName="aspect-[4/5] items-center justify-center gap-1.5 rounded-thumbnail bg-primary-subtle"
-      >
-        <Icon icon={Camera} size={24} color="primary" />
-        <Text
-          variant="control"
-          color="primary"
-          maxFontSizeMultiplier={MAX_FONT_SCALES.tight}
-          className="text-center"
-        >
-          {t('projects.work.add')}
-        </Text>
-      </SpringPressable>
+      />
       {picker.preparingFiles.map((file) => (
         <View key={file.uri} className="w-1/3 p-1">
           <PreparingTile file={file} />
