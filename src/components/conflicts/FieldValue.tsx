@@ -31,7 +31,7 @@ function FileValue({ field, value, payload }: FieldValueProps<string>): ReactEle
   if (!projectId) return <Text variant="label">{name}</Text>;
   // Two crops of a work item's photo can differ only at their edges.
   return (
-    <View className="h-36">
+    <View className="h-28">
       <StoredImage
         fileKey={value}
         variant="thumbnail"
