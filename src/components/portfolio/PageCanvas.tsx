@@ -13,8 +13,8 @@ interface PageCanvasProps {
   pageSize: Size;
   /** Screen points per point of the page. */
   scale: number;
-  /** Hides the page's text from screen readers, which read the transcript instead. */
-  hasTranscript: boolean;
+  /** Hides the page's text from screen readers. */
+  isTextHidden: boolean;
   renderImage(element: ImageElement): ReactNode;
 }
 
@@ -33,7 +33,7 @@ export function PageCanvas({
   page: { paperColor, elements },
   pageSize,
   scale,
-  hasTranscript,
+  isTextHidden,
   renderImage,
 }: PageCanvasProps): ReactElement {
   return (
@@ -45,7 +45,7 @@ export function PageCanvas({
         backgroundColor: paperColor,
       }}
     >
-      <View aria-hidden={hasTranscript} className="pointer-events-none absolute" style={pageSize}>
+      <View aria-hidden={isTextHidden} className="pointer-events-none absolute" style={pageSize}>
         {elements
           .filter((element) => element.type === 'text')
           .map((element, index) => (

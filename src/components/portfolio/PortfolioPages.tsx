@@ -70,7 +70,7 @@ export function PortfolioPages({
               page={page}
               pageSize={pageSize}
               scale={scale}
-              hasTranscript={hasTranscripts}
+              isTextHidden={hasTranscripts}
               renderImage={(element) => renderFigure(element, scale)}
             />
             {hasTranscripts && <PageTranscript page={page} pageSize={pageSize} />}

@@ -24,7 +24,6 @@ export function PortfolioScreen(): ReactElement {
 
   const previewButton = (
     <TabHeaderButton
-      variant="tinted"
       icon={Eye}
       label={t('portfolio.preview')}
       onPress={() => navigation.navigate('PortfolioPreview')}

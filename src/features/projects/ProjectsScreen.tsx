@@ -60,7 +60,12 @@ export function ProjectsScreen(): ReactElement {
       <TabHeader
         title={t('projects.title')}
         action={
-          <TabHeaderButton icon={Plus} label={t('projects.newProject')} onPress={startProject} />
+          <TabHeaderButton
+            variant={query.data?.length === 0 ? 'tinted' : 'primary'}
+            icon={Plus}
+            label={t('projects.newProject')}
+            onPress={startProject}
+          />
         }
       />
       <QueryList

@@ -25,7 +25,7 @@ export const account = {
     description: 'This can’t be undone. To keep a copy of anything, export your data first.',
     consequences: {
       profile: { title: 'Your profile is erased', subtitle: 'Name, email, phone, photo and bio' },
-      work: { title: 'Your work is deleted', subtitle: 'Projects, their files and your portfolio' },
+      work: { title: 'Your work is deleted', subtitle: 'Projects, hand-ins and your portfolio' },
       study: {
         title: 'You leave your courses',
         subtitle: 'Seats, progress, grades and notes all go',

@@ -12,7 +12,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
-import { useIsNarrowWindow } from '@/hooks/use-window-size';
+import { useIsNarrowWindow, useIsShortWindow } from '@/hooks/use-window-size';
 import { useEnqueueMutation, useSyncStatus } from '@/queries/core/use-mutation-queue';
 import type { Portfolio } from '@/services/generated/api';
 import { normalizeLine } from '@server/http/validation.rules';
@@ -21,6 +21,7 @@ import {
   setPortfolioVisibility,
   VISIBILITY_RECORD_ID,
 } from '../queries/portfolio.mutations';
+import { PageStack } from './PageStack';
 
 function SharingRow({ visibility }: Pick<Portfolio, 'visibility'>): ReactElement {
   const { t } = useTranslation();
@@ -57,14 +58,16 @@ function SharingRow({ visibility }: Pick<Portfolio, 'visibility'>): ReactElement
 export function DetailsCard({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isShortWindow = useIsShortWindow();
 
   return (
     <ListGroup>
+      {!isShortWindow && portfolio.items.length > 0 && <PageStack portfolio={portfolio} />}
       <Pressable
         role="button"
         accessibilityHint={t('portfolio.details.edit')}
         onPress={() => navigation.navigate('PortfolioDetails')}
-        className="gap-1 p-4 active:opacity-60"
+        className="gap-0.5 px-4 py-3 active:opacity-60"
       >
         <View className="flex-row items-center gap-3">
           <Text variant="heading" numberOfLines={3} className="flex-1">
@@ -72,7 +75,7 @@ export function DetailsCard({ portfolio }: { portfolio: Portfolio }): ReactEleme
           </Text>
           <Icon icon={Pencil} size={18} color="muted-foreground" />
         </View>
-        <Text color="muted-foreground" numberOfLines={3}>
+        <Text variant="caption" color="muted-foreground" numberOfLines={2}>
           {normalizeLine(portfolio.bio ?? '') || t('portfolio.details.bioPlaceholder')}
         </Text>
         <SyncMark recordId={DETAILS_RECORD_ID} className="mt-1" />

@@ -45,7 +45,11 @@ export function ItemGroup({ portfolio, section, items, scrollRef }: ItemGroupPro
               {section.title}
             </Text>
             {subtitle ? (
-              <Text variant="caption" color="muted-foreground" numberOfLines={2}>
+              <Text
+                variant="caption"
+                color="muted-foreground"
+                numberOfLines={items.length === 0 ? undefined : 1}
+              >
                 {subtitle}
               </Text>
             ) : null}
