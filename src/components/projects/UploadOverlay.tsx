@@ -43,7 +43,7 @@ export function UploadOverlay({ upload }: { upload: UploadState }): ReactElement
   return (
     <View
       className={mergeClasses(
-        'absolute inset-0 items-center justify-center gap-1 p-1.5',
+        'absolute inset-0 items-center justify-center gap-1 px-0.5 py-1.5',
         errorMessage ? 'bg-danger-scrim' : 'bg-scrim',
       )}
     >
