@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { STAFF_MESSAGE_PLANNERS, STUDENT_MESSAGE_PLANNERS } from './message-planners';
 import { createNetwork } from './network';
 import { createPhone } from './phone';
 import { PDF } from './server';
@@ -8,8 +9,8 @@ import { REVIEW_PLANNERS, SUBMISSION_PLANNERS } from './submission-planners';
 import { createTracedDefinitions } from './traced-definitions';
 
 const PLANNERS_BY_ROLE = {
-  staff: { ...STAFF_PLANNERS, ...REVIEW_PLANNERS },
-  student: { ...STUDENT_PLANNERS, ...SUBMISSION_PLANNERS },
+  staff: { ...STAFF_PLANNERS, ...REVIEW_PLANNERS, ...STAFF_MESSAGE_PLANNERS },
+  student: { ...STUDENT_PLANNERS, ...SUBMISSION_PLANNERS, ...STUDENT_MESSAGE_PLANNERS },
 };
 
 const listTypedTexts = (value) => JSON.stringify(value).match(/text-\d+-\d+/g) ?? [];
@@ -54,6 +55,7 @@ export async function createClient(server, role, clientIndex) {
       type,
       payload,
       operation: definition.operation,
+      isBackground: definition.isBackground,
       ...definition.getTargets(payload),
     });
     await mutationQueue.enqueueMutation(definition, { ...payload, editIds: [edit.id] });
@@ -76,7 +78,10 @@ export async function createClient(server, role, clientIndex) {
 
   const hasWritten = (text) => phone.disk.writtenValues.some((value) => value.includes(text));
 
-  /** The edits that are not applied, not shown to the user, and not void through a later deletion. */
+  /**
+   * The edits that are not applied, not shown to the user, and not void through a later deletion. A
+   * refusal drops a background edit by design.
+   */
   function listLostEdits() {
     const shownIds = [
       ...discardedIds,
@@ -89,6 +94,7 @@ export async function createClient(server, role, clientIndex) {
       (appliedIds.has(later.id) || !storedIds.includes(later.recordId));
     return edits.filter(
       (edit, index) =>
+        !edit.isBackground &&
         !appliedIds.has(edit.id) &&
         !shownIds.includes(edit.id) &&
         !edits.slice(index + 1).some((later) => isVoidedBy(edit, later)),

@@ -10,6 +10,8 @@ import {
   createTestStaff,
   createTestStudent,
 } from '../factories';
+import { createTestAnnouncement, createTestQuestion } from '../message-factories';
+import { createTestNotification } from '../notification-factories';
 import { createTestProject } from '../project-factories';
 import { createTestSubmission } from '../submission-factories';
 
@@ -24,14 +26,14 @@ export const PDF = {
 const createResponse = (body, status) => ({ status, body: JSON.stringify(body) });
 export const createError = (status, code) => createResponse({ code, message: code }, status);
 
-/** The fake API with a tutor, a course, and a student's submitted work. Each has the same ids. */
+/** The fake API with a tutor, a course, messages and a student's work. Each has the same ids. */
 export function createServer() {
   const api = createFakeApi('');
   const { database } = api;
   const storeFile = (fileKey) =>
     database.files.insertRow({ id: fileKey, metadata: { fileKey, mime: PDF.mime } });
 
-  createTestStaff(api, { id: 'staff' });
+  const staff = createTestStaff(api, { id: 'staff' });
   const student = createTestStudent(api, { id: 'student' });
   const modules = [{ id: 'module', materials: [{ id: 'lesson' }] }];
   const course = createTestCourse(api, { id: COURSE_ID, modules });
@@ -47,6 +49,10 @@ export function createServer() {
     items: [{ fileKey: 'file' }],
     submittedAt: '2027-01-04T09:00:00.000Z',
   });
+  createTestQuestion({ api, course, student }, { id: 'question' });
+  createTestAnnouncement({ api, course, staff }, { id: 'announcement' });
+  for (const id of ['first-notification', 'second-notification'])
+    createTestNotification(api, { id, user: student, course, type: 'enrollment_approved' });
   api.failRequests(`DELETE /courses/${COURSE_ID}`, { code: 'course_has_enrollments' });
   // The outline includes each lesson's body, which the editor would load with another request.
   api.interceptRequests('GET /courses/{id}/outline', async (_request, runRoute) => {

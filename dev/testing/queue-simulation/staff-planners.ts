@@ -1,6 +1,6 @@
 import { buildFieldEdit, definePlanner, listIds } from './planned-edit';
 import { COURSE_ID as courseId } from './server';
-import { listGrades } from './state';
+import { listGrades, listMaterials } from './state';
 
 const listCourse = ({ content }) => [content.course];
 const listAllCourses = ({ courses }) => courses;
@@ -8,7 +8,6 @@ const listModules = ({ content }) => content.modules;
 const listMilestones = ({ content }) => content.milestones;
 const listDeletableMilestones = (state) =>
   listMilestones(state).filter(({ requiresSubmission }) => !requiresSubmission);
-const listMaterials = (state) => listModules(state).flatMap(({ materials }) => materials);
 
 const identifyRecord = ({ id, moduleId, title }) => ({ id, courseId, moduleId, title });
 const selectModuleId = ({ state, index }) => listModules(state)[index % 3]?.id ?? null;

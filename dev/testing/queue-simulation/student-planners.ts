@@ -2,7 +2,7 @@ import { getItemSettings } from '@server/features/portfolio/portfolio.rules';
 import { getNextOrder } from '@server/features/projects/projects.rules';
 import { buildFieldEdit, definePlanner, listIds } from './planned-edit';
 import { COURSE_ID as courseId } from './server';
-import { listPortfolioItems, listWorkItems } from './state';
+import { listMaterials, listPortfolioItems, listWorkItems } from './state';
 
 const listPortfolio = ({ portfolio }) => [portfolio];
 const listSections = ({ portfolio }) => portfolio.sections;
@@ -19,7 +19,18 @@ export const STUDENT_PLANNERS = {
     completedAt: completedAt ? null : new Date().toISOString(),
   })),
 
-  createNote: definePlanner(listModules, ({ materials: [material] }, { id, text }) => ({
+  saveCheckboxState: definePlanner(listMaterials, ({ id, title }, { state, index }) => {
+    const itemKey = `${id}-${index % 2}`;
+    const isChecked = !state.checkboxStates.find((saved) => saved.itemKey === itemKey)?.isChecked;
+    return {
+      resource: 'materials',
+      courseId,
+      title,
+      state: { documentId: id, itemKey, isChecked },
+    };
+  }),
+
+  createNote: definePlanner(listMaterials, (material, { id, text }) => ({
     id,
     courseId,
     materialId: material.id,
