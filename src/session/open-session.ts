@@ -1,3 +1,4 @@
+import { Semaphore } from 'async-mutex';
 import type { Dependencies } from '@/device/device';
 import { createFailureLogger } from '@/lib/logger';
 import { openPersistedCache } from '@/offline/cache/persisted-cache';
@@ -16,6 +17,9 @@ import { openPersistedCollection } from '@/stores/persisted-collection';
 import type { PreferenceRecord } from '@/stores/preferences.store';
 import { endDeletedSession } from './end-deleted-session';
 import type { Draft, Session } from './session';
+
+/** Leaves connections and bandwidth for the data of the screen that the user opens next. */
+const MAX_THUMBNAIL_REQUEST_COUNT = 3;
 
 interface SessionOptions {
   dependencies: Dependencies;
@@ -82,6 +86,7 @@ export async function openSession({
     mutationQueue,
     uploadQueue,
     downloadQueue,
+    thumbnailSemaphore: new Semaphore(MAX_THUMBNAIL_REQUEST_COUNT),
     drafts,
     userPreferences,
     async close() {

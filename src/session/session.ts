@@ -1,3 +1,4 @@
+import type { Semaphore } from 'async-mutex';
 import type { Dependencies } from '@/device/device';
 import type { PersistedCache } from '@/offline/cache/persisted-cache';
 import type { DownloadQueue } from '@/offline/downloads/download-queue';
@@ -30,6 +31,8 @@ export interface Session extends Dependencies, AppStores {
   mutationQueue: MutationQueue;
   uploadQueue: UploadQueue;
   downloadQueue: DownloadQueue;
+  /** Limits the concurrent requests for the thumbnails that screens show. */
+  thumbnailSemaphore: Semaphore;
   drafts: PersistedCollection<Draft>;
   userPreferences: PreferenceStore;
   /** Stops the queues and the saving of queries. Stored data stays. */

@@ -35,6 +35,17 @@ export const IMMUTABLE_OPTIONS = {
   meta: { isMemoryOnly: true },
 };
 
+async function isFileSaved(session: Session, reference: FileReference): Promise<boolean> {
+  return (await session.device.fileSystem.getFileSize(getSavedPath(session, reference))) !== null;
+}
+
+/** Like `saveFile`, but the request for a thumbnail waits for `thumbnailSemaphore`. */
+async function loadFile(session: Session, reference: FileReference): Promise<string> {
+  if (await isFileSaved(session, reference)) return getSavedPath(session, reference);
+  if (reference.variant !== 'thumbnail') return saveFile(session, reference);
+  return session.thumbnailSemaphore.runExclusive(() => saveFile(session, reference));
+}
+
 export function getSavedFileOptions(
   session: Session,
   reference: FileReference,
@@ -43,7 +54,7 @@ export function getSavedFileOptions(
     ...IMMUTABLE_OPTIONS,
     queryKey: ['saved-file', reference.fileKey, reference.pageNumber ?? reference.variant],
     async queryFn() {
-      const path = await saveFile(session, reference);
+      const path = await loadFile(session, reference);
       return { path, uri: await session.device.fileSystem.getUri(path) };
     },
   };
@@ -59,7 +70,7 @@ export function getLocalFileOptions(
   return {
     ...getSavedFileOptions(session, reference),
     async queryFn() {
-      if ((await fileSystem.getFileSize(path)) === null) throw new Error(`${path} is not saved`);
+      if (!(await isFileSaved(session, reference))) throw new Error(`${path} is not saved`);
       return { path, uri: await fileSystem.getUri(path) };
     },
   };
