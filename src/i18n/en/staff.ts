@@ -49,7 +49,7 @@ export const staff = {
     label: 'Course outline',
     placeholder: '1. Fabric and grain\n2. The basic bodice\n3. Darts and fullness',
     hint: 'One module on each line. Indented or bulleted lines below it become its summary.',
-    skipped: 'Left out as a heading: “{{text}}”',
+    skipped: 'Not a module, so left out: “{{text}}”',
     submit_zero: 'Add modules',
     submit_one: 'Add 1 module',
     submit_other: 'Add {{count}} modules',

@@ -26,6 +26,9 @@ it.each([
   '- Grain\n\t- Warp and weft\n- Darts',
   'Grain\t"Warp\nand weft"\nDarts\t',
   'Week\tTitle\tSummary\n1\tGrain\tWarp and weft\n2\tDarts\t',
+  'Week\tTitle\tSummary\n\tGrain\tWarp and weft\n2\tDarts\t',
+  'Summary\tTitle\nWarp and weft\tGrain\n\tDarts',
+  'Spring\nWeek\tDate\tTopic\tNotes\n1\t4 Jan\tGrain\tWarp and weft\n2\t11 Jan\tDarts\t',
 ])('reads a summary from %j', (text) => {
   expect(parseOutline(text).modules).toEqual([
     { title: 'Grain', summary: 'Warp and weft' },
@@ -45,6 +48,12 @@ it('reports a heading above the modules as skipped', () => {
     modules: [{ title: 'Grain' }, { title: 'Darts' }],
     skippedLines: ['Draping, spring term'],
   });
+});
+
+it('reports a table row without a title as skipped', () => {
+  const { skippedLines } = parseOutline('Week\tTopic\tNotes\n1\tGrain\t\n2\t\tHalf term');
+
+  expect(skippedLines).toEqual(['Week Topic Notes', '2 Half term']);
 });
 
 it('reads no module from blank text', () => {

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array/partition';
 import { normalizeLine } from '@server/http/validation.rules';
 
 interface OutlineModule {
@@ -7,7 +8,7 @@ interface OutlineModule {
 
 interface Outline {
   modules: OutlineModule[];
-  /** The lines above the first module, such as the course's title or a table's header row. */
+  /** The lines above the first module, such as the course's title, and table rows without a title. */
   skippedLines: string[];
 }
 
@@ -33,6 +34,9 @@ const MARKER_PATTERNS = [
   /^(?:week|module|unit|session|lesson)s?\s*\p{Nd}+(?:[-–]\d+\b)?(?:\s*[:.)–—-]|\s)(?=\s*\S)/iu,
 ];
 const HEADER_CELL = /^(?:#|no\.?|week|module|title|topic|summary|description)$/i;
+const TITLE_HEADER = /^(?:(?:module|session|lesson) )?(?:title|topic)$/i;
+/** Columns that only order a table's rows. */
+const ORDER_HEADER = /^(?:#|no\.?|week|dates?|module|unit|session|lesson)$/i;
 /** A spreadsheet quotes a cell that holds a line break. */
 const QUOTED_CELL = /\t"((?:[^"]|"")*)"(?=[\t\r\n]|$)/g;
 /** Control characters other than white space, and a format character that would hide a marker. */
@@ -50,7 +54,7 @@ function parseLine(line: string): OutlineLine {
   };
 }
 
-function parseLines(text: string): OutlineLine[] {
+function splitLines(text: string): string[] {
   return text
     .replace(
       QUOTED_CELL,
@@ -59,9 +63,7 @@ function parseLines(text: string): OutlineLine[] {
     .replace(BOLD_TEXT, '$1')
     .replace(INVISIBLE_CHARACTERS, '')
     .split(/[\r\n\v\u2028\u2029]/)
-    .filter((line) => /[\p{L}\p{N}]/u.test(line))
-    .map(parseLine)
-    .filter(({ cells }) => cells.length > 0);
+    .filter((line) => /[\p{L}\p{N}]/u.test(line));
 }
 
 function isSibling(line: OutlineLine, firstLine: OutlineLine): boolean {
@@ -88,12 +90,34 @@ function findFirstModuleIndex(lines: OutlineLine[]): number {
   return Math.max(index, startIndex);
 }
 
+/** Returns undefined unless a header row names the title's column. Other columns are the summary. */
+function parseTable(lines: string[]): Outline | undefined {
+  const rows = lines.map((line) => line.split('\t').map(normalizeLine));
+  const header = rows.find((row) => row.length > 1 && row.some((cell) => TITLE_HEADER.test(cell)));
+  if (!header) return undefined;
+
+  const titleIndex = header.findIndex((cell) => TITLE_HEADER.test(cell));
+  const isSummaryCell = (cell: string, index: number): boolean =>
+    cell !== '' && index !== titleIndex && !ORDER_HEADER.test(header[index] ?? '');
+  const [moduleRows, skippedRows] = partition(
+    rows,
+    (row) => rows.indexOf(row) > rows.indexOf(header) && Boolean(row[titleIndex]),
+  );
+  return {
+    modules: moduleRows.map((row) => ({
+      title: parseLine(row[titleIndex] ?? '').cells.join(' '),
+      summary: row.filter(isSummaryCell).join('\n'),
+    })),
+    skippedLines: skippedRows.map((row) => normalizeLine(row.join(' '))),
+  };
+}
+
 /**
- * Reads a list, a syllabus or a table. Each line of the first module's level is a module. Its other
- * columns, and the lines up to the next module, are its summary.
+ * Each line of the first module's level is a module. Its other columns, and the lines up to the
+ * next module, are its summary.
  */
-export function parseOutline(text: string): Outline {
-  const lines = parseLines(text);
+function parseList(textLines: string[]): Outline {
+  const lines = textLines.map(parseLine).filter(({ cells }) => cells.length > 0);
   const skippedLines = lines.splice(0, findFirstModuleIndex(lines));
   const moduleCells: string[][] = [];
   for (const line of lines) {
@@ -104,4 +128,10 @@ export function parseOutline(text: string): Outline {
     modules: moduleCells.map(([title = '', ...rest]) => ({ title, summary: rest.join('\n') })),
     skippedLines: skippedLines.map(({ cells }) => cells.join(' ')),
   };
+}
+
+/** Reads a list, a syllabus or a table. */
+export function parseOutline(text: string): Outline {
+  const lines = splitLines(text);
+  return parseTable(lines) ?? parseList(lines);
 }
