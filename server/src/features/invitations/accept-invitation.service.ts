@@ -1,12 +1,15 @@
-import { eq } from 'drizzle-orm';
-import type { Transaction } from '../../db/database.ts';
+import { and, eq } from 'drizzle-orm';
+import type { Database, Transaction } from '../../db/database.ts';
+import { enrollments } from '../../db/schema/enrollments.ts';
 import { invitations } from '../../db/schema/invitations.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { hashPassword } from '../auth/passwords.ts';
 import { hashToken } from '../../tokens.ts';
+import { isApproved } from '../course-access/course-access.ts';
 import { lockCourse } from '../courses/course-locks.ts';
 import { enrollStudent } from '../enrollments/enroll-student.ts';
+import { enrollmentColumns } from '../enrollments/enrollments.columns.ts';
 import type { Enrollment } from '../enrollments/enrollments.schemas.ts';
 import { foldEmail } from '../users/users.rules.ts';
 import type { User } from '../users/users.schemas.ts';
@@ -22,12 +25,37 @@ async function consumeToken(transaction: Transaction, token: string, now: Date):
   await transaction.update(invitations).set({ status: 'accepted' }).where(hasToken);
 }
 
+/** The seat that `user` took with `token` and still has, for a repeat after a lost response. */
+async function findAcceptedEnrollment(
+  database: Database,
+  user: User,
+  token: string,
+): Promise<Enrollment | undefined> {
+  const [enrollment] = await database
+    .select(enrollmentColumns)
+    .from(enrollments)
+    .innerJoin(invitations, eq(invitations.courseId, enrollments.courseId))
+    .where(
+      and(
+        eq(invitations.tokenHash, hashToken(token)),
+        eq(invitations.status, 'accepted'),
+        eq(invitations.email, foldEmail(user.email)),
+        eq(enrollments.studentId, user.id),
+        isApproved,
+      ),
+    );
+  return enrollment;
+}
+
 /** Enrolls an existing account. It never changes a role. A refusal leaves the invitation open. */
 export async function acceptInvitation(
   { database, clock }: Dependencies,
   user: User,
   token: string,
 ): Promise<Enrollment> {
+  const acceptedEnrollment = await findAcceptedEnrollment(database, user, token);
+  if (acceptedEnrollment) return acceptedEnrollment;
+
   const now = clock.now();
   const { email, course } = await getInvitationPreview(database, token, now);
   if (foldEmail(user.email) !== email) {

@@ -71,6 +71,22 @@ it.each([
   expect(await server.database.$count(enrollments)).toBe(0);
 });
 
+it('returns the same enrollment for a repeated acceptance', async () => {
+  const invitation = await inviteStudent();
+  const { body } = await acceptInvitation(student, invitation);
+
+  const response = await acceptInvitation(student, invitation);
+
+  expect(response.body).toEqual(body);
+});
+
+it('refuses a used link to an enrolled classmate', async () => {
+  await createTestEnrollment(server, { course, student, status: 'active' });
+  const invitation = await inviteStudent({ email: 'other@example.com', status: 'accepted' });
+
+  expect((await acceptInvitation(student, invitation)).body.code).toBe('invitation_accepted');
+});
+
 it('grants nothing when a link is reused after a withdrawal', async () => {
   const invitation = await inviteStudent();
   const { body } = await acceptInvitation(student, invitation);
