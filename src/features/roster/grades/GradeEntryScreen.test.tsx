@@ -178,6 +178,33 @@ it('clears the draft of a saved grade', async () => {
   expect(await screen.findByLabelText('Assessment')).toHaveDisplayValue('');
 });
 
+describe('for a student whom the saved roster lacks', () => {
+  beforeEach(() => {
+    api.stubResponses('GET /courses/{id}/roster', (roster) => ({ ...roster, items: [] }));
+  });
+
+  it('shows the form if they have just enrolled', async () => {
+    const app = await renderApp({
+      api,
+      user: createTestStaff(api),
+      route: { name: 'CourseEditor', params: { courseId: params.courseId, section: 'students' } },
+    });
+    await screen.findByText('No students match');
+
+    await app.openScreen('GradeEntry', params);
+
+    expect(await screen.findByLabelText('Assessment')).toBeOnTheScreen();
+  });
+
+  it('says so if they have left', async () => {
+    api.failRequests('GET /enrollments/{id}/report', { code: 'not_found' });
+
+    await renderApp({ api, user: createTestStaff(api), route: { name: 'GradeEntry', params } });
+
+    expect(await screen.findByText('This student isn’t on the list')).toBeOnTheScreen();
+  });
+});
+
 describe('with a recorded grade', () => {
   beforeEach(async () => {
     createTestGrade(api, { enrollment, label: 'Toile', grade: 'C' });

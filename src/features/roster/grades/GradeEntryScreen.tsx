@@ -26,7 +26,7 @@ type GradeEntryScreenProps = StaticScreenProps<
 export function GradeEntryScreen({ route: { params } }: GradeEntryScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { query, entry, nextEnrollmentId, gradeLabels } = useRosterEntry(params);
+  const { query, entry, isMissing, nextEnrollmentId, gradeLabels } = useRosterEntry(params);
   const progress = entry && t('common.percent', { percent: entry.progressPct });
 
   return (
@@ -57,18 +57,20 @@ export function GradeEntryScreen({ route: { params } }: GradeEntryScreenProps): 
         />
       ) : (
         <ScreenScrollView onRefresh={query.refetch}>
-          <QueryState
-            query={query}
-            skeleton={<SkeletonRows rowCount={3} />}
-            errorTitle={t('roster.students.errorTitle')}
-          >
-            {() => (
-              <>
-                <MissingStudentState />
-                <UnsavedText draftId={getNewGradeDraftId(params.enrollmentId)} />
-              </>
-            )}
-          </QueryState>
+          {isMissing ? (
+            <>
+              <MissingStudentState />
+              <UnsavedText draftId={getNewGradeDraftId(params.enrollmentId)} />
+            </>
+          ) : (
+            <QueryState
+              query={query}
+              skeleton={<SkeletonRows rowCount={3} />}
+              errorTitle={t('roster.student.errorTitle')}
+            >
+              {() => null}
+            </QueryState>
+          )}
         </ScreenScrollView>
       )}
     </Screen>

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { getErrorCode } from '@/lib/app-error';
 import type { SavedQuery } from '@/queries/core/use-saved-query';
 import { useRoster } from '@/queries/enrollments/roster';
 import { useStudentReport } from '@/queries/enrollments/student-report';
@@ -18,11 +19,13 @@ interface RosterEntryQuery {
   /** The query that `entry` comes from. */
   query: SavedQuery<unknown>;
   entry: RosterEntry | undefined;
+  /** The server says that the student has no seat. */
+  isMissing: boolean;
   nextEnrollmentId: string | undefined;
   gradeLabels: string[];
 }
 
-/** Requests the student separately only when the roster's loaded pages may not have them. */
+/** Requests a student whom the roster lacks: they may be on a later page, or have just enrolled. */
 export function useRosterEntry({
   courseId,
   enrollmentId,
@@ -32,8 +35,8 @@ export function useRosterEntry({
   const roster = useRoster(courseId, searchText);
   const { data: entries = [], nextPageError, fetchNextPage } = roster;
   const listedEntry = entries.find(({ id }) => id === enrollmentId);
-  const needsReport = !listedEntry && (roster.hasNextPage || !roster.data);
-  const report = useStudentReport(enrollmentId, needsReport);
+  const report = useStudentReport(enrollmentId, !listedEntry);
+  const isMissing = !listedEntry && getErrorCode(report.error) === 'not_found';
 
   const enrollmentIds = sequence ?? entries.map(({ id }) => id);
   const index = enrollmentIds.indexOf(enrollmentId);
@@ -45,8 +48,9 @@ export function useRosterEntry({
   }, [needsNextPage, fetchNextPage]);
 
   return {
-    query: needsReport ? report : roster,
-    entry: needsReport ? report.data?.entry : listedEntry,
+    query: listedEntry ? roster : report,
+    entry: isMissing ? undefined : (listedEntry ?? report.data?.entry),
+    isMissing,
     nextEnrollmentId,
     gradeLabels: roster.firstPage?.gradeLabels ?? [],
   };
