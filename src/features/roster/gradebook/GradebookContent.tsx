@@ -2,20 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { ErrorNotice } from '@/components/layout/ErrorNotice';
-import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import type { Course, GradebookRow } from '@/services/generated/api';
 import type { Assessment } from '@server/features/grades/assessments.rules';
 import { GradeSheets, type GradeSheetName } from '../grades/GradeSheets';
-import { CELL_SYMBOLS } from './cell-symbols';
 import { getCell } from './gradebook-cells';
+import { Legend } from './Legend';
 import { Table } from './Table';
 import type { Gradebook } from './use-gradebook';
-
-const LEGEND_STATUSES = ['unreturned', 'overdue', 'returned'] as const;
 
 interface GradeSelection {
   enrollmentId: string;
@@ -73,15 +69,7 @@ export function GradebookContent({ course, gradebook }: GradebookContentProps): 
     <>
       <Table gradebook={gradebook} onOpenStudent={openStudent} onOpenCell={openCell} />
       <ErrorNotice error={nextPageError} onRetry={fetchNextPage} />
-      <View className="flex-row flex-wrap justify-center gap-2">
-        {LEGEND_STATUSES.map((status) => (
-          <Badge
-            key={status}
-            {...CELL_SYMBOLS[status]}
-            label={t(`roster.gradebook.cells.${status}`)}
-          />
-        ))}
-      </View>
+      <Legend assessments={gradebook.assessments} />
       {selectedRow && record && (
         <GradeSheets
           edit={{ courseId: course.id, studentName: selectedRow.studentName, record }}

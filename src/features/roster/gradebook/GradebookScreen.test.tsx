@@ -66,6 +66,14 @@ it.each([
   expect(listNames()).toEqual(expectedNames);
 });
 
+it('has no legend for submissions in a course that takes none', async () => {
+  api.database.milestones.updateRow(milestone.id, { requiresSubmission: false });
+
+  await renderGradebook();
+
+  expect(screen.queryByText('To review')).toBeNull();
+});
+
 it('opens the review of unreturned work', async () => {
   const { id } = createTestSubmission(api, { milestone, student: students[0] });
   stubFirstRow({ submissions: [{ id, milestoneId: milestone.id, isReturned: false }] });
