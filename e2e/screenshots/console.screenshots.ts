@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { fillField, getButton, pressButton } from '../support/controls';
+import { createCourse, enrollStudent } from '../support/course-factories';
 import { captureListStates, captureScreen, test } from '../support/screenshot-test';
 import { openCourseList, openGradebook } from '../support/staff-lists';
 
@@ -66,6 +67,31 @@ test('gradebook states', async ({ page, phone, staff }) => {
     url: /\/gradebook\?/,
     openList: () => openGradebook(phone, staff, COURSE_TITLE),
   });
+});
+
+test('lists with nothing to show', async ({ page, phone, staff, registerStudent }) => {
+  await page.route(/\/console\/(unreturned|overdue)/, (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await phone.launchAppAs(staff);
+  await pressButton(page, /^Work to review/);
+  await captureScreen(page, 'today-work-empty');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Students behind/);
+  await captureScreen(page, 'today-behind-empty');
+
+  const course = await createCourse(staff, { title: 'Shoemaking' });
+  const { id } = await enrollStudent(staff, await registerStudent(), course);
+  await openGradebook(phone, staff, course.title);
+  await expect(page.getByText('No assessments yet')).toBeVisible();
+  await captureScreen(page, 'gradebook-no-assessments');
+
+  await staff.api.PATCH(`/enrollments/${id}`, { body: { action: 'withdraw' } });
+  await staff.api.PATCH(`/courses/${course.id}`, { body: { published: false } });
+  await pressButton(page, 'Back');
+  await pressButton(page, /Asha Verma/);
+  await expect(page.getByText('This student isn’t on the list')).toBeVisible();
+  await captureScreen(page, 'student-missing');
 });
 
 test('course groups and a pasted outline', async ({ page, phone, staff }) => {

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { DEMO_PASSWORD } from '@dev/seed/logins';
+import { executeStatement } from '../../server/test/support/scratch-database';
 import { fillField, pressButton } from '../support/controls';
 import { createCourse } from '../support/course-factories';
 import { receiveInvitationUrl, submitInvitationForm } from '../support/invitations';
@@ -141,4 +142,14 @@ test('invitation link', async ({ page, phone, server, staff, demoStudent }) => {
   await captureScreen(page, 'people-page-accepted');
   await page.goto(newAccountUrl.href);
   await captureScreen(page, 'people-page-used');
+
+  await executeStatement(
+    server.databaseUrl,
+    `update invitations set expires_at = now() where course_id = '${course.id}'`,
+  );
+  await page.goto(existingAccountUrl.href);
+  await captureScreen(page, 'people-page-expired');
+  await phone.launchApp(`/invitation${existingAccountUrl.search}`);
+  await expect(page.getByText('This invitation has expired')).toBeVisible();
+  await captureScreen(page, 'people-link-expired');
 });

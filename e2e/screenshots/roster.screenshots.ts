@@ -24,7 +24,7 @@ test('enrollment queue', async ({ page, phone, staff }) => {
   await pressButton(page, 'Reject Daniel Okafor');
   await captureScreen(page, 'applications-reject');
 
-  await pressButton(page, 'Cancel');
+  await page.mouse.click(195, 30);
   await pressButton(page, /Edit seats/);
   await captureScreen(page, 'applications-edit-seats');
 });

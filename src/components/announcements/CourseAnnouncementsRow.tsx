@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsStaff } from '@/hooks/use-role';
 import { useCourseAnnouncements } from '@/queries/announcements/announcements';
 import { MAX_FONT_SCALES, useIsLargeText } from '@/theme/font-scaling';
 import { IconTile } from '../ui/IconTile';
@@ -10,15 +9,14 @@ import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 
-/** Opens a course's announcements. Hidden from a student who has none. */
+/** Opens a course's announcements. Hidden when it has none. */
 export function CourseAnnouncementsRow({ courseId }: { courseId: string }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isStaff = useIsStaff();
   // With large text, the icon would break the one-word title.
   const hasIcon = !useIsLargeText();
   const latest = useCourseAnnouncements(courseId).data?.[0];
-  if (!latest && !isStaff) return null;
+  if (!latest) return null;
 
   return (
     <ListGroup>
@@ -34,7 +32,7 @@ export function CourseAnnouncementsRow({ courseId }: { courseId: string }): Reac
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_FONT_SCALES.row}
         >
-          {latest?.body ?? t('announcements.rowHint')}
+          {latest.body}
         </Text>
       </ListRow>
     </ListGroup>

@@ -52,8 +52,8 @@ export function UnreturnedSubmissionsScreen(): ReactElement {
         renderItem={({ item: submission, index }) => (
           <ListGroupItem index={index} itemCount={submissions.length}>
             <ListRow
-              title={joinDetails([submission.studentName, submission.milestoneTitle])}
-              subtitle={submission.courseTitle}
+              title={submission.studentName}
+              subtitle={joinDetails([submission.milestoneTitle, submission.courseTitle])}
               leading={<RowThumbnail item={submission.cover} />}
               hasChevron
               onPress={() => openReview(submission.id)}

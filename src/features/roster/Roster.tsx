@@ -1,8 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CourseAnnouncementsRow } from '@/components/announcements/CourseAnnouncementsRow';
-import { InvitationLinks } from '@/components/invitations/InvitationLinks';
 import { getPagingProps } from '@/components/layout/paging-props';
 import { QueryList } from '@/components/layout/QueryList';
 import { ListGroupItem } from '@/components/ui/ListGroup';
@@ -10,11 +8,13 @@ import { SearchField } from '@/components/ui/SearchField';
 import { useRoster } from '@/queries/enrollments/roster';
 import { useInvitations } from '@/queries/invitations/invitations';
 import type { Course } from '@/services/generated/api';
-import { GradebookBar } from './gradebook/GradebookBar';
+import { RosterActions } from './RosterActions';
+import { RosterBar } from './RosterBar';
 import { RosterEmptyState } from './RosterEmptyState';
 import { RosterRow } from './RosterRow';
 import { RosterSkeleton } from './RosterSkeleton';
 import { RosterStats } from './RosterStats';
+import { UnansweredNotice } from './UnansweredNotice';
 
 export function Roster({ course }: { course: Course }): ReactElement {
   const { t } = useTranslation();
@@ -39,8 +39,11 @@ export function Roster({ course }: { course: Course }): ReactElement {
         header={
           <>
             {hasStudents && <RosterStats summary={summary} />}
-            {hasStudents && <CourseAnnouncementsRow courseId={course.id} />}
-            <InvitationLinks courseId={course.id} invitations={invitations.data ?? []} />
+            {hasStudents && <RosterActions courseId={course.id} />}
+            <UnansweredNotice
+              courseId={course.id}
+              invitationCount={invitations.data?.length ?? 0}
+            />
             {hasStudents && (
               <SearchField
                 placeholder={t('roster.students.search')}
@@ -67,7 +70,7 @@ export function Roster({ course }: { course: Course }): ReactElement {
         ListFooterComponentStyle={{ paddingTop: 16 }}
         {...getPagingProps(roster)}
       />
-      {hasStudents && <GradebookBar courseId={course.id} />}
+      {summary && <RosterBar courseId={course.id} hasStudents={hasStudents} />}
     </>
   );
 }

@@ -7,6 +7,7 @@ import { CourseProgressBar } from '@/components/CourseProgressBar';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { joinDetails } from '@/lib/join-details';
 import type { RosterEntry } from '@/services/generated/api';
 
 function StatusCaption({ entry }: { entry: RosterEntry }): ReactElement {
@@ -54,6 +55,11 @@ export function RosterRow({
           </Text>
           <StatusCaption entry={entry} />
         </View>
+        {entry.overdueMilestoneTitles.length > 0 && (
+          <Text variant="caption" color="muted-foreground" numberOfLines={1} className="-mt-1">
+            {joinDetails(entry.overdueMilestoneTitles)}
+          </Text>
+        )}
         {/* The key keeps a recycled cell from animating from another student's progress. */}
         <CourseProgressBar key={entry.id} percent={entry.progressPct} />
         <SyncMark recordId={entry.id} />

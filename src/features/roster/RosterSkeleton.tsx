@@ -17,6 +17,7 @@ export function RosterSkeleton({ hasHeader }: { hasHeader: boolean }): ReactElem
               <Skeleton key={index} className="h-16 flex-1 rounded-thumbnail" />
             ))}
           </View>
+          <Skeleton className="h-11" />
           <Skeleton className="h-12" />
         </>
       )}

@@ -2,7 +2,6 @@ export const announcements = {
   title: 'Announcements',
   announcement: 'Announcement',
   seeAll: 'All announcements',
-  rowHint: 'Write to the class or to some students',
   unread: 'Unread',
   corrected: 'corrected',
   correction: 'Correction',
