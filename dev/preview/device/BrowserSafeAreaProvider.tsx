@@ -14,7 +14,7 @@ export function BrowserSafeAreaProvider({ children }: PropsWithChildren): ReactE
     <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
       <SafeAreaInsetsContext value={PHONE_INSETS}>{children}</SafeAreaInsetsContext>
       {textScale !== 1 && (
-        <style>{`input, textarea { font-size: ${textScale}rem !important }`}</style>
+        <style>{`input, textarea { font-size: ${textScale}rem !important; line-height: normal !important }`}</style>
       )}
     </SafeAreaFrameContext>
   );
