@@ -5,6 +5,8 @@ import { SMTPServer } from 'smtp-server';
 
 interface DevelopmentSmtpServer {
   url: string;
+  /** While false, each connection is closed with the reply 421. */
+  setAvailable(isAvailable: boolean): void;
   close(): Promise<void>;
 }
 
@@ -12,9 +14,14 @@ interface DevelopmentSmtpServer {
 export async function startSmtpServer(
   onMail: (mail: ParsedMail) => void,
 ): Promise<DevelopmentSmtpServer> {
+  let acceptsConnections = true;
   const server = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
+    onConnect(_session, callback) {
+      if (acceptsConnections) callback();
+      else callback(Object.assign(new Error('Service not available'), { responseCode: 421 }));
+    },
     onData(stream, _session, callback) {
       simpleParser(stream)
         .then(onMail)
@@ -26,6 +33,9 @@ export async function startSmtpServer(
   await once(listener, 'listening');
   return {
     url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    setAvailable(isAvailable) {
+      acceptsConnections = isAvailable;
+    },
     close: () => new Promise((resolve) => server.close(resolve)),
   };
 }
