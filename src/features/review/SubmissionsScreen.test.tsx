@@ -93,6 +93,43 @@ it('grades and returns 25 submissions in at most 55 taps', async () => {
   expect(tapCount).toBeLessThanOrEqual(55);
 }, 180_000);
 
+describe('a download that starts on mobile data', () => {
+  let app;
+  let submission;
+
+  beforeEach(async () => {
+    submission = fixture.submitWork();
+    app = await fixture.renderGrid();
+    await act(async () => app.device.setNetwork('cellular'));
+    await pressButtons('Download for offline review');
+    await screen.findByText('Waiting for Wi-Fi');
+  });
+
+  it('runs on mobile data with consent', async () => {
+    await pressButtons(/Use mobile data/);
+
+    expect(await screen.findByText('It’s on this phone for review offline')).toBeOnTheScreen();
+  });
+
+  it('runs on Wi-Fi after a restart', async () => {
+    const { courseId, milestoneId } = submission;
+    await app.restartApp();
+    await app.openScreen('Submissions', { courseId, milestoneId });
+    await screen.findByText('Waiting for Wi-Fi');
+
+    await act(async () => app.device.setNetwork('wifi'));
+
+    expect(await screen.findByText('It’s on this phone for review offline')).toBeOnTheScreen();
+  });
+
+  it('can be cancelled', async () => {
+    await pressButtons('Cancel download');
+
+    expect(await screen.findByLabelText('Download for offline review')).toBeOnTheScreen();
+    expect(screen.queryByText('Waiting for Wi-Fi')).not.toBeOnTheScreen();
+  });
+});
+
 describe('after a download', () => {
   let app;
 

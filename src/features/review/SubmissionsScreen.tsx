@@ -36,7 +36,10 @@ export function SubmissionsScreen({ route }: SubmissionsScreenProps): ReactEleme
   const roster = useMilestoneRoster(milestoneId);
   const entries = roster.data ?? [];
   const submissionIds = entries.flatMap(({ submission }) => submission?.id ?? []);
-  const download = useSubmissionDownload(milestoneId, submissionIds);
+  const download = useSubmissionDownload(
+    { id: milestoneId, courseId, title: milestoneTitle },
+    submissionIds,
+  );
   const [chosenStatus, setChosenStatus] = useState<RosterStatus>();
 
   const countEntries = (status: RosterStatus): number => filterRoster(entries, status).length;
@@ -47,7 +50,7 @@ export function SubmissionsScreen({ route }: SubmissionsScreenProps): ReactEleme
   );
   const nextSubmission = filterRoster(entries, 'to_review')[0]?.submission;
   const readySubmissions = filterRoster(entries, 'ready').flatMap(({ submission, ...student }) =>
-    submission ? { ...student, id: submission.id, courseId, milestoneId, milestoneTitle } : [],
+    submission ? { ...student, ...submission, courseId, milestoneId, milestoneTitle } : [],
   );
   const missingStudents = filterRoster(entries, 'missing').map(({ enrollmentId, studentName }) => ({
     enrollmentId,

@@ -45,7 +45,6 @@ export const review = {
   download: {
     start: 'Download for offline review',
     progress: 'Downloading {{position}} of {{submissionCount}}',
-    stop: 'Stop',
     partial: '{{savedCount}} of {{submissionCount}} on this phone',
     resume: 'Download the rest',
     complete_one: 'It’s on this phone for review offline',

@@ -128,7 +128,7 @@ export function createDownloadCommands(
       const ids = new Set(course.sources.map(({ id }) => id));
       await removeMatchingRecords(
         downloads,
-        ({ id, courseId }) => courseId === course.id && !ids.has(id),
+        ({ id, courseId, type }) => courseId === course.id && type !== 'submission' && !ids.has(id),
       );
       for (const source of course.sources) await reconcileSource(source);
     }),

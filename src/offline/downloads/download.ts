@@ -7,15 +7,16 @@ import type { Asset } from './asset';
 
 export type RemoteFile = Pick<StoredFile, 'fileKey' | 'sizeBytes' | 'md5' | 'mime'>;
 
-/** A material that can be used offline. */
+/** A material, or a submission that staff review, that can be used offline. */
 export interface DownloadSource {
-  /** The material's id. */
+  /** The material's or submission's id. */
   id: string;
   courseId: string;
+  /** For a submission: its milestone's id. */
   moduleId: string;
   title: string;
-  type: MaterialType;
-  /** The newest version that the server has reported. Null for a lesson. */
+  type: MaterialType | 'submission';
+  /** The newest version that the server has reported. Null for a lesson or a submission. */
   file: RemoteFile | null;
   /** Absent from a record that release 1.1.0 stored, until its course is refreshed. */
   assets?: Asset[];

@@ -24,7 +24,7 @@ export function SavedFileRow({ download, onRemove }: SavedFileRowProps): ReactEl
     <ListRow
       title={title}
       subtitle={joinDetails([
-        t(`learning.materialKind.${type}`),
+        type !== 'submission' && t(`learning.materialKind.${type}`),
         formatBytes(savedFile?.sizeBytes ?? 0),
       ])}
       leading={<MaterialIcon type={type} />}

@@ -1,33 +1,28 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy';
-import { getErrorCode } from '@/lib/app-error';
-import { saveFile } from '@/offline/files/saved-files';
+import type { DownloadTarget } from '@/offline/downloads/download-target';
 import { getUnreturnedSubmissionsOptions } from '@/queries/console/console';
 import { removeSavedFile } from '@/queries/files/files';
 import { getMilestoneRosterKey } from '@/queries/submissions/milestone-roster';
 import { saveMilestoneSubmissions } from '@/queries/submissions/submissions';
 import type { Submission } from '@/services/generated/api';
 import type { Session } from '@/session/session';
-import { selectPreference, type Preference } from '@/stores/preferences.store';
+import type { Preference } from '@/stores/preferences.store';
 import { listSavedSubmissions } from '../queries/saved-submissions';
+import { listSubmissionSources } from './submission-sources';
 
 const NO_IDS: string[] = [];
 
-/** The ids of the milestone's submissions whose files are all on this phone. */
+/** The ids of the milestone's submissions that the user has asked to download. */
 export function getDownloadPreference(milestoneId: string): Preference<string[]> {
   return { id: `downloaded-submissions-${milestoneId}`, scope: 'user', defaultValue: NO_IDS };
 }
 
-async function saveThumbnails(
+export async function listMilestoneSubmissions(
   session: Session,
-  { items }: Submission,
-  signal: AbortSignal,
-): Promise<void> {
-  for (const { fileKey } of items) {
-    await saveFile(session, { fileKey, variant: 'thumbnail' }, signal).catch((error: unknown) => {
-      // The server has no thumbnail of a PDF that it could not render.
-      if (getErrorCode(error) !== 'not_found') throw error;
-    });
-  }
+  milestoneId: string,
+): Promise<Submission[]> {
+  const submissions = await listSavedSubmissions(session);
+  return submissions.filter((submission) => submission.milestoneId === milestoneId);
 }
 
 /** Offline, a downloaded submission can be opened only from a list that already has it. */
@@ -40,36 +35,26 @@ async function saveSubmissionLists(session: Session, milestoneId: string): Promi
   ]);
 }
 
-/** Saves each student's latest version whole, and the thumbnails of the others for comparison. */
-export async function downloadSubmissions(
-  session: Session,
-  milestoneId: string,
-  signal: AbortSignal,
-): Promise<void> {
-  const { userPreferences } = session;
-  const preference = getDownloadPreference(milestoneId);
-  const savedIds = new Set(selectPreference(userPreferences.store.getState(), preference));
+/** Saves the records, and queues the files of each student's latest version. */
+export async function downloadSubmissions(session: Session, target: DownloadTarget): Promise<void> {
   const [submissions] = await Promise.all([
-    saveMilestoneSubmissions(session, milestoneId),
-    saveSubmissionLists(session, milestoneId),
+    saveMilestoneSubmissions(session, target.id),
+    saveSubmissionLists(session, target.id),
   ]);
-
-  for (const latest of uniqBy(submissions, ({ studentId }) => studentId)) {
-    for (const version of submissions.filter(({ studentId }) => studentId === latest.studentId))
-      await saveThumbnails(session, version, signal);
-    for (const { fileKey } of latest.items)
-      await saveFile(session, { fileKey, variant: 'original' }, signal);
-    await userPreferences.putRecord({ id: preference.id, value: [...savedIds.add(latest.id)] });
-  }
+  const ids = uniqBy(submissions, ({ studentId }) => studentId).map(({ id }) => id);
+  const sources = listSubmissionSources(submissions, ids);
+  await session.downloadQueue.enqueueDownloads({ ...target, sources });
+  await session.userPreferences.putRecord({ id: getDownloadPreference(target.id).id, value: ids });
 }
 
 export async function removeDownloadedSubmissions(
   session: Session,
-  milestoneId: string,
+  target: DownloadTarget,
 ): Promise<void> {
-  await session.userPreferences.removeRecords([getDownloadPreference(milestoneId).id]);
-  const items = (await listSavedSubmissions(session))
-    .filter((submission) => submission.milestoneId === milestoneId)
-    .flatMap((submission) => submission.items);
-  for (const { fileKey } of items) await removeSavedFile(session, fileKey);
+  await session.userPreferences.removeRecords([getDownloadPreference(target.id).id]);
+  await session.downloadQueue.removeDownloads(target);
+  const submissions = await listMilestoneSubmissions(session, target.id);
+  for (const { fileKey } of submissions.flatMap(({ items }) => items))
+    await removeSavedFile(session, fileKey);
+  await session.downloadQueue.assetIndex.scanCourse(target.courseId);
 }

@@ -1,55 +1,63 @@
-import { CancelledError, useIsFetching } from '@tanstack/react-query';
-import { useAsyncAction } from '@/hooks/use-async-action';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { useAsyncAction, type AsyncAction } from '@/hooks/use-async-action';
 import { usePreference } from '@/hooks/use-preference';
+import type { DownloadState } from '@/offline/downloads/download-state';
+import type { DownloadTarget } from '@/offline/downloads/download-target';
+import { useDownloadState } from '@/queries/downloads/downloads';
 import { useSession } from '@/session/session-context';
 import {
   downloadSubmissions,
   getDownloadPreference,
+  listMilestoneSubmissions,
   removeDownloadedSubmissions,
 } from './submission-download';
+import { listSubmissionSources } from './submission-sources';
 
 export interface SubmissionDownload {
+  /** The requested submissions, in the download queue's terms. */
+  target: DownloadTarget;
+  state: DownloadState;
   savedCount: number;
   submissionCount: number;
-  isRunning: boolean;
-  error: unknown;
-  startDownload(): void;
-  stopDownload(): void;
+  startAction: AsyncAction<[]>;
   removeDownload(): void;
 }
 
-/** The download runs as a query, so that it continues after its screen closes. */
 export function useSubmissionDownload(
-  milestoneId: string,
+  milestone: Pick<DownloadTarget, 'id' | 'courseId' | 'title'>,
   submissionIds: string[],
 ): SubmissionDownload {
   const session = useSession();
-  const { queryClient } = session.cache;
-  const queryKey = ['submission-download', milestoneId];
-  const [savedIds] = usePreference(getDownloadPreference(milestoneId));
-  const isRunning = useIsFetching({ queryKey }) > 0;
-
-  const removeAction = useAsyncAction(() => removeDownloadedSubmissions(session, milestoneId));
-  const downloadAction = useAsyncAction(async () => {
-    try {
-      await queryClient.fetchQuery({
-        queryKey,
-        queryFn: ({ signal }) => downloadSubmissions(session, milestoneId, signal).then(() => null),
-        staleTime: 0,
-        meta: { isMemoryOnly: true },
-      });
-    } catch (error) {
-      if (!(error instanceof CancelledError)) throw error;
-    }
+  const { assetIndex } = session.downloadQueue;
+  const [requestedIds] = usePreference(getDownloadPreference(milestone.id));
+  const { data: sources = [] } = useQuery({
+    queryKey: ['submission-sources', milestone.id, requestedIds],
+    async queryFn() {
+      if (requestedIds.length === 0) return [];
+      const submissions = await listMilestoneSubmissions(session, milestone.id);
+      return listSubmissionSources(submissions, requestedIds);
+    },
+    placeholderData: keepPreviousData,
+    networkMode: 'always',
+    meta: { isMemoryOnly: true },
   });
+  // The transfers of a module follow the Wi-Fi only preference.
+  const target: DownloadTarget = { ...milestone, kind: 'module', sources };
+  const savedCount = useStore(
+    assetIndex.store,
+    () =>
+      sources
+        .filter(({ id }) => submissionIds.includes(id))
+        .filter((source) => assetIndex.listMissingAssets(source).length === 0).length,
+  );
 
   return {
-    savedCount: submissionIds.filter((id) => savedIds.includes(id)).length,
+    target,
+    state: useDownloadState(target),
+    savedCount,
     submissionCount: submissionIds.length,
-    isRunning,
-    error: downloadAction.error,
-    startDownload: downloadAction.run,
-    stopDownload: () => void queryClient.cancelQueries({ queryKey }),
-    removeDownload: removeAction.run,
+    startAction: useAsyncAction(() => downloadSubmissions(session, target)),
+    removeDownload: useAsyncAction(() => removeDownloadedSubmissions(session, target)).run,
   };
 }
