@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { createTestGrade } from '@dev/testing/factories';
 import { createReviewFixture } from '@dev/testing/review-fixtures';
 import { createTestComment } from '@dev/testing/submission-factories';
 import { pressButtons } from '@dev/testing/user-actions';
@@ -58,6 +59,86 @@ it("reports a conflict with another tutor's grade", async () => {
   fireEvent.press(gradeOption);
 
   expect(await screen.findByText('This review changed while you edited it')).toBeOnTheScreen();
+});
+
+describe("after a colleague's later grade,", () => {
+  let app;
+
+  beforeEach(async () => {
+    const submission = fixture.submitWork({ grade: 'B' });
+    app = await fixture.renderReview(submission);
+    await screen.findByRole('radio', { name: 'B', checked: true });
+    fixture.api.database.submissions.updateRow(submission.id, { grade: 'A' });
+  });
+
+  it.each([
+    ['Use mine', 'B'],
+    ['Keep saved', 'A'],
+  ])('a return asks, and "%s" returns the grade %s', async (choice, expectedGrade) => {
+    await pressButtons('Return', choice);
+
+    await expectServerReview({ grade: expectedGrade, returnedAt: expect.any(String) });
+  });
+
+  it('a grade and a return that were queued together ask once', async () => {
+    await act(async () => app.device.setNetwork('offline'));
+    fireEvent.press(screen.getByRole('radio', { name: 'C' }));
+    await screen.findByRole('radio', { name: 'C', checked: true });
+    await pressButtons('Return');
+    await screen.findByText('Asha Verma gets this when you connect');
+    await act(async () => app.device.setNetwork('wifi'));
+
+    await pressButtons('Keep saved');
+
+    await expectServerReview({ grade: 'A', returnedAt: expect.any(String) });
+  });
+});
+
+describe('offline, a returned grade', () => {
+  let app;
+  let submission;
+
+  beforeEach(async () => {
+    const { api, milestone, enrollStudent, submitWork } = fixture;
+    const student = enrollStudent('Asha Verma');
+    const enrollment = api.database.enrollments.findRow({ studentId: student.id });
+    const { id: academicRecordId } = createTestGrade(api, {
+      enrollment,
+      milestoneId: milestone.id,
+      label: 'Toile',
+      grade: 'D',
+    });
+    const returnedAt = new Date().toISOString();
+    submission = submitWork({ student, grade: 'D', academicRecordId, returnedAt });
+    app = await fixture.renderReview(submission);
+    await screen.findByRole('radio', { name: 'D', checked: true });
+    const { courseId, enrollmentId } = submission;
+    await app.openScreen('GradeEntry', { courseId, enrollmentId, searchText: '' });
+    await screen.findByRole('button', { name: 'Correct Toile' });
+    await act(async () => app.device.setNetwork('offline'));
+  });
+
+  it('follows a correction in grade entry', async () => {
+    await pressButtons('Correct Toile');
+    const sheet = within(await screen.findByLabelText('Correct grade'));
+    fireEvent.press(sheet.getByRole('radio', { name: 'B' }));
+
+    await pressButtons('Save correction', 'Back');
+
+    await screen.findByRole('checkbox', { name: 'Ask for another version' });
+    expect(await screen.findByRole('radio', { name: 'B', checked: true })).toBeOnTheScreen();
+  });
+
+  it('reaches grade entry after a change in the review', async () => {
+    await app.openScreen('Review', { submissionId: submission.id });
+    fireEvent.press(await screen.findByRole('radio', { name: 'B' }));
+    await screen.findByRole('radio', { name: 'B', checked: true });
+
+    await pressButtons('Back', 'Correct Toile');
+
+    const sheet = within(await screen.findByLabelText('Correct grade'));
+    expect(sheet.getByRole('radio', { name: 'B' })).toBeChecked();
+  });
 });
 
 it('shows the feedback on the previous version in the comparison', async () => {

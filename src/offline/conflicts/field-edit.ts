@@ -5,6 +5,8 @@ export interface FieldEdit<Changes = FieldValues> {
   changes: Changes;
   /** The values that the user saw in the changed fields. A field without one is overwritten. */
   expectedValues: FieldValues;
+  /** `changes` repeats values that the user approved, so a different saved value needs a decision. */
+  isConfirmation?: boolean;
 }
 
 export function buildPatchBody<Changes extends object>({

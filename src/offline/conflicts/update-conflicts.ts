@@ -59,5 +59,6 @@ function mergeField(edit: FieldEdit, conflict: FieldConflict): FieldEdit {
 
 /** Resolves the conflicts that need no decision, such as changes to different lines of a text. */
 export function rebaseUpdate(edit: FieldEdit, currentRecord: FieldValues): FieldEdit {
+  if (edit.isConfirmation) return edit;
   return listFieldConflicts(edit, currentRecord).reduce(mergeField, edit);
 }

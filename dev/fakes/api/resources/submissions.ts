@@ -27,9 +27,10 @@ export function buildSubmissionRow(
     submittedAt: receivedAt,
     receivedAt,
     returnedAt: null,
+    academicRecordId: null,
     ...request,
     items: request.items.map(({ id = randomUUID(), fileKey, caption = null }) => {
-      const { md5, durationSeconds, ...file } = files.getRow(fileKey).metadata;
+      const { durationSeconds, ...file } = files.getRow(fileKey).metadata;
       return { ...file, id, caption };
     }),
   };
@@ -97,8 +98,8 @@ export const submissionRoutes = [
     formatSubmission(database, database.submissions.updateRow(params.id, body)),
   ),
 
-  defineRoute('POST /submissions/{id}/return', (database, { user, params }) => {
-    const changes = { returnedAt: new Date().toISOString(), reviewerName: user.fullName };
+  defineRoute('POST /submissions/{id}/return', (database, { user, params, body }) => {
+    const changes = { ...body, returnedAt: new Date().toISOString(), reviewerName: user.fullName };
     return formatSubmission(database, database.submissions.updateRow(params.id, changes));
   }),
 ];

@@ -13,6 +13,7 @@ export const submissionSummarySchema = submissionSchema
     deadline: true,
     isLate: true,
     grade: true,
+    academicRecordId: true,
     isRevisionRequested: true,
     returnedAt: true,
   })

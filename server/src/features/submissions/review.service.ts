@@ -1,4 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
+import type { Transaction } from '../../db/database.ts';
 import { submissions } from '../../db/schema/submissions.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
@@ -16,6 +17,37 @@ import {
 } from './submissions.schemas.ts';
 
 /** After the return, a new grade reaches the student and the academic record at once. */
+async function saveReview(
+  transaction: Transaction,
+  staff: Reader,
+  submission: Submission,
+  request: UpdateSubmissionRequest,
+  now: Date,
+): Promise<void> {
+  const { id, enrollmentId, returnedAt } = submission;
+  const changes = checkExpectedValues(submission, request, updateSubmissionSchema);
+  const { grade = submission.grade, isRevisionRequested = submission.isRevisionRequested } =
+    changes;
+  const isGradeChanged = grade !== submission.grade;
+  if (!isGradeChanged && isRevisionRequested === submission.isRevisionRequested) return;
+  if (isGradeChanged && !grade && returnedAt) {
+    throw new ApiError('grade_already_returned', `grade of returned submission ${id} is null`);
+  }
+  await transaction
+    .update(submissions)
+    .set({ grade, isRevisionRequested, ...(isGradeChanged && { reviewerId: grade && staff.id }) })
+    .where(eq(submissions.id, id));
+  if (!returnedAt) return;
+
+  if (isGradeChanged) await recordSubmissionGrade(transaction, submission, now);
+  await notifyStudent(transaction, enrollmentId, {
+    type: 'feedback_changed',
+    subjectId: id,
+    actorId: staff.id,
+    createdAt: now,
+  });
+}
+
 export function updateSubmission(
   { database, clock }: Dependencies,
   staff: Reader,
@@ -24,40 +56,22 @@ export function updateSubmission(
 ): Promise<Submission> {
   return database.transaction(async (transaction) => {
     const submission = await lockSubmission(transaction, staff, id);
-    const changes = checkExpectedValues(submission, request, updateSubmissionSchema);
-    const { grade = submission.grade, isRevisionRequested = submission.isRevisionRequested } =
-      changes;
-    const isGradeChanged = grade !== submission.grade;
-    if (isGradeChanged && !grade && submission.returnedAt) {
-      throw new ApiError('grade_already_returned', `grade of returned submission ${id} is null`);
-    }
-    await transaction
-      .update(submissions)
-      .set({ grade, isRevisionRequested, ...(isGradeChanged && { reviewerId: grade && staff.id }) })
-      .where(eq(submissions.id, id));
-    if (isGradeChanged) await recordSubmissionGrade(transaction, submission, clock.now());
-    const isChanged = isGradeChanged || isRevisionRequested !== submission.isRevisionRequested;
-    if (isChanged && submission.returnedAt) {
-      await notifyStudent(transaction, submission.enrollmentId, {
-        type: 'feedback_changed',
-        subjectId: id,
-        actorId: staff.id,
-        createdAt: clock.now(),
-      });
-    }
+    await saveReview(transaction, staff, submission, request, clock.now());
     return getSubmission(transaction, staff, id);
   });
 }
 
-/** A repeat changes nothing, so it cannot undo a later correction of the academic record. */
+/** Applies `request` first. A repeat does not record the grade again. */
 export function returnSubmission(
   { database, clock }: Dependencies,
   staff: Reader,
   id: string,
+  request: UpdateSubmissionRequest,
 ): Promise<Submission> {
   return database.transaction(async (transaction) => {
     const submission = await lockSubmission(transaction, staff, id);
-    if (submission.returnedAt) return submission;
+    await saveReview(transaction, staff, submission, request, clock.now());
+    if (submission.returnedAt) return getSubmission(transaction, staff, id);
 
     await lockApprovedEnrollment(transaction, submission.enrollmentId);
     const returnedAt = clock.now();

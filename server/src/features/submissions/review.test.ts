@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createReviewFixture } from '../../../test/support/submission-factories.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { createTestStaff } from '../../../test/support/user-factories.ts';
@@ -57,6 +57,51 @@ it('keeps the comments of two concurrent reviews, and refuses one of their grade
 
   expect(statuses.sort()).toEqual([200, 409]);
   expect((await staff.client.get(path)).body.comments).toHaveLength(2);
+});
+
+describe("a return that has not seen a colleague's grade", () => {
+  async function createStaleReview() {
+    const fixture = await createReviewFixture(server);
+    const colleague = await createTestStaff(server);
+    await colleague.client.patch(fixture.path).send({ grade: 'A' }).expect(200);
+    const sendReturn = (body) => fixture.staff.client.post(`${fixture.path}/return`).send(body);
+    return { ...fixture, sendReturn };
+  }
+
+  it.each(['B', null])('is refused when it expects the grade %s', async (grade) => {
+    const { student, path, sendReturn } = await createStaleReview();
+
+    const { body } = await sendReturn({ grade, expectedValues: { grade } });
+
+    expect(body).toMatchObject({ code: 'edit_conflict', currentRecord: { grade: 'A' } });
+    expect((await student.client.get(path)).body.returnedAt).toBeNull();
+  });
+
+  it('is refused after the colleague has returned the review', async () => {
+    const { sendReturn } = await createStaleReview();
+    await sendReturn().expect(200);
+
+    const { body } = await sendReturn({ grade: 'B', expectedValues: { grade: 'B' } });
+
+    expect(body.code).toBe('edit_conflict');
+  });
+
+  it('records its own grade once it expects the saved one', async () => {
+    const { student, sendReturn } = await createStaleReview();
+
+    await sendReturn({ grade: 'B', expectedValues: { grade: 'A' } }).expect(200);
+
+    expect(await listGrades(student)).toMatchObject([{ grade: 'B' }]);
+  });
+});
+
+it('names the record that shares the grade', async () => {
+  const { student, staff, submission, path } = await createReviewFixture(server);
+
+  await returnWithGrade(staff, submission, 'C');
+
+  const [record] = await listGrades(student);
+  expect((await staff.client.get(path)).body.academicRecordId).toBe(record.id);
 });
 
 it("corrects the record with a newer version's grade, and keeps the older review", async () => {

@@ -44,6 +44,7 @@ export const submissionStateColumns = {
   deadline: milestones.deadline,
   isLate: sql<boolean>`(${firstSubmittedAt} > ${milestones.deadline}) is true`,
   grade: submissions.grade,
+  academicRecordId: submissions.academicRecordId,
   isRevisionRequested: submissions.isRevisionRequested,
   returnedAt: submissions.returnedAt,
 };
@@ -55,6 +56,7 @@ export const submissionItemColumns = {
   caption: submissionItems.caption,
   mime: files.mime,
   sizeBytes: files.sizeBytes,
+  md5: files.md5,
   width: files.width,
   height: files.height,
   pageCount: files.pageCount,

@@ -74,13 +74,15 @@ export const submissionRoutes = [
   }),
   defineRoute({
     operationId: 'returnSubmission',
-    summary: 'Show the review to the student, and record its grade',
+    summary: 'Show the review to the student, and record its grade. A body updates it first',
     method: 'post',
     path: '/submissions/:id/return',
     access: 'staff',
     params: idParamsSchema,
+    body: updateSubmissionSchema,
     responder: respondWithJson(submissionSchema),
-    handler: (dependencies, { user, params }) => returnSubmission(dependencies, user, params.id),
+    handler: (dependencies, { user, params, body }) =>
+      returnSubmission(dependencies, user, params.id, body),
   }),
   defineRoute({
     operationId: 'createSubmissionComment',

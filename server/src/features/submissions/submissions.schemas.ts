@@ -9,6 +9,7 @@ import { expectedValuesShape } from '../../http/conflict.schemas.ts';
 import { editTimeSchema } from '../../http/edit-time.ts';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { commentSchema } from '../comments/comments.schemas.ts';
+import { storedFileSchema } from '../files/files.schemas.ts';
 import { gradeSchema } from '../grades/grades.schemas.ts';
 import { createWorkItemSchema, workItemSchema } from '../projects/work-items.schemas.ts';
 import { SUBMISSION_LIMITS, SUBMISSION_STATUSES } from './submissions.rules.ts';
@@ -25,6 +26,7 @@ export const submissionItemSchema = workItemSchema
     pageCount: true,
     thumbhash: true,
   })
+  .extend({ md5: storedFileSchema.shape.md5.optional() })
   .meta({ id: 'SubmissionItem' });
 
 export const submissionSchema = z
@@ -44,6 +46,7 @@ export const submissionSchema = z
     deadline: timestampSchema.nullable(),
     isLate: z.boolean().meta({ description: '`firstSubmittedAt` is after `deadline`' }),
     grade: gradeSchema.nullable(),
+    academicRecordId: idSchema.nullish().meta({ description: 'The record that shares `grade`' }),
     isRevisionRequested: z.boolean(),
     reviewerName: z.string().nullable().meta({ description: 'Who graded it, or else returned it' }),
     returnedAt: timestampSchema.nullable(),

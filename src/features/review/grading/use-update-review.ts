@@ -17,8 +17,13 @@ export function useUpdateReview(submission: Submission): ReviewActions {
   const { grade: previousGrade, isRevisionRequested, returnedAt, studentName: name } = submission;
 
   function enqueueChanges(changes: ReviewChanges, expectedValues: ReviewChanges): Promise<boolean> {
-    const reference = getSubmissionReference(submission);
-    return enqueueMutation(updateReview, { submission: reference, changes, expectedValues });
+    const { academicRecordId, enrollmentId } = submission;
+    return enqueueMutation(updateReview, {
+      submission: getSubmissionReference(submission),
+      record: academicRecordId ? { id: academicRecordId, enrollmentId } : undefined,
+      changes,
+      expectedValues,
+    });
   }
 
   return {

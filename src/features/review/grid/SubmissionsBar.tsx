@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import type { SubmissionReference } from '@/queries/submissions/submission-reference';
 import { ReturnSheet } from '../grading/ReturnSheet';
-import { useReturnSubmissions } from '../grading/use-return-submissions';
+import { useReturnSubmissions, type ReviewedSubmission } from '../grading/use-return-submissions';
 
 interface SubmissionsBarProps {
-  readySubmissions: SubmissionReference[];
+  readySubmissions: ReviewedSubmission[];
   /** Undefined when nothing is left to review. */
   onReviewNext?(): void;
 }

@@ -5,12 +5,12 @@ import { buildPatchBody, type FieldEdit } from '@/offline/conflicts/field-edit';
 import type { MutationDefinition, MutationTargets } from '@/offline/mutations/mutation';
 import { mergeChanges } from '@/queries/core/merge-changes';
 import { prependRecord, removeRecord } from '@/queries/core/record-lists';
-import type { AcademicRecord, UpdateGradeRequest } from '@/services/generated/api';
 import {
   createGradeUpdates,
   createLabelUpdates,
-  createSubmissionInvalidations,
-} from './grade-updates';
+  createSubmissionGradeUpdates,
+} from '@/queries/enrollments/grade-updates';
+import type { AcademicRecord, UpdateGradeRequest } from '@/services/generated/api';
 
 export interface GradeEdit {
   courseId: string;
@@ -88,7 +88,7 @@ export const updateGrade: MutationDefinition<GradeCorrection> = {
         grades.map((saved) => applyCorrection(saved, edit)),
       ),
       ...(changes.label ? createLabelUpdates(courseId, { ...record, ...changes }) : []),
-      ...(changes.grade ? createSubmissionInvalidations(record) : []),
+      ...(changes.grade ? createSubmissionGradeUpdates(record, changes.grade) : []),
     ];
   },
   describeRecord,
@@ -107,7 +107,7 @@ export const deleteGrade: MutationDefinition<GradeEdit & ConfirmedState> = {
     api.DELETE('/grades/{id}', { params: { path: { id } }, body: { expectedValues } }),
   getCacheUpdates: ({ courseId, record }) => [
     ...createGradeUpdates(courseId, record, (grades) => removeRecord(grades, record.id)),
-    ...createSubmissionInvalidations(record),
+    ...createSubmissionGradeUpdates(record, null),
   ],
   describeRecord,
   describeEdit: ({ studentName: name, record }) => ({

@@ -3,13 +3,18 @@ import {
   createCacheUpdate,
   type CacheUpdate,
 } from '@/offline/cache/cache-update';
-import { createPageUpdate } from '@/queries/core/page-updates';
-import { getGradebookKey, getGradebookSummaryKey } from '@/queries/enrollments/gradebook';
-import { getRosterKey } from '@/queries/enrollments/roster';
-import { getStudentReportKey } from '@/queries/enrollments/student-report';
-import { getMilestoneRosterKey } from '@/queries/submissions/milestone-roster';
-import { SUBMISSIONS_KEY } from '@/queries/submissions/submissions';
-import type { AcademicRecord } from '@/services/generated/api';
+import { createPageUpdate } from '../core/page-updates';
+import { getGradebookKey, getGradebookSummaryKey } from './gradebook';
+import { getRosterKey } from './roster';
+import { getStudentReportKey } from './student-report';
+import { getMilestoneRosterKey } from '../submissions/milestone-roster';
+import { SUBMISSIONS_KEY } from '../submissions/submissions';
+import type {
+  AcademicRecord,
+  Grade,
+  Submission,
+  SubmissionSummary,
+} from '@/services/generated/api';
 
 /** A large class has many pages, which one grade must not refetch. */
 function markExact(update: CacheUpdate): CacheUpdate {
@@ -19,7 +24,7 @@ function markExact(update: CacheUpdate): CacheUpdate {
 /** Applies `updateGrades` to every saved copy of a student's grades. */
 export function createGradeUpdates(
   courseId: string,
-  { enrollmentId }: AcademicRecord,
+  { enrollmentId }: Pick<AcademicRecord, 'enrollmentId'>,
   updateGrades: (grades: AcademicRecord[]) => AcademicRecord[],
 ): CacheUpdate[] {
   function updateRow<Row extends { id: string; grades: AcademicRecord[] }>(row: Row): Row {
@@ -47,9 +52,22 @@ export function createGradeUpdates(
 }
 
 /** The server applies a record's correction or deletion to the submission that has its grade. */
-export function createSubmissionInvalidations({ milestoneId }: AcademicRecord): CacheUpdate[] {
+export function createSubmissionGradeUpdates(
+  { id, milestoneId }: AcademicRecord,
+  grade: Grade | null,
+): CacheUpdate[] {
   if (!milestoneId) return [];
-  return [SUBMISSIONS_KEY, getMilestoneRosterKey(milestoneId)].map(createCacheInvalidation);
+  const applyGrade = <Saved extends Submission | SubmissionSummary>(saved: Saved): Saved =>
+    saved.academicRecordId === id ? { ...saved, grade } : saved;
+  return [
+    createCacheUpdate(SUBMISSIONS_KEY, (submissions) => submissions.map(applyGrade)),
+    createCacheUpdate(getMilestoneRosterKey(milestoneId), (entries) =>
+      entries.map((entry) => ({
+        ...entry,
+        submission: entry.submission && applyGrade(entry.submission),
+      })),
+    ),
+  ];
 }
 
 /** Makes a grade's label a suggestion in grade entry and a column of the gradebook. */
