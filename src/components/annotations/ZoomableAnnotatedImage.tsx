@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector, State } from 'react-native-gesture-handler';
 import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 import { mergeClasses } from '@/lib/class-names';
 import type { StrokePoint } from '@/services/generated/api';
@@ -71,7 +71,9 @@ export function ZoomableAnnotatedImage({
     if (!isMarkerPressedRef.current) onTap?.(convertToFractions(position, imageSize));
   }
 
-  function handlePanEnd(pan: { translationX: number; translationY: number }): void {
+  /** Also runs for a pan that a second finger or the system's back gesture has cancelled. */
+  function handlePanEnd(pan: { state: State; translationX: number; translationY: number }): void {
+    if (pan.state !== State.END) return;
     const minDistance = Math.max(MIN_SWIPE_DISTANCE, Math.abs(pan.translationY));
     if (zoomState.scale.get() > 1 || Math.abs(pan.translationX) < minDistance) return;
     onSwipe?.(pan.translationX < 0 ? 1 : -1);

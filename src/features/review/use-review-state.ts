@@ -23,12 +23,13 @@ export interface ReviewState {
 export function useReviewState(submission: Submission, initialCommentId?: string): ReviewState {
   const { items, comments } = submission;
   const draft = useCommentDraft(submission);
-  const [itemId, setItemId] = useState((draft.editedComment ?? draft.anchor)?.itemId);
+  const draftItemId = (draft.editedComment ?? draft.anchor)?.itemId;
+  const [itemId, setItemId] = useState(draftItemId);
   const [commentId, setCommentId] = useState(initialCommentId);
   const [tool, setTool] = useState<Tool>('marker');
   const selectedComment = findThread(comments, commentId)?.root;
   const selectedId = selectedComment?.id ?? null;
-  const visibleItemId = draft.editedComment?.itemId ?? itemId ?? selectedComment?.itemId;
+  const visibleItemId = draftItemId ?? itemId ?? selectedComment?.itemId;
   const item = items.find(({ id }) => id === visibleItemId) ?? items[0];
   if (!item) throw new Error(`submission ${submission.id} has no items`);
 

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { getAspectRatio, isPdfItem } from '@/components/projects/displayed-work';
+import { mergeClasses } from '@/lib/class-names';
 import type { Submission } from '@/services/generated/api';
 import { SHADOWS } from '@/theme/shadows';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -59,7 +60,10 @@ export function CanvasFrame({
           style={StyleSheet.absoluteFill}
         />
       </View>
-      <View className={`flex-1 ${classes.content}`}>{children}</View>
+      {/* A swipe or stroke that starts at the screen's edge is also the back gesture. */}
+      <View className={mergeClasses('flex-1', !isPdfItem(item) && 'mx-5', classes.content)}>
+        {children}
+      </View>
       <View
         className={`absolute items-center rounded-full bg-card ${classes.tools}`}
         style={SHADOWS.control}

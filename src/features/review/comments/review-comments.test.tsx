@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { createReviewFixture, fireImageGesture } from '@dev/testing/review-fixtures';
 import { createTestComment } from '@dev/testing/submission-factories';
 import { fillField, pressButtons } from '@dev/testing/user-actions';
@@ -43,6 +44,37 @@ it('starts no comment for a tap on a marker', async () => {
   await fireImageGesture('tap', [{ x: 100, y: 0 }]);
 
   expect(screen.queryByLabelText('Write a comment')).not.toBeOnTheScreen();
+});
+
+const swipeLeft = (state) =>
+  fireImageGesture('pan', [
+    { state: State.BEGAN },
+    { state: State.ACTIVE },
+    { state, translationX: -100 },
+  ]);
+
+it.each([
+  ['END', 'Photo 2'],
+  ['CANCELLED', 'Photo 1'],
+])('shows, after a swipe with the state %s, %s', async (stateName, expectedLabel) => {
+  await fixture.renderReview(fixture.submitWork({ items: [{}, {}] }));
+
+  await swipeLeft(State[stateName]);
+
+  expect(screen.getByRole('radio', { name: expectedLabel })).toBeChecked();
+});
+
+it('shows the item of a discarded comment when Undo restores it', async () => {
+  await fixture.renderReview(fixture.submitWork({ items: [{}, {}] }));
+  await fireImageGesture('tap', [{ x: 100, y: 0 }]);
+  await fillField('Write a comment', 'Ease this seam.');
+  await pressButtons('Cancel');
+  await swipeLeft(State.END);
+
+  fireEvent.press(await screen.findByText('Undo'));
+
+  await screen.findByDisplayValue('Ease this seam.');
+  expect(screen.getByRole('radio', { name: 'Photo 1' })).toBeChecked();
 });
 
 it('restores an unsaved comment and its marker after a restart', async () => {
