@@ -11,12 +11,18 @@ const chooseOption = (page, name) => page.getByRole('radio', { name, exact: true
 
 test.beforeEach(({ phone, staff }) => phone.launchAppAs(staff));
 
-test('submissions of a milestone', async ({ page }) => {
+test('submissions of a milestone', async ({ page, phone }) => {
   await openMilestonesTab(page, COURSE_TITLE);
   await captureScreen(page, 'submissions-counts');
 
   await pressButton(page, /^Hand-ins for Bodice block/);
+  await expect(page.getByRole('radio', { name: /^Missing/ })).toBeInViewport({ ratio: 1 });
+  await phone.setNetwork('cellular');
   await pressButton(page, 'Download for offline review');
+  await expect(page.getByText('Waiting for Wi-Fi')).toBeVisible();
+  await captureScreen(page, 'submissions-waiting');
+
+  await phone.setNetwork('wifi');
   await expect(page.getByText(/on this phone for review offline/)).toBeVisible();
   await captureScreen(page, 'submissions');
 

@@ -1,12 +1,10 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { RemindButton } from '@/components/announcements/RemindButton';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { formatDate } from '@/lib/dates';
 import { joinDetails } from '@/lib/join-details';
 import { useCourseContent } from '@/queries/courses/course-content';
@@ -19,6 +17,7 @@ import {
 import { DownloadAction } from './download/DownloadAction';
 import { DownloadNotice } from './download/DownloadNotice';
 import { useSubmissionDownload } from './download/use-submission-download';
+import { StatusFilter } from './grid/StatusFilter';
 import { SubmissionGrid } from './grid/SubmissionGrid';
 import { SubmissionsBar } from './grid/SubmissionsBar';
 import { listReviewTargets } from './queries/review-target';
@@ -44,10 +43,6 @@ export function SubmissionsScreen({ route }: SubmissionsScreenProps): ReactEleme
 
   const countEntries = (status: RosterStatus): number => filterRoster(entries, status).length;
   const visibleStatus = chosenStatus ?? ROSTER_STATUSES.find(countEntries) ?? 'to_review';
-  // Four chips are wider than most phones.
-  const offeredStatuses = ROSTER_STATUSES.filter(
-    (status) => status === visibleStatus || countEntries(status) > 0,
-  );
   const nextSubmission = filterRoster(entries, 'to_review')[0]?.submission;
   const readySubmissions = filterRoster(entries, 'ready').flatMap(({ submission, ...student }) =>
     submission ? { ...student, ...submission, courseId, milestoneId, milestoneTitle } : [],
@@ -74,17 +69,7 @@ export function SubmissionsScreen({ route }: SubmissionsScreenProps): ReactEleme
         actions={submissionIds.length > 0 && <DownloadAction download={download} />}
       />
       {entries.length > 0 && (
-        <View className="px-5 pb-3">
-          <ChipGroup
-            label={t('review.list.filter')}
-            options={offeredStatuses.map((status) => ({
-              value: status,
-              label: t(`review.list.filters.${status}`, { count: countEntries(status) }),
-            }))}
-            value={visibleStatus}
-            onChange={setChosenStatus}
-          />
-        </View>
+        <StatusFilter entries={entries} value={visibleStatus} onChange={setChosenStatus} />
       )}
       <SubmissionGrid
         roster={roster}

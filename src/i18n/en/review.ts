@@ -6,10 +6,10 @@ export const review = {
     errorTitle: 'Hand-ins didn’t load',
     filter: 'Show',
     filters: {
-      to_review: 'To review {{count}}',
-      ready: 'Ready {{count}}',
-      returned: 'Returned {{count}}',
-      missing: 'Missing {{count}}',
+      to_review: 'To review',
+      ready: 'Ready',
+      returned: 'Returned',
+      missing: 'Missing',
     },
     counts: {
       to_review: '{{count}} to review',

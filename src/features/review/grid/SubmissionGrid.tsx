@@ -27,6 +27,9 @@ interface SubmissionGridProps {
 function GridSkeleton(): ReactElement {
   return (
     <View className="-mx-1.5 flex-row flex-wrap">
+      <View className="w-full px-1.5 pb-7">
+        <Skeleton className="h-16 rounded-[24px]" />
+      </View>
       {range(4).map((index) => (
         <View key={index} className="w-1/2 gap-2 px-1.5 pb-4">
           <Skeleton className="aspect-square rounded-card" />
