@@ -35,6 +35,50 @@ test("a student's announcements and questions", async ({ page, phone, demoStuden
   await captureScreen(page, 'question-student');
 });
 
+test("a student's messages while loading", async ({ page, phone, demoStudent }) => {
+  await page.route(ANNOUNCEMENTS_URL, keepRequestPending);
+  await page.route(QUESTIONS_URL, keepRequestPending);
+  // An answered request would mark the announcement as read for the other tests.
+  await page.route('**/notifications/read', keepRequestPending);
+  await phone.launchAppAs(demoStudent);
+  await pressButton(page, /Studio 4A/);
+  await captureScreen(page, 'announcement-student-loading');
+
+  await openBiasModule(phone, demoStudent);
+  await openRow(page, 'Why bias garments grow');
+  await pressButton(page, /^Questions/);
+  await captureScreen(page, 'questions-student-loading');
+});
+
+test("a student's empty message lists", async ({ page, phone, demoStudent }) => {
+  async function captureEmptyList(rowName, url, name, emptyTitle) {
+    await pressButton(page, rowName);
+    await page.route(url, (route) => route.fulfill({ json: EMPTY_PAGE }));
+    await phone.setNetwork('offline');
+    await expect(page.getByText(/^Offline/).last()).toBeVisible();
+    await phone.setNetwork('wifi');
+    await expect(page.getByRole('heading', { name: emptyTitle })).toBeVisible();
+    await captureScreen(page, name);
+    await page.unroute(url);
+    await pressButton(page, 'Back');
+  }
+  await phone.launchAppAs(demoStudent);
+  await pressButton(page, /^Draping and Silhouette/);
+
+  await captureEmptyList(
+    /^Announcements/,
+    ANNOUNCEMENTS_URL,
+    'announcements-student-empty',
+    'Nothing announced yet',
+  );
+  await captureEmptyList(
+    /^Questions/,
+    QUESTIONS_URL,
+    'questions-student-empty',
+    'No questions yet',
+  );
+});
+
 test('asking in a video', async ({ page, phone, demoStudent }) => {
   await openBiasModule(phone, demoStudent);
   await openRow(page, 'Draping a cowl neck');
@@ -119,7 +163,7 @@ test('announcement states', async ({ page, phone, staff }) => {
   await captureScreen(page, 'announcement-deleted');
 
   await pressButton(page, 'Back');
-  await expect(page.getByText('No announcements yet')).toBeVisible();
+  await expect(page.getByText('Nothing announced yet')).toBeVisible();
   await captureScreen(page, 'announcements-empty');
 });
 

@@ -12,7 +12,13 @@ test('updates of a student', async ({ page, phone, demoStudent }) => {
   await pressButton(page, /^Updates/);
   await captureScreen(page, 'updates');
 
-  await pressButton(page, /^2 materials added, 1 replaced/);
+  const changesRow = getButton(page, /^2 materials added, 1 replaced/);
+  await page.getByText('Today', { exact: true }).last().hover();
+  // With large text, the list has not rendered the row yet.
+  await expect(async () => {
+    await page.mouse.wheel(0, 200);
+    await changesRow.click({ timeout: 2000 });
+  }).toPass();
   await captureScreen(page, 'updates-materials');
 
   await pressButton(page, /^Depth of shade/);

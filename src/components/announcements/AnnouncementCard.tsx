@@ -36,7 +36,7 @@ export function AnnouncementCard({
       <View className="flex-row items-center gap-3">
         <Avatar person={{ fullName }} size={40} />
         <View className="flex-1">
-          <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALES.row}>
+          <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALES.row}>
             {fullName}
           </Text>
           <Text

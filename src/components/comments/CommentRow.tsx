@@ -34,12 +34,14 @@ export function CommentRow({
         <Avatar person={{ fullName: authorName }} size={34} />
       </View>
       <View accessible className="flex-1 gap-0.5">
-        <Text variant="caption" color="muted-foreground">
-          <Text variant="caption" className="font-bold">
+        <View className="flex-row flex-wrap gap-x-1.5">
+          <Text variant="caption" numberOfLines={1} className="shrink font-bold">
             {authorId === account?.id ? t('comments.you') : authorName}
           </Text>
-          {` · ${details}`}
-        </Text>
+          <Text variant="caption" color="muted-foreground">
+            {details}
+          </Text>
+        </View>
         <Text color={body ? 'foreground' : 'muted-foreground'}>
           {body || t('comments.drawingOnly')}
         </Text>

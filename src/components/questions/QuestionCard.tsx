@@ -69,7 +69,7 @@ export function QuestionCard({
               {subheading}
             </Text>
           ) : null}
-          <Text variant="caption" color="muted-foreground">
+          <Text variant="caption" color="muted-foreground" numberOfLines={2}>
             {joinDetails([studentName, formatMessageTime(question.createdAt)])}
           </Text>
         </View>

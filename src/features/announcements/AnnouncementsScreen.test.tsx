@@ -112,6 +112,6 @@ describe('staff', () => {
 
     await pressButtons(/Studio 4A/, 'Delete announcement', 'Delete');
 
-    expect(await screen.findByText('No announcements yet')).toBeOnTheScreen();
+    expect(await screen.findByText('Nothing announced yet')).toBeOnTheScreen();
   });
 });

@@ -38,7 +38,7 @@ export function AnnouncementsScreen({
           <EmptyState
             icon={Megaphone}
             title={t('announcements.emptyTitle')}
-            description={isStaff ? t('announcements.emptyDescription') : undefined}
+            description={t(`announcements.emptyDescription.${isStaff ? 'staff' : 'student'}`)}
           />
         }
         keyExtractor={({ id }) => id}

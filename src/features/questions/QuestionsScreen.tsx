@@ -34,7 +34,7 @@ export function QuestionsScreen({
     open: useOpenQuestions().data?.filter(isInScope),
     answered: questions?.filter((question) => !isQuestionOpen(question)),
   };
-  const emptyKey = isStaff && filter === 'open' ? 'noOpen' : 'empty';
+  const emptyKey = isStaff ? filter : 'student';
 
   return (
     <Screen>
@@ -65,8 +65,8 @@ export function QuestionsScreen({
           <EmptyState
             icon={MessageCircle}
             tone="interior"
-            title={t(`questions.list.${emptyKey}Title`)}
-            description={t(`questions.list.${emptyKey}Description`)}
+            title={t(`questions.list.emptyTitle.${emptyKey}`)}
+            description={t(`questions.list.emptyDescription.${emptyKey}`)}
           />
         }
         keyExtractor={({ id }) => id}

@@ -13,8 +13,11 @@ export const announcements = {
   notSeen: 'Not seen yet',
   seen: 'Seen',
   errorTitle: 'Announcements didn’t load',
-  emptyTitle: 'No announcements yet',
-  emptyDescription: 'Tell the class about a room change, or what to bring.',
+  emptyTitle: 'Nothing announced yet',
+  emptyDescription: {
+    staff: 'Tell the class about a room change, or what to bring.',
+    student: 'News from your tutors, such as a room change, appears here.',
+  },
   goneTitle: 'This announcement is gone',
   goneDescription: 'It was deleted, or is no longer shown to you.',
   create: 'New announcement',

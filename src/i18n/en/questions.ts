@@ -51,10 +51,16 @@ export const questions = {
     filter: 'Questions to show',
     filters: { open: 'Open', answered: 'Answered' },
     errorTitle: 'Questions didn’t load',
-    emptyTitle: 'Nothing answered yet',
-    emptyDescription: 'Students can ask from inside any material.',
-    noOpenTitle: 'No open questions',
-    noOpenDescription: 'When a student in one of your courses asks something, it appears here.',
+    emptyTitle: {
+      open: 'No open questions',
+      answered: 'Nothing answered yet',
+      student: 'No questions yet',
+    },
+    emptyDescription: {
+      open: 'When a student in one of your courses asks something, it appears here.',
+      answered: 'Students can ask from inside any material.',
+      student: 'Stuck on something? Open the material, and ask your tutor from there.',
+    },
   },
   edits: {
     create: 'Ask about “{{title}}”',
