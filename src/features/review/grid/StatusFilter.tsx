@@ -15,8 +15,8 @@ import { SHADOWS } from '@/theme/shadows';
 
 const STATUS_COLORS = {
   to_review: { color: 'interior', backgroundClass: 'bg-interior' },
-  ready: { color: 'fashion', backgroundClass: 'bg-fashion' },
-  returned: { color: 'primary', backgroundClass: 'bg-primary' },
+  ready: { color: 'primary', backgroundClass: 'bg-progress' },
+  returned: { color: 'foreground', backgroundClass: 'bg-foreground' },
   missing: { color: 'muted-foreground', backgroundClass: 'bg-border' },
 } as const;
 
