@@ -29,7 +29,8 @@ export async function sendPortfolioPdf(
     const path = fileStorage.getPaths(storageId).original;
     const limits = getImageLimits(totalArea, quality, frame);
     if (pageNumber !== null) return imageRenderer.renderPdfPage({ path, pageNumber, ...limits });
-    return imageRenderer.renderPhoto(path, getBackdropColor(thumbhash) ?? 'white', limits);
+    const backdropColor = (thumbhash && getBackdropColor(thumbhash)) || 'white';
+    return imageRenderer.renderPhoto(path, backdropColor, limits);
   }
 
   const document = new PDFDocument({
