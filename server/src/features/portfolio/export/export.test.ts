@@ -54,6 +54,15 @@ it('prints the title and name on the cover', async () => {
   expect(cover.getText()).toMatch(/Cloth &\s+<Climate>\s+Asha Verma/);
 });
 
+it('keeps a long word of the title whole in the boldest theme', async () => {
+  const items = [{ ...photo, width: 800, height: 500 }];
+  const title = 'Zero-waste outerwear for cyclists, cut from decommissioned sailcloth and awnings';
+
+  const [cover] = await exportPages({ title, theme: 'studio', items });
+
+  expect(cover.getText()).toContain('decommissioned');
+});
+
 it('keeps the lines of a 16-line bio', async () => {
   const lines = Array.from({ length: 16 }, (_, index) => `Placement ${index + 1}`);
 

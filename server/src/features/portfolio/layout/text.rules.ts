@@ -10,6 +10,8 @@ const CHARACTER_WIDTHS: [pattern: RegExp, width: number][] = [
   [/[\u0020-\u08ff\u1e00-\u206f]/, 0.61],
 ];
 const WIDE_CHARACTER_WIDTH = 1.05;
+/** A word in the boldest font is up to 5% wider than its estimate. */
+const WORD_WIDTH_FACTOR = 1.06;
 const MIN_FONT_SIZE = 6;
 const SHRINK_FACTOR = 0.94;
 
@@ -43,7 +45,10 @@ function estimateHeight(text: string, style: TextStyle, width: number): number {
 /** The size at which no word of an alphabetic script breaks, but at least half of `style.size`. */
 function getUnbrokenSize(text: string, style: TextStyle, width: number): number {
   const words = text.match(/[\p{Lu}\p{Ll}]+\S?/gu) ?? [];
-  const maxWordWidth = Math.max(width, ...words.map((word) => estimateWidth(word, style) + 1));
+  const maxWordWidth = Math.max(
+    width,
+    ...words.map((word) => estimateWidth(word, style) * WORD_WIDTH_FACTOR),
+  );
   return style.size * Math.max(0.5, width / maxWordWidth);
 }
 
