@@ -1,4 +1,5 @@
 import { registerUser, signInUser } from '../api-user';
+import { backdateRecords } from './backdate-records';
 import { DRAPING } from './courses/draping';
 import { FINISHES } from './courses/finishes';
 import { FOUNDATIONS } from './courses/foundations';
@@ -11,12 +12,12 @@ import { DEMO_PASSWORD, STAFF_LOGIN, STUDENT_LOGIN } from './logins';
 import { seedCourse } from './seed-course';
 import { seedEnrollment } from './seed-enrollment';
 import { seedMessages } from './seed-messages';
-import { backdateNotifications, seedNotifications } from './seed-notifications';
+import { seedNotifications } from './seed-notifications';
 import { seedPeople } from './seed-people';
 import { seedPortfolio } from './seed-portfolio';
 import { createArtworkUploader, seedProjects } from './seed-projects';
 import { seedStudy } from './seed-study';
-import { backdateSubmissions, seedSubmissions } from './seed-submissions';
+import { seedSubmissions } from './seed-submissions';
 import { DEMO_STUDENT } from './students/demo-student';
 import { OTHER_STUDENTS } from './students/other-students';
 import { SUBMISSIONS_BY_EMAIL } from './submissions/submissions-by-email';
@@ -56,6 +57,5 @@ export async function seedDemoData(apiUrl: string, databaseUrl: string): Promise
   );
   await seedMessages(staff, students, courses);
   await seedNotifications({ staff, student: await signInUser(apiUrl, STUDENT_LOGIN), courses });
-  await backdateSubmissions(databaseUrl);
-  await backdateNotifications(databaseUrl);
+  await backdateRecords(databaseUrl);
 }

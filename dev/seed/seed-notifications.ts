@@ -1,6 +1,5 @@
 import { readData } from '@/services/api-client';
 import type { CourseContent, CourseDetail } from '@/services/generated/api';
-import { executeStatement } from '../../server/test/support/scratch-database';
 import type { ApiUser } from '../api-user';
 import { DRAPING } from './courses/draping';
 import { PATTERN_CUTTING } from './courses/pattern-cutting';
@@ -116,29 +115,4 @@ async function changeStudentRecords({ staff, student }: NotificationContext): Pr
 export async function seedNotifications(context: NotificationContext): Promise<void> {
   await changeStudentRecords(context);
   await changeCourses(context);
-}
-
-/** Dates each notification like its subject, and marks those older than 3 days as read. */
-export async function backdateNotifications(databaseUrl: string): Promise<void> {
-  await executeStatement(
-    databaseUrl,
-    `update notifications set created_at = least(created_at, case type
-       when 'announcement' then (select created_at from announcements where id = subject_id)
-       when 'question' then (select created_at from questions where id = subject_id)
-       when 'question_reply'
-         then (select max(comments.created_at) from comments where question_id = subject_id)
-       when 'application' then read_at - interval '21 days'
-       when 'enrollment_rejected' then created_at - interval '2 days'
-       when 'submission' then (select received_at from submissions where id = subject_id)
-       when 'feedback' then (select returned_at from submissions where id = subject_id)
-       when 'submission_reply'
-         then (select max(comments.created_at) from comments where submission_id = subject_id)
-       when 'enrollment_approved' then (select intake_date - 10 from courses where id = course_id)
-       when 'enrollment_withdrawn' then created_at - interval '20 days'
-       when 'grade_recorded' then created_at - interval '5 days'
-       when 'remarks_changed' then created_at - interval '4 days'
-       when 'content_changed' then created_at - interval '1 day'
-     end);
-     update notifications set read_at = created_at where created_at < now() - interval '3 days'`,
-  );
 }

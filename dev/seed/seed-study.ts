@@ -1,3 +1,4 @@
+import { subDays } from 'date-fns/subDays';
 import { createNoteAnchor } from '@/domain/note-anchor';
 import { readData } from '@/services/api-client';
 import type { CourseDetail } from '@/services/generated/api';
@@ -7,6 +8,8 @@ import { DRAPING } from './courses/draping';
 
 interface StudySeed {
   materialTitle: string;
+  /** Days since the last view, and since its notes were written. */
+  ageDays: number;
   position: number;
   isFinished?: boolean;
   notes?: {
@@ -18,21 +21,20 @@ interface StudySeed {
   checkedItemKeys?: string[];
 }
 
-const HOUR_MS = 3_600_000;
-
-/** In viewing order, so the dashboard resumes the last one. */
 const STUDIED_MATERIALS: StudySeed[] = [
-  { materialTitle: 'Taping the form', position: 1, isFinished: true },
+  { materialTitle: 'Taping the form', ageDays: 33, position: 1, isFinished: true },
   {
     materialTitle: 'Blocking the calico',
+    ageDays: 31,
     position: 1,
     isFinished: true,
     notes: [{ position: 0.2, body: 'Tear the selvedge off before pressing.' }],
   },
-  { materialTitle: 'Reading a woven cloth', position: 1, isFinished: true },
-  { materialTitle: 'Draping the bodice', position: 1, isFinished: true },
+  { materialTitle: 'Reading a woven cloth', ageDays: 29, position: 1, isFinished: true },
+  { materialTitle: 'Draping the bodice', ageDays: 19, position: 1, isFinished: true },
   {
     materialTitle: 'Why bias garments grow',
+    ageDays: 6,
     position: 1,
     isFinished: true,
     notes: [
@@ -49,6 +51,7 @@ const STUDIED_MATERIALS: StudySeed[] = [
   },
   {
     materialTitle: 'Bias cutting handbook',
+    ageDays: 3,
     position: 3,
     notes: [
       { position: 3, body: 'Chalk the bias line before lifting the cloth.' },
@@ -63,6 +66,7 @@ const STUDIED_MATERIALS: StudySeed[] = [
   },
   {
     materialTitle: 'Draping a cowl neck',
+    ageDays: 1,
     position: 14,
     notes: [
       { position: 4, body: 'Pin both shoulders first, then let the fold fall. Do not pull.' },
@@ -79,14 +83,14 @@ export async function seedStudy({ api }: ApiUser, courses: CourseDetail[]): Prom
   const { modules } = await readData(api.GET('/courses/{id}/content', { params }));
   const materials = modules.flatMap((module) => module.materials);
 
-  for (const [index, seed] of STUDIED_MATERIALS.entries()) {
-    const { materialTitle, notes = [], checkedItemKeys = [], ...view } = seed;
+  for (const seed of STUDIED_MATERIALS) {
+    const { materialTitle, ageDays, notes = [], checkedItemKeys = [], ...view } = seed;
     const material = materials.find(({ title }) => title === materialTitle);
     if (!material) throw new Error(`course has no material with title "${materialTitle}"`);
-    const viewedAt = new Date(Date.now() - (STUDIED_MATERIALS.length - index) * HOUR_MS);
+    const viewedAt = subDays(new Date(), ageDays).toISOString();
     await api.PUT('/materials/{id}/position', {
       params: { path: { id: material.id } },
-      body: { ...view, viewedAt: viewedAt.toISOString() },
+      body: { ...view, viewedAt },
     });
     for (const { position, rectangles, ...texts } of notes) {
       const { fileKey } = material;
@@ -94,7 +98,14 @@ export async function seedStudy({ api }: ApiUser, courses: CourseDetail[]): Prom
       const anchor = createNoteAnchor(material.type, position);
       await api.POST('/courses/{id}/notes', {
         params,
-        body: { materialId: material.id, materialTitle, ...anchor, ...texts, highlight },
+        body: {
+          materialId: material.id,
+          materialTitle,
+          ...anchor,
+          ...texts,
+          highlight,
+          createdAt: viewedAt,
+        },
       });
     }
     for (const itemKey of checkedItemKeys) {

@@ -1,8 +1,8 @@
 import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
 import { formatCalendarDate } from '@/lib/dates';
 import { readData } from '@/services/api-client';
 import type { Submission } from '@/services/generated/api';
-import { executeStatement } from '../../server/test/support/scratch-database';
 import type { ApiUser } from '../api-user';
 import type { ArtworkUploader } from './seed-projects';
 import type { ReviewSeed, SubmissionSeed } from './seed-types';
@@ -13,29 +13,38 @@ interface SubmissionContext {
   uploadArtwork: ArtworkUploader;
 }
 
-function buildTimestamp(offsetDays: number, time = '11:20'): string {
-  return new Date(`${formatCalendarDate(addDays(new Date(), offsetDays))}T${time}`).toISOString();
+const COMMENT_INTERVAL_MINUTES = 3;
+const REPLY_INTERVAL_MINUTES = 170;
+
+function buildTimestamp(offsetDays: number, time: string, delayMinutes = 0): string {
+  const date = formatCalendarDate(addDays(new Date(), offsetDays));
+  return addMinutes(`${date}T${time}`, delayMinutes).toISOString();
 }
 
 async function seedReview(
   { staff, student }: SubmissionContext,
   { id, items }: Submission,
-  { offsetDays, comments, isReturned = true, ...fields }: ReviewSeed,
+  { offsetDays, time, comments, isReturned = true, ...fields }: ReviewSeed,
 ): Promise<void> {
   const params = { path: { id } };
   await staff.api.PATCH('/submissions/{id}', { params, body: fields });
+
+  const threads: { parentId: string; replies: string[] }[] = [];
+  for (const [index, { itemIndex, replies = [], ...comment }] of comments.entries()) {
+    const itemId = itemIndex === undefined ? null : items[itemIndex]?.id;
+    const createdAt = buildTimestamp(offsetDays, time, index * COMMENT_INTERVAL_MINUTES);
+    const body = { ...comment, itemId, createdAt };
+    const parent = await readData(staff.api.POST('/submissions/{id}/comments', { params, body }));
+    threads.push({ parentId: parent.id, replies });
+  }
   if (isReturned) await staff.api.POST('/submissions/{id}/return', { params });
 
-  for (const { itemIndex, replies = [], ...comment } of comments) {
-    const itemId = itemIndex === undefined ? null : items[itemIndex]?.id;
-    const body = { ...comment, itemId, createdAt: buildTimestamp(offsetDays) };
-    const parent = await readData(staff.api.POST('/submissions/{id}/comments', { params, body }));
+  for (const { parentId, replies } of threads) {
     for (const [index, reply] of replies.entries()) {
       const author = index % 2 === 0 ? student : staff;
-      await author.api.POST('/submissions/{id}/comments', {
-        params,
-        body: { body: reply, parentId: parent.id, createdAt: buildTimestamp(offsetDays + 1) },
-      });
+      const createdAt = buildTimestamp(offsetDays + 1, '09:15', index * REPLY_INTERVAL_MINUTES);
+      const body = { body: reply, parentId, createdAt };
+      await author.api.POST('/submissions/{id}/comments', { params, body });
     }
   }
 }
@@ -64,16 +73,4 @@ export async function seedSubmissions(
     );
     if (review) await seedReview(context, submission, review);
   }
-}
-
-/** The API takes these timestamps from the server's clock, which would make all of them today. */
-export async function backdateSubmissions(databaseUrl: string): Promise<void> {
-  await executeStatement(
-    databaseUrl,
-    `update submissions set received_at = submitted_at + interval '7 minutes';
-     update submissions set returned_at = comments.created_at from comments
-       where submission_id = submissions.id and parent_id is null and returned_at is not null;
-     update academic_records set recorded_at = returned_at from submissions
-       where academic_record_id = academic_records.id`,
-  );
 }

@@ -73,6 +73,7 @@ interface CommentSeed extends CreateCommentRequest {
 
 export interface ReviewSeed extends UpdateSubmissionRequest {
   offsetDays: number;
+  time: string;
   /** Defaults to true. */
   isReturned?: boolean;
   comments: CommentSeed[];
@@ -82,7 +83,7 @@ export interface SubmissionSeed {
   milestoneTitle: string;
   /** Days from today to `submittedAt`. */
   offsetDays: number;
-  time?: string;
+  time: string;
   note?: string;
   items: ItemSeed[];
   review?: ReviewSeed;

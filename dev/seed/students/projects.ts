@@ -68,14 +68,14 @@ export const INTERIOR_STUDENT_PROJECTS: ProjectSeed[] = [
     status: 'review',
     course: RESIDENTIAL,
     items: [
-      { artwork: 'reading-corner', caption: 'The alcove wall in deep green' },
-      { artwork: 'colour-story', caption: 'Paint samples, tested at noon and at dusk' },
+      { artwork: 'study-wall', caption: 'The alcove wall in deep green' },
+      { artwork: 'paint-samples', caption: 'Paint samples, tested at noon and at dusk' },
     ],
   },
   {
     title: 'Café finishes',
     discipline: 'interior',
     status: 'in_progress',
-    items: [{ artwork: 'material-board', caption: 'Fluted oak, glazed tile and terrazzo' }],
+    items: [{ artwork: 'cafe-finishes', caption: 'Fluted oak, glazed tile and terrazzo' }],
   },
 ];

@@ -14,9 +14,11 @@ export const DEMO_STUDENT_SUBMISSIONS: SubmissionSeed[] = [
   {
     milestoneTitle: 'Bodice block',
     offsetDays: -15,
+    time: '19:24',
     items: [{ artwork: 'indigo-skirt', caption: 'Front view' }, { artwork: 'shirt-flat' }],
     review: {
       offsetDays: -13,
+      time: '10:10',
       isRevisionRequested: true,
       comments: [
         { body: 'The sleeves hide the fit. Try a design that shows the bodice.' },
@@ -32,6 +34,7 @@ export const DEMO_STUDENT_SUBMISSIONS: SubmissionSeed[] = [
   {
     milestoneTitle: 'Bodice block',
     offsetDays: -9,
+    time: '17:46',
     note: 'I moved the bust dart into the wrap and flattened the sleeve.',
     items: [
       { artwork: 'wrap-dress', caption: 'Front view' },
@@ -40,6 +43,7 @@ export const DEMO_STUDENT_SUBMISSIONS: SubmissionSeed[] = [
     ],
     review: {
       offsetDays: -2,
+      time: '14:30',
       grade: 'B',
       comments: [
         { body: 'Much closer. One seam to go.' },
@@ -58,6 +62,7 @@ export const DEMO_STUDENT_SUBMISSIONS: SubmissionSeed[] = [
   {
     milestoneTitle: 'Colourways',
     offsetDays: -1,
+    time: '16:03',
     items: [{ artwork: 'block-print', caption: 'Marigold on indigo' }, { artwork: 'colour-story' }],
   },
 ];
