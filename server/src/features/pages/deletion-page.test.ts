@@ -40,7 +40,7 @@ it('reports the deletion to a signed-in client at its next refresh', async () =>
 
 it.each([
   [{ password: 'incorrect' }, 'That email and password don’t match.'],
-  [{ email: 'nobody@example.com' }, 'That email and password don’t match.'],
+  [{ email: 'nobody@example.com' }, 'If you’ve just deleted this account, it’s already gone.'],
   [{ email: '' }, 'Enter your email address.'],
   [{ password: '' }, 'Enter your password.'],
   [{ confirmation: 'delete' }, 'Type DELETE in capital letters.'],

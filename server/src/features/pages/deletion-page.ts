@@ -7,6 +7,9 @@ import { getSubmittedEmail, type FormErrors } from '../auth/form-errors.ts';
 import { describeSignInError } from '../auth/sign-in-errors.ts';
 
 const CONFIRMATION_MESSAGE = `Type ${DELETION_CONFIRMATION} in capital letters.`;
+/** A repeat after a lost response is indistinguishable from an unknown email. */
+const CREDENTIALS_MESSAGE =
+  'That email and password don’t match. If you’ve just deleted this account, it’s already gone.';
 const LAST_MANAGER_MESSAGE =
   'You’re the only one who can manage staff. In the app, let a colleague manage staff first.';
 
@@ -26,6 +29,7 @@ export function createDeletionPageErrorSender(config: Config): ErrorSender {
   return (response, error) =>
     renderDeletionPage(config, response, {
       ...describeSignInError(error),
+      ...(error.code === 'invalid_credentials' && { password: CREDENTIALS_MESSAGE }),
       ...(error.code === 'last_staff_manager' && { form: LAST_MANAGER_MESSAGE }),
       confirmation: error.details.fieldErrors?.confirmation && CONFIRMATION_MESSAGE,
     });

@@ -1,6 +1,7 @@
 import { defineRoute } from '../../http/define-route.ts';
 import { describeFormOrJsonBody, respondWithPage } from '../../http/describe-page.ts';
 import { renderPage } from '../../http/render-page.ts';
+import { getSubmittedEmail } from '../auth/form-errors.ts';
 import { authorizationRequestSchema } from '../auth/oauth.schemas.ts';
 import { renderResetPage } from './recovery-pages.ts';
 import { RESET_LINK_LIFETIME_MINUTES, RESET_REQUESTED_MESSAGE } from './recovery.rules.ts';
@@ -9,7 +10,11 @@ import {
   newPasswordFormSchema,
   resetTokenSchema,
 } from './recovery.schemas.ts';
-import { getResetAccount, requestPasswordReset, resetPassword } from './recovery.service.ts';
+import {
+  getResetAccount,
+  requestPasswordReset,
+  resetOrConfirmPassword,
+} from './recovery.service.ts';
 
 export const recoveryPageRoutes = [
   defineRoute({
@@ -64,8 +69,9 @@ export const recoveryPageRoutes = [
     body: newPasswordFormSchema,
     openApi: { requestBody: describeFormOrJsonBody(newPasswordFormSchema) },
     responder: respondWithPage('The page that confirms the change'),
-    async handler(dependencies, { query, body, response }) {
-      const { fullName } = await resetPassword(dependencies, { ...query, ...body });
+    async handler(dependencies, { query, body, request, response }) {
+      const form = { ...query, ...body, email: getSubmittedEmail(response) };
+      const { fullName } = await resetOrConfirmPassword(dependencies, form, request.ip);
       renderPage(dependencies.config, response, 'password-changed', { fullName });
     },
   }),

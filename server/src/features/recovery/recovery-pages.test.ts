@@ -77,6 +77,22 @@ describe('/auth/reset-password', () => {
     expect(response.text).toContain('All set, &lt;b&gt;Zoë&lt;/b&gt; &quot;O&#x27;Neil&quot;.');
   });
 
+  it('confirms a repeat of the form whose response was lost', async () => {
+    await submitPage(path, { email: EMAIL, password: 'calico2027' });
+
+    const response = await submitPage(path, { email: EMAIL, password: 'calico2027' });
+
+    expect(response.text).toContain('<h1>Password changed</h1>');
+  });
+
+  it('refuses a used link with another password', async () => {
+    await submitPage(path, { email: EMAIL, password: 'calico2027' });
+
+    const response = await submitPage(path, { email: EMAIL, password: 'muslin2027' });
+
+    expect(response.text).toContain('This link doesn’t work');
+  });
+
   it('explains a refused password', async () => {
     const response = await submitPage(path, { password: 'no-digits-here' });
 

@@ -5,7 +5,8 @@ import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { enqueueJob } from '../../jobs/job.ts';
-import { createSignInLimiter } from '../auth/auth.service.ts';
+import type { Credentials } from '../auth/auth.schemas.ts';
+import { createSignInLimiter, verifyCredentials } from '../auth/auth.service.ts';
 import { hashPassword } from '../auth/passwords.ts';
 import { createRateLimiter, type RateLimit, type RateLimiter } from '../auth/rate-limiter.ts';
 import { replacePassword } from '../auth/replace-password.ts';
@@ -93,4 +94,23 @@ export async function resetPassword(
   });
   await resetAccountRateLimits(database, account.email);
   return account;
+}
+
+/**
+ * Like `resetPassword`, but a used `token` succeeds if `password` already is the password of
+ * `email`, as it is after a lost response. That check has the rate limits of a sign-in.
+ */
+export async function resetOrConfirmPassword(
+  dependencies: Dependencies,
+  request: ResetPasswordRequest & Credentials,
+  ipAddress: string | undefined,
+): Promise<ResetAccount> {
+  try {
+    return await resetPassword(dependencies, request);
+  } catch (error) {
+    if (!(error instanceof ApiError) || error.code !== 'reset_link_invalid') throw error;
+    const account = await verifyCredentials(dependencies, request, ipAddress).catch(() => null);
+    if (!account) throw error;
+    return account.user;
+  }
 }
