@@ -8,8 +8,11 @@ test('dashboard', async ({ page, phone, demoStudent }) => {
   await expect(page.getByText('Continue learning')).toBeVisible();
   await captureScreen(page, 'dashboard');
 
-  await page.getByText('Collection line-up').scrollIntoViewIfNeeded();
+  await page.getByText('Dye journal').scrollIntoViewIfNeeded();
   await captureScreen(page, 'dashboard-grades');
+
+  await page.getByText('Lighting Design').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'dashboard-other-courses');
 });
 
 test('loading, failed and empty dashboard', async ({ page, phone, server, registerStudent }) => {

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import {
   createTestCourse,
+  createTestEnrollment,
   createTestGrade,
   createTestMilestone,
   createTestStudent,
@@ -60,6 +61,21 @@ it('continues with the first incomplete module', async () => {
   await pressButton('Continue learning');
 
   expect(await screen.findByText('Module 2 of 3')).toBeOnTheScreen();
+});
+
+it('lists an application below the grades of a student with an active course', async () => {
+  const { api, user, enrollment } = createStudentInStartedCourse();
+  createTestGrade(api, { enrollment });
+  createTestEnrollment(api, { student: user, course: createTestCourse(api), status: 'applied' });
+  await renderApp({ api, user });
+
+  await findButton('Awaiting a decision');
+
+  expect(screen.getAllByRole('heading').map(({ props }) => props.children)).toEqual([
+    'My courses',
+    'Grades',
+    'Applications and past courses',
+  ]);
 });
 
 describe('enrollment card', () => {

@@ -7,15 +7,39 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { useDashboard } from '@/queries/dashboard/dashboard';
 import { useNotifications } from '@/queries/notifications/notifications';
 import { useOwnSubmissions } from '@/queries/submissions/submissions';
+import type { Dashboard } from '@/services/generated/api';
 import { ContinueCard } from './components/ContinueCard';
+import { DashboardEmptyState } from './components/DashboardEmptyState';
 import { DashboardHeader } from './components/DashboardHeader';
 import { DashboardSkeleton } from './components/DashboardSkeleton';
-import { EnrollmentList } from './components/EnrollmentList';
+import { EnrollmentSection } from './components/EnrollmentSection';
 import { IntendedCourse } from './components/IntendedCourse';
 import { NextMilestoneCard } from './components/NextMilestoneCard';
 import { RecentGrades } from './components/RecentGrades';
 import { RecentSubmissions } from './components/RecentSubmissions';
 import { WithdrawalNotice } from './components/WithdrawalNotice';
+import { groupEnrollments } from './dashboard-selectors';
+
+function DashboardContent({ dashboard }: { dashboard: Dashboard }): ReactElement {
+  const { t } = useTranslation();
+  const { mainEnrollments, otherEnrollments } = groupEnrollments(dashboard);
+  return (
+    <>
+      {dashboard.enrollments.map((enrollment) => (
+        <WithdrawalNotice key={enrollment.id} enrollment={enrollment} />
+      ))}
+      <IntendedCourse />
+      <ContinueCard dashboard={dashboard} />
+      <UnreadAnnouncement />
+      {mainEnrollments.length === 0 && <DashboardEmptyState dashboard={dashboard} />}
+      <EnrollmentSection title={t('dashboard.myCourses')} enrollments={mainEnrollments} />
+      <NextMilestoneCard dashboard={dashboard} />
+      <RecentSubmissions dashboard={dashboard} />
+      <RecentGrades dashboard={dashboard} />
+      <EnrollmentSection title={t('dashboard.otherCourses')} enrollments={otherEnrollments} />
+    </>
+  );
+}
 
 export function DashboardScreen(): ReactElement {
   const { t } = useTranslation();
@@ -36,20 +60,7 @@ export function DashboardScreen(): ReactElement {
           skeleton={<DashboardSkeleton />}
           errorTitle={t('dashboard.errorTitle')}
         >
-          {(dashboard) => (
-            <>
-              {dashboard.enrollments.map((enrollment) => (
-                <WithdrawalNotice key={enrollment.id} enrollment={enrollment} />
-              ))}
-              <IntendedCourse />
-              <ContinueCard dashboard={dashboard} />
-              <UnreadAnnouncement />
-              <NextMilestoneCard dashboard={dashboard} />
-              <RecentSubmissions dashboard={dashboard} />
-              <EnrollmentList dashboard={dashboard} />
-              <RecentGrades dashboard={dashboard} />
-            </>
-          )}
+          {(dashboard) => <DashboardContent dashboard={dashboard} />}
         </QueryState>
       </ScreenScrollView>
     </Screen>

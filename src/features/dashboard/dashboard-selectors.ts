@@ -19,13 +19,23 @@ interface ContinueTarget {
   material?: LastMaterialPosition;
 }
 
-/** The statuses that have a card, in the order of the cards. */
-const LISTED_STATUSES: EnrollmentStatus[] = ['active', 'applied', 'completed', 'rejected'];
+interface EnrollmentGroups {
+  /** The active enrollments or, without one, all that have a card. */
+  mainEnrollments: DashboardEnrollment[];
+  otherEnrollments: DashboardEnrollment[];
+}
 
-export function selectListedEnrollments({ enrollments }: Dashboard): DashboardEnrollment[] {
-  return LISTED_STATUSES.flatMap((status) =>
+/** The other statuses that have a card, in the order of the cards. */
+const INACTIVE_STATUSES: EnrollmentStatus[] = ['applied', 'completed', 'rejected'];
+
+export function groupEnrollments({ enrollments }: Dashboard): EnrollmentGroups {
+  const activeEnrollments = enrollments.filter(({ status }) => status === 'active');
+  const inactiveEnrollments = INACTIVE_STATUSES.flatMap((status) =>
     enrollments.filter((enrollment) => enrollment.status === status),
   );
+  return activeEnrollments.length > 0
+    ? { mainEnrollments: activeEnrollments, otherEnrollments: inactiveEnrollments }
+    : { mainEnrollments: inactiveEnrollments, otherEnrollments: [] };
 }
 
 export function findEnrollment(

@@ -19,6 +19,8 @@ export const dashboard = {
   upcomingCount_one: '1 coming up',
   upcomingCount_other: '{{count}} coming up',
   myCourses: 'My courses',
+  otherCourses: 'Applications and past courses',
+  submissions: 'Hand-ins',
   moduleProgress_zero: 'No modules yet',
   moduleProgress_one: '{{completedCount}} of 1 module',
   moduleProgress_other: '{{completedCount}} of {{count}} modules',

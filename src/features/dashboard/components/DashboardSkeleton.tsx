@@ -5,7 +5,6 @@ export function DashboardSkeleton(): ReactElement {
   return (
     <>
       <Skeleton className="h-48 rounded-card" />
-      <Skeleton className="h-20 rounded-card" />
       <Skeleton className="mt-1 h-6 w-32" />
       <SkeletonRows rowCount={3} />
     </>

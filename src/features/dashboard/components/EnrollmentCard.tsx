@@ -32,12 +32,32 @@ function hasStudiedSinceDecision({ decidedAt, modules }: DashboardEnrollment): b
   return modules.some(({ completedAt }) => completedAt && decidedAt && completedAt >= decidedAt);
 }
 
-export function EnrollmentCard({ enrollment }: { enrollment: DashboardEnrollment }): ReactElement {
+const ROW_CLASSES = {
+  card: 'flex-row items-center gap-3 p-3 pr-4',
+  cover: 'h-[68px] w-[68px] rounded-thumbnail',
+  details: 'flex-1 gap-1',
+  title: '',
+};
+const TILE_CLASSES = {
+  card: 'p-0',
+  cover: 'h-[72px] rounded-t-[27px]',
+  details: 'gap-1 px-3.5 pb-3 pt-2.5',
+  // Two lines, so that adjacent tiles are equally high.
+  title: 'min-h-11',
+};
+
+interface EnrollmentCardProps {
+  enrollment: DashboardEnrollment;
+  isTile: boolean;
+}
+
+export function EnrollmentCard({ enrollment, isTile }: EnrollmentCardProps): ReactElement {
   const navigation = useNavigation();
   const { course, courseId, status, progressPct } = enrollment;
   const hasAccess = hasCourseAccess(status);
   const { isUnread, markRead } = useReadState(enrollment.id);
   const hasNewDecision = isUnread && status !== 'applied' && !hasStudiedSinceDecision(enrollment);
+  const classes = isTile ? TILE_CLASSES : ROW_CLASSES;
 
   function openCourse(): void {
     markRead();
@@ -45,10 +65,10 @@ export function EnrollmentCard({ enrollment }: { enrollment: DashboardEnrollment
   }
 
   return (
-    <Card onPress={openCourse} className="flex-row items-center gap-3 p-3 pr-4">
-      <CourseCover course={course} className="h-[68px] w-[68px] rounded-thumbnail" />
-      <View className="flex-1 gap-1">
-        <Text variant="subheading" numberOfLines={3}>
+    <Card onPress={openCourse} className={classes.card}>
+      <CourseCover course={course} className={classes.cover} />
+      <View className={classes.details}>
+        <Text variant="subheading" numberOfLines={isTile ? 2 : 3} className={classes.title}>
           {course.title}
         </Text>
         <View className="-mt-0.5 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">

@@ -7,6 +7,7 @@ import { WorkImage } from '@/components/projects/WorkImage';
 import { describeReceipt, describeReview } from '@/components/submissions/submission-text';
 import { useDeliveryState } from '@/components/submissions/use-delivery-state';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useUnreadSubjectIds } from '@/queries/notifications/notifications';
 import { useOwnSubmissions } from '@/queries/submissions/submissions';
 import {
@@ -74,6 +75,7 @@ function ReceivedRow({
 
 /** Submissions that are unsent, newly returned, or waiting for a review or another version. */
 export function RecentSubmissions({ dashboard }: { dashboard: Dashboard }): ReactElement | null {
+  const { t } = useTranslation();
   const { data = [], refetchIfStale } = useOwnSubmissions();
   const unsentEdits = useUnsentSubmissions();
   const unreadIds = useUnreadSubjectIds();
@@ -93,13 +95,20 @@ export function RecentSubmissions({ dashboard }: { dashboard: Dashboard }): Reac
   if (unsentEdits.length + submissions.length === 0) return null;
 
   return (
-    <ListGroup>
-      {unsentEdits.map((edit) => (
-        <UnsentRow key={edit.id} edit={edit} />
-      ))}
-      {submissions.map((submission) => (
-        <ReceivedRow key={submission.id} submission={submission} isUnseen={isUnseen(submission)} />
-      ))}
-    </ListGroup>
+    <>
+      <SectionHeader title={t('dashboard.submissions')} />
+      <ListGroup>
+        {unsentEdits.map((edit) => (
+          <UnsentRow key={edit.id} edit={edit} />
+        ))}
+        {submissions.map((submission) => (
+          <ReceivedRow
+            key={submission.id}
+            submission={submission}
+            isUnseen={isUnseen(submission)}
+          />
+        ))}
+      </ListGroup>
+    </>
   );
 }
