@@ -11,7 +11,7 @@ export const sync = {
   review: 'Review',
   pending: 'Not synced yet',
   failed: 'Not saved',
-  sheetTitle: 'Waiting to sync',
+  sheetTitle: 'Unsent changes',
   allSynced: 'Everything is synced',
   sending: 'Sending…',
   waitingForEarlierEdit: 'Waiting for an earlier change',
