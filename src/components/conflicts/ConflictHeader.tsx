@@ -1,6 +1,7 @@
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsShortWindow } from '@/hooks/use-window-size';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 
@@ -11,9 +12,10 @@ export function ConflictHeader({
   title: string;
   description: string;
 }): ReactElement {
+  const isShortWindow = useIsShortWindow();
   return (
     <View className="gap-1.5">
-      <IconTile icon={GitCompareArrows} tone="warning" size="large" />
+      {!isShortWindow && <IconTile icon={GitCompareArrows} tone="warning" size="large" />}
       <Text role="heading" variant="heading" className="mt-2">
         {title}
       </Text>

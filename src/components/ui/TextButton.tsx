@@ -27,11 +27,11 @@ export function TextButton({
       aria-label={accessibilityLabel}
       onPress={onGuardedPress}
       className={mergeClasses(
-        'min-h-11 min-w-11 items-center justify-center active:opacity-60',
+        'min-h-11 min-w-11 max-w-full items-center justify-center active:opacity-60',
         className,
       )}
     >
-      <Text variant="control" color={color}>
+      <Text variant="control" color={color} className="text-center">
         {label}
       </Text>
     </Pressable>

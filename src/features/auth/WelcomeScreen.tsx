@@ -13,7 +13,7 @@ import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
 import { useIsShortWindow } from '@/hooks/use-window-size';
 import { useSignIn } from '@/hooks/use-sign-in';
-import { useFontScale } from '@/theme/font-scaling';
+import { useFontScale, useIsLargeText } from '@/theme/font-scaling';
 import { useTheme } from '@/theme/ThemeProvider';
 
 export function WelcomeScreen(): ReactElement {
@@ -26,6 +26,7 @@ export function WelcomeScreen(): ReactElement {
   const isShortWindow = useIsShortWindow();
   // The artwork shrinks as the text grows, so that the buttons stay in view.
   const cardWidth = (height * (isShortWindow ? 0.17 : 0.22)) / Math.max(1, fontScale);
+  const hasTagline = !useIsLargeText() && !signIn.error;
 
   return (
     <Screen>
@@ -43,7 +44,7 @@ export function WelcomeScreen(): ReactElement {
           <Text role="heading" variant={isShortWindow ? 'title' : 'display'}>
             {t('auth.headline')}
           </Text>
-          {!signIn.error && <Text color="muted-foreground">{t('auth.tagline')}</Text>}
+          {hasTagline && <Text color="muted-foreground">{t('auth.tagline')}</Text>}
         </View>
         <View className="gap-3">
           <Button
