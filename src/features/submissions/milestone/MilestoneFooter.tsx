@@ -22,10 +22,10 @@ export function MilestoneFooter({
   return (
     <View className="gap-4 pt-5">
       {!milestone.instructions && (
-        <>
-          <CourseCover course={course} className="aspect-[2/1] rounded-card" />
-          <Text color="muted-foreground">{t('submissions.milestone.noInstructions')}</Text>
-        </>
+        <CourseCover course={course} className="aspect-[2/1] rounded-card" />
+      )}
+      {!milestone.instructions && milestone.requiresSubmission && (
+        <Text color="muted-foreground">{t('submissions.milestone.noInstructions')}</Text>
       )}
       {module && (
         <ListGroup>
