@@ -91,7 +91,7 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         cameraPermission:
-          'Croquis uses the camera to photograph your work and for your profile photo.',
+          'Croquis uses the camera to take photos of your work, for your profile and for courses that you teach.',
         photosPermission: 'Croquis uploads only the photos and videos that you choose.',
         microphonePermission: false,
       },
