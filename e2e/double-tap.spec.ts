@@ -7,6 +7,13 @@ import { test } from './support/test';
 
 test.beforeEach(({ page }) => page.clock.install());
 
+function readControlText(page, point) {
+  return page.evaluate(
+    ({ x, y }) => document.elementFromPoint(x, y)?.closest('button, [role=tab]')?.textContent,
+    point,
+  );
+}
+
 /** Taps `button`, and returns the text of the control that a second tap hits once `result` shows. */
 async function findSecondTarget(page, button, result) {
   let targetText;
@@ -16,10 +23,7 @@ async function findSecondTarget(page, button, result) {
     await page.mouse.click(center.x, center.y);
     // Queries notify their observers in a timeout of 0 ms.
     await expect.poll(() => page.clock.runFor(1).then(() => result.isVisible())).toBe(true);
-    targetText = await page.evaluate(
-      ({ x, y }) => document.elementFromPoint(x, y)?.closest('button')?.textContent,
-      center,
-    );
+    targetText = await readControlText(page, center);
   });
   return targetText;
 }
@@ -68,23 +72,25 @@ test('a second tap on Save grade misses the emptied form', async ({
   expect(targetText).toBeUndefined();
 });
 
-test('a second tap on a confirmation’s Delete misses the list beneath', async ({
+test('a second tap on a confirmation’s Cancel misses the tab beneath', async ({
   page,
   phone,
-  staff,
+  registerStudent,
 }) => {
-  const modules = Array.from({ length: 12 }, (_, index) => ({ title: `Toile ${index + 1}` }));
-  const course = await createCourse(staff, { modules });
-  await phone.launchAppAs(staff);
-  await page.getByRole('button', { name: course.title }).click();
-  await page.getByRole('button', { name: /^Edit/ }).first().click();
-  await pressButton(page, 'Delete module');
+  await phone.launchAppAs(await registerStudent());
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await pressButton(page, 'Sign out');
+  const button = getButton(page, 'Cancel');
+  await button.hover();
+  const center = await getCenter(button);
 
-  const targetText = await findSecondTarget(
-    page,
-    getButton(page, 'Delete'),
-    page.getByText('Toile 2').first(),
-  );
+  await runWithPausedClock(page, async () => {
+    await page.mouse.click(center.x, center.y);
+    // The sheet closes in 200 ms, and the guard expires after 350 ms.
+    await page.clock.runFor(250);
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    expect(await readControlText(page, center)).toBeUndefined();
+  });
 
-  expect(targetText).toBeUndefined();
+  await expect.poll(() => readControlText(page, center)).toBe('Projects');
 });
