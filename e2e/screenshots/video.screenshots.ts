@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { chooseFiles, fillField, pressButton } from '../support/controls';
-import { openBiasModule, openRow } from '../support/material-viewers';
+import { openBiasModule, openModuleWithMaterials, openRow } from '../support/material-viewers';
 import { captureScreen, test } from '../support/screenshot-test';
 import { openCourseList } from '../support/staff-lists';
 
@@ -22,6 +22,17 @@ test('video chapters and transcript', async ({ phone, page, demoStudent }) => {
   await page.getByRole('tab', { name: 'Questions' }).click();
   await pressButton(page, 'Video settings');
   await captureScreen(page, 'video-settings');
+});
+
+test('YouTube video with captions', async ({ phone, page, staff, registerStudent }) => {
+  const srt = '1\n00:00:00,000 --> 00:00:04,000\nTurn the edge twice, and press it with the grain.';
+  const { fileKey: captionsKey } = await staff.uploadFile('captions', Buffer.from(srt));
+  await openModuleWithMaterials({ phone, staff, student: await registerStudent() }, [
+    { type: 'video', title: 'A narrow hem', url: 'https://youtu.be/abcdefghijk', captionsKey },
+  ]);
+  await openRow(page, 'A narrow hem');
+  await expect(page.getByTestId('caption')).toHaveText(/^Turn the edge/);
+  await captureScreen(page, 'video-youtube-captions');
 });
 
 test('video chapter editor', async ({ phone, page, staff }) => {
