@@ -34,7 +34,7 @@ test('offline, a search for a spoken word opens a downloaded video at its cue', 
 
   await pressButton(page, /^Search/);
   await page.getByRole('searchbox').fill('belong');
-  await pressButton(page, /^Draping a cowl neck Video · 0:36/);
+  await pressButton(page, /^Draping a cowl neck Video .* 0:36/);
 
   await expect(page.getByTestId('caption')).toHaveText(/pieces that belong together/);
   await expect(page.getByText('Step 2 of 2')).toBeVisible();

@@ -18,5 +18,4 @@ export const search = {
   missingMaterials_other: '{{count}} materials aren’t searchable yet.',
   module: 'Module',
   note: 'My note',
-  page: 'Page {{pageNumber}}',
 } as const;

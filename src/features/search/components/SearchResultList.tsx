@@ -1,11 +1,11 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Keyboard } from 'react-native';
+import { FlatList, Keyboard, View } from 'react-native';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { useScrollProps } from '@/components/layout/use-scroll-props';
-import { ListGroupItem } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
+import { mergeClasses } from '@/lib/class-names';
 import { useOpenResult } from '../hooks/use-open-result';
 import type { SearchResults } from '../hooks/use-search-results';
 import type { SearchEntry, SearchTarget } from '../search-index';
@@ -19,6 +19,15 @@ export type SearchFilter = 'all' | Exclude<SearchTarget['kind'], 'question'>;
 interface SearchResultListProps {
   results: SearchResults;
   filter: SearchFilter;
+}
+
+/** Adjacent results in one material share a card and its heading. */
+function hasSameMaterial({ target }: SearchEntry, other: SearchEntry | undefined): boolean {
+  return (
+    target.kind === 'material' &&
+    other?.target.kind === 'material' &&
+    other.target.material.id === target.material.id
+  );
 }
 
 /** Shows the previous row until React has rendered the new one, which a keystroke can interrupt. */
@@ -78,14 +87,23 @@ export const SearchResultList = memo(function SearchResultList({
         )
       }
       renderItem={({ item, index }) => {
+        const isFirst = !hasSameMaterial(item, entries[index - 1]);
+        const isLast = !hasSameMaterial(item, entries[index + 1]);
         const row = (
-          <ListGroupItem index={index} itemCount={entries.length}>
+          <View
+            className={mergeClasses(
+              'overflow-hidden border-x border-t border-border bg-card',
+              isFirst && 'rounded-t-card',
+              isLast && 'mb-3 rounded-b-card border-b',
+            )}
+          >
             <SearchResultRow
               entry={item}
               terms={results.terms}
+              hasHeading={isFirst}
               onPress={() => openResult(item, results.query)}
             />
-          </ListGroupItem>
+          </View>
         );
         return index < ROWS_PER_SCREEN ? row : <DeferredRow>{row}</DeferredRow>;
       }}

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { memo, type ReactElement } from 'react';
-import { Pressable, Text as NativeText } from 'react-native';
+import { Pressable } from 'react-native';
 import { MaterialIcon } from '@/components/MaterialIcon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
@@ -11,12 +11,11 @@ import { Text } from '@/components/ui/Text';
 import { getMaterialKind } from '@/domain/describe-material';
 import { describeNoteAnchor } from '@/domain/note-anchor';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { formatPlaybackTime } from '@/lib/format-playback-time';
 import { joinDetails } from '@/lib/join-details';
 import { MAX_FONT_SCALES } from '@/theme/font-scaling';
-import { buildPassage } from '../passage';
 import type { SearchEntry, SearchTarget } from '../search-index';
 import { NotDownloadedBadge } from './NotDownloadedBadge';
+import { ResultPassage } from './ResultPassage';
 
 function describeTarget(target: SearchTarget): {
   title: string;
@@ -31,14 +30,11 @@ function describeTarget(target: SearchTarget): {
         leading: <IconTile icon={BookOpen} tone="neutral" />,
       };
     case 'material': {
-      const { module, material, pageNumber, startSeconds } = target;
-      const time = startSeconds !== undefined && formatPlaybackTime(startSeconds);
-      const location = pageNumber
-        ? t('search.page', { pageNumber })
-        : t(`learning.materialKind.${getMaterialKind(material)}`);
+      const { module, material } = target;
+      const kind = t(`learning.materialKind.${getMaterialKind(material)}`);
       return {
         title: material.title,
-        subtitle: joinDetails([location, time, module.title]),
+        subtitle: joinDetails([kind, module.title]),
         leading: <MaterialIcon type={material.type} />,
       };
     }
@@ -80,25 +76,22 @@ const TargetRow = memo(function TargetRow({ target }: { target: SearchTarget }):
 interface SearchResultRowProps {
   entry: SearchEntry;
   terms: string[];
+  /** False below another result in the same material. */
+  hasHeading: boolean;
   onPress(): void;
 }
 
-export function SearchResultRow({ entry, terms, onPress }: SearchResultRowProps): ReactElement {
+export function SearchResultRow({
+  entry,
+  terms,
+  hasHeading,
+  onPress,
+}: SearchResultRowProps): ReactElement {
   return (
     <Pressable role="button" onPress={onPress} className="active:opacity-60">
-      <TargetRow target={entry.target} />
+      {hasHeading && <TargetRow target={entry.target} />}
       {entry.text ? (
-        <Text variant="caption" color="muted-foreground" className="-mt-1 px-4 pb-4">
-          {buildPassage(entry, terms).map(({ text, isMatch }, index) =>
-            isMatch ? (
-              <NativeText key={index} className="bg-warning-subtle font-bold text-foreground">
-                {text}
-              </NativeText>
-            ) : (
-              text
-            ),
-          )}
-        </Text>
+        <ResultPassage entry={entry} terms={terms} className={hasHeading ? undefined : 'pt-3.5'} />
       ) : null}
     </Pressable>
   );
