@@ -63,7 +63,7 @@ async function openSheet() {
 describe('screens', () => {
   it('has a route for every registered screen', () => {
     const { Tabs: _tabs, ...stackScreens } = Object.assign(
-      {},
+      { ...RootStack.config.screens },
       ...Object.values(RootStack.config.groups).map(({ screens }) => screens),
     );
     const routes = Object.values(listRoutesByRole(createTestInstitute())).flat();

@@ -71,7 +71,11 @@ function listStaffRoutes(institute) {
   const ownerId = users.student.id;
   const { submission } = institute;
   return [
-    ...listTabRoutes(['Console']),
+    ...listTabRoutes(['Courses', 'Profile']),
+    ...['today', 'courses', 'applications', 'portfolios'].map((section) => [
+      'Tabs',
+      { screen: 'Console', params: { section } },
+    ]),
     ['UnreturnedSubmissions'],
     ['OverdueStudents'],
     ...listMessageRoutes(institute),
