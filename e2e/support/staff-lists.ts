@@ -10,6 +10,8 @@ export async function openCourseList({ page, launchAppAs }, staff) {
 
 export async function openRoster(phone, staff, courseTitle) {
   await openCourseList(phone, staff);
+  // The list mounts only the courses near its top.
+  await phone.page.getByLabel('Search courses').fill(courseTitle);
   await phone.page.getByRole('button', { name: courseTitle }).click();
   await phone.page.getByRole('tab', { name: 'Students' }).click();
 }
