@@ -25,7 +25,7 @@ export function ApplicantSummary({
       </View>
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-          <Text variant="subheading" className="shrink">
+          <Text variant="subheading" className="min-w-0 shrink">
             {student.fullName}
           </Text>
           {course.seatsLeft === 0 ? (
