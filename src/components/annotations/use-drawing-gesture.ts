@@ -45,6 +45,10 @@ export function useDrawingGesture(
     .enabled(onDraw !== undefined)
     .maxPointers(1)
     .minDistance(ACTIVATION_DISTANCE)
+    // At `maxPointers`, Android cancels the pan, but iOS only ignores the second finger.
+    .onTouchesDown(({ numberOfTouches }, stateManager) => {
+      if (numberOfTouches > 1) stateManager.fail();
+    })
     .onBegin((event) => {
       isDrawing.set(true);
       positions.set([convertToImagePosition(event)]);
