@@ -19,6 +19,7 @@ const sharedOptions = {
 };
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   // A worker retains about 100 MB for each test file, so a single one would exhaust its heap.
   workerIdleMemoryLimit: '1GB',

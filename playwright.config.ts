@@ -3,6 +3,7 @@ import { getChromiumLaunchOptions } from './dev/processes/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
+  workers: '100%',
   timeout: 180_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),
