@@ -25,11 +25,11 @@ function DashboardContent({ dashboard }: { dashboard: Dashboard }): ReactElement
   const { mainEnrollments, otherEnrollments } = groupEnrollments(dashboard);
   return (
     <>
+      <ContinueCard dashboard={dashboard} />
       {dashboard.enrollments.map((enrollment) => (
         <WithdrawalNotice key={enrollment.id} enrollment={enrollment} />
       ))}
       <IntendedCourse />
-      <ContinueCard dashboard={dashboard} />
       <UnreadAnnouncement />
       {mainEnrollments.length === 0 && <DashboardEmptyState dashboard={dashboard} />}
       <EnrollmentSection title={t('dashboard.myCourses')} enrollments={mainEnrollments} />

@@ -64,9 +64,24 @@ export function EnrollmentCard({ enrollment, isTile }: EnrollmentCardProps): Rea
     navigation.navigate(hasAccess ? 'CourseOutline' : 'CourseDetail', { courseId });
   }
 
+  const badges = (
+    <View className="max-w-full flex-row flex-wrap gap-1.5">
+      {hasNewDecision && (
+        <Badge
+          tone={hasAccess ? 'primary' : 'interior'}
+          icon={hasAccess ? Sparkles : undefined}
+          label={t(hasAccess ? 'dashboard.unseen.approval' : 'dashboard.unseen.decision')}
+        />
+      )}
+      {status !== 'active' && <EnrollmentBadge status={status} />}
+      <SyncMark recordId={courseId} />
+    </View>
+  );
+
   return (
     <Card onPress={openCourse} className={classes.card}>
       <CourseCover course={course} className={classes.cover} />
+      {isTile && <View className="absolute inset-x-2.5 top-2.5">{badges}</View>}
       <View className={classes.details}>
         <Text variant="subheading" numberOfLines={isTile ? 2 : 3} className={classes.title}>
           {course.title}
@@ -75,17 +90,7 @@ export function EnrollmentCard({ enrollment, isTile }: EnrollmentCardProps): Rea
           <Text variant="caption" color="muted-foreground" className="shrink">
             {describeEnrollment(enrollment)}
           </Text>
-          <View className="max-w-full flex-row flex-wrap gap-1.5">
-            {hasNewDecision && (
-              <Badge
-                tone={hasAccess ? 'primary' : 'interior'}
-                icon={hasAccess ? Sparkles : undefined}
-                label={t(hasAccess ? 'dashboard.unseen.approval' : 'dashboard.unseen.decision')}
-              />
-            )}
-            {status !== 'active' && <EnrollmentBadge status={status} />}
-            <SyncMark recordId={courseId} />
-          </View>
+          {!isTile && badges}
         </View>
         {hasAccess && <CourseProgressBar percent={progressPct} />}
       </View>
