@@ -44,7 +44,7 @@ function readApiUrl(): string | undefined {
 const config: ExpoConfig = {
   name: 'Croquis',
   slug: 'croquis',
-  version: '1.2.0',
+  version: '1.2.1',
   scheme: 'croquis',
   platforms: ['ios', 'android'],
   // The navigator locks each screen to portrait, except the viewers.

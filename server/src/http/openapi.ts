@@ -41,7 +41,7 @@ export function createOpenApiDocument(routes: Route[]): ReturnType<typeof create
   }
   return createDocument({
     openapi: '3.1.0',
-    info: { title: 'Croquis API', version: '1.2.0' },
+    info: { title: 'Croquis API', version: '1.2.1' },
     components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     paths,
   });
