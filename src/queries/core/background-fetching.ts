@@ -1,8 +1,17 @@
 import type { Query, QueryClient } from '@tanstack/react-query';
 import { getErrorCode } from '@/lib/app-error';
 import { calculateRetryDelayMs } from '@/lib/backoff';
+import { memoizeByReference } from '@/lib/memoize-by-reference';
 
 const MAX_JITTER_FRACTION = 0.25;
+
+/**
+ * Spreads the retries of queries that failed together, and keeps them out of step with a periodic
+ * outage. One value per error, because a changed `refetchInterval` restarts its timer.
+ */
+const getJitterFactor = memoizeByReference(
+  (_error: Error) => 1 - MAX_JITTER_FRACTION * Math.random(),
+);
 
 /** True for the data that screens show, as opposed to files and device state. */
 export function isSavedQuery(query: Query): boolean {
@@ -30,13 +39,10 @@ export async function waitForQueries(
  * keeps reporting a network, so no reconnection would refresh it.
  */
 export function getRecoveryDelayMs({
-  state,
+  state: { error, errorUpdateCount },
 }: {
-  state: Pick<Query['state'], 'error' | 'errorUpdateCount' | 'errorUpdatedAt'>;
+  state: Pick<Query['state'], 'error' | 'errorUpdateCount'>;
 }): number | false {
-  const isDropped = ['timeout', 'unreachable'].includes(getErrorCode(state.error));
-  // Without jitter, every retry can fall into a periodic outage. It derives from the failure's time,
-  // because a random value would restart the interval at each render.
-  const jitterFraction = (MAX_JITTER_FRACTION * (state.errorUpdatedAt % 1000)) / 1000;
-  return isDropped && calculateRetryDelayMs(state.errorUpdateCount) * (1 - jitterFraction);
+  if (!error || !['timeout', 'unreachable'].includes(getErrorCode(error))) return false;
+  return calculateRetryDelayMs(errorUpdateCount) * getJitterFactor(error);
 }
