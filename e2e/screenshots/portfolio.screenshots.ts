@@ -71,7 +71,7 @@ test('portfolio preview', async ({ page, phone, demoStudent }) => {
   await captureScreen(page, 'portfolio-design');
 
   await pressButton(page, 'Done');
-  await pressButton(page, 'Show larger pages and text');
+  await pressButton(page, /^Show (larger pages and text|the overview)$/);
   await pressButton(page, 'Export as PDF');
   await captureScreen(page, 'portfolio-export');
 

@@ -71,7 +71,7 @@ export const notifications = {
   mail: {
     title: 'Email updates',
     hint: {
-      student: 'Announcements, feedback and deadlines that you haven’t read here',
+      student: 'Feedback, deadlines and announcements that you haven’t read here',
       staff: 'Replies that you haven’t read here',
     },
   },

@@ -70,7 +70,7 @@ export function DetailsCard({ portfolio }: { portfolio: Portfolio }): ReactEleme
         className="gap-0.5 px-4 py-3 active:opacity-60"
       >
         <View className="flex-row items-center gap-3">
-          <Text variant="heading" numberOfLines={3} className="flex-1">
+          <Text variant="heading" numberOfLines={3} className="min-w-0 flex-1">
             {portfolio.title}
           </Text>
           <Icon icon={Pencil} size={18} color="muted-foreground" />
