@@ -12,9 +12,11 @@ async function openCourse(page, title) {
     .click();
 }
 
+/** Through Profile, because a narrow Home has no Downloads button. */
 async function openDownloads(phone) {
   await phone.launchApp();
-  await pressButton(phone.page, 'Downloads');
+  await phone.page.getByRole('tab', { name: 'Profile' }).click();
+  await pressButton(phone.page, /^Downloads/);
 }
 
 /** Leaves every chunk past 400 KB unanswered, which stalls the video and no PDF. */
@@ -27,7 +29,7 @@ function stallLargeDownloads(page) {
 
 test('no downloads', async ({ page, phone, demoStudent }) => {
   await phone.launchAppAs(demoStudent);
-  await pressButton(page, 'Downloads');
+  await openDownloads(phone);
   await captureScreen(page, 'downloads-empty');
 });
 

@@ -58,7 +58,12 @@ test('notes of a course', async ({ page, phone, demoStudent }) => {
   await pressButton(page, /Retry/);
   await captureScreen(page, 'outline-notes');
 
-  await page.getByText(/^A small weight/).scrollIntoViewIfNeeded();
+  // The list is virtualised, so a distant note is not mounted until it is scrolled to.
+  await page.getByText('Share as text').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await page.getByText(/^A small weight/).scrollIntoViewIfNeeded({ timeout: 500 });
+  }).toPass();
   await captureScreen(page, 'outline-notes-scrolled');
 });
 

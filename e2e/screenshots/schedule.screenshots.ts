@@ -52,7 +52,9 @@ test('schedule states', async ({ page, phone, server, demoStudent }) => {
   await expect(page.getByRole('heading', { name: 'Schedule' })).toBeVisible();
   await captureScreen(page, 'schedule-loading');
 
-  await (await heldRoute).abort();
+  const route = await heldRoute;
+  await page.route(dashboardUrl, (retryRoute) => retryRoute.abort());
+  await route.abort();
   await expect(page.getByText('Your schedule didn’t load')).toBeVisible();
   await captureScreen(page, 'schedule-error');
 

@@ -69,7 +69,7 @@ export function MaterialDownloadProgress({
       icon={Download}
       title={t(`downloads.state.${isStopped ? state : 'downloading'}`)}
       description={sizeText}
-      className="grow justify-center px-8 py-10"
+      className="grow justify-center py-10"
     >
       <ProgressBar
         percent={percent}

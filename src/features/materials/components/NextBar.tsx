@@ -4,7 +4,10 @@ import { View } from 'react-native';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { MAX_FONT_SCALES } from '@/theme/font-scaling';
 import { findNextMaterial, type MaterialViewProps } from '../material-view';
+
+const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALES.bar };
 
 interface NextBarProps extends Pick<MaterialViewProps, 'module' | 'material' | 'onNext'> {
   /** Secondary actions, which replace the next material's title. */
@@ -20,10 +23,10 @@ export function NextBar({ module, material, onNext, children }: NextBarProps): R
         <View className="max-w-full grow-[100]">{children}</View>
       ) : (
         <View accessible className="grow-[100] basis-0">
-          <Text variant="overline" color="muted-foreground" numberOfLines={1}>
+          <Text {...LINE_PROPS} variant="overline" color="muted-foreground">
             {t(nextMaterial ? 'materials.upNext' : 'materials.lastMaterial')}
           </Text>
-          <Text variant="label" numberOfLines={1}>
+          <Text {...LINE_PROPS} variant="label">
             {nextMaterial?.title ?? t('materials.backToModule')}
           </Text>
         </View>

@@ -6,6 +6,7 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { createNoteAnchor } from '@/domain/note-anchor';
 import { useIsNarrowWindow } from '@/hooks/use-window-size';
 import { formatPlaybackTime } from '@/lib/format-playback-time';
+import { useIsLargeText } from '@/theme/font-scaling';
 import type { NoteTarget } from '../material-view';
 
 interface AddNoteButtonProps extends Pick<ButtonProps, 'onPress'> {
@@ -17,6 +18,8 @@ export function AddNoteButton({ target, onPress }: AddNoteButtonProps): ReactEle
   const { t } = useTranslation();
   // With little space, the icon would push the button beside this one to a second row.
   const hasIcon = !useIsNarrowWindow();
+  // A second row of buttons would leave a video's transcript no height.
+  const isLargeText = useIsLargeText();
   const label = useStore(target.positionStore, ({ position }): string => {
     const { pageNumber, timeSeconds } = createNoteAnchor(target.material.type, position);
     if (pageNumber !== null) return t('notes.addOnPage', { pageNumber });
@@ -28,7 +31,8 @@ export function AddNoteButton({ target, onPress }: AddNoteButtonProps): ReactEle
     <Button
       variant="tinted"
       icon={hasIcon ? NotebookPen : undefined}
-      label={label}
+      label={isLargeText ? t('notes.passage.note') : label}
+      accessibilityLabel={label}
       onPress={onPress}
     />
   );
