@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { readFile, rename, writeFile } from 'node:fs/promises';
 import { SRT_MIME, WEBVTT_MIME } from '../features/files/files.rules.ts';
 import { ApiError } from '../http/api-error.ts';
@@ -5,20 +6,12 @@ import type { MediaProperties, MediaTask } from './media-task.ts';
 import { isWebVtt } from './normalize-captions.ts';
 import { parseCaptions } from './parse-captions.ts';
 
-const ENCODING_BY_BYTE_ORDER_MARK: Record<string, string> = { fffe: 'utf-16le', feff: 'utf-16be' };
-
-/** Refuses legacy code pages, which the bytes do not identify: a wrong guess would garble the text. */
-function decodeCaptions(bytes: Buffer): string {
-  const encoding = ENCODING_BY_BYTE_ORDER_MARK[bytes.toString('hex', 0, 2)] ?? 'utf-8';
-  try {
-    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
-  } catch {
-    throw new ApiError('captions_encoding_unsupported', `caption file is not valid ${encoding}`);
-  }
-}
-
 export async function processCaptions({ paths }: MediaTask): Promise<MediaProperties> {
-  const text = decodeCaptions(await readFile(paths.upload));
+  const bytes = await readFile(paths.upload);
+  if (!isUtf8(bytes)) {
+    throw new ApiError('captions_encoding_unsupported', 'caption file is not encoded as UTF-8');
+  }
+  const text = new TextDecoder().decode(bytes);
   const cues = await parseCaptions(text);
 
   await writeFile(paths.text, JSON.stringify({ cues }));

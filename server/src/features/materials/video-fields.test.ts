@@ -76,16 +76,8 @@ it.each(['captionsKey', 'posterKey'])(
 );
 
 it.each([
-  ['little-endian', Buffer.from(`\ufeff${SRT}`, 'utf16le')],
-  ['big-endian', Buffer.from(`\ufeff${SRT}`, 'utf16le').swap16()],
-])('accepts %s UTF-16 captions', async (_name, content) => {
-  const response = await uploadCaptions(content);
-
-  expect(response.status).toBe(201);
-});
-
-it.each([
   ['Latin-1', Buffer.from(SRT, 'latin1'), 'captions_encoding_unsupported'],
+  ['UTF-16', Buffer.from(`\ufeff${SRT}`, 'utf16le'), 'captions_encoding_unsupported'],
   ['text without times', Buffer.from('Pin the shoulders.'), 'captions_empty'],
   ['a mistyped time', Buffer.from(SRT.replace(':03,', ':93,')), 'captions_time_invalid'],
 ])('refuses %s as captions', async (_name, content, expectedCode) => {
