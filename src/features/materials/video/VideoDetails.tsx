@@ -8,6 +8,7 @@ import { MaterialQuestionList } from '@/components/questions/MaterialQuestionLis
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useMaterialFile } from '@/queries/downloads/downloads';
+import { useFontScale } from '@/theme/font-scaling';
 import { Transcript } from '../captions/Transcript';
 import { ChapterList } from '../chapters/ChapterList';
 import type { ChapterPlayback } from '../chapters/use-chapter-playback';
@@ -26,7 +27,7 @@ const SECTION_LABEL_KEYS = {
   questions: 'questions.title',
 } as const;
 
-/** In a shorter window, the modes would leave the transcript about two lines. */
+/** In a shorter window, or at larger text, the modes would leave the transcript about two lines. */
 const MIN_HEIGHT_FOR_FIXED_MODES = 640;
 
 type VideoSection = keyof typeof SECTION_LABEL_KEYS;
@@ -50,6 +51,7 @@ export function VideoDetails({
 }: VideoDetailsProps): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const file = useMaterialFile(courseId, material);
   const { captionsKey } = material;
   const sections = compact<VideoSection | false>([
@@ -78,7 +80,7 @@ export function VideoDetails({
       <>
         <View className="gap-4 px-5 pb-2 pt-4">
           {notice}
-          {height >= MIN_HEIGHT_FOR_FIXED_MODES && modes}
+          {height / fontScale >= MIN_HEIGHT_FOR_FIXED_MODES && modes}
           {tabs}
         </View>
         <Transcript

@@ -1,10 +1,8 @@
-import Captions from 'lucide-react-native/icons/captions';
 import Settings from 'lucide-react-native/icons/settings-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MaterialDownloadProps } from '@/components/downloads/download-props';
 import { IconButton } from '@/components/ui/IconButton';
-import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -36,7 +34,6 @@ export function VideoSettingsButton({ courseId, material }: MaterialDownloadProp
             <ListRow
               title={captionsLabel}
               subtitle={t('video.captions.description')}
-              leading={<IconTile icon={Captions} tone="interior" />}
               control={
                 <Switch label={captionsLabel} value={showsCaptions} onChange={saveShowsCaptions} />
               }
