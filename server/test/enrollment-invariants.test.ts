@@ -59,7 +59,7 @@ const COMMANDS = {
     return sendAction(model.staff, student, 'approve', { isAllowed, newState: 'approved' });
   },
   rejectApplication({ staff }, student) {
-    const isAllowed = student.state === 'applied';
+    const isAllowed = ['applied', 'rejected'].includes(student.state);
     return sendAction(staff, student, 'reject', { isAllowed, newState: 'rejected' });
   },
   withdrawAsStaff({ staff }, student) {

@@ -19,23 +19,32 @@ export function BatchResult({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // A retry after a lost response reports its own invitations as `already_invited`.
+  const otherEntries = skipped.filter(({ reason }) => reason !== 'already_invited');
+  const invitedCount = skipped.length - otherEntries.length;
+  const isRepeated = items.length === 0 && invitedCount > 0;
+  const listedEntries = isRepeated ? otherEntries : skipped;
   return (
     <>
       <ScreenList
-        data={skipped}
+        data={listedEntries}
         keyExtractor={({ email }) => email}
         renderItem={({ item, index }) => (
-          <ListGroupItem index={index} itemCount={skipped.length}>
+          <ListGroupItem index={index} itemCount={listedEntries.length}>
             <PersonRow person={item} subtitle={t(`people.classList.skipReasons.${item.reason}`)} />
           </ListGroupItem>
         )}
       >
         <EmptyState
           icon={MailCheck}
-          title={t('people.classList.sent', { count: items.length })}
+          title={
+            isRepeated
+              ? t('people.classList.alreadySent', { count: invitedCount })
+              : t('people.classList.sent', { count: items.length })
+          }
           description={t('people.classList.sentDescription')}
         />
-        {skipped.length > 0 && (
+        {listedEntries.length > 0 && (
           <View className="pb-4">
             <SectionHeader title={t('people.classList.skippedTitle')} />
           </View>

@@ -44,6 +44,16 @@ it('keeps the list when the phone is offline', async () => {
   expect(screen.getByLabelText('Class list').props.value).toBe(CLASS_LIST);
 });
 
+it('confirms the invitations on a retry after a lost response', async () => {
+  const skipped = [{ email: 'nia@example.com', reason: 'already_invited' }];
+  api.stubResponses('POST /courses/{id}/invitations', { items: [], skipped });
+
+  await pressButton('Send 1 invitation');
+
+  expect(await screen.findByText('1 invitation already sent')).toBeOnTheScreen();
+  expect(screen.queryByText('Left out')).not.toBeOnTheScreen();
+});
+
 it('revokes a sent invitation from the roster', async () => {
   await pressButton('Send 1 invitation');
   await pressButton('Done');

@@ -80,6 +80,8 @@ export const people = {
     sent_zero: 'No new invitations',
     sent_one: '1 invitation sent',
     sent_other: '{{count}} invitations sent',
+    alreadySent_one: '1 invitation already sent',
+    alreadySent_other: '{{count}} invitations already sent',
     sentDescription: `Students take their seat by opening the link in their email within ${INVITATION_LIFETIME_DAYS} days.`,
     skippedTitle: 'Left out',
     skipReasons: {
