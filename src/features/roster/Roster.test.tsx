@@ -85,6 +85,20 @@ it('withdraws a student after confirmation', async () => {
   expect(api.database.enrollments.getRow(id).status).toBe('withdrawn');
 });
 
+it('confirms a withdrawal that the server has already stored', async () => {
+  const { id } = enrollStudent('Rohan Shah');
+  await renderRoster();
+  await pressButton(/Rohan Shah/);
+  await pressButton('More actions');
+  await pressButton('Withdraw from course');
+  api.database.enrollments.updateRow(id, { status: 'withdrawn' });
+  api.failRequests('PATCH /enrollments/{id}', { code: 'enrollment_not_open' });
+
+  await pressButton('Withdraw student');
+
+  expect(await screen.findByText('No students yet')).toBeOnTheScreen();
+});
+
 it('requires a connection to export', async () => {
   const { device } = await renderRoster();
   await screen.findByText('No students yet');

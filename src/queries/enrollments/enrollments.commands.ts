@@ -110,7 +110,7 @@ export async function raiseSeatLimit(
   }
 }
 
-/** Resolves to false, and changes nothing, when the enrollment no longer has `status`. */
+/** Resolves to false, and changes nothing, when `status` has changed, except to `withdrawn`. */
 export async function withdrawStudent(
   session: Session,
   { id, courseId, status }: Enrollment,
@@ -118,9 +118,12 @@ export async function withdrawStudent(
   try {
     await sendAction(session, id, { action: 'withdraw', expectedValues: { status } });
   } catch (error) {
-    if (!getCurrentRecord(error)) throw error;
-    void session.cache.queryClient.invalidateQueries();
-    return false;
+    if (getCurrentRecord(error)) {
+      void session.cache.queryClient.invalidateQueries();
+      return false;
+    }
+    // The student is already withdrawn, as on a retry after a lost response.
+    if (getErrorCode(error) !== 'enrollment_not_open') throw error;
   }
   // Not awaited, so that the student's screen closes before its entry is removed.
   void session.cache
