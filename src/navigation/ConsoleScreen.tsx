@@ -25,7 +25,8 @@ export function ConsoleScreen({ route }: ConsoleScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const applicationCount = useApplicationCount();
-  const hasCountLabel = !useIsNarrowWindow() && applicationCount > 0;
+  const isNarrowWindow = useIsNarrowWindow();
+  const hasCountLabel = !isNarrowWindow && applicationCount > 0;
   const section = route.params?.section ?? 'today';
   const openSection = (value: (typeof SECTIONS)[number]): void =>
     navigation.dispatch(CommonActions.setParams({ section: value }));
@@ -41,6 +42,7 @@ export function ConsoleScreen({ route }: ConsoleScreenProps): ReactElement {
     <Screen>
       <TabHeader
         title={t('common.tabs.Console')}
+        isCompact={isNarrowWindow}
         action={
           <View className="flex-row items-center gap-2">
             <OpenStaffButton />

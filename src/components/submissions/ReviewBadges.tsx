@@ -31,7 +31,12 @@ export function ReviewBadges({
   return (
     <View className="mt-1 flex-row flex-wrap gap-1.5">
       {status !== impliedStatus && (
-        <Badge tone={STATUS_TONES[status]} label={t(`roster.reviewStatus.${status}`)} />
+        <Badge
+          tone={STATUS_TONES[status]}
+          label={t(`roster.reviewStatus.${status}`)}
+          numberOfLines={2}
+          className="rounded-[18px]"
+        />
       )}
       {!isOnTime && <TimelinessBadge submission={submission} />}
     </View>

@@ -10,10 +10,17 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: LucideIcon;
+  numberOfLines?: number;
   className?: string;
 }
 
-export function Badge({ label, tone = 'neutral', icon, className }: BadgeProps): ReactElement {
+export function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+  numberOfLines = 1,
+  className,
+}: BadgeProps): ReactElement {
   const { color, backgroundClass } = TONES[tone];
   return (
     <View
@@ -24,7 +31,7 @@ export function Badge({ label, tone = 'neutral', icon, className }: BadgeProps):
       )}
     >
       {icon && <Icon icon={icon} size={14} color={color} />}
-      <Text variant="badge" color={color} numberOfLines={1} className="shrink">
+      <Text variant="badge" color={color} numberOfLines={numberOfLines} className="shrink">
         {label}
       </Text>
     </View>
