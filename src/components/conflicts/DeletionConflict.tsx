@@ -52,7 +52,10 @@ export function DeletionConflict({ edit, title, recordName: name }: ConflictProp
         </ValuePanel>
       )}
       {listChangedFields(payload, currentRecord).map((field) => (
-        <ValuePanel key={field} label={t('conflicts.savedField', { field: getFieldLabel(field) })}>
+        <ValuePanel
+          key={field}
+          label={t('conflicts.savedField', { field: getFieldLabel(field, payload) })}
+        >
           {isTextField(field) ? (
             <ComparedText
               text={String(currentRecord[field] ?? '')}

@@ -6,7 +6,7 @@ import { useCourseDetail } from '@/queries/courses/courses';
 import { useUpload } from '@/queries/files/uploads';
 import { StoredImage } from '../StoredImage';
 import { Text } from '../ui/Text';
-import { formatFieldValue, getFieldLabel } from './conflict-fields';
+import { formatFieldValue, getFieldLabel, isCropField } from './conflict-fields';
 import { PortfolioPartValue } from './PortfolioPartValue';
 
 interface FieldValueProps<Value = unknown> {
@@ -16,10 +16,10 @@ interface FieldValueProps<Value = unknown> {
   payload: unknown;
 }
 
-function ImageValue({ field, value }: FieldValueProps<string>): ReactElement {
+function ImageValue({ field, value, payload }: FieldValueProps<string>): ReactElement {
   return (
     <View className="h-24 w-32 overflow-hidden rounded-thumbnail">
-      <StoredImage fileKey={value} variant="thumbnail" label={getFieldLabel(field)} />
+      <StoredImage fileKey={value} variant="thumbnail" label={getFieldLabel(field, payload)} />
     </View>
   );
 }
@@ -27,8 +27,7 @@ function ImageValue({ field, value }: FieldValueProps<string>): ReactElement {
 function FileValue({ field, value, payload }: FieldValueProps<string>): ReactElement {
   const { t } = useTranslation();
   const name = useUpload(value)?.name ?? t('conflicts.savedFile');
-  const { projectId } = payload as { projectId?: string };
-  if (!projectId) return <Text variant="label">{name}</Text>;
+  if (!isCropField(field, payload)) return <Text variant="label">{name}</Text>;
   // Two crops of a work item's photo can differ only at their edges.
   return (
     <View className="h-28">
@@ -36,7 +35,7 @@ function FileValue({ field, value, payload }: FieldValueProps<string>): ReactEle
         fileKey={value}
         variant="thumbnail"
         contentFit="contain"
-        label={getFieldLabel(field)}
+        label={getFieldLabel(field, payload)}
       />
     </View>
   );

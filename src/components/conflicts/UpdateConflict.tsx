@@ -30,7 +30,7 @@ export function UpdateConflict({
   );
   if (!conflict) return null;
 
-  const field = getFieldLabel(conflict.field);
+  const field = getFieldLabel(conflict.field, payload);
   const Comparison = isTextField(conflict.field) ? TextConflict : ValueConflict;
   return (
     <>

@@ -51,7 +51,13 @@ export function isTextField(field: string): boolean {
   return isMultilineField(field) || SINGLE_LINE_FIELDS.includes(field);
 }
 
-export function getFieldLabel(field: string): string {
+/** Only a crop changes the `fileKey` of a work item, whose payload has a `projectId`. */
+export function isCropField(field: string, payload: unknown): boolean {
+  return field === 'fileKey' && (payload as { projectId?: string }).projectId !== undefined;
+}
+
+export function getFieldLabel(field: string, payload: unknown): string {
+  if (isCropField(field, payload)) return t('conflicts.fields.photoKey');
   return field in conflicts.fields
     ? t(`conflicts.fields.${field as keyof typeof conflicts.fields}`)
     : t('conflicts.unknownField');

@@ -87,6 +87,10 @@ describe('a photo that another phone has cropped meanwhile', () => {
     await screen.findByRole('heading', { name: 'This piece changed while you edited it' });
   });
 
+  it('is called a photo in the conflict sheet', () => {
+    expect(screen.getByText(/^Choose which photo to keep/)).toBeOnTheScreen();
+  });
+
   it('is replaced with Use mine', async () => {
     await pressButtons('Use mine');
 
