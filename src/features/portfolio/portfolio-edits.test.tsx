@@ -1,8 +1,8 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { updatePortfolio } from '@dev/fakes/api/resources/portfolio';
 import { addWork } from '@dev/testing/project-screens';
 import { renderPortfolio } from '@dev/testing/render-portfolio';
-import { pressButtons } from '@dev/testing/user-actions';
+import { pressButtons, pressCheckbox } from '@dev/testing/user-actions';
 
 it('changes only the order when another phone has added and removed items', async () => {
   const { api, project, expectServerPortfolio } = await renderPortfolio({
@@ -43,4 +43,29 @@ it('shows the selection of another phone in the open picker', async () => {
   await act(async () => device.setNetwork('wifi'));
 
   expect(await screen.findByRole('checkbox', { name: /^Skirt/, checked: true })).toBeOnTheScreen();
+});
+
+it('sends the pages that Choose pages opened with as expectedValues after a refresh', async () => {
+  const { api, device, project } = await renderPortfolio({
+    projectValues: { items: [{ caption: 'Dress', kind: 'pdf' }] },
+  });
+  await pressButtons('Dress', 'More options', /^Choose pages/);
+  await pressCheckbox('Page 2');
+  await act(async () => device.setNetwork('offline'));
+  updatePortfolio(api.database, project.ownerId, {
+    title: 'Refreshed',
+    itemSettings: [
+      { id: project.items[0].id, sectionId: null, hasOwnPage: false, pageNumbers: [3] },
+    ],
+  });
+  await act(async () => device.setNetwork('wifi'));
+  await screen.findByText('Refreshed', { includeHiddenElements: true });
+
+  await pressButtons('Save');
+
+  await waitFor(() =>
+    expect(api.listRequests('PATCH /portfolio/items/{id}')).toMatchObject([
+      { body: { pageNumbers: [1, 2], expectedValues: { pageNumbers: [1] } } },
+    ]),
+  );
 });
