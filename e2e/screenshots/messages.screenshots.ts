@@ -137,7 +137,7 @@ test("a tutor's announcements", async ({ page, phone, staff }) => {
 test('a reminder', async ({ page, phone, staff }) => {
   await phone.launchAppAs(staff);
   await openSubmissions(page, COURSE_TITLE, 'First toile fitting');
-  await page.getByRole('radio', { name: /^Missing/ }).click();
+  await page.getByRole('radio', { name: /^Not handed in/ }).click();
   await pressButton(page, /^Remind/);
   await captureScreen(page, 'announcement-reminder');
 });

@@ -16,7 +16,7 @@ test('submissions of a milestone', async ({ page, phone }) => {
   await captureScreen(page, 'submissions-counts');
 
   await pressButton(page, /^Hand-ins for Bodice block/);
-  await expect(page.getByRole('radio', { name: /^Missing/ })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('radio', { name: /^Not handed in/ })).toBeInViewport({ ratio: 1 });
   await phone.setNetwork('cellular');
   await pressButton(page, 'Download for offline review');
   await expect(page.getByText('Waiting for Wi-Fi')).toBeVisible();
@@ -26,7 +26,7 @@ test('submissions of a milestone', async ({ page, phone }) => {
   await expect(page.getByText(/on this phone for review offline/)).toBeVisible();
   await captureScreen(page, 'submissions');
 
-  await chooseOption(page, /^Missing/);
+  await chooseOption(page, /^Not handed in/);
   await captureScreen(page, 'submissions-missing');
 
   await chooseOption(page, /^Ready/);

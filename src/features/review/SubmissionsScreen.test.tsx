@@ -36,12 +36,12 @@ it.each([
   },
 );
 
-it('lists a student without a submission as missing', async () => {
+it('lists a student without a submission under Not handed in', async () => {
   fixture.submitWork();
   fixture.enrollStudent('Yuki Mori');
   await fixture.renderGrid();
 
-  await chooseOption('Missing 1');
+  await chooseOption('Not handed in 1');
 
   expect(await screen.findByText('Yuki Mori')).toBeOnTheScreen();
   expect(screen.queryByText('Asha Verma')).not.toBeOnTheScreen();
@@ -61,13 +61,13 @@ it('counts a queued return on the Milestones tab', async () => {
   fixture.submitWork({ grade: 'A' });
   fixture.enrollStudent('Yuki Mori');
   const { device } = await fixture.renderMilestones();
-  await pressButtons(/1 ready · 1 missing$/);
+  await pressButtons(/1 ready · 1 not handed in$/);
   await screen.findByText('Asha Verma');
   await act(async () => device.setNetwork('offline'));
 
   await pressButtons('Return 1', 'Return to 1 student', 'Back');
 
-  expect(await screen.findByText('1 returned · 1 missing')).toBeOnTheScreen();
+  expect(await screen.findByText('1 returned · 1 not handed in')).toBeOnTheScreen();
 });
 
 it('grades and returns 25 submissions in at most 55 taps', async () => {

@@ -9,20 +9,20 @@ export const review = {
       to_review: 'To review',
       ready: 'Ready',
       returned: 'Returned',
-      missing: 'Missing',
+      missing: 'Not handed in',
     },
     counts: {
       to_review: '{{count}} to review',
       ready: '{{count}} ready',
       returned: '{{count}} returned',
-      missing: '{{count}} missing',
+      missing: '{{count}} not handed in',
     },
     open: 'Hand-ins for {{title}}',
     emptyTitle: {
       to_review: 'Nothing to review',
       ready: 'Nothing is ready to return',
       returned: 'Nothing returned yet',
-      missing: 'Nobody is missing',
+      missing: 'Everyone has handed in',
     },
     emptyDescription: {
       to_review: 'Work appears here as students hand it in.',

@@ -40,11 +40,15 @@ function StatusOption({ status, count, isSelected, onPress }: StatusOptionProps)
         void selectionAsync();
         onPress();
       }}
-      className="min-w-[22%] grow active:opacity-60"
+      // Only the longest label wraps when the row is too narrow.
+      className={mergeClasses(
+        'min-w-[22%] grow active:opacity-60',
+        status === 'missing' && 'shrink',
+      )}
     >
       <View
         className={mergeClasses(
-          'items-center rounded-input px-0.5 pb-2 pt-1.5',
+          'grow items-center rounded-input px-0.5 pb-2 pt-1.5',
           isSelected && 'bg-background',
         )}
         style={isSelected && SHADOWS.control}
@@ -60,7 +64,7 @@ function StatusOption({ status, count, isSelected, onPress }: StatusOptionProps)
           variant="badge"
           color={isSelected ? 'foreground' : 'muted-foreground'}
           maxFontSizeMultiplier={MAX_FONT_SCALES.tight}
-          className="font-semibold"
+          className="text-center font-semibold"
         >
           {label}
         </Text>
@@ -75,7 +79,7 @@ interface StatusFilterProps {
   onChange(status: RosterStatus): void;
 }
 
-/** Every status with its count, on one line at any width, above each one's share of the class. */
+/** Every status with its count, in one row at any width, above each one's share of the class. */
 export function StatusFilter({ entries, value, onChange }: StatusFilterProps): ReactElement {
   const { t } = useTranslation();
   const options = ROSTER_STATUSES.map((status) => ({
