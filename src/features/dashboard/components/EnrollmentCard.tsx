@@ -14,6 +14,7 @@ import { countCompletedModules } from '@/domain/module-progress';
 import { formatDate } from '@/lib/dates';
 import { useReadState } from '@/queries/notifications/read-state';
 import type { DashboardEnrollment } from '@/services/generated/api';
+import { useFontScale } from '@/theme/font-scaling';
 import { hasCourseAccess } from '@server/features/enrollments/enrollments.rules';
 
 function describeEnrollment({ status, decidedAt, modules }: DashboardEnrollment): string {
@@ -32,6 +33,8 @@ function hasStudiedSinceDecision({ decidedAt, modules }: DashboardEnrollment): b
   return modules.some(({ completedAt }) => completedAt && decidedAt && completedAt >= decidedAt);
 }
 
+/** Above this font scale, a row's title and badges need the width of its cover. */
+const MAX_ROW_COVER_FONT_SCALE = 1.5;
 const ROW_CLASSES = {
   card: 'flex-row items-center gap-3 p-3 pr-4',
   cover: 'h-[68px] w-[68px] rounded-thumbnail',
@@ -58,6 +61,7 @@ export function EnrollmentCard({ enrollment, isTile }: EnrollmentCardProps): Rea
   const { isUnread, markRead } = useReadState(enrollment.id);
   const hasNewDecision = isUnread && status !== 'applied' && !hasStudiedSinceDecision(enrollment);
   const classes = isTile ? TILE_CLASSES : ROW_CLASSES;
+  const hasCover = useFontScale() <= MAX_ROW_COVER_FONT_SCALE || isTile;
 
   function openCourse(): void {
     markRead();
@@ -80,7 +84,7 @@ export function EnrollmentCard({ enrollment, isTile }: EnrollmentCardProps): Rea
 
   return (
     <Card onPress={openCourse} className={classes.card}>
-      <CourseCover course={course} className={classes.cover} />
+      {hasCover && <CourseCover course={course} className={classes.cover} />}
       {isTile && <View className="absolute inset-x-2.5 top-2.5">{badges}</View>}
       <View className={classes.details}>
         <Text variant="subheading" numberOfLines={isTile ? 2 : 3} className={classes.title}>
