@@ -50,6 +50,8 @@ interface PdfReaderProps extends PdfDocumentOptions {
   menuActions?: SheetAction[];
   /** Leaves the PDF. It is in the menu, and on the last page. */
   exitAction?: SheetAction;
+  /** Precedes the `onPageChange` of the slider or of Go to page. */
+  onJump?(pageNumber: number): void;
   /** Replaces the bottom controls while text is selected. */
   renderSelectionBar?(selection: PdfSelection, clearSelection: () => void): ReactNode;
 }
@@ -64,6 +66,7 @@ export function PdfReader({
   barControls,
   menuActions = [],
   exitAction,
+  onJump,
   renderSelectionBar,
   ...documentOptions
 }: PdfReaderProps): ReactElement {
@@ -100,6 +103,11 @@ export function PdfReader({
     setIsStartQuery(false);
   }
 
+  function jumpToPage(pageNumber: number): void {
+    onJump?.(pageNumber);
+    viewer.goToPage(pageNumber);
+  }
+
   const pageControls =
     document.status === 'open' && (document.pageCount > 1 || barControls) ? (
       <>
@@ -107,7 +115,7 @@ export function PdfReader({
           pageNumber={viewer.pageNumber}
           pageCount={document.pageCount}
           pageLabels={outline.pageLabels}
-          onGoToPage={viewer.goToPage}
+          onGoToPage={jumpToPage}
         />
         {document.pageCount > 1 && (
           <ContentsButton viewer={viewer} pageCount={document.pageCount} />

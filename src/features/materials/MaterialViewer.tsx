@@ -115,6 +115,7 @@ export function MaterialViewer({
         noteTarget={isStudent ? noteTarget : null}
         onPositionChange={tracker.reportPosition}
         onLookup={reportVisit}
+        onJump={tracker.reportJump}
         onEnd={tracker.reportEnd}
         onNext={openNextScreen}
       />

@@ -27,6 +27,8 @@ export interface MaterialViewProps {
   onPositionChange(position: number): void;
   /** Call before seeking to a search result, so that `position` is not saved. */
   onLookup(position: number): void;
+  /** Call before jumping to a chosen page, so that `position` does not finish the PDF. */
+  onJump(position: number): void;
   /** Finishes a material whose length is unknown: a YouTube video or a link. */
   onEnd(): void;
   /** Opens the module's next material, or returns to the module after the last one. */

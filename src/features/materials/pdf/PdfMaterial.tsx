@@ -27,6 +27,7 @@ export function PdfMaterial({
   noteTarget,
   onPositionChange,
   onLookup,
+  onJump,
   onNext,
 }: MaterialViewProps): ReactElement {
   const { t } = useTranslation();
@@ -63,6 +64,7 @@ export function PdfMaterial({
         startQuery={startQuery}
         onPageChange={onPositionChange}
         onLookup={onLookup}
+        onJump={onJump}
         {...highlightProps}
         notice={file.isOutdated && <OutdatedCopyNotice file={file} />}
         barControls={noteTarget && <NotesButton target={noteTarget} />}

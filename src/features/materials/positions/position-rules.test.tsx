@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { updateMaterialRow } from '@dev/fakes/api/resources/materials';
 import { renderMaterial } from '@dev/testing/render-material';
-import { pressButton } from '@dev/testing/user-actions';
+import { fillField, pressButton } from '@dev/testing/user-actions';
 import { listSentPositions, playVideoTo, sendPageChanges } from '@dev/testing/viewer-events';
 
 const PDF = { type: 'pdf', title: 'Bias cutting handbook' };
@@ -19,6 +19,20 @@ it('does not finish a PDF after a jump to its last page', async () => {
   await readPdf(12, 3);
 
   expect(await screen.findByText(/^PDF · /)).toHaveTextContent(/page 3 of 12/);
+});
+
+it('does not finish a PDF after Go to page from near its end', async () => {
+  await renderMaterial(PDF);
+  await sendPageChanges(10);
+
+  await pressButton('Go to page');
+  await fillField('Page number', '12');
+  await pressButton('Go');
+  await screen.findByText('Text of page 12');
+  await sendPageChanges(3);
+  await pressButton('Back');
+
+  await waitFor(() => expect(screen.getByText(/^PDF · /)).toHaveTextContent(/page 3 of 12/));
 });
 
 it('keeps a PDF finished after the student goes back from its end', async () => {

@@ -34,6 +34,8 @@ interface PositionTracker {
   reportPosition(position: number): void;
   /** Call before the view seeks to a `position` that must not be saved. */
   reportVisit(position: number, kind?: VisitKind): void;
+  /** Call before the view jumps to a `position` that is saved but must not finish the material. */
+  reportJump(position: number): void;
   reportEnd(): void;
 }
 
@@ -85,11 +87,23 @@ export function usePositionTracker({
       store.setState(startVisit(material, position, kind)),
     [store, material],
   );
+  const reportJump = useCallback(
+    (position: number) => store.setState({ scrollStartPosition: position }),
+    [store],
+  );
   const reportEnd = useCallback(
     () => store.setState({ position: 0, visit: null, hasReachedEnd: true }),
     [store],
   );
   const dismissOffer = (): void => offerStore.setState(null);
 
-  return { store, offeredPosition, dismissOffer, reportPosition, reportVisit, reportEnd };
+  return {
+    store,
+    offeredPosition,
+    dismissOffer,
+    reportPosition,
+    reportVisit,
+    reportJump,
+    reportEnd,
+  };
 }
