@@ -102,12 +102,6 @@ export function updateEnrollment(
     checkExpectedValues(enrollment, { status: newStatus, expectedValues });
 
     const refusal = findActionRefusal(action, { role, status, seatsLeft: course.seatsLeft });
-    const isRepeatedRejection =
-      action === 'reject' &&
-      status === 'rejected' &&
-      enrollment.rejectionMessage === (message ?? null);
-    // A retry after a lost response succeeds, and sends no second mail.
-    if (refusal === 'already_decided' && isRepeatedRejection) return enrollment;
     if (refusal === 'course_full') throw createCourseFullError();
     if (refusal) {
       throw new ApiError(
