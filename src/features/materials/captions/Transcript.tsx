@@ -12,6 +12,7 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { DRAW_DISTANCE, useScrollProps } from '@/components/layout/use-scroll-props';
 import { Button } from '@/components/ui/Button';
 import { SkeletonRows } from '@/components/ui/Skeleton';
+import { useIsNarrowWindow } from '@/hooks/use-window-size';
 import { useCues } from '@/queries/files/captions';
 import type { Cue } from '@/services/generated/api';
 import { findIndexAtTime, type TimeStore } from '../video/timeline';
@@ -28,8 +29,9 @@ function CueList({ cues, timeStore, onSeek }: TranscriptProps & { cues: Cue[] })
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<Cue>>(null);
   const currentIndex = useStore(timeStore, (seconds) => findIndexAtTime(cues, seconds));
-  // The previous cue stays in view, because a sentence often starts there.
-  const topIndex = Math.max(currentIndex - 1, 0);
+  // A sentence often starts in the previous cue, but a narrow window has space for one cue only.
+  const previousCueCount = useIsNarrowWindow() ? 0 : 1;
+  const topIndex = Math.max(currentIndex - previousCueCount, 0);
   const [initialIndex] = useState(topIndex);
   const [isLoaded, setIsLoaded] = useState(false);
   const [isFollowing, setIsFollowing] = useState(true);

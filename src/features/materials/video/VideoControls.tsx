@@ -5,6 +5,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrowWindow } from '@/hooks/use-window-size';
+import { mergeClasses } from '@/lib/class-names';
 import { DARK_COLORS } from '@/theme/colors';
 import type { PlayerProps } from './player-props';
 import { SeekBar } from './SeekBar';
@@ -49,6 +51,8 @@ export function VideoControls({
 }: VideoControlsProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // In a narrow window, centered buttons would cover a caption of two lines.
+  const areButtonsRaised = useIsNarrowWindow() && !fullScreen.isActive;
   const [scrubPosition, setScrubPosition] = useState<number>();
   const { isVisible, showControls, hideControls } = useControlsVisibility(
     playback.status === 'playing' && !playback.isBuffering && scrubPosition === undefined,
@@ -74,7 +78,10 @@ export function VideoControls({
         <Scrim bottomInset={fullScreen.isActive ? insets.bottom : 0} />
         {isVisible && renderCaptions?.(true)}
         <View
-          className="absolute inset-0 items-center justify-center"
+          className={mergeClasses(
+            'absolute inset-0 items-center',
+            areButtonsRaised ? 'pt-3' : 'justify-center',
+          )}
           style={fullScreen.isActive && insets}
         >
           <TapLayer label={t('materials.video.hideControls')} onPress={hideControls} />
