@@ -41,6 +41,15 @@ export const INITIAL_VIEWER_STATE: ViewerState = {
   jumpPageNumber: 0,
 };
 
+/** True for the second tap of a double tap, which starts and ends on the last jump's page. */
+function isRepeatedJump(state: ViewerState, origin: PdfLocation, pageNumber: number): boolean {
+  return (
+    state.jumpOrigins.length > 0 &&
+    origin.pageNumber === pageNumber &&
+    state.jumpPageNumber === pageNumber
+  );
+}
+
 export function reduceViewerState(state: ViewerState, action: ViewerAction): ViewerState {
   const { jumpOrigins } = state;
   switch (action.type) {
@@ -60,6 +69,7 @@ export function reduceViewerState(state: ViewerState, action: ViewerAction): Vie
     case 'findUpdated':
       return { ...state, findUpdate: action };
     case 'jumped':
+      if (isRepeatedJump(state, action.origin, action.pageNumber)) return state;
       return {
         ...state,
         jumpOrigins: [...jumpOrigins, action.origin],

@@ -52,6 +52,15 @@ it('returns to the origin of a jump', async () => {
   expect(await screen.findByText('Text of page 2')).toBeOnTheScreen();
 });
 
+it('keeps the origin of a jump that is repeated', async () => {
+  await renderSecondPage();
+  await JUMPS['a link']();
+
+  await JUMPS['a link']();
+
+  expect(screen.getByRole('button', { name: 'Back to page 2' })).toBeOnTheScreen();
+});
+
 it('offers no return once the student has read on', async () => {
   await renderSecondPage();
   await JUMPS['a link']();
