@@ -35,14 +35,18 @@ export function createTestModule(server, { course, ...values }) {
 
 /** Inserts a text material, unless `type` and its `fileKey` or `url` are given. */
 export async function createTestMaterial(server, { module, type = 'text', ...values }) {
-  const { bodyHash, wordCount, ...material } = await insertRow(server, materials, {
-    moduleId: module.id,
-    order: buildNextOrder(materials.order, eq(materials.moduleId, module.id)),
-    type,
-    title: 'Taking measurements',
-    body: type === 'text' ? 'Measure over close-fitting clothes.' : null,
-    ...values,
-  });
+  const { bodyHash, wordCount, sourceReplacedAt, ...material } = await insertRow(
+    server,
+    materials,
+    {
+      moduleId: module.id,
+      order: buildNextOrder(materials.order, eq(materials.moduleId, module.id)),
+      type,
+      title: 'Taking measurements',
+      body: type === 'text' ? 'Measure over close-fitting clothes.' : null,
+      ...values,
+    },
+  );
   return material;
 }
 
