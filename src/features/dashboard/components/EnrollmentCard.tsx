@@ -85,7 +85,6 @@ export function EnrollmentCard({ enrollment, isTile }: EnrollmentCardProps): Rea
   return (
     <Card onPress={openCourse} className={classes.card}>
       {hasCover && <CourseCover course={course} className={classes.cover} />}
-      {isTile && <View className="absolute inset-x-2.5 top-2.5">{badges}</View>}
       <View className={classes.details}>
         <Text variant="subheading" numberOfLines={isTile ? 2 : 3} className={classes.title}>
           {course.title}
@@ -98,6 +97,7 @@ export function EnrollmentCard({ enrollment, isTile }: EnrollmentCardProps): Rea
         </View>
         {hasAccess && <CourseProgressBar percent={progressPct} />}
       </View>
+      {isTile && <View className="absolute inset-x-2.5 top-2.5">{badges}</View>}
     </Card>
   );
 }
