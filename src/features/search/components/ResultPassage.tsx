@@ -1,10 +1,9 @@
-import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Text as NativeText, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import { mergeClasses } from '@/lib/class-names';
-import { formatPlaybackTime } from '@/lib/format-playback-time';
+import { describeNoteAnchor } from '@/domain/note-anchor';
 import { useIsLargeText } from '@/theme/font-scaling';
 import { buildPassage } from '../passage';
 import type { SearchEntry, SearchTarget } from '../search-index';
@@ -16,11 +15,10 @@ interface ResultPassageProps {
 }
 
 /** A PDF's page or a cue's time. */
-function describeLocation(target: SearchTarget): string | undefined {
-  if (target.kind !== 'material') return undefined;
-  const { pageNumber, startSeconds } = target;
-  if (pageNumber) return t('pdf.pageName', { pageNumber });
-  return startSeconds === undefined ? undefined : formatPlaybackTime(startSeconds);
+function describeLocation(target: SearchTarget): string | null {
+  if (target.kind !== 'material') return null;
+  const { pageNumber = null, startSeconds = null } = target;
+  return describeNoteAnchor({ pageNumber, timeSeconds: startSeconds, textFraction: null });
 }
 
 export function ResultPassage({ entry, terms, className }: ResultPassageProps): ReactElement {
