@@ -99,10 +99,11 @@ function parseTable(lines: string[]): Outline | undefined {
   const titleIndex = header.findIndex((cell) => TITLE_HEADER.test(cell));
   const isSummaryCell = (cell: string, index: number): boolean =>
     cell !== '' && index !== titleIndex && !ORDER_HEADER.test(header[index] ?? '');
-  const [moduleRows, skippedRows] = partition(
-    rows,
-    (row) => rows.indexOf(row) > rows.indexOf(header) && Boolean(row[titleIndex]),
+  const bodyIndex = rows.indexOf(header) + 1;
+  const [moduleRows, untitledRows] = partition(rows.slice(bodyIndex), (row) =>
+    Boolean(row[titleIndex]),
   );
+  const skippedRows = [...rows.slice(0, bodyIndex), ...untitledRows];
   return {
     modules: moduleRows.map((row) => ({
       title: parseLine(row[titleIndex] ?? '').cells.join(' '),
